@@ -1,0 +1,9 @@
+module.exports = {
+  projects: [
+    {
+      displayName: 'domain',
+      roots: ['<rootDir>/packages/domain'],
+      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+    },
+  ],
+};

@@ -1,0 +1,27 @@
+/** A calendar date in the learner's time zone, formatted `YYYY-MM-DD`. */
+export type LocalDate = string;
+
+/** A UTC instant in the format of `Date.prototype.toISOString`, so string order is time order. */
+export type Timestamp = string;
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+export function addDaysToTimestamp(timestamp: Timestamp, dayCount: number): Timestamp {
+  return new Date(Date.parse(timestamp) + dayCount * MILLISECONDS_PER_DAY).toISOString();
+}
+
+export function addDaysToLocalDate(localDate: LocalDate, dayCount: number): LocalDate {
+  return addDaysToTimestamp(`${localDate}T00:00:00.000Z`, dayCount).slice(0, 10);
+}
+
+export function getLocalDate(instant: Date, timeZone: string): LocalDate {
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  })
+    .format(instant)
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
