@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/Root';
+
+import { createDevServices } from './services/dev-services';
+
+const services = createDevServices();
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,2 @@
+export { getConfiguredApiBaseUrl } from './api-base-url';
+export { createDeviceServices } from './device-services';
