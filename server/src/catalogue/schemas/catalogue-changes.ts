@@ -33,6 +33,8 @@ export const catalogueChangesSchema = z
   .object({
     upserts: z.array(catalogueItemSchema),
     deletions: z.array(z.object({ kind: z.enum(CATALOGUE_ITEM_KINDS), id: contentIdSchema })),
+    /** True when `upserts` is the whole catalogue, which replaces the phone's copy. */
+    isSnapshot: z.boolean(),
     /** The `since` parameter of the next request. */
     cursor: z.string(),
   })

@@ -1,0 +1,18 @@
+import { parseArgs } from 'node:util';
+
+import { loadContent, validateContent } from '../src/catalogue/content/load-content';
+import { formatContentReport, summarizeContent } from '../src/catalogue/content/summarize-content';
+import { resolveContentDirectory } from './resolve-content-directory';
+
+const { values, positionals } = parseArgs({
+  options: { json: { type: 'boolean' } },
+  allowPositionals: true,
+});
+
+const content = validateContent(loadContent(resolveContentDirectory(positionals[0])));
+const report = values.json
+  ? JSON.stringify(summarizeContent(content))
+  : formatContentReport(content);
+
+process.stdout.write(`${report}\n`);
+if (content.errors.length > 0) process.exitCode = 1;

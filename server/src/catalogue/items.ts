@@ -1,0 +1,59 @@
+import type { z } from '@hono/zod-openapi';
+
+import type { CATALOGUE_ITEM_KINDS, catalogueItemSchema } from './schemas/catalogue-changes';
+import type { lessonSchema } from './schemas/lesson';
+import type { placementItemSchema } from './schemas/placement-item';
+import {
+  type authoredSafetyRuleSchema,
+  type languageRuleSchema,
+  safetyRuleSchema,
+  type synonymGroupSchema,
+} from './schemas/safety-rule';
+import type { scenarioSchema } from './schemas/scenario';
+import type { vocabSetSchema } from './schemas/vocabulary';
+
+export type SynonymGroup = z.infer<typeof synonymGroupSchema>;
+export type AuthoredSafetyRule = z.infer<typeof authoredSafetyRuleSchema>;
+export type LanguageRule = z.infer<typeof languageRuleSchema>;
+export type Scenario = z.infer<typeof scenarioSchema>;
+export type ScenarioNode = Scenario['nodes'][number];
+export type AnswerNode = Extract<ScenarioNode, { terminal: false }>;
+export type VocabSet = z.infer<typeof vocabSetSchema>;
+export type Lesson = z.infer<typeof lessonSchema>;
+export type PlacementItem = z.infer<typeof placementItemSchema>;
+
+export type ItemKind = (typeof CATALOGUE_ITEM_KINDS)[number];
+
+/** An item as phones receive it. */
+export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
+
+/** An item that matches its schema. A safety rule still has its examples. */
+export type AuthoredItem =
+  | Exclude<CatalogueItem, { kind: 'safety_rule' }>
+  | { kind: 'safety_rule'; data: AuthoredSafetyRule };
+
+export interface ItemReference {
+  kind: ItemKind;
+  id: string;
+}
+
+/** An unvalidated item, from a content file or from the authoring tables. */
+export interface SourceItem extends ItemReference {
+  data: unknown;
+}
+
+export function getReferenceKey({ kind, id }: ItemReference): string {
+  return `${kind} "${id}"`;
+}
+
+export function getItemKey({ kind, data }: AuthoredItem): string {
+  return getReferenceKey({ kind, id: data.id });
+}
+
+export function toCatalogueItem(item: AuthoredItem): CatalogueItem {
+  return item.kind === 'safety_rule' ? { ...item, data: safetyRuleSchema.parse(item.data) } : item;
+}
+
+export function getAnswerNodes(scenario: Scenario): AnswerNode[] {
+  return scenario.nodes.filter((node) => !node.terminal);
+}
