@@ -1,5 +1,6 @@
 export * from './dates';
 export * from './enums';
+export * from './hash';
 export * from './levels';
 export * from './limits';
 export * from './translations';

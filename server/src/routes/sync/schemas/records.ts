@@ -116,7 +116,8 @@ const dailyActivitySchema = z
 const itemResultSchema = z
   .object({
     refId: contentIdSchema,
-    bestScore: scoreSchema,
+    /** Null while the item's only score is provisional. */
+    bestScore: scoreSchema.nullable(),
     lastCompletedAt: timestampSchema,
     lastSafetyErrorCount: countSchema,
   })
@@ -127,7 +128,7 @@ const skillResultSchema = z
     skill: z.enum(SKILLS),
     scoreSum: z.int(),
     sessionCount: countSchema,
-    recentScores: z.array(z.object({ scorecardId: z.uuid(), score: scoreSchema })),
+    recentScores: z.array(scoreSchema),
   })
   .openapi('SkillResult');
 

@@ -1,0 +1,2 @@
+export * from './generate-plan';
+export * from './tasks';

@@ -1,0 +1,3 @@
+export * from './card';
+export * from './card-events';
+export * from './due-cards';
