@@ -1,0 +1,128 @@
+import { createWordSet, getSeparator, getText, type Token } from './tokens';
+
+const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
+  fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const NUMERALS = new Map<string, string>([
+  ...UNITS.map((word, index): [string, string] => [word, String(index)]),
+  ...TENS.map((word, index): [string, string] => [word, String(20 + index * 10)]),
+  ['fourty', '40'],
+  ['niner', '9'],
+  ['oclock', '00'],
+]);
+
+/** A digit before one of these is a count: "refuge three four people" is not refuge 34. */
+const COUNTED_WORDS = createWordSet(`people person persons man men guy guys bloke blokes worker
+  workers miner miners crew surveyor cleaner driller operator fitter casualty missing injured short
+  of more`);
+
+export function isNumber(text: string): boolean {
+  return /^\d/.test(text);
+}
+
+function convertToNumeral(text: string): string {
+  if (!isNumber(text)) return NUMERALS.get(text) ?? text;
+  return text.replace(/,(?=\d{3}(?!\d))/g, '').replace(',', '.');
+}
+
+/** The texts that replace the first `length` tokens of a window. */
+interface Replacement {
+  length: number;
+  texts: string[];
+}
+
+type Reader = (window: readonly string[]) => Replacement | null;
+
+const WINDOW_LENGTH = 6;
+
+/** Applies `read` at each index, to the tokens up to the next punctuation mark. */
+function rewriteTokens(source: string, tokens: readonly Token[], read: Reader): Token[] {
+  const output: Token[] = [];
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    const window = [token.text];
+    const canStartNumber = /^(\d|(half|quarter|oh|a)$)/.test(token.text);
+    while (canStartNumber && window.length < WINDOW_LENGTH) {
+      if (/[^\s-]/.test(getSeparator(source, tokens, index + window.length))) break;
+      window.push(getText(tokens, index + window.length));
+    }
+    const { length, texts } = (canStartNumber && read(window)) || {
+      length: 1,
+      texts: [token.text],
+    };
+    nextIndex = index + length;
+    const end = tokens[nextIndex - 1]?.end ?? token.end;
+    for (const text of texts) output.push({ text, start: token.start, end });
+  });
+  return output;
+}
+
+const readTens: Reader = ([tens = '', unit = '']) =>
+  /^[2-9]0$/.test(tens) && /^[1-9]$/.test(unit)
+    ? { length: 2, texts: [String(Number(tens) + Number(unit))] }
+    : null;
+
+function createScaleReader(scaleWord: string, scale: number): Reader {
+  return ([count = '', word, ...rest]) => {
+    if (word !== scaleWord || !/^(\d+|a)$/.test(count)) return null;
+    const product = (count === 'a' ? 1 : Number(count)) * scale;
+    const remainderIndex = rest[0] === 'and' ? 1 : 0;
+    const remainder = Number(rest[remainderIndex]);
+    return remainder > 0 && remainder < scale
+      ? { length: 3 + remainderIndex, texts: [String(product + remainder)] }
+      : { length: 2, texts: [String(product)] };
+  };
+}
+
+const readDigitSequence: Reader = (window) => {
+  let length = 0;
+  while (/^(\d|oh)$/.test(window[length] ?? '')) length += 1;
+  const next = window[length] ?? '';
+  const isBeforeMinutes = /^[0-5]\d$/.test(next);
+  if ((COUNTED_WORDS.has(next) || isBeforeMinutes) && window[length - 1] !== '0') length -= 1;
+  if (length < 2) return null;
+  return { length, texts: [window.slice(0, length).join('').replace(/oh/g, '0')] };
+};
+
+const readDecimal: Reader = ([whole = '', point, fraction = '']) =>
+  isNumber(whole) && point === 'point' && isNumber(fraction)
+    ? { length: 3, texts: [`${whole}.${fraction}`] }
+    : null;
+
+const MINUTE_WORDS = new Map([
+  ['half', 30],
+  ['quarter', 15],
+]);
+
+/** A time becomes two tokens, hour and minutes, as "14:30" and "fourteen thirty" already are. */
+const readTime: Reader = ([first = '', link, last = '']) => {
+  const [, hour, minutes] =
+    /^(0?[1-9]|1\d|2[0-3])\.([0-5]\d)$/.exec(first) ?? /^(0\d)([0-5]\d)$/.exec(first) ?? [];
+  if (hour && minutes) return { length: 1, texts: [hour, minutes] };
+  if (!/^\d\d?$/.test(last)) return null;
+  if (link === 'h' && isNumber(first)) return { length: 3, texts: [first, last] };
+  const offset = MINUTE_WORDS.get(first) ?? Number(first);
+  if (link === 'past' && offset <= 30) return { length: 3, texts: [last, String(offset)] };
+  if (link === 'to' && first === 'quarter') {
+    return { length: 3, texts: [String(Number(last) - 1 || 12), '45'] };
+  }
+  return null;
+};
+
+const READERS = [
+  readTens,
+  createScaleReader('hundred', 100),
+  createScaleReader('thousand', 1000),
+  readDigitSequence,
+  readDecimal,
+  readTime,
+];
+
+/** Writes each number in digits, without leading zeros. */
+export function normalizeNumbers(source: string, tokens: readonly Token[]): Token[] {
+  const numerals = tokens.map((token) => ({ ...token, text: convertToNumeral(token.text) }));
+  return READERS.reduce((result, read) => rewriteTokens(source, result, read), numerals).map(
+    (token) => ({ ...token, text: token.text.replace(/^0+(?=\d)/, '') }),
+  );
+}
