@@ -1,0 +1,24 @@
+export { buildRolePlayResult } from './build-result';
+export { countMainPathTurns, getAnswerNode, getBranch, getById } from './content';
+export { planModelRequests, type ModelVerdict } from './evaluate-answer';
+export { getRadioChecks, type RadioCheck } from './radio';
+export { reduceRolePlay, type RolePlayAction } from './reducer';
+export {
+  findLastAnswer,
+  findSuggestion,
+  getPhase,
+  getProgress,
+  type RolePlayPhase,
+} from './selectors';
+export {
+  createRolePlayState,
+  filterAttempts,
+  findRecordedError,
+  listViolatedRuleIds,
+  MAX_RETRY_COUNT,
+  type Attempt,
+  type LearnerAnswer,
+  type RolePlayState,
+  type RolePlayTurn,
+} from './state';
+export { getFinalTranscript } from './summarize-turn';
