@@ -1,0 +1,45 @@
+id: placement-c1-speaking-01
+level: C1
+skill: speaking
+type: free_text
+prompt: Brief the mine manager. Movement in a pit wall is speeding up. The data is incomplete, so be careful about how certain you sound. Recommend withdrawing the crews, and argue that this justifies the lost production.
+modelAnswer: The movement in the wall appears to be accelerating. Admittedly, the data is incomplete, so we cannot be certain that it will fail. Nevertheless, I strongly recommend withdrawing the crews at once. Were the wall to collapse, the consequences would far outweigh any lost production.
+expectedFacts:
+  - - accelerating
+    - accelerated
+    - acceleration
+    - speeding up
+    - moving faster
+    - gathering pace
+    - picking up speed
+    - rate is increasing
+  - - incomplete
+    - inconclusive
+    - not conclusive
+    - cannot be certain
+    - cannot be sure
+    - limited data
+    - data is limited
+    - uncertain
+    - uncertainty
+    - gaps in the data
+    - not complete
+  - - withdraw
+    - withdrawing
+    - withdrawn
+    - withdrawal
+    - evacuate
+    - evacuating
+    - evacuated
+    - pull the crews
+    - pulling the crews
+  - - outweigh
+    - outweighs
+    - justifies
+    - justified
+    - justify
+    - price worth paying
+    - small price
+    - takes precedence
+    - takes priority
+    - more important than

@@ -1,0 +1,42 @@
+id: placement-c1-speaking-02
+level: C1
+skill: speaking
+type: free_text
+prompt: Present an investigation's findings. An operator skipped a check. Concede this, but argue that the deeper causes were an outdated procedure and pressure to meet production targets. Recommend revising the procedure instead of disciplining him.
+modelAnswer: While it is true that the operator skipped a check, it would be a mistake to stop there. The procedure he was given was outdated, and he was under considerable pressure to meet production targets. Rather than disciplining him, I would recommend revising the procedure.
+expectedFacts:
+  - - skipped
+    - skipping
+    - did skip
+    - omitted
+    - missed a check
+    - missed the check
+    - failed to carry out
+    - failed to check
+    - did not carry out
+    - overlooked
+  - - outdated
+    - out of date
+    - obsolete
+    - no longer reflects
+    - no longer reflected
+    - not been updated
+    - never updated
+  - - pressure to meet
+    - production pressure
+    - under pressure
+    - production targets
+    - pressure to produce
+    - time pressure
+    - pressured
+  - - revise
+    - revising
+    - revised
+    - revision
+    - update the procedure
+    - updating the procedure
+    - rewrite
+    - rewriting
+    - review the procedure
+    - reviewing the procedure
+    - overhaul
