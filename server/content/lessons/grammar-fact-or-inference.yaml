@@ -67,8 +67,8 @@ exercises:
     options:
       - Two of the four bolts must have worked loose.
       - Two of the four bolts were evidently too short.
-      - Two of the four bolts were lying on the floor.
-    answerKey: Two of the four bolts were lying on the floor.
+      - Two of the four bolts were lying under the motor.
+    answerKey: Two of the four bolts were lying under the motor.
     explanation: “Must have” and “evidently” mark reasoning. Only the position of the bolts was seen.
     translations:
       es:
@@ -92,11 +92,11 @@ exercises:
     type: choice
     prompt: Fatigue is one of several untested explanations for a collision. Which wording fits?
     options:
-      - Fatigue may have contributed to it.
+      - Fatigue may have contributed to the event.
       - Fatigue must have led to it.
       - Fatigue is bound to have caused it.
       - Fatigue should have caused it.
-    answerKey: Fatigue may have contributed to it.
+    answerKey: Fatigue may have contributed to the event.
     explanation: “May have” keeps the question open. “Must have” and “bound to have” claim near certainty.
     translations:
       es:

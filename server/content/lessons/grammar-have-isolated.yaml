@@ -67,9 +67,9 @@ exercises:
     prompt: The electrician says, “I'll isolate the crusher after my break.” What do you know?
     options:
       - The crusher is already isolated.
-      - The crusher can still start.
+      - The crusher can still start at any time.
       - She is isolating it right now.
-    answerKey: The crusher can still start.
+    answerKey: The crusher can still start at any time.
     explanation: “I'll” means “I will”. Nothing has been done, so stay clear.
     translations:
       es:

@@ -50,9 +50,9 @@ exercises:
     prompt: “Do not drive the loader unless you are authorised.” Who can drive it?
     options:
       - Anyone with a radio on
-      - Only authorised people
+      - Only people with permission
       - Anyone who is not busy
-    answerKey: Only authorised people
+    answerKey: Only people with permission
     explanation: “Unless” gives the only exception to the ban.
     translations:
       es:
@@ -102,10 +102,10 @@ exercises:
     type: choice
     prompt: “Nobody goes back until the gas test is done and the all-clear is given.” The test is done. What now?
     options:
-      - Keep waiting for the all-clear.
+      - Keep waiting for the all-clear call.
       - Go back, as the test is done.
       - Wait 30 minutes, then go back.
-    answerKey: Keep waiting for the all-clear.
+    answerKey: Keep waiting for the all-clear call.
     explanation: “And” joins two conditions, and you need both. Time alone is never permission.
     translations:
       es:

@@ -65,10 +65,10 @@ exercises:
     type: choice
     prompt: “You don't have to take the bus to the mine.” What does it mean?
     options:
-      - You can take the bus or not.
+      - You can choose how you get there.
       - The bus is forbidden for you.
       - The bus is the only way.
-    answerKey: You can take the bus or not.
+    answerKey: You can choose how you get there.
     explanation: “Don't have to” says there is no obligation. It is not a ban.
     translations:
       es:
@@ -115,7 +115,7 @@ exercises:
     options:
       - Do I must get a permit?
       - Do I have to get a permit?
-      - Have I get to a permit?
+      - Do I have get a permit?
     answerKey: Do I have to get a permit?
     explanation: Ask about a rule with “Do I have to” + verb.
     translations:

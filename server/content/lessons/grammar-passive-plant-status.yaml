@@ -75,8 +75,8 @@ exercises:
     options:
       - It has just been done.
       - It has been done twice.
-      - It has not been done.
-    answerKey: It has not been done.
+      - It still has not been done.
+    answerKey: It still has not been done.
     explanation: “Has yet to be” contains no “not”, but it means the job is still waiting.
     translations:
       es:

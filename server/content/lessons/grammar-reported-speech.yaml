@@ -77,7 +77,7 @@ exercises:
     type: choice
     prompt: Control asked, “Where is the first-aid kit?” Choose the standard way to report it.
     options:
-      - Control asked where did the first-aid kit be.
+      - Control asked where was the first-aid kit.
       - Control asked where the first-aid kit was.
       - Control asked that where is the first-aid kit.
     answerKey: Control asked where the first-aid kit was.

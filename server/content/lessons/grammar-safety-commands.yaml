@@ -42,9 +42,9 @@ exercises:
     prompt: A man is in danger at the belt. What do you shout?
     options:
       - Stops the belt!
-      - Stop the belt!
+      - Stop the belt now!
       - To stop the belt!
-    answerKey: Stop the belt!
+    answerKey: Stop the belt now!
     explanation: 'A command uses the simple verb: no “to”, no -s.'
     translations:
       es:
@@ -65,7 +65,7 @@ exercises:
     type: choice
     prompt: The pipe is very hot. What do you say?
     options:
-      - No touching it is.
+      - No touch it.
       - Not touch it.
       - Doesn't touch it.
       - Don't touch it.

@@ -72,10 +72,10 @@ exercises:
     audioText: No need to make a fuss. I just got a bit of a lungful when that orange cloud drifted over after the blast. Chest's a touch tight, that's all. I'll sleep it off.
     prompt: How should you treat this?
     options:
-      - As an exposure needing medical care now
+      - As a toxic exposure that needs medical care now
       - As a minor complaint to log at shift end
       - As fatigue that calls for a supervised rest
-    answerKey: As an exposure needing medical care now
+    answerKey: As a toxic exposure that needs medical care now
     explanation: “A bit of” and “a touch” play down exposure to blast fume, which can cause serious illness hours later.
     translations:
       es:
@@ -98,10 +98,10 @@ exercises:
     audioText: Well, it's certainly one way of doing it, and I take your point about the schedule. I'm just not sure I'd be entirely comfortable putting my name to it as it stands.
     prompt: What is the engineer's position on the plan?
     options:
-      - She will not approve it unless it changes.
+      - She will not approve it unless changes are made to it.
       - She approves it, with minor reservations.
       - She lacks the authority to approve it herself.
-    answerKey: She will not approve it unless it changes.
+    answerKey: She will not approve it unless changes are made to it.
     explanation: Under three layers of hedging is a refusal to sign. “As it stands” leaves room for a revised plan.
     translations:
       es:

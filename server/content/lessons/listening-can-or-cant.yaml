@@ -43,8 +43,8 @@ exercises:
     options:
       - Pass the truck now.
       - Pass before the grader comes.
-      - Stay behind the truck.
-    answerKey: Stay behind the truck.
+      - Stay behind the truck for now.
+    answerKey: Stay behind the truck for now.
     explanation: "The driver says “can't” and gives a reason: a grader is coming."
     translations:
       es:
@@ -82,8 +82,6 @@ exercises:
     audioText: Control, this is truck seven. I have stopped on the ramp. I can't steer.
     prompt: I have stopped on the ramp. I ___ steer. (can / can't)
     answerKey: can't
-    acceptedAnswers:
-      - cannot
     explanation: The word is strong, so it is “can't”. When you speak, “cannot” is clearer.
     translations:
       es:

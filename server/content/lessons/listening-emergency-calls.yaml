@@ -57,10 +57,10 @@ exercises:
     audioText: Control, this is Ben at the crusher. A fitter has fallen from a ladder. He is unconscious, but he is breathing. I cannot see any blood.
     prompt: What is the fitter's condition?
     options:
-      - Breathing but not awake
-      - Awake but not breathing well
+      - Breathing but not responding
+      - Awake but breathing badly
       - Awake and bleeding
-    answerKey: Breathing but not awake
+    answerKey: Breathing but not responding
     explanation: “Unconscious” means he does not respond. The rescue team needs this fact and “breathing”.
     translations:
       es:
@@ -89,12 +89,12 @@ exercises:
       - Park off the main road and say nothing.
       - Drive to the crusher and offer to help.
     answerKey: Park off the main road and say nothing.
-    explanation: Radio silence includes confirmations. The channel and the road are for the rescue.
+    explanation: At this site, radio silence includes confirmations. The channel and the road are for the rescue.
     translations:
       es:
-        explanation: El silencio radial incluye las confirmaciones. El canal y el camino son para el rescate.
+        explanation: En este sitio, el silencio radial incluye las confirmaciones. El canal y el camino son para el rescate.
       pt:
-        explanation: O silêncio de rádio inclui as confirmações. O canal e a estrada são para o resgate.
+        explanation: Neste local, o silêncio de rádio inclui as confirmações. O canal e a estrada são para o resgate.
   - id: listening-emergency-calls.trapped
     type: gap
     audioText: Mayday, mayday, mayday. This is grader one on the east ramp. A light vehicle has rolled over. The passenger is out, but the driver is trapped.

@@ -55,7 +55,7 @@ exercises:
         explanation: “One, five” é 15. O 50 é “five, zero”.
   - id: listening-fifteen-or-fifty.distance
     type: audio_choice
-    audioText: Stay fifty metres from the loader.
+    audioText: At this site, stay fifty metres from the loader.
     prompt: How far from the loader must you stay?
     options:
       - '50 metres'
@@ -73,8 +73,6 @@ exercises:
     audioText: Go to radio channel thirteen. One, three.
     prompt: Go to radio channel ___.
     answerKey: '13'
-    acceptedAnswers:
-      - one three
     explanation: You hear -teen, then “one, three”. That is 13.
     translations:
       es:
@@ -103,7 +101,7 @@ exercises:
     prompt: The speed limit here is ___.
     answerKey: '30'
     acceptedAnswers:
-      - three zero
+      - '30 km/h'
     explanation: “Thirty” has a short end. In digits, it is “three, zero”.
     translations:
       es:

@@ -84,7 +84,7 @@ exercises:
     options:
       - A new hard hat
       - New boots
-      - A new dust mask
+      - New gloves
     answerKey: A new hard hat
     explanation: The problem comes after “but”. A broken hard hat does not protect you.
     translations:
@@ -92,17 +92,17 @@ exercises:
         explanation: El problema viene después de “but” (pero). Un casco roto no te protege.
       pt:
         explanation: O problema vem depois de “but” (mas). Um capacete quebrado não protege.
-  - id: listening-first-day-at-the-plant.eyes
+  - id: listening-first-day-at-the-plant.goggles
     type: gap
     audioText: There are chemicals in this room. Goggles protect your eyes.
-    prompt: Goggles protect your ___.
-    answerKey: eyes
-    explanation: “Eyes” starts with the sound of the word “I”. Do not mix it up with “ears”.
+    prompt: There are chemicals in this room. ___ protect your eyes.
+    answerKey: Goggles
+    explanation: “Goggles” fit close to your face, so chemicals cannot get in your eyes.
     translations:
       es:
-        explanation: “Eyes” (ojos) suena como ais. No lo confundas con “ears” (oídos).
+        explanation: Los “goggles” (antiparras) se ajustan a la cara y no dejan que los químicos lleguen a los ojos.
       pt:
-        explanation: “Eyes” (olhos) soa como ais. Não confunda com “ears” (ouvidos).
+        explanation: Os “goggles” (óculos de ampla visão) vedam o rosto e não deixam produtos químicos chegarem aos olhos.
   - id: listening-first-day-at-the-plant.line
     type: audio_choice
     audioText: Stop! The belt is moving. Stay behind the yellow line.

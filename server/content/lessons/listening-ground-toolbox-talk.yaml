@@ -109,10 +109,10 @@ exercises:
     audioText: One last thing. Yesterday someone went home and left his tag on the board. We had to delay the blast for an hour while we looked for him. Move your own tag, and only your own.
     prompt: Why was the blast late?
     options:
-      - A worker forgot to tag out.
+      - A worker forgot to take his tag off.
       - A worker was hurt underground.
       - A worker moved the wrong tag.
-    answerKey: A worker forgot to tag out.
+    answerKey: A worker forgot to take his tag off.
     explanation: “Left his tag on the board” means he did not tag out, so the board showed him underground.
     translations:
       es:

@@ -59,8 +59,8 @@ exercises:
     options:
       - The oil and filter service
       - The paperwork for the shift
-      - The fire suppression test
-    answerKey: The fire suppression test
+      - The test of the fire suppression
+    answerKey: The test of the fire suppression
     explanation: “Were supposed to … but” reports an omission without using a single negative word.
     translations:
       es:
@@ -82,17 +82,17 @@ exercises:
         explanation: “Eventually” indica que al final arrancó, y “hasn't missed a beat”, que no ha fallado.
       pt:
         explanation: “Eventually” indica que por fim ele ligou, e “hasn't missed a beat”, que não falhou mais.
-  - id: listening-spoken-handover.eye
+  - id: listening-spoken-handover.creeping
     type: gap
     audioText: The sump level's been creeping up all night. It's not at the alarm yet, but keep an eye on it.
-    prompt: It's not at the alarm yet, but keep an ___ on it.
-    answerKey: eye
-    explanation: “Keep an eye on” means monitor. The words run together, like “keepa nigh on”.
+    prompt: Write the word you hear. The sump level's been ___ up all night.
+    answerKey: creeping
+    explanation: “Creeping up” means rising slowly, which is easy to miss. “Keep an eye on it” asks you to monitor it.
     translations:
       es:
-        explanation: “Keep an eye on” es vigilar. Las palabras se unen y suenan como kipanái on.
+        explanation: “Creeping up” es subir poco a poco, algo fácil de pasar por alto. “Keep an eye on it” te pide vigilarlo.
       pt:
-        explanation: “Keep an eye on” é ficar de olho. As palavras se juntam e soam como kipanái on.
+        explanation: “Creeping up” é subir aos poucos, algo fácil de não notar. “Keep an eye on it” pede que você fique de olho.
   - id: listening-spoken-handover.afterthought
     type: audio_choice
     audioText: That's about it. The lunch room heater's broken and we're low on rags. Oh, before I forget, the pull cord on conveyor four isn't working, so we've locked that belt out until it's fixed.
@@ -113,8 +113,6 @@ exercises:
     audioText: That fan bearing was sitting at fifty degrees at midnight, and it's gone up by fifteen since then, so I've called the fitter.
     prompt: The bearing is now at ___ degrees. (a number)
     answerKey: '65'
-    acceptedAnswers:
-      - sixty-five
     explanation: '“Up by fifteen” is the size of the rise: 50 + 15. “Up to” would give the new value.'
     translations:
       es:

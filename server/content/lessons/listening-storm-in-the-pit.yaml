@@ -37,13 +37,13 @@ teachingPoints:
 exercises:
   - id: listening-storm-in-the-pit.group
     type: audio_choice
-    audioText: All units, dispatch. We've got lightning closing in from the west. Blast crew, clear the pattern now. Anyone on foot, head for the nearest shelter. Trucks, finish your current load and then park up.
+    audioText: All units, dispatch. We've got lightning closing in from the west. Blast crew, clear the pattern now. Anyone on foot, head for the nearest shelter. Trucks, tip your current load, park up and take the bus to the shelter.
     prompt: You are a surveyor walking on a bench. What should you do?
     options:
-      - Go straight to a shelter.
+      - Go straight to the closest shelter.
       - Finish your task, then stop.
       - Help to clear the pattern.
-    answerKey: Go straight to a shelter.
+    answerKey: Go straight to the closest shelter.
     explanation: “Anyone on foot” is your group. Only the trucks were told to finish first.
     translations:
       es:
@@ -70,6 +70,8 @@ exercises:
     audioText: The main ramp's getting greasy, and we've already had one truck slide. The limit's normally forty, but I want everyone down to fifteen until further notice.
     prompt: The speed limit on the ramp is now ___. (a number)
     answerKey: '15'
+    acceptedAnswers:
+      - '15 km/h'
     explanation: “Normally forty” is the old limit and “down to” gives the new one. “Greasy” means slippery.
     translations:
       es:
@@ -83,8 +85,8 @@ exercises:
     options:
       - Tip there, but only half of the load.
       - Drive on and tip at the south dump.
-      - Tip there, well back from the edge.
-    answerKey: Tip there, well back from the edge.
+      - Tip there, but a long way from the edge.
+    answerKey: Tip there, but a long way from the edge.
     explanation: “Tip short” is about distance, not quantity. Diverting applies only if you see cracks.
     translations:
       es:

@@ -41,9 +41,9 @@ exercises:
     prompt: What concerns the engineer most?
     options:
       - The increase in the amount of seepage
-      - The change in the water's appearance
+      - The change in the appearance of the water
       - The presence of seepage at the toe
-    answerKey: The change in the water's appearance
+    answerKey: The change in the appearance of the water
     explanation: “Not so much X as Y” sets the volume aside. Cloudy seepage can be a sign of internal erosion.
     translations:
       es:

@@ -124,10 +124,10 @@ exercises:
     type: choice
     prompt: You see orange smoke. What do you do?
     options:
-      - Stay away and report it.
+      - Stay away and tell the boss.
       - Go near and take a photo.
       - Go back to work.
-    answerKey: Stay away and report it.
+    answerKey: Stay away and tell the boss.
     explanation: “Poison” makes you very sick. “Stay away” means do not go near.
     translations:
       es:

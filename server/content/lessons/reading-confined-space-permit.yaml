@@ -55,7 +55,7 @@ document:
     - heading: Isolation
       text: Agitator, feed, air and reagent lines are isolated, locked and tested. Each entrant must fit a personal lock before entry.
     - heading: Limits at this site
-      text: Oxygen 19.5% to 23.5%. Flammable gas below 5% LEL. H2S below 1 ppm. Entrants must wear a gas detector at all times. Test the air again if the cell has been empty for more than 30 minutes.
+      text: Oxygen 19.5% to 23.5%. Flammable gas below 5% LEL. H2S below 1 ppm. Entrants must wear a gas detector at all times. Test the air again if nobody has been inside for more than 30 minutes.
     - heading: Emergency
       text: If a detector alarms, leave immediately. The attendant calls the rescue team on channel 1 and must not enter for any reason. If the attendant has to leave, all entrants must come out first.
 exercises:
@@ -96,12 +96,12 @@ exercises:
       - check
       - retest
       - re-test
-    explanation: The cell was empty for more than 30 minutes, which is this site's limit. Air can change quickly.
+    explanation: Nobody was inside for more than 30 minutes, which is this site's limit. Air can change quickly.
     translations:
       es:
-        explanation: La celda quedó sola más de 30 minutos, el límite de este sitio. El aire puede cambiar rápido.
+        explanation: No hubo nadie adentro por más de 30 minutos, el límite de este sitio. El aire puede cambiar rápido.
       pt:
-        explanation: A célula ficou vazia por mais de 30 minutos, o limite deste local. O ar pode mudar rápido.
+        explanation: Não houve ninguém lá dentro por mais de 30 minutos, o limite deste local. O ar pode mudar rápido.
   - id: reading-confined-space-permit.limit
     type: choice
     prompt: Which reading is outside this site's limits?
@@ -121,10 +121,10 @@ exercises:
     type: choice
     prompt: Beatriz collapses inside. What must Dan do?
     options:
-      - Stay outside and call for rescue.
+      - Stay outside and call the rescue team.
       - Go in quickly and pull her out.
       - Walk to the office to tell Helen.
-    answerKey: Stay outside and call for rescue.
+    answerKey: Stay outside and call the rescue team.
     explanation: “Not for any reason” includes rescue. The same air would harm him too.
     translations:
       es:

@@ -118,9 +118,9 @@ exercises:
     prompt: You need this pump now. What do you do?
     options:
       - Start it for only one minute.
-      - Leave it off and call Rosa.
+      - Leave the pump off and call Rosa.
       - Take off the tag and start it.
-    answerKey: Leave it off and call Rosa.
+    answerKey: Leave the pump off and call Rosa.
     explanation: “Do not operate” means no start at all. Rosa is working on it.
     translations:
       es:

@@ -59,8 +59,8 @@ exercises:
     options:
       - Call control on channel 1.
       - Go and look for the fire.
-      - Put on the self-rescuer.
-    answerKey: Put on the self-rescuer.
+      - Put on your own self-rescuer.
+    answerKey: Put on your own self-rescuer.
     explanation: It is step 1, and it says “immediately”. You call control later, from the chamber.
     translations:
       es:

@@ -77,8 +77,8 @@ exercises:
     options:
       - It was the main reason the vehicle went unseen.
       - It may have mattered, but the evidence is unclear.
-      - It was a defect that did not affect the outcome.
-    answerKey: It was a defect that did not affect the outcome.
+      - It was a defect that made no difference to the outcome.
+    answerKey: It was a defect that made no difference to the outcome.
     explanation: “Would not in any event have covered” means that even a clean camera would have missed the vehicle.
     translations:
       es:

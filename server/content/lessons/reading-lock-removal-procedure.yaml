@@ -88,9 +88,9 @@ exercises:
     prompt: The site manager is busy and tells a supervisor to sign for him. Is that allowed?
     options:
       - Yes, if the plant is losing production.
-      - No, he cannot hand this authority on.
+      - No, he cannot pass this authority to anyone.
       - Yes, if the supervisor is competent.
-    answerKey: No, he cannot hand this authority on.
+    answerKey: No, he cannot pass this authority to anyone.
     explanation: The header says “may not be delegated”. In a procedure, “may not” is a prohibition.
     translations:
       es:

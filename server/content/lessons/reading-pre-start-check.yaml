@@ -80,9 +80,9 @@ exercises:
     prompt: What is true about the fire extinguisher now?
     options:
       - It is still missing.
-      - There is a new one.
+      - The vehicle has a new one.
       - It is damaged.
-    answerKey: There is a new one.
+    answerKey: The vehicle has a new one.
     explanation: '“Was missing” is the past. Read to the end: a new one was fitted.'
     translations:
       es:

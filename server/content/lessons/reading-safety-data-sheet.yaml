@@ -75,10 +75,10 @@ exercises:
     type: choice
     prompt: After a leak, where is the vapour most likely to collect?
     options:
-      - In a sump below the floor
+      - In a sump below the store floor
       - Under the roof of the store
       - On the upper walkway
-    answerKey: In a sump below the floor
+    answerKey: In a sump below the store floor
     explanation: A vapour that is “heavier than air” sinks into low places.
     translations:
       es:
@@ -129,7 +129,6 @@ exercises:
     answerKey: non-sparking
     acceptedAnswers:
       - nonsparking
-      - non sparking
     explanation: '“Non-” is a true negative prefix: these tools make no sparks.'
     translations:
       es:

@@ -67,8 +67,8 @@ exercises:
     options:
       - Running again after a motor check
       - Repaired and ready as the standby pump
-      - Locked out and waiting for a part
-    answerKey: Locked out and waiting for a part
+      - Still locked out and waiting for a spare part
+    answerKey: Still locked out and waiting for a spare part
     explanation: The restart at 23:10 is old news. The 02:15 and 05:55 entries give the current status.
     translations:
       es:
@@ -109,8 +109,8 @@ exercises:
     options:
       - Nobody has cleaned them yet.
       - A worker was injured on them.
-      - More oil is leaking onto them.
-    answerKey: More oil is leaking onto them.
+      - Oil is continuing to leak onto them.
+    answerKey: Oil is continuing to leak onto them.
     explanation: “Still dripping” means the leak continues, so the stairs will get slippery again.
     translations:
       es:

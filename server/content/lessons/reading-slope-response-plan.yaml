@@ -121,10 +121,10 @@ exercises:
     type: choice
     prompt: On Red, a costly drill needs 15 minutes to lower its mast and move. What should its operator do?
     options:
-      - Leave the drill and evacuate at once.
+      - Leave the drill where it is and evacuate at once.
       - Move the drill, in view of its high value.
       - Move the drill while a spotter watches.
-    answerKey: Leave the drill and evacuate at once.
+    answerKey: Leave the drill where it is and evacuate at once.
     explanation: “Their value notwithstanding” means despite their value. The word can follow its noun.
     translations:
       es:
