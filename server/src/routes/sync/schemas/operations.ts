@@ -2,7 +2,8 @@ import { GRADES } from '@caplamp/domain/srs';
 import { z } from '@hono/zod-openapi';
 
 import { contentIdSchema } from '../../../catalogue/schemas/common';
-import { localDateSchema, timestampSchema } from './common';
+import { containsUnstorableText, UNSTORABLE_TEXT_MESSAGE } from '../../../db/storable-text';
+import { clientIdSchema, localDateSchema, timestampSchema } from './common';
 import {
   placementAttemptSchema,
   profileChangesSchema,
@@ -17,7 +18,7 @@ function createOperationSchema<Type extends string, Shape extends z.ZodRawShape>
   shape: Shape,
 ) {
   return z.object({
-    id: z.uuid(),
+    id: clientIdSchema,
     occurredAt: timestampSchema,
     localDate: localDateSchema,
     type: z.literal(type),
@@ -40,20 +41,26 @@ export const operationSchema = z
     createOperationSchema('review_card', {
       vocabItemId: contentIdSchema,
       grade: z.enum(GRADES),
-      previousEventId: z.uuid().nullable(),
+      previousEventId: clientIdSchema.nullable(),
     }),
     createOperationSchema('restore_card', {
       vocabItemId: contentIdSchema,
-      previousEventId: z.uuid().nullable(),
+      previousEventId: clientIdSchema.nullable(),
     }),
     createOperationSchema('complete_session', {
       session: sessionSchema,
       scorecard: scorecardSchema,
-    }),
+    }).refine(
+      ({ session, scorecard }) => scorecard.sessionId === session.id,
+      'Expected scorecard.sessionId to equal session.id',
+    ),
     createOperationSchema('abandon_session', { session: sessionSchema }),
     createOperationSchema('answer_drill', {
       nodeId: contentIdSchema,
       violatedRuleIds: z.array(contentIdSchema).max(30),
     }),
   ])
+  .refine((operation) => !containsUnstorableText(operation), UNSTORABLE_TEXT_MESSAGE)
   .openapi('Operation');
+
+export type SyncOperation = z.infer<typeof operationSchema>;

@@ -9,7 +9,9 @@ import { CARD_STATES } from '@caplamp/domain/srs';
 import { z } from '@hono/zod-openapi';
 
 import { contentIdSchema, levelSchema, workSettingSchema } from '../../../catalogue/schemas/common';
+import { containsUnstorableText, UNSTORABLE_TEXT_MESSAGE } from '../../../db/storable-text';
 import {
+  clientIdSchema,
   countSchema,
   createTextSchema,
   localDateSchema,
@@ -38,6 +40,7 @@ const editableProfileShape = {
 export const profileChangesSchema = z
   .object(editableProfileShape)
   .partial()
+  .refine((changes) => !containsUnstorableText(changes), UNSTORABLE_TEXT_MESSAGE)
   .openapi('ProfileChanges');
 
 export const profileSchema = z
@@ -64,7 +67,7 @@ export const reminderSchema = z
 
 export const placementAttemptSchema = z
   .object({
-    id: z.uuid(),
+    id: clientIdSchema,
     startedAt: timestampSchema,
     items: z
       .array(
@@ -96,7 +99,7 @@ const cardSchema = z
     lapses: countSchema,
     state: z.enum(CARD_STATES),
     introducedOn: localDateSchema.nullable(),
-    lastEventId: z.uuid().nullable(),
+    lastEventId: clientIdSchema.nullable(),
     lastEventAt: timestampSchema.nullable(),
   })
   .openapi('SrsCard');

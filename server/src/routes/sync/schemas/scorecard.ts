@@ -2,7 +2,13 @@ import { SKILLS } from '@caplamp/domain/common';
 import { z } from '@hono/zod-openapi';
 
 import { contentIdSchema, contentTextSchema } from '../../../catalogue/schemas/common';
-import { countSchema, freeTextSchema, scoreSchema, timestampSchema } from './common';
+import {
+  clientIdSchema,
+  countSchema,
+  freeTextSchema,
+  scoreSchema,
+  timestampSchema,
+} from './common';
 import { sessionKindSchema } from './session';
 
 const phraseListSchema = z.array(contentTextSchema).max(100);
@@ -63,8 +69,8 @@ const safetyErrorSchema = z
 
 export const scorecardSchema = z
   .object({
-    id: z.uuid(),
-    sessionId: z.uuid(),
+    id: clientIdSchema,
+    sessionId: clientIdSchema,
     kind: sessionKindSchema,
     refId: contentIdSchema,
     /** The item's English title, shown when the item has left the catalogue. */

@@ -1,7 +1,13 @@
 import { z } from '@hono/zod-openapi';
 
 import { contentIdSchema } from '../../../catalogue/schemas/common';
-import { countSchema, freeTextSchema, scoreSchema, timestampSchema } from './common';
+import {
+  clientIdSchema,
+  countSchema,
+  freeTextSchema,
+  scoreSchema,
+  timestampSchema,
+} from './common';
 
 export const sessionKindSchema = z.enum(['lesson', 'roleplay']);
 
@@ -28,7 +34,7 @@ const turnSchema = z
 
 export const sessionSchema = z
   .object({
-    id: z.uuid(),
+    id: clientIdSchema,
     kind: sessionKindSchema,
     refId: contentIdSchema,
     state: z.enum(['in_progress', 'completed', 'abandoned']),

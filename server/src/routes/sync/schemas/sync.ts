@@ -12,6 +12,11 @@ export const syncRequestSchema = z
   })
   .openapi('SyncRequest');
 
+/** What the route validates as a whole. Each operation is validated separately. */
+export const syncEnvelopeSchema = syncRequestSchema.extend({
+  operations: z.array(z.unknown()).max(MAX_SYNC_BATCH_SIZE),
+});
+
 export const syncResponseSchema = z
   .object({
     cursor: z.int(),

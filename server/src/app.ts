@@ -1,0 +1,45 @@
+import { compress } from 'hono/compress';
+
+import type { AppDependencies } from './dependencies';
+import { createErrorHandler } from './http/error-handler';
+import { ApiError } from './http/errors';
+import { createRouter } from './http/openapi';
+import { authenticate } from './middleware/authenticate';
+import { limitBody } from './middleware/limit-body';
+import { logRequests } from './middleware/log-requests';
+import { createAccountRouter } from './routes/account/account.handlers';
+import { createAiRouter } from './routes/ai/ai.handlers';
+import { createAuthRouter } from './routes/auth/auth.handlers';
+import { createCatalogueRouter } from './routes/catalogue/catalogue.handlers';
+import { createHealthRouter } from './routes/health/health.handlers';
+import { createMeRouter } from './routes/me/me.handlers';
+import { createScorecardsRouter } from './routes/scorecards/scorecards.handlers';
+import { createSyncRouter } from './routes/sync/sync.handlers';
+import { createTranscribeRouter } from './routes/transcribe/transcribe.handlers';
+
+export function createApp(dependencies: AppDependencies) {
+  const app = createRouter();
+
+  app.use(logRequests(dependencies.logger));
+  app.use(compress({ encoding: 'gzip' }));
+  app.on(['POST', 'PUT'], '*', limitBody);
+
+  app.route('/', createHealthRouter(dependencies));
+  app.route('/', createAuthRouter(dependencies));
+
+  // Every route below this line needs a bearer token.
+  app.use(authenticate(dependencies.database));
+  app.route('/', createAccountRouter(dependencies));
+  app.route('/', createMeRouter(dependencies));
+  app.route('/', createSyncRouter(dependencies));
+  app.route('/', createScorecardsRouter(dependencies));
+  app.route('/', createCatalogueRouter(dependencies));
+  app.route('/', createAiRouter(dependencies));
+  app.route('/', createTranscribeRouter(dependencies));
+
+  app.notFound(({ req }) => {
+    throw new ApiError('not_found', `No route matches ${req.method} ${req.path}`);
+  });
+  app.onError(createErrorHandler(dependencies.logger));
+  return app;
+}

@@ -1,0 +1,19 @@
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+
+import { ApiError } from '../http/errors';
+import type { AppEnv } from '../http/openapi';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const MAX_BODY_BYTES_BY_PATH: Record<string, number> = {
+  '/sync': 4 * 1024 * 1024,
+  '/transcribe': 1024 * 1024,
+};
+
+export const limitBody: MiddlewareHandler<AppEnv> = (context, next) => {
+  const maxSize = MAX_BODY_BYTES_BY_PATH[context.req.path] ?? DEFAULT_MAX_BODY_BYTES;
+  const onError = () => {
+    throw new ApiError('payload_too_large', `The request body exceeds ${maxSize} bytes`);
+  };
+  return bodyLimit({ maxSize, onError })(context, next);
+};

@@ -1,0 +1,2 @@
+id: isolated
+phrases: [isolated, locked out]

@@ -1,0 +1,35 @@
+export interface RequestOptions {
+  token?: string;
+  /** FormData and strings are sent unchanged, anything else as JSON. */
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+export interface TestResponse<Body> {
+  status: number;
+  headers: Headers;
+  body: Body;
+}
+
+export async function sendRequest<Body>(
+  method: string,
+  url: string,
+  { token, body, headers }: RequestOptions = {},
+): Promise<TestResponse<Body>> {
+  const isFormData = body instanceof FormData;
+  const response = await fetch(url, {
+    method,
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(body !== undefined && !isFormData && { 'Content-Type': 'application/json' }),
+      ...headers,
+    },
+    body: isFormData || typeof body === 'string' ? body : JSON.stringify(body),
+  });
+  const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: (isJson ? await response.json() : await response.text()) as Body,
+  };
+}
