@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
-import { CONTENT_DIRECTORY } from '../src/catalogue/content/content-directory';
+import { CONTENT_DIRECTORY } from '../src/paths';
 
 /** npm runs a script in server/ and keeps the caller's directory in INIT_CWD. */
 export function resolveContentDirectory(argument = CONTENT_DIRECTORY): string {

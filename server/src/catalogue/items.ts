@@ -1,6 +1,10 @@
 import type { z } from '@hono/zod-openapi';
 
-import type { CATALOGUE_ITEM_KINDS, catalogueItemSchema } from './schemas/catalogue-changes';
+import {
+  type authoredItemSchema,
+  CATALOGUE_ITEM_KINDS,
+  type catalogueItemSchema,
+} from './schemas/catalogue-changes';
 import type { lessonSchema } from './schemas/lesson';
 import type { placementItemSchema } from './schemas/placement-item';
 import {
@@ -28,9 +32,7 @@ export type ItemKind = (typeof CATALOGUE_ITEM_KINDS)[number];
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
 
 /** An item that matches its schema. A safety rule still has its examples. */
-export type AuthoredItem =
-  | Exclude<CatalogueItem, { kind: 'safety_rule' }>
-  | { kind: 'safety_rule'; data: AuthoredSafetyRule };
+export type AuthoredItem = z.infer<typeof authoredItemSchema>;
 
 export interface ItemReference {
   kind: ItemKind;
@@ -56,4 +58,14 @@ export function toCatalogueItem(item: AuthoredItem): CatalogueItem {
 
 export function getAnswerNodes(scenario: Scenario): AnswerNode[] {
   return scenario.nodes.filter((node) => !node.terminal);
+}
+
+/** The distinct ids of each kind in `references`, in the order of `CATALOGUE_ITEM_KINDS`. */
+export function groupIdsByKind(references: ItemReference[]): Map<ItemKind, string[]> {
+  const idsByKind = new Map<ItemKind, string[]>();
+  for (const kind of CATALOGUE_ITEM_KINDS) {
+    const ids = references.filter((reference) => reference.kind === kind).map(({ id }) => id);
+    if (ids.length > 0) idsByKind.set(kind, [...new Set(ids)]);
+  }
+  return idsByKind;
 }

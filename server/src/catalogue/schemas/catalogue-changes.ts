@@ -3,10 +3,16 @@ import { z } from '@hono/zod-openapi';
 import { contentIdSchema } from './common';
 import { lessonSchema } from './lesson';
 import { placementItemSchema } from './placement-item';
-import { languageRuleSchema, safetyRuleSchema, synonymGroupSchema } from './safety-rule';
+import {
+  authoredSafetyRuleSchema,
+  languageRuleSchema,
+  safetyRuleSchema,
+  synonymGroupSchema,
+} from './safety-rule';
 import { scenarioSchema } from './scenario';
 import { vocabSetSchema } from './vocabulary';
 
+/** A kind comes before the kinds that depend on it. */
 export const CATALOGUE_ITEM_KINDS = [
   'synonym_group',
   'safety_rule',
@@ -17,17 +23,20 @@ export const CATALOGUE_ITEM_KINDS = [
   'placement_item',
 ] as const;
 
-export const catalogueItemSchema = z
-  .discriminatedUnion('kind', [
+function createItemSchema<RuleSchema extends z.ZodObject>(ruleSchema: RuleSchema) {
+  return z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('synonym_group'), data: synonymGroupSchema }),
-    z.object({ kind: z.literal('safety_rule'), data: safetyRuleSchema }),
+    z.object({ kind: z.literal('safety_rule'), data: ruleSchema }),
     z.object({ kind: z.literal('language_rule'), data: languageRuleSchema }),
     z.object({ kind: z.literal('scenario'), data: scenarioSchema }),
     z.object({ kind: z.literal('vocab_set'), data: vocabSetSchema }),
     z.object({ kind: z.literal('lesson'), data: lessonSchema }),
     z.object({ kind: z.literal('placement_item'), data: placementItemSchema }),
-  ])
-  .openapi('CatalogueItem');
+  ]);
+}
+
+export const authoredItemSchema = createItemSchema(authoredSafetyRuleSchema);
+export const catalogueItemSchema = createItemSchema(safetyRuleSchema).openapi('CatalogueItem');
 
 export const catalogueChangesSchema = z
   .object({

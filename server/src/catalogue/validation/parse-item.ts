@@ -1,16 +1,10 @@
-import { z } from '@hono/zod-openapi';
+import type { z } from '@hono/zod-openapi';
 
 import type { AuthoredItem, SourceItem } from '../items';
-import { catalogueItemSchema } from '../schemas/catalogue-changes';
-import { authoredSafetyRuleSchema } from '../schemas/safety-rule';
+import { authoredItemSchema } from '../schemas/catalogue-changes';
 import { formatValue, type ValidationIssue } from './issues';
 
 export type ParseResult = { item: AuthoredItem } | { issues: ValidationIssue[] };
-
-const authoredSafetyRuleItemSchema = z.object({
-  kind: z.literal('safety_rule'),
-  data: authoredSafetyRuleSchema,
-});
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -58,8 +52,7 @@ function flattenIssue(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
 }
 
 export function parseItem(source: SourceItem): ParseResult {
-  const schema = source.kind === 'safety_rule' ? authoredSafetyRuleItemSchema : catalogueItemSchema;
-  const result = schema.safeParse(
+  const result = authoredItemSchema.safeParse(
     { kind: source.kind, data: addDerivedFields(source) },
     { reportInput: true },
   );
