@@ -49,7 +49,7 @@ export function checkKeywordRules(submission: Submission): SafetyViolation[] {
   );
 }
 
-/** The transcript for each request to the language model, or null when the phone can decide. */
+/** The body of each request to the language model, or null when the phone can decide. */
 export function planModelRequests(submission: Submission) {
   const { state, transcript } = submission;
   const { node, modelRules, isFollowUp } = getContext(submission);
@@ -59,8 +59,9 @@ export function planModelRequests(submission: Submission) {
     submission,
   ]);
   return {
-    safetyCheckTranscript: isDecided || modelRules.length === 0 ? null : wholeAnswer,
-    intentMatchTranscript: isDecided || isFollowUp ? null : transcript,
+    safetyCheckBody:
+      isDecided || modelRules.length === 0 ? null : { nodeId: node.id, transcript: wholeAnswer },
+    intentMatchBody: isDecided || isFollowUp ? null : { nodeId: node.id, transcript },
   };
 }
 

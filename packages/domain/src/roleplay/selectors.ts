@@ -35,7 +35,7 @@ export function getPhase({ scenario }: RolePlayContent, state: RolePlayState): R
 export function getProgress({ scenario }: RolePlayContent, state: RolePlayState) {
   const completedCount = state.completedTurns.length;
   const turnCount = completedCount + countMainPathTurns(scenario, state.currentTurn.nodeId);
-  return { completedCount, turnNumber: Math.min(completedCount + 1, turnCount), turnCount };
+  return { turnNumber: Math.min(completedCount + 1, turnCount), turnCount };
 }
 
 /** The most likely branch, offered after two misses and only while the last answer is safe. */

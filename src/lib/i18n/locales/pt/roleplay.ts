@@ -1,0 +1,128 @@
+import type { Translation } from '../../translation';
+import type { roleplay as english } from '../en/roleplay';
+
+export const roleplay: Translation<typeof english> = {
+  brief: {
+    role: 'Seu papel',
+    goal: 'Seu objetivo',
+    keyPhrases: 'Frases-chave',
+    turnCount_one: '{{count}} fala',
+    turnCount_other: '{{count}} falas',
+    callsReachNobody:
+      'Uma chamada de emergência de treino não chega a ninguém. Em uma emergência real, use o rádio ou o telefone da sua mina.',
+    locked: 'Pratique no seu nível e depois refaça o teste de nivelamento.',
+    start: 'Começar a simulação',
+    resume: 'Retomar na fala {{turnNumber}} de {{turnCount}}',
+    restart: 'Começar de novo',
+    restartTitle: 'Começar de novo?',
+    restartMessage: 'Você volta para a primeira fala e perde as suas respostas.',
+    restartConfirm: 'Sim, começar de novo',
+  },
+  prompt: {
+    replay: 'Repetir',
+    slow: 'Devagar',
+    translate: 'Traduzir',
+    hidden: 'Ouça a chamada.',
+    showText: 'Ver texto',
+  },
+  task: {
+    title: 'Sua tarefa',
+    followUp: 'Dê a informação que falta em uma frase completa.',
+  },
+  hint: {
+    title: 'Dica',
+    followUp: 'Use estas palavras: “{{words}}”',
+  },
+  suggestion: 'Você quis dizer isto? Toque para enviar.',
+  modelPhrase: 'Frase modelo',
+  answer: {
+    checking: 'Verificando a sua resposta',
+    corrected: 'Corrigido. Muito bem.',
+    practiced: 'Esse é o jeito seguro',
+    unmatched: 'Não deu para entender. Use outras palavras.',
+    repeat_requested: 'Isso: pergunte, não adivinhe',
+  },
+  safety: {
+    error: 'Erro de segurança',
+    recorded: 'Erro de segurança registrado',
+    reasons: {
+      missing: 'Isso faltou na sua resposta.',
+      negated: '“{{quote}}” diz o contrário do que é preciso.',
+      uncertain: '“{{quote}}” é uma suposição, não um fato.',
+      incomplete_action: '“{{quote}}” significa que ainda não foi feito.',
+      value_mismatch: 'Você disse “{{quote}}”, mas é “{{expectedValue}}”.',
+      unsafe_action: '“{{quote}}” não é seguro aqui.',
+      unsafe_answer: 'A sua resposta não é segura aqui.',
+    },
+    alsoFix: 'Corrija também',
+    completePhrase: 'Complete esta frase',
+    retryCount: 'Nova tentativa {{retryNumber}} de {{maxRetryCount}}',
+    noRetriesLeft: 'Sem tentativas: −{{penalty}} pontos',
+    sayCorrectly: 'Falar corretamente',
+    practiceInstruction: 'Repita a frase modelo. Não vale nota.',
+  },
+  radio: {
+    callSign: 'Você: {{callSign}}',
+    options: 'Opções do rádio',
+    squelch: {
+      title: 'Bipes do rádio',
+      description: 'Antes e depois de cada chamada',
+    },
+    noise: {
+      title: 'Ruído de fundo',
+      description: 'Mais difícil de ouvir, como em um turno real',
+    },
+    listenOnly: {
+      title: 'Só ouvir',
+      description: 'Esconde o texto de cada nova chamada',
+    },
+    passed: {
+      radio_call_sign: 'Indicativo',
+      radio_message: 'Mensagem',
+      radio_over: 'Over',
+    },
+    failed: {
+      radio_call_sign: 'Corrija o indicativo',
+      radio_message: 'Corrija a mensagem',
+      radio_over: 'Falta “over”',
+    },
+  },
+  report: {
+    title: 'Seu relatório',
+    filledCount: '{{filledCount}} de {{fieldCount}}',
+    empty: 'Falta dizer',
+    scene: 'Cena',
+    sceneTitle: 'O que você vê',
+  },
+  board: {
+    updateCount_one: '{{count}} mudança',
+    updateCount_other: '{{count}} mudanças',
+    statuses: {
+      available: 'Disponível',
+      assigned: 'Designado',
+      running: 'Operando',
+      done: 'Concluído',
+      waiting: 'Aguardando',
+      resting: 'Em descanso',
+      isolated: 'Isolado',
+      out_of_service: 'Fora de serviço',
+      no_entry: 'Não entre',
+      missing: 'Faltando',
+    },
+  },
+  ending: {
+    title: 'Simulação concluída',
+    openScorecard: 'Ver meu resultado',
+  },
+  singleTurn: {
+    passed: 'Resposta segura na primeira tentativa.',
+    failed: 'Esta fala vai voltar para você acertar de primeira.',
+  },
+  leave: {
+    title: 'Sair da simulação?',
+    saved: 'As respostas que você enviou estão salvas. Você pode retomar desta fala.',
+    notStarted: 'Você ainda não enviou uma resposta. Pode voltar quando quiser.',
+    confirm: 'Sair',
+    cancel: 'Continuar praticando',
+  },
+};
