@@ -1,38 +1,47 @@
-import type { SafetyRule, SynonymGroup } from '../safety';
-import { extractStems } from './features';
+import { checkSafetyRules, type SafetyRule, type SynonymGroup } from '../safety';
+import { rankBranches } from './rank-branches';
 import { isRepeatRequest, REQUEST_REPEAT_INTENT } from './repeat-request';
+import { calculateTopicRelevance } from './topic-relevance';
 import type { IntentNode } from './types';
+
+const MIN_TOPIC_RELEVANCE = 0.45;
+/** A closer call is a miss, because a wrong branch confuses the learner more than a hint does. */
+const MIN_BRANCH_MARGIN = 0.5;
 
 interface IntentInput {
   transcript: string;
   node: IntentNode;
+  /** The node's safety rules. */
   rules: readonly SafetyRule[];
   synonymGroups: readonly SynonymGroup[];
 }
 
-function rankBranches({ transcript, node }: Omit<IntentInput, 'rules'>) {
-  const stems = [...extractStems(transcript, node)];
-  return node.branches
-    .map(({ intent, examples }, index) => {
-      const texts = index === 0 ? [...examples, node.modelPhrase] : examples;
-      const scores = texts
-        .map((text) => extractStems(text, node))
-        .map(
-          (exampleStems) =>
-            stems.filter((stem) => exampleStems.has(stem)).length /
-            Math.sqrt(stems.length * exampleStems.size || 1),
-        );
-      return { intent, score: Math.max(...scores) };
-    })
-    .reduce((best, branch) => (branch.score > best.score ? branch : best));
+/** A node's life-critical requirements define its topic better than its examples' words do. */
+function isOnTopic({ transcript, node, rules, synonymGroups }: IntentInput): boolean {
+  const requiredRules = rules.filter(
+    ({ detector, severity }) => detector === 'keyword_required' && severity === 'life_critical',
+  );
+  if (requiredRules.length === 0) {
+    return calculateTopicRelevance(transcript, node) >= MIN_TOPIC_RELEVANCE;
+  }
+  const violations = checkSafetyRules({
+    transcript,
+    rules: requiredRules,
+    synonymGroups,
+    values: node.values,
+  });
+  return violations.length < requiredRules.length;
 }
 
-export function findMostLikelyIntent(input: Omit<IntentInput, 'rules'>): string {
-  return rankBranches(input).intent;
+export function findMostLikelyIntent(transcript: string, node: IntentNode): string | null {
+  return rankBranches(transcript, node)[0]?.intent ?? null;
 }
 
+/** A branch's intent, `REQUEST_REPEAT_INTENT`, or null for an off-topic or ambiguous answer. */
 export function matchIntent(input: IntentInput): string | null {
-  if (isRepeatRequest(input.transcript, input.node)) return REQUEST_REPEAT_INTENT;
-  const { intent, score } = rankBranches(input);
-  return score >= 0.25 ? intent : null;
+  const { transcript, node } = input;
+  if (isRepeatRequest(transcript, node)) return REQUEST_REPEAT_INTENT;
+  const [best, second] = rankBranches(transcript, node);
+  if (!best || !isOnTopic(input)) return null;
+  return !second || best.score - second.score >= MIN_BRANCH_MARGIN ? best.intent : null;
 }

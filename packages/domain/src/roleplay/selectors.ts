@@ -46,7 +46,6 @@ export function findSuggestion(content: RolePlayContent, state: RolePlayState) {
   }
   const node = getAnswerNode(content.scenario, state.currentTurn.nodeId);
   const transcript = misses.map((miss) => miss.transcript).join('\n');
-  const intent = findMostLikelyIntent({ transcript, node, synonymGroups: content.synonymGroups });
-  const [text = node.modelPhrase] = getBranch(node, intent).examples;
-  return { intent, text };
+  const { intent, examples } = getBranch(node, findMostLikelyIntent(transcript, node));
+  return { intent, text: examples[0] ?? node.modelPhrase };
 }
