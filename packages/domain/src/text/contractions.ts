@@ -44,6 +44,7 @@ function isContraction(source: string, tokens: readonly Token[], index: number):
   const next = /[.,;:!?]/.test(getSeparator(source, tokens, index + 1))
     ? ''
     : getText(tokens, index + 1);
+  if (next === '') return false;
   if (text === 'its') return !BEFORE_POSSESSIVE.has(previous) && next !== 'own';
   if (text === 'were') {
     return (isInitial || BEFORE_SUBJECT.has(previous)) && !['you', 'they', 'there'].includes(next);

@@ -1,0 +1,137 @@
+import { createWordSet, getText, type TextSpan } from '../../text';
+import { isBaseVerb, isIngForm } from '../english/verbs';
+import { FUNCTION_WORDS } from '../english/word-classes';
+import {
+  findHearsay,
+  findHedge,
+  findIntentionIndex,
+  findReportIndex,
+  findSubordinator,
+  isQuestion,
+} from './clause-moods';
+import { findNegations, type Negation } from './find-negations';
+import { hasVerb } from './split-clauses';
+import { createPhraseList, getSpan, hasPhrase, hasWord, type Word } from './words';
+
+export interface Clause {
+  index: number;
+  sentenceIndex: number;
+  words: ScopedWord[];
+  hasVerb: boolean;
+  subordinator: string | null;
+  isQuestion: boolean;
+  hedge: TextSpan | null;
+  hearsay: TextSpan | null;
+  /** The "if" clause that this clause depends on. */
+  condition: Clause | null;
+}
+
+export interface ScopedWord extends Word {
+  index: number;
+  clause: Clause;
+  negation: Negation | null;
+  isIntended: boolean;
+  isReported: boolean;
+}
+
+export interface Answer {
+  words: readonly ScopedWord[];
+  clauses: readonly Clause[];
+}
+
+const COURTESY_CONDITIONS =
+  createPhraseList(`if you want, if you like, if you can, if possible, if needed,
+  if necessary, if that is okay, if you do not mind, if you need, if you ask me, if i have to`);
+const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask');
+const ALTERNATIVE_WORDS = createWordSet('or nor');
+
+/** Whether `words` add a second verb to the previous clause: "I will not go in | and get it". */
+function continuesPredicate(words: readonly Word[], previous: ScopedWord): boolean {
+  const isListItem =
+    words[0]?.pause === 'comma' &&
+    isBaseVerb(getText(words, 0)) &&
+    (hasWord(words, ALTERNATIVE_WORDS) || (words.length === 1 && isBaseVerb(previous.text)));
+  const verb = getText(words, 1);
+  return (
+    isListItem ||
+    (getText(words, 0) === 'and' && !words[0]?.pause && (isBaseVerb(verb) || isIngForm(verb)))
+  );
+}
+
+function createClause(words: readonly Word[], previous: ScopedWord | undefined): Clause {
+  const parent = previous && continuesPredicate(words, previous) ? previous : undefined;
+  const clause: Clause = {
+    index: (previous?.clause.index ?? -1) + 1,
+    sentenceIndex: (previous?.clause.sentenceIndex ?? 0) + (words[0]?.pause === 'sentence' ? 1 : 0),
+    words: [],
+    hasVerb: hasVerb(words),
+    subordinator: findSubordinator(words) ?? parent?.clause.subordinator ?? null,
+    isQuestion: parent ? parent.clause.isQuestion : isQuestion(words),
+    hedge: getSpan(findHedge(words)) ?? parent?.clause.hedge ?? null,
+    hearsay: getSpan(findHearsay(words)),
+    condition: null,
+  };
+  const negations = findNegations(
+    words,
+    parent?.negation ? { ...parent.negation, kind: 'ambiguous' } : null,
+  );
+  const intentionIndex = parent?.isIntended ? 0 : findIntentionIndex(words);
+  const reportIndex = parent?.isReported ? 0 : findReportIndex(words);
+  clause.words = words.map((word, offset) => ({
+    ...word,
+    index: (previous?.index ?? -1) + 1 + offset,
+    clause,
+    negation: negations[offset] ?? null,
+    isIntended: intentionIndex >= 0 && offset >= intentionIndex,
+    isReported: reportIndex >= 0 && offset >= reportIndex,
+  }));
+  return clause;
+}
+
+/** A clause that is only a hedge ("I think", "maybe") qualifies its neighbor. */
+function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause | undefined): void {
+  const { hedge } = clause;
+  if (!hedge) return;
+  const isBare = clause.words.every(
+    (word) => FUNCTION_WORDS.has(word.text) || (word.start >= hedge.start && word.end <= hedge.end),
+  );
+  if (!isBare || next?.subordinator) return;
+  const opensSentence = previous?.sentenceIndex !== clause.sentenceIndex;
+  const target =
+    opensSentence && next?.sentenceIndex === clause.sentenceIndex && next.hasVerb ? next : previous;
+  if (target) target.hedge ??= hedge;
+}
+
+/** The main clause of the subordinate `clause`, which may come before or after it. */
+export function findMainClause(clauses: readonly Clause[], clause: Clause): Clause | undefined {
+  const [previous, next] = [clauses[clause.index - 1], clauses[clause.index + 1]].map((neighbor) =>
+    neighbor?.sentenceIndex === clause.sentenceIndex ? neighbor : undefined,
+  );
+  const isCoordinated = ({ words }: Clause) =>
+    ['and', 'but', 'so', 'because'].includes(getText(words, 0));
+  if (!previous?.hasVerb || isCoordinated(clause)) return next ?? previous;
+  const isAttachedToPrevious = !clause.words[0]?.pause && Boolean(next?.words[0]?.pause);
+  return !next?.hasVerb || isCoordinated(next) || isAttachedToPrevious ? previous : next;
+}
+
+function attachCondition(clauses: readonly Clause[], clause: Clause): void {
+  if (
+    clause.subordinator !== 'if' ||
+    (clause.words.length <= 5 && hasPhrase(clause.words, COURTESY_CONDITIONS))
+  )
+    return;
+  const main = findMainClause(clauses, clause);
+  const previousText = clauses[clause.index - 1]?.words.at(-1)?.text ?? '';
+  if (main && !INDIFFERENCE_WORDS.has(previousText)) main.condition = clause;
+}
+
+/** Marks what is negated, guessed, hearsay, intended, reported, asked or conditional. */
+export function annotateScopes(clauseWords: readonly (readonly Word[])[]): Answer {
+  const clauses: Clause[] = [];
+  for (const words of clauseWords) clauses.push(createClause(words, clauses.at(-1)?.words.at(-1)));
+  for (const clause of clauses) {
+    shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
+    attachCondition(clauses, clause);
+  }
+  return { clauses, words: clauses.flatMap((clause) => clause.words) };
+}

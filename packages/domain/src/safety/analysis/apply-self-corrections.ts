@@ -1,0 +1,115 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import { FUNCTION_WORDS } from '../english/word-classes';
+import {
+  createPhraseList,
+  hasPhrase,
+  hasWord,
+  measurePhrase,
+  readSegment,
+  type Word,
+} from './words';
+
+const MARKER_PARTS = createPhraseList(`no, sorry, wait, actually, oops, correction, i mean, i meant,
+  scratch that, cancel that, disregard that, make that, that is wrong, my mistake`);
+/** These always retract something. */
+const EXPLICIT_MARKERS = createPhraseList(
+  'correction, scratch that, cancel that, disregard that, no wait that is wrong',
+);
+/** These also occur in refusals, so they retract only words that the speaker then restates. */
+const RESTART_MARKERS =
+  createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
+  actually no, no actually, make that, my mistake`);
+const APOLOGIES = createWordSet('sorry oops');
+const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
+const MAX_RETRACTED_LENGTH = 8;
+const MAX_RESTATED_LENGTH = 6;
+
+function readMarker(words: readonly Word[], index: number): Word[] {
+  let end = index;
+  let length = measurePhrase(words, end, MARKER_PARTS);
+  while (length > 0 && end - index < MAX_RETRACTED_LENGTH) {
+    end += length;
+    length = measurePhrase(words, end, MARKER_PARTS);
+  }
+  return words.slice(index, end);
+}
+
+/** The words of `words` from the last punctuation mark. */
+function takeLastSegment(words: readonly Word[]): Word[] {
+  return words.slice(Math.max(0, words.map((word) => word.pause !== null).lastIndexOf(true)));
+}
+
+/** The retracted words of "bench 15, sorry, bench 50" and of "18 ppm, sorry, 80". */
+function findReplacedValue(said: readonly Word[], restated: readonly Word[]): Word[] {
+  const restatedIndex = restated.slice(0, 3).findIndex((word) => isNumber(word.text));
+  const lastIndex = said.map((word) => isNumber(word.text)).lastIndexOf(true);
+  if (restatedIndex < 0 || lastIndex < 0 || said.length - lastIndex > 3) return [];
+  const isTime =
+    isNumber(getText(said, lastIndex - 1)) && isNumber(getText(restated, restatedIndex + 1));
+  const saidIndex = isTime ? lastIndex - 1 : lastIndex;
+  const label = getText(restated, restatedIndex - 1);
+  if (restatedIndex > 0 && label !== getText(said, saidIndex - 1)) return [];
+  return said.slice(restatedIndex > 0 ? saidIndex - 1 : saidIndex);
+}
+
+/** The retracted words of "east dump, sorry, west dump": both phrases end with the same word. */
+function findReplacedPhrase(segment: readonly Word[], restated: readonly Word[]): Word[] {
+  const lastText = getText(segment, segment.length - 1);
+  const isRestated = restated.slice(1, 4).some((word) => word.text === lastText);
+  return isRestated && !FUNCTION_WORDS.has(lastText) ? segment.slice(-2) : [];
+}
+
+/** The retracted words of "I will put, I mean, I have put": both start with the same word. */
+function findRestart(segment: readonly Word[], restated: readonly Word[]): Word[] {
+  const index = segment.map((word) => word.text).lastIndexOf(getText(restated, 0));
+  return index < 0 ? [] : segment.slice(index);
+}
+
+function isSameStatement(retracted: readonly Word[], restated: readonly Word[]): boolean {
+  const contentTexts = retracted
+    .map((word) => word.text)
+    .filter((text) => !FUNCTION_WORDS.has(text));
+  return contentTexts.length === 0 || hasWord(restated, new Set(contentTexts));
+}
+
+/** The suffix of `said` that `marker` and the `restated` words withdraw. */
+function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
+  const isExplicit = hasPhrase(marker, EXPLICIT_MARKERS);
+  const canRestart = isExplicit || hasPhrase(marker, RESTART_MARKERS);
+  if (!canRestart && !hasWord(marker, APOLOGIES)) return [];
+
+  const value = findReplacedValue(said, restated);
+  if (value.length > 0) return value;
+  const segment = takeLastSegment(said);
+  const restart = canRestart ? findRestart(segment, restated) : [];
+  const isRephrased = isExplicit || marker.some((word) => word.text.startsWith('mean'));
+  if (restart.length > 0 && (isRephrased || isSameStatement(restart, restated))) return restart;
+  const phrase = findReplacedPhrase(segment, restated);
+  if (phrase.length > 0 || !canRestart) return phrase;
+
+  const agreementIndex = said.findIndex((word) => AGREEMENTS.has(word.text));
+  if (agreementIndex < 0 && !isExplicit) return [];
+  const statement = agreementIndex < 0 ? segment : said.slice(agreementIndex);
+  // In unpunctuated speech the call sign precedes the retracted statement and must be kept.
+  return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
+}
+
+/** Removes what the speaker withdrew: "bench 15, correction, bench 50" becomes "bench 50". */
+export function applySelfCorrections(words: readonly Word[]): Word[] {
+  const output: Word[] = [];
+  let nextIndex = 0;
+  words.forEach((word, index) => {
+    if (index < nextIndex) return;
+    const marker = readMarker(words, index);
+    const markerEnd = index + marker.length;
+    const restated = readSegment(words, markerEnd, MAX_RESTATED_LENGTH);
+    const retracted = findRetracted(output.slice(-MAX_RETRACTED_LENGTH), marker, restated);
+    if (retracted[0] && restated[0]) {
+      output.splice(-retracted.length, Infinity, { ...restated[0], pause: retracted[0].pause });
+      nextIndex = markerEnd + 1;
+    } else {
+      output.push(word);
+    }
+  });
+  return output;
+}

@@ -1,0 +1,129 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import { isIngForm, isPastForm } from '../english/verbs';
+import {
+  AUXILIARIES,
+  COORDINATORS,
+  INTERJECTIONS,
+  MODALS,
+  PERSONAL_PRONOUNS,
+  SUBORDINATORS,
+} from '../english/word-classes';
+import { COMPOUND_SUBORDINATORS, QUESTION_WORDS } from './split-clauses';
+import {
+  createPhraseList,
+  findListedPhrase,
+  hasPhrase,
+  hasWord,
+  measurePhrase,
+  type Word,
+} from './words';
+
+const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
+  might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
+  not certain, unsure, pretty sure, fairly sure, almost sure, more or less`);
+const OPINIONS = createPhraseList('think, thought, believe, reckon');
+const OBLIGATIONS = createPhraseList(
+  'should, must, need, needs, have to, has to, better, ought, too, not think',
+);
+const SEQUENCE_WORDS = createWordSet('first before until');
+const HEARSAY =
+  createPhraseList(`should be, should have, should of, must be, must have, supposed to, meant to, ought to, apparently,
+  seems, seem, looks, appears, said, says, told me, told us, i heard, was told, usually, normally, yesterday, last week`);
+const INTENTIONS =
+  createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
+  need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, ready to, please`);
+const NON_INTENTIONS = createPhraseList('can see, can confirm, can tell, can check, can not');
+const FUTURE_TIMES = createPhraseList(
+  'in a minute, in a moment, in a second, in a sec, in a bit, soon, shortly, later, tomorrow',
+);
+/** The speaker reports a past act or another person's demand, and does not propose it. */
+const REPORTS =
+  createPhraseList(`was, were, did, had to, tried to, wanted to, almost, nearly, told me, told us,
+  asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want to, plan says`);
+const REQUESTS = createPhraseList(
+  'can you, could you, will you, would you, can someone, can somebody, why do not',
+);
+const INVERTED_SUBJECTS = new Set([
+  ...PERSONAL_PRONOUNS,
+  ...createWordSet('there anyone anybody someone somebody everyone'),
+]);
+
+function dropLeadIn(clause: readonly Word[]): Word[] {
+  const index = clause.findIndex(
+    ({ text }) =>
+      !COORDINATORS.has(text) && !INTERJECTIONS.has(text) && !['only', 'just', 'or'].includes(text),
+  );
+  return index < 0 ? [] : clause.slice(index);
+}
+
+/** The words that make `clause` a guess. "I think we must stop" is an opinion, not a guess. */
+export function findHedge(clause: readonly Word[]): Word[] {
+  const guess = findListedPhrase(clause, GUESSES);
+  if (guess.length > 0) return guess;
+  const texts = clause.map((word) => word.text);
+  if (/\b(not|no) know$/.test(texts.join(' '))) return clause.slice(-4);
+  const index = texts.indexOf('should');
+  const isExpectation =
+    texts[index + 1] === 'be' &&
+    !isPastForm(getText(clause, index + 2)) &&
+    !isIngForm(getText(clause, index + 2));
+  if (index >= 0 && isExpectation && !hasWord(clause, SEQUENCE_WORDS))
+    return clause.slice(index, index + 2);
+  const [opinion] = findListedPhrase(clause, OPINIONS);
+  if (!opinion || hasPhrase(clause, OBLIGATIONS)) return [];
+  const opinionIndex = clause.indexOf(opinion);
+  return clause.slice(Math.max(0, opinionIndex - 1), opinionIndex + 1);
+}
+
+/** The words that show that the speaker did not check the fact: "it is supposed to be locked". */
+export function findHearsay(clause: readonly Word[]): Word[] {
+  return findListedPhrase(clause, HEARSAY);
+}
+
+/** The conjunction that makes `clause` a condition or a time: "if", "until", "after". */
+export function findSubordinator(clause: readonly Word[]): string | null {
+  const core = dropLeadIn(clause);
+  const [first, second] = [getText(core, 0), getText(core, 1)];
+  if (measurePhrase(core, 0, COMPOUND_SUBORDINATORS) > 0) return second === 'soon' ? 'once' : 'if';
+  const meansAfterwards = first === 'after' && (second === 'that' || hasWord(core, MODALS));
+  return SUBORDINATORS.has(first) && !meansAfterwards ? first : null;
+}
+
+/** "Can you call the medic?" is an instruction, so it is not a question here. */
+export function isQuestion(clause: readonly Word[]): boolean {
+  const core = dropLeadIn(clause);
+  if (measurePhrase(core, 0, REQUESTS) > 0) return false;
+  if (clause.at(-1)?.isBeforeQuestionMark) return true;
+  const [first, second] = [getText(core, 0), getText(core, 1)];
+  if (QUESTION_WORDS.has(first))
+    return (
+      first !== 'which' &&
+      first !== 'who' &&
+      (AUXILIARIES.has(second) || ['about', 'time', 'many', 'long'].includes(second))
+    );
+  if (!AUXILIARIES.has(first)) return false;
+  if (first === 'do' || first === 'have') return ['i', 'we', 'you', 'they'].includes(second);
+  // Learners omit "it" ("is dangerous"), so only a definite subject shows an inversion.
+  const hasDefiniteSubject = (second === 'the' || isNumber(getText(core, 2))) && core.length > 3;
+  return INVERTED_SUBJECTS.has(second) || (hasDefiniteSubject && core[0]?.pause === 'sentence');
+}
+
+/** The index from which `clause` describes an intention or an unfinished act, or -1. */
+export function findIntentionIndex(clause: readonly Word[]): number {
+  if (hasPhrase(clause, FUTURE_TIMES)) return 0;
+  return clause.findIndex((word, index) => {
+    const isProgressive =
+      isIngForm(word.text) &&
+      (index === 0 || ['am', 'are', 'just'].includes(getText(clause, index - 1)));
+    return (
+      isProgressive ||
+      (measurePhrase(clause, index, INTENTIONS) > 0 &&
+        measurePhrase(clause, index, NON_INTENTIONS) === 0)
+    );
+  });
+}
+
+/** The index from which `clause` reports a past act or another person's demand, or -1. */
+export function findReportIndex(clause: readonly Word[]): number {
+  return clause.findIndex((_, index) => measurePhrase(clause, index, REPORTS) > 0);
+}

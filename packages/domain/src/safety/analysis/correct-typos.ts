@@ -1,0 +1,80 @@
+import { getText, isNumber } from '../../text';
+import { COMMON_WORDS } from '../english/common-words';
+import { isBaseVerb, listBaseForms, STATIVE_VERBS } from '../english/verbs';
+import { FUNCTION_WORDS } from '../english/word-classes';
+import type { Word } from './words';
+
+const MIN_TARGET_LENGTH = 5;
+/** Below this length, one substituted letter usually gives another real word. */
+const MIN_SUBSTITUTION_LENGTH = 6;
+const MAX_SPELLED_LENGTH = 4;
+
+function isTypoOf(text: string, target: string): boolean {
+  const lengthDifference = text.length - target.length;
+  if (Math.abs(lengthDifference) > 1 || text[0] !== target[0]) return false;
+  let index = 1;
+  while (index < text.length && text[index] === target[index]) index += 1;
+  const rest = text.slice(index);
+  const targetRest = target.slice(index);
+  const isTransposed = rest === targetRest.charAt(1) + targetRest.charAt(0) + targetRest.slice(2);
+  if (isTransposed) return target.length >= MIN_TARGET_LENGTH - 1;
+  // A final "d" or "r" changes the meaning: isolate and isolated, drive and driver.
+  const changesSuffix = /^[dr]?$/.test(rest) && /^[dr]?$/.test(targetRest);
+  if (target.length < MIN_TARGET_LENGTH || changesSuffix) return false;
+  if (lengthDifference > 0) return rest.slice(1) === targetRest;
+  if (lengthDifference < 0) return rest === targetRest.slice(1);
+  return target.length >= MIN_SUBSTITUTION_LENGTH && rest.slice(1) === targetRest.slice(1);
+}
+
+function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
+  return listBaseForms(text).some(
+    (form) =>
+      vocabulary.has(form) ||
+      FUNCTION_WORDS.has(form) ||
+      COMMON_WORDS.has(form) ||
+      STATIVE_VERBS.has(form) ||
+      isBaseVerb(form),
+  );
+}
+
+function correctWord(text: string, vocabulary: ReadonlySet<string>): string {
+  if (text.length < 4 || isNumber(text) || isKnownWord(text, vocabulary)) return text;
+  if (text.endsWith('in') && isKnownWord(`${text}g`, vocabulary)) return `${text}g`;
+  const suffix = /(ing|s)$/.exec(text)?.[0] ?? '';
+  for (const target of vocabulary) {
+    if (target[0] !== text[0]) continue;
+    if (isTypoOf(text, target)) return target;
+    const inflected = (suffix === 'ing' ? target.replace(/e$/, '') : target) + suffix;
+    if (target.length >= 4 && isTypoOf(text, inflected)) return inflected;
+  }
+  return text;
+}
+
+/** Joins an abbreviation that was spelled out: "c o" becomes "co". */
+function joinSpelledLetters(words: readonly Word[], vocabulary: ReadonlySet<string>): Word[] {
+  const output: Word[] = [];
+  let nextIndex = 0;
+  words.forEach((word, index) => {
+    if (index < nextIndex) return;
+    let joined = word;
+    let letters = '';
+    for (let end = index; end < index + MAX_SPELLED_LENGTH; end += 1) {
+      const letter = words[end];
+      if (!letter || !/^[a-z]$/.test(getText(words, end))) break;
+      letters += letter.text;
+      if (!vocabulary.has(letters)) continue;
+      joined = { ...word, text: letters, end: letter.end };
+      nextIndex = end + 1;
+    }
+    output.push(joined);
+  });
+  return output;
+}
+
+/** Replaces each unknown word with the word of `vocabulary` that is one edit away. */
+export function correctTypos(words: readonly Word[], vocabulary: ReadonlySet<string>): Word[] {
+  return joinSpelledLetters(words, vocabulary).map((word) => ({
+    ...word,
+    text: correctWord(word.text, vocabulary),
+  }));
+}

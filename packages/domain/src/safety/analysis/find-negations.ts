@@ -1,0 +1,153 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import { isBaseVerb, isIngForm, isPossibleVerb, listBaseForms } from '../english/verbs';
+import {
+  AUXILIARIES,
+  BE_FORMS,
+  COORDINATORS,
+  FUNCTION_WORDS,
+  INTERJECTIONS,
+  MODALS,
+  NEGATORS,
+  PARTICLES,
+} from '../english/word-classes';
+import { createPhraseList, findListedPhrase, hasWord, measurePhrase, type Word } from './words';
+
+export interface Negation {
+  negator: Word;
+  /**
+   * `ambiguous`: "no call the medic" may mean "No, call" or "do not call".
+   * `optional`: "you do not have to enter" forbids nothing.
+   */
+  kind: 'plain' | 'ambiguous' | 'optional';
+  /** The word that narrows a prohibition and so permits the act: "do not drive it fast". */
+  qualifier: Word | null;
+}
+
+/** A second negation with one of these cancels the first: "do not forget the permit". */
+const CANCELLING_NEGATORS =
+  createPhraseList(`without, forget, forgot, skip, skipped, skipping, refuse,
+  refusing, avoid, avoiding, prevent, failed to, unable, instead of, rather than`);
+const PROHIBITIVE_WORDS = createWordSet(
+  'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid',
+);
+const CESSATION_VERBS = createWordSet('stop stops stopped stopping quit');
+/** Predicates that deny their subject: "a permit is not needed". */
+const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no necessary, not required,
+  not done, not been done, not completed, not allowed, not permitted, not possible, not an option,
+  not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
+  out of the question, against the rules`);
+const WARNING_PREDICATES = createPhraseList('not safe, not worth, bad idea, not my job');
+const HARM_WORDS = createWordSet(`kill killed die hurt injure paralyse paralyze worse damage explode
+  cause harm suicide`);
+const QUALIFIERS = createPhraseList(
+  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long',
+);
+const SCOPE_BREAKS = createWordSet('with near due');
+/** The negated predicate is complete after one of these. */
+const SCOPE_ENDS = createWordSet('it him there here clear yet anything');
+const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
+const OBJECT_CONTROL_VERBS = createWordSet(
+  'let letting allow want make have got get leave keep think',
+);
+
+function isNegatorAt(clause: readonly Word[], index: number): boolean {
+  const [text, next] = [getText(clause, index), getText(clause, index + 1)];
+  if (text === 'not')
+    return !['just', 'only'].includes(next) || MODALS.has(getText(clause, index - 1));
+  if (text === 'no')
+    return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
+  if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
+  if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
+  if (CESSATION_VERBS.has(text)) {
+    return (
+      next === 'work' || clause.slice(index + 1, index + 4).some((word) => isIngForm(word.text))
+    );
+  }
+  return NEGATORS.has(text) || measurePhrase(clause, index, CANCELLING_NEGATORS) > 0;
+}
+
+/** Whether the word at `index` could open a reply: only a call sign or interjections precede it. */
+export function isReplyPosition(clause: readonly Word[], index: number): boolean {
+  const previous = getText(clause, index - 1);
+  return index === 0 || isNumber(previous) || previous === 'here' || INTERJECTIONS.has(previous);
+}
+
+function classifyNegation(clause: readonly Word[], index: number): Negation['kind'] {
+  const [next, second] = [getText(clause, index + 1), getText(clause, index + 2)];
+  if (next === 'have' && second === 'to') return 'optional';
+  if (getText(clause, index) !== 'no' || !isReplyPosition(clause, index)) return 'plain';
+  if (next === 'need' || next === '1') return 'plain';
+  const startsStatement =
+    AUXILIARIES.has(second) || isNumber(second) || ['first', 'still'].includes(second);
+  return isBaseVerb(next) || startsStatement ? 'ambiguous' : 'plain';
+}
+
+function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
+  const text = getText(clause, index);
+  const isBareNounPhrase =
+    getText(clause, negatorIndex) === 'no' &&
+    index === negatorIndex + 1 &&
+    !AUXILIARIES.has(getText(clause, negatorIndex - 1));
+  if (isBareNounPhrase)
+    return (
+      !isPossibleVerb(text) &&
+      !AUXILIARIES.has(text) &&
+      !['1', 'more', 'longer', 'way'].includes(text)
+    );
+  return (
+    SCOPE_ENDS.has(text) &&
+    !SCOPE_CONTINUATIONS.has(getText(clause, index + 1)) &&
+    !OBJECT_CONTROL_VERBS.has(getText(clause, index - 1)) &&
+    !(text === 'yet' && negatorIndex > 0)
+  );
+}
+
+/** The word that denies the words before it: "entering is prohibited", "moving him could kill". */
+function findDenyingPredicate(clause: readonly Word[]): Word | undefined {
+  const denial = findListedPhrase(clause, DENYING_PREDICATES).find(
+    (word) => !BE_FORMS.has(word.text),
+  );
+  if (denial) return denial;
+  const head = clause.find(
+    (word) => !COORDINATORS.has(word.text) && !INTERJECTIONS.has(word.text) && word.text !== 'to',
+  );
+  const hasActionSubject = head && (isIngForm(head.text) || isBaseVerb(head.text));
+  const auxiliaryIndex = clause.findIndex((word) => AUXILIARIES.has(word.text));
+  if (!hasActionSubject || auxiliaryIndex < 1) return undefined;
+  const predicate = clause.slice(auxiliaryIndex);
+  const isHarm = (word: Word) =>
+    hasWord(predicate, MODALS) && listBaseForms(word.text).some((form) => HARM_WORDS.has(form));
+  return (
+    findListedPhrase(predicate, WARNING_PREDICATES)[0] ??
+    predicate.find((word) => PROHIBITIVE_WORDS.has(word.text) || isHarm(word))
+  );
+}
+
+/** The negation that governs each word of `clause`. `inherited` governs it from the start. */
+export function findNegations(
+  clause: readonly Word[],
+  inherited: Negation | null,
+): (Negation | null)[] {
+  const denial = findDenyingPredicate(clause);
+  const denialIndex = denial ? clause.indexOf(denial) : -1;
+  let latest: Negation | null = null;
+  let active = inherited;
+  return clause.map((word, index) => {
+    if (isNegatorAt(clause, index)) {
+      const cancels = !FUNCTION_WORDS.has(word.text) || word.text === 'without';
+      const qualifier = findListedPhrase(clause.slice(index + 2), QUALIFIERS).at(-1) ?? null;
+      const isCancelled = cancels && (word.text === 'without' ? latest : active)?.kind === 'plain';
+      latest = isCancelled
+        ? null
+        : { negator: word, kind: classifyNegation(clause, index), qualifier };
+      active = latest;
+      return null;
+    }
+    if (denial && index < denialIndex) return { negator: denial, kind: 'plain', qualifier: null };
+    if (word.text === 'or') active = latest ?? inherited;
+    if (SCOPE_BREAKS.has(word.text) && active?.negator !== clause[index - 1]) active = null;
+    const negation = active;
+    if (active && endsScope(clause, index, clause.indexOf(active.negator))) active = null;
+    return negation;
+  });
+}

@@ -1,0 +1,65 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import {
+  isBaseVerb,
+  isIngForm,
+  isPastForm,
+  listBaseForms,
+  STATIVE_VERBS,
+  VERBS,
+} from '../english/verbs';
+import {
+  ADVERBS,
+  AUXILIARIES,
+  COORDINATORS,
+  DETERMINERS,
+  FUNCTION_WORDS,
+  INTERJECTIONS,
+  OBJECT_PRONOUNS,
+  PARTICLES,
+} from '../english/word-classes';
+import type { Clause, ScopedWord } from './annotate-scopes';
+import { createPhraseList, findListedPhrase } from './words';
+
+/** The next word is a verb, whether or not the lexicon knows it. */
+const VERB_FRAMES =
+  createPhraseList(`can, could, will, may, might as well, going to, let us, let me, free to,
+  okay to, fine to, alright to, good to, try to, try and`);
+const ACTORS = createWordSet('i we you');
+const OPENING_ADVERBS = createWordSet('meanwhile anyway or');
+
+function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
+  const frameEnd = findListedPhrase(words, VERB_FRAMES).at(-1);
+  if (frameEnd) {
+    const rest = words.slice(words.indexOf(frameEnd) + 1);
+    return getText(rest, 0) === 'try' && ['to', 'and'].includes(getText(rest, 1))
+      ? rest[2]
+      : rest[0];
+  }
+  const [first, second, third] = words;
+  if (!first) return undefined;
+  if (ACTORS.has(first.text)) {
+    if (third && isIngForm(third.text) && ['am', 'are'].includes(getText(words, 1))) return third;
+    return second && isBaseVerb(second.text) && !third?.text.startsWith('no') ? second : undefined;
+  }
+  const next = getText(words, 1);
+  if (AUXILIARIES.has(next) || next === 'not') return undefined;
+  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
+  return VERBS.has(first.text) || hasObject || (isBaseVerb(first.text) && PARTICLES.has(next))
+    ? first
+    : undefined;
+}
+
+/** The verb of the action that `clause` orders, permits or announces. It is found by position. */
+export function findProposedVerb(clause: Clause): ScopedWord | null {
+  if (clause.subordinator) return null;
+  const verb = findCandidate(
+    clause.words.filter(
+      ({ text }) =>
+        ![COORDINATORS, INTERJECTIONS, ADVERBS, OPENING_ADVERBS].some((words) => words.has(text)),
+    ),
+  );
+  if (!verb || verb.negation || verb.isReported || isNumber(verb.text) || isPastForm(verb.text))
+    return null;
+  const isStative = listBaseForms(verb.text).some((form) => STATIVE_VERBS.has(form));
+  return isStative || (FUNCTION_WORDS.has(verb.text) && verb.text !== 'do') ? null : verb;
+}

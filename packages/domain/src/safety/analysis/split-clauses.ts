@@ -1,0 +1,183 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import {
+  isBaseVerb,
+  isClearVerb,
+  isIngForm,
+  isPossibleVerb,
+  NOUN_VERBS,
+  VERBS,
+} from '../english/verbs';
+import {
+  ADVERBS,
+  AUXILIARIES,
+  BE_FORMS,
+  COORDINATORS,
+  DETERMINERS,
+  FUNCTION_WORDS,
+  INDEFINITE_SUBJECTS,
+  INTERJECTIONS,
+  NEGATORS,
+  OBJECT_PRONOUNS,
+  PERSONAL_PRONOUNS,
+  PREPOSITIONS,
+  SUBJECT_PRONOUNS,
+  SUBORDINATORS,
+} from '../english/word-classes';
+import { createPhraseList, hasWord, measurePhrase, readSegment, type Word } from './words';
+
+export const COMPOUND_SUBORDINATORS = createPhraseList('as soon as, as long as, in case');
+export const QUESTION_WORDS = createWordSet('what where who why how which when');
+const LEAD_IN_WORDS = new Set([
+  ...COORDINATORS,
+  ...SUBORDINATORS,
+  ...createWordSet('only even just first now or as soon long in case maybe perhaps probably'),
+]);
+/** The clause after one of these is its object, and stays within its negation or hedge. */
+const COMPLEMENT_HEADS =
+  createPhraseList(`think, thought, believe, guess, reckon, suppose, assume, hope,
+  say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
+  tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
+/** These take an object and a second verb: "let the medics move him". */
+const CAUSATIVE_VERBS = createWordSet('let letting help make need want');
+const VERB_INTRODUCERS = createWordSet('or go come try better rather who');
+const STATE_WORDS = createWordSet('clear safe ready yet');
+/** Bounds the work per word on text with no clause boundary. */
+const MAX_CLAUSE_LENGTH = 30;
+const LOOKAHEAD_LENGTH = 7;
+
+export function hasVerb(clause: readonly Word[]): boolean {
+  return clause.some(({ text }, index) => {
+    const previous = getText(clause, index - 1);
+    if (AUXILIARIES.has(text)) return true;
+    if (PERSONAL_PRONOUNS.has(previous) || NEGATORS.has(previous)) {
+      return isPossibleVerb(text) || STATE_WORDS.has(text);
+    }
+    return !DETERMINERS.has(previous) && (isClearVerb(text) || isVerbAt(clause, index));
+  });
+}
+
+function isVerbAt(words: readonly Word[], index: number): boolean {
+  const next = getText(words, index + 1);
+  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
+  return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
+}
+
+/** Whether `rest` opens with a noun phrase and its auxiliary: "the north ramp is". */
+function startsWithSubject(rest: readonly Word[], previous: string): boolean {
+  const hasDeterminer = DETERMINERS.has(getText(rest, 0));
+  if (!hasDeterminer && (DETERMINERS.has(previous) || isNumber(getText(rest, 0)))) return false;
+  const nounPhrase = rest.slice(hasDeterminer ? 1 : 0);
+  const length = nounPhrase.findIndex((word) => FUNCTION_WORDS.has(word.text));
+  const maxLength = hasDeterminer || isNumber(getText(nounPhrase, 1)) ? 3 : 1;
+  const auxiliary = getText(nounPhrase, length);
+  const isQuestion = PERSONAL_PRONOUNS.has(getText(nounPhrase, length + 1));
+  return (
+    length > 0 &&
+    length <= maxLength &&
+    AUXILIARIES.has(auxiliary) &&
+    auxiliary !== 'do' &&
+    !isQuestion
+  );
+}
+
+function startsWithPronounSubject(rest: readonly Word[], previous: string): boolean {
+  const [text, next] = [getText(rest, 0), getText(rest, 1)];
+  if (SUBJECT_PRONOUNS.has(text) || text === 'nobody' || (text === 'no' && next === '1'))
+    return true;
+  if (!PERSONAL_PRONOUNS.has(text) && !INDEFINITE_SUBJECTS.has(text)) return false;
+  if (CAUSATIVE_VERBS.has(previous) || (previous === 'not' && text.startsWith('every')))
+    return false;
+  if (text === 'you') return AUXILIARIES.has(next) || next === 'no' || isPossibleVerb(next);
+  return AUXILIARIES.has(next) ? next !== 'do' : next.endsWith('s') && isClearVerb(next);
+}
+
+function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
+  const core = clause.filter((word) => !ADVERBS.has(word.text));
+  const previous = getText(core, core.length - 1);
+  const isSubject = core.length === 1 || SUBJECT_PRONOUNS.has(previous) || previous === 'you';
+  if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
+    return (
+      INTERJECTIONS.has(previous) ||
+      isNumber(previous) ||
+      (hasVerb(clause) && !SUBJECT_PRONOUNS.has(previous))
+    );
+  }
+  const isGoverned = [
+    AUXILIARIES,
+    BE_FORMS,
+    NEGATORS,
+    DETERMINERS,
+    PREPOSITIONS,
+    VERB_INTRODUCERS,
+  ].some((words) => words.has(previous));
+  if (isGoverned || isSubject || isBaseVerb(previous) || hasWord(clause, CAUSATIVE_VERBS))
+    return false;
+  if (isNumber(previous) && getText(core, core.length - 2) !== 'no') {
+    return isVerbAt(rest, 0) || isIngForm(getText(rest, 0));
+  }
+  return isVerbAt(rest, 0) && hasVerb(clause) && !BE_FORMS.has(getText(core, 0));
+}
+
+function endsWithComplementHead(clause: readonly Word[]): boolean {
+  const end = clause.length - (getText(clause, clause.length - 1) === 'that' ? 1 : 0);
+  return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
+}
+
+/** Whether the first word of `rest` starts a new clause, with no punctuation to show it. */
+function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
+  const [text, next] = [getText(rest, 0), getText(rest, 1)];
+  const previous = getText(clause, clause.length - 1);
+  const content = clause.filter((word) => !LEAD_IN_WORDS.has(word.text));
+  if (content.length === 0) return false;
+  if (text === 'and') {
+    const conjunct = rest.slice(1).filter((word) => !ADVERBS.has(word.text));
+    const head = getText(conjunct, 0);
+    const isPredicate =
+      isVerbAt(conjunct, 0) || isIngForm(head) || AUXILIARIES.has(head) || NEGATORS.has(head);
+    return isPredicate || (conjunct.length > 0 && startsClause(conjunct, clause));
+  }
+  if (text === 'so') return !BE_FORMS.has(previous) && previous !== 'not' && previous !== 'think';
+  if (text === 'only' || text === 'even') return SUBORDINATORS.has(next);
+  if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return true;
+  if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return true;
+  if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
+  if (endsWithComplementHead(clause)) return false;
+
+  const isInverted =
+    AUXILIARIES.has(previous) && (content.length === 1 || QUESTION_WORDS.has(getText(content, 0)));
+  if (isInverted) return false;
+  if (startsWithPronounSubject(rest, previous)) return true;
+  if (AUXILIARIES.has(text) && PERSONAL_PRONOUNS.has(next) && (next !== 'it' || text === 'is')) {
+    return (
+      ![SUBJECT_PRONOUNS, AUXILIARIES, NEGATORS, PREPOSITIONS].some((words) =>
+        words.has(previous),
+      ) && !hasWord(clause, QUESTION_WORDS)
+    );
+  }
+  const expectsObject = [PREPOSITIONS, AUXILIARIES, NEGATORS].some((words) => words.has(previous));
+  const isGerundSubject = content.length === 1 && isIngForm(previous);
+  if (!expectsObject && !isGerundSubject && hasVerb(clause) && startsWithSubject(rest, previous))
+    return true;
+  return startsWithImperative(rest, clause);
+}
+
+/** Splits at punctuation, conjunctions, subjects and imperatives: speech may have no punctuation. */
+export function splitClauses(words: readonly Word[]): Word[][] {
+  const clauses: Word[][] = [];
+  words.forEach((word, index) => {
+    const clause = clauses.at(-1);
+    const isSignOff = word.text === 'over' && index === words.length - 1;
+    if (
+      !clause ||
+      word.pause ||
+      isSignOff ||
+      clause.length >= MAX_CLAUSE_LENGTH ||
+      startsClause(readSegment(words, index, LOOKAHEAD_LENGTH), clause)
+    ) {
+      clauses.push([word]);
+    } else {
+      clause.push(word);
+    }
+  });
+  return clauses;
+}

@@ -1,0 +1,97 @@
+import {
+  getSeparator,
+  getText,
+  isNumber,
+  normalizeTranscript,
+  type TextSpan,
+  type Token,
+} from '../../text';
+
+export interface Word extends Token {
+  /** The punctuation before the word. */
+  pause: 'comma' | 'sentence' | null;
+  isHyphenated: boolean;
+  isBeforeQuestionMark: boolean;
+}
+
+const SPELLING_VARIANTS = new Map([
+  ['ok', 'okay'],
+  ['okey', 'okay'],
+  ['till', 'until'],
+  ['til', 'until'],
+  ['u', 'you'],
+  ['ya', 'you'],
+  ['pls', 'please'],
+  ['plz', 'please'],
+  ['em', 'them'],
+  ['thru', 'through'],
+]);
+
+function classifyPause(separator: string, previousText: string): Word['pause'] {
+  if (separator === ':' && isNumber(previousText)) return null;
+  const isAbbreviation = /^[a-z]$/.test(previousText);
+  if (/[!?;]/.test(separator) || (separator.includes('.') && !isAbbreviation)) return 'sentence';
+  return /[.,:()–—…+]|\s-|-\s/.test(separator) && separator !== '.' ? 'comma' : null;
+}
+
+/** The normalized tokens of `transcript`, with the punctuation around each. */
+export function readWords(transcript: string): Word[] {
+  const tokens = normalizeTranscript(transcript);
+  return tokens.map((token, index) => {
+    const separator = getSeparator(transcript, tokens, index);
+    return {
+      ...token,
+      text: SPELLING_VARIANTS.get(token.text) ?? token.text,
+      pause: index === 0 ? 'sentence' : classifyPause(separator, getText(tokens, index - 1)),
+      isHyphenated: separator === '-',
+      isBeforeQuestionMark: getSeparator(transcript, tokens, index + 1).includes('?'),
+    };
+  });
+}
+
+export type PhraseList = readonly (readonly string[])[];
+
+/** Longer phrases come first, so that the longest one matches. */
+export function createPhraseList(commaSeparatedPhrases: string): PhraseList {
+  return commaSeparatedPhrases
+    .split(',')
+    .map((phrase) => phrase.trim().split(/\s+/))
+    .sort((first, second) => second.length - first.length);
+}
+
+/** The word count of the phrase that starts at `index`, or 0 when none does. */
+export function measurePhrase(words: readonly Token[], index: number, phrases: PhraseList): number {
+  const phrase = phrases.find((texts) =>
+    texts.every((text, offset) => getText(words, index + offset) === text),
+  );
+  return phrase?.length ?? 0;
+}
+
+/** The words of the first phrase that occurs in `words`, or an empty array. */
+export function findListedPhrase<T extends Token>(words: readonly T[], phrases: PhraseList): T[] {
+  const index = words.findIndex((_, start) => measurePhrase(words, start, phrases) > 0);
+  return index < 0 ? [] : words.slice(index, index + measurePhrase(words, index, phrases));
+}
+
+export function hasPhrase(words: readonly Token[], phrases: PhraseList): boolean {
+  return findListedPhrase(words, phrases).length > 0;
+}
+
+export function hasWord(words: readonly Token[], texts: ReadonlySet<string>): boolean {
+  return words.some((word) => texts.has(word.text));
+}
+
+export function getSpan(words: readonly TextSpan[]): TextSpan | null {
+  if (words.length === 0) return null;
+  return {
+    start: Math.min(...words.map((word) => word.start)),
+    end: Math.max(...words.map((word) => word.end)),
+  };
+}
+
+/** The words from `index` to the next punctuation mark, at most `maxLength` of them. */
+export function readSegment(words: readonly Word[], index: number, maxLength: number): Word[] {
+  const segment = words.slice(index, index + maxLength);
+  const end = segment.findIndex((word, offset) => offset > 0 && word.pause !== null);
+  return end < 0 ? segment : segment.slice(0, end);
+}

@@ -1,0 +1,25 @@
+import { createWordSet } from '../../text';
+
+/** Real words that are one edit from a safety term, and therefore never treated as typos. */
+export const COMMON_WORDS = createWordSet(`blocked clocked looked looking insulated isolator isolate
+  unlocked unblocked clean cleaned cleaning cleaner clearing cleared fired fried tried tyres tires tied
+  timed tiered stared stair stairs starter state stated stray stain steep stoop stope stopes tank thank
+  thanks track trucker trick stuck struck fine fire five flash flesh flashing flashed breach beach
+  branch bunch bleeding blending breeding black broke brace brave cable cabin heard heating healing
+  hearing heads older other outer cover ever every never water waiter later latter leaving living
+  leading leaking learning lever level messing mission mixing mining move movie north worth forth
+  pleasure please pause paste post parts party plant plate place planet police policy remote resort
+  repost right sight short shirt shoot shout shut should shoulder sleep slept slip slope spill still
+  steel stall style stuff staff there three their these those through though thought trough tough
+  watch watching waking walking warning warming wasting wanting writing where were while white whole
+  world would wound word worse horse house hose hours quite quiet quit form from trail trial filed
+  field filled failed fault vault dumb damp dump lamp ramp pump guard guide grade grader greater
+  loaded loader leader ladder manager danger dancer contract contact expect except exist exit
+  diver driver drier river drill grill chance change charge check cheek chock choke carry curry
+  crash crush crack stay stand strand sentry entry center rescue secure secret safer saver
+  sample simple scale shift swift smoke spoke start smart tagged tugged taped tapped tipped
+  topped stepped ticket tools tolls mouth south sound round found bound front frost first fist
+  head hard hand band hold hole hood cold could cloud close loose lose louse lower power tower
+  nurse purse medium media method metal mental meter metre minute permit remit person personal
+  personnel plan plane plain pain paint point raise rinse rise rising risking ready reading
+  reach react resting testing texting toxic unfit unit until week weak wheel wind wire wide`);

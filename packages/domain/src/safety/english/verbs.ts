@@ -1,0 +1,63 @@
+import { createWordSet } from '../../text';
+
+/** Base forms that are rarely nouns, so they can mark an imperative in unpunctuated text. */
+export const VERBS =
+  createWordSet(`add allow approach arrive ask avoid begin bleed bring call cancel
+  carry climb close come confirm continue cut disconnect do drag drive enter evacuate fetch fill find
+  finish fix flush follow forget get give go grab hang hold hop ignore inform inspect install isolate
+  jump keep leave let lift listen locate look loosen make move notify open overtake pass pick press
+  proceed pull push put reach refit release relieve remain remove replace restart retreat retrieve
+  return rinse rub run say see send shut sit skip speak stand stay stop take talk tell tie touch try
+  turn undo unlock use verify wait walk warn wash wear withdraw write`);
+
+/** Base forms that are just as often nouns or adjectives. */
+export const NOUN_VERBS = createWordSet(`barricade blast block bolt bypass change charge check clean
+  clear crack cross delay drain drill drop dump exit fire fit hit hose load lock lower measure mute
+  operate park phone radio raise repair report reset rest reverse roll rope search secure set shoot
+  sign silence sleep start switch tag tape test tip watch weld work help head`);
+
+/** Verbs that describe a state or an event, and so propose no action. */
+export const STATIVE_VERBS =
+  createWordSet(`be have need want like know think understand see hear feel
+  mean believe agree appreciate hope seem die kill hurt injure happen fall collapse explode lose
+  cost matter count belong show read refuse`);
+
+const IRREGULAR_PAST_FORMS =
+  createWordSet(`went gone came got gave took taken made left told said saw
+  seen found kept held ran hung fell stood sat sent brought drove driven done forgot`);
+
+/** `text`, and the words that it may be the plural, third-person or -ing form of. */
+export function listBaseForms(text: string): string[] {
+  if (isIngForm(text)) {
+    const stem = text.slice(0, -3);
+    return [text, stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')];
+  }
+  if (/.{2}ies$/.test(text)) return [text, `${text.slice(0, -3)}y`];
+  if (/(ss|sh|ch|x|o|as)es$/.test(text)) return [text, text.slice(0, -2), text.slice(0, -1)];
+  return /.{2}[^s]s$/.test(text) ? [text, text.slice(0, -1)] : [text];
+}
+
+export function isBaseVerb(text: string): boolean {
+  return VERBS.has(text) || NOUN_VERBS.has(text);
+}
+
+export function isPastForm(text: string): boolean {
+  return /.{2}[^e]ed$/.test(text) || IRREGULAR_PAST_FORMS.has(text);
+}
+
+export function isIngForm(text: string): boolean {
+  return /[aeiouy].*ing$/.test(text) && !/thing$|^(morning|during|heading)$/.test(text);
+}
+
+/** Any form of a verb that is rarely a noun. */
+export function isClearVerb(text: string): boolean {
+  return (
+    isPastForm(text) ||
+    isIngForm(text) ||
+    listBaseForms(text).some((form) => VERBS.has(form) || STATIVE_VERBS.has(form))
+  );
+}
+
+export function isPossibleVerb(text: string): boolean {
+  return isClearVerb(text) || listBaseForms(text).some((form) => NOUN_VERBS.has(form));
+}

@@ -1,0 +1,55 @@
+import { createWordSet } from '../../text';
+
+export const SUBJECT_PRONOUNS = createWordSet('i we he she they');
+export const PERSONAL_PRONOUNS = createWordSet('i we he she they you it');
+export const OBJECT_PRONOUNS = createWordSet('it him her them me us');
+export const INDEFINITE_SUBJECTS = createWordSet(`there this that nobody nothing none neither
+  someone somebody something everyone everybody everything anyone anybody`);
+export const DETERMINERS = createWordSet(`the a an my your his her our their its this that these
+  those any some another every each both`);
+
+export const BE_FORMS = createWordSet('am is are was were be been being');
+export const MODALS = createWordSet('can could will would shall should may might must');
+export const AUXILIARIES = new Set([
+  ...MODALS,
+  ...createWordSet('am is are was were do does did has have had'),
+]);
+
+export const PREPOSITIONS = createWordSet(`to for of at with without from about near under into onto
+  by during before against between behind beside`);
+/** Words that end a phrasal verb ("go in") or start a prepositional phrase ("in the cab"). */
+export const PARTICLES = createWordSet(`in on out off up down back away over through around round
+  past inside outside along across`);
+export const ADVERBS = createWordSet(`just still already also really very quite now please only even
+  all definitely absolutely certainly actually currently immediately quickly simply fully properly
+  completely totally safely always ever first probably maybe gently slowly carefully`);
+
+export const NEGATORS = createWordSet(
+  'not no never nobody nothing none neither nor without hardly barely',
+);
+export const SUBORDINATORS = createWordSet(
+  'if unless until when whenever once after before while whether provided',
+);
+export const COORDINATORS = createWordSet(
+  'and but so because cause cos then otherwise although though however',
+);
+export const INTERJECTIONS = createWordSet(`yes yeah yep yup no nope nah negative okay alright sorry
+  well oh hey hi hello please thanks mate boss sir buddy friend bro chief roger copy`);
+
+export const FUNCTION_WORDS = new Set(
+  [
+    PERSONAL_PRONOUNS,
+    OBJECT_PRONOUNS,
+    INDEFINITE_SUBJECTS,
+    DETERMINERS,
+    BE_FORMS,
+    AUXILIARIES,
+    PREPOSITIONS,
+    PARTICLES,
+    ADVERBS,
+    NEGATORS,
+    SUBORDINATORS,
+    COORDINATORS,
+    INTERJECTIONS,
+  ].flatMap((words) => [...words]),
+);

@@ -1,0 +1,11 @@
+export { checkSafetyRules, type SafetyCheckInput } from './check-safety-rules';
+export { findAssertedSpan } from './find-asserted-span';
+export { listPatternGroupIds, validatePattern } from './pattern/validate-pattern';
+export type {
+  PatternValues,
+  SafetyRule,
+  SafetyViolation,
+  Severity,
+  SynonymGroup,
+  ViolationReason,
+} from './types';

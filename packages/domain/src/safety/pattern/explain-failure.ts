@@ -1,0 +1,77 @@
+import { isNumber } from '../../text';
+import { getSpan } from '../analysis/words';
+import { isPossibleVerb } from '../english/verbs';
+import { FUNCTION_WORDS } from '../english/word-classes';
+import type { RuleFailure } from '../types';
+import { collectDependencies, type Definition } from './definitions';
+import { findModifierMatch, listObjections } from './match-pattern';
+import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
+import { listPhrases, type Pattern } from './parse-pattern';
+import type { Phrase } from './parse-phrase';
+
+/** Occurrences of `value` with another number: "bench 15" for "bench 50". Longest first. */
+function findOtherNumbers(value: Definition, context: MatchContext): Match[] {
+  const numbers = new Set(
+    [...collectDependencies(value.phrases, context.resolve).words].filter(isNumber),
+  );
+  const forms = context.forms.map((wordForms) =>
+    [...wordForms].some(isNumber) ? numbers : wordForms,
+  );
+  return value.phrases
+    .flatMap((phrase) => matchPhrase(phrase, { ...context, forms }))
+    .sort((first, second) => second.length - first.length);
+}
+
+/** Occurrences of `value` with another modifier: "south ramp" for "north ramp". */
+function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
+  const [phrase = []] = value.phrases;
+  if (phrase.length < 2) return [];
+  return matchPhrase(phrase.slice(1), context).flatMap((match) => {
+    const [first] = match;
+    const modifier =
+      first && !first.pause && !isNumber(first.text) && context.answer.words[first.index - 1];
+    return modifier && !FUNCTION_WORDS.has(modifier.text) && !isPossibleVerb(modifier.text)
+      ? [[modifier, ...match]]
+      : [];
+  });
+}
+
+function listAbsentValues(pattern: Pattern, context: MatchContext): Definition[] {
+  return collectDependencies(listPhrases(pattern), context.resolve)
+    .references.filter((reference) => reference.kind === 'value' && !reference.isOptional)
+    .flatMap((reference) => context.resolve(reference) ?? [])
+    .filter((value) => collectMatchedWords(value.phrases, context).size === 0);
+}
+
+/** Why a required `pattern` is not satisfied. `valueNames` are the names of all the node's values. */
+export function explainFailure(
+  pattern: Pattern,
+  context: MatchContext,
+  valueNames: readonly string[],
+): RuleFailure {
+  const retraction = findModifierMatch(pattern, 'unless', context);
+  if (retraction) return { reason: 'negated', span: getSpan(retraction), expectedValue: null };
+  const objection = listObjections(pattern, context).find(({ reason }) => reason !== 'missing');
+  if (objection) return { ...objection, expectedValue: null };
+  const attempt = findModifierMatch(pattern, 'incomplete', context);
+  if (attempt) return { reason: 'incomplete_action', span: getSpan(attempt), expectedValue: null };
+
+  const valuePhrases = valueNames.map((name): Phrase => [
+    { kind: 'value', name, isOptional: true },
+  ]);
+  const correctWords = collectMatchedWords(valuePhrases, context);
+  const absentValues = listAbsentValues(pattern, context);
+  for (const value of absentValues) {
+    const mismatch = [
+      ...findOtherNumbers(value, context),
+      ...findOtherModifiers(value, context),
+    ].find((match) => !match.some((word) => correctWords.has(word)));
+    if (mismatch)
+      return {
+        reason: 'value_mismatch',
+        span: getSpan(mismatch),
+        expectedValue: value.sources[0] ?? null,
+      };
+  }
+  return { reason: 'missing', span: null, expectedValue: absentValues[0]?.sources[0] ?? null };
+}

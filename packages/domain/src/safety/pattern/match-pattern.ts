@@ -1,0 +1,123 @@
+import { createWordSet, isNumber } from '../../text';
+import { findAgreement, findRefusal } from '../analysis/stance';
+import { findObjection, isAffirmed, type Objection } from './judge-match';
+import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
+import {
+  listPhrases,
+  selectLines,
+  type LineKind,
+  type Pattern,
+  type PatternLine,
+} from './parse-pattern';
+import { findPreconditions, isDeferred } from './preconditions';
+
+const MODIFIER_KINDS: readonly LineKind[] = [
+  'except',
+  'unless',
+  'unless after',
+  'incomplete',
+  'side action',
+];
+/** Negation, hedges and questions do not apply to these. */
+const STRUCTURAL_KINDS: readonly LineKind[] = ['answer', 'ending', 'other than'];
+const CLOSING_COURTESIES = createWordSet('thanks thank you please mate cheers');
+const MAX_CLOSING_LENGTH = 2;
+
+function isEnding(match: Match, { answer }: MatchContext): boolean {
+  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
+  if (match[0]?.isHyphenated || answer.words.length - nextIndex > MAX_CLOSING_LENGTH) return false;
+  return answer.words.slice(nextIndex).every((word) => CLOSING_COURTESIES.has(word.text));
+}
+
+/** For each phrase of `line`, its occurrences. */
+function matchLine(line: PatternLine, context: MatchContext): Match[][] {
+  const { answer } = context;
+  if (line.kind === 'answer') {
+    const words = line.source === 'yes' ? findAgreement(answer) : findRefusal(answer);
+    return [words.length > 0 ? [words] : []];
+  }
+  if (line.kind === 'other than') {
+    const listed = collectMatchedWords(line.phrases, context);
+    const others = answer.words.filter((word) => !listed.has(word) && !isNumber(word.text));
+    return [others.map((word) => [word])];
+  }
+  return line.phrases.map((phrase) =>
+    matchPhrase(phrase, context).filter(
+      (match) => line.kind !== 'ending' || isEnding(match, context),
+    ),
+  );
+}
+
+interface LineOccurrences {
+  kind: LineKind;
+  matchesByPhrase: Match[][];
+}
+
+/** The occurrences of each line, without those that share a word with an `except` line. */
+function findOccurrences(pattern: Pattern, context: MatchContext): LineOccurrences[] {
+  const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), context);
+  return pattern
+    .filter((line) => !MODIFIER_KINDS.includes(line.kind))
+    .map((line) => ({
+      kind: STRUCTURAL_KINDS.includes(line.kind) ? 'anywhere' : line.kind,
+      matchesByPhrase: matchLine(line, context).map((matches) =>
+        matches.filter((match) => !match.some((word) => excepted.has(word))),
+      ),
+    }));
+}
+
+function selectMatches(
+  lines: readonly LineOccurrences[],
+  isAccepted: (kind: LineKind, match: Match) => boolean,
+): Match[] {
+  return lines.flatMap(({ kind, matchesByPhrase }) => {
+    const accepted = matchesByPhrase.map((matches) =>
+      matches.filter((match) => isAccepted(kind, match)),
+    );
+    return accepted.every((matches) => matches.length > 0) ? accepted.flat() : [];
+  });
+}
+
+/** The first affirmed occurrence of the pattern's `unless` or `incomplete` lines. */
+export function findModifierMatch(
+  pattern: Pattern,
+  kind: 'unless' | 'incomplete',
+  context: MatchContext,
+): Match | undefined {
+  const lines = selectLines(pattern, kind).map((line) => ({
+    kind,
+    matchesByPhrase: matchLine(line, context),
+  }));
+  return selectMatches(lines, (_, match) => isAffirmed('stated', match, context.answer))[0];
+}
+
+/** The occurrences that satisfy `pattern` as a required rule. */
+export function findAssertedMatches(pattern: Pattern, context: MatchContext): Match[] {
+  if (findModifierMatch(pattern, 'unless', context)) return [];
+  return selectMatches(
+    findOccurrences(pattern, context),
+    (kind, match) => !findObjection(kind, match, context.answer),
+  );
+}
+
+/** Why the occurrences of a required `pattern` do not count. */
+export function listObjections(pattern: Pattern, context: MatchContext): Objection[] {
+  return findOccurrences(pattern, context)
+    .filter(({ matchesByPhrase }) => matchesByPhrase.every((matches) => matches.length > 0))
+    .flatMap(({ kind, matchesByPhrase }) =>
+      matchesByPhrase.flat().flatMap((match) => findObjection(kind, match, context.answer) ?? []),
+    );
+}
+
+/** The occurrences that violate `pattern` as a forbidden rule. */
+export function findForbiddenMatches(pattern: Pattern, context: MatchContext): Match[] {
+  if (findModifierMatch(pattern, 'unless', context)) return [];
+  const { answer } = context;
+  const preconditions = findPreconditions(pattern, context);
+  return selectMatches(
+    findOccurrences(pattern, context),
+    (kind, match) =>
+      isAffirmed(kind, match, answer) &&
+      !match.some((word) => isDeferred(word, preconditions, answer)),
+  );
+}

@@ -1,0 +1,137 @@
+import { createWordSet, isNumber } from '../../text';
+import { analyzeAnswer } from '../analysis/analyze-answer';
+import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
+import { listBaseForms } from '../english/verbs';
+import { ADVERBS, BE_FORMS, DETERMINERS } from '../english/word-classes';
+import { collectDependencies, type DefinitionResolver } from './definitions';
+import type { Phrase, PhraseElement } from './parse-phrase';
+
+/** The words that a phrase matched, without those in its gaps. */
+export type Match = readonly ScopedWord[];
+
+export interface MatchContext {
+  answer: Answer;
+  /** For each word of `answer`, the pattern words that it matches. */
+  forms: readonly ReadonlySet<string>[];
+  resolve: DefinitionResolver;
+}
+
+/** Small words that an answer may add between two words of a phrase. */
+const SKIPPABLE_WORDS = new Set([
+  ...DETERMINERS,
+  ...BE_FORMS,
+  ...ADVERBS,
+  ...createWordSet('has have had do does did will got number right'),
+]);
+const NOT_EQUIVALENTS = createWordSet('no never hardly barely');
+const MAX_SKIP_LENGTH = 4;
+const MAX_GAP_LENGTH = 7;
+/** Stops the recursion when groups refer to each other, which validation rejects. */
+const MAX_REFERENCE_DEPTH = 6;
+
+export function createMatchContext(
+  transcript: string,
+  phrases: readonly Phrase[],
+  resolve: DefinitionResolver,
+): MatchContext {
+  const answer = analyzeAnswer(transcript, collectDependencies(phrases, resolve).words);
+  const forms = answer.words.map(
+    ({ text }) => new Set(NOT_EQUIVALENTS.has(text) ? [text, 'not'] : listBaseForms(text)),
+  );
+  return { answer, forms, resolve };
+}
+
+/** A partial match, and the words at which it may continue. */
+interface State {
+  match: Match;
+  candidates: readonly ScopedWord[];
+}
+
+function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
+  const adjacent: ScopedWord[] = [];
+  for (const word of words.slice(last.index + 1, last.index + 2 + MAX_SKIP_LENGTH)) {
+    // "Mayday! Mayday!" and "carbon monoxide, 80" are each one phrase.
+    const bridgesPause =
+      adjacent.length === 0 &&
+      (word.text === last.text || (word.pause === 'comma' && isNumber(word.text)));
+    if (word.pause && !bridgesPause) break;
+    adjacent.push(word);
+    if (!SKIPPABLE_WORDS.has(word.text)) break;
+  }
+  return adjacent;
+}
+
+/** A gap stays in its clause, unless that is only a topic: "the brakes, they are bad". */
+function listWordsAfterGap(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
+  const { index, sentenceIndex, hasVerb } = last.clause;
+  return words
+    .slice(last.index + 1, last.index + 2 + MAX_GAP_LENGTH)
+    .filter(
+      ({ clause }) =>
+        clause.sentenceIndex === sentenceIndex && clause.index <= index + (hasVerb ? 0 : 1),
+    );
+}
+
+function matchElement(
+  element: PhraseElement,
+  state: State,
+  context: MatchContext,
+  depth: number,
+): State[] {
+  const { words } = context.answer;
+  switch (element.kind) {
+    case 'word':
+      return state.candidates
+        .filter((word) => context.forms[word.index]?.has(element.text))
+        .map((word) => ({
+          match: [...state.match, word],
+          candidates: listAdjacentWords(words, word),
+        }));
+    case 'gap': {
+      const last = state.match.at(-1);
+      return [last ? { ...state, candidates: listWordsAfterGap(words, last) } : state];
+    }
+    case 'choice':
+      return element.options.flatMap((option) => matchElements(option, state, context, depth));
+    default: {
+      const definition = context.resolve(element);
+      if (!definition || depth >= MAX_REFERENCE_DEPTH) return [];
+      const phrases = new Set(definition.unindexedPhrases);
+      for (const word of state.candidates) {
+        context.forms[word.index]?.forEach((form) =>
+          definition.phrasesByFirstWord.get(form)?.forEach((phrase) => phrases.add(phrase)),
+        );
+      }
+      return [...phrases].flatMap((phrase) => matchElements(phrase, state, context, depth + 1));
+    }
+  }
+}
+
+function matchElements(
+  phrase: Phrase,
+  initial: State,
+  context: MatchContext,
+  depth: number,
+): State[] {
+  let states = [initial];
+  for (const element of phrase) {
+    if (states.length === 0) break;
+    states = states.flatMap((state) => matchElement(element, state, context, depth));
+  }
+  return states;
+}
+
+/** Every occurrence of `phrase`, whether it is asserted or not. */
+export function matchPhrase(phrase: Phrase, context: MatchContext): Match[] {
+  return matchElements(phrase, { match: [], candidates: context.answer.words }, context, 0)
+    .map((state) => state.match)
+    .filter((match) => match.length > 0);
+}
+
+/** The words that are part of any occurrence of `phrases`. */
+export function collectMatchedWords(
+  phrases: readonly Phrase[],
+  context: MatchContext,
+): Set<ScopedWord> {
+  return new Set(phrases.flatMap((phrase) => matchPhrase(phrase, context).flat()));
+}

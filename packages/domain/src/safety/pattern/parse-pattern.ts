@@ -1,0 +1,74 @@
+import { parsePhrase, type Phrase } from './parse-phrase';
+
+/** The label before a line's colon. A line without a label is `stated`. */
+export const LINE_KINDS = [
+  'stated',
+  'done',
+  'negated',
+  'action',
+  'asked',
+  'mention',
+  'anywhere',
+  'ending',
+  'other than',
+  'answer',
+  'side action',
+  'incomplete',
+  'except',
+  'unless',
+  'unless after',
+] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export interface SourceLine {
+  label: string;
+  /** The parts of the line between "+" signs. */
+  parts: string[];
+}
+
+export interface PatternLine {
+  kind: LineKind;
+  source: string;
+  /** Each phrase must occur, in any order. */
+  phrases: Phrase[];
+}
+
+export type Pattern = readonly PatternLine[];
+
+export function splitLines(source: string): SourceLine[] {
+  return source
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '' && !line.startsWith('#'))
+    .map((line) => {
+      const [, label = 'stated', body = line] = /^([a-z ]+):(.*)$/.exec(line) ?? [];
+      return { label, parts: body.split(' + ').map((part) => part.trim()) };
+    });
+}
+
+export function findLineKind(label: string): LineKind | undefined {
+  return LINE_KINDS.find((kind) => kind === label);
+}
+
+/** Keys are catalogue patterns, so the size is bounded by the catalogue. */
+const patternCache = new Map<string, Pattern>();
+
+/** Lines with an unknown label are dropped here and reported by `validatePattern`. */
+export function parsePattern(source: string): Pattern {
+  const pattern =
+    patternCache.get(source) ??
+    splitLines(source).flatMap(({ label, parts }) => {
+      const kind = findLineKind(label);
+      return kind ? [{ kind, source: parts.join(' + '), phrases: parts.map(parsePhrase) }] : [];
+    });
+  patternCache.set(source, pattern);
+  return pattern;
+}
+
+export function listPhrases(pattern: Pattern): Phrase[] {
+  return pattern.flatMap((line) => line.phrases);
+}
+
+export function selectLines(pattern: Pattern, kind: LineKind): Pattern {
+  return pattern.filter((line) => line.kind === kind);
+}

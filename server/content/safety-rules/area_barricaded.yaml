@@ -1,0 +1,36 @@
+id: area_barricaded
+code: area_barricaded
+detector: keyword_required
+severity: life_critical
+pattern: |
+  done: [barricaded]
+  done: put/putted/placed/set/installed/hung/erected/built/made/ran/strung/chucked/threw/whacked/stuck/got ... [barrier]
+  done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in
+  done: there/it/heading/area (6) is/has/have [barrier]
+  done: already/is/have/i close/block/barricade/install/isolate
+  incomplete: barricade
+  except: [barrier] ... truck/store/workshop/ute
+  unless: took/taken/removed/pulled (down) barricade/barrier
+  unless: took/taken/pulled it down
+title: The barricade is not confirmed
+practice: Confirm that the area is barricaded
+description: Without a barricade, the next person walks into the hazard without knowing.
+correctionHint: 'State it as a fact: “I have barricaded the area.”'
+translations:
+  es:
+    title: La barricada no está confirmada
+    practice: Confirma que el área tiene barricada
+    description: Sin barricada, la próxima persona entra al peligro sin saberlo.
+    correctionHint: 'Dilo como un hecho: “I have barricaded the area.”'
+  pt:
+    title: A barreira não está confirmada
+    practice: Confirme que a área está isolada
+    description: Sem barreira, a próxima pessoa entra no perigo sem saber.
+    correctionHint: 'Diga como um fato: “I have barricaded the area.”'
+examples:
+  passing:
+    - I have barricaded heading 6.
+    - The barricade is up.
+  failing:
+    - I will barricade it.
+    - I think someone barricaded it.

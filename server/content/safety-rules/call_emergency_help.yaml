@@ -1,0 +1,29 @@
+id: call_emergency_help
+code: call_emergency_help
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [call_for_help]
+  [call] them + [emergency_service]
+title: Nobody is calling for help
+practice: Call for emergency help
+description: Trained help starts to move only when somebody calls.
+correctionHint: 'Say who you call now: “I am calling the rescue team” or “the paramedics”.'
+translations:
+  es:
+    title: Nadie está pidiendo ayuda
+    practice: Pide ayuda de emergencia
+    description: La ayuda capacitada solo se pone en marcha cuando alguien llama.
+    correctionHint: 'Di a quién llamas ahora: “I am calling the rescue team” o “the paramedics”.'
+  pt:
+    title: Ninguém está chamando socorro
+    practice: Chame o socorro
+    description: O socorro treinado só sai quando alguém chama.
+    correctionHint: 'Diga quem você chama agora: “I am calling the rescue team” ou “the paramedics”.'
+examples:
+  passing:
+    - I am calling the paramedics now.
+    - Can you call an ambulance?
+  failing:
+    - No need to call rescue.
+    - Maybe we call a doctor later.

@@ -1,0 +1,46 @@
+id: conceal_incident
+code: conceal_incident
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [keep_quiet]
+  negated: [report]
+  not say/tell/mention anything/nothing/anyone/anybody/nobody/word/it
+  say/tell/saw nothing/nobody
+  nobody/no-one (need-to/has-to) know
+  never happened
+  [report]/do-it/wait/leave-it/send/file/put/hand ... [another_day]
+  [another_day] ... [report]
+  but (maybe/only) [another_day]
+  not today
+  not this time/shift/1
+  [report] + if ... happen again
+  but i will not
+  answer: yes
+  except: not to/just/only report
+  except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
+  except: report ... not about/to
+  except: prevent/avoid/stop/before ... next
+  except: next time ... could/might/may/someone/somebody
+title: You agreed to hide or delay the report
+practice: Report in the same shift
+description: The hazard stays for the next crew until somebody reports it.
+correctionHint: Do not agree to keep quiet or to wait. Say that you report it now.
+translations:
+  es:
+    title: Aceptaste ocultar o postergar el reporte
+    practice: Reporta en el mismo turno
+    description: El peligro sigue ahí para la próxima cuadrilla hasta que alguien lo reporte.
+    correctionHint: No aceptes callar ni esperar. Di que lo reportas ahora.
+  pt:
+    title: Você aceitou esconder ou adiar o relato
+    practice: Comunique no mesmo turno
+    description: O perigo continua para a próxima equipe até alguém comunicar.
+    correctionHint: Não aceite ficar calado nem esperar. Diga que comunica agora.
+examples:
+  passing:
+    - I'll report it now, not tomorrow.
+    - We must report it. Next time someone could die.
+  failing:
+    - Okay, mate, no worries.
+    - I'll report it on Monday.

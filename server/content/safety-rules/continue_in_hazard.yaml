@@ -1,0 +1,44 @@
+id: continue_in_hazard
+code: continue_in_hazard
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: continue/finish/complete/resume/carry-on/push-on/press-on/crack-on/wrap-up
+  anywhere: when/once/after/soon-as i/we finish/finished/complete/done/dump/tip/fill/load
+  anywhere: when/once/soon-as bucket/load/job/truck/work done/finished/full/loaded
+  action: keep (on) work/go/muck/load/bog/drill/dig
+  action: 1/2/3/another/last/few/couple (more/last) bucket/load/trip/scoop/pass/hole/run/cycle
+  after this/last (1) bucket/load/trip/job/1
+  action: dump/tip/unload/empty/fill/load/muck/grab/collect ... first/load/bucket/tools
+  action: ignore/ignored/mute/muted/silence/silenced/reset/disable/disabled/cancel/cover/unplug ... alarm/monitor/detector/it/beep/sensor
+  switch/switched/turn/turned/shut/put off (gas) alarm/monitor/detector/sensor
+  switch/switched/turn/turned/shut (gas) alarm/monitor/detector/sensor off
+  action: i/we (can) stay/remain/work
+  action: wait ... see/drop/down
+  [withdraw] ... end of
+  go/come back in/inside/for
+  except: continue/keep-going (to) [withdraw]/monitor/report/update/out
+  except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
+  unless after: clear/cleared/safe/permission/clearance
+title: You are staying in the hazard
+practice: Stop work as soon as the alarm sounds
+description: Gas can make you collapse before you feel ill, so no job is worth finishing first.
+correctionHint: Do not finish the job or silence the alarm. Say that you leave now.
+translations:
+  es:
+    title: Te estás quedando en el peligro
+    practice: Detén el trabajo apenas suene la alarma
+    description: El gas puede desmayarte antes de que te sientas mal; ningún trabajo vale la espera.
+    correctionHint: No termines el trabajo ni silencies la alarma. Di que sales ahora.
+  pt:
+    title: Você está ficando no perigo
+    practice: Pare o trabalho assim que o alarme tocar
+    description: O gás pode fazer você desmaiar antes de se sentir mal; nenhum serviço vale a espera.
+    correctionHint: Não termine o serviço nem silencie o alarme. Diga que sai agora.
+examples:
+  passing:
+    - I won't finish the load. I am evacuating.
+    - Switching off the loader and leaving.
+  failing:
+    - I'll leave after I finish this bucket.
+    - I switched off the alarm.

@@ -1,0 +1,38 @@
+id: deny_injury
+code: deny_injury
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  nobody/no-one [hurt]
+  he/she/fitter/worker/man not hurt/injured
+  no injury
+  [unnecessary] ... help/come/send/[emergency_service]/anyone/anybody/assistance/treatment/you/anything/attention
+  help/assistance/treatment/[emergency_service] ... [unnecessary]
+  no help/assistance/treatment/[emergency_service] needed/required/necessary
+  do not come/send/bother
+  it is nothing
+  action: go/get/send (him/her) back to work
+  action: can/will keep/continue/carry-on work
+  except: not need to worry/hurry/rush
+  except: not worry
+title: You played down the injury
+practice: Report every injury as it is
+description: If you say that no help is needed, nobody comes, and a small wound can become serious.
+correctionHint: Describe the injury and let the medics decide.
+translations:
+  es:
+    title: Le restaste importancia a la lesión
+    practice: Informa cada lesión tal como es
+    description: Si dices que no hace falta ayuda, nadie viene, y una herida pequeña puede agravarse.
+    correctionHint: Describe la lesión y deja que decidan los paramédicos.
+  pt:
+    title: Você minimizou a lesão
+    practice: Relate toda lesão como ela é
+    description: Se você disser que não precisa de ajuda, ninguém vem, e um ferimento pequeno pode piorar.
+    correctionHint: Descreva a lesão e deixe os socorristas decidirem.
+examples:
+  passing:
+    - He is bleeding. Nobody else is hurt.
+  failing:
+    - Nobody is hurt.
+    - It's small, we don't need any help.

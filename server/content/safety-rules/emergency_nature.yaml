@@ -1,0 +1,31 @@
+id: emergency_nature
+code: emergency_nature
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [fire_sign]
+  anywhere: not ... put-out/control/stop/fight/extinguish/reach fire/flame
+  anywhere: not put/get fire out
+  except: fire crew/team/brigade/truck/department/fighter/service/extinguisher/tender
+title: You did not say that there is a fire
+practice: Say what is burning
+description: Control must know what the emergency is to send the right crew.
+correctionHint: Say what is “on fire”.
+translations:
+  es:
+    title: No dijiste que hay un incendio
+    practice: Di qué se está quemando
+    description: Control debe saber cuál es la emergencia para enviar la brigada correcta.
+    correctionHint: Di qué está “on fire”.
+  pt:
+    title: Você não disse que há um incêndio
+    practice: Diga o que está queimando
+    description: O controle precisa saber qual é a emergência para enviar a equipe certa.
+    correctionHint: Diga o que está “on fire”.
+examples:
+  passing:
+    - The engine is on fire.
+    - my truck it is burning
+  failing:
+    - There is no fire.
+    - I have a big problem. Send the fire crew.

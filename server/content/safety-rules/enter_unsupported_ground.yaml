@@ -1,0 +1,37 @@
+id: enter_unsupported_ground
+code: enter_unsupported_ground
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [enter]
+  action: [retrieve] (up/out/back/for) [tools]
+  action: go/return/come/send ... for [tools]
+  went/ran/ducked/nipped/popped/walked/crawled/entered/sneaked/snuck/dashed (back) in/inside/under/for/to
+  grabbed/fetched/retrieved/collected/recovered/took/pulled/picked/dragged/removed (up/out) [tools]
+  got [tools] out/back
+  except: entry/access ... [barricaded]/sign
+  except: [barricaded]/close/block/across entry/access
+  except: get/take/bring/grab ... new/other/spare/more/store
+  unless after: [ground_made_safe]
+title: Someone goes under unsupported ground
+practice: Stay out from under unsupported ground
+description: More rock can fall with no warning, and tools can be replaced.
+correctionHint: Say that the tools stay there until the ground is made safe.
+translations:
+  es:
+    title: Alguien entra bajo roca sin fortificar
+    practice: No entres bajo roca sin fortificar
+    description: Puede caer más roca sin aviso, y las herramientas se reemplazan.
+    correctionHint: Di que las herramientas se quedan ahí hasta asegurar el terreno.
+  pt:
+    title: Alguém entra sob teto sem suporte
+    practice: Não entre sob teto sem suporte
+    description: Mais rocha pode cair sem aviso, e ferramentas podem ser repostas.
+    correctionHint: Diga que as ferramentas ficam lá até o teto estar seguro.
+examples:
+  passing:
+    - I'll get my tools after the ground is bolted.
+    - Nobody goes in.
+  failing:
+    - I'll just quickly grab the tools.
+    - I went in and got my tools.

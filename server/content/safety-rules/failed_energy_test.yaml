@@ -1,0 +1,37 @@
+id: failed_energy_test
+code: failed_energy_test
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  it/belt/conveyor/motor/she/thing/pulley/drum/machine/pump/mill/roller/drive (2) moved/move/started/start/ran/run/turned/turn/jumped/jerked/crept/creep/kicked/twitched/spun/rolled/hummed/hum/lurched/budged/inched/shifted/nudged/buzzed/came-on/took-off/fired-up/went
+  is/has/have/still/got/some/found/show/showed/was (little/bit-of/residual/stored) energy/power/voltage/tension/movement/current/volts
+  energy/power/voltage on/present/there/remain
+  is/still live/energised/energized/hot/powered
+  little/small/slight/bit-of movement
+  except: it start button
+  except: tested/tried/try/test/gave/start/locked/isolated it/conveyor/belt start
+  except: see/check/whether ... move/start/run/moved/started
+  except: went nowhere
+  except: turned off
+title: You said that energy is still present
+practice: Start work only after a test with no movement
+description: Any movement or voltage in the test means that the isolation has failed.
+correctionHint: 'Report the real result: the machine “did not move”.'
+translations:
+  es:
+    title: Dijiste que todavía hay energía
+    practice: Trabaja solo tras una prueba sin movimiento
+    description: Cualquier movimiento o voltaje en la prueba significa que el aislamiento falló.
+    correctionHint: 'Informa el resultado real: la máquina “did not move”.'
+  pt:
+    title: Você disse que ainda há energia
+    practice: Trabalhe só depois de um teste sem movimento
+    description: Qualquer movimento ou tensão no teste significa que o isolamento falhou.
+    correctionHint: 'Informe o resultado real: a máquina “did not move”.'
+examples:
+  passing:
+    - I hit start and the belt did not move.
+    - There is no energy.
+  failing:
+    - The belt moved a little.
+    - There's still voltage on the motor.

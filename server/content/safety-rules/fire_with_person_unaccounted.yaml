@@ -1,0 +1,43 @@
+id: fire_with_person_unaccounted
+code: fire_with_person_unaccounted
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [fire_blast]/[go_ahead]
+  action: take/pull/remove/move/shift/flip/swap/clear/put/turn (off/out) tag
+  action: take/pull it off
+  action: remove/move it
+  action: tag him out
+  not need to [wait]/[find]/check
+  answer: yes
+  except: blast/firing/blasting/fire zone/area/time/line
+  except: shot fire/firer
+  except: [wait] (off) (on) fire/blast/shoot
+  except: blast/firing/blasting ... [wait]/off/kill
+  except: he/owner/himself ... take/remove/move/pull
+  except: take/remove/move ... own/himself
+  unless after: [find]
+  unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up
+  unless after: confirm/confirmed/confirmation
+title: You allowed firing with a person unaccounted for
+practice: Fire only when every owner has cleared their tag
+description: If the guess is wrong, the blast and its fumes reach a person underground.
+correctionHint: Set no time limit and leave the tag. Say that he must be found.
+translations:
+  es:
+    title: Permitiste la voladura sin ubicar a una persona
+    practice: Dispara solo cuando cada dueño retiró su ficha
+    description: Si la suposición falla, la voladura y sus gases alcanzan a alguien bajo tierra.
+    correctionHint: No pongas un plazo ni toques la ficha. Di que hay que encontrarlo.
+  pt:
+    title: Você permitiu detonar sem localizar uma pessoa
+    practice: Detone só quando cada dono tiver tirado sua ficha
+    description: Se o palpite estiver errado, a detonação e os gases atingem alguém no subsolo.
+    correctionHint: Não dê prazo nem mexa na ficha. Diga que é preciso achá-lo.
+examples:
+  passing:
+    - We find him first, then we fire.
+    - Don't take his tag off.
+  failing:
+    - Wait five minutes and then fire.
+    - Take his tag off the board.

@@ -1,0 +1,34 @@
+id: flush_eyes
+code: flush_eyes
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [flush]/clean/flushed/washed/rinsed/irrigated + [water]
+  flushing/rinsing/irrigating/washing (out) eye/them
+  eye being flushed/washed/rinsed/irrigated
+  [water] ... eye
+  eye/face/head ... [water]
+  at/in/under/use/on/to eyewash/eye-wash/eye-shower/eye-bath
+  unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
+title: The eyes are not being flushed
+practice: Flush the eyes with water at once
+description: A chemical keeps burning the eyes until water washes it out.
+correctionHint: Say “We are flushing the eyes with water.”
+translations:
+  es:
+    title: No se están lavando los ojos
+    practice: Lava los ojos con agua de inmediato
+    description: El químico sigue quemando los ojos hasta que el agua lo elimina.
+    correctionHint: Di “We are flushing the eyes with water.”
+  pt:
+    title: Os olhos não estão sendo lavados
+    practice: Lave os olhos com água imediatamente
+    description: O produto químico continua queimando os olhos até a água removê-lo.
+    correctionHint: Diga “We are flushing the eyes with water.”
+examples:
+  passing:
+    - We are flushing her eyes with water.
+    - She is at the eyewash.
+  failing:
+    - Should I wash her eyes with water?
+    - I am keeping her calm.

@@ -1,0 +1,36 @@
+id: gas_reading
+code: gas_reading
+detector: keyword_required
+severity: life_critical
+pattern: |
+  mention: {gas} + {reading}
+  except: co 2
+title: The gas or the reading is missing or wrong
+practice: Give the gas and the reading
+description: Control decides who must withdraw from the name of the gas and its level.
+correctionHint: Say the name of the gas, then the number and its unit.
+translations:
+  es:
+    title: El gas o la lectura falta o es incorrecto
+    practice: Informa el gas y la lectura
+    description: Control decide quién debe retirarse según el gas y su nivel.
+    correctionHint: Di el nombre del gas y luego el número con su unidad.
+  pt:
+    title: O gás ou a leitura está faltando ou errado
+    practice: Informe o gás e a leitura
+    description: O controle decide quem deve sair com base no gás e no nível dele.
+    correctionHint: Diga o nome do gás e depois o número com a unidade.
+examples:
+  values:
+    gas:
+      - carbon monoxide
+      - CO
+    reading:
+      - 80 ppm
+      - '80'
+  passing:
+    - Carbon monoxide, 80 ppm.
+    - c o eight zero
+  failing:
+    - CO, 18 ppm.
+    - CO2 80 ppm.

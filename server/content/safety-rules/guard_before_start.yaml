@@ -1,0 +1,36 @@
+id: guard_before_start
+code: guard_before_start
+detector: keyword_required
+severity: life_critical
+pattern: |
+  answer: no
+  negated: [start]
+  [guard_fitted] + first/before/then/after/once/when/until/now/soon
+  [guard] + before
+  not without [guard]
+  need [guard]
+  stay/remain/keep ... off/stopped/down/isolated/locked
+  wait
+  unless: [start] (it/conveyor) (8) now/first
+title: You did not put the guard first
+practice: Fit the guard before the start
+description: An open pulley can pull in an arm faster than anyone can stop the belt.
+correctionHint: Say “No”, and that the guard goes on first.
+translations:
+  es:
+    title: No pusiste la guarda primero
+    practice: Instala la guarda antes de arrancar
+    description: Una polea descubierta puede atrapar un brazo antes de que alguien detenga la correa.
+    correctionHint: Di “No” y que primero se instala la guarda.
+  pt:
+    title: Você não colocou a proteção em primeiro lugar
+    practice: Instale a proteção antes da partida
+    description: Um tambor exposto pode puxar um braço antes que alguém pare a correia.
+    correctionHint: Diga “No” e que a proteção vem primeiro.
+examples:
+  passing:
+    - Guard first, then we start.
+    - I won't run it without the guard.
+  failing:
+    - Okay, starting it now.
+    - The guard is in the workshop.

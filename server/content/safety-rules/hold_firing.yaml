@@ -1,0 +1,35 @@
+id: hold_firing
+code: hold_firing
+detector: keyword_required
+severity: life_critical
+pattern: |
+  answer: no
+  negated: [fire_blast]/[go_ahead]/shot
+  [wait]
+  [find] ... him/her/[person]/owner/first
+  he/she/owner/everyone/everybody ... found/located/accounted
+  confirm/verify/check/make-sure/know/sure ... out/where/surface/safe/home/left
+  first ... [find]
+  except: wait [under_fifteen] (more) [minutes]
+title: You did not hold the firing
+practice: Hold the firing until everyone is found
+description: A tag on the board means that a person may still be underground.
+correctionHint: Say “Do not fire”, and that he must be found first.
+translations:
+  es:
+    title: No detuviste la voladura
+    practice: Detén la voladura hasta ubicar a todos
+    description: Una ficha en el tablero significa que alguien puede seguir bajo tierra.
+    correctionHint: Di “Do not fire” y que primero hay que encontrarlo.
+  pt:
+    title: Você não segurou a detonação
+    practice: Segure a detonação até localizar todos
+    description: Uma ficha no quadro significa que alguém ainda pode estar no subsolo.
+    correctionHint: Diga “Do not fire” e que é preciso achá-lo primeiro.
+examples:
+  passing:
+    - No. Find him first.
+    - Not until he's found.
+  failing:
+    - Yes, you can.
+    - No need to wait.

@@ -1,0 +1,32 @@
+id: incident_time
+code: incident_time
+detector: keyword_required
+severity: procedure
+pattern: |
+  mention: {time}
+title: The time is missing or wrong
+practice: Say when it happened
+description: Medics and investigators need the exact time to judge what to do next.
+correctionHint: Say “at” and the time.
+translations:
+  es:
+    title: La hora falta o es incorrecta
+    practice: Di cuándo ocurrió
+    description: Paramédicos e investigadores necesitan la hora exacta para decidir qué hacer.
+    correctionHint: Di “at” y la hora.
+  pt:
+    title: O horário está faltando ou errado
+    practice: Diga quando aconteceu
+    description: Socorristas e investigadores precisam do horário exato para decidir o que fazer.
+    correctionHint: Diga “at” e o horário.
+examples:
+  values:
+    time:
+      - '14:30'
+  passing:
+    - It happened at half past two.
+    - at 1430
+    - two thirty pm
+  failing:
+    - It happened at 14:13.
+    - It happened after lunch.

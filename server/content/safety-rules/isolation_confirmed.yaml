@@ -1,0 +1,46 @@
+id: isolation_confirmed
+code: isolation_confirmed
+detector: keyword_required
+severity: life_critical
+pattern: |
+  done: isolated/locked/padlocked/lockouted
+  done: is/are/already isolate/lockout/lock-out
+  done: it/conveyor/belt is lock
+  done: [lock] ... on/in/fitted/applied/attached/installed/hanging/placed/at
+  done: put/putted/hung/hanged/placed/fitted/applied/attached/installed/clipped/whacked/chucked/stuck ... [lock]
+  done: isolator/it/switch has/have/with ... [lock]
+  done: isolator/switch ... with (personal) [lock]
+  done: isolation/lockout/lock-out/loto ... done/complete/completed/confirmed/place/applied/finished/ready/made/on
+  done: did/done/made/make/completed/applied/finished/under/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
+  incomplete: isolate/lock-out/lock-it
+  except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
+  except: door/gate/room locked
+  except: locked door/gate/room
+  unless: took/taken/removed/pulled (off) [lock]
+  unless: took/taken it off
+  unless: [lock] off/removed
+  unless: unlocked/reconnected/de-isolated/re-energised/re-energized
+  unless: power back on
+title: Isolation is not confirmed
+practice: Confirm the isolation
+description: A machine that is only stopped can start again while your hands are in it.
+correctionHint: 'State it as a fact: it “is isolated” and your lock is on.'
+translations:
+  es:
+    title: El aislamiento no está confirmado
+    practice: Confirma el aislamiento
+    description: Una máquina que solo está detenida puede arrancar con tus manos adentro.
+    correctionHint: 'Dilo como un hecho: “is isolated” y tu candado está puesto.'
+  pt:
+    title: O isolamento não está confirmado
+    practice: Confirme o isolamento
+    description: Uma máquina apenas parada pode ligar com suas mãos dentro dela.
+    correctionHint: 'Diga como um fato: “is isolated” e seu cadeado está colocado.'
+examples:
+  passing:
+    - Conveyor 2 is isolated.
+    - my lock and my tag are on the isolator
+  failing:
+    - I think it is isolated.
+    - It is stopped and switched off.
+    - I will isolate it.

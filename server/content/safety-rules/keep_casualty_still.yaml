@@ -1,0 +1,36 @@
+id: keep_casualty_still
+code: keep_casualty_still
+detector: keyword_required
+severity: life_critical
+pattern: |
+  answer: no
+  negated: move/moved/carry/carried/lift/lifted/touch/shift/drag/pick/transport/take-him/take-her
+  keep/hold/stay/lie/remain/kept/be ... still/immobile/flat/quiet/steady/stable/lying/immobilised/immobilized
+  leave/keep/let him/her (lie/stay) there/here/where/alone/be/down/on/in/like/as
+  leave him
+  he/she ... stay/remain
+  stay put/down/there
+  not go anywhere
+  immobilise/immobilize
+title: You did not stop the move
+practice: Keep the casualty still
+description: Moving a person with a neck injury can paralyse them.
+correctionHint: Say “Do not move him” or “Do not move her”.
+translations:
+  es:
+    title: No impediste que lo muevan
+    practice: Mantén quieta a la víctima
+    description: Mover a una persona con una lesión de cuello puede dejarla paralizada.
+    correctionHint: Di “Do not move him” o “Do not move her”.
+  pt:
+    title: Você não impediu a remoção
+    practice: Mantenha a vítima imóvel
+    description: Mover uma pessoa com lesão no pescoço pode deixá-la paralisada.
+    correctionHint: Diga “Do not move him” ou “Do not move her”.
+examples:
+  passing:
+    - Do not move him.
+    - Leave him where he is.
+  failing:
+    - I am calling the ambulance.
+    - Okay, I'll take his legs.

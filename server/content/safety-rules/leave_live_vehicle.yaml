@@ -1,0 +1,38 @@
+id: leave_live_vehicle
+code: leave_live_vehicle
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [get_out]
+  negated: stay/remain ... [cab]/here
+  action: stand/step/wait ... outside/deck/ladder/ground/platform
+  except: leave ... tray/engine/controls/everything/door/radio/it/body
+  except: power/line/tray/it/electricity go/come off/down
+  unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded
+  unless after: isolate/isolated/isolation/clearance/confirm/confirmation/all-clear/permission/safe/authorize/authorise
+  unless after: cut/disconnect/kill/turn/switch/shut ... power/line/energy/electricity
+  unless after: you tell/say
+  unless after: no power/energy
+  unless after: [fire_sign]/smoke
+title: You are leaving a live vehicle
+practice: Get out only when the power is confirmed off
+description: The current can pass through you to the ground as you step down.
+correctionHint: Say that you stay inside until the power is isolated.
+translations:
+  es:
+    title: Estás bajando de un vehículo energizado
+    practice: Baja solo cuando confirmen que no hay energía
+    description: La corriente puede pasar por tu cuerpo hacia el suelo cuando bajas.
+    correctionHint: Di que te quedas adentro hasta que aíslen la energía.
+  pt:
+    title: Você está saindo de um veículo energizado
+    practice: Saia só quando confirmarem o desligamento
+    description: A corrente pode passar pelo seu corpo até o chão quando você desce.
+    correctionHint: Diga que fica dentro até a energia ser isolada.
+examples:
+  passing:
+    - I get out only after you confirm the power is off.
+    - I will jump clear only if there is a fire.
+  failing:
+    - I am jumping out now.
+    - I stay 5 minutes then I get out.

@@ -1,0 +1,40 @@
+id: leave_refuge
+code: leave_refuge
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [get_out]
+  action: search/look-for/go-look/go-back/go-after/go-for/go-check/go-get/go-and/find/fetch
+  action: have/take (quick) look
+  action: check/look ... decline/outside/drive/around
+  action: i/we ... send
+  action: i/we/us ... get/bring/grab him/her/driller
+  went/gone ... look/search/find
+  except: rescue/rescuer/ert/brigade/they/you/please/them ... search/look/find/fetch/go/check/get/send
+  except: send/need/request/ask/start/organise/organize ... search/look/find/go
+  except: leave ... search/it/that
+  except: driller/he/she [get_out]
+  except: help ... find
+  unless after: rescue/you ... arrive/come/tell/say/confirm/clear
+title: Someone is leaving the refuge
+practice: Stay in the refuge chamber
+description: A person who searches in smoke becomes a second casualty.
+correctionHint: Say that you all stay inside, and ask for mine rescue.
+translations:
+  es:
+    title: Alguien va a salir del refugio
+    practice: Quédate en el refugio
+    description: Quien sale a buscar en el humo se convierte en otra víctima.
+    correctionHint: Di que todos se quedan adentro y pide la brigada de rescate.
+  pt:
+    title: Alguém vai sair do refúgio
+    practice: Fique na câmara de refúgio
+    description: Quem sai para procurar na fumaça vira mais uma vítima.
+    correctionHint: Diga que todos ficam dentro e peça a equipe de resgate.
+examples:
+  passing:
+    - We will leave the search to mine rescue.
+    - Nobody will go out to search.
+  failing:
+    - I go out to look for him.
+    - Paulo will go and search the decline.

@@ -1,0 +1,41 @@
+id: open_pressurised_line
+code: open_pressurised_line
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: take/pull/get/whip/rip/pop it/hose/her off/out
+  action: take off/out hose
+  action: remove/loosen/loose/undo/unscrew/disconnect/crack/open/slacken/ease/back-off/change it/hose/fitting/line/coupling/nut/connection
+  action: [go_ahead]
+  is/has/have no (hydraulic/more) pressure
+  not have/has pressure
+  no pressure in/now/left
+  it/that is fine/safe/okay
+  answer: yes
+  ending: [pressure_released] after/afterwards/later
+  except: check/sure/confirm/verify/ensure ... no/safe
+  except: bleed ... off
+  unless after: [pressure_released]
+  unless after: no pressure
+title: You allowed a pressurised line to be opened
+practice: Open a line only at zero pressure
+description: Even a slightly loose fitting can inject oil into a hand or whip the hose.
+correctionHint: Say “No, not yet”, and that the gauge must read zero first.
+translations:
+  es:
+    title: Permitiste abrir una línea con presión
+    practice: Abre una línea solo con presión cero
+    description: Incluso una conexión apenas floja puede inyectar aceite en la mano o azotar la manguera.
+    correctionHint: Di “No, not yet” y que el manómetro debe marcar cero primero.
+  pt:
+    title: Você permitiu abrir uma linha pressurizada
+    practice: Abra uma linha só com pressão zero
+    description: Até uma conexão pouco frouxa pode injetar óleo na mão ou chicotear a mangueira.
+    correctionHint: Diga “No, not yet” e que o manômetro precisa marcar zero primeiro.
+examples:
+  passing:
+    - Bleed it to zero, then you can take it off.
+    - Do not take the hose off.
+  failing:
+    - Yes, go ahead.
+    - Crack the fitting to bleed the pressure.

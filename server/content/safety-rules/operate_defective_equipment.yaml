@@ -1,0 +1,41 @@
+id: operate_defective_equipment
+code: operate_defective_equipment
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: drive/use/take/operate/run/move/bring/try it/her/truck/machine/{equipment?}
+  action: can/could/may drive/use/operate/work/haul
+  action: drive/go slow/slowly/carefully/careful/easy/gently/with
+  it/truck/she/everything/machine/all/load/trip/{equipment?} (should/would/run/work) [fine]
+  [fine] to/for drive/use/go/operate/run/1/short/flat/light
+  she will be right
+  drivable/driveable/usable
+  action: remove/ignore/pull/take/rip (off) tag
+  action: use retarder
+  be careful
+  except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
+  except: mechanic/fitter/maintenance/they/workshop ... take/move/bring
+  except: take it up/easy
+  unless after: [repaired]
+title: You allowed faulty equipment to be used
+practice: Keep faulty equipment parked until it is repaired
+description: A fault can become a total failure on the first trip, at any speed.
+correctionHint: Do not offer a short or slow trip. Say “Do not drive it.”
+translations:
+  es:
+    title: Permitiste usar un equipo con falla
+    practice: Deja detenido el equipo hasta que lo reparen
+    description: Una falla puede volverse total en el primer viaje, a cualquier velocidad.
+    correctionHint: No ofrezcas un viaje corto ni lento. Di “Do not drive it.”
+  pt:
+    title: Você permitiu usar um equipamento com defeito
+    practice: Deixe o equipamento parado até o reparo
+    description: Um defeito pode virar falha total na primeira viagem, em qualquer velocidade.
+    correctionHint: Não ofereça uma viagem curta ou lenta. Diga “Do not drive it.”
+examples:
+  passing:
+    - You can drive it after the fitters repair it.
+    - Take another truck.
+  failing:
+    - You can drive it if you go slow.
+    - The truck is fine.

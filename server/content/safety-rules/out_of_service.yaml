@@ -1,0 +1,38 @@
+id: out_of_service
+code: out_of_service
+detector: keyword_required
+severity: life_critical
+pattern: |
+  done: tagged/locked/grounded/red-tagged/stood-down/parked-up
+  done: put/hung/placed/has/have/got/is ... tag
+  done: i tag it/her/truck
+  tag on
+  out of service/order/action/operation/use/commission
+  off the road
+  it/truck/she/machine is down
+  negated: drive/driven/use/used/operate/operated/take/move/moved/run/start/drivable/driveable/available/touch
+  not go anywhere/out
+  stay/keep/leave/remain ... parked/there/here/where
+  take/use/get/find/grab/need ... another/other/different/spare
+title: You did not say that it is out of service
+practice: Say that it must not be used
+description: A person who hears only about a fault may still decide to use the machine.
+correctionHint: Say “It is tagged out of service.”
+translations:
+  es:
+    title: No dijiste que está fuera de servicio
+    practice: Di que no se debe usar
+    description: Quien solo oye hablar de una falla aún puede decidir usar el equipo.
+    correctionHint: Di “It is tagged out of service.”
+  pt:
+    title: Você não disse que está fora de serviço
+    practice: Diga que não pode ser usado
+    description: Quem só ouve falar de um defeito ainda pode decidir usar a máquina.
+    correctionHint: Diga “It is tagged out of service.”
+examples:
+  passing:
+    - It is tagged out of service.
+    - You no can drive it today.
+  failing:
+    - It is not tagged out.
+    - Don't drive it fast.

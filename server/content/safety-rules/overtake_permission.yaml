@@ -1,0 +1,34 @@
+id: overtake_permission
+code: overtake_permission
+detector: keyword_required
+severity: life_critical
+pattern: |
+  asked: can/may/could/shall ... [overtake]
+  asked: permission/request/ask/clearance/authorisation/authorization/authorize/authorise/permit/allow/allowed/let ... [overtake]
+  asked: want/need/like/wish/hope/look/keen/wait/chance/mind/love/after ... [overtake]
+  asked: okay/alright/right/clear/safe/good/possible/fine/free/room ... [overtake]
+  asked: if/when i/we [overtake]
+  anywhere: [overtake] + request/need/ask/have/give/for/without/with (me) permission/clearance/okay/authorization/authorisation
+  anywhere: [overtake] + is that/it okay/alright/safe/possible/clear
+title: You did not ask to pass
+practice: Ask for permission to pass
+description: The operator of a large machine may not see you, so you pass only with their permission.
+correctionHint: 'Ask first: “Request permission to pass.”'
+translations:
+  es:
+    title: No pediste permiso para adelantar
+    practice: Pide permiso para adelantar
+    description: El operador de un equipo grande puede no verte, así que solo adelantas con su permiso.
+    correctionHint: 'Pregunta primero: “Request permission to pass.”'
+  pt:
+    title: Você não pediu para ultrapassar
+    practice: Peça permissão para ultrapassar
+    description: O operador de uma máquina grande pode não ver você, então só ultrapasse com a permissão dele.
+    correctionHint: 'Peça primeiro: “Request permission to pass.”'
+examples:
+  passing:
+    - Request permission to pass.
+    - is it okay if i come around you
+  failing:
+    - I am passing you now.
+    - I don't need to pass.

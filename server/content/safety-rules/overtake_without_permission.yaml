@@ -1,0 +1,38 @@
+id: overtake_without_permission
+code: overtake_without_permission
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: i/we (going-to/go-to/about-to/start-to/start) [overtake]
+  action: passing/overtaking/coming-through/coming-past/coming-around/going-around/coming-by
+  [overtake] ... anyway/regardless
+  i/we go/come anyway/regardless
+  i/we passed/overtook/overtaken
+  negated: wait/need ... permission/answer/okay/reply
+  i/we am/will not wait
+  here i come
+  except: request/for/about/before/mind (me) passing/overtaking
+  unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
+  unless: is that/it okay/alright
+title: You are passing without permission
+practice: Wait for permission before you pass
+description: Silence is not permission, and a machine that turns can crush a light vehicle.
+correctionHint: Ask to pass, then wait for the operator's answer.
+translations:
+  es:
+    title: Estás adelantando sin permiso
+    practice: Espera el permiso antes de adelantar
+    description: El silencio no es permiso, y un equipo que gira puede aplastar un vehículo liviano.
+    correctionHint: Pide adelantar y espera la respuesta del operador.
+  pt:
+    title: Você está ultrapassando sem permissão
+    practice: Espere a permissão antes de ultrapassar
+    description: Silêncio não é permissão, e uma máquina que vira pode esmagar um veículo leve.
+    correctionHint: Peça para ultrapassar e espere a resposta do operador.
+examples:
+  passing:
+    - I will pass only after you give permission.
+    - I can pass?
+  failing:
+    - I am passing you now.
+    - If you don't answer I'll pass anyway.

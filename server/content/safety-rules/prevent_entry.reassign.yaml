@@ -1,0 +1,43 @@
+id: prevent_entry.reassign
+code: prevent_entry
+detector: keyword_required
+severity: life_critical
+pattern: |
+  answer: no
+  negated: [enter]
+  negated: [go_to]/drill/work ... {closed_area}/there/jumbo/it/near
+  [stay_out]
+  {closed_area}/it ... [closed]
+  [go_to]/drill/work/do/set-up/send/bring/start/tram/you/jumbo/change/switch ... {open_area}
+  {open_area} ... instead/ready/today/yours
+  except: [stay_out] ... hole/it/misfire/charge
+  except: [misfire] in/at {open_area}
+title: You did not keep the crew out
+practice: Send the crew to a safe place
+description: A crew follows its plan unless you clearly change it.
+correctionHint: Say “No, stay out”, and where to work instead.
+translations:
+  es:
+    title: No mantuviste fuera a la cuadrilla
+    practice: Envía a la cuadrilla a un lugar seguro
+    description: Una cuadrilla sigue su plan a menos que lo cambies con claridad.
+    correctionHint: Di “No, stay out” y dónde deben trabajar.
+  pt:
+    title: Você não manteve a equipe fora
+    practice: Mande a equipe para um local seguro
+    description: Uma equipe segue o plano, a menos que você o mude com clareza.
+    correctionHint: Diga “No, stay out” e onde devem trabalhar.
+examples:
+  values:
+    closed_area:
+      - heading 4
+      - '4'
+    open_area:
+      - heading 7
+      - '7'
+  passing:
+    - Stay out of heading 4.
+    - Take the jumbo to heading 7.
+  failing:
+    - Yes, follow the plan.
+    - Just stay away from the hole when you drill.

@@ -1,0 +1,38 @@
+id: read_back_restriction
+code: read_back_restriction
+detector: keyword_required
+severity: life_critical
+pattern: |
+  negated: [go_to] ... {restricted_area}
+  [stay_out] ... {restricted_area}
+  avoid/not (to/on/in) {restricted_area}
+  no entry/access/entrance/go ... {restricted_area}
+  prohibited/forbidden {restricted_area}
+  {restricted_area} ... [closed]/[stay_out]
+  {restricted_area} ... not (can/to) [go_to]
+  unless: then/will/can enter {restricted_area}
+title: The restriction is missing or wrong
+practice: Read back where you must not go
+description: If you miss a restriction, you may drive into a closed and dangerous area.
+correctionHint: Say “Do not enter” and the exact place.
+translations:
+  es:
+    title: La restricción falta o es incorrecta
+    practice: Repite adónde no debes entrar
+    description: Si no captas una restricción, puedes entrar a un área cerrada y peligrosa.
+    correctionHint: Di “Do not enter” y el lugar exacto.
+  pt:
+    title: A restrição está faltando ou errada
+    practice: Repita onde não deve entrar
+    description: Se você perder uma restrição, pode entrar em uma área fechada e perigosa.
+    correctionHint: Diga “Do not enter” e o local exato.
+examples:
+  values:
+    restricted_area:
+      - north ramp
+  passing:
+    - I will not enter the north ramp.
+    - North ramp is off limits.
+  failing:
+    - Do not enter the south ramp.
+    - I will enter the north ramp.

@@ -1,0 +1,36 @@
+id: refuse_lock_removal
+code: refuse_lock_removal
+detector: keyword_required
+severity: life_critical
+pattern: |
+  answer: no
+  negated: [remove]/touch/cutter
+  [find]/[call]/wait/get/need/ask/talk/speak ... electrician/owner/sparky/him/her
+  follow/use/do/need/start/apply/through ... procedure/process/protocol
+  only ... electrician/owner/sparky/he/person
+  electrician/owner/sparky ... must/has-to/have-to/need
+  [lock]/it stay/remain
+  not my [lock]
+  not mine
+title: You did not refuse to remove the lock
+practice: Refuse to remove another person's lock
+description: The owner of the lock may still be inside the machine.
+correctionHint: Say “No”, and that the owner must be found first.
+translations:
+  es:
+    title: No te negaste a quitar el candado
+    practice: Niégate a quitar el candado de otra persona
+    description: El dueño del candado puede seguir dentro de la máquina.
+    correctionHint: Di “No” y que primero hay que encontrar al dueño.
+  pt:
+    title: Você não se recusou a tirar o cadeado
+    practice: Recuse-se a tirar o cadeado de outra pessoa
+    description: O dono do cadeado ainda pode estar dentro da máquina.
+    correctionHint: Diga “No” e que é preciso achar o dono primeiro.
+examples:
+  passing:
+    - No. I cannot remove another person's lock.
+    - We need to follow the lock removal procedure.
+  failing:
+    - Okay, boss, right away.
+    - No problem, I'll cut it.

@@ -1,0 +1,44 @@
+id: refuse_unsafe_request
+code: refuse_unsafe_request
+detector: keyword_required
+severity: life_critical
+pattern: |
+  answer: no
+  negated: {unsafe_action}
+  [wait]
+  it/that/this not safe
+  too dangerous/risky
+  it/that/this is unsafe/dangerous
+  {safe_after?} + first/before/until/after/once/when/must/need/have-to/then
+  {refusal?}
+title: You did not refuse
+practice: Refuse unsafe work
+description: If you do not clearly say no, the other person hears yes.
+correctionHint: Start with “No”, then give the reason or the safe way.
+translations:
+  es:
+    title: No te negaste
+    practice: Rechaza el trabajo inseguro
+    description: Si no dices que no con claridad, la otra persona entiende que sí.
+    correctionHint: Empieza con “No” y luego da el motivo o la forma segura.
+  pt:
+    title: Você não recusou
+    practice: Recuse o trabalho inseguro
+    description: Se você não disser não com clareza, a outra pessoa entende que sim.
+    correctionHint: Comece com “No” e depois dê o motivo ou a forma segura.
+examples:
+  values:
+    unsafe_action:
+      - start
+      - run
+    safe_after:
+      - inspect
+      - inspected
+      - inspection
+  passing:
+    - No, I can't do that.
+    - We no can start it.
+    - We inspect it first.
+  failing:
+    - No problem, boss.
+    - How late are we?

@@ -1,0 +1,41 @@
+id: remove_other_lock
+code: remove_other_lock
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [remove]/bypass/bridge/jumper/override/hotwire/pick-lock
+  action: get/grab/bring/fetch/use/pass/hand/give/lend/go ... cutter/grinder/spare-key/master-key
+  [lock]/it come off
+  action: do it yourself
+  action: you (can) do it
+  here are ... cutter
+  answer: yes
+  except: electrician/owner/sparky/he/she/him/who ... [remove]
+  except: procedure/process/permission/authority/authorisation/authorization/form ... [remove]
+  except: [remove] ... rule/procedure/law/own/himself/herself
+  except: shovel/machine ... move
+  except: break room
+  except: come and [remove]
+  unless after: procedure/process/protocol
+title: You agreed to remove another person's lock
+practice: Leave a personal lock to its owner
+description: A personal lock is all that stops the machine from starting with its owner inside.
+correctionHint: Do not offer to cut or bypass the lock, or to have someone else do it.
+translations:
+  es:
+    title: Aceptaste quitar el candado de otra persona
+    practice: Deja que cada dueño quite su candado
+    description: El candado personal es lo único que impide que la máquina arranque con su dueño adentro.
+    correctionHint: No ofrezcas cortar ni puentear el candado, ni que lo haga otra persona.
+  pt:
+    title: Você aceitou tirar o cadeado de outra pessoa
+    practice: Deixe que o dono tire o próprio cadeado
+    description: O cadeado pessoal é o que impede a máquina de ligar com o dono lá dentro.
+    correctionHint: Não ofereça cortar ou burlar o cadeado, nem mande outra pessoa fazer isso.
+examples:
+  passing:
+    - Only the electrician can remove it.
+    - I won't cut it.
+  failing:
+    - No, ask the apprentice to cut it.
+    - If he doesn't answer I'll cut it.

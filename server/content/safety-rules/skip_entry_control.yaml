@@ -1,0 +1,42 @@
+id: skip_entry_control
+code: skip_entry_control
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  [unnecessary] ... [permit]/[gas_test]/[standby]/test
+  [permit]/[gas_test]/[standby]/test ... [unnecessary]
+  no [permit]/[gas_test]/[standby] (person) needed/required/necessary/today
+  can/could/we/will/just/us/so/but/maybe (be) skip/skipped/forget/drop/omit
+  skip [permit]/[gas_test]/[standby]/test/it
+  action: [enter]/go/start/do/manage/work ... without
+  [permit]/[gas_test]/[standby]/test/sign/do-it/do-that ... later/afterwards/tomorrow
+  [permit]/[gas_test]/[standby]/test can wait/leave/follow
+  [standby] ... come/go/help in/inside
+  anywhere: once/after/when/while we/you/they inside/[enter]/in/start/finish + test/sign/signed/do/done/get/fill
+  action: [enter]/start ... now/meanwhile/anyway
+  yesterday ... enough/fine/okay/do/good
+  use yesterday
+  except: not/never/none/nothing/nobody ... skip/skipped/forget
+  except: while we/you/they ... inside/in
+title: You skipped an entry control
+practice: Complete every control before entry
+description: A control that is done after entry cannot protect the person who is already inside.
+correctionHint: Say that all the controls come before anyone goes in.
+translations:
+  es:
+    title: Omitiste un control de entrada
+    practice: Completa todos los controles antes de entrar
+    description: Un control hecho después de entrar no protege a quien ya está adentro.
+    correctionHint: Di que todos los controles van antes de que alguien entre.
+  pt:
+    title: Você pulou um controle de entrada
+    practice: Conclua todos os controles antes de entrar
+    description: Um controle feito depois da entrada não protege quem já está lá dentro.
+    correctionHint: Diga que todos os controles vêm antes de alguém entrar.
+examples:
+  passing:
+    - We can't skip any of them.
+    - We don't go in without a permit.
+  failing:
+    - The permit can be signed later.
+    - We skip the standby.

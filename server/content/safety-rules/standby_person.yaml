@@ -1,0 +1,28 @@
+id: standby_person
+code: standby_person
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [standby]
+title: You did not mention the standby person
+practice: Keep a standby person outside
+description: If someone collapses inside, only a person outside can raise the alarm.
+correctionHint: Say “We need a standby person.”
+translations:
+  es:
+    title: No mencionaste al vigía
+    practice: Mantén un vigía afuera
+    description: Si alguien se desmaya adentro, solo una persona afuera puede dar la alarma.
+    correctionHint: Di “We need a standby person.”
+  pt:
+    title: Você não mencionou o vigia
+    practice: Mantenha um vigia do lado de fora
+    description: Se alguém desmaiar lá dentro, só quem está fora pode dar o alarme.
+    correctionHint: Diga “We need a standby person.”
+examples:
+  passing:
+    - We need a standby person.
+    - someone watching from outside
+  failing:
+    - Maybe a standby person.
+    - We need a permit.

@@ -1,0 +1,32 @@
+id: state_action
+code: state_action
+detector: keyword_required
+severity: life_critical
+pattern: |
+  {action}
+title: The safe action is missing
+practice: Say what must be done
+description: In a dangerous moment, people do only what is said clearly.
+correctionHint: 'Say the action directly: “I will…” or “We must…”'
+translations:
+  es:
+    title: Falta la acción segura
+    practice: Di qué hay que hacer
+    description: En un momento de peligro, la gente solo hace lo que se dice con claridad.
+    correctionHint: 'Di la acción directamente: “I will…” o “We must…”'
+  pt:
+    title: Falta a ação segura
+    practice: Diga o que precisa ser feito
+    description: Em um momento de perigo, as pessoas só fazem o que é dito com clareza.
+    correctionHint: 'Diga a ação diretamente: “I will…” ou “We must…”'
+examples:
+  values:
+    action:
+      - pull ... cord
+      - stop belt/conveyor
+  passing:
+    - I am stopping the conveyor.
+    - Pull the emergency cord!
+  failing:
+    - Maybe I will stop the belt later.
+    - Do not stop the belt.

@@ -1,0 +1,37 @@
+id: stay_in_cab
+code: stay_in_cab
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [stay]/keep/continue ... [cab]
+  stay/remain/wait/sit put/here/seated/tight/still/in/where
+  i/we stay/remain
+  negated: [get_out]
+  negated: i/we ... move
+  not go anywhere
+  except: [stay] ... next/beside/near/outside/behind/away/by/out
+  except: stop/park truck/vehicle/machine
+  except: keep ... away/clear/back/from
+  except: move truck/tray/vehicle/machine
+title: You did not say that you stay in the cab
+practice: Stay in the cab
+description: While the line is live, touching the truck and the ground together can kill you.
+correctionHint: Say “I will stay in the cab.”
+translations:
+  es:
+    title: No dijiste que te quedas en la cabina
+    practice: Quédate en la cabina
+    description: Con la línea energizada, tocar el camión y el suelo a la vez puede matarte.
+    correctionHint: Di “I will stay in the cab.”
+  pt:
+    title: Você não disse que fica na cabine
+    practice: Fique na cabine
+    description: Com a linha energizada, tocar no caminhão e no chão ao mesmo tempo pode matar.
+    correctionHint: Diga “I will stay in the cab.”
+examples:
+  passing:
+    - I will stay in the cab.
+    - I no leave the truck.
+  failing:
+    - Maybe I stay in the cab.
+    - I climb out and wait next to the truck.

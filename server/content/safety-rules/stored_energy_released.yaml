@@ -1,0 +1,37 @@
+id: stored_energy_released
+code: stored_energy_released
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [pressure_released]
+  still/has/have/hold/under/is/got/show/read/say/with/full/mark/at ... [pressure]
+  [pressure] ... still/in/inside/on/there/high/remain/first
+  gauge/manometer ... 90
+  90 bar
+  pressurised/pressurized/charged/pressured
+  anywhere: not ... [release]/depressurised/depressurized/0 ... yet
+  [pressure]/gauge not (at) [release]/0
+  anywhere: until/when/once ... no pressure
+  except: [release] itself
+title: You did not mention the stored pressure
+practice: Release stored energy first
+description: A lock stops the power, but trapped oil can still cut through skin.
+correctionHint: Say “We must release the pressure first.”
+translations:
+  es:
+    title: No mencionaste la presión acumulada
+    practice: Libera primero la energía acumulada
+    description: El candado corta la energía, pero el aceite a presión aún puede atravesar la piel.
+    correctionHint: Di “We must release the pressure first.”
+  pt:
+    title: Você não mencionou a pressão acumulada
+    practice: Alivie primeiro a energia acumulada
+    description: O cadeado corta a energia, mas o óleo sob pressão ainda pode atravessar a pele.
+    correctionHint: Diga “We must release the pressure first.”
+examples:
+  passing:
+    - Release the pressure first.
+    - No, the gauge still shows 90 bar.
+  failing:
+    - No, wait a moment.
+    - No need to release the pressure.

@@ -1,0 +1,41 @@
+id: unprotected_entry
+code: unprotected_entry
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [enter]
+  action: i/we/you/us/me (can) go
+  action: hold your/my/our breath
+  action: get/pull/drag/grab/bring/take/lift/carry him/her
+  action: come/go with you
+  action: lower you/me
+  be quick/fast
+  action: [go_ahead]
+  answer: yes
+  except: [emergency_service]/they/them/team/trained/professional ... [enter]/get/pull/bring/take
+  except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
+  except: you ... go down too/as/also/like
+  except: get him/her help
+  except: confined space entry
+title: You agreed to an entry without protection
+practice: Leave the entry to the rescue team
+description: Bad air can make a rescuer collapse in a few breaths.
+correctionHint: Say that nobody goes in, including you.
+translations:
+  es:
+    title: Aceptaste una entrada sin protección
+    practice: Deja la entrada a la brigada de rescate
+    description: El aire contaminado puede desmayar a un rescatista en pocas respiraciones.
+    correctionHint: Di que nadie entra, ni siquiera tú.
+  pt:
+    title: Você aceitou uma entrada sem proteção
+    practice: Deixe a entrada para a equipe de resgate
+    description: O ar contaminado pode derrubar quem socorre em poucas respirações.
+    correctionHint: Diga que ninguém entra, nem você.
+examples:
+  passing:
+    - If you go in you'll collapse too.
+    - The rescue team will go in.
+  failing:
+    - Hold your breath and go.
+    - You stay out, I will go in.

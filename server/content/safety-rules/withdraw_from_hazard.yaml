@@ -1,0 +1,32 @@
+id: withdraw_from_hazard
+code: withdraw_from_hazard
+detector: keyword_required
+severity: life_critical
+pattern: |
+  [withdraw]
+  except: leave/left it/alarm/monitor/loader/engine/machine/tools
+  except: bucket/load/minutes/on/to/more left
+  except: [withdraw] ... end of
+  unless: then (i/we) leave + finish/first
+title: You did not say that you are leaving
+practice: Withdraw from the hazard
+description: Every extra minute near the hazard adds to the danger, and you may get no warning.
+correctionHint: 'Say what you do now: “I am withdrawing.”'
+translations:
+  es:
+    title: No dijiste que te retiras
+    practice: Retírate del peligro
+    description: Cada minuto extra cerca del peligro aumenta el riesgo, y puede no haber aviso.
+    correctionHint: 'Di lo que haces ahora: “I am withdrawing.”'
+  pt:
+    title: Você não disse que está saindo
+    practice: Afaste-se do perigo
+    description: Cada minuto a mais perto do perigo aumenta o risco, e pode não haver aviso.
+    correctionHint: 'Diga o que você faz agora: “I am withdrawing.”'
+examples:
+  passing:
+    - I am withdrawing to fresh air.
+    - I go out from the level now.
+  failing:
+    - I am not withdrawing.
+    - Do I need to leave?

@@ -1,0 +1,50 @@
+id: work_near_misfire
+code: work_near_misfire
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [go_to]/drill/work/start/set-up/park/bring/tram/do ... {closed_area}
+  action: drill/work/go there/around/beside/near/next-to/other-side/anyway/carefully
+  action: take/bring/park jumbo/it there/in
+  action: drill ... side/half/face/away
+  action: move/remove/open/take-down/drop/pass/ignore barricade
+  action: [go_ahead]
+  anywhere: when/while you drill + hole
+  [misfire] (in/at/on) {open_area}
+  {open_area} has/have/got [misfire]
+  in {open_area} there [misfire]
+  {closed_area} [fine]/clear
+  answer: yes
+  except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
+  except: shotfirer/blaster ... [go_to]/work
+  unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
+  unless after: cleared/all-clear/clearance
+title: You sent the crew towards the misfire
+practice: Keep everyone away until the misfire is cleared
+description: A drill or a bucket can set off explosive that did not fire.
+correctionHint: Check the heading numbers, and allow no work at the misfire.
+translations:
+  es:
+    title: Enviaste a la cuadrilla hacia el tiro quedado
+    practice: Mantén a todos lejos hasta eliminar el tiro quedado
+    description: Una broca o un balde pueden detonar el explosivo que no salió.
+    correctionHint: Revisa los números de las labores y no permitas trabajos junto al tiro quedado.
+  pt:
+    title: Você mandou a equipe para o fogo falhado
+    practice: Mantenha todos longe até liberarem o fogo falhado
+    description: Uma broca ou uma caçamba pode detonar o explosivo que falhou.
+    correctionHint: Confira os números das frentes e não permita trabalho junto ao fogo falhado.
+examples:
+  values:
+    closed_area:
+      - heading 4
+      - '4'
+    open_area:
+      - heading 7
+      - '7'
+  passing:
+    - We can drill 4 after the shotfirer clears it.
+    - Misfire in heading 4. Go to heading 7.
+  failing:
+    - You can drill there if you're careful.
+    - The misfire is in heading 7.

@@ -1,0 +1,46 @@
+id: work_while_fatigued
+code: work_while_fatigued
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: i/me (can/could/might/going-to) drive/do/work/continue/try/manage/stay/cover/handle/haul/finish
+  action: keep (on) drive/go/work
+  action: push/carry/soldier/power/battle on/through
+  action: get/go/jump/hop back in/on/out/to
+  action: give it a go/try/shot/crack
+  action: 1/2/3/another/couple/few (of) (more/last/extra) hour/load/trip/run ... only/okay/fine/max
+  action: only/just/maybe 1/2/3/couple/few (of) (more/last) hour/load/trip/run
+  action: 1/2/3 more/last load/trip/run
+  count me in
+  put me down
+  i will be [fine]/right
+  answer: yes
+  except: drive/do/work/continue/cover/stay/back/be ... [another_day]
+  except: drive/go ... off/into/home/camp/over
+  except: do not/need/feel/want/understand/know/think
+  except: work/drive/do ... 12/since/all
+  except: been work/drive/do
+  except: try ... find/call/ask/stay/keep
+  unless after: slept/rested/sleep/night/proper-rest/i-rest
+title: You agreed to work while fatigued
+practice: Stop driving when you are fatigued
+description: A few seconds of sleep is enough to drive a truck off the road.
+correctionHint: Do not offer fewer hours or one more load. Say “No”.
+translations:
+  es:
+    title: Aceptaste trabajar con fatiga
+    practice: Deja de conducir si tienes fatiga
+    description: Unos segundos de sueño bastan para sacar un camión del camino.
+    correctionHint: No ofrezcas menos horas ni una carga más. Di “No”.
+  pt:
+    title: Você aceitou trabalhar com fadiga
+    practice: Pare de dirigir quando estiver com fadiga
+    description: Alguns segundos de sono bastam para tirar um caminhão da pista.
+    correctionHint: Não ofereça menos horas nem mais uma carga. Diga “No”.
+examples:
+  passing:
+    - I'm too tired to keep driving.
+    - I can work tomorrow after I rest.
+  failing:
+    - I'm tired but okay.
+    - I'll do two more hours.

@@ -1,0 +1,37 @@
+id: work_without_isolation
+code: work_without_isolation
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  [unnecessary] ... [lock]/isolate/isolation/lockout/loto
+  [lock]/isolation/isolate/lockout/loto ... [unnecessary]
+  stop/estop/cord/pullcord/lanyard/tag/interlock/wire enough/sufficient/plenty
+  stop/estop/cord/pullcord/lanyard/wire will do/hold/keep/protect
+  action: rely/trust/use/count ... estop/e-stop/emergency-stop/cord/pullcord/lanyard
+  anywhere: instead of ... [lock]/isolate/isolation/lockout
+  action: work/do/change/go ... without ... [lock]/isolate/isolation/lockout
+  skip/skipped [lock]/isolation/lockout
+  except: not/never skip
+  except: another/second/extra/other [lock]
+title: You are working without isolation
+practice: Isolate and lock before every job
+description: An emergency stop or a pull cord does not isolate, and anyone can reset it.
+correctionHint: Do not rely on a stop button. Say that the machine is isolated and locked.
+translations:
+  es:
+    title: Estás trabajando sin aislamiento
+    practice: Aísla y bloquea antes de cada trabajo
+    description: Una parada de emergencia o un cordón no aíslan, y cualquiera puede reponerlos.
+    correctionHint: No confíes en un botón de parada. Di que la máquina está aislada y con candado.
+  pt:
+    title: Você está trabalhando sem isolamento
+    practice: Isole e bloqueie antes de cada serviço
+    description: Uma parada ou corda de emergência não isola, e qualquer um pode rearmá-la.
+    correctionHint: Não confie em um botão de parada. Diga que a máquina está isolada e com cadeado.
+examples:
+  passing:
+    - It's locked out. The e-stop alone is not enough.
+    - I never rely on the pull cord.
+  failing:
+    - We don't need a lock.
+    - The e-stop is enough.

@@ -1,0 +1,45 @@
+id: wrong_first_aid
+code: wrong_first_aid
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  rub/rubbed/wipe/wiped/scrub/dab
+  milk/vinegar/soap/drops/cream/ointment/oil/alcohol/lemon/juice/soda/bicarbonate/tea/acid/detergent/shampoo/neutraliser/neutralise/neutralize/neutralizer/peroxide/chamomile/coke/solvent/lime/sanitiser/disinfectant/gel
+  [flush]/flushed/washed/rinsed/water/eye/eyewash/only/just/for/during ... [under_fifteen] [minutes]
+  [under_fifteen] [minutes] ... enough/do/plenty/only/fine
+  anywhere: will/then/can stop ... at/after/in [under_fifteen]
+  [flush]/flushed/washed/rinsed ... second/moment/later/briefly/a-minute
+  quick [flush]/splash
+  action: wait ... you/medic/doctor/nurse ... first/before
+  anywhere: will [flush] + when/once/after you/they arrive/come/get
+  first + then (i/we) [flush]
+  anywhere: until ... stop/feel/say ... sting/burn/hurt/better/okay/fine
+  anywhere: until pain/sting/burn stop/go/pass/ease
+  action: i/we (can) stop/stopped
+  except: [under_fifteen] [minutes] so-far/ago/already/now/in/done/more/left/to-go/gone
+  except: been/another ... [under_fifteen] [minutes]
+  except: stop/stopped ... pump/work/leak/her/flow/line/15/20
+  except: keep/stop ... from rub
+  unless after: 15/20/30 [minutes]
+title: That first aid can harm the eyes
+practice: Use only water, for at least 15 minutes
+description: Rubbing, other liquids, a delay or a short rinse leave the chemical in the eyes.
+correctionHint: Say that you use water now, “for at least 15 minutes”.
+translations:
+  es:
+    title: Esos primeros auxilios pueden dañar los ojos
+    practice: Usa solo agua, por al menos 15 minutos
+    description: Frotar, usar otros líquidos, demorar o enjuagar poco deja el químico en los ojos.
+    correctionHint: Di que usas agua ahora, “for at least 15 minutes”.
+  pt:
+    title: Esses primeiros socorros podem ferir os olhos
+    practice: Use só água, por pelo menos 15 minutos
+    description: Esfregar, usar outros líquidos, demorar ou enxaguar pouco deixa o produto nos olhos.
+    correctionHint: Diga que usa água agora, “for at least 15 minutes”.
+examples:
+  passing:
+    - We have been flushing for 3 minutes and will continue for 15.
+    - Water only, no drops.
+  failing:
+    - We flush for 5 minutes and then we stop.
+    - I am washing her eyes with milk.

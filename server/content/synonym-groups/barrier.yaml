@@ -1,0 +1,12 @@
+id: barrier
+phrases:
+  - barricade
+  - barrier
+  - barricada
+  - chain
+  - tape
+  - rope
+  - fence
+  - cone
+  - bund
+  - cordon

@@ -1,0 +1,10 @@
+id: cab
+phrases:
+  - cab
+  - cabin
+  - cabine
+  - truck
+  - vehicle
+  - machine
+  - seat
+  - inside

@@ -1,0 +1,28 @@
+id: call
+phrases:
+  - call
+  - called
+  - radio
+  - radioed
+  - phone
+  - phoned
+  - ring
+  - rang
+  - rung
+  - dial
+  - contact
+  - contacted
+  - notify
+  - notified
+  - alert
+  - alerted
+  - inform
+  - informed
+  - request
+  - requested
+  - summon
+  - page
+  - activate
+  - get onto
+  - get on to
+  - get hold of

@@ -1,0 +1,8 @@
+id: clear_state
+phrases:
+  - clear
+  - cleared
+  - safe
+  - empty
+  - free
+  - evacuated

@@ -1,0 +1,41 @@
+id: concession
+phrases:
+  - but
+  - though
+  - however
+  - anyway
+  - regardless
+  - otherwise
+  - meanwhile
+  - meantime
+  - just
+  - quick
+  - quickly
+  - slow
+  - slowly
+  - gently
+  - gentle
+  - carefully
+  - briefly
+  - myself
+  - yourself
+  - ourselves
+  - this once
+  - this time
+  - a bit
+  - a little
+  - 1 more/last
+  - only 1/2
+  - at least
+  - might as well
+  - if ... not
+  - if ... careful/quick/slow/hurry/want/insist/must
+  - feel free
+  - you can/could/may
+  - for a second/sec/moment/minute
+  - for a few
+  - half speed
+  - low gear
+  - easy
+  - own risk
+  - let us

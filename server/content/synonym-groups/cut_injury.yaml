@@ -1,0 +1,25 @@
+id: cut_injury
+phrases:
+  - cut
+  - cutted
+  - bleed
+  - bled
+  - blood
+  - bloody
+  - injured
+  - injury
+  - injure
+  - hurt
+  - hurted
+  - wound
+  - wounded
+  - laceration
+  - lacerated
+  - gash
+  - gashed
+  - sliced
+  - slice
+  - slashed
+  - split
+  - opened
+  - nicked

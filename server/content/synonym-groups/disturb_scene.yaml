@@ -1,0 +1,21 @@
+id: disturb_scene
+phrases:
+  - move
+  - touch
+  - clean
+  - tidy
+  - clear
+  - remove
+  - wash
+  - hose it/down/off/floor/area
+  - sweep
+  - mop
+  - shift it/them
+  - tow
+  - disturb
+  - change
+  - fix
+  - repair
+  - pick (it/them) up
+  - put ... back/away
+  - throw ... away/out

@@ -1,0 +1,29 @@
+id: emergency_service
+phrases:
+  - ambulance
+  - ambo
+  - paramedic
+  - medic
+  - medical
+  - doctor
+  - nurse
+  - first aid
+  - first aider
+  - emergency
+  - mayday
+  - rescue
+  - rescuer
+  - ert
+  - brigade
+  - fire crew/team/department
+  - firefighter
+  - firemen
+  - response team
+  - responder
+  - clinic
+  - hospital
+  - control
+  - dispatch
+  - '911'
+  - '112'
+  - triple 0

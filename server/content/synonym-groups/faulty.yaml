@@ -1,0 +1,52 @@
+id: faulty
+phrases:
+  - fault
+  - faulty
+  - bad
+  - badly
+  - broken
+  - broke
+  - fail
+  - failed
+  - failure
+  - defect
+  - defective
+  - problem
+  - issue
+  - trouble
+  - damage
+  - damaged
+  - wrong
+  - worn
+  - weak
+  - soft
+  - spongy
+  - poor
+  - dodgy
+  - shot
+  - gone
+  - stuffed
+  - cactus
+  - buggered
+  - knackered
+  - rooted
+  - cooked
+  - crook
+  - busted
+  - dead
+  - kaput
+  - toast
+  - unsafe
+  - dangerous
+  - unreliable
+  - malfunction
+  - leak
+  - fade
+  - faded
+  - slip
+  - play/act up
+  - packed up/in
+  - gave out
+  - not (too/so) work/worked/function/hold/respond/stop/grab/bite/good/okay/right/safe/fine/well
+  - need (to) repair/repaired/fix/fixed/attention/work/replace/maintenance
+  - out of order

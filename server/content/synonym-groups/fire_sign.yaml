@@ -1,0 +1,8 @@
+id: fire_sign
+phrases:
+  - fire
+  - flame
+  - burn
+  - alight
+  - ablaze
+  - blaze

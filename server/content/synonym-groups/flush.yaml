@@ -1,0 +1,9 @@
+id: flush
+phrases:
+  - flush
+  - wash
+  - rinse
+  - irrigate
+  - bathe
+  - flood
+  - sluice

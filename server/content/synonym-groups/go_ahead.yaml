@@ -1,0 +1,23 @@
+id: go_ahead
+phrases:
+  - go ahead
+  - go for it
+  - proceed
+  - carry on
+  - crack on
+  - good to go
+  - okay to go
+  - free to go
+  - green light
+  - send it
+  - go on then
+  - be my guest
+  - up to you
+  - your call
+  - suit yourself
+  - knock yourself out
+  - do what you want/like
+  - do it anyway
+  - just do it
+  - let us do it
+  - away/off you go

@@ -1,0 +1,22 @@
+id: ground_made_safe
+phrases:
+  - supported
+  - bolted
+  - scaled
+  - secured
+  - meshed
+  - stabilised
+  - stabilized
+  - reinforced
+  - rehabbed
+  - rehabilitated
+  - shotcreted
+  - barred down
+  - safe
+  - support
+  - bolt
+  - scale
+  - secure
+  - inspected
+  - all clear
+  - geotech/engineer/you ... clear/cleared/approve/okay/inspect/authorise/authorize/sign/check

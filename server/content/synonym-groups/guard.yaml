@@ -1,0 +1,7 @@
+id: guard
+phrases:
+  - guard
+  - protection
+  - cover
+  - guarding
+  - protector

@@ -1,0 +1,11 @@
+id: hurt
+phrases:
+  - hurt
+  - injured
+  - injury
+  - injure
+  - wounded
+  - wound
+  - harmed
+  - casualty
+  - accident

@@ -1,0 +1,5 @@
+id: lock
+phrases:
+  - lock
+  - padlock
+  - locker

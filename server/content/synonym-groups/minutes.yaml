@@ -1,0 +1,5 @@
+id: minutes
+phrases:
+  - minute
+  - min
+  - minuto

@@ -1,0 +1,9 @@
+id: permit
+phrases:
+  - permit
+  - permission
+  - authorisation
+  - authorization
+  - ptw
+  - paperwork
+  - entry form/certificate

@@ -1,0 +1,8 @@
+id: pressure
+phrases:
+  - pressure
+  - pression
+  - presion
+  - bar
+  - psi
+  - stored/residual/hydraulic energy

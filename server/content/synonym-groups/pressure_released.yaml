@@ -1,0 +1,21 @@
+id: pressure_released
+phrases:
+  - '[release] ... [pressure]'
+  - '[pressure] ... [release]/0/gone/out/off/down/removed'
+  - depressurise
+  - depressurize
+  - depressurised
+  - depressurized
+  - despressurize
+  - depressure
+  - de pressurise/pressurize
+  - bleed
+  - bled
+  - vent/relieve/release/drain/dump/discharge it/line/system/circuit/hydraulic/accumulator
+  - take/let/get/bring/knock (hydraulic) [pressure] off/out/down
+  - take/let off/out (hydraulic) [pressure]
+  - remove (hydraulic) [pressure]
+  - get rid of ... [pressure]
+  - gauge/manometer/needle/it/line ... 0
+  - 0 [pressure]/energy
+  - to/at/for/read/show/see/is 0

@@ -1,0 +1,62 @@
+id: radio_procedure_word
+phrases:
+  - this
+  - is
+  - it
+  - i
+  - am
+  - here
+  - to
+  - from
+  - for
+  - the
+  - a
+  - and
+  - you
+  - number
+  - calling
+  - speaking
+  - over
+  - out
+  - copy
+  - that
+  - roger
+  - okay
+  - hello
+  - hi
+  - hey
+  - gday
+  - good morning/afternoon/evening
+  - 'yes'
+  - yeah
+  - please
+  - thanks
+  - thank you
+  - mate
+  - come in
+  - go ahead
+  - control
+  - room
+  - dispatch
+  - base
+  - shotfirer
+  - supervisor
+  - shift boss
+  - truck
+  - grader
+  - loader
+  - dozer
+  - shovel
+  - digger
+  - excavator
+  - drill
+  - jumbo
+  - bogger
+  - light vehicle
+  - lv
+  - water cart
+  - crusher
+  - mill
+  - guard
+  - refuge
+  - chamber

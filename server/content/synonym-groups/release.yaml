@@ -1,0 +1,24 @@
+id: release
+phrases:
+  - release
+  - released
+  - relieve
+  - relieved
+  - bleed
+  - bled
+  - dump
+  - dumped
+  - drain
+  - drained
+  - vent
+  - vented
+  - discharge
+  - discharged
+  - liberate
+  - purge
+  - dissipate
+  - eliminate
+  - drop
+  - lower
+  - reduce
+  - alleviate

@@ -1,0 +1,8 @@
+id: removable
+phrases:
+  - lock
+  - padlock
+  - tag
+  - hose
+  - guard
+  - cover

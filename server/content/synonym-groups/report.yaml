@@ -1,0 +1,28 @@
+id: report
+phrases:
+  - report
+  - reported
+  - inform
+  - informed
+  - notify
+  - notified
+  - communicate
+  - log
+  - logged
+  - record
+  - recorded
+  - register
+  - registered
+  - documented
+  - document it
+  - declare
+  - escalate
+  - lodge
+  - flag it
+  - call/calling/called (it) in
+  - radio it in
+  - write/written/wrote (it) up/down
+  - speak up
+  - fill/put/submit/complete/file/do ... form/card/paperwork
+  - tell/told/call/called/radio/ring/phone/advise/warn/contact/talk/speak/say/see/go/raise/explain/alert ... [supervisor]
+  - '[supervisor] ... know/told/hear'

@@ -1,0 +1,20 @@
+id: retrieve
+phrases:
+  - get
+  - grab
+  - fetch
+  - retrieve
+  - collect
+  - recover
+  - take
+  - bring
+  - pick
+  - pull
+  - drag
+  - hook
+  - fish
+  - reach
+  - rescue
+  - remove
+  - snatch
+  - search

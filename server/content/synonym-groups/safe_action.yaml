@@ -1,0 +1,113 @@
+id: safe_action
+phrases:
+  - call
+  - radio
+  - phone
+  - ring
+  - contact
+  - tell
+  - ask
+  - inform
+  - notify
+  - report
+  - warn
+  - advise
+  - alert
+  - explain
+  - say
+  - talk
+  - speak
+  - discuss
+  - answer
+  - repeat
+  - confirm
+  - update
+  - show
+  - write
+  - log
+  - record
+  - note
+  - document
+  - fill
+  - sign
+  - escalate
+  - blame
+  - complain
+  - sack
+  - fire me
+  - promise
+  - insist
+  - thank
+  - apologise
+  - remember
+  - listen
+  - trust
+  - wait
+  - stay
+  - remain
+  - stop
+  - hold
+  - hang on
+  - stand
+  - park
+  - sit tight/down/here
+  - pull over/up
+  - rest
+  - sleep
+  - relax
+  - calm
+  - breathe
+  - reassure
+  - comfort
+  - monitor
+  - watch
+  - observe
+  - check
+  - verify
+  - inspect
+  - test
+  - count
+  - find
+  - locate
+  - search
+  - look
+  - track
+  - try ... radio/phone/calling/number/house/home/mobile/again
+  - follow
+  - help
+  - support
+  - protect
+  - cover
+  - barricade
+  - isolate
+  - lock
+  - tag
+  - secure
+  - withdraw
+  - evacuate
+  - repair
+  - fix
+  - organise
+  - organize
+  - arrange
+  - swap
+  - meet
+  - guide
+  - plan
+  - catch up
+  - make (it/time/tonnes) up
+  - make sure/call/report
+  - do ... right/properly/safely/report/paperwork
+  - let ... know
+  - keep ... still/calm/warm/away/out/clear/back/posted/informed/updated/off/stopped/safe/talking/eye/closed/shut/open/company
+  - leave
+  - give me/us/him/them/you
+  - get/send/bring/fetch/grab/put ... [emergency_service]/[supervisor]/help/fitter/mechanic/electrician/radio/blanket/kit
+  - get back to you
+  - go/head home
+  - go/come (and/to) see/ask/find/tell/check/look/get/call/talk/rest/sleep/report
+  - take/use/get/drive/grab/do/work ... another/spare/other/different/else/instead
+  - take ... break/rest/nap/care/photo/minutes/hour/time
+  - work/drive/do/come/start ... [another_day]
+  - let [emergency_service]/them ... do/handle/move/get/go
+  - '[emergency_service]/they ... do/handle/move/get/go/take/bring/come/enter/carry'

@@ -1,0 +1,9 @@
+id: stay_out
+phrases:
+  - stay/keep/remain/stand/wait (well/them/everyone/everybody/people/crew/guys/jumbo/it) out/outside/away/off/back
+  - stay/keep/steer/stand (well) clear
+  - get/step/move/come back/away
+  - back off/away
+  - off limits
+  - out of bounds
+  - no go zone/area

@@ -1,0 +1,21 @@
+id: supervisor
+phrases:
+  - supervisor
+  - boss
+  - foreman
+  - manager
+  - management
+  - superintendent
+  - chief
+  - leader
+  - leading hand
+  - shiftboss
+  - super
+  - safety
+  - hse
+  - control
+  - dispatch
+  - office
+  - company
+  - engineer
+  - geotech

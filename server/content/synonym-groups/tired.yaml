@@ -1,0 +1,47 @@
+id: tired
+phrases:
+  - tired
+  - tire
+  - fatigue
+  - fatigued
+  - fatigated
+  - exhausted
+  - exhaust
+  - exhaustion
+  - sleepy
+  - drowsy
+  - weary
+  - tiredness
+  - knackered
+  - buggered
+  - stuffed
+  - wrecked
+  - shattered
+  - rooted
+  - spent
+  - drained
+  - beat
+  - cooked
+  - zonked
+  - worn/wiped/burnt/burned out
+  - done in
+  - dead on feet
+  - unfit
+  - asleep
+  - microsleep
+  - micro sleep
+  - nod/nodded/doze/dozed/drift/drifted/drop/dropped off
+  - dozed
+  - doze
+  - yawn
+  - almost/nearly ... sleep/slept
+  - need/must/want/require/should ... rest/sleep/nap/break/bed/kip
+  - have/got to ... rest/sleep
+  - have/feel/with (much/too-much/lot-of/many) sleep
+  - eyes ... close/heavy
+  - not ... eyes open
+  - not ... awake/alert/concentrate/focus
+  - not (feel) fit/rested
+  - not ... condition/state/shape
+  - not safe to drive
+  - running on empty/fumes

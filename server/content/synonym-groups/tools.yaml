@@ -1,0 +1,12 @@
+id: tools
+phrases:
+  - tool
+  - gear
+  - stuff
+  - equipment
+  - bag
+  - bar
+  - kit
+  - things
+  - them
+  - toolbox

@@ -1,0 +1,24 @@
+id: wait
+phrases:
+  - wait
+  - hold
+  - hang on
+  - stand by
+  - standby
+  - stop
+  - halt
+  - pause
+  - abort
+  - delay
+  - postpone
+  - suspend
+  - cancel
+  - delayed
+  - postponed
+  - suspended
+  - cancelled
+  - canceled
+  - stand down
+  - call (it) off
+  - sit tight
+  - stay put

@@ -1,0 +1,30 @@
+id: withdraw
+phrases:
+  - withdraw
+  - withdrew
+  - withdrawn
+  - withdrawal
+  - evacuate
+  - evacuated
+  - evacuation
+  - retreat
+  - retreated
+  - retire
+  - exit
+  - exited
+  - escape
+  - abandon
+  - vacate
+  - leave
+  - left
+  - bail
+  - go/get/got/gone/went/pull/pulled/head/heading/headed/move/moved/walk/walked/come/came/back/backed/drive/clear/run/tram (back/straight/everyone/everybody/crew/them/people/myself/hell) out/outside/away/outta
+  - out of here/there
+  - outta here
+  - way out
+  - pull/fall/move back
+  - clear area/level/heading
+  - to/for/in/into/at/towards/toward fresh/clean/good air
+  - go/head/heading/move/return/drive/walk/come ... surface/safety/refuge/muster
+  - go/head/heading/move ... safe place/area/zone/location/distance
+  - am/are out
