@@ -138,13 +138,12 @@ const answerNodeSchema = z
   })
   .openapi('AnswerNode');
 
-const terminalNodeSchema = z
-  .strictObject({
-    ...promptShape,
-    terminal: z.literal(true),
-    ...addTranslations({ promptText: contentTextSchema, outcome: contentTextSchema }),
-  })
-  .openapi('TerminalNode');
+// Unnamed: a union of named schemas gets an OpenAPI discriminator, which cannot be a boolean.
+const terminalNodeSchema = z.strictObject({
+  ...promptShape,
+  terminal: z.literal(true),
+  ...addTranslations({ promptText: contentTextSchema, outcome: contentTextSchema }),
+});
 
 export const scenarioSchema = z
   .strictObject({

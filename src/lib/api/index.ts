@@ -1,0 +1,3 @@
+export * from './api-client';
+export { ApiError, hasErrorCode, type ApiErrorCode } from './api-error';
+export type * from './types';

@@ -1,0 +1,3 @@
+export type { Catalogue } from './catalogue';
+export * from './use-catalogue';
+export * from './use-scorecard-title';

@@ -1,0 +1,82 @@
+import type { Translation } from '../../translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  actions: {
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    continue: 'Continuar',
+    done: 'Listo',
+    goToToday: 'Ir a Hoy',
+    hidePassword: 'Ocultar contraseña',
+    openSettings: 'Ajustes',
+    openSystemSettings: 'Abrir ajustes del teléfono',
+    retry: 'Intentar de nuevo',
+    save: 'Guardar',
+    showPassword: 'Mostrar contraseña',
+    start: 'Empezar',
+  },
+  tabs: {
+    today: 'Hoy',
+    learn: 'Aprender',
+    review: 'Repaso',
+    progress: 'Progreso',
+  },
+  workSettings: {
+    open_pit: 'Cielo abierto',
+    underground: 'Subterránea',
+    plant: 'Planta',
+  },
+  scenarioDomains: {
+    radio: 'Radio',
+    incident_report: 'Reporte de incidente',
+    shift_coordination: 'Coordinación de turno',
+    handover: 'Cambio de turno',
+    loto: 'Bloqueo y etiquetado',
+    other: 'En el trabajo',
+  },
+  skills: {
+    speaking: 'Habla',
+    grammar: 'Gramática',
+    reading: 'Lectura',
+    listening: 'Escucha',
+    writing: 'Escritura',
+    vocabulary: 'Vocabulario',
+  },
+  levelNames: {
+    A1: 'Principiante',
+    A2: 'Básico',
+    B1: 'Intermedio',
+    B2: 'Intermedio alto',
+    C1: 'Avanzado',
+  },
+  days: {
+    today: 'Hoy',
+    yesterday: 'Ayer',
+  },
+  answer: {
+    correct: 'Respuesta correcta',
+    wrong: 'Respuesta incorrecta',
+  },
+  download: {
+    title: 'Descargando tu curso',
+    message: 'Después podrás practicar sin señal.',
+    failed: 'No se pudo descargar el curso',
+    useAnotherAccount: 'Usar otra cuenta',
+  },
+  sync: {
+    offline: 'Sin conexión',
+    availableOffline: 'Puedes seguir practicando',
+    unsynced_one: '{{count}} resultado por sincronizar',
+    unsynced_other: '{{count}} resultados por sincronizar',
+  },
+  level: 'Nivel {{level}}',
+  opensAtLevel: 'Se abre en el nivel {{level}}',
+  minutes: '{{count}} min',
+  loading: 'Cargando',
+  step: 'Paso {{current}} de {{total}}',
+  score: 'Puntaje: {{score}} de 100',
+  notAssessed: 'Sin evaluar',
+  practiceOnly: 'Solo es práctica. El procedimiento de tu mina va primero.',
+};

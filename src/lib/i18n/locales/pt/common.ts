@@ -1,0 +1,82 @@
+import type { Translation } from '../../translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  actions: {
+    back: 'Voltar',
+    cancel: 'Cancelar',
+    close: 'Fechar',
+    continue: 'Continuar',
+    done: 'Concluir',
+    goToToday: 'Ir para Hoje',
+    hidePassword: 'Ocultar senha',
+    openSettings: 'Configurações',
+    openSystemSettings: 'Abrir configurações do celular',
+    retry: 'Tentar de novo',
+    save: 'Salvar',
+    showPassword: 'Mostrar senha',
+    start: 'Começar',
+  },
+  tabs: {
+    today: 'Hoje',
+    learn: 'Aprender',
+    review: 'Revisão',
+    progress: 'Progresso',
+  },
+  workSettings: {
+    open_pit: 'Céu aberto',
+    underground: 'Subterrânea',
+    plant: 'Usina',
+  },
+  scenarioDomains: {
+    radio: 'Rádio',
+    incident_report: 'Relato de incidente',
+    shift_coordination: 'Coordenação de turno',
+    handover: 'Passagem de turno',
+    loto: 'Bloqueio e etiquetagem',
+    other: 'No trabalho',
+  },
+  skills: {
+    speaking: 'Fala',
+    grammar: 'Gramática',
+    reading: 'Leitura',
+    listening: 'Escuta',
+    writing: 'Escrita',
+    vocabulary: 'Vocabulário',
+  },
+  levelNames: {
+    A1: 'Iniciante',
+    A2: 'Básico',
+    B1: 'Intermediário',
+    B2: 'Intermediário superior',
+    C1: 'Avançado',
+  },
+  days: {
+    today: 'Hoje',
+    yesterday: 'Ontem',
+  },
+  answer: {
+    correct: 'Resposta correta',
+    wrong: 'Resposta errada',
+  },
+  download: {
+    title: 'Baixando seu curso',
+    message: 'Depois disso, você pode praticar sem sinal.',
+    failed: 'Não foi possível baixar o curso',
+    useAnotherAccount: 'Usar outra conta',
+  },
+  sync: {
+    offline: 'Sem conexão',
+    availableOffline: 'Você pode continuar praticando',
+    unsynced_one: '{{count}} resultado para sincronizar',
+    unsynced_other: '{{count}} resultados para sincronizar',
+  },
+  level: 'Nível {{level}}',
+  opensAtLevel: 'Abre no nível {{level}}',
+  minutes: '{{count}} min',
+  loading: 'Carregando',
+  step: 'Etapa {{current}} de {{total}}',
+  score: 'Nota {{score}} de 100',
+  notAssessed: 'Sem avaliação',
+  practiceOnly: 'Apenas prática. O procedimento da sua mina vem primeiro.',
+};

@@ -1,0 +1,4 @@
+export * from './learner-context';
+export * from './use-local-value';
+export * from './use-record-operations';
+export * from './use-user-state';

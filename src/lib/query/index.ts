@@ -1,0 +1,3 @@
+export * from './query-keys';
+export * from './QueryProvider';
+export * from './use-app-status';

@@ -1,0 +1,4 @@
+export * from './use-background-sync';
+export * from './use-connectivity';
+export * from './use-manual-sync';
+export * from './use-sync-status';

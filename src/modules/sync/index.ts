@@ -1,0 +1,2 @@
+export { LearnerProvider } from './ui/LearnerProvider';
+export { SyncStrip } from './ui/SyncStrip';
