@@ -1,0 +1,98 @@
+import {
+  getLocalDate,
+  type Level,
+  type UiLanguage,
+  type WorkSetting,
+} from '@caplamp/domain/common';
+import type { Page } from '@playwright/test';
+
+import { createApiClient, readResponseData, type ApiClient, type SignInResponse } from '@/lib/api';
+import type { OperationInput } from '@/lib/learner';
+
+import { API_URL } from './addresses';
+
+const TIME_ZONE = 'America/Santiago';
+
+/** `occurredAt` defaults to now. */
+export type SeedOperation = OperationInput & { occurredAt?: string };
+
+interface LearnerOptions {
+  /** Null leaves the learner before placement. */
+  level?: Level | null;
+  settings?: WorkSetting[];
+  uiLanguage?: UiLanguage;
+  operations?: SeedOperation[];
+}
+
+export function createEmailAddress(): string {
+  return `learner-${crypto.randomUUID().slice(0, 8)}@caplamp.test`;
+}
+
+export async function readSignInMail(email: string): Promise<{ code: string; link: string }> {
+  const response = await fetch(`${API_URL}/dev/mail?email=${encodeURIComponent(email)}`);
+  return response.json();
+}
+
+async function createAccount(): Promise<SignInResponse> {
+  const apiClient = createApiClient({ baseUrl: API_URL, fetch });
+  const email = createEmailAddress();
+  await apiClient.POST('/auth/email-link', { body: { email, language: 'en' } });
+  const { code } = await readSignInMail(email);
+  return readResponseData(apiClient.POST('/auth/verify', { body: { email, code } }));
+}
+
+/** Applies `seedOperations` as another phone would, and returns all of the user's records. */
+export async function syncRecords(apiClient: ApiClient, seedOperations: SeedOperation[] = []) {
+  const operations = seedOperations.map(({ occurredAt = new Date().toISOString(), ...input }) => ({
+    ...input,
+    id: crypto.randomUUID(),
+    occurredAt,
+    localDate: getLocalDate(new Date(occurredAt), TIME_ZONE),
+  }));
+  const { rejected, changes } = await readResponseData(
+    apiClient.POST('/sync', { body: { cursor: 0, operations } }),
+  );
+  if (rejected.length > 0) throw new Error(`Rejected operations: ${JSON.stringify(rejected)}`);
+  return changes;
+}
+
+/** Makes the next page load start signed in. A later sign-out is not undone by a reload. */
+export async function storeAuthSession(page: Page, authSession: SignInResponse): Promise<void> {
+  await page.addInitScript(({ account, token }) => {
+    if (sessionStorage.getItem('auth-session-stored')) return;
+    sessionStorage.setItem('auth-session-stored', 'true');
+    localStorage.setItem('account', JSON.stringify(account));
+    localStorage.setItem('fake-keychain.auth-token', token);
+  }, authSession);
+}
+
+function createPlacementOperation(resultLevel: Level): SeedOperation {
+  const skillScores = { vocabulary: 60, grammar: 50, listening: 70, speaking: null };
+  const startedAt = new Date().toISOString();
+  return {
+    type: 'finish_placement',
+    attempt: { id: crypto.randomUUID(), startedAt, items: [], resultLevel, skillScores },
+  };
+}
+
+/** Creates a learner who has finished Onboarding, and signs `page` in. Call it before `goto`. */
+export async function signInAsLearner(page: Page, options: LearnerOptions = {}) {
+  const {
+    level = 'A1',
+    settings = ['open_pit', 'underground', 'plant'],
+    uiLanguage = 'en',
+    operations = [],
+  } = options;
+  const authSession = await createAccount();
+  const apiClient = createApiClient({ baseUrl: API_URL, fetch, token: authSession.token });
+  await syncRecords(apiClient, [
+    {
+      type: 'update_profile',
+      changes: { displayName: 'Ana', settings, uiLanguage, timezone: TIME_ZONE },
+    },
+    ...(level ? [createPlacementOperation(level)] : []),
+    ...operations,
+  ]);
+  await storeAuthSession(page, authSession);
+  return { ...authSession, apiClient };
+}
