@@ -1,0 +1,48 @@
+export const today = {
+  greeting: 'Hello, {{displayName}}',
+  streak: {
+    days_zero: '0-day streak',
+    days_one: '{{count}}-day streak',
+    days_other: '{{count}}-day streak',
+    todayCounts: 'Today counts. Good work!',
+    todayPending: 'One task makes today count.',
+    activeDay: '{{day}}: practised',
+    inactiveDay: '{{day}}: no practice',
+  },
+  plan: {
+    title: 'Today’s plan',
+    progress: '{{doneCount}} of {{taskCount}} done',
+  },
+  tasks: {
+    done: 'Done',
+    doneLabel: 'Done: {{title}}. {{subtitle}}',
+    bestScore: 'Best score {{score}}',
+    terms_one: '{{count}} term',
+    terms_other: '{{count}} terms',
+    review: 'Card review',
+    reviewCards_one: 'Review {{count}} card',
+    reviewCards_other: 'Review {{count}} cards',
+    dueNow: 'Due now',
+    nothingDue: '0 cards due',
+    drill: 'Safety drill',
+    drillDescription: 'Say it right the first time',
+  },
+  cardsTitle: 'Your cards',
+  resume: 'Continue where you stopped',
+  feedbackArrived: 'Your feedback has arrived',
+  finished: {
+    title: 'Shift complete, {{displayName}}!',
+    message: 'You finished today’s plan. A new one is ready tomorrow.',
+    action: 'Practise some more',
+  },
+  placement: {
+    title: 'Find your level',
+    message: 'Take the placement test to get your plan.',
+    action: 'Take the placement test',
+    skip: 'Skip, start at A1',
+  },
+  invitation: {
+    title: 'Is A1 too easy?',
+    message: 'Answer 30 questions and get a plan at your real level.',
+  },
+} as const;

@@ -1,0 +1,34 @@
+import type { Translation } from '../../translation';
+import type { progress as english } from '../en/progress';
+
+export const progress: Translation<typeof english> = {
+  stats: {
+    level: 'Nivel',
+    streak: 'Racha',
+    bestStreak: 'Mejor racha',
+  },
+  chart: {
+    title: 'Últimos 30 días',
+    tasks_zero: 'Sin tareas',
+    tasks_one: '{{count}} tarea',
+    tasks_other: '{{count}} tareas',
+    previousDay: 'Día anterior',
+    nextDay: 'Día siguiente',
+  },
+  averages: {
+    title: 'Puntajes promedio',
+    noScore: 'Aún sin puntaje',
+  },
+  scorecards: {
+    title: 'Resultados',
+    pending: 'Comentarios pendientes',
+    safetyErrors_one: '{{count}} error de seguridad',
+    safetyErrors_other: '{{count}} errores de seguridad',
+    loadMore: 'Ver resultados anteriores',
+  },
+  empty: {
+    title: 'Tu progreso empieza aquí',
+    message: 'Termina una tarea para ver tu actividad, tus puntajes y tus resultados.',
+    action: 'Abrir el plan de hoy',
+  },
+};

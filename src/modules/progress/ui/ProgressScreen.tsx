@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Column, EmptyState, Notice, Screen, SectionHeader } from '@/components';
+import { useErrorMessage } from '@/lib/i18n';
+import { useLearnerRecords } from '@/lib/learner';
+import { SPACING } from '@/lib/theme';
+
+import { useScorecardHistory } from '../data/use-scorecard-history';
+import { ActivityChart } from './ActivityChart';
+import { ScorecardRow } from './ScorecardRow';
+import { SkillAverages } from './SkillAverages';
+import { StatTiles } from './StatTiles';
+
+export function ProgressScreen() {
+  const { t } = useTranslation('progress');
+  const hasActivity = useLearnerRecords((records) => records.streak.lastActiveDate !== null);
+  const { scorecards, hasMore, loadMore, isLoading, error } = useScorecardHistory();
+  const errorMessage = useErrorMessage(error);
+
+  if (!hasActivity) {
+    return (
+      <Screen>
+        <StatTiles />
+        <EmptyState
+          illustration="no_progress"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: () => router.navigate('/today') }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen scrollable={false} padded={false}>
+      <FlashList
+        data={scorecards}
+        keyExtractor={(scorecard) => scorecard.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Column gap="md">
+            <StatTiles />
+            <ActivityChart />
+            <SkillAverages />
+            {scorecards.length > 0 && <SectionHeader title={t('scorecards.title')} />}
+          </Column>
+        }
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ScorecardRow scorecard={item} />
+          </View>
+        )}
+        ListFooterComponent={
+          <Column gap="md" style={styles.item}>
+            {errorMessage && <Notice tone="danger" message={errorMessage} />}
+            {hasMore && (
+              <Button
+                variant="secondary"
+                label={t('scorecards.loadMore')}
+                loading={isLoading}
+                onPress={loadMore}
+              />
+            )}
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  item: { paddingTop: SPACING.md },
+});

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, IconDisc, ListCard, SCENARIO_DOMAIN_ICONS, SKILL_ICONS } from '@/components';
+import type { Scorecard } from '@/lib/api';
+import { useCatalogue, useScorecardTitle } from '@/lib/catalogue';
+import { useDateFormat } from '@/lib/i18n';
+import { getScoreTone } from '@/lib/theme';
+
+export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
+  const { t } = useTranslation('progress');
+  const { formatRelativeDate } = useDateFormat();
+  const getScorecardTitle = useScorecardTitle();
+  const scenario = useCatalogue().scenariosById.get(scorecard.refId);
+  const { id, kind, skill, score, safetyErrors, pendingFeedbackCount, createdAt } = scorecard;
+  const icon = scenario ? SCENARIO_DOMAIN_ICONS[scenario.domain] : SKILL_ICONS[skill];
+
+  function renderStatusBadge() {
+    if (safetyErrors.length > 0) {
+      const label = t('scorecards.safetyErrors', { count: safetyErrors.length });
+      return <Badge tone="danger" icon={OctagonAlert} label={label} />;
+    }
+    if (pendingFeedbackCount > 0) return <Badge icon={Clock} label={t('scorecards.pending')} />;
+    return undefined;
+  }
+
+  return (
+    <ListCard
+      title={getScorecardTitle(scorecard)}
+      subtitle={formatRelativeDate(createdAt)}
+      leading={<IconDisc icon={icon} tone={kind === 'roleplay' ? 'warning' : 'info'} />}
+      badges={renderStatusBadge()}
+      trailing={<Badge label={String(score)} tone={getScoreTone(score)} />}
+      onPress={() => router.navigate(`/scorecard/${id}`)}
+    />
+  );
+}

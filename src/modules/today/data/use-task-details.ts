@@ -1,0 +1,101 @@
+import { getTranslatedField } from '@caplamp/domain/common';
+import { countMainPathTurns } from '@caplamp/domain/roleplay';
+import type { Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Layers from 'lucide-react-native/icons/layers';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useTranslation } from 'react-i18next';
+
+import { SCENARIO_DOMAIN_ICONS, SKILL_ICONS } from '@/components';
+import { useUiLanguage } from '@/lib/i18n';
+import { useLearnerRecords } from '@/lib/learner';
+import type { Tone } from '@/lib/theme';
+
+import type { ResolvedTask } from '../logic/resolve-task';
+
+const SECONDS_PER_TURN = 45;
+const SECONDS_PER_CARD = 15;
+
+interface TaskDetails {
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  tone: Tone;
+  href: Href;
+}
+
+export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDetails {
+  const { t } = useTranslation(['today', 'common']);
+  const language = useUiLanguage();
+  const itemResults = useLearnerRecords((records) => records.itemResults);
+
+  function formatSubtitle(label: string, durationSeconds: number, score?: number | null): string {
+    if (!task.done)
+      return `${label} · ${t('common:minutes', { count: Math.ceil(durationSeconds / 60) })}`;
+    return `${label} · ${typeof score === 'number' ? t('tasks.bestScore', { score }) : t('tasks.done')}`;
+  }
+
+  switch (task.type) {
+    case 'roleplay': {
+      const { id, domain } = task.scenario;
+      const durationSeconds = countMainPathTurns(task.scenario) * SECONDS_PER_TURN;
+      return {
+        title: getTranslatedField(task.scenario, 'title', language),
+        subtitle: formatSubtitle(
+          t(`common:scenarioDomains.${domain}`),
+          durationSeconds,
+          itemResults[id]?.bestScore,
+        ),
+        icon: SCENARIO_DOMAIN_ICONS[domain],
+        tone: 'success',
+        href: `/scenario/${id}`,
+      };
+    }
+    case 'lesson': {
+      const { id, skill, exercises } = task.lesson;
+      const durationSeconds = exercises.length * SECONDS_PER_TURN;
+      return {
+        title: getTranslatedField(task.lesson, 'title', language),
+        subtitle: formatSubtitle(
+          t(`common:skills.${skill}`),
+          durationSeconds,
+          itemResults[id]?.bestScore,
+        ),
+        icon: SKILL_ICONS[skill],
+        tone: 'info',
+        href: `/lesson/${id}`,
+      };
+    }
+    case 'vocabulary': {
+      const count = task.vocabSet.items.length;
+      return {
+        title: getTranslatedField(task.vocabSet, 'title', language),
+        subtitle: formatSubtitle(t('tasks.terms', { count }), count * SECONDS_PER_CARD),
+        icon: SKILL_ICONS.vocabulary,
+        tone: 'accent',
+        href: `/vocabulary/${task.vocabSet.id}`,
+      };
+    }
+    case 'review': {
+      const hasDueCards = dueCardCount > 0;
+      const minutes = t('common:minutes', {
+        count: Math.ceil((dueCardCount * SECONDS_PER_CARD) / 60),
+      });
+      return {
+        title: hasDueCards ? t('tasks.reviewCards', { count: dueCardCount }) : t('tasks.review'),
+        subtitle: hasDueCards ? `${t('tasks.dueNow')} · ${minutes}` : t('tasks.nothingDue'),
+        icon: Layers,
+        tone: 'warning',
+        href: '/review',
+      };
+    }
+    case 'drill':
+      return {
+        title: t('tasks.drill'),
+        subtitle: t(task.done ? 'tasks.done' : 'tasks.drillDescription'),
+        icon: ShieldAlert,
+        tone: 'danger',
+        href: '/drill',
+      };
+  }
+}

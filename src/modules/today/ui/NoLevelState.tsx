@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Notice } from '@/components';
+import { useErrorMessage } from '@/lib/i18n';
+import { useRecordOperations } from '@/lib/learner';
+
+export function NoLevelState() {
+  const { t } = useTranslation('today');
+  const { mutate: recordOperations, error } = useRecordOperations();
+  const errorMessage = useErrorMessage(error);
+
+  return (
+    <EmptyState
+      illustration="placement"
+      title={t('placement.title')}
+      message={t('placement.message')}
+      action={{ label: t('placement.action'), onPress: () => router.navigate('/placement') }}
+    >
+      <Button
+        compact
+        variant="text"
+        label={t('placement.skip')}
+        onPress={() => recordOperations([{ type: 'skip_placement' }])}
+      />
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Icon, IconDisc, ListCard, ListRow } from '@/components';
+import { SceneIllustration } from '@/components/illustrations';
+
+import { useTaskDetails } from '../data/use-task-details';
+import type { ResolvedTask } from '../logic/resolve-task';
+
+export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCount: number }) {
+  const { t } = useTranslation(['today', 'common']);
+  const { title, subtitle, icon, tone, href } = useTaskDetails(task, dueCardCount);
+  const openTask = () => router.navigate(href);
+
+  if (task.done) {
+    return (
+      <ListCard
+        title={title}
+        subtitle={subtitle}
+        aria-label={t('tasks.doneLabel', { title, subtitle })}
+        leading={<IconDisc icon={icon} />}
+        trailing={<Icon icon={CircleCheck} color="success" size={26} />}
+        onPress={openTask}
+      />
+    );
+  }
+
+  if (task.type === 'roleplay') {
+    const { id, setting, illustration } = task.scenario;
+    return (
+      <Card padded={false}>
+        <SceneIllustration
+          setting={setting}
+          subject={illustration}
+          seed={id}
+          style={styles.scene}
+        />
+        <ListRow
+          title={title}
+          subtitle={subtitle}
+          trailing={<Button compact label={t('common:actions.start')} onPress={openTask} />}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <ListCard
+      title={title}
+      subtitle={subtitle}
+      leading={<IconDisc solid icon={icon} tone={tone} />}
+      onPress={openTask}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { height: 104 },
+});

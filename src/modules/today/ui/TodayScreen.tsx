@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, SectionHeader } from '@/components';
+import { useLearnerRecords } from '@/lib/learner';
+import { useDueCards } from '@/modules/review';
+
+import { useDailyPlan } from '../data/use-daily-plan';
+import { FeedbackCards } from './FeedbackCards';
+import { NoLevelState } from './NoLevelState';
+import { PlacementInvitation } from './PlacementInvitation';
+import { PlanSection } from './PlanSection';
+import { StreakHero } from './StreakHero';
+import { TaskCard } from './TaskCard';
+
+export function TodayScreen() {
+  const { t } = useTranslation('today');
+  const tasks = useDailyPlan();
+  const dueCardCount = useDueCards().length;
+  const isPlaced = useLearnerRecords((records) => records.profile.placedAt !== null);
+
+  if (!tasks) {
+    return (
+      <Screen>
+        <StreakHero />
+        <NoLevelState />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <StreakHero />
+      <FeedbackCards />
+      <PlanSection tasks={tasks} dueCardCount={dueCardCount} />
+      {!tasks.some((task) => task.type === 'review') && (
+        <>
+          <SectionHeader title={t('cardsTitle')} />
+          <TaskCard task={{ type: 'review', done: false }} dueCardCount={dueCardCount} />
+        </>
+      )}
+      {!isPlaced && <PlacementInvitation />}
+    </Screen>
+  );
+}
