@@ -1,0 +1,15 @@
+export const profile = {
+  language: 'Language',
+  name: {
+    label: 'Your name',
+    required: 'Enter your name.',
+  },
+  workSettings: {
+    required: 'Choose at least one.',
+    examples: {
+      open_pit: 'Haul trucks, shovels and blasting',
+      underground: 'Loaders, ventilation and ground support',
+      plant: 'Conveyors, crushers and flotation',
+    },
+  },
+} as const;

@@ -1,0 +1,18 @@
+import type { Translation } from '../../translation';
+import type { profile as english } from '../en/profile';
+
+export const profile: Translation<typeof english> = {
+  language: 'Idioma',
+  name: {
+    label: 'Tu nombre',
+    required: 'Escribe tu nombre.',
+  },
+  workSettings: {
+    required: 'Elige al menos uno.',
+    examples: {
+      open_pit: 'Camiones, palas y voladuras',
+      underground: 'Cargadores, ventilación y fortificación',
+      plant: 'Correas, chancado y flotación',
+    },
+  },
+};
