@@ -3,14 +3,16 @@ import { Stack } from 'expo-router';
 import { Screen } from '@/components';
 import { useAuthState } from '@/lib/auth';
 import { useConnectivity } from '@/lib/sync';
+import { useRestoreUiLanguage } from '@/modules/profile';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components';
 
 export default function RootLayout() {
   const { data: authState } = useAuthState();
+  const { isPending: isLanguagePending } = useRestoreUiLanguage();
   useConnectivity();
   // No route renders before the stored auth session is read, so Welcome never flashes.
-  if (!authState) return <Screen />;
+  if (!authState || isLanguagePending) return <Screen />;
 
   const isSignedIn = authState.authSession !== null;
   return (

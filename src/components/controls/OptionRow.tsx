@@ -1,0 +1,119 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
+import { triggerHaptic } from '@/services';
+
+import { IconDisc } from '../content/IconDisc';
+import { Column } from '../layout/Flex';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+import { Touchable } from './Touchable';
+
+interface OptionRowProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  role?: 'radio' | 'checkbox';
+  selected: boolean;
+  /** Marks the option after the answer is graded. */
+  result?: 'correct' | 'wrong';
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function Indicator({
+  role,
+  selected,
+  result,
+}: Pick<OptionRowProps, 'role' | 'selected' | 'result'>) {
+  const { colors, tones } = useAppTheme();
+  const shapeStyle = [styles.indicator, role === 'checkbox' && styles.checkbox];
+
+  if (result || (selected && role === 'checkbox')) {
+    const { solid } = result === 'wrong' ? tones.danger : tones.success;
+    return (
+      <View style={[shapeStyle, { backgroundColor: solid, borderColor: solid }]}>
+        <Icon icon={result === 'wrong' ? X : Check} color="onSolid" size={16} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[shapeStyle, { borderColor: selected ? colors.primary : tones.neutral.graphic }]}>
+      {selected && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
+    </View>
+  );
+}
+
+export function OptionRow({
+  label,
+  description,
+  icon,
+  role = 'radio',
+  selected,
+  result,
+  disabled,
+  onPress,
+}: OptionRowProps) {
+  const { t } = useTranslation();
+  const { colors, tones } = useAppTheme();
+  const tone = result === 'wrong' ? 'danger' : 'success';
+  const colorStyle =
+    selected || result
+      ? { backgroundColor: tones[tone].surface, borderColor: tones[tone].text }
+      : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+
+  function selectOption() {
+    triggerHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      aria-label={result && `${label}, ${t(`answer.${result}`)}`}
+      disabled={disabled}
+      onPress={selectOption}
+      style={[styles.row, colorStyle]}
+    >
+      {icon && <IconDisc icon={icon} tone={selected ? 'success' : 'neutral'} size={40} />}
+      <Column flex={1}>
+        <Text variant="titleSmall">{label}</Text>
+        {description ? (
+          <Text variant="bodyMedium" color="muted">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+      <Indicator role={role} selected={selected} result={result} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: TARGET_SIZES.primary,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderWidth: 2,
+    borderRadius: RADII.control,
+  },
+  indicator: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADII.full,
+  },
+  checkbox: { borderRadius: RADII.small },
+  dot: { width: 12, height: 12, borderRadius: RADII.full },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+
+import { DURATIONS_MS, RADII, useAppTheme, type Tone } from '@/lib/theme';
+
+import { useAnimatedProgress } from './use-animated-progress';
+
+interface ProgressBarProps {
+  /** From 0 to 1. NaN, the result of 0 / 0, shows as 0. */
+  progress: number;
+  /** Read by screen readers. */
+  label: string;
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ProgressBar({ progress, label, tone = 'success', style }: ProgressBarProps) {
+  const { tones } = useAppTheme();
+  const percentage = Math.round(clamp(progress || 0, 0, 1) * 100);
+  const animatedPercentage = useAnimatedProgress(percentage, DURATIONS_MS.medium);
+  const widthStyle = useAnimatedStyle(() => ({ width: `${animatedPercentage.get()}%` }));
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, { backgroundColor: tones.neutral.tint }, style]}
+    >
+      <Animated.View style={[styles.fill, { backgroundColor: tones[tone].graphic }, widthStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, borderRadius: RADII.full, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: RADII.full },
+});

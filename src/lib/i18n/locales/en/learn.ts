@@ -1,0 +1,58 @@
+export const learn = {
+  tabs: {
+    processes: 'Processes',
+    lessons: 'Lessons',
+    scenarios: 'Scenarios',
+  },
+  settingFilter: {
+    title: 'Work setting',
+    profile: 'My settings',
+    profileDescription: '{{settings}}, and every lockout scenario',
+    all: 'All settings',
+  },
+  levelFilter: {
+    title: 'Level',
+    profile: 'For {{level}}',
+    profileDescription: 'Your level first, then the next and easier ones',
+    all: 'All levels',
+  },
+  search: {
+    open: 'Search',
+    clear: 'Clear search',
+    label: 'Title or word',
+    promptTitle: 'Search the whole course',
+    promptMessage: 'Find a scenario, a lesson or a term. Spanish and Portuguese words work too.',
+    terms: 'Terms',
+    emptyTitle: 'Nothing found for “{{query}}”',
+    emptyMessage: 'Check the spelling, or type only the start of the word.',
+  },
+  empty: {
+    title: 'Nothing here yet',
+    filteredMessage: 'Nothing matches this work setting and level.',
+    message: 'New material arrives when your phone is online.',
+    clearFilters: 'Show everything',
+  },
+  scenarioSections: {
+    radio: 'Radio',
+    incident_report: 'Incident reports',
+    shift_coordination: 'Shift coordination',
+    handover: 'Shift handover',
+    loto: 'Lockout/tagout',
+    other: 'On the job',
+  },
+  doneCount: '{{doneCount}} of {{totalCount}} done',
+  turnCount_one: '{{count}} turn',
+  turnCount_other: '{{count}} turns',
+  exerciseCount_one: '{{count}} exercise',
+  exerciseCount_other: '{{count}} exercises',
+  bestScore: 'Best {{score}}',
+  feedbackPending: 'Feedback pending',
+  practiceAgain: 'Practise again',
+  browse: 'Browse the course',
+  lockedMessage:
+    'This is level {{level}} material. Keep practising, then take the placement test to move up.',
+  missing: {
+    title: 'This is no longer in the course',
+    message: 'It may have been replaced. Your results are safe.',
+  },
+} as const;

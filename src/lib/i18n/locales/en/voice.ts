@@ -1,0 +1,52 @@
+export const voice = {
+  composer: {
+    hold: { start: 'Hold to talk', retry: 'Hold to try again', finish: 'Release to finish' },
+    tap: { start: 'Tap to talk', retry: 'Tap to try again', finish: 'Tap to finish' },
+    screenReaderHint: 'Double-tap to start recording. Double-tap again to finish.',
+    transcribing: 'Writing it down…',
+    checking: 'Checking…',
+    hint: 'Hint',
+    type: 'Type',
+    speak: 'Speak',
+    transcriptTitle: 'We heard',
+    edit: 'Edit',
+    recordAgain: 'Record again',
+    send: 'Send',
+    answerLabel: 'Your answer',
+    placeholder: 'Type in English',
+    allowMicrophone: 'Allow microphone',
+  },
+  statuses: {
+    microphone_ready: 'The microphone is ready. You can answer now.',
+    too_short: 'Keep holding the button while you speak.',
+    tapped_too_soon: 'Tap once, speak, then tap again.',
+    silent: 'We didn’t hear you. Speak closer to the phone.',
+    interrupted: 'The recording was interrupted. Try again.',
+    recording_failed: 'The microphone didn’t start. Type your answer or try again.',
+    transcription_failed: 'We couldn’t turn your voice into text. Type your answer or try again.',
+    microphone_denied: 'Microphone access is off. Type your answer.',
+    offline: 'Voice needs a connection. Type your answer.',
+  },
+  playback: {
+    rates: { normal: 'Replay', slow: 'Slow' },
+    listen: 'Listen',
+    listenTo: 'Listen: {{text}}',
+    stop: 'Stop audio',
+    failures: {
+      no_english_voice: 'This phone has no English voice',
+      failed: 'The audio didn’t play',
+    },
+    installVoiceOnAndroid: 'Install an English voice in your phone’s text-to-speech settings.',
+    installVoiceOnIos:
+      'Download an English voice in your phone’s Settings, under Accessibility, Spoken Content, Voices.',
+    openVoiceSettings: 'Open voice settings',
+  },
+  preferences: {
+    tapToTalk: { title: 'Tap to talk', description: 'Tap to start and stop, without holding' },
+    autoPlayPrompts: {
+      title: 'Play audio automatically',
+      description: 'Hear each message as it appears',
+    },
+    radioNoise: { title: 'Radio noise', description: 'Static and engines behind radio calls' },
+  },
+} as const;
