@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 import type { Services } from '@/services';
 import { createDeviceServices, getConfiguredApiBaseUrl } from '@/services/device';
 
+import { createBrowserAudioRecorder } from './browser-audio-recorder';
+import { FakeBrowserAudioPlayer } from './fake-browser-audio-player';
 import { FakeBrowserTokenStore } from './fake-browser-token-store';
+import { FakePushGateway } from './fake-push-gateway';
+import { loadDevicePushGateway } from './load-device-push-gateway';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -16,13 +20,23 @@ function getDevApiBaseUrl(): string {
   return `http://${new URL(bundlerUrl).hostname}:${DEV_SERVER_PORT}`;
 }
 
+/** Set `fake-notification-permission` to `denied` in localStorage to preview blocked reminders. */
+function createBrowserPushGateway(): FakePushGateway {
+  const isDenied = localStorage.getItem('fake-notification-permission') === 'denied';
+  return new FakePushGateway(isDenied ? 'denied' : 'granted');
+}
+
 /** A phone gets the device services; the browser gets fakes for the modules that it cannot run. */
 export function createDevServices(): Services {
-  const deviceServices = createDeviceServices(getConfiguredApiBaseUrl() || getDevApiBaseUrl());
+  const apiBaseUrl = getConfiguredApiBaseUrl() || getDevApiBaseUrl();
+  const pushGateway = isBrowser ? createBrowserPushGateway() : loadDevicePushGateway();
+  const deviceServices = createDeviceServices(apiBaseUrl, pushGateway);
   if (!isBrowser) return deviceServices;
 
   return {
     ...deviceServices,
+    audioPlayer: new FakeBrowserAudioPlayer(),
+    audioRecorder: createBrowserAudioRecorder(),
     tokenStore: new FakeBrowserTokenStore(),
   };
 }

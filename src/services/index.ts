@@ -1,5 +1,10 @@
+export type * from './audio-player';
+export type * from './audio-recorder';
+export type { Clock } from './clock';
 export { triggerHaptic } from './haptics';
 export type { KeyValuePair, KeyValueStore } from './key-value-store';
+export type { NetworkMonitor } from './network-monitor';
+export type { NotificationPermission, PushGateway, ReminderContent } from './push-gateway';
 export type { Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
 export type { TokenStore } from './token-store';

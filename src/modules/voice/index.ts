@@ -1,0 +1,11 @@
+export { useMicrophonePermission } from './data/use-microphone-permission';
+export { usePlayback } from './data/use-playback';
+export { useVoicePreferences } from './data/use-voice-preferences';
+export type { ComposedAnswer } from './logic/composer-state';
+export { AnswerComposer } from './ui/composer/AnswerComposer';
+export { AudioButton } from './ui/playback/AudioButton';
+export { ListeningPlayer } from './ui/playback/ListeningPlayer';
+export { PlaybackAction } from './ui/playback/PlaybackAction';
+export { PlaybackControls } from './ui/playback/PlaybackControls';
+export { VoicePreferenceGroup } from './ui/VoicePreferenceGroup';
+export { useIsKeyboardVisible } from './ui/composer/use-is-keyboard-visible';

@@ -1,0 +1,32 @@
+import { useAnswerComposer } from '../../data/use-answer-composer';
+import type { ComposedAnswer } from '../../logic/composer-state';
+import { MicrophonePanel } from './MicrophonePanel';
+import { TextPanel } from './TextPanel';
+import { TranscriptPanel } from './TranscriptPanel';
+
+interface AnswerComposerProps {
+  /** The answer is cleared when the promise resolves, and kept with an error when it rejects. */
+  onSubmit: (answer: ComposedAnswer) => Promise<void>;
+  onHint?: () => void;
+  /** The learner is repeating a turn. */
+  isRetry?: boolean;
+  isBusy?: boolean;
+}
+
+/** Takes an answer by voice or keyboard. It belongs in the footer of a `Screen`. */
+export function AnswerComposer({
+  onSubmit,
+  onHint,
+  isRetry = false,
+  isBusy = false,
+}: AnswerComposerProps) {
+  const composer = useAnswerComposer(onSubmit);
+  const { state, capture, voiceBlocker } = composer;
+  const panelProps = { composer, onHint, isBusy: isBusy || state.isSubmitting };
+  // A lost connection must not remove the button from under a finger that is holding it.
+  const isVoiceBlocked = voiceBlocker !== null && capture.phase === 'idle';
+
+  if (state.view === 'transcript') return <TranscriptPanel {...panelProps} />;
+  if (state.view === 'text' || isVoiceBlocked) return <TextPanel {...panelProps} />;
+  return <MicrophonePanel {...panelProps} isRetry={isRetry} />;
+}

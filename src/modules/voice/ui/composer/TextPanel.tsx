@@ -1,0 +1,123 @@
+import { MAX_FREE_TEXT_LENGTH } from '@caplamp/domain/common';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Mic from 'lucide-react-native/icons/mic';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+
+import { Column, IconButton, Row, TextField } from '@/components';
+import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
+
+import { useMicrophonePermission } from '../../data/use-microphone-permission';
+import { PlaybackAction } from '../playback/PlaybackAction';
+import type { PanelProps } from './panel-props';
+import { StatusLine } from './StatusLine';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+import { useSubmitErrorMessage } from './use-submit-error-message';
+
+const MIN_LENGTH_WITH_COUNTER = 0.9 * MAX_FREE_TEXT_LENGTH;
+
+function PermissionAction() {
+  const { t } = useTranslation(['voice', 'common']);
+  const { canAskAgain, requestPermission } = useMicrophonePermission();
+  return canAskAgain ? (
+    <PlaybackAction icon={Mic} label={t('composer.allowMicrophone')} onPress={requestPermission} />
+  ) : (
+    <PlaybackAction
+      icon={Settings}
+      label={t('common:actions.openSystemSettings')}
+      onPress={() => Linking.openSettings()}
+    />
+  );
+}
+
+function SendButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
+  const { t } = useTranslation('voice');
+  const { colors, tones } = useAppTheme();
+  return isBusy ? (
+    <ActivityIndicator
+      aria-label={t('composer.checking')}
+      color={colors.onSolid}
+      style={[styles.spinner, { backgroundColor: tones.success.solid }]}
+    />
+  ) : (
+    <IconButton
+      icon={SendHorizontal}
+      label={t('composer.send')}
+      variant="solid"
+      tone="success"
+      size="primary"
+      onPress={onPress}
+    />
+  );
+}
+
+export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
+  const { t } = useTranslation('voice');
+  const { state, voiceBlocker, dispatch, submitAnswer } = composer;
+  const errorMessage = useSubmitErrorMessage(state.error);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const status = voiceBlocker ?? state.notice;
+
+  return (
+    <Column>
+      {/* Above the keyboard of a small phone, the conversation needs this line's room. */}
+      {status && !isKeyboardVisible && (
+        <Column style={styles.status}>
+          <StatusLine status={status} />
+        </Column>
+      )}
+      <Row wrap justify="space-between" style={styles.actions}>
+        {onHint && (
+          <PlaybackAction
+            icon={Lightbulb}
+            label={t('composer.hint')}
+            disabled={isBusy}
+            onPress={onHint}
+          />
+        )}
+        {voiceBlocker === 'microphone_denied' && <PermissionAction />}
+        {voiceBlocker === null && (
+          <PlaybackAction
+            icon={Mic}
+            label={t(state.spokenAnswer ? 'composer.recordAgain' : 'composer.speak')}
+            disabled={isBusy}
+            onPress={() => dispatch({ type: 'microphone_selected' })}
+          />
+        )}
+      </Row>
+      <Row gap="sm" align="flex-start">
+        <Column flex={1}>
+          <TextField
+            labelHidden
+            multiline
+            // The keyboard opens only when the learner asked for it.
+            autoFocus={status === null}
+            // A Spanish or Portuguese keyboard would replace English words.
+            autoCorrect={false}
+            spellCheck={false}
+            label={t('composer.answerLabel')}
+            placeholder={t('composer.placeholder')}
+            value={state.text}
+            error={errorMessage}
+            characterLimit={
+              state.text.length >= MIN_LENGTH_WITH_COUNTER ? MAX_FREE_TEXT_LENGTH : undefined
+            }
+            onChangeText={(text) => dispatch({ type: 'text_changed', text })}
+            style={styles.input}
+          />
+        </Column>
+        <SendButton isBusy={isBusy} onPress={submitAnswer} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingBottom: SPACING.sm },
+  // The actions' touch targets extend into the footer's padding.
+  actions: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.sm },
+  input: { minHeight: TARGET_SIZES.primary - 2, maxHeight: 96, paddingTop: SPACING.lg },
+  spinner: { width: TARGET_SIZES.primary, height: TARGET_SIZES.primary, borderRadius: RADII.full },
+});
