@@ -69,7 +69,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { url = '/', isSignedIn = true, isOnline = true, clock = new FakeClock() } = options;
   const server = new FakeApiServer(options.catalogueItems, {
     ...createEmptyRecords(),
-    profile: { ...TEST_PROFILE, ...options.profile },
+    profile: { ...TEST_PROFILE, timezone: clock.timeZone, ...options.profile },
     ...options.records,
   });
   server.isReachable = isOnline;

@@ -28,15 +28,24 @@ export function createEmailAddress(): string {
   return `learner-${crypto.randomUUID().slice(0, 8)}@caplamp.test`;
 }
 
-export async function readSignInMail(email: string): Promise<{ code: string; link: string }> {
+export async function readSignInMail(
+  email: string,
+): Promise<{ code: string; link: string; token: string }> {
   const response = await fetch(`${API_URL}/dev/mail?email=${encodeURIComponent(email)}`);
   return response.json();
+}
+
+/** Sends the sign-in e-mail, and returns the app's path that its link hands over to. */
+export async function requestSignInLink(email: string): Promise<string> {
+  const apiClient = createApiClient({ baseUrl: API_URL, fetch });
+  await apiClient.POST('/auth/email-link', { body: { email, language: 'en' } });
+  return `/verify?token=${(await readSignInMail(email)).token}`;
 }
 
 async function createAccount(): Promise<SignInResponse> {
   const apiClient = createApiClient({ baseUrl: API_URL, fetch });
   const email = createEmailAddress();
-  await apiClient.POST('/auth/email-link', { body: { email, language: 'en' } });
+  await requestSignInLink(email);
   const { code } = await readSignInMail(email);
   return readResponseData(apiClient.POST('/auth/verify', { body: { email, code } }));
 }
@@ -75,8 +84,8 @@ function createPlacementOperation(resultLevel: Level): SeedOperation {
   };
 }
 
-/** Creates a learner who has finished Onboarding, and signs `page` in. Call it before `goto`. */
-export async function signInAsLearner(page: Page, options: LearnerOptions = {}) {
+/** Creates a learner who has finished Onboarding. */
+export async function createLearner(options: LearnerOptions = {}) {
   const {
     level = 'A1',
     settings = ['open_pit', 'underground', 'plant'],
@@ -93,6 +102,12 @@ export async function signInAsLearner(page: Page, options: LearnerOptions = {}) 
     ...(level ? [createPlacementOperation(level)] : []),
     ...operations,
   ]);
-  await storeAuthSession(page, authSession);
   return { ...authSession, apiClient };
+}
+
+/** Signs `page` in as a new learner. Call it before `goto`. */
+export async function signInAsLearner(page: Page, options?: LearnerOptions) {
+  const { account, token, apiClient } = await createLearner(options);
+  await storeAuthSession(page, { account, token });
+  return { account, token, apiClient };
 }

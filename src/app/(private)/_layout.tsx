@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
 
 import { useAuthState } from '@/lib/auth';
+import { PasswordResetRedirect } from '@/modules/auth';
+import { ProfileEffects } from '@/modules/profile';
+import { ReminderEffects } from '@/modules/reminders';
 import { LearnerProvider } from '@/modules/sync';
 
 export default function PrivateLayout() {
@@ -8,10 +11,13 @@ export default function PrivateLayout() {
   if (!account) return null;
 
   return (
-    <LearnerProvider account={account}>
+    <LearnerProvider key={account.id} account={account}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <ProfileEffects />
+      <ReminderEffects />
+      <PasswordResetRedirect />
     </LearnerProvider>
   );
 }

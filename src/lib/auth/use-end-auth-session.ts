@@ -24,6 +24,8 @@ export function useEndAuthSession() {
         await queryClient.getQueryData<UserStorage>(storageKey)?.deleteAllEntries();
       }
       if (signOutReason === 'account_deleted') await evictCatalogue(services.storage);
+      // A failure of either must not keep the learner signed in.
+      await Promise.allSettled([services.pushGateway.cancel(), services.audioPlayer.clearCache()]);
       await deleteAuthSession(services);
       queryClient.setQueryData<AuthState>(queryKeys.authState, {
         authSession: null,

@@ -2,51 +2,52 @@ import type { Translation } from '../../translation';
 import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: Translation<typeof english> = {
-  "title": "Primeros pasos",
-  "exit": {
-    "title": "¿Usar otra cuenta?",
-    "message": "Tu sesión es de {{email}}. Tus respuestas no se guardarán.",
-    "confirm": "Cerrar sesión"
+  title: 'Primeros pasos',
+  exit: {
+    title: '¿Usar otra cuenta?',
+    message: 'Tu sesión es de {{email}}. Tus respuestas no se guardarán.',
+    confirm: 'Cerrar sesión',
   },
-  "name": {
-    "title": "¿Cómo te llamas?",
-    "message": "Usa el nombre con que te llama tu cuadrilla."
+  name: {
+    title: '¿Cómo te llamas?',
+    message: 'Usa el nombre con que te llama tu cuadrilla.',
   },
-  "workSettings": {
-    "title": "¿Dónde trabajas?"
+  workSettings: {
+    title: '¿Dónde trabajas?',
   },
-  "reminder": {
-    "title": "¿Cuándo practicarás?",
-    "message": "Te avisaremos una vez al día. Puedes elegir los días en Ajustes.",
-    "morning": "Por la mañana",
-    "evening": "Por la tarde",
-    "custom": "A otra hora",
-    "none": "Sin recordatorio",
-    "required": "Elige una hora o “Sin recordatorio”."
+  reminder: {
+    title: '¿Cuándo practicarás?',
+    message: 'Te avisaremos una vez al día. Puedes elegir los días en Ajustes.',
+    morning: 'Por la mañana',
+    evening: 'Por la tarde',
+    custom: 'A otra hora',
+    none: 'Sin recordatorio',
+    required: 'Elige una hora o “Sin recordatorio”.',
   },
-  "password": {
-    "title": "¿Quieres contraseña?",
-    "message": "Es opcional. Siempre puedes entrar con un código por correo.",
-    "skip": "Ahora no",
-    "alreadySet": "Tu contraseña está guardada. Puedes cambiarla en Ajustes.",
-    "expired": "Iniciaste sesión hace más de 15 minutos. Elige “Ahora no” y crea tu contraseña en Ajustes."
+  password: {
+    title: '¿Quieres contraseña?',
+    message: 'Es opcional. Siempre puedes entrar con un código por correo.',
+    skip: 'Ahora no',
+    alreadySet: 'Tu contraseña está guardada. Puedes cambiarla en Ajustes.',
+    expired:
+      'Iniciaste sesión hace más de 15 minutos. Elige “Ahora no” y crea tu contraseña en Ajustes.',
   },
-  "level": {
-    "title": "Descubre tu nivel",
-    "message": "Una prueba corta define tu nivel, de A1 a C1.",
-    "length": {
-      "title": "30 preguntas",
-      "detail": "Se adaptan a tus respuestas"
+  level: {
+    title: 'Descubre tu nivel',
+    message: 'Una prueba corta define tu nivel, de A1 a C1.',
+    length: {
+      title: '30 preguntas',
+      detail: 'Se adaptan a tus respuestas',
     },
-    "sound": {
-      "title": "Busca un lugar tranquilo",
-      "detail": "Vas a escuchar y a hablar una vez"
+    sound: {
+      title: 'Busca un lugar tranquilo',
+      detail: 'Vas a escuchar y a hablar una vez',
     },
-    "pause": {
-      "title": "Para cuando lo necesites",
-      "detail": "Tienes 24 horas para terminar"
+    pause: {
+      title: 'Para cuando lo necesites',
+      detail: 'Tienes 24 horas para terminar',
     },
-    "start": "Hacer la prueba de nivel",
-    "skip": "Omitir y empezar en A1"
-  }
+    start: 'Hacer la prueba de nivel',
+    skip: 'Omitir y empezar en A1',
+  },
 };

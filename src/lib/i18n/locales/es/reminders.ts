@@ -2,33 +2,33 @@ import type { Translation } from '../../translation';
 import type { reminders as english } from '../en/reminders';
 
 export const reminders: Translation<typeof english> = {
-  "title": "Recordatorio diario",
-  "toggle": "Recordarme practicar",
-  "off": "Desactivado",
-  "offlineHint": "Los recordatorios llegan también sin señal.",
-  "blocked": {
-    "title": "Bloqueado en los ajustes del sistema",
-    "message": "Para recibir recordatorios, permite las notificaciones de Caplamp."
+  title: 'Recordatorio diario',
+  toggle: 'Recordarme practicar',
+  off: 'Desactivado',
+  offlineHint: 'Los recordatorios llegan también sin señal.',
+  blocked: {
+    title: 'Bloqueado en los ajustes del sistema',
+    message: 'Para recibir recordatorios, permite las notificaciones de Caplamp.',
   },
-  "empty": {
-    "title": "Mantén tu racha",
-    "message": "Activa el recordatorio y elige la hora y los días que van con tus turnos."
+  empty: {
+    title: 'Mantén tu racha',
+    message: 'Activa el recordatorio y elige la hora y los días que van con tus turnos.',
   },
-  "time": {
-    "title": "Hora del recordatorio",
-    "change": "Hora del recordatorio {{time}}, cambiar",
-    "hour": "Hora",
-    "minute": "Minuto",
-    "confirm": "Recordarme a las {{time}}"
+  time: {
+    title: 'Hora del recordatorio',
+    change: 'Hora del recordatorio {{time}}, cambiar',
+    hour: 'Hora',
+    minute: 'Minuto',
+    confirm: 'Recordarme a las {{time}}',
   },
-  "days": {
-    "title": "Días",
-    "everyDay": "Cada día",
-    "weekdays": "Lunes a viernes",
-    "required": "Deja al menos un día o desactiva el recordatorio."
+  days: {
+    title: 'Días',
+    everyDay: 'Cada día',
+    weekdays: 'Lunes a viernes',
+    required: 'Deja al menos un día o desactiva el recordatorio.',
   },
-  "notification": {
-    "title": "Es hora de practicar tu inglés",
-    "body": "Tu plan de hoy está listo. Con una tarea mantienes tu racha."
-  }
+  notification: {
+    title: 'Es hora de practicar tu inglés',
+    body: 'Tu plan de hoy está listo. Con una tarea mantienes tu racha.',
+  },
 };

@@ -2,51 +2,52 @@ import type { Translation } from '../../translation';
 import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: Translation<typeof english> = {
-  "title": "Primeiros passos",
-  "exit": {
-    "title": "Usar outra conta?",
-    "message": "Você entrou como {{email}}. Suas respostas não serão salvas.",
-    "confirm": "Sair"
+  title: 'Primeiros passos',
+  exit: {
+    title: 'Usar outra conta?',
+    message: 'Você entrou como {{email}}. Suas respostas não serão salvas.',
+    confirm: 'Sair',
   },
-  "name": {
-    "title": "Qual é o seu nome?",
-    "message": "Use o nome pelo qual sua equipe chama você."
+  name: {
+    title: 'Qual é o seu nome?',
+    message: 'Use o nome pelo qual sua equipe chama você.',
   },
-  "workSettings": {
-    "title": "Onde você trabalha?"
+  workSettings: {
+    title: 'Onde você trabalha?',
   },
-  "reminder": {
-    "title": "Quando vai praticar?",
-    "message": "Vamos avisar uma vez por dia. Você pode escolher os dias em Configurações.",
-    "morning": "De manhã",
-    "evening": "À noite",
-    "custom": "Outro horário",
-    "none": "Sem lembrete",
-    "required": "Escolha um horário ou “Sem lembrete”."
+  reminder: {
+    title: 'Quando vai praticar?',
+    message: 'Vamos avisar uma vez por dia. Você pode escolher os dias em Configurações.',
+    morning: 'De manhã',
+    evening: 'À noite',
+    custom: 'Outro horário',
+    none: 'Sem lembrete',
+    required: 'Escolha um horário ou “Sem lembrete”.',
   },
-  "password": {
-    "title": "Quer criar uma senha?",
-    "message": "É opcional. Você sempre pode entrar com um código por e-mail.",
-    "skip": "Agora não",
-    "alreadySet": "Sua senha está salva. Você pode alterá-la em Configurações.",
-    "expired": "Você entrou há mais de 15 minutos. Escolha “Agora não” e crie sua senha em Configurações."
+  password: {
+    title: 'Quer criar uma senha?',
+    message: 'É opcional. Você sempre pode entrar com um código por e-mail.',
+    skip: 'Agora não',
+    alreadySet: 'Sua senha está salva. Você pode alterá-la em Configurações.',
+    expired:
+      'Você entrou há mais de 15 minutos. Escolha “Agora não” e crie sua senha em Configurações.',
   },
-  "level": {
-    "title": "Descubra seu nível",
-    "message": "Um teste curto define seu nível, de A1 a C1.",
-    "length": {
-      "title": "30 perguntas",
-      "detail": "Elas se adaptam às suas respostas"
+  level: {
+    title: 'Descubra seu nível',
+    message: 'Um teste curto define seu nível, de A1 a C1.',
+    length: {
+      title: '30 perguntas',
+      detail: 'Elas se adaptam às suas respostas',
     },
-    "sound": {
-      "title": "Procure um lugar silencioso",
-      "detail": "Você vai ouvir e falar uma vez"
+    sound: {
+      title: 'Procure um lugar silencioso',
+      detail: 'Você vai ouvir e falar uma vez',
     },
-    "pause": {
-      "title": "Pare quando precisar",
-      "detail": "Você tem 24 horas para terminar"
+    pause: {
+      title: 'Pare quando precisar',
+      detail: 'Você tem 24 horas para terminar',
     },
-    "start": "Fazer o teste de nível",
-    "skip": "Pular e começar no A1"
-  }
+    start: 'Fazer o teste de nível',
+    skip: 'Pular e começar no A1',
+  },
 };

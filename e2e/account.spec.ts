@@ -1,0 +1,132 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import {
+  createEmailAddress,
+  createLearner,
+  readSignInMail,
+  requestSignInLink,
+  signInAsLearner,
+  syncRecords,
+} from './support/learner';
+
+const PASSWORD = 'haul-truck-12';
+
+function clickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+function expectHeading(page: Page, name: string): Promise<void> {
+  return expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+async function enterEmail(page: Page, email: string): Promise<void> {
+  await page.goto('/');
+  await page.getByLabel('E-mail address').fill(email);
+}
+
+async function enterCode(page: Page, email: string): Promise<void> {
+  await expectHeading(page, 'Check your e-mail');
+  await page.getByLabel('Six-digit code').fill((await readSignInMail(email)).code);
+}
+
+test('acceptance check 1: a new account gets Onboarding, and Skip gives A1 and a plan', async ({
+  page,
+}) => {
+  const email = createEmailAddress();
+  await enterEmail(page, email);
+  await clickButton(page, 'Send me a sign-in link');
+  await enterCode(page, email);
+
+  await page.getByLabel('Your name').fill('Ana');
+  await clickButton(page, 'Continue');
+  await page.getByRole('checkbox', { name: 'Open pit' }).click();
+  await clickButton(page, 'Continue');
+  await page.getByRole('radio', { name: 'In the morning' }).click();
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Not now');
+  await clickButton(page, 'Skip, start at A1');
+
+  await expectHeading(page, 'Today’s plan');
+  await expect(page.getByText('Level A1').first()).toBeVisible();
+});
+
+test('a link that a mail scanner has opened signs in once', async ({ page, request }) => {
+  const email = createEmailAddress();
+  const appLink = await requestSignInLink(email);
+  const { link } = await readSignInMail(email);
+  await request.head(link);
+  await request.get(link);
+
+  await page.goto(appLink);
+  await expectHeading(page, 'What’s your name?');
+
+  await page.goto(appLink);
+  await expectHeading(page, 'This link no longer works');
+});
+
+test('a returning learner signs in with a password', async ({ page }) => {
+  const { account, apiClient } = await createLearner();
+  await apiClient.PUT('/account/password', { body: { password: PASSWORD } });
+
+  await enterEmail(page, ` ${account.email.toUpperCase()} `);
+  await clickButton(page, 'Use my password');
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await clickButton(page, 'Sign in');
+
+  await expectHeading(page, 'Today’s plan');
+});
+
+test('a forgotten password is replaced after an e-mail sign-in', async ({ page }) => {
+  const { account, apiClient } = await createLearner();
+  await apiClient.PUT('/account/password', { body: { password: 'forgotten-password' } });
+
+  await enterEmail(page, account.email);
+  await clickButton(page, 'Use my password');
+  await clickButton(page, 'Forgot password?');
+  await enterCode(page, account.email);
+  await page.getByLabel('New password').fill(PASSWORD);
+  await clickButton(page, 'Save password');
+  await expectHeading(page, 'Password saved');
+
+  const body = { email: account.email, password: PASSWORD };
+  const { data } = await apiClient.POST('/auth/password', { body });
+  expect(data?.account.id).toBe(account.id);
+});
+
+test('a reminder reaches the server', async ({ page }) => {
+  const { apiClient } = await signInAsLearner(page);
+  await page.goto('/settings/reminders');
+
+  await page.getByRole('switch').click();
+  await clickButton(page, 'Weekdays');
+
+  await expect
+    .poll(async () => (await syncRecords(apiClient)).reminder)
+    .toMatchObject({ enabled: true, days: [1, 2, 3, 4, 5] });
+});
+
+test('sign-out revokes the token', async ({ page }) => {
+  const { apiClient } = await signInAsLearner(page);
+  await page.goto('/settings');
+
+  await clickButton(page, 'Sign out');
+  await expectHeading(page, 'Sign out?');
+  await clickButton(page, 'Sign out');
+
+  await expectHeading(page, 'Sign in or create an account');
+  await expect.poll(() => apiClient.GET('/me').catch((error) => error.code)).toBe('unauthorized');
+});
+
+test('acceptance check 11: deletion signs the learner out and makes the profile unreadable', async ({
+  page,
+}) => {
+  const { apiClient } = await signInAsLearner(page);
+  await page.goto('/settings');
+
+  await clickButton(page, 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await clickButton(page, 'Delete my account');
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(apiClient.GET('/me')).rejects.toMatchObject({ code: 'account_deleted' });
+});

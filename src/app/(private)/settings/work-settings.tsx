@@ -1,0 +1,1 @@
+export { WorkSettingsScreen as default } from '@/modules/settings';

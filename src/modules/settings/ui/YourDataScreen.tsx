@@ -1,0 +1,78 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clock from 'lucide-react-native/icons/clock';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mic from 'lucide-react-native/icons/mic';
+import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Card,
+  CardTitle,
+  Column,
+  ListGroup,
+  navigateBack,
+  Row,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Text,
+} from '@/components';
+import { SpotIllustration } from '@/components/illustrations';
+
+import { SettingsRow } from './SettingsRow';
+
+const DATA_CATEGORIES = [
+  { name: 'voice', icon: Mic, tone: 'info' },
+  { name: 'account', icon: User, tone: 'success' },
+  { name: 'activity', icon: ChartColumn, tone: 'accent' },
+  { name: 'security', icon: KeyRound, tone: 'neutral' },
+] as const;
+
+export function YourDataScreen() {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen
+      header={<ScreenHeader title={t('yourData.title')} onBack={navigateBack} />}
+      scrollViewProps={{ tabIndex: 0 }}
+    >
+      <Row gap="md">
+        <SpotIllustration name="shield" size={96} />
+        <Column flex={1} gap="xs">
+          <Text variant="titleMedium">{t('yourData.headline')}</Text>
+          <Text variant="bodyMedium" color="muted">
+            {t('yourData.introduction')}
+          </Text>
+        </Column>
+      </Row>
+      <SectionHeader title={t('yourData.collected')} />
+      <ListGroup>
+        {DATA_CATEGORIES.map(({ name, icon, tone }) => (
+          <SettingsRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`yourData.${name}.title`)}
+            subtitle={t(`yourData.${name}.purpose`)}
+            badges={<Badge icon={Clock} label={t(`yourData.${name}.retention`)} />}
+            style={{ alignItems: 'flex-start' }}
+          />
+        ))}
+      </ListGroup>
+      <Card>
+        <CardTitle icon={Trash} title={t('yourData.deletion.title')} />
+        <Text variant="bodyMedium" color="muted">
+          {t('yourData.deletion.location')} {t('deletion.timing')}
+        </Text>
+      </Card>
+      <Card tone="warning">
+        <CardTitle icon={HardHat} tone="warning" title={t('yourData.practice.title')} />
+        <Text variant="bodyMedium">{t('yourData.practice.procedure')}</Text>
+        <Text variant="bodyMedium">{t('yourData.practice.emergency')}</Text>
+        <Text variant="bodyMedium">{t('yourData.practice.review')}</Text>
+      </Card>
+    </Screen>
+  );
+}
