@@ -66,6 +66,7 @@ export function createAnswerChecker(content: Content) {
   const nodesById = indexAnswerNodes(content);
   const library = createRuleLibrary(content.items);
   const { synonymGroups } = library;
+  const validNodeIds = new Set<string>();
 
   return function checkAnswer(input: unknown): AnswerCheckResult {
     const answer = answerSchema.safeParse(input);
@@ -76,8 +77,9 @@ export function createAnswerChecker(content: Content) {
     if (!parsedNode) return { error: `Unknown nodeId "${nodeId}", or its file is invalid` };
     if (!parsedNode.success) return { error: `${nodeId}: ${formatSchemaError(parsedNode.error)}` };
     const node = parsedNode.data;
-    const [ruleIssue] = validateRuleReferences(node, library);
+    const [ruleIssue] = validNodeIds.has(nodeId) ? [] : validateRuleReferences(node, library);
     if (ruleIssue) return { error: `${nodeId}: ${formatIssue(ruleIssue)}` };
+    validNodeIds.add(nodeId);
 
     // A request for a repeat is not an attempt, so the phone runs no rule on it.
     if (isRepeatRequest(transcript, node)) {

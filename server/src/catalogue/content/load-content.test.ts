@@ -41,6 +41,7 @@ describe('loadContent', () => {
     ['level: A1', 'level: A1\nstatus: Draft', /status: Expected "draft" or "published"/],
     ['regionalVariants:', 'regionalVariant:', /Unrecognized key: "regionalVariant"/],
     ['id: lockout-words', 'id: lockout', /id: Expected the file name "lockout-words"/],
+    ['id: padlock', 'id: constructor', /"constructor" is reserved/],
     [/.*/s, '', /Expected a YAML mapping/],
   ])('reports %s replaced by %j', (searchText, replacement, expectedError) => {
     const { errors } = loadTransformedSet((text) => text.replace(searchText, replacement));

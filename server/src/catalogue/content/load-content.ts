@@ -11,7 +11,7 @@ export interface Content {
   errors: string[];
 }
 
-function formatErrors(reference: ItemReference, issues: ValidationIssue[]): string[] {
+export function formatErrors(reference: ItemReference, issues: ValidationIssue[]): string[] {
   return issues.map((issue) => `${getContentPath(reference)}: ${formatIssue(issue)}`);
 }
 
@@ -33,9 +33,12 @@ export function loadContent(contentDirectory: string): Content {
   return { ...content, errors: [...errors, ...content.errors] };
 }
 
-/** Runs the validation that publishing runs. The result keeps only the valid items. */
-export function validateContent({ items, drafts, errors }: Content): Content {
-  const validateItem = createItemValidator(items);
+/** Keeps only the valid items. The default validation is the one that publishing runs. */
+export function validateContent(
+  { items, drafts, errors }: Content,
+  createValidator = createItemValidator,
+): Content {
+  const validateItem = createValidator(items);
   const result: Content = { items: [], drafts, errors: [...errors] };
   for (const item of items) {
     const issues = validateItem(item);

@@ -120,6 +120,22 @@ describe('importContent', () => {
     expect(await listTerms()).toEqual(['padlock', 'isolator']);
   });
 
+  it('reports a file that publishing withholds', async () => {
+    const content = copyFixtureContent();
+    content.replaceText('scenarios/pump-lockout.yaml', 'unsafe-shortcut', 'typo');
+
+    const { errors } = await importContent(database, content.directory);
+
+    expect(errors).toEqual([expect.stringMatching(/^scenarios\/pump-lockout.yaml: .*"typo"/)]);
+    expect((await pullChanges()).upserts).toEqual([]);
+  });
+
+  it("does not report an author's invalid edit as an error of the file", async () => {
+    await runSql(`UPDATE authoring.vocab_items SET term = ''`);
+
+    expect((await importContent(database, FIXTURE_DIRECTORY)).errors).toEqual([]);
+  });
+
   it('imports a file once when two imports run together', async () => {
     const results = await Promise.all([importChangedSet(), importChangedSet()]);
 

@@ -1,14 +1,24 @@
 import { createHash } from 'node:crypto';
 
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { type Database, type Queryable, runTransaction } from '../../db/database';
-import { catalogueAuthorEdits, catalogueImports } from '../../db/schema/catalogue';
+import {
+  catalogueAuthorEdits,
+  catalogueImports,
+  catalogueValidationErrors,
+} from '../../db/schema/catalogue';
 import { deleteItems, insertItem } from '../authoring/write-items';
-import { type Content, parseContentFiles, validateContent } from '../content/load-content';
+import {
+  type Content,
+  formatErrors,
+  parseContentFiles,
+  validateContent,
+} from '../content/load-content';
 import { type ContentFile, getContentPath, readContentFiles } from '../content/read-content-files';
 import { getItemKey, getReferenceKey, groupIdsByKind, type ItemReference } from '../items';
 import { publishChanges } from '../published/publish-changes';
+import { createStructureValidator } from '../validation/validate-item';
 
 export interface ImportResult {
   importedFileCount: number;
@@ -89,13 +99,27 @@ async function importFiles(database: Database, files: ContentFile[]): Promise<Im
   if (changedFiles.length === 0 && removedFiles.length === 0) {
     return { importedFileCount: 0, removedFileCount: 0, skippedFiles, errors: [] };
   }
-  const content = validateContent(parseContentFiles(files));
+  // The pattern checks are the slow ones, and publishing runs them anyway.
+  const content = validateContent(parseContentFiles(files), createStructureValidator);
   return runTransaction(database, (transaction) => writeContent(transaction, files, content));
+}
+
+async function listWithheldFileErrors(database: Database): Promise<string[]> {
+  const { kind, id } = catalogueValidationErrors;
+  const rows = await database
+    .select({ error: catalogueValidationErrors })
+    .from(catalogueValidationErrors)
+    .leftJoin(
+      catalogueAuthorEdits,
+      and(eq(catalogueAuthorEdits.kind, kind), eq(catalogueAuthorEdits.id, id)),
+    )
+    .where(isNull(catalogueAuthorEdits.id));
+  return rows.flatMap(({ error }) => formatErrors(error, [error]));
 }
 
 /**
  * Makes the items that no author has edited match the files in `contentDirectory`, and publishes
- * them. An invalid file is reported and leaves its item as it was.
+ * them. An invalid file is reported, and phones keep its item's last valid version.
  */
 export async function importContent(
   database: Database,
@@ -107,5 +131,6 @@ export async function importContent(
 
   const result = await importFiles(database, files);
   await publishChanges(database);
-  return { ...result, errors: [...errors, ...result.errors] };
+  const withheldFileErrors = await listWithheldFileErrors(database);
+  return { ...result, errors: [...errors, ...result.errors, ...withheldFileErrors] };
 }

@@ -1,7 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { type AuthoredItem, getItemKey, getReferenceKey, type ItemReference } from '../items';
+import { createRuleLibrary } from '../rule-library';
 import { CATALOGUE_ITEM_KINDS } from '../schemas/catalogue-changes';
 import { formatIssue, type ValidationIssue } from '../validation/issues';
-import { createItemValidator, dependsOn } from '../validation/validate-item';
+import { listDependencyKeys } from '../validation/list-dependencies';
+import { createItemValidator } from '../validation/validate-item';
 
 export interface ItemChange extends ItemReference {
   /** Null removes the item. */
@@ -18,50 +22,63 @@ function applyChanges(catalogue: AuthoredItem[], changes: ItemChange[]): Authore
   ];
 }
 
-/**
- * Validates the changed items and their dependents, and attributes each issue to a change. It
- * stops at the first kind with errors, so that a broken rule does not fail the scenarios that use it.
- */
-function findErrors(catalogue: AuthoredItem[], changes: ItemChange[]): ValidationError[] {
+/** Validates the changed items and their dependents, and attributes each issue to a change. */
+async function findErrors(catalogue: AuthoredItem[], changes: ItemChange[]) {
   const candidateCatalogue = applyChanges(catalogue, changes);
+  const library = createRuleLibrary(candidateCatalogue);
   const validateItem = createItemValidator(candidateCatalogue);
+  const sharedChanges = changes.filter(
+    ({ kind }) => kind === 'safety_rule' || kind === 'synonym_group',
+  );
 
   function findItemErrors(item: AuthoredItem): ValidationError[] {
     if (changes.some((change) => change.item === item)) {
       return validateItem(item).map((issue) => ({ kind: item.kind, id: item.data.id, ...issue }));
     }
-    const dependencies = changes.filter((change) => dependsOn(item, change));
-    const [issue] = dependencies.length > 0 ? validateItem(item) : [];
+    const dependencyKeys = sharedChanges.length > 0 ? listDependencyKeys(item, library) : [];
+    const causes = sharedChanges.filter((change) =>
+      dependencyKeys.includes(getReferenceKey(change)),
+    );
+    const [issue] = causes.length > 0 ? validateItem(item) : [];
     if (!issue) return [];
     const message = `The change would break the published ${getItemKey(item)}: ${formatIssue(issue)}`;
-    return dependencies.map(({ kind, id }) => ({ kind, id, path: '', message }));
+    return causes.map(({ kind, id }) => ({ kind, id, path: '', message }));
   }
 
+  const errors: ValidationError[] = [];
   for (const kind of CATALOGUE_ITEM_KINDS) {
-    const errors = candidateCatalogue.filter((item) => item.kind === kind).flatMap(findItemErrors);
-    if (errors.length > 0) return errors;
+    for (const item of candidateCatalogue.filter((candidate) => candidate.kind === kind)) {
+      errors.push(...findItemErrors(item));
+      // A widely used rule revalidates most scenarios, which must not stall other requests.
+      if (kind === 'scenario' || kind === 'safety_rule') await setImmediate();
+    }
+    // Later kinds are not judged against a broken rule or group, which is about to be dropped.
+    if (errors.length > 0) break;
   }
-  return [];
+  return errors;
 }
 
-function dropInvalidChanges(catalogue: AuthoredItem[], changes: ItemChange[]): ItemChange[] {
-  const invalidKeys = new Set(findErrors(catalogue, changes).map(getReferenceKey));
+async function dropInvalidChanges(
+  catalogue: AuthoredItem[],
+  changes: ItemChange[],
+): Promise<ItemChange[]> {
+  const invalidKeys = new Set((await findErrors(catalogue, changes)).map(getReferenceKey));
   if (invalidKeys.size === 0) return changes;
   const remainingChanges = changes.filter((change) => !invalidKeys.has(getReferenceKey(change)));
   return dropInvalidChanges(catalogue, remainingChanges);
 }
 
 /** Selects the changes that leave `catalogue` valid as a whole, and explains the others. */
-export function selectValidChanges(catalogue: AuthoredItem[], changes: ItemChange[]) {
+export async function selectValidChanges(catalogue: AuthoredItem[], changes: ItemChange[]) {
   // Changes are tried together first, because a rule and a scenario can need each other's edit.
-  const validChanges = new Set(dropInvalidChanges(catalogue, changes));
+  const validChanges = await dropInvalidChanges(catalogue, changes);
   const errors: ValidationError[] = [];
 
   // A broken dependent drops all of its changed dependencies. Alone, only the cause fails.
-  for (const change of changes.filter((candidate) => !validChanges.has(candidate))) {
-    const changeErrors = findErrors(applyChanges(catalogue, [...validChanges]), [change]);
-    if (changeErrors.length === 0) validChanges.add(change);
+  for (const change of changes.filter((candidate) => !validChanges.includes(candidate))) {
+    const changeErrors = await findErrors(applyChanges(catalogue, validChanges), [change]);
+    if (changeErrors.length === 0) validChanges.push(change);
     errors.push(...changeErrors);
   }
-  return { validChanges: [...validChanges], errors };
+  return { validChanges, errors };
 }

@@ -7,7 +7,9 @@ export const workSettingSchema = z.enum(WORK_SETTINGS).openapi('WorkSetting');
 export const contentIdSchema = z
   .string()
   .max(120)
-  .regex(/^[a-z0-9]+([._-][a-z0-9]+)*$/, 'Expected lower-case words joined by "-", "_" or "."');
+  .regex(/^[a-z0-9]+([._-][a-z0-9]+)*$/, 'Expected lower-case words joined by "-", "_" or "."')
+  // Ids become keys of plain objects, and this is the one inherited key that the format allows.
+  .refine((id) => id !== 'constructor', 'The id "constructor" is reserved');
 
 export const contentTextSchema = z.string().trim().min(1).max(4000);
 

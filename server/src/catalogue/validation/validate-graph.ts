@@ -36,9 +36,14 @@ export function* validateGraph(scenario: Scenario): Iterable<ValidationIssue> {
   }
 }
 
-/** The answer nodes that the model phrases lead through. `scenario` must have a valid graph. */
-export function getDefaultPath(scenario: Scenario, nodeId = scenario.startNodeId): AnswerNode[] {
-  const node = getAnswerNodes(scenario).find(({ id }) => id === nodeId);
-  const defaultBranch = node?.branches[0];
-  return defaultBranch ? [node, ...getDefaultPath(scenario, defaultBranch.nextNodeId)] : [];
+/** The answer nodes that the model phrases lead through. */
+export function getDefaultPath(scenario: Scenario): AnswerNode[] {
+  const findNode = (nodeId?: string) => getAnswerNodes(scenario).find(({ id }) => id === nodeId);
+  const defaultPath: AnswerNode[] = [];
+  let node = findNode(scenario.startNodeId);
+  while (node && !defaultPath.includes(node)) {
+    defaultPath.push(node);
+    node = findNode(node.branches[0]?.nextNodeId);
+  }
+  return defaultPath;
 }

@@ -1,12 +1,31 @@
-import { type AuthoredItem, getAnswerNodes, type ItemReference } from '../items';
+import type { AuthoredItem } from '../items';
 import { createRuleLibrary, type RuleLibrary } from '../rule-library';
 import { prefixIssues, type ValidationIssue } from './issues';
+import { validateGraph } from './validate-graph';
 import { indexIdOwners, validateIds } from './validate-ids';
+import { validatePanels } from './validate-panels';
 import { validatePlacementItem, validateQuestion } from './validate-question';
 import { validateSafetyRule, validateSynonymGroup } from './validate-rules';
-import { validateScenario } from './validate-scenario';
+import { validateScenarioPatterns } from './validate-scenario-patterns';
 
-function validateData(
+type ItemValidator = (item: AuthoredItem) => ValidationIssue[];
+
+function validateStructure({ kind, data }: AuthoredItem): Iterable<ValidationIssue> {
+  switch (kind) {
+    case 'scenario':
+      return [...validateGraph(data), ...validatePanels(data)];
+    case 'lesson':
+      return data.exercises.flatMap((exercise) =>
+        prefixIssues(`exercises[${exercise.id}]`, validateQuestion(exercise)),
+      );
+    case 'placement_item':
+      return validatePlacementItem(data);
+    default:
+      return [];
+  }
+}
+
+function validatePatterns(
   { kind, data }: AuthoredItem,
   library: RuleLibrary,
 ): Iterable<ValidationIssue> {
@@ -16,35 +35,21 @@ function validateData(
     case 'safety_rule':
       return validateSafetyRule(data, library);
     case 'scenario':
-      return validateScenario(data, library);
-    case 'lesson':
-      return data.exercises.flatMap((exercise) =>
-        prefixIssues(`exercises[${exercise.id}]`, validateQuestion(exercise)),
-      );
-    case 'placement_item':
-      return validatePlacementItem(data);
-    case 'language_rule':
-    case 'vocab_set':
+      return validateScenarioPatterns(data, library);
+    default:
       return [];
   }
 }
 
-/** Returns the checks beyond its schema that an item of `catalogue` must pass to be published. */
-export function createItemValidator(catalogue: AuthoredItem[]) {
+/** The checks that run no pattern. An item that passes them fits the authoring tables. */
+export function createStructureValidator(catalogue: AuthoredItem[]): ItemValidator {
   const idOwners = indexIdOwners(catalogue);
-  const library = createRuleLibrary(catalogue);
-  return (item: AuthoredItem) => [...validateIds(item, idOwners), ...validateData(item, library)];
+  return (item) => [...validateIds(item, idOwners), ...validateStructure(item)];
 }
 
-/** Whether a change to `reference` can make `item` invalid. */
-export function dependsOn(item: AuthoredItem, reference: ItemReference): boolean {
-  // Groups name other groups, and the intent matcher reads all of them.
-  if (reference.kind === 'synonym_group') {
-    return ['synonym_group', 'safety_rule', 'scenario'].includes(item.kind);
-  }
-  return (
-    reference.kind === 'safety_rule' &&
-    item.kind === 'scenario' &&
-    getAnswerNodes(item.data).some((node) => node.safetyRuleIds.includes(reference.id))
-  );
+/** All checks beyond its schema that an item of `catalogue` must pass to be published. */
+export function createItemValidator(catalogue: AuthoredItem[]): ItemValidator {
+  const findStructureIssues = createStructureValidator(catalogue);
+  const library = createRuleLibrary(catalogue);
+  return (item) => [...findStructureIssues(item), ...validatePatterns(item, library)];
 }

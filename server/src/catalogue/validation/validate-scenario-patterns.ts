@@ -4,23 +4,26 @@ import { getAnswerNodes, type Scenario } from '../items';
 import type { RuleLibrary } from '../rule-library';
 import { prefixIssues, type ValidationIssue } from './issues';
 import { validateAnswerNode } from './validate-answer-node';
-import { getDefaultPath, validateGraph } from './validate-graph';
-import { validatePanels } from './validate-panels';
+import { getDefaultPath } from './validate-graph';
 
 function* validateReport(
   scenario: Scenario,
   { synonymGroups }: RuleLibrary,
 ): Iterable<ValidationIssue> {
   const defaultPath = getDefaultPath(scenario);
+  const nodes = getAnswerNodes(scenario);
 
   for (const { id, pattern } of scenario.report?.fields ?? []) {
     const path = `report.fields[${id}].pattern`;
-    const patternErrors = validatePattern({ pattern, synonymGroups, values: {} });
-    yield* patternErrors.map((message) => ({ path, message }));
+    // Any answer can fill any field, so the pattern runs with every node's values.
+    const patternErrors = nodes.flatMap(({ values }) =>
+      validatePattern({ pattern, synonymGroups, values }),
+    );
+    yield* [...new Set(patternErrors)].map((message) => ({ path, message }));
     if (patternErrors.length > 0) continue;
 
-    const fillIndex = defaultPath.findIndex(({ modelPhrase }) =>
-      findAssertedSpan({ transcript: modelPhrase, pattern, synonymGroups, values: {} }),
+    const fillIndex = defaultPath.findIndex(({ modelPhrase, values }) =>
+      findAssertedSpan({ transcript: modelPhrase, pattern, synonymGroups, values }),
     );
     if (fillIndex === -1) {
       yield { path, message: 'No model phrase on the default path fills this field' };
@@ -37,15 +40,12 @@ function* validateReport(
   }
 }
 
-export function* validateScenario(
+export function* validateScenarioPatterns(
   scenario: Scenario,
   library: RuleLibrary,
 ): Iterable<ValidationIssue> {
-  const graphIssues = [...validateGraph(scenario)];
-  yield* graphIssues;
-  yield* validatePanels(scenario);
   for (const node of getAnswerNodes(scenario)) {
     yield* prefixIssues(`nodes[${node.id}]`, validateAnswerNode(node, library));
   }
-  if (graphIssues.length === 0) yield* validateReport(scenario, library);
+  yield* validateReport(scenario, library);
 }
