@@ -22,13 +22,12 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `Imports point one way: ${LAYERS.join(' → ')}.`,
 }));
 
-const moduleNames = readdirSync(path.join(__dirname, 'src'), { recursive: true })
-  .filter((entry) => path.dirname(entry) === 'modules')
-  .map((entry) => path.basename(entry));
+const moduleNames = readdirSync(path.join(__dirname, 'src/modules'));
 
 const moduleZones = moduleNames.map((moduleName) => ({
   target: [
     'src/Root.tsx',
+    'src/AppProviders.tsx',
     'src/app',
     ...moduleNames.filter((name) => name !== moduleName).map((name) => `src/modules/${name}`),
   ],

@@ -5,4 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 
+// The web bundle inlines the app config, which Metro's cache key does not cover.
+config.cacheVersion += process.env.API_BASE_URL ?? '';
+
 module.exports = config;
