@@ -16,8 +16,6 @@ export const roleplay = {
     restartConfirm: 'Yes, start again',
   },
   prompt: {
-    replay: 'Replay',
-    slow: 'Slow',
     translate: 'Translate',
     hidden: 'Listen to the call.',
     showText: 'Show text',

@@ -19,8 +19,6 @@ export const roleplay: Translation<typeof english> = {
     restartConfirm: 'Sí, empezar de nuevo',
   },
   prompt: {
-    replay: 'Repetir',
-    slow: 'Lento',
     translate: 'Traducir',
     hidden: 'Escucha la llamada.',
     showText: 'Ver texto',

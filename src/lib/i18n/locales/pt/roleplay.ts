@@ -19,8 +19,6 @@ export const roleplay: Translation<typeof english> = {
     restartConfirm: 'Sim, começar de novo',
   },
   prompt: {
-    replay: 'Repetir',
-    slow: 'Devagar',
     translate: 'Traduzir',
     hidden: 'Ouça a chamada.',
     showText: 'Ver texto',

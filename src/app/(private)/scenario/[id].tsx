@@ -1,0 +1,1 @@
+export { ScenarioBriefScreen as default } from '@/modules/roleplay';

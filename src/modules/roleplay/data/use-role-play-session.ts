@@ -1,0 +1,97 @@
+import {
+  createRolePlayState,
+  getFinalTranscript,
+  getPhase,
+  reduceRolePlay,
+  type LearnerAnswer,
+  type RolePlayAction,
+} from '@caplamp/domain/roleplay';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import type { Scenario } from '@/lib/api';
+import { useApiClient } from '@/lib/auth';
+import { useCatalogue } from '@/lib/catalogue';
+import { useLocalValue } from '@/lib/learner';
+import { useServices } from '@/services';
+
+import { selectRolePlayContent, type RolePlayDraft } from '../logic/role-play-content';
+import { requestFeedback, requestModelVerdict } from './model-requests';
+
+export type RolePlaySession = ReturnType<typeof useRolePlaySession>;
+
+/**
+ * Resumes the draft stored under `draftName`, or starts `scenario`. The returned `draft` changes
+ * only after it is stored, so the screen never shows progress that a restart would lose.
+ */
+export function useRolePlaySession(draftName: string, scenario: Scenario) {
+  const { clock, generateId } = useServices();
+  const apiClient = useApiClient();
+  const catalogue = useCatalogue();
+  const [storedDraft, saveDraft] = useLocalValue<RolePlayDraft>(draftName);
+  const [draft, setDraft] = useState(
+    () =>
+      storedDraft ?? {
+        content: selectRolePlayContent(catalogue, scenario),
+        state: createRolePlayState({
+          sessionId: generateId(),
+          startedAt: clock.getNow().toISOString(),
+          startNodeId: scenario.startNodeId,
+        }),
+      },
+  );
+  const [pendingTranscript, setPendingTranscript] = useState<string | null>(null);
+  const latestState = useRef(draft.state);
+  const isOpen = useRef(true);
+
+  // A reply that arrives after the screen has closed must not overwrite a newer draft.
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  // The scope serializes actions, so background feedback cannot overwrite a newer answer.
+  const { mutateAsync: dispatch } = useMutation({
+    scope: { id: draftName },
+    mutationFn: async (action: RolePlayAction): Promise<void> => {
+      if (!isOpen.current) return;
+      const turnIndex = latestState.current.completedTurns.length;
+      const state = reduceRolePlay(draft.content, latestState.current, action);
+      await saveDraft({ ...draft, state });
+      latestState.current = state;
+      setDraft({ ...draft, state });
+      if (action.type === 'submit_answer') setPendingTranscript(null);
+
+      const completedTurn = state.completedTurns[turnIndex];
+      if (!completedTurn) return;
+      const body = { nodeId: completedTurn.nodeId, transcript: getFinalTranscript(completedTurn) };
+      requestFeedback(apiClient, body)
+        .then((feedback) => feedback && dispatch({ type: 'receive_feedback', turnIndex, feedback }))
+        // Without stored feedback, the answer key scores the turn.
+        .catch(() => undefined);
+    },
+  });
+
+  async function submitAnswer(answer: LearnerAnswer): Promise<void> {
+    if (getPhase(draft.content, draft.state) === 'error_recorded') {
+      return dispatch({ type: 'practice_model_phrase', answer });
+    }
+    setPendingTranscript(answer.transcript);
+    try {
+      const verdict = await requestModelVerdict(apiClient, draft, answer.transcript);
+      await dispatch({ type: 'submit_answer', answer, verdict });
+    } catch (error) {
+      setPendingTranscript(null);
+      throw error;
+    }
+  }
+
+  function deleteDraft(): Promise<void> {
+    isOpen.current = false;
+    return saveDraft(null);
+  }
+
+  return { draft, pendingTranscript, dispatch, submitAnswer, deleteDraft };
+}

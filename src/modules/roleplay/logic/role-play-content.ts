@@ -1,0 +1,41 @@
+import type { RolePlayState } from '@caplamp/domain/roleplay';
+import { listPatternGroupIds } from '@caplamp/domain/safety';
+
+import type { SafetyRule, Scenario, SynonymGroup } from '@/lib/api';
+import type { Catalogue } from '@/lib/catalogue';
+
+export type ScenarioNode = Scenario['nodes'][number];
+export type ReportField = NonNullable<Scenario['report']>['fields'][number];
+export type BoardRow = NonNullable<Scenario['board']>['rows'][number];
+
+export interface RolePlayContent {
+  scenario: Scenario;
+  safetyRules: SafetyRule[];
+  synonymGroups: SynonymGroup[];
+}
+
+/** A session with its own copy of the content, so a catalogue update cannot change it. */
+export interface RolePlayDraft {
+  content: RolePlayContent;
+  state: RolePlayState;
+}
+
+export function selectRolePlayContent(
+  catalogue: Pick<Catalogue, 'safetyRulesById' | 'synonymGroups'>,
+  scenario: Scenario,
+): RolePlayContent {
+  const { safetyRulesById, synonymGroups } = catalogue;
+  const ruleIds = new Set(
+    scenario.nodes.flatMap((node) => (node.terminal ? [] : node.safetyRuleIds)),
+  );
+  const safetyRules = [...ruleIds].flatMap((ruleId) => safetyRulesById.get(ruleId) ?? []);
+  const keywordRules = safetyRules.filter(({ detector }) => detector !== 'ai_check');
+  const groupIds = [...keywordRules, ...(scenario.report?.fields ?? [])].flatMap(({ pattern }) =>
+    listPatternGroupIds({ pattern, synonymGroups }),
+  );
+  return {
+    scenario,
+    safetyRules,
+    synonymGroups: synonymGroups.filter(({ id }) => groupIds.includes(id)),
+  };
+}

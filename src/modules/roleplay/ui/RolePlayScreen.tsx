@@ -1,0 +1,120 @@
+import { getPhase, getProgress } from '@caplamp/domain/roleplay';
+import { useMutation } from '@tanstack/react-query';
+import { Redirect, router, Stack } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ConfirmDialog,
+  InlineError,
+  navigateBack,
+  NotFoundScreen,
+  ProgressHeader,
+} from '@/components';
+import type { Scenario } from '@/lib/api';
+
+import { useRolePlaySession } from '../data/use-role-play-session';
+import { useRouteScenario } from '../data/use-route-scenario';
+import { getDraftName, useRecordResult } from '../data/use-stored-role-play';
+import { ConversationScreen } from './ConversationScreen';
+import { BoardPanel } from './panels/BoardPanel';
+import { ReportPanel } from './panels/ReportPanel';
+import { useBackButton } from './use-back-button';
+import { useTranslatedField } from './use-translated-field';
+
+function RolePlay({ scenario }: { scenario: Scenario }) {
+  const { t } = useTranslation(['roleplay', 'errors']);
+  const translateField = useTranslatedField();
+  const session = useRolePlaySession(getDraftName(scenario.id), scenario);
+  const recordResult = useRecordResult();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  const { draft } = session;
+  const { report, board } = draft.content.scenario;
+  const phase = getPhase(draft.content, draft.state);
+  const { turnNumber, turnCount } = getProgress(draft.content, draft.state);
+  const isCompact = phase !== 'answering' && phase !== 'finished';
+  const hasAnswers = turnNumber > 1 || draft.state.currentTurn.attempts.length > 0;
+
+  const completion = useMutation({
+    mutationFn: async () => {
+      await recordResult(draft);
+      await session.deleteDraft();
+    },
+    onSuccess: () => router.replace(`/scorecard/${draft.state.sessionId}`),
+  });
+
+  function finishRolePlay() {
+    if (completion.isIdle || completion.isError) completion.mutate();
+  }
+
+  function requestClose() {
+    if (phase === 'finished') finishRolePlay();
+    else setIsLeaving(true);
+  }
+
+  useBackButton(requestClose);
+
+  return (
+    <>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <ConversationScreen
+        session={session}
+        header={
+          <ProgressHeader
+            title={translateField(scenario, 'title')}
+            current={turnNumber}
+            total={turnCount}
+            onClose={requestClose}
+          />
+        }
+        panels={
+          <>
+            {report && <ReportPanel draft={draft} fields={report.fields} isCompact={isCompact} />}
+            {board && (
+              <BoardPanel
+                draft={draft}
+                title={board.title}
+                isCompact={isCompact || report !== null}
+              />
+            )}
+          </>
+        }
+        finishButton={
+          phase === 'finished' && (
+            <>
+              {completion.isError && <InlineError message={t('errors:saveFailed')} />}
+              <Button
+                label={t('ending.openScorecard')}
+                loading={completion.isPending}
+                onPress={finishRolePlay}
+              />
+            </>
+          )
+        }
+      />
+      <ConfirmDialog
+        visible={isLeaving}
+        icon={DoorOpen}
+        title={t('leave.title')}
+        message={t(hasAnswers ? 'leave.saved' : 'leave.notStarted')}
+        confirmLabel={t('leave.confirm')}
+        cancelLabel={t('leave.cancel')}
+        onConfirm={() => {
+          setIsLeaving(false);
+          navigateBack();
+        }}
+        onDismiss={() => setIsLeaving(false)}
+      />
+    </>
+  );
+}
+
+export function RolePlayScreen() {
+  const { scenario, isLocked } = useRouteScenario();
+  if (!scenario) return <NotFoundScreen />;
+  if (isLocked) return <Redirect href={`/scenario/${scenario.id}`} />;
+  return <RolePlay key={scenario.id} scenario={scenario} />;
+}

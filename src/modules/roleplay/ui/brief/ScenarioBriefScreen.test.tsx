@@ -1,0 +1,69 @@
+import { ISOLATION_ANSWER, LOCKOUT_SCENARIO } from '@caplamp/domain/roleplay/testing';
+import { screen } from '@testing-library/react-native';
+
+import { advanceTimers } from '@dev/testing/render-app';
+
+import {
+  createCatalogueItems,
+  pressButton,
+  renderRolePlay,
+  sendAnswers,
+} from '../../testing/render-role-play';
+
+const BRIEF_URL = '/scenario/lockout';
+
+async function renderInterruptedSession() {
+  const app = await renderRolePlay();
+  await sendAnswers(ISOLATION_ANSWER);
+  await app.restart(BRIEF_URL);
+  return app;
+}
+
+it.each(['Plant', 'Fitter', 'Work safely', 'Say again.', /Practice only/, /reaches nobody/])(
+  'shows %s',
+  async (text) => {
+    await renderRolePlay({ url: BRIEF_URL });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
+
+it('starts the role-play', async () => {
+  const app = await renderRolePlay({ url: BRIEF_URL });
+  await pressButton('Start role-play');
+
+  expect(app.getPathname()).toBe('/roleplay/lockout');
+});
+
+it.each([BRIEF_URL, '/roleplay/lockout'])('locks %s above level + 1', async (url) => {
+  await renderRolePlay({
+    url,
+    catalogueItems: createCatalogueItems([{ ...LOCKOUT_SCENARIO, level: 'B1' }]),
+  });
+
+  expect(screen.getByText('Opens at level A2')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start role-play' })).toBeNull();
+});
+
+it.each(['/scenario/unknown', '/roleplay/unknown'])('shows "not found" for %s', async (url) => {
+  await renderRolePlay({ url });
+
+  expect(screen.getByText('We can’t find that screen')).toBeOnTheScreen();
+});
+
+it('resumes an interrupted session', async () => {
+  await renderInterruptedSession();
+  await pressButton('Resume at turn 2 of 2');
+
+  expect(screen.getByText('What is next?')).toBeOnTheScreen();
+});
+
+it('abandons an interrupted session to start again', async () => {
+  const app = await renderInterruptedSession();
+  await pressButton('Start again');
+  await pressButton('Yes, start again');
+  await advanceTimers(5000);
+
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+  expect(app.server.appliedOperations).toMatchObject([{ type: 'abandon_session' }]);
+});

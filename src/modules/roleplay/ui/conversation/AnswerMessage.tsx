@@ -1,0 +1,96 @@
+import { getById, getRadioChecks } from '@caplamp/domain/roleplay';
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Repeat from 'lucide-react-native/icons/repeat';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Column, Row } from '@/components';
+import { SPACING } from '@/lib/theme';
+import { PlaybackAction } from '@/modules/voice';
+
+import { getAnswerStatus } from '../../logic/answer-status';
+import type { AnswerItem } from '../../logic/conversation-items';
+import type { RolePlayContent } from '../../logic/role-play-content';
+import { ModelPhraseCard } from '../safety/ModelPhraseCard';
+import { AnswerBubble } from './AnswerBubble';
+import { useTranslatedField } from '../use-translated-field';
+
+const STATUS_BADGES = {
+  corrected: { tone: 'success', icon: ShieldCheck },
+  practiced: { tone: 'success', icon: ShieldCheck },
+  unmatched: { tone: 'warning', icon: CircleQuestionMark },
+  repeat_requested: { tone: 'info', icon: Repeat },
+} as const;
+
+interface AnswerMessageProps {
+  content: RolePlayContent;
+  answer: AnswerItem;
+  /** The safety banner follows this answer and names its violation. */
+  hasBanner: boolean;
+}
+
+export function AnswerMessage({ content, answer, hasBanner }: AnswerMessageProps) {
+  const { t } = useTranslation('roleplay');
+  const translateField = useTranslatedField();
+  const [showsModelPhrase, setShowsModelPhrase] = useState(false);
+  const { node, turn, attempt } = answer;
+  const [violation] = attempt.violations;
+  const status = getAnswerStatus(turn, attempt);
+  const radioChecks = getRadioChecks(content, node, attempt);
+  const completesTurn = turn.intent !== null && attempt === turn.attempts.at(-1);
+
+  return (
+    <Column gap="sm">
+      <AnswerBubble transcript={attempt.transcript} violation={violation} />
+      {radioChecks.length > 0 && (
+        <Row wrap gap="xs" justify="flex-end">
+          {radioChecks.map(({ ruleCode, isPassed }) => (
+            <Badge
+              key={ruleCode}
+              tone={isPassed ? 'success' : 'danger'}
+              icon={isPassed ? Check : X}
+              label={t(`radio.${isPassed ? 'passed' : 'failed'}.${ruleCode}`)}
+            />
+          ))}
+        </Row>
+      )}
+      {violation && !hasBanner && (
+        <Row justify="flex-end">
+          <Badge
+            tone="danger"
+            icon={OctagonAlert}
+            label={translateField(getById(content.safetyRules, violation.ruleId), 'title')}
+          />
+        </Row>
+      )}
+      {(status || completesTurn) && (
+        <Row wrap justify="flex-end" style={styles.footer}>
+          {status && <Badge {...STATUS_BADGES[status]} label={t(`answer.${status}`)} />}
+          {completesTurn && (
+            <Column style={styles.action}>
+              <PlaybackAction
+                icon={MessageSquareQuote}
+                label={t('modelPhrase')}
+                isActive={showsModelPhrase}
+                onPress={() => setShowsModelPhrase(!showsModelPhrase)}
+              />
+            </Column>
+          )}
+        </Row>
+      )}
+      {showsModelPhrase && <ModelPhraseCard node={node} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { columnGap: SPACING.xs, rowGap: SPACING.sm },
+  // The margins cancel the action's padding, so that its touch target adds no space.
+  action: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
+});

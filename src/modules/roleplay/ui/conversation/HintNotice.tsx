@@ -1,0 +1,17 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components';
+import type { AnswerNode } from '@/lib/api';
+
+import type { ReportField } from '../../logic/role-play-content';
+import { useTranslatedField } from '../use-translated-field';
+
+export function HintNotice({ node, field }: { node: AnswerNode; field: ReportField | null }) {
+  const { t } = useTranslation('roleplay');
+  const translateField = useTranslatedField();
+  const hint = field
+    ? t('hint.followUp', { words: field.modelValue })
+    : translateField(node, 'hint');
+  return <Notice icon={Lightbulb} title={t('hint.title')} message={hint} />;
+}

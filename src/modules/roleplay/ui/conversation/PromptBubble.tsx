@@ -1,0 +1,93 @@
+import Eye from 'lucide-react-native/icons/eye';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Languages from 'lucide-react-native/icons/languages';
+import Phone from 'lucide-react-native/icons/phone';
+import Radio from 'lucide-react-native/icons/radio';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Icon, Row, Text } from '@/components';
+import { RADII, SPACING } from '@/lib/theme';
+import { PlaybackAction, PlaybackControls } from '@/modules/voice';
+
+import { useRadioPreferences } from '../../data/use-radio-preferences';
+import { getPromptText, type PromptItem } from '../../logic/conversation-items';
+import { Translations } from './Translations';
+
+const MEDIUM_ICONS = { in_person: HardHat, radio: Radio, phone: Phone };
+
+interface PromptBubbleProps {
+  prompt: PromptItem;
+  /** The latest prompt has the playback and translation actions. */
+  isLatest: boolean;
+  autoPlay: boolean;
+}
+
+export function PromptBubble({ prompt, isLatest, autoPlay }: PromptBubbleProps) {
+  const { t } = useTranslation('roleplay');
+  const { squelch, listenOnly } = useRadioPreferences().preferences;
+  const [isRevealed, setIsRevealed] = useState(false);
+  const [isTranslated, setIsTranslated] = useState(false);
+  const { medium, speaker, promptAudioUrl } = prompt.node;
+  const isHidden = isLatest && listenOnly && medium === 'radio' && !isRevealed;
+
+  return (
+    <Card padded={false} style={[styles.bubble, isLatest && styles.withActions]}>
+      <Row gap="sm" style={styles.speaker}>
+        <Icon icon={MEDIUM_ICONS[medium]} size={16} />
+        <Text variant="labelMedium" color="muted">
+          {speaker}
+        </Text>
+      </Row>
+      {isHidden ? (
+        <Row gap="sm">
+          <Icon icon={Headphones} color="info" />
+          <Text color="muted">{t('prompt.hidden')}</Text>
+        </Row>
+      ) : (
+        <Text accessibilityLanguage="en">{getPromptText(prompt, 'en')}</Text>
+      )}
+      {isTranslated && !isHidden && (
+        <Translations getText={(language) => getPromptText(prompt, language)} />
+      )}
+      {isLatest && (
+        <PlaybackControls
+          text={getPromptText(prompt, 'en')}
+          audioUrl={prompt.field ? null : promptAudioUrl}
+          isRadio={squelch && medium === 'radio'}
+          autoPlay={autoPlay}
+        >
+          {isHidden ? (
+            <PlaybackAction
+              icon={Eye}
+              label={t('prompt.showText')}
+              onPress={() => setIsRevealed(true)}
+            />
+          ) : (
+            <PlaybackAction
+              icon={Languages}
+              label={t('prompt.translate')}
+              isActive={isTranslated}
+              onPress={() => setIsTranslated(!isTranslated)}
+            />
+          )}
+        </PlaybackControls>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '94%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.bubble,
+    borderBottomLeftRadius: SPACING.xs,
+  },
+  speaker: { marginBottom: SPACING.xs },
+  withActions: { paddingBottom: 0 },
+});

@@ -1,0 +1,49 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Icon, Row, Text } from '@/components';
+import type { AnswerNode } from '@/lib/api';
+import { RADII, SPACING, useAppTheme } from '@/lib/theme';
+
+import type { ReportField } from '../../logic/role-play-content';
+import { useTranslatedField } from '../use-translated-field';
+
+interface TaskCardProps {
+  node: AnswerNode;
+  /** The report field that the other party is asking for. */
+  field: ReportField | null;
+}
+
+export function TaskCard({ node, field }: TaskCardProps) {
+  const { t } = useTranslation('roleplay');
+  const { tones } = useAppTheme();
+  const translateField = useTranslatedField();
+
+  return (
+    <Column accessible gap="sm" style={[styles.card, { backgroundColor: tones.warning.tint }]}>
+      <Row gap="md" align="flex-start">
+        <Icon icon={Eye} color="warning" />
+        <Text variant="bodyMedium">
+          {field ? translateField(field, 'fact') : translateField(node, 'situation')}
+        </Text>
+      </Row>
+      <Row gap="md" align="flex-start">
+        <Icon icon={Target} color="warning" />
+        <Column flex={1}>
+          <Text variant="labelMedium" color="warning">
+            {t('task.title')}
+          </Text>
+          <Text variant="titleSmall">
+            {field ? t('task.followUp') : translateField(node, 'task')}
+          </Text>
+        </Column>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md, borderRadius: RADII.control },
+});

@@ -1,0 +1,29 @@
+import type { UiLanguage } from '@caplamp/domain/common';
+import { StyleSheet } from 'react-native';
+
+import { Column, Text } from '@/components';
+import { useUiLanguage } from '@/lib/i18n';
+import { SPACING, useAppTheme } from '@/lib/theme';
+
+const TRANSLATION_LANGUAGES: UiLanguage[] = ['es', 'pt'];
+
+/** An English interface does not reveal the learner's language, so it shows both translations. */
+export function Translations({ getText }: { getText: (language: UiLanguage) => string }) {
+  const { tones } = useAppTheme();
+  const uiLanguage = useUiLanguage();
+  const languages = uiLanguage === 'en' ? TRANSLATION_LANGUAGES : [uiLanguage];
+
+  return (
+    <Column gap="xs" style={[styles.quote, { borderLeftColor: tones.info.graphic }]}>
+      {languages.map((language) => (
+        <Text key={language} variant="bodyMedium" color="muted" accessibilityLanguage={language}>
+          {getText(language)}
+        </Text>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { marginVertical: SPACING.xs, paddingLeft: SPACING.sm, borderLeftWidth: 2 },
+});

@@ -1,0 +1,102 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Radio from 'lucide-react-native/icons/radio';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BottomSheet,
+  Column,
+  Icon,
+  IconDisc,
+  InlineError,
+  MAX_CHROME_FONT_SCALE,
+  Row,
+  SwitchRow,
+  Text,
+  Touchable,
+} from '@/components';
+import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
+
+import { useRadioPreferences } from '../../data/use-radio-preferences';
+
+const OPTIONS = [
+  { name: 'squelch', icon: Radio },
+  { name: 'noise', icon: AudioWaveform },
+  { name: 'listenOnly', icon: Headphones },
+] as const;
+
+export function RadioStrip({ channel, callSign }: { channel: string; callSign: string }) {
+  const { t } = useTranslation(['roleplay', 'errors']);
+  const { colors } = useAppTheme();
+  const { preferences, update } = useRadioPreferences();
+  const [showsOptions, setShowsOptions] = useState(false);
+  const callSignLabel = t('radio.callSign', { callSign });
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${channel}. ${callSignLabel}. ${t('radio.options')}`}
+        onPress={() => setShowsOptions(true)}
+        style={{ backgroundColor: colors.radioDisplay }}
+      >
+        <Row gap="sm" style={styles.strip}>
+          <RadioTower color={colors.onRadioDisplay} size={18} />
+          <Column flex={1}>
+            <Text
+              variant="labelMedium"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              style={[styles.display, { color: colors.onRadioDisplay }]}
+            >
+              {channel}
+            </Text>
+          </Column>
+          <Text
+            variant="labelMedium"
+            color="highlight"
+            align="right"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={[styles.display, styles.callSign]}
+          >
+            {callSignLabel}
+          </Text>
+          <Icon icon={SlidersHorizontal} color="onSolid" size={18} />
+        </Row>
+      </Touchable>
+      <BottomSheet
+        visible={showsOptions}
+        title={t('radio.options')}
+        onDismiss={() => setShowsOptions(false)}
+      >
+        <Column style={styles.options}>
+          {OPTIONS.map(({ name, icon }) => (
+            <SwitchRow
+              key={name}
+              title={t(`radio.${name}.title`)}
+              subtitle={t(`radio.${name}.description`)}
+              leading={<IconDisc square icon={icon} size={40} />}
+              value={preferences[name]}
+              disabled={name === 'noise' && !preferences.squelch}
+              onChange={(isOn) => update.mutate({ [name]: isOn })}
+            />
+          ))}
+        </Column>
+        {update.isError && <InlineError message={t('errors:saveFailed')} />}
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: TARGET_SIZES.minimum,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  display: { fontSize: 13, lineHeight: 16, letterSpacing: 0.4, textTransform: 'uppercase' },
+  callSign: { maxWidth: '45%' },
+  options: { marginHorizontal: -SPACING.lg },
+});

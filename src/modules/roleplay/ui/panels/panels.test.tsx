@@ -1,0 +1,86 @@
+import { ISOLATION_ANSWER } from '@caplamp/domain/roleplay/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTimers } from '@dev/testing/render-app';
+
+import { pressButton, renderRolePlay, sendAnswers } from '../../testing/render-role-play';
+
+const RADIO_PROMPT = 'Truck 14, hold at bench 50, over.';
+
+async function renderWithRadioOption(name, isOn) {
+  const app = await renderRolePlay({ url: '/roleplay/radio' });
+  await pressButton(/Radio options/);
+  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  await advanceTimers();
+  await app.restart('/roleplay/radio');
+  return app;
+}
+
+describe('radio', () => {
+  it('shows the channel and the call sign', async () => {
+    await renderRolePlay({ url: '/roleplay/radio' });
+
+    expect(screen.getByRole('button', { name: /Channel 3\. You: Truck 14/ })).toBeOnTheScreen();
+  });
+
+  it('ticks the parts of a call', async () => {
+    await renderRolePlay({ url: '/roleplay/radio' });
+    await sendAnswers('Truck 14, holding at bench 50');
+
+    expect(screen.getByText('Call sign')).toBeOnTheScreen();
+    expect(screen.getByText('Message')).toBeOnTheScreen();
+    expect(screen.getByText('No “over”')).toBeOnTheScreen();
+  });
+
+  it('hides the prompt in listen-only mode until the learner asks', async () => {
+    await renderWithRadioOption('Listen only', true);
+    expect(screen.queryByText(RADIO_PROMPT)).toBeNull();
+
+    await pressButton('Show text');
+    expect(screen.getByText(RADIO_PROMPT)).toBeOnTheScreen();
+  });
+
+  it('adds background noise when it is turned on', async () => {
+    const app = await renderWithRadioOption('Background noise', true);
+
+    expect(app.services.audioPlayer.requests.at(-1)).toMatchObject({
+      hasSquelch: true,
+      hasNoise: true,
+    });
+  });
+});
+
+describe('incident report', () => {
+  it("fills in from the learner's words", async () => {
+    await renderRolePlay({ url: '/roleplay/incident' });
+    await sendAnswers('Pedro cut his hand');
+    await pressButton(/Your report/);
+
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('cut his hand')).toBeOnTheScreen();
+  });
+
+  it('asks for a missing field and shows its fact', async () => {
+    await renderRolePlay({ url: '/roleplay/incident' });
+    await sendAnswers('Pedro cut his hand');
+
+    expect(screen.getByText('Where is he?')).toBeOnTheScreen();
+    expect(screen.getByText('Fact of where')).toBeOnTheScreen();
+  });
+
+  it("shows the scene's facts", async () => {
+    await renderRolePlay({ url: '/roleplay/incident' });
+    await pressButton('Scene');
+
+    expect(screen.getByText('Fact of what')).toBeOnTheScreen();
+  });
+});
+
+it('updates the board with the branch taken', async () => {
+  await renderRolePlay();
+  await pressButton(/Plant board/);
+  expect(screen.getByText('Waiting')).toBeOnTheScreen();
+
+  await sendAnswers(ISOLATION_ANSWER);
+  expect(screen.getByText('Isolated')).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import { getTranslatedField } from '@caplamp/domain/common';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Text } from '@/components';
+import type { AnswerNode } from '@/lib/api';
+import { RADII, SPACING, useAppTheme } from '@/lib/theme';
+import { PlaybackAction, PlaybackControls } from '@/modules/voice';
+
+import { Translations } from '../conversation/Translations';
+
+export function ModelPhraseCard({ node, autoPlay }: { node: AnswerNode; autoPlay?: boolean }) {
+  const { t } = useTranslation('roleplay');
+  const { colors, tones } = useAppTheme();
+  const [isTranslated, setIsTranslated] = useState(false);
+  const colorStyle = { backgroundColor: colors.surface, borderColor: tones.success.graphic };
+
+  return (
+    <Column style={[styles.card, colorStyle]}>
+      <Text variant="labelMedium" color="success">
+        {t('modelPhrase')}
+      </Text>
+      <Text variant="titleSmall" accessibilityLanguage="en">
+        {node.modelPhrase}
+      </Text>
+      {isTranslated && (
+        <Translations getText={(language) => getTranslatedField(node, 'modelPhrase', language)} />
+      )}
+      <PlaybackControls text={node.modelPhrase} autoPlay={autoPlay}>
+        <PlaybackAction
+          icon={Languages}
+          label={t('prompt.translate')}
+          isActive={isTranslated}
+          onPress={() => setIsTranslated(!isTranslated)}
+        />
+      </PlaybackControls>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md, paddingBottom: 0, borderWidth: 1, borderRadius: RADII.control },
+});

@@ -1,0 +1,47 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Icon, Row, Text } from '@/components';
+import type { AnswerNode, SafetyRule } from '@/lib/api';
+import { RADII, SPACING, useAppTheme } from '@/lib/theme';
+
+import { maskPhrase } from '../../logic/mask-phrase';
+import { useTranslatedField } from '../use-translated-field';
+
+interface RetryHintProps {
+  rule: SafetyRule;
+  node: AnswerNode;
+  retryNumber: number;
+}
+
+/** Retry 1 has the rule's hint, retry 2 adds the turn's hint, and retry 3 a phrase to complete. */
+export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
+  const { t } = useTranslation('roleplay');
+  const { colors } = useAppTheme();
+  const translateField = useTranslatedField();
+
+  return (
+    <Row gap="md" align="flex-start" style={[styles.hint, { backgroundColor: colors.surface }]}>
+      <Icon icon={Lightbulb} color="warning" size={22} />
+      <Column flex={1} gap="sm">
+        <Text>{translateField(rule, 'correctionHint')}</Text>
+        {retryNumber >= 2 && <Text>{translateField(node, 'hint')}</Text>}
+        {retryNumber >= 3 && (
+          <Column>
+            <Text variant="labelMedium" color="warning">
+              {t('safety.completePhrase')}
+            </Text>
+            <Text variant="titleSmall" accessibilityLanguage="en">
+              {maskPhrase(node.modelPhrase)}
+            </Text>
+          </Column>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { padding: SPACING.md, borderRadius: RADII.control },
+});

@@ -1,0 +1,111 @@
+import { filterAttempts, getById, MAX_RETRY_COUNT } from '@caplamp/domain/roleplay';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import {
+  Card,
+  Column,
+  Icon,
+  Row,
+  Strong,
+  Text,
+  useAnimatedProgress,
+  useAnnouncement,
+} from '@/components';
+import { DURATIONS_MS, SPACING, useAppTheme } from '@/lib/theme';
+
+import type { AnswerItem } from '../../logic/conversation-items';
+import type { RolePlayContent } from '../../logic/role-play-content';
+import { getViolationMessage } from '../../logic/violation-message';
+import { ModelPhraseCard } from './ModelPhraseCard';
+import { RetryCounter } from './RetryCounter';
+import { RetryHint } from './RetryHint';
+import { useTranslatedField } from '../use-translated-field';
+
+interface SafetyBannerProps {
+  content: RolePlayContent;
+  answer: AnswerItem;
+}
+
+export function SafetyBanner({ content, answer: { node, turn, attempt } }: SafetyBannerProps) {
+  const { t } = useTranslation('roleplay');
+  const { tones } = useAppTheme();
+  const translateField = useTranslatedField();
+  const entryProgress = useAnimatedProgress(1, DURATIONS_MS.short);
+  const entryStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - entryProgress.get()) * SPACING.xxl }],
+  }));
+
+  const retryNumber = filterAttempts(turn, 'blocked').length;
+  const isRecorded = retryNumber > MAX_RETRY_COUNT;
+  const [leadingError, ...otherErrors] = attempt.violations.map((violation) => {
+    const rule = getById(content.safetyRules, violation.ruleId);
+    const { key, values } = getViolationMessage(violation, attempt.transcript);
+    return {
+      rule,
+      title: translateField(rule, 'title'),
+      reason: t(`safety.reasons.${key}`, values),
+    };
+  });
+  const label = t(isRecorded ? 'safety.recorded' : 'safety.error');
+  useAnnouncement(leadingError ? `${label}. ${leadingError.title}. ${leadingError.reason}` : null);
+  if (!leadingError) return null;
+
+  return (
+    <Animated.View style={entryStyle}>
+      <Card tone="danger" padded={false}>
+        <Row
+          accessible
+          role="alert"
+          gap="md"
+          style={[styles.header, { backgroundColor: tones.danger.solid }]}
+        >
+          <Icon icon={OctagonAlert} color="onSolid" size={30} />
+          <Column flex={1}>
+            <Text variant="labelMedium" color="onSolid">
+              {label}
+            </Text>
+            <Text variant="titleMedium" color="onSolid">
+              {leadingError.title}
+            </Text>
+          </Column>
+        </Row>
+        <Column gap="md" style={styles.body}>
+          <Text>
+            <Strong>{leadingError.reason}</Strong>{' '}
+            {translateField(leadingError.rule, 'description')}
+          </Text>
+          {isRecorded ? (
+            <ModelPhraseCard node={node} autoPlay />
+          ) : (
+            <RetryHint rule={leadingError.rule} node={node} retryNumber={retryNumber} />
+          )}
+          {otherErrors.length > 0 && (
+            <Column gap="xs">
+              <Text variant="labelMedium" color="danger">
+                {t('safety.alsoFix')}
+              </Text>
+              {otherErrors.map(({ rule, title }) => (
+                <Row key={rule.id} gap="sm" align="flex-start">
+                  <Icon icon={CircleX} color="danger" />
+                  <Text variant="bodyMedium">
+                    <Strong>{title}.</Strong> {translateField(rule, 'correctionHint')}
+                  </Text>
+                </Row>
+              ))}
+            </Column>
+          )}
+          <RetryCounter retryNumber={retryNumber} />
+        </Column>
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  body: { padding: SPACING.lg },
+});
