@@ -2,6 +2,7 @@ import type { AppDependencies } from './dependencies';
 import { startHttpServer, type FetchHandler } from './http/http-server';
 import { startJobRunner } from './jobs/job-runner';
 import { createJobs } from './jobs/jobs';
+import { startLateFeedbackWorker } from './jobs/late-feedback/worker';
 
 const JOB_STOP_TIMEOUT_MS = 15_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -15,6 +16,7 @@ export async function startServer(
   const { database, logger } = dependencies;
   const jobRunner = await startJobRunner(dependencies, createJobs(dependencies));
   const httpServer = await startHttpServer(fetchHandler, { port });
+  const lateFeedbackWorker = startLateFeedbackWorker(dependencies);
 
   async function shutDown(signal: NodeJS.Signals): Promise<void> {
     logger.info({ signal }, 'Shutting down');
@@ -22,7 +24,11 @@ export async function startServer(
       logger.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
       process.exit(1);
     }, SHUTDOWN_TIMEOUT_MS).unref();
-    await Promise.all([httpServer.close(), jobRunner.stop({ timeout: JOB_STOP_TIMEOUT_MS })]);
+    await Promise.all([
+      httpServer.close(),
+      jobRunner.stop({ timeout: JOB_STOP_TIMEOUT_MS }),
+      lateFeedbackWorker.stop(),
+    ]);
     await database.$client.end();
   }
 

@@ -1,6 +1,6 @@
 export interface RequestOptions {
   token?: string;
-  /** FormData and strings are sent unchanged, anything else as JSON. */
+  /** Bytes and strings are sent unchanged, anything else as JSON. */
   body?: unknown;
   headers?: Record<string, string>;
 }
@@ -16,15 +16,14 @@ export async function sendRequest<Body>(
   url: string,
   { token, body, headers }: RequestOptions = {},
 ): Promise<TestResponse<Body>> {
-  const isFormData = body instanceof FormData;
   const response = await fetch(url, {
     method,
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
-      ...(body !== undefined && !isFormData && { 'Content-Type': 'application/json' }),
+      ...(body !== undefined && { 'Content-Type': 'application/json' }),
       ...headers,
     },
-    body: isFormData || typeof body === 'string' ? body : JSON.stringify(body),
+    body: body instanceof Uint8Array || typeof body === 'string' ? body : JSON.stringify(body),
   });
   const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
   return {

@@ -15,5 +15,7 @@ export const limitBody: MiddlewareHandler<AppEnv> = (context, next) => {
   const onError = () => {
     throw new ApiError('payload_too_large', `The request body exceeds ${maxSize} bytes`);
   };
+  // `bodyLimit` opens the body stream first. Node then cannot drain it and drops the connection.
+  if (Number(context.req.header('Content-Length')) > maxSize) onError();
   return bodyLimit({ maxSize, onError })(context, next);
 };

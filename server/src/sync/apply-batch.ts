@@ -2,6 +2,7 @@ import { applyOperations, type RecordChanges } from '@caplamp/domain/learner';
 
 import type { User } from '../accounts/users';
 import type { Queryable } from '../db/database';
+import { enqueueLateFeedback } from '../jobs/late-feedback/queue';
 import type { SyncOperation } from '../routes/sync/schemas/operations';
 import { clampOperations } from './clamp-operations';
 import { appendHistory, claimNewOperations } from './history';
@@ -33,5 +34,6 @@ export async function applyBatch(
   const cards = { ...records.cards, ...replayedCards };
   const changes = diffRecords(storedRecords, { ...records, cards, streak });
   await saveChanges(transaction, { userId, revision }, changes);
+  await enqueueLateFeedback(transaction, userId, changes.scorecards);
   return { revision, changes };
 }
