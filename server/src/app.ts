@@ -17,11 +17,14 @@ import { createScorecardsRouter } from './routes/scorecards/scorecards.handlers'
 import { createSyncRouter } from './routes/sync/sync.handlers';
 import { createTranscribeRouter } from './routes/transcribe/transcribe.handlers';
 
+/** `compress` skips a small response only when it has a Content-Length, so it is not global. */
+const LARGE_RESPONSE_PATHS = ['/catalogue', '/scorecards/*', '/sync'];
+
 export function createApp(dependencies: AppDependencies) {
   const app = createRouter();
 
   app.use(logRequests(dependencies.logger));
-  app.use(compress({ encoding: 'gzip' }));
+  app.on(['GET', 'POST'], LARGE_RESPONSE_PATHS, compress({ encoding: 'gzip' }));
   app.on(['POST', 'PUT'], '*', limitBody);
 
   app.route('/', createHealthRouter(dependencies));

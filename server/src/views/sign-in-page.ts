@@ -15,7 +15,7 @@ const STYLE_SHEET = `
   header strong { display: block; font-size: 32px; line-height: 1.25; }
   main {
     display: grid; gap: 8px; width: 100%; max-width: 400px; padding: 24px; border-radius: 16px;
-    background: ${COLORS.card}; color: ${COLORS.text};
+    background: ${COLORS.card}; color: ${COLORS.text}; text-wrap: balance;
   }
   h1 { font-size: 22px; }
   a {
@@ -26,17 +26,21 @@ const STYLE_SHEET = `
   small { font-size: 14px; color: ${COLORS.secondaryText}; }
 `;
 
-const LOGO = html`<svg width="88" height="66" viewBox="0 0 64 48" aria-hidden="true">
-  <path d="M9 36v-5a23 23 0 0 1 46 0v5z" fill="${COLORS.card}" />
-  <rect x="27" y="4" width="10" height="10" rx="3" fill="${COLORS.card}" />
-  <rect x="3" y="38" width="58" height="6" rx="3" fill="${COLORS.card}" />
-  <circle
-    cx="32"
-    cy="24"
-    r="7"
-    fill="${COLORS.lamp}"
-    stroke="${COLORS.heroStart}"
-    stroke-width="3"
+const LOGO = html`<svg width="88" height="88" viewBox="0 0 96 96" aria-hidden="true">
+  <path
+    d="M25 4h46a21 21 0 0 1 21 21v33a21 21 0 0 1-21 21H44L26 92q-4 2.5-4-2V78.8A21 21 0 0 1 4 58V25A21 21 0 0 1 25 4z"
+    fill="${COLORS.card}"
+  />
+  <path d="M21 60a27 28 0 0 1 54 0z" fill="${COLORS.primary}" />
+  <rect x="42" y="29" width="12" height="20" rx="4" fill="${COLORS.decoration}" />
+  <rect x="16" y="58.5" width="64" height="7.5" rx="3.75" fill="${COLORS.heroStart}" />
+  <circle cx="48" cy="46" r="10" fill="${COLORS.card}" />
+  <circle cx="48" cy="46" r="6.8" fill="${COLORS.lamp}" />
+  <path
+    d="M48 23v-7M33 26.5l-4-6M63 26.5l4-6"
+    stroke="${COLORS.lamp}"
+    stroke-width="3.8"
+    stroke-linecap="round"
   />
 </svg>`;
 

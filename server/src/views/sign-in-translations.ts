@@ -3,7 +3,7 @@ import type { UiLanguage } from '@caplamp/domain/common';
 import { CHALLENGE_LIFETIME_MINUTES } from '../accounts/email-challenges';
 
 const en = {
-  tagline: 'English for safe mining',
+  tagline: 'The English that keeps your crew safe',
   openApp: 'Open Caplamp',
   emailSubject: (code: string) => `${code} is your Caplamp sign-in code`,
   emailTitle: 'Sign in to Caplamp',
@@ -21,7 +21,7 @@ const en = {
 export const SIGN_IN_TRANSLATIONS: Record<UiLanguage, typeof en> = {
   en,
   es: {
-    tagline: 'Inglés para una minería segura',
+    tagline: 'El inglés que cuida a tu cuadrilla',
     openApp: 'Abrir Caplamp',
     emailSubject: (code) => `${code} es tu código para entrar a Caplamp`,
     emailTitle: 'Inicia sesión en Caplamp',
@@ -37,7 +37,7 @@ export const SIGN_IN_TRANSLATIONS: Record<UiLanguage, typeof en> = {
     invalidLinkInstruction: 'Abre Caplamp e ingresa el código de seis dígitos del correo.',
   },
   pt: {
-    tagline: 'Inglês para uma mineração segura',
+    tagline: 'O inglês que protege a sua equipe',
     openApp: 'Abrir o Caplamp',
     emailSubject: (code) => `${code} é o seu código para entrar no Caplamp`,
     emailTitle: 'Entre no Caplamp',

@@ -9,7 +9,8 @@ export const COLORS = {
   border: '#E5E7EB',
   text: '#1F2937',
   secondaryText: '#6B7280',
-  lamp: '#FCD34D',
+  decoration: '#10B981',
+  lamp: '#FBB117',
 };
 
 export const FONT_FAMILY = 'Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif';
