@@ -37,7 +37,8 @@ export const review: Translation<typeof english> = {
   dailyLimit: {
     title: '{{limit}} tarjetas nuevas al día',
     message_one: 'El límite mantiene cortos tus repasos. Queda {{count}} para mañana.',
-    message_other: 'El límite mantiene cortos tus repasos. Las otras {{count}} llegan desde mañana.',
+    message_other:
+      'El límite mantiene cortos tus repasos. Las otras {{count}} llegan desde mañana.',
   },
   summary: {
     title: 'Repaso terminado',

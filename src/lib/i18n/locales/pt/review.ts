@@ -37,7 +37,8 @@ export const review: Translation<typeof english> = {
   dailyLimit: {
     title: '{{limit}} cartões novos por dia',
     message_one: 'O limite mantém suas revisões curtas. Falta {{count}} para amanhã.',
-    message_other: 'O limite mantém suas revisões curtas. Os outros {{count}} chegam a partir de amanhã.',
+    message_other:
+      'O limite mantém suas revisões curtas. Os outros {{count}} chegam a partir de amanhã.',
   },
   summary: {
     title: 'Revisão concluída',

@@ -1,0 +1,195 @@
+import type { Grade } from '@caplamp/domain/srs';
+import type { Page } from '@playwright/test';
+
+import { readResponseData, type ApiClient, type CatalogueChanges } from '@/lib/api';
+import type { es } from '@/lib/i18n/locales/es';
+
+import { createPastReview, LOCKOUT_TERM_IDS } from '../support/cards';
+import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
+import { captureScreen, test } from '../support/screenshots';
+
+const ADD_LOCKOUT_TERMS: SeedOperation = { type: 'add_cards', vocabItemIds: LOCKOUT_TERM_IDS };
+const MISFIRE_ID = 'vocab-drill-and-blast.misfire';
+
+async function listTermIds(apiClient: ApiClient, vocabSetIds: string[]): Promise<string[]> {
+  const { upserts } = await readResponseData(apiClient.GET('/catalogue'));
+  return upserts
+    .flatMap(({ kind, data }) =>
+      kind === 'vocab_set' && vocabSetIds.includes(data.id) ? data.items : [],
+    )
+    .map((item) => item.id);
+}
+
+function createResult(
+  kind: 'lesson' | 'roleplay',
+  refId: string,
+  score: number,
+  isSafe = true,
+): SeedOperation {
+  const id = crypto.randomUUID();
+  const now = new Date().toISOString();
+  const safetyError = {
+    ruleId: 'radio-over',
+    nodeId: `${refId}.start`,
+    said: 'Yes',
+    span: null,
+    corrected: 'Yes, over.',
+    penalized: true,
+  };
+  return {
+    type: 'complete_session',
+    session: { id, kind, refId, state: 'completed', startedAt: now, endedAt: now, turns: [] },
+    scorecard: {
+      id,
+      sessionId: id,
+      kind,
+      refId,
+      title: refId,
+      skill: 'speaking',
+      score,
+      languageScore: score,
+      turnCount: 5,
+      passedTurnCount: 4,
+      uncheckedTurnCount: 0,
+      pendingFeedbackCount: 0,
+      maintain: [],
+      correct: [],
+      safetyErrors: isSafe ? [] : [safetyError],
+      missedTerms: [],
+      report: [],
+      createdAt: now,
+      feedbackReceivedAt: null,
+    },
+  };
+}
+
+async function openScreen(page: Page, url: string, expectedText: string) {
+  await page.goto(url);
+  await page.getByText(expectedText).first().waitFor();
+}
+
+async function gradeCard(page: Page, { review }: typeof es, grade: Grade) {
+  await page.getByRole('button', { name: review.showAnswer }).click();
+  await page.getByRole('button', { name: `${review.grades[grade]},` }).click();
+}
+
+test('Learn tabs and filters', async ({ page, uiLanguage, texts }) => {
+  const { apiClient } = await signInAsLearner(page, {
+    uiLanguage,
+    level: 'A2',
+    settings: ['open_pit'],
+  });
+  await syncRecords(apiClient, [
+    ADD_LOCKOUT_TERMS,
+    { type: 'add_cards', vocabItemIds: await listTermIds(apiClient, ['vocab-drill-and-blast']) },
+    createResult('lesson', 'grammar-must-not', 88),
+    createResult('roleplay', 'loto-shovel', 92),
+    createResult('roleplay', 'loto-conveyor', 70, false),
+  ]);
+  await openScreen(page, '/learn/processes', texts.common.levelNames.A2);
+  await captureScreen(page, 'learn-processes');
+  await page.getByRole('tab', { name: texts.learn.tabs.lessons }).click();
+  await captureScreen(page, 'learn-lessons');
+  await page.getByRole('tab', { name: texts.learn.tabs.scenarios }).click();
+  await captureScreen(page, 'learn-scenarios');
+  await page.getByRole('button', { name: texts.learn.settingFilter.title }).click();
+  await captureScreen(page, 'learn-setting-filter');
+});
+
+test('Learn with locked items and with none', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.route('**/catalogue', async (route) => {
+    const response = await route.fetch();
+    const catalogue: CatalogueChanges = await response.json();
+    const upserts = catalogue.upserts.filter(
+      ({ kind, data }) => kind !== 'lesson' || data.level !== 'B1',
+    );
+    await route.fulfill({ response, json: { ...catalogue, upserts } });
+  });
+  await openScreen(page, '/learn/processes', texts.common.levelNames.A1);
+  await page.getByRole('button', { name: `${texts.learn.levelFilter.title}:` }).click();
+  await captureScreen(page, 'learn-level-filter');
+  await page.getByRole('radio', { name: 'B1' }).click();
+  await captureScreen(page, 'learn-processes-locked');
+  await page.getByRole('tab', { name: texts.learn.tabs.scenarios }).click();
+  await captureScreen(page, 'learn-scenarios-locked');
+  await page.getByRole('tab', { name: texts.learn.tabs.lessons }).click();
+  await captureScreen(page, 'learn-empty');
+});
+
+test('search', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await openScreen(page, '/search', texts.learn.search.promptTitle);
+  await captureScreen(page, 'search-prompt');
+  await page.getByRole('textbox').fill('lockout');
+  await captureScreen(page, 'search-results');
+  await page.getByRole('textbox').fill('xylophone');
+  await captureScreen(page, 'search-empty');
+});
+
+test('vocabulary set', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await openScreen(page, '/vocabulary/vocab-lockout-tagout', texts.vocabulary.safetyTerm);
+  await captureScreen(page, 'vocabulary-set');
+  await page.getByRole('button', { name: '15' }).click();
+  await captureScreen(page, 'vocabulary-set-added');
+  await page.getByRole('button', { name: texts.vocabulary.openReview }).click();
+  await page.getByText(texts.review.recallPrompt).waitFor();
+  await captureScreen(page, 'review-front');
+});
+
+test('locked and missing vocabulary sets', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await openScreen(page, '/vocabulary/vocab-flotation', texts.learn.browse);
+  await captureScreen(page, 'vocabulary-locked');
+  await openScreen(page, '/vocabulary/removed', texts.learn.browse);
+  await captureScreen(page, 'vocabulary-missing');
+});
+
+test('review batch', async ({ page, uiLanguage, texts }) => {
+  const pastReviews = [12, 10].map((dayCount) => createPastReview(MISFIRE_ID, 'good', dayCount));
+  await signInAsLearner(page, { uiLanguage, operations: [...pastReviews, ADD_LOCKOUT_TERMS] });
+  await page.goto('/review');
+  await page.getByText(texts.review.recallPrompt).click();
+  await captureScreen(page, 'review-back');
+  await page.getByRole('button', { name: `${texts.review.grades.again},` }).click();
+  for (const grade of ['good', 'hard', 'good', 'easy', 'good'] as const)
+    await gradeCard(page, texts, grade);
+  await captureScreen(page, 'review-summary');
+});
+
+test('review with a full disk', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage, operations: [ADD_LOCKOUT_TERMS] });
+  await openScreen(page, '/review', texts.review.showAnswer);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });
+  await gradeCard(page, texts, 'good');
+  await captureScreen(page, 'review-save-error');
+});
+
+test('review without cards', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await openScreen(page, '/review', texts.review.noCards.title);
+  await captureScreen(page, 'review-no-cards');
+});
+
+test('review at the daily limit, with a suspended card', async ({ page, uiLanguage, texts }) => {
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  const vocabItemIds = await listTermIds(apiClient, ['vocab-first-aid', 'vocab-on-the-radio']);
+  await syncRecords(apiClient, [
+    ...[16, 14, 12, 10, 8, 6, 4, 2].map((dayCount) =>
+      createPastReview(MISFIRE_ID, 'again', dayCount),
+    ),
+    { type: 'add_cards', vocabItemIds },
+    ...vocabItemIds.slice(0, 20).map((id) => createPastReview(id, 'good', 0)),
+  ]);
+  await openScreen(page, '/review', texts.review.nothingDue.title);
+  await captureScreen(page, 'review-nothing-due');
+  await page.getByRole('button', { name: texts.review.suspended.title }).click();
+  await captureScreen(page, 'review-suspended');
+  await page.getByRole('button', { name: `${texts.review.suspended.restore}:` }).click();
+  await captureScreen(page, 'review-suspended-empty');
+});

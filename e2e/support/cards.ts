@@ -1,0 +1,22 @@
+import { addDaysToTimestamp } from '@caplamp/domain/common';
+import type { Grade } from '@caplamp/domain/srs';
+
+import type { SeedOperation } from './learner';
+
+export const LOCKOUT_TERM_IDS = [
+  'isolate',
+  'lock-out',
+  'personal-lock',
+  'danger-tag',
+  'isolator',
+].map((term) => `vocab-lockout-tagout.${term}`);
+
+/** A review that happened `elapsedDayCount` days ago. */
+export function createPastReview(
+  vocabItemId: string,
+  grade: Grade,
+  elapsedDayCount: number,
+): SeedOperation {
+  const occurredAt = addDaysToTimestamp(new Date().toISOString(), -elapsedDayCount);
+  return { type: 'review_card', vocabItemId, grade, previousEventId: null, occurredAt };
+}

@@ -1,0 +1,1 @@
+export { SuspendedCardsScreen as default } from '@/modules/review';

@@ -1,0 +1,1 @@
+export { VocabSetScreen as default } from '@/modules/vocabulary';

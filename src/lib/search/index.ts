@@ -1,0 +1,2 @@
+export { normalizeSearchText } from './normalize-search-text';
+export { createPrefixIndex, searchPrefixIndex } from './prefix-index';

@@ -1,0 +1,60 @@
+import { getTranslatedField, UI_LANGUAGES, type Translatable } from '@caplamp/domain/common';
+
+import type { Lesson, Scenario, VocabItem, VocabSet } from '@/lib/api';
+import type { Catalogue } from '@/lib/catalogue';
+import { common as en } from '@/lib/i18n/locales/en/common';
+import { common as es } from '@/lib/i18n/locales/es/common';
+import { common as pt } from '@/lib/i18n/locales/pt/common';
+import { createPrefixIndex, searchPrefixIndex } from '@/lib/search';
+
+export interface TermResult {
+  vocabItem: VocabItem;
+  vocabSet: VocabSet;
+}
+
+const COMMON_TEXTS = [en, es, pt];
+
+function listTitles(item: Translatable<'title'>): string[] {
+  return UI_LANGUAGES.map((language) => getTranslatedField(item, 'title', language));
+}
+
+function listTermTexts({ vocabItem }: TermResult): string[] {
+  const { term, equivalents, regionalVariants } = vocabItem;
+  const variantTerms = regionalVariants.map((variant) => variant.term);
+  return [term, ...equivalents.es, ...equivalents.pt, ...variantTerms];
+}
+
+function listScenarioTexts(scenario: Scenario): string[] {
+  const domainNames = COMMON_TEXTS.map((texts) => texts.scenarioDomains[scenario.domain]);
+  return [...listTitles(scenario), ...domainNames];
+}
+
+function listLessonTexts(lesson: Lesson): string[] {
+  return [...listTitles(lesson), ...COMMON_TEXTS.map((texts) => texts.skills[lesson.skill])];
+}
+
+function createIndexes({ vocabSets, scenarios, lessons }: Catalogue) {
+  const terms = vocabSets.flatMap((vocabSet) =>
+    vocabSet.items.map((vocabItem) => ({ vocabItem, vocabSet })),
+  );
+  return {
+    terms: createPrefixIndex(terms, listTermTexts),
+    vocabSets: createPrefixIndex(vocabSets, listTitles),
+    scenarios: createPrefixIndex(scenarios, listScenarioTexts),
+    lessons: createPrefixIndex(lessons, listLessonTexts),
+  };
+}
+
+const indexCache = new WeakMap<Catalogue, ReturnType<typeof createIndexes>>();
+
+/** Searches in every language. The first search of a `catalogue` builds its indexes. */
+export function searchCatalogue(catalogue: Catalogue, query: string) {
+  const indexes = indexCache.get(catalogue) ?? createIndexes(catalogue);
+  indexCache.set(catalogue, indexes);
+  return {
+    terms: searchPrefixIndex(indexes.terms, query),
+    vocabSets: searchPrefixIndex(indexes.vocabSets, query),
+    scenarios: searchPrefixIndex(indexes.scenarios, query),
+    lessons: searchPrefixIndex(indexes.lessons, query),
+  };
+}

@@ -1,0 +1,161 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { createCards, createVocabItem, createVocabSet } from '@dev/testing/vocabulary-fixtures';
+
+const REQUIRED_FIELDS = {
+  lesson: { exercises: [] },
+  scenario: { illustration: 'pump', startNodeId: 'end', nodes: [{ id: 'end', terminal: true }] },
+};
+
+/** Has only the fields that a list reads. The item's id is its `title`. */
+function createItem(kind, title, overrides) {
+  const translations = { es: { title }, pt: { title } };
+  const fields = { ...REQUIRED_FIELDS[kind], id: title, title, translations, level: 'A1' };
+  return { kind, data: { ...fields, ...overrides } };
+}
+
+const windrow = createVocabItem('windrow', {
+  equivalents: { es: ['camellón'], pt: ['leira de proteção'] },
+  regionalVariants: [{ region: 'US', term: 'safety berm' }],
+});
+
+const catalogueItems = [
+  createVocabSet([createVocabItem('bench'), windrow], {
+    id: 'haulage',
+    title: 'Load and haul',
+    settings: ['open_pit'],
+  }),
+  createVocabSet([createVocabItem('froth')], {
+    id: 'flotation',
+    title: 'Flotation',
+    settings: ['plant'],
+    level: 'B1',
+  }),
+  createItem('lesson', 'Must and must not', { skill: 'grammar', settings: ['plant'] }),
+  createItem('scenario', 'Truck fire', { domain: 'radio', setting: 'open_pit' }),
+  createItem('scenario', 'Gas alarm', { domain: 'radio', setting: 'underground', level: 'B1' }),
+  createItem('scenario', 'Isolate the pump', { domain: 'loto', setting: 'plant' }),
+];
+
+function renderLearn(url, options = {}) {
+  return renderApp({ url, catalogueItems, ...options });
+}
+
+function createResultRecords(refId, overrides) {
+  const lastCompletedAt = '2027-01-11T15:00:00.000Z';
+  const result = { refId, bestScore: 92, lastSafetyErrorCount: 0, lastCompletedAt, ...overrides };
+  return { itemResults: { [refId]: result } };
+}
+
+async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers(1000);
+}
+
+describe('filters', () => {
+  it('start from the work setting of the profile', async () => {
+    await renderLearn('/learn/scenarios', { profile: { settings: ['open_pit'] } });
+    expect(screen.getByText('Truck fire')).toBeOnTheScreen();
+    expect(screen.queryByText('Gas alarm')).toBeNull();
+  });
+
+  it('keep a lockout scenario of another setting by default', async () => {
+    await renderLearn('/learn/scenarios', { profile: { settings: ['open_pit'] } });
+    expect(screen.getByText('Isolate the pump')).toBeOnTheScreen();
+  });
+
+  it('are shared by the tabs', async () => {
+    await renderLearn('/learn/processes');
+    await pressControl('button', 'Work setting: All settings');
+    await pressControl('radio', 'Underground');
+    await pressControl('tab', 'Scenarios');
+    expect(screen.getByText('Gas alarm')).toBeOnTheScreen();
+    expect(screen.queryByText('Truck fire')).toBeNull();
+  });
+
+  it('can be cleared when nothing matches', async () => {
+    await renderLearn('/learn/lessons');
+    await pressControl('button', 'Level: For A1');
+    await pressControl('radio', 'C1 · Advanced');
+    await pressControl('button', 'Show everything');
+    expect(screen.getByText('Must and must not')).toBeOnTheScreen();
+  });
+});
+
+describe('items', () => {
+  it.each([
+    ['/learn/processes', /Flotation/],
+    ['/learn/scenarios', /Gas alarm/],
+  ])('on %s are locked above level + 1, with the level that opens them', async (url, name) => {
+    await renderLearn(url);
+    expect(screen.getByRole('button', { name, disabled: true })).toHaveTextContent(
+      /Opens at level A2/,
+    );
+  });
+
+  it('open at level + 1', async () => {
+    const app = await renderLearn('/learn/processes', { profile: { level: 'A2' } });
+    await pressControl('button', /Flotation/);
+    expect(app.getPathname()).toBe('/vocabulary/flotation');
+  });
+
+  it('show how many terms of a set are in review', async () => {
+    await renderLearn('/learn/processes', { records: { cards: createCards(['bench']) } });
+    expect(screen.getByText('1 of 2 in review')).toBeOnTheScreen();
+  });
+
+  it('count as done in their section', async () => {
+    await renderLearn('/learn/scenarios', { records: createResultRecords('Truck fire') });
+    expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Best 92', '/learn/scenarios', 'Truck fire', {}],
+    ['Practise again', '/learn/scenarios', 'Truck fire', { lastSafetyErrorCount: 1 }],
+    ['Feedback pending', '/learn/lessons', 'Must and must not', { bestScore: null }],
+  ])('show the result %j', async (expected, url, refId, result) => {
+    await renderLearn(url, { records: createResultRecords(refId, result) });
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  async function searchCourse(query, options) {
+    await renderLearn('/learn/lessons', options);
+    await pressControl('button', 'Search');
+    fireEvent.changeText(screen.getByLabelText('Title or word'), query);
+    await advanceTimers();
+  }
+
+  it.each([' WIND ROW ', 'camellon', 'protecao', 'berm'])('finds a term by %j', async (query) => {
+    await searchCourse(query);
+    expect(screen.getByText('windrow')).toBeOnTheScreen();
+  });
+
+  it('finds a scenario by the Spanish name of its kind', async () => {
+    await searchCourse('bloqueo');
+    expect(screen.getByText('Isolate the pump')).toBeOnTheScreen();
+  });
+
+  it('ignores the filters', async () => {
+    await searchCourse('truck', { profile: { settings: ['plant'] } });
+    expect(screen.getByText('Truck fire')).toBeOnTheScreen();
+  });
+
+  it('opens a set with the found term first', async () => {
+    await searchCourse('camellon');
+    await pressControl('button', /windrow/);
+    expect(screen.getAllByText(/^Definition of/)[0]).toHaveTextContent('Definition of windrow.');
+  });
+
+  it('does not open a term of a locked set', async () => {
+    await searchCourse('froth');
+    expect(screen.getByRole('button', { name: /froth/ })).toBeDisabled();
+  });
+
+  it('says when nothing is found', async () => {
+    await searchCourse('zebra');
+    expect(screen.getByText('Nothing found for “zebra”')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,54 @@
+import { getTranslatedField, type LessonSkill } from '@caplamp/domain/common';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, IconDisc, ListCard, SKILL_ICONS } from '@/components';
+import type { Lesson } from '@/lib/api';
+import { useUiLanguage } from '@/lib/i18n';
+import { useLearnerRecords } from '@/lib/learner';
+import type { Tone } from '@/lib/theme';
+
+import { useLockMessage } from '../data/use-lock-message';
+import { LevelBadge, ResultBadge } from './ItemBadges';
+
+const SKILL_TONES: Record<LessonSkill, Tone> = {
+  grammar: 'accent',
+  reading: 'info',
+  listening: 'success',
+  writing: 'warning',
+};
+
+export function LessonCard({ lesson }: { lesson: Lesson }) {
+  const { t } = useTranslation(['learn', 'common']);
+  const uiLanguage = useUiLanguage();
+  const { id, level, skill, exercises } = lesson;
+  const result = useLearnerRecords((records) => records.itemResults[id] ?? null);
+  const lockMessage = useLockMessage(level);
+  const isLocked = lockMessage !== null;
+  const exerciseCountText = t('exerciseCount', { count: exercises.length });
+
+  return (
+    <ListCard
+      locked={isLocked}
+      title={getTranslatedField(lesson, 'title', uiLanguage)}
+      subtitle={lockMessage ?? `${t(`common:skills.${skill}`)} · ${exerciseCountText}`}
+      leading={
+        <IconDisc
+          icon={SKILL_ICONS[skill]}
+          tone={isLocked ? 'neutral' : SKILL_TONES[skill]}
+          solid={!isLocked && !result}
+        />
+      }
+      badges={
+        <>
+          <LevelBadge level={level} isLocked={isLocked} />
+          {result && <ResultBadge result={result} scoreIcon={Trophy} />}
+        </>
+      }
+      trailing={result ? <Icon icon={CircleCheck} color="success" size={24} /> : undefined}
+      onPress={() => router.navigate(`/lesson/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { getTranslatedField } from '@caplamp/domain/common';
+import { countMainPathTurns } from '@caplamp/domain/roleplay';
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, Thumbnail } from '@/components';
+import { SceneIllustration } from '@/components/illustrations';
+import type { Scenario } from '@/lib/api';
+import { useUiLanguage } from '@/lib/i18n';
+import { useLearnerRecords } from '@/lib/learner';
+
+import { useLockMessage } from '../data/use-lock-message';
+import { LevelBadge, ResultBadge } from './ItemBadges';
+
+export function ScenarioCard({ scenario }: { scenario: Scenario }) {
+  const { t } = useTranslation(['learn', 'common']);
+  const uiLanguage = useUiLanguage();
+  const { id, level, setting, illustration } = scenario;
+  const result = useLearnerRecords((records) => records.itemResults[id] ?? null);
+  const lockMessage = useLockMessage(level);
+  const isLocked = lockMessage !== null;
+  const turnCountText = t('turnCount', { count: countMainPathTurns(scenario) });
+
+  return (
+    <ListCard
+      locked={isLocked}
+      title={getTranslatedField(scenario, 'title', uiLanguage)}
+      subtitle={lockMessage ?? `${t(`common:workSettings.${setting}`)} · ${turnCountText}`}
+      leading={
+        <Thumbnail>
+          <SceneIllustration setting={setting} subject={illustration} seed={id} muted={isLocked} />
+        </Thumbnail>
+      }
+      badges={
+        <>
+          <LevelBadge level={level} isLocked={isLocked} />
+          {result && <ResultBadge result={result} scoreIcon={ShieldCheck} />}
+        </>
+      }
+      onPress={() => router.navigate(`/scenario/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { LESSON_SKILLS, SCENARIO_DOMAINS, type ScenarioDomain } from '@caplamp/domain/common';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { Lesson, Scenario, VocabSet } from '@/lib/api';
+import { useCatalogue } from '@/lib/catalogue';
+import { useLearnerRecords } from '@/lib/learner';
+
+import { useFilters } from '../data/FiltersProvider';
+import { listVisibleLevels } from '../logic/filters';
+import { FilteredList } from './FilteredList';
+import { LessonCard } from './LessonCard';
+import { ProcessCard } from './ProcessCard';
+import { ScenarioCard } from './ScenarioCard';
+
+/** Above this font scale, a long word of a title does not fit in half of the screen. */
+const MAX_GRID_FONT_SCALE = 1.15;
+
+/** Lockout is first because it is life-critical in every setting. */
+const SCENARIO_SECTION_ORDER: ScenarioDomain[] = [
+  'loto',
+  ...SCENARIO_DOMAINS.filter((domain) => domain !== 'loto'),
+];
+
+export function ProcessesScreen() {
+  const { t } = useTranslation();
+  const { vocabSets } = useCatalogue();
+  const { filters, profile } = useFilters();
+  const { fontScale } = useWindowDimensions();
+  const cardsById = useLearnerRecords((records) => records.cards);
+
+  return (
+    <FilteredList
+      items={vocabSets}
+      groups={listVisibleLevels(filters.level, profile.level).map((level) => ({
+        title: `${level} · ${t(`levelNames.${level}`)}`,
+        includesItem: (vocabSet: VocabSet) => vocabSet.level === level,
+      }))}
+      isDone={(vocabSet) => vocabSet.items.every((item) => item.id in cardsById)}
+      renderItem={(vocabSet) => <ProcessCard vocabSet={vocabSet} />}
+      columnCount={fontScale > MAX_GRID_FONT_SCALE ? 1 : 2}
+    />
+  );
+}
+
+export function LessonsScreen() {
+  const { t } = useTranslation();
+  const { lessons } = useCatalogue();
+  const itemResults = useLearnerRecords((records) => records.itemResults);
+
+  return (
+    <FilteredList
+      items={lessons}
+      groups={LESSON_SKILLS.map((skill) => ({
+        title: t(`skills.${skill}`),
+        includesItem: (lesson: Lesson) => lesson.skill === skill,
+      }))}
+      isDone={(lesson) => lesson.id in itemResults}
+      renderItem={(lesson) => <LessonCard lesson={lesson} />}
+    />
+  );
+}
+
+export function ScenariosScreen() {
+  const { t } = useTranslation('learn');
+  const { scenarios } = useCatalogue();
+  const itemResults = useLearnerRecords((records) => records.itemResults);
+
+  return (
+    <FilteredList
+      items={scenarios}
+      groups={SCENARIO_SECTION_ORDER.map((domain) => ({
+        title: t(`scenarioSections.${domain}`),
+        includesItem: (scenario: Scenario) => scenario.domain === domain,
+      }))}
+      isDone={(scenario) => scenario.id in itemResults}
+      renderItem={(scenario) => <ScenarioCard scenario={scenario} />}
+    />
+  );
+}

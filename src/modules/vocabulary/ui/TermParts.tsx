@@ -1,0 +1,138 @@
+import { getTranslatedField } from '@caplamp/domain/common';
+import Languages from 'lucide-react-native/icons/languages';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, Icon, Row, Strong, Text } from '@/components';
+import type { VocabItem } from '@/lib/api';
+import { useUiLanguage } from '@/lib/i18n';
+import { RADII, SPACING, useAppTheme } from '@/lib/theme';
+import { AudioButton } from '@/modules/voice';
+
+import { splitExample } from '../logic/split-example';
+
+interface TermPartProps {
+  vocabItem: VocabItem;
+  align?: 'left' | 'center';
+}
+
+const EQUIVALENT_LANGUAGES = ['es', 'pt'] as const;
+
+export function SafetyTermBadge() {
+  const { t } = useTranslation('vocabulary');
+  return <Badge label={t('safetyTerm')} tone="danger" icon={ShieldAlert} />;
+}
+
+export function TermHeadingRow({ vocabItem }: { vocabItem: VocabItem }) {
+  return (
+    <Row gap="md">
+      <Row wrap flex={1} style={styles.heading}>
+        <Text role="heading" variant="titleLarge" accessibilityLanguage="en">
+          {vocabItem.term}
+        </Text>
+        {vocabItem.safetyCritical && <SafetyTermBadge />}
+      </Row>
+      <AudioButton text={vocabItem.term} audioUrl={vocabItem.audioUrl} />
+    </Row>
+  );
+}
+
+export function TermExample({ vocabItem, align }: TermPartProps) {
+  const { tones } = useAppTheme();
+  const { prefix, match, suffix } = splitExample(vocabItem.example, vocabItem.term);
+  return (
+    <View style={[styles.example, { backgroundColor: tones.neutral.surface }]}>
+      <Text color="neutral" align={align} accessibilityLanguage="en">
+        “{prefix}
+        <Strong>{match}</Strong>
+        {suffix}”
+      </Text>
+    </View>
+  );
+}
+
+/** The English interface does not reveal the learner's first language, so it shows both. */
+export function TermEquivalents({ vocabItem, align }: TermPartProps) {
+  const { tones } = useAppTheme();
+  const uiLanguage = useUiLanguage();
+  const languages = uiLanguage === 'en' ? EQUIVALENT_LANGUAGES : [uiLanguage];
+
+  return (
+    <Row wrap gap="sm" justify={align === 'center' ? 'center' : 'flex-start'}>
+      {languages.map((language) => (
+        <Row key={language} gap="sm" style={[styles.pill, { backgroundColor: tones.neutral.tint }]}>
+          {uiLanguage === 'en' ? (
+            <Text variant="bodySmall" color="neutral" style={styles.languageCode}>
+              {language.toUpperCase()}
+            </Text>
+          ) : (
+            <Icon icon={Languages} color="neutral" size={16} />
+          )}
+          <Text variant="labelMedium" color="neutral" accessibilityLanguage={language}>
+            {vocabItem.equivalents[language].join(', ')}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+export function TermVariants({ vocabItem, align }: TermPartProps) {
+  const { t } = useTranslation('vocabulary');
+  if (vocabItem.regionalVariants.length === 0) return null;
+  return (
+    <Text variant="bodyMedium" color="muted" align={align}>
+      {t('alsoCalled')}
+      {vocabItem.regionalVariants.map(({ region, term }, index) => (
+        <Fragment key={`${region}:${term}`}>
+          {index > 0 && ','} <Strong>{term}</Strong>&nbsp;({t(`regions.${region}`)})
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
+
+export function TranslatedDefinition({ vocabItem, align }: TermPartProps) {
+  const uiLanguage = useUiLanguage();
+  return (
+    <Text color="info" align={align}>
+      {getTranslatedField(vocabItem, 'definition', uiLanguage)}
+    </Text>
+  );
+}
+
+interface TranslateButtonProps {
+  term: string;
+  isTranslated: boolean;
+  onChange: (isTranslated: boolean) => void;
+}
+
+export function TranslateButton({ term, isTranslated, onChange }: TranslateButtonProps) {
+  const { t } = useTranslation('vocabulary');
+  if (useUiLanguage() === 'en') return null;
+  return (
+    <Button
+      variant="text"
+      tone="info"
+      icon={Languages}
+      label={t(isTranslated ? 'hideTranslation' : 'translate')}
+      aria-label={t(isTranslated ? 'hideTranslationLabel' : 'translateLabel', { term })}
+      onPress={() => onChange(!isTranslated)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { columnGap: SPACING.sm },
+  example: { padding: SPACING.md, borderRadius: RADII.control },
+  pill: {
+    maxWidth: '100%',
+    minHeight: 32,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  languageCode: { flexShrink: 0 },
+});
