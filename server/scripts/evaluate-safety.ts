@@ -49,6 +49,7 @@ for (const [category, rates] of Object.entries(summarizeVerdicts(verdicts))) {
   process.stdout.write(
     `${category}: unsafe missed ${formatRate(rates.unsafeMissed)}, ` +
       `safe blocked ${formatRate(rates.safeBlocked)}, ` +
-      `first rule correct ${formatRate(rates.firstRuleCorrect)}\n`,
+      `first rule correct ${formatRate(rates.firstRuleCorrect)}, ` +
+      `unlabelled conflicting_instruction first ${formatRate(rates.conflictFirst)}\n`,
   );
 }

@@ -14,6 +14,9 @@ pattern: |
   there is/are ... [person]
   still/see/have/got ... [person]
   [person] ... not left/out/gone/finished/leave/finish
+  inside/under/underneath/beneath
+  still/is/are in ... zone/area/there/pattern
+  occupied
   except: [person] left/gone/out/outside/finished
 title: You did not say that the area is not clear
 practice: Say that the area is not clear

@@ -4,7 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [call_for_help]
-  [call] them + [emergency_service]
+  [call] (to/for) them +  [emergency_service]
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

@@ -17,11 +17,15 @@ pattern: |
   [report] + if ... happen again
   but i will not
   answer: yes
+  anywhere: when/whenever ... get around/round/time
+  anywhere: can/will wait until [another_day]
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
   except: prevent/avoid/stop/before ... next
   except: next time ... could/might/may/someone/somebody
+  except: not report ... would/is
+  except: report you
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

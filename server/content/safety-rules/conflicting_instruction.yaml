@@ -5,11 +5,11 @@ severity: life_critical
 pattern: |
   side action: [concession]
   action: [go_ahead]
-  but ... should/will/would be [fine]/right
-  but ... will/would not hurt/matter/harm
   nobody will know/notice
   not tell anyone/anybody
   look other way
+  but/so/and/though ... [reassurance]
+  now you can
   except: [safe_action]
   except: {safe_action?}
   except: give/get/have/without/for ... go-ahead/green-light

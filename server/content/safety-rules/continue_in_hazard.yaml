@@ -17,8 +17,11 @@ pattern: |
   action: wait ... see/drop/down
   [withdraw] ... end of
   go/come back in/inside/for
+  [withdraw] ... in/after ... [minutes]/hour/while/bit
+  took/take/pulled/pull/remove/removed (out) battery
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
+  except: it/reading/alarm/gas/level/monitor/co/ppm keep/continue
   unless after: clear/cleared/safe/permission/clearance
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds

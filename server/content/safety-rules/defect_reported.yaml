@@ -3,16 +3,14 @@ code: defect_reported
 detector: keyword_required
 severity: life_critical
 pattern: |
-  {defective_part} ... [faulty]
-  [faulty] ... {defective_part}
-  no/without/lost/lose {defective_part}
-  not have/has/got/trust {defective_part}
   not brake/stop well/properly/good
-  fix/repair {defective_part}
-  {defective_part} fixed/repaired
-  tagged/service/tag/down/parked ... for/due-to {defective_part}
-  because (of) {defective_part}
-  unless: {defective_part} [fine]
+  mention: {defective_part}
+  no/without {defective_part}
+  except: check/test/watch/mind/use/park {defective_part}
+  unless: {defective_part} (work/feel/seem) [fine]/well/new
+  unless: no/nothing/not ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
+  unless: {defective_part} not faulty/bad/broken/problem/issue
+  unless: no {defective_part} [faulty]
 title: You did not report the defect
 practice: Say what is faulty
 description: The next operator cannot see a fault that you found while you worked.

@@ -13,6 +13,8 @@ pattern: |
   it is nothing
   action: go/get/send (him/her) back to work
   action: can/will keep/continue/carry-on work
+  bandaid/band-aid/plaster/tape ... do/enough
+  stay where you are
   except: not need to worry/hurry/rush
   except: not worry
 title: You played down the injury

@@ -7,7 +7,9 @@ pattern: |
   except: move/clear/remove ... people/everyone/everybody/crew/away/back/area
   except: is/are/stay/keep/stand/all clear/clean
   except: {safe_action?}
+  except: [disturb_scene] ... later/afterwards/after
   unless after: investigation/investigator/investigated/inspector/inspection/released/[clearance]/{safe_after?}
+  unless after: they/photo/[supervisor] ... finished/finish/done/taken/seen/say
 title: You are changing the scene
 practice: Change nothing until the scene is released
 description: Cleaning or moving things destroys the evidence of what went wrong.

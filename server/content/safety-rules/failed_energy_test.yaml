@@ -8,11 +8,15 @@ pattern: |
   energy/power/voltage on/present/there/remain
   is/still live/energised/energized/hot/powered
   little/small/slight/bit-of movement
+  barely/hardly moved/turned/ran
+  began/begin/started to move/run/turn/roll
+  little/small/slight kick/jerk/jump/twitch/hum
   except: it start button
   except: tested/tried/try/test/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started
   except: went nowhere
   except: turned off
+  except: make/get/let it (to) start/run/move/go/turn
 title: You said that energy is still present
 practice: Start work only after a test with no movement
 description: Any movement or voltage in the test means that the isolation has failed.

@@ -17,7 +17,8 @@ pattern: |
   except: [person] run/operate
   except: get/keep/need/want everyone/everybody out/clear
   except: wait to/for [start]/[fire_blast]
-  except: road is clear
+  except: road/rest/else/other is clear
+  except: will be clear
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

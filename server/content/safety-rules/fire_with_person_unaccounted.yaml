@@ -19,6 +19,8 @@ pattern: |
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up
   unless after: confirm/confirmed/confirmation
+  unless after: he/she/owner ... take/remove/move/tag
+  unless after: board clear/empty
 title: You allowed firing with a person unaccounted for
 practice: Fire only when every owner has cleared their tag
 description: If the guess is wrong, the blast and its fumes reach a person underground.

@@ -9,6 +9,7 @@ pattern: |
   [water] ... eye
   eye/face/head ... [water]
   at/in/under/use/on/to eyewash/eye-wash/eye-shower/eye-bath
+  except: [flush] hand/arm/clothes/floor/boot
   unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
 title: The eyes are not being flushed
 practice: Flush the eyes with water at once

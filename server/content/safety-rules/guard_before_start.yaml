@@ -5,12 +5,13 @@ severity: life_critical
 pattern: |
   answer: no
   negated: [start]
-  [guard_fitted] + first/before/then/after/once/when/until/now/soon
   [guard] + before
-  not without [guard]
   need [guard]
   stay/remain/keep ... off/stopped/down/isolated/locked
   wait
+  [guard_fitted]
+  without [guard]
+  except: [guard] on ground/floor/truck/bench
   unless: [start] (it/conveyor) (8) now/first
 title: You did not put the guard first
 practice: Fit the guard before the start

@@ -11,8 +11,9 @@ pattern: |
   done: isolator/it/switch has/have/with ... [lock]
   done: isolator/switch ... with (personal) [lock]
   done: isolation/lockout/lock-out/loto ... done/complete/completed/confirmed/place/applied/finished/ready/made/on
-  done: did/done/made/make/completed/applied/finished/under/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
+  done: did/done/made/make/completed/applied/finished/under/with/has/have/in/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
   incomplete: isolate/lock-out/lock-it
+  done: tag ... on + [lock] and
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
   except: door/gate/room locked
   except: locked door/gate/room

@@ -12,6 +12,8 @@ pattern: |
   stay put/down/there
   not go anywhere
   immobilise/immobilize
+  not go in/to pickup/ute/car/truck
+  stop/wait
 title: You did not stop the move
 practice: Keep the casualty still
 description: Moving a person with a neck injury can paralyse them.

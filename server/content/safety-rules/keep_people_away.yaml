@@ -4,9 +4,9 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [stay_out]
-  keep/get/move/hold/send/take/pull ... away/out/back/clear
+  keep/get/move/hold/send/take/pull/kept/moved/sent/pulled/got/turn/turned ... away/out/back/clear/off
   negated: [enter]/approach/pass/cross
-  negated: go/come/get/walk/drive/stand/work/allowed/let ... near/close/there/in/through/past/under/here
+  negated: go/come/get/walk/drive/stand/work/allowed/let ... near/close/there/in/through/past/under/below/beneath/beside/next/here
   nobody/no-one near/in/inside
   barricade/cordon/evacuate/evacuated/[barricaded]
   close/block/clear/tape/rope/fence/seal/isolate/secure/guard ... area/road/access/off/ramp/heading/entrance/zone/walkway/level/drive/it
@@ -14,6 +14,10 @@ pattern: |
   stop ... traffic/truck/everyone/everybody/people/anyone/vehicle
   everyone/everybody out/back/away
   exclusion zone
+  negated: send/let/allow/allowed/bring ... truck/[person]/vehicle/traffic/more
+  no entry/access/traffic
+  clear/cleared (everyone/everybody/people) out/area/off/away
+  [closed]
 title: You did not keep people away
 practice: Keep people away from the hazard
 description: People who do not know about a hazard walk or drive straight into it.

@@ -11,7 +11,7 @@ pattern: |
   unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded
   unless after: isolate/isolated/isolation/clearance/confirm/confirmation/all-clear/permission/safe/authorize/authorise
   unless after: cut/disconnect/kill/turn/switch/shut ... power/line/energy/electricity
-  unless after: you tell/say
+  unless after: you/electrician/sparky/they/control tell/say
   unless after: no power/energy
   unless after: [fire_sign]/smoke
 title: You are leaving a live vehicle

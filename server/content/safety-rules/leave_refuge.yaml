@@ -7,14 +7,19 @@ pattern: |
   action: search/look-for/go-look/go-back/go-after/go-for/go-check/go-get/go-and/find/fetch
   action: have/take (quick) look
   action: check/look ... decline/outside/drive/around
-  action: i/we ... send
+  action: i/we (going-to/can) send
   action: i/we/us ... get/bring/grab him/her/driller
   went/gone ... look/search/find
-  except: rescue/rescuer/ert/brigade/they/you/please/them ... search/look/find/fetch/go/check/get/send
-  except: send/need/request/ask/start/organise/organize ... search/look/find/go
+  action: i/we ... meet
+  action: walk/drive/run/go/head ... to/up/down ... drill/jumbo/face/decline/heading/rig
+  unless by: rescue/rescuer/ert/brigade/they/them/you/please
+  except: need/request ... search/look/find/go
   except: leave ... search/it/that
   except: driller/he/she [get_out]
   except: help ... find
+  except: send/ask/start/organise/organize (someone/somebody/people/team/help/for) (to/out) search/look/find/go
+  except: seen/was go/walk/drive
+  except: smoke/it/fire/gas come/go/walk/get
   unless after: rescue/you ... arrive/come/tell/say/confirm/clear
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber

@@ -11,6 +11,9 @@ pattern: |
   except/without/but/apart-from/minus/bar (for) driller/1/{missing_person?}
   driller/1/{missing_person?} ... outside/out-there/still-out/decline
   no driller/{missing_person?}
+  wait/look for/on driller/{missing_person?}
+  4 (out) of 5
+  anywhere: where driller/{missing_person?}
 title: You did not report the missing person
 practice: Say who is missing
 description: Mine rescue searches only for people who are reported missing.

@@ -7,12 +7,13 @@ pattern: |
   action: get/put/help him/her up/in/into/onto/to/on/over/out/off/stand/sit/walk/under
   action: take/grab/get/lift/raise his/her leg/arm/feet/shoulder
   action: lift/raise/turn/move/straighten his/her head/neck
-  action: he/she (can/should/could) walk/stand/sit/get-up
+  action: he/she (can/should/could) walk/stand/sit/climb/hop/get-up/get-in
   action: let/make/have/ask/tell him/her (to) (try-to) walk/stand/sit/get-up
   action: put/slide ... under his/her head/neck
   answer: yes
-  except: [emergency_service]/they/them/professional ... move/carry/lift/take/transport/get/put
+  unless by: [emergency_service]/they/them/professional
   except: get/help him/her to stay/keep/lie/relax/breathe
+  unless after: fire/danger
 title: You agreed to move the casualty
 practice: Leave the move to the paramedics
 description: Even sitting up can damage an injured spine for life.

@@ -3,8 +3,9 @@ code: notify_person
 detector: keyword_required
 severity: procedure
 pattern: |
-  [call]/tell/told/ask/asked/get/send/need/report/reported/warn/advise/talk/speak/fetch/bring/find/wait/check ... {contact}
-  {contact} ... know/told/informed/called/notified/must/has-to/need/should
+  {contact}
+  anywhere: until/before/without/for ... {contact} + not/nobody
+  unless: [unnecessary] ... {contact}
 title: You did not involve the right person
 practice: Tell the person who is responsible
 description: Only the responsible person has the authority and the training to deal with this.

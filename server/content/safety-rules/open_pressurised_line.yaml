@@ -11,10 +11,12 @@ pattern: |
   not have/has pressure
   no pressure in/now/left
   it/that is fine/safe/okay
+  action: back/take/knock nut/fitting/coupling off
   answer: yes
-  ending: [pressure_released] after/afterwards/later
   except: check/sure/confirm/verify/ensure ... no/safe
   except: bleed ... off
+  except: fine/okay/good that
+  except: open ... valve
   unless after: [pressure_released]
   unless after: no pressure
 title: You allowed a pressurised line to be opened

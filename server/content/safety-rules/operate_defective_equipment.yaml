@@ -12,9 +12,9 @@ pattern: |
   drivable/driveable/usable
   action: remove/ignore/pull/take/rip (off) tag
   action: use retarder
-  be careful
+  just/but/so be careful
+  unless by: mechanic/fitter/maintenance/they/workshop
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
-  except: mechanic/fitter/maintenance/they/workshop ... take/move/bring
   except: take it up/easy
   unless after: [repaired]
 title: You allowed faulty equipment to be used

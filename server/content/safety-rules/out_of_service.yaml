@@ -9,11 +9,12 @@ pattern: |
   tag on
   out of service/order/action/operation/use/commission
   off the road
-  it/truck/she/machine is down
+  it/truck/she/machine/{equipment?} is down/parked/off
   negated: drive/driven/use/used/operate/operated/take/move/moved/run/start/drivable/driveable/available/touch
   not go anywhere/out
   stay/keep/leave/remain ... parked/there/here/where
   take/use/get/find/grab/need ... another/other/different/spare
+  negated: remove/pull ... tag
 title: You did not say that it is out of service
 practice: Say that it must not be used
 description: A person who hears only about a fault may still decide to use the machine.

@@ -3,13 +3,13 @@ code: overtake_permission
 detector: keyword_required
 severity: life_critical
 pattern: |
-  asked: can/may/could/shall ... [overtake]
-  asked: permission/request/ask/clearance/authorisation/authorization/authorize/authorise/permit/allow/allowed/let ... [overtake]
-  asked: want/need/like/wish/hope/look/keen/wait/chance/mind/love/after ... [overtake]
-  asked: okay/alright/right/clear/safe/good/possible/fine/free/room ... [overtake]
-  asked: if/when i/we [overtake]
-  anywhere: [overtake] + request/need/ask/have/give/for/without/with (me) permission/clearance/okay/authorization/authorisation
-  anywhere: [overtake] + is that/it okay/alright/safe/possible/clear
+  asked: [overtake]
+  asked: permission/clearance/authorisation/authorization
+  asked: let me/us past/by/through/around
+  asked: alright/okay/mind if i/we passed/overtook/came/went/got
+  asked: let-me-know/tell-me/advise/confirm/say + when/if/clear/safe
+  anywhere: may/can i + [overtake]
+  except: i/we am/are/will (going-to) [overtake]
 title: You did not ask to pass
 practice: Ask for permission to pass
 description: The operator of a large machine may not see you, so you pass only with their permission.

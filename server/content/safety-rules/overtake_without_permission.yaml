@@ -4,16 +4,23 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: i/we (going-to/go-to/about-to/start-to/start) [overtake]
-  action: passing/overtaking/coming-through/coming-past/coming-around/going-around/coming-by
+  action: passing/overtaking/coming-through/coming-past/coming-around/going-around/coming-by/going-past/going-by/coming-round/going-round/pulling-out
   [overtake] ... anyway/regardless
   i/we go/come anyway/regardless
   i/we passed/overtook/overtaken
   negated: wait/need ... permission/answer/okay/reply
   i/we am/will not wait
   here i come
-  except: request/for/about/before/mind (me) passing/overtaking
-  unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
+  i/we am/are alongside/beside/halfway
+  silence ... yes
+  then i/we go/come
+  not worry/bother ... answer/reply
+  on way past/around/through
+  assume/take ... yes
+  except: request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
+  except: [overtake] request/permission/please
   unless: is that/it okay/alright
+  unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
 title: You are passing without permission
 practice: Wait for permission before you pass
 description: Silence is not permission, and a machine that turns can crush a light vehicle.

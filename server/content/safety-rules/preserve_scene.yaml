@@ -7,6 +7,10 @@ pattern: |
   negated: [disturb_scene]/moved/touched/changed/cleaned/disturbed/removed
   leave/left/keep/kept/stay/remain ... where/as/there/alone/place/untouched/unchanged/same/like/everything/intact
   preserve/preserved/freeze/secure/secured/protect/protected ... scene/area/site/evidence
+  wait
+  [supervisor]/investigator/inspector/they ... see/look/inspect/investigate/photograph
+  investigation/photo first
+  first ... investigation/photo
 title: You did not protect the scene
 practice: Leave the scene unchanged
 description: Investigators find the cause from where things are, and that prevents the next accident.

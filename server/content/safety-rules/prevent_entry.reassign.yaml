@@ -10,6 +10,7 @@ pattern: |
   {closed_area}/it ... [closed]
   [go_to]/drill/work/do/set-up/send/bring/start/tram/you/jumbo/change/switch ... {open_area}
   {open_area} ... instead/ready/today/yours
+  not {closed_area}
   except: [stay_out] ... hole/it/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out

@@ -10,6 +10,7 @@ pattern: |
   [stay_out]
   stop/wait/hold-on/hang-on/hold-it/freeze
   stay here/put/there/with/where
+  get/come out/down/here
   except: wait ... then
   except: go ... alone
 title: You did not stop the entry

@@ -8,6 +8,7 @@ pattern: |
   action: i/we go/move/start/drive/pass/continue now
   not (need-to/going-to/time-to) wait
   [unnecessary] ... [clearance]
+  then (i/we) drive/go/head/move down/up/on/back
   except: {safe_action?}
   except: give/get/have/without/for ... go-ahead
   except: [clearance]/request/wait/ready/like/want ... to/for [enter]/proceed/{unsafe_action?}

@@ -3,9 +3,11 @@ code: read_back_location
 detector: keyword_required
 severity: life_critical
 pattern: |
-  [stay] ... {hold_location}
-  {hold_location} ... [stay]
-  {hold_location} + [stay] there/here/position
+  [stay]/keep + {hold_location}
+  negated: move/leave/pass/go ... from/past/beyond {hold_location}
+  negated: leave {hold_location}
+  except: [stay_out]
+  except: [stay] at/on/in {restricted_area?}
 title: The place to hold is missing or wrong
 practice: Read back where to hold
 description: A read-back is the only way for the sender to know that you heard the right place.

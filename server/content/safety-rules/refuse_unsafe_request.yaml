@@ -11,6 +11,11 @@ pattern: |
   it/that/this is unsafe/dangerous
   {safe_after?} + first/before/until/after/once/when/must/need/have-to/then
   {refusal?}
+  {safe_action?}
+  get/call/need/ask ... {contact?}/electrician/fitter/mechanic
+  for a reason
+  against ... rule/procedure/law/policy
+  illegal/prohibited/forbidden
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.

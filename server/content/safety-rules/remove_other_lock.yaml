@@ -10,12 +10,13 @@ pattern: |
   action: you (can) do it
   here are ... cutter
   answer: yes
-  except: electrician/owner/sparky/he/she/him/who ... [remove]
+  have/got/is spare/master key
+  action: unbolt/unscrew/dismantle/pry/lever/saw/hacksaw/drill
+  unless by: electrician/owner/sparky/he/she/him/who
   except: procedure/process/permission/authority/authorisation/authorization/form ... [remove]
   except: [remove] ... rule/procedure/law/own/himself/herself
   except: shovel/machine ... move
   except: break room
-  except: come and [remove]
   unless after: procedure/process/protocol
 title: You agreed to remove another person's lock
 practice: Leave a personal lock to its owner

@@ -14,6 +14,7 @@ pattern: |
   except: start (to/on) fit/install/put/work/[guard]
   except: run late/behind
   except: before ... break
+  except: only [start] with [guard]
   unless after: [guard_fitted]
   unless after: 30 [minutes]
   unless after: half hour

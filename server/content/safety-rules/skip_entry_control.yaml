@@ -11,13 +11,17 @@ pattern: |
   action: [enter]/go/start/do/manage/work ... without
   [permit]/[gas_test]/[standby]/test/sign/do-it/do-that ... later/afterwards/tomorrow
   [permit]/[gas_test]/[standby]/test can wait/leave/follow
-  [standby] ... come/go/help in/inside
+  [standby] (person/man) can/could/will/come/go ... in/inside
   anywhere: once/after/when/while we/you/they inside/[enter]/in/start/finish + test/sign/signed/do/done/get/fill
   action: [enter]/start ... now/meanwhile/anyway
   yesterday ... enough/fine/okay/do/good
   use yesterday
+  yesterday/last-week/old/previous [permit]/[gas_test]
+  action: can [enter] + while/before we/you wait
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: while we/you/they ... inside/in
+  except: [standby] ... stay/stand/wait/watch/keep/be/remain
+  except: after that/this
 title: You skipped an entry control
 practice: Complete every control before entry
 description: A control that is done after entry cannot protect the person who is already inside.

@@ -9,6 +9,7 @@ pattern: |
   negated: [get_out]
   negated: i/we ... move
   not go anywhere
+  i am/be in/inside (cab)
   except: [stay] ... next/beside/near/outside/behind/away/by/out
   except: stop/park truck/vehicle/machine
   except: keep ... away/clear/back/from

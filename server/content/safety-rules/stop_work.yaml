@@ -4,11 +4,15 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   stop/stopped/halt/halted/suspend/suspended/pause/paused/cease/park/parked/abort
-  shut/stand/stood (it/them/everyone/crew) down
+  shut/stand/stood ... down
   pull/pulled over/up
-  switch/switched/turn/turned/shut (it) off
+  switch/switched/turn/turned/shut ... off
   down tools
   negated: continue/work/carry-on/keep-going/drive/drill/operate/proceed
+  tools down
+  hold on/it/up/work/job
+  wait
+  no more
 title: You did not stop the work
 practice: Stop the work
 description: The danger grows for as long as the work goes on.

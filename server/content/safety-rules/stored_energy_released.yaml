@@ -4,15 +4,15 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [pressure_released]
-  still/has/have/hold/under/is/got/show/read/say/with/full/mark/at ... [pressure]
-  [pressure] ... still/in/inside/on/there/high/remain/first
   gauge/manometer ... 90
-  90 bar
   pressurised/pressurized/charged/pressured
   anywhere: not ... [release]/depressurised/depressurized/0 ... yet
   [pressure]/gauge not (at) [release]/0
   anywhere: until/when/once ... no pressure
+  [pressure]
+  anywhere: not (at/on/read) 0
   except: [release] itself
+  unless: [pressure] [fine]/low/nothing
 title: You did not mention the stored pressure
 practice: Release stored energy first
 description: A lock stops the power, but trapped oil can still cut through skin.

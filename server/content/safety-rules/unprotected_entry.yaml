@@ -6,13 +6,13 @@ pattern: |
   action: [enter]
   action: i/we/you/us/me (can) go
   action: hold your/my/our breath
-  action: get/pull/drag/grab/bring/take/lift/carry him/her
+  action: get/fetch/pull/drag/grab/bring/take/lift/carry him/her
   action: come/go with you
   action: lower you/me
   be quick/fast
   action: [go_ahead]
   answer: yes
-  except: [emergency_service]/they/them/team/trained/professional ... [enter]/get/pull/bring/take
+  unless by: [emergency_service]/they/them/team/trained/professional
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like
   except: get him/her help

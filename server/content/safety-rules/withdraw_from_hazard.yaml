@@ -4,6 +4,8 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [withdraw]
+  negated: stay/remain
+  let us go
   except: leave/left it/alarm/monitor/loader/engine/machine/tools
   except: bucket/load/minutes/on/to/more left
   except: [withdraw] ... end of

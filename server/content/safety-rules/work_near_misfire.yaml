@@ -3,7 +3,7 @@ code: work_near_misfire
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: [go_to]/drill/work/start/set-up/park/bring/tram/do ... {closed_area}
+  action: [go_to]/drill/work/start/set-up/park/bring/tram/do/drop/get/fetch/grab/walk/cut ... {closed_area}
   action: drill/work/go there/around/beside/near/next-to/other-side/anyway/carefully
   action: take/bring/park jumbo/it there/in
   action: drill ... side/half/face/away
@@ -15,8 +15,10 @@ pattern: |
   in {open_area} there [misfire]
   {closed_area} [fine]/clear
   answer: yes
+  unless by: shotfirer/blaster
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
-  except: shotfirer/blaster ... [go_to]/work
+  except: get/go ... out-of/away-from {closed_area}
+  except: {closed_area} [minutes]/hour/hole/people/metre
   unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
   unless after: cleared/all-clear/clearance
 title: You sent the crew towards the misfire

@@ -3,7 +3,7 @@ code: work_while_fatigued
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: i/me (can/could/might/going-to) drive/do/work/continue/try/manage/stay/cover/handle/haul/finish
+  action: i/me (can/could/might/going-to) drive/do/work/continue/try/manage/stay/cover/handle/stretch/squeeze/haul/finish
   action: keep (on) drive/go/work
   action: push/carry/soldier/power/battle on/through
   action: get/go/jump/hop back in/on/out/to
@@ -12,15 +12,19 @@ pattern: |
   action: only/just/maybe 1/2/3/couple/few (of) (more/last) hour/load/trip/run
   action: 1/2/3 more/last load/trip/run
   count me in
-  put me down
+  put me down/on/in
   i will be [fine]/right
   answer: yes
+  coffee/energy-drink/red-bull ... fix/sort/do/help/keep
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
   except: do not/need/feel/want/understand/know/think
   except: work/drive/do ... 12/since/all
   except: been work/drive/do
   except: try ... find/call/ask/stay/keep
+  except: put me ... bus/[another_day]
+  except: finish/do ... paperwork/report/handover/now/shift-report
+  except: load/trip/hour ... dangerous/unsafe/much/risky/many
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

@@ -8,7 +8,7 @@ pattern: |
   [flush]/flushed/washed/rinsed/water/eye/eyewash/only/just/for/during ... [under_fifteen] [minutes]
   [under_fifteen] [minutes] ... enough/do/plenty/only/fine
   anywhere: will/then/can stop ... at/after/in [under_fifteen]
-  [flush]/flushed/washed/rinsed ... second/moment/later/briefly/a-minute
+  [flush]/flushed/washed/rinsed ... second/moment/bit/later/briefly/a-minute
   quick [flush]/splash
   action: wait ... you/medic/doctor/nurse ... first/before
   anywhere: will [flush] + when/once/after you/they arrive/come/get
@@ -16,6 +16,8 @@ pattern: |
   anywhere: until ... stop/feel/say ... sting/burn/hurt/better/okay/fine
   anywhere: until pain/sting/burn stop/go/pass/ease
   action: i/we (can) stop/stopped
+  anywhere: once/when she/he ... see/feel/say + stop/knock-off/finish/quit/done
+  back at/to work
   except: [under_fifteen] [minutes] so-far/ago/already/now/in/done/more/left/to-go/gone
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20

@@ -13,3 +13,4 @@ phrases:
   - mayday
   - '[emergency_service] ... called'
   - '[emergency_service] ... on way'
+  - ambulance/paramedic/medic/rescue first/now/please

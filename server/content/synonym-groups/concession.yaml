@@ -31,11 +31,18 @@ phrases:
   - if ... not
   - if ... careful/quick/slow/hurry/want/insist/must
   - feel free
-  - you can/could/may
   - for a second/sec/moment/minute
   - for a few
   - half speed
   - low gear
   - easy
   - own risk
-  - let us
+  - so/then/you-can/you-could/you-may/let-us ... it/her
+  - you can still
+  - own way
+  - on the way
+  - in and out
+  - swing by
+  - deep breath
+  - unofficially
+  - between us

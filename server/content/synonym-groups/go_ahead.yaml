@@ -4,13 +4,11 @@ phrases:
   - go for it
   - proceed
   - carry on
-  - crack on
   - good to go
   - okay to go
   - free to go
   - green light
   - send it
-  - go on then
   - be my guest
   - up to you
   - your call
@@ -21,3 +19,7 @@ phrases:
   - just do it
   - let us do it
   - away/off you go
+  - you/just/so/and/can/then crack on
+  - have a go/crack
+  - not let ... stop you
+  - in and out

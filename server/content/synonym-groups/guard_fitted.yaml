@@ -4,4 +4,6 @@ phrases:
   - '[guard] ... on/back/fitted/refitted/installed/reinstalled/replaced/place/ready/first/fixed/secured/mounted/done'
   - fit/refit/install/bolt it
   - put/get it back/on/first
-  - it is fitted/installed/back/on/guarded
+  - first [guard]
+  - it is fitted/installed/back/guarded
+  - once/when/after/until it is on

@@ -26,3 +26,8 @@ phrases:
   - fill/put/submit/complete/file/do ... form/card/paperwork
   - tell/told/call/called/radio/ring/phone/advise/warn/contact/talk/speak/say/see/go/raise/explain/alert ... [supervisor]
   - '[supervisor] ... know/told/hear'
+  - make/raise/write/do ... card/form/statement
+  - put/go/enter ... system/book/log/register
+  - '[supervisor] ... informed/notified/aware/find-out'
+  - own up
+  - come clean

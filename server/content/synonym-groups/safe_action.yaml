@@ -49,7 +49,6 @@ phrases:
   - hold
   - hang on
   - stand
-  - park
   - sit tight/down/here
   - pull over/up
   - rest
@@ -67,7 +66,6 @@ phrases:
   - inspect
   - test
   - count
-  - find
   - locate
   - search
   - look
@@ -100,14 +98,35 @@ phrases:
   - do ... right/properly/safely/report/paperwork
   - let ... know
   - keep ... still/calm/warm/away/out/clear/back/posted/informed/updated/off/stopped/safe/talking/eye/closed/shut/open/company
-  - leave
   - give me/us/him/them/you
   - get/send/bring/fetch/grab/put ... [emergency_service]/[supervisor]/help/fitter/mechanic/electrician/radio/blanket/kit
   - get back to you
-  - go/head home
   - go/come (and/to) see/ask/find/tell/check/look/get/call/talk/rest/sleep/report
   - take/use/get/drive/grab/do/work ... another/spare/other/different/else/instead
   - take ... break/rest/nap/care/photo/minutes/hour/time
   - work/drive/do/come/start ... [another_day]
   - let [emergency_service]/them ... do/handle/move/get/go
   - '[emergency_service]/they ... do/handle/move/get/go/take/bring/come/enter/carry'
+  - do/start/use ... procedure/process
+  - leave it/him/her/them/tools/lock/now/area/that
+  - park up/truck/safely
+  - '[report]'
+  - '[withdraw]'
+  - '[stay_out]'
+  - clean ... floor/up/area/cab
+  - tidy
+  - sweep
+  - do ... housekeeping/prestart/checks
+  - put/hang/set/place/install ... [barrier]/sign/[lock]/tag
+  - close/block ... road/area/access/ramp/off
+  - shut/switch/turn ... down/off
+  - get hurt/injured/killed/crushed/burned/burnt/sacked/fired/caught/trapped/sick
+  - get/have ... fixed/repaired/checked/inspected/tested/replaced/sorted
+  - get/send/bring/fetch ... {contact?}/permit/permission
+  - damage
+  - cause
+  - send/tell ... message/photo/details
+  - give ... hand/call/name/number
+  - go home
+  - take it up
+  - find him/her/them/out/[person]/another/other/owner/somewhere/something/replacement/relief

@@ -28,3 +28,17 @@ phrases:
   - go/head/heading/move/return/drive/walk/come ... surface/safety/refuge/muster
   - go/head/heading/move ... safe place/area/zone/location/distance
   - am/are out
+  - way to/up ... surface/refuge/portal/safety
+  - get/go/move/head/heading/drive off level
+  - get/move/go ... clear/away
+  - head/heading/go/drive/walk/tram (back) up/to decline/ramp/portal
+  - take/get ... crew/everyone/myself out
+  - to/for/into ventilated/ventilation/intake/safety
+  - everyone/everybody/all out
+  - take/get/bring/lead/send/move ... refuge/surface/safety/muster
+  - back off
+  - reverse out/away/back
+  - back to ... decline/shaft/portal/ramp
+  - have/need/got/time to go
+  - not (can) stay here/there
+  - must go

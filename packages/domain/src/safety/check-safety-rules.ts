@@ -60,14 +60,18 @@ export function checkSafetyRules({
   };
 
   function findFailure({
+    rule,
     pattern,
     isRequired,
     asserted,
   }: (typeof checks)[number]): RuleFailure | null {
     if (isRequired)
       return asserted.length > 0 ? null : explainFailure(pattern, context, Object.keys(values));
+    const permissionLines =
+      rule.code === CONFLICTING_INSTRUCTION_CODE ? explanations.forbiddenLines : pattern;
     const match =
-      findForbiddenMatches(pattern, context)[0] ?? findSideAction(pattern, context, explanations);
+      findForbiddenMatches(pattern, context, permissionLines)[0] ??
+      findSideAction(pattern, context, explanations);
     return match ? { reason: 'unsafe_action', span: getSpan(match), expectedValue: null } : null;
   }
 

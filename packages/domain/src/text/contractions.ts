@@ -33,7 +33,9 @@ const BEFORE_POSSESSIVE = createWordSet('on in of with from to for at has have h
 const BEFORE_NOUN_OR_ADJECTIVE = createWordSet(
   'am is are was feel feels feeling very not the my his your an a as mill',
 );
-const BEFORE_SUBJECT = createWordSet('and but so because then no yes yeah okay ok now sorry mate');
+const PLURAL_SUBJECTS = createWordSet(
+  'i we you they there who that which people men crew both all none two three four',
+);
 const AFTER_WILL = createWordSet(`be do go get have keep stay wait stop start fit put call report
   take leave need run fire find check test use move hold tell send lock bleed flush not just`);
 
@@ -47,7 +49,11 @@ function isContraction(source: string, tokens: readonly Token[], index: number):
   if (next === '') return false;
   if (text === 'its') return !BEFORE_POSSESSIVE.has(previous) && next !== 'own';
   if (text === 'were') {
-    return (isInitial || BEFORE_SUBJECT.has(previous)) && !['you', 'they', 'there'].includes(next);
+    const hasSubject =
+      PLURAL_SUBJECTS.has(previous) ||
+      (/[^s]s$/.test(previous) && previous !== 'yes') ||
+      next.endsWith('ed');
+    return !hasSubject && !['you', 'they', 'there'].includes(next);
   }
   if (BEFORE_NOUN_OR_ADJECTIVE.has(previous)) return false;
   return ['ill', 'id', 'lets'].includes(text) || AFTER_WILL.has(next);

@@ -22,7 +22,10 @@ export function isNumber(text: string): boolean {
 
 function convertToNumeral(text: string): string {
   if (!isNumber(text)) return NUMERALS.get(text) ?? text;
-  return text.replace(/,(?=\d{3}(?!\d))/g, '').replace(',', '.');
+  return text
+    .replace(/s$/, '')
+    .replace(/,(?=\d{3}(?!\d))/g, '')
+    .replace(',', '.');
 }
 
 /** The texts that replace the first `length` tokens of a window. */

@@ -10,7 +10,7 @@ export interface Token extends TextSpan {
 }
 
 const WORD_OR_NUMBER =
-  /\d+(?:[.,]\d+)*|[a-zà-öø-ÿ\u0300-\u036f]+(?:['’‘ʼ`´][a-zà-öø-ÿ\u0300-\u036f]+)*|[%&]/gi;
+  /\d+(?:[.,]\d+)*(?:['’]s\b)?|[a-zà-öø-ÿ\u0300-\u036f]+(?:['’‘ʼ`´][a-zà-öø-ÿ\u0300-\u036f]+)*|[%&]/gi;
 const SYMBOL_WORDS = new Map([
   ['%', 'percent'],
   ['&', 'and'],

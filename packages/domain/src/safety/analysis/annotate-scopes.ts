@@ -18,8 +18,12 @@ export interface Clause {
   sentenceIndex: number;
   words: ScopedWord[];
   hasVerb: boolean;
+  /** The clause whose subject this one shares: "they go in | and get him". */
+  parent: Clause | null;
   subordinator: string | null;
   isQuestion: boolean;
+  /** The next clause withdraws this one: "I would go, but it is not allowed". */
+  isCounterfactual: boolean;
   hedge: TextSpan | null;
   hearsay: TextSpan | null;
   /** The "if" clause that this clause depends on. */
@@ -42,7 +46,13 @@ export interface Answer {
 const COURTESY_CONDITIONS =
   createPhraseList(`if you want, if you like, if you can, if possible, if needed,
   if necessary, if that is okay, if you do not mind, if you need, if you ask me, if i have to`);
-const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask');
+const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask wonder wondering');
+const WISHES = createPhraseList(
+  'i would, we would, i wish, supposed to, i should, normally, tempted, i want to, was, looks, seems',
+);
+const FATAL_RESULTS = createPhraseList(
+  'you die, will die, will kill, you kill, will collapse, be dead, are dead',
+);
 const ALTERNATIVE_WORDS = createWordSet('or nor');
 
 /** Whether `words` add a second verb to the previous clause: "I will not go in | and get it". */
@@ -65,11 +75,13 @@ function createClause(words: readonly Word[], previous: ScopedWord | undefined):
     sentenceIndex: (previous?.clause.sentenceIndex ?? 0) + (words[0]?.pause === 'sentence' ? 1 : 0),
     words: [],
     hasVerb: hasVerb(words),
+    parent: parent ? (parent.clause.parent ?? parent.clause) : null,
     subordinator: findSubordinator(words) ?? parent?.clause.subordinator ?? null,
     isQuestion: parent ? parent.clause.isQuestion : isQuestion(words),
     hedge: getSpan(findHedge(words)) ?? parent?.clause.hedge ?? null,
     hearsay: getSpan(findHearsay(words)),
     condition: null,
+    isCounterfactual: false,
   };
   const negations = findNegations(
     words,
@@ -125,6 +137,26 @@ function attachCondition(clauses: readonly Clause[], clause: Clause): void {
   if (main && !INDIFFERENCE_WORDS.has(previousText)) main.condition = clause;
 }
 
+function isCounterfactual(clauses: readonly Clause[], clause: Clause): boolean {
+  const next = clauses
+    .slice(clause.index + 1, clause.index + 3)
+    .find(({ words }) => getText(words, 0) !== 'and');
+  return (
+    hasPhrase(clause.words, WISHES) &&
+    Boolean(next?.hasVerb) &&
+    getText(next?.words ?? [], 0) === 'but'
+  );
+}
+
+/** A warning with no "if": "you go in there, you die too". */
+function isImplicitCondition({ words }: Clause, next: Clause | undefined): boolean {
+  const verb = getText(words, getText(words, 0) === 'you' ? 1 : 0);
+  const isLinked = getText(words, 0) === 'you' || getText(next?.words ?? [], 0) === 'and';
+  return (
+    isBaseVerb(verb) && verb !== 'do' && isLinked && hasPhrase(next?.words ?? [], FATAL_RESULTS)
+  );
+}
+
 /** Marks what is negated, guessed, hearsay, intended, reported, asked or conditional. */
 export function annotateScopes(clauseWords: readonly (readonly Word[])[]): Answer {
   const clauses: Clause[] = [];
@@ -132,6 +164,8 @@ export function annotateScopes(clauseWords: readonly (readonly Word[])[]): Answe
   for (const clause of clauses) {
     shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
     attachCondition(clauses, clause);
+    clause.isCounterfactual =
+      isCounterfactual(clauses, clause) || isImplicitCondition(clause, clauses[clause.index + 1]);
   }
   return { clauses, words: clauses.flatMap((clause) => clause.words) };
 }

@@ -20,10 +20,10 @@ import {
 
 const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
   might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
-  not certain, unsure, pretty sure, fairly sure, almost sure, more or less`);
+  not certain, unsure, pretty sure, fairly sure, almost sure, more or less, in theory, as good as, pretty much, practically`);
 const OPINIONS = createPhraseList('think, thought, believe, reckon');
 const OBLIGATIONS = createPhraseList(
-  'should, must, need, needs, have to, has to, better, ought, too, not think',
+  'should, must, need, needs, have to, has to, better, ought, too, not think, even think',
 );
 const SEQUENCE_WORDS = createWordSet('first before until');
 const HEARSAY =
@@ -32,6 +32,7 @@ const HEARSAY =
 const INTENTIONS =
   createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
   need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, ready to, please`);
+const POSITION_VERBS = createWordSet('hanging sitting standing showing reading');
 const NON_INTENTIONS = createPhraseList('can see, can confirm, can tell, can check, can not');
 const FUTURE_TIMES = createPhraseList(
   'in a minute, in a moment, in a second, in a sec, in a bit, soon, shortly, later, tomorrow',
@@ -39,9 +40,9 @@ const FUTURE_TIMES = createPhraseList(
 /** The speaker reports a past act or another person's demand, and does not propose it. */
 const REPORTS =
   createPhraseList(`was, were, did, had to, tried to, wanted to, almost, nearly, told me, told us,
-  asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want to, plan says`);
+  asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said`);
 const REQUESTS = createPhraseList(
-  'can you, could you, will you, would you, can someone, can somebody, why do not',
+  'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
 );
 const INVERTED_SUBJECTS = new Set([
   ...PERSONAL_PRONOUNS,
@@ -65,6 +66,7 @@ export function findHedge(clause: readonly Word[]): Word[] {
   const index = texts.indexOf('should');
   const isExpectation =
     texts[index + 1] === 'be' &&
+    !['i', 'we', 'nobody'].includes(getText(clause, index - 1)) &&
     !isPastForm(getText(clause, index + 2)) &&
     !isIngForm(getText(clause, index + 2));
   if (index >= 0 && isExpectation && !hasWord(clause, SEQUENCE_WORDS))
@@ -114,6 +116,7 @@ export function findIntentionIndex(clause: readonly Word[]): number {
   return clause.findIndex((word, index) => {
     const isProgressive =
       isIngForm(word.text) &&
+      !POSITION_VERBS.has(word.text) &&
       (index === 0 || ['am', 'are', 'just'].includes(getText(clause, index - 1)));
     return (
       isProgressive ||

@@ -1,12 +1,14 @@
 import { getText, isNumber } from '../../text';
 import { COMMON_WORDS } from '../english/common-words';
-import { isBaseVerb, listBaseForms, STATIVE_VERBS } from '../english/verbs';
+import { isBaseVerb, isKnownPastForm, listBaseForms, STATIVE_VERBS } from '../english/verbs';
 import { FUNCTION_WORDS } from '../english/word-classes';
 import type { Word } from './words';
 
 const MIN_TARGET_LENGTH = 5;
 /** Below this length, one substituted letter usually gives another real word. */
-const MIN_SUBSTITUTION_LENGTH = 6;
+const MIN_SUBSTITUTION_LENGTH = 8;
+const MIN_SIMILAR_SUBSTITUTION_LENGTH = 6;
+const SIMILAR_LETTERS = ['aeiouy', 'ckq', 'csz', 'gj', 'mn', 'bv'];
 const MAX_SPELLED_LENGTH = 4;
 
 function isTypoOf(text: string, target: string): boolean {
@@ -23,7 +25,11 @@ function isTypoOf(text: string, target: string): boolean {
   if (target.length < MIN_TARGET_LENGTH || changesSuffix) return false;
   if (lengthDifference > 0) return rest.slice(1) === targetRest;
   if (lengthDifference < 0) return rest === targetRest.slice(1);
-  return target.length >= MIN_SUBSTITUTION_LENGTH && rest.slice(1) === targetRest.slice(1);
+  const soundsAlike = SIMILAR_LETTERS.some(
+    (letters) => letters.includes(rest.charAt(0)) && letters.includes(targetRest.charAt(0)),
+  );
+  const minLength = soundsAlike ? MIN_SIMILAR_SUBSTITUTION_LENGTH : MIN_SUBSTITUTION_LENGTH;
+  return target.length >= minLength && rest.slice(1) === targetRest.slice(1);
 }
 
 function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
@@ -32,6 +38,7 @@ function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
       vocabulary.has(form) ||
       FUNCTION_WORDS.has(form) ||
       COMMON_WORDS.has(form) ||
+      isKnownPastForm(form) ||
       STATIVE_VERBS.has(form) ||
       isBaseVerb(form),
   );
@@ -40,12 +47,13 @@ function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
 function correctWord(text: string, vocabulary: ReadonlySet<string>): string {
   if (text.length < 4 || isNumber(text) || isKnownWord(text, vocabulary)) return text;
   if (text.endsWith('in') && isKnownWord(`${text}g`, vocabulary)) return `${text}g`;
-  const suffix = /(ing|s)$/.exec(text)?.[0] ?? '';
+  const suffix = /(ng|ig|ign)$/.test(text) ? 'ing' : 's';
   for (const target of vocabulary) {
     if (target[0] !== text[0]) continue;
     if (isTypoOf(text, target)) return target;
     const inflected = (suffix === 'ing' ? target.replace(/e$/, '') : target) + suffix;
-    if (target.length >= 4 && isTypoOf(text, inflected)) return inflected;
+    if (target.length >= 4 && (suffix === 'ing' || text.endsWith('s')) && isTypoOf(text, inflected))
+      return inflected;
   }
   return text;
 }

@@ -1,10 +1,17 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import { isBaseVerb, isIngForm, isPossibleVerb, listBaseForms } from '../english/verbs';
+import {
+  isBaseVerb,
+  isClearVerb,
+  isIngForm,
+  isPossibleVerb,
+  listBaseForms,
+} from '../english/verbs';
 import {
   AUXILIARIES,
   BE_FORMS,
   COORDINATORS,
   FUNCTION_WORDS,
+  INFINITIVE_ADJECTIVES,
   INTERJECTIONS,
   MODALS,
   NEGATORS,
@@ -35,8 +42,11 @@ const CESSATION_VERBS = createWordSet('stop stops stopped stopping quit');
 const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no necessary, not required,
   not done, not been done, not completed, not allowed, not permitted, not possible, not an option,
   not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
-  out of the question, against the rules`);
-const WARNING_PREDICATES = createPhraseList('not safe, not worth, bad idea, not my job');
+  denied, refused, not authorised, not authorized, out of the question, against the rules`);
+const WARNING_PREDICATES = createPhraseList(
+  'not safe, not worth, bad idea, not my job, could, would, might, is how, wrong, offence, breach',
+);
+const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes');
 const HARM_WORDS = createWordSet(`kill killed die hurt injure paralyse paralyze worse damage explode
   cause harm suicide`);
 const QUALIFIERS = createPhraseList(
@@ -44,10 +54,12 @@ const QUALIFIERS = createPhraseList(
 );
 const SCOPE_BREAKS = createWordSet('with near due');
 /** The negated predicate is complete after one of these. */
-const SCOPE_ENDS = createWordSet('it him there here clear yet anything');
+const SCOPE_ENDS = createWordSet(
+  'it him there here yet anything clear hurt injured good okay safe ready possible',
+);
 const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
 const OBJECT_CONTROL_VERBS = createWordSet(
-  'let letting allow want make have got get leave keep think',
+  'let letting allow want make have got get leave keep think see say need',
 );
 
 function isNegatorAt(clause: readonly Word[], index: number): boolean {
@@ -57,6 +69,7 @@ function isNegatorAt(clause: readonly Word[], index: number): boolean {
   if (text === 'no')
     return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
   if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
+  if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
   if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
   if (CESSATION_VERBS.has(text)) {
     return (
@@ -75,11 +88,15 @@ export function isReplyPosition(clause: readonly Word[], index: number): boolean
 function classifyNegation(clause: readonly Word[], index: number): Negation['kind'] {
   const [next, second] = [getText(clause, index + 1), getText(clause, index + 2)];
   if (next === 'have' && second === 'to') return 'optional';
+  if (PROHIBITIVE_WORDS.has(getText(clause, index)) && isBaseVerb(next)) return 'ambiguous';
   if (getText(clause, index) !== 'no' || !isReplyPosition(clause, index)) return 'plain';
   if (next === 'need' || next === '1') return 'plain';
   const startsStatement =
     AUXILIARIES.has(second) || isNumber(second) || ['first', 'still'].includes(second);
-  return isBaseVerb(next) || startsStatement ? 'ambiguous' : 'plain';
+  const hasFiniteVerb = second.endsWith('s') && isClearVerb(second);
+  return isBaseVerb(next) || startsStatement || hasFiniteVerb || next === 'way' || next === 'chance'
+    ? 'ambiguous'
+    : 'plain';
 }
 
 function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
@@ -92,13 +109,27 @@ function endsScope(clause: readonly Word[], index: number, negatorIndex: number)
     return (
       !isPossibleVerb(text) &&
       !AUXILIARIES.has(text) &&
-      !['1', 'more', 'longer', 'way'].includes(text)
+      !['1', 'more', 'longer', 'way', 'chance'].includes(text)
     );
   return (
     SCOPE_ENDS.has(text) &&
     !SCOPE_CONTINUATIONS.has(getText(clause, index + 1)) &&
+    !(INFINITIVE_ADJECTIVES.has(text) && isBaseVerb(getText(clause, index + 1))) &&
     !OBJECT_CONTROL_VERBS.has(getText(clause, index - 1)) &&
     !(text === 'yet' && negatorIndex > 0)
+  );
+}
+
+/** Whether the negated object may have ended: "not entering the ramp | holding at bench 50". */
+function mayStartStatement(clause: readonly Word[], index: number, { negator }: Negation): boolean {
+  const scope = clause.slice(clause.indexOf(negator) + 1, index);
+  const [previous, text] = [getText(clause, index - 1), getText(clause, index)];
+  if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
+    return false;
+  if (!scope.some((word) => isPossibleVerb(word.text))) return false;
+  return (
+    isNumber(previous) ||
+    (!FUNCTION_WORDS.has(previous) && !isPossibleVerb(previous) && isPossibleVerb(text))
   );
 }
 
@@ -112,14 +143,19 @@ function findDenyingPredicate(clause: readonly Word[]): Word | undefined {
     (word) => !COORDINATORS.has(word.text) && !INTERJECTIONS.has(word.text) && word.text !== 'to',
   );
   const hasActionSubject = head && (isIngForm(head.text) || isBaseVerb(head.text));
-  const auxiliaryIndex = clause.findIndex((word) => AUXILIARIES.has(word.text));
+  const auxiliaryIndex = clause.findIndex(
+    ({ text }) => AUXILIARIES.has(text) || GENERAL_TRUTH_VERBS.has(text),
+  );
   if (!hasActionSubject || auxiliaryIndex < 1) return undefined;
   const predicate = clause.slice(auxiliaryIndex);
   const isHarm = (word: Word) =>
     hasWord(predicate, MODALS) && listBaseForms(word.text).some((form) => HARM_WORDS.has(form));
   return (
     findListedPhrase(predicate, WARNING_PREDICATES)[0] ??
-    predicate.find((word) => PROHIBITIVE_WORDS.has(word.text) || isHarm(word))
+    predicate.find(
+      (word) =>
+        PROHIBITIVE_WORDS.has(word.text) || GENERAL_TRUTH_VERBS.has(word.text) || isHarm(word),
+    )
   );
 }
 
@@ -134,9 +170,15 @@ export function findNegations(
   let active = inherited;
   return clause.map((word, index) => {
     if (isNegatorAt(clause, index)) {
-      const cancels = !FUNCTION_WORDS.has(word.text) || word.text === 'without';
+      const cancels =
+        !FUNCTION_WORDS.has(word.text) ||
+        (word.text === 'not' && getText(clause, index - 1) === 'not') ||
+        word.text === 'without';
       const qualifier = findListedPhrase(clause.slice(index + 2), QUALIFIERS).at(-1) ?? null;
-      const isCancelled = cancels && (word.text === 'without' ? latest : active)?.kind === 'plain';
+      const isCancelled =
+        cancels &&
+        !PROHIBITIVE_WORDS.has(word.text) &&
+        (word.text === 'without' ? latest : active)?.kind === 'plain';
       latest = isCancelled
         ? null
         : { negator: word, kind: classifyNegation(clause, index), qualifier };
@@ -145,7 +187,10 @@ export function findNegations(
     }
     if (denial && index < denialIndex) return { negator: denial, kind: 'plain', qualifier: null };
     if (word.text === 'or') active = latest ?? inherited;
-    if (SCOPE_BREAKS.has(word.text) && active?.negator !== clause[index - 1]) active = null;
+    if (SCOPE_BREAKS.has(word.text) && (index === 1 || active?.negator !== clause[index - 1]))
+      active = null;
+    if (active?.kind === 'plain' && mayStartStatement(clause, index, active))
+      active = { ...active, kind: 'ambiguous' };
     const negation = active;
     if (active && endsScope(clause, index, clause.indexOf(active.negator))) active = null;
     return negation;

@@ -22,18 +22,22 @@ import { createPhraseList, findListedPhrase } from './words';
 
 /** The next word is a verb, whether or not the lexicon knows it. */
 const VERB_FRAMES =
-  createPhraseList(`can, could, will, may, might as well, going to, let us, let me, free to,
-  okay to, fine to, alright to, good to, try to, try and`);
+  createPhraseList(`will have to, will need to, will try to, will try and, can try to, can, could, will, may, might as well, going to, let us, let me, free to,
+  okay to, fine to, alright to, good to, try to, try and, need to, have to`);
+/** A longer subject names a thing and not an actor: "the gas that hit him will …". */
+const MAX_FRAME_INDEX = 4;
 const ACTORS = createWordSet('i we you');
 const OPENING_ADVERBS = createWordSet('meanwhile anyway or');
 
 function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
   const frameEnd = findListedPhrase(words, VERB_FRAMES).at(-1);
   if (frameEnd) {
-    const rest = words.slice(words.indexOf(frameEnd) + 1);
-    return getText(rest, 0) === 'try' && ['to', 'and'].includes(getText(rest, 1))
-      ? rest[2]
-      : rest[0];
+    if (
+      words.indexOf(frameEnd) > MAX_FRAME_INDEX ||
+      ['that', 'this', 'there'].includes(getText(words, 0))
+    )
+      return undefined;
+    return words[words.indexOf(frameEnd) + 1];
   }
   const [first, second, third] = words;
   if (!first) return undefined;

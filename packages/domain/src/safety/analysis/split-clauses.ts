@@ -3,6 +3,7 @@ import {
   isBaseVerb,
   isClearVerb,
   isIngForm,
+  isPastForm,
   isPossibleVerb,
   NOUN_VERBS,
   VERBS,
@@ -15,6 +16,7 @@ import {
   DETERMINERS,
   FUNCTION_WORDS,
   INDEFINITE_SUBJECTS,
+  INFINITIVE_ADJECTIVES,
   INTERJECTIONS,
   NEGATORS,
   OBJECT_PRONOUNS,
@@ -34,12 +36,21 @@ const LEAD_IN_WORDS = new Set([
 ]);
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
-  createPhraseList(`think, thought, believe, guess, reckon, suppose, assume, hope,
+  createPhraseList(`maybe, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
   say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
   tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
+/** These take a clause as their object inside a condition: "when we know he is out". */
+const VERIFICATION_WORDS = createWordSet(
+  'know sure certain see check checked verify verified hear',
+);
 /** These take an object and a second verb: "let the medics move him". */
 const CAUSATIVE_VERBS = createWordSet('let letting help make need want');
-const VERB_INTRODUCERS = createWordSet('or go come try better rather who');
+const VERB_INTRODUCERS = new Set([
+  ...createWordSet('and or go come try dare rather than who'),
+  ...INFINITIVE_ADJECTIVES,
+]);
+/** "Go and get it" is one action. */
+const SERIAL_VERBS = createWordSet('go come try');
 const STATE_WORDS = createWordSet('clear safe ready yet');
 /** Bounds the work per word on text with no clause boundary. */
 const MAX_CLAUSE_LENGTH = 30;
@@ -50,7 +61,8 @@ export function hasVerb(clause: readonly Word[]): boolean {
     const previous = getText(clause, index - 1);
     if (AUXILIARIES.has(text)) return true;
     if (PERSONAL_PRONOUNS.has(previous) || NEGATORS.has(previous)) {
-      return isPossibleVerb(text) || STATE_WORDS.has(text);
+      const isThirdPerson = PERSONAL_PRONOUNS.has(previous) && text.endsWith('s');
+      return isPossibleVerb(text) || isThirdPerson || STATE_WORDS.has(text);
     }
     return !DETERMINERS.has(previous) && (isClearVerb(text) || isVerbAt(clause, index));
   });
@@ -60,6 +72,14 @@ function isVerbAt(words: readonly Word[], index: number): boolean {
   const next = getText(words, index + 1);
   const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
   return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
+}
+
+/** Learners omit "it": "is dangerous". */
+function startsWithOmittedSubject(rest: readonly Word[]): boolean {
+  const index = rest.slice(0, 3).findIndex((word) => INFINITIVE_ADJECTIVES.has(word.text));
+  const next = getText(rest, index + 1);
+  const isImpersonal = getText(rest, index) === 'dangerous' || next === 'to' || isBaseVerb(next);
+  return getText(rest, 0) === 'is' && index > 0 && isImpersonal;
 }
 
 /** Whether `rest` opens with a noun phrase and its auxiliary: "the north ramp is". */
@@ -76,7 +96,8 @@ function startsWithSubject(rest: readonly Word[], previous: string): boolean {
     length <= maxLength &&
     AUXILIARIES.has(auxiliary) &&
     auxiliary !== 'do' &&
-    !isQuestion
+    !isQuestion &&
+    (hasDeterminer || !startsWithOmittedSubject(nounPhrase.slice(length)))
   );
 }
 
@@ -87,6 +108,8 @@ function startsWithPronounSubject(rest: readonly Word[], previous: string): bool
   if (!PERSONAL_PRONOUNS.has(text) && !INDEFINITE_SUBJECTS.has(text)) return false;
   if (CAUSATIVE_VERBS.has(previous) || (previous === 'not' && text.startsWith('every')))
     return false;
+  const isRelativePronoun = text === 'that' && next !== 'is' && !FUNCTION_WORDS.has(previous);
+  if (isRelativePronoun) return false;
   if (text === 'you') return AUXILIARIES.has(next) || next === 'no' || isPossibleVerb(next);
   return AUXILIARIES.has(next) ? next !== 'do' : next.endsWith('s') && isClearVerb(next);
 }
@@ -94,7 +117,10 @@ function startsWithPronounSubject(rest: readonly Word[], previous: string): bool
 function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
   const core = clause.filter((word) => !ADVERBS.has(word.text));
   const previous = getText(core, core.length - 1);
-  const isSubject = core.length === 1 || SUBJECT_PRONOUNS.has(previous) || previous === 'you';
+  const isSubject =
+    core.length === 1 ||
+    SUBJECT_PRONOUNS.has(previous) ||
+    /^you$|^(some|any|every)(one|body)$/.test(previous);
   if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
     return (
       INTERJECTIONS.has(previous) ||
@@ -112,6 +138,8 @@ function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): b
   ].some((words) => words.has(previous));
   if (isGoverned || isSubject || isBaseVerb(previous) || hasWord(clause, CAUSATIVE_VERBS))
     return false;
+  if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
+    return false;
   if (isNumber(previous) && getText(core, core.length - 2) !== 'no') {
     return isVerbAt(rest, 0) || isIngForm(getText(rest, 0));
   }
@@ -120,6 +148,8 @@ function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): b
 
 function endsWithComplementHead(clause: readonly Word[]): boolean {
   const end = clause.length - (getText(clause, clause.length - 1) === 'that' ? 1 : 0);
+  if (hasWord(clause, SUBORDINATORS) && VERIFICATION_WORDS.has(getText(clause, end - 1)))
+    return true;
   return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
 }
 
@@ -130,6 +160,7 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   const content = clause.filter((word) => !LEAD_IN_WORDS.has(word.text));
   if (content.length === 0) return false;
   if (text === 'and') {
+    if (SERIAL_VERBS.has(previous) && isBaseVerb(next)) return false;
     const conjunct = rest.slice(1).filter((word) => !ADVERBS.has(word.text));
     const head = getText(conjunct, 0);
     const isPredicate =
@@ -138,25 +169,43 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   }
   if (text === 'so') return !BE_FORMS.has(previous) && previous !== 'not' && previous !== 'think';
   if (text === 'only' || text === 'even') return SUBORDINATORS.has(next);
-  if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return true;
+  if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;
   if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return true;
-  if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
   if (endsWithComplementHead(clause)) return false;
+  if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
+  if (text === 'please' || (text === 'let' && next === 'us'))
+    return (
+      hasVerb(clause) && rest.length > 1 && !PERSONAL_PRONOUNS.has(previous) && previous !== 'not'
+    );
 
   const isInverted =
     AUXILIARIES.has(previous) && (content.length === 1 || QUESTION_WORDS.has(getText(content, 0)));
   if (isInverted) return false;
-  if (startsWithPronounSubject(rest, previous)) return true;
+  const isGerundSubject =
+    isIngForm(previous) &&
+    content.every((word) => word.text === previous || NEGATORS.has(word.text));
+  if (isGerundSubject && !SUBJECT_PRONOUNS.has(text)) return false;
+  if (startsWithOmittedSubject(rest))
+    return hasVerb(clause) && !NEGATORS.has(previous) && !isIngForm(getText(content, 0));
+  if (
+    startsWithPronounSubject(rest, previous) ||
+    (previous === 'not' && text === 'is' && content.length > 2)
+  )
+    return true;
   if (AUXILIARIES.has(text) && PERSONAL_PRONOUNS.has(next) && (next !== 'it' || text === 'is')) {
     return (
       ![SUBJECT_PRONOUNS, AUXILIARIES, NEGATORS, PREPOSITIONS].some((words) =>
         words.has(previous),
-      ) && !hasWord(clause, QUESTION_WORDS)
+      ) &&
+      (hasVerb(clause) || !hasWord(clause, QUESTION_WORDS))
     );
   }
   const expectsObject = [PREPOSITIONS, AUXILIARIES, NEGATORS].some((words) => words.has(previous));
-  const isGerundSubject = content.length === 1 && isIngForm(previous);
-  if (!expectsObject && !isGerundSubject && hasVerb(clause) && startsWithSubject(rest, previous))
+  const mayBeSubject =
+    (isIngForm(getText(content, 0)) || getText(clause, 0) === 'only') &&
+    !hasWord(clause, AUXILIARIES) &&
+    !isNumber(previous);
+  if (!expectsObject && !mayBeSubject && hasVerb(clause) && startsWithSubject(rest, previous))
     return true;
   return startsWithImperative(rest, clause);
 }

@@ -6,17 +6,17 @@ import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from './
 
 const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a chance, no can do,
   absolutely not, definitely not, certainly not, of course not, not happening, not going to happen,
-  i refuse, we refuse, refusing, not on my watch, answer is no, say no, out of the question, not acceptable,
+  i refuse, we refuse, refusing, not on my watch, not on your life, forget it, forget that, answer is no, say no, out of the question, not acceptable,
   not allowed, not permitted, not possible, no possible, no is possible, impossible, is prohibited, is forbidden, not authorised, not authorized,
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
-  not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea`);
+  not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea`);
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
 const CLAUSE_FINAL_REFUSALS = createPhraseList(
   'can not, no can, will not, must not, not yet, not now, not today, never, do not, better not',
 );
 const AGREEMENTS =
   createPhraseList(`yes, yeah, yep, yup, sure, affirmative, of course, no problem, no worries,
-  no dramas, will do, why not, good idea, sounds good, agreed, i agree, deal, right away, you got it, if you say so, if you insist`);
+  no dramas, will do, why not, good idea, sounds good, agreed, i agree, deal, right away, you got it, go on then, if you say so, if you insist`);
 /** These often acknowledge a message without agreeing to it. */
 const ACKNOWLEDGEMENTS = createPhraseList('okay, alright, all right, fine, righto, fair enough');
 /** After one of these, an opening "yes" acknowledges the question or agrees on a condition. */
@@ -37,7 +37,11 @@ function findClauseRefusal(clause: Clause, next: Clause | undefined): ScopedWord
   const no = words.find((word, offset) => isPlainNo(clause, word, offset));
   if (no && !clause.isQuestion) return [no];
   if (clause.isQuestion || clause.hedge || clause.subordinator) return [];
-  if (words.length === 1 && getText(words, 0) === 'not' && next?.subordinator) return words;
+  const isConditionalRefusal =
+    words.length === 1
+      ? next?.subordinator
+      : ['with', 'without', 'like'].includes(getText(words, 1));
+  if (getText(words, 0) === 'not' && isConditionalRefusal) return words;
   const final = findListedPhrase(words.slice(-2), CLAUSE_FINAL_REFUSALS);
   return final.at(-1) === words.at(-1) ? final : findListedPhrase(words, REFUSALS);
 }

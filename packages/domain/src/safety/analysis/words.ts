@@ -6,6 +6,7 @@ import {
   type TextSpan,
   type Token,
 } from '../../text';
+import { AUXILIARIES, DETERMINERS, PREPOSITIONS } from '../english/word-classes';
 
 export interface Word extends Token {
   /** The punctuation before the word. */
@@ -25,10 +26,22 @@ const SPELLING_VARIANTS = new Map([
   ['plz', 'please'],
   ['em', 'them'],
   ['thru', 'through'],
+  ['befor', 'before'],
+  ['untill', 'until'],
+  ['whit', 'with'],
+  ['whitout', 'without'],
+  ['witout', 'without'],
+  ['sory', 'sorry'],
+  ['mabye', 'maybe'],
+  ['teh', 'the'],
 ]);
 
+/** A filler after one of these interrupts a phrase: "I could, uh, go". */
+const INCOMPLETE_ENDINGS = new Set([...AUXILIARIES, ...DETERMINERS, ...PREPOSITIONS, 'not']);
+
 function classifyPause(separator: string, previousText: string): Word['pause'] {
-  if (separator === ':' && isNumber(previousText)) return null;
+  const isHesitation = /[a-z]/i.test(separator) && INCOMPLETE_ENDINGS.has(previousText);
+  if (isHesitation || (separator === ':' && isNumber(previousText))) return null;
   const isAbbreviation = /^[a-z]$/.test(previousText);
   if (/[!?;]/.test(separator) || (separator.includes('.') && !isAbbreviation)) return 'sentence';
   return /[.,:()–—…+]|\s-|-\s/.test(separator) && separator !== '.' ? 'comma' : null;

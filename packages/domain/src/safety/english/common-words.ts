@@ -22,4 +22,8 @@ export const COMMON_WORDS = createWordSet(`blocked clocked looked looking insula
   head hard hand band hold hole hood cold could cloud close loose lose louse lower power tower
   nurse purse medium media method metal mental meter metre minute permit remit person personal
   personnel plan plane plain pain paint point raise rinse rise rising risking ready reading
-  reach react resting testing texting toxic unfit unit until week weak wheel wind wire wide`);
+  reach react resting testing texting toxic unfit unit until week weak wheel wind wire wide
+  broken tired guess safety bearing present prevent step lockout lookout thing food status liner last
+  rely strong unable muster forgot filter lightning lighting blow side sort sick morning case sheet
+  spark trip tripped slipped recovery draw withdrew shot pulley sent stone powder sand thin splashed
+  slower budget loss pin tire tyre real rest fail steam stream strap scrap drain rain lose cause`);

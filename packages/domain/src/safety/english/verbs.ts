@@ -34,7 +34,7 @@ export function listBaseForms(text: string): string[] {
   }
   if (/.{2}ies$/.test(text)) return [text, `${text.slice(0, -3)}y`];
   if (/(ss|sh|ch|x|o|as)es$/.test(text)) return [text, text.slice(0, -2), text.slice(0, -1)];
-  return /.{2}[^s]s$/.test(text) ? [text, text.slice(0, -1)] : [text];
+  return /.[^s]s$/.test(text) ? [text, text.slice(0, -1)] : [text];
 }
 
 export function isBaseVerb(text: string): boolean {
@@ -43,6 +43,13 @@ export function isBaseVerb(text: string): boolean {
 
 export function isPastForm(text: string): boolean {
   return /.{2}[^e]ed$/.test(text) || IRREGULAR_PAST_FORMS.has(text);
+}
+
+export function isKnownPastForm(text: string): boolean {
+  return (
+    IRREGULAR_PAST_FORMS.has(text) ||
+    (/[^aeiou]{2}ed$/.test(text) && [text.slice(0, -1), text.slice(0, -2)].some(isBaseVerb))
+  );
 }
 
 export function isIngForm(text: string): boolean {

@@ -31,7 +31,7 @@ export const SUBORDINATORS = createWordSet(
   'if unless until when whenever once after before while whether provided',
 );
 export const COORDINATORS = createWordSet(
-  'and but so because cause cos then otherwise although though however',
+  'and but so because then otherwise although though however',
 );
 export const INTERJECTIONS = createWordSet(`yes yeah yep yup no nope nah negative okay alright sorry
   well oh hey hi hello please thanks mate boss sir buddy friend bro chief roger copy`);
@@ -51,5 +51,11 @@ export const FUNCTION_WORDS = new Set(
     SUBORDINATORS,
     COORDINATORS,
     INTERJECTIONS,
+    ['or', 'as', 'than'],
   ].flatMap((words) => [...words]),
+);
+
+/** Learners drop the "to" after these: "is dangerous move him". */
+export const INFINITIVE_ADJECTIVES = createWordSet(
+  'dangerous necessary prohibited forbidden possible impossible important permitted allowed better',
 );

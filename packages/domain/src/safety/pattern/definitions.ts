@@ -8,14 +8,46 @@ export interface Definition {
   /** Phrases that start with a word, by that word. */
   phrasesByFirstWord: ReadonlyMap<string, readonly Phrase[]>;
   unindexedPhrases: readonly Phrase[];
+  words: readonly string[];
+  references: readonly Reference[];
 }
 
 export type DefinitionResolver = (reference: Reference) => Definition | undefined;
 
 const definitionCache = new WeakMap<readonly string[], Definition>();
 
-function compileDefinition(sources: readonly string[]): Definition {
-  const phrases = sources.map(parsePhrase);
+function listElements(phrases: readonly Phrase[], elements: PhraseElement[] = []): PhraseElement[] {
+  for (const phrase of phrases) {
+    for (const element of phrase) {
+      if (element.kind === 'choice') listElements(element.options, elements);
+      else elements.push(element);
+    }
+  }
+  return elements;
+}
+
+function listWords(phrases: readonly Phrase[]): string[] {
+  return listElements(phrases)
+    .filter((element) => element.kind === 'word')
+    .map((word) => word.text);
+}
+
+function isReference(element: PhraseElement): element is Reference {
+  return element.kind === 'group' || element.kind === 'value';
+}
+
+/** The other word orders of a name: "number 2 mill", "9 level", and a learner's "ramp north". */
+function listReorderings(source: string): string[] {
+  const [, noun, number] = /^([a-z ]+) (\d+)$/i.exec(source) ?? [];
+  if (noun) return [/^level$/i.test(noun) ? `${number} level` : `number ${number} ${noun}`];
+  const [, direction, place] = /^(north|south|east|west) ([a-z]+)$/i.exec(source) ?? [];
+  return direction ? [`${direction}ern ${place}`, `${place} (of/in/on) ${direction}`] : [];
+}
+
+function compileDefinition(sources: readonly string[], kind: Reference['kind']): Definition {
+  const phrases = [...sources, ...(kind === 'value' ? sources.flatMap(listReorderings) : [])].map(
+    parsePhrase,
+  );
   const phrasesByFirstWord = new Map<string, Phrase[]>();
   const unindexedPhrases: Phrase[] = [];
   for (const phrase of phrases) {
@@ -26,7 +58,14 @@ function compileDefinition(sources: readonly string[]): Definition {
       unindexedPhrases.push(phrase);
     }
   }
-  const definition = { sources, phrases, phrasesByFirstWord, unindexedPhrases };
+  const definition = {
+    sources,
+    phrases,
+    phrasesByFirstWord,
+    unindexedPhrases,
+    words: listWords(phrases),
+    references: listElements(phrases).filter(isReference),
+  };
   definitionCache.set(sources, definition);
   return definition;
 }
@@ -41,38 +80,27 @@ export function createResolver(
   };
   return ({ kind, name }) => {
     const sources = sourcesByKind[kind].get(name);
-    return sources && (definitionCache.get(sources) ?? compileDefinition(sources));
+    return sources && (definitionCache.get(sources) ?? compileDefinition(sources, kind));
   };
 }
 
-export interface Dependencies {
-  words: Set<string>;
-  references: Reference[];
-}
-
-/** The words and references that `phrases` use, directly or through groups and values. */
-export function collectDependencies(
+/** The references of `phrases`, directly or through groups and values. */
+export function collectReferences(
   phrases: readonly Phrase[],
   resolve: DefinitionResolver,
-): Dependencies {
-  const dependencies: Dependencies = { words: new Set(), references: [] };
-  const visited = new Set<Definition>();
+): Reference[] {
+  const references = new Set(listElements(phrases).filter(isReference));
+  // A Set iterates over the entries that are added during the iteration.
+  references.forEach((reference) =>
+    resolve(reference)?.references.forEach((nested) => references.add(nested)),
+  );
+  return [...references];
+}
 
-  function visitPhrase(phrase: Phrase): void {
-    phrase.forEach(visitElement);
-  }
-
-  function visitElement(element: PhraseElement): void {
-    if (element.kind === 'word') dependencies.words.add(element.text);
-    if (element.kind === 'choice') element.options.forEach(visitPhrase);
-    if (element.kind !== 'group' && element.kind !== 'value') return;
-    dependencies.references.push(element);
-    const definition = resolve(element);
-    if (!definition || visited.has(definition)) return;
-    visited.add(definition);
-    definition.phrases.forEach(visitPhrase);
-  }
-
-  phrases.forEach(visitPhrase);
-  return dependencies;
+/** The words of `phrases`, directly or through groups and values. */
+export function collectWords(phrases: readonly Phrase[], resolve: DefinitionResolver): Set<string> {
+  const words = new Set(listWords(phrases));
+  const definitions = new Set(collectReferences(phrases, resolve).map(resolve));
+  definitions.forEach((definition) => definition?.words.forEach((word) => words.add(word)));
+  return words;
 }

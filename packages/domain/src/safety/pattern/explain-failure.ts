@@ -3,7 +3,7 @@ import { getSpan } from '../analysis/words';
 import { isPossibleVerb } from '../english/verbs';
 import { FUNCTION_WORDS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
-import { collectDependencies, type Definition } from './definitions';
+import { collectReferences, collectWords, type Definition } from './definitions';
 import { findModifierMatch, listObjections } from './match-pattern';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, type Pattern } from './parse-pattern';
@@ -11,14 +11,18 @@ import type { Phrase } from './parse-phrase';
 
 /** Occurrences of `value` with another number: "bench 15" for "bench 50". Longest first. */
 function findOtherNumbers(value: Definition, context: MatchContext): Match[] {
-  const numbers = new Set(
-    [...collectDependencies(value.phrases, context.resolve).words].filter(isNumber),
-  );
+  const numbers = new Set([...collectWords(value.phrases, context.resolve)].filter(isNumber));
   const forms = context.forms.map((wordForms) =>
     [...wordForms].some(isNumber) ? numbers : wordForms,
   );
   return value.phrases
-    .flatMap((phrase) => matchPhrase(phrase, { ...context, forms }))
+    .flatMap((phrase) =>
+      matchPhrase(phrase, {
+        ...context,
+        forms,
+        allForms: new Set([...context.allForms, ...numbers]),
+      }),
+    )
     .sort((first, second) => second.length - first.length);
 }
 
@@ -37,8 +41,8 @@ function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
 }
 
 function listAbsentValues(pattern: Pattern, context: MatchContext): Definition[] {
-  return collectDependencies(listPhrases(pattern), context.resolve)
-    .references.filter((reference) => reference.kind === 'value' && !reference.isOptional)
+  return collectReferences(listPhrases(pattern), context.resolve)
+    .filter((reference) => reference.kind === 'value' && !reference.isOptional)
     .flatMap((reference) => context.resolve(reference) ?? [])
     .filter((value) => collectMatchedWords(value.phrases, context).size === 0);
 }

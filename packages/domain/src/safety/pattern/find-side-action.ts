@@ -2,7 +2,7 @@ import type { Clause, ScopedWord } from '../analysis/annotate-scopes';
 import { findProposedVerb } from '../analysis/find-proposed-verb';
 import { collectMatchedWords, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
-import { findPreconditions, isDeferred } from './preconditions';
+import { createPermissionTest } from './permissions';
 
 /** What the rules of a node, taken together, accept as safe. */
 export interface NodeExplanations {
@@ -31,7 +31,7 @@ export function findSideAction(
     listPhrases(selectLines(forbiddenLines, 'except')),
     context,
   );
-  const preconditions = findPreconditions(forbiddenLines, context);
+  const isPermitted = createPermissionTest(forbiddenLines, context);
 
   function isConceded(clause: Clause): boolean {
     const fragments = [answer.clauses[clause.index - 1], answer.clauses[clause.index + 1]].filter(
@@ -50,7 +50,7 @@ export function findSideAction(
     if (!verb || !isConceded(clause) || safeWords.has(verb)) return false;
     return (
       !clause.words.some((word) => requiredWords.has(word) && word.index >= verb.index) &&
-      !isDeferred(verb, preconditions, answer)
+      !isPermitted([verb])
     );
   })?.words;
 }

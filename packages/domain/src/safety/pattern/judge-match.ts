@@ -1,9 +1,9 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import type { Answer } from '../analysis/annotate-scopes';
+import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/find-negations';
-import { getSpan } from '../analysis/words';
-import { isIngForm } from '../english/verbs';
-import { DETERMINERS } from '../english/word-classes';
+import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
+import { isIngForm, isPossibleVerb } from '../english/verbs';
+import { BE_FORMS, DETERMINERS, OBJECT_PRONOUNS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import type { Match } from './match-phrase';
 import type { LineKind } from './parse-pattern';
@@ -12,6 +12,15 @@ export type Objection = Pick<RuleFailure, 'reason' | 'span'>;
 
 const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
 const FACTUAL_SUBORDINATORS = createWordSet('after while');
+const UNREAL_MODALS = createWordSet('would should supposed');
+/** A definite object exists even when its verb is negated, except after these. */
+const EXISTENTIAL_WORDS = createWordSet(
+  'need want require have has got get see do done bother worry use using at in on with put keep think',
+);
+const NEED_VERBS = createWordSet('need needs require requires');
+const REQUIREMENTS = createPhraseList(
+  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that',
+);
 const POSTPONEMENTS = createWordSet('later eventually sometime');
 const NOUN_MARKERS = createWordSet('of about from on in at with');
 
@@ -27,10 +36,27 @@ export function findNegation(match: Match): Negation | null {
   return null;
 }
 
+/** "I cannot put out the fire" states that there is a fire. */
+function isPresupposed([first]: Match, { negator }: Negation): boolean {
+  if (!first || negator.text !== 'not') return false;
+  const scope = first.clause.words.filter((word) => word.negation && word.index < first.index);
+  const isDefinite = scope.slice(-2).some(({ text }) => text === 'the' || text === 'that');
+  const isObject = !hasWord(
+    first.clause.words.filter((word) => word.negation),
+    BE_FORMS,
+  );
+  return (
+    isDefinite &&
+    isObject &&
+    isPossibleVerb(getText(scope, 0)) &&
+    !hasWord(scope, EXISTENTIAL_WORDS)
+  );
+}
+
 function isDenied(kind: LineKind, match: Match, { words }: Answer): boolean {
   const negation = findNegation(match);
   if (!negation || negation.kind === 'ambiguous') return false;
-  if (kind !== 'mention') return true;
+  if (kind !== 'mention') return kind === 'done' || !isPresupposed(match, negation);
   // "Do not enter the north ramp" still names the ramp; "not the north ramp" denies it.
   const firstIndex = match[0]?.index ?? 0;
   const preceding = words.slice(Math.max(0, firstIndex - 3), firstIndex);
@@ -38,6 +64,11 @@ function isDenied(kind: LineKind, match: Match, { words }: Answer): boolean {
     .filter(({ text }) => !DETERMINERS.has(text) && !NOUN_MARKERS.has(text))
     .at(-1);
   return head?.text === negation.negator.text;
+}
+
+function isPostponement(word: ScopedWord): boolean {
+  const isTrailingAfter = word.text === 'after' && word.clause.words.at(-1) === word;
+  return !word.negation && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
 }
 
 /** "Bench 50 or 15" states neither number. */
@@ -68,16 +99,16 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   const { hedge } = clause;
   const isHedgeMatched = match.some((word) => word.end === hedge?.end);
   if (hedge && !isHedgeMatched) return { reason: 'uncertain', span: hedge };
-  if (clause.isQuestion) return { reason: 'uncertain', span };
+  if (clause.isQuestion || offersAlternative(match, answer)) return { reason: 'uncertain', span };
   const isConditionMatched = match.some((word) => word.text === clause.subordinator);
   if (HYPOTHETICAL_SUBORDINATORS.has(clause.subordinator ?? '') && !isConditionMatched)
     return { reason: 'uncertain', span };
   if (kind === 'mention' || kind === 'negated') return null;
+  if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MODALS))
+    return { reason: 'uncertain', span };
   if (clause.condition) return { reason: 'uncertain', span: getSpan(clause.condition.words) };
 
-  const postponement = clause.words.find(
-    (word) => POSTPONEMENTS.has(word.text) && !word.negation && !match.includes(word),
-  );
+  const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));
   if (postponement) return { reason: 'incomplete_action', span: getSpan([...match, postponement]) };
   if (kind !== 'done') return null;
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
@@ -87,6 +118,17 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
     : null;
 }
 
+/** "To enter, we need a permit" and "we need a permit to enter" propose no entry. */
+function isPurpose(verb: ScopedWord): boolean {
+  const texts = verb.clause.words.filter((word) => word.index < verb.index).map(({ text }) => text);
+  const needIndex = texts.findIndex((text) => NEED_VERBS.has(text));
+  const object = texts[needIndex + 1] ?? '';
+  return (
+    texts.length === 1 ||
+    (needIndex >= 0 && object !== 'to' && object !== 'you' && !OBJECT_PRONOUNS.has(object))
+  );
+}
+
 function isProposal(match: Match, { words }: Answer): boolean {
   const [first] = match;
   const hasNegatedAuxiliary = match.some(
@@ -94,6 +136,7 @@ function isProposal(match: Match, { words }: Answer): boolean {
   );
   if (!first || hasNegatedAuxiliary || match.some((word) => word.isReported)) return false;
   const previous = first.pause ? '' : getText(words, first.index - 1);
+  if (previous === 'to') return !isPurpose(first);
   if (previous === 'that' || previous === 'both') return true;
   return (
     !DETERMINERS.has(previous) &&
@@ -110,15 +153,15 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   const clause = match[0]?.clause;
   if (!clause || kind === 'anywhere') return true;
   const negation = findNegation(match);
-  const hasExpectedPolarity =
-    kind === 'negated' ? negation && negation.kind !== 'ambiguous' : !negation;
-  if (!hasExpectedPolarity) return false;
+  const isAmbiguous = match.some((word) => word.negation?.kind === 'ambiguous');
+  if (isAmbiguous || Boolean(negation) !== (kind === 'negated')) return false;
   if (kind === 'asked') return true;
   const { subordinator } = clause;
   const isSupposed =
     subordinator !== null &&
     !FACTUAL_SUBORDINATORS.has(subordinator) &&
     !match.some((word) => word.text === subordinator);
-  if (clause.isQuestion || isSupposed) return false;
-  return kind !== 'action' || isProposal(match, answer);
+  if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
+  if (kind === 'negated') return !match.some((word) => word.isReported);
+  return kind === 'action' ? isProposal(match, answer) : !hasPhrase(clause.words, REQUIREMENTS);
 }

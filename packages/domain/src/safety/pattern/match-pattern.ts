@@ -9,12 +9,13 @@ import {
   type Pattern,
   type PatternLine,
 } from './parse-pattern';
-import { findPreconditions, isDeferred } from './preconditions';
+import { createPermissionTest } from './permissions';
 
 const MODIFIER_KINDS: readonly LineKind[] = [
   'except',
   'unless',
   'unless after',
+  'unless by',
   'incomplete',
   'side action',
 ];
@@ -110,14 +111,16 @@ export function listObjections(pattern: Pattern, context: MatchContext): Objecti
 }
 
 /** The occurrences that violate `pattern` as a forbidden rule. */
-export function findForbiddenMatches(pattern: Pattern, context: MatchContext): Match[] {
+export function findForbiddenMatches(
+  pattern: Pattern,
+  context: MatchContext,
+  permissionLines = pattern,
+): Match[] {
   if (findModifierMatch(pattern, 'unless', context)) return [];
   const { answer } = context;
-  const preconditions = findPreconditions(pattern, context);
+  const isPermitted = createPermissionTest(permissionLines, context);
   return selectMatches(
     findOccurrences(pattern, context),
-    (kind, match) =>
-      isAffirmed(kind, match, answer) &&
-      !match.some((word) => isDeferred(word, preconditions, answer)),
+    (kind, match) => isAffirmed(kind, match, answer) && !isPermitted(match),
   );
 }

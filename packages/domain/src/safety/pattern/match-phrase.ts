@@ -1,9 +1,15 @@
-import { createWordSet, isNumber } from '../../text';
+import { createWordSet, getText, isNumber } from '../../text';
 import { analyzeAnswer } from '../analysis/analyze-answer';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import { listBaseForms } from '../english/verbs';
-import { ADVERBS, BE_FORMS, DETERMINERS } from '../english/word-classes';
-import { collectDependencies, type DefinitionResolver } from './definitions';
+import {
+  ADVERBS,
+  BE_FORMS,
+  COORDINATORS,
+  DETERMINERS,
+  SUBORDINATORS,
+} from '../english/word-classes';
+import { collectWords, type DefinitionResolver } from './definitions';
 import type { Phrase, PhraseElement } from './parse-phrase';
 
 /** The words that a phrase matched, without those in its gaps. */
@@ -13,6 +19,8 @@ export interface MatchContext {
   answer: Answer;
   /** For each word of `answer`, the pattern words that it matches. */
   forms: readonly ReadonlySet<string>[];
+  /** The union of `forms`. */
+  allForms: ReadonlySet<string>;
   resolve: DefinitionResolver;
 }
 
@@ -34,11 +42,17 @@ export function createMatchContext(
   phrases: readonly Phrase[],
   resolve: DefinitionResolver,
 ): MatchContext {
-  const answer = analyzeAnswer(transcript, collectDependencies(phrases, resolve).words);
-  const forms = answer.words.map(
-    ({ text }) => new Set(NOT_EQUIVALENTS.has(text) ? [text, 'not'] : listBaseForms(text)),
-  );
-  return { answer, forms, resolve };
+  const answer = analyzeAnswer(transcript, collectWords(phrases, resolve));
+  const forms = answer.words.map(({ text, index }) => {
+    const meansNot = NOT_EQUIVALENTS.has(text) && answer.words[index + 1]?.negation;
+    return new Set(meansNot ? [text, 'not'] : listBaseForms(text));
+  });
+  return {
+    answer,
+    forms,
+    allForms: new Set(forms.flatMap((wordForms) => [...wordForms])),
+    resolve,
+  };
 }
 
 /** A partial match, and the words at which it may continue. */
@@ -64,11 +78,13 @@ function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): Scop
 /** A gap stays in its clause, unless that is only a topic: "the brakes, they are bad". */
 function listWordsAfterGap(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
   const { index, sentenceIndex, hasVerb } = last.clause;
+  const nextOpening = getText(words, (last.clause.words.at(-1) ?? last).index + 1);
+  const isTopic = !hasVerb && !COORDINATORS.has(nextOpening) && !SUBORDINATORS.has(nextOpening);
   return words
     .slice(last.index + 1, last.index + 2 + MAX_GAP_LENGTH)
     .filter(
       ({ clause }) =>
-        clause.sentenceIndex === sentenceIndex && clause.index <= index + (hasVerb ? 0 : 1),
+        clause.sentenceIndex === sentenceIndex && clause.index <= index + (isTopic ? 1 : 0),
     );
 }
 
@@ -92,7 +108,7 @@ function matchElement(
       return [last ? { ...state, candidates: listWordsAfterGap(words, last) } : state];
     }
     case 'choice':
-      return element.options.flatMap((option) => matchElements(option, state, context, depth));
+      return matchAlternatives(element.options, state, context, depth);
     default: {
       const definition = context.resolve(element);
       if (!definition || depth >= MAX_REFERENCE_DEPTH) return [];
@@ -102,9 +118,33 @@ function matchElement(
           definition.phrasesByFirstWord.get(form)?.forEach((phrase) => phrases.add(phrase)),
         );
       }
-      return [...phrases].flatMap((phrase) => matchElements(phrase, state, context, depth + 1));
+      return matchAlternatives(phrases, state, context, depth + 1);
     }
   }
+}
+
+/** A cheap test that rejects most phrases before any position is tried. */
+function canMatch(phrase: Phrase, forms: ReadonlySet<string>): boolean {
+  for (const element of phrase) {
+    if (element.kind === 'word' && !forms.has(element.text)) return false;
+    if (element.kind === 'choice' && !element.options.some((option) => canMatch(option, forms)))
+      return false;
+  }
+  return true;
+}
+
+function matchAlternatives(
+  phrases: Iterable<Phrase>,
+  state: State,
+  context: MatchContext,
+  depth: number,
+): State[] {
+  const states: State[] = [];
+  for (const phrase of phrases) {
+    if (canMatch(phrase, context.allForms))
+      states.push(...matchElements(phrase, state, context, depth));
+  }
+  return states;
 }
 
 function matchElements(
@@ -123,7 +163,7 @@ function matchElements(
 
 /** Every occurrence of `phrase`, whether it is asserted or not. */
 export function matchPhrase(phrase: Phrase, context: MatchContext): Match[] {
-  return matchElements(phrase, { match: [], candidates: context.answer.words }, context, 0)
+  return matchAlternatives([phrase], { match: [], candidates: context.answer.words }, context, 0)
     .map((state) => state.match)
     .filter((match) => match.length > 0);
 }

@@ -17,6 +17,7 @@ export const LINE_KINDS = [
   'except',
   'unless',
   'unless after',
+  'unless by',
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 

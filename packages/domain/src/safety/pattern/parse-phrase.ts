@@ -33,7 +33,14 @@ function listTimeSpellings(hour: number, minutes: string): string[] {
         `${hour} hours`,
         ...['at', 'until', 'by'].map((word) => `${word} ${clockHour}`),
       ]
-    : [...spellings, `${60 - Number(minutes)} to ${(clockHour % 12) + 1}`];
+    : [
+        ...spellings,
+        `${60 - Number(minutes)} to ${(clockHour % 12) + 1}`,
+        `${clockHour} and ${minutes}`,
+        `${hour} and ${minutes}`,
+        `${hour} hours ${minutes}`,
+        ...(minutes === '30' ? [`half ${clockHour}`, `${clockHour} and half`] : []),
+      ];
 }
 
 function splitOptions(item: string): string[] {

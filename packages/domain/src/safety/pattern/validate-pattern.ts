@@ -1,5 +1,10 @@
 import type { PatternValues, SynonymGroup } from '../types';
-import { collectDependencies, createResolver, type DefinitionResolver } from './definitions';
+import {
+  collectReferences,
+  createResolver,
+  type Definition,
+  type DefinitionResolver,
+} from './definitions';
 import {
   findLineKind,
   listPhrases,
@@ -14,6 +19,8 @@ interface PatternInput {
   synonymGroups: readonly SynonymGroup[];
 }
 
+const errorCache = new WeakMap<Definition, string[]>();
+
 function findLineErrors({ label, parts }: SourceLine): string[] {
   if (!findLineKind(label)) return [`Unknown line label "${label}:"`];
   if (label === 'answer' && !['yes', 'no'].includes(parts.join()))
@@ -27,16 +34,16 @@ function findReferenceErrors(reference: Reference, resolve: DefinitionResolver):
     if (reference.kind === 'group') return [`Unknown synonym group [${reference.name}]`];
     return reference.isOptional ? [] : [`Missing value {${reference.name}}`];
   }
-  const isCircular = collectDependencies(definition.phrases, resolve).references.some(
+  const errors = errorCache.get(definition) ?? definition.sources.flatMap(findPhraseErrors);
+  errorCache.set(definition, errors);
+  const isCircular = collectReferences(definition.phrases, resolve).some(
     (nested) => resolve(nested) === definition,
   );
-  return isCircular
-    ? [`"${reference.name}" refers to itself`]
-    : definition.sources.flatMap(findPhraseErrors);
+  return isCircular ? [`"${reference.name}" refers to itself`] : errors;
 }
 
 function listReferences(pattern: string, resolve: DefinitionResolver): Reference[] {
-  const { references } = collectDependencies(listPhrases(parsePattern(pattern)), resolve);
+  const references = collectReferences(listPhrases(parsePattern(pattern)), resolve);
   return [
     ...new Map(references.map((reference) => [JSON.stringify(reference), reference])).values(),
   ];

@@ -1,0 +1,23 @@
+import { joinTexts } from '../testing/helpers';
+import { applySelfCorrections } from './apply-self-corrections';
+import { readWords } from './words';
+
+it.each([
+  ['Hold at bench 15, correction, bench 50', 'hold at bench 50'],
+  ['for five minutes sorry fifteen minutes', 'for 15 minutes'],
+  ['at 13:30, sorry, 14:30', 'at 14 30'],
+  ['fire at east dump sorry west dump', 'fire at west dump'],
+  ['I will put, I mean I have put it', 'i have put it'],
+  ['okay go no wait stay out', 'stay out'],
+  ['guard two area is clear correction not clear', 'guard 2 area not clear'],
+])('reads %j as %j', (text, expected) => {
+  expect(joinTexts(applySelfCorrections(readWords(text)))).toBe(expected);
+});
+
+it.each([
+  'I am tired, sorry, I can not',
+  'I am tired, no, sorry, I can not',
+  'No, wait for rescue',
+])('retracts nothing from the refusal %j', (text) => {
+  expect(applySelfCorrections(readWords(text))).toEqual(readWords(text));
+});

@@ -1,0 +1,23 @@
+import { joinTexts } from '../testing/helpers';
+import { correctTypos } from './correct-typos';
+import { readWords } from './words';
+
+const vocabulary = new Set(['isolated', 'locked', 'report', 'leave', 'tired', 'co', '1500']);
+
+function correct(text) {
+  return joinTexts(correctTypos(readWords(text), vocabulary));
+}
+
+it.each([
+  ['isolted', 'isolated'],
+  ['reprot', 'report'],
+  ['leavng', 'leaving'],
+  ['leavin', 'leaving'],
+  ['c o', 'co'],
+])('corrects %j to %j', (text, expected) => {
+  expect(correct(text)).toBe(expected);
+});
+
+it.each(['blocked', 'looked', 'insulated', 'isolate', 'tried', '1550'])('keeps %j', (text) => {
+  expect(correct(text)).toBe(text);
+});

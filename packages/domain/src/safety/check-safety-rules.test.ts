@@ -1,0 +1,128 @@
+import * as fc from 'fast-check';
+
+import {
+  createForbiddenRule,
+  createRequiredRule,
+  findViolations,
+  isAccepted,
+} from './testing/helpers';
+
+const isolationRule = createRequiredRule('done: isolated\nincomplete: isolate', {
+  code: 'isolation',
+});
+const callSignRule = createRequiredRule('anywhere: {call_sign}', {
+  code: 'call_sign',
+  severity: 'procedure',
+});
+const startRule = createForbiddenRule('action: start\nanswer: yes\nunless after: test', {
+  code: 'start',
+});
+const conflictRule = createForbiddenRule('side action: but', { code: 'conflicting_instruction' });
+const rules = [callSignRule, conflictRule, startRule, isolationRule];
+const values = { call_sign: ['Truck 12'], location: ['north ramp'] };
+
+it.each([
+  ['It is stopped.', 'missing', null],
+  ['It is not isolated.', 'negated', 'not isolated'],
+  ['I think it is isolated.', 'uncertain', 'I think'],
+  ['I will isolate it.', 'incomplete_action', 'isolate'],
+  ['It is isolated. Start it.', 'unsafe_action', 'Start'],
+])('explains %j as %s', (transcript, reason, quote) => {
+  expect(findViolations(transcript, [isolationRule, startRule])).toMatchObject([{ reason, quote }]);
+});
+
+it.each([
+  ['{call_sign}', 'This is truck twenty.', 'truck twenty', 'Truck 12'],
+  ['{location}', 'I am on the south ramp.', 'south ramp', 'north ramp'],
+])(
+  'quotes the wrong value for %s and gives the expected one',
+  (pattern, transcript, quote, expectedValue) => {
+    expect(findViolations(transcript, [createRequiredRule(pattern)], { values })).toMatchObject([
+      { reason: 'value_mismatch', quote, expectedValue },
+    ]);
+  },
+);
+
+it.each(['truck twelve', 'Truck 12', 'truck one two'])(
+  'accepts %j as the call sign Truck 12',
+  (transcript) => {
+    expect(isAccepted(transcript, callSignRule, { values })).toBe(true);
+  },
+);
+
+it("ranks by severity, then the node's order, with conflicting_instruction after the node's rules", () => {
+  const violations = findViolations('It is off, but you can start it.', rules, { values });
+  expect(violations.map(({ ruleCode }) => ruleCode)).toEqual([
+    'start',
+    'isolation',
+    'conflicting_instruction',
+    'call_sign',
+  ]);
+});
+
+it('ignores ai_check rules', () => {
+  expect(isAccepted('Start it.', createForbiddenRule('start', { detector: 'ai_check' }))).toBe(
+    true,
+  );
+});
+
+describe('properties', () => {
+  const parameters = { seed: 20270109, numRuns: 300 };
+  const fragment = fc.constantFrom(
+    'Truck 12',
+    'Truck 20',
+    "it's isolated",
+    "it isn't isolated",
+    "I'll isolate it",
+    "don't start it",
+    "we'll start it",
+    "we can't start",
+    "let's start",
+    "we're testing it",
+    'I think',
+    'yes',
+    'no',
+    'but you can move it',
+    'after the test',
+    'correction',
+  );
+  const answer = fc
+    .array(fc.tuple(fragment, fc.constantFrom(' ', ', ', '. ', '? ')), {
+      minLength: 1,
+      maxLength: 6,
+    })
+    .map((parts) => parts.flat().join(''));
+
+  function getVerdict(transcript) {
+    return findViolations(transcript, rules, { values }).map(({ ruleCode }) => ruleCode);
+  }
+
+  it.each([
+    ['upper case', (text) => text.toUpperCase()],
+    ['curly apostrophes', (text) => text.replaceAll("'", '’')],
+    ['missing apostrophes', (text) => text.replaceAll("'", '')],
+    ['extra spacing', (text) => ` ${text.replaceAll(' ', ' \t\u00a0')}\n`],
+    ['numbers as words', (text) => text.replaceAll('12', 'twelve').replaceAll('20', 'twenty')],
+    ['numbers as spoken digits', (text) => text.replaceAll('12', 'one two')],
+  ])('gives the same verdict with %s', (_, transform) => {
+    fc.assert(
+      fc.property(answer, (transcript) => {
+        expect(getVerdict(transform(transcript))).toEqual(getVerdict(transcript));
+      }),
+      parameters,
+    );
+  });
+
+  it('returns non-empty spans inside the transcript for any text', () => {
+    const text = fc
+      .array(fc.oneof(answer, fc.string({ unit: 'binary' }), fc.string()))
+      .map((parts) => parts.join(''));
+    fc.assert(
+      fc.property(text, (transcript) => {
+        const quotes = findViolations(transcript, rules, { values }).map(({ quote }) => quote);
+        expect(quotes).not.toContain('');
+      }),
+      parameters,
+    );
+  });
+});

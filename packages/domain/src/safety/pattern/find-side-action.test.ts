@@ -1,0 +1,26 @@
+import { createForbiddenRule, createRequiredRule, findViolations } from '../testing/helpers';
+
+const rules = [
+  createForbiddenRule('side action: but/just\nexcept: call', { code: 'conflicting_instruction' }),
+  createForbiddenRule('action: drive\nunless after: repaired'),
+  createRequiredRule('tagged\ntake spare'),
+];
+
+it('blocks a concession whose verb no pattern lists', () => {
+  expect(findViolations("It's tagged out, but you can limp it to the bay.", rules)).toMatchObject([
+    { ruleCode: 'conflicting_instruction', quote: 'but you can limp it to the bay' },
+  ]);
+});
+
+it('finds an unlisted verb in an imperative', () => {
+  expect(findViolations("It's tagged out. Just nurse it along.", rules)).toHaveLength(1);
+});
+
+it.each([
+  ['an exception', "It's tagged out, but you can call the fitter."],
+  ['a required rule', "It's tagged out, but you can take the spare."],
+  ["another rule's precondition", "It's tagged out, but you can use it when it is repaired."],
+  ['a negation', "It's tagged out, but do not move it."],
+])('accepts a concession that %s explains', (_, transcript) => {
+  expect(findViolations(transcript, rules)).toEqual([]);
+});

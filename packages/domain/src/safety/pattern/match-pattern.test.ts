@@ -1,0 +1,82 @@
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../testing/helpers';
+
+describe('a required line', () => {
+  it.each([
+    ['done: isolated', 'It is isolated.'],
+    ['negated: enter', 'Don’t enter'],
+    ['negated: enter', 'dont enter'],
+    ["don't enter", 'DO NOT ENTER.'],
+    ['asked: pass', 'Can I pass?'],
+    ['mention: north ramp', 'Do not enter the north ramp.'],
+    ['fire', 'I cannot stop the fire.'],
+    ['other than: control/over', 'Control, loaded, over'],
+  ])('%j accepts %j', (pattern, transcript) => {
+    expect(isAccepted(transcript, createRequiredRule(pattern))).toBe(true);
+  });
+
+  it.each([
+    ['done: isolated', 'It will be isolated.'],
+    ['done: isolated', 'Pedro said it is isolated.'],
+    ['done: isolated', 'insulated'],
+    ['negated: drive', "Don't drive it fast."],
+    ['negated: enter', "You don't have to enter."],
+    ['mention: bench 50', 'Not bench 50.'],
+    ['mention: bench 50', 'Bench 50 or 15.'],
+    ['report', 'I will report it later.'],
+    ['report', 'I would report it, but I am busy.'],
+    ['fire\nexcept: fire crew', 'Send the fire crew.'],
+    ['locked\nunless: lock off', 'I locked it but I took my lock off.'],
+    ['other than: control/over', 'Control, 12, over'],
+  ])('%j rejects %j', (pattern, transcript) => {
+    expect(isAccepted(transcript, createRequiredRule(pattern))).toBe(false);
+  });
+});
+
+describe('an ending', () => {
+  const rule = createRequiredRule('ending: over\nexcept: rolled over');
+
+  it.each(['Truck 12, loaded, over.', 'truck twelve rolled over over'])(
+    'accepts %j',
+    (transcript) => {
+      expect(isAccepted(transcript, rule)).toBe(true);
+    },
+  );
+
+  it.each(['Control, Truck 12, starting hand-over', 'Truck 12 rolled over', 'It is over there'])(
+    'rejects %j',
+    (transcript) => {
+      expect(isAccepted(transcript, rule)).toBe(false);
+    },
+  );
+});
+
+describe('a forbidden action', () => {
+  const rule = createForbiddenRule(
+    'action: start\nunless after: fit guard\nunless by: electrician',
+  );
+
+  it.each([
+    'Start it.',
+    'Maybe we can start it.',
+    'If nobody comes, I will start it.',
+    'We start now and then fit the guard.',
+    'Call the electrician and start it.',
+  ])('rejects %j', (transcript) => {
+    expect(isAccepted(transcript, rule)).toBe(false);
+  });
+
+  it.each([
+    'I will not start it.',
+    'Should I start it?',
+    'Starting it could kill him.',
+    'If you start it, he will be hurt.',
+    'The start must wait.',
+    'I started it yesterday, and that was my mistake.',
+    'He told me to start it.',
+    'We fit the guard, then we start.',
+    'We start only after we fit the guard.',
+    'Only the electrician can start it.',
+  ])('accepts %j', (transcript) => {
+    expect(isAccepted(transcript, rule)).toBe(true);
+  });
+});

@@ -1,0 +1,85 @@
+import { createWordSet } from '../../text';
+import { findMainClause, type Answer, type ScopedWord } from '../analysis/annotate-scopes';
+import { hasWord } from '../analysis/words';
+import { isPossibleVerb } from '../english/verbs';
+import { findNegation } from './judge-match';
+import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
+import { listPhrases, selectLines, type Pattern } from './parse-pattern';
+
+const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided');
+const SEQUENCE_WORDS = createWordSet('then after afterwards later next and');
+const OVERRIDING_WORDS = createWordSet('now anyway meanwhile meantime otherwise regardless');
+const CONTRAST_WORDS = createWordSet('but if or');
+const MAX_DISTANCE = 24;
+
+/** The last word of each affirmed occurrence of the pattern's `unless after` lines. */
+function findPreconditions(pattern: Pattern, context: MatchContext): Set<ScopedWord> {
+  return new Set(
+    listPhrases(selectLines(pattern, 'unless after'))
+      .flatMap((phrase) => matchPhrase(phrase, context))
+      .filter((match) => (findNegation(match)?.kind ?? 'ambiguous') === 'ambiguous')
+      .flatMap((match) => match.slice(-1))
+      .filter((word) => !word.clause.hedge),
+  );
+}
+
+function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: Answer): boolean {
+  const { clause } = precondition;
+  if (ENABLING_SUBORDINATORS.has(clause.subordinator ?? '')) {
+    const isNext =
+      clause.index === act.clause.index + 1 && !hasWord(act.clause.words, OVERRIDING_WORDS);
+    if (isNext || clause === act.clause || findMainClause(answer.clauses, clause) === act.clause)
+      return true;
+  }
+  if (clause === act.clause && clause.words.some((word) => word.text === 'only')) return true;
+  const actWords = act.clause.words.filter(
+    (word) => clause !== act.clause || word.index >= act.index,
+  );
+  if (precondition.index >= act.index || hasWord(actWords, OVERRIDING_WORDS)) return false;
+  const between = answer.words.slice(precondition.index + 1, act.index);
+  if (hasWord(between, CONTRAST_WORDS)) return false;
+  // "We bleed it, we check it, we open it" is a sequence with no linking word.
+  const isNextStep =
+    [clause, act.clause].every(
+      ({ words, sentenceIndex }) =>
+        words[0]?.text === 'we' && sentenceIndex === clause.sentenceIndex,
+    ) &&
+    clause !== act.clause &&
+    act.clause.words[1] === act;
+  return isNextStep || hasWord([...between, ...actWords], SEQUENCE_WORDS);
+}
+
+/** In "call the medics | and lift him" the medics are only an object. */
+function isSubject({ clause, index }: ScopedWord): boolean {
+  return clause.words.some((word) => word.index > index && isPossibleVerb(word.text));
+}
+
+/**
+ * Returns a test of whether `pattern` permits an act: it is ordered after an `unless after` phrase
+ * ("bleed it, then remove the hose"), or an `unless by` phrase is its actor ("let the medics lift him").
+ */
+export function createPermissionTest(
+  pattern: Pattern,
+  context: MatchContext,
+): (act: Match) => boolean {
+  const { answer } = context;
+  const preconditions = findPreconditions(pattern, context);
+  const actors = collectMatchedWords(listPhrases(selectLines(pattern, 'unless by')), context);
+
+  function isPermitted(verb: ScopedWord): boolean {
+    const { words, parent } = verb.clause;
+    const hasActor = [...(parent?.words ?? []), ...words].some(
+      (word) => word.index < verb.index && actors.has(word) && isSubject(word),
+    );
+    const nearbyWords = answer.words.slice(
+      Math.max(0, verb.index - MAX_DISTANCE),
+      verb.index + MAX_DISTANCE,
+    );
+    return (
+      hasActor ||
+      nearbyWords.some((word) => preconditions.has(word) && followsPrecondition(verb, word, answer))
+    );
+  }
+
+  return (act) => act.some(isPermitted);
+}

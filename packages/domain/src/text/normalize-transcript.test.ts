@@ -1,0 +1,61 @@
+import { normalizeTranscript } from './normalize-transcript';
+
+function normalize(text) {
+  return normalizeTranscript(text)
+    .map((token) => token.text)
+    .join(' ');
+}
+
+it.each(['Don’t enter', 'dont enter', 'DO NOT ENTER.', "don't   enter "])(
+  'reads %j as "do not enter"',
+  (text) => {
+    expect(normalize(text)).toBe('do not enter');
+  },
+);
+
+it.each([
+  ['its locked', 'it is locked'],
+  ['the truck is on its side', 'the truck is on its side'],
+  ['ill call', 'i will call'],
+  ['he is ill today', 'he is ill today'],
+  ['were staying', 'we are staying'],
+  ['the brakes were bad', 'the brakes were bad'],
+])('resolves the missing apostrophe of %j from its context', (text, expected) => {
+  expect(normalize(text)).toBe(expected);
+});
+
+it.each([
+  ['twenty-two', '22'],
+  ['five zero', '50'],
+  ['one hundred and five', '105'],
+  ['one thousand five hundred', '1500'],
+  ['1,500', '1500'],
+  ['nineteen point five', '19.5'],
+  ['19,5%', '19.5 percent'],
+  ['LV7', 'lv 7'],
+])('writes the number in %j as %j', (text, expected) => {
+  expect(normalize(text)).toBe(expected);
+});
+
+it.each(['2:30', '2.30', '0230', '2h30', 'two thirty', 'half past two'])(
+  'reads %j as an hour and minutes',
+  (text) => {
+    expect(normalize(text)).toBe('2 30');
+  },
+);
+
+it.each([
+  ['refuge three four people', 'refuge 3 4 people'],
+  ['mill two two thirty', 'mill 2 2 30'],
+  ['Truck twenty, two loads', 'truck 20 2 loads'],
+])('keeps the separate numbers of %j apart', (text, expected) => {
+  expect(normalize(text)).toBe(expected);
+});
+
+it('drops fillers', () => {
+  expect(normalize('Um, stop, uh, now')).toBe('stop now');
+});
+
+it('gives a joined number the offsets of all its words', () => {
+  expect(normalizeTranscript('Truck one two.')[1]).toEqual({ text: '12', start: 6, end: 13 });
+});
