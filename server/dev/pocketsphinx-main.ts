@@ -10,7 +10,7 @@ import { Hono } from 'hono';
 import { startHttpServer } from '../src/http/http-server';
 
 const HOST = '127.0.0.1';
-const DEFAULT_PORT = 3200;
+const PORT = 3200;
 
 const runCommand = promisify(execFile);
 
@@ -44,8 +44,5 @@ const app = new Hono().post('/v1/audio/transcriptions', async (context) => {
   return context.json({ text: await recognizeSpeech(file) });
 });
 
-const { port } = await startHttpServer(app.fetch, {
-  port: Number(process.env.POCKETSPHINX_PORT ?? DEFAULT_PORT),
-  host: HOST,
-});
-console.log(`TRANSCRIBER_URL=http://${HOST}:${port}/v1`);
+await startHttpServer(app.fetch, { port: PORT, host: HOST });
+console.log(`TRANSCRIBER_URL=http://${HOST}:${PORT}/v1`);

@@ -66,6 +66,7 @@ export function useAnswerComposer(onSubmit: (answer: ComposedAnswer) => Promise<
     state,
     dispatch,
     capture,
+    permission,
     voiceBlocker: findVoiceBlocker(),
     startRecording,
     submitAnswer,

@@ -20,7 +20,7 @@ export const voice = {
     microphone_ready: 'The microphone is ready. You can answer now.',
     too_short: 'Keep holding the button while you speak.',
     tapped_too_soon: 'Tap once, speak, then tap again.',
-    silent: 'We didn’t hear you. Speak closer to the phone.',
+    silent: 'We didn’t hear you. Speak a little louder.',
     interrupted: 'The recording was interrupted. Try again.',
     recording_failed: 'The microphone didn’t start. Type your answer or try again.',
     transcription_failed: 'We couldn’t turn your voice into text. Type your answer or try again.',

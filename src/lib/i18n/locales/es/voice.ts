@@ -23,7 +23,7 @@ export const voice: Translation<typeof english> = {
     microphone_ready: 'El micrófono está listo. Ya puedes responder.',
     too_short: 'Mantén presionado el botón mientras hablas.',
     tapped_too_soon: 'Toca una vez, habla y vuelve a tocar.',
-    silent: 'No te escuchamos. Habla más cerca del teléfono.',
+    silent: 'No te escuchamos. Habla más fuerte.',
     interrupted: 'La grabación se interrumpió. Inténtalo de nuevo.',
     recording_failed: 'El micrófono no se activó. Escribe tu respuesta o inténtalo de nuevo.',
     transcription_failed:

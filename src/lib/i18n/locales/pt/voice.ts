@@ -23,7 +23,7 @@ export const voice: Translation<typeof english> = {
     microphone_ready: 'O microfone está pronto. Você já pode responder.',
     too_short: 'Continue segurando o botão enquanto fala.',
     tapped_too_soon: 'Toque uma vez, fale e toque de novo.',
-    silent: 'Não ouvimos você. Fale mais perto do celular.',
+    silent: 'Não ouvimos você. Fale mais alto.',
     interrupted: 'A gravação foi interrompida. Tente de novo.',
     recording_failed: 'O microfone não ligou. Digite sua resposta ou tente de novo.',
     transcription_failed:

@@ -1,36 +1,18 @@
 import { MAX_FREE_TEXT_LENGTH } from '@caplamp/domain/common';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Mic from 'lucide-react-native/icons/mic';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Column, IconButton, Row, TextField } from '@/components';
 import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
-import { useMicrophonePermission } from '../../data/use-microphone-permission';
-import { PlaybackAction } from '../playback/PlaybackAction';
 import type { PanelProps } from './panel-props';
 import { StatusLine } from './StatusLine';
+import { TextPanelActions } from './TextPanelActions';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSubmitErrorMessage } from './use-submit-error-message';
 
 const MIN_LENGTH_WITH_COUNTER = 0.9 * MAX_FREE_TEXT_LENGTH;
-
-function PermissionAction() {
-  const { t } = useTranslation(['voice', 'common']);
-  const { canAskAgain, requestPermission } = useMicrophonePermission();
-  return canAskAgain ? (
-    <PlaybackAction icon={Mic} label={t('composer.allowMicrophone')} onPress={requestPermission} />
-  ) : (
-    <PlaybackAction
-      icon={Settings}
-      label={t('common:actions.openSystemSettings')}
-      onPress={() => Linking.openSettings()}
-    />
-  );
-}
 
 function SendButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
   const { t } = useTranslation('voice');
@@ -68,25 +50,7 @@ export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
           <StatusLine status={status} />
         </Column>
       )}
-      <Row wrap justify="space-between" style={styles.actions}>
-        {onHint && (
-          <PlaybackAction
-            icon={Lightbulb}
-            label={t('composer.hint')}
-            disabled={isBusy}
-            onPress={onHint}
-          />
-        )}
-        {voiceBlocker === 'microphone_denied' && <PermissionAction />}
-        {voiceBlocker === null && (
-          <PlaybackAction
-            icon={Mic}
-            label={t(state.spokenAnswer ? 'composer.recordAgain' : 'composer.speak')}
-            disabled={isBusy}
-            onPress={() => dispatch({ type: 'microphone_selected' })}
-          />
-        )}
-      </Row>
+      <TextPanelActions composer={composer} isBusy={isBusy} onHint={onHint} />
       <Row gap="sm" align="flex-start">
         <Column flex={1}>
           <TextField
@@ -116,8 +80,6 @@ export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
 
 const styles = StyleSheet.create({
   status: { paddingBottom: SPACING.sm },
-  // The actions' touch targets extend into the footer's padding.
-  actions: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.sm },
   input: { minHeight: TARGET_SIZES.primary - 2, maxHeight: 96, paddingTop: SPACING.lg },
   spinner: { width: TARGET_SIZES.primary, height: TARGET_SIZES.primary, borderRadius: RADII.full },
 });

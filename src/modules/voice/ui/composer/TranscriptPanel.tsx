@@ -40,7 +40,8 @@ export function TranscriptPanel({ composer, isBusy }: PanelProps) {
         <ScrollView tabIndex={0} persistentScrollbar style={styles.transcript}>
           <Text style={styles.text}>{state.text}</Text>
         </ScrollView>
-        <Row wrap style={styles.actions}>
+        {/* The middle stays empty, because the microphone was there a moment ago. */}
+        <Row wrap justify="space-between" style={styles.actions}>
           <PlaybackAction
             icon={Pencil}
             label={t('composer.edit')}

@@ -1,0 +1,67 @@
+import { signInAsLearner } from '../support/learner';
+import { RolePlayPage } from '../support/roleplay';
+import { captureScreen, test as screenshotTest } from '../support/screenshots';
+import {
+  denyMicrophone,
+  holdMicrophone,
+  installFakeMicrophone,
+  recordAnswer,
+  setModelScript,
+} from '../support/voice';
+
+const TRANSCRIPT = 'Dispatch, this is Truck 14. Loud and clear, over.';
+
+const test = screenshotTest.extend<{
+  openRadioCall: () => Promise<{ token: string; rolePlay: RolePlayPage }>;
+}>({
+  openRadioCall: ({ page, uiLanguage, texts }, provide) =>
+    provide(async () => {
+      const { apiClient, token } = await signInAsLearner(page, { level: 'C1', uiLanguage });
+      const rolePlay = await RolePlayPage.open(page, apiClient, 'radio-hold-instruction', texts);
+      return { token, rolePlay };
+    }),
+});
+
+test('spoken answer', async ({ page, texts: { voice }, openRadioCall }) => {
+  await installFakeMicrophone(page);
+  const { token, rolePlay } = await openRadioCall();
+  await setModelScript(token, { transcripts: [TRANSCRIPT], delayMs: 5000 });
+  await holdMicrophone(page, voice.composer.hold.start, 2);
+  await captureScreen(page, 'composer-recording');
+  await page.mouse.up();
+  await captureScreen(page, 'composer-transcribing');
+  await page.getByText(voice.composer.transcriptTitle).waitFor();
+  await captureScreen(page, 'composer-transcript');
+  await rolePlay.clickButton(voice.composer.edit);
+  await captureScreen(page, 'composer-edit');
+});
+
+test('failed transcription', async ({ page, texts: { voice }, openRadioCall }) => {
+  await installFakeMicrophone(page);
+  const { token } = await openRadioCall();
+  await setModelScript(token, { isUnavailable: true });
+  await recordAnswer(page, voice.composer.hold.start);
+  await page.getByText(voice.statuses.transcription_failed).waitFor();
+  await captureScreen(page, 'composer-transcription-failed');
+});
+
+test('silence and offline', async ({ page, context, texts: { voice }, openRadioCall }) => {
+  await installFakeMicrophone(page, 0);
+  await openRadioCall();
+  await recordAnswer(page, voice.composer.hold.start);
+  await page.getByText(voice.statuses.silent).waitFor();
+  await captureScreen(page, 'composer-silence');
+  await context.setOffline(true);
+  await page.getByText(voice.statuses.offline).waitFor();
+  await captureScreen(page, 'composer-offline');
+});
+
+test('denied microphone', async ({ page, texts: { voice }, openRadioCall }) => {
+  await denyMicrophone(page);
+  const { rolePlay } = await openRadioCall();
+  await page.getByText(voice.statuses.microphone_denied).waitFor();
+  await captureScreen(page, 'composer-denied');
+  await page.getByRole('textbox').fill(`${TRANSCRIPT} `.repeat(41));
+  await rolePlay.clickButton(voice.composer.send);
+  await captureScreen(page, 'composer-too-long');
+});

@@ -1,0 +1,52 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { signInAsLearner } from './support/learner';
+import { RolePlayPage } from './support/roleplay';
+import {
+  denyMicrophone,
+  installFakeMicrophone,
+  recordAnswer,
+  setModelScript,
+} from './support/voice';
+
+/** A 360×640 phone under a keyboard of 280 dp. The browser has no keyboard to open. */
+const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 360 };
+
+async function openRadioCall(page: Page) {
+  const { apiClient, token } = await signInAsLearner(page, { level: 'C1' });
+  return { token, rolePlay: await RolePlayPage.open(page, apiClient, 'radio-hold-instruction') };
+}
+
+test('acceptance check 8: a text box replaces a denied microphone', async ({ page }) => {
+  await denyMicrophone(page);
+  await openRadioCall(page);
+
+  await expect(page.getByRole('textbox', { name: 'Your answer' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open phone settings' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Hold to talk' })).toBeHidden();
+});
+
+test('a spoken answer advances the role-play', async ({ page }) => {
+  await installFakeMicrophone(page);
+  const { token, rolePlay } = await openRadioCall(page);
+  await setModelScript(token, { transcripts: [rolePlay.getNode().modelPhrase] });
+
+  await recordAnswer(page, 'Hold to talk');
+  await rolePlay.clickButton('Send');
+
+  await expect(page.getByText(rolePlay.getNode(1).promptText)).toBeVisible();
+});
+
+test('the input, Send and the safety banner are reachable above the keyboard', async ({ page }) => {
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+  const { rolePlay } = await openRadioCall(page);
+
+  await rolePlay.sendAnswer('Yes, I hear you');
+  await page.getByRole('textbox').fill('Dispatch, this is Truck 14. '.repeat(10));
+  const retryCount = page.getByText('Retry 1 of 3');
+  await retryCount.scrollIntoViewIfNeeded();
+
+  await expect(retryCount).toBeInViewport();
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
+});

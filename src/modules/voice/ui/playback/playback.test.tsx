@@ -1,0 +1,125 @@
+import { focusManager } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components';
+
+import {
+  applyChange,
+  pressButton,
+  renderVoiceScreen,
+  setSwitch,
+} from '../../testing/render-voice-screen';
+import { VoicePreferenceGroup } from '../VoicePreferenceGroup';
+import { AudioButton } from './AudioButton';
+import { ListeningPlayer } from './ListeningPlayer';
+import { PlaybackControls } from './PlaybackControls';
+
+const NO_VOICE_TITLE = 'This phone has no English voice';
+
+function PromptSequence() {
+  const [promptNumber, setPromptNumber] = useState(1);
+  return (
+    <>
+      <VoicePreferenceGroup />
+      <PlaybackControls autoPlay isRadio text={`Prompt ${promptNumber}`} />
+      <Button label="Next" onPress={() => setPromptNumber(promptNumber + 1)} />
+    </>
+  );
+}
+
+async function playTerm() {
+  const { audioPlayer } = await renderVoiceScreen(
+    <AudioButton text="haul truck" audioUrl="https://audio.caplamp.test/haul-truck.mp3" />,
+  );
+  await pressButton('Listen: haul truck');
+  return audioPlayer;
+}
+
+describe('AudioButton', () => {
+  it('plays its source without effects', async () => {
+    expect((await playTerm()).requests).toEqual([
+      {
+        text: 'haul truck',
+        audioUrl: 'https://audio.caplamp.test/haul-truck.mp3',
+        rate: 'normal',
+        hasSquelch: false,
+        hasNoise: false,
+      },
+    ]);
+  });
+
+  it.each([
+    ['a second press', () => pressButton('Stop audio')],
+    ['blur', () => applyChange(() => router.push('/other'))],
+    ['unmount', () => applyChange(() => router.replace('/other'))],
+    ['backgrounding', () => applyChange(() => focusManager.setFocused(false))],
+  ])('stops on %s', async (_description, causeStop) => {
+    const audioPlayer = await playTerm();
+    expect(audioPlayer.isPlaying).toBe(true);
+    await causeStop();
+    expect(audioPlayer.isPlaying).toBe(false);
+  });
+
+  it('explains a missing English voice', async () => {
+    const audioPlayer = await playTerm();
+    await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
+    expect(screen.getByText(NO_VOICE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('opens no dialog when automatic playback fails', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<AudioButton autoPlay text="haul truck" />);
+    await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
+    expect(screen.queryByText(NO_VOICE_TITLE)).toBeNull();
+  });
+});
+
+describe('PlaybackControls', () => {
+  it('plays each prompt once automatically', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
+    await applyChange(() => router.push('/other'));
+    await applyChange(() => router.back());
+    await pressButton('Next');
+    expect(audioPlayer.requests).toMatchObject([{ text: 'Prompt 1' }, { text: 'Prompt 2' }]);
+  });
+
+  it('does not play automatically when the preference is off', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
+    await setSwitch('Play audio automatically', false);
+    await pressButton('Next');
+    expect(audioPlayer.isPlaying).toBe(false);
+  });
+
+  it('replays slowly', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
+    await pressButton('Slow');
+    expect(audioPlayer.requests.at(-1).rate).toBe('slow');
+  });
+
+  it('adds noise to a radio call only when the preference is on', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
+    await setSwitch('Radio noise', true);
+    await pressButton('Next');
+    expect(audioPlayer.requests).toMatchObject([
+      { hasSquelch: true, hasNoise: false },
+      { hasSquelch: true, hasNoise: true },
+    ]);
+  });
+
+  it('explains a missing English voice', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
+    await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
+    expect(screen.getByText(NO_VOICE_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('ListeningPlayer', () => {
+  it('plays its text without revealing it', async () => {
+    const { audioPlayer } = await renderVoiceScreen(<ListeningPlayer text="Hold at bench 50" />);
+    await pressButton('Listen');
+    expect(audioPlayer.requests).toMatchObject([{ text: 'Hold at bench 50' }]);
+    expect(screen.queryByText(/bench 50/)).toBeNull();
+    expect(screen.queryByLabelText(/bench 50/)).toBeNull();
+  });
+});
