@@ -17,7 +17,8 @@ replacements:
   - { phrase: he broke the leg, correction: he broke his leg }
   - { phrase: he broke the ankle, correction: he broke his ankle }
   - { phrase: she cut the finger, correction: she cut her finger }
-  - { phrase: the eyes of her are, correction: her eyes are }
+  - { phrase: the eyes of her with, correction: her eyes with }
+  - { phrase: the eyes of him, correction: his eyes }
   - { phrase: the hand of him, correction: his hand }
   - { phrase: the neck of him, correction: his neck }
   - { phrase: the lock of him, correction: his lock }

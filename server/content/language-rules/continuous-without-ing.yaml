@@ -22,6 +22,8 @@ replacements:
   - { phrase: I am take, correction: I am taking }
   - { phrase: I am look, correction: I am looking }
   - { phrase: I am check, correction: I am checking }
+  - { phrase: I am wash, correction: I am washing }
+  - { phrase: I am put the, correction: I am putting the }
   - { phrase: we are wait, correction: we are waiting }
   - { phrase: we are stay, correction: we are staying }
   - { phrase: we are call, correction: we are calling }

@@ -26,9 +26,13 @@ replacements:
   - { phrase: we need report it, correction: we need to report it }
   - { phrase: we need isolate, correction: we need to isolate }
   - { phrase: we need do, correction: we need to do }
+  - { phrase: we need take, correction: we need to take }
+  - { phrase: we need search for, correction: we need to search for }
+  - { phrase: we need get, correction: we need to get }
   - { phrase: I want go, correction: I want to go }
   - { phrase: I want pass, correction: I want to pass }
   - { phrase: I want report a, correction: I want to report a }
   - { phrase: I want know, correction: I want to know }
   - { phrase: I want speak, correction: I want to speak }
   - { phrase: I want overtake, correction: I want to overtake }
+  - { phrase: I want make, correction: I want to make }

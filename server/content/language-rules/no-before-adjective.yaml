@@ -34,3 +34,7 @@ replacements:
   - { phrase: I am no going, correction: I am not going }
   - { phrase: area is no clear, correction: area is not clear }
   - { phrase: area is no safe, correction: area is not safe }
+  - { phrase: no is clear, correction: it is not clear }
+  - { phrase: no is safe, correction: it is not safe }
+  - { phrase: no is possible, correction: it is not possible }
+  - { phrase: no is necessary, correction: it is not necessary }

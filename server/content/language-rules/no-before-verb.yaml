@@ -35,3 +35,12 @@ replacements:
   - { phrase: it no work, correction: it does not work }
   - { phrase: it no move, correction: it does not move }
   - { phrase: it no start, correction: it does not start }
+  - { phrase: the belt no move, correction: the belt does not move }
+  - { phrase: the belt no start, correction: the belt does not start }
+  - { phrase: the conveyor no move, correction: the conveyor does not move }
+  - { phrase: the motor no start, correction: the motor does not start }
+  - { phrase: the brake no work, correction: the brake does not work }
+  - { phrase: the brakes no work, correction: the brakes do not work }
+  - { phrase: the pump no work, correction: the pump does not work }
+  - { phrase: the fan no work, correction: the fan does not work }
+  - { phrase: the radio no work, correction: the radio does not work }

@@ -12,6 +12,9 @@ replacements:
   - { phrase: he no can, correction: he cannot }
   - { phrase: she no can, correction: she cannot }
   - { phrase: they no can, correction: they cannot }
+  - { phrase: no can enter, correction: cannot enter }
+  - { phrase: no can drive, correction: cannot drive }
+  - { phrase: no can start, correction: cannot start }
   - { phrase: I not can, correction: I cannot }
   - { phrase: we not can, correction: we cannot }
   - { phrase: you not can, correction: you cannot }

@@ -12,6 +12,7 @@ replacements:
   - { phrase: it has a person under, correction: there is a person under }
   - { phrase: it has a man in, correction: there is a man in }
   - { phrase: have one person inside the blast, correction: there is one person inside the blast }
+  - { phrase: have fire in the, correction: there is a fire in the }
   - { phrase: it exists a, correction: there is a }
   - { phrase: no have nobody, correction: there is nobody }
   - { phrase: no have energy, correction: there is no energy }

@@ -25,5 +25,10 @@ replacements:
   - { phrase: the monitor show, correction: the monitor shows }
   - { phrase: the gauge show, correction: the gauge shows }
   - { phrase: the belt do not move, correction: the belt does not move }
+  - { phrase: the hose have, correction: the hose has }
+  - { phrase: the truck have, correction: the truck has }
+  - { phrase: the mechanic have, correction: the mechanic has }
+  - { phrase: the fitter have, correction: the fitter has }
+  - { phrase: the operator have, correction: the operator has }
   - { phrase: nobody have, correction: nobody has }
   - { phrase: everybody have, correction: everybody has }
