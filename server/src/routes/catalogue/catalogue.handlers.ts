@@ -27,7 +27,9 @@ export function createCatalogueRouter({ database, logger }: AppDependencies) {
     // The cursor is read before the items, so a concurrent revision is sent twice and never missed.
     const cursor = await readLatestCursor();
     if (since === cursor) {
-      return context.json({ upserts: [], deletions: [], isSnapshot: false, cursor });
+      // Compressing this reply would cost more than producing it.
+      const headers = { 'Cache-Control': 'no-transform' };
+      return context.json({ upserts: [], deletions: [], isSnapshot: false, cursor }, 200, headers);
     }
 
     const revision = await findRevision(database, since);

@@ -34,6 +34,10 @@ describe('GET /catalogue', () => {
     expect(await pullChanges()).toEqual({ upserts: [], deletions: [], isSnapshot: false, cursor });
   });
 
+  it('does not compress the reply when nothing changed', async () => {
+    expect((await requestCatalogue()).headers.get('Content-Encoding')).toBeNull();
+  });
+
   it('runs only the token lookup and one select when nothing changed', async () => {
     const connect = vi.spyOn(server.database.$client, 'connect');
 
