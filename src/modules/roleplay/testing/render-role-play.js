@@ -5,9 +5,10 @@ import {
   SAFETY_RULES,
   SYNONYM_GROUPS,
 } from '@caplamp/domain/roleplay/testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { renderApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/user-actions';
 
 export function createCatalogueItems(
   scenarios = [LOCKOUT_SCENARIO, RADIO_SCENARIO, INCIDENT_SCENARIO],
@@ -27,15 +28,10 @@ export function renderRolePlay(options = {}) {
   });
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 export async function sendAnswers(...transcripts) {
   for (const transcript of transcripts) {
-    if (!screen.queryByLabelText('Your answer')) await pressButton('Type');
-    fireEvent.changeText(screen.getByLabelText('Your answer'), transcript);
-    await pressButton('Send');
+    if (!screen.queryByLabelText('Your answer')) await pressControl('Type');
+    await enterText('Your answer', transcript);
+    await pressControl('Send');
   }
 }

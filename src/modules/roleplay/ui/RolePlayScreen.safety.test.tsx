@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
-import { pressButton, renderRolePlay, sendAnswers } from '../testing/render-role-play';
+import { pressControl } from '@dev/testing/user-actions';
+
+import { renderRolePlay, sendAnswers } from '../testing/render-role-play';
 
 const UNSAFE_ANSWER = 'It is not isolated yet';
 const FOUR_UNSAFE_ANSWERS = Array(4).fill(UNSAFE_ANSWER);
@@ -110,7 +112,7 @@ describe('after a pass', () => {
   it('shows the model phrase after one tap', async () => {
     await renderRolePlay();
     await sendAnswers('It is locked out');
-    await pressButton('Model phrase');
+    await pressControl('Model phrase');
 
     expect(screen.getByText(ISOLATION_ANSWER)).toBeOnTheScreen();
   });
@@ -128,7 +130,7 @@ describe('after the third retry', () => {
   it('loads the next node on "Continue"', async () => {
     await renderRolePlay();
     await sendAnswers(...FOUR_UNSAFE_ANSWERS);
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText(NEXT_PROMPT)).toBeOnTheScreen();
   });
@@ -136,7 +138,7 @@ describe('after the third retry', () => {
   it('loads the next node after "Say it correctly"', async () => {
     await renderRolePlay();
     await sendAnswers(...FOUR_UNSAFE_ANSWERS);
-    await pressButton('Say it correctly');
+    await pressControl('Say it correctly');
     await sendAnswers(ISOLATION_ANSWER);
 
     expect(screen.getByText(NEXT_PROMPT)).toBeOnTheScreen();

@@ -1,18 +1,13 @@
 import { ISOLATION_ANSWER, LOCKOUT_SCENARIO, START_ANSWER } from '@caplamp/domain/roleplay/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
 
 import { saveCatalogueChanges } from '@/lib/storage';
 import { FakeAudioRecorder } from '@dev/services/fake-audio-recorder';
 import { advanceTimers } from '@dev/testing/render-app';
+import { mockAndroidBackButton, pressControl } from '@dev/testing/user-actions';
 
-import {
-  createCatalogueItems,
-  pressButton,
-  renderRolePlay,
-  sendAnswers,
-} from '../testing/render-role-play';
+import { createCatalogueItems, renderRolePlay, sendAnswers } from '../testing/render-role-play';
 
 const FIRST_PROMPT = 'What is the state of conveyor 2?';
 const NEXT_PROMPT = 'What is next?';
@@ -33,14 +28,14 @@ describe('every turn', () => {
 
   it('translates the prompt on request', async () => {
     await renderRolePlay({ profile: { uiLanguage: 'pt' } });
-    await pressButton('Traduzir');
+    await pressControl('Traduzir');
 
     expect(screen.getByText(`pt: ${FIRST_PROMPT}`)).toBeOnTheScreen();
   });
 
   it('shows the hint on request', async () => {
     await renderRolePlay();
-    await pressButton('Hint');
+    await pressControl('Hint');
 
     expect(screen.getByText('Hint of lockout.state')).toBeOnTheScreen();
   });
@@ -75,7 +70,7 @@ describe('an answer on no branch', () => {
   it('gets the branch button the second time', async () => {
     await renderRolePlay();
     await sendAnswers(ISOLATION_ANSWER, OFF_TOPIC_ANSWER, OFF_TOPIC_ANSWER);
-    await pressButton(new RegExp(START_ANSWER));
+    await pressControl(new RegExp(START_ANSWER));
 
     expect(screen.getByText('Role-play complete')).toBeOnTheScreen();
   });
@@ -115,7 +110,7 @@ describe('requests', () => {
     const app = await renderRolePlay();
     app.server.setRoute('POST /ai/feedback', () => ({ score: 72, maintain: [], correct: [] }));
     await sendAnswers(ISOLATION_ANSWER, START_ANSWER);
-    await pressButton('See my scorecard');
+    await pressControl('See my scorecard');
     await advanceTimers(5000);
 
     expect(Object.values(app.server.records.scorecards)).toMatchObject([{ score: 72 }]);
@@ -126,7 +121,7 @@ describe('finishing', () => {
   it.each(['See my scorecard', 'Close'])('opens the scorecard offline on "%s"', async (name) => {
     const app = await renderRolePlay({ isOnline: false });
     await sendAnswers(ISOLATION_ANSWER, START_ANSWER);
-    await pressButton(name);
+    await pressControl(name);
 
     expect(app.getPathname()).toMatch(/^\/scorecard\/.+/);
   });
@@ -134,7 +129,7 @@ describe('finishing', () => {
   it('syncs the session and the task on reconnect', async () => {
     const app = await renderRolePlay({ isOnline: false });
     await sendAnswers(ISOLATION_ANSWER, START_ANSWER);
-    await pressButton('See my scorecard');
+    await pressControl('See my scorecard');
     await app.setOnline(true);
     await advanceTimers(5000);
 
@@ -146,10 +141,12 @@ describe('finishing', () => {
 });
 
 describe('interruptions', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it("asks before Android's back button leaves", async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const backButton = mockAndroidBackButton();
     await renderRolePlay();
-    await act(async () => addEventListener.mock.lastCall[1]());
+    await backButton.press();
 
     expect(screen.getByText('Leave this role-play?')).toBeOnTheScreen();
   });
@@ -157,8 +154,8 @@ describe('interruptions', () => {
   it('keeps a block after leaving and returning', async () => {
     await renderRolePlay();
     await sendAnswers('It is not isolated yet');
-    await pressButton('Close');
-    await pressButton('Leave');
+    await pressControl('Close');
+    await pressControl('Leave');
     act(() => router.push('/roleplay/lockout'));
     await advanceTimers();
 

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmDialog,
-  InlineError,
   navigateBack,
   NotFoundScreen,
   ProgressHeader,
+  useAndroidBack,
 } from '@/components';
 import type { Scenario } from '@/lib/api';
 
@@ -21,11 +21,11 @@ import { getDraftName, useRecordResult } from '../data/use-stored-role-play';
 import { ConversationScreen } from './ConversationScreen';
 import { BoardPanel } from './panels/BoardPanel';
 import { ReportPanel } from './panels/ReportPanel';
-import { useBackButton } from './use-back-button';
+import { SaveError } from './SaveError';
 import { useTranslatedField } from './use-translated-field';
 
 function RolePlay({ scenario }: { scenario: Scenario }) {
-  const { t } = useTranslation(['roleplay', 'errors']);
+  const { t } = useTranslation('roleplay');
   const translateField = useTranslatedField();
   const session = useRolePlaySession(getDraftName(scenario.id), scenario);
   const recordResult = useRecordResult();
@@ -55,7 +55,7 @@ function RolePlay({ scenario }: { scenario: Scenario }) {
     else setIsLeaving(true);
   }
 
-  useBackButton(requestClose);
+  useAndroidBack(requestClose);
 
   return (
     <>
@@ -85,7 +85,7 @@ function RolePlay({ scenario }: { scenario: Scenario }) {
         finishButton={
           phase === 'finished' && (
             <>
-              {completion.isError && <InlineError message={t('errors:saveFailed')} />}
+              <SaveError error={completion.error} />
               <Button
                 label={t('ending.openScorecard')}
                 loading={completion.isPending}

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button, InlineError } from '@/components';
+import { Button } from '@/components';
+
+import { SaveError } from './SaveError';
 
 interface SaveButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   onPress: () => Promise<void>;
@@ -10,11 +11,10 @@ interface SaveButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'>
 
 /** A button whose action writes to the phone's storage. It shows a failed write. */
 export function SaveButton({ onPress, ...buttonProps }: SaveButtonProps) {
-  const { t } = useTranslation('errors');
-  const { mutate, isPending, isError } = useMutation({ mutationFn: onPress });
+  const { mutate, isPending, error } = useMutation({ mutationFn: onPress });
   return (
     <>
-      {isError && <InlineError message={t('saveFailed')} />}
+      <SaveError error={error} />
       <Button loading={isPending} onPress={mutate} {...buttonProps} />
     </>
   );

@@ -2,6 +2,7 @@ import { getPhase } from '@caplamp/domain/roleplay';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, Text } from '@/components';
 import { AnswerComposer } from '@/modules/voice';
@@ -20,39 +21,38 @@ export function TurnControls({ session, onHint }: TurnControlsProps) {
   const { content, state } = session.draft;
   const { nodeId } = state.currentTurn;
   const phase = getPhase(content, state);
-
-  if (phase !== 'error_recorded') {
-    return (
-      <AnswerComposer
-        isRetry={phase === 'blocked'}
-        onHint={onHint}
-        onSubmit={session.submitAnswer}
-      />
-    );
-  }
-
   const isPracticing = practiceNodeId === nodeId;
+  const offersPractice = phase === 'error_recorded' && !isPracticing;
+
   return (
     <>
-      {isPracticing ? (
-        <>
-          <Text variant="bodyMedium" color="muted" align="center">
-            {t('safety.practiceInstruction')}
-          </Text>
-          <AnswerComposer onSubmit={session.submitAnswer} />
-        </>
-      ) : (
+      {offersPractice && (
         <Button
           icon={Mic}
           label={t('safety.sayCorrectly')}
           onPress={() => setPracticeNodeId(nodeId)}
         />
       )}
-      <SaveButton
-        variant={isPracticing ? 'text' : 'secondary'}
-        label={t('common:actions.continue')}
-        onPress={() => session.dispatch({ type: 'continue_after_error' })}
-      />
+      {isPracticing && (
+        <Text variant="bodyMedium" color="muted" align="center">
+          {t('safety.practiceInstruction')}
+        </Text>
+      )}
+      {/* The composer stays mounted, because it holds the choice of voice or keyboard. */}
+      <View style={{ display: offersPractice ? 'none' : 'flex' }}>
+        <AnswerComposer
+          isRetry={phase === 'blocked'}
+          onHint={isPracticing ? undefined : onHint}
+          onSubmit={session.submitAnswer}
+        />
+      </View>
+      {phase === 'error_recorded' && (
+        <SaveButton
+          variant={isPracticing ? 'text' : 'secondary'}
+          label={t('common:actions.continue')}
+          onPress={() => session.dispatch({ type: 'continue_after_error' })}
+        />
+      )}
     </>
   );
 }

@@ -52,7 +52,7 @@ export const roleplay = {
     alsoFix: 'Also fix',
     completePhrase: 'Complete this phrase',
     retryCount: 'Retry {{retryNumber}} of {{maxRetryCount}}',
-    noRetriesLeft: 'No retries left: −{{penalty}} points',
+    noRetriesLeft: 'No retries left',
     sayCorrectly: 'Say it correctly',
     practiceInstruction: 'Repeat the model phrase. This is not scored.',
   },

@@ -55,7 +55,7 @@ export const roleplay: Translation<typeof english> = {
     alsoFix: 'Corrige también',
     completePhrase: 'Completa esta frase',
     retryCount: 'Reintento {{retryNumber}} de {{maxRetryCount}}',
-    noRetriesLeft: 'Sin reintentos: −{{penalty}} puntos',
+    noRetriesLeft: 'No quedan reintentos',
     sayCorrectly: 'Decirlo correctamente',
     practiceInstruction: 'Repite la frase modelo. No cuenta para la nota.',
   },

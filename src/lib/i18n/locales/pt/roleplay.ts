@@ -55,7 +55,7 @@ export const roleplay: Translation<typeof english> = {
     alsoFix: 'Corrija também',
     completePhrase: 'Complete esta frase',
     retryCount: 'Nova tentativa {{retryNumber}} de {{maxRetryCount}}',
-    noRetriesLeft: 'Sem tentativas: −{{penalty}} pontos',
+    noRetriesLeft: 'Acabaram as tentativas',
     sayCorrectly: 'Falar corretamente',
     practiceInstruction: 'Repita a frase modelo. Não vale nota.',
   },

@@ -5,13 +5,14 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, InlineError } from '@/components';
+import { Button, ConfirmDialog } from '@/components';
 
 import { useRecordResult, useStoredDraft } from '../../data/use-stored-role-play';
 import type { RolePlayDraft } from '../../logic/role-play-content';
+import { SaveError } from '../SaveError';
 
 export function BriefActions({ scenarioId }: { scenarioId: string }) {
-  const { t } = useTranslation(['roleplay', 'errors']);
+  const { t } = useTranslation('roleplay');
   const [draft, saveDraft] = useStoredDraft(scenarioId);
   const recordResult = useRecordResult();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -48,7 +49,7 @@ export function BriefActions({ scenarioId }: { scenarioId: string }) {
         onConfirm={() => restart.mutate(draft)}
         onDismiss={() => setIsConfirming(false)}
       >
-        {restart.isError && <InlineError message={t('errors:saveFailed')} />}
+        <SaveError error={restart.error} />
       </ConfirmDialog>
     </>
   );

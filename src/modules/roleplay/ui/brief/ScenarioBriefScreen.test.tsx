@@ -2,13 +2,9 @@ import { ISOLATION_ANSWER, LOCKOUT_SCENARIO } from '@caplamp/domain/roleplay/tes
 import { screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '@dev/testing/render-app';
+import { pressControl } from '@dev/testing/user-actions';
 
-import {
-  createCatalogueItems,
-  pressButton,
-  renderRolePlay,
-  sendAnswers,
-} from '../../testing/render-role-play';
+import { createCatalogueItems, renderRolePlay, sendAnswers } from '../../testing/render-role-play';
 
 const BRIEF_URL = '/scenario/lockout';
 
@@ -30,7 +26,7 @@ it.each(['Plant', 'Fitter', 'Work safely', 'Say again.', /Practice only/, /reach
 
 it('starts the role-play', async () => {
   const app = await renderRolePlay({ url: BRIEF_URL });
-  await pressButton('Start role-play');
+  await pressControl('Start role-play');
 
   expect(app.getPathname()).toBe('/roleplay/lockout');
 });
@@ -53,15 +49,15 @@ it.each(['/scenario/unknown', '/roleplay/unknown'])('shows "not found" for %s', 
 
 it('resumes an interrupted session', async () => {
   await renderInterruptedSession();
-  await pressButton('Resume at turn 2 of 2');
+  await pressControl('Resume at turn 2 of 2');
 
   expect(screen.getByText('What is next?')).toBeOnTheScreen();
 });
 
 it('abandons an interrupted session to start again', async () => {
   const app = await renderInterruptedSession();
-  await pressButton('Start again');
-  await pressButton('Yes, start again');
+  await pressControl('Start again');
+  await pressControl('Yes, start again');
   await advanceTimers(5000);
 
   expect(screen.getByText('1 / 2')).toBeOnTheScreen();

@@ -18,8 +18,8 @@ import { getAnswerStatus } from '../../logic/answer-status';
 import type { AnswerItem } from '../../logic/conversation-items';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { ModelPhraseCard } from '../safety/ModelPhraseCard';
-import { AnswerBubble } from './AnswerBubble';
 import { useTranslatedField } from '../use-translated-field';
+import { AnswerBubble } from './AnswerBubble';
 
 const STATUS_BADGES = {
   corrected: { tone: 'success', icon: ShieldCheck },

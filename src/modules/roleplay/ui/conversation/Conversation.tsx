@@ -7,6 +7,7 @@ import { SPACING } from '@/lib/theme';
 import type { RolePlaySession } from '../../data/use-role-play-session';
 import { getCurrentPrompt, listConversationItems } from '../../logic/conversation-items';
 import { SafetyBanner } from '../safety/SafetyBanner';
+import { useTranslatedField } from '../use-translated-field';
 import { AnswerMessage } from './AnswerMessage';
 import { EndingCard } from './EndingCard';
 import { HintNotice } from './HintNotice';
@@ -15,7 +16,6 @@ import { PromptBubble } from './PromptBubble';
 import { SuggestionButton } from './SuggestionButton';
 import { TaskCard } from './TaskCard';
 import { useAnswerFeedback } from './use-answer-feedback';
-import { useTranslatedField } from '../use-translated-field';
 
 interface ConversationProps {
   session: RolePlaySession;

@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconDisc, InlineError, Row, Text } from '@/components';
+import { Card, Column, IconDisc, Row, Text } from '@/components';
+
+import { SaveError } from '../SaveError';
 
 interface SuggestionButtonProps {
   text: string;
@@ -10,7 +12,7 @@ interface SuggestionButtonProps {
 }
 
 export function SuggestionButton({ text, onAccept }: SuggestionButtonProps) {
-  const { t } = useTranslation(['roleplay', 'errors']);
+  const { t } = useTranslation('roleplay');
   const acceptance = useMutation({ mutationFn: onAccept });
 
   return (
@@ -26,7 +28,7 @@ export function SuggestionButton({ text, onAccept }: SuggestionButtonProps) {
           <IconDisc solid icon={SendHorizontal} size={40} />
         </Row>
       </Card>
-      {acceptance.isError && <InlineError message={t('errors:saveFailed')} />}
+      <SaveError error={acceptance.error} />
     </>
   );
 }

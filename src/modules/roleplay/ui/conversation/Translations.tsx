@@ -1,8 +1,8 @@
 import type { UiLanguage } from '@caplamp/domain/common';
 import { StyleSheet } from 'react-native';
 
-import { Column, Text } from '@/components';
-import { useUiLanguage } from '@/lib/i18n';
+import { Column, Strong, Text } from '@/components';
+import { LANGUAGE_NAMES, useUiLanguage } from '@/lib/i18n';
 import { SPACING, useAppTheme } from '@/lib/theme';
 
 const TRANSLATION_LANGUAGES: UiLanguage[] = ['es', 'pt'];
@@ -17,6 +17,7 @@ export function Translations({ getText }: { getText: (language: UiLanguage) => s
     <Column gap="xs" style={[styles.quote, { borderLeftColor: tones.info.graphic }]}>
       {languages.map((language) => (
         <Text key={language} variant="bodyMedium" color="muted" accessibilityLanguage={language}>
+          {languages.length > 1 && <Strong>{LANGUAGE_NAMES[language]}: </Strong>}
           {getText(language)}
         </Text>
       ))}

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, Icon, MAX_CHROME_FONT_SCALE, Row, Text, Touchable } from '@/components';
-import { SPACING, TARGET_SIZES } from '@/lib/theme';
+import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
+import { useIsKeyboardVisible } from '@/modules/voice';
 
 /** Below this window height, an open panel would leave no room for the prompt and the task. */
 const MIN_EXPANDED_WINDOW_HEIGHT = 780;
@@ -20,77 +21,69 @@ interface PanelProps extends PropsWithChildren {
   isCompact: boolean;
 }
 
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
-
 /** A collapsible card that is pinned above the conversation. */
 export function Panel({ icon, title, summary, action, isCompact, children }: PanelProps) {
+  const { colors } = useAppTheme();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasRoom =
     !isCompact && !isKeyboardVisible && height / fontScale >= MIN_EXPANDED_WINDOW_HEIGHT;
+  // The learner's choice is kept for each layout, so an opened panel still closes for a banner.
   const layoutKey = `${isCompact}:${isKeyboardVisible}`;
   const [expansionByLayout, setExpansionByLayout] = useState<Record<string, boolean>>({});
   const isExpanded = expansionByLayout[layoutKey] ?? hasRoom;
 
   return (
-    <Card padded={false} style={styles.card}>
-      <Row>
-        <Touchable
-          aria-expanded={isExpanded}
-          onPress={() => setExpansionByLayout({ ...expansionByLayout, [layoutKey]: !isExpanded })}
-          style={styles.toggle}
-        >
-          <Row gap="sm">
-            <Icon icon={icon} color="success" />
-            <Column flex={1}>
-              <Text
-                variant="titleSmall"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-              >
-                {title}
-              </Text>
-            </Column>
-            {summary ? (
-              <Text
-                variant="bodyMedium"
-                color="muted"
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-              >
-                {summary}
-              </Text>
-            ) : null}
-            <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
-          </Row>
-        </Touchable>
-        {action}
-      </Row>
-      {isExpanded && (
-        <ScrollView
-          tabIndex={0}
-          persistentScrollbar
-          style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
-      )}
-    </Card>
+    <Column style={[styles.frame, { borderBottomColor: colors.outlineVariant }]}>
+      <Card padded={false}>
+        <Row>
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setExpansionByLayout({ ...expansionByLayout, [layoutKey]: !isExpanded })}
+            style={styles.toggle}
+          >
+            <Row gap="sm">
+              <Icon icon={icon} color="success" />
+              <Column flex={1}>
+                <Text
+                  variant="titleSmall"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                >
+                  {title}
+                </Text>
+              </Column>
+              {summary ? (
+                <Text
+                  variant="bodyMedium"
+                  color="muted"
+                  maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                >
+                  {summary}
+                </Text>
+              ) : null}
+              <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+            </Row>
+          </Touchable>
+          {action}
+        </Row>
+        {isExpanded && (
+          <ScrollView
+            tabIndex={0}
+            persistentScrollbar
+            style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </Card>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.lg, marginTop: SPACING.md, zIndex: 1 },
+  frame: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderBottomWidth: 1 },
   toggle: {
     flex: 1,
     minHeight: TARGET_SIZES.minimum,

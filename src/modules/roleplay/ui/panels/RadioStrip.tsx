@@ -12,7 +12,6 @@ import {
   Column,
   Icon,
   IconDisc,
-  InlineError,
   MAX_CHROME_FONT_SCALE,
   Row,
   SwitchRow,
@@ -22,6 +21,7 @@ import {
 import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
 import { useRadioPreferences } from '../../data/use-radio-preferences';
+import { SaveError } from '../SaveError';
 
 const OPTIONS = [
   { name: 'squelch', icon: Radio },
@@ -30,7 +30,7 @@ const OPTIONS = [
 ] as const;
 
 export function RadioStrip({ channel, callSign }: { channel: string; callSign: string }) {
-  const { t } = useTranslation(['roleplay', 'errors']);
+  const { t } = useTranslation('roleplay');
   const { colors } = useAppTheme();
   const { preferences, update } = useRadioPreferences();
   const [showsOptions, setShowsOptions] = useState(false);
@@ -84,7 +84,7 @@ export function RadioStrip({ channel, callSign }: { channel: string; callSign: s
             />
           ))}
         </Column>
-        {update.isError && <InlineError message={t('errors:saveFailed')} />}
+        <SaveError error={update.error} />
       </BottomSheet>
     </>
   );

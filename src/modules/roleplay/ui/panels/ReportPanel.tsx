@@ -12,8 +12,8 @@ import { RADII, SPACING } from '@/lib/theme';
 import { PlaybackAction } from '@/modules/voice';
 
 import type { ReportField, RolePlayDraft } from '../../logic/role-play-content';
-import { Panel } from './Panel';
 import { useTranslatedField } from '../use-translated-field';
+import { Panel } from './Panel';
 
 interface ReportPanelProps {
   draft: RolePlayDraft;

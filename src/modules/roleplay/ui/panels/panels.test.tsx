@@ -2,14 +2,15 @@ import { ISOLATION_ANSWER } from '@caplamp/domain/roleplay/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '@dev/testing/render-app';
+import { pressControl } from '@dev/testing/user-actions';
 
-import { pressButton, renderRolePlay, sendAnswers } from '../../testing/render-role-play';
+import { renderRolePlay, sendAnswers } from '../../testing/render-role-play';
 
 const RADIO_PROMPT = 'Truck 14, hold at bench 50, over.';
 
 async function renderWithRadioOption(name, isOn) {
   const app = await renderRolePlay({ url: '/roleplay/radio' });
-  await pressButton(/Radio options/);
+  await pressControl(/Radio options/);
   fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
   await advanceTimers();
   await app.restart('/roleplay/radio');
@@ -36,7 +37,7 @@ describe('radio', () => {
     await renderWithRadioOption('Listen only', true);
     expect(screen.queryByText(RADIO_PROMPT)).toBeNull();
 
-    await pressButton('Show text');
+    await pressControl('Show text');
     expect(screen.getByText(RADIO_PROMPT)).toBeOnTheScreen();
   });
 
@@ -54,7 +55,7 @@ describe('incident report', () => {
   it("fills in from the learner's words", async () => {
     await renderRolePlay({ url: '/roleplay/incident' });
     await sendAnswers('Pedro cut his hand');
-    await pressButton(/Your report/);
+    await pressControl(/Your report/);
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
     expect(screen.getByText('cut his hand')).toBeOnTheScreen();
@@ -70,7 +71,7 @@ describe('incident report', () => {
 
   it("shows the scene's facts", async () => {
     await renderRolePlay({ url: '/roleplay/incident' });
-    await pressButton('Scene');
+    await pressControl('Scene');
 
     expect(screen.getByText('Fact of what')).toBeOnTheScreen();
   });
@@ -78,7 +79,7 @@ describe('incident report', () => {
 
 it('updates the board with the branch taken', async () => {
   await renderRolePlay();
-  await pressButton(/Plant board/);
+  await pressControl(/Plant board/);
   expect(screen.getByText('Waiting')).toBeOnTheScreen();
 
   await sendAnswers(ISOLATION_ANSWER);

@@ -1,5 +1,4 @@
 import { MAX_RETRY_COUNT } from '@caplamp/domain/roleplay';
-import { SAFETY_ERROR_PENALTY } from '@caplamp/domain/scoring';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +24,7 @@ export function RetryCounter({ retryNumber }: { retryNumber: number }) {
       </Row>
       <Text variant="labelMedium" color="danger">
         {retryNumber > MAX_RETRY_COUNT
-          ? t('safety.noRetriesLeft', { penalty: SAFETY_ERROR_PENALTY })
+          ? t('safety.noRetriesLeft')
           : t('safety.retryCount', { retryNumber, maxRetryCount: MAX_RETRY_COUNT })}
       </Text>
     </Row>

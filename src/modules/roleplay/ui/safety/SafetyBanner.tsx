@@ -20,10 +20,10 @@ import { DURATIONS_MS, SPACING, useAppTheme } from '@/lib/theme';
 import type { AnswerItem } from '../../logic/conversation-items';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { getViolationMessage } from '../../logic/violation-message';
+import { useTranslatedField } from '../use-translated-field';
 import { ModelPhraseCard } from './ModelPhraseCard';
 import { RetryCounter } from './RetryCounter';
 import { RetryHint } from './RetryHint';
-import { useTranslatedField } from '../use-translated-field';
 
 interface SafetyBannerProps {
   content: RolePlayContent;
