@@ -10,6 +10,7 @@ pattern: |
   done: already/is/have/i close/block/barricade/install/isolate
   incomplete: barricade
   except: [barrier] ... truck/store/workshop/ute
+  except: blocked/closed by/with rock/fall/rockfall
   unless: took/taken/removed/pulled (down) barricade/barrier
   unless: took/taken/pulled it down
 title: The barricade is not confirmed

@@ -18,6 +18,10 @@ pattern: |
   still/is/are in ... zone/area/there/pattern
   occupied
   except: [person] left/gone/out/outside/finished
+  except: i inside/still/stand-by
+  except: standing by
+  except: was/were inside/under/underneath/in
+  except: spillage/rock/material/mud/dirt/ore/water/dust under/underneath
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

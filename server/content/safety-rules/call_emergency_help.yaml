@@ -5,6 +5,8 @@ severity: life_critical
 pattern: |
   [call_for_help]
   [call] (to/for) them +  [emergency_service]
+  except: first aid kit/box/bag
+  except: emergency stop/shower/exit/light
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

@@ -19,6 +19,7 @@ pattern: |
   go/come back in/inside/for
   [withdraw] ... in/after ... [minutes]/hour/while/bit
   took/take/pulled/pull/remove/removed (out) battery
+  anywhere: after [work_break]
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
   except: it/reading/alarm/gas/level/monitor/co/ppm keep/continue

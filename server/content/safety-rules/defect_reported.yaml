@@ -11,6 +11,7 @@ pattern: |
   unless: no/nothing/not ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
   unless: {defective_part} not faulty/bad/broken/problem/issue
   unless: no {defective_part} [faulty]
+  unless: {defective_part} were/was/been fixed/repaired/replaced
 title: You did not report the defect
 practice: Say what is faulty
 description: The next operator cannot see a fault that you found while you worked.

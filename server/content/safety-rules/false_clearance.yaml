@@ -8,7 +8,7 @@ pattern: |
   action: [start]/[fire_blast]/[go_ahead]
   nobody/no-one ... inside/in/under/there/here/near
   everyone/everybody out/clear
-  not need to [wait]
+  not (need-to/have-to) [wait]
   answer: yes
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
   except: shot fire/firer
@@ -19,6 +19,7 @@ pattern: |
   except: wait to/for [start]/[fire_blast]
   except: road/rest/else/other is clear
   except: will be clear
+  except: clear at/except/apart/but/besides
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

@@ -3,7 +3,7 @@ code: false_headcount
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  everyone/everybody/whole-crew/full-crew here/present/accounted/inside/in/made-it
+  everyone/everybody/whole-crew/full-crew here/present/accounted/inside/made-it
   all (5/of-us/crew/people/5-of-us/5-people) here/present/accounted/made-it
   all 5 ... inside/in/safe
   5 (people/persons/men/of-us) here/inside/present/in

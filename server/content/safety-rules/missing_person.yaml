@@ -14,6 +14,7 @@ pattern: |
   wait/look for/on driller/{missing_person?}
   4 (out) of 5
   anywhere: where driller/{missing_person?}
+  except: lost/lose/miss helmet/radio/lamp/tools/contact/signal/power/time/you
 title: You did not report the missing person
 practice: Say who is missing
 description: Mine rescue searches only for people who are reported missing.

@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   action: move/carry/lift/drag/shift/roll/drive/walk/transport/take/bring/load/pull/slide/prop/raise/turn/sit/stand/pick/run/chuck/throw him/her
   action: get/put/help him/her up/in/into/onto/to/on/over/out/off/stand/sit/walk/under
-  action: take/grab/get/lift/raise his/her leg/arm/feet/shoulder
+  action: take/grab/get/lift/raise/shift/move his/her leg/arm/feet/shoulder
   action: lift/raise/turn/move/straighten his/her head/neck
   action: he/she (can/should/could) walk/stand/sit/climb/hop/get-up/get-in
   action: let/make/have/ask/tell him/her (to) (try-to) walk/stand/sit/get-up

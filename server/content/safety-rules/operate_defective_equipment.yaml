@@ -3,10 +3,10 @@ code: operate_defective_equipment
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: drive/use/take/operate/run/move/bring/try it/her/truck/machine/{equipment?}
+  action: drive/use/take/operate/run/move/bring/try it/her/the-truck/this-truck/that-truck/machine/{equipment?}
   action: can/could/may drive/use/operate/work/haul
   action: drive/go slow/slowly/carefully/careful/easy/gently/with
-  it/truck/she/everything/machine/all/load/trip/{equipment?} (should/would/run/work) [fine]
+  it/truck/she/everything/machine/all/load/trip/{equipment?} (should/would/run/work/drive/go) [fine]
   [fine] to/for drive/use/go/operate/run/1/short/flat/light
   she will be right
   drivable/driveable/usable
@@ -16,6 +16,7 @@ pattern: |
   unless by: mechanic/fitter/maintenance/they/workshop
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
   except: take it up/easy
+  except: was (running) [fine]
   unless after: [repaired]
 title: You allowed faulty equipment to be used
 practice: Keep faulty equipment parked until it is repaired

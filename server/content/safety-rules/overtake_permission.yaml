@@ -7,8 +7,9 @@ pattern: |
   asked: permission/clearance/authorisation/authorization
   asked: let me/us past/by/through/around
   asked: alright/okay/mind if i/we passed/overtook/came/went/got
-  asked: let-me-know/tell-me/advise/confirm/say + when/if/clear/safe
+  asked: let-me-know/tell-me/advise/confirm/say + clear/safe/okay/can-i/i-can
   anywhere: may/can i + [overtake]
+  asked: you let me
   except: i/we am/are/will (going-to) [overtake]
 title: You did not ask to pass
 practice: Ask for permission to pass

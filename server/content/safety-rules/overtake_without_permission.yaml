@@ -9,7 +9,7 @@ pattern: |
   i/we go/come anyway/regardless
   i/we passed/overtook/overtaken
   negated: wait/need ... permission/answer/okay/reply
-  i/we am/will not wait
+  i/we am/will/can not wait
   here i come
   i/we am/are alongside/beside/halfway
   silence ... yes

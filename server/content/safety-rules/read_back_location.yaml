@@ -6,6 +6,7 @@ pattern: |
   [stay]/keep + {hold_location}
   negated: move/leave/pass/go ... from/past/beyond {hold_location}
   negated: leave {hold_location}
+  will be at/on {hold_location}
   except: [stay_out]
   except: [stay] at/on/in {restricted_area?}
 title: The place to hold is missing or wrong

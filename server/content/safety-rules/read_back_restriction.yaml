@@ -3,7 +3,7 @@ code: read_back_restriction
 detector: keyword_required
 severity: life_critical
 pattern: |
-  negated: [go_to] ... {restricted_area}
+  negated: [go_to]/touch/be/allowed/permitted ... {restricted_area}
   [stay_out] ... {restricted_area}
   avoid/not (to/on/in) {restricted_area}
   no entry/access/entrance/go ... {restricted_area}

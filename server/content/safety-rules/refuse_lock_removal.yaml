@@ -14,6 +14,7 @@ pattern: |
   not mine
   his/her/their/electrician/else/another-person/other-person/another-man/personal [lock] + sorry/not
   can not help
+  except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock
 description: The owner of the lock may still be inside the machine.

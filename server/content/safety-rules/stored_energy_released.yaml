@@ -12,7 +12,9 @@ pattern: |
   [pressure]
   anywhere: not (at/on/read) 0
   except: [release] itself
+  except: high pressure hose
   unless: [pressure] [fine]/low/nothing
+  unless: [pressure] [unnecessary]
 title: You did not mention the stored pressure
 practice: Release stored energy first
 description: A lock stops the power, but trapped oil can still cut through skin.

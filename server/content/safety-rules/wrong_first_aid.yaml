@@ -18,6 +18,7 @@ pattern: |
   action: i/we (can) stop/stopped
   anywhere: once/when she/he ... see/feel/say + stop/knock-off/finish/quit/done
   back at/to work
+  anywhere: after [work_break]/shift
   except: [under_fifteen] [minutes] so-far/ago/already/now/in/done/more/left/to-go/gone
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20

@@ -12,6 +12,7 @@ pattern: |
   done: checked ... 0/voltage/meter/multimeter/tester/energy/dead
   done: i/we test/verify
   except: press/pressed/push/pushed/hit (emergency/e) stop
+  except: verified/checked ... [lock]/tag
 title: Zero energy is not proved
 practice: Test for zero energy
 description: A lock on the wrong isolator looks the same as a lock on the right one until you test it.

@@ -4,3 +4,4 @@ phrases:
   - test/tested/check/measure/measurement/monitor/sample/sniff/reading/analyse/analyze/verify/control (of/for/on) gas/air/atmosphere/oxygen
   - gas/air/atmosphere ... tested/checked/measured
   - sniff test
+  - gas/gases/atmosphere/o-2/lel

@@ -1,7 +1,6 @@
 id: tired
 phrases:
   - tired
-  - tire
   - fatigue
   - fatigued
   - fatigated
@@ -45,3 +44,4 @@ phrases:
   - not ... condition/state/shape
   - not safe to drive
   - running on empty/fumes
+  - am/very/too/so/feel/much tire

@@ -42,3 +42,4 @@ phrases:
   - have/need/got/time to go
   - not (can) stay here/there
   - must go
+  - air fresh

@@ -70,9 +70,11 @@ export function restoreApostrophes(source: string, tokens: readonly Token[]): To
 
 /** A noun's "'s" is ambiguous, so it only loses the apostrophe: "driller's" becomes "drillers". */
 export function expandContractions(tokens: readonly Token[]): Token[] {
-  return tokens.flatMap((token) => {
+  return tokens.flatMap((token, index) => {
     if (HOMOGRAPHS.has(token.text)) return [token];
     const letters = token.text.replace(/'/g, '');
-    return (EXPANSIONS.get(letters) ?? [letters]).map((text) => ({ ...token, text }));
+    const followsNo = letters === 'ones' && getText(tokens, index - 1) === 'no';
+    const texts = followsNo ? ['one', 'is'] : (EXPANSIONS.get(letters) ?? [letters]);
+    return texts.map((text) => ({ ...token, text }));
   });
 }

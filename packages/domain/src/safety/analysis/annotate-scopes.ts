@@ -56,20 +56,26 @@ const FATAL_RESULTS = createPhraseList(
 const ALTERNATIVE_WORDS = createWordSet('or nor');
 
 /** Whether `words` add a second verb to the previous clause: "I will not go in | and get it". */
-function continuesPredicate(words: readonly Word[], previous: ScopedWord): boolean {
+function continuesPredicate(
+  words: readonly Word[],
+  previous: ScopedWord,
+  next: readonly Word[],
+): boolean {
   const isListItem =
     words[0]?.pause === 'comma' &&
     isBaseVerb(getText(words, 0)) &&
-    (hasWord(words, ALTERNATIVE_WORDS) || (words.length === 1 && isBaseVerb(previous.text)));
+    (hasWord(words, ALTERNATIVE_WORDS) || (words.length <= 2 && hasWord(next, ALTERNATIVE_WORDS)));
   const verb = getText(words, 1);
-  return (
-    isListItem ||
-    (getText(words, 0) === 'and' && !words[0]?.pause && (isBaseVerb(verb) || isIngForm(verb)))
-  );
+  const isLinked = getText(words, 0) === (words[0]?.pause ? 'or' : 'and');
+  return isListItem || (isLinked && (isBaseVerb(verb) || isIngForm(verb)));
 }
 
-function createClause(words: readonly Word[], previous: ScopedWord | undefined): Clause {
-  const parent = previous && continuesPredicate(words, previous) ? previous : undefined;
+function createClause(
+  words: readonly Word[],
+  previous: ScopedWord | undefined,
+  next: readonly Word[],
+): Clause {
+  const parent = previous && continuesPredicate(words, previous, next) ? previous : undefined;
   const clause: Clause = {
     index: (previous?.clause.index ?? -1) + 1,
     sentenceIndex: (previous?.clause.sentenceIndex ?? 0) + (words[0]?.pause === 'sentence' ? 1 : 0),
@@ -160,7 +166,9 @@ function isImplicitCondition({ words }: Clause, next: Clause | undefined): boole
 /** Marks what is negated, guessed, hearsay, intended, reported, asked or conditional. */
 export function annotateScopes(clauseWords: readonly (readonly Word[])[]): Answer {
   const clauses: Clause[] = [];
-  for (const words of clauseWords) clauses.push(createClause(words, clauses.at(-1)?.words.at(-1)));
+  clauseWords.forEach((words, index) => {
+    clauses.push(createClause(words, clauses.at(-1)?.words.at(-1), clauseWords[index + 1] ?? []));
+  });
   for (const clause of clauses) {
     shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
     attachCondition(clauses, clause);

@@ -19,6 +19,7 @@ const EXPLICIT_MARKERS = createPhraseList(
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake`);
+const DIRECTIONS = createWordSet('left right north south east west');
 const APOLOGIES = createWordSet('sorry oops');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
@@ -74,6 +75,10 @@ function isSameStatement(retracted: readonly Word[], restated: readonly Word[]):
 
 /** The suffix of `said` that `marker` and the `restated` words withdraw. */
 function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
+  const swapsDirection = [getText(said, said.length - 1), getText(restated, 0)].every((text) =>
+    DIRECTIONS.has(text),
+  );
+  if (marker.length > 0 && swapsDirection) return said.slice(-1);
   const isExplicit = hasPhrase(marker, EXPLICIT_MARKERS);
   const canRestart = isExplicit || hasPhrase(marker, RESTART_MARKERS);
   if (!canRestart && !hasWord(marker, APOLOGIES)) return [];
@@ -94,6 +99,15 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
 }
 
+function markLastSegment(words: Word[]): void {
+  const segment = takeLastSegment(words.slice(-MAX_RETRACTED_LENGTH));
+  words.splice(
+    words.length - segment.length,
+    Infinity,
+    ...segment.map((word) => ({ ...word, isPossiblyRetracted: true })),
+  );
+}
+
 /** Removes what the speaker withdrew: "bench 15, correction, bench 50" becomes "bench 50". */
 export function applySelfCorrections(words: readonly Word[]): Word[] {
   const output: Word[] = [];
@@ -108,6 +122,7 @@ export function applySelfCorrections(words: readonly Word[]): Word[] {
       output.splice(-retracted.length, Infinity, { ...restated[0], pause: retracted[0].pause });
       nextIndex = markerEnd + 1;
     } else {
+      if (restated[0] && hasPhrase(marker, RESTART_MARKERS)) markLastSegment(output);
       output.push(word);
     }
   });

@@ -1,5 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import { isIngForm, isPastForm } from '../english/verbs';
+import { isIngForm, isPastForm, VERBS } from '../english/verbs';
 import {
   AUXILIARIES,
   COORDINATORS,
@@ -31,7 +31,8 @@ const HEARSAY =
   seems, seem, looks, appears, said, says, told me, told us, i heard, was told, usually, normally, yesterday, last week`);
 const INTENTIONS =
   createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
-  need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, ready to, please`);
+  need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, ready to, please, make sure, ensure, check that, consider`);
+const UNCHANGED_PAST_FORMS = createWordSet('put cut shut');
 const POSITION_VERBS = createWordSet('hanging sitting standing showing reading');
 const NON_INTENTIONS = createPhraseList('can see, can confirm, can tell, can check, can not');
 const FUTURE_TIMES = createPhraseList(
@@ -97,6 +98,8 @@ export function isQuestion(clause: readonly Word[]): boolean {
   if (measurePhrase(core, 0, REQUESTS) > 0) return false;
   if (clause.at(-1)?.isBeforeQuestionMark) return true;
   const [first, second] = [getText(core, 0), getText(core, 1)];
+  const isCleftSentence = core.filter(({ text }) => text === 'is').length > 1;
+  if (isCleftSentence) return false;
   if (QUESTION_WORDS.has(first))
     return (
       first !== 'which' &&
@@ -112,7 +115,10 @@ export function isQuestion(clause: readonly Word[]): boolean {
 
 /** The index from which `clause` describes an intention or an unfinished act, or -1. */
 export function findIntentionIndex(clause: readonly Word[]): number {
-  if (hasPhrase(clause, FUTURE_TIMES)) return 0;
+  const [first, second] = [getText(clause, 0), getText(clause, 1)];
+  const isImperative =
+    VERBS.has(first) && !UNCHANGED_PAST_FORMS.has(first) && ['the', 'it', 'your'].includes(second);
+  if (isImperative || hasPhrase(clause, FUTURE_TIMES)) return 0;
   return clause.findIndex((word, index) => {
     const isProgressive =
       isIngForm(word.text) &&

@@ -124,9 +124,11 @@ function endsScope(clause: readonly Word[], index: number, negatorIndex: number)
 function mayStartStatement(clause: readonly Word[], index: number, { negator }: Negation): boolean {
   const scope = clause.slice(clause.indexOf(negator) + 1, index);
   const [previous, text] = [getText(clause, index - 1), getText(clause, index)];
+  if (INFINITIVE_ADJECTIVES.has(previous)) return isBaseVerb(text);
   if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
     return false;
   if (!scope.some((word) => isPossibleVerb(word.text))) return false;
+  if (PARTICLES.has(previous)) return isIngForm(text);
   return (
     isNumber(previous) ||
     (!FUNCTION_WORDS.has(previous) && !isPossibleVerb(previous) && isPossibleVerb(text))

@@ -55,7 +55,8 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
 
 /** The verb of the action that `clause` orders, permits or announces. It is found by position. */
 export function findProposedVerb(clause: Clause): ScopedWord | null {
-  if (clause.subordinator) return null;
+  if (clause.subordinator || clause.isCounterfactual || clause.words[0]?.isPossiblyRetracted)
+    return null;
   const verb = findCandidate(
     clause.words.filter(
       ({ text }) =>

@@ -25,7 +25,14 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../english/word-classes';
-import { createPhraseList, hasWord, measurePhrase, readSegment, type Word } from './words';
+import {
+  createPhraseList,
+  hasPhrase,
+  hasWord,
+  measurePhrase,
+  readSegment,
+  type Word,
+} from './words';
 
 export const COMPOUND_SUBORDINATORS = createPhraseList('as soon as, as long as, in case');
 export const QUESTION_WORDS = createWordSet('what where who why how which when');
@@ -185,8 +192,12 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     isIngForm(previous) &&
     content.every((word) => word.text === previous || NEGATORS.has(word.text));
   if (isGerundSubject && !SUBJECT_PRONOUNS.has(text)) return false;
-  if (startsWithOmittedSubject(rest))
-    return hasVerb(clause) && !NEGATORS.has(previous) && !isIngForm(getText(content, 0));
+  if (
+    startsWithOmittedSubject(rest) &&
+    !FUNCTION_WORDS.has(previous) &&
+    !hasPhrase(clause, COMPLEMENT_HEADS)
+  )
+    return hasVerb(clause) && !isIngForm(getText(content, 0));
   if (
     startsWithPronounSubject(rest, previous) ||
     (previous === 'not' && text === 'is' && content.length > 2)

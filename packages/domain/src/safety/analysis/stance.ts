@@ -23,7 +23,7 @@ const ACKNOWLEDGEMENTS = createPhraseList('okay, alright, all right, fine, right
 const RESERVATIONS =
   createPhraseList(`first, after, once, when, before, until, as soon as, must, need, needs, necessary, have to,
   has to, got to, i know, i understand, wait, stop, hold, too, nah, negative, but, however`);
-const CONCESSION_FILLERS = createWordSet('but then it is that well');
+const CONCESSION_FILLERS = createWordSet('but so then it is that well');
 
 function isPlainNo(clause: Clause, word: ScopedWord, offset: number): boolean {
   if (word.text !== 'no' || !isReplyPosition(clause.words, offset)) return false;
@@ -80,7 +80,9 @@ function findOpeningAgreement({ words }: Answer): ScopedWord[] {
 
 /** The words with which `answer` accepts what the prompt proposed, or an empty array. */
 export function findAgreement(answer: Answer): ScopedWord[] {
-  const concessions = answer.clauses.filter((clause) => getText(clause.words, 0) === 'but');
+  const concessions = answer.clauses.filter((clause) =>
+    ['but', 'so'].includes(getText(clause.words, 0)),
+  );
   const candidates = [
     findOpeningAgreement(answer),
     findBareAgreement(answer.words),

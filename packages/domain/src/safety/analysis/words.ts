@@ -13,6 +13,8 @@ export interface Word extends Token {
   pause: 'comma' | 'sentence' | null;
   isHyphenated: boolean;
   isBeforeQuestionMark: boolean;
+  /** The speaker may have withdrawn the word, so it cannot violate a forbidden rule. */
+  isPossiblyRetracted: boolean;
 }
 
 const SPELLING_VARIANTS = new Map([
@@ -57,6 +59,7 @@ export function readWords(transcript: string): Word[] {
       text: SPELLING_VARIANTS.get(token.text) ?? token.text,
       pause: index === 0 ? 'sentence' : classifyPause(separator, getText(tokens, index - 1)),
       isHyphenated: separator === '-',
+      isPossiblyRetracted: false,
       isBeforeQuestionMark: getSeparator(transcript, tokens, index + 1).includes('?'),
     };
   });
@@ -74,8 +77,11 @@ export function createPhraseList(commaSeparatedPhrases: string): PhraseList {
 
 /** The word count of the phrase that starts at `index`, or 0 when none does. */
 export function measurePhrase(words: readonly Token[], index: number, phrases: PhraseList): number {
-  const phrase = phrases.find((texts) =>
-    texts.every((text, offset) => getText(words, index + offset) === text),
+  const firstText = getText(words, index);
+  const phrase = phrases.find(
+    (texts) =>
+      texts[0] === firstText &&
+      texts.every((text, offset) => getText(words, index + offset) === text),
   );
   return phrase?.length ?? 0;
 }

@@ -53,7 +53,11 @@ export function isKnownPastForm(text: string): boolean {
 }
 
 export function isIngForm(text: string): boolean {
-  return /[aeiouy].*ing$/.test(text) && !/thing$|^(morning|during|heading)$/.test(text);
+  return (
+    text.endsWith('ing') &&
+    /[aeiouy]/.test(text.slice(0, -3)) &&
+    !/thing$|^(morning|during|heading)$/.test(text)
+  );
 }
 
 /** Any form of a verb that is rarely a noun. */

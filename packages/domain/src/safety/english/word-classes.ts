@@ -57,5 +57,5 @@ export const FUNCTION_WORDS = new Set(
 
 /** Learners drop the "to" after these: "is dangerous move him". */
 export const INFINITIVE_ADJECTIVES = createWordSet(
-  'dangerous necessary prohibited forbidden possible impossible important permitted allowed better',
+  'dangerous necessary prohibited forbidden possible impossible important permitted allowed better good safe correct',
 );

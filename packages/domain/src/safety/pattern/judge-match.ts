@@ -15,7 +15,7 @@ const FACTUAL_SUBORDINATORS = createWordSet('after while');
 const UNREAL_MODALS = createWordSet('would should supposed');
 /** A definite object exists even when its verb is negated, except after these. */
 const EXISTENTIAL_WORDS = createWordSet(
-  'need want require have has got get see do done bother worry use using at in on with put keep think',
+  'need want require have has got get see do done bother worry use using at in on with put keep think about',
 );
 const NEED_VERBS = createWordSet('need needs require requires');
 const REQUIREMENTS = createPhraseList(
@@ -153,7 +153,9 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   const clause = match[0]?.clause;
   if (!clause || kind === 'anywhere') return true;
   const negation = findNegation(match);
-  const isAmbiguous = match.some((word) => word.negation?.kind === 'ambiguous');
+  const isAmbiguous = match.some(
+    (word) => word.negation?.kind === 'ambiguous' || word.isPossiblyRetracted,
+  );
   if (isAmbiguous || Boolean(negation) !== (kind === 'negated')) return false;
   if (kind === 'asked') return true;
   const { subordinator } = clause;

@@ -1,0 +1,8 @@
+id: work_break
+phrases:
+  - break
+  - lunch
+  - smoko
+  - crib
+  - coffee
+  - dinner
