@@ -11,6 +11,11 @@ export interface TestResponse<Body> {
   body: Body;
 }
 
+function serializeBody(body: unknown) {
+  if (body instanceof Uint8Array) return new Uint8Array(body);
+  return typeof body === 'string' ? body : JSON.stringify(body);
+}
+
 export async function sendRequest<Body>(
   method: string,
   url: string,
@@ -23,7 +28,7 @@ export async function sendRequest<Body>(
       ...(body !== undefined && { 'Content-Type': 'application/json' }),
       ...headers,
     },
-    body: body instanceof Uint8Array || typeof body === 'string' ? body : JSON.stringify(body),
+    body: serializeBody(body),
   });
   const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
   return {
