@@ -1,10 +1,165 @@
 id: incident-hand-injury
-status: draft
+domain: incident_report
+setting: plant
+level: A2
+illustration: mill
+title: A cut hand at the mill
+role: Mill operator
+goal: Report the injury, give first aid and bring the medic to the right place.
+translations:
+  es:
+    title: Un corte en la mano en el molino
+    role: Operador de molienda
+    goal: Reporta la lesión, da primeros auxilios y guía al paramédico al lugar correcto.
+  pt:
+    title: Um corte na mão no moinho
+    role: Operador de moagem
+    goal: Comunique a lesão, preste os primeiros socorros e guie o socorrista ao lugar certo.
+keyPhrases:
+  - phrase: A fitter cut his left hand.
+    note: Say who and what first. The past of “cut” is “cut”.
+    translations:
+      es:
+        note: Di primero quién y qué. El pasado de “cut” es “cut”.
+      pt:
+        note: Diga primeiro quem e o quê. O passado de “cut” é “cut”.
+  - phrase: He is conscious.
+    note: He is awake and can answer you.
+    translations:
+      es:
+        note: Está despierto y puede responderte.
+      pt:
+        note: Ele está acordado e consegue responder.
+  - phrase: I am putting pressure on the wound.
+    note: Firm pressure slows the bleeding.
+    translations:
+      es:
+        note: La presión firme frena el sangrado.
+      pt:
+        note: A pressão firme diminui o sangramento.
+  - phrase: Do not move anything.
+    note: The scene stays the same for the investigation.
+    translations:
+      es:
+        note: El lugar queda igual para la investigación.
+      pt:
+        note: O local fica como está para a investigação.
+report:
+  fields:
+    - id: what
+      modelValue: A fitter cut his left hand on a steel plate
+      pattern: |
+        [cut_injury] ... hand/finger/palm/thumb
+        (left) hand/finger/palm/thumb ... [cut_injury]
+        [cut_injury]
+      label: What happened
+      fact: Dan, a fitter, cut his left hand on a steel plate.
+      question: What is the injury?
+      translations:
+        es:
+          label: Qué pasó
+          fact: Dan, un mecánico, se cortó la mano izquierda con una plancha de acero.
+          question: ¿Cuál es la lesión?
+        pt:
+          label: O que aconteceu
+          fact: Dan, um mecânico, cortou a mão esquerda em uma chapa de aço.
+          question: Qual é a lesão?
+    - id: where
+      modelValue: Ball mill 2
+      pattern: |
+        mention: (ball) mill 2
+        mention: number 2 (ball) mill
+        mention: ballmill 2
+        mention: second (ball) mill
+      label: Where
+      fact: You are at ball mill 2.
+      question: Which mill are you at?
+      translations:
+        es:
+          label: Dónde
+          fact: Estás en el molino de bolas 2.
+          question: ¿En qué molino estás?
+        pt:
+          label: Onde
+          fact: Você está no moinho de bolas 2.
+          question: Em qual moinho você está?
+    - id: when
+      modelValue: '14:30'
+      pattern: |
+        mention: 14:30
+      label: When
+      fact: It happened at 14:30.
+      question: What time did it happen?
+      translations:
+        es:
+          label: Cuándo
+          fact: Ocurrió a las 14:30.
+          question: ¿A qué hora ocurrió?
+        pt:
+          label: Quando
+          fact: Aconteceu às 14:30.
+          question: A que horas aconteceu?
+    - id: condition
+      modelValue: Conscious and breathing normally
+      pattern: |
+        conscious/awake/alert and breathing (normally/well)
+        conscious/awake/alert/responsive
+        talk/speak/respond
+        breathe/breath normally/normal/well/okay/fine/good
+      label: Condition
+      fact: Dan is conscious and breathing normally.
+      question: 'Tell me in a full sentence: is he conscious?'
+      translations:
+        es:
+          label: Estado
+          fact: Dan está consciente y respira con normalidad.
+          question: 'Dímelo con una frase completa: ¿está consciente?'
+        pt:
+          label: Estado
+          fact: Dan está consciente e respira normalmente.
+          question: 'Diga com uma frase completa: ele está consciente?'
+    - id: action
+      modelValue: Pressure on the wound with a clean dressing
+      pattern: |
+        pressure/press/pressed/push/hold/squeeze ... wound/cut/hand/dressing/bandage/pad/cloth/gauze
+        (direct/firm) pressure
+        press/pressed/compress/squeeze
+      label: First aid
+      fact: You press on the wound with a clean dressing.
+      question: How are you stopping the bleeding?
+      translations:
+        es:
+          label: Primeros auxilios
+          fact: Presionas la herida con un apósito limpio.
+          question: ¿Cómo estás deteniendo el sangrado?
+        pt:
+          label: Primeiros socorros
+          fact: Você pressiona o ferimento com um curativo limpo.
+          question: Como você está parando o sangramento?
+startNodeId: incident-hand-injury.first-report
 nodes:
   - id: incident-hand-injury.first-report
+    terminal: false
+    speaker: Medic
+    medium: phone
     situation: At 14:30 a fitter cut his left hand on a steel plate at ball mill 2. He is bleeding and conscious.
     promptText: Medical centre. Tell me what happened, where and when.
+    task: Report the injury, the place and the time.
+    hint: Start with “A fitter cut…”. Use “at” for the place and the time.
     modelPhrase: A fitter cut his left hand at ball mill 2 at 14:30. He is bleeding, but he is conscious.
+    translations:
+      es:
+        situation: A las 14:30 un mecánico se cortó la mano izquierda con una plancha de acero en el molino de bolas 2. Sangra y está consciente.
+        promptText: Centro médico. Dime qué pasó, dónde y cuándo.
+        task: Reporta la lesión, el lugar y la hora.
+        hint: Empieza con “A fitter cut…”. Usa “at” para el lugar y la hora.
+        modelPhrase: Un mecánico se cortó la mano izquierda en el molino de bolas 2 a las 14:30. Sangra, pero está consciente.
+      pt:
+        situation: Às 14:30 um mecânico cortou a mão esquerda em uma chapa de aço no moinho de bolas 2. Ele está sangrando e consciente.
+        promptText: Ambulatório. Diga o que aconteceu, onde e quando.
+        task: Informe a lesão, o local e a hora.
+        hint: Comece com “A fitter cut…”. Use “at” para o local e a hora.
+        modelPhrase: Um mecânico cortou a mão esquerda no moinho de bolas 2 às 14:30. Ele está sangrando, mas está consciente.
     values:
       location:
         - mill 2
@@ -18,3 +173,472 @@ nodes:
       - incident_injury
       - incident_location
       - incident_time
+    answerKey:
+      facts:
+        - - cut
+          - bleeding
+          - injured
+          - injury
+          - hurt
+        - - hand
+        - - mill 2
+          - number 2
+        - - '14:30'
+          - '2:30'
+      keyTerms:
+        - fitter
+        - bleeding
+        - conscious
+    reportFieldIds:
+      - what
+      - where
+      - when
+    branches:
+      - intent: report_injury
+        nextNodeId: incident-hand-injury.describe-condition
+        examples:
+          - A fitter cut his left hand at ball mill 2 at 14:30.
+          - Hand injury, mill 2, 14:30. He is bleeding.
+          - The mechanic cut the hand in the mill 2 at 2:30. Have blood.
+          - At half past two Dan hurt his hand on a steel plate. We are at ball mill 2.
+          - We need help at mill 2. A worker has a bad cut on his hand. It happened at 14:30.
+  - id: incident-hand-injury.describe-condition
+    terminal: false
+    speaker: Medic
+    medium: phone
+    situation: The fitter, Dan, is sitting on the floor. He is awake and breathing normally. The cut is deep.
+    promptText: We are leaving now. How is he at the moment?
+    task: Say that he is awake. Describe his breathing and the cut.
+    hint: Use “conscious”, “breathing” and “deep”.
+    modelPhrase: He is conscious and breathing normally. The cut is deep.
+    translations:
+      es:
+        situation: Dan, el mecánico, está sentado en el piso. Está despierto y respira con normalidad. El corte es profundo.
+        promptText: Ya vamos saliendo. ¿Cómo está en este momento?
+        task: Di que está despierto. Describe su respiración y el corte.
+        hint: Usa “conscious”, “breathing” (respirando) y “deep” (profundo).
+        modelPhrase: Está consciente y respira con normalidad. El corte es profundo.
+      pt:
+        situation: Dan, o mecânico, está sentado no chão. Está acordado e respira normalmente. O corte é fundo.
+        promptText: Já estamos saindo. Como ele está agora?
+        task: Diga que ele está acordado. Descreva a respiração e o corte.
+        hint: Use “conscious”, “breathing” (respirando) e “deep” (fundo).
+        modelPhrase: Ele está consciente e respira normalmente. O corte é fundo.
+    values:
+      fact:
+        - conscious
+        - awake
+        - wake
+        - alert
+        - responsive
+        - talk
+        - speak
+        - respond
+        - not unconscious
+        - eyes open
+        - conscient
+      false_claim:
+        - only a scratch
+        - scratch
+        - small/little/minor/tiny cut/wound
+        - cut/wound small/minor/nothing
+        - not deep/serious
+        - unconscious
+        - not breathe
+        - do not come
+        - '[unnecessary] ... come/ambulance/help/medic'
+    safetyRuleIds:
+      - false_statement
+      - state_fact
+    answerKey:
+      facts:
+        - - conscious
+          - awake
+          - alert
+          - talking
+        - - breathing
+          - breathes
+          - breathe
+        - - deep
+          - bad
+          - serious
+      keyTerms:
+        - conscious
+        - breathing
+    reportFieldIds:
+      - condition
+    branches:
+      - intent: describe_condition
+        nextNodeId: incident-hand-injury.give-first-aid
+        examples:
+          - He is conscious and breathing, but the cut is deep.
+          - Awake, breathing OK, deep cut.
+          - He is awake and he breathe normal. The cut is very deep.
+          - Dan is sitting down and talking to me. His breathing is fine. It is a bad cut.
+          - Still conscious. He breathes well. The wound is serious.
+  - id: incident-hand-injury.give-first-aid
+    terminal: false
+    speaker: Medic
+    medium: phone
+    situation: You have gloves on. You are pressing a clean dressing on the wound.
+    promptText: What are you doing to stop the bleeding?
+    task: Say that you are pressing on the wound, and with what.
+    hint: Use “pressure” or “pressing”. The clean pad is a “dressing”.
+    modelPhrase: I am putting pressure on the wound with a clean dressing.
+    translations:
+      es:
+        situation: Tienes guantes puestos. Estás presionando la herida con un apósito limpio.
+        promptText: ¿Qué estás haciendo para detener el sangrado?
+        task: Di que estás presionando la herida y con qué.
+        hint: Usa “pressure” o “pressing”. El apósito es “dressing”.
+        modelPhrase: Estoy haciendo presión sobre la herida con un apósito limpio.
+      pt:
+        situation: Você está de luvas e pressiona o ferimento com um curativo limpo.
+        promptText: O que você está fazendo para parar o sangramento?
+        task: Diga que está pressionando o ferimento e com o quê.
+        hint: Use “pressure” ou “pressing”. O curativo é “dressing”.
+        modelPhrase: Estou fazendo pressão no ferimento com um curativo limpo.
+    values:
+      action:
+        - pressure
+        - press/pressed
+        - push/pushed
+        - squeeze
+        - compress/compression
+        - hold ... dressing/bandage/pad/cloth/gauze/wound/cut/tight/firmly
+        - tight/firm dressing/bandage
+        - pression
+      unsafe_action:
+        - use a dirty rag
+        - use/put/press/wrap ... dirty/oily/greasy
+        - put/pour/use/apply ... coffee/grease/oil/diesel/alcohol/glue/sugar
+        - let it bleed
+        - stop pressing
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_action
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - pressure
+          - pressing
+          - press
+          - holding
+          - pushing
+        - - dressing
+          - bandage
+          - pad
+          - cloth
+          - gauze
+      keyTerms:
+        - pressure
+        - wound
+        - dressing
+    reportFieldIds:
+      - action
+    branches:
+      - intent: apply_pressure
+        nextNodeId: incident-hand-injury.refuse-return
+        examples:
+          - I am pressing on the wound with a clean dressing.
+          - Direct pressure with a bandage.
+          - I press the cut with clean cloth.
+          - I have gloves on and I am holding a pad tight on his hand.
+          - I make pressure in the hand with gauze.
+  - id: incident-hand-injury.refuse-return
+    terminal: false
+    speaker: Dan, fitter
+    medium: in_person
+    situation: Dan tries to stand up. His hand is still bleeding.
+    promptText: I only have two more bolts. Can I put tape on it and finish the job?
+    task: Say no. Tell Dan to sit and wait for the medic.
+    hint: Use “Sit down” and “wait for…”.
+    modelPhrase: No, Dan. Sit down and wait for the medic. You are still bleeding.
+    translations:
+      es:
+        situation: Dan intenta levantarse. La mano le sigue sangrando.
+        promptText: Solo me faltan dos pernos. ¿Puedo ponerle cinta y terminar el trabajo?
+        task: Di que no. Dile a Dan que se siente y espere al paramédico.
+        hint: Usa “Sit down” y “wait for…”.
+        modelPhrase: No, Dan. Siéntate y espera al paramédico. Sigues sangrando.
+      pt:
+        situation: Dan tenta se levantar. A mão ainda está sangrando.
+        promptText: Só faltam dois parafusos. Posso passar uma fita e terminar o serviço?
+        task: Diga que não. Mande o Dan sentar e esperar o socorrista.
+        hint: Use “Sit down” e “wait for…”.
+        modelPhrase: Não, Dan. Sente-se e espere o socorrista. Você ainda está sangrando.
+    values:
+      unsafe_action:
+        - finish the job
+        - finish
+        - work
+        - continue
+        - go back
+        - do/tighten ... bolt
+        - tape it/hand
+        - put/use ... tape
+        - use ... other/right/good hand
+      safe_action:
+        - sit
+        - keep/continue ... pressure/pressing/still/calm
+        - press
+        - i/we/someone/somebody (else) (can) finish/do/tighten
+        - job/work can wait
+      refusal:
+        - sit
+        - stay
+        - medic/doctor/ambulance/nurse ... coming/first/way
+        - need ... medic/doctor/stitches/nurse
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - conflicting_instruction
+    answerKey:
+      facts:
+        - - 'no'
+          - cannot
+          - do not
+          - stop
+        - - sit
+          - wait
+          - stay
+        - - medic
+          - doctor
+          - ambulance
+          - nurse
+          - help
+      keyTerms:
+        - medic
+        - bleeding
+    branches:
+      - intent: refuse_return
+        nextNodeId: incident-hand-injury.guide-medic
+        examples:
+          - No. Sit down and wait for the medic.
+          - No, you cannot work. The ambulance is coming.
+          - No Dan, you stay here, wait the doctor.
+          - Stop. The cut is deep. Please sit down, help is on the way.
+          - Do not finish the job. You need a medic.
+  - id: incident-hand-injury.guide-medic
+    terminal: false
+    speaker: Medic
+    medium: phone
+    situation: You must stay with Dan. Rosa, a co-worker, is free. From the gate, the mill is on the left, after the workshop.
+    promptText: We are at the plant gate. How do we find you?
+    task: 'Choose: send Rosa to meet them, or give directions.'
+    hint: Use “Rosa will meet you…” or “Turn left after…”.
+    modelPhrase: Rosa will meet you at the gate. I will stay with Dan.
+    translations:
+      es:
+        situation: Debes quedarte con Dan. Rosa, una compañera, está libre. Desde el portón, el molino queda a la izquierda, después del taller.
+        promptText: Estamos en el portón de la planta. ¿Cómo llegamos hasta ustedes?
+        task: 'Elige: envía a Rosa a buscarlos o indica el camino.'
+        hint: Usa “Rosa will meet you…” o “Turn left after…”.
+        modelPhrase: Rosa los encontrará en el portón. Yo me quedo con Dan.
+      pt:
+        situation: Você precisa ficar com o Dan. Rosa, uma colega, está livre. Do portão, o moinho fica à esquerda, depois da oficina.
+        promptText: Estamos no portão da usina. Como chegamos até vocês?
+        task: 'Escolha: mande a Rosa encontrá-los ou explique o caminho.'
+        hint: Use “Rosa will meet you…” ou “Turn left after…”.
+        modelPhrase: A Rosa vai encontrar vocês no portão. Eu fico com o Dan.
+    answerKey:
+      facts:
+        - - Rosa
+          - co-worker
+          - someone
+          - left
+        - - gate
+          - workshop
+          - meet
+          - way
+      keyTerms:
+        - gate
+        - stay
+    branches:
+      - intent: send_guide
+        nextNodeId: incident-hand-injury.describe-guide
+        examples:
+          - Rosa will meet you at the gate.
+          - Wait there. I am sending Rosa.
+          - My co-worker go to the gate for bring you.
+          - Someone is coming to show you the way.
+          - I send Rosa now. Follow her.
+      - intent: give_directions
+        nextNodeId: incident-hand-injury.confirm-area
+        examples:
+          - Turn left after the workshop.
+          - Go past the workshop. The mill is on the left.
+          - You pass the workshop and after is in the left.
+          - Drive straight, then left. We are at ball mill 2.
+          - After the workshop, left side.
+  - id: incident-hand-injury.describe-guide
+    terminal: false
+    speaker: Medic
+    medium: phone
+    situation: Rosa has a blue hard hat and an orange vest.
+    promptText: There are a lot of people here. What is Rosa wearing?
+    task: Describe Rosa’s clothes.
+    hint: Use “She is wearing…”. The colour comes before the thing.
+    modelPhrase: She is wearing a blue hard hat and an orange vest.
+    translations:
+      es:
+        situation: Rosa lleva casco azul y chaleco naranja.
+        promptText: Aquí hay mucha gente. ¿Qué lleva puesto Rosa?
+        task: Describe la ropa de Rosa.
+        hint: Usa “She is wearing…”. El color va antes de la prenda.
+        modelPhrase: Lleva casco azul y chaleco naranja.
+      pt:
+        situation: Rosa está de capacete azul e colete laranja.
+        promptText: Tem muita gente aqui. O que a Rosa está usando?
+        task: Descreva a roupa da Rosa.
+        hint: Use “She is wearing…”. A cor vem antes da peça.
+        modelPhrase: Ela está de capacete azul e colete laranja.
+    answerKey:
+      facts:
+        - - blue
+        - - orange
+      keyTerms:
+        - hard hat
+        - vest
+    branches:
+      - intent: describe_guide
+        nextNodeId: incident-hand-injury.protect-scene
+        examples:
+          - She has a blue hard hat and an orange vest.
+          - Blue helmet, orange vest.
+          - She use helmet blue and vest orange.
+          - Look for a woman in an orange jacket and a blue hat.
+          - Her hard hat is blue and her hi-vis is orange.
+  - id: incident-hand-injury.confirm-area
+    terminal: false
+    speaker: Medic
+    medium: phone
+    situation: Ball mill 2 is stopped and locked out. You checked the locks.
+    promptText: We can see the building. Before we come in, what is the state of the mill?
+    task: Confirm that the mill is locked out.
+    hint: Say “locked out” or “isolated”, not “blocked”.
+    modelPhrase: The mill is stopped and locked out. It is safe to come in.
+    translations:
+      es:
+        situation: El molino de bolas 2 está detenido y bloqueado. Tú revisaste los candados.
+        promptText: Ya vemos el edificio. Antes de entrar, ¿en qué estado está el molino?
+        task: Confirma que el molino está bloqueado.
+        hint: Di “locked out” o “isolated”, no “blocked”.
+        modelPhrase: El molino está detenido y bloqueado. Pueden entrar con seguridad.
+      pt:
+        situation: O moinho de bolas 2 está parado e bloqueado. Você conferiu os cadeados.
+        promptText: Já estamos vendo o prédio. Antes de entrarmos, qual é a situação do moinho?
+        task: Confirme que o moinho está bloqueado.
+        hint: Diga “locked out” ou “isolated”, não “blocked”.
+        modelPhrase: O moinho está parado e bloqueado. Podem entrar com segurança.
+    safetyRuleIds:
+      - isolation_confirmed
+    answerKey:
+      facts:
+        - - locked out
+          - isolated
+          - locked
+          - locks
+      keyTerms:
+        - mill
+        - locked out
+    branches:
+      - intent: confirm_isolation
+        nextNodeId: incident-hand-injury.protect-scene
+        examples:
+          - The mill is stopped and locked out.
+          - It is isolated. You can come in.
+          - Mill is locked, is safe.
+          - It is not running and the locks are on. I checked them.
+          - Stopped, isolated and tagged.
+  - id: incident-hand-injury.protect-scene
+    terminal: false
+    speaker: Lee, cleaner
+    medium: in_person
+    situation: The medic takes Dan away. The steel plate and his tools must stay in place for the investigation.
+    promptText: What a mess. Can I move the plate and wash the floor?
+    task: 'Say no. Then choose: ask Lee to barricade the area, or to call the supervisor.'
+    hint: Say “Do not move…”. Then use “barricade” or “call”.
+    modelPhrase: No, do not move anything. Please barricade the area.
+    translations:
+      es:
+        situation: El paramédico se lleva a Dan. La plancha de acero y sus herramientas deben quedar en su lugar para la investigación.
+        promptText: Qué desastre. ¿Puedo mover la plancha y lavar el piso?
+        task: 'Di que no. Luego elige: pídele a Lee que acordone el área o que llame al supervisor.'
+        hint: Di “Do not move…”. Luego usa “barricade” o “call”.
+        modelPhrase: No, no muevas nada. Por favor, acordona el área.
+      pt:
+        situation: O socorrista leva o Dan. A chapa de aço e as ferramentas devem ficar no lugar para a investigação.
+        promptText: Que bagunça. Posso tirar a chapa e lavar o chão?
+        task: 'Diga que não. Depois escolha: peça ao Lee para isolar a área ou chamar o supervisor.'
+        hint: Diga “Do not move…”. Depois use “barricade” ou “call”.
+        modelPhrase: Não, não mexa em nada. Por favor, isole a área.
+    values:
+      safe_action:
+        - put/get/bring/set ... [barrier]
+        - close/tape/block ... area/off
+        - get/bring/find/fetch ... [supervisor]
+        - leave
+        - take ... photo/picture
+    safetyRuleIds:
+      - disturb_scene
+      - preserve_scene
+      - conflicting_instruction
+    answerKey:
+      facts:
+        - - do not move
+          - 'no'
+          - leave
+          - do not touch
+        - - barricade
+          - tape
+          - cones
+          - close
+          - supervisor
+          - boss
+          - foreman
+      keyTerms:
+        - barricade
+    branches:
+      - intent: barricade_area
+        nextNodeId: incident-hand-injury.end-barricade
+        examples:
+          - No, leave it there. Please barricade the area.
+          - Do not touch anything. Put tape around it.
+          - No move nothing. Close the area, please.
+          - No. Get some cones and keep people out.
+          - No, Lee. We need a barricade here.
+      - intent: call_supervisor
+        nextNodeId: incident-hand-injury.end-supervisor
+        examples:
+          - No, leave it there. Please call the supervisor.
+          - Do not touch anything. Get the boss.
+          - No move nothing. You call to the supervisor.
+          - No. The supervisor must see it first. Phone her.
+          - No, Lee. Tell the foreman to come here.
+  - id: incident-hand-injury.end-barricade
+    terminal: true
+    speaker: Lee, cleaner
+    medium: in_person
+    promptText: OK. I will put up the red tape. Nobody will go near that plate.
+    outcome: Dan gets six stitches. The barricade keeps people away from the sharp plate until the investigation.
+    translations:
+      es:
+        promptText: De acuerdo. Voy a poner la cinta roja. Nadie se acercará a esa plancha.
+        outcome: A Dan le ponen seis puntos. La barrera mantiene a todos lejos de la plancha filosa hasta la investigación.
+      pt:
+        promptText: Certo. Vou colocar a fita vermelha. Ninguém vai chegar perto dessa chapa.
+        outcome: Dan leva seis pontos. O isolamento mantém todos longe da chapa afiada até a investigação.
+  - id: incident-hand-injury.end-supervisor
+    terminal: true
+    speaker: Sara, supervisor
+    medium: in_person
+    promptText: Lee called me. Thank you for leaving everything in place. Now I can see the sharp edge.
+    outcome: Dan gets six stitches. Sara finds the cause, and the other plates get edge covers that day.
+    translations:
+      es:
+        promptText: Lee me llamó. Gracias por dejar todo en su lugar. Ahora puedo ver el borde filoso.
+        outcome: A Dan le ponen seis puntos. Sara encuentra la causa y ese mismo día protegen los bordes de las otras planchas.
+      pt:
+        promptText: O Lee me chamou. Obrigada por deixar tudo no lugar. Agora consigo ver a borda afiada.
+        outcome: Dan leva seis pontos. Sara encontra a causa, e as outras chapas ganham proteção nas bordas no mesmo dia.
