@@ -32,11 +32,10 @@ export function useLinkSignIn(token: string) {
 
   useEffect(() => verifyToken(), [verifyToken]);
 
-  /** Null until the route guards have rendered with the final auth session. */
   function getResult() {
     if (isSwitchCanceled) return 'same_account';
-    if (!linkSession || linkSession.token !== authSession?.token) return null;
-    return linkSession.account.id === initialAccount?.id ? 'same_account' : 'new_account';
+    if (!signIn.isSuccess) return null;
+    return signIn.variables.account.id === initialAccount?.id ? 'same_account' : 'new_account';
   }
 
   function getAccountSwitch() {

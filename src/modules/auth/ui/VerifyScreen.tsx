@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -45,12 +46,17 @@ function LinkSignIn({ token }: { token: string }) {
   const { t } = useTranslation(['auth', 'common']);
   const { result, error, accountSwitch, retrySignIn } = useLinkSignIn(token);
   const errorMessage = useErrorMessage(error);
+  // The root layout can render after this screen, and until then it ignores a private route.
+  const arePrivateRoutesAvailable = useNavigationState((state) =>
+    state.routeNames.includes('(private)'),
+  );
 
   useEffect(() => {
+    if (!arePrivateRoutesAvailable) return;
     // The password screen may be waiting under this one for the renewed auth session.
     if (result === 'same_account') navigateBack();
     if (result === 'new_account') router.dismissTo('/today');
-  }, [result]);
+  }, [arePrivateRoutesAvailable, result]);
 
   if (hasErrorCode(error, 'invalid_code', 'validation_failed')) {
     return (

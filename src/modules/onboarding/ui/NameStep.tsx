@@ -34,7 +34,7 @@ export function NameStep({ header, answers, onChange, onNext }: StepProps) {
       <SceneIllustration
         setting="open_pit"
         subject="crew_meeting"
-        seed="onboarding"
+        seed="display-name"
         style={styles.scene}
       />
     </StepLayout>

@@ -91,7 +91,7 @@ export function WorkSettingPicker({ value, onChange }: WorkSettingPickerProps) {
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', borderWidth: 2, borderRadius: RADII.card, overflow: 'hidden' },
-  scene: { width: '37%', minHeight: 100 },
+  scene: { width: '37%', minHeight: 108 },
   label: { padding: SPACING.md },
   checkbox: { width: 24, height: 24, borderWidth: 2, borderRadius: RADII.small },
 });

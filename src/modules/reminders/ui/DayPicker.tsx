@@ -35,7 +35,7 @@ export function DayPicker({ days, onChange }: DayPickerProps) {
       <ChoiceGrid
         label={t('days.title')}
         role="checkbox"
-        columnCount={4}
+        columnCount={5}
         options={options}
         selectedValues={days}
         onPress={(day) => changeDays(toggleDay(days, day))}

@@ -11,6 +11,7 @@ import {
   IconDisc,
   ListGroup,
   navigateBack,
+  Notice,
   Row,
   Screen,
   ScreenHeader,
@@ -19,6 +20,7 @@ import {
 } from '@/components';
 
 import { useReminder } from '../data/use-reminder';
+import { useHasSchedulingFailed } from '../data/use-reminder-scheduling';
 import { useReminderSummary } from '../data/use-reminder-summary';
 import { BlockedNotice } from './BlockedNotice';
 import { DayPicker } from './DayPicker';
@@ -43,6 +45,7 @@ export function ReminderScreen() {
   const { t } = useTranslation('reminders');
   const { reminder, updateReminder, error } = useReminder();
   const summary = useReminderSummary(reminder);
+  const hasSchedulingFailed = useHasSchedulingFailed();
   const [isTimePickerVisible, setIsTimePickerVisible] = useState(false);
 
   return (
@@ -58,6 +61,7 @@ export function ReminderScreen() {
         />
       </ListGroup>
       <BlockedNotice />
+      {hasSchedulingFailed && <Notice tone="danger" message={t('schedulingFailed')} />}
       {reminder.enabled ? (
         <>
           <TimeCard time={reminder.time} onPress={() => setIsTimePickerVisible(true)} />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, Text } from '@/components';
+import { SPACING } from '@/lib/theme';
 
 import { ChoiceGrid } from './ChoiceGrid';
 
@@ -58,7 +59,7 @@ export function TimePickerSheet({ visible, time, onChange, onDismiss }: TimePick
         selectedValues={[hour]}
         onPress={(nextHour) => setDraftTime(`${nextHour}:${minute}`)}
       />
-      <Text variant="labelMedium" color="muted">
+      <Text variant="labelMedium" color="muted" style={{ marginTop: SPACING.sm }}>
         {t('time.minute')}
       </Text>
       <ChoiceGrid

@@ -30,7 +30,7 @@ export function AccountSection() {
           tone="success"
           title={t('yourData.title')}
           subtitle={t('yourData.summary')}
-          onPress={() => router.navigate('/your-data')}
+          onPress={() => router.navigate('/settings/your-data')}
         />
       </ListGroup>
       <ListGroup>

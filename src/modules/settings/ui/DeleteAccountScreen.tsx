@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   CardTitle,
+  Column,
   ErrorNotice,
   navigateBack,
   Notice,
@@ -18,6 +19,8 @@ import {
 import { useLearner } from '@/lib/learner';
 import { useIsOnline } from '@/lib/query';
 import { useDeleteAccount } from '@/modules/auth';
+
+import { ProgressSummary } from './ProgressSummary';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';
@@ -51,11 +54,15 @@ export function DeleteAccountScreen() {
     >
       <Card tone="danger">
         <CardTitle icon={TriangleAlert} tone="danger" title={t('deletion.warning')} />
-        <Text>{t('deletion.loss', { email: account.email })}</Text>
+        <Column>
+          <Text>{t('deletion.loss')}</Text>
+          <Text variant="titleSmall">{account.email}</Text>
+        </Column>
         <Text variant="bodyMedium" color="muted">
           {t('deletion.timing')}
         </Text>
       </Card>
+      <ProgressSummary />
       <Card>
         <TextField
           label={t('deletion.prompt', { word: CONFIRMATION_WORD })}

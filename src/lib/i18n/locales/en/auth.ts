@@ -66,7 +66,7 @@ export const auth = {
     title: 'Sign in with your password',
   },
   passwordChange: {
-    introduction: 'Choose a password to sign in as {{email}}.',
+    introduction: 'With a password, you can sign in without waiting for an e-mail.',
     wrongCurrent: 'That is not your current password.',
     confirmByEmail: 'Before we save your password, confirm that it’s you.',
     saved: {

@@ -2,6 +2,7 @@ export const reminders = {
   title: 'Daily reminder',
   toggle: 'Remind me to practise',
   off: 'Off',
+  schedulingFailed: 'Your phone didn’t accept the reminder. Turn it off and on again.',
   offlineHint: 'Reminders arrive without signal too.',
   blocked: {
     title: 'Blocked in system settings',

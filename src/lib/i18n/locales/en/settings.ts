@@ -40,7 +40,8 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     warning: 'This can’t be undone',
-    loss: 'You will lose the level, streak, review cards and scorecards of {{email}}.',
+    loss: 'Your level, streak, review cards and scorecards will be deleted with this account:',
+    cards: 'Cards',
     timing: 'Your data leaves this phone at once, and our server within 30 days.',
     prompt: 'Type {{word}} to confirm',
     offline: 'You need a connection to delete your account.',

@@ -70,7 +70,7 @@ export const auth: Translation<typeof english> = {
     title: 'Entra con tu contraseña',
   },
   passwordChange: {
-    introduction: 'Elige una contraseña para entrar como {{email}}.',
+    introduction: 'Con una contraseña puedes entrar sin esperar un correo.',
     wrongCurrent: 'Esa no es tu contraseña actual.',
     confirmByEmail: 'Antes de guardar tu contraseña, confirma que eres tú.',
     saved: {

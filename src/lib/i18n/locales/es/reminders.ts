@@ -5,6 +5,7 @@ export const reminders: Translation<typeof english> = {
   title: 'Recordatorio diario',
   toggle: 'Recordarme practicar',
   off: 'Desactivado',
+  schedulingFailed: 'Tu teléfono no aceptó el recordatorio. Desactívalo y vuelve a activarlo.',
   offlineHint: 'Los recordatorios llegan también sin señal.',
   blocked: {
     title: 'Bloqueado en los ajustes del sistema',

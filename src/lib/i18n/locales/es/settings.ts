@@ -43,7 +43,8 @@ export const settings: Translation<typeof english> = {
   deletion: {
     title: 'Eliminar cuenta',
     warning: 'Esto no se puede deshacer',
-    loss: 'Perderás el nivel, la racha, las tarjetas de repaso y los resultados de {{email}}.',
+    loss: 'Tu nivel, racha, tarjetas de repaso y resultados se eliminarán con esta cuenta:',
+    cards: 'Tarjetas',
     timing:
       'Tus datos se borran de este teléfono de inmediato, y de nuestro servidor en un plazo de 30 días.',
     prompt: 'Escribe {{word}} para confirmar',

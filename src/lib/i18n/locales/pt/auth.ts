@@ -70,7 +70,7 @@ export const auth: Translation<typeof english> = {
     title: 'Entre com sua senha',
   },
   passwordChange: {
-    introduction: 'Escolha uma senha para entrar como {{email}}.',
+    introduction: 'Com uma senha, você entra sem esperar um e-mail.',
     wrongCurrent: 'Essa não é a sua senha atual.',
     confirmByEmail: 'Antes de salvar sua senha, confirme que é você.',
     saved: {

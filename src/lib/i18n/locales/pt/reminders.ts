@@ -5,6 +5,7 @@ export const reminders: Translation<typeof english> = {
   title: 'Lembrete diário',
   toggle: 'Lembrar de praticar',
   off: 'Desativado',
+  schedulingFailed: 'Seu celular não aceitou o lembrete. Desative e ative de novo.',
   offlineHint: 'Os lembretes chegam mesmo sem sinal.',
   blocked: {
     title: 'Bloqueado nas configurações do sistema',

@@ -43,7 +43,8 @@ export const settings: Translation<typeof english> = {
   deletion: {
     title: 'Excluir conta',
     warning: 'Não é possível desfazer',
-    loss: 'Você vai perder o nível, a sequência, os cartões de revisão e os resultados de {{email}}.',
+    loss: 'Seu nível, sequência, cartões de revisão e resultados serão excluídos com esta conta:',
+    cards: 'Cartões',
     timing: 'Seus dados são apagados deste celular na hora, e do nosso servidor em até 30 dias.',
     prompt: 'Digite {{word}} para confirmar',
     offline: 'Você precisa de conexão para excluir sua conta.',
