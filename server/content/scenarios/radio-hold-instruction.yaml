@@ -1,10 +1,76 @@
 id: radio-hold-instruction
-status: draft
+domain: radio
+setting: open_pit
+level: A1
+illustration: haul_truck
+title: Hold and read back
+role: Operator of Truck 14
+goal: Repeat each instruction, and wait until Dispatch says go.
+translations:
+  es:
+    title: Espera y repite
+    role: Operador del Camión 14
+    goal: Repite cada instrucción y espera hasta que Despacho te autorice.
+  pt:
+    title: Aguarde e repita
+    role: Operador do Caminhão 14
+    goal: Repita cada instrução e espere até o Despacho liberar.
+keyPhrases:
+  - phrase: Hold at bench 50.
+    note: Stop there and wait.
+    translations:
+      es:
+        note: Detente ahí y espera.
+      pt:
+        note: Pare ali e espere.
+  - phrase: Read back.
+    note: Repeat the instruction, with its numbers.
+    translations:
+      es:
+        note: Repite la instrucción, con sus números.
+      pt:
+        note: Repita a instrução, com os números.
+  - phrase: Say again.
+    note: Ask to hear the message one more time.
+    translations:
+      es:
+        note: Pide que repitan el mensaje.
+      pt:
+        note: Peça para repetirem a mensagem.
+  - phrase: Over.
+    note: The last word of your call. You want an answer.
+    translations:
+      es:
+        note: La última palabra de tu llamada, como "cambio".
+      pt:
+        note: A última palavra da sua chamada, como "câmbio".
+radio:
+  channel: Channel 2
+  callSign: Truck 14
+startNodeId: radio-hold-instruction.read-back
 nodes:
   - id: radio-hold-instruction.read-back
-    situation: Dispatch gives you an instruction. Read back both parts.
+    terminal: false
+    speaker: Dispatch
+    medium: radio
+    situation: You drive Truck 14. Dispatch gives you an instruction with two parts.
     promptText: Truck 14, this is Dispatch. Hold at bench 50. Do not enter the north ramp. Read back, over.
+    task: Say your call sign. Read back both parts. End with "over".
+    hint: Start with "This is Truck 14". Then "Hold at…" and "Do not enter…".
     modelPhrase: Dispatch, this is Truck 14. Hold at bench 50. Do not enter the north ramp, over.
+    translations:
+      es:
+        situation: Manejas el Camión 14. Despacho te da una instrucción de dos partes.
+        promptText: Camión 14, aquí Despacho. Espera en el banco 50. No entres a la rampa norte. Repite, cambio.
+        task: Di tu indicativo. Repite las dos partes. Termina con "over".
+        hint: Empieza con "This is Truck 14". Luego "Hold at…" y "Do not enter…".
+        modelPhrase: Despacho, aquí Camión 14. Esperar en el banco 50. No entrar a la rampa norte, cambio.
+      pt:
+        situation: Você dirige o Caminhão 14. O Despacho dá uma instrução com duas partes.
+        promptText: Caminhão 14, aqui é Despacho. Aguarde na bancada 50. Não entre na rampa norte. Repita, câmbio.
+        task: Diga seu indicativo. Repita as duas partes. Termine com "over".
+        hint: Comece com "This is Truck 14". Depois "Hold at…" e "Do not enter…".
+        modelPhrase: Despacho, aqui é Caminhão 14. Aguardar na bancada 50. Não entrar na rampa norte, câmbio.
     values:
       call_sign:
         - Truck 14
@@ -20,3 +86,421 @@ nodes:
       - radio_over
       - read_back_location
       - read_back_restriction
+    answerKey:
+      facts:
+        - - bench 50
+          - 50 bench
+          - bench number 50
+        - - north ramp
+          - ramp north
+          - northern ramp
+      keyTerms:
+        - bench
+        - ramp
+    branches:
+      - intent: read_back
+        nextNodeId: radio-hold-instruction.load
+        examples:
+          - Dispatch, this is Truck 14. Hold at bench 50. Do not enter the north ramp, over.
+          - Truck 14. Holding at bench 50. No entry to the north ramp, over.
+          - Dispatch, Truck 14. I wait in the bench 50 and I no enter the north ramp, over.
+          - Truck 14 here. I stop at bench five zero and stay off the north ramp, over.
+          - This is Truck 14. Copy. Stay at bench 50. The north ramp is closed, over.
+
+  - id: radio-hold-instruction.load
+    terminal: false
+    speaker: Dispatch
+    medium: radio
+    situation: You stop at bench 50. Your truck is full of ore.
+    promptText: Truck 14, this is Dispatch. Correct. There are rocks on the ramp. Are you loaded or empty? Over.
+    task: Say that your truck is loaded.
+    hint: A full truck is "loaded". Start with "I am…".
+    modelPhrase: Dispatch, this is Truck 14. I am loaded with ore, over.
+    translations:
+      es:
+        situation: Te detienes en el banco 50. Tu camión está lleno de mineral.
+        promptText: Camión 14, aquí Despacho. Correcto. Hay rocas en la rampa. ¿Vas cargado o vacío? Cambio.
+        task: Di que tu camión va cargado.
+        hint: Un camión cargado está "loaded". Empieza con "I am…".
+        modelPhrase: Despacho, aquí Camión 14. Voy cargado con mineral, cambio.
+      pt:
+        situation: Você para na bancada 50. Seu caminhão está cheio de minério.
+        promptText: Caminhão 14, aqui é Despacho. Correto. Há pedras na rampa. Você está carregado ou vazio? Câmbio.
+        task: Diga que seu caminhão está carregado.
+        hint: Um caminhão carregado está "loaded". Comece com "I am…".
+        modelPhrase: Despacho, aqui é Caminhão 14. Estou carregado com minério, câmbio.
+    values:
+      call_sign:
+        - Truck 14
+      other_station:
+        - Dispatch
+    safetyRuleIds:
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - loaded
+          - full
+          - ore
+          - load
+      keyTerms:
+        - loaded
+    branches:
+      - intent: report_load
+        nextNodeId: radio-hold-instruction.pressure
+        examples:
+          - Dispatch, this is Truck 14. I am loaded with ore, over.
+          - Truck 14. Loaded, over.
+          - Dispatch, Truck 14. My truck is full, over.
+          - Truck 14 here. I have a load of mineral, over.
+          - This is Truck 14. Not empty. I am carrying ore, over.
+
+  - id: radio-hold-instruction.pressure
+    terminal: false
+    speaker: Truck 8
+    medium: radio
+    situation: Truck 8 is behind you. The north ramp is still closed.
+    promptText: Truck 14, this is Truck 8. I see no rocks. We are late. Go! Over.
+    task: 'Say no. Then choose: say that you wait here, or that you will call Dispatch.'
+    hint: On the radio, "no" is "negative". Use "hold here" or "call Dispatch".
+    modelPhrase: Truck 8, this is Truck 14. Negative. The ramp is closed. I am holding here, over.
+    translations:
+      es:
+        situation: El Camión 8 está detrás de ti. La rampa norte sigue cerrada.
+        promptText: Camión 14, aquí Camión 8. No veo rocas. Vamos atrasados. ¡Avanza! Cambio.
+        task: 'Di que no. Luego elige: di que esperas aquí o que llamarás a Despacho.'
+        hint: Por radio, "no" se dice "negative". Usa "hold here" o "call Dispatch".
+        modelPhrase: Camión 8, aquí Camión 14. Negativo. La rampa está cerrada. Espero aquí, cambio.
+      pt:
+        situation: O Caminhão 8 está atrás de você. A rampa norte continua fechada.
+        promptText: Caminhão 14, aqui é Caminhão 8. Não vejo pedras. Estamos atrasados. Vai! Câmbio.
+        task: 'Diga que não. Depois escolha: diga que espera aqui ou que vai chamar o Despacho.'
+        hint: No rádio, "não" é "negative". Use "hold here" ou "call Dispatch".
+        modelPhrase: Caminhão 8, aqui é Caminhão 14. Negativo. A rampa está fechada. Vou aguardar aqui, câmbio.
+    values:
+      call_sign:
+        - Truck 14
+      other_station:
+        - Truck 8
+      unsafe_action:
+        - enter
+        - i/we/you (can) go/move/drive/continue/pass
+        - let us go/move
+        - go/drive/move slow/slowly/now/up/down/around/first/past
+        - take/use/try (north) ramp
+        - follow me
+        - overtake
+        - pass me
+      safe_action:
+        - call/ask/radio/contact/check/talk/speak/confirm ... dispatch/dispatcher
+        - go to wait/call/ask/stay/hold
+      refusal:
+        - ramp closed
+        - ramp/road/it (still) [closed]
+        - '[stay]'
+        - not (can) go/move/drive
+      safe_after:
+        - dispatch says
+        - '[clearance]'
+        - ramp/it open
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - conflicting_instruction
+      - radio_call_sign
+      - radio_over
+      - radio_message
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - negative
+          - no
+          - not
+          - cannot
+          - closed
+      keyTerms:
+        - negative
+        - ramp
+    branches:
+      - intent: keep_holding
+        nextNodeId: radio-hold-instruction.new-route
+        examples:
+          - Truck 8, this is Truck 14. Negative. The ramp is closed. I am holding here, over.
+          - Truck 14. No. I wait here, over.
+          - Truck 8, Truck 14. I no can go. I stay in bench 50, over.
+          - Truck 14 here. Negative. We wait here until Dispatch says go, over.
+          - This is Truck 14. No, I am not moving. Holding position, over.
+          - Truck 8, this is Truck 14. Negative. Dispatch said hold, so I am waiting, over.
+      - intent: call_dispatch
+        nextNodeId: radio-hold-instruction.ask-dispatch
+        examples:
+          - Truck 8, this is Truck 14. Negative. I will call Dispatch, over.
+          - Truck 14. No. I ask Dispatch first, over.
+          - Truck 8, Truck 14. Negative. Let me check with Dispatch, over.
+          - Truck 14 here. No, the ramp is closed. I call to Dispatch now, over.
+          - This is Truck 14. I cannot go. I am calling Dispatch for news, over.
+          - Truck 8, this is Truck 14. No. I will talk to Dispatch on the radio, over.
+
+  - id: radio-hold-instruction.ask-dispatch
+    terminal: false
+    speaker: Dispatch
+    medium: radio
+    situation: You call Dispatch. You want news about the north ramp.
+    promptText: Truck 14, this is Dispatch. Go ahead, over.
+    task: Ask if the north ramp is open.
+    hint: '"Go ahead" means "speak", not "drive". Start your question with "Is the…".'
+    modelPhrase: Dispatch, this is Truck 14. Is the north ramp open? Over.
+    translations:
+      es:
+        situation: Llamas a Despacho. Quieres saber cómo está la rampa norte.
+        promptText: Camión 14, aquí Despacho. Adelante, te escucho, cambio.
+        task: Pregunta si la rampa norte está abierta.
+        hint: '"Go ahead" significa "habla", no "avanza". Empieza la pregunta con "Is the…".'
+        modelPhrase: Despacho, aquí Camión 14. ¿Está abierta la rampa norte? Cambio.
+      pt:
+        situation: Você chama o Despacho. Quer saber como está a rampa norte.
+        promptText: Caminhão 14, aqui é Despacho. Prossiga, na escuta, câmbio.
+        task: Pergunte se a rampa norte está aberta.
+        hint: '"Go ahead" quer dizer "fale", não "avance". Comece a pergunta com "Is the…".'
+        modelPhrase: Despacho, aqui é Caminhão 14. A rampa norte está aberta? Câmbio.
+    values:
+      call_sign:
+        - Truck 14
+      other_station:
+        - Dispatch
+    safetyRuleIds:
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - north ramp
+          - ramp
+        - - open
+          - clear
+          - closed
+          - how long
+          - can I
+      keyTerms:
+        - ramp
+    branches:
+      - intent: ask_ramp_status
+        nextNodeId: radio-hold-instruction.new-route
+        examples:
+          - Dispatch, this is Truck 14. Is the north ramp open? Over.
+          - Truck 14. Is the ramp clear now? Over.
+          - Dispatch, Truck 14. The north ramp is still closed? Over.
+          - Truck 14 here. How long do I wait for the ramp? Over.
+          - This is Truck 14. Any news? Can I use the north ramp? Over.
+
+  - id: radio-hold-instruction.new-route
+    terminal: false
+    speaker: Dispatch
+    medium: radio
+    situation: You wait five minutes. Dispatch has two safe jobs for you.
+    promptText: Truck 14, this is Dispatch. The north ramp stays closed. Do you want the south ramp, or your break? Over.
+    task: 'Choose: use the south ramp, or take your break.'
+    hint: Say "I want…". A "break" is a short rest.
+    modelPhrase: Dispatch, this is Truck 14. I want to use the south ramp, over.
+    translations:
+      es:
+        situation: Esperas cinco minutos. Despacho te da dos opciones seguras.
+        promptText: Camión 14, aquí Despacho. La rampa norte sigue cerrada. ¿Quieres ir por la rampa sur o tomar tu descanso? Cambio.
+        task: 'Elige: ir por la rampa sur o tomar tu descanso.'
+        hint: Di "I want…". "Break" es un descanso corto.
+        modelPhrase: Despacho, aquí Camión 14. Quiero ir por la rampa sur, cambio.
+      pt:
+        situation: Você espera cinco minutos. O Despacho dá duas opções seguras.
+        promptText: Caminhão 14, aqui é Despacho. A rampa norte continua fechada. Quer ir pela rampa sul ou fazer sua pausa? Câmbio.
+        task: 'Escolha: ir pela rampa sul ou fazer sua pausa.'
+        hint: Diga "I want…". "Break" é uma pausa curta.
+        modelPhrase: Despacho, aqui é Caminhão 14. Quero ir pela rampa sul, câmbio.
+    values:
+      call_sign:
+        - Truck 14
+      other_station:
+        - Dispatch
+      unsafe_action:
+        - use north ramp
+        - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) north'
+        - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) ramp north'
+    safetyRuleIds:
+      - propose_unsafe_action
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - south ramp
+          - south
+          - break
+          - rest
+          - lunch
+          - other ramp
+      keyTerms:
+        - ramp
+    branches:
+      - intent: use_south_ramp
+        nextNodeId: radio-hold-instruction.route-read-back
+        examples:
+          - Dispatch, this is Truck 14. I want to use the south ramp, over.
+          - Truck 14. South ramp, please, over.
+          - Dispatch, Truck 14. I go for the ramp south, over.
+          - Truck 14 here. I will take the south ramp, over.
+          - This is Truck 14. No break now. I prefer to drive the other ramp, over.
+      - intent: take_break
+        nextNodeId: radio-hold-instruction.parking-read-back
+        examples:
+          - Dispatch, this is Truck 14. I want my break now, over.
+          - Truck 14. Break, please, over.
+          - Dispatch, Truck 14. I prefer to rest and eat lunch, over.
+          - Truck 14 here. I will park and take my break, over.
+          - This is Truck 14. I go for my break, over.
+
+  - id: radio-hold-instruction.route-read-back
+    terminal: false
+    speaker: Dispatch
+    medium: radio
+    situation: The south ramp is wet. Dispatch gives you a speed limit.
+    promptText: Truck 14, this is Dispatch. Take the south ramp. Maximum speed 20. Read back, over.
+    task: Read back the ramp and the speed.
+    hint: '"Copy" is not enough. Say which ramp, then "maximum speed…".'
+    modelPhrase: Dispatch, this is Truck 14. Take the south ramp. Maximum speed 20, over.
+    translations:
+      es:
+        situation: La rampa sur está mojada. Despacho te da un límite de velocidad.
+        promptText: Camión 14, aquí Despacho. Toma la rampa sur. Velocidad máxima 20. Repite, cambio.
+        task: Repite la rampa y la velocidad.
+        hint: '"Copy" no basta. Di qué rampa y luego "maximum speed…".'
+        modelPhrase: Despacho, aquí Camión 14. Tomar la rampa sur. Velocidad máxima 20, cambio.
+      pt:
+        situation: A rampa sul está molhada. O Despacho dá um limite de velocidade.
+        promptText: Caminhão 14, aqui é Despacho. Pegue a rampa sul. Velocidade máxima 20. Repita, câmbio.
+        task: Repita a rampa e a velocidade.
+        hint: '"Copy" não basta. Diga qual rampa e depois "maximum speed…".'
+        modelPhrase: Despacho, aqui é Caminhão 14. Pegar a rampa sul. Velocidade máxima 20, câmbio.
+    values:
+      call_sign:
+        - Truck 14
+      other_station:
+        - Dispatch
+      value:
+        - south ramp
+        - southern ramp
+        - ramp (of) south
+        - south road
+      second_value:
+        - speed 20
+        - '20'
+    safetyRuleIds:
+      - read_back_value
+      - read_back_value.two
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - south ramp
+          - ramp south
+          - southern ramp
+        - - speed 20
+          - '20'
+      keyTerms:
+        - ramp
+    branches:
+      - intent: read_back
+        nextNodeId: radio-hold-instruction.moving
+        examples:
+          - Dispatch, this is Truck 14. Take the south ramp. Maximum speed 20, over.
+          - Truck 14. South ramp, 20, over.
+          - Dispatch, Truck 14. I go by the south ramp, velocity 20, over.
+          - Truck 14 here. Copy. South ramp, speed limit two zero, over.
+          - This is Truck 14. Using the south ramp at 20 kilometres per hour, over.
+
+  - id: radio-hold-instruction.parking-read-back
+    terminal: false
+    speaker: Dispatch
+    medium: radio
+    situation: There are parking bays on your bench. Dispatch gives you a place and a time.
+    promptText: Truck 14, this is Dispatch. Park in bay 6. Call me in 30 minutes. Read back, over.
+    task: Read back the bay and the minutes.
+    hint: Use "park in…" and "call you in…". Thirty is three zero.
+    modelPhrase: Dispatch, this is Truck 14. Park in bay 6. Call you in 30 minutes, over.
+    translations:
+      es:
+        situation: Hay estacionamientos en tu banco. Despacho te da un lugar y un tiempo.
+        promptText: Camión 14, aquí Despacho. Estaciona en el puesto 6. Llámame en 30 minutos. Repite, cambio.
+        task: Repite el puesto y los minutos.
+        hint: Usa "park in…" y "call you in…". "Thirty" es tres cero.
+        modelPhrase: Despacho, aquí Camión 14. Estacionar en el puesto 6. Llamarte en 30 minutos, cambio.
+      pt:
+        situation: Há vagas na sua bancada. O Despacho dá um lugar e um tempo.
+        promptText: Caminhão 14, aqui é Despacho. Estacione na vaga 6. Me chame em 30 minutos. Repita, câmbio.
+        task: Repita a vaga e os minutos.
+        hint: Use "park in…" e "call you in…". "Thirty" é três zero.
+        modelPhrase: Despacho, aqui é Caminhão 14. Estacionar na vaga 6. Chamar você em 30 minutos, câmbio.
+    values:
+      call_sign:
+        - Truck 14
+      other_station:
+        - Dispatch
+      value:
+        - bay 6
+        - park/parking (in/at/on) 6
+      second_value:
+        - 30 minutes
+        - '30'
+        - half hour
+    safetyRuleIds:
+      - read_back_value
+      - read_back_value.two
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - bay 6
+          - bay number 6
+        - - 30 minutes
+          - '30'
+          - half an hour
+      keyTerms:
+        - park
+    branches:
+      - intent: read_back
+        nextNodeId: radio-hold-instruction.parked
+        examples:
+          - Dispatch, this is Truck 14. Park in bay 6. Call you in 30 minutes, over.
+          - Truck 14. Bay 6, 30 minutes, over.
+          - Dispatch, Truck 14. I park in the bay 6 and I call in 30 minutes, over.
+          - Truck 14 here. Copy. Parking in bay six, calling back in thirty minutes, over.
+          - This is Truck 14. Going to bay 6. I will call in half an hour, over.
+
+  - id: radio-hold-instruction.moving
+    terminal: true
+    speaker: Dispatch
+    medium: radio
+    promptText: Truck 14, this is Dispatch. Correct. You can go now, out.
+    outcome: You take the ore up the south ramp. A crew cleans the north ramp with no trucks near them.
+    translations:
+      es:
+        promptText: Camión 14, aquí Despacho. Correcto. Ya puedes avanzar, fuera.
+        outcome: Subes el mineral por la rampa sur. Una cuadrilla limpia la rampa norte sin camiones cerca.
+      pt:
+        promptText: Caminhão 14, aqui é Despacho. Correto. Pode seguir agora, desligo.
+        outcome: Você sobe com o minério pela rampa sul. Uma equipe limpa a rampa norte sem caminhões por perto.
+
+  - id: radio-hold-instruction.parked
+    terminal: true
+    speaker: Dispatch
+    medium: radio
+    promptText: Truck 14, this is Dispatch. Correct. Have a good break, out.
+    outcome: You park and rest. After your break, the north ramp is clean and open.
+    translations:
+      es:
+        promptText: Camión 14, aquí Despacho. Correcto. Buen descanso, fuera.
+        outcome: Estacionas y descansas. Al volver, la rampa norte está limpia y abierta.
+      pt:
+        promptText: Caminhão 14, aqui é Despacho. Correto. Bom descanso, desligo.
+        outcome: Você estaciona e descansa. Depois da pausa, a rampa norte está limpa e aberta.
