@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { Screen } from '@/components';
 import { useAuthState } from '@/lib/auth';
 import { useConnectivity } from '@/lib/sync';
+import { NavigationThemeProvider } from '@/lib/theme';
 import { useRestoreUiLanguage } from '@/modules/profile';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components';
@@ -16,14 +17,16 @@ export default function RootLayout() {
 
   const isSignedIn = authState.authSession !== null;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="index" />
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(private)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="(public)" />
-      </Stack.Protected>
-    </Stack>
+    <NavigationThemeProvider>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(private)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(public)" />
+        </Stack.Protected>
+      </Stack>
+    </NavigationThemeProvider>
   );
 }

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { DARK_THEME, LIGHT_THEME, type AppTheme } from './themes';
+import { DARK_THEME, LIGHT_THEME, useAppTheme, type AppTheme } from './themes';
 
 function createNavigationTheme({ dark, colors }: AppTheme): Theme {
   return {
@@ -22,9 +22,10 @@ function createNavigationTheme({ dark, colors }: AppTheme): Theme {
 
 export function AppThemeProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
-  return (
-    <PaperProvider theme={theme}>
-      <ThemeProvider value={createNavigationTheme(theme)}>{children}</ThemeProvider>
-    </PaperProvider>
-  );
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+}
+
+/** Belongs in the root layout: the router's container resets a theme that is provided above it. */
+export function NavigationThemeProvider({ children }: PropsWithChildren) {
+  return <ThemeProvider value={createNavigationTheme(useAppTheme())}>{children}</ThemeProvider>;
 }
