@@ -1,3 +1,4 @@
+import { createWordSet } from '../text';
 import { getStem } from './terms';
 
 /** Each line lists words that a paraphrase swaps. The first names the concept. */
@@ -72,4 +73,18 @@ const CONCEPT_BY_STEM = new Map(
 
 export function getConcept(stem: string): string {
   return CONCEPT_BY_STEM.get(stem) ?? stem;
+}
+
+/** Words that an answer on any topic can have. */
+const GENERIC_CONCEPTS = new Set(
+  [
+    ...createWordSet(`need want go get take make put give come know think like say tell see look use
+      work now today time day week next last first all more much many good new only still right up
+      down out off back after before 1 2 thanks sorry hello copy yes supervisor person thing lot`),
+  ].map((word) => getConcept(getStem(word))),
+);
+const GENERIC_WEIGHT = 0.3;
+
+export function getConceptWeight(concept: string): number {
+  return GENERIC_CONCEPTS.has(concept) ? GENERIC_WEIGHT : 1;
 }

@@ -1,27 +1,31 @@
-import { getConcept } from './concepts';
+import { getConcept, getConceptWeight } from './concepts';
 import { getMessageTokens } from './message-tokens';
 import { extractTerms } from './terms';
 import type { IntentNode } from './types';
 
-export interface Features {
-  /** The content words, with synonyms and inflections joined. */
-  concepts: Set<string>;
-  /** The concepts that follow a negator. */
-  negations: Set<string>;
-  /** Every word, so that "can I" differs from "I will". */
-  words: Set<string>;
-  /** Pairs of adjacent concepts. */
-  bigrams: Set<string>;
+const NEGATED_CONCEPT_WEIGHT = 0.5;
+/** Function words count a little, so that "can I" differs from "I will". */
+const WORD_WEIGHT = 0.15;
+const BIGRAM_WEIGHT = 0.3;
+
+export function extractConcepts(text: string, node: IntentNode): string[] {
+  return extractTerms(text, getMessageTokens(text, node)).map(({ stem }) => getConcept(stem));
 }
 
-export function extractFeatures(text: string, node: IntentNode): Features {
+/** The weight of each feature that can tell one branch from another. */
+export function extractFeatures(text: string, node: IntentNode): Map<string, number> {
   const tokens = getMessageTokens(text, node);
-  const terms = extractTerms(text, tokens);
-  const concepts = terms.map(({ stem }) => getConcept(stem));
-  return {
-    concepts: new Set(concepts),
-    negations: new Set(concepts.filter((_, index) => terms[index]?.isNegated)),
-    words: new Set(tokens.map((token) => token.text)),
-    bigrams: new Set(concepts.slice(1).map((concept, index) => `${concepts[index]} ${concept}`)),
-  };
+  const features = new Map(tokens.map((token) => [`word:${token.text}`, WORD_WEIGHT]));
+  let previousFeature: string | null = null;
+  for (const { stem, isInNegationScope } of extractTerms(text, tokens)) {
+    const concept = getConcept(stem);
+    const feature = isInNegationScope ? `not:${concept}` : concept;
+    features.set(
+      feature,
+      getConceptWeight(concept) * (isInNegationScope ? NEGATED_CONCEPT_WEIGHT : 1),
+    );
+    if (previousFeature) features.set(`${previousFeature} ${feature}`, BIGRAM_WEIGHT);
+    previousFeature = feature;
+  }
+  return features;
 }

@@ -50,6 +50,10 @@ it.each([
   expect(matchAnswer(transcript)).toBeNull();
 });
 
+it('does not count a rejected option for its branch', () => {
+  expect(matchAnswer('Truck 14, I do not want to wait, I need diesel, over')).toBe('refuel');
+});
+
 it('takes an answer that meets a life-critical requirement as on topic', () => {
   const rule = {
     id: 'hold',

@@ -4,9 +4,10 @@ import { isRepeatRequest, REQUEST_REPEAT_INTENT } from './repeat-request';
 import { calculateTopicRelevance } from './topic-relevance';
 import type { IntentNode } from './types';
 
-const MIN_TOPIC_RELEVANCE = 0.45;
+const MIN_TOPIC_RELEVANCE = 0.3;
+const MIN_RELEVANCE_WITHOUT_REQUIREMENT = 0.5;
 /** A closer call is a miss, because a wrong branch confuses the learner more than a hint does. */
-const MIN_BRANCH_MARGIN = 0.5;
+const MIN_BRANCH_MARGIN = 0.25;
 
 interface IntentInput {
   transcript: string;
@@ -16,21 +17,21 @@ interface IntentInput {
   synonymGroups: readonly SynonymGroup[];
 }
 
-/** A node's life-critical requirements define its topic better than its examples' words do. */
+/** An answer that states something the node requires is on topic, whatever its other words. */
 function isOnTopic({ transcript, node, rules, synonymGroups }: IntentInput): boolean {
+  const relevance = calculateTopicRelevance(transcript, node);
   const requiredRules = rules.filter(
-    ({ detector, severity }) => detector === 'keyword_required' && severity === 'life_critical',
+    ({ detector, code }) => detector === 'keyword_required' && !code.startsWith('radio_'),
   );
-  if (requiredRules.length === 0) {
-    return calculateTopicRelevance(transcript, node) >= MIN_TOPIC_RELEVANCE;
-  }
+  if (requiredRules.length === 0) return relevance >= MIN_TOPIC_RELEVANCE;
+
   const violations = checkSafetyRules({
     transcript,
     rules: requiredRules,
     synonymGroups,
     values: node.values,
   });
-  return violations.length < requiredRules.length;
+  return violations.length < requiredRules.length || relevance >= MIN_RELEVANCE_WITHOUT_REQUIREMENT;
 }
 
 export function findMostLikelyIntent(transcript: string, node: IntentNode): string | null {

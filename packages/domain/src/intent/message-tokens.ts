@@ -19,7 +19,7 @@ export function getMessageTokens(
   transcript: string,
   node: Pick<IntentNode, 'speaker' | 'values'>,
 ): Token[] {
-  const callSigns = [...(node.values.call_sign ?? []), node.speaker];
+  const callSigns = [...(node.values.call_sign ?? []), ...node.speaker.split(',')];
   const tokens = callSigns.reduce(removePhrase, normalizeTranscript(transcript));
   const words = tokens.map(({ text }) => text);
   const overIndex = words.lastIndexOf('over');

@@ -1,24 +1,26 @@
-import { extractFeatures, type Features } from './features';
+import { extractFeatures } from './features';
 import type { IntentNode } from './types';
 
-const FEATURE_WEIGHTS: [keyof Features, number][] = [
-  ['concepts', 1],
-  ['negations', 0.7],
-  ['words', 0.3],
-  ['bigrams', 0.3],
-];
-
-/** Keeps the score finite for a feature that no example of a branch has. */
-const SMOOTHING = 0.1;
+/** Limits the evidence of a feature that only one example has. */
+const SMOOTHING = 0.25;
+/** An intent's name ("take_bus") holds the words that define its branch. */
+const INTENT_NAME_FREQUENCY = 0.5;
 
 /** A naive Bayes log-likelihood. Only the differences between branches have a meaning. */
-function scoreBranch(answer: Features, examples: readonly Features[]): number {
+function scoreBranch(
+  answer: Map<string, number>,
+  node: IntentNode,
+  intent: string,
+  examples: readonly string[],
+): number {
+  const exampleFeatures = examples.map((example) => extractFeatures(example, node));
+  const nameFeatures = extractFeatures(intent, node);
   let score = 0;
-  for (const [kind, weight] of FEATURE_WEIGHTS) {
-    for (const feature of answer[kind]) {
-      const exampleCount = examples.filter((example) => example[kind].has(feature)).length;
-      score += weight * Math.log(exampleCount / examples.length + SMOOTHING);
-    }
+  for (const [feature, weight] of answer) {
+    const exampleCount = exampleFeatures.filter((features) => features.has(feature)).length;
+    const frequency =
+      exampleCount / examples.length + (nameFeatures.has(feature) ? INTENT_NAME_FREQUENCY : 0);
+    score += weight * Math.log(frequency + SMOOTHING);
   }
   return score;
 }
@@ -28,9 +30,8 @@ export function rankBranches(transcript: string, node: IntentNode) {
   const answer = extractFeatures(transcript, node);
   return node.branches
     .map(({ intent, examples }, index) => {
-      const texts = new Set(index === 0 ? [node.modelPhrase, ...examples] : examples);
-      const exampleFeatures = [...texts].map((text) => extractFeatures(text, node));
-      return { intent, score: scoreBranch(answer, exampleFeatures) };
+      const texts = index === 0 ? [...new Set([node.modelPhrase, ...examples])] : examples;
+      return { intent, score: scoreBranch(answer, node, intent, texts) };
     })
     .sort((first, second) => second.score - first.score);
 }

@@ -5,9 +5,14 @@ export interface Term {
   stem: string;
   /** True for the first content word after a negator. */
   isNegated: boolean;
+  /** Also true for the words after it: "bus" in "I do not want the bus". */
+  isInNegationScope: boolean;
 }
 
 const NEGATORS = createWordSet('no not never nobody nothing none without neither nor');
+
+const MAX_NEGATION_SCOPE_LENGTH = 3;
+const CLAUSE_STARTERS = createWordSet('i we he she they and but so because until before please');
 
 const FUNCTION_WORDS = createWordSet(`a an the this that these those i me my mine we us our you your
   he him his she her it its they them their there here am is are was were be been being do does did
@@ -44,16 +49,27 @@ export function extractTerms(
   tokens: readonly Token[] = normalizeTranscript(text),
 ): Term[] {
   const terms: Term[] = [];
-  let isNegated = false;
-  tokens.forEach((token, index) => {
-    if (/[.,;:!?]/.test(getSeparator(text, tokens, index))) isNegated = false;
+  // The count of further content words that the last negator covers.
+  let scopeLength = 0;
+  let followsNegator = false;
+  tokens.forEach(({ text: word }, index) => {
+    if (/[.,;:!?]/.test(getSeparator(text, tokens, index)) || CLAUSE_STARTERS.has(word)) {
+      scopeLength = 0;
+      followsNegator = false;
+    }
     // Normalization writes the pronoun "no one" as "no 1".
-    const isFunctionWord = FUNCTION_WORDS.has(token.text) || (isNegated && token.text === '1');
-    if (NEGATORS.has(token.text)) {
-      isNegated = true;
-    } else if (!isFunctionWord) {
-      terms.push({ stem: getStem(token.text), isNegated });
-      isNegated = false;
+    if (FUNCTION_WORDS.has(word) || (followsNegator && word === '1')) return;
+    if (NEGATORS.has(word)) {
+      scopeLength = word === 'no' ? 1 : MAX_NEGATION_SCOPE_LENGTH;
+      followsNegator = true;
+    } else {
+      terms.push({
+        stem: getStem(word),
+        isNegated: followsNegator,
+        isInNegationScope: scopeLength > 0,
+      });
+      scopeLength -= 1;
+      followsNegator = false;
     }
   });
   return terms;
