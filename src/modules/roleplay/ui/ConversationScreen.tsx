@@ -4,7 +4,7 @@ import { Screen } from '@/components';
 
 import type { RolePlaySession } from '../data/use-role-play-session';
 import { getCurrentPrompt } from '../logic/conversation-items';
-import { Conversation } from './conversation/Conversation';
+import { Conversation, type Assistance } from './conversation/Conversation';
 import { RadioStrip } from './panels/RadioStrip';
 import { TurnControls } from './TurnControls';
 
@@ -26,10 +26,10 @@ export function ConversationScreen({
   conclusion,
   finishButton,
 }: ConversationScreenProps) {
-  const [hintedPromptKey, setHintedPromptKey] = useState<string | null>(null);
+  const [assistanceByPrompt, setAssistanceByPrompt] = useState<Record<string, Assistance>>({});
   const { radio } = session.draft.content.scenario;
   const promptKey = getCurrentPrompt(session.draft).key;
-  const isHintRequested = hintedPromptKey === promptKey;
+  const assistance = assistanceByPrompt[promptKey] ?? null;
 
   return (
     <Screen
@@ -40,14 +40,15 @@ export function ConversationScreen({
         finishButton || (
           <TurnControls
             session={session}
-            onHint={() => setHintedPromptKey(isHintRequested ? null : promptKey)}
+            assistance={assistance}
+            onAssistanceChange={(value) => setAssistanceByPrompt({ [promptKey]: value })}
           />
         )
       }
     >
       {radio && <RadioStrip {...radio} />}
       {panels}
-      <Conversation session={session} isHintRequested={isHintRequested} conclusion={conclusion} />
+      <Conversation session={session} assistance={assistance} conclusion={conclusion} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { getPhase } from '@caplamp/domain/roleplay';
 import Mic from 'lucide-react-native/icons/mic';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,20 +7,20 @@ import { Button, Text } from '@/components';
 import { AnswerComposer } from '@/modules/voice';
 
 import type { RolePlaySession } from '../data/use-role-play-session';
+import type { Assistance } from './conversation/Conversation';
 import { SaveButton } from './SaveButton';
 
 interface TurnControlsProps {
   session: RolePlaySession;
-  onHint: () => void;
+  assistance: Assistance;
+  onAssistanceChange: (assistance: Assistance) => void;
 }
 
-export function TurnControls({ session, onHint }: TurnControlsProps) {
+export function TurnControls({ session, assistance, onAssistanceChange }: TurnControlsProps) {
   const { t } = useTranslation(['roleplay', 'common']);
-  const [practiceNodeId, setPracticeNodeId] = useState<string | null>(null);
   const { content, state } = session.draft;
-  const { nodeId } = state.currentTurn;
   const phase = getPhase(content, state);
-  const isPracticing = practiceNodeId === nodeId;
+  const isPracticing = assistance === 'practice';
   const offersPractice = phase === 'error_recorded' && !isPracticing;
 
   return (
@@ -30,7 +29,7 @@ export function TurnControls({ session, onHint }: TurnControlsProps) {
         <Button
           icon={Mic}
           label={t('safety.sayCorrectly')}
-          onPress={() => setPracticeNodeId(nodeId)}
+          onPress={() => onAssistanceChange('practice')}
         />
       )}
       {isPracticing && (
@@ -42,7 +41,7 @@ export function TurnControls({ session, onHint }: TurnControlsProps) {
       <View style={{ display: offersPractice ? 'none' : 'flex' }}>
         <AnswerComposer
           isRetry={phase === 'blocked'}
-          onHint={isPracticing ? undefined : onHint}
+          onHint={isPracticing ? undefined : () => onAssistanceChange(assistance ? null : 'hint')}
           onSubmit={session.submitAnswer}
         />
       </View>

@@ -1,6 +1,6 @@
 import { findLastAnswer, findSuggestion, getPhase } from '@caplamp/domain/roleplay';
-import { Fragment, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/lib/theme';
 
@@ -13,39 +13,22 @@ import { EndingCard } from './EndingCard';
 import { HintNotice } from './HintNotice';
 import { PendingAnswer } from './PendingAnswer';
 import { PromptBubble } from './PromptBubble';
+import { ScrollAnchor, useScrollAnchor } from './ScrollAnchor';
 import { SuggestionButton } from './SuggestionButton';
 import { TaskCard } from './TaskCard';
 import { useAnswerFeedback } from './use-answer-feedback';
 
+/** What the learner has asked for at the current prompt. */
+export type Assistance = 'hint' | 'practice' | null;
+
 interface ConversationProps {
   session: RolePlaySession;
-  isHintRequested?: boolean;
+  assistance: Assistance;
   /** Replaces the current turn, for a conversation that stops after the completed turns. */
   conclusion?: ReactNode;
 }
 
-/**
- * Scrolls to a marker instead of to the end, so that the start of a banner or a prompt stays
- * visible when the new content is taller than the viewport.
- */
-function useScrollAnchor() {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const anchorOffset = useRef(0);
-
-  async function scrollToAnchor() {
-    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    scrollViewRef.current?.scrollTo({ y: anchorOffset.current - SPACING.lg, animated });
-  }
-
-  function moveAnchor(offset: number) {
-    anchorOffset.current = offset;
-    void scrollToAnchor();
-  }
-
-  return { scrollViewRef, scrollToAnchor, moveAnchor };
-}
-
-export function Conversation({ session, isHintRequested = false, conclusion }: ConversationProps) {
+export function Conversation({ session, assistance, conclusion }: ConversationProps) {
   const translateField = useTranslatedField();
   const { scrollViewRef, scrollToAnchor, moveAnchor } = useScrollAnchor();
   const { draft, pendingTranscript, dispatch } = session;
@@ -61,10 +44,7 @@ export function Conversation({ session, isHintRequested = false, conclusion }: C
   const suggestion = findSuggestion(content, state);
   const isPending = pendingTranscript !== null;
   const isAnswerExpected = !conclusion && !isPending && phase !== 'error_recorded';
-  const isAnchoredAtHint = isHintRequested && isAnswerExpected;
-  const anchor = (
-    <View onLayout={({ nativeEvent }) => moveAnchor(nativeEvent.layout.y)} style={styles.anchor} />
-  );
+  const isAnchoredAtLastItem = !isPending && assistance === null;
 
   return (
     <ScrollView
@@ -80,7 +60,9 @@ export function Conversation({ session, isHintRequested = false, conclusion }: C
           item.kind === 'answer' && item.attempt === lastAnswer && lastAnswer.outcome === 'blocked';
         return (
           <Fragment key={item.key}>
-            {isLast && !isPending && !isAnchoredAtHint && anchor}
+            {isLast && isAnchoredAtLastItem && (
+              <ScrollAnchor showsPreviousRow={item.kind === 'prompt'} onMove={moveAnchor} />
+            )}
             {item.kind === 'prompt' ? (
               <PromptBubble prompt={item} isLatest={item === latestPrompt} autoPlay={isLast} />
             ) : (
@@ -90,10 +72,13 @@ export function Conversation({ session, isHintRequested = false, conclusion }: C
           </Fragment>
         );
       })}
-      {isPending && anchor}
+      {!isAnchoredAtLastItem && <ScrollAnchor onMove={moveAnchor} />}
       {isPending && <PendingAnswer transcript={pendingTranscript} />}
       {isAnswerExpected && !node.terminal && (
         <>
+          {(assistance === 'hint' || phase === 'unmatched') && (
+            <HintNotice node={node} field={field} />
+          )}
           {suggestion && (
             <SuggestionButton
               text={suggestion.text}
@@ -101,8 +86,6 @@ export function Conversation({ session, isHintRequested = false, conclusion }: C
             />
           )}
           <TaskCard node={node} field={field} />
-          {isAnchoredAtHint && anchor}
-          {(isHintRequested || phase === 'unmatched') && <HintNotice node={node} field={field} />}
         </>
       )}
       {conclusion ?? (node.terminal && <EndingCard outcome={translateField(node, 'outcome')} />)}
@@ -112,5 +95,4 @@ export function Conversation({ session, isHintRequested = false, conclusion }: C
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
-  anchor: { marginBottom: -SPACING.md },
 });

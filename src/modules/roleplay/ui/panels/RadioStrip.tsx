@@ -41,7 +41,10 @@ export function RadioStrip({ channel, callSign }: { channel: string; callSign: s
       <Touchable
         aria-label={`${channel}. ${callSignLabel}. ${t('radio.options')}`}
         onPress={() => setShowsOptions(true)}
-        style={{ backgroundColor: colors.radioDisplay }}
+        style={[
+          styles.frame,
+          { backgroundColor: colors.radioDisplay, borderColor: colors.outlineVariant },
+        ]}
       >
         <Row gap="sm" style={styles.strip}>
           <RadioTower color={colors.onRadioDisplay} size={18} />
@@ -91,6 +94,7 @@ export function RadioStrip({ channel, callSign }: { channel: string; callSign: s
 }
 
 const styles = StyleSheet.create({
+  frame: { borderBottomWidth: 1 },
   strip: {
     minHeight: TARGET_SIZES.minimum,
     paddingHorizontal: SPACING.lg,

@@ -73,7 +73,8 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
             </Text>
           </Column>
         </Row>
-        <Column gap="md" style={styles.body}>
+        <Column gap="sm" style={styles.body}>
+          <RetryCounter retryNumber={retryNumber} />
           <Text>
             <Strong>{leadingError.reason}</Strong>{' '}
             {translateField(leadingError.rule, 'description')}
@@ -83,7 +84,7 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
           ) : (
             <RetryHint rule={leadingError.rule} node={node} retryNumber={retryNumber} />
           )}
-          {otherErrors.length > 0 && (
+          {!isRecorded && otherErrors.length > 0 && (
             <Column gap="xs">
               <Text variant="labelMedium" color="danger">
                 {t('safety.alsoFix')}
@@ -98,7 +99,6 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
               ))}
             </Column>
           )}
-          <RetryCounter retryNumber={retryNumber} />
         </Column>
       </Card>
     </Animated.View>
@@ -107,5 +107,5 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  body: { padding: SPACING.lg },
+  body: { padding: SPACING.lg, paddingTop: SPACING.md },
 });
