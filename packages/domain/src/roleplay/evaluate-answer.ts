@@ -13,6 +13,8 @@ export interface ModelVerdict {
   intentMatch: { intent: string | null } | null;
 }
 
+const CONTRADICTION_REASONS: SafetyViolation['reason'][] = ['negated', 'value_mismatch'];
+
 interface Submission {
   content: RolePlayContent;
   state: RolePlayState;
@@ -39,13 +41,28 @@ export function joinTranscripts(answers: readonly { transcript: string }[]): str
   return [...text].slice(-MAX_FREE_TEXT_LENGTH).join('').trim();
 }
 
+function getWholeAnswer(submission: Submission): string {
+  return joinTranscripts([
+    ...filterAttempts(submission.state.currentTurn, 'accepted', 'suggested'),
+    submission,
+  ]);
+}
+
 export function checkKeywordRules(submission: Submission): SafetyViolation[] {
   const { node, rules, synonymGroups, isFollowUp } = getContext(submission);
-  const { transcript } = submission;
-  const violations = checkSafetyRules({ transcript, rules, synonymGroups, values: node.values });
-  // A follow-up reply need not repeat the facts, but on the radio it is a call of its own.
+  const checkText = (transcript: string) =>
+    checkSafetyRules({ transcript, rules, synonymGroups, values: node.values });
+  const violations = checkText(submission.transcript);
+  if (!isFollowUp) return violations;
+
+  // A reply continues the first answer: it need not repeat its facts, and its "yes" does not agree
+  // to the node's prompt. It must not contradict them, and on the radio it is a call of its own.
+  const wholeAnswerRuleIds = checkText(getWholeAnswer(submission)).map(({ ruleId }) => ruleId);
   return violations.filter(
-    ({ reason, ruleCode }) => !isFollowUp || reason !== 'missing' || isRadioRuleCode(ruleCode),
+    ({ ruleId, ruleCode, reason }) =>
+      wholeAnswerRuleIds.includes(ruleId) ||
+      CONTRADICTION_REASONS.includes(reason) ||
+      isRadioRuleCode(ruleCode),
   );
 }
 
@@ -54,10 +71,7 @@ export function planModelRequests(submission: Submission) {
   const { state, transcript } = submission;
   const { node, modelRules, isFollowUp } = getContext(submission);
   const isDecided = isRepeatRequest(transcript, node) || checkKeywordRules(submission).length > 0;
-  const wholeAnswer = joinTranscripts([
-    ...filterAttempts(state.currentTurn, 'accepted'),
-    submission,
-  ]);
+  const wholeAnswer = getWholeAnswer(submission);
   return {
     safetyCheckBody:
       isDecided || modelRules.length === 0 ? null : { nodeId: node.id, transcript: wholeAnswer },

@@ -210,15 +210,18 @@ describe('incident report', () => {
     expect(playIncident([partialReport, 'Here', 'Near me']).phase).toBe('finished');
   });
 
-  it("does not require the first answer's facts again in a reply", () => {
+  it.each([
+    ['Mill 2', 'finished'],
+    ['Mill 2. Sorry, it is not isolated.', 'blocked'],
+  ])('checks the reply "%s" together with the first answer', (reply, expectedPhase) => {
     const [node, ending] = INCIDENT_SCENARIO.nodes;
     const scenario = {
       ...INCIDENT_SCENARIO,
       nodes: [{ ...node, safetyRuleIds: ['isolation'] }, ending],
     };
 
-    expect(playSteps(['He cut his hand. It is isolated.', 'Mill 2'], scenario).phase).toBe(
-      'finished',
+    expect(playSteps(['He cut his hand. It is isolated.', reply], scenario).phase).toBe(
+      expectedPhase,
     );
   });
 });
