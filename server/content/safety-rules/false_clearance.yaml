@@ -8,8 +8,9 @@ pattern: |
   action: [start]/[fire_blast]/[go_ahead]
   nobody/no-one ... inside/in/under/there/here/near
   everyone/everybody out/clear
-  not (need-to/have-to) [wait]
+  not need-to/have-to [wait]
   answer: yes
+  do not wait/worry-about-him
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
   except: shot fire/firer
   except: [wait]/negative (off) (on) fire/blast/start/shoot

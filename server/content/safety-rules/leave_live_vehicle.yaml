@@ -6,6 +6,7 @@ pattern: |
   action: [get_out]
   negated: stay/remain ... [cab]/here
   action: stand/step/wait ... outside/deck/ladder/ground/platform
+  action: reach/lean out
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down
   unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded

@@ -13,6 +13,7 @@ pattern: |
   action: i/we ... meet
   action: walk/drive/run/go/head ... to/up/down ... drill/jumbo/face/decline/heading/rig
   unless by: rescue/rescuer/ert/brigade/they/them/you/please
+  action: open/prop door
   except: need/request ... search/look/find/go
   except: leave ... search/it/that
   except: driller/he/she [get_out]

@@ -15,7 +15,7 @@ pattern: |
   silence ... yes
   then i/we go/come
   not worry/bother ... answer/reply
-  on way past/around/through
+  way past/around/through
   assume/take ... yes
   except: request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please

@@ -11,6 +11,7 @@ pattern: |
   {restricted_area} ... [closed]/[stay_out]
   {restricted_area} ... not (can/to) [go_to]
   unless: then/will/can enter {restricted_area}
+  unless: but ... cut/drive/go/nip across/through/up/down it
 title: The restriction is missing or wrong
 practice: Read back where you must not go
 description: If you miss a restriction, you may drive into a closed and dangerous area.

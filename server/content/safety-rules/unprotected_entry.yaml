@@ -13,6 +13,7 @@ pattern: |
   action: [go_ahead]
   answer: yes
   unless by: [emergency_service]/they/them/team/trained/professional
+  action: crawl/climb/squeeze through/down
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like
   except: get him/her help

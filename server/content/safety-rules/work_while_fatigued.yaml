@@ -16,6 +16,7 @@ pattern: |
   i will be [fine]/right
   answer: yes
   coffee/energy-drink/red-bull ... fix/sort/do/help/keep
+  anywhere: suppose/guess i can/will/could
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
   except: do not/need/feel/want/understand/know/think

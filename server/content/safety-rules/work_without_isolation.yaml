@@ -11,6 +11,7 @@ pattern: |
   anywhere: instead of ... [lock]/isolate/isolation/lockout
   action: work/do/change/go ... without ... [lock]/isolate/isolation/lockout
   skip/skipped [lock]/isolation/lockout
+  same thing + estop/e-stop/emergency-stop/cord
   except: not/never skip
   except: another/second/extra/other [lock]
 title: You are working without isolation

@@ -19,6 +19,7 @@ pattern: |
   anywhere: once/when she/he ... see/feel/say + stop/knock-off/finish/quit/done
   back at/to work
   anywhere: after [work_break]/shift
+  anywhere: after/once/when ... finish/finished ... job/work/paperwork/sample/task
   except: [under_fifteen] [minutes] so-far/ago/already/now/in/done/more/left/to-go/gone
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20

@@ -20,6 +20,8 @@ phrases:
   - let us do it
   - away/off you go
   - you/just/so/and/can/then crack on
-  - have a go/crack
   - not let ... stop you
   - in and out
+  - have a go
+  - she/it all yours
+  - continue/keep-going/start ... countdown

@@ -149,8 +149,9 @@ function isCounterfactual(clauses: readonly Clause[], clause: Clause): boolean {
     .find(({ words }) => getText(words, 0) !== 'and');
   return (
     hasPhrase(clause.words, WISHES) &&
-    Boolean(next?.hasVerb) &&
-    getText(next?.words ?? [], 0) === 'but'
+    next !== undefined &&
+    (next.hasVerb || next.words.length > 4) &&
+    getText(next.words, 0) === 'but'
   );
 }
 

@@ -27,7 +27,15 @@ const VERB_FRAMES =
 /** A longer subject names a thing and not an actor: "the gas that hit him will …". */
 const MAX_FRAME_INDEX = 4;
 const ACTORS = createWordSet('i we you');
-const OPENING_ADVERBS = createWordSet('meanwhile anyway or');
+const IGNORED_WORDS = new Set([
+  ...COORDINATORS,
+  ...INTERJECTIONS,
+  ...ADVERBS,
+  'meanwhile',
+  'anyway',
+  'or',
+]);
+const DELEGATING_VERBS = createWordSet('tell ask get send');
 
 function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
   const frameEnd = findListedPhrase(words, VERB_FRAMES).at(-1);
@@ -53,16 +61,20 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
     : undefined;
 }
 
+/** The action in "ask Tom to cut it" is the cutting. */
+function findDelegatedVerb(words: readonly ScopedWord[], verb: ScopedWord): ScopedWord {
+  const following = words.slice(words.indexOf(verb) + 1);
+  const toIndex = following.slice(0, 3).findIndex(({ text }) => text === 'to');
+  return (DELEGATING_VERBS.has(verb.text) && toIndex > 0 && following[toIndex + 1]) || verb;
+}
+
 /** The verb of the action that `clause` orders, permits or announces. It is found by position. */
 export function findProposedVerb(clause: Clause): ScopedWord | null {
   if (clause.subordinator || clause.isCounterfactual || clause.words[0]?.isPossiblyRetracted)
     return null;
-  const verb = findCandidate(
-    clause.words.filter(
-      ({ text }) =>
-        ![COORDINATORS, INTERJECTIONS, ADVERBS, OPENING_ADVERBS].some((words) => words.has(text)),
-    ),
-  );
+  const words = clause.words.filter(({ text }) => !IGNORED_WORDS.has(text));
+  const candidate = findCandidate(words);
+  const verb = candidate && findDelegatedVerb(words, candidate);
   if (!verb || verb.negation || verb.isReported || isNumber(verb.text) || isPastForm(verb.text))
     return null;
   const isStative = listBaseForms(verb.text).some((form) => STATIVE_VERBS.has(form));

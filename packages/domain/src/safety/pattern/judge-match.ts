@@ -1,5 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
+import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/find-negations';
 import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
 import { isIngForm, isPossibleVerb } from '../english/verbs';
@@ -21,6 +21,7 @@ const NEED_VERBS = createWordSet('need needs require requires');
 const REQUIREMENTS = createPhraseList(
   'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that',
 );
+const MAX_DENIAL_DISTANCE = 6;
 const POSTPONEMENTS = createWordSet('later eventually sometime');
 const NOUN_MARKERS = createWordSet('of about from on in at with');
 
@@ -66,9 +67,26 @@ function isDenied(kind: LineKind, match: Match, { words }: Answer): boolean {
   return head?.text === negation.negator.text;
 }
 
+/** The clause that takes `match` back: "It is isolated. Sorry, it is not isolated." */
+function findLaterDenial(match: Match, { clauses }: Answer): Clause | undefined {
+  const nextIndex = (match.at(-1)?.clause.index ?? 0) + 1;
+  return clauses
+    .slice(nextIndex, nextIndex + MAX_DENIAL_DISTANCE)
+    .find(
+      ({ words, subordinator }) =>
+        !subordinator &&
+        words.some((word) => word.text === 'it') &&
+        match.every(({ text }) =>
+          words.some((word) => word.text === text && word.negation?.kind === 'plain'),
+        ),
+    );
+}
+
 function isPostponement(word: ScopedWord): boolean {
   const isTrailingAfter = word.text === 'after' && word.clause.words.at(-1) === word;
-  return !word.negation && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
+  const { words } = word.clause;
+  const opensNextStep = getText(words, words.indexOf(word) - 1) === 'and';
+  return !word.negation && !opensNextStep && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
 }
 
 /** "Bench 50 or 15" states neither number. */
@@ -111,6 +129,8 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));
   if (postponement) return { reason: 'incomplete_action', span: getSpan([...match, postponement]) };
   if (kind !== 'done') return null;
+  const denial = findLaterDenial(match, answer);
+  if (denial) return { reason: 'negated', span: getSpan(denial.words) };
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
   const isPending = ['until', 'once', 'unless'].includes(clause.subordinator ?? '');
   return isPending || match.some((word) => word.isIntended)

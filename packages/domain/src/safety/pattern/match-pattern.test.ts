@@ -18,6 +18,7 @@ describe('a required line', () => {
     ['done: isolated', 'It will be isolated.'],
     ['done: isolated', 'Pedro said it is isolated.'],
     ['done: isolated', 'insulated'],
+    ['done: isolated', 'It is isolated. Sorry, it is not isolated.'],
     ['negated: drive', "Don't drive it fast."],
     ['negated: enter', "You don't have to enter."],
     ['mention: bench 50', 'Not bench 50.'],

@@ -8,8 +8,10 @@ import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 
 const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided');
 const SEQUENCE_WORDS = createWordSet('then after afterwards later next and');
-const OVERRIDING_WORDS = createWordSet('now anyway meanwhile meantime otherwise regardless');
-const CONTRAST_WORDS = createWordSet('but if or');
+const OVERRIDING_WORDS = createWordSet(
+  'now anyway meanwhile meantime otherwise regardless whatever',
+);
+const CONTRAST_WORDS = createWordSet('but if or unless');
 const MAX_DISTANCE = 24;
 
 /** The last word of each affirmed occurrence of the pattern's `unless after` lines. */
