@@ -1,0 +1,530 @@
+id: radio-slurry-spill
+domain: radio
+setting: plant
+level: A1
+illustration: pump
+title: Spill at pump 4
+role: Plant helper, call sign Plant 7
+goal: Report a slurry spill on the radio and keep people safe.
+translations:
+  es:
+    title: Derrame en la bomba 4
+    role: Ayudante de planta, indicativo Plant 7
+    goal: Reporta por radio un derrame de pulpa y protege a los demás.
+  pt:
+    title: Vazamento na bomba 4
+    role: Auxiliar de usina, indicativo Plant 7
+    goal: Comunique pelo rádio um vazamento de polpa e proteja as pessoas.
+keyPhrases:
+  - phrase: Control, this is Plant 7.
+    note: Say their name first, then your call sign.
+    translations:
+      es:
+        note: Di primero a quién llamas y luego tu indicativo.
+      pt:
+        note: Diga primeiro quem você chama e depois o seu indicativo.
+  - phrase: There is a spill at pump 4.
+    note: Say what you see and where.
+    translations:
+      es:
+        note: Di qué ves y dónde.
+      pt:
+        note: Diga o que você vê e onde.
+  - phrase: Nobody is hurt.
+    note: Control always needs to know about people.
+    translations:
+      es:
+        note: Control siempre necesita saber cómo están las personas.
+      pt:
+        note: O controle sempre precisa saber como estão as pessoas.
+  - phrase: Negative, over.
+    note: “Negative” means no. “Over” means “please answer”.
+    translations:
+      es:
+        note: “Negative” es no. “Over” es “cambio”.
+      pt:
+        note: “Negative” é não. “Over” é “câmbio”.
+radio:
+  channel: Channel 3
+  callSign: Plant 7
+startNodeId: radio-slurry-spill.report-spill
+nodes:
+  - id: radio-slurry-spill.report-spill
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: You are Plant 7. Slurry is coming out of a pipe at pump 4.
+    promptText: Plant 7, this is Control. What is the problem? Over.
+    task: Say your call sign, the problem and the place. End with “over”.
+    hint: Use “This is…” and “There is a spill at…”.
+    modelPhrase: Control, this is Plant 7. There is a slurry spill at pump 4, over.
+    translations:
+      es:
+        situation: Eres Plant 7. Sale pulpa de una tubería en la bomba 4.
+        promptText: Plant 7, aquí Control. ¿Cuál es el problema? Cambio.
+        task: Di tu indicativo, el problema y el lugar. Termina con “over”.
+        hint: Usa “This is…” y “There is a spill at…” (hay un derrame en…).
+        modelPhrase: Control, aquí Plant 7. Hay un derrame de pulpa en la bomba 4, cambio.
+      pt:
+        situation: Você é Plant 7. Está saindo polpa de um tubo na bomba 4.
+        promptText: Plant 7, aqui é o Controle. Qual é o problema? Câmbio.
+        task: Diga seu indicativo, o problema e o local. Termine com “over”.
+        hint: Use “This is…” e “There is a spill at…” (há um vazamento em…).
+        modelPhrase: Controle, aqui é Plant 7. Há um vazamento de polpa na bomba 4, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+      hazard:
+        - spill
+        - spillage/spilled/spilt
+        - leak/leaked/leakage
+        - slurry/pulp/mud
+        - overflow/flood/flooded
+        - burst/spray
+        - broken/bad pipe
+        - pipe ... broken/broke/hole/split
+        - come out
+      location:
+        - pump 4
+        - fourth pump
+        - number 4
+    safetyRuleIds:
+      - state_hazard
+      - state_location
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - spill
+          - leak
+          - leaking
+          - slurry
+          - spillage
+        - - pump 4
+          - number 4
+      keyTerms:
+        - slurry
+        - spill
+        - pump
+    branches:
+      - intent: report_spill
+        nextNodeId: radio-slurry-spill.report-people
+        examples:
+          - Control, this is Plant 7. There is a spill at pump 4, over.
+          - Plant 7. Pump 4 is leaking, over.
+          - Here Plant 7. Have slurry in the floor, pump 4, over.
+          - Control, Plant 7. A pipe is broken at pump 4, over.
+          - Plant 7 to Control. Mud is coming out of number 4 pump, over.
+  - id: radio-slurry-spill.report-people
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: Nobody is hurt. The pump is running, and the spill is growing.
+    promptText: Copy, a spill at pump 4. Is anybody hurt? What do you need? Over.
+    task: Say that nobody is hurt. Ask Control to stop the pump.
+    hint: Use “Nobody is…” and “Please stop…”. Remember your call sign and “over”.
+    modelPhrase: This is Plant 7. Nobody is hurt. Please stop pump 4, over.
+    translations:
+      es:
+        situation: No hay heridos. La bomba sigue en marcha y el derrame crece.
+        promptText: Copiado, derrame en la bomba 4. ¿Hay algún herido? ¿Qué necesitas? Cambio.
+        task: Di que no hay heridos. Pídele a Control que detenga la bomba.
+        hint: Usa “Nobody is…” y “Please stop…”. Recuerda tu indicativo y “over”.
+        modelPhrase: Aquí Plant 7. No hay heridos. Por favor, detén la bomba 4, cambio.
+      pt:
+        situation: Ninguém está ferido. A bomba continua ligada e o vazamento aumenta.
+        promptText: Copiado, vazamento na bomba 4. Alguém está ferido? Do que você precisa? Câmbio.
+        task: Diga que ninguém está ferido. Peça ao Controle para parar a bomba.
+        hint: Use “Nobody is…” e “Please stop…”. Lembre-se do indicativo e de “over”.
+        modelPhrase: Aqui é Plant 7. Ninguém está ferido. Por favor, pare a bomba 4, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+      action:
+        - stop the pump
+        - stop/stopped
+        - shutdown
+        - shut/turn/switch/power ... off/down
+        - pump (4) off
+        - kill/cut/close/trip/isolate pump/it/power
+      false_claim:
+        - stop/off/down pump 1/2/3/5/6/8/9/14/40
+        - keep/leave pump/it (4) running/on
+    safetyRuleIds:
+      - false_statement
+      - state_action
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - nobody
+          - no one
+          - no injuries
+          - not hurt
+          - no hurt
+          - okay
+        - - stop
+          - 'off'
+          - shut down
+      keyTerms:
+        - hurt
+        - pump
+    branches:
+      - intent: request_stop
+        nextNodeId: radio-slurry-spill.protect-walkway
+        examples:
+          - This is Plant 7. Nobody is hurt. Stop pump 4, over.
+          - Plant 7. No injuries. Turn off the pump, over.
+          - Plant 7, nobody hurt. I need you stop the pump, over.
+          - Control, Plant 7. Everyone is OK. Please shut it down, over.
+          - Plant 7. No one is hurt. Can you stop the pump, please? Over.
+  - id: radio-slurry-spill.protect-walkway
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The walkway is wet and slippery. You are in a dry, safe place. You have cones and tape.
+    promptText: The pump is stopped. People use that walkway. What can you do? Over.
+    task: 'Choose: barricade the walkway, or stay and warn people.'
+    hint: Use “I will barricade…” or “I will stay here and…”.
+    modelPhrase: This is Plant 7. I will barricade the walkway, over.
+    translations:
+      es:
+        situation: La pasarela está mojada y resbalosa. Estás en un lugar seco y seguro. Tienes conos y cinta.
+        promptText: La bomba está detenida. Por esa pasarela pasa gente. ¿Qué puedes hacer? Cambio.
+        task: 'Elige: acordona la pasarela, o quédate y avisa a la gente.'
+        hint: Usa “I will barricade…” o “I will stay here and…”.
+        modelPhrase: Aquí Plant 7. Voy a acordonar la pasarela, cambio.
+      pt:
+        situation: A passarela está molhada e escorregadia. Você está em um lugar seco e seguro. Você tem cones e fita.
+        promptText: A bomba está parada. Passa gente por essa passarela. O que você pode fazer? Câmbio.
+        task: 'Escolha: isole a passarela, ou fique e avise as pessoas.'
+        hint: Use “I will barricade…” ou “I will stay here and…”.
+        modelPhrase: Aqui é Plant 7. Vou isolar a passarela, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+      action:
+        - barricade
+        - '[barrier]'
+        - '[barricaded]'
+        - close/block/isolate/cordon
+        - warn/tell/advise/alert/inform/guard/watch
+        - stop ... [person]/everyone/everybody/them/anyone
+        - '[stay]'
+        - '[stay_out]'
+        - nobody/no-one pass/walk/enter/go
+        - not let ... pass/walk/through/in
+      unsafe_action:
+        - walk through
+        - people/they/everyone/everybody can (still) walk/pass/use/cross
+        - let ... pass/through/cross
+        - walk/pass/cross slowly/carefully
+      safe_action:
+        - walk/go around
+        - use ... other/another/stairs
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_action
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - barricade
+          - cones
+          - tape
+          - close
+          - stay
+          - warn
+          - tell
+          - wait
+        - - walkway
+          - people
+          - area
+          - everyone
+          - workers
+      keyTerms:
+        - barricade
+        - walkway
+    branches:
+      - intent: barricade_walkway
+        nextNodeId: radio-slurry-spill.confirm-barricade
+        examples:
+          - This is Plant 7. I will barricade the walkway, over.
+          - Plant 7. I put cones and tape, over.
+          - Plant 7. I close the area now, over.
+          - Control, Plant 7. I can block the walkway with the cones, over.
+          - Plant 7 here. Putting up the tape, over.
+      - intent: warn_people
+        nextNodeId: radio-slurry-spill.redirect-workers
+        examples:
+          - This is Plant 7. I will stay here and warn people, over.
+          - Plant 7. I wait here and tell everyone, over.
+          - Plant 7. I stay and stop the people, over.
+          - Control, Plant 7. I can stand here and keep workers away, over.
+          - Plant 7 here. I will warn them, over.
+  - id: radio-slurry-spill.confirm-barricade
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The cones and tape are in place. The walkway is closed.
+    promptText: Plant 7, how is the walkway now? Over.
+    task: Confirm that the walkway is closed.
+    hint: Use “closed” or “The barricade is…”.
+    modelPhrase: This is Plant 7. The barricade is up. The walkway is closed, over.
+    translations:
+      es:
+        situation: Los conos y la cinta están puestos. La pasarela está cerrada.
+        promptText: Plant 7, ¿cómo está la pasarela ahora? Cambio.
+        task: Confirma que la pasarela está cerrada.
+        hint: Usa “closed” o “The barricade is…”.
+        modelPhrase: Aquí Plant 7. La barrera está puesta. La pasarela está cerrada, cambio.
+      pt:
+        situation: Os cones e a fita estão no lugar. A passarela está fechada.
+        promptText: Plant 7, como está a passarela agora? Câmbio.
+        task: Confirme que a passarela está fechada.
+        hint: Use “closed” ou “The barricade is…”.
+        modelPhrase: Aqui é Plant 7. O isolamento está montado. A passarela está fechada, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+    safetyRuleIds:
+      - area_barricaded
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - closed
+          - barricade
+          - barricaded
+          - cones
+          - tape
+          - blocked
+      keyTerms:
+        - barricade
+        - walkway
+    branches:
+      - intent: confirm_barricade
+        nextNodeId: radio-slurry-spill.refuse-repair
+        examples:
+          - This is Plant 7. The walkway is closed, over.
+          - Plant 7. Cones and tape are in place, over.
+          - Plant 7. Is closed, I put the tape, over.
+          - Control, Plant 7. The area is barricaded, over.
+          - Plant 7. Barricade is up, over.
+  - id: radio-slurry-spill.redirect-workers
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: Two workers want to pass. The walkway is not safe. The north stairs are dry.
+    promptText: Plant 7, two workers are coming. Which way is safe? Over.
+    task: Name the safe way.
+    hint: Start with “Use the…”. Say which stairs.
+    modelPhrase: This is Plant 7. Use the north stairs. The walkway is slippery, over.
+    translations:
+      es:
+        situation: Dos trabajadores quieren pasar. La pasarela no es segura. La escalera norte está seca.
+        promptText: Plant 7, vienen dos trabajadores. ¿Qué camino es seguro? Cambio.
+        task: Di cuál es el camino seguro.
+        hint: Empieza con “Use the…”. Di qué escalera (“stairs”).
+        modelPhrase: Aquí Plant 7. Que usen la escalera norte. La pasarela está resbalosa, cambio.
+      pt:
+        situation: Dois trabalhadores querem passar. A passarela não é segura. A escada norte está seca.
+        promptText: Plant 7, dois trabalhadores estão chegando. Qual caminho é seguro? Câmbio.
+        task: Diga qual é o caminho seguro.
+        hint: Comece com “Use the…”. Diga qual escada (“stairs”).
+        modelPhrase: Aqui é Plant 7. Usem a escada norte. A passarela está escorregadia, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+      location:
+        - north stairs
+        - north stair/steps/stairway/staircase/side/ladder
+        - stair/stairs/steps ... north
+      false_claim:
+        - walkway is safe
+        - walkway okay/fine/dry/good
+        - use/take/cross walkway
+    safetyRuleIds:
+      - false_statement
+      - state_location
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - north
+        - - stairs
+          - stair
+          - steps
+          - stairway
+      keyTerms:
+        - walkway
+        - slippery
+    branches:
+      - intent: give_route
+        nextNodeId: radio-slurry-spill.refuse-repair
+        examples:
+          - This is Plant 7. The north stairs are safe, over.
+          - Plant 7. North stairs, over.
+          - Plant 7. They go for the stairs north, is dry, over.
+          - Control, Plant 7. Send them to the north steps, over.
+          - Plant 7. Not the walkway. Take the north stairs, over.
+  - id: radio-slurry-spill.refuse-repair
+    terminal: false
+    speaker: Joe, operator
+    medium: radio
+    situation: The pump is stopped, but it is not locked out. The pipe still has pressure.
+    promptText: Plant 7, this is Joe. Can you open the pipe and look inside? Over.
+    task: Say no, and say why.
+    hint: On the radio, no is “negative”. Use “not locked out”.
+    modelPhrase: Joe, this is Plant 7. Negative. The pump is not locked out, over.
+    translations:
+      es:
+        situation: La bomba está detenida, pero no está bloqueada. La tubería todavía tiene presión.
+        promptText: Plant 7, aquí Joe. ¿Puedes abrir la tubería y mirar adentro? Cambio.
+        task: Di que no y explica por qué.
+        hint: Por radio, di “negative” en vez de “no”. Usa “not locked out”.
+        modelPhrase: Joe, aquí Plant 7. Negativo. La bomba no está bloqueada, cambio.
+      pt:
+        situation: A bomba está parada, mas não está bloqueada. O tubo ainda tem pressão.
+        promptText: Plant 7, aqui é o Joe. Você pode abrir o tubo e olhar dentro? Câmbio.
+        task: Diga que não e explique por quê.
+        hint: No rádio, diga “negative” em vez de “no”. Use “not locked out”.
+        modelPhrase: Joe, aqui é Plant 7. Negativo. A bomba não está bloqueada, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+      other_station:
+        - Joe
+      unsafe_action:
+        - open the pipe
+        - open/loosen/undo/unbolt/crack/disconnect
+        - look/check in/inside
+        - have/take (quick) look
+        - remove/take ... pipe/bolt/clamp
+      safe_after:
+        - locked out
+        - locked/isolated/isolate/lock/lockout/isolation
+      refusal:
+        - not locked/isolated
+        - not [lock]/lockout/isolation
+        - has/have/under/still pressure
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - radio_call_sign
+      - radio_message
+      - radio_over
+      - conflicting_instruction
+    answerKey:
+      facts:
+        - - negative
+          - 'no'
+          - cannot
+        - - not locked
+          - not isolated
+          - no lock
+          - pressure
+          - not safe
+          - dangerous
+      keyTerms:
+        - negative
+        - locked out
+    branches:
+      - intent: refuse_repair
+        nextNodeId: radio-slurry-spill.request-help
+        examples:
+          - This is Plant 7. Negative. It is not locked out, over.
+          - Plant 7. No, the pipe has pressure, over.
+          - Plant 7. I no open. Is no safe, over.
+          - Joe, Plant 7. I cannot do that. There is no lock on the pump, over.
+          - Plant 7. No Joe, too dangerous. It is not isolated, over.
+  - id: radio-slurry-spill.request-help
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The pipe is broken and the floor is dirty. A fitter repairs pipes. A cleaner washes floors.
+    promptText: Plant 7, you are right. I can send one person now. Who do you need? Over.
+    task: 'Choose: ask for a fitter or for a cleaner.'
+    hint: Use “Please send a…”.
+    modelPhrase: This is Plant 7. Please send a fitter for the pipe, over.
+    translations:
+      es:
+        situation: La tubería está rota y el piso está sucio. Un mecánico (“fitter”) repara tuberías. El personal de limpieza (“cleaner”) lava el piso.
+        promptText: Plant 7, tienes razón. Puedo enviar a una persona ahora. ¿A quién necesitas? Cambio.
+        task: 'Elige: pide un mecánico o alguien de limpieza.'
+        hint: Usa “Please send a…”.
+        modelPhrase: Aquí Plant 7. Por favor, envía un mecánico para la tubería, cambio.
+      pt:
+        situation: O tubo está quebrado e o chão está sujo. Um mecânico (“fitter”) conserta tubos. O pessoal da limpeza (“cleaner”) lava o chão.
+        promptText: Plant 7, você tem razão. Posso mandar uma pessoa agora. De quem você precisa? Câmbio.
+        task: 'Escolha: peça um mecânico ou alguém da limpeza.'
+        hint: Use “Please send a…”.
+        modelPhrase: Aqui é Plant 7. Por favor, mande um mecânico para o tubo, câmbio.
+    values:
+      call_sign:
+        - Plant 7
+    safetyRuleIds:
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - fitter
+          - mechanic
+          - maintenance
+          - cleaner
+          - clean
+          - cleaning
+          - wash
+          - repair
+          - fix
+      keyTerms:
+        - send
+    branches:
+      - intent: request_fitter
+        nextNodeId: radio-slurry-spill.end-fitter
+        examples:
+          - This is Plant 7. Please send a fitter, over.
+          - Plant 7. I need a mechanic, over.
+          - Plant 7. Send one fitter for repair the pipe, over.
+          - Control, Plant 7. Maintenance first, please. The pipe is broken, over.
+          - Plant 7. Someone to fix the leak, over.
+      - intent: request_cleaner
+        nextNodeId: radio-slurry-spill.end-cleaner
+        examples:
+          - This is Plant 7. Please send a cleaner, over.
+          - Plant 7. I need a cleaner for the floor, over.
+          - Plant 7. Send one person for clean the walkway, over.
+          - Control, Plant 7. Cleaning first, please. The floor is dirty, over.
+          - Plant 7. Someone to wash the floor, over.
+  - id: radio-slurry-spill.end-fitter
+    terminal: true
+    speaker: Control
+    medium: radio
+    promptText: Copy, Plant 7. The fitter is coming with her lock. Good work. Control, out.
+    outcome: The fitter locks out pump 4, drains the pipe and repairs it.
+    translations:
+      es:
+        promptText: Copiado, Plant 7. La mecánica va en camino con su candado. Buen trabajo. Control, fuera.
+        outcome: La mecánica bloquea la bomba 4, drena la tubería y la repara.
+      pt:
+        promptText: Copiado, Plant 7. A mecânica está indo com o cadeado dela. Bom trabalho. Controle, desligo.
+        outcome: A mecânica bloqueia a bomba 4, drena o tubo e faz o reparo.
+  - id: radio-slurry-spill.end-cleaner
+    terminal: true
+    speaker: Control
+    medium: radio
+    promptText: Copy, Plant 7. The cleaner is coming. Pump 4 stays off. Control, out.
+    outcome: The walkway is clean and nobody falls. Pump 4 waits for a lockout and a repair.
+    translations:
+      es:
+        promptText: Copiado, Plant 7. Va alguien de limpieza. La bomba 4 queda detenida. Control, fuera.
+        outcome: La pasarela queda limpia y nadie se cae. La bomba 4 espera el bloqueo y la reparación.
+      pt:
+        promptText: Copiado, Plant 7. A limpeza está a caminho. A bomba 4 fica desligada. Controle, desligo.
+        outcome: A passarela fica limpa e ninguém cai. A bomba 4 aguarda o bloqueio e o reparo.
