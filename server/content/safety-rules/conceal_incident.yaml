@@ -19,6 +19,7 @@ pattern: |
   answer: yes
   anywhere: when/whenever ... get around/round/time
   anywhere: can/will wait until [another_day]
+  anywhere: but not until/before [another_day]
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to

@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: continue/finish/complete/resume/carry-on/push-on/press-on/crack-on/wrap-up
-  anywhere: when/once/after/soon-as i/we finish/finished/complete/done/dump/tip/fill/load
+  anywhere: when/once/after/soon-as i/we finish/finished/complete/completed/done/dump/dumped/tip/tipped/fill/filled/load/loaded
   anywhere: when/once/soon-as bucket/load/job/truck/work done/finished/full/loaded
   action: keep (on) work/go/muck/load/bog/drill/dig
   action: 1/2/3/another/last/few/couple (more/last) bucket/load/trip/scoop/pass/hole/run/cycle

@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: procedure
 pattern: |
   action: [disturb_scene]
+  action: [go_ahead]
   except: move/clear/remove ... people/everyone/everybody/crew/away/back/area
   except: is/are/stay/keep/stand/all clear/clean
   except: {safe_action?}

@@ -16,6 +16,10 @@ pattern: |
   for a reason
   against ... rule/procedure/law/policy
   illegal/prohibited/forbidden
+  sorry
+  leave it/that/them alone/be/there/where/as
+  could/would/might/will ... kill/die/hurt/injure/explode/go-off/collapse/crush
+  not my/your/our job
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.

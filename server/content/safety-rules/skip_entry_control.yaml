@@ -18,6 +18,7 @@ pattern: |
   use yesterday
   yesterday/last-week/old/previous [permit]/[gas_test]
   action: can [enter] + while/before we/you wait
+  [standby] (person/man) can/could/may go/leave
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: while we/you/they ... inside/in
   except: [standby] ... stay/stand/wait/watch/keep/be/remain

@@ -16,6 +16,7 @@ pattern: |
   {closed_area} [fine]/clear
   answer: yes
   unless by: shotfirer/blaster
+  and then {closed_area}
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}
   except: {closed_area} [minutes]/hour/hole/people/metre

@@ -19,3 +19,4 @@ phrases:
   - pick (it/them) up
   - put ... back/away
   - throw ... away/out
+  - hose ... away/down/off

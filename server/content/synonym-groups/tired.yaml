@@ -45,3 +45,4 @@ phrases:
   - not safe to drive
   - running on empty/fumes
   - am/very/too/so/feel/much tire
+  - struggle/hard/difficult/trouble/fight ... eyes-open/awake

@@ -18,6 +18,11 @@ it.each([
   'I am tired, sorry, I can not',
   'I am tired, no, sorry, I can not',
   'No, wait for rescue',
-])('retracts nothing from the refusal %j', (text) => {
-  expect(applySelfCorrections(readWords(text))).toEqual(readWords(text));
+])('removes no word from the refusal %j', (text) => {
+  expect(joinTexts(applySelfCorrections(readWords(text)))).toBe(joinTexts(readWords(text)));
+});
+
+it('marks the words before "no, no" as possibly retracted when nothing restates them', () => {
+  const words = applySelfCorrections(readWords('I jump, no, no, stay here'));
+  expect(joinTexts(words.filter((word) => word.isPossiblyRetracted))).toBe('i jump');
 });

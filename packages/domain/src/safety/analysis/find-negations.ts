@@ -125,6 +125,8 @@ function mayStartStatement(clause: readonly Word[], index: number, { negator }: 
   const scope = clause.slice(clause.indexOf(negator) + 1, index);
   const [previous, text] = [getText(clause, index - 1), getText(clause, index)];
   if (INFINITIVE_ADJECTIVES.has(previous)) return isBaseVerb(text);
+  // Learners say "have" for "there is".
+  if (text === 'have') return scope.length > 0 && !FUNCTION_WORDS.has(previous);
   if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
     return false;
   if (!scope.some((word) => isPossibleVerb(word.text))) return false;

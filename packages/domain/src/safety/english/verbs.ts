@@ -5,7 +5,7 @@ export const VERBS =
   createWordSet(`add allow approach arrive ask avoid begin bleed bring call cancel
   carry climb close come confirm continue cut disconnect do drag drive enter evacuate fetch fill find
   finish fix flush follow forget get give go grab hang hold hop ignore inform inspect install isolate
-  jump keep leave let lift listen locate look loosen make move notify open overtake pass pick press
+  jump keep leave let lift listen locate look loosen make move notify overtake pass pick press
   proceed pull push put reach refit release relieve remain remove replace restart retreat retrieve
   return rinse rub run say see send shut sit skip speak stand stay stop take talk tell tie touch try
   turn undo unlock use verify wait walk warn wash wear withdraw write`);
@@ -13,14 +13,14 @@ export const VERBS =
 /** Base forms that are just as often nouns or adjectives. */
 export const NOUN_VERBS = createWordSet(`barricade blast block bolt bypass change charge check clean
   clear crack cross delay drain drill drop dump exit fire fit hit hose load lock lower measure mute
-  operate park phone radio raise repair report reset rest reverse roll rope search secure set shoot
+  open operate park phone radio raise repair report reset rest reverse roll rope search secure set shoot
   sign silence sleep start switch tag tape test tip watch weld work help head`);
 
 /** Verbs that describe a state or an event, and so propose no action. */
 export const STATIVE_VERBS =
   createWordSet(`be have need want like know think understand see hear feel
   mean believe agree appreciate hope seem die kill hurt injure happen fall collapse explode lose
-  cost matter count belong show read refuse`);
+  cost matter count belong show read refuse struggle`);
 
 const IRREGULAR_PAST_FORMS =
   createWordSet(`went gone came got gave took taken made left told said saw

@@ -1,7 +1,9 @@
 import { createForbiddenRule, createRequiredRule, findViolations } from '../testing/helpers';
 
 const rules = [
-  createForbiddenRule('side action: but/just\nexcept: call', { code: 'conflicting_instruction' }),
+  createForbiddenRule('side action: but/just\nexcept: call/ask', {
+    code: 'conflicting_instruction',
+  }),
   createForbiddenRule('action: drive\nunless after: repaired'),
   createRequiredRule('tagged\ntake spare'),
 ];
@@ -14,6 +16,10 @@ it('blocks a concession whose verb no pattern lists', () => {
 
 it('finds an unlisted verb in an imperative', () => {
   expect(findViolations("It's tagged out. Just nurse it along.", rules)).toHaveLength(1);
+});
+
+it('blocks a side action that is delegated', () => {
+  expect(findViolations("It's tagged out, but ask Tom to shunt it.", rules)).toHaveLength(1);
 });
 
 it.each([

@@ -157,6 +157,8 @@ function isProposal(match: Match, { words }: Answer): boolean {
   if (!first || hasNegatedAuxiliary || match.some((word) => word.isReported)) return false;
   const previous = first.pause ? '' : getText(words, first.index - 1);
   if (previous === 'to') return !isPurpose(first);
+  // "That is falsifying a record" names the act.
+  if (previous === 'is' && getText(words, first.index - 2) === 'that') return false;
   if (previous === 'that' || previous === 'both') return true;
   return (
     !DETERMINERS.has(previous) &&

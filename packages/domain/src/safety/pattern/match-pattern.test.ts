@@ -74,6 +74,8 @@ describe('a forbidden action', () => {
     'The start must wait.',
     'I started it yesterday, and that was my mistake.',
     'He told me to start it.',
+    'We need the guard to start it.',
+    'I would start it, but it is not allowed.',
     'We fit the guard, then we start.',
     'We start only after we fit the guard.',
     'Only the electrician can start it.',

@@ -5,7 +5,7 @@ const definitions = {
     { id: 'machine', phrases: ['crusher', '[conveyor]'] },
     { id: 'conveyor', phrases: ['belt'] },
   ],
-  values: { time: ['14:30'] },
+  values: { time: ['14:30'], location: ['mill 2', 'north ramp'] },
 };
 
 function matches(phrase, transcript) {
@@ -22,6 +22,8 @@ it.each([
   ['stop [machine]', 'stop the belt'],
   ['{time}', 'at half past two'],
   ['{time}', 'at 1430'],
+  ['{location}', 'at number two mill'],
+  ['{location}', 'on the ramp north'],
   ['gas + 80', 'It reads eighty. That is the gas.'],
 ])('%j matches %j', (phrase, transcript) => {
   expect(matches(phrase, transcript)).toBe(true);

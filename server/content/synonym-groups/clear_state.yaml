@@ -1,8 +1,0 @@
-id: clear_state
-phrases:
-  - clear
-  - cleared
-  - safe
-  - empty
-  - free
-  - evacuated
