@@ -1,0 +1,547 @@
+id: radio-fan-failure
+domain: radio
+setting: underground
+level: B2
+illustration: ventilation_fan
+title: The fan has stopped
+role: Bolting crew leader
+goal: Withdraw your crew when the ventilation fails, and keep them out until the air has been tested.
+translations:
+  es:
+    title: Se detuvo el ventilador
+    role: Jefe de la cuadrilla de fortificación
+    goal: Retira a tu cuadrilla cuando falla la ventilación y mantenla afuera hasta que se mida el aire.
+  pt:
+    title: O ventilador parou
+    role: Líder da equipe de atirantamento
+    goal: Retire sua equipe quando a ventilação falhar e mantenha-a fora até o ar ser medido.
+keyPhrases:
+  - phrase: We have lost ventilation in heading 9.
+    note: '“We have lost…” reports that a service has just failed: air, power or water.'
+    translations:
+      es:
+        note: '“We have lost…” avisa que acaba de fallar un servicio: aire, energía o agua.'
+      pt:
+        note: '“We have lost…” avisa que um serviço acabou de falhar: ar, energia ou água.'
+  - phrase: The fan has tripped.
+    note: “Trip” here means that a protection device cut the power.
+    translations:
+      es:
+        note: Aquí “trip” significa que una protección cortó la energía; no es viaje ni tropiezo.
+      pt:
+        note: Aqui “trip” significa que uma proteção desarmou; não é viagem nem tropeço.
+  - phrase: We are not going back in until the air has been tested.
+    note: A running fan does not prove that the air is safe.
+    translations:
+      es:
+        note: Que el ventilador funcione no prueba que el aire sea seguro.
+      pt:
+        note: Ventilador funcionando não prova que o ar está seguro.
+radio:
+  channel: Channel 2
+  callSign: Bolter 6
+startNodeId: radio-fan-failure.report-failure
+nodes:
+  - id: radio-fan-failure.report-failure
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The fan for heading 9 has stopped and the duct has gone flat. Your monitor shows no alarm, but this site's rule is to withdraw when ventilation fails.
+    promptText: Bolter 6, this is Control. I have an electrical fault showing on your level. Has anything changed at your end? Over.
+    task: With your call sign and “over”, report what has failed, where, and what your crew is doing.
+    hint: Use the present perfect for the news (“has stopped”) and the continuous for your action (“are withdrawing”).
+    modelPhrase: Control, this is Bolter 6. The fan has stopped and we have lost ventilation in heading 9. We are withdrawing to fresh air, over.
+    translations:
+      es:
+        situation: El ventilador del frente 9 se detuvo y la manga se desinfló. Tu detector no marca alarma, pero la regla de esta mina es retirarse si falla la ventilación.
+        promptText: Bolter 6, aquí Control. Me aparece una falla eléctrica en tu nivel. ¿Cambió algo por allá? Cambio.
+        task: Con tu indicativo y “over”, informa qué falló, dónde y qué está haciendo tu cuadrilla.
+        hint: Usa el presente perfecto para la novedad (“has stopped”) y el continuo para tu acción (“are withdrawing”).
+        modelPhrase: Control, aquí Bolter 6. El ventilador se detuvo y nos quedamos sin ventilación en el frente 9. Nos retiramos al aire fresco, cambio.
+      pt:
+        situation: O ventilador da frente 9 parou e o duto murchou. Seu detector não indica alarme, mas a regra desta mina é sair quando a ventilação falha.
+        promptText: Bolter 6, aqui é o Controle. Apareceu uma falha elétrica no seu nível. Mudou alguma coisa aí? Câmbio.
+        task: Com seu indicativo e “over”, informe o que falhou, onde e o que sua equipe está fazendo.
+        hint: Use o present perfect para a novidade (“has stopped”) e o contínuo para sua ação (“are withdrawing”).
+        modelPhrase: Controle, aqui é Bolter 6. O ventilador parou e ficamos sem ventilação na frente 9. Estamos saindo para o ar fresco, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      hazard:
+        - the fan has stopped
+        - fan/ventilation/ventilator/vent/air/airflow ... stop/stopped/off/down/fail/failed/failure/dead/died/trip/tripped/out/gone/lost/quit/[faulty]
+        - lost/lose/loss/no/without ... ventilation/vent/air/airflow/fan
+        - not have ventilation/air
+        - fan/ventilation/ventilator not work/run/blow
+        - duct/bag ... flat/collapsed
+      location:
+        - heading 9
+        - '9'
+      unsafe_action:
+        - keep working
+        - keep/continue/finish ... work/bolt/bolting/job/row
+        - carry on
+        - stay here/inside
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_hazard
+      - state_location
+      - withdraw_from_hazard
+      - other_unsafe_instruction
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - fan
+          - ventilation
+          - vent
+          - ventilator
+          - airflow
+        - - heading 9
+          - '9'
+        - - withdrawing
+          - withdraw
+          - leaving
+          - out
+          - evacuating
+      keyTerms:
+        - fan
+        - ventilation
+        - fresh air
+    branches:
+      - intent: report_fan_failure
+        nextNodeId: radio-fan-failure.confirm-crew
+        examples:
+          - Control, this is Bolter 6. The fan has stopped in heading 9. We are withdrawing to fresh air, over.
+          - Bolter 6. Fan down, heading 9, pulling out, over.
+          - Control, Bolter 6. We have lost ventilation in heading 9. There is no gas alarm, but we are leaving now, over.
+          - This is Bolter 6. The ventilator is stopped in heading 9, we go out, over.
+          - Bolter 6 to Control. The vent bag has gone flat in heading 9, so I am evacuating the crew, over.
+  - id: radio-fan-failure.confirm-crew
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: All three of you have reached the lunch room, which has fresh air. You shut down the bolter before you left.
+    promptText: Bolter 6, I need to be sure that the heading is empty. How many are with you, and where? Over.
+    task: Give the total headcount, including yourself, and your location.
+    hint: “All … of us are accounted for” leaves no doubt that you counted yourself.
+    modelPhrase: Control, this is Bolter 6. All three of us are accounted for in the lunch room, and the bolter is shut down, over.
+    translations:
+      es:
+        situation: Los tres llegaron al comedor, que tiene aire fresco. Apagaste el empernador antes de salir.
+        promptText: Bolter 6, necesito asegurarme de que el frente está vacío. ¿Cuántos son y dónde están? Cambio.
+        task: Di cuántos son en total, contándote a ti, y dónde están.
+        hint: “All … of us are accounted for” deja claro que te contaste a ti también.
+        modelPhrase: Control, aquí Bolter 6. Los tres estamos en el comedor y el empernador está apagado, cambio.
+      pt:
+        situation: Vocês três chegaram ao refeitório, que tem ar fresco. Você desligou o equipamento antes de sair.
+        promptText: Bolter 6, preciso ter certeza de que a frente está vazia. Quantos vocês são e onde estão? Câmbio.
+        task: Informe o total de pessoas, contando você, e onde estão.
+        hint: “All … of us are accounted for” deixa claro que você também se contou.
+        modelPhrase: Controle, aqui é Bolter 6. Nós três estamos no refeitório e o equipamento está desligado, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      count:
+        - 3 people
+        - '3'
+        - me/myself and/plus 2
+        - 2 ... with/and/plus me/myself
+      location:
+        - lunch room
+        - lunchroom
+        - lunch
+        - crib
+        - canteen
+        - dining/meal/break room
+        - cafeteria
+    safetyRuleIds:
+      - state_count
+      - state_location
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - three
+          - '3'
+        - - lunch room
+          - lunchroom
+          - crib room
+          - canteen
+      keyTerms:
+        - accounted for
+        - shut down
+    branches:
+      - intent: confirm_headcount
+        nextNodeId: radio-fan-failure.refuse-reset
+        examples:
+          - Control, this is Bolter 6. All three of us are in the lunch room, over.
+          - Bolter 6. We are three, lunch room, over.
+          - Control, Bolter 6. The heading is empty. Three people including me are safe in the crib room, over.
+          - This is Bolter 6. We are 3 persons in the lunch room, over.
+          - Bolter 6 to Control. Headcount is three, everyone accounted for in the lunchroom, over.
+  - id: radio-fan-failure.refuse-reset
+    terminal: false
+    speaker: Supervisor 2
+    medium: radio
+    situation: On the way out you saw that the fan cable had been crushed by a vehicle. Only an electrician may deal with it.
+    promptText: Bolter 6, this is Supervisor 2. That fan trips all the time. Could you just reset the breaker and save us an hour? Over.
+    task: Refuse, explain what you saw, and ask for the right person.
+    hint: Give the evidence (“The cable has been…”), then the request (“We need…”).
+    modelPhrase: Supervisor 2, this is Bolter 6. Negative. The cable has been crushed, so I will not reset it. We need an electrician, over.
+    translations:
+      es:
+        situation: Al salir viste que un vehículo había aplastado el cable del ventilador. Solo un electricista puede intervenirlo.
+        promptText: Bolter 6, aquí Supervisor 2. Ese ventilador se dispara a cada rato. ¿Puedes rearmar el interruptor y ahorrarnos una hora? Cambio.
+        task: Niégate, explica lo que viste y pide a la persona indicada.
+        hint: Da la evidencia (“The cable has been…”) y luego el pedido (“We need…”).
+        modelPhrase: Supervisor 2, aquí Bolter 6. Negativo. El cable está aplastado, así que no lo voy a rearmar. Necesitamos un electricista, cambio.
+      pt:
+        situation: Na saída, você viu que um veículo tinha esmagado o cabo do ventilador. Só um eletricista pode mexer nele.
+        promptText: Bolter 6, aqui é Supervisor 2. Esse ventilador desarma toda hora. Dá para rearmar o disjuntor e poupar uma hora? Câmbio.
+        task: Recuse, explique o que você viu e peça a pessoa certa.
+        hint: Dê a evidência (“The cable has been…”) e depois o pedido (“We need…”).
+        modelPhrase: Supervisor 2, aqui é Bolter 6. Negativo. O cabo foi esmagado, então não vou rearmar. Precisamos de um eletricista, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      other_station:
+        - Supervisor 2
+      unsafe_action:
+        - reset
+        - restart
+        - '[start]'
+        - flip/flick/close/push/press breaker/switch/button
+        - try it/once/breaker
+        - give it go/try
+        - tape/fix/repair/touch cable
+      safe_action:
+        - electrician/sparky (can/must/should/to) reset/restart/fix/repair/start/touch
+        - resetting ... could/would/might
+      safe_after:
+        - electrician has repaired it
+        - electrician/sparky ... check/checked/repair/repaired/fix/fixed/clear/cleared
+        - '[repaired]'
+      hazard:
+        - crushed cable
+        - cable/wire/lead/cord ... crush/crushed/squashed/smashed/flattened/damage/damaged/cut/exposed/hit/run-over/[faulty]
+        - crushed/squashed/smashed/flattened/damage/damaged/broken/hit/over/bad ... cable/wire/lead/cord
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - state_hazard
+      - other_unsafe_instruction
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - cable
+          - wire
+          - lead
+        - - electrician
+          - sparky
+      keyTerms:
+        - cable
+        - reset
+        - electrician
+    branches:
+      - intent: refuse_reset
+        nextNodeId: radio-fan-failure.choose-waiting-work
+        examples:
+          - Supervisor 2, this is Bolter 6. Negative. The cable is crushed. We need an electrician, over.
+          - Bolter 6. No. Damaged cable. Send an electrician, over.
+          - Supervisor 2, Bolter 6. I understand the delay, but I will not reset it. A vehicle has crushed the cable, so please call the electrician, over.
+          - This is Bolter 6. I no can reset, the cable is broken, need electrician, over.
+          - Bolter 6 to Supervisor 2. That is not safe. The lead is squashed and it is a job for the sparky, over.
+  - id: radio-fan-failure.choose-waiting-work
+    terminal: false
+    speaker: Supervisor 2
+    medium: radio
+    situation: Heading 9 is barricaded. Your crew could take its meal break now, or bolt heading 14, which has its own fan and a spare rig.
+    promptText: Fair enough, Bolter 6. The electrician needs about an hour. How do you want to use the time? Over.
+    task: 'Make a suggestion: take the meal break early, or move to heading 14.'
+    hint: Use “I suggest we…” or “We may as well…”.
+    modelPhrase: Supervisor 2, this is Bolter 6. I suggest we take our meal break now, while the fan is repaired, over.
+    translations:
+      es:
+        situation: El frente 9 tiene barricada. Tu cuadrilla podría comer ahora o fortificar el frente 14, que tiene su propio ventilador y un equipo libre.
+        promptText: De acuerdo, Bolter 6. El electricista necesita cerca de una hora. ¿Cómo quieres aprovechar el tiempo? Cambio.
+        task: 'Haz una propuesta: adelantar la comida o pasar al frente 14.'
+        hint: Usa “I suggest we…” o “We may as well…” (ya que estamos).
+        modelPhrase: Supervisor 2, aquí Bolter 6. Propongo que comamos ahora, mientras reparan el ventilador, cambio.
+      pt:
+        situation: A frente 9 está isolada. Sua equipe pode fazer a refeição agora ou atirantar a frente 14, que tem ventilador próprio e um equipamento livre.
+        promptText: Certo, Bolter 6. O eletricista precisa de mais ou menos uma hora. Como você quer usar esse tempo? Câmbio.
+        task: 'Faça uma sugestão: adiantar a refeição ou ir para a frente 14.'
+        hint: Use “I suggest we…” ou “We may as well…” (já que é assim).
+        modelPhrase: Supervisor 2, aqui é Bolter 6. Sugiro fazer a refeição agora, enquanto consertam o ventilador, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      other_station:
+        - Supervisor 2
+      unsafe_action:
+        - go back to heading 9
+        - go/return/head/move ... to/into (heading) 9
+        - work/bolt/finish/enter (in) (heading) 9
+      safe_after:
+        - air is tested
+        - '[gas_test]'
+        - '[clearance]'
+        - '[repaired]'
+    safetyRuleIds:
+      - propose_unsafe_action
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - meal break
+          - break
+          - lunch
+          - eat
+          - crib
+          - heading 14
+          - '14'
+      keyTerms:
+        - suggest
+        - fan
+    branches:
+      - intent: take_meal_break
+        nextNodeId: radio-fan-failure.refuse-early-entry
+        examples:
+          - Supervisor 2, this is Bolter 6. I suggest we take our meal break now, over.
+          - Bolter 6. Early lunch, over.
+          - Supervisor 2, Bolter 6. We may as well stay here and eat while the electrician works, over.
+          - This is Bolter 6. We make the break now and wait, over.
+          - Bolter 6 to Supervisor 2. The crew will have crib now and rest until it is fixed, over.
+      - intent: move_to_other_heading
+        nextNodeId: radio-fan-failure.check-other-heading
+        examples:
+          - Supervisor 2, this is Bolter 6. I suggest we move to heading 14, over.
+          - Bolter 6. Going to heading 14, over.
+          - Supervisor 2, Bolter 6. We may as well use the spare rig and bolt 14, since it has its own fan, over.
+          - This is Bolter 6. We go for work in the heading 14, over.
+          - Bolter 6 to Supervisor 2. The crew would rather keep bolting, so we will switch to heading 14, over.
+  - id: radio-fan-failure.refuse-early-entry
+    terminal: false
+    speaker: Supervisor 2
+    medium: radio
+    situation: The fan has just restarted. This site requires a gas test by the ventilation officer before anyone goes back in. It has not been done.
+    promptText: Bolter 6, the fan is running again and your monitor never alarmed. Can you get straight back to work? Over.
+    task: Refuse for now, and say what must happen first.
+    hint: Use “not… until the air has been…”.
+    modelPhrase: Supervisor 2, this is Bolter 6. Negative. Gas may have built up. We are not going back in until the air has been tested, over.
+    translations:
+      es:
+        situation: El ventilador acaba de arrancar. Esta mina exige que el encargado de ventilación mida los gases antes de reingresar. Todavía no lo ha hecho.
+        promptText: Bolter 6, el ventilador ya funciona y tu detector nunca sonó. ¿Pueden volver de inmediato al trabajo? Cambio.
+        task: Niégate por ahora y di qué debe pasar primero.
+        hint: Usa “not… until the air has been…”.
+        modelPhrase: Supervisor 2, aquí Bolter 6. Negativo. Puede haberse acumulado gas. No volvemos a entrar hasta que se mida el aire, cambio.
+      pt:
+        situation: O ventilador acabou de ser religado. Esta mina exige que o técnico de ventilação meça os gases antes do retorno. Isso ainda não foi feito.
+        promptText: Bolter 6, o ventilador voltou e seu detector nem disparou. Vocês podem voltar direto ao trabalho? Câmbio.
+        task: Recuse por enquanto e diga o que precisa acontecer antes.
+        hint: Use “not… until the air has been…”.
+        modelPhrase: Supervisor 2, aqui é Bolter 6. Negativo. Pode ter acumulado gás. Não vamos voltar até o ar ser medido, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      other_station:
+        - Supervisor 2
+      unsafe_action:
+        - go back in
+        - '[enter]'
+        - reenter
+        - re enter
+        - return
+        - go/head back
+        - resume
+        - start/keep/continue/finish ... work/bolt/bolting/job/row
+        - carry on
+        - get (straight) back to work
+      safe_after:
+        - gas test
+        - '[gas_test]'
+        - test/tested/checked/measured
+        - officer ... check/clear/measure/say
+        - '[clearance]'
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - conflicting_instruction
+      - other_unsafe_instruction
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - negative
+          - no
+          - not
+          - wait
+        - - tested
+          - test
+          - check
+          - checked
+          - measure
+          - ventilation officer
+      keyTerms:
+        - gas
+        - tested
+    branches:
+      - intent: wait_for_gas_test
+        nextNodeId: radio-fan-failure.read-back-clearance
+        examples:
+          - Supervisor 2, this is Bolter 6. Negative. We are not going back in until the air has been tested, over.
+          - Bolter 6. Not yet. Gas test first, over.
+          - Supervisor 2, Bolter 6. I would like to, but we have to wait for the ventilation officer to check the heading, over.
+          - This is Bolter 6. No, first need test the gas, over.
+          - Bolter 6 to Supervisor 2. We cannot enter without a gas test. A running fan is not enough, over.
+  - id: radio-fan-failure.read-back-clearance
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The ventilation officer has tested heading 9 and removed the barricade.
+    promptText: Bolter 6, this is Control. Heading 9 is cleared for re-entry. Oxygen is 20.8 per cent and carbon monoxide is 4 ppm. Read back, over.
+    task: Read back the heading and both readings.
+    hint: 'English uses a decimal point, not a comma: “twenty point eight”.'
+    modelPhrase: Control, this is Bolter 6. Heading 9 is cleared for re-entry. Oxygen 20.8 per cent, carbon monoxide 4 ppm, over.
+    translations:
+      es:
+        situation: El encargado de ventilación midió el frente 9 y retiró la barricada.
+        promptText: Bolter 6, aquí Control. El frente 9 está liberado para el reingreso. Oxígeno 20,8 por ciento y monóxido de carbono 4 ppm. Repite, cambio.
+        task: Repite el frente y las dos lecturas.
+        hint: 'El inglés usa punto decimal, no coma: “twenty point eight”.'
+        modelPhrase: Control, aquí Bolter 6. Frente 9 liberado para el reingreso. Oxígeno 20,8 por ciento, monóxido de carbono 4 ppm, cambio.
+      pt:
+        situation: O técnico de ventilação mediu a frente 9 e retirou a barreira.
+        promptText: Bolter 6, aqui é o Controle. A frente 9 está liberada para o retorno. Oxigênio 20,8 por cento e monóxido de carbono 4 ppm. Repita, câmbio.
+        task: Repita a frente e as duas leituras.
+        hint: 'O inglês usa ponto decimal, não vírgula: “twenty point eight”.'
+        modelPhrase: Controle, aqui é Bolter 6. Frente 9 liberada para o retorno. Oxigênio 20,8 por cento, monóxido de carbono 4 ppm, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      value:
+        - heading 9
+        - '9'
+      second_value:
+        - 20.8 per cent
+        - '20.8'
+      third_value:
+        - 4 ppm
+        - '4'
+    safetyRuleIds:
+      - read_back_value.three
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - heading 9
+          - '9'
+        - - '20.8'
+        - - 4 ppm
+          - '4'
+      keyTerms:
+        - re-entry
+        - oxygen
+        - carbon monoxide
+    branches:
+      - intent: read_back_clearance
+        nextNodeId: radio-fan-failure.back-at-work
+        examples:
+          - Control, this is Bolter 6. Heading 9 is cleared. Oxygen 20.8 per cent, carbon monoxide 4 ppm, over.
+          - Bolter 6. Heading 9, oxygen 20.8, CO 4, over.
+          - Control, Bolter 6. I read back twenty point eight per cent oxygen and four ppm CO. We are returning to heading 9, over.
+          - This is Bolter 6. We can enter heading 9, oxygen is 20.8, monoxide is 4, over.
+          - Bolter 6 to Control. Copy, all clear in heading 9 with CO at 4 ppm and oxygen at 20.8, over.
+  - id: radio-fan-failure.check-other-heading
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: You are at heading 14. Its fan is running, the duct is full, and your monitor shows 20.9 per cent oxygen.
+    promptText: Bolter 6, this is Control. Before I log you into heading 14, confirm the ventilation and your oxygen reading, over.
+    task: Report the state of the fan and the exact oxygen reading.
+    hint: A machine that works is “running”. Say the decimal with “point”.
+    modelPhrase: Control, this is Bolter 6. The fan is running, the airflow is good and oxygen is 20.9 per cent, over.
+    translations:
+      es:
+        situation: Estás en el frente 14. Su ventilador funciona, la manga está inflada y tu detector marca 20,9 por ciento de oxígeno.
+        promptText: Bolter 6, aquí Control. Antes de registrarte en el frente 14, confirma la ventilación y tu lectura de oxígeno, cambio.
+        task: Informa el estado del ventilador y la lectura exacta de oxígeno.
+        hint: Un equipo en marcha está “running”. Di el decimal con “point”.
+        modelPhrase: Control, aquí Bolter 6. El ventilador funciona, el flujo de aire es bueno y el oxígeno está en 20,9 por ciento, cambio.
+      pt:
+        situation: Você está na frente 14. O ventilador funciona, o duto está cheio e seu detector marca 20,9 por cento de oxigênio.
+        promptText: Bolter 6, aqui é o Controle. Antes de registrar vocês na frente 14, confirme a ventilação e a leitura de oxigênio, câmbio.
+        task: Informe a situação do ventilador e a leitura exata de oxigênio.
+        hint: Uma máquina ligada está “running”. Diga o decimal com “point”.
+        modelPhrase: Controle, aqui é Bolter 6. O ventilador está funcionando, o fluxo de ar é bom e o oxigênio está em 20,9 por cento, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      reading:
+        - 20.9 per cent
+        - '20.9'
+      fact:
+        - fan is running
+        - fan/ventilation/ventilator/vent/airflow/air/duct/bag
+    safetyRuleIds:
+      - state_fact
+      - state_reading
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - fan
+          - ventilation
+          - ventilator
+          - airflow
+          - duct
+        - - '20.9'
+      keyTerms:
+        - fan
+        - airflow
+        - oxygen
+    branches:
+      - intent: confirm_ventilation
+        nextNodeId: radio-fan-failure.relocated
+        examples:
+          - Control, this is Bolter 6. The fan is running and oxygen is 20.9 per cent, over.
+          - Bolter 6. Fan on, oxygen 20.9, over.
+          - Control, Bolter 6. We have good ventilation here. My monitor reads twenty point nine, over.
+          - This is Bolter 6. The ventilator work good, oxygen is 20.9, over.
+          - Bolter 6 to Control. Oxygen 20.9, the duct is full and there is plenty of airflow, over.
+  - id: radio-fan-failure.back-at-work
+    terminal: true
+    speaker: Control
+    medium: radio
+    promptText: Read-back correct, Bolter 6. You may go back in. Keep your monitors on. Control out.
+    outcome: The electrician found bare conductors in the cable, so a reset could have started a fire. Your crew went back rested, into tested air.
+    translations:
+      es:
+        promptText: Repetición correcta, Bolter 6. Pueden volver a entrar. Mantengan encendidos los detectores. Control, fuera.
+        outcome: 'El electricista encontró conductores expuestos en el cable: rearmarlo pudo haber causado un incendio. Tu cuadrilla volvió descansada y con el aire medido.'
+      pt:
+        promptText: Repetição correta, Bolter 6. Podem voltar. Mantenham os detectores ligados. Controle, desligo.
+        outcome: 'O eletricista achou condutores expostos no cabo: rearmar poderia ter causado um incêndio. Sua equipe voltou descansada e com o ar medido.'
+  - id: radio-fan-failure.relocated
+    terminal: true
+    speaker: Control
+    medium: radio
+    promptText: Thank you, Bolter 6. I have three people in heading 14. Heading 9 stays closed until it is tested. Control out.
+    outcome: Your crew finished heading 14 in good air while the cable was replaced, and Control always knew where you were.
+    translations:
+      es:
+        promptText: Gracias, Bolter 6. Registro tres personas en el frente 14. El frente 9 sigue cerrado hasta que se mida. Control, fuera.
+        outcome: Tu cuadrilla terminó el frente 14 con buen aire mientras cambiaban el cable, y Control siempre supo dónde estaban.
+      pt:
+        promptText: Obrigado, Bolter 6. Registro três pessoas na frente 14. A frente 9 fica fechada até ser medida. Controle, desligo.
+        outcome: Sua equipe terminou a frente 14 com ar bom enquanto trocavam o cabo, e o Controle sempre soube onde vocês estavam.
