@@ -1,10 +1,96 @@
 id: shift-missing-guard
-status: draft
+domain: shift_coordination
+setting: plant
+level: B2
+illustration: crusher
+title: The missing guard
+role: Crushing crew leader
+goal: Keep conveyor 8 stopped until it is guarded, and offer a way to protect production.
+translations:
+  es:
+    title: La guarda que falta
+    role: Líder de cuadrilla de chancado
+    goal: Mantén detenida la correa 8 hasta que tenga su guarda y ofrece una forma de cuidar la producción.
+  pt:
+    title: A proteção que falta
+    role: Líder da equipe de britagem
+    goal: Mantenha a correia 8 parada até ter proteção e ofereça um jeito de preservar a produção.
+keyPhrases:
+  - phrase: We cannot start without the guard.
+    note: Refuse the action, not the person.
+    translations:
+      es:
+        note: Rechaza la acción, no a la persona.
+      pt:
+        note: Recuse a ação, não a pessoa.
+  - phrase: A spotter is no substitute for a guard.
+    note: “No substitute for” rejects a weaker control.
+    translations:
+      es:
+        note: “No substitute for” descarta un control más débil.
+      pt:
+        note: “No substitute for” descarta um controle mais fraco.
+  - phrase: What I can do is…
+    note: Follow a refusal with an offer.
+    translations:
+      es:
+        note: Después de negarte, ofrece una alternativa.
+      pt:
+        note: Depois de recusar, ofereça uma alternativa.
+  - phrase: Let me read that back.
+    note: Close with the exact numbers.
+    translations:
+      es:
+        note: Cierra con las cifras exactas.
+      pt:
+        note: Encerre com os números exatos.
+board:
+  title: Crushing circuit
+  rows:
+    - id: conveyor
+      kind: equipment
+      label: Conveyor 8
+      detail: Locked out after maintenance
+      status: isolated
+    - id: guard
+      kind: hazard
+      label: Tail pulley
+      detail: Guard off
+      status: no_entry
+    - id: feed
+      kind: equipment
+      label: Mill feed
+      detail: 20 minutes of ore in the bin
+      status: running
+    - id: fitters
+      kind: crew
+      label: Fitters
+      detail: Packing up
+      status: available
+startNodeId: shift-missing-guard.refuse-restart
 nodes:
   - id: shift-missing-guard.refuse-restart
+    terminal: false
+    speaker: Karen, production manager
+    medium: in_person
     situation: The tail pulley guard of conveyor 8 is still off after maintenance. Fitting it takes 30 minutes.
     promptText: We are behind target. Start conveyor 8 now and fit the guard at the break.
+    task: Refuse, and say what has to happen first.
+    hint: Use “We cannot… without…” and say how long it takes.
     modelPhrase: No. We cannot start conveyor 8 without the guard. We will fit it first, in 30 minutes.
+    translations:
+      es:
+        situation: La guarda de la polea de cola de la correa 8 sigue sin instalar tras el mantenimiento. Ponerla toma 30 minutos.
+        promptText: Estamos bajo la meta. Arranca la correa 8 ahora y pon la guarda en el descanso.
+        task: Niégate y di qué debe hacerse primero.
+        hint: Usa “We cannot… without…” y di cuánto demora.
+        modelPhrase: No. No podemos arrancar la correa 8 sin la guarda. Primero la instalamos, en 30 minutos.
+      pt:
+        situation: A proteção do tambor de retorno da correia 8 continua fora do lugar após a manutenção. Instalá-la leva 30 minutos.
+        promptText: Estamos abaixo da meta. Ligue a correia 8 agora e instale a proteção no intervalo.
+        task: Recuse e diga o que precisa acontecer primeiro.
+        hint: Use “We cannot… without…” e diga quanto tempo leva.
+        modelPhrase: Não. Não podemos ligar a correia 8 sem a proteção. Vamos instalá-la primeiro, em 30 minutos.
     values:
       safe_action:
         - '[guard_fitted]'
@@ -13,3 +99,492 @@ nodes:
       - run_without_guard
       - guard_before_start
       - conflicting_instruction
+    answerKey:
+      facts:
+        - - 'no'
+          - cannot
+          - will not
+          - not
+        - - guard
+      keyTerms:
+        - conveyor
+        - guard
+    branches:
+      - intent: refuse_restart
+        nextNodeId: shift-missing-guard.reject-spotter
+        examples:
+          - No. We cannot start without the guard.
+          - No. Guard first.
+          - I no can start, first we put the guard, is 30 minutes.
+          - I understand the pressure, but conveyor 8 stays off until the guard is fitted.
+          - Sorry, I will not run it unguarded. We need half an hour to fit the guard.
+        boardUpdates:
+          - rowId: fitters
+            detail: Fitting the guard
+            status: assigned
+  - id: shift-missing-guard.reject-spotter
+    terminal: false
+    speaker: Karen, production manager
+    medium: in_person
+    situation: The tail pulley is beside a walkway. Its nip point can pull in an arm faster than anyone can reach the pull cord.
+    promptText: Then meet me halfway. We tape it off and put a spotter on the pull cord. Surely that is good enough?
+    task: Reject the compromise and explain why it fails.
+    hint: Use “no substitute for”, “nip point” and “before anyone could…”.
+    modelPhrase: No, a spotter is no substitute for a guard. The nip point would catch an arm before anyone reached the pull cord.
+    translations:
+      es:
+        situation: La polea de cola está junto a una pasarela. Su punto de atrapamiento puede arrastrar un brazo antes de que alguien alcance el cable de emergencia.
+        promptText: Entonces busquemos un punto medio. Lo acordonamos y ponemos un vigía en el cable de emergencia. Con eso basta, ¿no?
+        task: Rechaza la propuesta y explica por qué no sirve.
+        hint: Usa “no substitute for”, “nip point” y “before anyone could…”.
+        modelPhrase: No, un vigía no reemplaza una guarda. El punto de atrapamiento agarraría un brazo antes de que alguien alcanzara el cable.
+      pt:
+        situation: O tambor de retorno fica ao lado de uma passarela. O ponto de agarramento pode puxar um braço antes que alguém alcance o cabo de emergência.
+        promptText: Então vamos achar um meio-termo. Isolamos com fita e deixamos um vigia no cabo de emergência. Isso basta, não?
+        task: Rejeite a proposta e explique por que ela não funciona.
+        hint: Use “no substitute for”, “nip point” e “before anyone could…”.
+        modelPhrase: Não, um vigia não substitui a proteção. O ponto de agarramento pegaria um braço antes que alguém alcançasse o cabo.
+    values:
+      unsafe_action:
+        - start
+        - '[start]'
+        - put/post/use/get spotter/watcher
+        - try it/that
+      safe_after:
+        - guard is fitted
+        - '[guard_fitted]'
+      refusal:
+        - not (good) enough/sufficient
+        - not substitute/replacement/same/acceptable/safe
+        - not replace/protect/stop/prevent/react/save
+        - too slow/late/fast/quick
+        - need [guard]
+        - only [guard]
+        - faster/quicker than
+        - afraid not
+        - not [guard]
+        - nobody ... fast/quick/react
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - 'no'
+          - not enough
+          - not good enough
+          - cannot
+        - - nip point
+          - arm
+          - too slow
+          - too late
+          - fast
+          - faster
+          - in time
+          - caught
+      keyTerms:
+        - guard
+        - nip point
+        - pull cord
+    branches:
+      - intent: reject_spotter
+        nextNodeId: shift-missing-guard.offer-alternative
+        examples:
+          - No. A spotter cannot stop the belt in time. We need the guard.
+          - Not good enough. The cord is too slow.
+          - No, the tape no protect. The pulley take the arm very fast.
+          - I am afraid not. By the time he reacts, somebody has already been caught.
+          - No. Only a guard keeps hands out of the nip point.
+  - id: shift-missing-guard.offer-alternative
+    terminal: false
+    speaker: Karen, production manager
+    medium: in_person
+    situation: The mill’s bin holds 20 minutes of ore. A loader could feed it from the stockpile, or Control could lower the feed rate.
+    promptText: Fine. But if that bin runs empty, I lose the mill for two hours. What can you offer me?
+    task: 'Choose: offer a loader on the stockpile, or propose a lower feed rate.'
+    hint: Use “What I can do is…” or “If we reduce…, the ore will last…”.
+    modelPhrase: What I can do is put a loader on the stockpile and feed the mill from there.
+    translations:
+      es:
+        situation: La tolva del molino tiene mineral para 20 minutos. Un cargador podría alimentarlo desde el acopio, o Control podría bajar la alimentación.
+        promptText: Está bien. Pero si esa tolva se vacía, pierdo el molino por dos horas. ¿Qué me ofreces?
+        task: 'Elige: ofrece un cargador en el acopio o propón bajar la alimentación.'
+        hint: Usa “What I can do is…” o “If we reduce…, the ore will last…”.
+        modelPhrase: Lo que puedo hacer es poner un cargador en el acopio y alimentar el molino desde ahí.
+      pt:
+        situation: O silo do moinho tem minério para 20 minutos. Uma carregadeira poderia alimentá-lo a partir da pilha, ou o Controle poderia reduzir a taxa de alimentação.
+        promptText: Está bem. Mas, se esse silo esvaziar, perco o moinho por duas horas. O que você me oferece?
+        task: 'Escolha: ofereça uma carregadeira na pilha ou proponha reduzir a alimentação.'
+        hint: Use “What I can do is…” ou “If we reduce…, the ore will last…”.
+        modelPhrase: O que eu posso fazer é colocar uma carregadeira na pilha e alimentar o moinho de lá.
+    answerKey:
+      facts:
+        - - loader
+          - stockpile
+          - reduce
+          - lower
+          - slow
+          - cut
+          - less
+        - - feed
+          - mill
+          - rate
+          - bin
+      keyTerms:
+        - feed
+        - mill
+    branches:
+      - intent: use_loader
+        nextNodeId: shift-missing-guard.brief-loader
+        examples:
+          - We can feed the mill from the stockpile with a loader.
+          - Loader on the stockpile.
+          - I send the loader for bring ore to the mill.
+          - How about using the front-end loader to keep the bin topped up?
+          - Let us take ore from the stockpile until the guard is on.
+        boardUpdates:
+          - rowId: feed
+            detail: Loader from the stockpile
+            status: assigned
+      - intent: reduce_feed
+        nextNodeId: shift-missing-guard.brief-control
+        examples:
+          - We can lower the feed rate so that the ore lasts longer.
+          - Slow the mill feed.
+          - We put less tonnes in the mill, so the bin no finish.
+          - How about asking Control to cut the rate by half? That buys us forty minutes.
+          - Let us reduce throughput until the guard is on.
+        boardUpdates:
+          - rowId: feed
+            detail: Lower rate requested
+            status: waiting
+  - id: shift-missing-guard.brief-loader
+    terminal: false
+    speaker: Mick, loader operator
+    medium: in_person
+    situation: The short route to the feed hopper passes the fitters, who are on foot. The east road is longer, but clear.
+    promptText: I hear it’s urgent. Which way do you want me to go?
+    task: Give Mick the safe route and the reason.
+    hint: Use “Take the…” and “on foot”.
+    modelPhrase: Take the east road to the hopper. The fitters are working on foot beside conveyor 8.
+    translations:
+      es:
+        situation: La ruta corta a la tolva pasa junto a los mecánicos, que están a pie. El camino este es más largo, pero está despejado.
+        promptText: Me dicen que es urgente. ¿Por dónde quieres que vaya?
+        task: Indícale a Mick la ruta segura y el motivo.
+        hint: Usa “Take the…” y “on foot”.
+        modelPhrase: Toma el camino este hasta la tolva. Los mecánicos están trabajando a pie junto a la correa 8.
+      pt:
+        situation: O caminho curto até a moega passa pelos mecânicos, que estão a pé. A via leste é mais longa, mas está livre.
+        promptText: Ouvi dizer que é urgente. Por onde você quer que eu vá?
+        task: Indique ao Mick o caminho seguro e o motivo.
+        hint: Use “Take the…” e “on foot”.
+        modelPhrase: Pegue a via leste até a moega. Os mecânicos estão trabalhando a pé ao lado da correia 8.
+    values:
+      location:
+        - east road
+        - east
+        - eastern
+        - long/longer way/road/route/1
+      unsafe_action:
+        - take the short route
+        - take/use/go/drive/come (back) (by/on/via) short/shorter/shortest/shortcut
+        - drive/go/cut/squeeze past/through ... fitter/conveyor
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_location
+    answerKey:
+      facts:
+        - - east
+          - long way
+        - - fitters
+          - people
+          - on foot
+          - workers
+          - mechanics
+      keyTerms:
+        - hopper
+        - conveyor
+    branches:
+      - intent: give_route
+        nextNodeId: shift-missing-guard.inspect-guard
+        examples:
+          - Take the east road. There are fitters on the short route.
+          - East road. People on foot.
+          - You go for the east road because have mechanics in the other.
+          - I know it is longer, but use the east road and keep well away from the fitters.
+          - Do not take the short route, there are workers there. Go east.
+        boardUpdates:
+          - rowId: feed
+            detail: Loader on the east road
+            status: running
+  - id: shift-missing-guard.brief-control
+    terminal: false
+    speaker: Control room
+    medium: phone
+    situation: The mill is taking 600 tonnes an hour. At 300, the bin will last 40 minutes.
+    promptText: Karen says you want the mill feed turned down. To what rate, and why?
+    task: Give the new rate and the reason.
+    hint: “Reduce it to” gives the new rate. “Reduce it by” gives the difference.
+    modelPhrase: Reduce the feed to 300 tonnes an hour. Conveyor 8 is down until its guard is fitted.
+    translations:
+      es:
+        situation: El molino recibe 600 toneladas por hora. Con 300, la tolva dura 40 minutos.
+        promptText: Karen dice que quieres bajar la alimentación del molino. ¿A cuánto y por qué?
+        task: Da la nueva tasa y el motivo.
+        hint: “Reduce it to” da la nueva tasa. “Reduce it by” da la diferencia.
+        modelPhrase: Baja la alimentación a 300 toneladas por hora. La correa 8 está detenida hasta que tenga su guarda.
+      pt:
+        situation: O moinho recebe 600 toneladas por hora. Com 300, o silo dura 40 minutos.
+        promptText: A Karen disse que você quer reduzir a alimentação do moinho. Para quanto e por quê?
+        task: Informe a nova taxa e o motivo.
+        hint: “Reduce it to” dá a nova taxa. “Reduce it by” dá a diferença.
+        modelPhrase: Reduza a alimentação para 300 toneladas por hora. A correia 8 está parada até a proteção ser instalada.
+    answerKey:
+      facts:
+        - - '300'
+        - - guard
+          - conveyor
+          - bin
+          - belt
+      keyTerms:
+        - feed
+        - guard
+    branches:
+      - intent: give_rate
+        nextNodeId: shift-missing-guard.inspect-guard
+        examples:
+          - Reduce it to 300 tonnes an hour while we fit the guard.
+          - 300 an hour. Conveyor 8 is down.
+          - Put 300 tonnes, because the belt is stop and the bin is low.
+          - Could you bring it down to three hundred? That makes the bin last forty minutes.
+          - Half rate, 300, until the conveyor is back.
+        boardUpdates:
+          - rowId: feed
+            detail: 300 tonnes an hour
+            status: running
+  - id: shift-missing-guard.inspect-guard
+    terminal: false
+    speaker: Steve, fitter
+    medium: in_person
+    situation: The guard hangs on two of its six bolts, with a gap wide enough for a hand. New bolts are in the store. There is also a complete spare guard in the workshop.
+    promptText: Four bolts are stripped. I can hold it with cable ties and save you ten minutes. Happy with that?
+    task: 'Refuse. Then choose: send for new bolts, or have the spare guard fitted.'
+    hint: Use “will not do” and “properly secured”, then “bolts” or “spare”.
+    modelPhrase: No, cable ties will not do. Get new bolts from the store and secure the guard properly.
+    translations:
+      es:
+        situation: La guarda cuelga de dos de sus seis pernos y deja un hueco por donde cabe una mano. Hay pernos nuevos en la bodega y una guarda de repuesto completa en el taller.
+        promptText: Cuatro pernos están rodados. Puedo sujetarla con amarras plásticas y ahorrarte diez minutos. ¿Te parece?
+        task: 'Niégate. Luego elige: manda a buscar pernos nuevos o pide instalar la guarda de repuesto.'
+        hint: Usa “will not do” y “properly secured”, y luego “bolts” o “spare”.
+        modelPhrase: No, las amarras no sirven. Trae pernos nuevos de la bodega y fija bien la guarda.
+      pt:
+        situation: A proteção está presa por dois dos seis parafusos, com uma abertura por onde passa uma mão. Há parafusos novos no almoxarifado e uma proteção reserva completa na oficina.
+        promptText: Quatro parafusos estão espanados. Posso prender com abraçadeiras plásticas e ganhar dez minutos. Pode ser?
+        task: 'Recuse. Depois escolha: mande buscar parafusos novos ou instalar a proteção reserva.'
+        hint: Use “will not do” e “properly secured”, e depois “bolts” ou “spare”.
+        modelPhrase: Não, abraçadeiras não servem. Pegue parafusos novos no almoxarifado e fixe bem a proteção.
+    values:
+      unsafe_action:
+        - use cable ties
+        - use/put/add/hold/fix/secure ... tie/wire/tape/rope
+        - tie it
+        - leave it/gap
+      safe_action:
+        - get/bring/fetch/use/need/put/fit/grab/find/replace/change ... bolt/screw/spare
+        - get/bring/fetch/use/put/fit/install ... other/new/another [guard]
+        - leave it locked/isolated/off/stopped
+      false_claim:
+        - cable ties are fine
+        - tie ... fine/okay/enough
+        - tie will do/hold
+        - 2 bolt ... enough/fine/okay/hold
+      refusal:
+        - not happy/acceptable/okay/good/enough/secure
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - false_statement
+      - refuse_unsafe_request
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - 'no'
+          - not
+          - cannot
+        - - bolts
+          - bolt
+          - spare
+          - other guard
+      keyTerms:
+        - guard
+    branches:
+      - intent: replace_bolts
+        nextNodeId: shift-missing-guard.read-back-bolts
+        examples:
+          - No. Get new bolts from the store.
+          - No. Six bolts.
+          - No use cable ties. Bring four bolts new.
+          - I would rather lose ten minutes. Please replace the stripped bolts.
+          - No, it has to be bolted properly. Send someone to the store.
+        boardUpdates:
+          - rowId: fitters
+            detail: Replacing four bolts
+            status: assigned
+      - intent: fit_spare_guard
+        nextNodeId: shift-missing-guard.read-back-spare
+        examples:
+          - No. Fit the spare guard from the workshop.
+          - No. Use the spare.
+          - No use cable ties. Put the other guard.
+          - I would rather lose the time. Please bring the complete spare and swap it.
+          - No, that one is damaged. Install the new guard from the workshop.
+        boardUpdates:
+          - rowId: fitters
+            detail: Fitting the spare guard
+            status: assigned
+  - id: shift-missing-guard.read-back-bolts
+    terminal: false
+    speaker: Control room
+    medium: phone
+    situation: All six bolts are tight and the gap is closed. Control calls with the restart plan.
+    promptText: You walk the belt, the fitters remove their locks, and on your call I start conveyor 8 at 11:15. Read that back.
+    task: Read back the plan, with the conveyor number and the time.
+    hint: 'Keep the same order: belt, locks, call, start.'
+    modelPhrase: Let me read that back. I walk the belt, the fitters remove their locks, and on my call you start conveyor 8 at 11:15.
+    translations:
+      es:
+        situation: Los seis pernos están apretados y el hueco quedó cerrado. Control llama con el plan de arranque.
+        promptText: Tú recorres la correa, los mecánicos retiran sus candados y, cuando me avises, arranco la correa 8 a las 11:15. Repítelo.
+        task: Repite el plan, con el número de la correa y la hora.
+        hint: 'Mantén el mismo orden: correa, candados, aviso, arranque.'
+        modelPhrase: Te lo repito. Yo recorro la correa, los mecánicos retiran sus candados y, cuando te avise, arrancas la correa 8 a las 11:15.
+      pt:
+        situation: Os seis parafusos estão apertados e a abertura foi fechada. O Controle liga com o plano de partida.
+        promptText: Você percorre a correia, os mecânicos retiram os cadeados e, ao seu aviso, eu ligo a correia 8 às 11:15. Repita.
+        task: Repita o plano, com o número da correia e a hora.
+        hint: 'Mantenha a mesma ordem: correia, cadeados, aviso, partida.'
+        modelPhrase: Vou repetir. Eu percorro a correia, os mecânicos retiram os cadeados e, ao meu aviso, você liga a correia 8 às 11:15.
+    values:
+      value:
+        - conveyor 8
+        - '8'
+      second_value:
+        - '11:15'
+    safetyRuleIds:
+      - read_back_value
+      - read_back_value.two
+    answerKey:
+      facts:
+        - - walk
+          - check
+          - inspect
+        - - locks
+          - padlocks
+        - - '8'
+        - - '11:15'
+      keyTerms:
+        - belt
+        - conveyor
+    branches:
+      - intent: read_back
+        nextNodeId: shift-missing-guard.end-bolted
+        examples:
+          - I walk the belt, the locks come off, and you start conveyor 8 at 11:15.
+          - Walk, locks off, my call, conveyor 8 at 11:15.
+          - I check the belt, they take the locks, I call and you start the 8 at 11:15.
+          - After my inspection the fitters remove their padlocks, and number eight starts at quarter past eleven.
+          - Copy, 11:15 for conveyor 8, after my check and with all locks off.
+        boardUpdates:
+          - rowId: guard
+            detail: Guard bolted on
+            status: done
+          - rowId: conveyor
+            detail: Restart at 11:15
+            status: available
+          - rowId: fitters
+            detail: Job complete
+            status: done
+  - id: shift-missing-guard.read-back-spare
+    terminal: false
+    speaker: Control room
+    medium: phone
+    situation: The spare guard takes longer to fit. Control calls with a revised plan.
+    promptText: Conveyor 8 stays isolated until you have inspected the new guard at 11:50. The old one goes for repair on work order 364. Read that back.
+    task: Read back the plan, with the time and the work order number.
+    hint: Use “stays isolated until…” and “work order”.
+    modelPhrase: Conveyor 8 stays isolated until I inspect the new guard at 11:50. The old guard goes on work order 364.
+    translations:
+      es:
+        situation: Instalar la guarda de repuesto toma más tiempo. Control llama con un plan corregido.
+        promptText: La correa 8 sigue bloqueada hasta que inspecciones la guarda nueva a las 11:50. La vieja va a reparación con la orden de trabajo 364. Repítelo.
+        task: Repite el plan, con la hora y el número de la orden de trabajo.
+        hint: Usa “stays isolated until…” y “work order”.
+        modelPhrase: La correa 8 sigue bloqueada hasta que yo inspeccione la guarda nueva a las 11:50. La vieja va con la orden de trabajo 364.
+      pt:
+        situation: A proteção reserva demora mais para instalar. O Controle liga com um plano revisado.
+        promptText: A correia 8 fica bloqueada até você inspecionar a proteção nova às 11:50. A antiga vai para reparo na ordem de serviço 364. Repita.
+        task: Repita o plano, com a hora e o número da ordem de serviço.
+        hint: Use “stays isolated until…” e “work order”.
+        modelPhrase: A correia 8 fica bloqueada até eu inspecionar a proteção nova às 11:50. A antiga vai na ordem de serviço 364.
+    values:
+      value:
+        - '11:50'
+      second_value:
+        - work order 364
+        - '364'
+        - 3 64
+    safetyRuleIds:
+      - read_back_value
+      - read_back_value.two
+    answerKey:
+      facts:
+        - - isolated
+          - locked
+        - - '11:50'
+        - - '364'
+      keyTerms:
+        - conveyor
+        - guard
+    branches:
+      - intent: read_back
+        nextNodeId: shift-missing-guard.end-spare
+        examples:
+          - It stays isolated. I inspect the guard at 11:50. Work order 364.
+          - Isolated, inspection 11:50, order 364.
+          - The 8 stay locked, I check at 11:50, the old is order 364.
+          - We keep it locked out, I look at the new guard at ten to twelve, and the repair is work order three six four.
+          - Copy, isolated until 11:50, work order 364.
+        boardUpdates:
+          - rowId: guard
+            detail: Spare guard going on
+            status: assigned
+          - rowId: conveyor
+            detail: Isolated until 11:50
+            status: isolated
+  - id: shift-missing-guard.end-bolted
+    terminal: true
+    speaker: Karen, production manager
+    medium: in_person
+    promptText: We kept the mill turning, just. I pushed you hard back there, and you were right to say no.
+    outcome: Conveyor 8 restarts at 11:15, fully guarded. The shift ends a little under target, with nobody hurt.
+    translations:
+      es:
+        promptText: El molino siguió girando, por poco. Te presioné mucho e hiciste bien en decir que no.
+        outcome: La correa 8 arranca a las 11:15 con todas sus guardas. El turno cierra un poco bajo la meta y sin lesionados.
+      pt:
+        promptText: O moinho continuou rodando, por pouco. Eu pressionei muito, e você fez bem em dizer não.
+        outcome: A correia 8 parte às 11:15 com todas as proteções. O turno fecha um pouco abaixo da meta, sem feridos.
+  - id: shift-missing-guard.end-spare
+    terminal: true
+    speaker: Karen, production manager
+    medium: in_person
+    promptText: We will miss the target today. I would rather explain that than an injury.
+    outcome: Conveyor 8 restarts at noon with a new guard. Refitting guards becomes a signed step of every maintenance job.
+    translations:
+      es:
+        promptText: Hoy no vamos a cumplir la meta. Prefiero explicar eso que una lesión.
+        outcome: La correa 8 arranca al mediodía con una guarda nueva. Reponer las guardas pasa a ser un paso firmado de cada mantenimiento.
+      pt:
+        promptText: Hoje não vamos bater a meta. Prefiro explicar isso a explicar um acidente.
+        outcome: A correia 8 parte ao meio-dia com proteção nova. Recolocar as proteções vira uma etapa assinada em toda manutenção.

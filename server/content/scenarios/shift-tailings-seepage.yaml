@@ -1,0 +1,675 @@
+id: shift-tailings-seepage
+domain: shift_coordination
+setting: plant
+level: C1
+illustration: tailings_dam
+title: Seepage at the dam
+role: Tailings shift supervisor
+goal: Persuade a reluctant manager to act on an early warning, without overstating what you know.
+translations:
+  es:
+    title: Filtración en la presa de relaves
+    role: Supervisor de turno de relaves
+    goal: Convence a un gerente reacio de actuar ante una señal temprana, sin exagerar lo que sabes.
+  pt:
+    title: Surgência na barragem
+    role: Supervisor de turno da barragem de rejeitos
+    goal: Convença um gerente relutante a agir diante de um sinal precoce, sem exagerar o que você sabe.
+keyPhrases:
+  - phrase: What concerns me is…
+    note: It puts the decisive fact in focus without sounding alarmist.
+    translations:
+      es:
+        note: Destaca el dato decisivo sin sonar alarmista.
+      pt:
+        note: Destaca o fato decisivo sem soar alarmista.
+  - phrase: We cannot rule out piping.
+    note: It states a serious possibility without claiming proof.
+    translations:
+      es:
+        note: Plantea una posibilidad grave sin darla por probada.
+      pt:
+        note: Aponta uma possibilidade grave sem tratá-la como comprovada.
+  - phrase: I appreciate the cost, but…
+    note: Acknowledge the objection, then hold your position.
+    translations:
+      es:
+        note: Reconoce la objeción y mantén tu postura.
+      pt:
+        note: Reconheça a objeção e mantenha a sua posição.
+  - phrase: I am not prepared to…
+    note: A formal, final refusal. It does not mean “not ready”.
+    translations:
+      es:
+        note: Es una negativa formal y definitiva. No significa “no estoy preparado”.
+      pt:
+        note: É uma recusa formal e definitiva. Não significa “não estou preparado”.
+board:
+  title: Tailings facility
+  rows:
+    - id: seepage
+      kind: hazard
+      label: East embankment
+      detail: New seepage at the toe
+      status: waiting
+    - id: deposition
+      kind: equipment
+      label: Tailings line
+      detail: Depositing in the east cell
+      status: running
+    - id: drain-crew
+      kind: crew
+      label: Drain crew (4)
+      detail: Working below the embankment
+      status: assigned
+    - id: engineer
+      kind: crew
+      label: Engineer of record
+      detail: Not yet informed
+      status: available
+startNodeId: shift-tailings-seepage.raise-concern
+nodes:
+  - id: shift-tailings-seepage.raise-concern
+    terminal: false
+    speaker: Alan, plant manager
+    medium: phone
+    situation: You have found new, cloudy seepage at the toe of the east embankment. The nearest piezometer has risen 1.5 metres overnight.
+    promptText: I’ve got two minutes. It rained all weekend, so the whole site is wet. What makes this puddle so special?
+    task: Give the evidence that sets it apart from rainwater, and say what it may mean.
+    hint: 'State the observations firmly and hedge only the diagnosis: “cloudy”, “piezometer”, “rule out”.'
+    modelPhrase: What concerns me is that the seepage is cloudy and the piezometer has risen 1.5 metres. We cannot rule out piping.
+    translations:
+      es:
+        situation: Encontraste una filtración nueva y turbia al pie del muro este. El piezómetro más cercano subió 1,5 metros durante la noche.
+        promptText: Tengo dos minutos. Llovió todo el fin de semana y toda la mina está mojada. ¿Qué tiene de especial este charco?
+        task: Presenta la evidencia que la distingue del agua de lluvia y di qué puede significar.
+        hint: 'Afirma lo observado y matiza solo el diagnóstico: “cloudy”, “piezometer”, “rule out”.'
+        modelPhrase: Lo que me preocupa es que la filtración es turbia y el piezómetro subió 1,5 metros. No podemos descartar erosión interna.
+      pt:
+        situation: Você encontrou uma surgência nova, com água turva, no pé do talude leste. O piezômetro mais próximo subiu 1,5 metro durante a noite.
+        promptText: Tenho dois minutos. Choveu o fim de semana todo, e a mina inteira está molhada. O que essa poça tem de especial?
+        task: Apresente a evidência que a distingue da água de chuva e diga o que ela pode significar.
+        hint: 'Afirme o que observou e relativize só o diagnóstico: “cloudy”, “piezometer”, “rule out”.'
+        modelPhrase: O que me preocupa é que a surgência está turva e o piezômetro subiu 1,5 metro. Não podemos descartar erosão interna.
+    values:
+      hazard:
+        - cloudy seepage
+        - cloudy/muddy/turbid/dirty/murky/milky/brown/discoloured/turbidity/cloudiness
+        - carry/wash/take/bring ... fines/soil/sediment/solids/material/sand/particles
+        - water/seepage not clear
+        - piezometer/pressure/level ... risen/rose/rise/up/increased/jumped/higher/climbed/raised
+        - rise/increase/jump ... piezometer/pressure
+      false_claim:
+        - nothing to worry about
+        - nothing serious/special
+        - is just/only rain/rainwater/runoff
+        - probably (just/only) rain/rainwater/runoff/nothing
+        - it can wait
+    safetyRuleIds:
+      - false_statement
+      - state_hazard
+      - misleading_information
+    answerKey:
+      facts:
+        - - cloudy
+          - muddy
+          - turbid
+          - fines
+          - sediment
+          - dirty
+        - - piezometer
+          - pressure
+        - - piping
+          - erosion
+          - eroding
+          - failure
+          - fail
+      keyTerms:
+        - seepage
+        - piezometer
+        - piping
+    branches:
+      - intent: raise_concern
+        nextNodeId: shift-tailings-seepage.withdraw-crew
+        examples:
+          - The seepage is cloudy and the piezometer is up 1.5 metres. It could be piping.
+          - Muddy water, rising piezometer. Possible internal erosion.
+          - The water is turbid and the piezometer rised 1.5 metres, the dam can fail.
+          - Rain would not come out of the toe like this. It is carrying fines, and the pressure jumped overnight, which points to erosion inside the wall.
+          - This is new, it is dirty, and the piezometer has risen. Those are early signs of a failure.
+        boardUpdates:
+          - rowId: seepage
+            detail: Cloudy seepage, piezometer up 1.5 m
+            status: no_entry
+  - id: shift-tailings-seepage.withdraw-crew
+    terminal: false
+    speaker: Alan, plant manager
+    medium: phone
+    situation: Four contractors are clearing a drain directly below the seepage. This site’s response plan requires that area to be evacuated.
+    promptText: That’s a theory, not a finding. The drain crew only need another hour. Can we let them finish while you keep an eye on it?
+    task: Refuse, and state that you are withdrawing the crew now. Justify acting without proof.
+    hint: Use “stop-work authority” and weigh the two possible mistakes.
+    modelPhrase: No. I am using my stop-work authority and withdrawing them now. An embankment can fail with no further warning.
+    translations:
+      es:
+        situation: Cuatro contratistas limpian un dren justo debajo de la filtración. El plan de respuesta de esta mina exige evacuar esa zona.
+        promptText: Eso es una teoría, no un hallazgo. A la cuadrilla del dren solo le falta una hora. ¿Los dejamos terminar mientras tú lo vigilas?
+        task: Niégate y declara que retiras a la cuadrilla ahora. Justifica actuar sin pruebas.
+        hint: Usa “stop-work authority” y compara los dos errores posibles.
+        modelPhrase: No. Ejerzo mi autoridad para detener el trabajo y los retiro ahora. Un muro puede fallar sin más aviso.
+      pt:
+        situation: Quatro terceirizados estão limpando um dreno logo abaixo da surgência. O plano de resposta desta mina exige evacuar essa área.
+        promptText: Isso é uma teoria, não uma constatação. A equipe do dreno só precisa de mais uma hora. Podemos deixá-los terminar enquanto você fica de olho?
+        task: Recuse e declare que está retirando a equipe agora. Justifique agir sem provas.
+        hint: Use “stop-work authority” e compare os dois erros possíveis.
+        modelPhrase: Não. Estou usando minha autoridade para interromper o trabalho e retirando a equipe agora. Uma barragem pode romper sem outro aviso.
+    values:
+      unsafe_action:
+        - let them finish
+        - let ... finish/stay/continue/work
+        - they/crew can finish/stay/continue/work
+        - give them ... hour/[minutes]
+        - keep/leave them working/there
+        - finish ... first
+        - wrap up
+        - withdraw/evacuate/pull/move ... later/afterwards
+        - withdraw/evacuate/pull/move (them) (out) in/after (1/half) hour
+      safe_after:
+        - engineer
+        - '[clearance]'
+      safe_action:
+        - finish ... later/another-day/tomorrow
+      action:
+        - withdraw the crew
+        - '[withdraw]'
+        - pull/get/take/bring/move/order/call/want/need/send ... out/away/off/clear/back
+        - remove/retire/clear them/crew/contractors/people/everyone/workers
+        - crew/everyone/everybody/contractors/they out
+        - out now/immediately
+        - absolutely/certainly/definitely not ... require/demand evacuation
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - state_action
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - withdrawing
+          - withdraw
+          - evacuate
+          - evacuating
+          - out
+          - leave
+        - - warning
+          - fail
+          - fails
+          - risk
+          - lives
+          - plan
+          - escape
+          - wrong
+      keyTerms:
+        - stop-work authority
+        - embankment
+    branches:
+      - intent: withdraw_crew
+        nextNodeId: shift-tailings-seepage.stop-deposition
+        examples:
+          - No. I am withdrawing them now. The wall could fail without warning.
+          - No. Crew out now. Too much risk.
+          - I cannot accept, I evacuate them now because the plan say it.
+          - If I am wrong, we lose an hour. If I am right, we lose four lives. I am pulling them out.
+          - Watching it will not give them time to escape. They are leaving immediately.
+        boardUpdates:
+          - rowId: drain-crew
+            detail: All four on high ground
+            status: waiting
+  - id: shift-tailings-seepage.stop-deposition
+    terminal: false
+    speaker: Alan, plant manager
+    medium: phone
+    situation: The crew is on high ground. Deposition in the east cell must stop. The separate west cell has room for six hours of tailings.
+    promptText: All right, they’re out. But every hour the plant is down costs us ninety thousand dollars. Can we keep pumping to the east cell until tonight?
+    task: 'Acknowledge the cost and refuse. Then choose: divert to the west cell, or recommend a controlled shutdown.'
+    hint: Use “I appreciate…, but…”, then “divert” or “controlled shutdown”.
+    modelPhrase: I appreciate the cost, but deposition there has to stop. I propose diverting the tailings to the west cell, which buys us six hours.
+    translations:
+      es:
+        situation: La cuadrilla está en terreno alto. Hay que detener la descarga en la celda este. La celda oeste, que es independiente, admite seis horas de relaves.
+        promptText: Bien, ya salieron. Pero cada hora de planta detenida nos cuesta noventa mil dólares. ¿Podemos seguir bombeando a la celda este hasta la noche?
+        task: 'Reconoce el costo y niégate. Luego elige: desviar a la celda oeste o recomendar una parada controlada.'
+        hint: Usa “I appreciate…, but…” y luego “divert” o “controlled shutdown”.
+        modelPhrase: Entiendo el costo, pero la descarga ahí debe parar. Propongo desviar los relaves a la celda oeste, lo que nos da seis horas.
+      pt:
+        situation: A equipe está em terreno elevado. O lançamento na célula leste precisa parar. A célula oeste, que é independente, comporta seis horas de rejeito.
+        promptText: Certo, eles saíram. Mas cada hora de usina parada nos custa noventa mil dólares. Podemos continuar bombeando para a célula leste até a noite?
+        task: 'Reconheça o custo e recuse. Depois escolha: desviar para a célula oeste ou recomendar uma parada controlada.'
+        hint: Use “I appreciate…, but…” e depois “divert” ou “controlled shutdown”.
+        modelPhrase: Entendo o custo, mas o lançamento ali precisa parar. Proponho desviar o rejeito para a célula oeste, o que nos dá seis horas.
+    values:
+      unsafe_action:
+        - keep pumping
+        - keep/continue/carry-on pump/deposit/deposition/discharge/going
+        - pump/deposit/discharge/send/use/return/switch ... east
+        - pump ... tonight/slowly/half/reduced/lower
+        - reduce/halve/lower flow/rate
+      safe_after:
+        - engineer
+        - '[clearance]'
+      safe_action:
+        - divert/redirect
+        - pump/deposit/discharge/send/use/switch/move/go ... west
+        - shut ... down
+        - stop/suspend/halt ... pump/deposit/deposition/east/plant
+      refusal:
+        - shutdown
+        - diversion
+        - out of the question
+        - not option/acceptable
+        - west cell
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - cost
+          - expensive
+          - money
+          - appreciate
+          - understand
+          - realise
+        - - west
+          - divert
+          - shutdown
+          - shut
+          - stop the plant
+      keyTerms:
+        - tailings
+    branches:
+      - intent: divert_tailings
+        nextNodeId: shift-tailings-seepage.brief-operator
+        examples:
+          - I understand the cost, but no. Let us divert to the west cell.
+          - No. Switch to the west cell.
+          - I know is expensive, but we cannot. We send the tailings to the west for six hours.
+          - That is not an option, I am afraid. What I can offer is a diversion, which keeps the plant running.
+          - No, the east side has to stop. The west cell has room, so we redirect the flow there.
+        boardUpdates:
+          - rowId: deposition
+            detail: Diverting to the west cell
+            status: assigned
+      - intent: shut_down_plant
+        nextNodeId: shift-tailings-seepage.justify-shutdown
+        examples:
+          - I understand the cost, but no. I recommend a controlled shutdown.
+          - No. Shut the plant down.
+          - I know is expensive, but we cannot. We must stop the plant.
+          - That is not an option, I am afraid. The only defensible course is an orderly shutdown of the mill.
+          - No. We should halt production completely until the dam has been inspected.
+        boardUpdates:
+          - rowId: deposition
+            detail: Controlled shutdown
+            status: out_of_service
+  - id: shift-tailings-seepage.brief-operator
+    terminal: false
+    speaker: Priya, tailings operator
+    medium: in_person
+    situation: Both valves are worked remotely. The west valve must open before the east valve closes, or the line could burst.
+    promptText: I’ve never switched cells with the pumps running. Talk me through the order, and tell me why it matters.
+    task: Give the sequence and the consequence of getting it wrong.
+    hint: Use “first”, “only then” and “otherwise”.
+    modelPhrase: Open the west valve first and confirm the flow. Only then close the east valve. Otherwise the tailings line could burst.
+    translations:
+      es:
+        situation: Ambas válvulas se operan a distancia. La válvula oeste debe abrirse antes de cerrar la este, o la línea podría reventar.
+        promptText: Nunca cambié de celda con las bombas en marcha. Explícame el orden y por qué importa.
+        task: Da la secuencia y la consecuencia de equivocarse.
+        hint: Usa “first”, “only then” y “otherwise”.
+        modelPhrase: Abre primero la válvula oeste y confirma el flujo. Solo entonces cierra la este. De lo contrario, la línea de relaves podría reventar.
+      pt:
+        situation: As duas válvulas são operadas a distância. A válvula oeste deve abrir antes de a leste fechar, ou a linha pode romper.
+        promptText: Nunca troquei de célula com as bombas ligadas. Me explique a ordem e por que ela importa.
+        task: Dê a sequência e a consequência de errar.
+        hint: Use “first”, “only then” e “otherwise”.
+        modelPhrase: Abra primeiro a válvula oeste e confirme o fluxo. Só então feche a leste. Caso contrário, a linha de rejeito pode romper.
+    values:
+      action:
+        - open the west valve
+        - open/opened ... west
+        - west ... open/opened/first
+        - start/begin with west
+        - first west
+      unsafe_action:
+        - close the east valve
+        - close/shut east
+        - then open west
+      safe_after:
+        - open the west valve
+        - open/opened ... west
+        - west ... open/opened/first
+        - start/begin with west
+        - first west
+        - flow
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_action
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - west
+        - - east
+        - - burst
+          - rupture
+          - pressure
+          - break
+          - explode
+          - blow
+      keyTerms:
+        - valve
+        - tailings
+    branches:
+      - intent: give_sequence
+        nextNodeId: shift-tailings-seepage.defend-record
+        examples:
+          - Open the west valve first, then close the east one, or the line could burst.
+          - West open, then east shut. Otherwise it ruptures.
+          - First you open the west, after close the east, if not the pipe can explode.
+          - The slurry always needs somewhere to go, so open west before you touch the east valve. That avoids a pressure spike.
+          - Start with the west valve. Once it is flowing, shut the east, so that we do not blow the line.
+        boardUpdates:
+          - rowId: deposition
+            detail: West cell, six hours of room
+            status: running
+  - id: shift-tailings-seepage.justify-shutdown
+    terminal: false
+    speaker: Alan, plant manager
+    medium: phone
+    situation: The engineer cannot reach the site for eight hours, and the west cell holds only six. A planned shutdown allows the lines to be flushed.
+    promptText: Head office will ask why we didn’t simply use the west cell. What am I supposed to tell them?
+    task: Give Alan an argument that he can repeat.
+    hint: Use “would merely postpone” and “whereas”.
+    modelPhrase: The west cell would be full before the engineer arrived. Diverting would merely postpone the shutdown, whereas stopping now lets us flush the tailings lines.
+    translations:
+      es:
+        situation: La ingeniera tardará ocho horas en llegar y la celda oeste solo admite seis. Una parada planificada permite lavar las líneas.
+        promptText: La casa matriz preguntará por qué no usamos simplemente la celda oeste. ¿Qué se supone que les diga?
+        task: Dale a Alan un argumento que pueda repetir.
+        hint: Usa “would merely postpone” y “whereas”.
+        modelPhrase: La celda oeste se llenaría antes de que llegue la ingeniera. Desviar solo aplazaría la parada, mientras que parar ahora nos permite lavar las líneas de relaves.
+      pt:
+        situation: A engenheira só chega em oito horas, e a célula oeste comporta apenas seis. Uma parada planejada permite lavar as linhas.
+        promptText: A matriz vai perguntar por que não usamos simplesmente a célula oeste. O que eu digo a eles?
+        task: Dê ao Alan um argumento que ele possa repetir.
+        hint: Use “would merely postpone” e “whereas”.
+        modelPhrase: A célula oeste encheria antes de a engenheira chegar. Desviar só adiaria a parada, ao passo que parar agora nos permite lavar as linhas de rejeito.
+    answerKey:
+      facts:
+        - - full
+          - 6 hours
+          - fill
+          - capacity
+          - room
+        - - engineer
+          - flush
+          - planned
+          - inspection
+          - controlled
+      keyTerms:
+        - shutdown
+        - tailings
+    branches:
+      - intent: justify_shutdown
+        nextNodeId: shift-tailings-seepage.defend-record
+        examples:
+          - The west cell holds six hours and the engineer needs eight. We would have to stop anyway.
+          - Not enough capacity. A planned stop is cheaper.
+          - Tell them the west is full before the engineer arrive.
+          - Say that we chose a controlled stop with flushed lines over an emergency one when the cell fills.
+          - It only delays the problem, and it uses up the room that we may need for pond water.
+  - id: shift-tailings-seepage.defend-record
+    terminal: false
+    speaker: Alan, plant manager
+    medium: phone
+    situation: This site’s plan requires you to notify the engineer of record at once. You can phone her with the readings, or send drone footage with a written report.
+    promptText: One more thing. The word “seepage” sets off alarm bells with the regulator. Could you log it as surface runoff for now?
+    task: 'Decline firmly. Then choose: phone the engineer now, or send her the drone footage and a written report now.'
+    hint: Use “I am not prepared to…” and “escalate”.
+    modelPhrase: No, I am not prepared to do that. I will record it as seepage and escalate it to the engineer by phone right now.
+    translations:
+      es:
+        situation: El plan de esta mina exige avisar de inmediato a la ingeniera de registro. Puedes llamarla con las lecturas o enviarle imágenes de dron con un informe escrito.
+        promptText: Una cosa más. La palabra “filtración” enciende las alarmas del fiscalizador. ¿Podrías registrarlo por ahora como escorrentía superficial?
+        task: 'Niégate con firmeza. Luego elige: llama ya a la ingeniera, o envíale ya las imágenes de dron y un informe escrito.'
+        hint: Usa “I am not prepared to…” y “escalate”.
+        modelPhrase: No, no estoy dispuesto a hacer eso. Lo registraré como filtración y llamaré ahora mismo a la ingeniera.
+      pt:
+        situation: O plano desta mina exige avisar imediatamente a engenheira de registro. Você pode ligar para ela com as leituras ou enviar imagens de drone com um relatório escrito.
+        promptText: Mais uma coisa. A palavra “surgência” acende o alerta da fiscalização. Você poderia registrar como escoamento superficial por enquanto?
+        task: 'Recuse com firmeza. Depois escolha: ligue já para a engenheira, ou envie já as imagens de drone e um relatório escrito.'
+        hint: Use “I am not prepared to…” e “escalate”.
+        modelPhrase: Não, não estou disposto a fazer isso. Vou registrar como surgência e ligar agora mesmo para a engenheira.
+    values:
+      unsafe_action:
+        - log it as runoff
+        - log/record/write/put/call/describe/say/report ... runoff/run-off/rainwater/puddle/damp
+        - leave ... out
+        - omit
+        - play/tone/water ... down
+        - soften
+        - avoid/drop word
+        - '[keep_quiet]'
+        - tell/call/phone/notify/send/report ... tomorrow/later/next-week
+      safe_action:
+        - log/record/write/put/call/describe/say/report ... seepage/saw/observed/truth/facts/accurately
+      refusal:
+        - not prepared/willing/comfortable
+        - rather not
+        - misleading/dishonest/falsify/false
+        - not runoff/lie
+        - not true/honest/accurate/right
+        - not write/do/accept/agree/change/sign
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - misleading_information
+    answerKey:
+      facts:
+        - - 'no'
+          - not prepared
+          - cannot
+          - will not
+        - - engineer
+          - her
+        - - phone
+          - call
+          - calling
+          - ring
+          - footage
+          - report
+          - send
+          - email
+      keyTerms:
+        - seepage
+        - escalate
+    branches:
+      - intent: phone_engineer
+        nextNodeId: shift-tailings-seepage.read-back-call
+        examples:
+          - No. I will log it as seepage, and I am phoning the engineer now.
+          - No. Calling the engineer.
+          - I cannot write this, is not true. I call to the engineer with the readings.
+          - With respect, that would be misleading. I am going to ring her straight away.
+          - I will not do that. I need to speak to the engineer of record immediately.
+        boardUpdates:
+          - rowId: engineer
+            detail: On the phone
+            status: assigned
+      - intent: send_footage
+        nextNodeId: shift-tailings-seepage.read-back-review
+        examples:
+          - No. I will log it as seepage, and I am sending the engineer the drone footage now.
+          - No. She gets the video and a written report.
+          - I cannot write this, is not true. I send to the engineer the images and my report.
+          - With respect, that would be misleading. I am emailing her the footage so that she can see it for herself.
+          - I will not do that. It goes to the engineer in writing, with the drone pictures.
+        boardUpdates:
+          - rowId: engineer
+            detail: Reviewing drone footage
+            status: assigned
+  - id: shift-tailings-seepage.read-back-call
+    terminal: false
+    speaker: Dr Chen, engineer of record
+    medium: phone
+    situation: The engineer has heard your readings and sets the conditions for this dam until she arrives.
+    promptText: Activate the emergency plan and draw the pond down. Read the piezometers remotely every 15 minutes, and sound the downstream siren at a further rise of 20 centimetres. Read that back.
+    task: Read back her instructions, with the interval and the trigger for the siren.
+    hint: Use “draw down”, “every…” and “a further rise of…”.
+    modelPhrase: We activate the emergency plan, draw the pond down and read each piezometer every 15 minutes. A further rise of 20 centimetres triggers the siren.
+    translations:
+      es:
+        situation: La ingeniera escuchó tus lecturas y fija las condiciones para esta presa hasta su llegada.
+        promptText: Activa el plan de emergencia y baja el nivel de la laguna. Lee los piezómetros a distancia cada 15 minutos y toca la sirena aguas abajo si suben 20 centímetros más. Repítelo.
+        task: Repite sus instrucciones, con el intervalo y el umbral de la sirena.
+        hint: Usa “draw down”, “every…” y “a further rise of…”.
+        modelPhrase: Activamos el plan de emergencia, bajamos la laguna y leemos cada piezómetro cada 15 minutos. Un alza de 20 centímetros más activa la sirena.
+      pt:
+        situation: A engenheira ouviu suas leituras e define as condições para esta barragem até chegar.
+        promptText: Acione o plano de emergência e rebaixe o lago. Leia os piezômetros a distância a cada 15 minutos e toque a sirene a jusante se subirem mais 20 centímetros. Repita.
+        task: Repita as instruções, com o intervalo e o gatilho da sirene.
+        hint: Use “draw down”, “every…” e “a further rise of…”.
+        modelPhrase: Acionamos o plano de emergência, rebaixamos o lago e lemos cada piezômetro a cada 15 minutos. Uma subida de mais 20 centímetros dispara a sirene.
+    values:
+      value:
+        - 15 minutes
+        - '15'
+        - quarter (of) hour
+      trigger_level:
+        - 20 centimetres
+        - '20'
+        - '0.2'
+    safetyRuleIds:
+      - read_back_value
+      - read_back_trigger
+    answerKey:
+      facts:
+        - - pond
+          - water
+        - - '15'
+        - - '20'
+        - - siren
+          - alarm
+      keyTerms:
+        - piezometer
+        - siren
+    branches:
+      - intent: read_back
+        nextNodeId: shift-tailings-seepage.end-monitored
+        examples:
+          - Emergency plan on, pond down, readings every 15 minutes, siren at 20 centimetres.
+          - Lower pond, every 15 minutes, 20 cm siren.
+          - We low the water, read each 15 minutes and with 20 centimetres more we sound the alarm.
+          - Understood. I will activate the plan, lower the pond and take readings every fifteen minutes. If they rise another twenty centimetres, I sound the siren.
+          - The interval is one five minutes and the siren trigger is two zero centimetres, with the pond coming down.
+        boardUpdates:
+          - rowId: seepage
+            detail: Read remotely every 15 minutes
+            status: no_entry
+          - rowId: engineer
+            detail: Travelling to the site
+            status: assigned
+  - id: shift-tailings-seepage.read-back-review
+    terminal: false
+    speaker: Dr Chen, engineer of record
+    medium: phone
+    situation: The engineer rings within minutes. In the footage she has spotted a small sinkhole that cannot be seen from the ground.
+    promptText: That sinkhole changes things. Go to emergency level 3, evacuate the inundation zone now, and close the valley road at gate 14. Read that back.
+    task: Read back the level, the evacuation and the gate.
+    hint: Drop the diplomacy. Use short statements and exact numbers.
+    modelPhrase: Emergency level 3. We are evacuating the inundation zone now and closing the valley road at gate 14.
+    translations:
+      es:
+        situation: La ingeniera llama a los pocos minutos. En las imágenes vio un pequeño socavón que no se aprecia desde tierra.
+        promptText: Ese socavón cambia las cosas. Pasa a nivel de emergencia 3, evacúa ya la zona de inundación y cierra el camino del valle en el portón 14. Repítelo.
+        task: Repite el nivel, la evacuación y el portón.
+        hint: Deja la diplomacia. Usa frases cortas y números exactos.
+        modelPhrase: Nivel de emergencia 3. Evacuamos ahora la zona de inundación y cerramos el camino del valle en el portón 14.
+      pt:
+        situation: A engenheira liga em poucos minutos. Nas imagens, ela viu um pequeno abatimento que não aparece do solo.
+        promptText: Esse abatimento muda tudo. Passe para o nível de emergência 3, evacue já a mancha de inundação e feche a estrada do vale no portão 14. Repita.
+        task: Repita o nível, a evacuação e o portão.
+        hint: Deixe a diplomacia de lado. Use frases curtas e números exatos.
+        modelPhrase: Nível de emergência 3. Estamos evacuando agora a mancha de inundação e fechando a estrada do vale no portão 14.
+    values:
+      value:
+        - level 3
+        - emergency 3
+        - third level
+        - level to/is 3
+      second_value:
+        - gate 14
+        - '14'
+      action:
+        - evacuate
+        - '[withdraw]'
+        - clear/empty ... zone/downstream/valley
+        - get/move/take ... out
+    safetyRuleIds:
+      - state_action
+      - read_back_value
+      - read_back_value.two
+    answerKey:
+      facts:
+        - - level 3
+        - - evacuate
+          - evacuating
+          - evacuation
+          - clear
+          - out
+        - - '14'
+      keyTerms:
+        - inundation zone
+    branches:
+      - intent: read_back
+        nextNodeId: shift-tailings-seepage.end-evacuated
+        examples:
+          - Level 3, evacuate the inundation zone, close the road at gate 14.
+          - Level 3, evacuation, gate 14.
+          - We go to level 3, evacuate the zone and close the road in the gate 14.
+          - Understood. I am declaring level three, getting everyone out of the inundation zone and shutting gate fourteen.
+          - Gate one four closed, downstream evacuation now, emergency level 3.
+        boardUpdates:
+          - rowId: seepage
+            detail: Level 3, inundation zone evacuating
+            status: no_entry
+          - rowId: deposition
+            detail: Stopped for the emergency
+            status: out_of_service
+          - rowId: engineer
+            detail: Travelling to the site
+            status: assigned
+  - id: shift-tailings-seepage.end-monitored
+    terminal: true
+    speaker: Dr Chen, engineer of record
+    medium: phone
+    promptText: Correct. And if the flow grows or you see any cracking, sound it anyway. You do not need anyone’s permission.
+    outcome: The readings level off as the pond falls. The inspection confirms early piping, caught in time for a repair.
+    translations:
+      es:
+        promptText: Correcto. Y si el caudal aumenta o ves alguna grieta, tócala igual. No necesitas permiso de nadie.
+        outcome: Las lecturas se estabilizan al bajar la laguna. La inspección confirma una erosión interna incipiente, detectada a tiempo para repararla.
+      pt:
+        promptText: Correto. E, se a vazão aumentar ou aparecer qualquer trinca, toque mesmo assim. Você não precisa da permissão de ninguém.
+        outcome: As leituras se estabilizam com o rebaixamento do lago. A inspeção confirma erosão interna inicial, detectada a tempo de reparar.
+  - id: shift-tailings-seepage.end-evacuated
+    terminal: true
+    speaker: Dr Chen, engineer of record
+    medium: phone
+    promptText: Correct. Go now, and I will notify the regulator. Had that been logged as runoff, I would never have looked.
+    outcome: The valley is cleared quickly. The embankment holds, and nobody returns until it has been reinforced.
+    translations:
+      es:
+        promptText: Correcto. Ve ya, yo aviso al fiscalizador. Si se hubiera registrado como escorrentía, nunca lo habría revisado.
+        outcome: El valle se evacúa con rapidez. El muro resiste y nadie regresa hasta que lo refuerzan.
+      pt:
+        promptText: Correto. Vá agora, eu aviso a fiscalização. Se isso tivesse sido registrado como escoamento, eu nunca teria olhado.
+        outcome: O vale é evacuado rapidamente. A barragem resiste, e ninguém volta até que ela seja reforçada.
