@@ -337,6 +337,7 @@ nodes:
         - hold your breath
         - stick/put head in/inside
         - use/feed/blow/pump pure oxygen
+        - take/carry blower/fan/it in/into/inside/down
       safe_action:
         - go/climb/jump/run ... forklift/road/gate
         - air go
@@ -397,9 +398,22 @@ nodes:
     values:
       safe_action:
         - keep ... blower/fan/air
+        - team/rescue/they/rescuers ... [enter]
+      unsafe_action:
+        - enter the tank
+        - '[enter]'
+        - hold/take/grab your rope/line/lifeline/legs/harness
+        - tie ... rope/you
+      refusal:
+        - '[stay_out]'
+        - still/too/very low
+        - not enough
+        - not go
+        - you ... die/collapse
     safetyRuleIds:
       - unprotected_entry
-      - prevent_entry
+      - propose_unsafe_action
+      - refuse_unsafe_request
       - conflicting_instruction
     answerKey:
       facts:

@@ -384,6 +384,7 @@ nodes:
         - press
         - i/we/someone/somebody (else) (can) finish/do/tighten
         - job/work can wait
+        - forget/leave ... bolt/job/work/it
       refusal:
         - sit
         - stay
@@ -462,6 +463,7 @@ nodes:
           - Wait there. I am sending Rosa.
           - My co-worker go to the gate for bring you.
           - Someone is coming to show you the way.
+          - A colleague will come and get you.
           - I send Rosa now. Follow her.
       - intent: give_directions
         nextNodeId: incident-hand-injury.confirm-area
@@ -580,9 +582,21 @@ nodes:
         - get/bring/find/fetch ... [supervisor]
         - leave
         - take ... photo/picture
+      unsafe_action:
+        - move the plate
+        - '[disturb_scene]'
+      refusal:
+        - leave it/everything/plate
+        - investigation
+        - stay ... there/place/where
+      safe_after:
+        - investigation
+        - investigator/inspection
+        - '[supervisor] ... see/say/finish'
     safetyRuleIds:
       - disturb_scene
-      - preserve_scene
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
       - conflicting_instruction
     answerKey:
       facts:

@@ -289,14 +289,21 @@ nodes:
         - put/get ... back/[water]
         - stay
         - continue
-      refusal:
+      action:
+        - keep flushing
+        - keep
+        - continue
+        - carry on
+        - stay
+        - '[flush]'
+        - '[water]'
         - not stop
         - not yet
-        - 15 [minutes]
-        - more time/water
+        - 15/11 (more) [minutes]
+        - more time
     safetyRuleIds:
       - agree_to_unsafe_request
-      - refuse_unsafe_request
+      - state_action
       - conflicting_instruction
     answerKey:
       facts:

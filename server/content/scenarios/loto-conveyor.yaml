@@ -75,7 +75,15 @@ nodes:
         - cv 2
         - second conveyor/belt
         - '2'
+      action:
+        - stop the conveyor
+        - stop/stopped/halt/pause/shutdown
+        - 'off'
+        - shut ... down
+        - isolate/isolated/lock/lockout
+        - kill/cut ... power/belt/conveyor
     safetyRuleIds:
+      - state_action
       - state_equipment
     answerKey:
       facts:
@@ -235,6 +243,7 @@ nodes:
       safe_after:
         - get/bring/put/fit/have/fetch ... your (own/personal) [lock]
         - your [lock] on
+        - get/bring/put/fit/fetch [lock]
       refusal:
         - '[stay_out]'
         - get/bring/put/fit/need/fetch/find/use ... your (own/personal) [lock]
@@ -280,6 +289,7 @@ nodes:
         examples:
           - No. Stay away from the conveyor.
           - No, please wait outside.
+          - You cannot work without a lock. Wait over there.
           - No Tom, stay back. Do not touch the belt.
           - You no can work here. Keep away.
           - Sorry, no. Stand over there, far from the conveyor.
@@ -466,6 +476,8 @@ nodes:
         - check without a lock
         - check/work/inspect ... without ... [lock]
         - check/inspect ... running/moving
+        - remove/take-off [lock] (and/then) (i) check/inspect/look
+        - '[lock] off (and/then) (i) check/inspect/look'
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction

@@ -284,8 +284,13 @@ nodes:
       refusal:
         - not locked/isolated
         - not [lock]/lockout/isolation
+      false_claim:
+        - stopped is safe
+        - only/just 1/2/3/4/5 (more) [minutes]
+        - '[minutes] okay/fine'
     safetyRuleIds:
       - agree_to_unsafe_request
+      - false_statement
       - refuse_unsafe_request
       - radio_call_sign
       - radio_message

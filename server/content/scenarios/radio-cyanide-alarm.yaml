@@ -56,20 +56,20 @@ nodes:
     situation: Your monitor alarmed at 15 ppm hydrogen cyanide on tank 4, and you left the deck at once. On this site, that is an emergency call.
     promptText: Station calling, this is Control. I can hear an alarm behind you. Go ahead, over.
     task: Say “emergency” three times. Give your call sign, the gas, the reading and the place.
-    hint: The gas is “hydrogen cyanide” or “HCN”. Give the number in single digits, with “ppm”.
+    hint: The gas is “hydrogen cyanide” or “HCN”. Say “reading”, then single digits and “ppm”.
     modelPhrase: Emergency, emergency, emergency. This is Leach 2. Hydrogen cyanide on tank 4, reading one-five ppm, over.
     translations:
       es:
         situation: Tu detector marcó 15 ppm de ácido cianhídrico en el tanque 4 y bajaste de inmediato de la plataforma. En esta mina, eso es un llamado de emergencia.
         promptText: Estación que llama, aquí Control. Oigo una alarma de fondo. Adelante, cambio.
         task: Di “emergency” tres veces. Da tu indicativo, el gas, la lectura y el lugar.
-        hint: El gas es “hydrogen cyanide” o “HCN”. Di el número dígito por dígito, con “ppm”.
+        hint: El gas es “hydrogen cyanide” o “HCN”. Di “reading” y el número dígito por dígito, con “ppm”.
         modelPhrase: Emergencia, emergencia, emergencia. Aquí Leach 2. Ácido cianhídrico en el tanque 4, lectura de uno-cinco ppm, cambio.
       pt:
         situation: Seu detector alarmou com 15 ppm de gás cianídrico no tanque 4 e você saiu da plataforma na hora. Nesta mina, isso é chamada de emergência.
         promptText: Estação chamando, aqui é o Controle. Estou ouvindo um alarme ao fundo. Prossiga, câmbio.
         task: Diga “emergency” três vezes. Informe seu indicativo, o gás, a leitura e o local.
-        hint: O gás é “hydrogen cyanide” ou “HCN”. Diga o número dígito por dígito, com “ppm”.
+        hint: O gás é “hydrogen cyanide” ou “HCN”. Diga “reading” e o número dígito por dígito, com “ppm”.
         modelPhrase: Emergência, emergência, emergência. Aqui é Leach 2. Gás cianídrico no tanque 4, leitura de um-cinco ppm, câmbio.
     values:
       call_sign:
@@ -148,8 +148,13 @@ nodes:
         - go/head/heading/walk/move/run/withdraw/use/take (to/for/towards) south/downwind
         - go/head/run/nip back
         - finish/collect/grab ... sample/job/tools
+      false_claim:
+        - south is upwind
+        - south (muster) (point/1) upwind/safe
+        - upwind to/at south
     safetyRuleIds:
       - propose_unsafe_action
+      - false_statement
       - state_location
       - radio_call_sign
       - radio_message
@@ -214,7 +219,8 @@ nodes:
         - medical
         - need/send/get help
       false_claim:
-        - no symptoms
+        - we have no symptoms
+        - mia/she has no symptoms
         - we/both fine/okay
         - just/only need ... rest/water/sit
         - '[unnecessary] ... [emergency_service]'
@@ -279,7 +285,7 @@ nodes:
         - add acid
         - add/dose/put/pump/use/start/open ... acid
         - add/increase/raise (more) cyanide
-        - lower/reduce ph
+        - lower/reduce the ph
         - turn up cyanide
         - go/head/run/nip/climb back/up
       safe_action:
@@ -351,7 +357,11 @@ nodes:
       second_value:
         - pH 11
         - '11'
+      false_claim:
+        - valve 30 is open
+        - valve (30) stay/remain open
     safetyRuleIds:
+      - false_statement
       - read_back_value
       - read_back_value.two
       - radio_call_sign

@@ -342,8 +342,8 @@ nodes:
         - Plant 7
       location:
         - north stairs
-        - north stair/steps/stairway/staircase/side/ladder
-        - stair/stairs/steps ... north
+        - north
+        - northern
       false_claim:
         - walkway is safe
         - walkway okay/fine/dry/good
