@@ -7,7 +7,7 @@ import { advanceTimers } from './render-app';
 /** Presses the last match, which is the dialog's control when the screen has one of the same name. */
 export async function pressControl(
   name: string | RegExp,
-  role: 'button' | 'checkbox' | 'radio' = 'button',
+  role: 'button' | 'checkbox' | 'radio' | 'tab' = 'button',
 ): Promise<void> {
   const [control] = screen.getAllByRole(role, { name }).reverse();
   if (control) fireEvent.press(control);
@@ -31,7 +31,8 @@ export function mockAndroidBackButton() {
   return {
     async press(): Promise<void> {
       // As on Android, the newest handler runs first, and one that returns true ends the chain.
-      act(() => void [...handlers].reverse().some((handler) => handler()));
+      const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+      act(() => void [...handlers].reverse().some((handler) => handler(event)));
       await advanceTimers();
     },
   };

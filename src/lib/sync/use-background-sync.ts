@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { hasErrorCode, type Operation } from '@/lib/api';
-import { useApiClient } from '@/lib/auth';
-import { useLearner, usePublishUserState, useUserState } from '@/lib/learner';
+import { useUserState } from '@/lib/learner';
 import { queryKeys, useIsAppActive, useIsOnline } from '@/lib/query';
 
-import { syncOutbox } from './sync-outbox';
+import { useSyncOutbox } from './use-sync-outbox';
 
 /** Grades come seconds apart, so they wait this long to share a request. */
 const REVIEW_SYNC_DELAY_MS = 30_000;
@@ -21,16 +20,14 @@ function getSyncDelayMs(pendingOperations: Operation[]): number | null {
  * has operations. The mutation pauses in offline mode and retries until the token is refused.
  */
 export function useBackgroundSync() {
-  const { storage } = useLearner();
-  const apiClient = useApiClient();
-  const publishUserState = usePublishUserState();
+  const runSync = useSyncOutbox();
   const syncDelayMs = useUserState((state) => getSyncDelayMs(state.pendingOperations));
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
 
   const { mutate, isPending, failureReason } = useMutation({
     mutationKey: queryKeys.backgroundSync,
-    mutationFn: () => syncOutbox({ storage, apiClient }).finally(publishUserState),
+    mutationFn: runSync,
     networkMode: 'online',
     retry: (_failureCount, error) => !hasErrorCode(error, 'unauthorized', 'account_deleted'),
   });

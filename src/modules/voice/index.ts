@@ -9,3 +9,4 @@ export { PlaybackAction } from './ui/playback/PlaybackAction';
 export { PlaybackControls } from './ui/playback/PlaybackControls';
 export { VoicePreferenceGroup } from './ui/VoicePreferenceGroup';
 export { useIsKeyboardVisible } from './ui/composer/use-is-keyboard-visible';
+export { PhraseRow } from './ui/playback/PhraseRow';

@@ -4,7 +4,7 @@ import { Screen, Skeleton, SkeletonList } from '@/components';
 import type { Account } from '@/lib/api';
 import { useCatalogueSync, useStoredCatalogue } from '@/lib/catalogue';
 import { LearnerContext, useOpenUserStorage, useUserState } from '@/lib/learner';
-import { useBackgroundSync } from '@/lib/sync';
+import { useBackgroundSync, useFeedbackPolling } from '@/lib/sync';
 
 import { DownloadScreen } from './DownloadScreen';
 
@@ -22,6 +22,7 @@ function SyncGate({ children }: PropsWithChildren) {
   const catalogue = useStoredCatalogue();
   const catalogueSync = useCatalogueSync();
   const recordSync = useBackgroundSync();
+  useFeedbackPolling();
   const hasRecords = useUserState((state) => state.syncedAt !== null);
 
   if (catalogue.isPending) return <LoadingScreen />;

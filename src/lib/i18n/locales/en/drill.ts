@@ -1,1 +1,32 @@
-export const drill = {} as const;
+export const drill = {
+  title: 'Safety drill',
+  schedule: {
+    passes: '{{passCount}} of {{requiredCount}} passed',
+    due: 'Due today',
+    next: 'Next drill: {{date}}',
+    mastered: 'Mastered',
+  },
+  summary: {
+    title: 'Drill complete',
+    message: 'Say a phrase right the first time in three drills to master it.',
+    passed: 'Right first time',
+    returns: 'This one comes back',
+  },
+  empty: {
+    title: 'No drill is due',
+    message: 'An answer that needs a retry in a role-play comes back here after 1, 3 and 7 days.',
+  },
+  phrases: {
+    title: 'Safety phrases',
+    counts: '{{masteredCount}} mastered · {{weakCount}} to practise',
+    weak: 'To practise',
+    mastered: 'Mastered',
+    practise: 'Practise now',
+    empty: {
+      title: 'No safety phrases yet',
+      message:
+        'Finish a role-play. The phrases you master, and the ones to practise, collect here.',
+      action: 'Choose a role-play',
+    },
+  },
+} as const;

@@ -1,4 +1,66 @@
 import type { Translation } from '../../translation';
 import type { scorecard as english } from '../en/scorecard';
 
-export const scorecard: Translation<typeof english> = {};
+export const scorecard: Translation<typeof english> = {
+  title: 'Resultado',
+  share: 'Compartir',
+  verdict: {
+    safetyErrors_one: '{{count}} error de seguridad por corregir',
+    safetyErrors_other: '{{count}} errores de seguridad por corregir',
+    unchecked: 'Aún falta una revisión',
+    pending: 'Comentarios pendientes',
+    safe: 'Terminaste de forma segura',
+    highScore: 'Muy bien',
+    lowScore: 'Sigue practicando',
+  },
+  details: {
+    penalty: 'Idioma {{languageScore}}, seguridad −{{penalty}}',
+    noPenalty: 'Idioma {{languageScore}}, sin descuento',
+    safeTurns: 'Seguro a la primera: {{passedTurnCount}} de {{turnCount}}',
+    correctAnswers_zero: 'Ninguna respuesta correcta',
+    correctAnswers_one: '{{count}} respuesta correcta',
+    correctAnswers_other: '{{count}} respuestas correctas',
+    provisional: 'Puntaje provisional',
+  },
+  uncheckedNotice_one:
+    'A {{count}} respuesta le falta la revisión de seguridad en línea. Este resultado se actualizará al sincronizar.',
+  uncheckedNotice_other:
+    'A {{count}} respuestas les falta la revisión de seguridad en línea. Este resultado se actualizará al sincronizar.',
+  pendingNotice:
+    'Tu texto está guardado y la tarea cuenta. En Hoy te avisaremos cuando lleguen los comentarios.',
+  safetyError: {
+    title: 'Error de seguridad',
+    youSaid: 'Dijiste:',
+    foundLater:
+      'Se detectó después de la simulación, así que no resta puntos. Volverá en tu práctica de seguridad.',
+  },
+  maintain: {
+    title: 'Mantén',
+    empty: 'Llegaste al final. Inténtalo de nuevo ahora que lo tienes fresco.',
+  },
+  correct: {
+    title: 'Corrige',
+    empty: 'Esta vez no hay correcciones de idioma.',
+  },
+  feedback: {
+    radioProcedure_one: 'Diste tu indicativo y dijiste “over” en tu llamada.',
+    radioProcedure_other: 'Diste tu indicativo y dijiste “over” en las {{count}} llamadas.',
+    repeatRequested: 'Pediste que repitieran en vez de adivinar.',
+    overAndOut: 'Di solo “over”: pide una respuesta, y “out” termina la llamada.',
+    safeFirstAttempt: 'Bien a la primera: {{practice}}',
+    correctedOnRetry: 'Corregido al reintentar: {{practice}}',
+    removedRule: 'una regla de seguridad',
+    keyTermsUsed: 'Usaste los términos clave: {{terms}}.',
+    keyTermsMissed: 'Usa las palabras que espera la cuadrilla:',
+    factsMissed: 'A esta respuesta le faltó algo:',
+  },
+  report: {
+    title: 'Reporte de incidente',
+    learner: 'Tu reporte',
+    model: 'Reporte modelo',
+    missing: 'No lo reportaste',
+  },
+  addMissedTerms_one: 'Agregar {{count}} término al repaso',
+  addMissedTerms_other: 'Agregar {{count}} términos al repaso',
+  termsAdded: 'Agregado a tu repaso.',
+};

@@ -1,4 +1,66 @@
 import type { Translation } from '../../translation';
 import type { scorecard as english } from '../en/scorecard';
 
-export const scorecard: Translation<typeof english> = {};
+export const scorecard: Translation<typeof english> = {
+  title: 'Resultado',
+  share: 'Compartilhar',
+  verdict: {
+    safetyErrors_one: '{{count}} erro de segurança para corrigir',
+    safetyErrors_other: '{{count}} erros de segurança para corrigir',
+    unchecked: 'Ainda falta uma verificação',
+    pending: 'Feedback pendente',
+    safe: 'Concluído com segurança',
+    highScore: 'Muito bem',
+    lowScore: 'Continue praticando',
+  },
+  details: {
+    penalty: 'Idioma {{languageScore}}, segurança −{{penalty}}',
+    noPenalty: 'Idioma {{languageScore}}, sem desconto',
+    safeTurns: 'Seguro de primeira: {{passedTurnCount}} de {{turnCount}}',
+    correctAnswers_zero: 'Nenhuma resposta certa',
+    correctAnswers_one: '{{count}} resposta certa',
+    correctAnswers_other: '{{count}} respostas certas',
+    provisional: 'Nota provisória',
+  },
+  uncheckedNotice_one:
+    '{{count}} resposta ainda precisa da verificação de segurança on-line. Este resultado será atualizado ao sincronizar.',
+  uncheckedNotice_other:
+    '{{count}} respostas ainda precisam da verificação de segurança on-line. Este resultado será atualizado ao sincronizar.',
+  pendingNotice:
+    'Seu texto está salvo e a tarefa conta. Avisaremos em Hoje quando o feedback chegar.',
+  safetyError: {
+    title: 'Erro de segurança',
+    youSaid: 'Você disse:',
+    foundLater:
+      'Foi detectado depois da simulação, por isso não tira pontos. Ele volta no seu treino de segurança.',
+  },
+  maintain: {
+    title: 'Mantenha',
+    empty: 'Você chegou ao fim. Tente de novo enquanto está fresco na memória.',
+  },
+  correct: {
+    title: 'Corrija',
+    empty: 'Desta vez não há correções de idioma.',
+  },
+  feedback: {
+    radioProcedure_one: 'Você disse seu indicativo e “over” na sua chamada.',
+    radioProcedure_other: 'Você disse seu indicativo e “over” nas {{count}} chamadas.',
+    repeatRequested: 'Você pediu para repetir em vez de adivinhar.',
+    overAndOut: 'Diga só “over”: ele pede resposta, e “out” encerra a chamada.',
+    safeFirstAttempt: 'Certo de primeira: {{practice}}',
+    correctedOnRetry: 'Corrigido em nova tentativa: {{practice}}',
+    removedRule: 'uma regra de segurança',
+    keyTermsUsed: 'Você usou os termos-chave: {{terms}}.',
+    keyTermsMissed: 'Use as palavras que a equipe espera:',
+    factsMissed: 'Faltou algo nesta resposta:',
+  },
+  report: {
+    title: 'Relatório de incidente',
+    learner: 'Seu relatório',
+    model: 'Relatório modelo',
+    missing: 'Não informado',
+  },
+  addMissedTerms_one: 'Adicionar {{count}} termo à revisão',
+  addMissedTerms_other: 'Adicionar {{count}} termos à revisão',
+  termsAdded: 'Adicionado à sua revisão.',
+};

@@ -1,0 +1,1 @@
+export { SafetyPhrasesScreen as default } from '@/modules/drill';

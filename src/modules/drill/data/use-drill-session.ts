@@ -1,0 +1,47 @@
+import { isDrillDue, type SafetyDrill } from '@caplamp/domain/drill';
+import { useState } from 'react';
+
+import { useCatalogue } from '@/lib/catalogue';
+import { useLearnerRecords, useRecordOperations, type OperationInput } from '@/lib/learner';
+import { useCurrentTime } from '@/lib/time';
+
+const MAX_TURNS_PER_DRILL = 5;
+
+function compareByDueDate(first: SafetyDrill, second: SafetyDrill): number {
+  return Date.parse(first.dueDate ?? '') - Date.parse(second.dueDate ?? '');
+}
+
+/** The unfinished drills whose node is in the catalogue, earliest due date first. */
+export function useScheduledDrills(): SafetyDrill[] {
+  const { answerNodesById } = useCatalogue();
+  return Object.values(useLearnerRecords((records) => records.drills))
+    .filter(({ nodeId, dueDate }) => dueDate !== null && answerNodesById.has(nodeId))
+    .sort(compareByDueDate);
+}
+
+/** Steps through the drills that are due on mount, or only `requestedNodeId` when it is given. */
+export function useDrillSession(requestedNodeId: string | undefined) {
+  const scheduledDrills = useScheduledDrills();
+  const { localDate } = useCurrentTime();
+  const { mutateAsync: recordOperations } = useRecordOperations();
+  const [turnIndex, setTurnIndex] = useState(0);
+  const [nodeIds] = useState(() =>
+    scheduledDrills
+      .filter((drill) =>
+        requestedNodeId ? drill.nodeId === requestedNodeId : isDrillDue(drill, localDate),
+      )
+      .slice(0, MAX_TURNS_PER_DRILL)
+      .map(({ nodeId }) => nodeId),
+  );
+
+  async function completeTurn(nodeId: string, violatedRuleIds: string[]): Promise<void> {
+    const operations: OperationInput[] = [{ type: 'answer_drill', nodeId, violatedRuleIds }];
+    if (nodeId === nodeIds.at(-1)) {
+      operations.push({ type: 'complete_task', task: { type: 'drill', refId: null } });
+    }
+    await recordOperations(operations);
+    setTurnIndex(turnIndex + 1);
+  }
+
+  return { nodeIds, turnIndex, completeTurn };
+}

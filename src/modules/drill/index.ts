@@ -1,0 +1,3 @@
+export { DrillScreen } from './ui/DrillScreen';
+export { SafetyPhrasesLink } from './ui/SafetyPhrasesLink';
+export { SafetyPhrasesScreen } from './ui/SafetyPhrasesScreen';

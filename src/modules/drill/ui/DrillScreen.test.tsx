@@ -1,0 +1,92 @@
+import { ISOLATION_ANSWER } from '@caplamp/domain/roleplay/testing';
+import { screen } from '@testing-library/react-native';
+
+import { renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
+import { pressControl } from '@dev/testing/user-actions';
+
+const NODE_ID = 'lockout.state';
+const TODAY = '2027-01-12';
+
+function renderWithDrill(url, overrides = {}) {
+  const drill = {
+    nodeId: NODE_ID,
+    ruleIds: ['isolation'],
+    passCount: 1,
+    dueDate: TODAY,
+    ...overrides,
+  };
+  const passedRules = { no_lock: { ruleId: 'no_lock', nodeId: 'lockout.plan' } };
+  return renderRolePlay({ url, records: { drills: { [NODE_ID]: drill }, passedRules } });
+}
+
+async function finishDrill(...answers) {
+  await sendAnswers(...answers);
+  await pressControl('Continue');
+}
+
+describe('safety drill', () => {
+  it('is a task on Today when it is due', async () => {
+    await renderWithDrill('/today');
+    await pressControl(/Safety drill/);
+    expect(screen.getByText('What is the state of conveyor 2?')).toBeOnTheScreen();
+  });
+
+  it('moves to the next interval after a pass on the first attempt', async () => {
+    const { server } = await renderWithDrill('/drill');
+    await finishDrill(ISOLATION_ANSWER);
+    expect(server.records.drills[NODE_ID]).toMatchObject({ passCount: 2, dueDate: '2027-01-19' });
+  });
+
+  it('starts again tomorrow after a pass on a retry', async () => {
+    const { server } = await renderWithDrill('/drill');
+    await finishDrill('It is stopped', ISOLATION_ANSWER);
+    expect(server.records.drills[NODE_ID]).toMatchObject({ passCount: 0, dueDate: '2027-01-13' });
+  });
+
+  it('counts as a completed task', async () => {
+    const { server } = await renderWithDrill('/drill');
+    await finishDrill(ISOLATION_ANSWER);
+    expect(server.records.dailyActivity[TODAY].completedTasks).toEqual([
+      { type: 'drill', refId: null },
+    ]);
+  });
+
+  it('names the next date when nothing is due', async () => {
+    await renderWithDrill('/drill', { dueDate: '2027-01-15' });
+    expect(screen.getByText('Next drill: 15 Jan 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('safety phrases', () => {
+  function listHeadings() {
+    return screen.getAllByRole('heading').map((heading) => heading.props.children);
+  }
+
+  it('opens from the drill and lists weak rules before mastered ones', async () => {
+    await renderWithDrill('/drill', { dueDate: '2027-01-15' });
+    await pressControl('Safety phrases');
+    expect(listHeadings()).toEqual([
+      'Safety phrases',
+      'To practise',
+      'Practice of isolation',
+      'Mastered',
+      'Practice of no_lock',
+    ]);
+  });
+
+  it('lists the rule of a finished drill as mastered', async () => {
+    await renderWithDrill('/safety-phrases', { passCount: 3, dueDate: null });
+    expect(listHeadings()).toEqual([
+      'Safety phrases',
+      'Mastered',
+      'Practice of isolation',
+      'Practice of no_lock',
+    ]);
+  });
+
+  it('plays a phrase', async () => {
+    const { services } = await renderWithDrill('/safety-phrases');
+    await pressControl(`Listen: ${ISOLATION_ANSWER}`);
+    expect(services.audioPlayer.requests).toMatchObject([{ text: ISOLATION_ANSWER }]);
+  });
+});

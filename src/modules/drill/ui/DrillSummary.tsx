@@ -1,0 +1,41 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CardTitle, EmptyState } from '@/components';
+import { useCatalogue } from '@/lib/catalogue';
+import { useLearnerRecords } from '@/lib/learner';
+import { PhraseRow } from '@/modules/voice';
+
+import { DrillSchedule } from './DrillSchedule';
+
+function DrillResultCard({ nodeId }: { nodeId: string }) {
+  const { t } = useTranslation('drill');
+  const drill = useLearnerRecords((records) => records.drills[nodeId] ?? null);
+  const phrase = useCatalogue().answerNodesById.get(nodeId)?.node.modelPhrase;
+  if (!drill || !phrase) return null;
+
+  return (
+    <Card>
+      {drill.passCount > 0 ? (
+        <CardTitle icon={ShieldCheck} tone="success" title={t('summary.passed')} />
+      ) : (
+        <CardTitle icon={RotateCcw} tone="warning" title={t('summary.returns')} />
+      )}
+      <PhraseRow phrase={phrase} />
+      <DrillSchedule drill={drill} />
+    </Card>
+  );
+}
+
+export function DrillSummary({ nodeIds }: { nodeIds: string[] }) {
+  const { t } = useTranslation('drill');
+  return (
+    <>
+      <EmptyState illustration="shield" title={t('summary.title')} message={t('summary.message')} />
+      {nodeIds.map((nodeId) => (
+        <DrillResultCard key={nodeId} nodeId={nodeId} />
+      ))}
+    </>
+  );
+}

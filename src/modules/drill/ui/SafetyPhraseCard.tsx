@@ -1,0 +1,42 @@
+import { getTranslatedField } from '@caplamp/domain/common';
+import { router } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, CardTitle, Text } from '@/components';
+import { useUiLanguage } from '@/lib/i18n';
+import { PhraseRow } from '@/modules/voice';
+
+import type { SafetyPhrase } from '../logic/safety-phrases';
+import { DrillSchedule } from './DrillSchedule';
+
+export function SafetyPhraseCard({ rule, phrase, drill }: SafetyPhrase) {
+  const { t } = useTranslation('drill');
+  const language = useUiLanguage();
+
+  return (
+    <Card>
+      <CardTitle
+        icon={drill ? ShieldAlert : ShieldCheck}
+        tone={drill ? 'warning' : 'success'}
+        title={getTranslatedField(rule, 'practice', language)}
+      />
+      <Text variant="bodyMedium" color="muted">
+        {getTranslatedField(rule, 'description', language)}
+      </Text>
+      <PhraseRow phrase={phrase} />
+      {drill && (
+        <>
+          <DrillSchedule drill={drill} />
+          <Button
+            compact
+            variant="secondary"
+            label={t('phrases.practise')}
+            onPress={() => router.push({ pathname: '/drill', params: { nodeId: drill.nodeId } })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

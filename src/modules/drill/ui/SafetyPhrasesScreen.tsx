@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, navigateBack, Screen, ScreenHeader, SectionHeader } from '@/components';
+import { SPACING } from '@/lib/theme';
+
+import { useSafetyPhrases } from '../data/use-safety-phrases';
+import type { SafetyPhrase } from '../logic/safety-phrases';
+import { SafetyPhraseCard } from './SafetyPhraseCard';
+
+type ListItem = SafetyPhrase | { title: string; detail: string };
+
+function createSection(title: string, phrases: SafetyPhrase[]): ListItem[] {
+  return phrases.length > 0 ? [{ title, detail: String(phrases.length) }, ...phrases] : [];
+}
+
+export function SafetyPhrasesScreen() {
+  const { t } = useTranslation('drill', { keyPrefix: 'phrases' });
+  const { weakPhrases, masteredPhrases } = useSafetyPhrases();
+  const header = <ScreenHeader title={t('title')} onBack={navigateBack} />;
+  const items = [
+    ...createSection(t('weak'), weakPhrases),
+    ...createSection(t('mastered'), masteredPhrases),
+  ];
+
+  if (items.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="shield"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: () => router.dismissTo('/learn/scenarios') }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} scrollable={false} padded={false}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => ('rule' in item ? item.rule.id : item.title)}
+        getItemType={(item) => ('rule' in item ? 'phrase' : 'header')}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            {'rule' in item ? <SafetyPhraseCard {...item} /> : <SectionHeader {...item} />}
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  item: { paddingBottom: SPACING.md },
+});

@@ -1,0 +1,42 @@
+import { SAFETY_ERROR_PENALTY } from '@caplamp/domain/scoring';
+import { useTranslation } from 'react-i18next';
+
+import type { Scorecard } from '@/lib/api';
+import { getScoreTone, type Tone } from '@/lib/theme';
+
+interface Verdict {
+  label: string;
+  tone: Tone;
+}
+
+/** The verdict beside the score, and the lines that explain the number. */
+export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; details: string[] } {
+  const { t } = useTranslation('scorecard');
+  const { kind, score, languageScore, safetyErrors, passedTurnCount, turnCount } = scorecard;
+
+  function getVerdict(): Verdict {
+    if (safetyErrors.length > 0) {
+      return { label: t('verdict.safetyErrors', { count: safetyErrors.length }), tone: 'danger' };
+    }
+    if (scorecard.uncheckedTurnCount > 0) return { label: t('verdict.unchecked'), tone: 'warning' };
+    if (scorecard.pendingFeedbackCount > 0) return { label: t('verdict.pending'), tone: 'warning' };
+    if (kind === 'roleplay') return { label: t('verdict.safe'), tone: 'success' };
+    return getScoreTone(score) === 'success'
+      ? { label: t('verdict.highScore'), tone: 'success' }
+      : { label: t('verdict.lowScore'), tone: 'warning' };
+  }
+
+  function getDetails(): string[] {
+    if (kind === 'lesson') {
+      const answers = t('details.correctAnswers', { count: passedTurnCount });
+      return scorecard.pendingFeedbackCount > 0 ? [t('details.provisional'), answers] : [answers];
+    }
+    const penalty = safetyErrors.filter((error) => error.penalized).length * SAFETY_ERROR_PENALTY;
+    return [
+      t(penalty > 0 ? 'details.penalty' : 'details.noPenalty', { languageScore, penalty }),
+      t('details.safeTurns', { passedTurnCount, turnCount }),
+    ];
+  }
+
+  return { verdict: getVerdict(), details: getDetails() };
+}

@@ -1,0 +1,34 @@
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CardTitle, Text } from '@/components';
+import type { Scorecard } from '@/lib/api';
+import { HighlightedText } from '@/modules/roleplay';
+import { PhraseRow } from '@/modules/voice';
+
+import { useSafetyErrorTitle } from '../data/use-safety-error-title';
+
+export function SafetyErrorCard({
+  safetyError,
+}: {
+  safetyError: Scorecard['safetyErrors'][number];
+}) {
+  const { t } = useTranslation('scorecard');
+  const getSafetyErrorTitle = useSafetyErrorTitle();
+  const { ruleId, said, span, corrected, penalized } = safetyError;
+
+  return (
+    <Card tone="danger">
+      <CardTitle icon={OctagonAlert} tone="danger" title={getSafetyErrorTitle(ruleId)} />
+      <Text variant="bodyMedium">
+        {t('safetyError.youSaid')} “<HighlightedText text={said} span={span} />”
+      </Text>
+      <PhraseRow phrase={corrected} />
+      {!penalized && (
+        <Text variant="bodyMedium" color="muted">
+          {t('safetyError.foundLater')}
+        </Text>
+      )}
+    </Card>
+  );
+}

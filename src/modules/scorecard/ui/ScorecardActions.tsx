@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Notice, Row } from '@/components';
+import type { Scorecard } from '@/lib/api';
+import { useErrorMessage } from '@/lib/i18n';
+import { useMissedTerms } from '@/modules/vocabulary';
+
+export function ScorecardActions({
+  scorecard,
+  onClose,
+}: {
+  scorecard: Scorecard;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation(['scorecard', 'common']);
+  const missedTerms = useMissedTerms(scorecard.missedTerms);
+  const errorMessage = useErrorMessage(missedTerms.error);
+  const needsRetry = scorecard.safetyErrors.length > 0;
+
+  return (
+    <>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      {missedTerms.isSuccess && <Notice tone="success" message={t('termsAdded')} />}
+      {missedTerms.vocabItems.length > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('addMissedTerms', { count: missedTerms.vocabItems.length })}
+          loading={missedTerms.isPending}
+          onPress={missedTerms.addToReview}
+        />
+      )}
+      <Row gap="sm" align="stretch">
+        <Button
+          variant={needsRetry ? 'primary' : 'secondary'}
+          label={t('common:actions.retry')}
+          style={styles.button}
+          onPress={() => router.replace(`/${scorecard.kind}/${scorecard.refId}`)}
+        />
+        <Button
+          variant={needsRetry ? 'secondary' : 'primary'}
+          label={t('common:actions.done')}
+          style={styles.button}
+          onPress={onClose}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

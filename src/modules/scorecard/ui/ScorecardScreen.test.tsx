@@ -1,0 +1,111 @@
+import { ISOLATION_ANSWER, START_ANSWER } from '@caplamp/domain/roleplay/testing';
+import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
+import { createScorecard } from '@dev/testing/scorecard-fixtures';
+import { pressControl } from '@dev/testing/user-actions';
+import { createVocabItem, createVocabSet } from '@dev/testing/vocabulary-fixtures';
+
+const UNSAFE_ANSWER = 'It is not isolated yet';
+
+function renderScorecard(overrides, options = {}) {
+  const scorecards = { first: createScorecard({ id: 'first', ...overrides }) };
+  return renderApp({ url: '/scorecard/first', records: { scorecards }, ...options });
+}
+
+async function finishRolePlay(...answers) {
+  await sendAnswers(...answers);
+  await pressControl('See my scorecard');
+}
+
+describe('after a role-play', () => {
+  it('lists an error that a retry fixed under Correct, without a penalty', async () => {
+    await renderRolePlay();
+    await finishRolePlay(UNSAFE_ANSWER, ISOLATION_ANSWER, START_ANSWER);
+
+    expect(screen.getByText('Fixed on a retry: Practice of isolation')).toBeOnTheScreen();
+    expect(screen.getByText(`“${UNSAFE_ANSWER}”`)).toBeOnTheScreen();
+    expect(screen.getByText(/no penalty/)).toBeOnTheScreen();
+  });
+
+  it('is not fully checked when the role-play was offline', async () => {
+    await renderRolePlay({ isOnline: false });
+    await finishRolePlay(ISOLATION_ANSWER, START_ANSWER);
+
+    expect(screen.getByText('Not fully checked yet')).toBeOnTheScreen();
+  });
+
+  it('starts the role-play again on "Try again"', async () => {
+    await renderRolePlay();
+    await finishRolePlay(ISOLATION_ANSWER, START_ANSWER);
+    await pressControl('Try again');
+
+    expect(screen.getByText('Task of lockout.state')).toBeOnTheScreen();
+  });
+});
+
+it('shows no penalty for a safety error that the server found later', async () => {
+  const safetyError = {
+    ruleId: 'removed',
+    nodeId: 'node',
+    said: 'Yes',
+    span: null,
+    corrected: 'No.',
+    penalized: false,
+  };
+  await renderScorecard({ safetyErrors: [safetyError] });
+
+  expect(screen.getByText('1 safety error to fix')).toBeOnTheScreen();
+  expect(screen.getByText('Language 88, no penalty')).toBeOnTheScreen();
+});
+
+it('replaces a provisional score when the feedback arrives', async () => {
+  const { server } = await renderScorecard({ kind: 'lesson', pendingFeedbackCount: 1 });
+  expect(screen.getByText('Feedback pending')).toBeOnTheScreen();
+
+  server.records.scorecards.first = createScorecard({ id: 'first', kind: 'lesson', score: 91 });
+  await advanceTimers(5000);
+  expect(screen.getByLabelText('Score 91 out of 100')).toBeOnTheScreen();
+});
+
+it("shows the learner's report beside the model report", async () => {
+  await renderScorecard({
+    report: [{ fieldId: 'where', label: 'Where', value: 'at the mill', modelValue: 'Ball mill 2' }],
+  });
+
+  expect(screen.getByText('at the mill')).toBeOnTheScreen();
+  expect(screen.getByText('Ball mill 2')).toBeOnTheScreen();
+});
+
+it('adds missed terms to review', async () => {
+  const catalogueItems = [createVocabSet([createVocabItem('isolator')])];
+  const { server } = await renderScorecard({ missedTerms: ['isolator'] }, { catalogueItems });
+  await pressControl('Add 1 missed term to review');
+
+  expect(Object.keys(server.records.cards)).toEqual(['isolator']);
+});
+
+it('shares the score and the feedback as text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderScorecard({ maintain: [{ kind: 'key_terms_used', terms: ['isolator'] }] });
+  await pressControl('Share');
+
+  expect(share.mock.lastCall[0].message).toMatch(/Score 88 out of 100.*Maintain\n• .*isolator/s);
+});
+
+describe('an older scorecard', () => {
+  it('loads from the server', async () => {
+    await renderApp({
+      url: '/scorecard/old',
+      configureServer: (server) => server.setRoute('GET /scorecards/old', () => createScorecard()),
+    });
+    expect(screen.getByText('Lock out the pump')).toBeOnTheScreen();
+  });
+
+  it('offers a retry offline', async () => {
+    await renderApp({ url: '/scorecard/old', isOnline: false });
+    expect(screen.getByText(/can’t reach the server/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,92 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
+
+import {
+  ErrorState,
+  IconButton,
+  NotFoundScreen,
+  Notice,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonList,
+} from '@/components';
+import { hasErrorCode, type Scorecard } from '@/lib/api';
+import { useErrorMessage } from '@/lib/i18n';
+
+import { useScorecard } from '../data/use-scorecard';
+import { useShareText } from '../data/use-share-text';
+import { FeedbackCard } from './FeedbackCard';
+import { ReportComparison } from './ReportComparison';
+import { SafetyErrorCard } from './SafetyErrorCard';
+import { ScorecardActions } from './ScorecardActions';
+import { SummaryCard } from './SummaryCard';
+
+/** Returns to the tab that the learner came from, past the scenario's brief. */
+function closeScorecard(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace('/today');
+}
+
+function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
+  const { t } = useTranslation('scorecard');
+  const message = useShareText(scorecard);
+  const shareButton = (
+    <IconButton icon={Share2} label={t('share')} onPress={() => void Share.share({ message })} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} onClose={closeScorecard} action={shareButton} />}
+      footer={<ScorecardActions scorecard={scorecard} onClose={closeScorecard} />}
+    >
+      <SummaryCard scorecard={scorecard} />
+      {scorecard.safetyErrors.map((safetyError, index) => (
+        <SafetyErrorCard key={index} safetyError={safetyError} />
+      ))}
+      {scorecard.uncheckedTurnCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          message={t('uncheckedNotice', { count: scorecard.uncheckedTurnCount })}
+        />
+      )}
+      {scorecard.pendingFeedbackCount > 0 && (
+        <Notice tone="warning" icon={Clock} message={t('pendingNotice')} />
+      )}
+      {scorecard.report.length > 0 && <ReportComparison scorecard={scorecard} />}
+      <FeedbackCard scorecard={scorecard} listName="maintain" />
+      <FeedbackCard scorecard={scorecard} listName="correct" />
+    </Screen>
+  );
+}
+
+export function ScorecardScreen() {
+  const { t } = useTranslation('scorecard');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { scorecard, error, retry } = useScorecard(id);
+  const errorMessage = useErrorMessage(error);
+
+  if (scorecard) return <ScorecardDetails scorecard={scorecard} />;
+  if (hasErrorCode(error, 'not_found', 'validation_failed')) return <NotFoundScreen />;
+
+  return (
+    <Screen header={<ScreenHeader title={t('title')} onClose={closeScorecard} />}>
+      {error ? (
+        <ErrorState
+          illustration={hasErrorCode(error, 'network_unreachable') ? 'offline' : 'error'}
+          message={errorMessage}
+          onRetry={retry}
+        />
+      ) : (
+        <>
+          <Skeleton height={160} />
+          <SkeletonList rowCount={3} />
+        </>
+      )}
+    </Screen>
+  );
+}
