@@ -46,15 +46,16 @@ function compareSortKeys(first: SortKey, second: SortKey): number {
   return first.map((value, index) => value - (second[index] ?? 0)).find(Boolean) ?? 0;
 }
 
-function getRecentRefIds({ records, date }: PlanInput): Set<string | null> {
-  const recentDates = Array.from({ length: RECENT_DAY_COUNT }, (_, index) =>
-    addDaysToLocalDate(date, -index - 1),
-  );
-  const recentTasks = recentDates.flatMap((recentDate) => [
-    ...(records.plans[recentDate]?.tasks ?? []),
-    ...(records.dailyActivity[recentDate]?.completedTasks ?? []),
-  ]);
-  return new Set(recentTasks.map((task) => task.refId));
+/** Ranks the items of the recent days from 1 (the oldest day) to `RECENT_DAY_COUNT` (yesterday). */
+function rankRecentItems({ records, date }: PlanInput): Map<string | null, number> {
+  const ranksByRefId = new Map<string | null, number>();
+  for (let rank = 1; rank <= RECENT_DAY_COUNT; rank += 1) {
+    const recentDate = addDaysToLocalDate(date, rank - RECENT_DAY_COUNT - 1);
+    const plannedTasks = records.plans[recentDate]?.tasks ?? [];
+    const completedTasks = records.dailyActivity[recentDate]?.completedTasks ?? [];
+    for (const { refId } of [...plannedTasks, ...completedTasks]) ranksByRefId.set(refId, rank);
+  }
+  return ranksByRefId;
 }
 
 /** Orders by recent use, `getPriority`, oldest completion, nearest level, then user and date. */
@@ -63,13 +64,13 @@ function selectItem<Item extends PlanItem>(
   input: PlanInput,
   getPriority: (item: Item) => number = () => 0,
 ): Item | undefined {
-  const recentRefIds = getRecentRefIds(input);
+  const recencyRanks = rankRecentItems(input);
   const candidates = items
     .filter((item) => !isLevelLocked(item.level, input.level))
     .map((item) => {
       const lastCompletedAt = input.records.itemResults[item.id]?.lastCompletedAt;
       const sortKey = [
-        Number(recentRefIds.has(item.id)),
+        recencyRanks.get(item.id) ?? 0,
         getPriority(item),
         lastCompletedAt ? Date.parse(lastCompletedAt) : 0,
         Math.abs(getLevelDifference(item.level, input.level)),

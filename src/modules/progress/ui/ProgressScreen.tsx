@@ -7,6 +7,7 @@ import { Button, Column, EmptyState, Notice, Screen, SectionHeader } from '@/com
 import { useErrorMessage } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
+import { SafetyPhrasesLink } from '@/modules/drill';
 
 import { useScorecardHistory } from '../data/use-scorecard-history';
 import { ActivityChart } from './ActivityChart';
@@ -37,6 +38,7 @@ export function ProgressScreen() {
   return (
     <Screen scrollable={false} padded={false}>
       <FlashList
+        testID="scorecard-list"
         data={scorecards}
         keyExtractor={(scorecard) => scorecard.id}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -46,6 +48,7 @@ export function ProgressScreen() {
             <StatTiles />
             <ActivityChart />
             <SkillAverages />
+            <SafetyPhrasesLink />
             {scorecards.length > 0 && <SectionHeader title={t('scorecards.title')} />}
           </Column>
         }

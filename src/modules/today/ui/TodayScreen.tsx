@@ -9,6 +9,7 @@ import { FeedbackCards } from './FeedbackCards';
 import { NoLevelState } from './NoLevelState';
 import { PlacementInvitation } from './PlacementInvitation';
 import { PlanSection } from './PlanSection';
+import { ResumeCards } from './ResumeCards';
 import { StreakHero } from './StreakHero';
 import { TaskCard } from './TaskCard';
 
@@ -30,6 +31,7 @@ export function TodayScreen() {
   return (
     <Screen>
       <StreakHero />
+      <ResumeCards />
       <FeedbackCards />
       <PlanSection tasks={tasks} dueCardCount={dueCardCount} />
       {!tasks.some((task) => task.type === 'review') && (

@@ -28,7 +28,7 @@ export const today = {
     drillDescription: 'Say it right the first time',
   },
   cardsTitle: 'Your cards',
-  resume: 'Continue where you stopped',
+  resume: 'Continue: {{title}}',
   feedbackArrived: 'Your feedback has arrived',
   finished: {
     title: 'Shift complete, {{displayName}}!',

@@ -31,7 +31,7 @@ export const today: Translation<typeof english> = {
     drillDescription: 'Dilo bien a la primera',
   },
   cardsTitle: 'Tus tarjetas',
-  resume: 'Continúa donde quedaste',
+  resume: 'Continuar: {{title}}',
   feedbackArrived: 'Llegaron tus comentarios',
   finished: {
     title: '¡Turno completo, {{displayName}}!',

@@ -31,7 +31,7 @@ export const today: Translation<typeof english> = {
     drillDescription: 'Acerte de primeira',
   },
   cardsTitle: 'Seus cartões',
-  resume: 'Continue de onde parou',
+  resume: 'Continuar: {{title}}',
   feedbackArrived: 'Seu feedback chegou',
   finished: {
     title: 'Turno concluído, {{displayName}}!',

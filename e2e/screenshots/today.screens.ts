@@ -1,0 +1,107 @@
+import { expect } from '@playwright/test';
+
+import { API_URL } from '../support/addresses';
+import { LOCKOUT_TERM_IDS } from '../support/cards';
+import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
+import { RolePlayPage } from '../support/roleplay';
+import { captureScreen, test } from '../support/screenshots';
+import { createSessionCompletion, getPastTimestamp } from '../support/sessions';
+
+function createCompletions(elapsedDayCounts: number[]): SeedOperation[] {
+  return elapsedDayCounts.map((dayCount) => ({
+    type: 'complete_task',
+    task: { type: 'drill', refId: null },
+    occurredAt: getPastTimestamp(dayCount),
+  }));
+}
+
+function createHistory(): SeedOperation[] {
+  return [
+    { type: 'add_cards', vocabItemIds: LOCKOUT_TERM_IDS },
+    ...createCompletions([27, 26, 26, 24, 23, 23, 23, 22, 21, 21, 20, 19, 19, 15, 14, 14, 14, 13]),
+    ...createCompletions([12, 12, 11, 10, 10, 10, 10, 9, 8, 8, 7, 3, 3, 2, 2, 2, 1, 1]),
+    createSessionCompletion({ refId: 'radio-hold-instruction', score: 73 }),
+    createSessionCompletion({
+      kind: 'lesson',
+      refId: 'grammar-must-not',
+      skill: 'grammar',
+      score: 61,
+    }),
+  ];
+}
+
+test('download', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.route('**/catalogue*', () => undefined);
+  await page.goto('/today');
+  await page.getByText(texts.common.download.title).waitFor();
+  await captureScreen(page, 'download-loading');
+});
+
+test('download without a connection', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto('/today');
+  await page.getByText(texts.common.download.failed).waitFor();
+  await captureScreen(page, 'download-offline');
+});
+
+test('Today and Progress before placement', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage, level: null });
+  await page.goto('/today');
+  await page.getByText(texts.today.placement.message).waitFor();
+  await captureScreen(page, 'today-before-placement');
+
+  await page.getByText(texts.today.placement.skip).click();
+  await page.getByText(texts.today.invitation.message).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-invitation');
+
+  await page.getByRole('tab', { name: texts.common.tabs.progress }).click();
+  await captureScreen(page, 'progress-empty');
+});
+
+test('Today and Progress with history', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage, level: 'A2', operations: createHistory() });
+  await page.goto('/today');
+  await page.getByText(texts.today.plan.title).waitFor();
+  await captureScreen(page, 'today');
+
+  await page.getByRole('tab', { name: texts.common.tabs.progress }).click();
+  await captureScreen(page, 'progress');
+
+  await page.getByText(texts.progress.averages.title).hover();
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'progress-scorecards');
+});
+
+test('Today offline, with a session to resume and new feedback', async ({
+  page,
+  uiLanguage,
+  texts,
+}) => {
+  const feedbackReceivedAt = getPastTimestamp(0);
+  const operations = [
+    createSessionCompletion({ refId: 'incident-hand-injury', feedbackReceivedAt }),
+  ];
+  const { apiClient } = await signInAsLearner(page, { uiLanguage, operations });
+  const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
+  await rolePlay.sendModelPhrase();
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto('/today');
+  await page.getByText(texts.today.feedbackArrived).waitFor();
+  await captureScreen(page, 'today-offline');
+});
+
+test('Today finished', async ({ page, uiLanguage, texts }) => {
+  const { apiClient } = await signInAsLearner(page, { uiLanguage, operations: createHistory() });
+  await page.goto('/today');
+  await expect.poll(async () => (await syncRecords(apiClient)).plans).toHaveLength(1);
+  const tasks = (await syncRecords(apiClient)).plans.flatMap((plan) => plan.tasks);
+  await syncRecords(
+    apiClient,
+    tasks.map((task) => ({ type: 'complete_task', task })),
+  );
+  await page.reload();
+  await page.getByText(texts.today.finished.message).waitFor();
+  await captureScreen(page, 'today-finished');
+});
