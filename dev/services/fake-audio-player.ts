@@ -3,7 +3,6 @@ import type { AudioPlayer, PlaybackOutcome, PlaybackRequest } from '@/services';
 /** Plays until it is stopped, replaced, or a test calls `finishPlayback`. */
 export class FakeAudioPlayer implements AudioPlayer {
   readonly requests: PlaybackRequest[] = [];
-  isCacheCleared = false;
   private resolvePlayback: ((outcome: PlaybackOutcome) => void) | null = null;
 
   get isPlaying(): boolean {
@@ -26,7 +25,5 @@ export class FakeAudioPlayer implements AudioPlayer {
     this.resolvePlayback = null;
   }
 
-  async clearCache() {
-    this.isCacheCleared = true;
-  }
+  async clearCache() {}
 }

@@ -10,9 +10,12 @@ export class FakeBrowserAudioPlayer implements AudioPlayer {
     speechSynthesis.getVoices();
   }
 
-  async play({ text, rate }: PlaybackRequest, stopSignal: AbortSignal): Promise<PlaybackOutcome> {
-    await runWithAudioSession('playback', async (preemptSignal) => {
-      const voice = speechSynthesis.getVoices().find(({ lang }) => lang.startsWith('en'));
+  play({ text, rate }: PlaybackRequest, stopSignal: AbortSignal): Promise<PlaybackOutcome> {
+    return runWithAudioSession('playback', async (preemptSignal) => {
+      const voices = speechSynthesis.getVoices();
+      const voice = voices.find(({ lang }) => lang.startsWith('en'));
+      if (voices.length > 0 && !voice) return 'no_english_voice';
+
       // Browsers refuse to speak before the first click on a page.
       if (voice && navigator.userActivation.hasBeenActive) {
         const signal = AbortSignal.any([stopSignal, preemptSignal]);
@@ -20,8 +23,8 @@ export class FakeBrowserAudioPlayer implements AudioPlayer {
       } else {
         await new Promise((resolve) => setTimeout(resolve, SILENT_PLAYBACK_MS));
       }
+      return 'ended';
     });
-    return 'ended';
   }
 
   async clearCache() {}

@@ -9,7 +9,7 @@ import {
   setModelScript,
 } from '../support/voice';
 
-const TRANSCRIPT = 'Dispatch, this is Truck 14. Loud and clear, over.';
+const TRANSCRIPT = 'Dispatch, this is Truck 14. Hold at bench 50, over.';
 
 const test = screenshotTest.extend<{
   openRadioCall: () => Promise<{ token: string; rolePlay: RolePlayPage }>;
@@ -61,7 +61,20 @@ test('denied microphone', async ({ page, texts: { voice }, openRadioCall }) => {
   const { rolePlay } = await openRadioCall();
   await page.getByText(voice.statuses.microphone_denied).waitFor();
   await captureScreen(page, 'composer-denied');
-  await page.getByRole('textbox').fill(`${TRANSCRIPT} `.repeat(41));
+  await page.getByRole('textbox').fill(`${TRANSCRIPT} `.repeat(39));
   await rolePlay.clickButton(voice.composer.send);
   await captureScreen(page, 'composer-too-long');
+});
+
+test('no English voice', async ({ page, texts: { voice }, openRadioCall }) => {
+  await page.addInitScript(() => {
+    Object.assign(speechSynthesis, { getVoices: () => [{ lang: 'es-CL' }] });
+  });
+  await openRadioCall();
+  await page.getByText(voice.playback.failures.no_english_voice).waitFor();
+  await captureScreen(page, 'playback-no-voice');
+
+  await page.goto('/scenario/radio-hold-instruction');
+  await page.getByRole('button', { name: voice.playback.listen }).first().click();
+  await captureScreen(page, 'playback-no-voice-dialog');
 });

@@ -24,8 +24,8 @@ export const voice = {
     interrupted: 'The recording was interrupted. Try again.',
     recording_failed: 'The microphone didn’t start. Type your answer or try again.',
     transcription_failed: 'We couldn’t turn your voice into text. Type your answer or try again.',
-    microphone_denied: 'Microphone access is off. Type your answer.',
-    offline: 'Voice needs a connection. Type your answer.',
+    microphone_denied: 'Microphone access is off.',
+    offline: 'Voice needs a connection.',
   },
   playback: {
     rates: { normal: 'Replay', slow: 'Slow' },

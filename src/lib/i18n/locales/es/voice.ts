@@ -28,8 +28,8 @@ export const voice: Translation<typeof english> = {
     recording_failed: 'El micrófono no se activó. Escribe tu respuesta o inténtalo de nuevo.',
     transcription_failed:
       'No pudimos pasar tu voz a texto. Escribe tu respuesta o inténtalo de nuevo.',
-    microphone_denied: 'El micrófono no tiene permiso. Escribe tu respuesta.',
-    offline: 'La voz necesita conexión. Escribe tu respuesta.',
+    microphone_denied: 'El micrófono no tiene permiso.',
+    offline: 'La voz necesita conexión.',
   },
   playback: {
     rates: { normal: 'Repetir', slow: 'Lento' },

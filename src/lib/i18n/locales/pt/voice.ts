@@ -28,8 +28,8 @@ export const voice: Translation<typeof english> = {
     recording_failed: 'O microfone não ligou. Digite sua resposta ou tente de novo.',
     transcription_failed:
       'Não conseguimos transcrever sua voz. Digite sua resposta ou tente de novo.',
-    microphone_denied: 'O microfone está sem permissão. Digite sua resposta.',
-    offline: 'A voz precisa de conexão. Digite sua resposta.',
+    microphone_denied: 'O microfone está sem permissão.',
+    offline: 'A voz precisa de conexão.',
   },
   playback: {
     rates: { normal: 'Repetir', slow: 'Lento' },

@@ -8,7 +8,7 @@ import { IconButton } from '@/components';
 import type { TARGET_SIZES } from '@/lib/theme';
 
 import { usePlayback, type AudioSource, type PlaybackOptions } from '../../data/use-playback';
-import { PlaybackFailureDialog } from './PlaybackFailure';
+import { PlaybackFailureDialog } from './PlaybackFailureDialog';
 
 interface AudioButtonProps extends AudioSource, PlaybackOptions {
   size?: keyof typeof TARGET_SIZES;

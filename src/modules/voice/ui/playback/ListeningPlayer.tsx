@@ -9,7 +9,7 @@ import { useAppTheme } from '@/lib/theme';
 
 import { usePlayback, type AudioSource, type PlaybackOptions } from '../../data/use-playback';
 import { Waveform } from '../Waveform';
-import { PlaybackFailureNotice } from './PlaybackFailure';
+import { PlaybackFailureNotice } from './PlaybackFailureNotice';
 import { RateAction } from './RateAction';
 
 /** Decorative: speech synthesis reports no levels. */

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components';
 import { SPACING } from '@/lib/theme';
 
 import { usePlayback, type AudioSource, type PlaybackOptions } from '../../data/use-playback';
-import { PlaybackFailureNotice } from './PlaybackFailure';
+import { PlaybackFailureNotice } from './PlaybackFailureNotice';
 import { RateAction } from './RateAction';
 
 /** Replay and Slow, followed by any `PlaybackAction` children. */

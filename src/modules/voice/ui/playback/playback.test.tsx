@@ -110,7 +110,8 @@ describe('PlaybackControls', () => {
   it('explains a missing English voice', async () => {
     const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
-    expect(screen.getByText(NO_VOICE_TITLE)).toBeOnTheScreen();
+    await pressButton(NO_VOICE_TITLE);
+    expect(screen.getByText(/an English voice in your phone’s/)).toBeOnTheScreen();
   });
 });
 
