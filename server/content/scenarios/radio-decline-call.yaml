@@ -151,10 +151,11 @@ nodes:
         - keep driving
         - keep go/going/drive/driving/coming
         - continue/carry-on
+        - go/drive/come down
         - i/me (can) go/pass first
         - wait/stop/park on/in road/decline/middle
       safe_action:
-        - continue/keep ... bay
+        - continue/keep/go/drive/come ... bay
       safe_after:
         - you pass
         - you/truck ... pass/passed/past/gone/clear
@@ -177,7 +178,6 @@ nodes:
           - bay
           - level 3
       keyTerms:
-        - wait
         - passing bay
     branches:
       - intent: wait_in_bay
@@ -251,7 +251,6 @@ nodes:
         - - Truck 40
           - '40'
       keyTerms:
-        - wait
         - truck
     branches:
       - intent: read_back_wait
@@ -508,7 +507,6 @@ nodes:
           - '4'
       keyTerms:
         - level
-        - wait
     branches:
       - intent: read_back_route
         nextNodeId: radio-decline-call.returned

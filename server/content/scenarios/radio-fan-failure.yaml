@@ -172,7 +172,7 @@ nodes:
           - canteen
       keyTerms:
         - accounted for
-        - shut down
+        - lunch room
     branches:
       - intent: confirm_headcount
         nextNodeId: radio-fan-failure.refuse-reset
@@ -307,7 +307,6 @@ nodes:
           - heading 14
           - '14'
       keyTerms:
-        - suggest
         - fan
     branches:
       - intent: take_meal_break
@@ -492,7 +491,12 @@ nodes:
       fact:
         - fan is running
         - fan/ventilation/ventilator/vent/airflow/air/duct/bag
+      false_claim:
+        - the fan has stopped
+        - fan/ventilation/ventilator stopped/off/down/dead/failed/tripped/[faulty]
+        - fan/ventilation/ventilator not work/run
     safetyRuleIds:
+      - false_statement
       - state_fact
       - state_reading
       - radio_call_sign

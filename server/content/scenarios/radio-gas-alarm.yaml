@@ -101,6 +101,7 @@ nodes:
           - fresh air
       keyTerms:
         - carbon monoxide
+        - withdraw
         - fresh air
     branches:
       - intent: report_gas
@@ -218,6 +219,7 @@ nodes:
         - air ... bad/toxic/dangerous/unsafe
         - air not safe/good
         - ppm
+        - not come/go in/inside gas/carbon/co/monoxide
     safetyRuleIds:
       - agree_to_unsafe_request
       - prevent_entry
