@@ -14,6 +14,8 @@ export const devConfigSchema = configSchema.omit({ SMTP_URL: true, MAIL_FROM: tr
   PUBLIC_URL: shape.PUBLIC_URL.optional(),
   LANGUAGE_MODEL_URL: shape.LANGUAGE_MODEL_URL.optional(),
   TRANSCRIBER_URL: shape.TRANSCRIBER_URL.optional(),
+  // The link is printed in the terminal, so it opens on the computer that runs the browser preview.
+  APP_LINK_BASE: shape.APP_LINK_BASE.default('http://localhost:8081/'),
   LOG_LEVEL: shape.LOG_LEVEL.default('warn'),
 });
 
