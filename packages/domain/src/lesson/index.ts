@@ -1,0 +1,4 @@
+export * from './build-result';
+export * from './question';
+export * from './state';
+export * from './validate-answer';
