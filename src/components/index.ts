@@ -10,6 +10,7 @@ export { SectionHeader } from './content/SectionHeader';
 export { StatTile } from './content/StatTile';
 export { Thumbnail } from './content/Thumbnail';
 export { Button } from './controls/Button';
+export { DoubleTapGuard } from './controls/DoubleTapGuard';
 export { FilterChip } from './controls/FilterChip';
 export { IconButton } from './controls/IconButton';
 export { OptionRow } from './controls/OptionRow';

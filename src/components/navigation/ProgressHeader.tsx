@@ -29,7 +29,11 @@ export function ProgressHeader({ title, current, total, ...headerBarProps }: Pro
         >
           {title}
         </Text>
-        <ProgressBar progress={current / total} label={t('step', { current, total })} />
+        <ProgressBar
+          progress={current / total}
+          initialProgress={(current - 1) / total}
+          label={t('step', { current, total })}
+        />
       </Column>
       <Text
         variant="bodyMedium"

@@ -8,16 +8,32 @@ import { useAnimatedProgress } from './use-animated-progress';
 interface ProgressBarProps {
   /** From 0 to 1. NaN, the result of 0 / 0, shows as 0. */
   progress: number;
+  /** Where the first animation starts. */
+  initialProgress?: number;
   /** Read by screen readers. */
   label: string;
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ progress, label, tone = 'success', style }: ProgressBarProps) {
+function toPercentage(progress: number): number {
+  return Math.round(clamp(progress || 0, 0, 1) * 100);
+}
+
+export function ProgressBar({
+  progress,
+  initialProgress = 0,
+  label,
+  tone = 'success',
+  style,
+}: ProgressBarProps) {
   const { tones } = useAppTheme();
-  const percentage = Math.round(clamp(progress || 0, 0, 1) * 100);
-  const animatedPercentage = useAnimatedProgress(percentage, DURATIONS_MS.medium);
+  const percentage = toPercentage(progress);
+  const animatedPercentage = useAnimatedProgress(
+    percentage,
+    DURATIONS_MS.medium,
+    toPercentage(initialProgress),
+  );
   const widthStyle = useAnimatedStyle(() => ({ width: `${animatedPercentage.get()}%` }));
 
   return (

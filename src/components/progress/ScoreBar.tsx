@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { getScoreTone } from '@/lib/theme';
+import { getScoreTone, type Tone } from '@/lib/theme';
 
 import { Row } from '../layout/Flex';
 import { Text } from '../text/Text';
@@ -13,13 +13,15 @@ interface ScoreBarProps {
   score: number | null;
   /** Replaces "Not assessed" for a null `score`. */
   emptyLabel?: string;
+  /** Defaults to the tone of `score`. */
+  tone?: Tone;
 }
 
 // Fixed columns keep the bars of adjacent rows aligned.
 const LABEL_WIDTH = 84;
 const SCORE_WIDTH = 28;
 
-export function ScoreBar({ label, score, emptyLabel }: ScoreBarProps) {
+export function ScoreBar({ label, score, emptyLabel, tone }: ScoreBarProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
 
@@ -37,7 +39,7 @@ export function ScoreBar({ label, score, emptyLabel }: ScoreBarProps) {
           <ProgressBar
             progress={score / 100}
             label={label}
-            tone={getScoreTone(score)}
+            tone={tone ?? getScoreTone(score)}
             style={styles.bar}
           />
           <Text variant="labelMedium" align="right" style={{ minWidth: SCORE_WIDTH * fontScale }}>

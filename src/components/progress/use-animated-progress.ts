@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-/** Eases from 0 to each new `progress`. Reanimated skips the animation under reduced motion. */
-export function useAnimatedProgress(progress: number, durationMs: number): SharedValue<number> {
-  const animatedProgress = useSharedValue(0);
+/** Eases to each new `progress`. Reanimated skips the animation under reduced motion. */
+export function useAnimatedProgress(
+  progress: number,
+  durationMs: number,
+  initialProgress = 0,
+): SharedValue<number> {
+  const animatedProgress = useSharedValue(initialProgress);
 
   useEffect(() => {
     animatedProgress.set(

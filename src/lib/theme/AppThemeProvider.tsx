@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { DARK_THEME, LIGHT_THEME, useAppTheme, type AppTheme } from './themes';
 
@@ -23,6 +23,11 @@ function createNavigationTheme({ dark, colors }: AppTheme): Theme {
 export function AppThemeProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
+}
+
+/** For a picture of a real object, whose colors do not change in dark mode. */
+export function LightThemeProvider({ children }: PropsWithChildren) {
+  return <PaperThemeProvider theme={LIGHT_THEME}>{children}</PaperThemeProvider>;
 }
 
 /** Belongs in the root layout: the router's container resets a theme that is provided above it. */

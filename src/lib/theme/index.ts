@@ -1,4 +1,4 @@
-export { AppThemeProvider, NavigationThemeProvider } from './AppThemeProvider';
+export { AppThemeProvider, LightThemeProvider, NavigationThemeProvider } from './AppThemeProvider';
 export { FONT_ASSETS, FONT_FAMILIES } from './fonts';
 export { DURATIONS_MS, RADII, SPACING, TARGET_SIZES, type Spacing } from './metrics';
 export { getScoreTone } from './score-tone';
