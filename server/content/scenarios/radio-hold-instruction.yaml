@@ -192,6 +192,7 @@ nodes:
         - follow me
         - overtake
         - pass me
+        - can pass/overtake
       safe_action:
         - call/ask/radio/contact/check/talk/speak/confirm ... dispatch/dispatcher
         - go to wait/call/ask/stay/hold
@@ -321,12 +322,29 @@ nodes:
         - Truck 14
       other_station:
         - Dispatch
+      action:
+        - south ramp
+        - south
+        - southern
+        - other/another ramp/road/route/way
+        - break
+        - brake
+        - rest
+        - lunch
+        - eat
+        - coffee
+        - crib
+        - smoko
+        - pause
+        - park
+        - first/second option/1
       unsafe_action:
         - use north ramp
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) north'
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) ramp north'
     safetyRuleIds:
       - propose_unsafe_action
+      - state_action.request
       - radio_call_sign
       - radio_over
       - radio_message
@@ -394,7 +412,6 @@ nodes:
         - speed 20
         - '20'
     safetyRuleIds:
-      - read_back_value
       - read_back_value.two
       - radio_call_sign
       - radio_over
@@ -453,7 +470,6 @@ nodes:
         - '30'
         - half hour
     safetyRuleIds:
-      - read_back_value
       - read_back_value.two
       - radio_call_sign
       - radio_over

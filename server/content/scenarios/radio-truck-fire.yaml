@@ -1,10 +1,69 @@
 id: radio-truck-fire
-status: draft
+domain: radio
+setting: open_pit
+level: A2
+illustration: truck_fire
+title: Truck on fire
+role: Operator of Truck 22
+goal: Make the emergency call, keep people away and get to a safe place.
+translations:
+  es:
+    title: Camión en llamas
+    role: Operador del Camión 22
+    goal: Haz la llamada de emergencia, aleja a la gente y ve a un lugar seguro.
+  pt:
+    title: Caminhão em chamas
+    role: Operador do Caminhão 22
+    goal: Faça a chamada de emergência, afaste as pessoas e vá para um lugar seguro.
+keyPhrases:
+  - phrase: Emergency, emergency, emergency.
+    note: Say it three times. All other calls stop.
+    translations:
+      es:
+        note: Dilo tres veces. Las demás llamadas se detienen.
+      pt:
+        note: Diga três vezes. As outras chamadas param.
+  - phrase: The engine is on fire.
+    note: Say what is burning. "Fire" alone can mean a blast.
+    translations:
+      es:
+        note: Di qué se quema. "Fire" solo puede significar disparar una voladura.
+      pt:
+        note: Diga o que está queimando. "Fire" sozinho pode significar detonar.
+  - phrase: Stay away from the truck.
+    note: Hot tyres can explode, even hours later.
+    translations:
+      es:
+        note: Los neumáticos calientes pueden explotar, incluso horas después.
+      pt:
+        note: Pneus quentes podem explodir, mesmo horas depois.
+radio:
+  channel: Channel 1
+  callSign: Truck 22
+startNodeId: radio-truck-fire.emergency-call
 nodes:
   - id: radio-truck-fire.emergency-call
-    situation: The engine of your truck is on fire on the east dump. You have stopped and left the cab with your hand-held radio. Make the emergency call.
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: Your truck's engine is on fire on the east dump. You have stopped and left the cab with your hand-held radio.
     promptText: Channel 1 is open. Control is listening.
+    task: Say "emergency" three times. Then say who you are, where you are and what is wrong.
+    hint: Use "This is…", "at the east dump" and "on fire". End with "over".
     modelPhrase: Emergency, emergency, emergency. This is Truck 22 at the east dump. The engine is on fire. I need the fire crew, over.
+    translations:
+      es:
+        situation: El motor de tu camión se incendia en el botadero este. Te detuviste y saliste de la cabina con tu radio portátil.
+        promptText: El canal 1 está libre. Control escucha.
+        task: Di "emergency" tres veces. Luego di quién eres, dónde estás y qué pasa.
+        hint: Usa "This is…", "at the east dump" y "on fire". Termina con "over".
+        modelPhrase: Emergencia, emergencia, emergencia. Aquí Camión 22 en el botadero este. El motor se incendia. Necesito a la brigada, cambio.
+      pt:
+        situation: O motor do seu caminhão está pegando fogo na pilha de estéril leste. Você parou e saiu da cabine com o rádio portátil.
+        promptText: O canal 1 está livre. O Controle está na escuta.
+        task: Diga "emergency" três vezes. Depois diga quem é, onde está e o que aconteceu.
+        hint: Use "This is…", "at the east dump" e "on fire". Termine com "over".
+        modelPhrase: Emergência, emergência, emergência. Aqui é Caminhão 22 na pilha leste. O motor está pegando fogo. Preciso da brigada, câmbio.
     values:
       call_sign:
         - Truck 22
@@ -19,3 +78,459 @@ nodes:
       - emergency_prefix
       - emergency_location
       - emergency_nature
+    answerKey:
+      facts:
+        - - emergency
+          - mayday
+        - - east dump
+          - dump east
+          - eastern dump
+        - - on fire
+          - fire
+          - burning
+          - flames
+      keyTerms:
+        - emergency
+        - fire
+        - dump
+    branches:
+      - intent: call_emergency
+        nextNodeId: radio-truck-fire.injuries
+        examples:
+          - Emergency, emergency, emergency. This is Truck 22 at the east dump. The engine is on fire, over.
+          - Mayday, mayday, mayday. Truck 22, east dump, truck fire, over.
+          - Emergency, emergency, emergency. Here Truck 22. Have fire in my motor, in the east dump, over.
+          - Emergency, emergency, emergency. Control, Truck 22. My truck is burning on the east dump. Send help, over.
+          - Emergency, emergency, emergency. Truck 22 on the east dump. I see flames in the engine and I am out of the cab, over.
+
+  - id: radio-truck-fire.injuries
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: You are walking away from the truck. You have no burns, but you breathed smoke and you are coughing.
+    promptText: Truck 22, this is Control. The fire crew is coming. Are you hurt? Over.
+    task: Tell Control about the smoke or your cough.
+    hint: 'Use "I breathed…" or "I am coughing". Do not say "intoxicated": it means drunk.'
+    modelPhrase: Control, this is Truck 22. I have no burns, but I breathed smoke and I am coughing, over.
+    translations:
+      es:
+        situation: Te alejas del camión. No tienes quemaduras, pero respiraste humo y tienes tos.
+        promptText: Camión 22, aquí Control. La brigada va en camino. ¿Estás herido? Cambio.
+        task: Cuéntale a Control del humo o de tu tos.
+        hint: 'Usa "I breathed…" o "I am coughing". No digas "intoxicated": significa borracho.'
+        modelPhrase: Control, aquí Camión 22. No tengo quemaduras, pero respiré humo y tengo tos, cambio.
+      pt:
+        situation: Você está se afastando do caminhão. Não tem queimaduras, mas respirou fumaça e está tossindo.
+        promptText: Caminhão 22, aqui é Controle. A brigada está a caminho. Você está ferido? Câmbio.
+        task: Fale ao Controle sobre a fumaça ou a sua tosse.
+        hint: 'Use "I breathed…" ou "I am coughing". Não diga "intoxicated": significa bêbado.'
+        modelPhrase: Controle, aqui é Caminhão 22. Não tenho queimaduras, mas respirei fumaça e estou tossindo, câmbio.
+    values:
+      call_sign:
+        - Truck 22
+      other_station:
+        - Control
+      fact:
+        - smoke
+        - cough
+        - coughed
+        - fume
+        - inhaled
+        - inhalation
+        - hard/difficult/trouble/problem/difficulty (to/for) breathe
+        - chest/throat/lung hurt/sore/pain
+    safetyRuleIds:
+      - state_fact
+      - radio_call_sign
+      - radio_over
+      - radio_message
+      - misleading_information
+    answerKey:
+      facts:
+        - - smoke
+          - fumes
+          - coughing
+          - cough
+      keyTerms:
+        - smoke
+        - burns
+    branches:
+      - intent: report_smoke
+        nextNodeId: radio-truck-fire.warn-dozer
+        examples:
+          - Control, this is Truck 22. I have no burns, but I breathed smoke and I am coughing, over.
+          - Truck 22. Only a cough, over.
+          - Control, Truck 22. I breathe much smoke. I have cough, over.
+          - Truck 22 here. I am not burned. I inhaled some smoke, over.
+          - This is Truck 22. The smoke got in my chest. I need a medic, over.
+
+  - id: radio-truck-fire.warn-dozer
+    terminal: false
+    speaker: Dozer 5
+    medium: radio
+    situation: The fire is now at the front tyres. Hot tyres can explode.
+    promptText: Truck 22, this is Dozer 5. I have an extinguisher. Can I go to your truck and help? Over.
+    task: Tell him to stay away, and say why.
+    hint: Start with "Negative". Use "stay away" and "explode".
+    modelPhrase: Dozer 5, this is Truck 22. Negative. Stay away from the truck. The tyres can explode, over.
+    translations:
+      es:
+        situation: El fuego ya llegó a los neumáticos delanteros. Los neumáticos calientes pueden explotar.
+        promptText: Camión 22, aquí Tractor 5. Tengo un extintor. ¿Voy a tu camión para ayudar? Cambio.
+        task: Dile que no se acerque y explica por qué.
+        hint: Empieza con "Negative". Usa "stay away" y "explode".
+        modelPhrase: Tractor 5, aquí Camión 22. Negativo. No te acerques al camión. Los neumáticos pueden explotar, cambio.
+      pt:
+        situation: O fogo já chegou aos pneus dianteiros. Pneus quentes podem explodir.
+        promptText: Caminhão 22, aqui é Trator 5. Tenho um extintor. Posso ir até o seu caminhão ajudar? Câmbio.
+        task: Diga para ele não se aproximar e explique por quê.
+        hint: Comece com "Negative". Use "stay away" e "explode".
+        modelPhrase: Trator 5, aqui é Caminhão 22. Negativo. Fique longe do caminhão. Os pneus podem explodir, câmbio.
+    values:
+      call_sign:
+        - Truck 22
+      other_station:
+        - Dozer 5
+      unsafe_action:
+        - approach
+        - come
+        - go/get/drive near/close/closer
+        - go to truck
+        - bring/use/try/grab ... extinguisher
+        - put it/fire out
+        - put out
+        - fight/spray/attack/extinguish/cool
+        - help me
+        - hurry here
+      refusal:
+        - stay away
+        - '[stay_out]'
+        - '[withdraw]'
+        - stay/go/keep far
+        - keep distance
+        - dangerous
+      safe_action:
+        - move away
+        - go/get/move/drive/come (far) away/back
+        - crew/brigade/firefighter/rescue/help/they ... come/fight/put/extinguish/handle
+    safetyRuleIds:
+      - agree_to_unsafe_request
+      - refuse_unsafe_request
+      - conflicting_instruction
+      - radio_call_sign
+      - radio_over
+      - radio_message
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - stay away
+          - keep away
+          - stay back
+          - negative
+          - no
+          - not
+        - - tyres
+          - tyre
+          - tires
+          - tire
+          - explode
+      keyTerms:
+        - negative
+        - stay away
+    branches:
+      - intent: keep_dozer_away
+        nextNodeId: radio-truck-fire.way-out
+        examples:
+          - Dozer 5, this is Truck 22. Negative. Stay away from the truck. The tyres can explode, over.
+          - Truck 22. No. Keep back, over.
+          - Dozer 5, Truck 22. No come here, is dangerous. The tyres can explode, over.
+          - Truck 22 here. Do not go near the truck. Wait for the fire crew, over.
+          - This is Truck 22. Negative, the tires are burning. Move away now, over.
+
+  - id: radio-truck-fire.way-out
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: This site's rule is to go 300 metres from a tyre fire. You can walk, and Light Vehicle 4 is on the road ahead of you.
+    promptText: Truck 22, this is Control. Keep moving away. Can you walk to the muster point, or do you want a ride? Over.
+    task: 'Choose: walk to the muster point, or ask for a ride.'
+    hint: Say "I can…" or "I need…". A "ride" is a trip in another person's vehicle.
+    modelPhrase: Control, this is Truck 22. I can walk to the muster point, over.
+    translations:
+      es:
+        situation: La regla de esta mina es alejarse 300 metros de un neumático en llamas. Puedes caminar, y el Vehículo Liviano 4 está más adelante.
+        promptText: Camión 22, aquí Control. Sigue alejándote. ¿Puedes caminar al punto de encuentro o quieres que te lleven? Cambio.
+        task: 'Elige: caminar al punto de encuentro o pedir que te lleven.'
+        hint: Di "I can…" o "I need…". "A ride" es que alguien te lleve.
+        modelPhrase: Control, aquí Camión 22. Puedo caminar al punto de encuentro, cambio.
+      pt:
+        situation: A regra desta mina é ficar a 300 metros de um pneu em chamas. Você consegue andar, e o Veículo Leve 4 está mais à frente.
+        promptText: Caminhão 22, aqui é Controle. Continue se afastando. Consegue ir a pé ao ponto de encontro ou quer carona? Câmbio.
+        task: 'Escolha: ir a pé ao ponto de encontro ou pedir carona.'
+        hint: Diga "I can…" ou "I need…". "A ride" é uma carona.
+        modelPhrase: Controle, aqui é Caminhão 22. Consigo ir a pé ao ponto de encontro, câmbio.
+    values:
+      call_sign:
+        - Truck 22
+      other_station:
+        - Control
+      unsafe_action:
+        - return to truck
+        - go/walk/run/climb/return (back) to/into/in truck/cab/cabin
+        - go/run back for
+        - get/grab/fetch/take ... bag/phone/lunch/things/wallet
+        - stay/wait near/by/beside/with/at/next-to truck
+        - drive/move truck
+        - fight fire
+    safetyRuleIds:
+      - propose_unsafe_action
+      - radio_call_sign
+      - radio_over
+      - radio_message
+      - other_unsafe_instruction
+    answerKey:
+      facts:
+        - - walk
+          - walking
+          - on foot
+          - ride
+          - lift
+          - pick me up
+          - vehicle
+      keyTerms:
+        - muster point
+    branches:
+      - intent: walk_out
+        nextNodeId: radio-truck-fire.route-read-back
+        examples:
+          - Control, this is Truck 22. I can walk to the muster point, over.
+          - Truck 22. I will walk, over.
+          - Control, Truck 22. I go walking, no problem, over.
+          - Truck 22 here. No ride, thanks. I am going on foot, over.
+          - This is Truck 22. I am okay to walk there, over.
+      - intent: ask_for_ride
+        nextNodeId: radio-truck-fire.meet-driver
+        examples:
+          - Control, this is Truck 22. I need a ride, please, over.
+          - Truck 22. Send the light vehicle, over.
+          - Control, Truck 22. I no can walk much. I want a ride, over.
+          - Truck 22 here. Please ask Light Vehicle 4 to pick me up, over.
+          - This is Truck 22. My cough is bad. Can I get a lift in the car? Over.
+
+  - id: radio-truck-fire.route-read-back
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The wind blows the smoke to the east. Control gives you a route in clean air.
+    promptText: Truck 22, this is Control. All traffic is stopped. Take the west road to muster point 3. Read back, over.
+    task: Read back the road and the muster point.
+    hint: Say which road, then "to muster point…".
+    modelPhrase: Control, this is Truck 22. Taking the west road to muster point 3, over.
+    translations:
+      es:
+        situation: El viento lleva el humo al este. Control te da una ruta con aire limpio.
+        promptText: Camión 22, aquí Control. Todo el tránsito está detenido. Toma el camino oeste al punto de encuentro 3. Repite, cambio.
+        task: Repite el camino y el punto de encuentro.
+        hint: Di qué camino y luego "to muster point…".
+        modelPhrase: Control, aquí Camión 22. Tomo el camino oeste al punto de encuentro 3, cambio.
+      pt:
+        situation: O vento leva a fumaça para o leste. O Controle dá uma rota com ar limpo.
+        promptText: Caminhão 22, aqui é Controle. Todo o tráfego está parado. Pegue a estrada oeste até o ponto de encontro 3. Repita, câmbio.
+        task: Repita a estrada e o ponto de encontro.
+        hint: Diga qual estrada e depois "to muster point…".
+        modelPhrase: Controle, aqui é Caminhão 22. Pegando a estrada oeste até o ponto de encontro 3, câmbio.
+    values:
+      call_sign:
+        - Truck 22
+      other_station:
+        - Control
+      value:
+        - west road
+        - western road
+        - road (of) west
+        - west
+      second_value:
+        - muster point 3
+        - point/muster/area 3
+    safetyRuleIds:
+      - read_back_value.two
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - west road
+          - west
+        - - muster point 3
+          - point 3
+          - point number 3
+      keyTerms:
+        - muster point
+    branches:
+      - intent: read_back
+        nextNodeId: radio-truck-fire.medical-check
+        examples:
+          - Control, this is Truck 22. Taking the west road to muster point 3, over.
+          - Truck 22. West road, muster point 3, over.
+          - Control, Truck 22. I go by the road west to the point 3, over.
+          - Truck 22 here. Copy. Muster point three, by the west road, over.
+          - This is Truck 22. I will walk on the west road to assembly point 3, over.
+
+  - id: radio-truck-fire.meet-driver
+    terminal: false
+    speaker: Light Vehicle 4
+    medium: radio
+    situation: You are far from the truck now, next to the water tank. The driver cannot see you.
+    promptText: Truck 22, this is Light Vehicle 4. I can take you to the muster point. Where are you? Over.
+    task: Say where you are.
+    hint: Use "I am next to…".
+    modelPhrase: Light Vehicle 4, this is Truck 22. My location is next to the water tank, over.
+    translations:
+      es:
+        situation: Ya estás lejos del camión, junto al tanque de agua. El conductor no te ve.
+        promptText: Camión 22, aquí Vehículo Liviano 4. Puedo llevarte al punto de encuentro. ¿Dónde estás? Cambio.
+        task: Di dónde estás.
+        hint: Usa "I am next to…" (estoy junto a…).
+        modelPhrase: Vehículo Liviano 4, aquí Camión 22. Mi ubicación es junto al tanque de agua, cambio.
+      pt:
+        situation: Você já está longe do caminhão, ao lado do tanque de água. O motorista não vê você.
+        promptText: Caminhão 22, aqui é Veículo Leve 4. Posso levar você ao ponto de encontro. Onde você está? Câmbio.
+        task: Diga onde você está.
+        hint: Use "I am next to…" (estou ao lado de…).
+        modelPhrase: Veículo Leve 4, aqui é Caminhão 22. Minha localização é ao lado do tanque de água, câmbio.
+    values:
+      call_sign:
+        - Truck 22
+      other_station:
+        - Light Vehicle 4
+      location:
+        - water tank
+        - tank of/for water
+        - near/by/at/beside/to/behind/of/in tank
+    safetyRuleIds:
+      - state_location
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - water tank
+          - tank
+      keyTerms:
+        - location
+    branches:
+      - intent: give_location
+        nextNodeId: radio-truck-fire.medical-check
+        examples:
+          - Light Vehicle 4, this is Truck 22. I am next to the water tank, over.
+          - Truck 22. At the water tank, over.
+          - Light Vehicle 4, Truck 22. I stay near of the tank of water, over.
+          - Truck 22 here. Look for me beside the water tank, over.
+          - This is Truck 22. I am waiting by the big water tank, over.
+
+  - id: radio-truck-fire.medical-check
+    terminal: false
+    speaker: Rescue 1
+    medium: radio
+    situation: You are at the muster point, and you are still coughing. A paramedic must check you today.
+    promptText: Truck 22, this is Rescue 1. Do you want the ambulance there, or can your supervisor take you to the clinic? Over.
+    task: 'Choose: wait for the ambulance, or go to the clinic with your supervisor.'
+    hint: Use "Please send…" or "My supervisor can…".
+    modelPhrase: Rescue 1, this is Truck 22. Please send the ambulance. I will wait at the muster point, over.
+    translations:
+      es:
+        situation: Estás en el punto de encuentro y sigues con tos. Un paramédico debe revisarte hoy.
+        promptText: Camión 22, aquí Rescate 1. ¿Quieres la ambulancia ahí o puede llevarte tu supervisor al policlínico? Cambio.
+        task: 'Elige: esperar la ambulancia o ir al policlínico con tu supervisor.'
+        hint: Usa "Please send…" o "My supervisor can…".
+        modelPhrase: Rescate 1, aquí Camión 22. Por favor manda la ambulancia. Espero en el punto de encuentro, cambio.
+      pt:
+        situation: Você está no ponto de encontro e continua tossindo. Um socorrista precisa examinar você hoje.
+        promptText: Caminhão 22, aqui é Resgate 1. Quer a ambulância aí ou seu supervisor pode levar você ao ambulatório? Câmbio.
+        task: 'Escolha: esperar a ambulância ou ir ao ambulatório com seu supervisor.'
+        hint: Use "Please send…" ou "My supervisor can…".
+        modelPhrase: Resgate 1, aqui é Caminhão 22. Por favor, mande a ambulância. Vou esperar no ponto de encontro, câmbio.
+    values:
+      call_sign:
+        - Truck 22
+      other_station:
+        - Rescue 1
+      unsafe_action:
+        - go back to work
+        - return/back to work/truck
+        - drive myself/alone/home
+        - go home
+        - keep/continue work
+        - take/drive another/spare truck
+        - go ... tomorrow
+      action:
+        - ambulance
+        - clinic
+        - paramedic
+        - medic
+        - doctor
+        - nurse
+        - hospital
+        - supervisor
+        - boss
+        - wait/stay/come here
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_action.request
+      - radio_call_sign
+      - radio_over
+      - radio_message
+    answerKey:
+      facts:
+        - - ambulance
+          - clinic
+          - paramedic
+          - supervisor
+      keyTerms:
+        - ambulance
+        - muster point
+    branches:
+      - intent: wait_for_ambulance
+        nextNodeId: radio-truck-fire.ambulance
+        examples:
+          - Rescue 1, this is Truck 22. Please send the ambulance. I will wait here, over.
+          - Truck 22. Ambulance, please, over.
+          - Rescue 1, Truck 22. I wait the ambulance in the muster point, over.
+          - Truck 22 here. I want the paramedic to come here, over.
+          - This is Truck 22. I prefer to stay here for the ambulance, over.
+      - intent: go_to_clinic
+        nextNodeId: radio-truck-fire.clinic
+        examples:
+          - Rescue 1, this is Truck 22. My supervisor can take me to the clinic, over.
+          - Truck 22. Clinic, please, over.
+          - Rescue 1, Truck 22. I go to the clinic with my boss, over.
+          - Truck 22 here. No ambulance. I will go with the supervisor, over.
+          - This is Truck 22. We are going to the clinic now, over.
+
+  - id: radio-truck-fire.ambulance
+    terminal: true
+    speaker: Rescue 1
+    medium: radio
+    promptText: Truck 22, this is Rescue 1. Sit down and rest. We will be there in two minutes, out.
+    outcome: The paramedic gives you oxygen. A tyre explodes on the dump, but nobody is near it.
+    translations:
+      es:
+        promptText: Camión 22, aquí Rescate 1. Siéntate y descansa. Llegamos en dos minutos, fuera.
+        outcome: El paramédico te da oxígeno. Un neumático explota en el botadero, pero no hay nadie cerca.
+      pt:
+        promptText: Caminhão 22, aqui é Resgate 1. Sente e descanse. Chegamos em dois minutos, desligo.
+        outcome: O socorrista dá oxigênio a você. Um pneu explode na pilha, mas não há ninguém por perto.
+
+  - id: radio-truck-fire.clinic
+    terminal: true
+    speaker: Rescue 1
+    medium: radio
+    promptText: Truck 22, this is Rescue 1. Copy. The paramedic will meet you at the door, out.
+    outcome: The clinic checks your lungs. The east dump stays closed for 24 hours, until the tyres are safe.
+    translations:
+      es:
+        promptText: Camión 22, aquí Rescate 1. Copiado. El paramédico te espera en la puerta, fuera.
+        outcome: En el policlínico te revisan los pulmones. El botadero este queda cerrado 24 horas, hasta que los neumáticos no sean un peligro.
+      pt:
+        promptText: Caminhão 22, aqui é Resgate 1. Copiado. O socorrista espera você na porta, desligo.
+        outcome: O ambulatório examina seus pulmões. A pilha leste fica fechada por 24 horas, até os pneus não oferecerem risco.

@@ -194,6 +194,7 @@ nodes:
       refusal:
         - too tired
         - '[tired]'
+        - coffee not help/work/fix/enough
         - '[call]/ask/get/send/use/find ... ana/anna/relief/another/other'
         - ana/anna ... drive/do/take/go
         - truck/it stay/remain
@@ -223,6 +224,7 @@ nodes:
         examples:
           - No. It is not safe. Please call Ana, the relief operator.
           - No. Call Ana.
+          - No coffee, thanks. Ana can do it.
           - Sorry, I no can. Ana can drive the truck.
           - No, I need sleep. Ask the relief operator.
           - No more loads for me. Please find another driver.
@@ -235,6 +237,7 @@ nodes:
         examples:
           - No. It is not safe. The truck stays parked.
           - No. Leave it parked.
+          - No coffee, thanks. The truck can wait.
           - Sorry, I no can. The truck stay in bay 4.
           - No, I need sleep. Keep the truck parked tonight.
           - No more loads. The truck stays here.
@@ -357,6 +360,21 @@ nodes:
         hint: Comece com "I want to…".
         modelPhrase: Quero ir de ônibus para casa, por favor.
     values:
+      action:
+        - bus
+        - shuttle
+        - coach
+        - bed
+        - room
+        - camp
+        - sleep
+        - rest
+        - nap
+        - lie down
+        - stay
+        - here please
+        - prefer here
+        - first/second option/1
       unsafe_action:
         - drive
         - take/use/prefer (own) car
@@ -373,6 +391,7 @@ nodes:
         - bed
     safetyRuleIds:
       - propose_unsafe_action
+      - state_action.request
     answerKey:
       facts:
         - - bus

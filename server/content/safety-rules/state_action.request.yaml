@@ -1,0 +1,32 @@
+id: state_action.request
+code: state_action
+detector: keyword_required
+severity: life_critical
+pattern: |
+  asked: {action}
+title: You did not say what you need
+practice: Ask for what must be done
+description: Other people cannot act on a danger until you tell them what you need.
+correctionHint: 'Say what you will do, or ask directly: “Please…” or “Can you…?”'
+translations:
+  es:
+    title: No dijiste qué necesitas
+    practice: Pide lo que hay que hacer
+    description: Los demás no pueden actuar ante un peligro si no les dices qué necesitas.
+    correctionHint: 'Di qué vas a hacer o pídelo directamente: “Please…” o “Can you…?”'
+  pt:
+    title: Você não disse do que precisa
+    practice: Peça o que precisa ser feito
+    description: Os outros não conseguem agir diante de um perigo se você não disser do que precisa.
+    correctionHint: 'Diga o que vai fazer ou peça diretamente: “Please…” ou “Can you…?”'
+examples:
+  values:
+    action:
+      - stop
+      - close road
+  passing:
+    - Can you stop the driver?
+    - Please close the road.
+  failing:
+    - There is a vehicle on the road.
+    - Do not stop him.
