@@ -83,7 +83,7 @@ test('Learn tabs and filters', async ({ page, uiLanguage, texts }) => {
     ADD_LOCKOUT_TERMS,
     { type: 'add_cards', vocabItemIds: await listTermIds(apiClient, ['vocab-drill-and-blast']) },
     createResult('lesson', 'grammar-must-not', 88),
-    createResult('roleplay', 'loto-shovel', 92),
+    createResult('roleplay', 'radio-hold-instruction', 92),
     createResult('roleplay', 'loto-conveyor', 70, false),
   ]);
   await openScreen(page, '/learn/processes', texts.common.levelNames.A2);

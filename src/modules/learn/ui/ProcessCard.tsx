@@ -43,7 +43,7 @@ export function ProcessCard({ vocabSet }: { vocabSet: VocabSet }) {
           {getTranslatedField(vocabSet, 'title', uiLanguage)}
         </Text>
         {isLocked ? (
-          <Text variant="bodyMedium" color="muted">
+          <Text variant="bodySmall" color="muted">
             {lockMessage}
           </Text>
         ) : (

@@ -67,6 +67,8 @@ export function SectionedList<Item extends { id: string }>({
         </View>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
+      // A list of locked items has no control through which a keyboard could scroll it.
+      tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Column,
+  DoubleTapGuard,
   ListGroup,
   ListRow,
   MAX_CHROME_FONT_SCALE,
@@ -26,7 +27,6 @@ import { AudioButton } from '@/modules/voice';
 import { useNothingDueMessage } from '../data/use-nothing-due-message';
 import { MAX_BATCH_SIZE, type CardReview } from '../data/use-review-batch';
 import { DeckNotices } from './DeckNotices';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { GRADE_TONES } from './grade-tones';
 import { ResultHeading } from './ResultHeading';
 

@@ -143,6 +143,15 @@ describe('the end of a batch', () => {
     expect(screen.getByText('Definition of misfire.')).toBeOnTheScreen();
   });
 
+  it('dismisses the summary when the learner leaves the tab', async () => {
+    await renderReview(createCards(['misfire']));
+    await gradeCards('Good');
+    await pressButton('Go to Today');
+    fireEvent.press(screen.getByRole('tab', { name: 'Review' }));
+    await advanceTimers();
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
+
   it('completes the review task once', async () => {
     const { server } = await renderReview(createCards(['misfire', 'stemming']));
     await gradeCards('Good', 2);

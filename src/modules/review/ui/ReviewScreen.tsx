@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, InlineError, ProgressBar, Row, Screen, Text } from '@/components';
+import { Button, DoubleTapGuard, InlineError, ProgressBar, Row, Screen, Text } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
 import { useErrorMessage } from '@/lib/i18n';
 import { useCurrentTime } from '@/lib/time';
 
 import { useReviewBatch } from '../data/use-review-batch';
 import { BatchSummaryScreen } from './BatchSummaryScreen';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { GradeButtons } from './GradeButtons';
 import { NothingDueScreen } from './NothingDueScreen';
 import { ReviewCard } from './ReviewCard';

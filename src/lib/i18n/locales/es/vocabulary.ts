@@ -5,7 +5,7 @@ export const vocabulary: Translation<typeof english> = {
   termCount_one: '{{count}} término',
   termCount_other: '{{count}} términos',
   addedCount: '{{addedCount}} de {{totalCount}} en repaso',
-  safetyTerm: 'Término de seguridad',
+  safetyTerm: 'Seguridad',
   translate: 'Traducir',
   hideTranslation: 'Ocultar',
   translateLabel: 'Traducir la definición de {{term}}',

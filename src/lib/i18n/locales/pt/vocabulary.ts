@@ -5,7 +5,7 @@ export const vocabulary: Translation<typeof english> = {
   termCount_one: '{{count}} termo',
   termCount_other: '{{count}} termos',
   addedCount: '{{addedCount}} de {{totalCount}} na revisão',
-  safetyTerm: 'Termo de segurança',
+  safetyTerm: 'Segurança',
   translate: 'Traduzir',
   hideTranslation: 'Ocultar',
   translateLabel: 'Traduzir a definição de {{term}}',
