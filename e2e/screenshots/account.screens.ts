@@ -70,6 +70,12 @@ test('expired link', async ({ page, texts: { auth } }) => {
   await captureText(page, auth.link.invalid.title, 'sign-in-expired-link');
 });
 
+test('link without a connection', async ({ page, texts: { auth } }) => {
+  await blockServer(page);
+  await page.goto('/verify?token=unchecked');
+  await captureText(page, auth.link.failed, 'sign-in-link-unreachable');
+});
+
 test('link of another account', async ({ page, uiLanguage, texts: { auth } }) => {
   await signInAsLearner(page, { uiLanguage });
   await page.goto(await requestSignInLink(createEmailAddress()));
@@ -113,6 +119,9 @@ test('settings', async ({ page, uiLanguage, texts: { settings } }) => {
 
   await page.getByText(/^Caplamp ·/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-account');
+
+  await clickButton(page, settings.signOut.action);
+  await captureText(page, settings.signOut.title, 'settings-sign-out');
 });
 
 test('unsynced change', async ({
@@ -131,8 +140,6 @@ test('unsynced change', async ({
   await clickButton(page, settings.sync.now);
   await captureText(page, errors.unreachable, 'settings-sync-failed');
 
-  await clickButton(page, settings.signOut.action);
-  await captureText(page, settings.signOut.title, 'settings-sign-out');
   await clickButton(page, settings.signOut.action);
   await captureText(page, settings.signOut.discard, 'settings-sign-out-unsynced');
 });

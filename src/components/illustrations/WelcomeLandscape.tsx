@@ -5,12 +5,12 @@ import { palette } from './palette';
 import { HaulTruck } from './parts/HaulTruck';
 import { Stroke } from './parts/Stroke';
 
-export function WelcomeLandscape() {
+export function WelcomeLandscape({ height }: { height: number }) {
   return (
     <View aria-hidden>
       <Svg
         width="100%"
-        height={168}
+        height={height}
         viewBox="-240 -132 480 168"
         preserveAspectRatio="xMidYMax slice"
       >

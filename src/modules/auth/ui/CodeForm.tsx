@@ -58,9 +58,8 @@ export function CodeForm({ request, submitLabel }: CodeFormProps) {
         <Text role="heading" variant="titleMedium">
           {t('code.title')}
         </Text>
-        <Text color="muted">
-          {t('code.sentTo')} <Text variant="titleSmall">{normalizeEmail(request.email)}</Text>
-        </Text>
+        <Text color="muted">{t('code.sentTo')}</Text>
+        <Text variant="titleSmall">{normalizeEmail(request.email)}</Text>
       </Column>
       <CodeInput value={code} isInvalid={codeError !== null} onChange={changeCode} />
       {codeError ? (

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -16,6 +16,9 @@ import {
 import { BrandMark, WelcomeLandscape } from '@/components/illustrations';
 import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
+/** Below this height the pictures are smaller, so that the first step fits without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+
 interface SignInLayoutProps extends PropsWithChildren {
   action?: ReactNode;
   /** Marks a later step, which leaves out the name and tagline to make room for the keyboard. */
@@ -25,6 +28,7 @@ interface SignInLayoutProps extends PropsWithChildren {
 export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
   const { t } = useTranslation(['auth', 'common']);
   const { colors } = useAppTheme();
+  const isWindowShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
 
   return (
     <Screen background={<HeroBackground />} padded={false} contentStyle={styles.content}>
@@ -42,7 +46,7 @@ export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
         {action}
       </Row>
       <Column align="center" style={styles.brand}>
-        <BrandMark size={onBack ? 64 : 88} />
+        <BrandMark size={onBack || isWindowShort ? 56 : 88} />
         {!onBack && (
           <>
             <Text role="heading" variant="displaySmall" color="onSolid">
@@ -56,7 +60,7 @@ export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
       </Column>
       <Card style={styles.card}>{children}</Card>
       <Column style={styles.landscape}>
-        <WelcomeLandscape />
+        <WelcomeLandscape height={isWindowShort ? 130 : 168} />
       </Column>
     </Screen>
   );
@@ -67,6 +71,6 @@ const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   toolbar: { minHeight: TARGET_SIZES.minimum, marginHorizontal: SPACING.xl, marginTop: SPACING.md },
   brand: { marginTop: 'auto', paddingHorizontal: SPACING.xl },
-  card: { margin: SPACING.xl, padding: SPACING.xl, borderRadius: RADII.sheet },
+  card: { margin: SPACING.xl, marginBottom: 0, padding: SPACING.xl, borderRadius: RADII.sheet },
   landscape: { marginTop: 'auto' },
 });

@@ -29,7 +29,7 @@ function renderWithReminder(url = '/settings/reminders', reminder = WEEKDAY_REMI
 }
 
 async function setReminderEnabled(isEnabled) {
-  fireEvent(screen.getByRole('switch'), 'valueChange', isEnabled);
+  fireEvent(screen.getByLabelText('Remind me to practise'), 'valueChange', isEnabled);
   await advanceTimers();
 }
 

@@ -168,7 +168,7 @@ describe('sign-out', () => {
     beforeEach(async () => {
       app = await renderSettings({ isOnline: false });
       await changeName('Ana María');
-      await confirmSignOut();
+      await pressControl('Sign out');
     });
 
     it('shows the count of unsynced results', () => {

@@ -17,7 +17,7 @@ export function SettingsScreen() {
       <SyncSection />
       <AccountSection />
       <Text variant="bodyMedium" color="muted" align="center">
-        {t('version', { version: Constants.expoConfig?.version })}
+        {t('version')} {Constants.expoConfig?.version}
       </Text>
     </Screen>
   );

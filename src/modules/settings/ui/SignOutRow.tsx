@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { ConfirmDialog, ErrorNotice } from '@/components';
 import { useManualSync, useSyncStatus } from '@/lib/sync';
@@ -12,18 +13,13 @@ import { SettingsRow } from './SettingsRow';
 export function SignOutRow() {
   const { t } = useTranslation('settings');
   const { unsyncedCount } = useSyncStatus();
-  const manualSync = useManualSync();
+  const { mutate: syncOutbox, isPending: isSyncing } = useManualSync();
   const signOut = useSignOut();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
-  function openDialog() {
-    manualSync.reset();
-    setIsDialogVisible(true);
-  }
-
-  function syncAndSignOut() {
-    if (unsyncedCount === 0) signOut.mutate();
-    else manualSync.mutate(undefined, { onSuccess: () => signOut.mutate() });
+  function requestSignOut() {
+    if (unsyncedCount === 0) setIsDialogVisible(true);
+    else syncOutbox(undefined, { onSettled: () => setIsDialogVisible(true) });
   }
 
   const confirmation = {
@@ -31,7 +27,6 @@ export function SignOutRow() {
     title: t('signOut.title'),
     message: t('signOut.message'),
     confirmLabel: t('signOut.action'),
-    onConfirm: syncAndSignOut,
   };
   const discardConfirmation = {
     destructive: true,
@@ -39,7 +34,6 @@ export function SignOutRow() {
     title: t('signOut.unsynced', { count: unsyncedCount }),
     message: t('signOut.unsyncedMessage'),
     confirmLabel: t('signOut.discard'),
-    onConfirm: signOut.mutate,
   };
 
   return (
@@ -48,15 +42,17 @@ export function SignOutRow() {
         icon={LogOut}
         tone="neutral"
         title={t('signOut.action')}
-        trailing={null}
-        onPress={openDialog}
+        subtitle={isSyncing ? t('signOut.syncing') : undefined}
+        trailing={isSyncing ? <ActivityIndicator aria-hidden /> : null}
+        disabled={isSyncing}
+        onPress={requestSignOut}
       />
-      {/* One dialog shows both questions: iOS cannot present a modal while another one closes. */}
       <ConfirmDialog
-        {...(manualSync.isError && unsyncedCount > 0 ? discardConfirmation : confirmation)}
+        {...(unsyncedCount > 0 ? discardConfirmation : confirmation)}
         visible={isDialogVisible}
         cancelLabel={t('signOut.stay')}
-        loading={manualSync.isPending || signOut.isPending}
+        loading={signOut.isPending}
+        onConfirm={signOut.mutate}
         onDismiss={() => setIsDialogVisible(false)}
       >
         <ErrorNotice error={signOut.error} />

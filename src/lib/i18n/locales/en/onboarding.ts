@@ -31,19 +31,7 @@ export const onboarding = {
   },
   level: {
     title: 'Find your level',
-    message: 'A short test sets your level, from A1 to C1.',
-    length: {
-      title: '30 questions',
-      detail: 'They adapt to your answers',
-    },
-    sound: {
-      title: 'Find a quiet place',
-      detail: 'You will listen, and speak once',
-    },
-    pause: {
-      title: 'Stop when you need to',
-      detail: 'You have 24 hours to finish',
-    },
+    message: 'A short test picks the right lessons and role-plays for you.',
     start: 'Take the placement test',
     skip: 'Skip, start at A1',
   },

@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
   name: 'Name',
-  version: 'Caplamp · Version {{version}}',
+  version: 'Caplamp · Version',
   sections: {
     voice: 'Voice and sound',
     sync: 'Sync',
@@ -28,6 +28,7 @@ export const settings = {
   },
   signOut: {
     action: 'Sign out',
+    syncing: 'Syncing your results first',
     title: 'Sign out?',
     message: 'Your progress stays in your account. You will need a connection to sign in again.',
     unsynced_one: '{{count}} result isn’t synced',

@@ -34,19 +34,7 @@ export const onboarding: Translation<typeof english> = {
   },
   level: {
     title: 'Descubre tu nivel',
-    message: 'Una prueba corta define tu nivel, de A1 a C1.',
-    length: {
-      title: '30 preguntas',
-      detail: 'Se adaptan a tus respuestas',
-    },
-    sound: {
-      title: 'Busca un lugar tranquilo',
-      detail: 'Vas a escuchar y a hablar una vez',
-    },
-    pause: {
-      title: 'Para cuando lo necesites',
-      detail: 'Tienes 24 horas para terminar',
-    },
+    message: 'Una prueba corta elige las lecciones y los ejercicios adecuados para ti.',
     start: 'Hacer la prueba de nivel',
     skip: 'Omitir y empezar en A1',
   },

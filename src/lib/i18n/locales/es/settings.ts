@@ -4,7 +4,7 @@ import type { settings as english } from '../en/settings';
 export const settings: Translation<typeof english> = {
   title: 'Ajustes',
   name: 'Nombre',
-  version: 'Caplamp · Versión {{version}}',
+  version: 'Caplamp · Versión',
   sections: {
     voice: 'Voz y sonido',
     sync: 'Sincronización',
@@ -31,6 +31,7 @@ export const settings: Translation<typeof english> = {
   },
   signOut: {
     action: 'Cerrar sesión',
+    syncing: 'Sincronizando tus resultados',
     title: '¿Cerrar sesión?',
     message: 'Tu progreso queda en tu cuenta. Necesitarás conexión para volver a entrar.',
     unsynced_one: '{{count}} resultado sin sincronizar',

@@ -34,19 +34,7 @@ export const onboarding: Translation<typeof english> = {
   },
   level: {
     title: 'Descubra seu nível',
-    message: 'Um teste curto define seu nível, de A1 a C1.',
-    length: {
-      title: '30 perguntas',
-      detail: 'Elas se adaptam às suas respostas',
-    },
-    sound: {
-      title: 'Procure um lugar silencioso',
-      detail: 'Você vai ouvir e falar uma vez',
-    },
-    pause: {
-      title: 'Pare quando precisar',
-      detail: 'Você tem 24 horas para terminar',
-    },
+    message: 'Um teste curto escolhe as lições e os exercícios certos para você.',
     start: 'Fazer o teste de nível',
     skip: 'Pular e começar no A1',
   },

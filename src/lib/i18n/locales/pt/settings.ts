@@ -4,7 +4,7 @@ import type { settings as english } from '../en/settings';
 export const settings: Translation<typeof english> = {
   title: 'Configurações',
   name: 'Nome',
-  version: 'Caplamp · Versão {{version}}',
+  version: 'Caplamp · Versão',
   sections: {
     voice: 'Voz e som',
     sync: 'Sincronização',
@@ -31,6 +31,7 @@ export const settings: Translation<typeof english> = {
   },
   signOut: {
     action: 'Sair',
+    syncing: 'Sincronizando seus resultados',
     title: 'Sair da conta?',
     message: 'Seu progresso fica na sua conta. Você vai precisar de conexão para entrar de novo.',
     unsynced_one: '{{count}} resultado não sincronizado',
