@@ -8,6 +8,7 @@ import { useErrorMessage } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
 import { SafetyPhrasesLink } from '@/modules/drill';
+import { RetakeRow } from '@/modules/placement';
 
 import { useScorecardHistory } from '../data/use-scorecard-history';
 import { ActivityChart } from './ActivityChart';
@@ -25,6 +26,7 @@ export function ProgressScreen() {
     return (
       <Screen>
         <StatTiles />
+        <RetakeRow />
         <EmptyState
           illustration="no_progress"
           title={t('empty.title')}
@@ -49,6 +51,7 @@ export function ProgressScreen() {
             <ActivityChart />
             <SkillAverages />
             <SafetyPhrasesLink />
+            <RetakeRow />
             {scorecards.length > 0 && <SectionHeader title={t('scorecards.title')} />}
           </Column>
         }

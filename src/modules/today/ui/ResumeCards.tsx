@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconDisc, ListRow } from '@/components';
 import { useUiLanguage } from '@/lib/i18n';
+import { useResumableLesson } from '@/modules/lesson';
+import { useResumablePlacement } from '@/modules/placement';
 import { useResumableRolePlay } from '@/modules/roleplay';
 
 interface ResumeCardProps {
@@ -29,11 +31,24 @@ function ResumeCard({ title, current, total, href }: ResumeCardProps) {
 }
 
 export function ResumeCards() {
+  const { t } = useTranslation('placement');
   const language = useUiLanguage();
+  const placementProgress = useResumablePlacement();
+  const lessonSession = useResumableLesson();
   const rolePlay = useResumableRolePlay();
 
   return (
     <>
+      {placementProgress && (
+        <ResumeCard title={t('title')} {...placementProgress} href="/placement" />
+      )}
+      {lessonSession && (
+        <ResumeCard
+          title={getTranslatedField(lessonSession.lesson, 'title', language)}
+          {...lessonSession.progress}
+          href={`/lesson/${lessonSession.lesson.id}`}
+        />
+      )}
       {rolePlay && (
         <ResumeCard
           title={getTranslatedField(rolePlay.scenario, 'title', language)}

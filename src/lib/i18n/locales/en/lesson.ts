@@ -1,1 +1,45 @@
-export const lesson = {} as const;
+export const lesson = {
+  exerciseCount_one: '{{count}} exercise',
+  exerciseCount_other: '{{count}} exercises',
+  keyLanguage: 'Key language',
+  startExercises: 'Start the exercises',
+  check: 'Check',
+  send: 'Send for feedback',
+  finish: 'Finish',
+  document: {
+    read: 'Read the document',
+    open: 'Document',
+    instruction: 'Read it once. You can open it again at every question.',
+    kinds: {
+      tag: 'Danger tag',
+      sign: 'Site sign',
+      permit: 'Work permit',
+      safety_data_sheet: 'Safety data sheet',
+      shift_log: 'Shift log',
+      procedure: 'Procedure',
+      report: 'Report',
+    },
+  },
+  result: {
+    correct: 'That’s right',
+    wrong: 'Not quite',
+    answerKey: 'The answer is “{{answer}}”',
+    alternatives: 'Also accepted: {{answers}}',
+    transcript: 'What you heard',
+  },
+  writing: {
+    copiedPrompt: 'This only repeats the task. Use your own sentences.',
+    checking: 'Reading your answer…',
+    feedback: 'Feedback',
+    score: 'Score',
+    pending:
+      'Your answer is saved. Keep going: the feedback joins your scorecard after the next sync.',
+    modelAnswer: 'Model answer',
+  },
+  leave: {
+    title: 'Leave this lesson?',
+    message: 'Your answers are saved. You can continue from Today.',
+    confirm: 'Continue later',
+    discard: 'Discard my answers',
+  },
+} as const;

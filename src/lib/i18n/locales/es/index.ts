@@ -8,6 +8,7 @@ import { onboarding } from './onboarding';
 import { placement } from './placement';
 import { profile } from './profile';
 import { progress } from './progress';
+import { question } from './question';
 import { reminders } from './reminders';
 import { review } from './review';
 import { roleplay } from './roleplay';
@@ -28,6 +29,7 @@ export const es = {
   placement,
   profile,
   progress,
+  question,
   reminders,
   review,
   roleplay,

@@ -1,4 +1,48 @@
 import type { Translation } from '../../translation';
 import type { lesson as english } from '../en/lesson';
 
-export const lesson: Translation<typeof english> = {};
+export const lesson: Translation<typeof english> = {
+  exerciseCount_one: '{{count}} ejercicio',
+  exerciseCount_other: '{{count}} ejercicios',
+  keyLanguage: 'Frases clave',
+  startExercises: 'Empezar los ejercicios',
+  check: 'Comprobar',
+  send: 'Enviar a revisión',
+  finish: 'Terminar',
+  document: {
+    read: 'Leer el documento',
+    open: 'Documento',
+    instruction: 'Léelo una vez. Podrás abrirlo de nuevo en cada pregunta.',
+    kinds: {
+      tag: 'Tarjeta de peligro',
+      sign: 'Letrero',
+      permit: 'Permiso de trabajo',
+      safety_data_sheet: 'Hoja de datos de seguridad',
+      shift_log: 'Bitácora de turno',
+      procedure: 'Procedimiento',
+      report: 'Reporte',
+    },
+  },
+  result: {
+    correct: '¡Correcto!',
+    wrong: 'No es correcto',
+    answerKey: 'La respuesta es “{{answer}}”',
+    alternatives: 'También se acepta: {{answers}}',
+    transcript: 'Lo que escuchaste',
+  },
+  writing: {
+    copiedPrompt: 'Esto solo repite la instrucción. Usa tus propias oraciones.',
+    checking: 'Leyendo tu respuesta…',
+    feedback: 'Comentarios',
+    score: 'Puntaje',
+    pending:
+      'Tu respuesta está guardada. Continúa: los comentarios llegarán a tu resultado tras la próxima sincronización.',
+    modelAnswer: 'Respuesta modelo',
+  },
+  leave: {
+    title: '¿Salir de la lección?',
+    message: 'Tus respuestas están guardadas. Puedes continuar desde Hoy.',
+    confirm: 'Continuar más tarde',
+    discard: 'Descartar mis respuestas',
+  },
+};

@@ -1,4 +1,48 @@
 import type { Translation } from '../../translation';
 import type { lesson as english } from '../en/lesson';
 
-export const lesson: Translation<typeof english> = {};
+export const lesson: Translation<typeof english> = {
+  exerciseCount_one: '{{count}} exercício',
+  exerciseCount_other: '{{count}} exercícios',
+  keyLanguage: 'Frases-chave',
+  startExercises: 'Começar os exercícios',
+  check: 'Verificar',
+  send: 'Enviar para correção',
+  finish: 'Concluir',
+  document: {
+    read: 'Ler o documento',
+    open: 'Documento',
+    instruction: 'Leia uma vez. Você poderá abri-lo de novo em cada pergunta.',
+    kinds: {
+      tag: 'Etiqueta de perigo',
+      sign: 'Placa de sinalização',
+      permit: 'Permissão de trabalho',
+      safety_data_sheet: 'Ficha de dados de segurança',
+      shift_log: 'Livro de turno',
+      procedure: 'Procedimento',
+      report: 'Relatório',
+    },
+  },
+  result: {
+    correct: 'Isso mesmo!',
+    wrong: 'Não é bem isso',
+    answerKey: 'A resposta é “{{answer}}”',
+    alternatives: 'Também vale: {{answers}}',
+    transcript: 'O que você ouviu',
+  },
+  writing: {
+    copiedPrompt: 'Isso só repete o enunciado. Use suas próprias frases.',
+    checking: 'Lendo sua resposta…',
+    feedback: 'Feedback',
+    score: 'Nota',
+    pending:
+      'Sua resposta está salva. Continue: o feedback entra no seu resultado após a próxima sincronização.',
+    modelAnswer: 'Resposta modelo',
+  },
+  leave: {
+    title: 'Sair da lição?',
+    message: 'Suas respostas estão salvas. Você pode continuar em Hoje.',
+    confirm: 'Continuar mais tarde',
+    discard: 'Descartar minhas respostas',
+  },
+};

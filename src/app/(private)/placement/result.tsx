@@ -1,0 +1,1 @@
+export { PlacementResultScreen as default } from '@/modules/placement';

@@ -1,0 +1,15 @@
+export const question = {
+  instructions: {
+    choice: 'Choose the answer',
+    gap: 'Fill in the gap',
+    audio_choice: 'Listen and choose',
+    audio_gap: 'Listen and fill in the gap',
+    free_text: 'Answer in your own words',
+  },
+  gap: 'blank',
+  answerLabel: 'Your answer',
+  gapPlaceholder: 'Type what is missing',
+  freeTextPlaceholder: 'Write in English',
+  wordCount_one: '{{count}} word',
+  wordCount_other: '{{count}} words',
+} as const;

@@ -1,0 +1,17 @@
+import { getLessonProgress, type LessonState } from '@caplamp/domain/lesson';
+
+import type { Lesson } from '@/lib/api';
+import { useLocalValue, useLocalValues } from '@/lib/learner';
+
+const STATE_PREFIX = 'lesson-state:';
+
+export function useStoredLesson(lessonId: string) {
+  return useLocalValue<LessonState<Lesson>>(STATE_PREFIX + lessonId);
+}
+
+/** The unfinished lesson that was started last. */
+export function useResumableLesson() {
+  const states = useLocalValues<LessonState<Lesson>>(STATE_PREFIX);
+  const [state] = [...states].sort((a, b) => b.startedAt.localeCompare(a.startedAt));
+  return state ? { lesson: state.lesson, progress: getLessonProgress(state) } : null;
+}

@@ -1,0 +1,2 @@
+export { useResumableLesson } from './data/use-stored-lesson';
+export { LessonScreen } from './ui/LessonScreen';

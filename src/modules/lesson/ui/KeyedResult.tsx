@@ -1,0 +1,53 @@
+import { getTranslatedField } from '@caplamp/domain/common';
+import { isAnswerCorrect, listCorrectAnswers } from '@caplamp/domain/lesson';
+import { areAnswersEquivalent } from '@caplamp/domain/text';
+import Captions from 'lucide-react-native/icons/captions';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CardTitle, Column, IconDisc, Row, Text, useAnnouncement } from '@/components';
+import type { Exercise } from '@/lib/api';
+import { useUiLanguage } from '@/lib/i18n';
+
+export function KeyedResult({ exercise, answer }: { exercise: Exercise; answer: string }) {
+  const { t } = useTranslation('lesson', { keyPrefix: 'result' });
+  const explanation = getTranslatedField(exercise, 'explanation', useUiLanguage());
+  const isCorrect = isAnswerCorrect(exercise, answer);
+  const tone = isCorrect ? 'success' : 'danger';
+  const verdict = t(isCorrect ? 'correct' : 'wrong');
+  const alternatives = isCorrect
+    ? listCorrectAnswers(exercise).filter((key) => !areAnswersEquivalent(answer, key))
+    : exercise.acceptedAnswers;
+  useAnnouncement(`${verdict}. ${explanation}`);
+
+  return (
+    <>
+      <Card tone={tone}>
+        <Row gap="md">
+          <IconDisc solid icon={isCorrect ? Check : X} tone={tone} size={36} />
+          <Column flex={1}>
+            <Text role="heading" variant="titleMedium" color={tone}>
+              {verdict}
+            </Text>
+            {!isCorrect && exercise.type === 'gap' && exercise.answerKey !== null && (
+              <Text variant="titleSmall">{t('answerKey', { answer: exercise.answerKey })}</Text>
+            )}
+          </Column>
+        </Row>
+        <Text>{explanation}</Text>
+        {alternatives.length > 0 && (
+          <Text variant="bodyMedium" color="muted">
+            {t('alternatives', { answers: alternatives.join(', ') })}
+          </Text>
+        )}
+      </Card>
+      {exercise.audioText ? (
+        <Card>
+          <CardTitle icon={Captions} tone="info" title={t('transcript')} />
+          <Text>“{exercise.audioText}”</Text>
+        </Card>
+      ) : null}
+    </>
+  );
+}

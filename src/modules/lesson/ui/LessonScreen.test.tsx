@@ -1,0 +1,264 @@
+import { CHOICE_QUESTION, FREE_TEXT_QUESTION, GAP_QUESTION } from '@caplamp/domain/lesson/testing';
+import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { enterText, pressControl } from '@dev/testing/user-actions';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { saveCatalogueChanges } from '@/lib/storage';
+
+const LESSON_URL = '/lesson/hazards';
+const EXPLANATION = 'This is the site rule.';
+const WRITTEN_ANSWER = 'There is oil on stairs.';
+const FEEDBACK = { score: 80, maintain: ['You named the hazard.'], correct: ['Name the tank.'] };
+const LISTENING_QUESTION = {
+  ...CHOICE_QUESTION,
+  type: 'audio_choice',
+  audioText: 'Only the owner removes it.',
+};
+
+const addTranslations = (fields) => ({ ...fields, translations: { es: fields, pt: fields } });
+
+function createLessonItem(questions, overrides) {
+  const data = {
+    id: 'hazards',
+    skill: 'writing',
+    level: 'A1',
+    settings: ['plant'],
+    ...addTranslations({ title: 'Hazards', introduction: 'Say what and where.' }),
+    teachingPoints: [
+      { example: 'There is water.', ...addTranslations({ note: 'For one thing.' }) },
+    ],
+    document: null,
+    exercises: questions.map((question) => ({
+      ...question,
+      ...addTranslations({ explanation: EXPLANATION }),
+    })),
+    ...overrides,
+  };
+  return { kind: 'lesson', data };
+}
+
+/** Waits out the double-tap guard first. */
+async function pressButton(name) {
+  await advanceTimers(400);
+  await pressControl(name);
+}
+
+async function startLesson(questions, options) {
+  const app = await renderApp({
+    url: LESSON_URL,
+    catalogueItems: [createLessonItem(questions)],
+    ...options,
+  });
+  await pressButton('Start the exercises');
+  return app;
+}
+
+async function submitText(text, buttonName = 'Check') {
+  await enterText('Your answer', text);
+  await pressButton(buttonName);
+}
+
+const submitWriting = () => submitText(WRITTEN_ANSWER, 'Send for feedback');
+const listOperations = (app, type) =>
+  app.server.appliedOperations.filter((operation) => operation.type === type);
+
+describe('route', () => {
+  it('starts with the teaching step', async () => {
+    await renderApp({ url: LESSON_URL, catalogueItems: [createLessonItem([GAP_QUESTION])] });
+    expect(screen.getByText('For one thing.')).toBeOnTheScreen();
+  });
+
+  it('locks a lesson two levels above the learner', async () => {
+    await renderApp({
+      url: LESSON_URL,
+      catalogueItems: [createLessonItem([GAP_QUESTION], { level: 'B1' })],
+    });
+    expect(screen.getByText('Opens at level A2')).toBeOnTheScreen();
+  });
+
+  it('offers the course for an unknown id', async () => {
+    await renderApp({ url: LESSON_URL });
+    expect(screen.getByRole('button', { name: 'Browse the course' })).toBeOnTheScreen();
+  });
+});
+
+describe('keyed exercises', () => {
+  it('marks the key and explains it after a wrong choice', async () => {
+    await startLesson([CHOICE_QUESTION]);
+    await pressControl('Anyone', 'radio');
+    await pressButton('Check');
+    expect(screen.getByLabelText('The owner, Correct answer')).toBeOnTheScreen();
+    expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
+  });
+
+  it('accepts an alternative in a gap', async () => {
+    await startLesson([GAP_QUESTION]);
+    await submitText('Locked out ');
+    expect(screen.getByText('That’s right')).toBeOnTheScreen();
+    expect(screen.getByText('Also accepted: isolated')).toBeOnTheScreen();
+  });
+
+  it.each(['  ', 'a'.repeat(81)])(
+    'does not check a blank or oversized gap answer (%#)',
+    async (text) => {
+      await startLesson([GAP_QUESTION]);
+      await enterText('Your answer', text);
+      expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+    },
+  );
+
+  it('keeps the explanation on screen after a double tap on Check', async () => {
+    await startLesson([GAP_QUESTION, CHOICE_QUESTION]);
+    await submitText('isolated');
+    await pressControl('Continue');
+    expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
+  });
+
+  it('shows the transcript only after the answer', async () => {
+    await startLesson([LISTENING_QUESTION]);
+    expect(screen.queryByText(/Only the owner removes it/)).toBeNull();
+    await pressControl('The owner', 'radio');
+    await pressButton('Check');
+    expect(screen.getByText(/Only the owner removes it/)).toBeOnTheScreen();
+  });
+
+  it('replays the audio slowly', async () => {
+    const app = await startLesson([LISTENING_QUESTION]);
+    await pressButton('Slow');
+    expect(app.services.audioPlayer.requests.at(-1)).toMatchObject({
+      text: LISTENING_QUESTION.audioText,
+      rate: 'slow',
+    });
+  });
+
+  it('keeps the answer and shows an error when it cannot be stored', async () => {
+    const app = await startLesson([GAP_QUESTION]);
+    jest.spyOn(app.services.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+    await submitText('isolated');
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('isolated')).toBeOnTheScreen();
+  });
+});
+
+it.each(['tag', 'sign', 'permit', 'safety_data_sheet', 'shift_log', 'procedure', 'report'])(
+  'opens the whole %s during an exercise',
+  async (kind) => {
+    const document = {
+      kind,
+      title: 'Printed title',
+      subtitle: 'Printed subtitle',
+      fields: [{ label: 'Printed label', value: 'Printed value' }],
+      sections: [{ heading: 'Printed heading', text: 'Printed text' }],
+    };
+    await renderApp({
+      url: LESSON_URL,
+      catalogueItems: [createLessonItem([GAP_QUESTION], { document })],
+    });
+    await pressButton('Read the document');
+    await pressButton('Start the exercises');
+    await pressButton('Document');
+    expect(screen.getAllByText(/^Printed/)).toHaveLength(6);
+  },
+);
+
+describe('writing', () => {
+  it('shows the feedback and the model answer', async () => {
+    const app = await startLesson([FREE_TEXT_QUESTION]);
+    app.server.setRoute('POST /ai/feedback', () => FEEDBACK);
+    await submitWriting();
+    expect(screen.getByText('Name the tank.')).toBeOnTheScreen();
+    expect(screen.getByText(FREE_TEXT_QUESTION.modelAnswer)).toBeOnTheScreen();
+  });
+
+  it('marks the feedback as pending offline, without a request', async () => {
+    const app = await startLesson([FREE_TEXT_QUESTION], { isOnline: false });
+    await submitWriting();
+    expect(screen.getByText('Feedback pending')).toBeOnTheScreen();
+    expect(app.server.requestLog).not.toContain('POST /ai/feedback');
+  });
+
+  it('offers another attempt when the feedback request fails', async () => {
+    const app = await startLesson([FREE_TEXT_QUESTION]);
+    await submitWriting();
+    app.server.setRoute('POST /ai/feedback', () => FEEDBACK);
+    await pressButton('Try again');
+    expect(screen.getByText('Name the tank.')).toBeOnTheScreen();
+  });
+
+  it('records a null score when the learner finishes before the feedback arrives', async () => {
+    const app = await startLesson([FREE_TEXT_QUESTION]);
+    app.server.setRoute('POST /ai/feedback', () => new Promise(() => {}));
+    await submitWriting();
+    await pressButton('Finish');
+    await advanceTimers(5000);
+    expect(listOperations(app, 'complete_session')).toMatchObject([
+      { session: { turns: [{ score: null }] } },
+    ]);
+  });
+
+  it('refuses a copy of the prompt', async () => {
+    await startLesson([FREE_TEXT_QUESTION]);
+    await submitText(FREE_TEXT_QUESTION.prompt, 'Send for feedback');
+    expect(screen.getByText(/only repeats the task/)).toBeOnTheScreen();
+  });
+
+  it('restores the draft after a restart', async () => {
+    const app = await startLesson([FREE_TEXT_QUESTION]);
+    await enterText('Your answer', 'There is oil');
+    await app.restart(LESSON_URL);
+    expect(screen.getByDisplayValue('There is oil')).toBeOnTheScreen();
+  });
+});
+
+describe('interruption', () => {
+  it('resumes from Today with the version that it started with', async () => {
+    const app = await startLesson([CHOICE_QUESTION], { isOnline: false });
+    const upserts = [createLessonItem([{ ...CHOICE_QUESTION, prompt: 'An edited prompt' }])];
+    await saveCatalogueChanges(app.services.storage, {
+      ...app.server.getCatalogueChanges(true),
+      upserts,
+    });
+    await app.restart('/today');
+    await pressButton(/^Continue.*Hazards/);
+    expect(screen.getByText(CHOICE_QUESTION.prompt)).toBeOnTheScreen();
+  });
+
+  it('starts again after the answers are discarded', async () => {
+    const app = await startLesson([CHOICE_QUESTION]);
+    await pressButton('Close');
+    await pressButton('Discard my answers');
+    await app.restart(LESSON_URL);
+    expect(screen.getByRole('button', { name: 'Start the exercises' })).toBeOnTheScreen();
+  });
+});
+
+describe('finishing', () => {
+  it('opens a scorecard that quotes the gap in its sentence', async () => {
+    const app = await startLesson([GAP_QUESTION]);
+    await submitText('insulated');
+    await pressButton('Finish');
+    expect(app.getPathname()).toMatch(/^\/scorecard\//);
+    expect(screen.getByText(/I have insulated the motor/)).toBeOnTheScreen();
+  });
+
+  it('completes the task once after a double tap', async () => {
+    const app = await startLesson([GAP_QUESTION]);
+    await submitText('isolated');
+    await advanceTimers(400);
+    const finishButton = screen.getByRole('button', { name: 'Finish' });
+    fireEvent.press(finishButton);
+    fireEvent.press(finishButton);
+    await advanceTimers(5000);
+    expect(listOperations(app, 'complete_task')).toMatchObject([
+      { task: { type: 'lesson', refId: 'hazards' } },
+    ]);
+  });
+
+  it('starts a new session from the scorecard', async () => {
+    await startLesson([GAP_QUESTION]);
+    await submitText('isolated');
+    await pressButton('Finish');
+    await pressButton('Try again');
+    expect(screen.getByRole('button', { name: 'Start the exercises' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,2 @@
+export { AnswerInput } from './ui/AnswerInput';
+export { QuestionPrompt } from './ui/QuestionPrompt';
