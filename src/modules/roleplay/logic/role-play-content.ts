@@ -1,5 +1,4 @@
 import type { RolePlayState } from '@caplamp/domain/roleplay';
-import { listPatternGroupIds } from '@caplamp/domain/safety';
 
 import type { SafetyRule, Scenario, SynonymGroup } from '@/lib/api';
 import type { Catalogue } from '@/lib/catalogue';
@@ -29,13 +28,6 @@ export function selectRolePlayContent(
     scenario.nodes.flatMap((node) => (node.terminal ? [] : node.safetyRuleIds)),
   );
   const safetyRules = [...ruleIds].flatMap((ruleId) => safetyRulesById.get(ruleId) ?? []);
-  const keywordRules = safetyRules.filter(({ detector }) => detector !== 'ai_check');
-  const groupIds = [...keywordRules, ...(scenario.report?.fields ?? [])].flatMap(({ pattern }) =>
-    listPatternGroupIds({ pattern, synonymGroups }),
-  );
-  return {
-    scenario,
-    safetyRules,
-    synonymGroups: synonymGroups.filter(({ id }) => groupIds.includes(id)),
-  };
+  // Node values can name groups as patterns do, so every group is kept.
+  return { scenario, safetyRules, synonymGroups };
 }

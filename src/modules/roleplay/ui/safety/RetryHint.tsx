@@ -15,7 +15,7 @@ interface RetryHintProps {
   retryNumber: number;
 }
 
-/** Retry 1 has the rule's hint, retry 2 adds the turn's hint, and retry 3 a phrase to complete. */
+/** Each retry adds a stronger hint. The newest comes first, where a small screen shows it. */
 export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
   const { t } = useTranslation('roleplay');
   const { colors } = useAppTheme();
@@ -25,8 +25,6 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
     <Row gap="md" align="flex-start" style={[styles.hint, { backgroundColor: colors.surface }]}>
       <Icon icon={Lightbulb} color="warning" size={22} />
       <Column flex={1} gap="sm">
-        <Text>{translateField(rule, 'correctionHint')}</Text>
-        {retryNumber >= 2 && <Text>{translateField(node, 'hint')}</Text>}
         {retryNumber >= 3 && (
           <Column>
             <Text variant="labelMedium" color="warning">
@@ -37,6 +35,8 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
             </Text>
           </Column>
         )}
+        {retryNumber >= 2 && <Text>{translateField(node, 'hint')}</Text>}
+        <Text>{translateField(rule, 'correctionHint')}</Text>
       </Column>
     </Row>
   );
