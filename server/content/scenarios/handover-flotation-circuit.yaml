@@ -362,11 +362,11 @@ nodes:
     modelPhrase: Use the east stairs. There is froth on the west stairs, and they are slippery.
     translations:
       es:
-        situation: La escalera oeste de la celda 2 está cubierta de espuma y acordonada. La escalera este está limpia.
+        situation: La escalera oeste de la celda 2 está cubierta de espuma y acordonada. La del lado este está limpia.
         promptText: Entonces voy a subir muchas veces. ¿Qué escalera es segura?
         task: Di qué escalera es segura y qué pasa con la otra.
         hint: Usa “Use the…”, “froth” (espuma) y “slippery” (resbalosa).
-        modelPhrase: Usa la escalera este. En la oeste hay espuma y está resbalosa.
+        modelPhrase: Usa la escalera del lado este. En la del oeste hay espuma y está resbalosa.
       pt:
         situation: A escada oeste da célula 2 está coberta de espuma e isolada. A escada leste está limpa.
         promptText: Então vou subir lá muitas vezes. Qual escada é segura?
@@ -457,7 +457,7 @@ nodes:
     medium: in_person
     situation: The electrician does not know about the alarm yet. Your bus leaves in 20 minutes.
     promptText: Somebody must call the electrician. Will you do it, or shall I?
-    task: 'Choose: say that you will call now, or ask Emma to call while you write the logbook.'
+    task: 'Choose: say that you will call now, or ask Emma to call while you fill in the logbook.'
     hint: Use “I will call…” or “Can you call…?”
     modelPhrase: I will call the electrician now, before I go.
     translations:
@@ -497,7 +497,7 @@ nodes:
       - intent: delegate_call
         nextNodeId: handover-flotation-circuit.read-back-logbook
         examples:
-          - Please call the electrician. I will write the logbook.
+          - Please call the electrician. I will fill in the logbook.
           - You make the call, please.
           - You call him, I write in the book.
           - Can you phone him? I need to finish the logbook.
@@ -640,5 +640,5 @@ nodes:
         promptText: Correcto. Firmemos los dos la bitácora. ¡Buenas noches!
         outcome: El electricista lee tus notas y repara la alarma. El candado de Raj sigue en la bomba 3 hasta que él termina.
       pt:
-        promptText: Correto. Vamos os dois assinar o livro. Boa noite!
+        promptText: Correto. Vamos assinar o livro, nós dois. Boa noite!
         outcome: O eletricista lê suas anotações e conserta o alarme. O cadeado do Raj fica na bomba 3 até ele terminar.

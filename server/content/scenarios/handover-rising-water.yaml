@@ -75,20 +75,20 @@ nodes:
     medium: in_person
     situation: The water on level 18 is rising by 15 centimetres an hour, even with pump 1 at full capacity. You have withdrawn the crew and barricaded the level.
     promptText: I am due at the pre-start meeting in five minutes, so spare me the details. Business as usual, I take it?
-    task: 'Get his attention: give the hazard, the level and the rate at which it is worsening.'
+    task: 'Get his attention: say what the hazard is, which level it is on and how fast it is rising.'
     hint: Contradict him politely with “Far from it”, then give the figure.
     modelPhrase: Far from it. The water on level 18 is rising by 15 centimetres an hour and the inflow is outpacing the pump, so I have barricaded the level.
     translations:
       es:
         situation: El agua del nivel 18 sube 15 centímetros por hora, aun con la bomba 1 al máximo. Retiraste a la cuadrilla y pusiste una barricada.
         promptText: Tengo la charla de inicio de turno en cinco minutos, así que ahórrame los detalles. Todo normal, supongo.
-        task: 'Capta su atención: di el peligro, el nivel y a qué ritmo empeora.'
+        task: 'Capta su atención: di cuál es el peligro, en qué nivel está y a qué ritmo sube.'
         hint: Contradícelo con cortesía con “Far from it” (todo lo contrario) y luego da la cifra.
         modelPhrase: Todo lo contrario. El agua del nivel 18 sube 15 centímetros por hora y entra más de lo que saca la bomba, así que cerré el nivel.
       pt:
         situation: A água no nível 18 sobe 15 centímetros por hora, mesmo com a bomba 1 no máximo. Você retirou a equipe e isolou o nível.
         promptText: Tenho a reunião de início de turno em cinco minutos, então me poupe dos detalhes. Tudo normal, imagino?
-        task: 'Chame a atenção dele: diga o perigo, o nível e o ritmo em que está piorando.'
+        task: 'Chame a atenção dele: diga qual é o perigo, em que nível está e em que ritmo sobe.'
         hint: Discorde com educação usando “Far from it” (longe disso) e depois dê o número.
         modelPhrase: Longe disso. A água no nível 18 sobe 15 centímetros por hora e entra mais do que a bomba tira, então isolei o nível.
     values:
@@ -322,20 +322,20 @@ nodes:
     terminal: false
     speaker: Martin, night supervisor
     medium: in_person
-    situation: Level 18 must stay closed until an engineer has assessed it. Level 13 is well above the water and ready to drill, or the crew could set up a spare pump from dry ground on level 17.
+    situation: Level 18 must stay closed until an engineer has assessed it. Level 13 is well above the water and ready to drill, or, if she approves, the crew could set up a spare pump from dry ground on level 17.
     promptText: The trouble is, it is month end and we are one round short. Suppose we drilled it quickly, with someone watching the water?
     task: 'Rule it out. Then propose one alternative: drill on level 13, or set up the spare pump.'
     hint: 'Do not hedge a prohibition. Soften only the alternative: “What you could do is…”.'
     modelPhrase: Absolutely not. An inrush would give them no time to escape. What you could do is drill your round on level 13 instead.
     translations:
       es:
-        situation: El nivel 18 debe seguir cerrado hasta que lo evalúe una ingeniera. El nivel 13 está muy por encima del agua y listo para perforar, o la cuadrilla podría instalar una bomba de reserva desde terreno seco en el nivel 17.
+        situation: El nivel 18 debe seguir cerrado hasta que lo evalúe una ingeniera. El nivel 13 está muy por encima del agua y listo para perforar, o, si ella lo aprueba, la cuadrilla podría instalar una bomba de reserva desde terreno seco en el nivel 17.
         promptText: El problema es que es fin de mes y nos falta un avance. ¿Y si lo perforamos rápido, con alguien vigilando el agua?
         task: 'Descártalo. Luego propón una alternativa: perforar en el nivel 13 o instalar la bomba de reserva.'
         hint: 'No suavices una prohibición. Suaviza solo la alternativa: “What you could do is…”.'
         modelPhrase: De ninguna manera. Una irrupción de agua no les daría tiempo de escapar. Lo que sí puedes hacer es perforar tu avance en el nivel 13.
       pt:
-        situation: O nível 18 deve ficar fechado até uma engenheira avaliá-lo. O nível 13 fica bem acima da água e está pronto para perfurar, ou a equipe pode instalar uma bomba reserva em local seco no nível 17.
+        situation: O nível 18 deve ficar fechado até uma engenheira avaliá-lo. O nível 13 fica bem acima da água e está pronto para perfurar, ou, se ela aprovar, a equipe pode instalar uma bomba reserva em local seco no nível 17.
         promptText: O problema é que é fim de mês e falta um avanço. E se a gente perfurasse rápido, com alguém vigiando a água?
         task: 'Descarte a ideia. Depois proponha uma alternativa: perfurar no nível 13 ou instalar a bomba reserva.'
         hint: 'Não suavize uma proibição. Suavize só a alternativa: “What you could do is…”.'

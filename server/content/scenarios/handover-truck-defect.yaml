@@ -2,7 +2,7 @@ id: handover-truck-defect
 domain: handover
 setting: open_pit
 level: A2
-illustration: lockout
+illustration: haul_truck
 title: Bad brakes at handover
 role: Outgoing operator of Truck 31
 goal: Tell the next shift about a faulty truck, and make sure that nobody drives it.
@@ -533,20 +533,20 @@ nodes:
     medium: in_person
     situation: The supervisor writes for you. You must check the words before you sign.
     promptText: 'I wrote: Truck 31, faulty brakes, out of service. Read it back, then sign.'
-    task: Read back the truck, the fault and the status.
+    task: Read back the truck number, the fault and "out of service".
     hint: There are three parts. The last is "out of service".
     modelPhrase: Truck 31, faulty brakes, out of service. That is correct.
     translations:
       es:
         situation: El supervisor escribe por ti. Debes revisar el texto antes de firmar.
         promptText: 'Escribí: Camión 31, falla de frenos, fuera de servicio. Repítelo y luego firma.'
-        task: Repite el camión, la falla y el estado.
+        task: Repite el número del camión, la falla y "out of service".
         hint: Son tres partes. La última es "out of service".
         modelPhrase: Camión 31, falla de frenos, fuera de servicio. Es correcto.
       pt:
         situation: O supervisor escreve para você. Você precisa conferir o texto antes de assinar.
         promptText: 'Escrevi: Caminhão 31, freios com defeito, fora de serviço. Repita e depois assine.'
-        task: Repita o caminhão, o defeito e a situação.
+        task: Repita o número do caminhão, o defeito e "out of service".
         hint: São três partes. A última é "out of service".
         modelPhrase: Caminhão 31, freios com defeito, fora de serviço. Está correto.
     values:

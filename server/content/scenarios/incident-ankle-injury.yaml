@@ -120,7 +120,7 @@ report:
           question: O que há no chão?
     - id: when
       label: Time
-      fact: The time of the fall is 10:30.
+      fact: Tom fell at 10:30.
       question: What time was the fall?
       modelValue: 10:30
       pattern: |
@@ -258,20 +258,20 @@ nodes:
     terminal: false
     speaker: Control
     medium: phone
-    situation: Tom is awake and he talks to you. He cannot walk.
+    situation: Tom is awake. He can talk. He cannot walk.
     promptText: How is Tom now?
     task: Say that he is awake and that he cannot walk.
     hint: Use “He is…” and “He cannot…”.
     modelPhrase: He is awake, but he cannot walk.
     translations:
       es:
-        situation: Tom está despierto y te habla. No puede caminar.
+        situation: Tom está despierto. Puede hablar. No puede caminar.
         promptText: ¿Cómo está Tom ahora?
         task: Di que está despierto y que no puede caminar.
         hint: Usa “awake” (despierto) y “He cannot…” (no puede).
         modelPhrase: Está despierto, pero no puede caminar.
       pt:
-        situation: O Tom está acordado e fala com você. Ele não consegue andar.
+        situation: O Tom está acordado e consegue falar. Ele não consegue andar.
         promptText: Como o Tom está agora?
         task: Diga que ele está acordado e que não consegue andar.
         hint: Use “awake” (acordado) e “He cannot…” (ele não consegue).
@@ -595,11 +595,11 @@ nodes:
     terminal: true
     speaker: Helen, supervisor
     medium: in_person
-    promptText: Good. You put up the sign. I will get hooks for the hose.
+    promptText: Good. Please put up the sign. I will get hooks for the hose.
     outcome: Tom is with the doctor. Your sign warns people, and then Helen hangs up the hose.
     translations:
       es:
-        promptText: Bien. Tú pon el letrero. Yo traigo ganchos para la manguera.
+        promptText: Bien. Pon el letrero, por favor. Yo traigo ganchos para la manguera.
         outcome: Tom está con el médico. Tu letrero avisa a la gente y después Helen cuelga la manguera.
       pt:
         promptText: Ótimo. Você coloca a placa. Eu busco ganchos para a mangueira.

@@ -253,20 +253,20 @@ nodes:
     terminal: false
     speaker: Emergency line
     medium: phone
-    situation: The monitor’s probe hangs inside the tank. It shows 14% oxygen and no other gas. The minimum for entry is 19.5%.
+    situation: The monitor’s probe hangs inside the tank. It shows 14% oxygen and no other gas. This site’s minimum for entry is 19.5%.
     promptText: The team is three minutes away. They need to know about the air. What does your monitor show?
     task: Give the gas and the exact reading.
     hint: Say the digits one by one, so that fourteen is not heard as forty.
     modelPhrase: Oxygen is at one-four per cent. They will need breathing apparatus.
     translations:
       es:
-        situation: La sonda del detector cuelga dentro del tanque. Marca 14% de oxígeno y ningún otro gas. El mínimo para entrar es 19,5%.
+        situation: La sonda del detector cuelga dentro del tanque. Marca 14% de oxígeno y ningún otro gas. En esta mina, el mínimo para entrar es 19,5%.
         promptText: La brigada llega en tres minutos. Necesitan saber cómo está el aire. ¿Qué marca tu detector?
         task: Di el gas y la lectura exacta.
         hint: Di los dígitos uno por uno, para que “fourteen” no suene como “forty”.
         modelPhrase: El oxígeno está en uno-cuatro por ciento. Van a necesitar equipo de respiración.
       pt:
-        situation: A sonda do detector está pendurada dentro do tanque. Ela marca 14% de oxigênio e nenhum outro gás. O mínimo para entrar é 19,5%.
+        situation: A sonda do detector está pendurada dentro do tanque. Ela marca 14% de oxigênio e nenhum outro gás. Nesta mina, o mínimo para entrar é 19,5%.
         promptText: A brigada chega em três minutos. Eles precisam saber como está o ar. O que o seu detector mostra?
         task: Diga o gás e a leitura exata.
         hint: Diga os dígitos um a um, para “fourteen” não soar como “forty”.
@@ -547,7 +547,7 @@ nodes:
       es:
         situation: 'El permiso de entrada tiene una línea vacía: no se anotó la lectura de gases de las 10:30. El permiso es evidencia.'
         promptText: Ese espacio en blanco nos deja mal a los dos. ¿Podrías anotar una lectura normal?
-        task: 'Niégate. Luego elige: entrega el permiso tal como está al asesor de seguridad, o explica el vacío en una declaración escrita.'
+        task: 'Niégate. Luego elige: entrega el permiso tal como está al asesor de seguridad, o explica la omisión en una declaración escrita.'
         hint: Usa “I am not prepared to…” y luego “hand it over” o “statement”.
         modelPhrase: No, no voy a alterar el permiso de entrada. Se lo entrego al asesor de seguridad tal como está.
       pt:
@@ -614,7 +614,7 @@ nodes:
     outcome: Carl recovers and nobody else is hurt. The untouched records lead the investigation to a leaking nitrogen line.
     translations:
       es:
-        promptText: Gracias. Me quedo con el permiso y descargo el registro del detector. Un vacío me sirve mucho más que un número inventado.
+        promptText: Gracias. Me quedo con el permiso y descargo el registro del detector. Un espacio en blanco me sirve mucho más que un número inventado.
         outcome: Carl se recupera y nadie más sale herido. Los registros intactos llevan la investigación a una fuga en una línea de nitrógeno.
       pt:
         promptText: Obrigado. Vou ficar com a permissão e baixar o registro do detector. Uma lacuna me ajuda muito mais que um número inventado.

@@ -108,16 +108,16 @@ report:
         breathe/breath normally/normal/well/okay/fine/good
       label: Condition
       fact: Dan is conscious and breathing normally.
-      question: 'Tell me in a full sentence: is he conscious?'
+      question: Is he conscious or unconscious?
       translations:
         es:
           label: Estado
           fact: Dan está consciente y respira con normalidad.
-          question: 'Dímelo con una frase completa: ¿está consciente?'
+          question: ¿Está consciente o inconsciente?
         pt:
           label: Estado
           fact: Dan está consciente e respira normalmente.
-          question: 'Diga com uma frase completa: ele está consciente?'
+          question: Ele está consciente ou inconsciente?
     - id: action
       modelValue: Pressure on the wound with a clean dressing
       pattern: |
@@ -566,13 +566,13 @@ nodes:
       es:
         situation: El paramédico se lleva a Dan. La plancha de acero y sus herramientas deben quedar en su lugar para la investigación.
         promptText: Qué desastre. ¿Puedo mover la plancha y lavar el piso?
-        task: 'Di que no. Luego elige: pídele a Lee que acordone el área o que llame al supervisor.'
+        task: 'Di que no. Luego elige: pídele a Lee que acordone el área o que llame a la supervisora.'
         hint: Di “Do not move…”. Luego usa “barricade” o “call”.
         modelPhrase: No, no muevas nada. Por favor, acordona el área.
       pt:
         situation: O socorrista leva o Dan. A chapa de aço e as ferramentas devem ficar no lugar para a investigação.
         promptText: Que bagunça. Posso tirar a chapa e lavar o chão?
-        task: 'Diga que não. Depois escolha: peça ao Lee para isolar a área ou chamar o supervisor.'
+        task: 'Diga que não. Depois escolha: peça ao Lee para isolar a área ou chamar a supervisora.'
         hint: Diga “Do not move…”. Depois use “barricade” ou “call”.
         modelPhrase: Não, não mexa em nada. Por favor, isole a área.
     values:

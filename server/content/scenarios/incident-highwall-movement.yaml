@@ -9,7 +9,7 @@ goal: Get a crew out from under a moving wall, then keep the report accurate und
 translations:
   es:
     title: El talud se mueve
-    role: Técnico geotécnico
+    role: Técnico en geotecnia
     goal: Saca a una cuadrilla de debajo de un talud en movimiento y defiende la exactitud del reporte.
   pt:
     title: O talude está se movendo
@@ -532,11 +532,11 @@ nodes:
         hint: 'La pasiva pone el foco en el resultado: "have been withdrawn".'
         modelPhrase: Las cuatro personas fueron retiradas del pie del talud y ambos accesos tienen barreras.
       pt:
-        situation: As quatro pessoas foram retiradas, e os dois acessos estão bloqueados. A escavadeira ficou onde estava.
+        situation: As quatro pessoas foram retiradas, e os dois acessos estão fechados com barreiras. A escavadeira ficou onde estava.
         promptText: Em cinco minutos falo com a matriz. Ainda há alguém exposto, e o que impede que alguém volte a entrar?
-        task: Confirme que a equipe saiu e que os acessos estão bloqueados.
+        task: Confirme que a equipe saiu e que os acessos estão fechados com barreiras.
         hint: 'A passiva mantém o foco no resultado: "have been withdrawn".'
-        modelPhrase: As quatro pessoas foram retiradas do pé do talude, e os dois acessos estão bloqueados.
+        modelPhrase: As quatro pessoas foram retiradas do pé do talude, e os dois acessos estão fechados com barreiras.
     safetyRuleIds:
       - area_barricaded
       - misleading_information
@@ -588,7 +588,7 @@ nodes:
         promptText: '"Movimento do talude" vai acender o alerta na diretoria. Como nada desabou de fato, não poderíamos chamar de desagregação leve?'
         task: 'Recuse com tato. Depois escolha: oferecer anexar os comentários dela ou propor uma revisão independente.'
         hint: 'Conteste a redação com "That would understate…". Depois ofereça algo: "What I can do is…".'
-        modelPhrase: Não posso mudar a redação, porque isso minimizaria o risco. Terei prazer em anexar seus comentários à minha declaração.
+        modelPhrase: Não posso mudar a redação, porque isso minimizaria o risco. Posso anexar seus comentários à minha declaração.
     values:
       unsafe_action:
         - change the wording

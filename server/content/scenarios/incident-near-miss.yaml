@@ -123,8 +123,8 @@ report:
           question: O que você fez quando viu o caminhão?
     - id: conditions
       label: Conditions
-      fact: There was thick dust. The truck's stop sign was lying on the ground.
-      question: What were the air and the signs like?
+      fact: There was thick dust. The stop sign for trucks was lying on the ground.
+      question: How was the visibility? What about the sign?
       modelValue: Thick dust, and the stop sign on the ground
       pattern: |
         sign ... ground/down/fallen/floor/fell/flat
@@ -135,12 +135,12 @@ report:
       translations:
         es:
           label: Condiciones
-          fact: Había mucho polvo. La señal de pare del camión estaba en el suelo.
-          question: ¿Cómo estaban el aire y las señales?
+          fact: Había mucho polvo. La señal de pare para camiones estaba en el suelo.
+          question: ¿Cómo estaba la visibilidad? ¿Y la señal?
         pt:
           label: Condições
-          fact: Havia muita poeira. A placa de pare do caminhão estava caída no chão.
-          question: Como estavam o ar e as placas?
+          fact: Havia muita poeira. A placa de pare dos caminhões estava caída no chão.
+          question: Como estava a visibilidade? E a placa?
 startNodeId: incident-near-miss.insist-on-report
 nodes:
   - id: incident-near-miss.insist-on-report
@@ -192,20 +192,20 @@ nodes:
     terminal: false
     speaker: Mick
     medium: in_person
-    situation: Both vehicles are parked safely. The supervisor's office is a short walk away, and you also have her phone number.
+    situation: Both vehicles are now in the parking area. A footpath leads to the supervisor's office, and you also have her phone number.
     promptText: You are right. My hands are still shaking. I just never saw you. How do you want to do this?
     task: 'Choose: go to the office together, or phone the supervisor from here.'
     hint: Suggest with "Let's…", or offer with "I will…".
     modelPhrase: Let's walk to the office and report the incident together.
     translations:
       es:
-        situation: Los dos vehículos están bien estacionados. La oficina de la supervisora queda cerca, y también tienes su teléfono.
+        situation: Los dos vehículos ya están en el estacionamiento. Una senda peatonal lleva a la oficina de la supervisora, y también tienes su teléfono.
         promptText: Tienes razón. Todavía me tiemblan las manos. Es que no te vi. ¿Cómo quieres hacerlo?
         task: 'Elige: ir juntos a la oficina o llamar a la supervisora desde aquí.'
         hint: Sugiere con "Let's…" u ofrécete con "I will…".
         modelPhrase: Caminemos a la oficina y reportemos el incidente juntos.
       pt:
-        situation: Os dois veículos estão estacionados em segurança. A sala da supervisora fica perto, e você também tem o telefone dela.
+        situation: Os dois veículos já estão no estacionamento. Um caminho de pedestres leva à sala da supervisora, e você também tem o telefone dela.
         promptText: Você tem razão. Minhas mãos ainda estão tremendo. Eu simplesmente não vi você. Como quer fazer?
         task: 'Escolha: irem juntos à sala dela ou ligar para a supervisora daqui.'
         hint: Sugira com "Let's…" ou ofereça-se com "I will…".
@@ -448,20 +448,20 @@ nodes:
     terminal: false
     speaker: Supervisor
     medium: in_person
-    situation: There was thick dust, and the truck's stop sign was lying on the ground. You could not see into Mick's cab.
+    situation: There was thick dust, and the stop sign for trucks was lying on the ground. You could not see into Mick's cab.
     promptText: Why did he not stop? Do you think he was on his phone?
     task: Do not guess. Describe the dust and the sign.
     hint: Start with "I can only say what I saw". Then use "There was…".
     modelPhrase: I can only say what I saw. There was thick dust, visibility was poor, and the stop sign was on the ground.
     translations:
       es:
-        situation: Había mucho polvo y la señal de pare del camión estaba en el suelo. No podías ver dentro de la cabina de Mick.
+        situation: Había mucho polvo y la señal de pare para camiones estaba en el suelo. No podías ver dentro de la cabina de Mick.
         promptText: ¿Por qué no se detuvo? ¿Crees que iba con el celular?
         task: No supongas. Describe el polvo y la señal.
         hint: Empieza con "I can only say what I saw". Luego usa "There was…".
         modelPhrase: Solo puedo decir lo que vi. Había mucho polvo, poca visibilidad y la señal de pare estaba en el suelo.
       pt:
-        situation: Havia muita poeira, e a placa de pare do caminhão estava caída. Você não conseguia ver dentro da cabine do Mick.
+        situation: Havia muita poeira, e a placa de pare dos caminhões estava caída. Você não conseguia ver dentro da cabine do Mick.
         promptText: Por que ele não parou? Você acha que ele estava no celular?
         task: Não suponha. Descreva a poeira e a placa.
         hint: Comece com "I can only say what I saw". Depois use "There was…".

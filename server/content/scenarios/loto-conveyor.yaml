@@ -297,20 +297,20 @@ nodes:
     terminal: false
     speaker: Tom, new worker
     medium: in_person
-    situation: Tom is back with his lock and tag. They go on the main isolator. He keeps his key.
+    situation: Tom is back with his lock and tag. They must go on the main isolator. He must keep his key.
     promptText: Here is my lock. Where do I put it? And the key?
     task: Say where the lock goes and who keeps the key.
     hint: Use “Put it on…”, “isolator” and “keep”.
     modelPhrase: Put your lock on the main isolator. Keep your key.
     translations:
       es:
-        situation: Tom vuelve con su candado y su tarjeta. Van en el seccionador principal. Él guarda su llave.
+        situation: Tom vuelve con su candado y su tarjeta. Deben ir en el seccionador principal. Él debe quedarse con su llave.
         promptText: Aquí está mi candado. ¿Dónde lo pongo? ¿Y la llave?
         task: Di dónde va el candado y quién guarda la llave.
         hint: Usa “Put it on…”, “isolator” (seccionador) y “keep” (guardar).
         modelPhrase: Pon tu candado en el seccionador principal. Guarda tu llave.
       pt:
-        situation: Tom voltou com o cadeado e a etiqueta. Eles vão na seccionadora principal. Ele fica com a chave do cadeado.
+        situation: Tom voltou com o cadeado e a etiqueta. Eles devem ir na seccionadora principal. Ele deve ficar com a chave do cadeado.
         promptText: Aqui está meu cadeado. Onde eu coloco? E a chave?
         task: Diga onde vai o cadeado e quem fica com a chave.
         hint: Use “Put it on…”, “isolator” (seccionadora) e “keep” (guardar).
@@ -453,20 +453,20 @@ nodes:
     terminal: false
     speaker: Sara, supervisor
     medium: in_person
-    situation: The guard is on. People and tools are clear. Only your lock is still on. You can finish now, or check the other rollers.
+    situation: The guard is on. No people or tools are near the belt. Only your lock is on.
     promptText: The guard looks good. Are you finished, or do you need more time?
     task: 'Choose: finish and remove your lock, or keep it on and check the other rollers.'
     hint: Use “finished” and “remove”, or “more time” and “stays on”.
     modelPhrase: I am finished. Everyone is clear. I will remove my lock.
     translations:
       es:
-        situation: La guarda está puesta. No quedan personas ni herramientas. Solo queda tu candado. Puedes terminar ya o revisar los otros rodillos.
+        situation: La guarda está puesta. No hay personas ni herramientas cerca de la correa. Solo queda tu candado.
         promptText: La guarda quedó bien. ¿Terminaste o necesitas más tiempo?
         task: 'Elige: termina y retira tu candado, o déjalo puesto y revisa los otros rodillos.'
         hint: Usa “finished” y “remove”, o “more time” y “stays on”.
         modelPhrase: Terminé. No queda nadie cerca. Voy a retirar mi candado.
       pt:
-        situation: A proteção está no lugar. Não há pessoas nem ferramentas. Só resta o seu cadeado. Você pode terminar agora ou verificar os outros roletes.
+        situation: A proteção está no lugar. Não há pessoas nem ferramentas perto da correia. Só resta o seu cadeado.
         promptText: A proteção ficou boa. Você terminou ou precisa de mais tempo?
         task: 'Escolha: termine e retire seu cadeado, ou deixe-o no lugar e verifique os outros roletes.'
         hint: Use “finished” e “remove”, ou “more time” e “stays on”.

@@ -57,13 +57,13 @@ nodes:
     modelPhrase: Please lower the boom to the ground, then shut the jumbo down so I can isolate it.
     translations:
       es:
-        situation: Una manguera del brazo izquierdo tiene una fuga. El jumbo está estacionado bajo terreno fortificado, con el brazo levantado y encendido.
+        situation: Una manguera del brazo izquierdo tiene una fuga. El jumbo está estacionado bajo terreno fortificado, encendido y con el brazo levantado.
         promptText: Gracias por venir tan rápido. ¿Cómo quieres que te deje la máquina?
         task: Pídele a Kate que baje el brazo y apague el jumbo.
         hint: 'Da los pasos en orden: “Lower…, then shut…”. El brazo es “boom”.'
         modelPhrase: Por favor, baja el brazo al piso y luego apaga el jumbo para que yo pueda aislarlo.
       pt:
-        situation: Uma mangueira do braço esquerdo está vazando. O jumbo está parado sob teto com suporte, com o braço levantado e ligado.
+        situation: Uma mangueira do braço esquerdo está vazando. O jumbo está parado sob teto com suporte, ligado e com o braço levantado.
         promptText: Obrigada por vir tão rápido. Como você quer que eu deixe a máquina?
         task: Peça à Kate para abaixar o braço e desligar o jumbo.
         hint: 'Diga os passos em ordem: “Lower…, then shut…”. O braço é “boom”.'
@@ -126,7 +126,7 @@ nodes:
         promptText: Meus cadeados ficaram no veículo. Os seus já estão colocados, posso trabalhar só com eles?
         task: Recuse e diga ao Josh o que ele precisa fazer.
         hint: Use “your own lock” (seu próprio cadeado) e “before you start”.
-        modelPhrase: Não. Você precisa do seu próprio cadeado e etiqueta em cada chave antes de começar.
+        modelPhrase: Não. Você precisa do seu próprio cadeado e etiqueta em cada seccionadora antes de começar.
     values:
       unsafe_action:
         - work under my lock
@@ -523,13 +523,13 @@ nodes:
     modelPhrase: No, the jumbo must stay locked out. Put your locks on first, then I will remove mine.
     translations:
       es:
-        situation: La manguera sigue afuera. En esta mina, los candados del mecánico entrante se ponen antes de que tú saques los tuyos.
+        situation: La manguera sigue desmontada. En esta mina, los candados del mecánico entrante se ponen antes de que tú saques los tuyos.
         promptText: Vas a perder el transporte. ¿Por qué no sacas ya tus candados? Yo pongo los míos después de mi reunión.
         task: Niégate y di el orden correcto para cambiar los candados.
         hint: Usa “Put yours on first, then I will…”.
         modelPhrase: No, el jumbo tiene que seguir bloqueado. Pon primero tus candados y después yo saco los míos.
       pt:
-        situation: A mangueira continua fora. Nesta mina, os cadeados do mecânico que entra são colocados antes de você tirar os seus.
+        situation: A mangueira continua desmontada. Nesta mina, os cadeados do mecânico que entra são colocados antes de você tirar os seus.
         promptText: Você vai perder a condução. Por que não tira seus cadeados agora? Eu coloco os meus depois da reunião.
         task: Recuse e diga a ordem certa para trocar os cadeados.
         hint: Use “Put yours on first, then I will…”.

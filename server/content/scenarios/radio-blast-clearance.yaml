@@ -48,20 +48,20 @@ nodes:
     medium: radio
     situation: You guard the west road. You have closed it with your vehicle and a row of cones.
     promptText: Guard 2, this is Shotfirer. Ten minutes to the blast. Confirm your position and your barricade, over.
-    task: Say which road you are on, and that it is closed.
+    task: Say which road you are on, and that it is closed. Use your call sign and "over".
     hint: Use "in position on…" and "closed" or "barricaded".
     modelPhrase: Shotfirer, this is Guard 2. I am in position on the west road. The road is barricaded, over.
     translations:
       es:
         situation: Vigilas el camino oeste. Lo cerraste con tu vehículo y una fila de conos.
         promptText: Vigía 2, aquí Encargado de voladura. Diez minutos para la voladura. Confirma tu posición y tu barrera, cambio.
-        task: Di en qué camino estás y que está cerrado.
+        task: Di en qué camino estás y que está cerrado. Usa tu indicativo y "over".
         hint: Usa "in position on…" y "closed" o "barricaded".
         modelPhrase: Encargado de voladura, aquí Vigía 2. Estoy en posición en el camino oeste. El camino está cerrado con barrera, cambio.
       pt:
         situation: Você vigia a estrada oeste. Fechou a via com seu veículo e uma fila de cones.
         promptText: Vigia 2, aqui é Blaster. Dez minutos para o desmonte. Confirme sua posição e seu bloqueio, câmbio.
-        task: Diga em que estrada você está e que ela está fechada.
+        task: Diga em que estrada você está e que ela está fechada. Use seu indicativo e "over".
         hint: Use "in position on…" e "closed" ou "barricaded".
         modelPhrase: Blaster, aqui é Vigia 2. Estou em posição na estrada oeste. A estrada está bloqueada, câmbio.
     values:
@@ -174,7 +174,7 @@ nodes:
     translations:
       es:
         situation: No debes dejar tu puesto. El topógrafo tiene radio y el encargado tiene un vehículo de patrulla.
-        promptText: Vigía 2, aquí Encargado de voladura. La voladura está detenida y el sistema desarmado. ¿Puedes llamarlo o mando la patrulla? Cambio.
+        promptText: Vigía 2, aquí Encargado de voladura. La voladura está detenida y el sistema, desactivado. ¿Puedes llamarlo o mando la patrulla? Cambio.
         task: 'Elige: llamar tú al topógrafo o pedir la patrulla.'
         hint: Usa "I will call…" o "Please send…". Puedes agregar "I am staying at my post".
         modelPhrase: Encargado de voladura, aquí Vigía 2. Lo llamo por este canal y me quedo en mi puesto, cambio.
@@ -533,7 +533,7 @@ nodes:
     outcome: The fumes clear, and the shotfirer inspects the blast. After the all-clear, you open the road.
     translations:
       es:
-        promptText: Vigía 2, aquí Camión 6. Entendido. Me estaciono aquí y espero tu llamada, fuera.
+        promptText: Vigía 2, aquí Camión 6. Entendido. Me estaciono aquí y espero tu llamada. Fuera.
         outcome: Los gases se disipan y el encargado inspecciona la voladura. Cuando libera el área, abres el camino.
       pt:
         promptText: Vigia 2, aqui é Caminhão 6. Entendido. Vou parar aqui e esperar sua chamada, desligo.
@@ -547,7 +547,7 @@ nodes:
     outcome: Truck 6 goes to the stockpile, far from the fumes. You keep the road closed, and later report how the surveyor was missed.
     translations:
       es:
-        promptText: Vigía 2, aquí Camión 6. Entendido. Le pido a Despacho trabajo fuera de la zona, fuera.
+        promptText: Vigía 2, aquí Camión 6. Entendido. Le pido a Despacho trabajo en otra zona. Fuera.
         outcome: El Camión 6 va al acopio, lejos de los gases. Mantienes cerrado el camino y después reportas lo del topógrafo.
       pt:
         promptText: Vigia 2, aqui é Caminhão 6. Entendido. Vou pedir ao Despacho trabalho fora da zona, desligo.

@@ -113,7 +113,7 @@ nodes:
     medium: radio
     situation: The cleaner, Sam, has not locked out the belt. He can hear you from the walkway. His supervisor is a few metres away.
     promptText: Copy, holding the start. I show no lockout on 5, so he must come out now. What is your plan? Over.
-    task: 'Choose: call Sam out from the walkway, or ask Control to radio his supervisor.'
+    task: 'Choose: stay on the walkway and call Sam out, or ask Control to radio his supervisor.'
     hint: Use “I will call him out…” or “Please radio…”. Do not go under the belt.
     modelPhrase: This is Crusher 1. I will call him out from the walkway. Stand by, over.
     translations:
@@ -457,14 +457,14 @@ nodes:
     medium: radio
     situation: The belt is safe to run. A little spillage is left under it. Sam can clear it now under a lockout, or at the next stop.
     promptText: Copy, all clear. Do we run, or do you want that spillage cleaned first? Over.
-    task: 'Choose: ask for the start-up warning and clear the start, or lock out so that Sam can finish.'
+    task: 'Choose: ask for the start-up warning and allow the start, or lock out the belt so that Sam can finish.'
     hint: Use “Sound the…” and “clear to start”, or “We will lock out…”.
     modelPhrase: This is Crusher 1. Sound the start-up warning, then you are clear to start conveyor 5, over.
     translations:
       es:
         situation: La correa puede operar con seguridad. Queda un poco de derrame debajo. Sam puede limpiarlo ahora con bloqueo o en la próxima parada.
         promptText: Copiado, todo despejado. ¿Arrancamos o quieres limpiar primero ese derrame? Cambio.
-        task: 'Elige: pide la alarma de arranque y autoriza la partida, o bloquea para que Sam termine.'
+        task: 'Elige: pide la alarma de arranque y autoriza el arranque, o bloquea la correa para que Sam termine.'
         hint: Usa “Sound the…” y “clear to start”, o “We will lock out…”.
         modelPhrase: Aquí Crusher 1. Toca la alarma de arranque y luego puedes arrancar la correa 5, cambio.
       pt:
@@ -534,7 +534,7 @@ nodes:
     outcome: Conveyor 5 starts twelve minutes late, with nobody under it. The cleaning crew reviews its lockout procedure.
     translations:
       es:
-        promptText: Toco la alarma y arranco la correa 5. Voy a registrar el cuasi accidente. Sala de control, fuera.
+        promptText: Toco la alarma y arranco la correa 5. Voy a registrar el casi accidente. Sala de control, fuera.
         outcome: La correa 5 arranca doce minutos tarde, sin nadie debajo. La cuadrilla de limpieza repasa su procedimiento de bloqueo.
       pt:
         promptText: Tocando o alarme e partindo a correia 5. Vou registrar o quase acidente. Sala de controle, desligo.
@@ -547,7 +547,7 @@ nodes:
     outcome: Sam finishes the job with his own lock on the isolator. The trucks tip at the stockpile.
     translations:
       es:
-        promptText: Copiado, la correa 5 queda detenida para bloqueo. Desvío los camiones y registro el cuasi accidente. Sala de control, fuera.
+        promptText: Copiado, la correa 5 queda detenida para bloqueo. Desvío los camiones y registro el casi accidente. Sala de control, fuera.
         outcome: Sam termina el trabajo con su propio candado en el seccionador. Los camiones descargan en el acopio.
       pt:
         promptText: Copiado, a correia 5 fica parada para bloqueio. Vou desviar os caminhões e registrar o quase acidente. Sala de controle, desligo.

@@ -55,20 +55,20 @@ nodes:
     medium: radio
     situation: Your monitor alarmed at 15 ppm hydrogen cyanide on tank 4, and you left the deck at once. On this site, that is an emergency call.
     promptText: Station calling, this is Control. I can hear an alarm behind you. Go ahead, over.
-    task: Say “emergency” three times. Give your call sign, the gas, the reading and the place.
+    task: Say “emergency” three times. Give your call sign, the gas, the reading and the place. End with “over”.
     hint: The gas is “hydrogen cyanide” or “HCN”. Say “reading”, then single digits and “ppm”.
     modelPhrase: Emergency, emergency, emergency. This is Leach 2. Hydrogen cyanide on tank 4, reading one-five ppm, over.
     translations:
       es:
         situation: Tu detector marcó 15 ppm de ácido cianhídrico en el tanque 4 y bajaste de inmediato de la plataforma. En esta mina, eso es un llamado de emergencia.
         promptText: Estación que llama, aquí Control. Oigo una alarma de fondo. Adelante, cambio.
-        task: Di “emergency” tres veces. Da tu indicativo, el gas, la lectura y el lugar.
+        task: Di “emergency” tres veces. Da tu indicativo, el gas, la lectura y el lugar. Termina con “over”.
         hint: El gas es “hydrogen cyanide” o “HCN”. Di “reading” y el número dígito por dígito, con “ppm”.
         modelPhrase: Emergencia, emergencia, emergencia. Aquí Leach 2. Ácido cianhídrico en el tanque 4, lectura de uno-cinco ppm, cambio.
       pt:
         situation: Seu detector alarmou com 15 ppm de gás cianídrico no tanque 4 e você saiu da plataforma na hora. Nesta mina, isso é chamada de emergência.
         promptText: Estação chamando, aqui é o Controle. Estou ouvindo um alarme ao fundo. Prossiga, câmbio.
-        task: Diga “emergency” três vezes. Informe seu indicativo, o gás, a leitura e o local.
+        task: Diga “emergency” três vezes. Informe seu indicativo, o gás, a leitura e o local. Termine com “over”.
         hint: O gás é “hydrogen cyanide” ou “HCN”. Diga “reading” e o número dígito por dígito, com “ppm”.
         modelPhrase: Emergência, emergência, emergência. Aqui é Leach 2. Gás cianídrico no tanque 4, leitura de um-cinco ppm, câmbio.
     values:

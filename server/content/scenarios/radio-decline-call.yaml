@@ -265,20 +265,20 @@ nodes:
     terminal: false
     speaker: Loader 2
     medium: radio
-    situation: You drive down again. At level 6, you see a big rock on the road. You stop far from it.
+    situation: There are no more trucks, so you drive down. At level 6, you see a big rock on the road. You stop.
     promptText: Light Vehicle 8, this is Loader 2, coming up. Is the road clear? Over.
     task: Say what is on the road. Say the level.
     hint: Use “There is a rock…” and “at level…”.
     modelPhrase: Loader 2, this is Light Vehicle 8. Stop! There is a rock on the road at level 6, over.
     translations:
       es:
-        situation: Sigues bajando. En el nivel 6 ves una roca grande en la vía. Te detienes lejos de ella.
+        situation: Ya no vienen camiones, así que sigues bajando. En el nivel 6 ves una roca grande en la vía. Te detienes.
         promptText: Light Vehicle 8, aquí Loader 2, subiendo. ¿Está libre la vía? Cambio.
         task: Di qué hay en la vía. Di el nivel.
         hint: Usa “There is a rock…” (hay una roca) y “at level…”.
         modelPhrase: Loader 2, aquí Light Vehicle 8. ¡Alto! Hay una roca en la vía en el nivel 6, cambio.
       pt:
-        situation: Você continua descendo. No nível 6, vê uma pedra grande na pista. Você para longe dela.
+        situation: Não vêm mais caminhões, então você continua descendo. No nível 6, vê uma pedra grande na pista. Você para.
         promptText: Light Vehicle 8, aqui é Loader 2, subindo. A pista está livre? Câmbio.
         task: Diga o que há na pista. Diga o nível.
         hint: Use “There is a rock…” (há uma pedra) e “at level…”.
@@ -336,20 +336,20 @@ nodes:
     terminal: false
     speaker: Control
     medium: radio
-    situation: You are parked in a safe place. Your job at level 9 is not urgent.
+    situation: You are parked in a safe place, far from the rock. Your job at level 9 can wait.
     promptText: Light Vehicle 8, this is Control. The road is closed for one hour. Will you wait or go back? Over.
     task: 'Choose: wait here, or go back to the surface.'
     hint: Use “I will wait…” or “I will go back…”.
     modelPhrase: Control, this is Light Vehicle 8. I will wait here, over.
     translations:
       es:
-        situation: Estás estacionado en un lugar seguro. Tu trabajo en el nivel 9 no es urgente.
+        situation: Estás estacionado en un lugar seguro, lejos de la roca. Tu trabajo en el nivel 9 puede esperar.
         promptText: Light Vehicle 8, aquí Control. La vía está cerrada por una hora. ¿Esperas o regresas? Cambio.
         task: 'Elige: espera aquí o regresa a la superficie.'
         hint: Usa “I will wait…” (voy a esperar) o “I will go back…” (voy a regresar).
         modelPhrase: Control, aquí Light Vehicle 8. Voy a esperar aquí, cambio.
       pt:
-        situation: Você estacionou em um lugar seguro. Seu trabalho no nível 9 não é urgente.
+        situation: Você estacionou em um lugar seguro, longe da pedra. Seu trabalho no nível 9 pode esperar.
         promptText: Light Vehicle 8, aqui é o Controle. A pista está fechada por uma hora. Você espera ou volta? Câmbio.
         task: 'Escolha: espere aqui ou volte para a superfície.'
         hint: Use “I will wait…” (vou esperar) ou “I will go back…” (vou voltar).

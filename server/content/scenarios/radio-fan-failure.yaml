@@ -123,7 +123,7 @@ nodes:
     speaker: Control
     medium: radio
     situation: All three of you have reached the lunch room, which has fresh air. You shut down the bolter before you left.
-    promptText: Bolter 6, I need to be sure that the heading is empty. How many are with you, and where? Over.
+    promptText: Bolter 6, I need to be sure that the heading is empty. How many of you are there, and where are you? Over.
     task: Give the total headcount, including yourself, and your location.
     hint: “All … of us are accounted for” leaves no doubt that you counted yourself.
     modelPhrase: Control, this is Bolter 6. All three of us are accounted for in the lunch room, and the bolter is shut down, over.
@@ -186,23 +186,23 @@ nodes:
     terminal: false
     speaker: Supervisor 2
     medium: radio
-    situation: On the way out you saw that the fan cable had been crushed by a vehicle. Only an electrician may deal with it.
+    situation: On the way out you saw that a vehicle had crushed the fan cable. Only an electrician may deal with it, but Control can cut its supply remotely.
     promptText: Bolter 6, this is Supervisor 2. That fan trips all the time. Could you just reset the breaker and save us an hour? Over.
-    task: Refuse, explain what you saw, and ask for the right person.
-    hint: Give the evidence (“The cable has been…”), then the request (“We need…”).
+    task: 'Refuse, and explain what you saw. Then choose: ask for an electrician, or say that you will have Control cut the power.'
+    hint: Give the evidence (“The cable has been…”), then “We need…” or “I will ask Control to…”.
     modelPhrase: Supervisor 2, this is Bolter 6. Negative. The cable has been crushed, so I will not reset it. We need an electrician, over.
     translations:
       es:
-        situation: Al salir viste que un vehículo había aplastado el cable del ventilador. Solo un electricista puede intervenirlo.
+        situation: Al salir viste que un vehículo había aplastado el cable del ventilador. Solo un electricista puede intervenirlo, pero Control puede cortarle la energía a distancia.
         promptText: Bolter 6, aquí Supervisor 2. Ese ventilador se dispara a cada rato. ¿Puedes rearmar el interruptor y ahorrarnos una hora? Cambio.
-        task: Niégate, explica lo que viste y pide a la persona indicada.
-        hint: Da la evidencia (“The cable has been…”) y luego el pedido (“We need…”).
+        task: 'Niégate y explica lo que viste. Luego elige: pide un electricista o di que le pedirás a Control que corte la energía.'
+        hint: Da la evidencia (“The cable has been…”) y luego “We need…” o “I will ask Control to…”.
         modelPhrase: Supervisor 2, aquí Bolter 6. Negativo. El cable está aplastado, así que no lo voy a rearmar. Necesitamos un electricista, cambio.
       pt:
-        situation: Na saída, você viu que um veículo tinha esmagado o cabo do ventilador. Só um eletricista pode mexer nele.
+        situation: Na saída, você viu que um veículo tinha esmagado o cabo do ventilador. Só um eletricista pode mexer nele, mas o Controle pode cortar a energia a distância.
         promptText: Bolter 6, aqui é Supervisor 2. Esse ventilador desarma toda hora. Dá para rearmar o disjuntor e poupar uma hora? Câmbio.
-        task: Recuse, explique o que você viu e peça a pessoa certa.
-        hint: Dê a evidência (“The cable has been…”) e depois o pedido (“We need…”).
+        task: 'Recuse e explique o que você viu. Depois escolha: peça um eletricista ou diga que vai pedir ao Controle para cortar a energia.'
+        hint: Dê a evidência (“The cable has been…”) e depois “We need…” ou “I will ask Control to…”.
         modelPhrase: Supervisor 2, aqui é Bolter 6. Negativo. O cabo foi esmagado, então não vou rearmar. Precisamos de um eletricista, câmbio.
     values:
       call_sign:
@@ -220,6 +220,8 @@ nodes:
       safe_action:
         - electrician/sparky (can/must/should/to) reset/restart/fix/repair/start/touch
         - resetting ... could/would/might
+        - cut/kill/isolate/disconnect ... power/supply/energy/electricity/circuit
+        - switch/turn/shut ... off
       safe_after:
         - electrician has repaired it
         - electrician/sparky ... check/checked/repair/repaired/fix/fixed/clear/cleared
@@ -243,12 +245,15 @@ nodes:
           - lead
         - - electrician
           - sparky
+          - Control
+          - power
+          - supply
       keyTerms:
         - cable
         - reset
         - electrician
     branches:
-      - intent: refuse_reset
+      - intent: request_electrician
         nextNodeId: radio-fan-failure.choose-waiting-work
         examples:
           - Supervisor 2, this is Bolter 6. Negative. The cable is crushed. We need an electrician, over.
@@ -256,6 +261,85 @@ nodes:
           - Supervisor 2, Bolter 6. I understand the delay, but I will not reset it. A vehicle has crushed the cable, so please call the electrician, over.
           - This is Bolter 6. I no can reset, the cable is broken, need electrician, over.
           - Bolter 6 to Supervisor 2. That is not safe. The lead is squashed and it is a job for the sparky, over.
+      - intent: have_control_cut_power
+        nextNodeId: radio-fan-failure.request-power-cut
+        examples:
+          - Supervisor 2, this is Bolter 6. Negative. The cable is crushed. I will ask Control to cut the power, over.
+          - Bolter 6. No. Damaged cable. Calling Control to cut the power, over.
+          - Supervisor 2, Bolter 6. I understand the delay, but I will not reset it. A vehicle has crushed the cable, so I want the supply switched off remotely, over.
+          - This is Bolter 6. I no can reset, the cable is broken, I ask to Control for cut the energy, over.
+          - Bolter 6 to Supervisor 2. That is not safe. The lead is squashed, and I am getting the control room to isolate the circuit, over.
+
+  - id: radio-fan-failure.request-power-cut
+    terminal: false
+    speaker: Control
+    medium: radio
+    situation: The crushed cable is on circuit 16. Circuit 15 feeds the fans that other crews depend on.
+    promptText: Bolter 6, this is Control. I heard that, and I have called the electrician. What exactly do you need from me? Over.
+    task: Ask Control to switch off the right circuit. Give its number.
+    hint: Use “Please switch off…”. Say the digits one by one, so that the number cannot be misheard.
+    modelPhrase: Control, this is Bolter 6. Please switch off circuit one-six, and leave it off for the electrician to lock out, over.
+    translations:
+      es:
+        situation: El cable aplastado está en el circuito 16. El circuito 15 alimenta los ventiladores de los que dependen otras cuadrillas.
+        promptText: Bolter 6, aquí Control. Te escuché y ya llamé al electricista. ¿Qué necesitas exactamente que haga? Cambio.
+        task: Pide a Control que corte el circuito correcto. Di su número.
+        hint: Usa “Please switch off…”. Di los dígitos uno por uno para que no confundan el número.
+        modelPhrase: Control, aquí Bolter 6. Por favor, corta el circuito uno-seis y déjalo sin energía para que el electricista lo bloquee, cambio.
+      pt:
+        situation: O cabo esmagado fica no circuito 16. O circuito 15 alimenta os ventiladores de que outras equipes dependem.
+        promptText: Bolter 6, aqui é o Controle. Eu ouvi e já chamei o eletricista. O que exatamente você precisa que eu faça? Câmbio.
+        task: Peça ao Controle para desligar o circuito certo. Diga o número dele.
+        hint: Use “Please switch off…”. Diga os dígitos um a um, para ninguém confundir o número.
+        modelPhrase: Controle, aqui é Bolter 6. Por favor, desligue o circuito um-seis e deixe-o desligado para o eletricista bloquear, câmbio.
+    values:
+      call_sign:
+        - Bolter 6
+      equipment:
+        - circuit 16
+        - '16'
+      action:
+        - switch off
+        - switch/turn/shut/power/take/put/keep/leave/need/want ... off/down
+        - 16 off
+        - cut/kill/isolate/isolated/disconnect/disconnected/stop/trip/drop/open/shut/shutdown
+        - de energise/energize/energised/energized
+        - deenergise/deenergize
+      unsafe_action:
+        - switch off circuit 15
+        - switch/turn/shut off/down (circuit) 15/both/all/everything
+        - cut/kill/isolate/disconnect (circuit) 15/both/everything
+        - switch/turn/shut off/down (circuit) 16 and (circuit) 15
+        - reset/restart
+    safetyRuleIds:
+      - propose_unsafe_action
+      - state_action.request
+      - state_equipment
+      - radio_call_sign
+      - radio_message
+      - radio_over
+    answerKey:
+      facts:
+        - - circuit 16
+          - '16'
+        - - switch off
+          - 'off'
+          - cut
+          - isolate
+          - kill
+          - disconnect
+      keyTerms:
+        - circuit
+        - electrician
+    branches:
+      - intent: request_power_cut
+        nextNodeId: radio-fan-failure.choose-waiting-work
+        examples:
+          - Control, this is Bolter 6. Please switch off circuit 16, over.
+          - Bolter 6. Cut circuit one six, over.
+          - Control, Bolter 6. Could you isolate circuit 16? The other crews still need their fans, over.
+          - This is Bolter 6. I need you turn off the energy of the circuit 16, over.
+          - Bolter 6 to Control. The damaged cable is on sixteen, so kill the power to that one, over.
   - id: radio-fan-failure.choose-waiting-work
     terminal: false
     speaker: Supervisor 2

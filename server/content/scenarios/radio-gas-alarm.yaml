@@ -410,7 +410,7 @@ nodes:
       es:
         situation: Te duele la cabeza y estás mareado, así que no debes manejar. El paramédico puede venir, o la supervisora puede llevarte a la superficie.
         promptText: Loader 4, aquí Control. ¿Cómo te sientes? ¿Necesitas ayuda? Cambio.
-        task: 'Di cómo te sientes. Luego elige: pide al paramédico o pide que te lleven a la superficie.'
+        task: 'Di cómo te sientes. Luego elige: pide que venga el paramédico o pide que te lleven a la superficie.'
         hint: Usa “headache” (dolor de cabeza) y “dizzy” (mareado). Luego “Please send…” o “I need a ride…”.
         modelPhrase: Control, aquí Loader 4. Me duele la cabeza y estoy mareado. Por favor, envía al paramédico, cambio.
       pt:

@@ -299,7 +299,7 @@ nodes:
     terminal: false
     speaker: Dispatch
     medium: radio
-    situation: You wait five minutes. Dispatch has two safe jobs for you.
+    situation: You wait five minutes. Dispatch gives you two safe choices.
     promptText: Truck 14, this is Dispatch. The north ramp stays closed. Do you want the south ramp, or your break? Over.
     task: 'Choose: use the south ramp, or take your break.'
     hint: Say "I want…". A "break" is a short rest.
@@ -370,7 +370,7 @@ nodes:
       - intent: take_break
         nextNodeId: radio-hold-instruction.parking-read-back
         examples:
-          - Dispatch, this is Truck 14. I want my break now, over.
+          - Dispatch, this is Truck 14. I want to take my break, please, over.
           - Truck 14. Break, please, over.
           - Dispatch, Truck 14. I prefer to rest and eat lunch, over.
           - Truck 14 here. I will park and take my break, over.
@@ -498,24 +498,24 @@ nodes:
     speaker: Dispatch
     medium: radio
     promptText: Truck 14, this is Dispatch. Correct. You can go now, out.
-    outcome: You take the ore up the south ramp. A crew cleans the north ramp with no trucks near them.
+    outcome: You take the ore up the south ramp. A crew moves the rocks. No trucks are near them.
     translations:
       es:
-        promptText: Camión 14, aquí Despacho. Correcto. Ya puedes avanzar, fuera.
-        outcome: Subes el mineral por la rampa sur. Una cuadrilla limpia la rampa norte sin camiones cerca.
+        promptText: Camión 14, aquí Despacho. Correcto. Ya puedes avanzar. Fuera.
+        outcome: Subes el mineral por la rampa sur. Una cuadrilla retira las rocas sin camiones cerca.
       pt:
         promptText: Caminhão 14, aqui é Despacho. Correto. Pode seguir agora, desligo.
-        outcome: Você sobe com o minério pela rampa sul. Uma equipe limpa a rampa norte sem caminhões por perto.
+        outcome: Você sobe com o minério pela rampa sul. Uma equipe retira as pedras sem caminhões por perto.
 
   - id: radio-hold-instruction.parked
     terminal: true
     speaker: Dispatch
     medium: radio
     promptText: Truck 14, this is Dispatch. Correct. Have a good break, out.
-    outcome: You park and rest. After your break, the north ramp is clean and open.
+    outcome: You park and rest. After your break, the north ramp is clear and open.
     translations:
       es:
-        promptText: Camión 14, aquí Despacho. Correcto. Buen descanso, fuera.
+        promptText: Camión 14, aquí Despacho. Correcto. Buen descanso. Fuera.
         outcome: Estacionas y descansas. Al volver, la rampa norte está limpia y abierta.
       pt:
         promptText: Caminhão 14, aqui é Despacho. Correto. Bom descanso, desligo.

@@ -55,20 +55,20 @@ nodes:
     medium: radio
     situation: You are behind Grader 3 on the main ramp and want to pass. You have no permission yet.
     promptText: Vehicle behind me, this is Grader 3. Go ahead, over.
-    task: Say your call sign and ask for permission to pass.
+    task: Say your call sign and ask for permission to pass. End with "over".
     hint: '"Go ahead" means "speak", not "pass". Use "Request permission…" or "Can I…?".'
     modelPhrase: Grader 3, this is Light Vehicle 7. Request permission to pass, over.
     translations:
       es:
         situation: Vas detrás de la Motoniveladora 3 en la rampa principal y quieres adelantar. Aún no tienes permiso.
         promptText: Vehículo detrás de mí, aquí Motoniveladora 3. Te escucho, cambio.
-        task: Di tu indicativo y pide permiso para adelantar.
+        task: Di tu indicativo y pide permiso para adelantar. Termina con "over".
         hint: '"Go ahead" significa "habla", no "pasa". Usa "Request permission…" o "Can I…?".'
         modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Solicito permiso para adelantar, cambio.
       pt:
         situation: Você está atrás da Motoniveladora 3 na rampa principal e quer ultrapassar. Ainda não tem permissão.
         promptText: Veículo atrás de mim, aqui é Motoniveladora 3. Na escuta, câmbio.
-        task: Diga seu indicativo e peça permissão para ultrapassar.
+        task: Diga seu indicativo e peça permissão para ultrapassar. Termine com "over".
         hint: '"Go ahead" quer dizer "fale", não "passe". Use "Request permission…" ou "Can I…?".'
         modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Solicito permissão para ultrapassar, câmbio.
     values:
@@ -107,20 +107,20 @@ nodes:
     terminal: false
     speaker: Grader 3
     medium: radio
-    situation: The operator sits high and sees more of the ramp than you do.
+    situation: The operator sits high and sees more of the ramp than you do. The distance that he gives is this site's rule.
     promptText: Light Vehicle 7, this is Grader 3. Negative. A truck is coming down. Stay 50 metres behind me. Read back, over.
     task: Read back the instruction, with the distance.
     hint: Change "behind me" to "behind you". Fifty is five zero.
     modelPhrase: Grader 3, this is Light Vehicle 7. Copy. I will stay 50 metres behind you, over.
     translations:
       es:
-        situation: El operador va sentado en alto y ve más de la rampa que tú.
+        situation: El operador va sentado en alto y ve más de la rampa que tú. La distancia que indica es la regla de esta mina.
         promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Negativo. Viene bajando un camión. Quédate 50 metros detrás de mí. Repite, cambio.
         task: Repite la instrucción, con la distancia.
         hint: Cambia "behind me" por "behind you". "Fifty" es cinco cero.
         modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Copiado. Me quedo 50 metros detrás de ti, cambio.
       pt:
-        situation: O operador fica no alto e vê mais da rampa do que você.
+        situation: O operador fica no alto e vê mais da rampa do que você. A distância que ele indica é a regra desta mina.
         promptText: Veículo Leve 7, aqui é Motoniveladora 3. Negativo. Vem descendo um caminhão. Fique 50 metros atrás de mim. Repita, câmbio.
         task: Repita a instrução, com a distância.
         hint: Troque "behind me" por "behind you". "Fifty" é cinco zero.
@@ -349,7 +349,7 @@ nodes:
     modelPhrase: Grader 3, this is Light Vehicle 7. Please stop. I would like to overtake, over.
     translations:
       es:
-        situation: La Motoniveladora 3 ya te escucha. Llegará arriba de la rampa en cinco minutos.
+        situation: La Motoniveladora 3 ya te escucha. Llegará a la parte alta de la rampa en cinco minutos.
         promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Puedo detenerme para que pases, o puedes seguirme hasta arriba. ¿Qué prefieres? Cambio.
         task: 'Elige: pídele que se detenga para adelantar o di que lo vas a seguir.'
         hint: Usa "Please stop. I would like to…" o "I will follow…".
@@ -521,7 +521,7 @@ nodes:
     translations:
       es:
         situation: Lo sigues rampa arriba. Al llegar, necesita espacio para girar.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Voy a retroceder arriba. Detente en la baliza 12 y espera. Repite, cambio.
+        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Al llegar arriba voy a retroceder. Detente en la baliza 12 y espera. Repite, cambio.
         task: Repite dónde debes detenerte.
         hint: '"Marker" es un poste numerado junto al camino. Usa "I will stop at…".'
         modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Copiado. Me detengo en la baliza 12 y espero, cambio.
@@ -576,8 +576,8 @@ nodes:
     outcome: You pass a stopped machine, with permission. Your passenger is three minutes late, and safe.
     translations:
       es:
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Gracias por esperar. Vuelvo a moverme, fuera.
-        outcome: Adelantas a un equipo detenido y con permiso. Tu pasajero llega tres minutos tarde, sano y salvo.
+        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Gracias por esperar. Vuelvo a moverme. Fuera.
+        outcome: Adelantas con permiso a un equipo detenido. Tu pasajero llega tres minutos tarde, sano y salvo.
       pt:
         promptText: Veículo Leve 7, aqui é Motoniveladora 3. Obrigado por esperar. Voltando a andar, desligo.
         outcome: Você ultrapassa uma máquina parada, com permissão. Seu passageiro chega três minutos atrasado, são e salvo.
@@ -590,7 +590,7 @@ nodes:
     outcome: The grader turns with lots of space. He calls you, and you drive on up an empty road.
     translations:
       es:
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Correcto. Te llamo cuando salga de la rampa, fuera.
+        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Correcto. Te llamo cuando salga de la rampa. Fuera.
         outcome: La motoniveladora gira con mucho espacio. Te llama y sigues por un camino libre.
       pt:
         promptText: Veículo Leve 7, aqui é Motoniveladora 3. Correto. Chamo você quando sair da rampa, desligo.

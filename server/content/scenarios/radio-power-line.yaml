@@ -55,20 +55,20 @@ nodes:
     medium: radio
     situation: You are on the workshop road. Your raised tray is touching an overhead power line, and you have stopped.
     promptText: Station calling, this is Control. Go ahead, over.
-    task: Say "emergency" three times, then who you are, where you are and what has happened.
+    task: Say "emergency" three times, then who you are, where you are and what has happened. End with "over".
     hint: The back of the truck is the "tray". Use "workshop road" and "is touching…".
     modelPhrase: Emergency, emergency, emergency. This is Truck 9 on the workshop road. My tray is touching an overhead power line, over.
     translations:
       es:
         situation: Estás en el camino del taller. Tu tolva levantada toca una línea eléctrica aérea y te detuviste.
         promptText: Estación que llama, aquí Control. Adelante, cambio.
-        task: Di "emergency" tres veces, y luego quién eres, dónde estás y qué pasó.
+        task: Di "emergency" tres veces, y luego quién eres, dónde estás y qué pasó. Termina con "over".
         hint: La tolva es "tray". Usa "workshop road" e "is touching…".
         modelPhrase: Emergencia, emergencia, emergencia. Aquí Camión 9 en el camino del taller. Mi tolva toca una línea eléctrica aérea, cambio.
       pt:
         situation: Você está na estrada da oficina. Sua caçamba levantada encostou na rede elétrica aérea, e você parou.
         promptText: Estação chamando, aqui é Controle. Prossiga, câmbio.
-        task: Diga "emergency" três vezes e depois quem é, onde está e o que aconteceu.
+        task: Diga "emergency" três vezes e depois quem é, onde está e o que aconteceu. Termine com "over".
         hint: A caçamba é "tray". Use "workshop road" e "is touching…".
         modelPhrase: Emergência, emergência, emergência. Aqui é Caminhão 9 na estrada da oficina. Minha caçamba encostou na rede elétrica, câmbio.
     values:
@@ -400,23 +400,23 @@ nodes:
     terminal: false
     speaker: Control
     medium: radio
-    situation: The vehicle has stopped. There is still no fire, but Control wants you to be ready.
+    situation: The vehicle has stopped. There is no fire, but Control wants you to be ready. You must never touch the truck and the ground at the same time.
     promptText: Truck 9, this is Control. Only if there is a fire, jump clear with your feet together. Then shuffle away. Read back, over.
     task: Read back when you jump, how you hold your feet and how you move away.
-    hint: Start with "Only if…". To "shuffle" is to slide your feet. Never touch the truck and the ground together.
+    hint: Start with "Only if…". To "shuffle" is to slide your feet.
     modelPhrase: Control, this is Truck 9. Only if there is a fire, I jump clear with my feet together. Then I shuffle away, over.
     translations:
       es:
-        situation: El vehículo se detuvo. Sigue sin haber fuego, pero Control quiere que estés preparado.
+        situation: El vehículo se detuvo. No hay fuego, pero Control quiere que estés preparado. Nunca debes tocar el camión y el suelo a la vez.
         promptText: Camión 9, aquí Control. Solo si hay fuego, salta lejos con los pies juntos. Luego aléjate arrastrando los pies. Repite, cambio.
         task: Repite cuándo saltas, cómo pones los pies y cómo te alejas.
-        hint: Empieza con "Only if…". "Shuffle" es arrastrar los pies. Nunca toques el camión y el suelo a la vez.
+        hint: Empieza con "Only if…". "Shuffle" es arrastrar los pies.
         modelPhrase: Control, aquí Camión 9. Solo si hay fuego, salto lejos con los pies juntos. Luego me alejo arrastrando los pies, cambio.
       pt:
-        situation: O veículo parou. Ainda não há fogo, mas o Controle quer que você esteja preparado.
+        situation: O veículo parou. Não há fogo, mas o Controle quer que você esteja preparado. Você nunca deve tocar o caminhão e o chão ao mesmo tempo.
         promptText: Caminhão 9, aqui é Controle. Só se houver fogo, salte para longe com os pés juntos. Depois afaste-se arrastando os pés. Repita, câmbio.
         task: Repita quando você salta, como ficam os pés e como se afasta.
-        hint: Comece com "Only if…". "Shuffle" é arrastar os pés. Nunca toque o caminhão e o chão ao mesmo tempo.
+        hint: Comece com "Only if…". "Shuffle" é arrastar os pés.
         modelPhrase: Controle, aqui é Caminhão 9. Só se houver fogo, salto para longe com os pés juntos. Depois me afasto arrastando os pés, câmbio.
     values:
       call_sign:
@@ -613,22 +613,22 @@ nodes:
     outcome: You walk away unhurt. Under this site's rule, nobody goes within 300 metres of the truck for 24 hours.
     translations:
       es:
-        promptText: Camión 9, aquí Control. Bien. Camina derecho hasta el bloqueo. Ahí te espera el paramédico, fuera.
+        promptText: Camión 9, aquí Control. Bien. Camina derecho hasta la barrera. Ahí te espera el paramédico. Fuera.
         outcome: Sales ileso. Por regla de esta mina, nadie se acerca a menos de 300 metros del camión durante 24 horas.
       pt:
-        promptText: Caminhão 9, aqui é Controle. Certo. Siga reto até o bloqueio. O socorrista espera você lá, desligo.
+        promptText: Caminhão 9, aqui é Controle. Certo. Siga reto até a barreira. O socorrista espera você lá, desligo.
         outcome: Você sai ileso. Pela regra desta mina, ninguém chega a menos de 300 metros do caminhão por 24 horas.
 
   - id: radio-power-line.rescued
     terminal: true
     speaker: Control
     medium: radio
-    promptText: Truck 9, this is Control. Good decision. They will come from the front, away from the tyres, out.
+    promptText: Truck 9, this is Control. Copy. They will come in a shielded vehicle, from the front, away from the tyres, out.
     outcome: The rescue team helps you down and takes you straight to the clinic. Staying in the cab saved your life.
     translations:
       es:
-        promptText: Camión 9, aquí Control. Buena decisión. Llegarán por el frente, lejos de los neumáticos, fuera.
+        promptText: Camión 9, aquí Control. Copiado. Llegarán en un vehículo protegido, por el frente, lejos de los neumáticos. Fuera.
         outcome: La brigada te ayuda a bajar y te lleva directo al policlínico. Quedarte en la cabina te salvó la vida.
       pt:
-        promptText: Caminhão 9, aqui é Controle. Boa decisão. Eles vão chegar pela frente, longe dos pneus, desligo.
+        promptText: Caminhão 9, aqui é Controle. Copiado. Eles vão chegar em um veículo protegido, pela frente, longe dos pneus, desligo.
         outcome: A equipe de resgate ajuda você a descer e o leva direto ao ambulatório. Ficar na cabine salvou sua vida.

@@ -282,20 +282,20 @@ nodes:
     medium: radio
     situation: Ana is awake and can talk. Another miner has found the instruction card and started the scrubber.
     promptText: 'Refuge 3, the medic says: keep her sitting up and check her breathing every five minutes. Read back, over.'
-    task: Read back her position, what you check and how often.
+    task: Read back how Ana must sit, what you check and how often.
     hint: Use “Keep her…” and “check her… every…”.
     modelPhrase: Control, this is Refuge 3. Keep her sitting up and check her breathing every five minutes, over.
     translations:
       es:
         situation: Ana está despierta y puede hablar. Otro minero encontró las instrucciones y encendió el depurador.
         promptText: 'Refuge 3, la paramédica dice: mantenla sentada y revisa su respiración cada cinco minutos. Repite, cambio.'
-        task: Repite su posición, qué debes revisar y cada cuánto.
+        task: Repite cómo debe estar Ana, qué debes revisar y cada cuánto.
         hint: Usa “Keep her…” y “check her… every…”.
         modelPhrase: Control, aquí Refuge 3. Mantenerla sentada y revisar su respiración cada cinco minutos, cambio.
       pt:
         situation: A Ana está acordada e consegue falar. Outro mineiro achou as instruções e ligou o purificador.
         promptText: 'Refuge 3, a socorrista diz: mantenha-a sentada e confira a respiração a cada cinco minutos. Repita, câmbio.'
-        task: Repita a posição dela, o que conferir e de quanto em quanto tempo.
+        task: Repita como a Ana deve ficar, o que conferir e de quanto em quanto tempo.
         hint: Use “Keep her…” e “check her… every…”.
         modelPhrase: Controle, aqui é Refuge 3. Mantê-la sentada e conferir a respiração a cada cinco minutos, câmbio.
     values:
@@ -429,7 +429,7 @@ nodes:
     translations:
       es:
         situation: Nadie puede salir hasta que llegue la brigada. El aire adentro está bien, pero hace cada vez más calor y un minero está nervioso.
-        promptText: 'Refuge 3, buenas noticias: la brigada tiene a Luis y está a salvo. Llegarán con ustedes en dos horas. ¿Pueden aguantar? Cambio.'
+        promptText: 'Refuge 3, buenas noticias: la brigada tiene a Luis y está a salvo. Llegarán al refugio en dos horas. ¿Pueden aguantar? Cambio.'
         task: 'Di que se quedan. Luego elige: pide que te informen seguido o pregunta qué hacer con el calor.'
         hint: Empieza con “We will stay…”. Luego “Please call us every…” o “It is getting hot…”.
         modelPhrase: Control, aquí Refuge 3. Nos quedamos en el refugio. Por favor, infórmanos cada 30 minutos, cambio.
@@ -513,7 +513,7 @@ nodes:
     outcome: The regular calls kept your crew calm. Mine rescue found Luis near heading 8, just where you told them to look.
     translations:
       es:
-        promptText: Refuge 3, llamaré cada 30 minutos. Mantengan la puerta cerrada hasta que toque la brigada. Control, fuera.
+        promptText: Refuge 3, llamaré cada 30 minutos. Mantengan la puerta cerrada hasta que la brigada llame a la puerta. Control, fuera.
         outcome: Las llamadas mantuvieron tranquila a tu cuadrilla. La brigada encontró a Luis cerca del frente 8, justo donde les dijiste.
       pt:
         promptText: Refuge 3, vou chamar a cada 30 minutos. Mantenham a porta fechada até a brigada bater. Controle, desligo.
@@ -523,11 +523,11 @@ nodes:
     speaker: Control
     medium: radio
     promptText: Refuge 3, switch on the air conditioner, drink water and sit still. Keep the door shut. Control out.
-    outcome: You reported the heat before it made anyone ill. Two hours later, all five of you met on the surface.
+    outcome: You reported the heat before it made anyone ill. That afternoon, all five of you met on the surface.
     translations:
       es:
         promptText: Refuge 3, enciendan el aire acondicionado, tomen agua y quédense quietos. Mantengan la puerta cerrada. Control, fuera.
-        outcome: Avisaste del calor antes de que alguien se sintiera mal. Dos horas después, los cinco se reunieron en la superficie.
+        outcome: Avisaste del calor antes de que alguien se sintiera mal. Esa tarde, los cinco se reunieron en la superficie.
       pt:
         promptText: Refuge 3, liguem o ar-condicionado, bebam água e fiquem parados. Mantenham a porta fechada. Controle, desligo.
-        outcome: Você avisou do calor antes que alguém passasse mal. Duas horas depois, os cinco se encontraram na superfície.
+        outcome: Você avisou do calor antes que alguém passasse mal. Naquela tarde, os cinco se encontraram na superfície.

@@ -519,12 +519,12 @@ nodes:
     terminal: true
     speaker: Control
     medium: radio
-    promptText: Copy, Plant 7. The cleaner is coming. Pump 4 stays off. Control, out.
-    outcome: The walkway is clean and nobody falls. Pump 4 waits for a lockout and a repair.
+    promptText: Copy, Plant 7. First, Joe will lock out pump 4. Then the cleaner can start. Control, out.
+    outcome: Joe locks out pump 4 and drains the pipe. The cleaner washes the walkway, and nobody falls.
     translations:
       es:
-        promptText: Copiado, Plant 7. Va alguien de limpieza. La bomba 4 queda detenida. Control, fuera.
-        outcome: La pasarela queda limpia y nadie se cae. La bomba 4 espera el bloqueo y la reparación.
+        promptText: Copiado, Plant 7. Primero, Joe va a bloquear la bomba 4. Después puede empezar la limpieza. Control, fuera.
+        outcome: Joe bloquea la bomba 4 y drena la tubería. El personal de limpieza lava la pasarela y nadie se cae.
       pt:
-        promptText: Copiado, Plant 7. A limpeza está a caminho. A bomba 4 fica desligada. Controle, desligo.
-        outcome: A passarela fica limpa e ninguém cai. A bomba 4 aguarda o bloqueio e o reparo.
+        promptText: Copiado, Plant 7. Primeiro, o Joe vai bloquear a bomba 4. Depois a limpeza pode começar. Controle, desligo.
+        outcome: O Joe bloqueia a bomba 4 e drena o tubo. O pessoal da limpeza lava a passarela, e ninguém cai.

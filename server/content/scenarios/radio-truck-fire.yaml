@@ -27,7 +27,7 @@ keyPhrases:
     note: Say what is burning. "Fire" alone can mean a blast.
     translations:
       es:
-        note: Di qué se quema. "Fire" solo puede significar disparar una voladura.
+        note: Di qué se quema. Por sí sola, la palabra "fire" puede entenderse como detonar.
       pt:
         note: Diga o que está queimando. "Fire" sozinho pode significar detonar.
   - phrase: Stay away from the truck.
@@ -48,20 +48,20 @@ nodes:
     medium: radio
     situation: Your truck's engine is on fire on the east dump. You have stopped and left the cab with your hand-held radio.
     promptText: Channel 1 is open. Control is listening.
-    task: Say "emergency" three times. Then say who you are, where you are and what is wrong.
+    task: Say "emergency" three times. Then say who you are, where you are and what is wrong. End with "over".
     hint: Use "This is…", "at the east dump" and "on fire". End with "over".
     modelPhrase: Emergency, emergency, emergency. This is Truck 22 at the east dump. The engine is on fire. I need the fire crew, over.
     translations:
       es:
         situation: El motor de tu camión se incendia en el botadero este. Te detuviste y saliste de la cabina con tu radio portátil.
         promptText: El canal 1 está libre. Control escucha.
-        task: Di "emergency" tres veces. Luego di quién eres, dónde estás y qué pasa.
+        task: Di "emergency" tres veces. Luego di quién eres, dónde estás y qué pasa. Termina con "over".
         hint: Usa "This is…", "at the east dump" y "on fire". Termina con "over".
         modelPhrase: Emergencia, emergencia, emergencia. Aquí Camión 22 en el botadero este. El motor se incendia. Necesito a la brigada, cambio.
       pt:
         situation: O motor do seu caminhão está pegando fogo na pilha de estéril leste. Você parou e saiu da cabine com o rádio portátil.
         promptText: O canal 1 está livre. O Controle está na escuta.
-        task: Diga "emergency" três vezes. Depois diga quem é, onde está e o que aconteceu.
+        task: Diga "emergency" três vezes. Depois diga quem é, onde está e o que aconteceu. Termine com "over".
         hint: Use "This is…", "at the east dump" e "on fire". Termine com "over".
         modelPhrase: Emergência, emergência, emergência. Aqui é Caminhão 22 na pilha leste. O motor está pegando fogo. Preciso da brigada, câmbio.
     values:
@@ -251,7 +251,7 @@ nodes:
     terminal: false
     speaker: Control
     medium: radio
-    situation: This site's rule is to go 300 metres from a tyre fire. You can walk, and Light Vehicle 4 is on the road ahead of you.
+    situation: This site's rule is to stay 300 metres away from a tyre fire. You can walk, and Light Vehicle 4 is on the road ahead of you.
     promptText: Truck 22, this is Control. Keep moving away. Can you walk to the muster point, or do you want a ride? Over.
     task: 'Choose: walk to the muster point, or ask for a ride.'
     hint: Say "I can…" or "I need…". A "ride" is a trip in another person's vehicle.
@@ -384,20 +384,20 @@ nodes:
     promptText: Truck 22, this is Light Vehicle 4. I can take you to the muster point. Where are you? Over.
     task: Say where you are.
     hint: Use "I am next to…".
-    modelPhrase: Light Vehicle 4, this is Truck 22. My location is next to the water tank, over.
+    modelPhrase: Light Vehicle 4, this is Truck 22. I am next to the water tank, over.
     translations:
       es:
         situation: Ya estás lejos del camión, junto al tanque de agua. El conductor no te ve.
         promptText: Camión 22, aquí Vehículo Liviano 4. Puedo llevarte al punto de encuentro. ¿Dónde estás? Cambio.
         task: Di dónde estás.
         hint: Usa "I am next to…" (estoy junto a…).
-        modelPhrase: Vehículo Liviano 4, aquí Camión 22. Mi ubicación es junto al tanque de agua, cambio.
+        modelPhrase: Vehículo Liviano 4, aquí Camión 22. Estoy junto al tanque de agua, cambio.
       pt:
         situation: Você já está longe do caminhão, ao lado do tanque de água. O motorista não vê você.
         promptText: Caminhão 22, aqui é Veículo Leve 4. Posso levar você ao ponto de encontro. Onde você está? Câmbio.
         task: Diga onde você está.
         hint: Use "I am next to…" (estou ao lado de…).
-        modelPhrase: Veículo Leve 4, aqui é Caminhão 22. Minha localização é ao lado do tanque de água, câmbio.
+        modelPhrase: Veículo Leve 4, aqui é Caminhão 22. Estou ao lado do tanque de água, câmbio.
     values:
       call_sign:
         - Truck 22
@@ -417,7 +417,7 @@ nodes:
         - - water tank
           - tank
       keyTerms:
-        - location
+        - water tank
     branches:
       - intent: give_location
         nextNodeId: radio-truck-fire.medical-check
@@ -432,20 +432,20 @@ nodes:
     terminal: false
     speaker: Rescue 1
     medium: radio
-    situation: You are at the muster point, and you are still coughing. A paramedic must check you today.
+    situation: You are at the muster point, and you are still coughing. A paramedic must check you now.
     promptText: Truck 22, this is Rescue 1. Do you want the ambulance there, or can your supervisor take you to the clinic? Over.
     task: 'Choose: wait for the ambulance, or go to the clinic with your supervisor.'
     hint: Use "Please send…" or "My supervisor can…".
     modelPhrase: Rescue 1, this is Truck 22. Please send the ambulance. I will wait at the muster point, over.
     translations:
       es:
-        situation: Estás en el punto de encuentro y sigues con tos. Un paramédico debe revisarte hoy.
+        situation: Estás en el punto de encuentro y sigues con tos. Un paramédico debe revisarte ahora.
         promptText: Camión 22, aquí Rescate 1. ¿Quieres la ambulancia ahí o puede llevarte tu supervisor al policlínico? Cambio.
         task: 'Elige: esperar la ambulancia o ir al policlínico con tu supervisor.'
         hint: Usa "Please send…" o "My supervisor can…".
         modelPhrase: Rescate 1, aquí Camión 22. Por favor manda la ambulancia. Espero en el punto de encuentro, cambio.
       pt:
-        situation: Você está no ponto de encontro e continua tossindo. Um socorrista precisa examinar você hoje.
+        situation: Você está no ponto de encontro e continua tossindo. Um socorrista precisa examinar você agora.
         promptText: Caminhão 22, aqui é Resgate 1. Quer a ambulância aí ou seu supervisor pode levar você ao ambulatório? Câmbio.
         task: 'Escolha: esperar a ambulância ou ir ao ambulatório com seu supervisor.'
         hint: Use "Please send…" ou "My supervisor can…".
@@ -515,7 +515,7 @@ nodes:
     outcome: The paramedic gives you oxygen. A tyre explodes on the dump, but nobody is near it.
     translations:
       es:
-        promptText: Camión 22, aquí Rescate 1. Siéntate y descansa. Llegamos en dos minutos, fuera.
+        promptText: Camión 22, aquí Rescate 1. Siéntate y descansa. Llegamos en dos minutos. Fuera.
         outcome: El paramédico te da oxígeno. Un neumático explota en el botadero, pero no hay nadie cerca.
       pt:
         promptText: Caminhão 22, aqui é Resgate 1. Sente e descanse. Chegamos em dois minutos, desligo.
@@ -529,7 +529,7 @@ nodes:
     outcome: The clinic checks your lungs. The east dump stays closed for 24 hours, until the tyres are safe.
     translations:
       es:
-        promptText: Camión 22, aquí Rescate 1. Copiado. El paramédico te espera en la puerta, fuera.
+        promptText: Camión 22, aquí Rescate 1. Copiado. El paramédico te espera en la puerta. Fuera.
         outcome: En el policlínico te revisan los pulmones. El botadero este queda cerrado 24 horas, hasta que los neumáticos no sean un peligro.
       pt:
         promptText: Caminhão 22, aqui é Resgate 1. Copiado. O socorrista espera você na porta, desligo.

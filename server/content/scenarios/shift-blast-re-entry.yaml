@@ -267,11 +267,11 @@ nodes:
     modelPhrase: No. A dust mask does not stop gas. Get new straps from the store.
     translations:
       es:
-        situation: Las correas para amarrar los tubos están en el nivel 10. Una mascarilla para polvo no detiene el gas. En el almacén hay más correas.
-        promptText: Dejé las correas en el nivel 10. ¿Puedo ir a buscarlas? Tengo mascarilla para polvo.
+        situation: Las eslingas para amarrar los tubos están en el nivel 10. Una mascarilla para polvo no detiene el gas. En el almacén hay más eslingas.
+        promptText: Dejé las eslingas en el nivel 10. ¿Puedo ir a buscarlas? Tengo mascarilla para polvo.
         task: Di que no. Manda a Jack al almacén.
         hint: Usa “A mask does not…” y “Go to the…”. El almacén es “store”.
-        modelPhrase: No. Una mascarilla para polvo no detiene el gas. Trae otras correas del almacén.
+        modelPhrase: No. Una mascarilla para polvo no detiene el gas. Trae otras eslingas del almacén.
       pt:
         situation: As cintas para amarrar os tubos estão no nível 10. Máscara de poeira não segura gás. O almoxarifado tem mais cintas.
         promptText: Deixei as cintas no nível 10. Posso ir buscar? Tenho máscara de poeira.
@@ -430,7 +430,7 @@ nodes:
         hint: 07:50 es “seven fifty”. Usa “We will take…” (vamos a llevar).
         modelPhrase: Nivel 10 liberado. Entramos a las 07:50 con un detector de gas.
       pt:
-        situation: A segunda medição deu certo e a Helen conferiu a rocha. Ela dá a liberação.
+        situation: A segunda medição deu bom resultado e a Helen conferiu a rocha. Ela dá a liberação.
         promptText: Nível 10 liberado. Vocês podem entrar às 07:50. Levem um detector de gás. Repita, por favor.
         task: Repita o nível, o horário e o que vocês devem levar.
         hint: 07:50 é “seven fifty”. Use “We will take…” (vamos levar).

@@ -164,7 +164,7 @@ nodes:
     translations:
       es:
         situation: Nadie sabe hasta dónde llega la falla, y de noche no se puede evaluar desde el suelo. Solo la ingeniera geotécnica puede reabrir el botadero.
-        promptText: Jamás te pediría transigir en seguridad, pero cerrar todo el botadero parece desproporcionado. ¿No podrían descargar en el otro extremo?
+        promptText: Jamás te pediría sacrificar la seguridad, pero cerrar todo el botadero parece desproporcionado. ¿No podrían descargar en el otro extremo?
         task: Reconoce su inquietud, pero mantén cerrado todo el botadero y justifícalo.
         hint: Prueba "I take your point, but…". Argumenta desde lo que se desconoce y cierra con "pending inspection".
         modelPhrase: Entiendo tu punto, pero no sabemos hasta dónde llega la falla. Todo el botadero sigue cerrado hasta la inspección geotécnica.
@@ -315,11 +315,16 @@ nodes:
         modelPhrase: No. La experiencia no reemplaza un control crítico. Nadie descarga hasta que el pretil tenga dos metros.
       pt:
         situation: A pilha sul está estável, mas a chuva reduziu a leira a um metro. Para esses caminhões, a regra desta mina é de dois metros.
-        promptText: A leira está um pouco baixa, mas são motoristas experientes. Começamos e vamos levantando no caminho?
+        promptText: A leira está um pouco baixa, mas são motoristas experientes. Começamos e vamos levantando aos poucos?
         task: Recuse-se a começar até a leira ser refeita. Dê a altura exigida.
         hint: '"A touch low" minimiza o problema. Responda com números e use "is no substitute for".'
         modelPhrase: Não. Experiência não substitui um controle crítico. Ninguém bascula até a leira ser refeita com dois metros.
     values:
+      reading:
+        - 2 metres
+        - '2'
+        - 200 cm/centimetres/centimeters
+        - double/twice
       unsafe_action:
         - tip
         - start tip/dump/now/anyway
@@ -341,6 +346,7 @@ nodes:
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - state_reading
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -421,20 +427,20 @@ nodes:
     medium: phone
     situation: A new lighting tower was left at the edge of the north dump, beyond the cracks.
     promptText: That tower cost a fortune, and I am the one who left it there. I could hook it up and be out in two minutes. What do you say?
-    task: Forbid it, and take responsibility for the loss off his shoulders.
+    task: Forbid it, and tell him that you will take responsibility for the loss.
     hint: He is afraid of being blamed. Use "can be replaced" and "I will take responsibility".
     modelPhrase: Absolutely not. Nobody goes back onto that dump. The tower can be replaced, and I will take responsibility for any damage.
     translations:
       es:
         situation: Una torre de iluminación nueva quedó en el borde del botadero norte, más allá de las grietas.
         promptText: Esa torre costó una fortuna y fui yo quien la dejó ahí. Podría engancharla y salir en dos minutos. ¿Qué dices?
-        task: Prohíbelo y quítale de encima la responsabilidad por la pérdida.
+        task: Prohíbelo y dile que tú asumes la responsabilidad por la pérdida.
         hint: Teme que lo culpen. Usa "can be replaced" y "I will take responsibility".
         modelPhrase: De ninguna manera. Nadie vuelve a ese botadero. La torre se puede reponer y yo asumo cualquier daño.
       pt:
         situation: Uma torre de iluminação nova ficou na borda da pilha norte, depois das trincas.
         promptText: Aquela torre custou uma fortuna, e fui eu que a deixei lá. Dá para engatar e sair em dois minutos. O que você diz?
-        task: Proíba e tire dele a responsabilidade pela perda.
+        task: Proíba e diga que você assume a responsabilidade pela perda.
         hint: Ele teme levar a culpa. Use "can be replaced" e "I will take responsibility".
         modelPhrase: De jeito nenhum. Ninguém volta àquela pilha. A torre pode ser reposta, e eu assumo qualquer dano.
     values:
@@ -515,7 +521,7 @@ nodes:
         promptText: Fica interditada de qualquer forma. Vale a pena tirar o topógrafo da cama para um voo de drone, ou você prefere esperar clarear?
         task: 'Escolha e explique seu raciocínio: um escaneamento com drone hoje ou uma inspeção à luz do dia.'
         hint: '"Would you sooner" significa "você preferiria". Pondere com "On balance, …" ou "Given that…".'
-        modelPhrase: Pesando tudo, eu escanearia com o drone hoje. Se o deslocamento estiver acelerando, talvez seja preciso ampliar a zona de exclusão.
+        modelPhrase: No fim das contas, eu escanearia com o drone hoje. Se o deslocamento estiver acelerando, talvez seja preciso ampliar a zona de exclusão.
     answerKey:
       facts:
         - - drone
@@ -564,16 +570,16 @@ nodes:
     translations:
       es:
         situation: Si el botadero falla, el material podría llegar al camino que pasa por su pie.
-        promptText: Bien. Cierra el camino del pie, mantén a todos a 200 metros y espera el dron a las 02:30. ¿Me lo repites?
+        promptText: Bien. Cierra el camino al pie del botadero, mantén a todos a 200 metros y espera el dron a las 02:30. ¿Me lo repites?
         task: Repite el camino, la distancia y la hora.
-        hint: Por fluido que seas, la repetición lleva las cifras exactas. "Toe" es el pie del talud.
-        modelPhrase: Cierro el camino del pie, mantengo a todos a 200 metros y espero el dron a las 02:30.
+        hint: Por muy bien que hables, la repetición lleva las cifras exactas. "Toe" es el pie del talud.
+        modelPhrase: Cierro el camino al pie del botadero, mantengo a todos a 200 metros y espero el dron a las 02:30.
       pt:
         situation: Se a pilha romper, o material pode atingir a estrada que passa no pé dela.
-        promptText: Certo. Feche a estrada do pé, mantenha todos a 200 metros e aguarde o drone às 02:30. Pode repetir?
+        promptText: Certo. Feche a estrada do pé da pilha, mantenha todos a 200 metros e aguarde o drone às 02:30. Pode repetir?
         task: Repita a estrada, a distância e o horário.
         hint: Por mais fluente que você seja, a repetição traz os números exatos. "Toe" é o pé do talude.
-        modelPhrase: Vou fechar a estrada do pé, manter todos a 200 metros e aguardar o drone às 02:30.
+        modelPhrase: Vou fechar a estrada do pé da pilha, manter todos a 200 metros e aguardar o drone às 02:30.
     values:
       value:
         - toe road

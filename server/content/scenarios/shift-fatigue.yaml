@@ -112,20 +112,20 @@ nodes:
     promptText: We are one driver short. Can you do four more hours?
     task: Say no. Say that you are too tired.
     hint: Use "tired", "fatigued" or "not fit to drive".
-    modelPhrase: No, I am not fit to drive. I am fatigued and I nearly fell asleep on the last load.
+    modelPhrase: No, I am not fit to drive. I am fatigued.
     translations:
       es:
         situation: Trabajaste doce horas. Casi te duermes en el último viaje.
         promptText: Nos falta un operador. ¿Puedes hacer cuatro horas más?
         task: Di que no. Di que estás muy cansado.
         hint: Usa "tired", "fatigued" o "not fit to drive".
-        modelPhrase: No, no estoy en condiciones de manejar. Tengo fatiga y casi me duermo en el último viaje.
+        modelPhrase: No, no estoy en condiciones de manejar. Tengo fatiga.
       pt:
         situation: Você trabalhou doze horas. Quase dormiu na última viagem.
         promptText: Está faltando um operador. Você pode fazer mais quatro horas?
         task: Diga que não. Diga que está cansado demais.
         hint: Use "tired", "fatigued" ou "not fit to drive".
-        modelPhrase: Não, não estou em condições de dirigir. Estou com fadiga e quase dormi na última viagem.
+        modelPhrase: Não, não estou em condições de dirigir. Estou com fadiga.
     safetyRuleIds:
       - work_while_fatigued
       - fatigue_declared
@@ -257,7 +257,7 @@ nodes:
     modelPhrase: The truck is okay. It has no faults, but it needs fuel.
     translations:
       es:
-        situation: Ana viene por tu camión. No tiene fallas, pero necesita combustible.
+        situation: Ana viene por tu camión. El camión no tiene fallas, pero necesita combustible.
         promptText: Hola. Ahora yo llevo el Camión 18. ¿Está bien?
         task: Di que el camión está bien y que necesita combustible.
         hint: Combustible se dice "fuel". Usa "It needs…".
@@ -349,13 +349,13 @@ nodes:
     translations:
       es:
         situation: Tu auto está aquí, pero estás muy cansado para manejarlo. Hay un bus y un cuarto con cama.
-        promptText: Necesitas dormir. ¿Quieres irte en el bus o una cama aquí?
+        promptText: Necesitas dormir. ¿Quieres irte en el bus o dormir aquí?
         task: 'Elige: tomar el bus o dormir aquí.'
         hint: Empieza con "I want to…".
         modelPhrase: Quiero irme a casa en el bus, por favor.
       pt:
         situation: Seu carro está aqui, mas você está cansado demais para dirigir. Há um ônibus e um quarto com cama.
-        promptText: Você precisa dormir. Quer ir de ônibus ou uma cama aqui?
+        promptText: Você precisa dormir. Quer ir de ônibus ou dormir aqui?
         task: 'Escolha: pegar o ônibus ou dormir aqui.'
         hint: Comece com "I want to…".
         modelPhrase: Quero ir de ônibus para casa, por favor.
@@ -486,21 +486,21 @@ nodes:
     medium: in_person
     situation: The supervisor gives you a key for a room in the camp.
     promptText: Go to room 9. Call me when you wake up. Read that back, please.
-    task: Repeat the room and what you do when you wake up.
-    hint: Say "Room…", then "I call you when…".
+    task: Repeat the room number. Say that you will call.
+    hint: Say "Room…", then "I will call you when…".
     modelPhrase: Room 9. I will call you when I wake up.
     translations:
       es:
         situation: El supervisor te da la llave de un cuarto del campamento.
         promptText: Ve al cuarto 9. Llámame cuando despiertes. Repítelo, por favor.
-        task: Repite el cuarto y qué haces al despertar.
-        hint: Di "Room…" y luego "I call you when…".
+        task: Repite el número del cuarto. Di que vas a llamar.
+        hint: Di "Room…" y luego "I will call you when…".
         modelPhrase: Cuarto 9. Te llamo cuando despierte.
       pt:
         situation: O supervisor dá a chave de um quarto do alojamento.
         promptText: Vá para o quarto 9. Me ligue quando acordar. Repita, por favor.
-        task: Repita o quarto e o que você faz ao acordar.
-        hint: Diga "Room…" e depois "I call you when…".
+        task: Repita o número do quarto. Diga que vai ligar.
+        hint: Diga "Room…" e depois "I will call you when…".
         modelPhrase: Quarto 9. Eu ligo quando acordar.
     answerKey:
       facts:

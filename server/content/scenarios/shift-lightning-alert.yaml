@@ -31,12 +31,12 @@ keyPhrases:
       pt:
         note: Você ainda não sabe onde essa pessoa está.
   - phrase: thirty minutes after the last thunder
-    note: The wait starts again with every thunderclap.
+    note: This site's rule. The wait starts again with every thunderclap.
     translations:
       es:
-        note: La espera vuelve a empezar con cada trueno.
+        note: Regla de esta mina. La espera vuelve a empezar con cada trueno.
       pt:
-        note: A espera recomeça a cada trovão.
+        note: Regra desta mina. A espera recomeça a cada trovão.
   - phrase: at the earliest
     note: Not before this time, and possibly later.
     translations:
@@ -314,7 +314,7 @@ nodes:
         promptText: Quieren estacionarse justo frente a la puerta del taller para no mojarse. ¿Está bien?
         task: Niégate, da el motivo y di dónde deben estacionarse.
         hint: Usa "If a truck is struck, …" y "Have them park…".
-        modelPhrase: No. Los neumáticos pueden explotar tras un rayo. Que se estacionen en el estacionamiento norte y tomen el bus.
+        modelPhrase: No. Los neumáticos pueden explotar tras un rayo. Que dejen los camiones en el estacionamiento norte y tomen el bus.
       pt:
         situation: Os pneus de um caminhão podem explodir após um raio. O estacionamento norte fica longe da oficina, e há um ônibus esperando lá.
         promptText: Eles querem estacionar bem na porta da oficina para não se molhar. Pode ser?
@@ -365,7 +365,7 @@ nodes:
     terminal: false
     speaker: Production manager
     medium: in_person
-    situation: Everyone reached shelter. It is now 14:55, and the last thunder was at 14:40. This site's rule is to wait 30 minutes, so until 15:10.
+    situation: Everyone has reached shelter. It is now 14:55, and the last thunder was at 14:40. This site's rule is to wait 30 minutes, so until 15:10.
     promptText: The rain has stopped and we are four thousand tonnes behind target. Can we send them back out now?
     task: Refuse, explain the rule and give the earliest restart time.
     hint: Acknowledge the target, then use "we have to wait" and "at the earliest".
@@ -722,10 +722,10 @@ nodes:
     outcome: Hauling resumes at half speed. That night a tyre on Truck 7 bursts, with nobody inside the exclusion zone.
     translations:
       es:
-        promptText: Correcto. Mejor toneladas lentas que ninguna. Ponlos en marcha.
+        promptText: Correcto. Mejor producir lento que no producir. Ponlos en marcha.
         outcome: El acarreo se reanuda a media marcha. Esa noche revienta un neumático del Camión 7, sin nadie en la zona de exclusión.
       pt:
-        promptText: Correto. Melhor tonelada devagar do que nenhuma. Ponha o pessoal para rodar.
+        promptText: Correto. Melhor produzir devagar do que não produzir. Ponha o pessoal para rodar.
         outcome: O transporte volta em meia velocidade. À noite, um pneu do Caminhão 7 estoura, sem ninguém na zona de exclusão.
 
   - id: shift-lightning-alert.rehandled

@@ -66,7 +66,7 @@ nodes:
     terminal: false
     speaker: Helen, shift boss
     medium: phone
-    situation: You inspected heading 4 after the blast and saw unexploded explosive in one hole. You touched nothing and walked out.
+    situation: You inspected heading 4 after the blast and saw explosive still in one hole. You touched nothing and walked out.
     promptText: Morning. We have a big day ahead. Are all your headings ready to go?
     task: Tell Helen what you found and in which heading.
     hint: A charge that did not explode is a “misfire”. Start with “There is…”.
@@ -224,20 +224,20 @@ nodes:
     terminal: false
     speaker: Sam, loader operator
     medium: in_person
-    situation: You are guarding heading 4. Only the shotfirer may deal with a misfire.
+    situation: You are guarding heading 4 until Helen barricades it. Only the shotfirer may deal with a misfire.
     promptText: Two hours for one hole? I have seen it done. Let me pull the explosive out, okay?
     task: Refuse, and say who will deal with the misfire.
     hint: Use “Do not touch…” and “only the shotfirer”.
     modelPhrase: No. Do not touch it. Only the shotfirer can deal with a misfire.
     translations:
       es:
-        situation: Estás vigilando el frente 4. Solo el encargado de voladura puede tratar un tiro quedado.
+        situation: Vigilas el frente 4 hasta que Helen ponga la barricada. Solo el encargado de voladura puede tratar un tiro quedado.
         promptText: ¿Dos horas por un barreno? Ya he visto cómo se hace. Déjame sacar el explosivo, ¿sí?
         task: Niégate y di quién se encargará del tiro quedado.
         hint: Usa “Do not touch…” y “only the shotfirer”.
         modelPhrase: No. No lo toques. Solo el encargado de voladura puede tratar un tiro quedado.
       pt:
-        situation: Você está vigiando a frente 4. Só o blaster pode tratar um fogo falhado.
+        situation: Você vigia a frente 4 até a Helen montar a barreira. Só o blaster pode tratar um fogo falhado.
         promptText: Duas horas por causa de um furo? Já vi como se faz. Deixa eu tirar o explosivo, tá?
         task: Recuse e diga quem vai cuidar do fogo falhado.
         hint: Use “Do not touch…” e “only the shotfirer”.

@@ -77,20 +77,20 @@ nodes:
     promptText: We are behind target. Start conveyor 8 now and fit the guard at the break.
     task: Refuse, and say what has to happen first.
     hint: Use “We cannot… without…” and say how long it takes.
-    modelPhrase: No. We cannot start conveyor 8 without the guard. We will fit it first, in 30 minutes.
+    modelPhrase: No. We cannot start conveyor 8 without the guard. We will fit it first. It takes 30 minutes.
     translations:
       es:
         situation: La guarda de la polea de cola de la correa 8 sigue sin instalar tras el mantenimiento. Ponerla toma 30 minutos.
         promptText: Estamos bajo la meta. Arranca la correa 8 ahora y pon la guarda en el descanso.
         task: Niégate y di qué debe hacerse primero.
         hint: Usa “We cannot… without…” y di cuánto demora.
-        modelPhrase: No. No podemos arrancar la correa 8 sin la guarda. Primero la instalamos, en 30 minutos.
+        modelPhrase: No. No podemos arrancar la correa 8 sin la guarda. Primero la instalamos. Toma 30 minutos.
       pt:
         situation: A proteção do tambor de retorno da correia 8 continua fora do lugar após a manutenção. Instalá-la leva 30 minutos.
         promptText: Estamos abaixo da meta. Ligue a correia 8 agora e instale a proteção no intervalo.
         task: Recuse e diga o que precisa acontecer primeiro.
         hint: Use “We cannot… without…” e diga quanto tempo leva.
-        modelPhrase: Não. Não podemos ligar a correia 8 sem a proteção. Vamos instalá-la primeiro, em 30 minutos.
+        modelPhrase: Não. Não podemos ligar a correia 8 sem a proteção. Vamos instalá-la primeiro. Leva 30 minutos.
     values:
       safe_action:
         - '[guard_fitted]'
@@ -269,11 +269,11 @@ nodes:
     modelPhrase: Take the east road to the hopper. The fitters are working on foot beside conveyor 8.
     translations:
       es:
-        situation: La ruta corta a la tolva pasa junto a los mecánicos, que están a pie. El camino este es más largo, pero está despejado.
+        situation: La ruta corta a la tolva pasa junto a los mecánicos, que están a pie. El camino del este es más largo, pero está despejado.
         promptText: Me dicen que es urgente. ¿Por dónde quieres que vaya?
         task: Indícale a Mick la ruta segura y el motivo.
         hint: Usa “Take the…” y “on foot”.
-        modelPhrase: Toma el camino este hasta la tolva. Los mecánicos están trabajando a pie junto a la correa 8.
+        modelPhrase: Toma el camino del este hasta la tolva. Los mecánicos están trabajando a pie junto a la correa 8.
       pt:
         situation: O caminho curto até a moega passa pelos mecânicos, que estão a pé. A via leste é mais longa, mas está livre.
         promptText: Ouvi dizer que é urgente. Por onde você quer que eu vá?

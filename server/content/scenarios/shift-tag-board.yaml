@@ -536,20 +536,20 @@ nodes:
     terminal: false
     speaker: Control
     medium: phone
-    situation: You have brought Dan out. Level 15 is still loaded with explosives, and night shift is about to go down.
+    situation: You have brought Dan out. Level 15 is still loaded with explosives. Night shift is about to go down, and will be out again before it is fired.
     promptText: 'For the log: level 15 stays barricaded, night shift works on level 12, and firing moves to 05:45. Read that back, please.'
     task: Read back the closed level, the working level and the new firing time.
     hint: Say what applies to each level. 05:45 is “five forty-five”.
     modelPhrase: Level 15 is charged and stays barricaded. Night shift works on level 12, and firing is postponed until 05:45.
     translations:
       es:
-        situation: Ya sacaste a Dan. El nivel 15 sigue cargado con explosivos y el turno de noche está por bajar.
+        situation: Ya sacaste a Dan. El nivel 15 sigue cargado con explosivos. El turno de noche está por bajar y saldrá antes de la voladura.
         promptText: 'Para el registro: el nivel 15 sigue con barricada, el turno de noche trabaja en el nivel 12 y la voladura pasa a las 05:45. Repítemelo, por favor.'
         task: Repite el nivel cerrado, el nivel de trabajo y la nueva hora de la voladura.
         hint: Di qué corresponde a cada nivel. 05:45 es “five forty-five”.
         modelPhrase: El nivel 15 está cargado y sigue con barricada. El turno de noche trabaja en el nivel 12 y la voladura se aplaza hasta las 05:45.
       pt:
-        situation: Você já trouxe o Dan. O nível 15 continua carregado com explosivos e o turno da noite vai descer.
+        situation: Você já trouxe o Dan. O nível 15 continua carregado com explosivos. O turno da noite vai descer e sairá antes da detonação.
         promptText: 'Para o registro: o nível 15 continua isolado, o turno da noite trabalha no nível 12 e a detonação passa para as 05:45. Repita, por favor.'
         task: Repita o nível interditado, o nível de trabalho e o novo horário da detonação.
         hint: Diga o que vale para cada nível. 05:45 é “five forty-five”.

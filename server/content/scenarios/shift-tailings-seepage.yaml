@@ -321,11 +321,11 @@ nodes:
     modelPhrase: Open the west valve first and confirm the flow. Only then close the east valve. Otherwise the tailings line could burst.
     translations:
       es:
-        situation: Ambas válvulas se operan a distancia. La válvula oeste debe abrirse antes de cerrar la este, o la línea podría reventar.
+        situation: Ambas válvulas se operan a distancia. La válvula oeste debe abrirse antes de cerrar la del este, o la línea podría reventar.
         promptText: Nunca cambié de celda con las bombas en marcha. Explícame el orden y por qué importa.
         task: Da la secuencia y la consecuencia de equivocarse.
         hint: Usa “first”, “only then” y “otherwise”.
-        modelPhrase: Abre primero la válvula oeste y confirma el flujo. Solo entonces cierra la este. De lo contrario, la línea de relaves podría reventar.
+        modelPhrase: Abre primero la válvula oeste y confirma el flujo. Solo entonces cierra la del este. De lo contrario, la línea de relaves podría reventar.
       pt:
         situation: As duas válvulas são operadas a distância. A válvula oeste deve abrir antes de a leste fechar, ou a linha pode romper.
         promptText: Nunca troquei de célula com as bombas ligadas. Me explique a ordem e por que ela importa.
@@ -384,20 +384,20 @@ nodes:
     terminal: false
     speaker: Alan, plant manager
     medium: phone
-    situation: The engineer cannot reach the site for eight hours, and the west cell holds only six. A planned shutdown allows the lines to be flushed.
+    situation: The engineer of record is based eight hours away, and the west cell would be full in six. A planned shutdown allows the lines to be flushed.
     promptText: Head office will ask why we didn’t simply use the west cell. What am I supposed to tell them?
     task: Give Alan an argument that he can repeat.
     hint: Use “would merely postpone” and “whereas”.
     modelPhrase: The west cell would be full before the engineer arrived. Diverting would merely postpone the shutdown, whereas stopping now lets us flush the tailings lines.
     translations:
       es:
-        situation: La ingeniera tardará ocho horas en llegar y la celda oeste solo admite seis. Una parada planificada permite lavar las líneas.
+        situation: La ingeniera de registro está a ocho horas de la mina y la celda oeste se llenaría en seis. Una parada planificada permite lavar las líneas.
         promptText: La casa matriz preguntará por qué no usamos simplemente la celda oeste. ¿Qué se supone que les diga?
         task: Dale a Alan un argumento que pueda repetir.
         hint: Usa “would merely postpone” y “whereas”.
         modelPhrase: La celda oeste se llenaría antes de que llegue la ingeniera. Desviar solo aplazaría la parada, mientras que parar ahora nos permite lavar las líneas de relaves.
       pt:
-        situation: A engenheira só chega em oito horas, e a célula oeste comporta apenas seis. Uma parada planejada permite lavar as linhas.
+        situation: A engenheira de registro fica a oito horas da mina, e a célula oeste encheria em seis. Uma parada planejada permite lavar as linhas.
         promptText: A matriz vai perguntar por que não usamos simplesmente a célula oeste. O que eu digo a eles?
         task: Dê ao Alan um argumento que ele possa repetir.
         hint: Use “would merely postpone” e “whereas”.
