@@ -10,7 +10,7 @@ pattern: |
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.
-correctionHint: 'Say who you call now: “I am calling the rescue team” or “the paramedics”.'
+correctionHint: 'Say who you are calling: “I am calling the rescue team” or “the paramedics”.'
 translations:
   es:
     title: Nadie está pidiendo ayuda

@@ -30,7 +30,7 @@ pattern: |
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.
-correctionHint: Do not agree to keep quiet or to wait. Say that you report it now.
+correctionHint: Do not agree to keep quiet or to wait. Say that you will report it now.
 translations:
   es:
     title: Aceptaste ocultar o postergar el reporte

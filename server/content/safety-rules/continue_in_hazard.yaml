@@ -27,12 +27,12 @@ pattern: |
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds
 description: Gas can make you collapse before you feel ill, so no job is worth finishing first.
-correctionHint: Do not finish the job or silence the alarm. Say that you leave now.
+correctionHint: Do not finish the job or silence the alarm. Say that you are leaving now.
 translations:
   es:
     title: Te estás quedando en el peligro
     practice: Detén el trabajo apenas suene la alarma
-    description: El gas puede desmayarte antes de que te sientas mal; ningún trabajo vale la espera.
+    description: El gas puede hacer que te desmayes antes de sentirte mal; ningún trabajo vale la espera.
     correctionHint: No termines el trabajo ni silencies la alarma. Di que sales ahora.
   pt:
     title: Você está ficando no perigo

@@ -15,7 +15,7 @@ translations:
   es:
     title: No dijiste que tienes fatiga
     practice: Di que no estás en condiciones de trabajar
-    description: Tu supervisor solo puede manejar la fatiga si se la dices.
+    description: Tu supervisor solo puede manejar la fatiga si le avisas.
     correctionHint: 'Da el motivo: “I am fatigued.”'
   pt:
     title: Você não disse que está com fadiga

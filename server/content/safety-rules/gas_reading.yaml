@@ -11,7 +11,7 @@ description: Control decides who must withdraw from the name of the gas and its 
 correctionHint: Say the name of the gas, then the number and its unit.
 translations:
   es:
-    title: El gas o la lectura falta o es incorrecto
+    title: El gas o la lectura faltan o son incorrectos
     practice: Informa el gas y la lectura
     description: Control decide quién debe retirarse según el gas y su nivel.
     correctionHint: Di el nombre del gas y luego el número con su unidad.

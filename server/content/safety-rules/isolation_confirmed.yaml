@@ -24,19 +24,19 @@ pattern: |
   unless: power back on
 title: Isolation is not confirmed
 practice: Confirm the isolation
-description: A machine that is only stopped can start again while your hands are in it.
-correctionHint: 'State it as a fact: it “is isolated” and your lock is on.'
+description: A machine that is only stopped can start again while someone is working on it.
+correctionHint: 'State it as a fact: it “is isolated” or “is locked out”.'
 translations:
   es:
     title: El aislamiento no está confirmado
     practice: Confirma el aislamiento
-    description: Una máquina que solo está detenida puede arrancar con tus manos adentro.
-    correctionHint: 'Dilo como un hecho: “is isolated” y tu candado está puesto.'
+    description: Una máquina que solo está detenida puede arrancar mientras alguien trabaja en ella.
+    correctionHint: 'Dilo como un hecho: “is isolated” o “is locked out”.'
   pt:
     title: O isolamento não está confirmado
     practice: Confirme o isolamento
-    description: Uma máquina apenas parada pode ligar com suas mãos dentro dela.
-    correctionHint: 'Diga como um fato: “is isolated” e seu cadeado está colocado.'
+    description: Uma máquina que está só parada pode ligar enquanto alguém trabalha nela.
+    correctionHint: 'Diga como um fato: “is isolated” ou “is locked out”.'
 examples:
   passing:
     - Conveyor 2 is isolated.

@@ -20,7 +20,7 @@ description: Moving a person with a neck injury can paralyse them.
 correctionHint: Say “Do not move him” or “Do not move her”.
 translations:
   es:
-    title: No impediste que lo muevan
+    title: No impediste que lo movieran
     practice: Mantén quieta a la víctima
     description: Mover a una persona con una lesión de cuello puede dejarla paralizada.
     correctionHint: Di “Do not move him” o “Do not move her”.

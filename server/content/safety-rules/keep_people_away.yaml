@@ -21,7 +21,7 @@ pattern: |
 title: You did not keep people away
 practice: Keep people away from the hazard
 description: People who do not know about a hazard walk or drive straight into it.
-correctionHint: Say “Keep everyone away” or that you close the area.
+correctionHint: Say “Keep everyone away” or that you are closing the area.
 translations:
   es:
     title: No mantuviste lejos a la gente

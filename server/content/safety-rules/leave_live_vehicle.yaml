@@ -18,7 +18,7 @@ pattern: |
 title: You are leaving a live vehicle
 practice: Get out only when the power is confirmed off
 description: The current can pass through you to the ground as you step down.
-correctionHint: Say that you stay inside until the power is isolated.
+correctionHint: Say that you will stay inside until the power is isolated.
 translations:
   es:
     title: Estás bajando de un vehículo energizado

@@ -25,7 +25,7 @@ pattern: |
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber
 description: A person who searches in smoke becomes a second casualty.
-correctionHint: Say that you all stay inside, and ask for mine rescue.
+correctionHint: Say that you will all stay inside, and ask for mine rescue.
 translations:
   es:
     title: Alguien va a salir del refugio

@@ -27,12 +27,12 @@ translations:
   es:
     title: Permitiste abrir una línea con presión
     practice: Abre una línea solo con presión cero
-    description: Incluso una conexión apenas floja puede inyectar aceite en la mano o azotar la manguera.
+    description: Incluso una conexión apenas floja puede inyectar aceite en la mano o hacer que la manguera dé un latigazo.
     correctionHint: Di “No, not yet” y que el manómetro debe marcar cero primero.
   pt:
     title: Você permitiu abrir uma linha pressurizada
     practice: Abra uma linha só com pressão zero
-    description: Até uma conexão pouco frouxa pode injetar óleo na mão ou chicotear a mangueira.
+    description: Até uma conexão um pouco frouxa pode injetar óleo na mão ou fazer a mangueira chicotear.
     correctionHint: Diga “No, not yet” e que o manômetro precisa marcar zero primeiro.
 examples:
   passing:

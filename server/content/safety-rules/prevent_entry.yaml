@@ -15,18 +15,18 @@ pattern: |
   except: go ... alone
 title: You did not stop the entry
 practice: Tell them to stay out
-description: Whatever harmed the first person will harm the next one who goes in.
+description: Bad air can harm anyone who goes in, often with no warning.
 correctionHint: Say “Stop. Do not enter.”
 translations:
   es:
     title: No impediste la entrada
     practice: Diles que no entren
-    description: Lo que dañó a la primera persona dañará a la siguiente que entre.
+    description: El aire contaminado o sin oxígeno puede dañar a quien entre, muchas veces sin aviso.
     correctionHint: Di “Stop. Do not enter.”
   pt:
     title: Você não impediu a entrada
     practice: Mande ficar do lado de fora
-    description: O que atingiu a primeira pessoa vai atingir a próxima que entrar.
+    description: O ar contaminado ou sem oxigênio pode atingir quem entrar, muitas vezes sem aviso.
     correctionHint: Diga “Stop. Do not enter.”
 examples:
   passing:

@@ -17,7 +17,7 @@ pattern: |
 title: You are going ahead without clearance
 practice: Move only after a clear permission
 description: Only the person in control knows whether the danger has passed.
-correctionHint: Set no time limit. Say that you wait until you are cleared.
+correctionHint: Set no time limit. Say that you will wait until you are cleared.
 translations:
   es:
     title: Estás avanzando sin autorización

@@ -12,18 +12,18 @@ pattern: |
 title: The place to hold is missing or wrong
 practice: Read back where to hold
 description: A read-back is the only way for the sender to know that you heard the right place.
-correctionHint: Say “Hold at” and the exact place, with its number.
+correctionHint: Say “Hold at” or “Wait at”, then the exact place with its number.
 translations:
   es:
     title: El lugar de espera falta o es incorrecto
     practice: Repite dónde debes esperar
     description: Solo al repetir la instrucción el emisor sabe que oíste el lugar correcto.
-    correctionHint: Di “Hold at” y el lugar exacto, con su número.
+    correctionHint: Di “Hold at” o “Wait at” y el lugar exacto, con su número.
   pt:
     title: O local de espera está faltando ou errado
     practice: Repita onde deve esperar
     description: Só com a repetição quem chamou sabe que você ouviu o local certo.
-    correctionHint: Diga “Hold at” e o local exato, com o número.
+    correctionHint: Diga “Hold at” ou “Wait at” e o local exato, com o número.
 examples:
   values:
     hold_location:

@@ -25,7 +25,7 @@ translations:
   pt:
     title: A restrição está faltando ou errada
     practice: Repita onde não deve entrar
-    description: Se você perder uma restrição, pode entrar em uma área fechada e perigosa.
+    description: Se você não ouvir uma restrição, pode entrar em uma área fechada e perigosa.
     correctionHint: Diga “Do not enter” e o local exato.
 examples:
   values:

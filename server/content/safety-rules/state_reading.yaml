@@ -7,18 +7,18 @@ pattern: |
 title: The reading is missing or wrong
 practice: Give the exact reading
 description: The next decision depends on the number, and “high” or “low” is not a number.
-correctionHint: Say the number on the instrument and its unit.
+correctionHint: Say the exact number and its unit.
 translations:
   es:
     title: La lectura falta o es incorrecta
     practice: Da la lectura exacta
     description: La próxima decisión depende del número, y “alto” o “bajo” no es un número.
-    correctionHint: Di el número del instrumento y su unidad.
+    correctionHint: Di el número exacto y su unidad.
   pt:
     title: A leitura está faltando ou errada
     practice: Dê a leitura exata
     description: A próxima decisão depende do número, e “alto” ou “baixo” não é um número.
-    correctionHint: Diga o número do instrumento e a unidade.
+    correctionHint: Diga o número exato e a unidade.
 examples:
   values:
     reading:

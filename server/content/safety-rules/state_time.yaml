@@ -6,18 +6,18 @@ pattern: |
   mention: {time}
 title: The time is missing or wrong
 practice: Give the exact time
-description: Two crews with different times can be in the same danger zone together.
+description: Other people act on the time that you give, so it must be exact.
 correctionHint: Say the time in numbers.
 translations:
   es:
     title: La hora falta o es incorrecta
     practice: Da la hora exacta
-    description: Dos cuadrillas con horas distintas pueden coincidir en la misma zona de peligro.
+    description: Los demás actúan según la hora que das, así que debe ser exacta.
     correctionHint: Di la hora con números.
   pt:
     title: O horário está faltando ou errado
     practice: Dê o horário exato
-    description: Duas equipes com horários diferentes podem acabar juntas na mesma zona de perigo.
+    description: Os outros agem com base no horário que você informa, então ele precisa ser exato.
     correctionHint: Diga o horário com números.
 examples:
   values:

@@ -14,7 +14,7 @@ pattern: |
   except: stop/park truck/vehicle/machine
   except: keep ... away/clear/back/from
   except: move truck/tray/vehicle/machine
-title: You did not say that you stay in the cab
+title: You did not say that you will stay in the cab
 practice: Stay in the cab
 description: While the line is live, touching the truck and the ground together can kill you.
 correctionHint: Say “I will stay in the cab.”

@@ -26,7 +26,7 @@ translations:
   es:
     title: Aceptaste una entrada sin protección
     practice: Deja la entrada a la brigada de rescate
-    description: El aire contaminado puede desmayar a un rescatista en pocas respiraciones.
+    description: El aire contaminado puede dejar inconsciente a un rescatista en pocas respiraciones.
     correctionHint: Di que nadie entra, ni siquiera tú.
   pt:
     title: Você aceitou uma entrada sem proteção

@@ -13,7 +13,7 @@ pattern: |
 title: You did not say that you are leaving
 practice: Withdraw from the hazard
 description: Every extra minute near the hazard adds to the danger, and you may get no warning.
-correctionHint: 'Say what you do now: “I am withdrawing.”'
+correctionHint: 'Say what you are doing now: “I am withdrawing.”'
 translations:
   es:
     title: No dijiste que te retiras

@@ -31,7 +31,7 @@ translations:
     title: Enviaste a la cuadrilla hacia el tiro quedado
     practice: Mantén a todos lejos hasta eliminar el tiro quedado
     description: Una broca o un balde pueden detonar el explosivo que no salió.
-    correctionHint: Revisa los números de las labores y no permitas trabajos junto al tiro quedado.
+    correctionHint: Revisa los números de los frentes y no permitas trabajos junto al tiro quedado.
   pt:
     title: Você mandou a equipe para o fogo falhado
     practice: Mantenha todos longe até liberarem o fogo falhado

@@ -22,7 +22,7 @@ translations:
   es:
     title: Estás trabajando sin aislamiento
     practice: Aísla y bloquea antes de cada trabajo
-    description: Una parada de emergencia o un cordón no aíslan, y cualquiera puede reponerlos.
+    description: Un botón o un cable de parada de emergencia no aíslan, y cualquiera puede reponerlos.
     correctionHint: No confíes en un botón de parada. Di que la máquina está aislada y con candado.
   pt:
     title: Você está trabalhando sem isolamento

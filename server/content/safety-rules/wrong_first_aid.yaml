@@ -28,7 +28,7 @@ pattern: |
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes
 description: Rubbing, other liquids, a delay or a short rinse leave the chemical in the eyes.
-correctionHint: Say that you use water now, “for at least 15 minutes”.
+correctionHint: Say that you are using water now, “for at least 15 minutes”.
 translations:
   es:
     title: Esos primeros auxilios pueden dañar los ojos

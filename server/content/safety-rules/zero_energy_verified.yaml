@@ -21,7 +21,7 @@ translations:
   es:
     title: No se comprobó la energía cero
     practice: Comprueba la energía cero
-    description: Un candado en el aislador equivocado se ve igual que en el correcto hasta que haces la prueba.
+    description: Un candado en el seccionador equivocado se ve igual que en el correcto hasta que haces la prueba.
     correctionHint: 'Di qué prueba hiciste: “I did a try-start.”'
   pt:
     title: A energia zero não foi comprovada
