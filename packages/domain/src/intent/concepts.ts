@@ -6,7 +6,7 @@ const CONCEPTS = `
   yes yeah yep affirmative affirm sure alright agree correct
   wait hold stay remain standby
   stop halt pause
-  call phone contact ring
+  call phone telephone contact ring
   tell inform notify advise warn alert
   ask request
   check inspect verify examine inspection revise
@@ -26,7 +26,7 @@ const CONCEPTS = `
   want prefer
   talk speak
   pass overtake
-  enter entry
+  entrance entry access
   hurt injured injury wound pain
   conscious awake
   tired fatigued fatigue sleepy exhausted
@@ -45,9 +45,18 @@ const CONCEPTS = `
   conveyor belt
   cab cabin
   lock padlock
-  barricade barrier
-  monitor detector
-  photo picture photograph
+  barricade barrier block fence cordon rope
+  close shut
+  spare reserve backup
+  store warehouse
+  workshop shop
+  fan ventilator blower
+  pipe tube
+  hot heat warm
+  eat meal lunch dinner food
+  morning dawn sunrise daylight
+  monitor detector sensor
+  photo picture photograph image video footage
   area zone place
   rock stone
   road route
@@ -80,7 +89,7 @@ const GENERIC_CONCEPTS = new Set(
   [
     ...createWordSet(`need want go get take make put give come know think like say tell see look use
       work now today time day week next last first all more much many good new only still right up
-      down out off back after before 1 2 thanks sorry hello copy yes supervisor person thing lot`),
+      down out off back after before 1 2 thanks sorry hello copy yes supervisor person thing lot worry way`),
   ].map((word) => getConcept(getStem(word))),
 );
 const GENERIC_WEIGHT = 0.3;

@@ -6,7 +6,6 @@ import type { IntentNode } from './types';
 const NEGATED_CONCEPT_WEIGHT = 0.5;
 /** Function words count a little, so that "can I" differs from "I will". */
 const WORD_WEIGHT = 0.15;
-const BIGRAM_WEIGHT = 0.3;
 
 export function extractConcepts(text: string, node: IntentNode): string[] {
   return extractTerms(text, getMessageTokens(text, node)).map(({ stem }) => getConcept(stem));
@@ -16,7 +15,6 @@ export function extractConcepts(text: string, node: IntentNode): string[] {
 export function extractFeatures(text: string, node: IntentNode): Map<string, number> {
   const tokens = getMessageTokens(text, node);
   const features = new Map(tokens.map((token) => [`word:${token.text}`, WORD_WEIGHT]));
-  let previousFeature: string | null = null;
   for (const { stem, isInNegationScope } of extractTerms(text, tokens)) {
     const concept = getConcept(stem);
     const feature = isInNegationScope ? `not:${concept}` : concept;
@@ -24,8 +22,6 @@ export function extractFeatures(text: string, node: IntentNode): Map<string, num
       feature,
       getConceptWeight(concept) * (isInNegationScope ? NEGATED_CONCEPT_WEIGHT : 1),
     );
-    if (previousFeature) features.set(`${previousFeature} ${feature}`, BIGRAM_WEIGHT);
-    previousFeature = feature;
   }
   return features;
 }

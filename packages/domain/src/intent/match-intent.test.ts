@@ -50,6 +50,10 @@ it.each([
   expect(matchAnswer(transcript)).toBeNull();
 });
 
+it('rejects a copy of the prompt', () => {
+  expect(matchAnswer(node.promptText)).toBeNull();
+});
+
 it('does not count a rejected option for its branch', () => {
   expect(matchAnswer('Truck 14, I do not want to wait, I need diesel, over')).toBe('refuel');
 });

@@ -1,10 +1,11 @@
 import { checkSafetyRules, type SafetyRule, type SynonymGroup } from '../safety';
+import { areAnswersEquivalent } from '../text';
 import { rankBranches } from './rank-branches';
 import { isRepeatRequest, REQUEST_REPEAT_INTENT } from './repeat-request';
 import { calculateTopicRelevance } from './topic-relevance';
 import type { IntentNode } from './types';
 
-const MIN_TOPIC_RELEVANCE = 0.3;
+const MIN_TOPIC_RELEVANCE = 0.25;
 const MIN_RELEVANCE_WITHOUT_REQUIREMENT = 0.5;
 /** A closer call is a miss, because a wrong branch confuses the learner more than a hint does. */
 const MIN_BRANCH_MARGIN = 0.25;
@@ -42,6 +43,7 @@ export function findMostLikelyIntent(transcript: string, node: IntentNode): stri
 export function matchIntent(input: IntentInput): string | null {
   const { transcript, node } = input;
   if (isRepeatRequest(transcript, node)) return REQUEST_REPEAT_INTENT;
+  if (areAnswersEquivalent(transcript, node.promptText)) return null;
   const [best, second] = rankBranches(transcript, node);
   if (!best || !isOnTopic(input)) return null;
   return !second || best.score - second.score >= MIN_BRANCH_MARGIN ? best.intent : null;

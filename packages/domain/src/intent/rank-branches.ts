@@ -2,36 +2,56 @@ import { extractFeatures } from './features';
 import type { IntentNode } from './types';
 
 /** Limits the evidence of a feature that only one example has. */
-const SMOOTHING = 0.25;
-/** An intent's name ("take_bus") holds the words that define its branch. */
+const SMOOTHING = 0.2;
+/** An intent's name ("take_bus") and its option in the task hold the words that define a branch. */
 const INTENT_NAME_FREQUENCY = 0.5;
+const TASK_OPTION_FREQUENCY = 0.3;
+/** Lets a near copy of one example outweigh words that another branch uses more often. */
+const SIMILARITY_WEIGHT = 2;
 
-/** A naive Bayes log-likelihood. Only the differences between branches have a meaning. */
-function scoreBranch(
-  answer: Map<string, number>,
-  node: IntentNode,
-  intent: string,
-  examples: readonly string[],
-): number {
-  const exampleFeatures = examples.map((example) => extractFeatures(example, node));
-  const nameFeatures = extractFeatures(intent, node);
-  let score = 0;
-  for (const [feature, weight] of answer) {
-    const exampleCount = exampleFeatures.filter((features) => features.has(feature)).length;
-    const frequency =
-      exampleCount / examples.length + (nameFeatures.has(feature) ? INTENT_NAME_FREQUENCY : 0);
-    score += weight * Math.log(frequency + SMOOTHING);
-  }
-  return score;
+/** The Jaccard index, from 0 to 1. */
+function calculateSimilarity(first: Map<string, number>, second: Map<string, number>): number {
+  const sharedCount = [...first.keys()].filter((feature) => second.has(feature)).length;
+  return sharedCount / Math.max(1, first.size + second.size - sharedCount);
 }
 
-/** Best first. A tie keeps the node's order, which starts with the default branch. */
+/** Splits "Choose: take the bus, or sleep here." The options are in the order of the branches. */
+function listTaskOptions({ task, branches }: IntentNode): string[] {
+  const options = task.replace(/.*:/, '').split(/, or /);
+  return options.length === branches.length ? options : [];
+}
+
+/** Best first. Scores build on naive Bayes log-likelihoods, so only differences have a meaning. */
 export function rankBranches(transcript: string, node: IntentNode) {
   const answer = extractFeatures(transcript, node);
-  return node.branches
-    .map(({ intent, examples }, index) => {
-      const texts = index === 0 ? [...new Set([node.modelPhrase, ...examples])] : examples;
-      return { intent, score: scoreBranch(answer, node, intent, texts) };
-    })
-    .sort((first, second) => second.score - first.score);
+  const taskOptions = listTaskOptions(node);
+
+  const scoredBranches = node.branches.map(({ intent, examples }, index) => {
+    const texts = index === 0 ? [...new Set([node.modelPhrase, ...examples])] : examples;
+    const nameFeatures = extractFeatures(intent, node);
+    const sources = [
+      ...texts.map((text) => ({
+        features: extractFeatures(text, node),
+        frequency: 1 / texts.length,
+      })),
+      { features: nameFeatures, frequency: INTENT_NAME_FREQUENCY },
+      {
+        features: extractFeatures(taskOptions[index] ?? '', node),
+        frequency: TASK_OPTION_FREQUENCY,
+      },
+    ];
+
+    const similarity = Math.max(
+      ...sources.map(({ features }) => calculateSimilarity(answer, features)),
+    );
+    let score = SIMILARITY_WEIGHT * similarity ** 2;
+    for (const [feature, weight] of answer) {
+      const frequency = sources
+        .filter(({ features }) => features.has(feature))
+        .reduce((sum, source) => sum + source.frequency, SMOOTHING);
+      score += weight * Math.log(frequency);
+    }
+    return { intent, score };
+  });
+  return scoredBranches.sort((first, second) => second.score - first.score);
 }

@@ -1,4 +1,11 @@
-import { createWordSet, getSeparator, isNumber, normalizeTranscript, type Token } from '../text';
+import {
+  createWordSet,
+  getSeparator,
+  getText,
+  isNumber,
+  normalizeTranscript,
+  type Token,
+} from '../text';
 
 /** A content word, reduced to its stem. */
 export interface Term {
@@ -38,6 +45,7 @@ export function getStem(word: string): string {
     .replace(/(..)ie[sd]$/, '$1y')
     .replace(/(..[^sua])s$/, '$1')
     .replace(/([aeiouy].*)ing$|([aeiouy].*[^e])ed$/, '$1$2')
+    .replace(/(....t)ion$/, '$1')
     .replace(/(..)e$/, '$1')
     .replace(/iz$/, 'is')
     .replace(/(..)([^aeiou])\2$/, '$1$2');
@@ -60,7 +68,9 @@ export function extractTerms(
     // Normalization writes the pronoun "no one" as "no 1".
     if (FUNCTION_WORDS.has(word) || (followsNegator && word === '1')) return;
     if (NEGATORS.has(word)) {
-      scopeLength = word === 'no' ? 1 : MAX_NEGATION_SCOPE_LENGTH;
+      // Without punctuation, "no" is often a reply and not a negator, so its scope is short.
+      scopeLength =
+        word === 'no' && getText(tokens, index + 1) !== 'need' ? 1 : MAX_NEGATION_SCOPE_LENGTH;
       followsNegator = true;
     } else {
       terms.push({
