@@ -1,0 +1,84 @@
+import { signInAsLearner } from '../support/learner';
+import { RolePlayPage } from '../support/roleplay';
+import { test as screenshotTest, captureScreen } from '../support/screenshots';
+
+const test = screenshotTest.extend<{ openAtNode: (nodeId: string) => Promise<RolePlayPage> }>({
+  openAtNode: ({ page, uiLanguage, texts }, provide) =>
+    provide(async (nodeId) => {
+      const { apiClient } = await signInAsLearner(page, { level: 'C1', uiLanguage });
+      const rolePlay = await RolePlayPage.open(page, apiClient, nodeId.replace(/\..*/, ''), texts);
+      await rolePlay.sendModelPhrases(nodeId);
+      return rolePlay;
+    }),
+});
+
+test('scenario brief', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.goto('/scenario/loto-conveyor');
+  await page.getByText(texts.roleplay.brief.start).waitFor();
+  await captureScreen(page, 'brief');
+
+  await page.goto('/roleplay/shift-tag-board');
+  await page.getByText(texts.roleplay.brief.locked).waitFor();
+  await captureScreen(page, 'brief-locked');
+});
+
+test('safety loop', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('loto-conveyor.confirm-isolation');
+  await rolePlay.sendAnswer('The belt is stopped. I think it is isolated.');
+  await captureScreen(page, 'roleplay-retry-1');
+  await rolePlay.sendAnswer('It is not isolated yet');
+  await rolePlay.sendAnswer('I will isolate it');
+  await captureScreen(page, 'roleplay-retry-3');
+  await rolePlay.sendAnswer('It is stopped. A lock is not necessary.');
+  await captureScreen(page, 'roleplay-error-recorded');
+  await rolePlay.clickButton(texts.roleplay.safety.sayCorrectly);
+  await captureScreen(page, 'roleplay-say-it-correctly');
+});
+
+test('correction and ending', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('loto-conveyor.confirm-isolation');
+  await rolePlay.sendAnswer('It is not isolated yet');
+  await rolePlay.sendModelPhrase();
+  await captureScreen(page, 'roleplay-corrected');
+  await rolePlay.clickButton(texts.roleplay.modelPhrase);
+  await captureScreen(page, 'roleplay-model-phrase');
+  await rolePlay.sendModelPhrases();
+  await captureScreen(page, 'roleplay-ending');
+});
+
+test('radio', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('radio-hold-instruction.read-back');
+  await rolePlay.clickButton(texts.roleplay.prompt.translate);
+  await captureScreen(page, 'roleplay-radio');
+  await page.getByRole('button', { name: texts.roleplay.radio.options }).click();
+  await page.getByText(texts.roleplay.radio.listenOnly.title).click();
+  await captureScreen(page, 'roleplay-radio-options');
+  await page.keyboard.press('Escape');
+  await rolePlay.clickButton(texts.voice.composer.hint);
+  await captureScreen(page, 'roleplay-listen-only');
+  await rolePlay.sendAnswer('Truck 14, hold at bench 15, do not enter the north ramp');
+  await captureScreen(page, 'roleplay-radio-errors');
+});
+
+test('incident report', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('incident-hand-injury.first-report');
+  await rolePlay.sendModelPhrase();
+  await captureScreen(page, 'roleplay-report');
+  await rolePlay.clickButton(texts.roleplay.report.scene);
+  await captureScreen(page, 'roleplay-scene');
+});
+
+test('shift board, leaving and resuming', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('shift-fatigue.one-more-load');
+  await rolePlay.sendModelPhrase();
+  await captureScreen(page, 'roleplay-board');
+  await rolePlay.sendAnswer('I like football');
+  await rolePlay.sendAnswer('My sister lives in Lima');
+  await captureScreen(page, 'roleplay-two-misses');
+  await rolePlay.clickButton(texts.common.actions.close);
+  await captureScreen(page, 'roleplay-leave');
+  await page.goto('/scenario/shift-fatigue');
+  await page.getByText(texts.roleplay.brief.restart).waitFor();
+  await captureScreen(page, 'brief-resume');
+});
