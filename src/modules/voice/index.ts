@@ -1,5 +1,4 @@
 export { useMicrophonePermission } from './data/use-microphone-permission';
-export { usePlayback } from './data/use-playback';
 export { useVoicePreferences } from './data/use-voice-preferences';
 export type { ComposedAnswer } from './logic/composer-state';
 export { AnswerComposer } from './ui/composer/AnswerComposer';

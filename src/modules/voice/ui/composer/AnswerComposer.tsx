@@ -10,19 +10,13 @@ interface AnswerComposerProps {
   onHint?: () => void;
   /** The learner is repeating a turn. */
   isRetry?: boolean;
-  isBusy?: boolean;
 }
 
 /** Takes an answer by voice or keyboard. It belongs in the footer of a `Screen`. */
-export function AnswerComposer({
-  onSubmit,
-  onHint,
-  isRetry = false,
-  isBusy = false,
-}: AnswerComposerProps) {
+export function AnswerComposer({ onSubmit, onHint, isRetry = false }: AnswerComposerProps) {
   const composer = useAnswerComposer(onSubmit);
   const { state, capture, voiceBlocker } = composer;
-  const panelProps = { composer, onHint, isBusy: isBusy || state.isSubmitting };
+  const panelProps = { composer, onHint, isBusy: state.isSubmitting };
   // A lost connection must not remove the button from under a finger that is holding it.
   const isVoiceBlocked = voiceBlocker !== null && capture.phase === 'idle';
 
