@@ -92,22 +92,29 @@ export class UserStorage {
   }
 
   saveSyncResponse(request: SyncRequest, response: SyncResponse): Promise<void> {
-    return this.enqueueWrite(async () => {
-      // A concurrent sync finished first, so this response may hold older records.
-      if (request.cursor !== this.snapshot.cursor) return;
+    return this.enqueueWrite(() => {
       const rejectedIds = response.rejected.flatMap(
         ({ index }) => request.operations[index]?.id ?? [],
       );
-      const snapshot: SyncSnapshot = {
+      return this.saveSnapshot({
         cursor: response.cursor,
         records: mergeRecordChanges(this.snapshot.records, response.changes),
         settledIds: [...response.acknowledgedIds, ...rejectedIds],
         rejectedCount: this.snapshot.rejectedCount + rejectedIds.length,
         syncedAt: this.options.clock.getNow().toISOString(),
-      };
-      await this.writeEntries([{ key: this.getKey('snapshot'), value: snapshot }]);
-      await this.adoptSnapshot(snapshot);
+      });
     });
+  }
+
+  /** Removes from the outbox an operation that the server will never accept. */
+  rejectOperation(operationId: string): Promise<void> {
+    return this.enqueueWrite(() =>
+      this.saveSnapshot({
+        ...this.snapshot,
+        settledIds: [operationId],
+        rejectedCount: this.snapshot.rejectedCount + 1,
+      }),
+    );
   }
 
   /** A null `value` deletes the entry. */
@@ -147,15 +154,21 @@ export class UserStorage {
     await this.adoptSnapshot(snapshot ?? this.snapshot);
   }
 
+  private async saveSnapshot(snapshot: SyncSnapshot): Promise<void> {
+    await this.writeEntries([{ key: this.getKey('snapshot'), value: snapshot }]);
+    await this.adoptSnapshot(snapshot);
+  }
+
   private async adoptSnapshot(snapshot: SyncSnapshot): Promise<void> {
     const settledIds = new Set(snapshot.settledIds);
     const settledKeys = this.outbox
       .filter(({ value }) => settledIds.has(value.id))
       .map(({ key }) => key);
+    // If this fails, the operations stay in the outbox, so the next snapshot lists them again.
+    await removeKeys(this.options.store, settledKeys);
     this.snapshot = snapshot;
     this.outbox = this.outbox.filter(({ value }) => !settledIds.has(value.id));
     this.records = applyOperations(snapshot.records, this.getState().pendingOperations);
-    await removeKeys(this.options.store, settledKeys);
   }
 
   private async writeEntries(entries: { key: string; value: unknown }[]): Promise<void> {

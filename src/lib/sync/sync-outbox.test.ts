@@ -98,6 +98,30 @@ describe('syncOutbox', () => {
     expect((await openStorage()).getState().records.cards['term-0'].repetitions).toBe(1);
   });
 
+  it('removes a key with the next sync when its removal failed', async () => {
+    const storage = await openStorageWithReviews(1);
+    jest.spyOn(store, 'multiRemove').mockRejectedValueOnce(new Error('Disk full'));
+    await expect(syncOutbox({ storage, apiClient })).rejects.toThrow('Disk full');
+    await syncOutbox({ storage, apiClient });
+
+    expect((await openStorage()).getState().pendingOperations).toEqual([]);
+  });
+
+  it('shares one request between concurrent calls', async () => {
+    const storage = await openStorageWithReviews(1);
+    await Promise.all([syncOutbox({ storage, apiClient }), syncOutbox({ storage, apiClient })]);
+
+    expect(server.requestLog).toHaveLength(1);
+  });
+
+  it("keeps an operation that only a proxy's body limit refuses", async () => {
+    const storage = await openStorageWithReviews(1);
+    server.setRoute('POST /sync', () => new Response('<html>Too large</html>', { status: 413 }));
+    await expect(syncOutbox({ storage, apiClient })).rejects.toThrow('status 413');
+
+    expect(storage.getState().pendingOperations).toHaveLength(1);
+  });
+
   it('counts a rejected operation and removes it from the outbox', async () => {
     const storage = await openStorageWithReviews(2);
     server.setRoute('POST /sync', () => ({

@@ -1,5 +1,10 @@
 import { addDaysToLocalDate } from '../common';
-import { createEmptyRecords, mergeRecordChanges, RECENT_ACTIVITY_COUNT } from '.';
+import {
+  createEmptyRecords,
+  mergeRecordChanges,
+  RECENT_ACTIVITY_COUNT,
+  RECENT_SCORECARD_COUNT,
+} from '.';
 
 const NO_CHANGES = {
   profile: null,
@@ -37,4 +42,14 @@ it('drops the oldest daily activity beyond the limit', () => {
   expect(Object.keys(records.dailyActivity).sort()).toEqual(
     dailyActivity.slice(1).map(({ date }) => date),
   );
+});
+
+it('drops the scorecard with the lowest id when the times are equal', () => {
+  const scorecards = Array.from({ length: RECENT_SCORECARD_COUNT + 1 }, (_, index) => ({
+    id: `scorecard-${index}`,
+    createdAt: '2027-01-12T15:00:00.000Z',
+  }));
+  const records = mergeRecordChanges(createEmptyRecords(), { ...NO_CHANGES, scorecards });
+
+  expect(records.scorecards).not.toHaveProperty('scorecard-0');
 });

@@ -42,13 +42,15 @@ function upsertRecords<Key extends string, Value extends Record<Key, string>>(
   return { ...collection, ...Object.fromEntries(changedEntries) };
 }
 
+/** Equal times are ordered by descending key, as on the server. */
 function keepLatestRecords<Key extends string, Value extends Record<Key, string>>(
   collection: Record<string, Value>,
   timeKey: Key,
   maxCount: number,
 ): Record<string, Value> {
   const entries = Object.entries(collection).sort(
-    ([, first], [, second]) => Date.parse(second[timeKey]) - Date.parse(first[timeKey]),
+    ([firstKey, first], [secondKey, second]) =>
+      Date.parse(second[timeKey]) - Date.parse(first[timeKey]) || (firstKey < secondKey ? 1 : -1),
   );
   return Object.fromEntries(entries.slice(0, maxCount));
 }

@@ -1,5 +1,5 @@
 import { generateDailyPlan, getPlanTasks } from '@caplamp/domain/plan';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useCatalogue } from '@/lib/catalogue';
 import { useLearner, useLearnerRecords, useRecordOperations } from '@/lib/learner';
@@ -31,8 +31,12 @@ export function useDailyPlan(): ResolvedTask[] | null {
       }));
 
   const unsavedDate = plan && !savedPlan ? date : null;
+  // A sync does not return the plan of a date far from today. Saving it again would never end.
+  const lastSavedDateRef = useRef<string | null>(null);
   const savePlan = useEffectEvent(() => {
-    if (plan) recordOperations([{ type: 'save_plan', ...plan }]);
+    if (!plan || lastSavedDateRef.current === date) return;
+    lastSavedDateRef.current = date;
+    recordOperations([{ type: 'save_plan', ...plan }]);
   });
   useEffect(() => {
     if (unsavedDate) savePlan();

@@ -66,6 +66,19 @@ describe('plan', () => {
     expect(app.server.appliedOperations).toMatchObject([{ type: 'save_plan', date: '2027-01-12' }]);
   });
 
+  it("is saved once when the server does not return the phone's wrong date", async () => {
+    const { server } = await renderToday({
+      configureServer: (server) =>
+        server.setRoute('POST /sync', async (request) => {
+          const response = server.applySyncRequest(await request.json());
+          return { ...response, changes: { ...response.changes, plans: [] } };
+        }),
+    });
+    await advanceTimers(1000);
+    await advanceTimers(1000);
+    expect(server.appliedOperations).toHaveLength(1);
+  });
+
   it('congratulates the learner after the last task', async () => {
     await renderToday({ records });
     await completeReviewTask();
