@@ -61,7 +61,7 @@ exercises:
         explanation: “Unless” apresenta a única exceção à proibição.
   - id: grammar-if-unless-until.until
     type: gap
-    prompt: Keep your self-rescuer on ___ you reach fresh air. (if / until / after)
+    prompt: Keep your self-rescuer on ___ you reach fresh air. Then you can take it off. (if / until / after)
     answerKey: until
     explanation: “Until” means the action continues all the way to that moment.
     translations:
@@ -109,6 +109,6 @@ exercises:
     explanation: “And” joins two conditions, and you need both. Time alone is never permission.
     translations:
       es:
-        explanation: “And” une dos condiciones y necesitas ambas. El tiempo solo nunca es permiso.
+        explanation: “And” une dos condiciones y necesitas ambas. El tiempo por sí solo nunca es permiso.
       pt:
-        explanation: “And” une duas condições e você precisa das duas. O tempo sozinho nunca é permissão.
+        explanation: “And” une duas condições e você precisa das duas. O tempo por si só nunca é permissão.

@@ -21,12 +21,12 @@ teachingPoints:
       pt:
         note: Comece com “it”. Coloque “not” depois de “is”.
   - example: I am OK. He is hurt. We are here.
-    note: Use “am” with I, “is” for one, “are” for two or more.
+    note: Use “am” with “I”, “is” for one, and “are” with “you” or for two or more.
     translations:
       es:
-        note: Usa “am” con “I”, “is” para uno y “are” para dos o más.
+        note: Usa “am” con “I”, “is” para uno y “are” con “you” o para dos o más.
       pt:
-        note: Use “am” com “I”, “is” para um e “are” para dois ou mais.
+        note: Use “am” com “I”, “is” para um e “are” com “you” ou para dois ou mais.
   - example: There is smoke. There are loose rocks.
     note: “There is” and “there are” say what you find.
     translations:

@@ -30,7 +30,7 @@ teachingPoints:
       pt:
         note: Para proibir, coloque “do not” ou “don't” antes do verbo.
   - example: Push the button. Pull the cord.
-    note: “Push” is away from you. “Pull” is to you.
+    note: “Push” is away from you. “Pull” is towards you.
     translations:
       es:
         note: “Push” es empujar o presionar. “Pull” es jalar.
@@ -78,9 +78,9 @@ exercises:
         explanation: “Don't” é a forma curta de “do not”. Depois vem o verbo.
   - id: grammar-safety-commands.pull-cord
     type: gap
-    prompt: Move the emergency cord to you. ___ the cord! (push / pull)
+    prompt: Move the emergency cord towards you. ___ the cord! (push / pull)
     answerKey: Pull
-    explanation: You pull a thing to you. You push it away.
+    explanation: You pull a thing towards you. You push it away.
     translations:
       es:
         explanation: “Pull” es jalar hacia ti. “Push” es lo contrario.

@@ -114,6 +114,9 @@ exercises:
     prompt: The speaker thinks the clean record is due to ___, not to good controls.
     answerKey: luck
     acceptedAnswers:
+      - pure luck
+      - sheer luck
+      - good fortune
       - good luck
       - chance
     explanation: “Technically” undercuts the good news. This was a near miss, and it needs reporting.

@@ -102,7 +102,7 @@ exercises:
     answerKey: '30'
     acceptedAnswers:
       - '30 km/h'
-    explanation: “Thirty” has a short end. In digits, it is “three, zero”.
+    explanation: “Thirty” has a short ending. In digits, it is “three, zero”.
     translations:
       es:
         explanation: “Thirty” tiene el final corto. En dígitos es “three, zero”.

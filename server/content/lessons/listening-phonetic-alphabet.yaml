@@ -78,7 +78,7 @@ exercises:
         explanation: “Charlie, Victor” é CV e “one, seven” é 17. Uma letra errada é outra máquina.
   - id: listening-phonetic-alphabet.name
     type: gap
-    audioText: The first aider today is Sam. I spell his last name. Romeo. Echo. India. Delta.
+    audioText: The first aider today is Sam. I will spell his last name. Romeo. Echo. India. Delta.
     prompt: Write the name. The first aider is Sam ___.
     answerKey: Reid
     acceptedAnswers:

@@ -128,9 +128,9 @@ exercises:
       - Let's check the tank and their permit first.
       - Thanks for confirming that they're all out of it.
     answerKey: Let's check the tank and their permit first.
-    explanation: “As far as I know” marks an assumption. A missing truck does not prove that the tank is empty.
+    explanation: “As far as I know” marks an assumption. A missing truck does not prove that they are out of the tank.
     translations:
       es:
         explanation: “As far as I know” (que yo sepa) es una suposición. Que no esté la camioneta no prueba que salieron.
       pt:
-        explanation: “As far as I know” (que eu saiba) é uma suposição. A falta do caminhão não prova que eles saíram.
+        explanation: “As far as I know” (que eu saiba) é uma suposição. A ausência do caminhão não prova que eles saíram.

@@ -37,19 +37,19 @@ teachingPoints:
 exercises:
   - id: listening-storm-in-the-pit.group
     type: audio_choice
-    audioText: All units, dispatch. We've got lightning closing in from the west. Blast crew, clear the pattern now. Anyone on foot, head for the nearest shelter. Trucks, tip your current load, park up and take the bus to the shelter.
+    audioText: All units, dispatch. We've got lightning closing in from the west. Blast crew, clear the pattern now. Anyone on foot, head for the nearest shelter. Trucks, keep your trays down, park up and take the bus to the shelter.
     prompt: You are a surveyor walking on a bench. What should you do?
     options:
       - Go straight to the closest shelter.
       - Finish your task, then stop.
       - Help to clear the pattern.
     answerKey: Go straight to the closest shelter.
-    explanation: “Anyone on foot” is your group. Only the trucks were told to finish first.
+    explanation: “Anyone on foot” is your group. “Clear the pattern” tells the blast crew to leave the blast area.
     translations:
       es:
-        explanation: “Anyone on foot” (quien esté a pie) es tu grupo. Solo a los camiones se les dijo que terminaran primero.
+        explanation: “Anyone on foot” (quien esté a pie) es tu grupo. “Clear the pattern” ordena a la cuadrilla de voladura salir del área.
       pt:
-        explanation: “Anyone on foot” (quem estiver a pé) é o seu grupo. Só os caminhões deviam terminar antes.
+        explanation: “Anyone on foot” (quem estiver a pé) é o seu grupo. “Clear the pattern” manda a equipe de desmonte sair da área.
   - id: listening-storm-in-the-pit.blast
     type: audio_choice
     audioText: The two o'clock blast has been put off until the storm passes. The holes are already loaded, so the exclusion zone stays in place. Don't be tempted to take a short cut through it.
@@ -80,7 +80,7 @@ exercises:
         explanation: “Normally forty” é o limite habitual e “down to” dá o novo. “Greasy” é escorregadio.
   - id: listening-storm-in-the-pit.dump
     type: audio_choice
-    audioText: Trucks heading for the north dump, the edge has gone soft with all this rain. Tip short, well back from the edge, and let the dozer push it over. If you see cracks where you're tipping, divert to the south dump.
+    audioText: Trucks heading for the north dump, the edge has gone soft with all this rain. Tip short, well back from the edge, and let the dozer push it over. Check the ground first, and if you see cracks, call me and divert to the south dump.
     prompt: You reach the north dump and see no cracks. What do you do?
     options:
       - Tip there, but only half of the load.
@@ -113,6 +113,9 @@ exercises:
     audioText: I know the rain has eased off, but stay where you are. Our rule is thirty minutes from the last thunder, and then you wait for my all-clear.
     prompt: The 30 minutes are counted from the last ___.
     answerKey: thunder
+    acceptedAnswers:
+      - thunderclap
+      - clap of thunder
     explanation: “Eased off” only says that the rain is lighter. At this site, thunder sets the time and dispatch gives permission.
     translations:
       es:

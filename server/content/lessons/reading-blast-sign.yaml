@@ -69,7 +69,7 @@ exercises:
         explanation: “Place” (local) diz onde é a detonação.
   - id: reading-blast-sign.leave
     type: choice
-    prompt: You work in the blast area. What is the last time to leave?
+    prompt: You work in the blast area. What is the latest time you can leave?
     options:
       - '14:00'
       - '13:55'

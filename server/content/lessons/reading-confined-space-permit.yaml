@@ -55,7 +55,7 @@ document:
     - heading: Isolation
       text: Agitator, feed, air and reagent lines are isolated, locked and tested. Each entrant must fit a personal lock before entry.
     - heading: Limits at this site
-      text: Oxygen 19.5% to 23.5%. Flammable gas below 5% LEL. H2S below 1 ppm. Entrants must wear a gas detector at all times. Test the air again if nobody has been inside for more than 30 minutes.
+      text: Oxygen 19.5% to 23.5%. Flammable gas below 5% LEL. H2S below 1 ppm. Entrants must wear a gas detector at all times. Test the air again after any break of more than 30 minutes.
     - heading: Emergency
       text: If a detector alarms, leave immediately. The attendant calls the rescue team on channel 1 and must not enter for any reason. If the attendant has to leave, all entrants must come out first.
 exercises:
@@ -96,12 +96,12 @@ exercises:
       - check
       - retest
       - re-test
-    explanation: Nobody was inside for more than 30 minutes, which is this site's limit. Air can change quickly.
+    explanation: The break was longer than 30 minutes, which is this site's limit. Air can change quickly.
     translations:
       es:
-        explanation: No hubo nadie adentro por más de 30 minutos, el límite de este sitio. El aire puede cambiar rápido.
+        explanation: La pausa duró más de 30 minutos, el límite de este sitio. El aire puede cambiar rápido.
       pt:
-        explanation: Não houve ninguém lá dentro por mais de 30 minutos, o limite deste local. O ar pode mudar rápido.
+        explanation: A pausa durou mais de 30 minutos, o limite deste local. O ar pode mudar rápido.
   - id: reading-confined-space-permit.limit
     type: choice
     prompt: Which reading is outside this site's limits?
@@ -111,12 +111,12 @@ exercises:
       - Flammable gas 1% LEL
       - H2S 0 ppm
     answerKey: Oxygen 18.9%
-    explanation: Oxygen must be between 19.5% and 23.5%. At 18.9%, nobody can stay inside.
+    explanation: At this site, oxygen must be between 19.5% and 23.5%. At 18.9%, nobody can stay inside.
     translations:
       es:
-        explanation: El oxígeno debe estar entre 19.5% y 23.5%. Con 18.9% nadie puede quedarse adentro.
+        explanation: En este sitio, el oxígeno debe estar entre 19.5% y 23.5%. Con 18.9% nadie puede quedarse adentro.
       pt:
-        explanation: O oxigênio deve ficar entre 19,5% e 23,5%. Com 18,9%, ninguém pode ficar lá dentro.
+        explanation: Neste local, o oxigênio deve ficar entre 19,5% e 23,5%. Com 18,9%, ninguém pode ficar lá dentro.
   - id: reading-confined-space-permit.collapse
     type: choice
     prompt: Beatriz collapses inside. What must Dan do?

@@ -77,7 +77,7 @@ exercises:
         explanation: A partida das 23:10 já não vale. Os registros das 02:15 e 05:55 dão a situação atual.
   - id: reading-shift-log.part
     type: gap
-    prompt: A new ___ should arrive at about 10:00.
+    prompt: A new ___ should arrive at about 10:00. (the name of the part)
     answerKey: bearing
     acceptedAnswers:
       - spare bearing
@@ -125,12 +125,12 @@ exercises:
       - Take off the transfer lock.
       - Ask Owen for his lock and key.
     answerKey: Put on your personal lock.
-    explanation: The transfer lock keeps the pump isolated between shifts. Each worker still needs their own lock.
+    explanation: At this site, a transfer lock keeps the pump isolated between shifts. Each worker still needs their own lock.
     translations:
       es:
-        explanation: El candado de transferencia mantiene el bloqueo entre turnos. Cada persona necesita además el suyo.
+        explanation: En este sitio, un candado de transferencia mantiene el bloqueo entre turnos. Cada persona necesita además el suyo.
       pt:
-        explanation: O cadeado de transferência mantém o bloqueio entre turnos. Cada pessoa ainda precisa do seu.
+        explanation: Neste local, um cadeado de transferência mantém o bloqueio entre turnos. Cada pessoa ainda precisa do seu.
   - id: reading-shift-log.hourly
     type: gap
     prompt: There is no standby pump, so someone must check Pump 2 every ___.

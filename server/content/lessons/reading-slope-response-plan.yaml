@@ -95,12 +95,12 @@ exercises:
         explanation: “Rests solely with” indica a única autoridade e “contingent on” acrescenta uma condição obrigatória.
   - id: reading-slope-response-plan.construed
     type: gap
-    prompt: 'Find the formal word for “interpreted”: a silent alarm must not be ___ as proof that the wall is stable.'
+    prompt: 'Find the formal word for “interpreted”: the lack of an alarm must not be ___ as proof that the wall is stable.'
     answerKey: construed
     explanation: “Construe” means interpret, not construct. No alarm may simply mean no data.
     translations:
       es:
-        explanation: “Construe” significa interpretar, no construir. Sin alarma puede querer decir solo que no hay datos.
+        explanation: “Construe” significa interpretar, no construir. La falta de alarma puede significar solo que no hay datos.
       pt:
         explanation: “Construe” significa interpretar, e não construir. A falta de alarme pode ser apenas falta de dados.
   - id: reading-slope-response-plan.purpose

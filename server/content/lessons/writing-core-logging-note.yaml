@@ -27,7 +27,7 @@ teachingPoints:
       es:
         note: El RQD es la parte de la corrida en trozos sanos de 100 mm o más. Bajo 25% es “very poor”; de 25 a 50%, “poor”.
       pt:
-        note: RQD é a parte da manobra em peças sãs de 100 mm ou mais. Abaixo de 25% é “very poor”; de 25 a 50%, “poor”.
+        note: RQD é a parte da manobra em pedaços sãos de 100 mm ou mais. Abaixo de 25% é “very poor”; de 25 a 50%, “poor”.
   - example: This suggests a fault. I recommend reviewing the design.
     note: “Suggests” marks your interpretation. “Recommend” is followed by -ing or “that”.
     translations:

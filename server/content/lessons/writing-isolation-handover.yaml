@@ -78,7 +78,7 @@ exercises:
   - id: writing-isolation-handover.rewrite
     type: free_text
     prompt: 'A colleague wrote: “Actually the compressor is blocked. Eventually there is pressure in the tank.” He means that it is under lockout at the moment, and that pressure is possible. Rewrite his note and add an instruction for the next crew.'
-    modelAnswer: The compressor is currently locked out. However, there may still be pressure in the tank. Release it and confirm that the gauge reads zero before you start work.
+    modelAnswer: The compressor is currently locked out. However, there may still be pressure in the tank. Before you start work, fit your own lock, release the pressure and confirm that the gauge reads zero.
     expectedFacts:
       - - locked out
         - isolated

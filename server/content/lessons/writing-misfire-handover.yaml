@@ -75,7 +75,7 @@ exercises:
         explanation: Só “must not” proíbe. A caçamba da carregadeira pode detonar um fogo falhado.
   - id: writing-misfire-handover.yet
     type: gap
-    prompt: The shotfirer has not inspected the face ___, but she is on her way. (yet / still / ago)
+    prompt: The shotfirer has not inspected the face ___, but she is on her way. (yet / soon / ago)
     answerKey: yet
     explanation: “Yet” ends a negative sentence about something that you expect to happen.
     translations:

@@ -88,7 +88,7 @@ exercises:
   - id: writing-note-for-next-shift.note
     type: free_text
     prompt: 'Write a note for night shift in three or four sentences. Finished today: replace the hose on pump 2. Not finished: fit the guard. The pump is still locked out. Ask them to finish the job.'
-    modelAnswer: We replaced the hose on pump 2. We did not fit the guard. The pump is still locked out. Please fit the guard before you start the pump.
+    modelAnswer: We replaced the hose on pump 2. We did not fit the guard. The pump is still locked out. Please put on your own locks, then fit the guard.
     expectedFacts:
       - - replaced the hose
         - changed the hose

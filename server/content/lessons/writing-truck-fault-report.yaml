@@ -21,7 +21,7 @@ teachingPoints:
       pt:
         note: Indique o lado, depois “front” (dianteiro) ou “rear” (traseiro) e por fim a peça.
   - example: The horn does not work. Oil is leaking.
-    note: Use “does not work” for a dead part, and “is” + -ing for a problem happening now.
+    note: Use “does not work” for a broken part, and “is” + -ing for a problem happening now.
     translations:
       es:
         note: Usa “does not work” si algo no funciona e “is” + -ing para lo que pasa ahora.

@@ -4,3 +4,5 @@ skill: grammar
 type: gap
 prompt: '"___ you check the oil this morning?" "Yes, I checked it at six."'
 answerKey: Did
+acceptedAnswers:
+  - Didn't

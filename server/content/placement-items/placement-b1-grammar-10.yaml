@@ -5,7 +5,7 @@ type: choice
 prompt: The electrician hasn't finished the job ___.
 options:
   - ever
-  - still
+  - yesterday
   - yet
   - ago
 answerKey: yet

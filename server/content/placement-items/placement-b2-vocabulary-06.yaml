@@ -4,3 +4,5 @@ skill: vocabulary
 type: gap
 prompt: There was no sign of gas, but we cleared the building as a ___. (starts with prec)
 answerKey: precaution
+acceptedAnswers:
+  - precautionary measure

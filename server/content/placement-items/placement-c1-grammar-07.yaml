@@ -4,3 +4,5 @@ skill: grammar
 type: gap
 prompt: Try ___ they might, the fitters could not free the shaft. (one word)
 answerKey: as
+acceptedAnswers:
+  - though

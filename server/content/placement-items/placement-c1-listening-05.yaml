@@ -6,4 +6,5 @@ audioText: Of the three options, rail wins hands down on running costs, and truc
 prompt: The company will have to choose the ___ option.
 answerKey: pipeline
 acceptedAnswers:
+  - third
   - pipe line

@@ -196,7 +196,7 @@ items:
         definition: Un gas que sale del carbón y de algunas rocas, se junta cerca del techo y puede explotar.
       pt:
         definition: Um gás que sai do carvão e de algumas rochas, acumula-se junto ao teto e pode explodir.
-    example: We cut the power because the methane was rising.
+    example: We cut the power and withdrew because the methane was rising.
     safetyCritical: true
     equivalents:
       es:
@@ -266,7 +266,7 @@ items:
         definition: Lo que ocurre cuando tu cuerpo se calienta demasiado y no logra enfriarse.
       pt:
         definition: O que acontece quando o corpo esquenta demais e não consegue se resfriar.
-    example: He is confused and has cramps. It could be heat stress, so call the medic.
+    example: He may have heat stress, so cool him down and call the medic now.
     safetyCritical: true
     equivalents:
       es:

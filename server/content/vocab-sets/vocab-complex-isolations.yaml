@@ -166,9 +166,9 @@ items:
     definition: A switch that cuts the current automatically on a fault. When it is open, no current flows.
     translations:
       es:
-        definition: Un interruptor que corta solo la corriente ante una falla. Cuando está abierto, no pasa corriente.
+        definition: Un interruptor que corta automáticamente la corriente ante una falla. Cuando está abierto, no pasa corriente.
       pt:
-        definition: Uma chave que corta sozinha a corrente em caso de falha. Quando está aberta, não passa corrente.
+        definition: Uma chave que corta automaticamente a corrente em caso de falha. Quando está aberta, não passa corrente.
     example: The circuit breaker is open and locked, so the power is off.
     safetyCritical: true
     equivalents:

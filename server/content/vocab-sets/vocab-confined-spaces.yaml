@@ -138,7 +138,7 @@ items:
         definition: 'LEL: la menor cantidad de un gas en el aire que puede encenderse.'
       pt:
         definition: 'LEL: a menor quantidade de um gás no ar que pode pegar fogo.'
-    example: The monitor shows twelve per cent of the lower explosive limit, so nobody goes in.
+    example: At this site, the reading must be below five per cent of the lower explosive limit.
     safetyCritical: true
     equivalents:
       es:

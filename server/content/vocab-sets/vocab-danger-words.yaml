@@ -250,13 +250,13 @@ items:
         - inflamável
   - id: vocab-danger-words.pull
     term: pull
-    definition: To move something to you. It is the opposite of "push".
+    definition: To move something towards you. It is the opposite of "push".
     translations:
       es:
         definition: Mover algo hacia ti. Es lo contrario de "push" (empujar).
       pt:
         definition: Mover algo na sua direção. É o contrário de "push" (empurrar).
-    example: Pull the red handle to start the alarm.
+    example: Pull the red handle to sound the alarm.
     safetyCritical: true
     equivalents:
       es:

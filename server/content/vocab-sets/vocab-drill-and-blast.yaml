@@ -235,7 +235,7 @@ items:
         definition: Un explosivo que no detonó en la voladura. Todavía puede matar.
       pt:
         definition: Um explosivo que não detonou no desmonte. Ainda pode matar.
-    example: If you find a misfire, move away and report it.
+    example: If you find a misfire, do not touch it. Move away and report it.
     safetyCritical: true
     equivalents:
       es:
@@ -266,9 +266,9 @@ items:
     definition: Dangerous gases, for example after a blast. They are sometimes orange.
     translations:
       es:
-        definition: Gases peligrosos, por ejemplo tras una voladura. A veces son naranjas.
+        definition: Gases peligrosos, por ejemplo tras una voladura. A veces son anaranjados.
       pt:
-        definition: Gases perigosos, por exemplo após uma detonação. Às vezes são laranja.
+        definition: Gases perigosos, por exemplo após uma detonação. Às vezes são alaranjados.
     example: The wind is carrying the fumes to the workshop.
     safetyCritical: true
     equivalents:

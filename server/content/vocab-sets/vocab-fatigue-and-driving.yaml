@@ -191,7 +191,7 @@ items:
       es:
         definition: Tan mojado, embarrado o helado que las ruedas y las botas patinan.
       pt:
-        definition: Tão molhado, enlameado ou gelado que as rodas e as botas deslizam.
+        definition: Tão molhado, enlameado ou coberto de gelo que as rodas e as botas deslizam.
     example: All trucks, the bend below the crusher is very slippery.
     safetyCritical: true
     equivalents:

@@ -227,7 +227,7 @@ items:
         term: medic
   - id: vocab-first-aid.eyewash
     term: eyewash
-    definition: Clean water to take dust or acid out of your eyes.
+    definition: Clean water to rinse dust or acid out of your eyes.
     translations:
       es:
         definition: Agua limpia para sacar polvo o ácido de los ojos.
@@ -248,7 +248,7 @@ items:
         definition: 'Enfermo por un gas o químico. No digas "intoxicated": se entiende "borracho".'
       pt:
         definition: 'Doente por um gás ou produto químico. Não diga "intoxicated": entendem "bêbado".'
-    example: I think he is poisoned by the gas.
+    example: I think he was poisoned by the gas.
     safetyCritical: true
     equivalents:
       es:

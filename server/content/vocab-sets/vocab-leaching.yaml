@@ -137,7 +137,7 @@ items:
       pt:
         definition: O líquido que resta após a retirada do ouro e que ainda contém produtos do processo.
     example: Barren solution looks like water, but it is still poisonous.
-    safetyCritical: false
+    safetyCritical: true
     equivalents:
       es:
         - solución pobre

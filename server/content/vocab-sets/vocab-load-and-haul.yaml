@@ -149,7 +149,7 @@ items:
         term: water bowser
   - id: vocab-load-and-haul.haul-road
     term: haul road
-    definition: The wide way that the big trucks drive on.
+    definition: The wide route that the big trucks drive on.
     translations:
       es:
         definition: La vía ancha por donde circulan los camiones grandes.

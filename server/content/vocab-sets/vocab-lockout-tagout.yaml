@@ -109,7 +109,7 @@ items:
         term: disconnect
   - id: vocab-lockout-tagout.try-start
     term: try-start
-    definition: 'A test after locking: with everyone away, you press the button and nothing must move.'
+    definition: 'A test after locking: with everyone clear, you press the button and nothing must move.'
     translations:
       es:
         definition: 'Una prueba tras bloquear: con todos lejos, pulsas el botón y nada debe moverse.'
@@ -273,7 +273,7 @@ items:
         definition: Volver a poner en marcha una máquina detenida.
       pt:
         definition: Ligar de novo uma máquina parada.
-    example: Check that everyone is away before you restart the belt.
+    example: Check that everyone is clear before you restart the belt.
     safetyCritical: true
     equivalents:
       es:

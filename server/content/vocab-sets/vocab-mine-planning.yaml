@@ -154,7 +154,7 @@ items:
     equivalents:
       es:
         - sobreexcavación
-        - sobrerotura
+        - sobrerrotura
       pt:
         - sobre-escavação
         - overbreak

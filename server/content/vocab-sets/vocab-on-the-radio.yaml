@@ -48,7 +48,7 @@ items:
         - faixa
   - id: vocab-on-the-radio.over
     term: over
-    definition: I stop talking now. Please answer.
+    definition: I have finished talking. Please answer.
     translations:
       es:
         definition: Terminé de hablar. Responde, por favor.
@@ -74,13 +74,13 @@ items:
     equivalents:
       es:
         - fuera
-        - cambio y fuera
+        - terminado
       pt:
         - câmbio final
         - desligo
   - id: vocab-on-the-radio.copy
     term: copy
-    definition: I hear your message. It does not mean "yes".
+    definition: I received your message. It does not mean "yes".
     translations:
       es:
         definition: Recibí tu mensaje. No significa "sí".

@@ -92,7 +92,7 @@ items:
         definition: Todo el terreno, los caminos y los edificios de una mina.
       pt:
         definition: Todo o terreno, as vias e os prédios de uma mina.
-    example: Show your card when you come into the site.
+    example: Show your card when you enter the site.
     safetyCritical: false
     equivalents:
       es:

@@ -184,7 +184,7 @@ items:
         definition: La luz que el minero lleva en la cabeza.
       pt:
         definition: A luz que o mineiro leva na cabeça.
-    example: The battery of my cap lamp is full.
+    example: Charge your cap lamp after every shift.
     safetyCritical: true
     equivalents:
       es:
