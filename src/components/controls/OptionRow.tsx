@@ -19,18 +19,23 @@ interface OptionRowProps {
   icon?: LucideIcon;
   role?: 'radio' | 'checkbox';
   selected: boolean;
+  /** `info` for an answer that is not graded yet, which must not look correct. */
+  selectionTone?: 'success' | 'info';
   /** Marks the option after the answer is graded. */
   result?: 'correct' | 'wrong';
   disabled?: boolean;
   onPress: () => void;
 }
 
+const RESULT_TONES = { correct: 'success', wrong: 'danger' } as const;
+
 function Indicator({
   role,
   selected,
   result,
-}: Pick<OptionRowProps, 'role' | 'selected' | 'result'>) {
-  const { colors, tones } = useAppTheme();
+  color,
+}: Pick<OptionRowProps, 'role' | 'selected' | 'result'> & { color: string }) {
+  const { tones } = useAppTheme();
   const shapeStyle = [styles.indicator, role === 'checkbox' && styles.checkbox];
 
   if (result || (selected && role === 'checkbox')) {
@@ -43,8 +48,8 @@ function Indicator({
   }
 
   return (
-    <View style={[shapeStyle, { borderColor: selected ? colors.primary : tones.neutral.graphic }]}>
-      {selected && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
+    <View style={[shapeStyle, { borderColor: selected ? color : tones.neutral.graphic }]}>
+      {selected && <View style={[styles.dot, { backgroundColor: color }]} />}
     </View>
   );
 }
@@ -55,13 +60,14 @@ export function OptionRow({
   icon,
   role = 'radio',
   selected,
+  selectionTone = 'success',
   result,
   disabled,
   onPress,
 }: OptionRowProps) {
   const { t } = useTranslation();
   const { colors, tones } = useAppTheme();
-  const tone = result === 'wrong' ? 'danger' : 'success';
+  const tone = result ? RESULT_TONES[result] : selectionTone;
   const colorStyle =
     selected || result
       ? { backgroundColor: tones[tone].surface, borderColor: tones[tone].text }
@@ -90,7 +96,7 @@ export function OptionRow({
           </Text>
         ) : null}
       </Column>
-      <Indicator role={role} selected={selected} result={result} />
+      <Indicator role={role} selected={selected} result={result} color={tones[tone].text} />
     </Touchable>
   );
 }

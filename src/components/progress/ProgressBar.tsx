@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { DURATIONS_MS, RADII, useAppTheme, type Tone } from '@/lib/theme';
 
@@ -17,7 +17,7 @@ interface ProgressBarProps {
 }
 
 function toPercentage(progress: number): number {
-  return Math.round(clamp(progress || 0, 0, 1) * 100);
+  return Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
 }
 
 export function ProgressBar({

@@ -1,2 +1,3 @@
 export { AnswerInput } from './ui/AnswerInput';
 export { QuestionPrompt } from './ui/QuestionPrompt';
+export { useAnswerScrollProps } from './ui/use-answer-scroll-props';

@@ -33,6 +33,12 @@ it('quotes a wrong gap answer and its correction inside the sentence', () => {
   ]);
 });
 
+it('quotes a chosen option inside a prompt that has a gap', () => {
+  const exercises = [{ ...CHOICE_QUESTION, prompt: '___ can remove the tag.' }];
+  const { scorecard } = buildResult(['The owner'], { exercises });
+  expect(scorecard.maintain).toMatchObject([{ quote: 'The owner can remove the tag.' }]);
+});
+
 it('lists the comments of the feedback', () => {
   const { maintain, correct } = buildResult(ANSWERS, { feedback: FEEDBACK }).scorecard;
   expect([maintain.at(-1).comment, correct.at(-1).comment]).toEqual(['Clear.', 'Name the tank.']);

@@ -7,7 +7,7 @@ import {
   type Session,
   type Turn,
 } from '../scoring';
-import { fillGapSentence, isAnswerCorrect, type Question } from './question';
+import { fillGapSentence, hasSingleGap, isAnswerCorrect, type Question } from './question';
 import type { LessonAnswer, LessonState } from './state';
 
 interface AnsweredExercise extends LessonAnswer {
@@ -38,8 +38,8 @@ function createTurn(answer: AnsweredExercise): Turn {
   };
 }
 
-function quoteAnswer({ type, prompt }: Question, text: string): string {
-  return type === 'gap' ? fillGapSentence(prompt, text) : text;
+function quoteAnswer({ prompt }: Question, text: string): string {
+  return hasSingleGap(prompt) ? fillGapSentence(prompt, text) : text;
 }
 
 /** Typed answers come first, because recalling a word shows more than recognizing it. */

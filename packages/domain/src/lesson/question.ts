@@ -19,6 +19,11 @@ const GAP_MARKER = '___';
 const TRAILING_HINT_PATTERN = /\s*\(([^()]+)\)$/;
 const MIN_COPIED_BIGRAM_RATIO = 0.85;
 
+/** A choice prompt can have a gap too. */
+export function hasSingleGap(prompt: string): boolean {
+  return prompt.split(GAP_MARKER).length === 2;
+}
+
 /** "I ___ Marta. (be)" has the prefix "I ", the suffix " Marta." and the hint "be". */
 export function parseGapPrompt(prompt: string) {
   const hint = TRAILING_HINT_PATTERN.exec(prompt)?.[1] ?? null;

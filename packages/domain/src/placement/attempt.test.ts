@@ -44,6 +44,13 @@ describe('item selection', () => {
     expect(skills.filter((askedSkill) => askedSkill === skill).length).toBeGreaterThanOrEqual(9);
   });
 
+  it('balances the skills within a band, so that one weak skill does not decide it', () => {
+    const isKnown = ({ level, skill }) => level < 'B2' || (level === 'B2' && skill !== 'grammar');
+    const responses = answerItems({ isKnown }).responses.filter(({ level }) => level === 'B2');
+    const grammarCount = responses.filter(({ skill }) => skill === 'grammar').length;
+    expect(grammarCount).toBeLessThanOrEqual(Math.ceil(responses.length / 3));
+  });
+
   it('alternates typed and choice items within a band, typed first', () => {
     const { responses } = answerItems({ isKnown: ({ level }) => level < 'B2' });
     const typedFlags = responses

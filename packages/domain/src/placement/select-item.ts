@@ -31,14 +31,15 @@ export function selectNextItem(
 
   const isLastItem = responses.length === PLACEMENT_ITEM_COUNT - 1;
   const targetLevel = getTargetLevel(responses);
-  const isTypedItemDue = (level: Level) =>
-    responses.filter((response) => response.level === level).length % 2 === 0;
+  const listBandResponses = (band: Level) => responses.filter(({ level }) => level === band);
+  const isTypedItemDue = (band: Level) => listBandResponses(band).length % 2 === 0;
 
   // In order of priority. Each is a preference, so an exhausted band falls back to the nearest one.
   const costFunctions: ((item: PlacementItem) => number)[] = [
     (item) => ((item.skill === 'speaking') === isLastItem ? 0 : 1),
     (item) => Math.abs(getLevelDifference(item.level, targetLevel)),
     (item) => ((item.type === 'gap') === isTypedItemDue(item.level) ? 0 : 1),
+    (item) => listBandResponses(item.level).filter(({ skill }) => skill === item.skill).length,
     (item) => responses.filter(({ skill }) => skill === item.skill).length,
     (item) => hashText(`${item.id}:${id}`),
   ];

@@ -1,13 +1,13 @@
 import { findAnswerLengthError, isAnswerCorrect, isPromptCopy } from '@caplamp/domain/lesson';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, Column, DoubleTapGuard, ErrorNotice, Row, Screen } from '@/components';
 import type { Exercise } from '@/lib/api';
 import { SPACING } from '@/lib/theme';
-import { AnswerInput, QuestionPrompt } from '@/modules/question';
+import { AnswerInput, QuestionPrompt, useAnswerScrollProps } from '@/modules/question';
 import { triggerHaptic } from '@/services';
 
 import { useAnswerDraft } from '../data/use-answer-draft';
@@ -28,7 +28,7 @@ export function ExerciseStep({
   const { lesson, sessionId, answersByExerciseId } = session.state;
   const draft = useAnswerDraft(lesson.id, exercise);
   const [copiedText, setCopiedText] = useState<string | null>(null);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewProps = useAnswerScrollProps();
   const isMotionReduced = useReducedMotion();
 
   const answer = answersByExerciseId[exercise.id];
@@ -45,7 +45,7 @@ export function ExerciseStep({
   }
 
   function scrollToResult({ nativeEvent }: LayoutChangeEvent) {
-    scrollViewRef.current?.scrollTo({
+    scrollViewProps.ref.current?.scrollTo({
       y: nativeEvent.layout.y - SPACING.lg,
       animated: !isMotionReduced,
     });
@@ -62,13 +62,15 @@ export function ExerciseStep({
   return (
     <Screen
       header={<LessonHeader session={session} />}
-      scrollViewProps={{ ref: scrollViewRef }}
+      scrollViewProps={scrollViewProps}
       footer={
         <>
           <ErrorNotice error={session.error ?? draft.error} />
           <DoubleTapGuard key={String(isGraded)}>
             <Row wrap gap="sm">
-              {lesson.document && <DocumentButton document={lesson.document} />}
+              {lesson.document && (
+                <DocumentButton document={lesson.document} prompt={exercise.prompt} />
+              )}
               <Button {...buttonProps} style={styles.mainButton} />
             </Row>
           </DoubleTapGuard>

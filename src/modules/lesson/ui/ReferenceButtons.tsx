@@ -1,10 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { BottomSheet, Button, IconButton } from '@/components';
+import { BottomSheet, Button, IconButton, Notice } from '@/components';
 import type { Lesson, WorkplaceDocument } from '@/lib/api';
 
 import { DocumentView } from './documents/DocumentView';
@@ -40,7 +41,14 @@ export function KeyLanguageButton({ lesson }: { lesson: Lesson }) {
   );
 }
 
-export function DocumentButton({ document }: { document: WorkplaceDocument }) {
+/** The sheet covers the exercise, so it repeats the `prompt`. */
+export function DocumentButton({
+  document,
+  prompt,
+}: {
+  document: WorkplaceDocument;
+  prompt: string;
+}) {
   const { t } = useTranslation('lesson', { keyPrefix: 'document' });
   const { openSheet, sheetProps } = useSheet();
   return (
@@ -53,7 +61,11 @@ export function DocumentButton({ document }: { document: WorkplaceDocument }) {
         style={styles.documentButton}
         onPress={openSheet}
       />
-      <BottomSheet title={t(`kinds.${document.kind}`)} {...sheetProps}>
+      <BottomSheet
+        title={t(`kinds.${document.kind}`)}
+        footer={<Notice icon={Search} message={prompt} />}
+        {...sheetProps}
+      >
         <DocumentView document={document} />
       </BottomSheet>
     </>

@@ -4,6 +4,7 @@ import {
   type PlacementItem,
   type PlacementState,
 } from '@caplamp/domain/placement';
+import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +13,12 @@ import {
   DoubleTapGuard,
   ErrorNotice,
   navigateBack,
+  Notice,
   ProgressHeader,
   Row,
   Screen,
 } from '@/components';
-import { AnswerInput, QuestionPrompt } from '@/modules/question';
+import { AnswerInput, QuestionPrompt, useAnswerScrollProps } from '@/modules/question';
 import { AnswerComposer, useIsKeyboardVisible } from '@/modules/voice';
 
 import { usePlacementSession } from '../data/use-placement-session';
@@ -25,6 +27,7 @@ export function ItemStep({ state, item }: { state: PlacementState; item: Placeme
   const { t } = useTranslation('placement');
   const session = usePlacementSession(state, item);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollViewProps = useAnswerScrollProps();
   const [text, setText] = useState('');
   const isSpokenItem = item.type === 'free_text';
   const canSubmit = findAnswerLengthError(item, text) === null;
@@ -35,6 +38,7 @@ export function ItemStep({ state, item }: { state: PlacementState; item: Placeme
 
   return (
     <Screen
+      scrollViewProps={scrollViewProps}
       header={
         <ProgressHeader
           title={t('title')}
@@ -75,6 +79,9 @@ export function ItemStep({ state, item }: { state: PlacementState; item: Placeme
       }
     >
       <QuestionPrompt question={item} answer={text} />
+      {isSpokenItem && !isKeyboardVisible && (
+        <Notice icon={Mic} message={t('question.speakingTip')} />
+      )}
       {!isSpokenItem && (
         <AnswerInput
           question={item}

@@ -37,6 +37,7 @@ function OptionList({ question, seed, value, isGraded, onChange }: AnswerInputPr
           key={option}
           label={option}
           selected={option === value}
+          selectionTone="info"
           result={isGraded ? getResult(option) : undefined}
           disabled={isGraded}
           onPress={() => onChange(option)}

@@ -1,4 +1,4 @@
-import { isAnswerCorrect, type Question } from '@caplamp/domain/lesson';
+import { hasSingleGap, isAnswerCorrect, type Question } from '@caplamp/domain/lesson';
 import Headphones from 'lucide-react-native/icons/headphones';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -12,6 +12,7 @@ import { SPACING } from '@/lib/theme';
 import { ListeningPlayer } from '@/modules/voice';
 
 import { GapSentence } from './GapSentence';
+import { TaskBrief } from './TaskBrief';
 
 const FORMAT_ICONS = {
   choice: ListChecks,
@@ -26,23 +27,40 @@ const MAX_LARGE_PROMPT_LENGTH = 130;
 
 interface QuestionPromptProps {
   question: Question;
-  /** Shown inside the sentence of a gap question. */
+  /** Shown in the gap of the prompt. */
   answer: string;
   isGraded?: boolean;
   /** A control beside the instruction. */
   action?: ReactNode;
 }
 
-export function QuestionPrompt({ question, answer, isGraded, action }: QuestionPromptProps) {
-  const { t } = useTranslation('question');
-  const { type, prompt, audioText, audioUrl } = question;
-  const format = type === 'gap' && audioText ? 'audio_gap' : type;
+function PromptText({ question, answer, isGraded }: QuestionPromptProps) {
+  const { type, prompt } = question;
+  if (type === 'free_text') return <TaskBrief prompt={prompt} />;
+
   const variant = prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'titleSmall' : 'titleLarge';
+  if (!hasSingleGap(prompt)) {
+    return (
+      <Text role="heading" variant={variant}>
+        {prompt}
+      </Text>
+    );
+  }
 
   function getGapTone() {
     if (!isGraded) return 'info';
     return isAnswerCorrect(question, answer) ? 'success' : 'danger';
   }
+
+  return (
+    <GapSentence prompt={prompt} answer={answer.trim()} tone={getGapTone()} variant={variant} />
+  );
+}
+
+export function QuestionPrompt({ question, answer, isGraded, action }: QuestionPromptProps) {
+  const { t } = useTranslation('question');
+  const { type, audioText, audioUrl } = question;
+  const format = type === 'gap' && audioText ? 'audio_gap' : type;
 
   return (
     <Column gap="md" style={styles.prompt}>
@@ -58,13 +76,7 @@ export function QuestionPrompt({ question, answer, isGraded, action }: QuestionP
       {audioText ? (
         <ListeningPlayer text={audioText} audioUrl={audioUrl} autoPlay={!isGraded} />
       ) : null}
-      {type === 'gap' ? (
-        <GapSentence prompt={prompt} answer={answer.trim()} tone={getGapTone()} variant={variant} />
-      ) : (
-        <Text role="heading" variant={variant}>
-          {prompt}
-        </Text>
-      )}
+      <PromptText question={question} answer={answer} isGraded={isGraded} />
     </Column>
   );
 }

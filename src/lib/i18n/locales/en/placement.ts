@@ -26,6 +26,7 @@ export const placement = {
   question: {
     next: 'Next',
     unknown: 'I don’t know',
+    speakingTip: 'Speak in full sentences. If you type instead, your speaking is not assessed.',
     inaudible: 'I can’t hear this',
   },
   unavailable: {

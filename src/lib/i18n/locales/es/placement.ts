@@ -29,6 +29,7 @@ export const placement: Translation<typeof english> = {
   question: {
     next: 'Siguiente',
     unknown: 'No sé',
+    speakingTip: 'Habla con oraciones completas. Si escribes, no se evaluará tu habla.',
     inaudible: 'No puedo oírlo',
   },
   unavailable: {

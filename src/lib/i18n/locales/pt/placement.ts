@@ -29,6 +29,7 @@ export const placement: Translation<typeof english> = {
   question: {
     next: 'Próxima',
     unknown: 'Não sei',
+    speakingTip: 'Fale com frases completas. Se você digitar, sua fala não será avaliada.',
     inaudible: 'Não consigo ouvir',
   },
   unavailable: {

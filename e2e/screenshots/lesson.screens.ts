@@ -1,0 +1,97 @@
+import { CoursePage } from '../support/course';
+import { signInAsLearner } from '../support/learner';
+import { captureScreen, test as screenshotTest } from '../support/screenshots';
+import { setModelScript } from '../support/voice';
+
+const test = screenshotTest.extend<{
+  learner: Awaited<ReturnType<typeof signInAsLearner>>;
+  course: CoursePage;
+}>({
+  learner: async ({ page, uiLanguage }, provide) =>
+    provide(await signInAsLearner(page, { level: 'C1', uiLanguage })),
+  course: ({ page, learner, texts }, provide) =>
+    provide(new CoursePage(page, learner.apiClient, texts)),
+});
+
+test('grammar lesson', async ({ page, course, texts }) => {
+  await course.openLesson('grammar-must-not');
+  await captureScreen(page, 'lesson-teaching');
+  await course.clickButton(texts.lesson.startExercises);
+  await page.getByRole('radio').filter({ hasNotText: 'must not remove' }).first().click();
+  await captureScreen(page, 'lesson-choice');
+  await course.clickButton(texts.lesson.check);
+  await captureScreen(page, 'lesson-choice-wrong');
+  await course.clickButton(texts.common.actions.continue);
+  await captureScreen(page, 'lesson-gap');
+  await page.getByRole('textbox').fill('do not have to');
+  await course.clickButton(texts.lesson.check);
+  await captureScreen(page, 'lesson-gap-correct');
+  await course.clickButton(texts.lesson.keyLanguage);
+  await captureScreen(page, 'lesson-key-language');
+});
+
+test('listening lesson', async ({ page, course, texts }) => {
+  await course.openLesson('listening-fifteen-or-fifty');
+  await course.clickButton(texts.lesson.startExercises);
+  await captureScreen(page, 'lesson-listening');
+  await page.getByRole('radio', { name: 'Truck 15' }).click();
+  await course.clickButton(texts.lesson.check);
+  await captureScreen(page, 'lesson-transcript');
+  await course.clickButton(texts.common.actions.close);
+  await captureScreen(page, 'lesson-leave');
+});
+
+test('reading lesson', async ({ page, course, texts }) => {
+  await course.openLesson('reading-danger-tag');
+  await course.clickButton(texts.lesson.document.read);
+  await captureScreen(page, 'lesson-document-danger-tag');
+  await course.clickButton(texts.lesson.startExercises);
+  await captureScreen(page, 'lesson-reading');
+  await course.clickButton(texts.lesson.document.open);
+  await captureScreen(page, 'lesson-document-sheet');
+});
+
+for (const topic of [
+  'blast-sign',
+  'confined-space-permit',
+  'safety-data-sheet',
+  'shift-log',
+  'fire-underground',
+  'pre-start-check',
+]) {
+  test(`document: ${topic}`, async ({ page, course, texts }) => {
+    await course.openLesson(`reading-${topic}`);
+    await course.clickButton(texts.lesson.document.read);
+    await captureScreen(page, `lesson-document-${topic}`);
+  });
+}
+
+test('writing lesson', async ({ page, course, learner, texts }) => {
+  await setModelScript(learner.token, { isUnavailable: true });
+  const lesson = await course.openLesson('writing-hazard-card');
+  await course.clickButton(texts.lesson.startExercises);
+  await course.answerKeyedExercises(lesson);
+  await page.getByRole('textbox').fill('There is oil in the stairs. It is not safe.');
+  await captureScreen(page, 'lesson-writing');
+  await course.clickButton(texts.lesson.send);
+  await page.getByText(texts.lesson.writing.pending).waitFor();
+  await captureScreen(page, 'lesson-writing-pending');
+
+  const feedback = {
+    score: 75,
+    maintain: ['You named the hazard with “There is”.'],
+    correct: ['Write “on the stairs”, and add “near tank 4”.'],
+  };
+  await setModelScript(learner.token, { feedback, delayMs: 3000 });
+  await course.clickButton(texts.common.actions.retry);
+  await captureScreen(page, 'lesson-writing-loading');
+  await page.getByText(/You named the hazard/).waitFor();
+  await captureScreen(page, 'lesson-writing-feedback');
+});
+
+test('locked lesson', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.goto('/lesson/writing-escalate-a-concern');
+  await page.getByText(texts.common.opensAtLevel.replace('{{level}}', 'B2')).waitFor();
+  await captureScreen(page, 'lesson-locked');
+});

@@ -1,0 +1,63 @@
+import { parseGapPrompt, type Question } from '@caplamp/domain/lesson';
+import type { Page } from '@playwright/test';
+
+import { readResponseData, type ApiClient, type Lesson, type PlacementItem } from '@/lib/api';
+import { createCatalogue } from '@/lib/catalogue/catalogue';
+import { en } from '@/lib/i18n/locales/en';
+import type { es } from '@/lib/i18n/locales/es';
+
+/** Drives lessons and the placement test, so that tests do not repeat the course's wording. */
+export class CoursePage {
+  constructor(
+    private readonly page: Page,
+    private readonly apiClient: ApiClient,
+    private readonly texts: typeof en | typeof es = en,
+  ) {}
+
+  async fetchCatalogue() {
+    return createCatalogue((await readResponseData(this.apiClient.GET('/catalogue'))).upserts);
+  }
+
+  async openLesson(lessonId: string): Promise<Lesson> {
+    const lesson = (await this.fetchCatalogue()).lessonsById.get(lessonId);
+    if (!lesson) throw new Error(`The catalogue has no lesson with id ${lessonId}`);
+    await this.page.goto(`/lesson/${lessonId}`);
+    await this.page.getByText(this.texts.lesson.keyLanguage).waitFor();
+    return lesson;
+  }
+
+  async clickButton(name: string): Promise<void> {
+    await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  async enterAnswer(
+    question: Question,
+    text = question.answerKey ?? question.modelAnswer ?? '',
+  ): Promise<void> {
+    if (question.options) await this.page.getByRole('radio', { name: text, exact: true }).click();
+    else await this.page.getByRole('textbox').fill(text);
+  }
+
+  /** Answers correctly up to the first free-text exercise. */
+  async answerKeyedExercises({ exercises }: Lesson): Promise<void> {
+    for (const exercise of exercises) {
+      if (exercise.type === 'free_text') return;
+      await this.enterAnswer(exercise);
+      await this.clickButton(this.texts.lesson.check);
+      await this.clickButton(this.texts.common.actions.continue);
+    }
+  }
+
+  /** Waits for item `itemNumber`, and identifies it in `bank` by its prompt and options. */
+  async readPlacementItem(bank: PlacementItem[], itemNumber: number): Promise<PlacementItem> {
+    await this.page.getByText(`${itemNumber} / 30`, { exact: true }).waitFor();
+    const screenText = await this.page.locator('body').innerText();
+    const item = bank.find(({ prompt, options }) => {
+      const { prefix, suffix } = parseGapPrompt(prompt);
+      const fragments = [prefix, suffix, ...(options ?? [])];
+      return fragments.every((fragment) => screenText.includes(fragment));
+    });
+    if (!item) throw new Error(`No placement item matches the screen: ${screenText}`);
+    return item;
+  }
+}

@@ -1,0 +1,27 @@
+import { Card, Text } from '@/components';
+
+const FIRST_SENTENCE_PATTERN = /^.*?[.?!](?=\s|$)/s;
+/** A longer first sentence describes the situation instead of naming the task. */
+const MAX_HEADING_LENGTH = 70;
+
+/** A free-text prompt: its first sentence as the heading, and its facts on a card. */
+export function TaskBrief({ prompt }: { prompt: string }) {
+  const firstSentence = FIRST_SENTENCE_PATTERN.exec(prompt)?.[0] ?? '';
+  const heading = firstSentence.length <= MAX_HEADING_LENGTH ? firstSentence : '';
+  const details = prompt.slice(heading.length).trim();
+
+  return (
+    <>
+      {heading ? (
+        <Text role="heading" variant="titleLarge">
+          {heading}
+        </Text>
+      ) : null}
+      {details ? (
+        <Card>
+          <Text>{details}</Text>
+        </Card>
+      ) : null}
+    </>
+  );
+}
