@@ -68,7 +68,7 @@ export function checkKeywordRules(submission: Submission): SafetyViolation[] {
 
 /** The body of each request to the language model, or null when the phone can decide. */
 export function planModelRequests(submission: Submission) {
-  const { state, transcript } = submission;
+  const { transcript } = submission;
   const { node, modelRules, isFollowUp } = getContext(submission);
   const isDecided = isRepeatRequest(transcript, node) || checkKeywordRules(submission).length > 0;
   const wholeAnswer = getWholeAnswer(submission);

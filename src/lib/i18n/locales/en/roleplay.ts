@@ -5,8 +5,7 @@ export const roleplay = {
     keyPhrases: 'Key phrases',
     turnCount_one: '{{count}} turn',
     turnCount_other: '{{count}} turns',
-    callsReachNobody:
-      'A practice emergency call reaches nobody. In a real emergency, use your site’s radio or phone.',
+    callsReachNobody: 'A practice emergency call reaches nobody.',
     locked: 'Practise at your level, then take the placement test again.',
     start: 'Start role-play',
     resume: 'Resume at turn {{turnNumber}} of {{turnCount}}',

@@ -8,8 +8,7 @@ export const roleplay: Translation<typeof english> = {
     keyPhrases: 'Frases clave',
     turnCount_one: '{{count}} paso',
     turnCount_other: '{{count}} pasos',
-    callsReachNobody:
-      'Una llamada de emergencia de práctica no le llega a nadie. En una emergencia real, usa la radio o el teléfono de tu mina.',
+    callsReachNobody: 'Una llamada de emergencia de práctica no le llega a nadie.',
     locked: 'Practica en tu nivel y luego repite la prueba de nivel.',
     start: 'Empezar la simulación',
     resume: 'Seguir en el paso {{turnNumber}} de {{turnCount}}',

@@ -8,8 +8,7 @@ export const roleplay: Translation<typeof english> = {
     keyPhrases: 'Frases-chave',
     turnCount_one: '{{count}} fala',
     turnCount_other: '{{count}} falas',
-    callsReachNobody:
-      'Uma chamada de emergência de treino não chega a ninguém. Em uma emergência real, use o rádio ou o telefone da sua mina.',
+    callsReachNobody: 'Uma chamada de emergência de treino não chega a ninguém.',
     locked: 'Pratique no seu nível e depois refaça o teste de nivelamento.',
     start: 'Começar a simulação',
     resume: 'Retomar na fala {{turnNumber}} de {{turnCount}}',

@@ -96,6 +96,15 @@ export function ScenarioBriefScreen() {
             </Row>
           ))}
         </Card>
+        <Column gap="sm">
+          <PracticeNotice />
+          <Row gap="sm">
+            <Icon icon={PhoneOff} size={16} />
+            <Text variant="bodyMedium" color="muted">
+              {t('brief.callsReachNobody')}
+            </Text>
+          </Row>
+        </Column>
         <SectionHeader title={t('brief.keyPhrases')} />
         <ListGroup>
           {keyPhrases.map((keyPhrase) => (
@@ -107,15 +116,6 @@ export function ScenarioBriefScreen() {
             />
           ))}
         </ListGroup>
-        <Column gap="sm">
-          <PracticeNotice />
-          <Row gap="sm">
-            <Icon icon={PhoneOff} size={16} />
-            <Text variant="bodyMedium" color="muted">
-              {t('brief.callsReachNobody')}
-            </Text>
-          </Row>
-        </Column>
       </Column>
     </Screen>
   );

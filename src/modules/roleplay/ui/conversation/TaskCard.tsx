@@ -24,12 +24,6 @@ export function TaskCard({ node, field }: TaskCardProps) {
   return (
     <Column accessible gap="sm" style={[styles.card, { backgroundColor: tones.warning.tint }]}>
       <Row gap="md" align="flex-start">
-        <Icon icon={Eye} color="warning" />
-        <Text variant="bodyMedium">
-          {field ? translateField(field, 'fact') : translateField(node, 'situation')}
-        </Text>
-      </Row>
-      <Row gap="md" align="flex-start">
         <Icon icon={Target} color="warning" />
         <Column flex={1}>
           <Text variant="labelMedium" color="warning">
@@ -39,6 +33,12 @@ export function TaskCard({ node, field }: TaskCardProps) {
             {field ? t('task.followUp') : translateField(node, 'task')}
           </Text>
         </Column>
+      </Row>
+      <Row gap="md" align="flex-start">
+        <Icon icon={Eye} color="warning" />
+        <Text variant="bodyMedium">
+          {field ? translateField(field, 'fact') : translateField(node, 'situation')}
+        </Text>
       </Row>
     </Column>
   );

@@ -10,7 +10,7 @@ import { useIsKeyboardVisible } from '@/modules/voice';
 
 /** Below this window height, an open panel would leave no room for the prompt and the task. */
 const MIN_EXPANDED_WINDOW_HEIGHT = 780;
-const MAX_BODY_HEIGHT_RATIO = 0.27;
+const MAX_BODY_HEIGHT_RATIO = 0.24;
 
 interface PanelProps extends PropsWithChildren {
   icon: LucideIcon;

@@ -91,6 +91,6 @@ export function ReportPanel({ draft: { content, state }, fields, isCompact }: Re
 
 const styles = StyleSheet.create({
   sceneAction: { marginLeft: -SPACING.md, marginRight: SPACING.sm },
-  label: { width: '28%' },
+  label: { width: '34%' },
   scene: { height: 140, borderRadius: RADII.card },
 });
