@@ -51,7 +51,7 @@ export class CoursePage {
   /** Waits for item `itemNumber`, and identifies it in `bank` by its prompt and options. */
   async readPlacementItem(bank: PlacementItem[], itemNumber: number): Promise<PlacementItem> {
     await this.page.getByText(`${itemNumber} / 30`, { exact: true }).waitFor();
-    const screenText = await this.page.locator('body').innerText();
+    const screenText = (await this.page.locator('body').innerText()).replace(/\s+/g, ' ');
     const item = bank.find(({ prompt, options }) => {
       const { prefix, suffix } = parseGapPrompt(prompt);
       const fragments = [prefix, suffix, ...(options ?? [])];
