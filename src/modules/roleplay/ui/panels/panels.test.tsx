@@ -8,10 +8,10 @@ import { renderRolePlay, sendAnswers } from '../../testing/render-role-play';
 
 const RADIO_PROMPT = 'Truck 14, hold at bench 50, over.';
 
-async function renderWithRadioOption(name, isOn) {
+async function renderWithRadioOption(name) {
   const app = await renderRolePlay({ url: '/roleplay/radio' });
   await pressControl(/Radio options/);
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent.press(screen.getByText(name));
   await advanceTimers();
   await app.restart('/roleplay/radio');
   return app;
@@ -34,7 +34,7 @@ describe('radio', () => {
   });
 
   it('hides the prompt in listen-only mode until the learner asks', async () => {
-    await renderWithRadioOption('Listen only', true);
+    await renderWithRadioOption('Listen only');
     expect(screen.queryByText(RADIO_PROMPT)).toBeNull();
 
     await pressControl('Show text');
@@ -42,7 +42,7 @@ describe('radio', () => {
   });
 
   it('adds background noise when it is turned on', async () => {
-    const app = await renderWithRadioOption('Background noise', true);
+    const app = await renderWithRadioOption('Background noise');
 
     expect(app.services.audioPlayer.requests.at(-1)).toMatchObject({
       hasSquelch: true,
