@@ -4,8 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { pressControl } from '@dev/testing/user-actions';
-
-import { renderRolePlay, sendAnswers } from '../testing/render-role-play';
+import { renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
 
 const UNSAFE_ANSWER = 'It is not isolated yet';
 const FOUR_UNSAFE_ANSWERS = Array(4).fill(UNSAFE_ANSWER);

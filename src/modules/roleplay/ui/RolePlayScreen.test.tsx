@@ -6,8 +6,7 @@ import { saveCatalogueChanges } from '@/lib/storage';
 import { FakeAudioRecorder } from '@dev/services/fake-audio-recorder';
 import { advanceTimers } from '@dev/testing/render-app';
 import { mockAndroidBackButton, pressControl } from '@dev/testing/user-actions';
-
-import { createCatalogueItems, renderRolePlay, sendAnswers } from '../testing/render-role-play';
+import { createCatalogueItems, renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
 
 const FIRST_PROMPT = 'What is the state of conveyor 2?';
 const NEXT_PROMPT = 'What is next?';

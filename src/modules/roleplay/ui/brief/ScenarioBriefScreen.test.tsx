@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '@dev/testing/render-app';
 import { pressControl } from '@dev/testing/user-actions';
-
-import { createCatalogueItems, renderRolePlay, sendAnswers } from '../../testing/render-role-play';
+import { createCatalogueItems, renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
 
 const BRIEF_URL = '/scenario/lockout';
 

@@ -3,8 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '@dev/testing/render-app';
 import { pressControl } from '@dev/testing/user-actions';
-
-import { renderRolePlay, sendAnswers } from '../../testing/render-role-play';
+import { renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
 
 const RADIO_PROMPT = 'Truck 14, hold at bench 50, over.';
 
