@@ -58,4 +58,7 @@ test('retake date', async ({ page, uiLanguage, texts }) => {
   await page.goto('/progress');
   await page.getByText(texts.placement.title).waitFor();
   await captureScreen(page, 'placement-retake-date');
+  await page.getByText(texts.placement.title).click();
+  await page.getByText(texts.placement.result.atWork).waitFor();
+  await captureScreen(page, 'placement-last-result');
 });

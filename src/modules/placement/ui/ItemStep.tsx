@@ -38,7 +38,7 @@ export function ItemStep({ state, item }: { state: PlacementState; item: Placeme
 
   return (
     <Screen
-      scrollViewProps={scrollViewProps}
+      scrollViewProps={{ ...scrollViewProps, tabIndex: 0 }}
       header={
         <ProgressHeader
           title={t('title')}

@@ -32,6 +32,7 @@ export function PlacementResultScreen() {
 
   return (
     <Screen
+      scrollViewProps={{ tabIndex: 0 }}
       header={<ScreenHeader title={t('result.title')} onClose={navigateBack} />}
       footer={
         <Button label={t('common:actions.goToToday')} onPress={() => router.dismissTo('/today')} />
