@@ -7,8 +7,17 @@ import type { es } from '@/lib/i18n/locales/es';
 import { createPastReview, LOCKOUT_TERM_IDS } from '../support/cards';
 import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
 import { captureScreen, test } from '../support/screenshots';
+import { createSessionCompletion } from '../support/sessions';
 
 const ADD_LOCKOUT_TERMS: SeedOperation = { type: 'add_cards', vocabItemIds: LOCKOUT_TERM_IDS };
+const SAFETY_ERROR = {
+  ruleId: 'isolation_confirmed',
+  nodeId: 'loto-conveyor.confirm-isolation',
+  said: 'It is stopped.',
+  span: null,
+  corrected: 'It is isolated.',
+  penalized: true,
+};
 const MISFIRE_ID = 'vocab-drill-and-blast.misfire';
 
 async function listTermIds(apiClient: ApiClient, vocabSetIds: string[]): Promise<string[]> {
@@ -18,49 +27,6 @@ async function listTermIds(apiClient: ApiClient, vocabSetIds: string[]): Promise
       kind === 'vocab_set' && vocabSetIds.includes(data.id) ? data.items : [],
     )
     .map((item) => item.id);
-}
-
-function createResult(
-  kind: 'lesson' | 'roleplay',
-  refId: string,
-  score: number,
-  isSafe = true,
-): SeedOperation {
-  const id = crypto.randomUUID();
-  const now = new Date().toISOString();
-  const safetyError = {
-    ruleId: 'radio-over',
-    nodeId: `${refId}.start`,
-    said: 'Yes',
-    span: null,
-    corrected: 'Yes, over.',
-    penalized: true,
-  };
-  return {
-    type: 'complete_session',
-    session: { id, kind, refId, state: 'completed', startedAt: now, endedAt: now, turns: [] },
-    scorecard: {
-      id,
-      sessionId: id,
-      kind,
-      refId,
-      title: refId,
-      skill: 'speaking',
-      score,
-      languageScore: score,
-      turnCount: 5,
-      passedTurnCount: 4,
-      uncheckedTurnCount: 0,
-      pendingFeedbackCount: 0,
-      maintain: [],
-      correct: [],
-      safetyErrors: isSafe ? [] : [safetyError],
-      missedTerms: [],
-      report: [],
-      createdAt: now,
-      feedbackReceivedAt: null,
-    },
-  };
 }
 
 async function openScreen(page: Page, url: string, expectedText: string) {
@@ -82,9 +48,9 @@ test('Learn tabs and filters', async ({ page, uiLanguage, texts }) => {
   await syncRecords(apiClient, [
     ADD_LOCKOUT_TERMS,
     { type: 'add_cards', vocabItemIds: await listTermIds(apiClient, ['vocab-drill-and-blast']) },
-    createResult('lesson', 'grammar-must-not', 88),
-    createResult('roleplay', 'radio-hold-instruction', 92),
-    createResult('roleplay', 'loto-conveyor', 70, false),
+    createSessionCompletion({ kind: 'lesson', refId: 'grammar-must-not', score: 88 }),
+    createSessionCompletion({ refId: 'radio-hold-instruction', score: 92 }),
+    createSessionCompletion({ refId: 'loto-conveyor', score: 70, safetyErrors: [SAFETY_ERROR] }),
   ]);
   await openScreen(page, '/learn/processes', texts.common.levelNames.A2);
   await captureScreen(page, 'learn-processes');

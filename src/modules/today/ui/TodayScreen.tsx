@@ -23,6 +23,7 @@ export function TodayScreen() {
     return (
       <Screen>
         <StreakHero />
+        <ResumeCards />
         <NoLevelState />
       </Screen>
     );
