@@ -10,7 +10,7 @@ import { loadRecords } from './load-records';
 import { diffRecords, NO_CHANGES } from './record-changes';
 import { collectRecordKeys } from './record-keys';
 import { recalculateStreakIfLate, replayDivergedCards } from './repair-records';
-import { saveChanges } from './save-changes';
+import { getNextRevision, saveChanges } from './save-changes';
 
 /** `transaction` must hold the lock on `user`. Returns the user's revision after the batch. */
 export async function applyBatch(
@@ -22,7 +22,7 @@ export async function applyBatch(
   const newOperations = await claimNewOperations(transaction, userId, batch);
   if (newOperations.length === 0) return { revision: user.revision, changes: NO_CHANGES };
 
-  const revision = user.revision + 1;
+  const revision = getNextRevision(user);
   const operations = await clampOperations(transaction, userId, newOperations);
   await appendHistory(transaction, { userId, revision }, operations);
 

@@ -9,7 +9,7 @@ import { RECORD_SELECTION } from '../db/learner-relations';
 import { definePreparedQuery } from '../db/prepared-query';
 import { users } from '../db/schema/accounts';
 import { NO_CHANGES } from './record-changes';
-import { saveChanges } from './save-changes';
+import { getNextRevision, saveChanges } from './save-changes';
 
 const getUserWithProfileQuery = definePreparedQuery((database) =>
   database.query.users
@@ -39,6 +39,6 @@ export async function updateProfile(
     const user = await lockUser(transaction, userId);
     const { profile } = await loadAccountAndProfile(transaction, userId);
     const changes = { ...NO_CHANGES, profile: { ...profile, ...profileChanges } };
-    await saveChanges(transaction, { userId, revision: user.revision + 1 }, changes);
+    await saveChanges(transaction, { userId, revision: getNextRevision(user) }, changes);
   });
 }

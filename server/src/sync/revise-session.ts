@@ -10,7 +10,7 @@ import { loadRecords } from './load-records';
 import { loadCurrentLocalDate } from './local-date';
 import { diffRecords } from './record-changes';
 import { getSessionRecordKeys, type CompletedSession } from './record-keys';
-import { saveChanges } from './save-changes';
+import { getNextRevision, saveChanges } from './save-changes';
 import { findScorecard } from './scorecards';
 
 export async function loadCompletedSession(
@@ -50,7 +50,7 @@ export async function reviseCompletedSession(
     const storedRecords = await loadRecords(transaction, userId, getSessionRecordKeys(revised));
     const today = await loadCurrentLocalDate(transaction, userId);
     const records = reviseScorecard(storedRecords, revised.scorecard, today);
-    const revision = user.revision + 1;
+    const revision = getNextRevision(user);
     await saveChanges(transaction, { userId, revision }, diffRecords(storedRecords, records));
   });
 }

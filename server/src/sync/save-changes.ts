@@ -12,6 +12,16 @@ export interface UserRevision {
   revision: number;
 }
 
+const REVISION_EPOCH_MS = Date.UTC(2026, 0, 1);
+
+/**
+ * A revision is at least the count of seconds since `REVISION_EPOCH_MS`. After a restore from a
+ * backup, a plain counter would reuse revisions that phones' cursors have already passed.
+ */
+export function getNextRevision({ revision }: { revision: number }): number {
+  return Math.max(revision + 1, Math.floor((Date.now() - REVISION_EPOCH_MS) / 1000));
+}
+
 const getUpdateRevisionQuery = definePreparedQuery((database) =>
   database
     .update(users)

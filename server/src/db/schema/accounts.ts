@@ -7,7 +7,7 @@ export const users = pgTable('users', {
   /** Lower case. Null once deletion is requested, which frees the address for a new account. */
   email: text().unique(),
   passwordHash: text(),
-  /** The sync cursor. It is incremented under this row's lock, so it follows commit order. */
+  /** The sync cursor. It increases under this row's lock, so it follows commit order. */
   revision: integer().notNull().default(1),
   createdAt: timestampColumn().notNull(),
   deletionRequestedAt: timestampColumn(),

@@ -9,6 +9,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { advanceTime } from '../../../test/clock';
 import {
   createLearner,
   createOperation,
@@ -20,7 +21,8 @@ import {
   createTaskCompletion,
 } from '../../../test/operations';
 import { useTestServer } from '../../../test/test-server';
-import { DAY_MS, getTimestamp } from '../../clock';
+import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock';
+import { users } from '../../db/schema/accounts';
 import { placementAttempts, sessions } from '../../db/schema/learner-history';
 import { NO_CHANGES } from '../../sync/record-changes';
 import { syncResponseSchema } from './schemas/sync';
@@ -89,6 +91,20 @@ describe('cursor', () => {
   it('returns every record when it is ahead of a restored database', async () => {
     const { cursor, changes } = await learner.syncOperations([createReview()]);
     expect(await learner.syncOperations([], 2 ** 40)).toMatchObject({ cursor, changes });
+  });
+
+  it("returns another phone's change that follows a database restore", async () => {
+    const backup = await learner.syncOperations();
+    const { cursor } = await learner.syncOperations([createReview()]);
+    await server.database
+      .update(users)
+      .set({ revision: backup.cursor })
+      .where(eq(users.id, learner.account.id));
+    advanceTime(MINUTE_MS);
+
+    const { changes } = await learner.syncOperations([createTaskCompletion()], backup.cursor);
+
+    expect((await learner.syncOperations([], cursor)).changes).toEqual(changes);
   });
 
   it('gives a new phone only the latest plans, activity and scorecards', async () => {
