@@ -109,6 +109,11 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, ...moduleZones] }] },
   },
   {
+    // The server's test fixtures, such as useTestServer, are not React hooks.
+    files: ['integration/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
