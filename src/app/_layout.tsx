@@ -1,4 +1,6 @@
-import { Stack } from 'expo-router';
+import { Stack, useSegments } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
 
 import { Screen } from '@/components';
 import { useAuthState } from '@/lib/auth';
@@ -7,6 +9,15 @@ import { NavigationThemeProvider } from '@/lib/theme';
 import { useRestoreUiLanguage } from '@/modules/profile';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components';
+
+/** Keeps the splash screen over the index route, which is blank until it has redirected. */
+function SplashScreenEffect() {
+  const isIndexRoute = useSegments().at(0) === undefined;
+  useEffect(() => {
+    if (!isIndexRoute) SplashScreen.hide();
+  }, [isIndexRoute]);
+  return null;
+}
 
 export default function RootLayout() {
   const { data: authState } = useAuthState();
@@ -21,12 +32,13 @@ export default function RootLayout() {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" />
         <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(private)" />
+          <Stack.Screen name="(private)" options={{ animation: 'none' }} />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="(public)" />
+          <Stack.Screen name="(public)" options={{ animation: 'none' }} />
         </Stack.Protected>
       </Stack>
+      <SplashScreenEffect />
     </NavigationThemeProvider>
   );
 }
