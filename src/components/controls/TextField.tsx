@@ -6,6 +6,7 @@ import { FONT_FAMILIES, RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/
 
 import { InlineError } from '../feedback/InlineError';
 import { Column, Row } from '../layout/Flex';
+import { MAX_FONT_SCALE } from '../text/font-scale';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -73,6 +74,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholder={labelHidden ? label : undefined}
           placeholderTextColor={colors.onSurfaceVariant}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={colors.primary}
           selectionColor={tones.success.graphic}
           keyboardAppearance={dark ? 'dark' : 'light'}

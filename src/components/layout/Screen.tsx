@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { use, useRef, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +12,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useAppTheme } from '@/lib/theme';
+
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 interface ScreenProps extends PropsWithChildren {
   /** Covers the top inset itself, as `ScreenHeader` and `ProgressHeader` do. */
@@ -26,7 +28,7 @@ interface ScreenProps extends PropsWithChildren {
   /** Lets a picture at the top of a screen without a header extend under the status bar. */
   underStatusBar?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollViewProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
+  scrollViewProps?: ScrollViewProps & { ref?: RefObject<ScrollView | null> };
 }
 
 export function Screen({
@@ -43,6 +45,9 @@ export function Screen({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const navigatorHeaderHeight = use(HeaderHeightContext) ?? 0;
+  const defaultScrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollViewProps?.ref ?? defaultScrollViewRef;
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
 
   const paddingTop = header || underStatusBar ? 0 : insets.top;
   const paddingBottom = (padded ? SPACING.lg : 0) + (footer ? 0 : insets.bottom);
@@ -67,6 +72,8 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, bodyStyle]}
+          ref={scrollViewRef}
+          {...inputScrollProps}
           {...scrollViewProps}
         >
           {children}

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getScoreTone, type Tone } from '@/lib/theme';
 
 import { Row } from '../layout/Flex';
+import { MAX_FONT_SCALE } from '../text/font-scale';
 import { Text } from '../text/Text';
 import { ProgressBar } from './ProgressBar';
 
@@ -23,7 +24,7 @@ const SCORE_WIDTH = 28;
 
 export function ScoreBar({ label, score, emptyLabel, tone }: ScoreBarProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
     <Row accessible gap="sm">

@@ -3,6 +3,7 @@ import { Text as PaperText, type MD3TypescaleKey } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '@/lib/theme';
 
+import { MAX_FONT_SCALE } from './font-scale';
 import { useContentColor, type ContentColor } from './use-content-color';
 
 interface TextProps extends NativeTextProps {
@@ -23,6 +24,7 @@ export function Text({
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.text, { color: textColor, textAlign: align }, style]}
       {...textProps}
     >
