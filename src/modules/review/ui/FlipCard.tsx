@@ -47,7 +47,8 @@ export function FlipCard({ isFlipped, front, back }: FlipCardProps) {
   );
 
   return (
-    <View style={styles.fill}>
+    // If this view is flattened, iOS draws the far half of a turning face behind the page.
+    <View collapsable={false} style={styles.fill}>
       <CardFace rotationDegrees={rotationDegrees} offsetDegrees={0} isVisible={!isFlipped}>
         {front}
       </CardFace>
