@@ -1,6 +1,10 @@
+import {
+  addDaysToLocalDate,
+  getLocalDate,
+  type LocalDate,
+  type Timestamp,
+} from '@caplamp/domain/common';
 import { format } from 'date-fns/format';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { ptBR } from 'date-fns/locale/pt-BR';
@@ -8,30 +12,49 @@ import { parseISO } from 'date-fns/parseISO';
 import { setDay } from 'date-fns/setDay';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '@/services';
+
 import { useUiLanguage } from './ui-language';
 
 const DATE_LOCALES = { en: enGB, es, pt: ptBR };
 
 const WEEKDAY_PATTERNS = { narrow: 'EEEEE', short: 'EEEEEE', long: 'EEEE' };
 
-/** `isoDate` is a `Timestamp` or a `LocalDate`. Output is in the phone's time zone. */
+function isTimestamp(isoDate: Timestamp | LocalDate): boolean {
+  return isoDate.includes('T');
+}
+
+/** Output is in the clock's time zone, because a `Date` in Hermes keeps the zone of the launch. */
 export function useDateFormat() {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const locale = DATE_LOCALES[useUiLanguage()];
 
-  /** Mines use the 24-hour clock in every language. */
-  function formatTime(isoDate: string): string {
-    return format(parseISO(isoDate), 'HH:mm');
+  function toLocalDate(isoDate: Timestamp | LocalDate): LocalDate {
+    return isTimestamp(isoDate) ? getLocalDate(new Date(isoDate), clock.getTimeZone()) : isoDate;
   }
 
-  function formatDate(isoDate: string): string {
-    return format(parseISO(isoDate), 'PP', { locale });
+  /** Mines use the 24-hour clock in every language. A `LocalDate` means the start of that day. */
+  function formatTime(isoDate: Timestamp | LocalDate): string {
+    if (!isTimestamp(isoDate)) return '00:00';
+    return new Intl.DateTimeFormat('en-GB', {
+      timeZone: clock.getTimeZone(),
+      hourCycle: 'h23',
+      hour: '2-digit',
+      minute: '2-digit',
+    }).format(new Date(isoDate));
   }
 
-  function formatRelativeDate(isoDate: string): string {
-    if (isToday(parseISO(isoDate))) return t('days.today');
-    if (isYesterday(parseISO(isoDate))) return t('days.yesterday');
-    return formatDate(isoDate);
+  function formatDate(isoDate: Timestamp | LocalDate): string {
+    return format(parseISO(toLocalDate(isoDate)), 'PP', { locale });
+  }
+
+  function formatRelativeDate(isoDate: Timestamp | LocalDate): string {
+    const localDate = toLocalDate(isoDate);
+    const today = getLocalDate(clock.getNow(), clock.getTimeZone());
+    if (localDate === today) return t('days.today');
+    if (localDate === addDaysToLocalDate(today, -1)) return t('days.yesterday');
+    return formatDate(localDate);
   }
 
   /** `dayIndex` 0 is Sunday. */
