@@ -14,7 +14,10 @@ export function ResendButton({ loading, onPress }: { loading: boolean; onPress: 
 
   useEffect(() => {
     if (!isCoolingDown) return;
-    const timer = setInterval(() => setRemainingSeconds((seconds) => seconds - 1), 1000);
+    // Timers pause while the learner is in the mail app, so counting ticks would extend the wait.
+    const endTime = Date.now() + RESEND_COOLDOWN_SECONDS * 1000;
+    const updateCountdown = () => setRemainingSeconds(Math.round((endTime - Date.now()) / 1000));
+    const timer = setInterval(updateCountdown, 1000);
     return () => clearInterval(timer);
   }, [isCoolingDown]);
 

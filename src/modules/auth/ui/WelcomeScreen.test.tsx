@@ -111,6 +111,16 @@ describe('code', () => {
     expect(screen.getByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
   });
 
+  it('can be resent after a minute in the background, where timers pause', async () => {
+    await renderWelcome();
+    await pressControl('Send me a sign-in link');
+
+    jest.setSystemTime(Date.now() + 60_000);
+    await advanceTimers(1000);
+
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  });
+
   it('can be resent after 30 seconds', async () => {
     const app = await renderWelcome();
     const bodies = recordRequestBodies(app.server, 'POST /auth/email-link');
