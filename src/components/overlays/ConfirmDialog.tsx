@@ -17,6 +17,7 @@ interface ConfirmDialogProps extends OverlayProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  confirmDisabled?: boolean;
   /** The confirmed action is running, so the dialog cannot be dismissed. */
   loading?: boolean;
   onConfirm: () => void;
@@ -30,6 +31,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive = false,
+  confirmDisabled = false,
   loading = false,
   onConfirm,
   onDismiss,
@@ -59,7 +61,13 @@ export function ConfirmDialog({
           </Column>
           {children}
           <Column gap="sm">
-            <Button label={confirmLabel} tone={tone} loading={loading} onPress={onConfirm} />
+            <Button
+              label={confirmLabel}
+              tone={tone}
+              loading={loading}
+              disabled={confirmDisabled}
+              onPress={onConfirm}
+            />
             <Button
               label={cancelLabel ?? t('actions.cancel')}
               variant="secondary"

@@ -140,6 +140,17 @@ describe('sync', () => {
 });
 
 describe('sign-out', () => {
+  it('opens its dialog at once, but cannot be confirmed during the sync', async () => {
+    const { server } = await renderSettings();
+    server.setRoute('POST /sync', () => new Promise(() => {}));
+    await changeName();
+
+    await pressControl('Sign out');
+
+    const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+    expect(confirmButton).toBeDisabled();
+  });
+
   it('syncs the outbox first', async () => {
     const app = await renderSettings({ isOnline: false });
     await changeName('Ana María');

@@ -18,14 +18,15 @@ export function SignOutRow() {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function requestSignOut() {
-    if (unsyncedCount === 0) setIsDialogVisible(true);
-    else syncOutbox(undefined, { onSettled: () => setIsDialogVisible(true) });
+    // After a slow sync another sheet could be open, and iOS cannot present both.
+    setIsDialogVisible(true);
+    if (unsyncedCount > 0) syncOutbox();
   }
 
   const confirmation = {
     icon: LogOut,
     title: t('signOut.title'),
-    message: t('signOut.message'),
+    message: t(isSyncing ? 'signOut.syncing' : 'signOut.message'),
     confirmLabel: t('signOut.action'),
   };
   const discardConfirmation = {
@@ -42,19 +43,19 @@ export function SignOutRow() {
         icon={LogOut}
         tone="neutral"
         title={t('signOut.action')}
-        subtitle={isSyncing ? t('signOut.syncing') : undefined}
-        trailing={isSyncing ? <ActivityIndicator aria-hidden /> : null}
-        disabled={isSyncing}
+        trailing={null}
         onPress={requestSignOut}
       />
       <ConfirmDialog
-        {...(unsyncedCount > 0 ? discardConfirmation : confirmation)}
+        {...(unsyncedCount > 0 && !isSyncing ? discardConfirmation : confirmation)}
         visible={isDialogVisible}
         cancelLabel={t('signOut.stay')}
+        confirmDisabled={isSyncing}
         loading={signOut.isPending}
         onConfirm={signOut.mutate}
         onDismiss={() => setIsDialogVisible(false)}
       >
+        {isSyncing && <ActivityIndicator aria-hidden />}
         <ErrorNotice error={signOut.error} />
       </ConfirmDialog>
     </>

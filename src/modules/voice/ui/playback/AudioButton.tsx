@@ -18,7 +18,7 @@ interface AudioButtonProps extends AudioSource, PlaybackOptions {
 
 export function AudioButton({ size, label, autoPlay, ...source }: AudioButtonProps) {
   const { t } = useTranslation('voice');
-  const { activeRate, failure, toggle } = usePlayback(source, { autoPlay });
+  const { activeRate, failure, play, toggle } = usePlayback(source, { autoPlay });
   // A failure of automatic playback changes the icon and opens no dialog.
   const [pressedText, setPressedText] = useState<string | null>(null);
   const idleIcon = failure ? VolumeX : Volume2;
@@ -42,7 +42,8 @@ export function AudioButton({ size, label, autoPlay, ...source }: AudioButtonPro
       {failure && pressedText === source.text && (
         <PlaybackFailureDialog
           failure={failure}
-          onRetry={togglePlayback}
+          // A failed retry opens no dialog: iOS cannot present one while this one is closing.
+          onRetry={play}
           onDismiss={() => setPressedText(null)}
         />
       )}

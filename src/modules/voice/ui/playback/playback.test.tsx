@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components';
 
@@ -66,6 +67,18 @@ describe('AudioButton', () => {
     const audioPlayer = await playTerm();
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
     expect(screen.getByText(NO_VOICE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('opens no second dialog when a retry fails on iOS', async () => {
+    const platformMock = jest.replaceProperty(Platform, 'OS', 'ios');
+    const audioPlayer = await playTerm();
+    await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
+
+    await pressButton('Try again');
+    await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
+    platformMock.restore();
+
+    expect(screen.queryByText(NO_VOICE_TITLE)).toBeNull();
   });
 
   it('opens no dialog when automatic playback fails', async () => {
