@@ -1,3 +1,5 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
 import { runWithAudioSession } from './audio-session';
 import { createDeviceAudioRecorder } from './device-audio-recorder';
 import { nativeRecorderBackend } from './recorder-backend';
@@ -11,6 +13,10 @@ import { bytesByUri, File } from './testing/fake-expo-file-system';
 
 jest.mock('expo-audio', () => jest.requireActual('./testing/fake-expo-audio'));
 jest.mock('expo-file-system', () => jest.requireActual('./testing/fake-expo-file-system'));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.useFakeTimers();
 
 const audioRecorder = createDeviceAudioRecorder(nativeRecorderBackend);
@@ -55,6 +61,18 @@ it('reports the level while it records', async () => {
   const onProgress = jest.fn();
   await recordAudio(1000, onProgress);
   expect(onProgress).toHaveBeenCalledWith({ durationMs: 400, levelDb: -18 });
+});
+
+it('keeps the screen awake only while it records', async () => {
+  const activeTags = new Set();
+  activateKeepAwakeAsync.mockImplementation((tag) => activeTags.add(tag));
+  deactivateKeepAwake.mockImplementation((tag) => activeTags.delete(tag));
+  let tagCountWhileRecording;
+
+  await recordAudio(1000, () => (tagCountWhileRecording = activeTags.size));
+
+  expect(tagCountWhileRecording).toBe(1);
+  expect(activeTags.size).toBe(0);
 });
 
 it('stops at 60 s', async () => {

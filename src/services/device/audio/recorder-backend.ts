@@ -1,5 +1,6 @@
 import { AudioModule, type AudioRecorder as ExpoRecorder, type RecordingOptions } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 /** Creates expo-audio's recorder and reaches the file that it writes. */
@@ -9,6 +10,8 @@ export interface RecorderBackend {
   /** Turns the microphone off and deletes the recorder's file. */
   disposeRecorder(recorder: ExpoRecorder): void;
 }
+
+const KEEP_AWAKE_TAG = 'recording';
 
 // The linter resolves `AudioModule` to its web namespace, which lacks the native classes.
 const nativeAudioModule = AudioModule;
@@ -21,14 +24,19 @@ function deleteRecordings(file: File): void {
 }
 
 export const nativeRecorderBackend: RecorderBackend = {
-  // The constructor takes the platform's options at the top level, as `useAudioRecorder` gives them.
-  createRecorder: (options) =>
-    new nativeAudioModule.AudioRecorder({
+  createRecorder(options) {
+    // The constructor takes the platform's options at the top level, as `useAudioRecorder` does.
+    const recorder = new nativeAudioModule.AudioRecorder({
       ...options,
       ...(Platform.OS === 'ios' ? options.ios : options.android),
-    }),
+    });
+    // With tap-to-talk nothing touches the screen, and its lock would discard the recording.
+    void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    return recorder;
+  },
   readFile: (uri) => new File(uri).bytes(),
   disposeRecorder(recorder) {
+    void deactivateKeepAwake(KEEP_AWAKE_TAG);
     const { uri } = recorder;
     recorder.release();
     if (uri) deleteRecordings(new File(uri));
