@@ -6,7 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, InlineError, OptionRow } from '@/components';
-import { BlockedNotice, TimePickerSheet, usePushRegistration } from '@/modules/reminders';
+import {
+  BlockedNotice,
+  ExactAlarmNotice,
+  TimePickerSheet,
+  usePushRegistration,
+} from '@/modules/reminders';
 
 import { StepLayout, type StepProps } from './StepLayout';
 
@@ -71,6 +76,7 @@ export function ReminderStep({ header, answers: { reminderTime }, onChange, onNe
           onPress={() => onChange({ reminderTime: null })}
         />
       </Column>
+      {reminderTime ? <ExactAlarmNotice /> : null}
       <TimePickerSheet
         visible={isTimePickerVisible}
         time={reminderTime ?? INITIAL_CUSTOM_TIME}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUiLanguage } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
+import { useIsAppActive } from '@/lib/query';
 import { useCurrentTime } from '@/lib/time';
 import { useServices } from '@/services';
 
@@ -19,6 +20,7 @@ export function useReminderScheduling(): void {
   const permission = useNotificationPermission();
   const language = useUiLanguage();
   const { timeZone } = useCurrentTime();
+  const isAppActive = useIsAppActive();
   const { mutate: registerPush } = usePushRegistration();
 
   const { mutate: updateSchedule } = useMutation({
@@ -38,10 +40,11 @@ export function useReminderScheduling(): void {
     if (enabled && permission === 'undetermined') registerPush();
   }, [enabled, permission, registerPush]);
 
-  // Android turns the time into an absolute alarm, so a new `timeZone` needs a new schedule.
+  // Android fixes an alarm's instant and exactness when it is set. So a new `timeZone` needs a new
+  // schedule, as does a return to the app, before which the learner may have allowed exact alarms.
   useEffect(() => {
-    if (permission) updateSchedule();
-  }, [days, enabled, language, permission, time, timeZone, updateSchedule]);
+    if (permission && isAppActive) updateSchedule();
+  }, [days, enabled, isAppActive, language, permission, time, timeZone, updateSchedule]);
 }
 
 export function useHasSchedulingFailed(): boolean {

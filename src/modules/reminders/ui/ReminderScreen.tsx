@@ -24,6 +24,7 @@ import { useHasSchedulingFailed } from '../data/use-reminder-scheduling';
 import { useReminderSummary } from '../data/use-reminder-summary';
 import { BlockedNotice } from './BlockedNotice';
 import { DayPicker } from './DayPicker';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { TimePickerSheet } from './TimePickerSheet';
 
 function TimeCard({ time, onPress }: { time: string; onPress: () => void }) {
@@ -65,6 +66,7 @@ export function ReminderScreen() {
       {reminder.enabled ? (
         <>
           <TimeCard time={reminder.time} onPress={() => setIsTimePickerVisible(true)} />
+          <ExactAlarmNotice />
           <DayPicker days={reminder.days} onChange={(days) => updateReminder({ days })} />
           <Text variant="bodyMedium" color="muted" align="center">
             {t('offlineHint')}

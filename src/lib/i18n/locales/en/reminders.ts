@@ -8,6 +8,11 @@ export const reminders = {
     title: 'Blocked in system settings',
     message: 'To get reminders, allow notifications for Caplamp.',
   },
+  exactAlarm: {
+    message:
+      'Android may deliver the reminder late unless Caplamp is allowed in “Alarms & reminders”.',
+    action: 'Check the setting',
+  },
   empty: {
     title: 'Keep your streak going',
     message: 'Turn on the reminder, then choose a time and the days that fit your roster.',

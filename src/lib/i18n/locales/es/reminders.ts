@@ -11,6 +11,11 @@ export const reminders: Translation<typeof english> = {
     title: 'Bloqueado en los ajustes del sistema',
     message: 'Para recibir recordatorios, permite las notificaciones de Caplamp.',
   },
+  exactAlarm: {
+    message:
+      'Android puede retrasar el recordatorio si Caplamp no tiene permiso en “Alarmas y recordatorios”.',
+    action: 'Revisar el permiso',
+  },
   empty: {
     title: 'Mantén tu racha',
     message: 'Activa el recordatorio y elige la hora y los días que van con tus turnos.',

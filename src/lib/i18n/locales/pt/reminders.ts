@@ -11,6 +11,11 @@ export const reminders: Translation<typeof english> = {
     title: 'Bloqueado nas configurações do sistema',
     message: 'Para receber lembretes, permita as notificações do Caplamp.',
   },
+  exactAlarm: {
+    message:
+      'O Android pode atrasar o lembrete se o Caplamp não tiver permissão em “Alarmes e lembretes”.',
+    action: 'Verificar a permissão',
+  },
   empty: {
     title: 'Mantenha sua sequência',
     message: 'Ative o lembrete e escolha o horário e os dias que combinam com a sua escala.',

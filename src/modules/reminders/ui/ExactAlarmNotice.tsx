@@ -1,0 +1,34 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+
+import { Notice } from '@/components';
+
+import { useNotificationPermission } from '../data/use-notification-permission';
+
+const ANDROID_14_API_LEVEL = 34;
+const EXACT_ALARM_SETTINGS_INTENT = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
+
+function openExactAlarmSettings(): void {
+  // Some manufacturers remove this screen.
+  Linking.sendIntent(EXACT_ALARM_SETTINGS_INTENT).catch(() => Linking.openSettings());
+}
+
+/**
+ * From Android 14, exact alarms are denied by default, and expo-notifications then sets an inexact
+ * one. It does not report the permission, so the notice stays after the learner has granted it.
+ */
+export function ExactAlarmNotice() {
+  const { t } = useTranslation('reminders');
+  const permission = useNotificationPermission();
+  const isDeniedByDefault = Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
+  if (!isDeniedByDefault || permission !== 'granted') return null;
+
+  return (
+    <Notice
+      icon={AlarmClock}
+      message={t('exactAlarm.message')}
+      action={{ label: t('exactAlarm.action'), onPress: openExactAlarmSettings }}
+    />
+  );
+}
