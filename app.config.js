@@ -1,5 +1,33 @@
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withPlugins,
+} = require('expo/config-plugins');
+
 function isHttpsUrl(value) {
   return URL.canParse(value) && new URL(value).protocol === 'https:';
+}
+
+/**
+ * A font size change would otherwise recreate the activity. expo-speech shuts its engine down with
+ * the activity and never restarts it, so the app would stay silent until its process ends.
+ */
+function withFontScaleChanges(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
+    const configChanges = new Set(activity.$['android:configChanges'].split('|')).add('fontScale');
+    activity.$['android:configChanges'] = [...configChanges].join('|');
+    return manifestConfig;
+  });
+}
+
+/** expo-notifications adds the entitlement for remote push. Reminders are local. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
 }
 
 module.exports = ({ config }) => {
@@ -10,5 +38,8 @@ module.exports = ({ config }) => {
     throw new Error(`API_BASE_URL must be an https:// URL in a release, received: ${apiBaseUrl}`);
   }
 
-  return { ...config, extra: { ...config.extra, apiBaseUrl } };
+  return withPlugins({ ...config, extra: { ...config.extra, apiBaseUrl } }, [
+    withFontScaleChanges,
+    withoutPushEntitlement,
+  ]);
 };

@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+
+function introspectConfig(variables) {
+  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...variables },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+  return JSON.parse(output)._internal.modResults;
+}
+
+describe('native projects', () => {
+  let nativeConfig;
+
+  beforeAll(() => {
+    nativeConfig = introspectConfig({ API_BASE_URL: 'https://api.caplamp.test' });
+  });
+
+  it('keeps the Android activity through a font size change', () => {
+    const [activity] = nativeConfig.android.manifest.manifest.application[0].activity;
+    expect(activity.$['android:configChanges'].split('|')).toContain('fontScale');
+  });
+
+  it('needs no iOS entitlement', () => {
+    expect(nativeConfig.ios.entitlements).toEqual({});
+  });
+});
