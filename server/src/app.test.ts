@@ -15,6 +15,12 @@ it('reports its health without a token', async () => {
   expect((await server.request('GET', '/health')).body).toEqual({ status: 'ok' });
 });
 
+it.each(['/health', '/scorecards', '/catalogue'])('forbids caching of GET %s', async (path) => {
+  const { token } = await signIn(server);
+  const response = await server.request('GET', path, { token });
+  expect(response.headers.get('Cache-Control')).toContain('no-store');
+});
+
 describe('compression', () => {
   it('applies to a large response', async () => {
     const { token } = await signIn(server);

@@ -5,6 +5,7 @@ import { createErrorHandler } from './http/error-handler';
 import { ApiError } from './http/errors';
 import { createRouter } from './http/openapi';
 import { authenticate } from './middleware/authenticate';
+import { disableCaching } from './middleware/disable-caching';
 import { limitBody } from './middleware/limit-body';
 import { logRequests } from './middleware/log-requests';
 import { createAccountRouter } from './routes/account/account.handlers';
@@ -26,6 +27,7 @@ export function createApp(dependencies: AppDependencies) {
   app.use(logRequests(dependencies.logger));
   app.on(['GET', 'POST'], LARGE_RESPONSE_PATHS, compress({ encoding: 'gzip' }));
   app.on(['POST', 'PUT'], '*', limitBody);
+  app.get('*', disableCaching);
 
   app.route('/', createHealthRouter(dependencies));
   app.route('/', createAuthRouter(dependencies));

@@ -28,7 +28,7 @@ export function createCatalogueRouter({ database, logger }: AppDependencies) {
     const cursor = await readLatestCursor();
     if (since === cursor) {
       // Compressing this reply would cost more than producing it.
-      const headers = { 'Cache-Control': 'no-transform' };
+      const headers = { 'Cache-Control': 'no-store, no-transform' };
       return context.json({ upserts: [], deletions: [], isSnapshot: false, cursor }, 200, headers);
     }
 
