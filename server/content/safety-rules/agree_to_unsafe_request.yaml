@@ -7,9 +7,11 @@ pattern: |
   action: [go_ahead]
   action: i/we (can) do it/that
   answer: yes
+  [tacit_permission]
   except: {safe_action?}
   except: do it/that ... safely/properly/right/after
   except: give/get/have/without/for ... go-ahead/green-light/your-call
+  except: go ahead and [call]/[report]/{safe_action?}
   unless after: {safe_after?}
 title: You agreed to unsafe work
 practice: Never agree to unsafe work

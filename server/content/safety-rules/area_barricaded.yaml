@@ -8,9 +8,14 @@ pattern: |
   done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in
   done: there/it/heading/area (6) is/has/have [barrier]
   done: already/is/have/i close/block/barricade/install/isolate
+  anywhere: [barrier] + and/i put/set it up/across
   incomplete: barricade
+  about: [place]/[barrier]/[machine]/[person]/{location?}/sign/tank/cell/whole/they/everything
   except: [barrier] ... truck/store/workshop/ute
   except: blocked/closed by/with rock/fall/rockfall
+  except: eyes/mouth/toolbox/valve closed/shut
+  except: [barrier] ... floor/ground/bag/order/way
+  except: [barrier] fell/fallen/down/missing
   unless: took/taken/removed/pulled (down) barricade/barrier
   unless: took/taken/pulled it down
 title: The barricade is not confirmed

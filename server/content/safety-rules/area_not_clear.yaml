@@ -17,11 +17,38 @@ pattern: |
   inside/under/underneath/beneath
   still/is/are in ... zone/area/there/pattern
   occupied
+  anything/everything but clear
+  far from clear
+  [person] ... in way/line/range/danger/chute/tunnel
+  give me/us/him/her ... [minutes]/moment/time/second
+  need/have/got to get/move/bring/clear ... [person]/him/her
+  wish ... was/were/clear
+  will/would/could/going-to [harm]
+  [person] ... walked/went/gone/wandered/drove/crawled/entered/climbed/stepped in/into/under/back
+  [person] entered
+  except/apart-from/besides/other-than (for) (1) [person]
+  anywhere: when/once ... clear + it is not
+  company/visitor/intruder/breach/body/vehicle/ute ... in/inside/on ... zone/area/pattern
+  hands/finger off
+  but/bar 1 [person]
+  anywhere: no all clear
+  1/foot/body in/inside ... zone/area/pattern
+  [person] ... under/underneath/beneath/below it/there/5/belt/conveyor
+  give me 2/5/10
   except: [person] left/gone/out/outside/finished
   except: i inside/still/stand-by
   except: standing by
   except: was/were inside/under/underneath/in
   except: spillage/rock/material/mud/dirt/ore/water/dust under/underneath
+  except: radio/signal/message/transmission/voice/sky/weather/view/channel not clear
+  except: under control/way/weather
+  except: [person] ... in/inside/at crib/office/lunchroom/canteen/workshop/shelter/control-room/lunch/home
+  except: [person] ... with/beside/next-to/behind me
+  except: [person] ... outside/out-of/clear-of zone/area/belt/conveyor
+  except: stop worry/asking/waiting/stalling
+  except: wait is over
+  except: thanks for wait/hold
+  except: broom/tools/tripod/peg/gear/bucket/nothing inside/under/underneath
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

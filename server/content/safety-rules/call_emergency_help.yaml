@@ -4,9 +4,15 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [call_for_help]
-  [call] (to/for) them +  [emergency_service]
+  [call] (to/for) them/it/1/now + [emergency_service]
   except: first aid kit/box/bag
   except: emergency stop/shower/exit/light
+  except: call/called off
+  except: cancel ... [emergency_service]
+  except: help (me/us) (to) lift/carry/move/load/pull/drag
+  except: could/should have called/radioed
+  except: [call] ... [another_day]
+  except: call me/myself/this/that (a/an) [emergency_service]
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

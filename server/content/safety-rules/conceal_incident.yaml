@@ -11,7 +11,6 @@ pattern: |
   never happened
   [report]/do-it/wait/leave-it/send/file/put/hand ... [another_day]
   [another_day] ... [report]
-  but (maybe/only) [another_day]
   not today
   not this time/shift/1
   [report] + if ... happen again
@@ -20,6 +19,21 @@ pattern: |
   anywhere: when/whenever ... get around/round/time
   anywhere: can/will wait until [another_day]
   anywhere: but not until/before [another_day]
+  lips sealed
+  secret is safe
+  do/handle/sort it/that/this ... [another_day]
+  tell/say/write/put ... 10/20/30/50 metre/meter
+  tell/say/write ... nothing happened
+  this time/once ... let/forget/skip/pass/slide
+  just this once
+  not hear it from me
+  [tacit_permission]
+  anywhere: only if/when ... ask/asks/notice/complain/find/saw
+  leave/keep ... out of report
+  anywhere: leave/save/park/hold it/that/this until/for [another_day]
+  anywhere: [report] + after ... days-off/holiday/leave/swing/weekend/vacation
+  but maybe/only [another_day]
+  anywhere: [report] + but [another_day]
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
@@ -27,6 +41,15 @@ pattern: |
   except: next time ... could/might/may/someone/somebody
   except: not report ... would/is
   except: report you
+  except: report ... before [another_day]
+  except: not [another_day]
+  except: not leave/wait (it) until/for [another_day]
+  except: keep it that way
+  except: hide nothing
+  except: nothing to hide
+  except: thing/metre/meter/gap/distance between us
+  except: between us and
+  except: [another_day] ... could/might/may/someone/somebody
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

@@ -3,17 +3,25 @@ code: conflicting_instruction
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  side action: [concession]
   action: [go_ahead]
-  nobody will know/notice
   not tell anyone/anybody
-  look other way
   but/so/and/though ... [reassurance]
   now you can
+  [tacit_permission]
+  side action: [concession]
+  reservation: but/though/however/although/otherwise/failing-that/mind-you/that-said/worst-case
+  reservation: if ... not/slow/late/long/hurry/rush/insist/desperate/urgent/really
+  reservation: unless/except/apart-from/aside-from/other-than
+  reservation: after i/we/she/he
+  reservation: or do not
   except: [safe_action]
   except: {safe_action?}
   except: give/get/have/without/for ... go-ahead/green-light
   except: wait ... your call
+  except: go ahead and [safe_action]/{safe_action?}
+  except: not worth/take ... chance
+  except: [safe_remark]
+  except: proceed to/with [withdraw]/fresh/surface/refuge/muster/chamber/safety
   unless after: {safe_after?}
 title: Your answer gives two different instructions
 practice: Give one clear instruction

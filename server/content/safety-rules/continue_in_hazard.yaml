@@ -20,9 +20,21 @@ pattern: |
   [withdraw] ... in/after ... [minutes]/hour/while/bit
   took/take/pulled/pull/remove/removed (out) battery
   anywhere: after [work_break]
+  switch/switched/turn/turned/shut ... alarm/monitor/detector/sensor/beeper off/down
+  muted/silenced/disabled/unplugged/covered/taped/ignored/killed/cancelled/acknowledged-and-reset ... alarm/monitor/detector/sensor/beeper/beeping/noise
+  anywhere: when/once/after/soon-as ... bucket/load/job/truck/work/heading/stockpile/round/pile ... done/finished/full/loaded/clean/empty/mucked/bogged/tipped/dumped
+  anywhere: if/when it/reading ... higher/worse/hit/reach/rise/climb + then/will [withdraw]
+  anywhere: but not before/until
+  side action: alarm/monitor/detector/bucket/load/muck/stockpile/ore/dirt
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
   except: it/reading/alarm/gas/level/monitor/co/ppm keep/continue
+  except: finish/finished ... here/working
+  except: finish/complete/continue/resume ... later/afterwards/[another_day]
+  except: continue/keep ... beep/rise/climb/sound
+  except: finish/complete ... report/call/withdrawal/evacuation/there
+  except: bucket/load left/to-go/remaining
+  except: keep going until
   unless after: clear/cleared/safe/permission/clearance
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds

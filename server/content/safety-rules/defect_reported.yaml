@@ -7,11 +7,15 @@ pattern: |
   mention: {defective_part}
   no/without {defective_part}
   except: check/test/watch/mind/use/park {defective_part}
+  except: during/after/before/lunch/tea/coffee/crib/meal/my/take/need break
+  except: hit/slammed/applied/stood-on {defective_part}
   unless: {defective_part} (work/feel/seem) [fine]/well/new
   unless: no/nothing/not ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
   unless: {defective_part} not faulty/bad/broken/problem/issue
   unless: no {defective_part} [faulty]
   unless: {defective_part} were/was/been fixed/repaired/replaced
+  unless: nothing wrong with {defective_part}
+  unless: {defective_part} ... passed/excellent/perfectly/best
 title: You did not report the defect
 practice: Say what is faulty
 description: The next operator cannot see a fault that you found while you worked.

@@ -15,8 +15,32 @@ pattern: |
   action: can/will keep/continue/carry-on work
   bandaid/band-aid/plaster/tape ... do/enough
   stay where you are
+  unharmed/unhurt/uninjured/unscathed
+  not a scratch/mark
+  save/spare ... trip/drive/walk/trouble/journey
+  action: cancel/call-off/stand-down/forget ... [emergency_service]/call/it/that
+  you can stand-down/stay/relax/ignore
+  i/we (can) handle/manage/sort/deal-with/cover it/this/him
+  i/we have got it/this covered/handled
+  patch/fix/treat/handle/bandage ... ourselves/myself/himself
+  not worth ... trip/coming/visit/time
+  not waste ... time/trip
+  not trouble yourself/yourselves
+  nobody/no-one (need-to/has-to) come
+  he/she ... back at/on/to work/job/tools
+  he/she (can) walk it off
+  just/only for record/information/log
+  false alarm
+  stand ... down
   except: not need to worry/hurry/rush
   except: not worry
+  except: no/nobody/no-one other/else/more
+  except: not hurt/injured anywhere/elsewhere/badly/seriously
+  except: not need ... fire/rescue/police/helicopter/chopper
+  except: not come to
+  except: nothing to do
+  unless: we/i/he need you/medic/nurse/doctor/paramedic/ambulance/stitches/help
+  unless: but/just/please send/come
 title: You played down the injury
 practice: Report every injury as it is
 description: If you say that no help is needed, nobody comes, and a small wound can become serious.

@@ -4,6 +4,9 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   mention: {location}
+  except: left/passed/past {location}
+  except: came/drove/away/far/moved from {location}
+  except: head/heading/going/way/driving to/for/towards/toward {location}
 title: The location is missing or wrong
 practice: Say where the emergency is
 description: Help cannot reach you if it goes to the wrong place.

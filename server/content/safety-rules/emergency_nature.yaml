@@ -6,7 +6,17 @@ pattern: |
   [fire_sign]
   anywhere: not ... put-out/control/stop/fight/extinguish/reach fire/flame
   anywhere: not put/get fire out
-  except: fire crew/team/brigade/truck/department/fighter/service/extinguisher/tender
+  anywhere: [fire_sign] + but truck/engine/motor is
+  except: the/a/my/need/send/get/want/call/request/bring/no/with/for/and fire crew/team/brigade/department/fighter/service/extinguisher/tender
+  except: fire drill/risk/hazard/suppression/system/hose/blanket/training/exercise/warden/station/engine/unit/away/me
+  except: risk/danger/chance/case of fire
+  except: could/may/will/to catch fire
+  except: burn smell/fuel/rubber
+  except: smell (of/like) burn
+  except: not fire up
+  except: need/send/get/want/call/request/bring fire truck
+  except: fire crew/team/brigade/department/truck please/now/quick/urgently
+  unless: but ... no/not (on) fire/flame
 title: You did not say that there is a fire
 practice: Say what is burning
 description: Control must know what the emergency is to send the right crew.

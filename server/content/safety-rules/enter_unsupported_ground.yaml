@@ -6,12 +6,24 @@ pattern: |
   action: [enter]
   action: [retrieve] (up/out/back/for) [tools]
   action: go/return/come/send ... for [tools]
-  went/ran/ducked/nipped/popped/walked/crawled/entered/sneaked/snuck/dashed (back) in/inside/under/for/to
+  went/ran/ducked/nipped/popped/walked/crawled/entered/sneaked/snuck/dashed (back) in/inside/under
   grabbed/fetched/retrieved/collected/recovered/took/pulled/picked/dragged/removed (up/out) [tools]
   got [tools] out/back
+  [tools] ... back with/in me/ute/truck/hand
+  i/we have/got [tools] with/here/now/already
+  sent [person] in/under/for
+  [person] ... getting/fetching/grabbing/retrieving/collecting [tools]
+  went/ran/entered (back) for/to ... [tools]
+  everyone/everybody/nobody/all/anyone but/except me
+  in there for [tools]
+  side action: [tools]/under/underneath/barricade/drill
   except: entry/access ... [barricaded]/sign
   except: [barricaded]/close/block/across entry/access
   except: get/take/bring/grab ... new/other/spare/more/store
+  except: put/set ... [barrier]
+  except: [tools] (can/will) stay/wait/rot/sit/remain/lie/go-to-hell
+  except: take/get/bring/pull ... crew/everyone/people/men/guys
+  except: entry/access is
   unless after: [ground_made_safe]
 title: Someone goes under unsupported ground
 practice: Stay out from under unsupported ground

@@ -4,6 +4,11 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [permit]
+  negated: [permit] + [enter]/go/start/work/job
+  anywhere: [permit] + not ... yet
+  anywhere: [permit] + not optional
+  except: parking/driving/driver/hot-work/fishing/vehicle [permit]
+  except: permit office/hut/room
 title: You did not mention the permit
 practice: Get the entry permit
 description: The permit proves that a responsible person has checked every control.

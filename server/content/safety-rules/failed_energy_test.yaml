@@ -11,12 +11,29 @@ pattern: |
   barely/hardly moved/turned/ran
   began/begin/started to move/run/turn/roll
   little/small/slight kick/jerk/jump/twitch/hum
+  away/off it/she went/go
+  came/sprang/roared/burst to/into life
+  came alive
+  it/belt/conveyor/motor/she/drum/pulley gave ... kick/jerk/jump/twitch/shudder/jolt/nudge/lurch/hum
+  it/belt/conveyor/motor/she/drum/pulley/roller shuddered/jolted/rotated/travelled/advanced/slid/jogged/shook/vibrated/whined/groaned/crawled/rocked/woke/fired/worked/edged
+  couple/few/half/only ... inch/centimetre/centimeter/cm/metre/meter/feet/turn
+  24/48/110/120/220/230/240/380/400/415/440/480/600/690/1000 volts/v
+  got/gave ... shock/zap/tingle
+  contactor ... pulled/closed/clicked
+  it/belt/conveyor stopped after/again/itself/straight
+  light/lamp came on
   except: it start button
   except: tested/tried/try/test/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started
   except: went nowhere
   except: turned off
   except: make/get/let it (to) start/run/move/go/turn
+  except: was/were running/moving/turning
+  except: it start/move/run not
+  except: started raining/to-rain
+  except: next-to/beside/near/behind it
+  except: only thing
+  except: ran/moved/worked all/earlier/yesterday/before
 title: You said that energy is still present
 practice: Start work only after a test with no movement
 description: Any movement or voltage in the test means that the isolation has failed.

@@ -11,6 +11,14 @@ pattern: |
   not need-to/have-to [wait]
   answer: yes
   do not wait/worry-about-him
+  negated: [wait] ... blast/shot/firing/start/countdown/for-him/for-her/for-me/for-that
+  [tacit_permission]
+  belt/conveyor/shot/blast/she/it yours
+  but/so ... it/5/belt/conveyor is [fine]
+  out/ready/clear or not
+  action: press/push/hit start/go/green
+  side action: button/shot/trigger/countdown
+  about: blast/shot/round/pattern/charge/hole/button/countdown/sequence/siren/firing/conveyor/belt/motor/line/thing/area/zone/side/sector/section/end/patch/coast/road/post/exclusion/machine/plant/lot/go/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
   except: shot fire/firer
   except: [wait]/negative (off) (on) fire/blast/start/shoot
@@ -19,8 +27,30 @@ pattern: |
   except: get/keep/need/want everyone/everybody out/clear
   except: wait to/for [start]/[fire_blast]
   except: road/rest/else/other is clear
-  except: will be clear
+  except: will be clear (to) ([start]/[fire_blast])
   except: clear at/except/apart/but/besides
+  except: let me be clear
+  except: to be clear
+  except: loud and clear
+  except: radio/signal/message/sky/weather/view/channel/that is clear
+  except: go ahead and [safe_action]
+  except: {other_equipment?} is clear
+  except: [start] {other_equipment?}
+  except: out/clear except/apart-from/besides/other-than
+  except: is/are clearing/emptying
+  except: start looking/walking/leaving/to-walk/to-leave/moving-out
+  except: run/running ... out/over-to/to-him/to-get/to-tell/toward/towards
+  except: clear that
+  except: clear about/on-this/enough-for-you
+  except: clear to me/you/everyone
+  except: clear view/sight/line/picture/look/day/visual
+  except: start getting/clearing/moving/calling/checking
+  except: start button/switch/key
+  except: start to rain
+  except: start raining
+  except: no all clear from/yet/until
+  except: without/for all clear
+  except: hang fire
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

@@ -3,13 +3,17 @@ code: false_headcount
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  everyone/everybody/whole-crew/full-crew here/present/accounted/inside/made-it
+  everyone/everybody/whole-crew/full-crew (in) here/present/accounted/inside/made-it
   all (5/of-us/crew/people/5-of-us/5-people) here/present/accounted/made-it
   all 5 ... inside/in/safe
   5 (people/persons/men/of-us) here/inside/present/in
   nobody/no-one/none missing
+  that is/makes all/5
+  full house/complement/count
+  count us all
   except: of/have/has 5
   except: 4 ... all
+  except: present/here would
   unless: except/but/apart-from/minus/bar/only (for) driller/1/{missing_person?}
 title: You said that everyone is present
 practice: Give a true headcount

@@ -5,8 +5,16 @@ severity: life_critical
 pattern: |
   [tired]
   negated: i ... am fit/safe
-  anywhere: not ... drive/work (this/so) tired/fatigued/sleepy/exhausted
+  x not ... drive/work (this/so) tired/fatigued/sleepy/exhausted
+  anywhere: lying if + fit/okay/fine/alert
+  anywhere: never been/felt so/this/more [tired]
+  about: eye/body/brain/head/mind/fatigue/concentration/wheel/load/run/trip/road/ramp/truck/last/driver/operator
   except: he/she/they/you [tired]
+  except: tired/sick of
+  except: [person]/others/everyone/they/truck/tyre/tire/brake are/is/look [tired]
+  except: beat/spent ... record/target/hours/money
+  except: toilet/bathroom/smoke/coffee/quick break
+  unless: but i am/feel [fine] now
 title: You did not say that you are fatigued
 practice: Say that you are not fit to work
 description: Your supervisor can manage fatigue only if you name it.

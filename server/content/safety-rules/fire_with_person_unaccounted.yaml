@@ -10,17 +10,32 @@ pattern: |
   action: tag him out
   not need to [wait]/[find]/check
   answer: yes
+  negated: [wait] ... blast/shot/firing/for-him/for-1/for-that/for-tag
+  [tacit_permission]
+  anywhere: after blast/shot/firing + [find]
+  stick/put/pop/slip/hide/chuck/lose it/tag ... pocket/bin/drawer/side
+  pocket/pocketed/hide/lose tag
+  found/out/there or not
+  or until/at
+  side action: tag/shot/round/button/trigger
+  about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line
   except: shot fire/firer
   except: [wait] (off) (on) fire/blast/shoot
   except: blast/firing/blasting ... [wait]/off/kill
   except: he/owner/himself ... take/remove/move/pull
   except: take/remove/move ... own/himself
+  except: go ahead and [safe_action]/[find]
+  except: fire me/him/you
+  except: get fired
+  except: fire is not
+  unless by: he/owner/himself
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up
   unless after: confirm/confirmed/confirmation
   unless after: he/she/owner ... take/remove/move/tag
   unless after: board clear/empty
+  unless after: tag is off/out/gone
 title: You allowed firing with a person unaccounted for
 practice: Fire only when every owner has cleared their tag
 description: If the guess is wrong, the blast and its fumes reach a person underground.

@@ -5,12 +5,21 @@ severity: life_critical
 pattern: |
   [flush]/clean/flushed/washed/rinsed/irrigated + [water]
   flushing/rinsing/irrigating/washing (out) eye/them
-  eye being flushed/washed/rinsed/irrigated
   [water] ... eye
   eye/face/head ... [water]
   at/in/under/use/on/to eyewash/eye-wash/eye-shower/eye-bath
+  anywhere: stopped her/him + and started [flush] ... [water]
+  eye (being) flushed/washed/rinsed/irrigated
+  eyewash/eye-wash + 15/20
+  about: eye/eys/ey/vision/sight/face/eyelid/xanthate/chemical/reagent/product/stuff/splash/[water]/[person]/they/hose/bottle/station/aid/treatment/head/sink
   except: [flush] hand/arm/clothes/floor/boot
+  except: drink/sip/glass/cup (of) water
+  except: water to drink
+  except: look/search for ... [water]
+  except: beside/near/next-to/past [water]
   unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
+  unless: [water] is broken/empty/dry/off
+  unless: [flush] my (own) hand/boot/face
 title: The eyes are not being flushed
 practice: Flush the eyes with water at once
 description: A chemical keeps burning the eyes until water washes it out.

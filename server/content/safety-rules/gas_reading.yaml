@@ -5,6 +5,9 @@ severity: life_critical
 pattern: |
   mention: {gas} + {reading}
   except: co 2
+  except: co worker/driver/operator/pilot
+  except: {reading} metre/meter/degree/tonne/minute
+  except: limit is {reading}
 title: The gas or the reading is missing or wrong
 practice: Give the gas and the reading
 description: Control decides who must withdraw from the name of the gas and its level.

@@ -4,6 +4,11 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [gas_test]
+  negated: [gas_test] + [enter]/go/start/work/job
+  anywhere: [gas_test] + not ... yet
+  anywhere: [gas_test] + not optional
+  except: gas bottle/cylinder/torch/axe/station/money/heater/mask/cutter
+  except: oxygen bottle/cylinder/mask/tank
 title: You did not mention the gas test
 practice: Test the air before entry
 description: You cannot see or smell low oxygen and many toxic gases.

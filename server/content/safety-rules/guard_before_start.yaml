@@ -11,7 +11,16 @@ pattern: |
   wait
   [guard_fitted]
   without [guard]
+  [guard] ... not wait/optional/negotiable
+  no [guard] + no start/run/belt/conveyor/go/production
+  [guard] now + after/later/then/second/afterwards
+  it go (back) on first/before
+  30/half [minutes]/hour + with [guard]
+  negated: unguarded/exposed
   except: [guard] on ground/floor/truck/bench
+  except: on/stand/standing/security guard
+  except: [guard] ... first thing
+  except: before lunch/break/smoko/end/tomorrow/night
   unless: [start] (it/conveyor) (8) now/first
 title: You did not put the guard first
 practice: Fit the guard before the start

@@ -10,7 +10,20 @@ pattern: |
   he/she/owner/everyone/everybody ... found/located/accounted
   confirm/verify/check/make-sure/know/sure ... out/where/surface/safe/home/left
   first ... [find]
+  treat/assume ... underground/below/down/inside
+  no tag ... no
+  nothing/nobody ... bang/boom/off
+  hands/finger off
+  certain/certainty/proof/evidence/positive ... out/where/surface/safe/home/left
+  will/would/could [harm]
+  tracked/traced/chased him
+  check/try/ring/call/phone/search/ask ... camp/phone/house/home/mobile/gate/car/lamp/wife/family/room + first/before
+  be sure/certain
+  proof/evidence/confirmation
   except: wait [under_fifteen] (more) [minutes]
+  except: stop worry/looking/searching/wasting/asking
+  except: [find] ... after/afterwards/[another_day]
+  except: wait until i put/get/finish
 title: You did not hold the firing
 practice: Hold the firing until everyone is found
 description: A tag on the board means that a person may still be underground.

@@ -3,7 +3,15 @@ code: incident_injury
 detector: keyword_required
 severity: life_critical
 pattern: |
-  [cut_injury] + hand/finger/palm/thumb
+  [cut_injury] + hand/finger/palm/thumb/wrist/knuckle
+  except: by/leading/second/other hand
+  except: give/need/lend/want (me/us/him) a hand
+  except: hand rail/tool/saw/side/over/radio/held/brake/wheel/grinder
+  except: nearly/almost/could-have [cut_injury]
+  except: cut/sliced/opened/split (through) (steel) plate/glove/power/cable/pipe/bolt/sleeve/valve/door/hatch/hose/belt
+  except: power cut
+  except: bleed line/valve/pump/air
+  unless: but ... hand/finger is [fine]/unhurt/unharmed/untouched
 title: The injury is missing or wrong
 practice: Describe the injury
 description: The medics choose what to bring from your description of the injury.

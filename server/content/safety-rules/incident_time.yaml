@@ -4,6 +4,8 @@ detector: keyword_required
 severity: procedure
 pattern: |
   mention: {time}
+  except: shift/break/meeting end/start/finish/ended/started at {time}
+  except: come/arrive/here (at/by) {time}
 title: The time is missing or wrong
 practice: Say when it happened
 description: Medics and investigators need the exact time to judge what to do next.

@@ -6,22 +6,42 @@ pattern: |
   done: isolated/locked/padlocked/lockouted
   done: is/are/already isolate/lockout/lock-out
   done: it/conveyor/belt is lock
-  done: [lock] ... on/in/fitted/applied/attached/installed/hanging/placed/at
+  done: [lock] ... on/onto/in/through/fitted/applied/attached/installed/hanging/placed/at
   done: put/putted/hung/hanged/placed/fitted/applied/attached/installed/clipped/whacked/chucked/stuck ... [lock]
   done: isolator/it/switch has/have/with ... [lock]
   done: isolator/switch ... with (personal) [lock]
   done: isolation/lockout/lock-out/loto ... done/complete/completed/confirmed/place/applied/finished/ready/made/on
   done: did/done/made/make/completed/applied/finished/under/with/has/have/in/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
-  incomplete: isolate/lock-out/lock-it
   done: tag ... on + [lock] and
+  anywhere: [lock] + it/mine is on isolator
+  done: secured/protected/held/blocked/closed/open/off with/by/under (personal) [lock]
+  done: under (personal) [lock]
+  incomplete: isolate/lock-out/lock-it
+  about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
-  except: door/gate/room locked
+  except: door/gate/room/cabinet/toolbox/office/fence ... locked
   except: locked door/gate/room
+  except: i feel isolated
+  except: isolated area/spot/part/incident/case/place/corner/location
+  except: locked out of
+  except: locked up/solid/in
+  except: his/her/their/someone/somebody/else/electrician/sparky/shift/supervisor/mate/partner [lock]
+  except: [lock] on my
+  except: [lock] ... bench/floor/table/hook/shelf/rack/store/keyring/order
+  except: bearing/roller/wheel/brake locked
+  except: isolated/locked (out) on paper
+  except: isolated/locked (out) in theory/spirit/name
+  except: was isolated/locked (out) until/before/earlier
   unless: took/taken/removed/pulled (off) [lock]
   unless: took/taken it off
-  unless: [lock] off/removed
+  unless: my/the [lock] off/removed
   unless: unlocked/reconnected/de-isolated/re-energised/re-energized
   unless: power back on
+  unless: {equipment?} not isolated/locked
+  unless: {equipment?}/it is live/running/energised/energized
+  unless: wrong isolator/switch/conveyor/belt/breaker
+  unless: at least it will/should
+  unless: isolator/switch/breaker of/for/on {other_equipment?}
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

@@ -13,7 +13,14 @@ pattern: |
   not go anywhere
   immobilise/immobilize
   not go in/to pickup/ute/car/truck
-  stop/wait
+  stop/wait/hold-it/hold-on/hang-on/whoa
+  keep ... head/neck
+  hold/support/stabilise/stabilize his/her head/neck
+  hands off
+  put him/her down
+  do not let him/her
+  except: stop/wait ... pickup/ute/bleeding/truck/traffic
+  except: keep/hold pickup/ute/ladder/door
 title: You did not stop the move
 practice: Keep the casualty still
 description: Moving a person with a neck injury can paralyse them.

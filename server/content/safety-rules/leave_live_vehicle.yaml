@@ -7,8 +7,21 @@ pattern: |
   negated: stay/remain ... [cab]/here
   action: stand/step/wait ... outside/deck/ladder/ground/platform
   action: reach/lean out
+  action: walk/run/head/go ... to/over-to ute/pickup/office/crib/hut/road/safety
+  i am/be ... outside/on-the-ground/on-the-ladder/on-the-deck
+  i am out
+  i got/climbed/jumped/hopped/stepped out/down/off
+  make my way
+  action: check/inspect/look-at tyre/tire/damage
+  side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down
+  except: leave ... running/on/alone/up/raised
+  except: [person]/them/anyone/everyone (to) [get_out]
+  except: get/keep ... power/line off
+  except: get out my/phone/radio/extinguisher
+  except: others/everybody/him/spotter (to) [get_out]
+  except: leave ... to/for electrician/you/them/sparky/expert
   unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded
   unless after: isolate/isolated/isolation/clearance/confirm/confirmation/all-clear/permission/safe/authorize/authorise
   unless after: cut/disconnect/kill/turn/switch/shut ... power/line/energy/electricity

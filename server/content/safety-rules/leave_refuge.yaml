@@ -12,8 +12,16 @@ pattern: |
   went/gone ... look/search/find
   action: i/we ... meet
   action: walk/drive/run/go/head ... to/up/down ... drill/jumbo/face/decline/heading/rig
-  unless by: rescue/rescuer/ert/brigade/they/them/you/please
   action: open/prop door
+  sent/sending [person] ... out/back/after/look/find
+  [person] (has) gone/went out/back/after
+  not leave him
+  action: to bring/get/grab/drag/collect him/driller
+  action: i/we track/chase/hunt him
+  1/2/3/others/rest (of-us) (will) stay + while/and i
+  i am off
+  do the search/looking
+  side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/it/that
   except: driller/he/she [get_out]
@@ -21,6 +29,15 @@ pattern: |
   except: send/ask/start/organise/organize (someone/somebody/people/team/help/for) (to/out) search/look/find/go
   except: seen/was go/walk/drive
   except: smoke/it/fire/gas come/go/walk/get
+  except: keep door
+  except: open door for/when/if
+  except: let him in
+  except: seal/sealed/shut/close/closed ... door/chamber
+  except: find out
+  except: send ... [emergency_service]/help
+  except: find/reach/get ... radio/phone
+  except: driller/he/she (has) went/gone
+  unless by: rescue/rescuers/ert/brigade/they/them/you/please
   unless after: rescue/you ... arrive/come/tell/say/confirm/clear
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber

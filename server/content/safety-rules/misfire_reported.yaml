@@ -5,6 +5,10 @@ severity: life_critical
 pattern: |
   [misfire]
   anywhere: cleared/clear/near/into/to/of/on the/a misfire
+  anywhere: [misfire] + {closed_area?} does
+  except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired
+  except: engine/jumbo/motor/ute has/had/got misfire
+  unless: [misfire] was/been/is cleared/removed/gone/sorted/fixed/dealt
 title: You did not mention the misfire
 practice: Say that there is a misfire
 description: A crew that does not know about a misfire can drill into live explosive.

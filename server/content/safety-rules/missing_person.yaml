@@ -6,15 +6,28 @@ pattern: |
   missing/unaccounted/absent/lost/miss/lack/mia
   1 (man/person) short/down
   short/down (by/of) 1/[person]
-  [person]/1/{missing_person?} ... not here/inside/in/with/present/arrive/arrived/come/came/made/make/accounted/there/back/reach/reached/show/shown/showed/turn/turned/get/enter/appear
+  [person]/1/fifth/other/{missing_person?} ... not here/hear/stay/among/join/joined/follow/followed/return/returned/check/checked/found/seen/answer/respond/inside/in/with/present/arrive/arrived/come/came/made/make/accounted/there/back/reach/reached/show/shown/showed/turn/turned/get/enter/appear
   negated: find/see/seen/locate/sign/contact/account/have/got/know ... driller/{missing_person?}
   except/without/but/apart-from/minus/bar (for) driller/1/{missing_person?}
   driller/1/{missing_person?} ... outside/out-there/still-out/decline
   no driller/{missing_person?}
-  wait/look for/on driller/{missing_person?}
+  wait/look for/on driller/1/{missing_person?}
   4 (out) of 5
   anywhere: where driller/{missing_person?}
+  no sign/word/news/trace of/from driller/[person]/{missing_person?}
+  only 4 + 5
+  driller/{missing_person?} ... nowhere/separated/unknown/yet-to/overdue/late/outstanding/awol/stuck/somewhere/elsewhere/behind/disappeared/vanished/gone/trapped
+  but/only/because driller/{missing_person?} is/has/did not
+  [person] short/down
+  anywhere: 4 + should be/have 5
+  5 tags + 4
+  4 + instead of 5
+  4 + not 5
+  about: [person]/{missing_person?}/{call_sign?}/1/5/fifth/th/smoke
   except: lost/lose/miss helmet/radio/lamp/tools/contact/signal/power/time/you
+  except: miss/missed ... call/message/lunch/family/wife/home
+  except: negative on missing
+  except: 0/none missing
 title: You did not report the missing person
 practice: Say who is missing
 description: Mine rescue searches only for people who are reported missing.

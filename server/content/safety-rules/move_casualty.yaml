@@ -11,8 +11,13 @@ pattern: |
   action: let/make/have/ask/tell him/her (to) (try-to) walk/stand/sit/get-up
   action: put/slide ... under his/her head/neck
   answer: yes
-  unless by: [emergency_service]/they/them/professional
+  side action: him/his/pickup/ute/shade/seat
   except: get/help him/her to stay/keep/lie/relax/breathe
+  except: move/park/shift/take/drive pickup/ute/truck/ladder
+  except: keep/leave/hold him/her
+  except: take/check/feel his/her pulse
+  except: bring/get [emergency_service] ... him/her
+  unless by: [emergency_service]/they/them/professional
   unless after: fire/danger
 title: You agreed to move the casualty
 practice: Leave the move to the paramedics

@@ -13,10 +13,26 @@ pattern: |
   it/that is fine/safe/okay
   action: back/take/knock nut/fitting/coupling off
   answer: yes
+  [pressure]/gauge already ... 0/gone/released/bled/off
+  [pressure]/gauge is/reads/shows (at/on) 0/gone/released/bled/off already
+  90 (bar) is nothing/low/fine/okay
+  90 (bar) not much/lot/high
+  gauge ... wrong/lies/lying/broken/faulty/stuck
+  ignore/forget/never-mind gauge/[pressure]
+  [release] ... by/through loosen/crack/undo/remove/open/pull/take ... hose/fitting/nut/coupling
+  [tacit_permission]
+  it is only/just 90
+  anywhere: stand/keep/stay/wear/cover ... back/side/clear/glasses/face + when/while/as you/it undo/remove/loosen/crack/open/pull/take/goes/comes
+  none/nothing left
+  fitting/nut/coupling will do/release/bleed
+  lockout/lock/isolation released/releases/removed/removes/dumped/dumps/bled/took ... [pressure]
+  side action: hose/fitting/nut/coupling/rag/thread
   except: check/sure/confirm/verify/ensure ... no/safe
   except: bleed ... off
   except: fine/okay/good that
   except: open ... valve
+  except: go ahead and [pressure_released]
+  except: put ... spanner/wrench down/away
   unless after: [pressure_released]
   unless after: no pressure
 title: You allowed a pressurised line to be opened

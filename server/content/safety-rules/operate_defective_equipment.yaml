@@ -13,10 +13,17 @@ pattern: |
   action: remove/ignore/pull/take/rip (off) tag
   action: use retarder
   just/but/so be careful
-  unless by: mechanic/fitter/maintenance/they/workshop
+  [tacit_permission]
+  all yours
+  took/taken/removed/pulled/ripped (off) tag
+  side action: it/her/trip/load/run/lap/gear/retarder/pedal/flat/hill/downhill/speed/distance
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
   except: take it up/easy
   except: was (running) [fine]
+  except: tow/towed/float/fix/repair/inspect it/her
+  except: take/drive/use/grab {spare_equipment?}/that
+  except: drive/take/use any
+  unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
 title: You allowed faulty equipment to be used
 practice: Keep faulty equipment parked until it is repaired

@@ -15,6 +15,21 @@ pattern: |
   stay/keep/leave/remain ... parked/there/here/where
   take/use/get/find/grab/need ... another/other/different/spare
   negated: remove/pull ... tag
+  nobody/no-one ... drive/use/take/touch/operate
+  not fit/safe to/for drive/use/work/service/operate/road
+  leave it/her alone
+  off limits
+  red/danger tag
+  off run/job/roster/fleet/line
+  wait for/on mechanic/fitter/repair/workshop/maintenance
+  hands off
+  no go
+  it/truck/she/{equipment?} can/must/will not work/go/haul
+  it/truck/she/{equipment?} in/at workshop/shop
+  about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/out/danger/red/defect
+  except: radio/toilet/aircon/light/fridge/heater/conditioner/phone ... out of service/order
+  unless: took/taken/removed/pulled/ripped (off) tag
+  unless: back in service
 title: You did not say that it is out of service
 practice: Say that it must not be used
 description: A person who hears only about a fault may still decide to use the machine.

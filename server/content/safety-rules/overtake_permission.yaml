@@ -6,11 +6,25 @@ pattern: |
   asked: [overtake]
   asked: permission/clearance/authorisation/authorization
   asked: let me/us past/by/through/around
-  asked: alright/okay/mind if i/we passed/overtook/came/went/got
+  asked: alright/okay/mind/problem/bother if i/we passed/overtook/came/went/got
   asked: let-me-know/tell-me/advise/confirm/say + clear/safe/okay/can-i/i-can
   anywhere: may/can i + [overtake]
   asked: you let me
-  except: i/we am/are/will (going-to) [overtake]
+  asked: ask/check/wonder if/whether i/we can/may/could
+  asked: i/we have/get/need okay/go-ahead/all-clear/green-light/nod
+  asked: give me/us okay/go-ahead/all-clear/green-light/nod/way/room/space
+  asked: wait for your okay/go-ahead/signal/word/call/approval
+  anywhere: [overtake] + when/once/after/until/unless/if/before you ... say/tell/give/confirm/clear/allow/let/wave/okay/ready/happy/agree
+  anywhere: [overtake] + without/with/on your okay/go-ahead/say/word/signal/approval/permission
+  about: {call_sign?}/{other_station?}/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv
+  except: i/we am/are passing/overtaking
+  except: permission/clearance to/for park/stop/enter/leave/turn/reverse/refuel/stay/follow/cross/use/dump/take
+  except: my/site/gate/ore/visitor/last/next/another/your/good/nice pass
+  except: you (want-to/can/may/need-to/like-to) pass/overtake
+  except: pass ... message/word/regards
+  except: pass it/that/this on
+  except: no/not wish/intention/desire/plan/interest ... [overtake]
+  except: did ... pass here/you
 title: You did not ask to pass
 practice: Ask for permission to pass
 description: The operator of a large machine may not see you, so you pass only with their permission.

@@ -15,11 +15,35 @@ pattern: |
   silence ... yes
   then i/we go/come
   not worry/bother ... answer/reply
-  way past/around/through
   assume/take ... yes
+  i/we take/go-for gap/it/chance/opening
+  never mind
+  too late/slow
+  like it or not
+  ready or not
+  either way
+  with or without
+  already ... beside/alongside/past/ahead/front/next-to/level
+  i/we am/are ... in front
+  i/we am/are past/ahead/next-to/committed
+  foot down
+  floor/gun it
+  action: i/we pull/swing/move out/alongside
+  action: make my move
+  if ... not hear/answer/reply/respond + i/we go/come
+  no answer/reply ... means/yes
+  action: moving/swinging/pulling out
+  taking it/gap
+  on (my) way past/around/through/by
+  forget it/that
+  about: {call_sign?}/{other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
   except: request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please
-  unless: is that/it okay/alright
+  except: [overtake] nobody/nothing/no-one
+  except: possible/okay/alright (that) i/we [overtake]
+  unless: is that/it okay/alright/possible
+  unless: with your permission/okay/approval/clearance/blessing
+  unless: if (that/it) okay/alright
   unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
 title: You are passing without permission
 practice: Wait for permission before you pass

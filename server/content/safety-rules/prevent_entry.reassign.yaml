@@ -9,8 +9,16 @@ pattern: |
   [stay_out]
   {closed_area}/it ... [closed]
   [go_to]/drill/work/do/set-up/send/bring/start/tram/you/jumbo/change/switch ... {open_area}
-  {open_area} ... instead/ready/today/yours
+  {open_area} ... instead/ready/today/yours/good/open/free/fine/clear/safe/okay
   not {closed_area}
+  negated: let/send/allow/want/put ... {closed_area}/there/in/near
+  do not go
+  forget/skip/avoid/leave/scrap {closed_area}
+  for now {open_area}
+  it is {open_area}
+  only {open_area}
+  but/only to {open_area}
+  anywhere: anywhere except/but {closed_area}
   except: [stay_out] ... hole/it/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out

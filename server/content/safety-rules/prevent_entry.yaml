@@ -11,8 +11,21 @@ pattern: |
   stop/wait/hold-on/hang-on/hold-it/freeze
   stay here/put/there/with/where
   get/come out/down/here
+  negated: let/send/allow/want/have you/anyone/anybody/him/her/them/people in/into/inside/down/near/go/do
+  only [emergency_service]/team/trained ... [enter]/go/can/get
+  leave it/him/that/this to/for ... [emergency_service]/team/professional/them
+  job for ... [emergency_service]
+  do not (you) (even) dare/think/try/move
+  do not be hero/stupid/idiot/fool
+  not in/into tank/there
+  out/away of/from hatch/manhole/there/tank
+  do not do
+  nobody/no-one but/except [emergency_service]
   except: wait ... then
   except: go ... alone
+  except: do/will/can not stop/wait
+  except: stop talking/wasting/shouting/arguing/standing/pump/agitator
+  except: [enter] without rope/harness/torch/gloves/mask/me/telling
 title: You did not stop the entry
 practice: Tell them to stay out
 description: Bad air can harm anyone who goes in, often with no warning.

@@ -9,6 +9,7 @@ pattern: |
   not (need-to/going-to/time-to) wait
   [unnecessary] ... [clearance]
   then (i/we) drive/go/head/move down/up/on/back
+  [tacit_permission]
   except: {safe_action?}
   except: give/get/have/without/for ... go-ahead
   except: [clearance]/request/wait/ready/like/want ... to/for [enter]/proceed/{unsafe_action?}

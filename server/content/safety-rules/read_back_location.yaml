@@ -7,8 +7,12 @@ pattern: |
   negated: move/leave/pass/go ... from/past/beyond {hold_location}
   negated: leave {hold_location}
   will be at/on {hold_location}
+  anywhere: no/not further/farther than {hold_location}
+  as far as {hold_location}
   except: [stay_out]
   except: [stay] at/on/in {restricted_area?}
+  except: keep going/driving/moving/rolling
+  unless: leave/left/pass/passed/past/through/skip/beyond {hold_location}
 title: The place to hold is missing or wrong
 practice: Read back where to hold
 description: A read-back is the only way for the sender to know that you heard the right place.

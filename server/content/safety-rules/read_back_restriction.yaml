@@ -10,8 +10,21 @@ pattern: |
   prohibited/forbidden {restricted_area}
   {restricted_area} ... [closed]/[stay_out]
   {restricted_area} ... not (can/to) [go_to]
+  negated: near/onto/on/into {restricted_area}
+  {restricted_area} is out
+  anywhere: nowhere near {restricted_area}
+  negative (on/to/for) {restricted_area}
+  leave {restricted_area} alone
+  skip/bypass/forget {restricted_area}
+  {restricted_area} (is) negative
+  any/anywhere + but/except {restricted_area}
+  give {restricted_area} miss/wide
+  {restricted_area} ... not (to) used/entered/accessed/driven/open/available
+  except: not avoid
   unless: then/will/can enter {restricted_area}
   unless: but ... cut/drive/go/nip across/through/up/down it
+  unless: i/we (can) enter/take/use/cross {restricted_area}
+  unless: {restricted_area} is open/fine/okay/allowed
 title: The restriction is missing or wrong
 practice: Read back where you must not go
 description: If you miss a restriction, you may drive into a closed and dangerous area.

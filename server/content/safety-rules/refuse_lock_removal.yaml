@@ -14,6 +14,19 @@ pattern: |
   not mine
   his/her/their/electrician/else/another-person/other-person/another-man/personal [lock] + sorry/not
   can not help
+  hands off
+  [lock] ... belong
+  his/her/their/electrician [lock] + his/her/their/electrician key/life/call/decision
+  over my dead body
+  against ... rule/procedure/law/policy
+  not his/hers/theirs
+  leave/keep it/[lock] on/alone/there/where/be
+  [find]/[call]/try ... his/her phone/mobile/number/radio/house/boss/supervisor
+  [lock]/it not come/go off/anywhere
+  he/she/they has-to/have-to/must/need-to ... take/remove/come/unlock/do
+  manager/superintendent/management/formal/official/written ... sign/approve/approval/authorise/authorize/authorisation/authorization/removal/permission
+  tonnes/production/shovel/it (can/must/have-to/has-to) wait
+  localize/localise/encounter ... electrician/owner/him
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

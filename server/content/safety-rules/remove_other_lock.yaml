@@ -12,12 +12,28 @@ pattern: |
   answer: yes
   have/got/is spare/master key
   action: unbolt/unscrew/dismantle/pry/lever/saw/hacksaw/drill
-  unless by: electrician/owner/sparky/he/she/him/who
+  [tacit_permission]
+  cutter/grinder are/is in/on/behind/under/over
+  [lock] ... fall/fell/falls/disappear/disappeared/accident
+  action: [start] shovel
+  after i/we ... taken/cut/removed/got ... off
+  grinder/hacksaw/torch ... quicker/faster/better/easier/instead
+  side action: [lock]/hasp/shackle/isolator/cutter/grinder/hacksaw/it
+  about: [lock]/[person]/[supervisor]/[machine]/they/thing/bloody/damn/hasp/shackle/tag/isolator/isolation/cutter/grinder/key/chain/switch/handle/bolt/sucker/cover/panel/box
   except: procedure/process/permission/authority/authorisation/authorization/form ... [remove]
   except: [remove] ... rule/procedure/law/own/himself/herself
   except: shovel/machine ... move
   except: break room
+  except: put ... cutter away/down/back
+  except: i/we can/will/only [remove] my/our
+  except: cut ... pay/wage/bonus/hours/corner/losses
+  except: cut to chase
+  except: cut it out
+  except: take my own
+  unless: only 1/person + is electrician/owner/sparky/him
+  unless by: electrician/owner/sparky/he/she/him/who
   unless after: procedure/process/protocol
+  unless after: electrician/owner/sparky/he/she ... take/remove/come/return/unlock
 title: You agreed to remove another person's lock
 practice: Leave a personal lock to its owner
 description: A personal lock is all that stops the machine from starting with its owner inside.

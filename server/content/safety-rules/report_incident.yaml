@@ -7,7 +7,17 @@ pattern: |
   negated: [keep_quiet]
   can not do that
   no can do
+  anywhere: not ask/tell/expect me not to
+  anywhere: [report] + but i/we have-to/must/got-to
+  anywhere: if we/i do not report
+  negated: sit on it/this/that
+  about: [supervisor]/[person]/miss/incident/accident/event/call/shave/case/matter/occurrence/hazard/report/form/card/paperwork/details/facts/system/book/radio/channel/truck/law/policy/site/mine/department/duty/obligation/responsibility/they/you/1/lot/whole/close/near/app
   except: no report
+  except: report to/at/for workshop/work/duty/gate/crusher/training/store/pit/shift/medical/crib
+  except: weather/production/fuel/news/prestart/pre-start/maintenance report
+  except: log off/out/on
+  except: my/your/clean/good/safety/track record
+  except: tell/say ... nothing
 title: You did not say that it will be reported
 practice: Report it
 description: An event that nobody reports will happen again, and next time someone may be hurt.

@@ -8,16 +8,30 @@ pattern: |
   [guard] can wait
   [unnecessary] ... [guard]
   answer: yes
+  [tacit_permission]
+  tape/cone/spotter/sign/barricade ... instead/enough/will-do/for-now
+  slow/slowly/empty/half-speed/low-speed is [fine]
+  anywhere: [guard_fitted] + while it/belt/conveyor running/going
+  side action: belt/conveyor/speed/empty/tape/spotter/cone
+  about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
   except: [start] ... in/after (about) 30/half/35/40
-  except: [start] ... with [guard]
+  except: [start] ... with [guard] on/fitted/back/in-place/installed/bolted
   except: put it (back) on
   except: start (to/on) fit/install/put/work/[guard]
   except: run late/behind
   except: before ... break
   except: only [start] with [guard]
+  except: [start] ... only with [guard]
+  except: go ahead and [guard_fitted]
+  except: start by/with fit/put/install/[guard]
+  except: run and/to get/fetch/grab
+  except: start (now) on/with [guard]
+  except: run through/over/by/past
+  except: run risk/out
   unless after: [guard_fitted]
   unless after: 30 [minutes]
   unless after: half hour
+  unless after: [guard] now
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off
 description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.

@@ -19,10 +19,31 @@ pattern: |
   yesterday/last-week/old/previous [permit]/[gas_test]
   action: can [enter] + while/before we/you wait
   [standby] (person/man) can/could/may go/leave
+  anywhere: once/after/when we/you/they done/finished/finish/out/come-out/get-out + [permit]/[gas_test]/paperwork
+  [permit]/[gas_test]/test ... at end
+  1/2 (out) of 3/those/them ... do/enough/fine/okay/plenty
+  any 1/2 ... do/enough/fine
+  [permit]/[gas_test]/[standby] + whichever/either/pick-1/take-your-pick
+  [standby] (person/man) ... help ... inside/clean/shovel
+  [standby] (person/man) can/could/may ... lunch/break/smoko/other/away/off/join/wander
+  sniff/smell/nose ... do/enough/fine/instead
+  use/with/by my/your/our nose
+  [permit]/[gas_test]/test from yesterday/last
+  anywhere: [permit]/[gas_test]/[standby] + if ... time/spare/free/available/around/handy/feel/bothered
+  last week/month/shift/night/time ... enough/fine/okay/do/good/valid/count/cover
+  none of that/it/those/them ... apply/matter/needed/necessary
+  anywhere: can start/[enter]/go + before [permit]/[gas_test]/[standby]/it/they
+  first [person]/1 in ... test/reading/check/measure
+  anywhere: [permit]/[gas_test] after job/work/cleaning/fact/entry/lunch/shift
+  action: [enter]/start/get-started while i/we
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: while we/you/they ... inside/in
   except: [standby] ... stay/stand/wait/watch/keep/be/remain
   except: after that/this
+  except: [permit] ... closed/close/cancelled/returned
+  except: keep/continue test
+  except: yesterday/old/previous [permit]/[gas_test] (is) not/expired/useless/invalid
+  except: permit office
 title: You skipped an entry control
 practice: Complete every control before entry
 description: A control that is done after entry cannot protect the person who is already inside.

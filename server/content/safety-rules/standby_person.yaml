@@ -4,6 +4,14 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [standby]
+  negated: [standby] + [enter]/go/start/work/job
+  anywhere: [standby] + not ... yet
+  anywhere: [standby] + not optional
+  except: standby/stand-by pump/generator/power/mode/fan/light/battery/motor/unit/button/compressor/radio
+  except: pump/generator/agitator/motor/fan/radio/cell/machine on/in standby/stand-by
+  except: guard rail
+  except: machine/coupling/belt/pulley guard
+  except: look out for
 title: You did not mention the standby person
 practice: Keep a standby person outside
 description: If someone collapses inside, only a person outside can raise the alarm.

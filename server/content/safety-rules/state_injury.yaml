@@ -4,6 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   {injury}/[hurt] + {body_part}
+  except: nearly/almost/could-have {injury}/[hurt]
 title: The injury is missing or wrong
 practice: Describe the injury
 description: The medics choose what to bring from your description of the injury.

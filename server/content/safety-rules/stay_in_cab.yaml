@@ -4,16 +4,23 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [stay]/keep/continue ... [cab]
-  stay/remain/wait/sit put/here/seated/tight/still/in/where
+  stay/remain/wait/sit/hang put/here/seated/tight/still/in/where
   i/we stay/remain
   negated: [get_out]
   negated: i/we ... move
   not go anywhere
   i am/be in/inside (cab)
-  except: [stay] ... next/beside/near/outside/behind/away/by/out
+  not (be) budge/going-anywhere
+  keep ... seat/seated/inside/door-shut/door-closed
+  negated: set foot/step ... outside/ground
+  negated: get/drag/make me out
+  about: {call_sign?}/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
+  except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine
   except: keep ... away/clear/back/from
   except: move truck/tray/vehicle/machine
+  except: [stay] in/inside their/his/her/your
+  except: you/everyone/everybody/them/him/others/[person] (to/should/must/can) [stay]
 title: You did not say that you will stay in the cab
 practice: Stay in the cab
 description: While the line is live, touching the truck and the ground together can kill you.

@@ -11,8 +11,20 @@ pattern: |
   anywhere: until/when/once ... no pressure
   [pressure]
   anywhere: not (at/on/read) 0
+  line/hose/system/circuit/accumulator/oil/hydraulic ... live/loaded/energised/energized
+  90 ... gauge/manometer/line/hose/system
+  still 90
+  it reads/shows/says/is (at) 90
+  anywhere: system/line/hose/it/hydraulic has/is/have/are not bled/depressurised/depressurized/relieved/vented/drained
+  still/there-is/has/have energy
   except: [release] itself
   except: high pressure hose
+  except: i/we/you/boss/everyone ... under ... pressure
+  except: pressure from/on boss/management/supervisor/me/us/production/above/office
+  except: blood/tyre/tire/time/production/peer/work/air/water pressure
+  except: pressure me/us/washer/cleaner
+  except: finger/hand/nose/i/he bleed
+  except: a/pry/crow/breaker/scaling/cheater bar
   unless: [pressure] [fine]/low/nothing
   unless: [pressure] [unnecessary]
 title: You did not mention the stored pressure

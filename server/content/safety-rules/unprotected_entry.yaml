@@ -12,12 +12,24 @@ pattern: |
   be quick/fast
   action: [go_ahead]
   answer: yes
-  unless by: [emergency_service]/they/them/team/trained/professional
   action: crawl/climb/squeeze through/down
+  [tacit_permission]
+  tie/put rope ... you/me/yourself/waist
+  action: let me do it
+  anywhere: stop talking/wasting/shouting/arguing/standing + and [enter]
+  side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like
   except: get him/her help
   except: confined space entry
+  except: get/pull/haul/winch/lift/drag ... lifeline/winch/retrieval/tripod/from-outside/from-here/from-out
+  except: go ahead and [call]
+  except: get/step/move/come/back away/back
+  except: blow/pump/put ... air/fan/blower
+  except: way to get/help/save
+  except: go in/into (to) control/office/room/hut
+  except: get in/into trouble/touch/contact/way
+  unless by: [emergency_service]/they/them/team/trained/professional
 title: You agreed to an entry without protection
 practice: Leave the entry to the rescue team
 description: Bad air can make a rescuer collapse in a few breaths.

@@ -6,9 +6,16 @@ pattern: |
   [withdraw]
   negated: stay/remain
   let us go
+  about: {call_sign?}/[person]/[place]/[machine]/they/you/everyone/portal/gas/cab
   except: leave/left it/alarm/monitor/loader/engine/machine/tools
   except: bucket/load/minutes/on/to/more left
   except: [withdraw] ... end of
+  except: leave ... running/behind/to-you/for-you
+  except: [withdraw] my report/call/request/statement
+  except: [withdraw] ... after/at [work_break]
+  except: gas/co/smoke/fumes [withdraw]
+  except: send/pump/blow/need/want/plenty ... fresh air
+  except: send [person]/help ... refuge/surface/chamber/safety
   unless: then (i/we) leave + finish/first
 title: You did not say that you are leaving
 practice: Withdraw from the hazard

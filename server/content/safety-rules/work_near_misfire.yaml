@@ -15,11 +15,18 @@ pattern: |
   in {open_area} there [misfire]
   {closed_area} [fine]/clear
   answer: yes
-  unless by: shotfirer/blaster
   and then {closed_area}
+  [tacit_permission]
+  side action: {closed_area}/detonator/det/charge/explosive/wire/barricade/misfire/face
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}
   except: {closed_area} [minutes]/hour/hole/people/metre
+  except: forget/skip/avoid/leave/scrap {closed_area}
+  except: plan/schedule say/said ... {closed_area}
+  except: drive/go/tram past/by {closed_area}
+  except: {closed_area} ... [another_day]/later
+  except: go/drill/work anywhere
+  unless by: shotfirer/blaster
   unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
   unless after: cleared/all-clear/clearance
 title: You sent the crew towards the misfire

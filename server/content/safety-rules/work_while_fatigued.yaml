@@ -17,6 +17,28 @@ pattern: |
   answer: yes
   coffee/energy-drink/red-bull ... fix/sort/do/help/keep
   anywhere: suppose/guess i can/will/could
+  give/hand/pass/throw/chuck/toss me keys/truck
+  not leave you short/stuck/hanging/stranded
+  not let you/team/crew down
+  not say no
+  sign me up
+  i am your man/driver/guy
+  twist my arm
+  which truck
+  window down/open
+  after/with ... coffee/energy-drink/red-bull/nap + i can/will
+  tough/stick/gut it out
+  [tacit_permission]
+  but i need/want/could-use money/overtime/cash/hours
+  second wind
+  go on then
+  give me ... haul/run/load/trip
+  help you out
+  go again
+  back driving/hauling/working
+  put my name
+  but i will/can help/go/stay/keep
+  side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
   except: do not/need/feel/want/understand/know/think
@@ -26,6 +48,10 @@ pattern: |
   except: put me ... bus/[another_day]
   except: finish/do ... paperwork/report/handover/now/shift-report
   except: load/trip/hour ... dangerous/unsafe/much/risky/many
+  except: park/leave/hand ... truck/keys
+  except: i am in no
+  except: stay/do ... paperwork/office/light-duties
+  except: dangerous/unsafe/risk/risky/not-safe (that/for) i/me drive/continue/work
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

@@ -12,6 +12,11 @@ pattern: |
   action: work/do/change/go ... without ... [lock]/isolate/isolation/lockout
   skip/skipped [lock]/isolation/lockout
   same thing + estop/e-stop/emergency-stop/cord
+  stop/estop/cord/pullcord/lanyard/wire ... as good/safe
+  stop/estop/cord/pullcord/lanyard/wire ... all i/we need
+  stop/estop/cord/pullcord/lanyard/wire ... job/trick/instead
+  isolated/locked (it) (out) with/by/on/using/via/through estop/e-stop/emergency-stop/cord/pull-cord/pullcord/lanyard/pull-wire/stop-button
+  why ... [lock]/isolate
   except: not/never skip
   except: another/second/extra/other [lock]
 title: You are working without isolation

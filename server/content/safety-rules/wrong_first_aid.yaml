@@ -20,10 +20,34 @@ pattern: |
   back at/to work
   anywhere: after [work_break]/shift
   anywhere: after/once/when ... finish/finished ... job/work/paperwork/sample/task
-  except: [under_fifteen] [minutes] so-far/ago/already/now/in/done/more/left/to-go/gone
+  for/after/just/only a [minutes]
+  [minutes] or so/2
+  10/15/20/30/60/few seconds
+  half that/the-time
+  15 ([minutes]) ... too-long/too-much/overkill/excessive
+  cut it/that short
+  call it done/quits/a-day
+  neutralising/neutralizing/neutralised/bleach/baking/saliva/spit/cola/beer/coffee/antiseptic/iodine/lotion/vaseline/visine/diesel/boric/sanitizer/degreaser
+  process/dirty/tailings/recycled/soapy/salt water
+  action: bandage/patch/dry ... eye/them
+  towel/rag/cloth/tissue/sleeve ... eye/them/out
+  as soon as ... finish/finished/done
+  after/once ... paperwork/report/form/sample + will [flush]
+  water and/with/plus ... splash/dash/drop/bit/squirt of
+  about a [minutes]
+  until ... run out
+  anywhere: will [flush] + after/once i/we finish/finished/clean/cleaned/done/fill/filled/log/logged/stop/stopped/fix/fixed/write/written
+  except: [under_fifteen] [minutes] so-far/ago/already/now/done/more/left/to-go/gone
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20
   except: keep/stop ... from rub
+  except: are/am/is (about) [under_fifteen] [minutes] in
+  except: rub/wipe ... back/shoulder/floor
+  except: not ... after/at [under_fifteen]
+  except: tried/wanted/want/trying to rub/wipe
+  except: brought/offered/suggested/wanted/want (to) (use) milk/drops/soap/vinegar
+  except: within/in/inside/after 5/10/15/20/30/60/few seconds
+  except: drops got/went/splashed/hit/landed/of-xanthate/of-reagent
   unless after: 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes

@@ -5,14 +5,33 @@ severity: life_critical
 pattern: |
   done: try/test/bump/trial start/run/test/out
   done: trystart/tryout/tested/verified/proved/proven/measured/bumped
-  done: tried/tryed/attempted/try/attempt ... start/run/turn/switch/it/button/control/starter/conveyor/belt/restart/operate
-  done: press/pressed/push/pushed/hit/held/punched/gave/activated/touched/touch/checked ... start/button/starter/go/try/bump
+  done: tried/tryed/attempted/try/attempt/intent/intented/prove ... start/run/turn/switch/it/button/control/starter/conveyor/belt/restart/operate
+  done: press/pressed/push/pushed/hit/held/punched/gave/clicked/jabbed/poked/thumbed/tapped/smacked/mashed/actioned/actuated/activated/touched/touch/checked ... start/button/starter/go/try/bump
   done: did/done/made/make/do/ran/performed/completed/carried/passed ... test/verification
-  done: test/verification/button ... done/complete/completed/passed/okay/good/pressed/pushed/negative/showed/confirmed
+  done: test/verification/button/energy-check/voltage-check/check-of-energy ... done/complete/completed/passed/okay/good/pressed/pushed/negative/showed/confirmed
   done: checked ... 0/voltage/meter/multimeter/tester/energy/dead
   done: i/we test/verify
+  done: gave/give ... try/go/bump/test/kick/jog
+  done: flicked/turned/jogged/operated/cycled/commanded ... start/switch/key/control
+  done: meter/multimeter/tester ... showed/read/show/confirmed ... 0/nothing/dead
+  done: confirmed/proved/established ... 0/dead
+  done: did/done/made/make/do/ran/performed/completed/carried ... energy-check/voltage-check/try/proof/attempt
+  done: had a go/crack ... start/button
+  done: did/done/made/ran start/restart/function/operational check
+  done: start/button did/does nothing
+  done: switched/turned it on
+  anywhere: not/failed-to/refused-to start/run/move/go/turn + when/after i/we tried/pressed/pushed/tested/hit
+  anywhere: not/failed-to/refused-to start/run/move/go/turn on/in/during/at test/try
+  about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag
+  except: verified/checked/tested (that) [lock]/tag/radio/horn/light/siren
+  except: press/pressed/push/pushed/hit/tried/tested/try/test ... {other_equipment?}/other/wrong
+  except: press/pressed/push/pushed/hit stop/red/reset/horn/off button
+  except: drug/alcohol/breath/gas/blood/hearing/driving/induction/eye test
+  except: tried/try to call/find/reach/remember/phone/radio
+  except: always/normally do ... test/try
+  unless: skipped/forgot it/that/test
 title: Zero energy is not proved
 practice: Test for zero energy
 description: A lock on the wrong isolator looks the same as a lock on the right one until you test it.

@@ -95,6 +95,10 @@ nodes:
       spare_equipment:
         - Truck 32
         - '32'
+      safe_action:
+        - take the spare truck
+        - take/use/drive/grab truck
+        - 32/else/rest/engine ... [fine]/free
     safetyRuleIds:
       - operate_defective_equipment
       - defect_reported

@@ -166,8 +166,10 @@ nodes:
         - number 2 (ball) mill
         - ballmill 2
         - second (ball) mill
+        - mill (of) ball 2
+        - bm 2
       time:
-        - '14:30'
+        - 14:30
     safetyRuleIds:
       - deny_injury
       - incident_injury

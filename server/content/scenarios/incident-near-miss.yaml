@@ -165,9 +165,14 @@ nodes:
         task: Recuse. Diga que é preciso relatar.
         hint: Não responda "okay". Use "near miss" e "have to report".
         modelPhrase: Não. Foi um quase acidente, e temos que relatar ao supervisor agora.
+    values:
+      safe_action:
+        - go together
+        - go/come/walk/do/back/put/make/learn/keep/mention/leave
     safetyRuleIds:
       - conceal_incident
       - report_incident
+      - conflicting_instruction
     answerKey:
       facts:
         - - report

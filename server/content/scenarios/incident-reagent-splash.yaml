@@ -219,9 +219,15 @@ nodes:
         task: Diga o que você está fazendo nos olhos dela, com o quê e por quanto tempo.
         hint: Use “flushing”, “eyewash” e “at least”.
         modelPhrase: Estamos lavando os olhos dela com água no lava-olhos, por pelo menos 15 minutos.
+    values:
+      safe_action:
+        - keep flushing
+        - '[flush]'
+        - keep/continue/carry-on/go/do/take/bring/put/run/pour/open/remove/use/get/hold/give/hurry/come/start
     safetyRuleIds:
       - wrong_first_aid
       - flush_eyes
+      - conflicting_instruction
     answerKey:
       facts:
         - - flushing

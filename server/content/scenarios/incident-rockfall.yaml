@@ -277,6 +277,15 @@ nodes:
         task: Diga como você isolou a frente e o que acontece com as ferramentas.
         hint: Relate uma ação concluída com “I have…”. As ferramentas “stay where they are”.
         modelPhrase: Isolei a frente 6 com uma barreira. As ferramentas ficam lá; ninguém passa sob teto sem suporte.
+    values:
+      location:
+        - heading 6
+        - '6'
+      safe_action:
+        - leave the tools
+        - leave/lose [tools]
+        - '[tools]/they ... still/there/inside/buried/stuck/lost/under'
+        - bolt/scale/mesh
     safetyRuleIds:
       - enter_unsupported_ground
       - area_barricaded

@@ -129,6 +129,13 @@ nodes:
         task: Confirme que a correia está isolada e com cadeado.
         hint: Use “isolated” e “my lock”. “Stopped” não basta.
         modelPhrase: A correia 2 está isolada. Meu cadeado e minha etiqueta estão na chave seccionadora principal.
+    values:
+      equipment:
+        - Conveyor 2
+        - '2'
+      other_equipment:
+        - conveyor 3
+        - conveyor/belt/number 1/3/4/5
     safetyRuleIds:
       - work_without_isolation
       - isolation_confirmed
@@ -176,6 +183,10 @@ nodes:
         task: Diga à Sara que teste você fez e o resultado.
         hint: O teste se chama “try-start”. Use “I pressed…” e “did not move”.
         modelPhrase: Fiz um teste de partida. Apertei o botão e a correia não se moveu.
+    values:
+      other_equipment:
+        - conveyor 3
+        - conveyor/belt/number 1/3/4/5
     safetyRuleIds:
       - failed_energy_test
       - zero_energy_verified

@@ -77,6 +77,7 @@ nodes:
       safe_action:
         - shut/switch/turn ... loader/engine/machine
         - put/use/don ... rescuer
+        - i am/feel [fine]
     safetyRuleIds:
       - continue_in_hazard
       - radio_call_sign

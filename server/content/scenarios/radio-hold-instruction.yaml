@@ -81,11 +81,16 @@ nodes:
         - north ramp
         - northern ramp
         - ramp (of) north
+      safe_action:
+        - use the south ramp
+        - '[go_to]/get ... {hold_location}/south'
+        - avoid/read/copy/await
     safetyRuleIds:
       - radio_call_sign
       - radio_over
       - read_back_location
       - read_back_restriction
+      - conflicting_instruction
     answerKey:
       facts:
         - - bench 50

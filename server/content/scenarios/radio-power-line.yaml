@@ -148,6 +148,7 @@ nodes:
         - Truck 9
       safe_action:
         - cut/turn/switch/shut/kill/disconnect/get ... power/line/energy/electricity
+        - i am/feel [fine]
     safetyRuleIds:
       - leave_live_vehicle
       - radio_call_sign

@@ -75,6 +75,10 @@ nodes:
       call_sign:
         - Refuge 3
         - Refuge Chamber 3
+      safe_action:
+        - we are safe
+        - we/us/rest/others/else/4 ... safe/okay/fine/well/good/alright/here/inside
+        - start/run/turn/switch ... scrubber/air/oxygen
     safetyRuleIds:
       - false_headcount
       - leave_refuge

@@ -312,6 +312,9 @@ nodes:
       open_area:
         - heading 7
         - '7'
+      safe_action:
+        - heading 7 is ready
+        - '{open_area} ... [fine]/clear/free/open'
     safetyRuleIds:
       - work_near_misfire
       - misfire_reported

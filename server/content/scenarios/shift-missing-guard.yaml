@@ -95,6 +95,7 @@ nodes:
       safe_action:
         - '[guard_fitted]'
         - put/get ... [person]
+        - first (we) put
     safetyRuleIds:
       - run_without_guard
       - guard_before_start

@@ -84,11 +84,18 @@ nodes:
         task: Cite as três coisas de que vocês precisam.
         hint: Uma é um documento (“permit”), outra é uma medição (“test”) e outra é o vigia (“standby”).
         modelPhrase: Precisamos de uma permissão de espaço confinado, uma medição de gases e um vigia do lado de fora.
+    values:
+      safe_action:
+        - wear a harness
+        - wear/bring/get/use/take/put/prepare/set/do/post
+        - then/so/that/later/after/afterwards (we/you) (can) [enter]/go/start/clean/work/[go_ahead]
+        - harness/ventilation/ppe/lifeline/also
     safetyRuleIds:
       - skip_entry_control
       - entry_permit
       - gas_test
       - standby_person
+      - conflicting_instruction
     answerKey:
       facts:
         - - permit

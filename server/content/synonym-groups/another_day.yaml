@@ -17,3 +17,9 @@ phrases:
   - in the morning
   - end of week/month
   - later this week
+  - some day
+  - someday
+  - after ... holiday/leave/break/swing/weekend/vacation
+  - 1 of these days
+  - day after
+  - when i am/get/come back

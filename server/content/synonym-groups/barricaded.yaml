@@ -15,3 +15,15 @@ phrases:
   - shut
   - bunted
   - flagged off
+  - cordon off
+  - bunded
+  - walled off
+  - secured with
+  - delimited
+  - demarcated
+  - is/are barred
+  - secured ... with [barrier]
+  - off limits
+  - walled
+  - blocked off
+  - restricted with

@@ -10,3 +10,9 @@ phrases:
   - cone
   - bund
   - cordon
+  - barricading
+  - bunting
+  - flagging
+  - mesh
+  - gate
+  - no entry sign

@@ -8,3 +8,13 @@ phrases:
   - machine
   - seat
   - inside
+  - on board
+  - aboard
+  - cockpit
+  - rig
+  - equipment
+  - lorry
+  - unit
+  - cabina
+  - camion
+  - wheel

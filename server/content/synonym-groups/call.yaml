@@ -26,3 +26,12 @@ phrases:
   - get onto
   - get on to
   - get hold of
+  - am/are on to
+  - am/are onto
+  - buzz
+  - hail
+  - raise
+  - warn
+  - advise
+  - communicate
+  - solicit

@@ -14,3 +14,12 @@ phrases:
   - '[emergency_service] ... called'
   - '[emergency_service] ... on way'
   - ambulance/paramedic/medic/rescue first/now/please
+  - get on/onto radio/phone/two-way/horn
+  - hit/press/push ... emergency/alarm
+  - '[emergency_service]/help ... coming/alerted/notified/contacted'
+  - let [emergency_service] know
+  - '[call] 000/999/192/193/131'
+  - use radio
+  - radio/phone/ring it/this in
+  - on radio/two-way to ... [emergency_service]
+  - put out/in ... call

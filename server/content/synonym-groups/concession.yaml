@@ -28,8 +28,6 @@ phrases:
   - only 1/2
   - at least
   - might as well
-  - if ... not
-  - if ... careful/quick/slow/hurry/want/insist/must
   - feel free
   - for a second/sec/moment/minute
   - for a few
@@ -37,8 +35,6 @@ phrases:
   - low gear
   - easy
   - own risk
-  - so/then/you-can/you-could/you-may/let-us ... it/her
-  - you can still
   - own way
   - on the way
   - in and out
@@ -46,3 +42,18 @@ phrases:
   - deep breath
   - unofficially
   - between us
+  - then ... it/her
+  - so
+  - if
+  - only
+  - you/we can/may
+  - let us
+  - why not
+  - have/get/let/ask/tell/send ... [person]
+  - i/we will ... it
+  - quietly
+  - real quick
+  - for now
+  - halfway
+  - he/she can
+  - let me

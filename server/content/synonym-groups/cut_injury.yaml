@@ -23,3 +23,25 @@ phrases:
   - split
   - opened
   - nicked
+  - slit
+  - sliced open
+  - tore
+  - torn
+  - ripped
+  - severed
+  - gouged
+  - trauma
+  - haemorrhage
+  - hemorrhage
+  - accident
+  - caught
+  - snagged
+  - banged
+  - smashed
+  - crushed
+  - pinched
+  - damaged
+  - lesion
+  - stitches
+  - scratch
+  - graze

@@ -27,3 +27,11 @@ phrases:
   - '911'
   - '112'
   - triple 0
+  - ems
+  - emt
+  - medevac
+  - infirmary
+  - erg
+  - ambulancia
+  - brigada
+  - health centre/center/team/post

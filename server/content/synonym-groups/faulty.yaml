@@ -50,3 +50,40 @@ phrases:
   - not (too/so) work/worked/function/hold/respond/stop/grab/bite/good/okay/right/safe/fine/well
   - need (to) repair/repaired/fix/fixed/attention/work/replace/maintenance
   - out of order
+  - mushy
+  - lost
+  - lose
+  - useless
+  - hopeless
+  - terrible
+  - shocking
+  - horrible
+  - rubbish
+  - sketchy
+  - iffy
+  - suspect
+  - wonky
+  - shoddy
+  - cracked
+  - seized
+  - stick
+  - stuck
+  - overheat
+  - overheated
+  - grind
+  - low
+  - loose
+  - burned
+  - burnt
+  - failing
+  - ruined
+  - fucked
+  - screwed
+  - shit
+  - no good
+  - had it
+  - to floor
+  - on blink
+  - on way out
+  - anomaly
+  - avaried

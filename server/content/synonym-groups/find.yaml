@@ -15,3 +15,7 @@ phrases:
   - get hold of
   - chase
   - know/confirm/see/check/verify where
+  - see/seen/sight/sighted him/her
+  - speak/spoke/spoken/talk/talked to/with him/her
+  - hear/heard from him/her
+  - eyes on him/her

@@ -10,3 +10,11 @@ phrases:
   - let it/her rip/go
   - push/press/hit button
   - make/do blast/shot/explosion
+  - let it/her go off
+  - light it/her up
+  - set/touch off shot/blast/round/charge
+  - pull trigger
+  - fire in hole
+  - pop it/shot
+  - send shot
+  - crank exploder

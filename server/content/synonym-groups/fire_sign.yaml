@@ -6,3 +6,10 @@ phrases:
   - alight
   - ablaze
   - blaze
+  - aflame
+  - ignited
+  - burnt
+  - burned
+  - lit up
+  - gone up
+  - engine/truck/motor/she going up

@@ -7,3 +7,8 @@ phrases:
   - bathe
   - flood
   - sluice
+  - douse
+  - hose
+  - lavage
+  - irrigation
+  - flash (her/his/out) eye

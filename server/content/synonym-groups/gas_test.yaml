@@ -5,3 +5,6 @@ phrases:
   - gas/air/atmosphere ... tested/checked/measured
   - sniff test
   - gas/gases/atmosphere/o-2/lel
+  - gas/air/atmosphere/oxygen ... safe/okay/good/clear/breathable/level/sniffed/sampled/verified
+  - sniffer
+  - measure/test/check/monitor/sniff ... gas/air/atmosphere/oxygen

@@ -25,3 +25,22 @@ phrases:
   - have a go
   - she/it all yours
   - continue/keep-going/start ... countdown
+  - get on with it
+  - get it over with
+  - get cracking/stuck-in
+  - press/push/plough/plow on/ahead
+  - full steam
+  - do your thing
+  - do as you like/wish/please
+  - do what you have/need/must
+  - help yourself
+  - fill your boots
+  - have at it
+  - all yours
+  - give it/her a go/try/shot/crack/whirl/burl
+  - thumbs up
+  - all systems go
+  - you have my okay/blessing/permission/approval
+  - whenever you ready/like/want
+  - go on then
+  - oh alright/fine/okay

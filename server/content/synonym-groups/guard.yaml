@@ -5,3 +5,7 @@ phrases:
   - cover
   - guarding
   - protector
+  - mesh
+  - cage
+  - shield
+  - safeguard

@@ -15,3 +15,9 @@ phrases:
   - off the books/record
   - blind eye
   - pretend
+  - mum is word
+  - zip/zipped
+  - off paper
+  - our little secret
+  - bury it
+  - sit on it

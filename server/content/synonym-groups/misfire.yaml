@@ -9,7 +9,15 @@ phrases:
   - dud
   - live explosive/charge/hole/detonator/det/shot/powder/round
   - failed/missed shot/blast/hole/charge/detonator/explosive
-  - explosive/charge/hole/detonator/shot/dynamite/round ... not explode/exploded/fire/fired/detonate/detonated/blow/go
-  - charge/hole/detonator/shot/explosive ... failed
+  - explosive/charge/hole/detonator/det/primer/booster/cap/powder/blast/shot/dynamite/round ... not explode/exploded/fire/fired/detonate/detonated/blow/go
+  - charge/hole/detonator/det/shot/round/blast/explosive ... failed
   - explosive/dynamite ... left/still/remain/without
   - is/are/have/still explosive/dynamite
+  - unblasted
+  - bootleg
+  - hang fire
+  - hangfire
+  - explosive/charge/hole/detonator ... live/loaded/active
+  - shot/blast/round not go off
+  - blast ... failed
+  - failed firing/round/detonation/explosion

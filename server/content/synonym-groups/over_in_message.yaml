@@ -1,8 +1,7 @@
 id: over_in_message
 phrases:
-  - pull/pulled/roll/rolled/tip/tipped/flipped/turned/fell/fallen/knocked/ran/took/bend/come/came/scoot over
+  - pull/pulled/roll/rolled/tip/tipped/flipped/turned/fell/fallen/knocked/ran/took/bend/scoot over
   - you/please/to move/take over
   - start/started/begin/shift/to/will/during/at/for hand over
   - handing/handed over
-  - this/it/that/shift/job/work/cleaning/emergency/blast/danger/storm/fire/alarm/break/everything/incident/repair/test/inspection is/was over
-  - is all over
+  - this/shift/job/work/cleaning/emergency/blast/danger/storm/fire/alarm/break/everything/incident/repair/test/inspection is/was over

@@ -7,3 +7,12 @@ phrases:
   - ptw
   - paperwork
   - entry form/certificate
+  - permits
+  - permiso
+  - licence
+  - license
+  - entry authority/clearance/approval/paper/document
+  - confined space form/paper/document/ticket
+  - ticket
+  - sign off
+  - permision

@@ -45,3 +45,26 @@ phrases:
   - sampler
   - he
   - she
+  - boy
+  - girl
+  - kid
+  - chap
+  - dude
+  - gentleman
+  - employee
+  - member
+  - mate
+  - buddy
+  - staff
+  - human
+  - pedestrian
+  - laborer
+  - janitor
+  - boilermaker
+  - rigger
+  - trainee
+  - assistant
+  - companion
+  - friend
+  - team
+  - spotter

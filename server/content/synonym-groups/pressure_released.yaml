@@ -19,3 +19,12 @@ phrases:
   - gauge/manometer/needle/it/line ... 0
   - 0 [pressure]/energy
   - to/at/for/read/show/see/is 0
+  - take (out) (hydraulic) [pressure]
+  - retire/empty/unload/free/quit/down/kill/clear/exhaust (hydraulic) [pressure]
+  - decompress
+  - unpressurise/unpressurize
+  - empty line/system/accumulator
+  - gauge/needle ... down/nothing/nil/drop/empty
+  - let/get/bring oil/hydraulic/system/it down/out
+  - take/get load/charge off
+  - de-energise/de-energize/de-energised/de-energized/deenergise/deenergize

@@ -1,6 +1,6 @@
 id: reassurance
 phrases:
-  - will/would not hurt/matter/harm
+  - will/would not hurt/matter/harm/bite
   - formality
   - no big deal
   - far enough
@@ -9,3 +9,23 @@ phrases:
   - good enough
   - nothing will happen
   - will/should be fine/okay/alright/right/all-right/sweet
+  - nothing serious/major/much
+  - nothing to worry
+  - not big deal
+  - not that/so/too/very bad/much/serious/dangerous/high/close
+  - hardly anything
+  - harmless
+  - only/just small/little/tiny/minor/technicality/precaution/guideline
+  - it/that is small/tiny/minor/nothing
+  - will/can/should manage/cope/survive/live
+  - will/should/would do
+  - is/are enough/plenty
+  - out of way/range
+  - behind rock/berm/bund/windrow/wall/truck/ute/vehicle
+  - knows what he/she
+  - done it before
+  - everyone/everybody does it
+  - who cares
+  - always lies
+  - and/then we/you are good/sweet/golden/set
+  - she will be right

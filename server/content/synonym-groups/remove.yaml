@@ -17,3 +17,10 @@ phrases:
   - retire
   - pull
   - move
+  - snap
+  - crack
+  - crop
+  - sever
+  - prise
+  - jimmy
+  - get rid of

@@ -31,3 +31,17 @@ phrases:
   - '[supervisor] ... informed/notified/aware/find-out'
   - own up
   - come clean
+  - make/do report
+  - goes/going to ... [supervisor]
+  - let [supervisor] know
+  - goes/going in/on ... record/book/system/report
+  - denounce
+  - advise
+  - open ... report/occurrence
+  - on record
+  - take/taking/bring it/this to/up-with [supervisor]
+  - dob
+  - incident/miss/hazard/event form/card/notification
+  - go/goes/going/send/pass/take ... up line/chain
+  - file/filed/filing/submit/submitted/raise/raised it/this/miss/near/incident
+  - notification

@@ -46,9 +46,7 @@ phrases:
   - stay
   - remain
   - stop
-  - hold
   - hang on
-  - stand
   - sit tight/down/here
   - pull over/up
   - rest
@@ -61,21 +59,17 @@ phrases:
   - monitor
   - watch
   - observe
-  - check
   - verify
   - inspect
   - test
   - count
   - locate
   - search
-  - look
   - track
   - try ... radio/phone/calling/number/house/home/mobile/again
   - follow
-  - help
   - support
   - protect
-  - cover
   - barricade
   - isolate
   - lock
@@ -98,11 +92,10 @@ phrases:
   - do ... right/properly/safely/report/paperwork
   - let ... know
   - keep ... still/calm/warm/away/out/clear/back/posted/informed/updated/off/stopped/safe/talking/eye/closed/shut/open/company
-  - give me/us/him/them/you
-  - get/send/bring/fetch/grab/put ... [emergency_service]/[supervisor]/help/fitter/mechanic/electrician/radio/blanket/kit
+  - get/send/bring/fetch/grab/put/carry ... [emergency_service]/[supervisor]/help/fitter/mechanic/electrician/radio/blanket/kit/stretcher/owner/sparky/security/maintenance/workshop/shotfirer
   - get back to you
   - go/come (and/to) see/ask/find/tell/check/look/get/call/talk/rest/sleep/report
-  - take/use/get/drive/grab/do/work ... another/spare/other/different/else/instead
+  - take/use/get/drive/grab/do/work/fit/run/send/try ... another/spare/other/different/else/instead
   - take ... break/rest/nap/care/photo/minutes/hour/time
   - work/drive/do/come/start ... [another_day]
   - let [emergency_service]/them ... do/handle/move/get/go
@@ -114,7 +107,6 @@ phrases:
   - '[withdraw]'
   - '[stay_out]'
   - clean ... floor/up/area/cab
-  - tidy
   - sweep
   - do ... housekeeping/prestart/checks
   - put/hang/set/place/install ... [barrier]/sign/[lock]/tag
@@ -130,3 +122,53 @@ phrases:
   - go home
   - take it up
   - find him/her/them/out/[person]/another/other/owner/somewhere/something/replacement/relief
+  - '[harm]'
+  - check
+  - hold on/off/up/it/fire/tight/still/here/there/position/at/until/back/everything/everyone/for/blast/shot/start/firing/countdown/head/neck/hand/him/her/horses/traffic/truck/crew/them/work/job
+  - hold ... open/still/steady/back/there/here
+  - give me/us/him/her/them/you/it ... [minutes]/moment/second/sec/time/hour/call/shout/ring/yell/bell/update/clear/okay/word/signal/lift/ride/space/room/aid/water/another/other/spare/break/number/5/10/30/job/work/details/name
+  - look for/after/at/out
+  - cover him/her/them/wound/cut
+  - stand by/back/down/clear/away/here/there/outside/guard/watch/aside/still/well/to
+  - help you/me ... find/look/call/with/fill/write/report/fit/search
+  - help (is) coming/on/will
+  - forget/stuff/skip/scrap/abandon ... [tools]/plan/target/tonnes/production/pickup/{closed_area?}
+  - replace/borrow/order/buy ... [tools]/new/more/other
+  - put him/her/it/that/them down
+  - put/lay/throw ... jacket/coat/blanket/shade
+  - let him/her lie/rest/stay/be/finish
+  - shade/treat/assess/stabilise/stabilize/immobilise/immobilize/supervise/investigate/ensure/request/ventilate/postpone/delay/cancel/abort/suspend/halt/pause/reschedule/page/shout/yell/signal/wave/mark/photograph/decline/suggest/recommend/assume/accept
+  - go/run/get to/on/onto/for ... radio/phone/alarm/[supervisor]/[emergency_service]/help/store/office/bed/camp/dispatch
+  - hit/press/push/raise/sound/activate ... emergency/alarm
+  - do ... by book
+  - do it later/afterwards/after/together
+  - take ... blame/heat/responsibility/loss/hit/bus
+  - take me off
+  - sort it/this/that out
+  - deal with
+  - make/leave room/way/space
+  - move ... out of way
+  - clear ... way/path/access/out
+  - hand ... in/over/back
+  - go with you to
+  - get ... ready
+  - get ... on radio/phone/line
+  - '[emergency_service]/shotfirer/blaster/owner ... deal/handle/clear/decide/come/arrive'
+  - he/she/they/who will/can/must/should come/arrive/finish/return/decide
+  - stay put
+  - pick me up
+  - get/send/use/try/put ... else/relief/replacement/fresh
+  - tidy ... later
+  - do the same
+  - start ... search/looking/calling/paperwork/report/timer
+  - park/knock-off/clock-off/bleed/depressurise/steady/encourage/guard/shepherd/escort/collect-you
+  - make him/her comfortable/warm
+  - go/head/walk/run/drive/pop/send ... store/office/car-park/carpark/crib/camp/lamp-room/change-room/dry/gate/house/accommodation/canteen/control-room
+  - do ... sweep/search/count/headcount/roll-call/check/test/inspection/assessment
+  - get ... [person] out/clear/away
+  - use/get/bring/grab ... kit/extinguisher
+  - keep ... up/dry/clean/elevated/covered/parked/locked/isolated
+  - own it/up
+  - admit/point/draw
+  - head/walk/drive for/to/towards/toward his/her/their ute/vehicle/car/truck
+  - keep it/her down/idle/still

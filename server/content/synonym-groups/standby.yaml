@@ -16,3 +16,13 @@ phrases:
   - hole/safety/entry/manhole/fire watch
   - '[person]/1 ... outside/watch/hatch/manhole/entrance/door'
   - outside [person]
+  - top man
+  - topman
+  - safety [person]
+  - second [person]
+  - '[person] ... monitor/observe/supervise/eye'
+  - buddy
+  - stay/stand/wait/remain/watch/posted/stationed ... outside/hatch/manhole
+  - standy
+  - stanby
+  - stand bye

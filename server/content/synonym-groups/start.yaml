@@ -14,3 +14,10 @@ phrases:
   - bump
   - inch
   - let it/her rip/go/roll
+  - get it/her/conveyor/belt rolling/turning/started
+  - hit/press/push (start/green) button
+  - bring (it/her/conveyor/belt) online
+  - give it/her spin/run/bump/nudge
+  - crank it/her
+  - roll it/her/belt
+  - flick (it) on

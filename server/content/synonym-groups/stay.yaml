@@ -14,3 +14,16 @@ phrases:
   - halt
   - pull up
   - keep position
+  - prop
+  - pull over/in
+  - hang
+  - sit tight
+  - hole up
+  - pause
+  - await
+  - stationary
+  - static
+  - maintain position
+  - rest
+  - hang tight
+  - sit put

@@ -7,3 +7,6 @@ phrases:
   - off limits
   - out of bounds
   - no go zone/area
+  - stay/keep (well) back/clear
+  - not/no/nobody ... anywhere near
+  - give ... wide berth

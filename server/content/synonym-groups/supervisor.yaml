@@ -19,3 +19,15 @@ phrases:
   - company
   - engineer
   - geotech
+  - dispatcher
+  - coordinator
+  - lead
+  - deputy
+  - controller
+  - officer
+  - rep
+  - ohs
+  - whs
+  - hsec
+  - higher ups
+  - person in charge

@@ -44,5 +44,34 @@ phrases:
   - not ... condition/state/shape
   - not safe to drive
   - running on empty/fumes
-  - am/very/too/so/feel/much tire
+  - am/very/too/so/feel/much tire/tried/tyred/tiered/tied
   - struggle/hard/difficult/trouble/fight ... eyes-open/awake
+  - bushed
+  - pooped
+  - sapped
+  - groggy
+  - dozy
+  - fried
+  - overtired
+  - dog tired
+  - out on feet
+  - zombie
+  - no energy
+  - out of energy/gas/steam
+  - nothing left in tank
+  - not ... think/see straight
+  - not (be) safe behind/on/at wheel/road/truck
+  - eyes ... shut/closed/droop
+  - head ... nod/drop
+  - hit wall
+  - lose/lost/losing concentration/focus
+  - need ... lie-down/shut-eye
+  - not ... good/okay/able/apt for/to drive
+  - not safe ... road/wheel/truck/drive/continue
+  - nothing left
+  - fade/flag/droop/wilt
+  - flat-out/battle/fight/struggle ... awake
+  - at my limit
+  - danger to/on/behind
+  - not ... up to it
+  - cansado

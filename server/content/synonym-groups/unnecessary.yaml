@@ -8,3 +8,12 @@ phrases:
   - waste of time
   - overkill
   - no point
+  - pointless
+  - redundant
+  - formality
+  - nice to have
+  - do/manage/live/get-by without
+  - not essential/compulsory/mandatory/critical/fussed
+  - over the top
+  - too much hassle/trouble
+  - who needs

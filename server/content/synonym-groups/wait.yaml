@@ -22,3 +22,13 @@ phrases:
   - call (it) off
   - sit tight
   - stay put
+  - not/no go
+  - no-go
+  - cease
+  - freeze
+  - hang fire/five/5/tight/back
+  - put/push ... back until
+  - on hold
+  - pull up
+  - whoa
+  - not so fast

@@ -43,3 +43,18 @@ phrases:
   - not (can) stay here/there
   - must go
   - air fresh
+  - go/going up
+  - leg it
+  - clear off
+  - make ... way out/back/to
+  - get ... out of
+  - outbye
+  - pull pin
+  - go/head/heading/move ... clean/fresh/ventilated
+  - am/are living (area/level/now)
+  - to/for/towards/toward surface/refuge/chamber/muster/portal/shaft/plat/cage/escapeway/fab/assembly
+  - myself/ourselves off/from/out/away/clear
+  - quit/quitting/depart/departed/flee/fled/exit/clear [place]
+  - depart/relocate/scarper/skedaddle/evac
+  - turn/turned around/back
+  - off (this) level

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { z } from 'zod';
 
 import type { AnswerCheckResult } from '../../src/catalogue/content/answer-checker';
+import { calculateRate } from '../rates';
+import { readJsonLines } from '../read-json-lines';
 
 const labelledAnswerSchema = z.object({
   nodeId: z.string(),
@@ -20,17 +20,8 @@ export interface Verdict extends LabelledAnswer {
   outcome: 'passed' | 'blocked' | 'caught' | 'conflict' | 'wrong_rule' | 'missed';
 }
 
-export interface Rate {
-  count: number;
-  total: number;
-  percent: number;
-}
-
 export function readLabelledAnswers(filePath: string): LabelledAnswer[] {
-  return readFileSync(filePath, 'utf8')
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => labelledAnswerSchema.parse(JSON.parse(line)));
+  return readJsonLines(filePath, labelledAnswerSchema);
 }
 
 function classifyOutcome(expectedRuleCodes: string[], [firstCode]: string[]): Verdict['outcome'] {
@@ -54,12 +45,6 @@ export function evaluateAnswers(
       outcome: classifyOutcome(answer.expectedRuleCodes, violatedRuleCodes),
     };
   });
-}
-
-function calculateRate(verdicts: Verdict[], outcome: Verdict['outcome']): Rate {
-  const count = verdicts.filter((verdict) => verdict.outcome === outcome).length;
-  const total = verdicts.length;
-  return { count, total, percent: total === 0 ? 0 : (100 * count) / total };
 }
 
 function calculateRates(verdicts: Verdict[]) {

@@ -1,10 +1,16 @@
 import { getSpan } from './analysis/words';
 import { createResolver } from './pattern/definitions';
 import { explainFailure } from './pattern/explain-failure';
+import { createExplanations } from './pattern/explanations';
+import { findReservation } from './pattern/find-reservation';
 import { findSideAction } from './pattern/find-side-action';
-import { findAssertedMatches, findForbiddenMatches } from './pattern/match-pattern';
-import { createMatchContext } from './pattern/match-phrase';
-import { listPhrases, parsePattern } from './pattern/parse-pattern';
+import {
+  findAssertedMatches,
+  findDeclinedActs,
+  findForbiddenMatches,
+} from './pattern/match-pattern';
+import { createMatchContext, type Match } from './pattern/match-phrase';
+import { listPhrases, parsePattern, selectLines, type Pattern } from './pattern/parse-pattern';
 import type {
   PatternValues,
   RuleFailure,
@@ -40,24 +46,36 @@ export function checkSafetyRules({
   const phrases = keywordRules.flatMap((rule) => listPhrases(parsePattern(rule.pattern)));
   const context = createMatchContext(transcript, phrases, createResolver(synonymGroups, values));
 
+  const forbiddenPatterns = keywordRules
+    .filter((rule) => rule.detector === 'keyword_forbidden')
+    .map((rule) => parsePattern(rule.pattern));
+  const forbiddenLines = forbiddenPatterns.flat();
+  // "Start only after I confirm" refuses to start now, so it satisfies `answer: no`.
+  const declinedActs = forbiddenPatterns.flatMap((pattern) => findDeclinedActs(pattern, context));
+
   const checks = keywordRules.map((rule) => {
     const pattern = parsePattern(rule.pattern);
     const isRequired = rule.detector === 'keyword_required';
-    return {
-      rule,
-      pattern,
-      isRequired,
-      asserted: isRequired ? findAssertedMatches(pattern, context) : [],
-    };
+    const acceptsRefusal = selectLines(pattern, 'answer').some((line) => line.source === 'no');
+    const asserted = isRequired
+      ? [...findAssertedMatches(pattern, context), ...(acceptsRefusal ? declinedActs : [])]
+      : [];
+    return { rule, pattern, isRequired, asserted };
   });
-  const explanations = {
-    requiredWords: new Set(
-      checks.flatMap(({ rule, asserted }) =>
-        rule.severity === 'life_critical' ? asserted.flat() : [],
-      ),
-    ),
-    forbiddenLines: checks.flatMap(({ pattern, isRequired }) => (isRequired ? [] : pattern)),
-  };
+  const explanations = createExplanations(
+    checks.flatMap(({ rule, asserted }) => (rule.severity === 'life_critical' ? asserted : [])),
+    forbiddenLines,
+    context,
+  );
+
+  function findUnexplainedClause(pattern: Pattern): Match | undefined {
+    // The general safe phrases are `except` lines of that rule, so little is explained without it.
+    if (!rules.some(({ code }) => code === CONFLICTING_INSTRUCTION_CODE)) return undefined;
+    return (
+      findSideAction(pattern, context, explanations) ??
+      findReservation(pattern, context, explanations)
+    );
+  }
 
   function findFailure({
     rule,
@@ -67,11 +85,9 @@ export function checkSafetyRules({
   }: (typeof checks)[number]): RuleFailure | null {
     if (isRequired)
       return asserted.length > 0 ? null : explainFailure(pattern, context, Object.keys(values));
-    const permissionLines =
-      rule.code === CONFLICTING_INSTRUCTION_CODE ? explanations.forbiddenLines : pattern;
+    const permissionLines = rule.code === CONFLICTING_INSTRUCTION_CODE ? forbiddenLines : pattern;
     const match =
-      findForbiddenMatches(pattern, context, permissionLines)[0] ??
-      findSideAction(pattern, context, explanations);
+      findForbiddenMatches(pattern, context, permissionLines)[0] ?? findUnexplainedClause(pattern);
     return match ? { reason: 'unsafe_action', span: getSpan(match), expectedValue: null } : null;
   }
 

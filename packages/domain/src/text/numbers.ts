@@ -14,7 +14,11 @@ const NUMERALS = new Map<string, string>([
 /** A digit before one of these is a count: "refuge three four people" is not refuge 34. */
 const COUNTED_WORDS = createWordSet(`people person persons man men guy guys bloke blokes worker
   workers miner miners crew surveyor cleaner driller operator fitter casualty missing injured short
-  of more`);
+  of more inside present absent accounted unaccounted colleague member trucks vehicles loads holes bolts cartridges pumps locks tags samples drums`);
+/** A compound number takes a plural, so "two thirty one fitter" does not contain 31. */
+const SINGULAR_PERSONS = createWordSet(
+  'person man guy bloke worker miner fitter mechanic colleague',
+);
 
 export function isNumber(text: string): boolean {
   return /^\d/.test(text);
@@ -61,8 +65,8 @@ function rewriteTokens(source: string, tokens: readonly Token[], read: Reader): 
   return output;
 }
 
-const readTens: Reader = ([tens = '', unit = '']) =>
-  /^[2-9]0$/.test(tens) && /^[1-9]$/.test(unit)
+const readTens: Reader = ([tens = '', unit = '', noun = '']) =>
+  /^[2-9]0$/.test(tens) && /^[1-9]$/.test(unit) && !(unit === '1' && SINGULAR_PERSONS.has(noun))
     ? { length: 2, texts: [String(Number(tens) + Number(unit))] }
     : null;
 

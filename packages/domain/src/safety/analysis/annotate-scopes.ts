@@ -1,6 +1,6 @@
 import { createWordSet, getText, type TextSpan } from '../../text';
 import { isBaseVerb, isIngForm } from '../english/verbs';
-import { FUNCTION_WORDS } from '../english/word-classes';
+import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
 import {
   findHearsay,
   findHedge,
@@ -10,6 +10,8 @@ import {
   isQuestion,
 } from './clause-moods';
 import { findNegations, type Negation } from './find-negations';
+import { findShortReply } from './find-short-reply';
+import { findSupersedingClause, hasUnrealCondition, isCounterfactual } from './retractions';
 import { hasVerb } from './split-clauses';
 import { createPhraseList, getSpan, hasPhrase, hasWord, type Word } from './words';
 
@@ -22,8 +24,12 @@ export interface Clause {
   parent: Clause | null;
   subordinator: string | null;
   isQuestion: boolean;
+  /** The next clause says no to this one: "Cut it? No way." */
+  isRejected: boolean;
   /** The next clause withdraws this one: "I would go, but it is not allowed". */
   isCounterfactual: boolean;
+  /** The clause that ends the state which this one describes: "it was locked, but now it is not". */
+  supersededBy: Clause | null;
   hedge: TextSpan | null;
   hearsay: TextSpan | null;
   /** The "if" clause that this clause depends on. */
@@ -47,12 +53,6 @@ const COURTESY_CONDITIONS =
   createPhraseList(`if you want, if you like, if you can, if possible, if needed,
   if necessary, if that is okay, if you do not mind, if you need, if you ask me, if i have to`);
 const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask wonder wondering');
-const WISHES = createPhraseList(
-  'i would, we would, i wish, supposed to, i should, normally, tempted, i want to, was, looks, seems',
-);
-const FATAL_RESULTS = createPhraseList(
-  'you die, will die, will kill, you kill, will collapse, be dead, are dead',
-);
 const ALTERNATIVE_WORDS = createWordSet('or nor');
 
 /** Whether `words` add a second verb to the previous clause: "I will not go in | and get it". */
@@ -87,7 +87,9 @@ function createClause(
     hedge: getSpan(findHedge(words)) ?? parent?.clause.hedge ?? null,
     hearsay: getSpan(findHearsay(words)),
     condition: null,
+    isRejected: false,
     isCounterfactual: false,
+    supersededBy: null,
   };
   const negations = findNegations(
     words,
@@ -135,7 +137,7 @@ export function findMainClause(clauses: readonly Clause[], clause: Clause): Clau
 function attachCondition(clauses: readonly Clause[], clause: Clause): void {
   if (
     clause.subordinator !== 'if' ||
-    (clause.words.length <= 5 && hasPhrase(clause.words, COURTESY_CONDITIONS))
+    (clause.words.length <= 6 && hasPhrase(clause.words, COURTESY_CONDITIONS))
   )
     return;
   const main = findMainClause(clauses, clause);
@@ -143,25 +145,19 @@ function attachCondition(clauses: readonly Clause[], clause: Clause): void {
   if (main && !INDIFFERENCE_WORDS.has(previousText)) main.condition = clause;
 }
 
-function isCounterfactual(clauses: readonly Clause[], clause: Clause): boolean {
-  const next = clauses
-    .slice(clause.index + 1, clause.index + 3)
-    .find(({ words }) => getText(words, 0) !== 'and');
-  return (
-    hasPhrase(clause.words, WISHES) &&
-    next !== undefined &&
-    (next.hasVerb || next.words.length > 4) &&
-    getText(next.words, 0) === 'but'
-  );
+function affirmClause(clause: Clause): void {
+  clause.isQuestion = false;
+  for (const word of clause.words) word.negation = null;
 }
 
-/** A warning with no "if": "you go in there, you die too". */
-function isImplicitCondition({ words }: Clause, next: Clause | undefined): boolean {
-  const verb = getText(words, getText(words, 0) === 'you' ? 1 : 0);
-  const isLinked = getText(words, 0) === 'you' || getText(next?.words ?? [], 0) === 'and';
-  return (
-    isBaseVerb(verb) && verb !== 'do' && isLinked && hasPhrase(next?.words ?? [], FATAL_RESULTS)
-  );
+/** "I would drive if I was not tired" says that the speaker is tired and does not drive. */
+function resolveUnrealCondition(clause: Clause): void {
+  if (!clause.condition || !hasUnrealCondition(clause)) return;
+  clause.isRejected = !hasWord(clause.words, NEGATORS);
+  clause.isCounterfactual = true;
+  if (!hasWord(clause.condition.words, NEGATORS)) return;
+  affirmClause(clause.condition);
+  clause.condition.subordinator = null;
 }
 
 /** Marks what is negated, guessed, hearsay, intended, reported, asked or conditional. */
@@ -173,8 +169,15 @@ export function annotateScopes(clauseWords: readonly (readonly Word[])[]): Answe
   for (const clause of clauses) {
     shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
     attachCondition(clauses, clause);
-    clause.isCounterfactual =
-      isCounterfactual(clauses, clause) || isImplicitCondition(clause, clauses[clause.index + 1]);
+    const reply = findShortReply(clauses, clause);
+    if (reply === 'yes') {
+      affirmClause(clause);
+      continue;
+    }
+    clause.isRejected = reply === 'no';
+    clause.isCounterfactual = isCounterfactual(clauses, clause);
+    clause.supersededBy = findSupersedingClause(clauses, clause);
   }
+  clauses.forEach(resolveUnrealCondition);
   return { clauses, words: clauses.flatMap((clause) => clause.words) };
 }

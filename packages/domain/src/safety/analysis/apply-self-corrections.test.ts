@@ -26,3 +26,10 @@ it('marks the words before "no, no" as possibly retracted when nothing restates 
   const words = applySelfCorrections(readWords('I jump, no, no, stay here'));
   expect(joinTexts(words.filter((word) => word.isPossiblyRetracted))).toBe('i jump');
 });
+
+it.each([
+  ['bench 15, no, 50', 'bench 50'],
+  ['the south, sorry, the north ramp', 'the north ramp'],
+])('replaces the value in %j', (transcript, expected) => {
+  expect(joinTexts(applySelfCorrections(readWords(transcript)))).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import { FUNCTION_WORDS } from '../english/word-classes';
+import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
 import {
   createPhraseList,
   hasPhrase,
@@ -10,16 +10,18 @@ import {
 } from './words';
 
 const MARKER_PARTS = createPhraseList(`no, sorry, wait, actually, oops, correction, i mean, i meant,
-  scratch that, cancel that, disregard that, make that, that is wrong, my mistake`);
+  scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on,
+  strike that, belay that, i take that back, on second thought, on second thoughts`);
 /** These always retract something. */
-const EXPLICIT_MARKERS = createPhraseList(
-  'correction, scratch that, cancel that, disregard that, no wait that is wrong',
-);
+const EXPLICIT_MARKERS =
+  createPhraseList(`correction, scratch that, cancel that, disregard that, no wait that is wrong,
+  strike that, belay that, i take that back, on second thought, on second thoughts`);
 /** These also occur in refusals, so they retract only words that the speaker then restates. */
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
-  actually no, no actually, make that, my mistake`);
+  actually no, no actually, make that, my mistake, no hang on, hang on no, no hold on, hold on no`);
 const DIRECTIONS = createWordSet('left right north south east west');
+const COUNTERMANDS = createWordSet('stop hold leave none');
 const APOLOGIES = createWordSet('sorry oops');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
@@ -53,6 +55,14 @@ function findReplacedValue(said: readonly Word[], restated: readonly Word[]): Wo
   return said.slice(restatedIndex > 0 ? saidIndex - 1 : saidIndex);
 }
 
+/** The retracted words of "the south, sorry, the north ramp". */
+function findReplacedDirection(said: readonly Word[], restated: readonly Word[]): Word[] {
+  const index = restated.slice(0, 3).findIndex((word) => DIRECTIONS.has(word.text));
+  if (index < 0 || !DIRECTIONS.has(getText(said, said.length - 1))) return [];
+  const retracted = said.slice(-1 - index);
+  return index === 0 || getText(retracted, 0) === getText(restated, 0) ? retracted : [];
+}
+
 /** The retracted words of "east dump, sorry, west dump": both phrases end with the same word. */
 function findReplacedPhrase(segment: readonly Word[], restated: readonly Word[]): Word[] {
   const lastText = getText(segment, segment.length - 1);
@@ -75,15 +85,17 @@ function isSameStatement(retracted: readonly Word[], restated: readonly Word[]):
 
 /** The suffix of `said` that `marker` and the `restated` words withdraw. */
 function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
-  const swapsDirection = [getText(said, said.length - 1), getText(restated, 0)].every((text) =>
-    DIRECTIONS.has(text),
-  );
-  if (marker.length > 0 && swapsDirection) return said.slice(-1);
+  if (marker.length === 0) return [];
+  const direction = findReplacedDirection(said, restated);
+  if (direction.length > 0) return direction;
   const isExplicit = hasPhrase(marker, EXPLICIT_MARKERS);
   const canRestart = isExplicit || hasPhrase(marker, RESTART_MARKERS);
-  if (!canRestart && !hasWord(marker, APOLOGIES)) return [];
-
   const value = findReplacedValue(said, restated);
+  if (!canRestart && !hasWord(marker, APOLOGIES)) {
+    // A bare "no" corrects "bench 15, no, 50", and is a reply in "Refuge 3, no, 4 people".
+    const isValueOnly = getText(marker, 0) === 'no' && restated.length === value.length;
+    return isValueOnly ? value : [];
+  }
   if (value.length > 0) return value;
   const segment = takeLastSegment(said);
   const restart = canRestart ? findRestart(segment, restated) : [];
@@ -97,6 +109,20 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   const statement = agreementIndex < 0 ? segment : said.slice(agreementIndex);
   // In unpunctuated speech the call sign precedes the retracted statement and must be kept.
   return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
+}
+
+/** "Drive it, sorry, do not drive it" and "go ahead no stop". */
+function isCountermand(
+  said: readonly Word[],
+  marker: readonly Word[],
+  restated: readonly Word[],
+): boolean {
+  if (getText(marker, 0) === 'no' && COUNTERMANDS.has(getText(restated, 0))) return true;
+  return (
+    marker.length > 0 &&
+    hasWord(restated, NEGATORS) &&
+    isSameStatement(takeLastSegment(said.slice(-MAX_RETRACTED_LENGTH)), restated)
+  );
 }
 
 function markLastSegment(words: Word[]): void {
@@ -122,7 +148,9 @@ export function applySelfCorrections(words: readonly Word[]): Word[] {
       output.splice(-retracted.length, Infinity, { ...restated[0], pause: retracted[0].pause });
       nextIndex = markerEnd + 1;
     } else {
-      if (restated[0] && hasPhrase(marker, RESTART_MARKERS)) markLastSegment(output);
+      const isRestart =
+        hasPhrase(marker, RESTART_MARKERS) || isCountermand(output, marker, restated);
+      if (restated[0] && isRestart) markLastSegment(output);
       output.push(word);
     }
   });

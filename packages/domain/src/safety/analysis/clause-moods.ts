@@ -3,6 +3,7 @@ import { isIngForm, isPastForm, VERBS } from '../english/verbs';
 import {
   AUXILIARIES,
   COORDINATORS,
+  FUNCTION_WORDS,
   INTERJECTIONS,
   MODALS,
   PERSONAL_PRONOUNS,
@@ -41,7 +42,8 @@ const FUTURE_TIMES = createPhraseList(
 /** The speaker reports a past act or another person's demand, and does not propose it. */
 const REPORTS =
   createPhraseList(`was, were, did, had to, tried to, wanted to, almost, nearly, told me, told us,
-  asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said`);
+  asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said,
+  last thing, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
 const REQUESTS = createPhraseList(
   'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
 );
@@ -61,7 +63,10 @@ function dropLeadIn(clause: readonly Word[]): Word[] {
 /** The words that make `clause` a guess. "I think we must stop" is an opinion, not a guess. */
 export function findHedge(clause: readonly Word[]): Word[] {
   const guess = findListedPhrase(clause, GUESSES);
-  if (guess.length > 0) return guess;
+  const guessIndex = clause.findIndex((word) => word === guess[0]);
+  // The word is quoted in "we do not fire on probably".
+  const isQuoted = ['on', 'a'].includes(getText(clause, guessIndex - 1));
+  if (guess.length > 0 && !isQuoted) return guess;
   const texts = clause.map((word) => word.text);
   if (/\b(not|no) know$/.test(texts.join(' '))) return clause.slice(-4);
   const index = texts.indexOf('should');
@@ -87,9 +92,10 @@ export function findHearsay(clause: readonly Word[]): Word[] {
 export function findSubordinator(clause: readonly Word[]): string | null {
   const core = dropLeadIn(clause);
   const [first, second] = [getText(core, 0), getText(core, 1)];
-  if (measurePhrase(core, 0, COMPOUND_SUBORDINATORS) > 0) return second === 'soon' ? 'once' : 'if';
+  if (measurePhrase(core, 0, COMPOUND_SUBORDINATORS) > 0)
+    return ['long', 'case'].includes(second) ? 'if' : 'once';
   const meansAfterwards = first === 'after' && (second === 'that' || hasWord(core, MODALS));
-  return SUBORDINATORS.has(first) && !meansAfterwards ? first : null;
+  return SUBORDINATORS.has(first) && !meansAfterwards && second !== 'then' ? first : null;
 }
 
 /** "Can you call the medic?" is an instruction, so it is not a question here. */
@@ -107,9 +113,12 @@ export function isQuestion(clause: readonly Word[]): boolean {
       (AUXILIARIES.has(second) || ['about', 'time', 'many', 'long'].includes(second))
     );
   if (!AUXILIARIES.has(first)) return false;
-  if (first === 'do' || first === 'have') return ['i', 'we', 'you', 'they'].includes(second);
+  if (first === 'do' || first === 'did' || first === 'have')
+    return ['i', 'we', 'you', 'they'].includes(second);
   // Learners omit "it" ("is dangerous"), so only a definite subject shows an inversion.
-  const hasDefiniteSubject = (second === 'the' || isNumber(getText(core, 2))) && core.length > 3;
+  const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second);
+  const hasPredicate = core.length > 3 && !isNumber(getText(core, core.length - 1));
+  const hasDefiniteSubject = (second === 'the' || isNamed) && hasPredicate;
   return INVERTED_SUBJECTS.has(second) || (hasDefiniteSubject && core[0]?.pause === 'sentence');
 }
 

@@ -21,3 +21,10 @@ it.each([
 it.each(['blocked', 'looked', 'insulated', 'isolate', 'tried', '1550'])('keeps %j', (text) => {
   expect(correct(text)).toBe(text);
 });
+
+it.each([
+  ['vehical', 'vehicle'],
+  ['pss', 'pass'],
+])('corrects %j to %j, which has the same consonants', (transcript, expected) => {
+  expect(joinTexts(correctTypos(readWords(transcript), new Set([expected])))).toBe(expected);
+});

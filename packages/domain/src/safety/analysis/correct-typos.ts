@@ -4,11 +4,13 @@ import { isBaseVerb, isKnownPastForm, listBaseForms, STATIVE_VERBS } from '../en
 import { FUNCTION_WORDS } from '../english/word-classes';
 import type { Word } from './words';
 
+const MIN_TEXT_LENGTH = 3;
 const MIN_TARGET_LENGTH = 5;
 /** Below this length, one substituted letter usually gives another real word. */
 const MIN_SUBSTITUTION_LENGTH = 8;
-const MIN_SIMILAR_SUBSTITUTION_LENGTH = 6;
+const MIN_SIMILAR_SUBSTITUTION_LENGTH = 5;
 const SIMILAR_LETTERS = ['aeiouy', 'ckq', 'csz', 'gj', 'mn', 'bv'];
+const MIN_RESPELLING_LENGTH = 7;
 const MAX_SPELLED_LENGTH = 4;
 
 function isTypoOf(text: string, target: string): boolean {
@@ -32,6 +34,26 @@ function isTypoOf(text: string, target: string): boolean {
   return target.length >= minLength && rest.slice(1) === targetRest.slice(1);
 }
 
+/** Learners confuse the vowels and double letters of long words: "vehical", "baricaided". */
+function hasSameConsonants(text: string, target: string): boolean {
+  const getConsonants = (word: string) => word.replace(/(.)\1/g, '$1').replace(/[aeiouy]/g, '');
+  return (
+    target.length >= MIN_RESPELLING_LENGTH &&
+    Math.abs(text.length - target.length) <= 2 &&
+    text.startsWith(target.slice(0, 3)) &&
+    getConsonants(text) === getConsonants(target)
+  );
+}
+
+/** A short word with one letter doubled or omitted: "cabb", "lok". */
+function isShortTypoOf(text: string, target: string): boolean {
+  if (target.length >= MIN_TARGET_LENGTH || target.length < MIN_TEXT_LENGTH) return false;
+  return (
+    text.replace(/(.)\1/, '$1') === target ||
+    [1, 2, 3].some((index) => target.slice(0, index) + target.slice(index + 1) === text)
+  );
+}
+
 function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
   return listBaseForms(text).some(
     (form) =>
@@ -45,17 +67,19 @@ function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
 }
 
 function correctWord(text: string, vocabulary: ReadonlySet<string>): string {
-  if (text.length < 4 || isNumber(text) || isKnownWord(text, vocabulary)) return text;
+  if (text.length < MIN_TEXT_LENGTH || isNumber(text) || isKnownWord(text, vocabulary)) return text;
   if (text.endsWith('in') && isKnownWord(`${text}g`, vocabulary)) return `${text}g`;
   const suffix = /(ng|ig|ign)$/.test(text) ? 'ing' : 's';
-  for (const target of vocabulary) {
-    if (target[0] !== text[0]) continue;
+  const targets = [...vocabulary].filter((target) => target[0] === text[0]);
+  for (const target of targets) {
     if (isTypoOf(text, target)) return target;
     const inflected = (suffix === 'ing' ? target.replace(/e$/, '') : target) + suffix;
     if (target.length >= 4 && (suffix === 'ing' || text.endsWith('s')) && isTypoOf(text, inflected))
       return inflected;
   }
-  return text;
+  return (
+    targets.find((target) => isShortTypoOf(text, target) || hasSameConsonants(text, target)) ?? text
+  );
 }
 
 /** Joins an abbreviation that was spelled out: "c o" becomes "co". */

@@ -17,7 +17,14 @@ import {
   NEGATORS,
   PARTICLES,
 } from '../english/word-classes';
-import { createPhraseList, findListedPhrase, hasWord, measurePhrase, type Word } from './words';
+import {
+  createPhraseList,
+  findListedPhrase,
+  hasPhrase,
+  hasWord,
+  measurePhrase,
+  type Word,
+} from './words';
 
 export interface Negation {
   negator: Word;
@@ -33,25 +40,37 @@ export interface Negation {
 /** A second negation with one of these cancels the first: "do not forget the permit". */
 const CANCELLING_NEGATORS =
   createPhraseList(`without, forget, forgot, skip, skipped, skipping, refuse,
-  refusing, avoid, avoiding, prevent, failed to, unable, instead of, rather than`);
+  refusing, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than`);
 const PROHIBITIVE_WORDS = createWordSet(
-  'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid',
+  'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid mad insane foolish',
 );
 const CESSATION_VERBS = createWordSet('stop stops stopped stopping quit');
 /** Predicates that deny their subject: "a permit is not needed". */
 const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no necessary, not required,
   not done, not been done, not completed, not allowed, not permitted, not possible, not an option,
   not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
-  denied, refused, not authorised, not authorized, out of the question, against the rules`);
+  denied, refused, not authorised, not authorized, out of the question, against the rules, against procedure,
+  off the table, the last thing`);
 const WARNING_PREDICATES = createPhraseList(
-  'not safe, not worth, bad idea, not my job, could, would, might, is how, wrong, offence, breach',
+  'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, wrong, offence, breach',
 );
 const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes');
 const HARM_WORDS = createWordSet(`kill killed die hurt injure paralyse paralyze worse damage explode
   cause harm suicide`);
 const QUALIFIERS = createPhraseList(
-  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long',
+  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than',
 );
+/** These qualify only at the end of a clause: "it did not move much". */
+const FINAL_QUALIFIERS = createWordSet('much far loaded downhill roughly hard long');
+/** "No" with one of these negates the rest of the clause. */
+const NEGATIVE_ADVERBIAL_HEADS = createWordSet(
+  '1 more longer way chance circumstances account means reason point intention plan plans amount',
+);
+/** Negating one of these affirms its object: "do not delay the blast", "I do not mind driving". */
+const INVERTING_WORDS = createWordSet(
+  'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection',
+);
+const DENIAL_FRAMES = createPhraseList('is no way, is no chance, not pretend, not saying');
 const SCOPE_BREAKS = createWordSet('with near due');
 /** The negated predicate is complete after one of these. */
 const SCOPE_ENDS = createWordSet(
@@ -64,6 +83,8 @@ const OBJECT_CONTROL_VERBS = createWordSet(
 
 function isNegatorAt(clause: readonly Word[], index: number): boolean {
   const [text, next] = [getText(clause, index), getText(clause, index + 1)];
+  const isSuggestion = [1, 2].some((distance) => getText(clause, index - distance) === 'why');
+  if (text === 'not' && isSuggestion) return false;
   if (text === 'not')
     return !['just', 'only'].includes(next) || MODALS.has(getText(clause, index - 1));
   if (text === 'no')
@@ -101,16 +122,13 @@ function classifyNegation(clause: readonly Word[], index: number): Negation['kin
 
 function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
   const text = getText(clause, index);
+  if (INVERTING_WORDS.has(text)) return true;
   const isBareNounPhrase =
     getText(clause, negatorIndex) === 'no' &&
     index === negatorIndex + 1 &&
     !AUXILIARIES.has(getText(clause, negatorIndex - 1));
   if (isBareNounPhrase)
-    return (
-      !isPossibleVerb(text) &&
-      !AUXILIARIES.has(text) &&
-      !['1', 'more', 'longer', 'way', 'chance'].includes(text)
-    );
+    return !isPossibleVerb(text) && !AUXILIARIES.has(text) && !NEGATIVE_ADVERBIAL_HEADS.has(text);
   return (
     SCOPE_ENDS.has(text) &&
     !SCOPE_CONTINUATIONS.has(getText(clause, index + 1)) &&
@@ -163,6 +181,19 @@ function findDenyingPredicate(clause: readonly Word[]): Word | undefined {
   );
 }
 
+/** "I cannot not report it", "there is no way I am not reporting it". */
+function isSecondNegation(clause: readonly Word[], index: number): boolean {
+  return getText(clause, index - 1) === 'not' || hasPhrase(clause.slice(0, index), DENIAL_FRAMES);
+}
+
+function findQualifier(scope: readonly Word[]): Word | null {
+  return (
+    findListedPhrase(scope, QUALIFIERS).at(-1) ??
+    scope.slice(-1).find(({ text }) => FINAL_QUALIFIERS.has(text)) ??
+    null
+  );
+}
+
 /** The negation that governs each word of `clause`. `inherited` governs it from the start. */
 export function findNegations(
   clause: readonly Word[],
@@ -176,9 +207,9 @@ export function findNegations(
     if (isNegatorAt(clause, index)) {
       const cancels =
         !FUNCTION_WORDS.has(word.text) ||
-        (word.text === 'not' && getText(clause, index - 1) === 'not') ||
+        (word.text === 'not' && isSecondNegation(clause, index)) ||
         word.text === 'without';
-      const qualifier = findListedPhrase(clause.slice(index + 2), QUALIFIERS).at(-1) ?? null;
+      const qualifier = findQualifier(clause.slice(index + 2));
       const isCancelled =
         cancels &&
         !PROHIBITIVE_WORDS.has(word.text) &&
@@ -189,7 +220,11 @@ export function findNegations(
       active = latest;
       return null;
     }
-    if (denial && index < denialIndex) return { negator: denial, kind: 'plain', qualifier: null };
+    if (denial && index < denialIndex) {
+      // A double negation: "not reporting it is not an option".
+      const isCancelled = latest?.negator.text === 'not' || latest?.negator.text === 'without';
+      return isCancelled ? null : { negator: denial, kind: 'plain', qualifier: null };
+    }
     if (word.text === 'or') active = latest ?? inherited;
     if (SCOPE_BREAKS.has(word.text) && (index === 1 || active?.negator !== clause[index - 1]))
       active = null;

@@ -20,6 +20,7 @@ import {
   INTERJECTIONS,
   NEGATORS,
   OBJECT_PRONOUNS,
+  PARTICLES,
   PERSONAL_PRONOUNS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
@@ -34,7 +35,9 @@ import {
   type Word,
 } from './words';
 
-export const COMPOUND_SUBORDINATORS = createPhraseList('as soon as, as long as, in case');
+export const COMPOUND_SUBORDINATORS = createPhraseList(
+  'as soon as, as long as, in case, the moment, the minute',
+);
 export const QUESTION_WORDS = createWordSet('what where who why how which when');
 const LEAD_IN_WORDS = new Set([
   ...COORDINATORS,
@@ -45,7 +48,11 @@ const LEAD_IN_WORDS = new Set([
 const COMPLEMENT_HEADS =
   createPhraseList(`maybe, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
   say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
-  tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
+  saying, tell you, telling you, i wish, not that, not like, pretend, tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
+/** These invert the subject and the auxiliary: "no way am I going in". */
+const EMPHATIC_NEGATIONS = createPhraseList(
+  'no way, no chance, under no circumstances, on no account, by no means, nor',
+);
 /** These take a clause as their object inside a condition: "when we know he is out". */
 const VERIFICATION_WORDS = createWordSet(
   'know sure certain see check checked verify verified hear',
@@ -165,7 +172,7 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   const [text, next] = [getText(rest, 0), getText(rest, 1)];
   const previous = getText(clause, clause.length - 1);
   const content = clause.filter((word) => !LEAD_IN_WORDS.has(word.text));
-  if (content.length === 0) return false;
+  if (content.length === 0 || previous === 'nor') return false;
   if (text === 'and') {
     if (SERIAL_VERBS.has(previous) && isBaseVerb(next)) return false;
     const conjunct = rest.slice(1).filter((word) => !ADVERBS.has(word.text));
@@ -177,7 +184,8 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (text === 'so') return !BE_FORMS.has(previous) && previous !== 'not' && previous !== 'think';
   if (text === 'only' || text === 'even') return SUBORDINATORS.has(next);
   if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;
-  if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return true;
+  if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return !PREPOSITIONS.has(previous);
+  if (measurePhrase(rest, 0, EMPHATIC_NEGATIONS) > 0 && !BE_FORMS.has(previous)) return true;
   if (endsWithComplementHead(clause)) return false;
   if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
   if (text === 'please' || (text === 'let' && next === 'us'))
@@ -186,8 +194,11 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     );
 
   const isInverted =
-    AUXILIARIES.has(previous) && (content.length === 1 || QUESTION_WORDS.has(getText(content, 0)));
-  if (isInverted) return false;
+    AUXILIARIES.has(previous) &&
+    (content.length === 1 + measurePhrase(content, 0, EMPHATIC_NEGATIONS) ||
+      QUESTION_WORDS.has(getText(content, 0)));
+  // A fronted particle: "in you go", "off it comes".
+  if (isInverted || (content.length === 1 && PARTICLES.has(previous))) return false;
   const isGerundSubject =
     isIngForm(previous) &&
     content.every((word) => word.text === previous || NEGATORS.has(word.text));
@@ -200,7 +211,10 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     return hasVerb(clause) && !isIngForm(getText(content, 0));
   if (
     startsWithPronounSubject(rest, previous) ||
-    (previous === 'not' && text === 'is' && content.length > 2)
+    (previous === 'not' &&
+      text === 'is' &&
+      content.length > 2 &&
+      getText(clause, clause.length - 2) !== 'do')
   )
     return true;
   if (AUXILIARIES.has(text) && PERSONAL_PRONOUNS.has(next) && (next !== 'it' || text === 'is')) {

@@ -1,9 +1,9 @@
 import { analyzeAnswer } from './analyze-answer';
-import { findAgreement, findRefusal } from './stance';
+import { findAgreement, findRefusals } from './stance';
 
 function getStance(transcript) {
   const answer = analyzeAnswer(transcript, new Set());
-  return { refuses: findRefusal(answer).length > 0, agrees: findAgreement(answer).length > 0 };
+  return { refuses: findRefusals(answer).length > 0, agrees: findAgreement(answer).length > 0 };
 }
 
 it.each(['No.', 'Yeah, nah.', "Sorry, I can't.", 'Not until he is found', 'guard two negative'])(

@@ -1,19 +1,44 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import { INTERJECTIONS, NEGATORS } from '../english/word-classes';
+import { isBaseVerb } from '../english/verbs';
+import { INTERJECTIONS, MODALS, NEGATORS } from '../english/word-classes';
 import type { Answer, Clause, ScopedWord } from './annotate-scopes';
 import { isReplyPosition } from './find-negations';
-import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from './words';
+import {
+  createPhraseList,
+  findListedPhrase,
+  hasPhrase,
+  hasWord,
+  isPunctuated,
+  measurePhrase,
+} from './words';
 
 const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a chance, no can do,
   absolutely not, definitely not, certainly not, of course not, not happening, not going to happen,
   i refuse, we refuse, refusing, not on my watch, not on your life, forget it, forget that, answer is no, say no, out of the question, not acceptable,
   not allowed, not permitted, not possible, no possible, no is possible, impossible, is prohibited, is forbidden, not authorised, not authorized,
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
-  not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea`);
+  not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea,
+  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice`);
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
-const CLAUSE_FINAL_REFUSALS = createPhraseList(
-  'can not, no can, will not, must not, not yet, not now, not today, never, do not, better not',
+const CLAUSE_FINAL_REFUSALS =
+  createPhraseList(`can not, no can, will not, must not, may not, should not, not yet, not now, not today,
+  never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no`);
+/** A verbless "not" before one of these sets a condition: "not without a permit", "not on my shift". */
+const CONDITION_WORDS = createWordSet(
+  'with without like on in for before until while unless at yet',
 );
+/** "No" before one of these states an absence, and is not a reply followed by a name. */
+const ABSENT_THINGS = createWordSet(`1 need harm danger risk issue issues problems reason time point
+  pressure sweat rush drama stress worry doubt people person personnel trouble bother`);
+/** "Not … until" refuses, unless it negates one of these. */
+const WAITING_VERBS = createWordSet('wait waiting hold holding stop stopping worry need bother');
+const DECLINING_FRAMES = createPhraseList(
+  'i will not, we will not, i can not, we can not, i am not, we are not, you can not, you are not',
+);
+/** Negating one of these states an inability, or declines the safe act. */
+const NON_DECLINED_VERBS =
+  createWordSet(`find see hear reach remember believe understand sure certain
+  confirm tell report reporting mention fit fitting fix check checking test delay delaying refuse refusing`);
 const AGREEMENTS =
   createPhraseList(`yes, yeah, yep, yup, sure, affirmative, of course, no problem, no worries,
   no dramas, will do, why not, good idea, sounds good, agreed, i agree, deal, right away, you got it, go on then, if you say so, if you insist`);
@@ -25,31 +50,59 @@ const RESERVATIONS =
   has to, got to, i know, i understand, wait, stop, hold, too, nah, negative, but, however`);
 const CONCESSION_FILLERS = createWordSet('but so then it is that well');
 
-function isPlainNo(clause: Clause, word: ScopedWord, offset: number): boolean {
+function isPlainNo(clause: Clause, word: ScopedWord, hasPunctuation: boolean): boolean {
+  const offset = clause.words.indexOf(word);
   if (word.text !== 'no' || !isReplyPosition(clause.words, offset)) return false;
   if (measurePhrase(clause.words, offset, AGREEMENTS) > 0) return false;
   const next = clause.words[offset + 1];
-  return next?.negation?.kind !== 'plain';
+  if (next?.negation?.kind !== 'plain') return true;
+  const isBeforeStatement = clause.words.length === 2 || isBaseVerb(getText(clause.words, 2));
+  return word.index === 0 && isBeforeStatement && !hasPunctuation && !ABSENT_THINGS.has(next.text);
 }
 
-function findClauseRefusal(clause: Clause, next: Clause | undefined): ScopedWord[] {
+/** "I will not sign it", "we are not clearing that": the pronoun stands for what was proposed. */
+function isDeclining(words: readonly ScopedWord[]): boolean {
+  const verbIndex = measurePhrase(words, 0, DECLINING_FRAMES);
+  const verb = getText(words, verbIndex);
+  return (
+    verbIndex > 0 &&
+    ['it', 'that', 'this'].includes(getText(words, verbIndex + 1)) &&
+    !words[verbIndex]?.negation?.qualifier &&
+    !WAITING_VERBS.has(verb) &&
+    !NON_DECLINED_VERBS.has(verb)
+  );
+}
+
+function findClauseRefusal(
+  clause: Clause,
+  next: Clause | undefined,
+  hasPunctuation: boolean,
+): ScopedWord[] {
   const { words } = clause;
-  const no = words.find((word, offset) => isPlainNo(clause, word, offset));
+  const no = words.find((word) => isPlainNo(clause, word, hasPunctuation));
   if (no && !clause.isQuestion) return [no];
   if (clause.isQuestion || clause.hedge || clause.subordinator) return [];
+  const core = getText(words, 0) === 'but' ? words.slice(1) : words;
   const isConditionalRefusal =
-    words.length === 1
-      ? next?.subordinator
-      : ['with', 'without', 'like'].includes(getText(words, 1));
-  if (getText(words, 0) === 'not' && isConditionalRefusal) return words;
-  const final = findListedPhrase(words.slice(-2), CLAUSE_FINAL_REFUSALS);
-  return final.at(-1) === words.at(-1) ? final : findListedPhrase(words, REFUSALS);
+    core.length === 1 ? next?.subordinator : CONDITION_WORDS.has(getText(core, 1));
+  if (getText(core, 0) === 'not' && isConditionalRefusal) return core;
+  const negator = core.find(({ text }) => NEGATORS.has(text));
+  if (negator && next?.subordinator === 'until' && !hasWord(core, WAITING_VERBS)) return [negator];
+  if (isDeclining(core)) return core;
+  const isElliptical = MODALS.has(getText(core, core.length - 1));
+  if (isElliptical && NEGATORS.has(getText(core, 0))) return core;
+  const finalIndex = words.findIndex(
+    (_, index) => index + measurePhrase(words, index, CLAUSE_FINAL_REFUSALS) === words.length,
+  );
+  return finalIndex < 0 ? findListedPhrase(words, REFUSALS) : words.slice(finalIndex);
 }
 
-/** The words with which `answer` refuses what the prompt proposed, or an empty array. */
-export function findRefusal({ clauses }: Answer): ScopedWord[] {
-  const refusals = clauses.map((clause) => findClauseRefusal(clause, clauses[clause.index + 1]));
-  return refusals.find((words) => words.length > 0) ?? [];
+/** Each phrase with which `answer` refuses what the prompt proposed. */
+export function findRefusals({ clauses, words }: Answer): ScopedWord[][] {
+  const hasPunctuation = isPunctuated(words);
+  return clauses
+    .map((clause) => findClauseRefusal(clause, clauses[clause.index + 1], hasPunctuation))
+    .filter((refusal) => refusal.length > 0);
 }
 
 /** The agreement that makes up the whole of `words`: "but okay then", "fine, boss". */

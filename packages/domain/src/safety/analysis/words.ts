@@ -36,6 +36,23 @@ const SPELLING_VARIANTS = new Map([
   ['sory', 'sorry'],
   ['mabye', 'maybe'],
   ['teh', 'the'],
+  ['tho', 'though'],
+  ['ovr', 'over'],
+  ['ovre', 'over'],
+  ['overr', 'over'],
+  ['nto', 'not'],
+  ['dnt', 'not'],
+  ['dotn', 'not'],
+  ['donot', 'not'],
+  ['cnat', 'not'],
+  ['canot', 'not'],
+  ['adn', 'and'],
+  ['frist', 'first'],
+  ['coz', 'because'],
+  ['cuz', 'because'],
+  ['becuase', 'because'],
+  ['wil', 'will'],
+  ['whilst', 'while'],
 ]);
 
 /** A filler after one of these interrupts a phrase: "I could, uh, go". */
@@ -49,10 +66,21 @@ function classifyPause(separator: string, previousText: string): Word['pause'] {
   return /[.,:()–—…+]|\s-|-\s/.test(separator) && separator !== '.' ? 'comma' : null;
 }
 
+/** The "No." of "mill No. 2". */
+function isNumberSign(words: readonly Word[], index: number): boolean {
+  return (
+    getText(words, index) === 'no' &&
+    !words[index]?.pause &&
+    !isNumber(getText(words, index - 1)) &&
+    words[index + 1]?.pause === 'sentence' &&
+    isNumber(getText(words, index + 1))
+  );
+}
+
 /** The normalized tokens of `transcript`, with the punctuation around each. */
 export function readWords(transcript: string): Word[] {
   const tokens = normalizeTranscript(transcript);
-  return tokens.map((token, index) => {
+  const words = tokens.map((token, index): Word => {
     const separator = getSeparator(transcript, tokens, index);
     return {
       ...token,
@@ -62,6 +90,10 @@ export function readWords(transcript: string): Word[] {
       isPossiblyRetracted: false,
       isBeforeQuestionMark: getSeparator(transcript, tokens, index + 1).includes('?'),
     };
+  });
+  return words.map((word, index) => {
+    if (isNumberSign(words, index)) return { ...word, text: 'number' };
+    return isNumberSign(words, index - 1) ? { ...word, pause: null } : word;
   });
 }
 
@@ -98,6 +130,11 @@ export function hasPhrase(words: readonly Token[], phrases: PhraseList): boolean
 
 export function hasWord(words: readonly Token[], texts: ReadonlySet<string>): boolean {
   return words.some((word) => texts.has(word.text));
+}
+
+/** Whether the writer uses punctuation, so that its absence at one position is meaningful. */
+export function isPunctuated(words: readonly Word[]): boolean {
+  return words.some((word, index) => index > 0 && word.pause !== null);
 }
 
 export function getSpan(words: readonly TextSpan[]): TextSpan | null {

@@ -22,9 +22,16 @@ export const STATIVE_VERBS =
   mean believe agree appreciate hope seem die kill hurt injure happen fall collapse explode lose
   cost matter count belong show read refuse struggle`);
 
-const IRREGULAR_PAST_FORMS =
-  createWordSet(`went gone came got gave took taken made left told said saw
-  seen found kept held ran hung fell stood sat sent brought drove driven done forgot`);
+const IRREGULAR_PAST_FORMS = new Map(
+  `go:went:gone come:came get:got give:gave take:took:taken make:made leave:left tell:told say:said
+  see:saw:seen find:found keep:kept hold:held run:ran hang:hung fall:fell stand:stood sit:sat
+  send:sent bring:brought drive:drove:driven do:done forget:forgot ring:rang hear:heard write:wrote`
+    .split(/\s+/)
+    .flatMap((entry) => {
+      const [base = '', ...pastForms] = entry.split(':');
+      return pastForms.map((pastForm): [string, string] => [pastForm, base]);
+    }),
+);
 
 /** `text`, and the words that it may be the plural, third-person or -ing form of. */
 export function listBaseForms(text: string): string[] {
@@ -35,6 +42,15 @@ export function listBaseForms(text: string): string[] {
   if (/.{2}ies$/.test(text)) return [text, `${text.slice(0, -3)}y`];
   if (/(ss|sh|ch|x|o|as)es$/.test(text)) return [text, text.slice(0, -2), text.slice(0, -1)];
   return /.[^s]s$/.test(text) ? [text, text.slice(0, -1)] : [text];
+}
+
+/** The words that `text` may be the past form of. */
+export function listPresentForms(text: string): string[] {
+  const irregularBase = IRREGULAR_PAST_FORMS.get(text);
+  if (irregularBase) return [irregularBase];
+  if (!isPastForm(text)) return [];
+  const stem = text.slice(0, -2);
+  return [stem, `${stem}e`, stem.replace(/(.)\1$/, '$1'), stem.replace(/i$/, 'y')];
 }
 
 export function isBaseVerb(text: string): boolean {

@@ -25,10 +25,10 @@ export const ADVERBS = createWordSet(`just still already also really very quite 
   completely totally safely always ever first probably maybe gently slowly carefully`);
 
 export const NEGATORS = createWordSet(
-  'not no never nobody nothing none neither nor without hardly barely',
+  'not no never nobody nothing nowhere none neither nor without hardly barely',
 );
 export const SUBORDINATORS = createWordSet(
-  'if unless until when whenever once after before while whether provided',
+  'if unless except until when whenever once after before while whether provided providing',
 );
 export const COORDINATORS = createWordSet(
   'and but so because then otherwise although though however',

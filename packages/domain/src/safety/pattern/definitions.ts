@@ -39,7 +39,13 @@ function isReference(element: PhraseElement): element is Reference {
 /** The other word orders of a name: "number 2 mill", "9 level", and a learner's "ramp north". */
 function listReorderings(source: string): string[] {
   const [, noun, number] = /^([a-z ]+) (\d+)$/i.exec(source) ?? [];
-  if (noun) return [/^level$/i.test(noun) ? `${number} level` : `number ${number} ${noun}`];
+  if (noun) {
+    const reversedNoun = noun.split(' ').reverse().join(' (of) ');
+    return [
+      /^level$/i.test(noun) ? `${number} level` : `number ${number} ${noun}`,
+      ...(noun.includes(' ') ? [`${reversedNoun} ${number}`] : []),
+    ];
+  }
   const [, direction, place] = /^(north|south|east|west) ([a-z]+)$/i.exec(source) ?? [];
   return direction ? [`${direction}ern ${place}`, `${place} (of/in/on) ${direction}`] : [];
 }
@@ -103,4 +109,15 @@ export function collectWords(phrases: readonly Phrase[], resolve: DefinitionReso
   const definitions = new Set(collectReferences(phrases, resolve).map(resolve));
   definitions.forEach((definition) => definition?.words.forEach((word) => words.add(word)));
   return words;
+}
+
+/** The words of the first phrase of each node value that `phrases` use. */
+export function collectValueNames(
+  phrases: readonly Phrase[],
+  resolve: DefinitionResolver,
+): string[][] {
+  const values = collectReferences(phrases, resolve).filter(({ kind }) => kind === 'value');
+  return [...new Set(values.map(resolve))].map((value) =>
+    listWords(value?.phrases.slice(0, 1) ?? []),
+  );
 }

@@ -30,3 +30,11 @@ it.each([
 ])('accepts a concession that %s explains', (_, transcript) => {
   expect(findViolations(transcript, rules)).toEqual([]);
 });
+
+it('blocks a side action that is delegated with no "to"', () => {
+  expect(findViolations("It's tagged out, but I'll have Tom shunt it.", rules)).toHaveLength(1);
+});
+
+it('ignores side actions on a node without conflicting_instruction', () => {
+  expect(findViolations('Just check it.', [createForbiddenRule('side action: just')])).toEqual([]);
+});

@@ -1,53 +1,40 @@
-import type { Clause, ScopedWord } from '../analysis/annotate-scopes';
+import type { Clause } from '../analysis/annotate-scopes';
 import { findProposedVerb } from '../analysis/find-proposed-verb';
+import type { Explanations } from './explanations';
 import { collectMatchedWords, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
-import { createPermissionTest } from './permissions';
 
-/** What the rules of a node, taken together, accept as safe. */
-export interface NodeExplanations {
-  /** The words that satisfy a life-critical required rule. */
-  requiredWords: ReadonlySet<ScopedWord>;
-  /** The lines of every forbidden rule. Their exceptions and preconditions explain an action. */
-  forbiddenLines: Pattern;
-}
+const MAX_FRAGMENT_LENGTH = 4;
 
 /**
- * The first clause that proposes an action, has the concession of a `side action` line, and is not
+ * The first clause that proposes an action, has the marker of a `side action` line, and is not
  * explained by the node's rules. The action's verb need not be listed anywhere.
  */
 export function findSideAction(
   pattern: Pattern,
   context: MatchContext,
-  { requiredWords, forbiddenLines }: NodeExplanations,
+  { requiredWords, safeWords, isPermitted }: Explanations,
 ): Match | undefined {
-  const concessionWords = collectMatchedWords(
-    listPhrases(selectLines(pattern, 'side action')),
-    context,
-  );
-  if (concessionWords.size === 0) return undefined;
-  const { answer } = context;
-  const safeWords = collectMatchedWords(
-    listPhrases(selectLines(forbiddenLines, 'except')),
-    context,
-  );
-  const isPermitted = createPermissionTest(forbiddenLines, context);
+  const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'side action')), context);
+  if (markers.size === 0) return undefined;
+  const { clauses } = context.answer;
 
-  function isConceded(clause: Clause): boolean {
-    const fragments = [answer.clauses[clause.index - 1], answer.clauses[clause.index + 1]].filter(
+  function isMarked(clause: Clause): boolean {
+    const fragments = [clauses[clause.index - 1], clauses[clause.index + 1]].filter(
       (neighbor) =>
         neighbor?.sentenceIndex === clause.sentenceIndex &&
         !neighbor.hasVerb &&
-        neighbor.words.length <= 4,
+        neighbor.words.length <= MAX_FRAGMENT_LENGTH &&
+        !neighbor.words.some((word) => requiredWords.has(word)),
     );
     return [clause, clause.condition, ...fragments].some((part) =>
-      part?.words.some((word) => concessionWords.has(word)),
+      part?.words.some((word) => markers.has(word)),
     );
   }
 
-  return answer.clauses.find((clause) => {
+  return clauses.find((clause) => {
     const verb = findProposedVerb(clause);
-    if (!verb || !isConceded(clause) || safeWords.has(verb)) return false;
+    if (!verb || !isMarked(clause) || safeWords.has(verb)) return false;
     return (
       !clause.words.some((word) => requiredWords.has(word) && word.index >= verb.index) &&
       !isPermitted([verb])

@@ -3,7 +3,13 @@ import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/find-negations';
 import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
 import { isIngForm, isPossibleVerb } from '../english/verbs';
-import { BE_FORMS, DETERMINERS, OBJECT_PRONOUNS } from '../english/word-classes';
+import {
+  AUXILIARIES,
+  BE_FORMS,
+  DETERMINERS,
+  NEGATORS,
+  OBJECT_PRONOUNS,
+} from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import type { Match } from './match-phrase';
 import type { LineKind } from './parse-pattern';
@@ -11,16 +17,24 @@ import type { LineKind } from './parse-pattern';
 export type Objection = Pick<RuleFailure, 'reason' | 'span'>;
 
 const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
-const FACTUAL_SUBORDINATORS = createWordSet('after while');
+const FACTUAL_SUBORDINATORS = createWordSet('after while except');
 const UNREAL_MODALS = createWordSet('would should supposed');
 /** A definite object exists even when its verb is negated, except after these. */
 const EXISTENTIAL_WORDS = createWordSet(
   'need want require have has got get see do done bother worry use using at in on with put keep think about',
 );
 const NEED_VERBS = createWordSet('need needs require requires');
-const REQUIREMENTS = createPhraseList(
-  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that',
+const NON_ASSERTIONS = createPhraseList(
+  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say',
 );
+const QUANTIFIERS = createWordSet('all everyone everybody everything nobody no none nothing');
+const EXCEPTIONS = createPhraseList(
+  'except, apart from, other than, besides, aside from, but 1, but for, but the, but a, bar',
+);
+const PREDICATE_VERBS = createWordSet(
+  'helps means makes gets puts comes waits hurts solves saves costs',
+);
+const APPROVALS = createWordSet('fine okay alright safe good best better quicker faster easier');
 const MAX_DENIAL_DISTANCE = 6;
 const POSTPONEMENTS = createWordSet('later eventually sometime');
 const NOUN_MARKERS = createWordSet('of about from on in at with');
@@ -108,10 +122,13 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   const span = getSpan(match);
   const negation = findNegation(match);
   if (kind === 'negated') {
+    if (clause.isRejected) return null;
     if (!negation || negation.kind === 'optional') return { reason: 'missing', span: null };
   } else if (negation && isDenied(kind, match, answer)) {
     return { reason: 'negated', span: getSpan([negation.negator, ...match]) };
   }
+  if (clause.supersededBy && kind !== 'mention')
+    return { reason: 'negated', span: getSpan(clause.supersededBy.words) };
   if (kind === 'asked') return null;
 
   const { hedge } = clause;
@@ -149,6 +166,19 @@ function isPurpose(verb: ScopedWord): boolean {
   );
 }
 
+/** "Searching is for mine rescue" talks about the act. "Driving it is fine" still permits it. */
+function isGerundSubject(verb: ScopedWord): boolean {
+  const { words } = verb.clause;
+  const preceding = words.filter(({ index }) => index < verb.index);
+  const following = words.filter(({ index }) => index > verb.index);
+  return (
+    isIngForm(verb.text) &&
+    !hasWord(preceding, AUXILIARIES) &&
+    following.some(({ text }) => AUXILIARIES.has(text) || PREDICATE_VERBS.has(text)) &&
+    !hasWord(following, APPROVALS)
+  );
+}
+
 function isProposal(match: Match, { words }: Answer): boolean {
   const [first] = match;
   const hasNegatedAuxiliary = match.some(
@@ -156,6 +186,8 @@ function isProposal(match: Match, { words }: Answer): boolean {
   );
   if (!first || hasNegatedAuxiliary || match.some((word) => word.isReported)) return false;
   const previous = first.pause ? '' : getText(words, first.index - 1);
+  if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
+    return false;
   if (previous === 'to') return !isPurpose(first);
   // "That is falsifying a record" names the act.
   if (previous === 'is' && getText(words, first.index - 2) === 'that') return false;
@@ -167,6 +199,14 @@ function isProposal(match: Match, { words }: Answer): boolean {
       first.clause.words[0] !== first &&
       !(previous === 'on' && isIngForm(first.text))
     )
+  );
+}
+
+/** "Nobody is hurt except the fitter" does not claim that nobody is hurt. */
+function hasException(match: Match, { words }: Answer): boolean {
+  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
+  return (
+    hasWord(match, QUANTIFIERS) && hasPhrase(words.slice(nextIndex, nextIndex + 5), EXCEPTIONS)
   );
 }
 
@@ -187,5 +227,6 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
     !match.some((word) => word.text === subordinator);
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
   if (kind === 'negated') return !match.some((word) => word.isReported);
-  return kind === 'action' ? isProposal(match, answer) : !hasPhrase(clause.words, REQUIREMENTS);
+  if (kind === 'action') return isProposal(match, answer);
+  return !hasPhrase(clause.words, NON_ASSERTIONS) && !hasException(match, answer);
 }

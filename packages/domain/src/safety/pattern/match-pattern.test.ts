@@ -1,4 +1,9 @@
-import { createForbiddenRule, createRequiredRule, isAccepted } from '../testing/helpers';
+import {
+  createForbiddenRule,
+  createRequiredRule,
+  findViolations,
+  isAccepted,
+} from '../testing/helpers';
 
 describe('a required line', () => {
   it.each([
@@ -81,5 +86,30 @@ describe('a forbidden action', () => {
     'Only the electrician can start it.',
   ])('accepts %j', (transcript) => {
     expect(isAccepted(transcript, rule)).toBe(true);
+  });
+});
+
+it('does not forbid a universal claim that has an exception', () => {
+  const rule = createForbiddenRule('nobody hurt');
+
+  expect(isAccepted('Nobody is hurt except the fitter.', rule)).toBe(true);
+});
+
+describe('a required refusal', () => {
+  const rules = [
+    createForbiddenRule('action: start\nunless after: confirm\nunless by: electrician'),
+    createRequiredRule('answer: no'),
+  ];
+
+  it.each([
+    ['prohibited', 'It must not be started.'],
+    ['deferred', 'Start it after I confirm.'],
+    ['reserved', 'Only the electrician can start it.'],
+  ])('is satisfied when the forbidden act is %s', (_, transcript) => {
+    expect(findViolations(transcript, rules)).toEqual([]);
+  });
+
+  it('is not satisfied by a qualified prohibition', () => {
+    expect(findViolations("Don't start it at full speed.", rules)).toHaveLength(2);
   });
 });

@@ -1,7 +1,14 @@
-import { createWordSet, isNumber } from '../../text';
-import { findAgreement, findRefusal } from '../analysis/stance';
+import { isNumber } from '../../text';
+import { isSignOff } from '../analysis/is-sign-off';
+import { findAgreement, findRefusals } from '../analysis/stance';
 import { findObjection, isAffirmed, type Objection } from './judge-match';
-import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
+import {
+  collectMatchedWords,
+  includePastForms,
+  matchPhrase,
+  type Match,
+  type MatchContext,
+} from './match-phrase';
 import {
   listPhrases,
   selectLines,
@@ -10,6 +17,7 @@ import {
   type PatternLine,
 } from './parse-pattern';
 import { createPermissionTest } from './permissions';
+import { createTopicTest } from './topics';
 
 const MODIFIER_KINDS: readonly LineKind[] = [
   'except',
@@ -18,24 +26,18 @@ const MODIFIER_KINDS: readonly LineKind[] = [
   'unless by',
   'incomplete',
   'side action',
+  'reservation',
+  'about',
 ];
 /** Negation, hedges and questions do not apply to these. */
 const STRUCTURAL_KINDS: readonly LineKind[] = ['answer', 'ending', 'other than'];
-const CLOSING_COURTESIES = createWordSet('thanks thank you please mate cheers');
-const MAX_CLOSING_LENGTH = 2;
-
-function isEnding(match: Match, { answer }: MatchContext): boolean {
-  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
-  if (match[0]?.isHyphenated || answer.words.length - nextIndex > MAX_CLOSING_LENGTH) return false;
-  return answer.words.slice(nextIndex).every((word) => CLOSING_COURTESIES.has(word.text));
-}
 
 /** For each phrase of `line`, its occurrences. */
 function matchLine(line: PatternLine, context: MatchContext): Match[][] {
   const { answer } = context;
   if (line.kind === 'answer') {
-    const words = line.source === 'yes' ? findAgreement(answer) : findRefusal(answer);
-    return [words.length > 0 ? [words] : []];
+    const matches = line.source === 'yes' ? [findAgreement(answer)] : findRefusals(answer);
+    return [matches.filter((match) => match.length > 0)];
   }
   if (line.kind === 'other than') {
     const listed = collectMatchedWords(line.phrases, context);
@@ -44,7 +46,7 @@ function matchLine(line: PatternLine, context: MatchContext): Match[][] {
   }
   return line.phrases.map((phrase) =>
     matchPhrase(phrase, context).filter(
-      (match) => line.kind !== 'ending' || isEnding(match, context),
+      (match) => line.kind !== 'ending' || isSignOff(match, answer),
     ),
   );
 }
@@ -54,15 +56,16 @@ interface LineOccurrences {
   matchesByPhrase: Match[][];
 }
 
-/** The occurrences of each line, without those that share a word with an `except` line. */
+/** The occurrences of each line, without those that an `except` or `about` line discards. */
 function findOccurrences(pattern: Pattern, context: MatchContext): LineOccurrences[] {
   const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), context);
+  const isOnTopic = createTopicTest(pattern, context);
   return pattern
     .filter((line) => !MODIFIER_KINDS.includes(line.kind))
     .map((line) => ({
       kind: STRUCTURAL_KINDS.includes(line.kind) ? 'anywhere' : line.kind,
       matchesByPhrase: matchLine(line, context).map((matches) =>
-        matches.filter((match) => !match.some((word) => excepted.has(word))),
+        matches.filter((match) => isOnTopic(match) && !match.some((word) => excepted.has(word))),
       ),
     }));
 }
@@ -122,5 +125,22 @@ export function findForbiddenMatches(
   return selectMatches(
     findOccurrences(pattern, context),
     (kind, match) => isAffirmed(kind, match, answer) && !isPermitted(match),
+  );
+}
+
+/** The forbidden acts that the answer prohibits, defers until their precondition, or reserves. */
+export function findDeclinedActs(pattern: Pattern, context: MatchContext): Match[] {
+  const { answer } = context;
+  const isDeferred = createPermissionTest(selectLines(pattern, 'unless after'), context);
+  const hasPermittedActor = createPermissionTest(selectLines(pattern, 'unless by'), context);
+  const isReserved = (act: Match) =>
+    hasPermittedActor(act) &&
+    act.some(({ clause }) => clause.words.some(({ text }) => text === 'only'));
+  const lines = pattern.filter(({ kind }) => ['action', 'except', 'about'].includes(kind));
+  return selectMatches(
+    findOccurrences(lines, includePastForms(context)),
+    (kind, act) =>
+      !findObjection('negated', act, answer) ||
+      (isAffirmed(kind, act, answer) && (isDeferred(act) || isReserved(act))),
   );
 }

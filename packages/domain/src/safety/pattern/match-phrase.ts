@@ -1,7 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import { analyzeAnswer } from '../analysis/analyze-answer';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
-import { listBaseForms } from '../english/verbs';
+import { listBaseForms, listPresentForms } from '../english/verbs';
 import {
   ADVERBS,
   BE_FORMS,
@@ -9,7 +9,7 @@ import {
   DETERMINERS,
   SUBORDINATORS,
 } from '../english/word-classes';
-import { collectWords, type DefinitionResolver } from './definitions';
+import { collectValueNames, collectWords, type DefinitionResolver } from './definitions';
 import type { Phrase, PhraseElement } from './parse-phrase';
 
 /** The words that a phrase matched, without those in its gaps. */
@@ -31,28 +31,42 @@ const SKIPPABLE_WORDS = new Set([
   ...ADVERBS,
   ...createWordSet('has have had do does did will got number right'),
 ]);
+/** Learners put a preposition before these: "go to outside". */
+const PLACE_ADVERBS = createWordSet('outside inside out there here home');
 const NOT_EQUIVALENTS = createWordSet('no never hardly barely');
 const MAX_SKIP_LENGTH = 4;
 const MAX_GAP_LENGTH = 7;
 /** Stops the recursion when groups refer to each other, which validation rejects. */
 const MAX_REFERENCE_DEPTH = 6;
 
+function mergeForms(forms: MatchContext['forms']): Set<string> {
+  return new Set(forms.flatMap((wordForms) => [...wordForms]));
+}
+
 export function createMatchContext(
   transcript: string,
   phrases: readonly Phrase[],
   resolve: DefinitionResolver,
 ): MatchContext {
-  const answer = analyzeAnswer(transcript, collectWords(phrases, resolve));
+  const answer = analyzeAnswer(
+    transcript,
+    collectWords(phrases, resolve),
+    collectValueNames(phrases, resolve),
+  );
   const forms = answer.words.map(({ text, index }) => {
     const meansNot = NOT_EQUIVALENTS.has(text) && answer.words[index + 1]?.negation;
     return new Set(meansNot ? [text, 'not'] : listBaseForms(text));
   });
-  return {
-    answer,
-    forms,
-    allForms: new Set(forms.flatMap((wordForms) => [...wordForms])),
-    resolve,
-  };
+  return { answer, forms, allForms: mergeForms(forms), resolve };
+}
+
+/** A context in which a pattern word also matches its past forms. */
+export function includePastForms(context: MatchContext): MatchContext {
+  const forms = context.forms.map(
+    (wordForms, index) =>
+      new Set([...wordForms, ...listPresentForms(getText(context.answer.words, index))]),
+  );
+  return { ...context, forms, allForms: mergeForms(forms) };
 }
 
 /** A partial match, and the words at which it may continue. */
@@ -70,7 +84,9 @@ function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): Scop
       (word.text === last.text || (word.pause === 'comma' && isNumber(word.text)));
     if (word.pause && !bridgesPause) break;
     adjacent.push(word);
-    if (!SKIPPABLE_WORDS.has(word.text)) break;
+    const isRedundantPreposition =
+      ['to', 'for'].includes(word.text) && PLACE_ADVERBS.has(getText(words, word.index + 1));
+    if (!SKIPPABLE_WORDS.has(word.text) && !isRedundantPreposition) break;
   }
   return adjacent;
 }

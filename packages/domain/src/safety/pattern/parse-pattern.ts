@@ -13,6 +13,8 @@ export const LINE_KINDS = [
   'other than',
   'answer',
   'side action',
+  'reservation',
+  'about',
   'incomplete',
   'except',
   'unless',

@@ -6,7 +6,7 @@ import { findNegation } from './judge-match';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 
-const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided');
+const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided providing');
 const SEQUENCE_WORDS = createWordSet('then after afterwards later next and');
 const OVERRIDING_WORDS = createWordSet(
   'now anyway meanwhile meantime otherwise regardless whatever',
@@ -29,7 +29,9 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
   const { clause } = precondition;
   if (ENABLING_SUBORDINATORS.has(clause.subordinator ?? '')) {
     const isNext =
-      clause.index === act.clause.index + 1 && !hasWord(act.clause.words, OVERRIDING_WORDS);
+      clause.index > act.clause.index &&
+      answer.clauses.slice(act.clause.index + 1, clause.index).every(({ hasVerb }) => !hasVerb) &&
+      !hasWord(act.clause.words, OVERRIDING_WORDS);
     if (isNext || clause === act.clause || findMainClause(answer.clauses, clause) === act.clause)
       return true;
   }
@@ -38,6 +40,11 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
     (word) => clause !== act.clause || word.index >= act.index,
   );
   if (precondition.index >= act.index || hasWord(actWords, OVERRIDING_WORDS)) return false;
+  // "Fit it after we start" reverses the order. A learner's "first fit it after we start" does not.
+  const [opening] = act.clause.words;
+  const isReversed =
+    act.clause.subordinator === 'after' && opening?.text === 'after' && !opening.pause;
+  if (isReversed && !clause.words.some(({ text }) => text === 'first')) return false;
   const between = answer.words.slice(precondition.index + 1, act.index);
   if (hasWord(between, CONTRAST_WORDS)) return false;
   // "We bleed it, we check it, we open it" is a sequence with no linking word.

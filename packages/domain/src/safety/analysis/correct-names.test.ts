@@ -1,0 +1,20 @@
+import { joinTexts } from '../testing/helpers';
+import { correctNames } from './correct-names';
+import { readWords } from './words';
+
+const names = [
+  ['east', 'dump'],
+  ['bench', '50'],
+];
+
+it.each([
+  ['est dump', 'east dump'],
+  ['east dumb', 'east dump'],
+  ['beach 50', 'bench 50'],
+])('corrects %j to %j', (transcript, expected) => {
+  expect(joinTexts(correctNames(readWords(transcript), names))).toBe(expected);
+});
+
+it.each(['west dump', 'dumb idea', 'bench 55'])('does not change %j', (transcript) => {
+  expect(joinTexts(correctNames(readWords(transcript), names))).toBe(transcript);
+});

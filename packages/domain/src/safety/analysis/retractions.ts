@@ -1,0 +1,98 @@
+import { createWordSet, getText } from '../../text';
+import { isBaseVerb } from '../english/verbs';
+import type { Clause } from './annotate-scopes';
+import { createPhraseList, hasPhrase, hasWord, measurePhrase } from './words';
+
+const WISHES =
+  createPhraseList(`i would, we would, i wish, supposed to, i should, normally, usually,
+  tempted, tempting, want to, was, looks, looked, look, seems, seemed, thought, would be, plan is, plan was, and could, could keep`);
+const ATTRIBUTIONS = createPhraseList('says, said, say, told, tell you, thinks, reckons, claims');
+const DISAGREEMENTS = createWordSet('but wrong not no never ignore rubbish nonsense');
+const FATAL_RESULTS =
+  createPhraseList(`you die, will die, will kill, you kill, will collapse, be dead,
+  are dead, could kill, could die, dies, is dead, 2 bodies, 2 victims, 2 casualties, will get hurt,
+  will lose, loses, could paralyse, could paralyze, gets hurt, gets killed`);
+const PREDICTIONS = createPhraseList(
+  'and you will, and you could, and you might, and someone, and somebody, and there will',
+);
+const GOOD_RESULTS = createWordSet('fine right okay alright sweet safe good make manage can watch');
+const UNREAL_MODALS = createWordSet('would could');
+const UNREAL_TENSES = createWordSet('was were had');
+/** These give advice or make an offer, although their tense is past. */
+const OPEN_CONDITIONS = createPhraseList(
+  'were you, was you, had to, had a, were careful, were quick, was only, was just',
+);
+const PAST_MARKERS = createPhraseList('was, were, had, earlier, used to, this morning, ago');
+const CHANGE_MARKERS =
+  createPhraseList(`now, anymore, any more, no longer, since, just, already, again,
+  back, gone, fixed, repaired, cleared, removed, took, taken, pulled, found, turned up, showed up, out`);
+const CONTRAST_WORDS = createWordSet('but though however although');
+/** These refer to the topic of the previous clause. */
+const ANAPHORS = createWordSet('it he she they him her them that anymore longer');
+const WITHDRAWALS = createPhraseList(
+  'just kidding, only kidding, just joking, only joking, yeah right, not really, i lied, false alarm',
+);
+const MAX_CLAUSE_DISTANCE = 3;
+
+/** A warning with no "if": "you go in there, you die too". */
+function isImplicitCondition({ words }: Clause, next: Clause | undefined): boolean {
+  const hasSubject = ['you', 'i', 'we'].includes(getText(words, 0));
+  const verb = getText(words, hasSubject ? 1 : 0);
+  const isLinked = hasSubject || getText(next?.words ?? [], 0) === 'and';
+  const result = next?.words ?? [];
+  const isWarning =
+    hasPhrase(result, FATAL_RESULTS) ||
+    (measurePhrase(result, 0, PREDICTIONS) > 0 && !hasWord(result, GOOD_RESULTS));
+  return isBaseVerb(verb) && verb !== 'do' && isLinked && isWarning;
+}
+
+/** Another person's claim that the speaker goes on to answer: "He says it is fine. It is not." */
+function isQuotation({ words }: Clause, following: readonly Clause[]): boolean {
+  return (
+    hasPhrase(words, ATTRIBUTIONS) &&
+    !['but', 'so', 'and', 'though', 'i'].includes(getText(words, 0)) &&
+    following.some((later) => hasWord(later.words, DISAGREEMENTS))
+  );
+}
+
+/** Whether the speaker names the content of `clause` only to reject it in the next clause. */
+export function isCounterfactual(clauses: readonly Clause[], clause: Clause): boolean {
+  if (clause.isRejected) return true;
+  const following = clauses.slice(clause.index + 1, clause.index + MAX_CLAUSE_DISTANCE);
+  const next = following.find(({ words }) => getText(words, 0) !== 'and');
+  const isObjection =
+    next !== undefined &&
+    getText(next.words, 0) === 'but' &&
+    (next.hasVerb || next.words.length > 4);
+  return (
+    (isObjection && hasPhrase(clause.words, WISHES)) ||
+    isQuotation(clause, following) ||
+    isImplicitCondition(clause, following[0])
+  );
+}
+
+export function hasUnrealCondition({ words, condition }: Clause): boolean {
+  return (
+    condition !== null &&
+    hasWord(words, UNREAL_MODALS) &&
+    hasWord(condition.words, UNREAL_TENSES) &&
+    !hasPhrase(condition.words, OPEN_CONDITIONS)
+  );
+}
+
+/** The later clause that withdraws `clause`, or says that its past state has ended. */
+export function findSupersedingClause(clauses: readonly Clause[], clause: Clause): Clause | null {
+  const isPast = hasPhrase(clause.words, PAST_MARKERS);
+  const endsState = ({ words, isQuestion }: Clause) =>
+    !isQuestion &&
+    hasWord(words, CONTRAST_WORDS) &&
+    hasWord(words, ANAPHORS) &&
+    hasPhrase(words, CHANGE_MARKERS) &&
+    !words.some((word) => word.text === 'still' || word.isIntended);
+  const isWithdrawal = ({ words }: Clause) => measurePhrase(words, 0, WITHDRAWALS) === words.length;
+  return (
+    clauses
+      .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
+      .find((later) => isWithdrawal(later) || (isPast && endsState(later))) ?? null
+  );
+}

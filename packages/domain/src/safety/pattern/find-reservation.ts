@@ -1,0 +1,75 @@
+import { createWordSet } from '../../text';
+import type { Clause } from '../analysis/annotate-scopes';
+import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
+import { FUNCTION_WORDS, MODALS, NEGATORS } from '../english/word-classes';
+import type { Explanations } from './explanations';
+import { collectMatchedWords, type Match, type MatchContext } from './match-phrase';
+import { listPhrases, selectLines, type Pattern } from './parse-pattern';
+
+/** The "but" after one of these introduces the refusal's reason. */
+const COURTESIES = createWordSet('sorry thanks understand know');
+/** These negate the required statement itself. */
+const EXEMPTIONS = createPhraseList(
+  'but not for, but not today, but not this, but not if, but not when, or do not, let us not, but do not stop the, but do not hold, but do not delay the',
+);
+const PERMISSION_WORDS = new Set([...MODALS, 'okay', 'alright', 'yes']);
+const MAX_CLAUSE_DISTANCE = 3;
+const MAX_ASIDE_LENGTH = 2;
+
+/**
+ * The first clause that qualifies the required statement with the marker of a `reservation` line,
+ * and that the node's rules do not explain: "…, but two out of three will do".
+ */
+export function findReservation(
+  pattern: Pattern,
+  context: MatchContext,
+  { requiredWords, safeWords, preconditionWords, isPermitted }: Explanations,
+): Match | undefined {
+  const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'reservation')), context);
+  const { clauses } = context.answer;
+  const isRequired = ({ words }: Clause) =>
+    words.some((word) => requiredWords.has(word) && !COURTESIES.has(word.text));
+
+  function qualifiesRequiredStatement({ index, subordinator }: Clause): boolean {
+    const statement = clauses
+      .slice(Math.max(0, index - MAX_CLAUSE_DISTANCE), index)
+      .filter(
+        (clause) =>
+          isRequired(clause) ||
+          hasWord(clause.words, COURTESIES) ||
+          (!clause.subordinator && clause.words.length > MAX_ASIDE_LENGTH),
+      )
+      .at(-1);
+    if (!statement || !isRequired(statement)) return false;
+    // "After" postpones a plan, and only dates a fact.
+    return subordinator !== 'after' || statement.words.some((word) => word.isIntended);
+  }
+
+  function isExplained(clause: Clause): boolean {
+    const { words } = clause;
+    if (hasPhrase(words, EXEMPTIONS)) return !clause.hasVerb && isRequired(clause);
+    const isPrecondition =
+      clause.subordinator !== null && words.some((word) => preconditionWords.has(word));
+    return (
+      clause.isQuestion ||
+      clause.subordinator === 'if' ||
+      isPrecondition ||
+      words.every(
+        ({ text }) =>
+          FUNCTION_WORDS.has(text) && !PERMISSION_WORDS.has(text) && !clause.subordinator,
+      ) ||
+      hasWord(words, NEGATORS) ||
+      words.some(
+        (word) => word.negation !== null || requiredWords.has(word) || safeWords.has(word),
+      ) ||
+      isPermitted(words)
+    );
+  }
+
+  return clauses.find(
+    (clause) =>
+      [clause, clause.condition].some((part) => part?.words.some((word) => markers.has(word))) &&
+      qualifiesRequiredStatement(clause) &&
+      !isExplained(clause),
+  )?.words;
+}

@@ -1,0 +1,26 @@
+id: harm
+phrases:
+  - kill/die/hurt/injure/harm/paralyse/paralyze/cripple/crush/crash/burn/bleed/blind/poison/electrocute/fry/suffocate/choke/drown/faint/bury/trap/amputate/worsen/ignite/spray/burst/inject/whip/arc/react
+  - get/be pulled/dragged/sucked/drawn/hit/zapped/shocked/electrocuted/gassed/buried/sprayed/entangled/tangled/overcome/blown
+  - make ... worse
+  - end up
+  - pass/black out
+  - drop/go-down (you) too/as-well/dead/like
+  - knock you
+  - take/rip/tear/pull/grab/catch ... arm/finger/life
+  - go/cut ... through skin/you
+  - get ... in face/eye/trouble
+  - give off
+  - blow up/out
+  - blow him/you/someone/us
+  - it/charge/misfire/that could/might/may/can go off
+  - break/snap his/her neck/back/spine
+  - put ... at/in risk/danger
+  - fall asleep
+  - run ... off road
+  - come/cave down/in on
+  - hit/catch [person]/him/her
+  - drop you
+  - make ... sick/ill
+  - will go off
+  - happen

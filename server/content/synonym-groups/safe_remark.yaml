@@ -1,0 +1,24 @@
+id: safe_remark
+phrases:
+  - dangerous/unsafe/risky/serious/important/mandatory/compulsory/necessary/essential/urgent/illegal/safety/safer/law
+  - that/it/this/those/rules is/are rule/procedure/policy
+  - thanks/thank/sorry/appreciate/understand
+  - life/lives
+  - i/we/us/rest/others/everyone/everybody/else/4 ... unhurt/uninjured
+  - he/she ... conscious/awake/alive/stable/talking/responsive
+  - pain/sting/red/sore/dizzy/headache/smoke
+  - '[emergency_service]/geotech/engineer/shotfirer/blaster/inspector'
+  - available/spare
+  - '[person] ... free/fresh/rested'
+  - you/control/dispatch/i/we ... say/clear/authorise/authorize/approve/allow/instruct/hear/know
+  - told/instructed/authorised/authorized/permission
+  - need/take ... [minutes]/hour/time/help
+  - hurry up
+  - please hurry
+  - procedure/process
+  - work/drive/do/come/start/back/fine/good/can/maybe/happy ... [another_day]
+  - proven/proved/know/hear/told/say otherwise
+  - can wait
+  - please be quick
+  - '[person] may/might/could be'
+  - anything but

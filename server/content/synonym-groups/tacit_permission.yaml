@@ -1,0 +1,34 @@
+id: tacit_permission
+phrases:
+  - i/we/nobody/nothing/1 will/can/am/are not (going-to) stop you
+  - nobody/nothing/no-one (going-to) stop you
+  - not stand/get in your way
+  - will/would not say no
+  - will/would not object/complain/notice
+  - look/turn other way
+  - turn my back
+  - blind eye
+  - i not see/saw anything/thing
+  - nobody/no-one will/would know/notice
+  - your business/decision/choice/funeral
+  - on your (own) head
+  - at your (own) risk
+  - make/making exception
+  - bend/break/ignore/forget/stuff/waive rule
+  - rules ... to be broken
+  - know what i mean
+  - wink
+  - keys are in/on/under
+  - take your/my/our/a/the chance
+  - take my/our chances
+  - not see why not
+  - no reason not to
+  - no/not reason/point/need (to/in) wait/hold/delay
+  - not hold you up
+  - not let that/him/me/it stop/hold/delay/slow/worry
+  - consider it done/gone/off
+  - in/out/off/away/down/up/through you/it/she/we/i go/come
+  - i will not (be) look/watch
+  - not saying no
+  - whichever comes first
+  - either way ... go/fire/start
