@@ -1,4 +1,6 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either one
+// bundles every component. `DefaultTheme` is MD3LightTheme.
+import { DefaultTheme, useTheme } from 'react-native-paper';
 
 import { FONTS } from './fonts';
 import { DARK_TONES, LIGHT_TONES, type Tone, type ToneColors } from './tones';
@@ -40,18 +42,19 @@ const FIXED_COLORS = {
 };
 
 function createTheme(
-  baseTheme: MD3Theme,
+  colorScheme: 'light' | 'dark',
   palette: typeof LIGHT_PALETTE,
   tones: Record<Tone, ToneColors>,
 ) {
   const { page, card, text, secondaryText } = palette;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     fonts: FONTS,
     tones,
     cardShadow: palette.cardShadow,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...FIXED_COLORS,
       primary: tones.success.text,
       onPrimary: card,
@@ -97,8 +100,8 @@ function createTheme(
 
 export type AppTheme = ReturnType<typeof createTheme>;
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE, LIGHT_TONES);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE, DARK_TONES);
+export const LIGHT_THEME = createTheme('light', LIGHT_PALETTE, LIGHT_TONES);
+export const DARK_THEME = createTheme('dark', DARK_PALETTE, DARK_TONES);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
