@@ -28,6 +28,7 @@ export { Notice } from './feedback/Notice';
 export { PracticeNotice } from './feedback/PracticeNotice';
 export { RecoveryScreen } from './feedback/RecoveryScreen';
 export { Skeleton, SkeletonList } from './feedback/Skeleton';
+export { Spinner } from './feedback/Spinner';
 export { SyncStatusStrip } from './feedback/SyncStatusStrip';
 export { LockedItemScreen, MissingItemScreen } from './feedback/UnavailableItemScreen';
 export { useAnnouncement } from './feedback/use-announcement';

@@ -7,9 +7,16 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { Button, Column, IconDisc, navigateBack, Text, useAnnouncement } from '@/components';
+import {
+  Button,
+  Column,
+  IconDisc,
+  navigateBack,
+  Spinner,
+  Text,
+  useAnnouncement,
+} from '@/components';
 import { hasErrorCode } from '@/lib/api';
 import { useErrorMessage } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme';
@@ -102,7 +109,7 @@ function LinkSignIn({ token }: { token: string }) {
       title={t('link.pending.title')}
       message={t('link.pending.message')}
     >
-      <ActivityIndicator aria-label={t('common:loading')} />
+      <Spinner aria-label={t('common:loading')} />
     </LinkStatus>
   );
 }

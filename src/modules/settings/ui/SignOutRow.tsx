@@ -2,9 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { ConfirmDialog, ErrorNotice } from '@/components';
+import { ConfirmDialog, ErrorNotice, Spinner } from '@/components';
 import { useManualSync, useSyncStatus } from '@/lib/sync';
 import { useSignOut } from '@/modules/auth';
 
@@ -55,7 +54,7 @@ export function SignOutRow() {
         onConfirm={signOut.mutate}
         onDismiss={() => setIsDialogVisible(false)}
       >
-        {isSyncing && <ActivityIndicator aria-hidden />}
+        {isSyncing && <Spinner aria-hidden />}
         <ErrorNotice error={signOut.error} />
       </ConfirmDialog>
     </>

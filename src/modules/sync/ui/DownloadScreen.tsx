@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { Button, EmptyState, Screen } from '@/components';
+import { Button, EmptyState, Screen, Spinner } from '@/components';
 import { useEndAuthSession } from '@/lib/auth';
 import { useErrorMessage } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/query';
@@ -22,7 +21,7 @@ export function DownloadScreen({ error }: { error: Error | null }) {
           title={t('download.title')}
           message={t('download.message')}
         >
-          <ActivityIndicator aria-label={t('loading')} />
+          <Spinner aria-label={t('loading')} />
         </EmptyState>
       </Screen>
     );

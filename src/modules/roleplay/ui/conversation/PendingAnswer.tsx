@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { Column, Row, Text } from '@/components';
+import { Column, Row, Spinner, Text } from '@/components';
 
 import { AnswerBubble } from './AnswerBubble';
 
@@ -11,7 +10,7 @@ export function PendingAnswer({ transcript }: { transcript: string }) {
     <Column gap="sm">
       <AnswerBubble transcript={transcript} />
       <Row gap="sm" justify="flex-end">
-        <ActivityIndicator aria-hidden size={14} />
+        <Spinner aria-hidden />
         <Text variant="labelSmall" color="muted">
           {t('answer.checking')}
         </Text>
