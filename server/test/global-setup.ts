@@ -5,12 +5,6 @@ import { createDatabaseIfMissing, dropDatabase } from '../dev/database-admin';
 import { migrateDatabase } from '../src/db/migrate';
 import { generateTestDatabaseUrl } from './database-url';
 
-declare module 'vitest' {
-  interface ProvidedContext {
-    templateDatabaseUrl: string;
-  }
-}
-
 /** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase(project: TestProject) {
   const templateUrl = generateTestDatabaseUrl(loadDevConfig().DATABASE_URL);

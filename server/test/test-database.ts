@@ -5,6 +5,12 @@ import { createDatabase } from '../src/db/database';
 import { createLogger } from '../src/logger';
 import { generateTestDatabaseUrl } from './database-url';
 
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseUrl: string;
+  }
+}
+
 /** A migrated, empty database that lives as long as the enclosing file or `describe` block. */
 export function useTestDatabase() {
   const templateUrl = inject('templateDatabaseUrl');
