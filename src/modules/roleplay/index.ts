@@ -1,4 +1,5 @@
 export { useResumableRolePlay } from './data/use-stored-role-play';
+export type { PracticeResult } from './logic/practice-result';
 export { ScenarioBriefScreen } from './ui/brief/ScenarioBriefScreen';
 export { HighlightedText } from './ui/conversation/HighlightedText';
 export { RolePlayScreen } from './ui/RolePlayScreen';

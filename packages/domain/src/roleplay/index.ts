@@ -21,4 +21,4 @@ export {
   type RolePlayState,
   type RolePlayTurn,
 } from './state';
-export { getFinalTranscript } from './summarize-turn';
+export { getFinalTranscript, listUncheckedRuleIds } from './summarize-turn';

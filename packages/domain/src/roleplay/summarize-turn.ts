@@ -42,6 +42,11 @@ export function getFinalTranscript(turn: RolePlayTurn): string {
   return joinTranscripts(selectFinalAttempts(turn));
 }
 
+/** The `ai_check` rules that did not run on the final answer. */
+export function listUncheckedRuleIds(turn: RolePlayTurn): string[] {
+  return selectFinalAttempts(turn).at(-1)?.uncheckedRuleIds ?? [];
+}
+
 function findSafetyError(node: AnswerNode, turn: RolePlayTurn): SafetyError | null {
   const attempt = findRecordedError(turn);
   const violation = attempt?.violations[0];
@@ -67,7 +72,7 @@ export function summarizeTurn(
   const keyResult = scoreAgainstAnswerKey({ transcript, answerKey: node.answerKey, languageRules });
   const minScore = attempts.some(({ intent }) => intent !== null) ? MIN_UNDERSTOOD_SCORE : 0;
   const safetyError = findSafetyError(node, turn);
-  const skippedRuleIds = attempts.at(-1)?.uncheckedRuleIds ?? [];
+  const skippedRuleIds = listUncheckedRuleIds(turn);
   const record: Turn = {
     nodeId: node.id,
     exerciseId: null,

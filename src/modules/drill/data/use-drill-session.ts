@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useCatalogue } from '@/lib/catalogue';
 import { useLearnerRecords, useRecordOperations, type OperationInput } from '@/lib/learner';
 import { useCurrentTime } from '@/lib/time';
+import type { PracticeResult } from '@/modules/roleplay';
 
 const MAX_TURNS_PER_DRILL = 5;
 
@@ -25,23 +26,26 @@ export function useDrillSession(requestedNodeId: string | undefined) {
   const { localDate } = useCurrentTime();
   const { mutateAsync: recordOperations } = useRecordOperations();
   const [turnIndex, setTurnIndex] = useState(0);
-  const [nodeIds] = useState(() =>
+  const [drills] = useState(() =>
     scheduledDrills
       .filter((drill) =>
         requestedNodeId ? drill.nodeId === requestedNodeId : isDrillDue(drill, localDate),
       )
-      .slice(0, MAX_TURNS_PER_DRILL)
-      .map(({ nodeId }) => nodeId),
+      .slice(0, MAX_TURNS_PER_DRILL),
   );
 
-  async function completeTurn(nodeId: string, violatedRuleIds: string[]): Promise<void> {
-    const operations: OperationInput[] = [{ type: 'answer_drill', nodeId, violatedRuleIds }];
-    if (nodeId === nodeIds.at(-1)) {
+  async function completeTurn(
+    nodeId: string,
+    { outcome, violatedRuleIds }: PracticeResult,
+  ): Promise<void> {
+    const operations: OperationInput[] = [];
+    if (outcome !== 'unchecked') operations.push({ type: 'answer_drill', nodeId, violatedRuleIds });
+    if (turnIndex === drills.length - 1) {
       operations.push({ type: 'complete_task', task: { type: 'drill', refId: null } });
     }
     await recordOperations(operations);
     setTurnIndex(turnIndex + 1);
   }
 
-  return { nodeIds, turnIndex, completeTurn };
+  return { drills, turnIndex, completeTurn };
 }

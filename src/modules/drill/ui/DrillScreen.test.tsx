@@ -43,6 +43,35 @@ describe('safety drill', () => {
     expect(server.records.drills[NODE_ID]).toMatchObject({ passCount: 0, dueDate: '2027-01-13' });
   });
 
+  it('stays due when the ai_check of its rule could not run', async () => {
+    const { server } = await renderWithDrill('/drill', { ruleIds: ['shortcut'] });
+    await finishDrill(ISOLATION_ANSWER);
+    expect(server.records.drills[NODE_ID]).toMatchObject({ passCount: 1, dueDate: TODAY });
+  });
+
+  it('is passed when the ai_check of its rule finds no violation', async () => {
+    const { server } = await renderWithDrill('/drill', { ruleIds: ['shortcut'] });
+    server.setRoute('POST /ai/safety-check', () => ({ violatedRuleIds: [] }));
+    await finishDrill(ISOLATION_ANSWER);
+    expect(server.records.drills[NODE_ID]).toMatchObject({ passCount: 2 });
+  });
+
+  it('keeps a blocked attempt across a restart on the same day', async () => {
+    const app = await renderWithDrill('/drill');
+    await sendAnswers('It is stopped');
+    await app.restart('/drill');
+    await finishDrill(ISOLATION_ANSWER);
+    expect(app.server.records.drills[NODE_ID]).toMatchObject({ passCount: 0 });
+  });
+
+  it('discards an answer that was left without "Continue" on an earlier day', async () => {
+    const app = await renderWithDrill('/drill');
+    await sendAnswers(ISOLATION_ANSWER);
+    app.clock.now = '2027-01-13T15:00:00.000Z';
+    await app.restart('/drill');
+    expect(screen.getByText(`Task of ${NODE_ID}`)).toBeOnTheScreen();
+  });
+
   it('counts as a completed task', async () => {
     const { server } = await renderWithDrill('/drill');
     await finishDrill(ISOLATION_ANSWER);

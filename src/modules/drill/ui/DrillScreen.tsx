@@ -33,23 +33,24 @@ function NothingDueState() {
 export function DrillScreen() {
   const { t } = useTranslation(['drill', 'common']);
   const { nodeId: requestedNodeId } = useLocalSearchParams<{ nodeId?: string }>();
-  const { nodeIds, turnIndex, completeTurn } = useDrillSession(requestedNodeId);
-  const nodeId = nodeIds[turnIndex];
+  const { drills, turnIndex, completeTurn } = useDrillSession(requestedNodeId);
+  const drill = drills[turnIndex];
 
-  if (nodeId) {
+  if (drill) {
     return (
       <SingleTurnPractice
-        key={nodeId}
-        nodeId={nodeId}
+        key={drill.nodeId}
+        nodeId={drill.nodeId}
+        ruleIds={drill.ruleIds}
         header={
           <ProgressHeader
             title={t('title')}
             current={turnIndex + 1}
-            total={nodeIds.length}
+            total={drills.length}
             onClose={navigateBack}
           />
         }
-        onComplete={(violatedRuleIds) => completeTurn(nodeId, violatedRuleIds)}
+        onComplete={(result) => completeTurn(drill.nodeId, result)}
       />
     );
   }
@@ -69,7 +70,11 @@ export function DrillScreen() {
         </>
       }
     >
-      {nodeIds.length > 0 ? <DrillSummary nodeIds={nodeIds} /> : <NothingDueState />}
+      {drills.length > 0 ? (
+        <DrillSummary nodeIds={drills.map(({ nodeId }) => nodeId)} />
+      ) : (
+        <NothingDueState />
+      )}
     </Screen>
   );
 }

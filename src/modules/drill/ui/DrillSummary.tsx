@@ -1,3 +1,4 @@
+import { isDrillDue } from '@caplamp/domain/drill';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -5,19 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardTitle, EmptyState } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
 import { useLearnerRecords } from '@/lib/learner';
+import { useCurrentTime } from '@/lib/time';
 import { PhraseRow } from '@/modules/voice';
 
 import { DrillSchedule } from './DrillSchedule';
 
 function DrillResultCard({ nodeId }: { nodeId: string }) {
   const { t } = useTranslation('drill');
+  const { localDate } = useCurrentTime();
   const drill = useLearnerRecords((records) => records.drills[nodeId] ?? null);
   const phrase = useCatalogue().answerNodesById.get(nodeId)?.node.modelPhrase;
   if (!drill || !phrase) return null;
 
+  // An unchecked answer leaves the drill due.
+  const isPassed = drill.passCount > 0 && !isDrillDue(drill, localDate);
+
   return (
     <Card>
-      {drill.passCount > 0 ? (
+      {isPassed ? (
         <CardTitle icon={ShieldCheck} tone="success" title={t('summary.passed')} />
       ) : (
         <CardTitle icon={RotateCcw} tone="warning" title={t('summary.returns')} />

@@ -21,25 +21,30 @@ import { requestFeedback, requestModelVerdict } from './model-requests';
 export type RolePlaySession = ReturnType<typeof useRolePlaySession>;
 
 /**
- * Resumes the draft stored under `draftName`, or starts `scenario`. The returned `draft` changes
- * only after it is stored, so the screen never shows progress that a restart would lose.
+ * Resumes the draft stored under `draftName` if `isResumable` accepts it, or starts `scenario`. The
+ * returned `draft` changes only after it is stored, so the screen never shows progress that a
+ * restart would lose.
  */
-export function useRolePlaySession(draftName: string, scenario: Scenario) {
+export function useRolePlaySession(
+  draftName: string,
+  scenario: Scenario,
+  isResumable: (draft: RolePlayDraft) => boolean = () => true,
+) {
   const { clock, generateId } = useServices();
   const apiClient = useApiClient();
   const catalogue = useCatalogue();
   const [storedDraft, saveDraft] = useLocalValue<RolePlayDraft>(draftName);
-  const [draft, setDraft] = useState(
-    () =>
-      storedDraft ?? {
-        content: selectRolePlayContent(catalogue, scenario),
-        state: createRolePlayState({
-          sessionId: generateId(),
-          startedAt: clock.getNow().toISOString(),
-          startNodeId: scenario.startNodeId,
-        }),
-      },
-  );
+  const [draft, setDraft] = useState((): RolePlayDraft => {
+    if (storedDraft && isResumable(storedDraft)) return storedDraft;
+    return {
+      content: selectRolePlayContent(catalogue, scenario),
+      state: createRolePlayState({
+        sessionId: generateId(),
+        startedAt: clock.getNow().toISOString(),
+        startNodeId: scenario.startNodeId,
+      }),
+    };
+  });
   const [pendingTranscript, setPendingTranscript] = useState<string | null>(null);
   const latestState = useRef(draft.state);
   const isOpen = useRef(true);

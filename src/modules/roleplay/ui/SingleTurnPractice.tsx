@@ -1,20 +1,23 @@
-import { listViolatedRuleIds } from '@caplamp/domain/roleplay';
+import { getLocalDate } from '@caplamp/domain/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen, Notice } from '@/components';
 import type { Scenario } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
+import { useCurrentTime } from '@/lib/time';
 
 import { useRolePlaySession } from '../data/use-role-play-session';
+import { getPracticeResult, type PracticeResult } from '../logic/practice-result';
 import { ConversationScreen } from './ConversationScreen';
 import { SaveButton } from './SaveButton';
 
 interface SingleTurnPracticeProps {
   nodeId: string;
+  /** The rules that the learner is practising. */
+  ruleIds: string[];
   header: ReactNode;
-  /** `violatedRuleIds` is empty when the first attempt was safe. */
-  onComplete: (violatedRuleIds: string[]) => Promise<void>;
+  onComplete: (result: PracticeResult) => Promise<void>;
 }
 
 /** Starts `scenario` at one node, without the follow-up questions of its report. */
@@ -28,17 +31,23 @@ function startAtNode(scenario: Scenario, nodeId: string): Scenario {
 function SingleTurn({
   scenario,
   nodeId,
+  ruleIds,
   header,
   onComplete,
 }: SingleTurnPracticeProps & { scenario: Scenario }) {
   const { t } = useTranslation(['roleplay', 'common']);
-  const session = useRolePlaySession(`turn-draft:${nodeId}`, startAtNode(scenario, nodeId));
+  const { localDate, timeZone } = useCurrentTime();
+  const session = useRolePlaySession(
+    `turn-draft:${nodeId}`,
+    startAtNode(scenario, nodeId),
+    // An answer from an earlier date must not count as today's.
+    ({ state }) => getLocalDate(new Date(state.startedAt), timeZone) === localDate,
+  );
   const [turn] = session.draft.state.completedTurns;
-  const violatedRuleIds = turn ? listViolatedRuleIds(turn) : [];
-  const isPassed = violatedRuleIds.length === 0;
+  const result = turn && getPracticeResult(turn, ruleIds);
 
-  async function completePractice() {
-    await onComplete(violatedRuleIds);
+  async function completePractice(finalResult: PracticeResult) {
+    await onComplete(finalResult);
     await session.deleteDraft();
   }
 
@@ -47,15 +56,20 @@ function SingleTurn({
       session={session}
       header={header}
       conclusion={
-        turn && (
+        result && (
           <Notice
-            tone={isPassed ? 'success' : 'warning'}
-            message={t(isPassed ? 'singleTurn.passed' : 'singleTurn.failed')}
+            tone={result.outcome === 'passed' ? 'success' : 'warning'}
+            message={t(`singleTurn.${result.outcome}`)}
           />
         )
       }
       finishButton={
-        turn && <SaveButton label={t('common:actions.continue')} onPress={completePractice} />
+        result && (
+          <SaveButton
+            label={t('common:actions.continue')}
+            onPress={() => completePractice(result)}
+          />
+        )
       }
     />
   );

@@ -111,6 +111,8 @@ export const roleplay = {
   singleTurn: {
     passed: 'Safe on the first attempt.',
     failed: 'This turn will come back, so that you can get it right first time.',
+    unchecked:
+      'This answer needs the online safety check, so it does not count as a pass. Try it again when you are online.',
   },
   leave: {
     title: 'Leave this role-play?',

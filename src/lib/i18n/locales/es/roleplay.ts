@@ -114,6 +114,8 @@ export const roleplay: Translation<typeof english> = {
   singleTurn: {
     passed: 'Respuesta segura al primer intento.',
     failed: 'Este paso volverá para que lo logres al primer intento.',
+    unchecked:
+      'Esta respuesta necesita la revisión de seguridad en línea, así que no cuenta como acierto. Repítela cuando tengas conexión.',
   },
   leave: {
     title: '¿Salir de la simulación?',

@@ -114,6 +114,8 @@ export const roleplay: Translation<typeof english> = {
   singleTurn: {
     passed: 'Resposta segura na primeira tentativa.',
     failed: 'Esta fala vai voltar para você acertar de primeira.',
+    unchecked:
+      'Esta resposta precisa da verificação de segurança on-line, por isso não conta como acerto. Repita quando tiver conexão.',
   },
   leave: {
     title: 'Sair da simulação?',
