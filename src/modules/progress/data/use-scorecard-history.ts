@@ -18,9 +18,11 @@ export function useScorecardHistory() {
   const { account } = useLearner();
   const apiClient = useApiClient();
   const recentScorecards = useLearnerRecords((records) => records.scorecards);
+  const [newestScorecard] = Object.values(recentScorecards).sort(compareNewestFirst);
 
   const { data, hasNextPage, fetchNextPage, isFetching, error } = useInfiniteQuery({
-    queryKey: [...queryKeys.user(account.id), 'scorecard-pages'],
+    // A new scorecard discards the pages, or a gap would grow between them and `recentScorecards`.
+    queryKey: [...queryKeys.user(account.id), 'scorecard-pages', newestScorecard?.id],
     queryFn: ({ pageParam: before }: { pageParam: string | undefined }) =>
       readResponseData(
         apiClient.GET('/scorecards', { params: { query: { before, limit: PAGE_SIZE } } }),
@@ -28,6 +30,7 @@ export function useScorecardHistory() {
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     enabled: false,
+    gcTime: 0,
   });
 
   const olderScorecards = (data?.pages ?? [])

@@ -79,6 +79,19 @@ describe('scorecards', () => {
     );
   });
 
+  it('offers the older scorecards again after newer ones have displaced the recent ones', async () => {
+    const app = await renderProgress({ scorecards });
+    app.server.setRoute('GET /scorecards', () => ({ scorecards: allScorecards, nextCursor: null }));
+    await pressControl('Show older scorecards');
+
+    app.server.records.scorecards = indexScorecards(
+      Array.from({ length: 21 }, () => createScorecard({ createdAt: app.clock.now })),
+    );
+    await app.setAppActive(false);
+
+    expect(screen.getByRole('button', { name: 'Show older scorecards' })).toBeOnTheScreen();
+  });
+
   it('explains offline that older scorecards need the server', async () => {
     await renderProgress({ scorecards }, { isOnline: false });
     await pressControl('Show older scorecards');
