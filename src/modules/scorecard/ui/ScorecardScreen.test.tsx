@@ -95,6 +95,14 @@ it('shares the score and the feedback as text', async () => {
   expect(share.mock.lastCall[0].message).toMatch(/Score 88 out of 100.*Maintain\n• .*isolator/s);
 });
 
+it('shows an error when the share sheet cannot open', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('Failed to open share dialog'));
+  await renderScorecard();
+  await pressControl('Share');
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+});
+
 describe('an older scorecard', () => {
   it('loads from the server', async () => {
     await renderApp({

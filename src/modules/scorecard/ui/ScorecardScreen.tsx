@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import {
+  ErrorNotice,
   ErrorState,
   IconButton,
   NotFoundScreen,
@@ -34,15 +36,15 @@ function closeScorecard(): void {
 function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
   const { t } = useTranslation('scorecard');
   const message = useShareText(scorecard);
-  const shareButton = (
-    <IconButton icon={Share2} label={t('share')} onPress={() => void Share.share({ message })} />
-  );
+  const sharing = useMutation({ mutationFn: () => Share.share({ message }) });
+  const shareButton = <IconButton icon={Share2} label={t('share')} onPress={sharing.mutate} />;
 
   return (
     <Screen
       header={<ScreenHeader title={t('title')} onClose={closeScorecard} action={shareButton} />}
       footer={<ScorecardActions scorecard={scorecard} onClose={closeScorecard} />}
     >
+      <ErrorNotice error={sharing.error} />
       <SummaryCard scorecard={scorecard} />
       {scorecard.safetyErrors.map((safetyError, index) => (
         <SafetyErrorCard key={index} safetyError={safetyError} />

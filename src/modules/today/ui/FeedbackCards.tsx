@@ -1,4 +1,5 @@
 import { addDaysToTimestamp } from '@caplamp/domain/common';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ export function FeedbackCards() {
   const { t } = useTranslation('today');
   const getScorecardTitle = useScorecardTitle();
   const [openedIds, saveOpenedIds] = useLocalValue<string[]>('opened-feedback-ids');
+  // A failed write only leaves the card on Today.
+  const { mutate: storeOpenedIds } = useMutation({ mutationFn: saveOpenedIds });
   const cutoffTime = addDaysToTimestamp(useCurrentTime().now, -ANNOUNCEMENT_DAY_COUNT);
   const scorecards = useLearnerRecords((records) =>
     Object.values(records.scorecards).filter(
@@ -24,7 +27,7 @@ export function FeedbackCards() {
 
   function openScorecard(scorecardId: string) {
     const recentIds = scorecards.map(({ id }) => id);
-    void saveOpenedIds(recentIds.filter((id) => id === scorecardId || openedIds?.includes(id)));
+    storeOpenedIds(recentIds.filter((id) => id === scorecardId || openedIds?.includes(id)));
     router.navigate(`/scorecard/${scorecardId}`);
   }
 
