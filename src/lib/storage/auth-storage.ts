@@ -37,5 +37,6 @@ export async function saveAuthSession(stores: AuthStores, session: AuthSession):
 
 export async function deleteAuthSession({ storage, tokenStore }: AuthStores): Promise<void> {
   await storage.removeItem(ACCOUNT_KEY);
-  await tokenStore.deleteToken();
+  // A token without its account signs nobody in, so a keychain failure must not stop a sign-out.
+  await tokenStore.deleteToken().catch(() => undefined);
 }

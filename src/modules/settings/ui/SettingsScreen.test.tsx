@@ -162,6 +162,17 @@ describe('sign-out', () => {
     expect(app.getPathname()).toBe('/welcome');
   });
 
+  it('succeeds when the keychain cannot delete the token', async () => {
+    const app = await renderSettings();
+    jest
+      .spyOn(app.services.tokenStore, 'deleteToken')
+      .mockRejectedValue(new Error('Keystore error'));
+
+    await confirmSignOut();
+
+    expect(app.getPathname()).toBe('/welcome');
+  });
+
   it('leaves no private screen reachable', async () => {
     const app = await renderSettings();
     await confirmSignOut();
