@@ -27,7 +27,7 @@ function UnavailableItemScreen({ headerTitle, ...emptyStateProps }: UnavailableI
   );
 }
 
-/** For a lesson, scenario or vocabulary set above the learner's level + 1. `level` is the item's. */
+/** For a lesson or vocabulary set above the learner's level + 1. `level` is the item's. */
 export function LockedItemScreen({ title, level }: { title: string; level: Level }) {
   const { t } = useTranslation(['learn', 'common']);
   return (

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmDialog,
+  MissingItemScreen,
   navigateBack,
-  NotFoundScreen,
   ProgressHeader,
   useAndroidBack,
 } from '@/components';
@@ -114,7 +114,7 @@ function RolePlay({ scenario }: { scenario: Scenario }) {
 
 export function RolePlayScreen() {
   const { scenario, isLocked } = useRouteScenario();
-  if (!scenario) return <NotFoundScreen />;
+  if (!scenario) return <MissingItemScreen />;
   if (isLocked) return <Redirect href={`/scenario/${scenario.id}`} />;
   return <RolePlay key={scenario.id} scenario={scenario} />;
 }

@@ -40,10 +40,10 @@ it.each([BRIEF_URL, '/roleplay/lockout'])('locks %s above level + 1', async (url
   expect(screen.queryByRole('button', { name: 'Start role-play' })).toBeNull();
 });
 
-it.each(['/scenario/unknown', '/roleplay/unknown'])('shows "not found" for %s', async (url) => {
+it.each(['/scenario/unknown', '/roleplay/unknown'])('offers the course for %s', async (url) => {
   await renderRolePlay({ url });
 
-  expect(screen.getByText('We can’t find that screen')).toBeOnTheScreen();
+  expect(screen.getByText('This is no longer in the course')).toBeOnTheScreen();
 });
 
 it('resumes an interrupted session', async () => {

@@ -17,8 +17,8 @@ import {
   IconDisc,
   ListGroup,
   ListRow,
+  MissingItemScreen,
   navigateBack,
-  NotFoundScreen,
   Notice,
   PracticeNotice,
   Row,
@@ -47,7 +47,7 @@ export function ScenarioBriefScreen() {
   const translateField = useTranslatedField();
   const { height } = useWindowDimensions();
   const { scenario, isLocked } = useRouteScenario();
-  if (!scenario) return <NotFoundScreen />;
+  if (!scenario) return <MissingItemScreen />;
 
   const { id, level, domain, setting, illustration, keyPhrases } = scenario;
   const footer = isLocked ? (
