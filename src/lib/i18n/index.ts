@@ -1,5 +1,6 @@
 export { i18n } from './i18n';
-export { getDeviceLanguage, LANGUAGE_NAMES } from './languages';
-export { setUiLanguage, useUiLanguage } from './ui-language';
-export { useErrorMessage } from './use-error-message';
+export { LANGUAGE_NAMES } from './languages';
+export { setUiLanguage, useTranslationLanguages, useUiLanguage } from './ui-language';
 export { useDateFormat } from './use-date-format';
+export { useErrorMessage } from './use-error-message';
+export { useTranslatedField } from './use-translated-field';

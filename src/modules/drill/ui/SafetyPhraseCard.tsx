@@ -1,11 +1,10 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, CardTitle, Text } from '@/components';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { PhraseRow } from '@/modules/voice';
 
 import type { SafetyPhrase } from '../logic/safety-phrases';
@@ -13,17 +12,17 @@ import { DrillSchedule } from './DrillSchedule';
 
 export function SafetyPhraseCard({ rule, phrase, drill }: SafetyPhrase) {
   const { t } = useTranslation('drill');
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
 
   return (
     <Card>
       <CardTitle
         icon={drill ? ShieldAlert : ShieldCheck}
         tone={drill ? 'warning' : 'success'}
-        title={getTranslatedField(rule, 'practice', language)}
+        title={translateField(rule, 'practice')}
       />
       <Text variant="bodyMedium" color="muted">
-        {getTranslatedField(rule, 'description', language)}
+        {translateField(rule, 'description')}
       </Text>
       <PhraseRow phrase={phrase} />
       {drill && (

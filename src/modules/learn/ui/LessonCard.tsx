@@ -1,4 +1,4 @@
-import { getTranslatedField, type LessonSkill } from '@caplamp/domain/common';
+import { type LessonSkill } from '@caplamp/domain/common';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, IconDisc, ListCard, SKILL_ICONS } from '@/components';
 import type { Lesson } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import type { Tone } from '@/lib/theme';
 
@@ -22,7 +22,7 @@ const SKILL_TONES: Record<LessonSkill, Tone> = {
 
 export function LessonCard({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation(['learn', 'common']);
-  const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   const { id, level, skill, exercises } = lesson;
   const result = useLearnerRecords((records) => records.itemResults[id] ?? null);
   const lockMessage = useLockMessage(level);
@@ -32,7 +32,7 @@ export function LessonCard({ lesson }: { lesson: Lesson }) {
   return (
     <ListCard
       locked={isLocked}
-      title={getTranslatedField(lesson, 'title', uiLanguage)}
+      title={translateField(lesson, 'title')}
       subtitle={lockMessage ?? `${t(`common:skills.${skill}`)} · ${exerciseCountText}`}
       leading={
         <IconDisc

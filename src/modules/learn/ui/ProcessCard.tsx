@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Icon, IconDisc, Row, Text, Touchable } from '@/components';
 import type { VocabSet } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
 import { countAddedTerms, getProcessAppearance, VocabSetProgress } from '@/modules/vocabulary';
@@ -15,7 +14,7 @@ import { useLockMessage } from '../data/use-lock-message';
 import { LevelBadge } from './ItemBadges';
 
 export function ProcessCard({ vocabSet }: { vocabSet: VocabSet }) {
-  const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   const { id, level, process, items } = vocabSet;
   const addedCount = useLearnerRecords((records) => countAddedTerms(vocabSet, records.cards));
   const lockMessage = useLockMessage(level);
@@ -40,7 +39,7 @@ export function ProcessCard({ vocabSet }: { vocabSet: VocabSet }) {
           </Row>
         </Row>
         <Text variant="titleSmall" color={isLocked ? 'muted' : 'default'} style={styles.grow}>
-          {getTranslatedField(vocabSet, 'title', uiLanguage)}
+          {translateField(vocabSet, 'title')}
         </Text>
         {isLocked ? (
           <Text variant="bodySmall" color="muted">

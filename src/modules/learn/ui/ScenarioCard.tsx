@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { countMainPathTurns } from '@caplamp/domain/roleplay';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, Thumbnail } from '@/components';
 import { SceneIllustration } from '@/components/illustrations';
 import type { Scenario } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 
 import { useLockMessage } from '../data/use-lock-message';
@@ -15,7 +14,7 @@ import { LevelBadge, ResultBadge } from './ItemBadges';
 
 export function ScenarioCard({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation(['learn', 'common']);
-  const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   const { id, level, setting, illustration } = scenario;
   const result = useLearnerRecords((records) => records.itemResults[id] ?? null);
   const lockMessage = useLockMessage(level);
@@ -25,7 +24,7 @@ export function ScenarioCard({ scenario }: { scenario: Scenario }) {
   return (
     <ListCard
       locked={isLocked}
-      title={getTranslatedField(scenario, 'title', uiLanguage)}
+      title={translateField(scenario, 'title')}
       subtitle={lockMessage ?? `${t(`common:workSettings.${setting}`)} · ${turnCountText}`}
       leading={
         <Thumbnail>

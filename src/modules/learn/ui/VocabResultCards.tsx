@@ -1,10 +1,9 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, IconDisc, ListCard } from '@/components';
 import type { VocabSet } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField, useUiLanguage } from '@/lib/i18n';
 import { getProcessAppearance } from '@/modules/vocabulary';
 
 import { useLockMessage } from '../data/use-lock-message';
@@ -13,7 +12,7 @@ import { LevelBadge } from './ItemBadges';
 
 export function VocabSetResultCard({ vocabSet }: { vocabSet: VocabSet }) {
   const { t } = useTranslation('vocabulary');
-  const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   const lockMessage = useLockMessage(vocabSet.level);
   const isLocked = lockMessage !== null;
   const { icon, tone } = getProcessAppearance(vocabSet.process);
@@ -21,7 +20,7 @@ export function VocabSetResultCard({ vocabSet }: { vocabSet: VocabSet }) {
   return (
     <ListCard
       locked={isLocked}
-      title={getTranslatedField(vocabSet, 'title', uiLanguage)}
+      title={translateField(vocabSet, 'title')}
       subtitle={lockMessage ?? t('termCount', { count: vocabSet.items.length })}
       leading={<IconDisc square solid={!isLocked} icon={icon} tone={isLocked ? 'neutral' : tone} />}
       badges={<LevelBadge level={vocabSet.level} isLocked={isLocked} />}
@@ -32,6 +31,7 @@ export function VocabSetResultCard({ vocabSet }: { vocabSet: VocabSet }) {
 
 export function TermResultCard({ vocabItem, vocabSet }: TermResult) {
   const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   const lockMessage = useLockMessage(vocabSet.level);
   const isLocked = lockMessage !== null;
   const { icon, tone } = getProcessAppearance(vocabSet.process);
@@ -50,7 +50,7 @@ export function TermResultCard({ vocabItem, vocabSet }: TermResult) {
       badges={
         <>
           <LevelBadge level={vocabSet.level} isLocked={isLocked} />
-          <Badge label={lockMessage ?? getTranslatedField(vocabSet, 'title', uiLanguage)} />
+          <Badge label={lockMessage ?? translateField(vocabSet, 'title')} />
         </>
       }
       onPress={() => router.navigate(`/vocabulary/${vocabSet.id}?termId=${vocabItem.id}`)}

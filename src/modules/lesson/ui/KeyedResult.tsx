@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { isAnswerCorrect, listCorrectAnswers } from '@caplamp/domain/lesson';
 import { areAnswersEquivalent } from '@caplamp/domain/text';
 import Captions from 'lucide-react-native/icons/captions';
@@ -8,11 +7,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardTitle, Column, IconDisc, Row, Text, useAnnouncement } from '@/components';
 import type { Exercise } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 
 export function KeyedResult({ exercise, answer }: { exercise: Exercise; answer: string }) {
   const { t } = useTranslation('lesson', { keyPrefix: 'result' });
-  const explanation = getTranslatedField(exercise, 'explanation', useUiLanguage());
+  const translateField = useTranslatedField();
+  const explanation = translateField(exercise, 'explanation');
   const isCorrect = isAnswerCorrect(exercise, answer);
   const tone = isCorrect ? 'success' : 'danger';
   const verdict = t(isCorrect ? 'correct' : 'wrong');

@@ -1,16 +1,15 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { getLessonProgress } from '@caplamp/domain/lesson';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, navigateBack, ProgressHeader, Text } from '@/components';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 
 import type { LessonSession } from '../data/use-lesson-session';
 
 export function LessonHeader({ session }: { session: LessonSession }) {
   const { t } = useTranslation('lesson', { keyPrefix: 'leave' });
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const [isLeaving, setIsLeaving] = useState(false);
   const { lesson, stepIndex, answersByExerciseId } = session.state;
 
@@ -28,7 +27,7 @@ export function LessonHeader({ session }: { session: LessonSession }) {
   return (
     <>
       <ProgressHeader
-        title={getTranslatedField(lesson, 'title', language)}
+        title={translateField(lesson, 'title')}
         {...getLessonProgress(session.state)}
         onClose={requestClose}
       />

@@ -1,11 +1,11 @@
-import { getTranslatedField, isLevelLocked } from '@caplamp/domain/common';
+import { isLevelLocked } from '@caplamp/domain/common';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { LockedItemScreen, MissingItemScreen } from '@/components';
 import type { Lesson } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 
 import { useLessonSession } from '../data/use-lesson-session';
@@ -26,7 +26,7 @@ function LessonPlayer({ lesson }: { lesson: Lesson }) {
 
 /** A started session outlives its catalogue entry and a level drop. */
 function LessonGuard({ lessonId }: { lessonId: string }) {
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const lesson = useCatalogue().lessonsById.get(lessonId);
   const learnerLevel = useLearnerRecords((records) => records.profile.level);
   const [storedState] = useStoredLesson(lessonId);
@@ -36,9 +36,7 @@ function LessonGuard({ lessonId }: { lessonId: string }) {
 
   if (playableLesson) return <LessonPlayer lesson={playableLesson} />;
   if (!lesson) return <MissingItemScreen />;
-  return (
-    <LockedItemScreen title={getTranslatedField(lesson, 'title', language)} level={lesson.level} />
-  );
+  return <LockedItemScreen title={translateField(lesson, 'title')} level={lesson.level} />;
 }
 
 export function LessonScreen() {

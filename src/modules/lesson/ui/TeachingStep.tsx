@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,7 +11,7 @@ import {
   SKILL_ICONS,
   Text,
 } from '@/components';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 
 import type { LessonSession } from '../data/use-lesson-session';
 import { LessonHeader } from './LessonHeader';
@@ -20,7 +19,7 @@ import { TeachingPoints } from './TeachingPoints';
 
 export function TeachingStep({ session }: { session: LessonSession }) {
   const { t } = useTranslation(['lesson', 'common']);
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const { lesson } = session.state;
   const details = [
     t(`common:skills.${lesson.skill}`),
@@ -49,9 +48,9 @@ export function TeachingStep({ session }: { session: LessonSession }) {
           </Text>
         </Row>
         <Text role="heading" variant="headlineSmall" color="onSolid">
-          {getTranslatedField(lesson, 'title', language)}
+          {translateField(lesson, 'title')}
         </Text>
-        <Text color="onSolid">{getTranslatedField(lesson, 'introduction', language)}</Text>
+        <Text color="onSolid">{translateField(lesson, 'introduction')}</Text>
       </Hero>
       <SectionHeader title={t('keyLanguage')} />
       <TeachingPoints lesson={lesson} />

@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import type { LessonAnswer } from '@caplamp/domain/lesson';
 import type { ModelFeedback } from '@caplamp/domain/scoring';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -19,7 +18,7 @@ import {
   useAnnouncement,
 } from '@/components';
 import type { Exercise } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/query';
 
 const COMMENT_LISTS = [
@@ -82,7 +81,7 @@ function FeedbackStatus({ answer, isLoading, onRetry }: Omit<WritingResultProps,
 
 export function WritingResult({ exercise, ...statusProps }: WritingResultProps) {
   const { t } = useTranslation(['lesson', 'question']);
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   return (
     <>
       <Card tone="info">
@@ -99,7 +98,7 @@ export function WritingResult({ exercise, ...statusProps }: WritingResultProps) 
         <Text>{exercise.modelAnswer}</Text>
         <Divider />
         <Text variant="bodyMedium" color="muted">
-          {getTranslatedField(exercise, 'explanation', language)}
+          {translateField(exercise, 'explanation')}
         </Text>
       </Card>
     </>

@@ -14,6 +14,7 @@ import {
   useAndroidBack,
 } from '@/components';
 import type { Scenario } from '@/lib/api';
+import { useTranslatedField } from '@/lib/i18n';
 
 import { useRolePlaySession } from '../data/use-role-play-session';
 import { useRouteScenario } from '../data/use-route-scenario';
@@ -22,7 +23,6 @@ import { ConversationScreen } from './ConversationScreen';
 import { BoardPanel } from './panels/BoardPanel';
 import { ReportPanel } from './panels/ReportPanel';
 import { SaveError } from './SaveError';
-import { useTranslatedField } from './use-translated-field';
 
 function RolePlay({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation('roleplay');

@@ -1,9 +1,8 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { useTranslation } from 'react-i18next';
 
 import type { FeedbackItem } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 
 export interface FeedbackLine {
   /** Undefined when the rule or exercise that it comes from has left the catalogue. */
@@ -16,12 +15,12 @@ export interface FeedbackLine {
 /** Returns the function that words a feedback item of the lesson or scenario `refId`. */
 export function useFeedbackLine(refId: string): (item: FeedbackItem) => FeedbackLine {
   const { t } = useTranslation('scorecard', { keyPrefix: 'feedback' });
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const { safetyRulesById, languageRules, lessonsById } = useCatalogue();
 
   function getRulePractice(ruleId: string) {
     const rule = safetyRulesById.get(ruleId);
-    return rule ? getTranslatedField(rule, 'practice', language) : t('removedRule');
+    return rule ? translateField(rule, 'practice') : t('removedRule');
   }
 
   return (item) => {
@@ -50,14 +49,14 @@ export function useFeedbackLine(refId: string): (item: FeedbackItem) => Feedback
         return { comment: t('factsMissed'), quote: item.quote, correction: item.facts.join(', ') };
       case 'language_error': {
         const rule = languageRules.find(({ id }) => id === item.languageRuleId);
-        return { ...item, comment: rule && getTranslatedField(rule, 'explanation', language) };
+        return { ...item, comment: rule && translateField(rule, 'explanation') };
       }
       case 'correct_answer':
       case 'wrong_answer': {
         const exercise = lessonsById.get(refId)?.exercises.find(({ id }) => id === item.exerciseId);
         return {
           ...item,
-          comment: exercise && getTranslatedField(exercise, 'explanation', language),
+          comment: exercise && translateField(exercise, 'explanation'),
         };
       }
       case 'model_comment':

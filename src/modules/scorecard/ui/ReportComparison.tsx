@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, CardTitle, Column, Row, Text } from '@/components';
 import type { Scorecard } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme, type Tone } from '@/lib/theme';
 
 function ReportCell({ heading, text, tone }: { heading: string; text: string; tone: Tone }) {
@@ -22,7 +21,7 @@ function ReportCell({ heading, text, tone }: { heading: string; text: string; to
 
 export function ReportComparison({ scorecard }: { scorecard: Scorecard }) {
   const { t } = useTranslation('scorecard', { keyPrefix: 'report' });
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const fields = useCatalogue().scenariosById.get(scorecard.refId)?.report?.fields;
 
   return (
@@ -41,7 +40,7 @@ export function ReportComparison({ scorecard }: { scorecard: Scorecard }) {
         return (
           <Column key={fieldId} gap="xs">
             <Text variant="labelSmall" color="muted">
-              {field ? getTranslatedField(field, 'label', language) : label}
+              {field ? translateField(field, 'label') : label}
             </Text>
             <Row gap="sm" align="stretch">
               <ReportCell

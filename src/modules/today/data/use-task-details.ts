@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { countMainPathTurns } from '@caplamp/domain/roleplay';
 import type { Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -7,7 +6,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { SCENARIO_DOMAIN_ICONS, SKILL_ICONS } from '@/components';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import type { Tone } from '@/lib/theme';
 
@@ -26,7 +25,7 @@ interface TaskDetails {
 
 export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDetails {
   const { t } = useTranslation(['today', 'common']);
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const itemResults = useLearnerRecords((records) => records.itemResults);
 
   function formatSubtitle(label: string, durationSeconds: number, score?: number | null): string {
@@ -40,7 +39,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
       const { id, domain } = task.scenario;
       const durationSeconds = countMainPathTurns(task.scenario) * SECONDS_PER_TURN;
       return {
-        title: getTranslatedField(task.scenario, 'title', language),
+        title: translateField(task.scenario, 'title'),
         subtitle: formatSubtitle(
           t(`common:scenarioDomains.${domain}`),
           durationSeconds,
@@ -55,7 +54,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
       const { id, skill, exercises } = task.lesson;
       const durationSeconds = exercises.length * SECONDS_PER_TURN;
       return {
-        title: getTranslatedField(task.lesson, 'title', language),
+        title: translateField(task.lesson, 'title'),
         subtitle: formatSubtitle(
           t(`common:skills.${skill}`),
           durationSeconds,
@@ -69,7 +68,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
     case 'vocabulary': {
       const count = task.vocabSet.items.length;
       return {
-        title: getTranslatedField(task.vocabSet, 'title', language),
+        title: translateField(task.vocabSet, 'title'),
         subtitle: formatSubtitle(t('tasks.terms', { count }), count * SECONDS_PER_CARD),
         icon: SKILL_ICONS.vocabulary,
         tone: 'accent',

@@ -1,10 +1,9 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import { router, type Href } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
 import { Card, IconDisc, ListRow } from '@/components';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useResumableLesson } from '@/modules/lesson';
 import { useResumablePlacement } from '@/modules/placement';
 import { useResumableRolePlay } from '@/modules/roleplay';
@@ -32,7 +31,7 @@ function ResumeCard({ title, current, total, href }: ResumeCardProps) {
 
 export function ResumeCards() {
   const { t } = useTranslation('placement');
-  const language = useUiLanguage();
+  const translateField = useTranslatedField();
   const placementProgress = useResumablePlacement();
   const lessonSession = useResumableLesson();
   const rolePlay = useResumableRolePlay();
@@ -44,14 +43,14 @@ export function ResumeCards() {
       )}
       {lessonSession && (
         <ResumeCard
-          title={getTranslatedField(lessonSession.lesson, 'title', language)}
+          title={translateField(lessonSession.lesson, 'title')}
           {...lessonSession.progress}
           href={`/lesson/${lessonSession.lesson.id}`}
         />
       )}
       {rolePlay && (
         <ResumeCard
-          title={getTranslatedField(rolePlay.scenario, 'title', language)}
+          title={translateField(rolePlay.scenario, 'title')}
           current={rolePlay.progress.turnNumber}
           total={rolePlay.progress.turnCount}
           href={`/roleplay/${rolePlay.scenario.id}`}

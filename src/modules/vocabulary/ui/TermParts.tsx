@@ -1,4 +1,3 @@
-import { getTranslatedField } from '@caplamp/domain/common';
 import Languages from 'lucide-react-native/icons/languages';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { Fragment } from 'react';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, Icon, Row, Strong, Text } from '@/components';
 import type { VocabItem } from '@/lib/api';
-import { useUiLanguage } from '@/lib/i18n';
+import { useTranslatedField, useTranslationLanguages, useUiLanguage } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 import { AudioButton } from '@/modules/voice';
 
@@ -17,8 +16,6 @@ interface TermPartProps {
   vocabItem: VocabItem;
   align?: 'left' | 'center';
 }
-
-const EQUIVALENT_LANGUAGES = ['es', 'pt'] as const;
 
 export function SafetyTermBadge() {
   const { t } = useTranslation('vocabulary');
@@ -53,17 +50,15 @@ export function TermExample({ vocabItem, align }: TermPartProps) {
   );
 }
 
-/** The English interface does not reveal the learner's first language, so it shows both. */
 export function TermEquivalents({ vocabItem, align }: TermPartProps) {
   const { tones } = useAppTheme();
-  const uiLanguage = useUiLanguage();
-  const languages = uiLanguage === 'en' ? EQUIVALENT_LANGUAGES : [uiLanguage];
+  const languages = useTranslationLanguages();
 
   return (
     <Row wrap gap="sm" justify={align === 'center' ? 'center' : 'flex-start'}>
       {languages.map((language) => (
         <Row key={language} gap="sm" style={[styles.pill, { backgroundColor: tones.neutral.tint }]}>
-          {uiLanguage === 'en' ? (
+          {languages.length > 1 ? (
             <Text variant="bodySmall" color="neutral" style={styles.languageCode}>
               {language.toUpperCase()}
             </Text>
@@ -95,10 +90,10 @@ export function TermVariants({ vocabItem, align }: TermPartProps) {
 }
 
 export function TranslatedDefinition({ vocabItem, align }: TermPartProps) {
-  const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   return (
     <Text color="info" align={align}>
-      {getTranslatedField(vocabItem, 'definition', uiLanguage)}
+      {translateField(vocabItem, 'definition')}
     </Text>
   );
 }

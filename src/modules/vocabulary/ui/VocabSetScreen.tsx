@@ -1,4 +1,4 @@
-import { getTranslatedField, isLevelLocked, WORK_SETTINGS } from '@caplamp/domain/common';
+import { isLevelLocked, WORK_SETTINGS } from '@caplamp/domain/common';
 import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ import {
 } from '@/components';
 import type { VocabSet } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
-import { useErrorMessage, useUiLanguage } from '@/lib/i18n';
+import { useErrorMessage, useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
 
@@ -106,10 +106,10 @@ export function VocabSetScreen() {
   const { id, termId } = useLocalSearchParams<{ id: string; termId?: string }>();
   const vocabSet = useCatalogue().vocabSetsById.get(id);
   const learnerLevel = useLearnerRecords((records) => records.profile.level);
-  const uiLanguage = useUiLanguage();
+  const translateField = useTranslatedField();
   if (!vocabSet) return <MissingItemScreen />;
 
-  const title = getTranslatedField(vocabSet, 'title', uiLanguage);
+  const title = translateField(vocabSet, 'title');
   if (isLevelLocked(vocabSet.level, learnerLevel)) {
     return <LockedItemScreen title={title} level={vocabSet.level} />;
   }

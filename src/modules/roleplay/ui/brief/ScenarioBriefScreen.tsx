@@ -27,11 +27,11 @@ import {
   Text,
 } from '@/components';
 import { SceneIllustration } from '@/components/illustrations';
+import { useTranslatedField } from '@/lib/i18n';
 import { SPACING, useAppTheme } from '@/lib/theme';
 import { AudioButton } from '@/modules/voice';
 
 import { useRouteScenario } from '../../data/use-route-scenario';
-import { useTranslatedField } from '../use-translated-field';
 import { BriefActions } from './BriefActions';
 
 const BANNER_HEIGHT_RATIO = 0.22;

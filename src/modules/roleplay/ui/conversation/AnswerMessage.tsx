@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Column, Row } from '@/components';
+import { useTranslatedField } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
 import { PlaybackAction } from '@/modules/voice';
 
@@ -18,7 +19,6 @@ import { getAnswerStatus } from '../../logic/answer-status';
 import type { AnswerItem } from '../../logic/conversation-items';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { ModelPhraseCard } from '../safety/ModelPhraseCard';
-import { useTranslatedField } from '../use-translated-field';
 import { AnswerBubble } from './AnswerBubble';
 
 const STATUS_BADGES = {

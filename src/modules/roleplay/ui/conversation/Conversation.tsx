@@ -2,12 +2,12 @@ import { findLastAnswer, findSuggestion, getPhase } from '@caplamp/domain/rolepl
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useTranslatedField } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
 
 import type { RolePlaySession } from '../../data/use-role-play-session';
 import { getCurrentPrompt, listConversationItems } from '../../logic/conversation-items';
 import { SafetyBanner } from '../safety/SafetyBanner';
-import { useTranslatedField } from '../use-translated-field';
 import { AnswerMessage } from './AnswerMessage';
 import { EndingCard } from './EndingCard';
 import { HintNotice } from './HintNotice';

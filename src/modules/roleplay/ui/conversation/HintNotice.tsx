@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components';
 import type { AnswerNode } from '@/lib/api';
+import { useTranslatedField } from '@/lib/i18n';
 
 import type { ReportField } from '../../logic/role-play-content';
-import { useTranslatedField } from '../use-translated-field';
 
 export function HintNotice({ node, field }: { node: AnswerNode; field: ReportField | null }) {
   const { t } = useTranslation('roleplay');

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components';
 import type { AnswerNode } from '@/lib/api';
+import { useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 
 import type { ReportField } from '../../logic/role-play-content';
-import { useTranslatedField } from '../use-translated-field';
 
 interface TaskCardProps {
   node: AnswerNode;

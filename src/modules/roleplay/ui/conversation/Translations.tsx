@@ -2,16 +2,12 @@ import type { UiLanguage } from '@caplamp/domain/common';
 import { StyleSheet } from 'react-native';
 
 import { Column, Strong, Text } from '@/components';
-import { LANGUAGE_NAMES, useUiLanguage } from '@/lib/i18n';
+import { LANGUAGE_NAMES, useTranslationLanguages } from '@/lib/i18n';
 import { SPACING, useAppTheme } from '@/lib/theme';
 
-const TRANSLATION_LANGUAGES: UiLanguage[] = ['es', 'pt'];
-
-/** An English interface does not reveal the learner's language, so it shows both translations. */
 export function Translations({ getText }: { getText: (language: UiLanguage) => string }) {
   const { tones } = useAppTheme();
-  const uiLanguage = useUiLanguage();
-  const languages = uiLanguage === 'en' ? TRANSLATION_LANGUAGES : [uiLanguage];
+  const languages = useTranslationLanguages();
 
   return (
     <Column gap="xs" style={[styles.quote, { borderLeftColor: tones.info.graphic }]}>

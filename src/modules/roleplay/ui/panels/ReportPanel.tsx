@@ -8,11 +8,11 @@ import { StyleSheet } from 'react-native';
 
 import { BottomSheet, Column, Icon, Row, Text } from '@/components';
 import { SceneIllustration } from '@/components/illustrations';
+import { useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING } from '@/lib/theme';
 import { PlaybackAction } from '@/modules/voice';
 
 import type { ReportField, RolePlayDraft } from '../../logic/role-play-content';
-import { useTranslatedField } from '../use-translated-field';
 import { Panel } from './Panel';
 
 interface ReportPanelProps {

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components';
 import type { AnswerNode, SafetyRule } from '@/lib/api';
+import { useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 
 import { maskPhrase } from '../../logic/mask-phrase';
-import { useTranslatedField } from '../use-translated-field';
 
 interface RetryHintProps {
   rule: SafetyRule;

@@ -15,12 +15,12 @@ import {
   useAnimatedProgress,
   useAnnouncement,
 } from '@/components';
+import { useTranslatedField } from '@/lib/i18n';
 import { DURATIONS_MS, SPACING, useAppTheme } from '@/lib/theme';
 
 import type { AnswerItem } from '../../logic/conversation-items';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { getViolationMessage } from '../../logic/violation-message';
-import { useTranslatedField } from '../use-translated-field';
 import { ModelPhraseCard } from './ModelPhraseCard';
 import { RetryCounter } from './RetryCounter';
 import { RetryHint } from './RetryHint';

@@ -1,6 +1,6 @@
 import { getTranslatedField, type Translatable } from '@caplamp/domain/common';
 
-import { useUiLanguage } from '@/lib/i18n';
+import { useUiLanguage } from './ui-language';
 
 /** Returns `getTranslatedField` for the interface language. */
 export function useTranslatedField() {
