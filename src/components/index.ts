@@ -27,6 +27,7 @@ export { NotFoundScreen } from './feedback/NotFoundScreen';
 export { Notice } from './feedback/Notice';
 export { PracticeNotice } from './feedback/PracticeNotice';
 export { RecoveryScreen } from './feedback/RecoveryScreen';
+export { SaveError } from './feedback/SaveError';
 export { Skeleton, SkeletonList } from './feedback/Skeleton';
 export { Spinner } from './feedback/Spinner';
 export { SyncStatusStrip } from './feedback/SyncStatusStrip';

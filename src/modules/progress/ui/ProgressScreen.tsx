@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Column, EmptyState, Notice, Screen, SectionHeader } from '@/components';
-import { useErrorMessage } from '@/lib/i18n';
+import { Button, Column, EmptyState, ErrorNotice, Screen, SectionHeader } from '@/components';
 import { useLearnerRecords } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
 import { SafetyPhrasesLink } from '@/modules/drill';
@@ -20,7 +19,6 @@ export function ProgressScreen() {
   const { t } = useTranslation('progress');
   const hasActivity = useLearnerRecords((records) => records.streak.lastActiveDate !== null);
   const { scorecards, hasMore, loadMore, isLoading, error } = useScorecardHistory();
-  const errorMessage = useErrorMessage(error);
 
   if (!hasActivity) {
     return (
@@ -62,7 +60,7 @@ export function ProgressScreen() {
         )}
         ListFooterComponent={
           <Column gap="md" style={styles.item}>
-            {errorMessage && <Notice tone="danger" message={errorMessage} />}
+            <ErrorNotice error={error} />
             {hasMore && (
               <Button
                 variant="secondary"

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, DoubleTapGuard, InlineError, ProgressBar, Row, Screen, Text } from '@/components';
+import { Button, DoubleTapGuard, ProgressBar, Row, SaveError, Screen, Text } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
-import { useErrorMessage } from '@/lib/i18n';
 import { useCurrentTime } from '@/lib/time';
 
 import { useReviewBatch } from '../data/use-review-batch';
@@ -32,7 +31,6 @@ function ReviewBatch() {
   const { t } = useTranslation('review');
   const { vocabItemsById } = useCatalogue();
   const { card, isRevealed, reviews, ...batch } = useReviewBatch();
-  const errorMessage = useErrorMessage(batch.error);
 
   if (batch.isComplete) {
     return (
@@ -57,7 +55,7 @@ function ReviewBatch() {
         isRevealed={isRevealed}
         onReveal={() => batch.revealCard(card)}
       />
-      {errorMessage && <InlineError message={errorMessage} />}
+      <SaveError error={batch.error} />
       <DoubleTapGuard key={isRevealed ? 'grade' : 'reveal'}>
         {isRevealed ? (
           <GradeButtons card={card} onGrade={(grade) => batch.gradeCard(card, grade)} />

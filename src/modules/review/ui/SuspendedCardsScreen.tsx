@@ -8,14 +8,13 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
-  InlineError,
   navigateBack,
   Notice,
+  SaveError,
   Screen,
   ScreenHeader,
 } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
-import { useErrorMessage } from '@/lib/i18n';
 import { useExclusiveOperations } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
 import { TermCard } from '@/modules/vocabulary';
@@ -27,7 +26,6 @@ export function SuspendedCardsScreen() {
   const { t } = useTranslation(['review', 'vocabulary']);
   const { vocabItemsById } = useCatalogue();
   const { recordOperations, error } = useExclusiveOperations();
-  const errorMessage = useErrorMessage(error);
   const rows = useCards().flatMap((card) => {
     const vocabItem = vocabItemsById.get(card.vocabItemId);
     return vocabItem && card.state === 'suspended' ? { card, vocabItem } : [];
@@ -58,7 +56,7 @@ export function SuspendedCardsScreen() {
       scrollable={false}
       padded={false}
       header={header}
-      footer={errorMessage && <InlineError message={errorMessage} />}
+      footer={error && <SaveError error={error} />}
     >
       <FlashList
         data={rows}

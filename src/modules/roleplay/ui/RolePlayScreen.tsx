@@ -11,6 +11,7 @@ import {
   MissingItemScreen,
   navigateBack,
   ProgressHeader,
+  SaveError,
   useAndroidBack,
 } from '@/components';
 import type { Scenario } from '@/lib/api';
@@ -22,7 +23,6 @@ import { getDraftName, useRecordResult } from '../data/use-stored-role-play';
 import { ConversationScreen } from './ConversationScreen';
 import { BoardPanel } from './panels/BoardPanel';
 import { ReportPanel } from './panels/ReportPanel';
-import { SaveError } from './SaveError';
 
 function RolePlay({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation('roleplay');

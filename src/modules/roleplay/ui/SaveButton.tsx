@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 
-import { Button } from '@/components';
-
-import { SaveError } from './SaveError';
+import { Button, SaveError } from '@/components';
 
 interface SaveButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   onPress: () => Promise<void>;

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Notice, Row } from '@/components';
+import { Button, ErrorNotice, Notice, Row } from '@/components';
 import type { Scorecard } from '@/lib/api';
-import { useErrorMessage } from '@/lib/i18n';
 import { useMissedTerms } from '@/modules/vocabulary';
 
 export function ScorecardActions({
@@ -16,12 +15,11 @@ export function ScorecardActions({
 }) {
   const { t } = useTranslation(['scorecard', 'common']);
   const missedTerms = useMissedTerms(scorecard.missedTerms);
-  const errorMessage = useErrorMessage(missedTerms.error);
   const needsRetry = scorecard.safetyErrors.length > 0;
 
   return (
     <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice error={missedTerms.error} />
       {missedTerms.isSuccess && <Notice tone="success" message={t('termsAdded')} />}
       {missedTerms.vocabItems.length > 0 && (
         <Button

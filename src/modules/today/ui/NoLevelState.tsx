@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Notice } from '@/components';
-import { useErrorMessage } from '@/lib/i18n';
+import { Button, EmptyState, ErrorNotice } from '@/components';
 import { useRecordOperations } from '@/lib/learner';
 
 export function NoLevelState() {
   const { t } = useTranslation('today');
   const { mutate: recordOperations, error } = useRecordOperations();
-  const errorMessage = useErrorMessage(error);
 
   return (
     <EmptyState
@@ -23,7 +21,7 @@ export function NoLevelState() {
         label={t('placement.skip')}
         onPress={() => recordOperations([{ type: 'skip_placement' }])}
       />
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice error={error} />
     </EmptyState>
   );
 }

@@ -8,17 +8,17 @@ import {
   Badge,
   Column,
   IconDisc,
-  InlineError,
   LockedItemScreen,
   MissingItemScreen,
   navigateBack,
   Row,
+  SaveError,
   Screen,
   ScreenHeader,
 } from '@/components';
 import type { VocabSet } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
-import { useErrorMessage, useTranslatedField } from '@/lib/i18n';
+import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { SPACING } from '@/lib/theme';
 
@@ -63,7 +63,6 @@ interface TermListScreenProps {
 
 function TermListScreen({ vocabSet, title, termId }: TermListScreenProps) {
   const task = useVocabSetTask(vocabSet);
-  const errorMessage = useErrorMessage(task.error);
   const items = [
     ...vocabSet.items.filter((item) => item.id === termId),
     ...vocabSet.items.filter((item) => item.id !== termId),
@@ -76,7 +75,7 @@ function TermListScreen({ vocabSet, title, termId }: TermListScreenProps) {
       header={<ScreenHeader title={title} onBack={navigateBack} />}
       footer={
         <>
-          {errorMessage && <InlineError message={errorMessage} />}
+          <SaveError error={task.error} />
           <VocabSetFooter task={task} />
         </>
       }

@@ -5,8 +5,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconDisc, InlineError, ListGroup, SwitchRow } from '@/components';
-import { useErrorMessage } from '@/lib/i18n';
+import { Column, IconDisc, ListGroup, SaveError, SwitchRow } from '@/components';
 import type { Tone } from '@/lib/theme';
 
 import { useVoicePreferences, type VoicePreferences } from '../data/use-voice-preferences';
@@ -21,7 +20,6 @@ export function VoicePreferenceGroup() {
   const { t } = useTranslation('voice');
   const [preferences, savePreferences] = useVoicePreferences();
   const { mutate: changePreferences, error } = useMutation({ mutationFn: savePreferences });
-  const errorMessage = useErrorMessage(error);
 
   return (
     <Column gap="sm">
@@ -37,7 +35,7 @@ export function VoicePreferenceGroup() {
           />
         ))}
       </ListGroup>
-      {errorMessage && <InlineError message={errorMessage} />}
+      <SaveError error={error} />
     </Column>
   );
 }

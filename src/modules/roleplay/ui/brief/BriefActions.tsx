@@ -5,11 +5,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog } from '@/components';
+import { Button, ConfirmDialog, SaveError } from '@/components';
 
 import { useRecordResult, useStoredDraft } from '../../data/use-stored-role-play';
 import type { RolePlayDraft } from '../../logic/role-play-content';
-import { SaveError } from '../SaveError';
 
 export function BriefActions({ scenarioId }: { scenarioId: string }) {
   const { t } = useTranslation('roleplay');

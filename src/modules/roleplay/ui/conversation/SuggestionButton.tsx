@@ -2,9 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconDisc, Row, Text } from '@/components';
-
-import { SaveError } from '../SaveError';
+import { Card, Column, IconDisc, Row, SaveError, Text } from '@/components';
 
 interface SuggestionButtonProps {
   text: string;

@@ -14,6 +14,7 @@ import {
   IconDisc,
   MAX_CHROME_FONT_SCALE,
   Row,
+  SaveError,
   SwitchRow,
   Text,
   Touchable,
@@ -21,7 +22,6 @@ import {
 import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
 import { useRadioPreferences } from '../../data/use-radio-preferences';
-import { SaveError } from '../SaveError';
 
 const OPTIONS = [
   { name: 'squelch', icon: Radio },
