@@ -8,43 +8,20 @@ import {
   signInAsLearner,
   syncRecords,
 } from './support/learner';
+import {
+  clickButton,
+  completeOnboarding,
+  enterCode,
+  enterEmail,
+  expectHeading,
+} from './support/sign-in';
 
 const PASSWORD = 'haul-truck-12';
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function expectHeading(page: Page, name: string): Promise<void> {
-  return expect(page.getByRole('heading', { name })).toBeVisible();
-}
-
-async function enterEmail(page: Page, email: string): Promise<void> {
-  await page.goto('/');
-  await page.getByLabel('E-mail address').fill(email);
-}
-
-async function enterCode(page: Page, email: string): Promise<void> {
-  await expectHeading(page, 'Check your e-mail');
-  await page.getByLabel('Six-digit code').fill((await readSignInMail(email)).code);
-}
 
 test('acceptance check 1: a new account gets Onboarding, and Skip gives A1 and a plan', async ({
   page,
 }) => {
-  const email = createEmailAddress();
-  await enterEmail(page, email);
-  await clickButton(page, 'Send me a sign-in link');
-  await enterCode(page, email);
-
-  await page.getByLabel('Your name').fill('Ana');
-  await clickButton(page, 'Continue');
-  await page.getByRole('checkbox', { name: 'Open pit' }).click();
-  await clickButton(page, 'Continue');
-  await page.getByRole('radio', { name: 'In the morning' }).click();
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Not now');
-  await clickButton(page, 'Skip, start at A1');
+  await completeOnboarding(page);
 
   await expectHeading(page, 'Today’s plan');
   await expect(page.getByText('Level A1').first()).toBeVisible();

@@ -42,9 +42,8 @@ export async function requestSignInLink(email: string): Promise<string> {
   return `/verify?token=${(await readSignInMail(email)).token}`;
 }
 
-async function createAccount(): Promise<SignInResponse> {
+export async function signInByCode(email: string): Promise<SignInResponse> {
   const apiClient = createApiClient({ baseUrl: API_URL, fetch });
-  const email = createEmailAddress();
   await requestSignInLink(email);
   const { code } = await readSignInMail(email);
   return readResponseData(apiClient.POST('/auth/verify', { body: { email, code } }));
@@ -92,7 +91,7 @@ export async function createLearner(options: LearnerOptions = {}) {
     uiLanguage = 'en',
     operations = [],
   } = options;
-  const authSession = await createAccount();
+  const authSession = await signInByCode(createEmailAddress());
   const apiClient = createApiClient({ baseUrl: API_URL, fetch, token: authSession.token });
   await syncRecords(apiClient, [
     {

@@ -35,8 +35,17 @@ export class RolePlayPage {
     scenarioId: string,
     texts: typeof en | typeof es = en,
   ) {
-    const rolePlay = new RolePlayPage(page, await fetchMainPath(apiClient, scenarioId), texts);
     await page.goto(`/scenario/${scenarioId}`);
+    return RolePlayPage.startFromBrief(page, apiClient, scenarioId, texts);
+  }
+
+  static async startFromBrief(
+    page: Page,
+    apiClient: ApiClient,
+    scenarioId: string,
+    texts: typeof en | typeof es = en,
+  ) {
+    const rolePlay = new RolePlayPage(page, await fetchMainPath(apiClient, scenarioId), texts);
     await rolePlay.clickButton(texts.roleplay.brief.start);
     return rolePlay;
   }
