@@ -37,6 +37,7 @@ export { Column, Row } from './layout/Flex';
 export { FocusedStatusBar } from './layout/FocusedStatusBar';
 export { Hero, HeroBackground } from './layout/Hero';
 export { Screen } from './layout/Screen';
+export { useIsKeyboardVisible } from './layout/use-is-keyboard-visible';
 export { HeaderBar } from './navigation/HeaderBar';
 export { navigateBack } from './navigation/navigate-back';
 export { ProgressHeader } from './navigation/ProgressHeader';

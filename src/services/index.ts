@@ -7,4 +7,5 @@ export type { NetworkMonitor } from './network-monitor';
 export type { NotificationPermission, PushGateway, ReminderContent } from './push-gateway';
 export type { Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
+export { openAndroidSettings } from './system-settings';
 export type { TokenStore } from './token-store';

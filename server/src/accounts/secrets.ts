@@ -1,8 +1,7 @@
+import { SIGN_IN_CODE_LENGTH } from '@caplamp/domain/common';
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
-
-const CODE_LENGTH = 6;
 
 export function generateToken(): string {
   return randomBytes(32).toString('hex');
@@ -13,7 +12,7 @@ export function isWellFormedToken(token: string): boolean {
 }
 
 export function generateCode(): string {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 }
 
 export function calculateSha256(value: string): string {

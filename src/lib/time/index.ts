@@ -1,1 +1,2 @@
+export * from './days-of-week';
 export * from './use-current-time';

@@ -7,5 +7,4 @@ export { ListeningPlayer } from './ui/playback/ListeningPlayer';
 export { PlaybackAction } from './ui/playback/PlaybackAction';
 export { PlaybackControls } from './ui/playback/PlaybackControls';
 export { VoicePreferenceGroup } from './ui/VoicePreferenceGroup';
-export { useIsKeyboardVisible } from './ui/composer/use-is-keyboard-visible';
 export { PhraseRow } from './ui/playback/PhraseRow';

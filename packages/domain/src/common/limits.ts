@@ -1,5 +1,7 @@
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_FREE_TEXT_LENGTH = 2000;
+export const MAX_EMAIL_LENGTH = 254;
+export const SIGN_IN_CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_RECORDING_SECONDS = 60;

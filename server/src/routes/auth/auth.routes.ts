@@ -1,10 +1,10 @@
-import { UI_LANGUAGES } from '@caplamp/domain/common';
+import { MAX_EMAIL_LENGTH, UI_LANGUAGES } from '@caplamp/domain/common';
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { describeErrors, describeJsonBody, describeJsonResponse } from '../../http/openapi';
 import { accountSchema, enteredPasswordSchema } from '../account/account.schemas';
 
-const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
 /** Any short string is accepted, so that a mistyped code or truncated token gives `invalid_code`. */
 const secretSchema = z.string().min(1).max(200);

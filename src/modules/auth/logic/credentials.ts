@@ -1,8 +1,9 @@
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@caplamp/domain/common';
-
-export const CODE_LENGTH = 6;
-
-const MAX_EMAIL_LENGTH = 254;
+import {
+  MAX_EMAIL_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+} from '@caplamp/domain/common';
 
 export function normalizeEmail(text: string): string {
   return text.trim().toLowerCase();
@@ -17,7 +18,7 @@ export function isPlausibleEmail(text: string): boolean {
 /** Accepts typed digits, or a pasted sentence that contains the code. */
 export function extractCode(text: string): string {
   const codeText = /\b\d{3}[\s-]?\d{3}\b/.exec(text)?.[0] ?? text;
-  return codeText.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  return codeText.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 export function findNewPasswordError(password: string): 'tooShort' | 'tooLong' | null {

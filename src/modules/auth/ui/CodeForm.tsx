@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LENGTH } from '@caplamp/domain/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { hasErrorCode } from '@/lib/api';
 import { triggerHaptic } from '@/services';
 
 import { useCodeSignIn, useSendSignInEmail, type SignInEmailRequest } from '../data/use-sign-in';
-import { CODE_LENGTH, normalizeEmail } from '../logic/credentials';
+import { normalizeEmail } from '../logic/credentials';
 import { CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 
@@ -32,7 +33,7 @@ export function CodeForm({ request, submitLabel }: CodeFormProps) {
   }
 
   function submitCode(submittedCode: string) {
-    if (submittedCode.length < CODE_LENGTH) return setCodeError('incomplete');
+    if (submittedCode.length < SIGN_IN_CODE_LENGTH) return setCodeError('incomplete');
     sendEmail.reset();
     signIn.mutate(submittedCode, { onError: handleSignInError });
   }
@@ -42,7 +43,7 @@ export function CodeForm({ request, submitLabel }: CodeFormProps) {
     if (nextCode === code || signIn.isPending) return;
     setCode(nextCode);
     setCodeError(null);
-    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode);
   }
 
   function resendEmail() {

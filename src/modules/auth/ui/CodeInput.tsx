@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LENGTH } from '@caplamp/domain/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -5,7 +6,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Column, MAX_CHROME_FONT_SCALE, Row, Text } from '@/components';
 import { RADII, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
-import { CODE_LENGTH, extractCode } from '../logic/credentials';
+import { extractCode } from '../logic/credentials';
 
 interface CodeInputProps {
   value: string;
@@ -18,7 +19,7 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps) {
   const { t } = useTranslation('auth');
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  const activeIndex = isFocused ? Math.min(value.length, SIGN_IN_CODE_LENGTH - 1) : null;
 
   function getCellStyle(isActive: boolean) {
     const validBorderColor = isActive ? colors.primary : colors.outline;
@@ -32,7 +33,7 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps) {
   return (
     <View>
       <Row aria-hidden gap="sm">
-        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+        {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <Column key={index} flex={1}>
             <Column justify="center" style={[styles.cell, getCellStyle(index === activeIndex)]}>
               <Text

@@ -17,9 +17,10 @@ import {
   ProgressHeader,
   Row,
   Screen,
+  useIsKeyboardVisible,
 } from '@/components';
 import { AnswerInput, QuestionPrompt, useAnswerScrollProps } from '@/modules/question';
-import { AnswerComposer, useIsKeyboardVisible } from '@/modules/voice';
+import { AnswerComposer } from '@/modules/voice';
 
 import { usePlacementSession } from '../data/use-placement-session';
 

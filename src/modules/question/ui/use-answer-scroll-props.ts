@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { useIsKeyboardVisible } from '@/modules/voice';
+import { useIsKeyboardVisible } from '@/components';
 
 /** Keeps the answer field, the last child of the scroll view, above the open keyboard. */
 export function useAnswerScrollProps() {

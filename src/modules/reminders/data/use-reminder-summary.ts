@@ -2,8 +2,9 @@ import type { ReminderSetting } from '@caplamp/domain/learner';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormat } from '@/lib/i18n';
+import { DAYS_OF_WEEK } from '@/lib/time';
 
-import { DAYS_OF_WEEK, findDayPreset } from '../logic/reminder-days';
+import { findDayPreset } from '../logic/reminder-days';
 import { useNotificationPermission } from './use-notification-permission';
 
 /** One line such as "07:30 · Weekdays". */

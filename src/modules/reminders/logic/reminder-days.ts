@@ -1,6 +1,3 @@
-/** In display order. 0 is Sunday. */
-export const DAYS_OF_WEEK = [1, 2, 3, 4, 5, 6, 0];
-
 export const DAY_PRESETS = [
   { name: 'everyDay', days: [0, 1, 2, 3, 4, 5, 6] },
   { name: 'weekdays', days: [1, 2, 3, 4, 5] },

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardTitle, FilterChip, InlineError, Row } from '@/components';
 import { useDateFormat } from '@/lib/i18n';
+import { DAYS_OF_WEEK } from '@/lib/time';
 
-import { DAY_PRESETS, DAYS_OF_WEEK, findDayPreset, toggleDay } from '../logic/reminder-days';
+import { DAY_PRESETS, findDayPreset, toggleDay } from '../logic/reminder-days';
 import { ChoiceGrid } from './ChoiceGrid';
 
 interface DayPickerProps {

@@ -1,18 +1,14 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Notice } from '@/components';
+import { openAndroidSettings } from '@/services';
 
 import { useNotificationPermission } from '../data/use-notification-permission';
 
 const ANDROID_14_API_LEVEL = 34;
 const EXACT_ALARM_SETTINGS_INTENT = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
-
-function openExactAlarmSettings(): void {
-  // Some manufacturers remove this screen.
-  Linking.sendIntent(EXACT_ALARM_SETTINGS_INTENT).catch(() => Linking.openSettings());
-}
 
 /**
  * From Android 14, exact alarms are denied by default, and expo-notifications then sets an inexact
@@ -28,7 +24,10 @@ export function ExactAlarmNotice() {
     <Notice
       icon={AlarmClock}
       message={t('exactAlarm.message')}
-      action={{ label: t('exactAlarm.action'), onPress: openExactAlarmSettings }}
+      action={{
+        label: t('exactAlarm.action'),
+        onPress: () => openAndroidSettings(EXACT_ALARM_SETTINGS_INTENT),
+      }}
     />
   );
 }

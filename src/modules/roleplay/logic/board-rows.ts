@@ -1,6 +1,8 @@
 import { getAnswerNode, getBranch } from '@caplamp/domain/roleplay';
 
-import type { BoardRow, RolePlayDraft } from './role-play-content';
+import type { BoardRow } from '@/lib/api';
+
+import type { RolePlayDraft } from './role-play-content';
 
 export interface UpdatedBoardRow extends BoardRow {
   /** True when the last completed turn changed the row. */

@@ -5,7 +5,6 @@ import type { Catalogue } from '@/lib/catalogue';
 
 export type ScenarioNode = Scenario['nodes'][number];
 export type ReportField = NonNullable<Scenario['report']>['fields'][number];
-export type BoardRow = NonNullable<Scenario['board']>['rows'][number];
 
 export interface RolePlayContent {
   scenario: Scenario;

@@ -7,20 +7,18 @@ import { Column, MAX_CHROME_FONT_SCALE, Row, Text } from '@/components';
 import { useDateFormat } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { RADII, useAppTheme } from '@/lib/theme';
-
-/** Monday to Sunday, where 0 is Sunday. */
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+import { DAYS_OF_WEEK } from '@/lib/time';
 
 export function StreakWeek({ today }: { today: LocalDate }) {
   const { t } = useTranslation('today');
   const { colors } = useAppTheme();
   const { formatWeekday } = useDateFormat();
   const dailyActivity = useLearnerRecords((records) => records.dailyActivity);
-  const todayIndex = WEEKDAYS.indexOf(new Date(today).getUTCDay());
+  const todayIndex = DAYS_OF_WEEK.indexOf(new Date(today).getUTCDay());
 
   return (
     <Row justify="space-between">
-      {WEEKDAYS.map((weekday, index) => {
+      {DAYS_OF_WEEK.map((weekday, index) => {
         const isActive = addDaysToLocalDate(today, index - todayIndex) in dailyActivity;
         const day = formatWeekday(weekday, 'long');
         const discStyle = {

@@ -5,10 +5,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Column, IconDisc, Row, Text } from '@/components';
+import type { BoardRow } from '@/lib/api';
 import type { Tone } from '@/lib/theme';
 
 import { getBoardRows } from '../../logic/board-rows';
-import type { BoardRow, RolePlayDraft } from '../../logic/role-play-content';
+import type { RolePlayDraft } from '../../logic/role-play-content';
 import { Panel } from './Panel';
 
 const KIND_ICONS = { crew: Users, equipment: Cog, hazard: TriangleAlert };

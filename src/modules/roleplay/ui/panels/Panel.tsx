@@ -4,9 +4,17 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card, Column, Icon, MAX_CHROME_FONT_SCALE, Row, Text, Touchable } from '@/components';
+import {
+  Card,
+  Column,
+  Icon,
+  MAX_CHROME_FONT_SCALE,
+  Row,
+  Text,
+  Touchable,
+  useIsKeyboardVisible,
+} from '@/components';
 import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
-import { useIsKeyboardVisible } from '@/modules/voice';
 
 /** Below this window height, an open panel would leave no room for the prompt and the task. */
 const MIN_EXPANDED_WINDOW_HEIGHT = 780;

@@ -3,13 +3,12 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Column, IconButton, Row, TextField } from '@/components';
+import { Column, IconButton, Row, TextField, useIsKeyboardVisible } from '@/components';
 import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
 import type { PanelProps } from './panel-props';
 import { StatusLine } from './StatusLine';
 import { TextPanelActions } from './TextPanelActions';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSubmitErrorMessage } from './use-submit-error-message';
 
 const MIN_LENGTH_WITH_COUNTER = 0.9 * MAX_FREE_TEXT_LENGTH;

@@ -1,9 +1,9 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { ConfirmDialog } from '@/components';
-import type { PlaybackFailure } from '@/services';
+import { openAndroidSettings, type PlaybackFailure } from '@/services';
 
 const ANDROID_VOICE_SETTINGS_INTENT = 'com.android.settings.TTS_SETTINGS';
 
@@ -13,11 +13,6 @@ interface PlaybackFailureDialogProps {
   onDismiss: () => void;
 }
 
-function openVoiceSettings(): void {
-  // Some manufacturers remove this screen.
-  Linking.sendIntent(ANDROID_VOICE_SETTINGS_INTENT).catch(() => Linking.openSettings());
-}
-
 /** iOS has no link to its voice settings, so there the dialog gives the path and offers a retry. */
 export function PlaybackFailureDialog({ failure, onRetry, onDismiss }: PlaybackFailureDialogProps) {
   const { t } = useTranslation(['voice', 'common']);
@@ -25,7 +20,7 @@ export function PlaybackFailureDialog({ failure, onRetry, onDismiss }: PlaybackF
 
   function confirmAction() {
     onDismiss();
-    if (isAndroid) openVoiceSettings();
+    if (isAndroid) openAndroidSettings(ANDROID_VOICE_SETTINGS_INTENT);
     else onRetry();
   }
 
