@@ -15,10 +15,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-export async function runMaintenanceStatement(
-  databaseUrl: string,
-  statement: string,
-): Promise<void> {
+async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
   await runWithClient(maintenanceUrl, (client) => client.query(statement));
 }

@@ -17,7 +17,7 @@ export const configSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-export class ConfigError extends Error {}
+class ConfigError extends Error {}
 
 /** An empty variable counts as unset. Messages omit values, because URLs hold passwords. */
 export function parseConfig<Schema extends z.ZodType>(

@@ -9,7 +9,6 @@ import type { lessonSchema } from './schemas/lesson';
 import type { placementItemSchema } from './schemas/placement-item';
 import {
   type authoredSafetyRuleSchema,
-  type languageRuleSchema,
   safetyRuleSchema,
   type synonymGroupSchema,
 } from './schemas/safety-rule';
@@ -18,7 +17,6 @@ import type { vocabSetSchema } from './schemas/vocabulary';
 
 export type SynonymGroup = z.infer<typeof synonymGroupSchema>;
 export type AuthoredSafetyRule = z.infer<typeof authoredSafetyRuleSchema>;
-export type LanguageRule = z.infer<typeof languageRuleSchema>;
 export type Scenario = z.infer<typeof scenarioSchema>;
 export type ScenarioNode = Scenario['nodes'][number];
 export type AnswerNode = Extract<ScenarioNode, { terminal: false }>;

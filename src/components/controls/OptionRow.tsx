@@ -17,7 +17,6 @@ interface OptionRowProps {
   label: string;
   description?: string;
   icon?: LucideIcon;
-  role?: 'radio' | 'checkbox';
   selected: boolean;
   /** `info` for an answer that is not graded yet, which must not look correct. */
   selectionTone?: 'success' | 'info';
@@ -30,25 +29,23 @@ interface OptionRowProps {
 const RESULT_TONES = { correct: 'success', wrong: 'danger' } as const;
 
 function Indicator({
-  role,
   selected,
   result,
   color,
-}: Pick<OptionRowProps, 'role' | 'selected' | 'result'> & { color: string }) {
+}: Pick<OptionRowProps, 'selected' | 'result'> & { color: string }) {
   const { tones } = useAppTheme();
-  const shapeStyle = [styles.indicator, role === 'checkbox' && styles.checkbox];
 
-  if (result || (selected && role === 'checkbox')) {
-    const { solid } = result === 'wrong' ? tones.danger : tones.success;
+  if (result) {
+    const { solid } = tones[RESULT_TONES[result]];
     return (
-      <View style={[shapeStyle, { backgroundColor: solid, borderColor: solid }]}>
+      <View style={[styles.indicator, { backgroundColor: solid, borderColor: solid }]}>
         <Icon icon={result === 'wrong' ? X : Check} color="onSolid" size={16} />
       </View>
     );
   }
 
   return (
-    <View style={[shapeStyle, { borderColor: selected ? color : tones.neutral.graphic }]}>
+    <View style={[styles.indicator, { borderColor: selected ? color : tones.neutral.graphic }]}>
       {selected && <View style={[styles.dot, { backgroundColor: color }]} />}
     </View>
   );
@@ -58,7 +55,6 @@ export function OptionRow({
   label,
   description,
   icon,
-  role = 'radio',
   selected,
   selectionTone = 'success',
   result,
@@ -80,7 +76,7 @@ export function OptionRow({
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={selected}
       aria-label={result && `${label}, ${t(`answer.${result}`)}`}
       disabled={disabled}
@@ -96,7 +92,7 @@ export function OptionRow({
           </Text>
         ) : null}
       </Column>
-      <Indicator role={role} selected={selected} result={result} color={tones[tone].text} />
+      <Indicator selected={selected} result={result} color={tones[tone].text} />
     </Touchable>
   );
 }
@@ -120,6 +116,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.full,
   },
-  checkbox: { borderRadius: RADII.small },
   dot: { width: 12, height: 12, borderRadius: RADII.full },
 });

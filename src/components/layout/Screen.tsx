@@ -25,8 +25,6 @@ interface ScreenProps extends PropsWithChildren {
   /** False when the content scrolls itself, as a list does. */
   scrollable?: boolean;
   padded?: boolean;
-  /** Lets a picture at the top of a screen without a header extend under the status bar. */
-  underStatusBar?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   scrollViewProps?: ScrollViewProps & { ref?: RefObject<ScrollView | null> };
 }
@@ -37,7 +35,6 @@ export function Screen({
   background,
   scrollable = true,
   padded = true,
-  underStatusBar = false,
   contentStyle,
   scrollViewProps,
   children,
@@ -49,7 +46,7 @@ export function Screen({
   const scrollViewRef = scrollViewProps?.ref ?? defaultScrollViewRef;
   const inputScrollProps = useFocusedInputScroll(scrollViewRef);
 
-  const paddingTop = header || underStatusBar ? 0 : insets.top;
+  const paddingTop = header ? 0 : insets.top;
   const paddingBottom = (padded ? SPACING.lg : 0) + (footer ? 0 : insets.bottom);
   const bodyStyle = [padded && styles.padded, { paddingBottom }, contentStyle];
   const footerStyle = {

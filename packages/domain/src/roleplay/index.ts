@@ -1,19 +1,12 @@
 export { buildRolePlayResult } from './build-result';
 export { countMainPathTurns, getAnswerNode, getBranch, getById } from './content';
 export { planModelRequests, type ModelVerdict } from './evaluate-answer';
-export { getRadioChecks, type RadioCheck } from './radio';
+export { getRadioChecks } from './radio';
 export { reduceRolePlay, type RolePlayAction } from './reducer';
-export {
-  findLastAnswer,
-  findSuggestion,
-  getPhase,
-  getProgress,
-  type RolePlayPhase,
-} from './selectors';
+export { findLastAnswer, findSuggestion, getPhase, getProgress } from './selectors';
 export {
   createRolePlayState,
   filterAttempts,
-  findRecordedError,
   listViolatedRuleIds,
   MAX_RETRY_COUNT,
   type Attempt,

@@ -21,7 +21,7 @@ import {
 import { scorecardSchema } from './scorecard';
 
 /** Null means not assessed. */
-export const skillScoresSchema = z
+const skillScoresSchema = z
   .object({
     vocabulary: scoreSchema.nullable(),
     grammar: scoreSchema.nullable(),
