@@ -1,4 +1,5 @@
 import { LESSON_SKILLS, LEVELS, WORK_SETTINGS } from '@caplamp/domain/common';
+import { countMainPathTurns } from '@caplamp/domain/roleplay';
 import { describe, expect, it } from 'vitest';
 
 import { CONTENT_DIRECTORY } from '../../paths';
@@ -23,10 +24,6 @@ function selectItems(kind, fields = {}) {
 }
 
 /** The main path takes the first branch of every answer node. */
-function countMainPathTurns(scenario, nodeId = scenario.startNodeId) {
-  const node = scenario.nodes.find(({ id }) => id === nodeId);
-  return node.terminal ? 0 : 1 + countMainPathTurns(scenario, node.branches[0].nextNodeId);
-}
 
 function isDecisionNode({ branches }) {
   return new Set(branches.map(({ nextNodeId }) => nextNodeId)).size > 1;

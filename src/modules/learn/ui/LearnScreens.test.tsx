@@ -48,7 +48,7 @@ function createResultRecords(refId, overrides) {
   return { itemResults: { [refId]: result } };
 }
 
-async function pressControl(role, name) {
+async function pressAndWait(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTimers(1000);
 }
@@ -67,18 +67,18 @@ describe('filters', () => {
 
   it('are shared by the tabs', async () => {
     await renderLearn('/learn/processes');
-    await pressControl('button', 'Work setting: All settings');
-    await pressControl('radio', 'Underground');
-    await pressControl('tab', 'Scenarios');
+    await pressAndWait('button', 'Work setting: All settings');
+    await pressAndWait('radio', 'Underground');
+    await pressAndWait('tab', 'Scenarios');
     expect(screen.getByText('Gas alarm')).toBeOnTheScreen();
     expect(screen.queryByText('Truck fire')).toBeNull();
   });
 
   it('can be cleared when nothing matches', async () => {
     await renderLearn('/learn/lessons');
-    await pressControl('button', 'Level: For A1');
-    await pressControl('radio', 'C1 · Advanced');
-    await pressControl('button', 'Show everything');
+    await pressAndWait('button', 'Level: For A1');
+    await pressAndWait('radio', 'C1 · Advanced');
+    await pressAndWait('button', 'Show everything');
     expect(screen.getByText('Must and must not')).toBeOnTheScreen();
   });
 });
@@ -96,7 +96,7 @@ describe('items', () => {
 
   it('open at level + 1', async () => {
     const app = await renderLearn('/learn/processes', { profile: { level: 'A2' } });
-    await pressControl('button', /Flotation/);
+    await pressAndWait('button', /Flotation/);
     expect(app.getPathname()).toBe('/vocabulary/flotation');
   });
 
@@ -123,7 +123,7 @@ describe('items', () => {
 describe('search', () => {
   async function searchCourse(query, options) {
     await renderLearn('/learn/lessons', options);
-    await pressControl('button', 'Search');
+    await pressAndWait('button', 'Search');
     fireEvent.changeText(screen.getByLabelText('Title or word'), query);
     await advanceTimers();
   }
@@ -145,7 +145,7 @@ describe('search', () => {
 
   it('opens a set with the found term first', async () => {
     await searchCourse('camellon');
-    await pressControl('button', /windrow/);
+    await pressAndWait('button', /windrow/);
     expect(screen.getAllByText(/^Definition of/)[0]).toHaveTextContent('Definition of windrow.');
   });
 

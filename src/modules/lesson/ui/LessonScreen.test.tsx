@@ -1,4 +1,5 @@
 import { CHOICE_QUESTION, FREE_TEXT_QUESTION, GAP_QUESTION } from '@caplamp/domain/lesson/testing';
+import { createLessonItem, EXPLANATION } from '@dev/testing/lesson-fixtures';
 import { advanceTimers, renderApp } from '@dev/testing/render-app';
 import { enterText, pressControl } from '@dev/testing/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -6,7 +7,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveCatalogueChanges } from '@/lib/storage';
 
 const LESSON_URL = '/lesson/hazards';
-const EXPLANATION = 'This is the site rule.';
 const WRITTEN_ANSWER = 'There is oil on stairs.';
 const FEEDBACK = { score: 80, maintain: ['You named the hazard.'], correct: ['Name the tank.'] };
 const LISTENING_QUESTION = {
@@ -14,28 +14,6 @@ const LISTENING_QUESTION = {
   type: 'audio_choice',
   audioText: 'Only the owner removes it.',
 };
-
-const addTranslations = (fields) => ({ ...fields, translations: { es: fields, pt: fields } });
-
-function createLessonItem(questions, overrides) {
-  const data = {
-    id: 'hazards',
-    skill: 'writing',
-    level: 'A1',
-    settings: ['plant'],
-    ...addTranslations({ title: 'Hazards', introduction: 'Say what and where.' }),
-    teachingPoints: [
-      { example: 'There is water.', ...addTranslations({ note: 'For one thing.' }) },
-    ],
-    document: null,
-    exercises: questions.map((question) => ({
-      ...question,
-      ...addTranslations({ explanation: EXPLANATION }),
-    })),
-    ...overrides,
-  };
-  return { kind: 'lesson', data };
-}
 
 /** Waits out the double-tap guard first. */
 async function pressButton(name) {

@@ -46,11 +46,6 @@ export async function applyChange(causeChange: () => void): Promise<void> {
   await advanceTimers();
 }
 
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 export async function setSwitch(name: string, value: boolean): Promise<void> {
   fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await advanceTimers();

@@ -1,9 +1,10 @@
 import { advanceTimers } from '@dev/testing/render-app';
+import { pressControl } from '@dev/testing/user-actions';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
-import { applyChange, pressButton, renderVoiceScreen } from '../../testing/render-voice-screen';
+import { applyChange, renderVoiceScreen } from '../../testing/render-voice-screen';
 import { AnswerComposer } from './AnswerComposer';
 
 const getTextBox = () => screen.getByLabelText('Your answer');
@@ -17,7 +18,7 @@ async function renderComposer(permissionStatus) {
 
 async function renderWithText(text) {
   const context = await renderComposer();
-  await pressButton('Type');
+  await pressControl('Type');
   fireEvent.changeText(getTextBox(), text);
   return context;
 }
@@ -30,7 +31,7 @@ async function returnToApp() {
 describe('typed answer', () => {
   it('is submitted trimmed', async () => {
     const { onSubmit } = await renderWithText('  It is isolated. \n');
-    await pressButton('Send');
+    await pressControl('Send');
     expect(onSubmit).toHaveBeenCalledWith({
       transcript: 'It is isolated.',
       audioDurationMs: 0,
@@ -40,7 +41,7 @@ describe('typed answer', () => {
 
   it('leaves an empty text box for the next answer', async () => {
     await renderWithText('It is isolated.');
-    await pressButton('Send');
+    await pressControl('Send');
     expect(getTextBox()).toHaveDisplayValue('');
   });
 
@@ -49,7 +50,7 @@ describe('typed answer', () => {
     ['2,001 characters long', 'a'.repeat(2001), /Use 2,?000 characters or fewer/],
   ])('is refused inline when %s', async (_description, text, expectedMessage) => {
     const { onSubmit } = await renderWithText(text);
-    await pressButton('Send');
+    await pressControl('Send');
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(onSubmit).not.toHaveBeenCalled();
   });
@@ -57,7 +58,7 @@ describe('typed answer', () => {
   it('stays when onSubmit rejects', async () => {
     const { onSubmit } = await renderWithText('It is isolated.');
     onSubmit.mockRejectedValue(new Error('Disk full'));
-    await pressButton('Send');
+    await pressControl('Send');
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t save/);
     expect(getTextBox()).toHaveDisplayValue('It is isolated.');
   });
@@ -75,8 +76,8 @@ describe('typed answer', () => {
 
   it('survives a switch to the microphone and back', async () => {
     await renderWithText('It is isolated.');
-    await pressButton('Speak');
-    await pressButton('Type');
+    await pressControl('Speak');
+    await pressControl('Type');
     expect(getTextBox()).toHaveDisplayValue('It is isolated.');
   });
 });
@@ -90,7 +91,7 @@ describe('denied microphone', () => {
 
   it('links to the system settings', async () => {
     await renderComposer('denied');
-    await pressButton('Open phone settings');
+    await pressControl('Open phone settings');
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
@@ -100,7 +101,7 @@ describe('denied microphone', () => {
       .spyOn(audioRecorder, 'getPermission')
       .mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
     await returnToApp();
-    await pressButton('Allow microphone');
+    await pressControl('Allow microphone');
     expect(queryMicrophone()).toBeOnTheScreen();
   });
 
@@ -146,9 +147,9 @@ describe('offline', () => {
 it('offers the hint beside the microphone and beside the text box', async () => {
   const onHint = jest.fn();
   await renderVoiceScreen(<AnswerComposer onSubmit={jest.fn()} onHint={onHint} />);
-  await pressButton('Hint');
-  await pressButton('Type');
-  await pressButton('Hint');
+  await pressControl('Hint');
+  await pressControl('Type');
+  await pressControl('Hint');
   expect(onHint).toHaveBeenCalledTimes(2);
 });
 

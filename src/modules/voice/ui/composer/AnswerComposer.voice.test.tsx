@@ -1,15 +1,11 @@
 import { createErrorResponse } from '@dev/testing/fake-api-server';
 import { advanceTimers } from '@dev/testing/render-app';
+import { pressControl } from '@dev/testing/user-actions';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import {
-  applyChange,
-  pressButton,
-  renderVoiceScreen,
-  setSwitch,
-} from '../../testing/render-voice-screen';
+import { applyChange, renderVoiceScreen, setSwitch } from '../../testing/render-voice-screen';
 import { VoicePreferenceGroup } from '../VoicePreferenceGroup';
 import { AnswerComposer } from './AnswerComposer';
 
@@ -57,7 +53,7 @@ describe('transcript', () => {
   it('is submitted on Send, with the duration of the recording', async () => {
     const { onSubmit } = await renderComposer();
     await recordAnswer();
-    await pressButton('Send');
+    await pressControl('Send');
     expect(onSubmit.mock.calls).toEqual([
       [{ transcript: TRANSCRIPT, audioDurationMs: expect.closeTo(3000, -3), edited: false }],
     ]);
@@ -67,10 +63,10 @@ describe('transcript', () => {
     const { onSubmit } = await renderComposer();
     await recordAnswer();
 
-    await pressButton('Edit');
+    await pressControl('Edit');
     fireEvent.changeText(screen.getByDisplayValue(TRANSCRIPT), 'Truck 40, over.');
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
-    await pressButton('Send');
+    await pressControl('Send');
 
     expect(onSubmit.mock.lastCall).toMatchObject([{ transcript: 'Truck 40, over.', edited: true }]);
   });
@@ -78,16 +74,16 @@ describe('transcript', () => {
   it('gives way to the microphone after an edited answer is sent', async () => {
     await renderComposer();
     await recordAnswer();
-    await pressButton('Edit');
-    await pressButton('Send');
+    await pressControl('Edit');
+    await pressControl('Send');
     expect(screen.getByRole('button', { name: 'Hold to talk' })).toBeOnTheScreen();
   });
 
   it('is discarded by Record again', async () => {
     await renderComposer();
     await recordAnswer();
-    await pressButton('Record again');
-    await pressButton('Type');
+    await pressControl('Record again');
+    await pressControl('Type');
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
   });
 
@@ -95,7 +91,7 @@ describe('transcript', () => {
     const { onSubmit } = await renderComposer();
     onSubmit.mockRejectedValue(new Error('Disk full'));
     await recordAnswer();
-    await pressButton('Send');
+    await pressControl('Send');
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t save/);
     expect(screen.getByText(TRANSCRIPT)).toBeOnTheScreen();
   });
@@ -107,7 +103,7 @@ describe('transcript', () => {
       () => new Promise((resolve) => setTimeout(resolve, 5000, { transcript: TRANSCRIPT })),
     );
     await recordAnswer();
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     await advanceTimers(5000);
     expect(screen.queryByText(TRANSCRIPT)).toBeNull();
   });
@@ -197,9 +193,9 @@ describe('tap to toggle', () => {
     await renderComposer();
     await setSwitch('Tap to talk', true);
 
-    await pressButton('Tap to talk');
+    await pressControl('Tap to talk');
     await advanceTimers(3000);
-    await pressButton('Tap to finish');
+    await pressControl('Tap to finish');
     await advanceTimers(1000);
 
     expect(screen.getByText(TRANSCRIPT)).toBeOnTheScreen();

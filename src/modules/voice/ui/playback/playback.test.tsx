@@ -5,13 +5,9 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components';
+import { pressControl } from '@dev/testing/user-actions';
 
-import {
-  applyChange,
-  pressButton,
-  renderVoiceScreen,
-  setSwitch,
-} from '../../testing/render-voice-screen';
+import { applyChange, renderVoiceScreen, setSwitch } from '../../testing/render-voice-screen';
 import { VoicePreferenceGroup } from '../VoicePreferenceGroup';
 import { AudioButton } from './AudioButton';
 import { ListeningPlayer } from './ListeningPlayer';
@@ -34,7 +30,7 @@ async function playTerm() {
   const { audioPlayer } = await renderVoiceScreen(
     <AudioButton text="haul truck" audioUrl="https://audio.caplamp.test/haul-truck.mp3" />,
   );
-  await pressButton('Listen: haul truck');
+  await pressControl('Listen: haul truck');
   return audioPlayer;
 }
 
@@ -52,7 +48,7 @@ describe('AudioButton', () => {
   });
 
   it.each([
-    ['a second press', () => pressButton('Stop audio')],
+    ['a second press', () => pressControl('Stop audio')],
     ['blur', () => applyChange(() => router.push('/other'))],
     ['unmount', () => applyChange(() => router.replace('/other'))],
     ['backgrounding', () => applyChange(() => focusManager.setFocused(false))],
@@ -74,7 +70,7 @@ describe('AudioButton', () => {
     const audioPlayer = await playTerm();
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
 
-    await pressButton('Try again');
+    await pressControl('Try again');
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
     platformMock.restore();
 
@@ -93,27 +89,27 @@ describe('PlaybackControls', () => {
     const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
     await applyChange(() => router.push('/other'));
     await applyChange(() => router.back());
-    await pressButton('Next');
+    await pressControl('Next');
     expect(audioPlayer.requests).toMatchObject([{ text: 'Prompt 1' }, { text: 'Prompt 2' }]);
   });
 
   it('does not play automatically when the preference is off', async () => {
     const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
     await setSwitch('Play audio automatically', false);
-    await pressButton('Next');
+    await pressControl('Next');
     expect(audioPlayer.isPlaying).toBe(false);
   });
 
   it('replays slowly', async () => {
     const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
-    await pressButton('Slow');
+    await pressControl('Slow');
     expect(audioPlayer.requests.at(-1).rate).toBe('slow');
   });
 
   it('adds noise to a radio call only when the preference is on', async () => {
     const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
     await setSwitch('Radio noise', true);
-    await pressButton('Next');
+    await pressControl('Next');
     expect(audioPlayer.requests).toMatchObject([
       { hasSquelch: true, hasNoise: false },
       { hasSquelch: true, hasNoise: true },
@@ -123,7 +119,7 @@ describe('PlaybackControls', () => {
   it('explains a missing English voice', async () => {
     const { audioPlayer } = await renderVoiceScreen(<PromptSequence />);
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
-    await pressButton(NO_VOICE_TITLE);
+    await pressControl(NO_VOICE_TITLE);
     expect(screen.getByText(/an English voice in your phone’s/)).toBeOnTheScreen();
   });
 });
@@ -131,7 +127,7 @@ describe('PlaybackControls', () => {
 describe('ListeningPlayer', () => {
   it('plays its text without revealing it', async () => {
     const { audioPlayer } = await renderVoiceScreen(<ListeningPlayer text="Hold at bench 50" />);
-    await pressButton('Listen');
+    await pressControl('Listen');
     expect(audioPlayer.requests).toMatchObject([{ text: 'Hold at bench 50' }]);
     expect(screen.queryByText(/bench 50/)).toBeNull();
     expect(screen.queryByLabelText(/bench 50/)).toBeNull();
