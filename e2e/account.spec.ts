@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { clickButton } from './support/controls';
 import {
   createEmailAddress,
   createLearner,
@@ -8,13 +9,7 @@ import {
   signInAsLearner,
   syncRecords,
 } from './support/learner';
-import {
-  clickButton,
-  completeOnboarding,
-  enterCode,
-  enterEmail,
-  expectHeading,
-} from './support/sign-in';
+import { completeOnboarding, enterCode, enterEmail, expectHeading } from './support/sign-in';
 
 const PASSWORD = 'haul-truck-12';
 

@@ -1,7 +1,7 @@
-import { addDaysToTimestamp } from '@caplamp/domain/common';
 import type { Grade } from '@caplamp/domain/srs';
 
 import type { SeedOperation } from './learner';
+import { getPastTimestamp } from './sessions';
 
 export const LOCKOUT_TERM_IDS = [
   'isolate',
@@ -17,6 +17,6 @@ export function createPastReview(
   grade: Grade,
   elapsedDayCount: number,
 ): SeedOperation {
-  const occurredAt = addDaysToTimestamp(new Date().toISOString(), -elapsedDayCount);
+  const occurredAt = getPastTimestamp(elapsedDayCount);
   return { type: 'review_card', vocabItemId, grade, previousEventId: null, occurredAt };
 }

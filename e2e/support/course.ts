@@ -6,6 +6,8 @@ import { createCatalogue } from '@/lib/catalogue/catalogue';
 import { en } from '@/lib/i18n/locales/en';
 import type { es } from '@/lib/i18n/locales/es';
 
+import { clickButton } from './controls';
+
 /** Drives lessons and the placement test, so that tests do not repeat the course's wording. */
 export class CoursePage {
   constructor(
@@ -27,7 +29,7 @@ export class CoursePage {
   }
 
   async clickButton(name: string): Promise<void> {
-    await this.page.getByRole('button', { name, exact: true }).last().click();
+    await clickButton(this.page, name);
   }
 
   async enterAnswer(

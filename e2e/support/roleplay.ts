@@ -5,6 +5,8 @@ import { readResponseData, type AnswerNode, type ApiClient } from '@/lib/api';
 import { en } from '@/lib/i18n/locales/en';
 import type { es } from '@/lib/i18n/locales/es';
 
+import { clickButton } from './controls';
+
 /** The answer nodes that the model phrases lead through. */
 async function fetchMainPath(apiClient: ApiClient, scenarioId: string): Promise<AnswerNode[]> {
   const { upserts } = await readResponseData(apiClient.GET('/catalogue'));
@@ -57,7 +59,7 @@ export class RolePlayPage {
   }
 
   async clickButton(name: string): Promise<void> {
-    await this.page.getByRole('button', { name, exact: true }).last().click();
+    await clickButton(this.page, name);
   }
 
   async sendAnswer(transcript: string): Promise<void> {

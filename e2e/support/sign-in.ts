@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { clickButton } from './controls';
 import { createEmailAddress, readSignInMail } from './learner';
-
-export function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 export function expectHeading(page: Page, name: string): Promise<void> {
   return expect(page.getByRole('heading', { name })).toBeVisible();
