@@ -105,7 +105,7 @@ export function SearchScreen() {
         </HeaderBar>
       }
     >
-      <SearchResults query={deferredQuery} />
+      {deferredQuery ? <SearchResults query={deferredQuery} /> : <NoResults query="" />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components';
@@ -24,6 +25,7 @@ interface SectionedListProps<Item> {
   columnCount?: number;
 }
 
+const PAGE_SIZE = 24;
 /** Half of the gap between two cells. */
 const CELL_PADDING = SPACING.md / 2;
 
@@ -42,6 +44,15 @@ export function SectionedList<Item extends { id: string }>({
   columnCount = 1,
 }: SectionedListProps<Item>) {
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const navigation = useNavigation();
+  const [entryCount, setEntryCount] = useState(PAGE_SIZE);
+  const entries = sections.flatMap(listEntries);
+
+  // Hidden rows can measure as 0 high, and FlashList then renders every entry that it has.
+  function appendPage() {
+    if (navigation.isFocused() && entryCount < entries.length)
+      setEntryCount(entryCount + PAGE_SIZE);
+  }
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -50,7 +61,9 @@ export function SectionedList<Item extends { id: string }>({
   return (
     <FlashList
       ref={listRef}
-      data={sections.flatMap(listEntries)}
+      data={entries.slice(0, entryCount)}
+      onEndReached={appendPage}
+      onEndReachedThreshold={1.5}
       numColumns={columnCount}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
