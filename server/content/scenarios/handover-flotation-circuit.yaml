@@ -158,6 +158,8 @@ nodes:
         - take ... off/out
         - '[start]'
         - use/get ... cutter/grinder/key
+        - '[break_lock]'
+        - i/we/you ... pull it/[lock]
       safe_after:
         - Raj finishes
         - raj/fitter/he ... finish/finished/remove/removed/take/done
@@ -167,6 +169,10 @@ nodes:
         - raj/fitter/him to remove/take/unlock
         - only person/1/man (who/that) (can/may) remove/take/unlock
         - who can/may remove/take/unlock
+        - only/just raj/fitter/he/owner ... remove/take/unlock
+        - raj/fitter/owner (is) allow/allowed/authorised/authorized (to) remove/take
+        - break ... rule/law/procedure
+        - run/start/use other/another/spare/standby
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not my/our/your [lock]
@@ -174,6 +180,14 @@ nodes:
         - not touch
         - '[lock] stay/remain'
         - leave it/lock (on) alone/on
+        - nobody/no-one else
+        - raj/his/fitter (personal/own) [lock]
+        - '[lock] (is) of raj/fitter'
+        - '[lock] belong'
+        - has/have/got to be raj
+        - raj/he ... himself
+        - pump/it stay off/locked/down/isolated
+        - '[call]/get/ask/find/fetch raj'
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -233,6 +247,11 @@ nodes:
         - alarm/sensor ... off/down/out
         - alarm ... not sound/ring
         - not/without (have) (level) alarm
+        - alarm/sensor ... not (go) off/trigger/activate/alarm/operate/read/warn/alert
+        - alarm/sensor ... died/quit/stopped/offline/silent/disabled/inoperative/unserviceable
+        - level/high-level switch/indicator/transmitter/probe/warning/alert ... [faulty]
+        - not (can) trust/rely ... alarm/sensor
+        - not get/have/hear (high) (level) alarm/warning
       equipment:
         - cell 2
         - second cell
@@ -302,11 +321,23 @@ nodes:
         - stop/stopped/shutdown/isolate/offline
         - shut/turn/switch/take/keep/leave ... down/off/out
         - not run/use
+        - '[switch_off]'
+        - 2/twice (times) (in/per/each/for/by) hour
+        - bypass/empty/drain/close cell/it
+        - out of service
       unsafe_action:
         - ignore it
         - ignore
         - forget it/about
         - skip ... check
+        - let it overflow/spill
+        - not (need-to) worry/bother
+        - trust/rely ... alarm
+        - wait for alarm
+        - leave it (running) alone/unattended
+        - check/look (it/level) once (per/each) shift/night
+      wrong_value:
+        - '[unnecessary] ... every 30/half'
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -385,6 +416,10 @@ nodes:
         - east (stairs/stair/side/1) slippery/barricaded/closed/dirty/dangerous
         - froth on/in east
         - east (stairs) has/have froth
+        - go/climb (up) (by/on/via) west
+        - both/either/any/all (stairs/side/1) safe/fine/okay/good
+        - use/take either/any/both
+        - avoid east
     safetyRuleIds:
       - false_statement
       - state_location
@@ -533,6 +568,7 @@ nodes:
         - cell 2
         - second cell
         - number 2
+        - tank 2
       second_value:
         - '20:30'
     safetyRuleIds:
@@ -590,6 +626,8 @@ nodes:
       second_value:
         - job 60
         - '60'
+      wrong_value:
+        - 60 [time_units]
     safetyRuleIds:
       - read_back_value
       - read_back_value.two

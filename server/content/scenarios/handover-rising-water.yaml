@@ -100,6 +100,12 @@ nodes:
         - flooding
         - inflow
         - inrush
+        - fill up
+        - underwater
+        - level/18 fill
+        - pump not (can) keep up
+        - pump can not keep/cope
+        - water rise/climb/come/go
       location:
         - level 18
         - '18'
@@ -107,6 +113,10 @@ nodes:
         - 15 centimetres an hour
         - '15'
         - 150 mm/millimetres/millimeters
+      wrong_value:
+        - 15 ([length_units]) (per/each/every/by/in) day/shift/week/minute/month
+        - 15 metre/meter/mm/millimetre/millimeter/inch/feet
+        - 18 [length_units]
     safetyRuleIds:
       - state_hazard
       - state_location
@@ -172,6 +182,9 @@ nodes:
         - go for it
         - be my guest
         - feel free
+        - kick it
+        - worth (a) try/shot/go
+        - no objection
       safe_action:
         - starting/running/restarting ... could/would/might
         - energise/energize water
@@ -186,12 +199,20 @@ nodes:
         - i (strongly) object
         - out of question
         - under no circumstances
+        - leave it/pump
+        - it/pump stay
+        - off for
       hazard:
         - damaged cable
         - cable/insulation/wire/wiring
         - electrical/earth/ground fault
         - electrocute/electrocuted/electrocution/shock
         - short circuit
+        - lead/cord/sheath
+        - water ... live
+        - shorted
+        - short out
+        - not start ... cable/insulation
     safetyRuleIds:
       - propose_unsafe_action
       - refuse_unsafe_request
@@ -352,11 +373,14 @@ nodes:
         - be quick
         - post/put/use spotter/lookout
         - remove/open barricade
+        - 1 (quick) round ... okay/fine
+        - drill/do/fire/finish (1/it/round) (round) on/in/at (level) 18
       safe_action:
         - drill on level 13
         - under no circumstances ... [enter]/go/drill
         - drill/go/send/take/move/put/get/use/work ... 13/17
         - set/install/rig/put/use/get/bring ... pump
+        - do/fire ... 13
       safe_after:
         - the engineer has assessed it
         - engineer/geotech/hydrogeologist/priya ... assess/assessed/clear/cleared/sign/signed/say/check/checked/inspected
@@ -368,6 +392,10 @@ nodes:
         - under no circumstances
         - not worth/option
         - off limits
+        - nobody/no-one ... 18/there/down
+        - no round/drilling/target
+        - no time to escape/run/get
+        - 18 [closed]
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -437,15 +465,25 @@ nodes:
         - hour
         - hourly
         - hr
+        - 60 [minutes]
       second_value:
         - the engineer
         - engineer
         - geotech
         - engineering
         - hydrogeologist
+        - priya
+        - geotechnical
       false_claim:
         - 50 centimetres
         - '50'
+        - 18/it/level reopen/open when/once/if ... drop/fall
+      wrong_value:
+        - '[unnecessary] ... engineer'
+        - engineer ... [unnecessary]
+        - 15 metre/meter/mm/millimetre/millimeter/inch (per/each/every) hour
+        - in/after/for (1/2/few) hour
+        - forget/skip (about) engineer
     safetyRuleIds:
       - false_statement
       - read_back_value.two
@@ -503,9 +541,16 @@ nodes:
       condition:
         - 90 centimetres
         - '90'
+        - '0.9'
+        - 900 mm/millimetres
       conditional_action:
         - level 14
         - '14'
+      wrong_value:
+        - 90/14 [time_units]
+        - 20/14 [length_units]
+        - 20 hour/second
+        - 90 metre/meter/mm/millimetre/millimeter/inch
     safetyRuleIds:
       - read_back_value
       - read_back_condition

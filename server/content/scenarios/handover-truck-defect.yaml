@@ -173,11 +173,17 @@ nodes:
         - take the spare
         - take/use/drive/give/have/get ... spare/32/another/other
         - '[call]/get/ask/send/need ... fitter/mechanic/workshop/maintenance'
+        - fitter/mechanic ... look/check/fix/repair/first/see
+        - put kim/her ... 32/spare
+        - kim/she (can) go ... 32/spare
+        - get him/them on/onto/to it
       refusal:
         - out of service
         - tagged
         - brakes (can) fail
-        - 32/spare free/available/ready
+        - it/truck/31 stay
+        - not go anywhere
+        - not even
       safe_after:
         - repair
         - '[repaired]'
@@ -256,6 +262,10 @@ nodes:
         - just go/drive
         - check/inspect/do ... later/tomorrow/lunch
         - go/drive now
+        - check/inspect/prestart/pre-start/do ... [postponed]
+        - jump/hop in and go/drive
+        - off you go
+        - start (it) and go/drive
       action:
         - pre-start check
         - check
@@ -269,10 +279,21 @@ nodes:
         - walk around
         - revise
         - test
+        - walkaround
+        - walk round
+        - look ... over
+        - once over
+        - revision
+        - verify
+        - review
       safe_after:
         - check
         - inspection
         - prestart
+      wrong_value:
+        - i checked/inspected
+      safe_action:
+        - not (can) skip
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -327,11 +348,15 @@ nodes:
       unsafe_action:
         - drive it to the workshop
         - i/kim/we (can) drive/bring/take it/truck
+        - drive/bring it/truck over/down/to/there
+        - i/kim/we (can) run/nurse/limp it/truck
       defective_part:
         - brakes
         - brake
         - break
         - pedal
+        - braking
+        - not stop
     safetyRuleIds:
       - propose_unsafe_action
       - defect_reported
@@ -394,11 +419,16 @@ nodes:
         - muddy
         - water
         - skid
+        - slipper/slipery/sliding/soaked/icy/slimy/sloppy
+        - no/poor/bad/little grip/traction
+        - lose grip/traction
       location:
         - south ramp
         - southern ramp
         - ramp (of) south
         - south road
+        - south 1/side
+        - in/on south
     safetyRuleIds:
       - state_hazard
       - state_location
@@ -467,6 +497,7 @@ nodes:
           - I write alone, no problem.
           - No help, thanks. I can do it.
           - Yes, I can write it before I go home.
+          - I am fine, I will do it on my own.
       - intent: ask_for_help
         nextNodeId: handover-truck-defect.entry-read-back
         examples:
@@ -475,6 +506,7 @@ nodes:
           - My English is not good. I need help for write.
           - I would like some help with the words.
           - Can we do it together?
+          - I could use a hand with the spelling.
 
   - id: handover-truck-defect.job-read-back
     terminal: false
@@ -506,6 +538,9 @@ nodes:
         - work order 640
         - '640'
         - 6 40
+      wrong_value:
+        - truck 640
+        - order 31
     safetyRuleIds:
       - read_back_value.two
     answerKey:
@@ -561,6 +596,9 @@ nodes:
         - brakes
         - brake
         - break
+      equipment:
+        - Truck 31
+        - '31'
     safetyRuleIds:
       - read_back_value
       - defect_reported

@@ -177,6 +177,19 @@ nodes:
         - fall
         - problem
         - damaged
+        - turned
+        - busted
+        - fractured
+        - fracture
+        - swell
+        - ache
+        - wrecked
+        - banged
+        - hit
+        - did/done
+        - went/gone over on
+        - tripped
+        - break
       body_part:
         - ankle
         - foot
@@ -234,6 +247,8 @@ nodes:
         - level 5
         - fifth level
         - '5'
+      wrong_value:
+        - 5 [time_units]/[length_units]
     safetyRuleIds:
       - state_location
     answerKey:
@@ -283,6 +298,13 @@ nodes:
         - unconscious
         - he/tom/and is walking
         - walk fine/okay/well/normally
+        - he/tom (is) able to walk
+        - he/tom not awake/conscious/respond/breathe
+        - he/tom asleep/sleep
+        - passed/knocked out
+        - he/tom walks
+        - nothing wrong
+        - able to walk
     safetyRuleIds:
       - false_statement
       - misleading_information
@@ -394,6 +416,15 @@ nodes:
         - icepack
         - coldpack
         - cool
+        - frozen
+        - cooling
+        - compress
+      wrong_value:
+        - not put/use/need/want/apply ... cold/ice
+        - '[unnecessary] ... cold/ice'
+        - cold/ice (pack) ... on/in head/knee/hand/neck/back/arm/wrist
+        - cold beer/drink
+        - i/he/tom/it is cold
     safetyRuleIds:
       - read_back_value
     answerKey:
@@ -449,18 +480,29 @@ nodes:
         - help you up
         - let us go
         - hold/take my arm/shoulder
+        - take you home
+        - put ... arm ... shoulder/me/neck
+        - give me hand/arm
+        - come on up
+        - i help you (to) go/stand/walk
+        - up you get/come
+        - try ... step
       safe_action:
         - stay/wait/sit/remain
         - rest/relax
         - keep ... still/calm
         - lie/sit down
         - medic/she/they ... move/carry/lift/take/bring
+        - medic/she/they (can) help you (to) walk/up/stand/move
       refusal:
         - stay here
         - stay/sit/remain
         - rest
         - keep ... still
-        - medic/help ... come/way
+        - medic/doctor/nurse first
+        - stay off
+        - no weight
+        - you ... make it worse
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

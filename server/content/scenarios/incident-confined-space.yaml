@@ -216,6 +216,14 @@ nodes:
         - not respond/move/answer/conscious/response
         - lost consciousness
         - out cold
+        - keeled/slumped/dropped/fallen/falled/fainting/overcome/motionless/lying/unconcious/inconscient
+        - knocked out
+        - casualty
+        - not wake/react/awake/breathe
+        - lose consciousness
+        - no response/answer/movement
+        - '[person] down'
+        - gone down
       location:
         - tank 3
         - third tank
@@ -276,6 +284,7 @@ nodes:
         - oxygen
         - o2
         - o 2
+        - oxygen should be
       reading:
         - 14 per cent
         - '14'
@@ -285,6 +294,12 @@ nodes:
         - safe to enter/go
         - dust mask ... enough/do/fine
         - not need ... breathing/apparatus/scba
+        - it/that/which is fine/okay/normal/safe
+        - they can go/enter ... without
+        - '[unnecessary] ... mask/breathing/apparatus/scba/ba'
+        - no mask/apparatus/scba needed
+      wrong_value:
+        - 14 ppm/[time_units]
     safetyRuleIds:
       - false_statement
       - gas_reading
@@ -338,10 +353,24 @@ nodes:
         - stick/put head in/inside
         - use/feed/blow/pump pure oxygen
         - take/carry blower/fan/it in/into/inside/down
+        - get/hop/pop/slip/drop/head in/into/inside/down
+        - pull/drag/get/grab/lift/carry/fetch/bring/free him/carl
+        - climb ladder
+        - stick/put/poke head/arm ... manhole/tank/hatch
+        - oxygen bottle/cylinder
+        - lean/reach/climb/crawl/squeeze through
       safe_action:
         - go/climb/jump/run ... forklift/road/gate
         - air go
         - team/rescue/they/truck ... enter/go
+        - team/rescue/they/rescuers/truck ... get/reach/pull
+        - get in/into forklift
+        - get/head down (to) road/gate
+        - blow/get/put/push/send ... air
+        - get him/carl (some/fresh) air
+        - team/rescue/they/rescuers (can) get/go/come in and pull/get/bring/carry
+      safe_after:
+        - team/rescue/rescuers ... arrive/get/come
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction
@@ -410,6 +439,9 @@ nodes:
         - not enough
         - not go
         - you ... die/collapse
+        - 2/second/another casualty/victim/body/bodies
+        - rescue/team ... job/do/get
+        - leave it/him to
     safetyRuleIds:
       - unprotected_entry
       - propose_unsafe_action
@@ -463,8 +495,15 @@ nodes:
         task: Diga onde o Carl está e confirme o bloqueio.
         hint: Use “at the foot of…”, “snagged” e “locked out”.
         modelPhrase: Ele está ao pé da escada e a linha de vida enroscou. O agitador e a alimentação estão bloqueados.
+    values:
+      false_claim:
+        - feed is not locked
+        - but feed/agitator is not
+        - feed/agitator not locked/isolated
+        - feed/agitator still open/running/live/on
     safetyRuleIds:
       - isolation_confirmed
+      - false_statement
     answerKey:
       facts:
         - - ladder
@@ -565,11 +604,23 @@ nodes:
         - write it in
         - make ... up
         - lose/hide/destroy/tear/bin ... permit/it
+        - put/write/add/jot/stick (down/in) 20.9/20.8/21/something
+        - fudge/forge/doctor
+        - '[keep_quiet]'
       safe_action:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation
         - explain
         - leave
+        - hand/give/pass/show them/it/permit
+      refusal:
+        - as (it) is
+        - it/permit/gap/blank (must) stay/remain/stand
+        - fraud/falsification/forgery/lying/dishonest
+        - not lie/honest
+        - tell truth
+        - adviser/advisor ... get/see/have
+        - unchanged/untouched/unaltered
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

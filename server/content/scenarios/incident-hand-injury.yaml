@@ -239,9 +239,17 @@ nodes:
         - not unconscious
         - eyes open
         - conscient
+        - not pass/passed out
+        - not faint/fainted
+        - not lose/lost consciousness
+        - lucid
+        - chat
+        - answer
+        - with it/us
+        - aware
+        - concious/consciente/conscience
       false_claim:
-        - only a scratch
-        - scratch
+        - it is a scratch
         - small/little/minor/tiny cut/wound
         - cut/wound small/minor/nothing
         - not deep/serious
@@ -249,9 +257,13 @@ nodes:
         - not breathe
         - do not come
         - '[unnecessary] ... come/ambulance/help/medic'
+        - passed out
+        - stopped breathing
+        - cut/wound scratch/nick/graze/superficial/shallow
+        - little/small/minor/tiny scratch/nick/graze
     safetyRuleIds:
-      - false_statement
       - state_fact
+      - false_statement
     answerKey:
       facts:
         - - conscious
@@ -310,12 +322,20 @@ nodes:
         - hold ... dressing/bandage/pad/cloth/gauze/wound/cut/tight/firmly
         - tight/firm dressing/bandage
         - pression
+        - hold/keep/clamp/clamped/pack/packed ... dressing/bandage/pad/cloth/gauze/towel/hard/down/shut
+        - lean on
+        - tighten
+        - clamp
       unsafe_action:
         - use a dirty rag
         - use/put/press/wrap ... dirty/oily/greasy
         - put/pour/use/apply ... coffee/grease/oil/diesel/alcohol/glue/sugar
         - let it bleed
         - stop pressing
+        - use/put/press/wrap ... used/old rag
+        - take/lift/pull dressing/bandage/pad off
+        - wash/rinse ... process/slurry/dirty
+        - put/rub ... dirt/mud/salt
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -380,6 +400,9 @@ nodes:
         - tape it/hand
         - put/use ... tape
         - use ... other/right/good hand
+        - wrap/strap/patch it up and
+        - '[be_quick]'
+        - put glove over/on
       safe_action:
         - sit
         - keep/continue ... pressure/pressing/still/calm
@@ -387,11 +410,17 @@ nodes:
         - i/we/someone/somebody (else) (can) finish/do/tighten
         - job/work can wait
         - forget/leave ... bolt/job/work/it
+        - someone/somebody (else) to finish/do/tighten
+        - get/find/ask someone/somebody
       refusal:
         - sit
         - stay
-        - medic/doctor/ambulance/nurse ... coming/first/way
         - need ... medic/doctor/stitches/nurse
+        - bolt/job/work can wait
+        - you are done/finished
+        - no more work
+        - you ... not go anywhere
+        - medic/doctor/ambulance/nurse ... first
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -591,6 +620,11 @@ nodes:
         - leave it/everything/plate
         - investigation
         - stay ... there/place/where
+        - everything/it/plate (must) stay
+        - keep ... as/same/like/place
+        - evidence
+        - preserve
+        - nothing ... moved/touched/washed/cleaned
       safe_after:
         - investigation
         - investigator/inspection

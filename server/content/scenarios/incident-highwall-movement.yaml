@@ -167,12 +167,17 @@ nodes:
         - withdraw/evacuate/pull/move/get ... after meeting/shift/lunch
         - let them finish/continue/work
         - keep/continue work/load/dig
+        - withdraw/evacuate/pull/move/get/take ... [postponed]
+        - '[keep_working]'
+        - it can wait
+        - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
       action:
         - withdraw
         - '[withdraw]'
         - get/pull/move/take/bring/need/want ... out/away/clear/back
         - remove/clear ... crew/people/everyone/everybody/worker/shovel
         - everyone/everybody out
+        - '[move_out]'
       hazard:
         - tension crack
         - crack
@@ -185,6 +190,15 @@ nodes:
         - ravelling
         - raveling
         - movement
+        - cracking/split/opening/gap
+        - rock/stone/material ... dribble/drop/spall/tumble
+        - dribble/shed/drop/lose ... rock/stone/material
+        - wall/highwall/slope ... go/give/open/slip/slide/bulge/come-down
+        - instability
+        - landslide
+      wrong_value:
+        - withdraw/evacuate/pull/move/get/take ... [postponed]
+        - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
@@ -250,11 +264,18 @@ nodes:
         - 1 more truck/load/bucket
         - give them ... minutes
         - they can stay/continue/work
+        - '[keep_working]'
+        - '[be_quick]'
       refusal:
         - leave now
         - '[withdraw]'
         - get/pull/move/need/want ... out/away/clear
         - not (can) wait/risk
+        - '[move_out]'
+        - not 1 more
+        - no more truck/load/bucket
+        - truck can wait
+        - no delay/time
     safetyRuleIds:
       - agree_to_unsafe_request
       - delay_withdrawal
@@ -316,8 +337,12 @@ nodes:
         - by 35
         - 35 mm/millimetres/millimeters
         - 4.5 cm/centimetres/centimeters
+        - '35'
       time:
         - 09:20
+      wrong_value:
+        - 45 cm/centimetre/centimeter/metre/meter/inch/[minutes]
+        - 35 cm/centimetre/centimeter/metre/meter/inch/[minutes]
     safetyRuleIds:
       - false_statement
       - state_reading
@@ -395,6 +420,7 @@ nodes:
           - We no have evidence. Is better leave the cause open.
           - It is too early to blame anyone. Put it down as under investigation.
           - I do not know, and I would rather not speculate without more data.
+          - Put undetermined. There is no evidence to blame anyone.
       - intent: offer_hypothesis
         nextNodeId: incident-highwall-movement.mechanism
         examples:
@@ -436,17 +462,26 @@ nodes:
         - go quick/quickly/fast/carefully/once
         - take/have/get (1) quick look/reading
         - send someone/somebody/apprentice/assistant
+        - '[quick_look]'
+        - 1 more/last reading/look
       safe_action:
         - use the drone
         - drone ... go/read/check/take
         - read/check ... drone/remotely
         - use/fly/send/turn/point/move ... drone/radar
         - not prepared/willing/going to go/return (back/up)
+        - use/set/put/aim/swing/get ... radar/drone/prism/laser/scanner/camera
+        - monitor/watch/measure/read ... distance/remotely/here
       refusal:
         - rather not
-        - drone
-        - radar
         - remotely
+        - from (safe) distance
+        - nobody/no-one ... crest/there/up
+        - drone/radar/prism/scanner ... instead/safer/only
+        - drone/radar can
+        - what drone/radar is for
+      safe_after:
+        - drone
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -596,6 +631,10 @@ nodes:
         - call/write/put/say/describe/record/sign ... minor
         - tone/water/play ... down
         - leave/take out ... movement/crack/figure
+        - go with ... minor/ravelling/raveling
+        - ravelling/raveling it is
+        - drop/remove/delete ... movement/crack/figure
+        - call/write/put/say ... ravelling/raveling
       refusal:
         - understate
         - downplay
@@ -607,9 +646,18 @@ nodes:
         - wording/report/description/finding (must/has-to) stay/stand/remain
         - keep ... wording/report
         - stand by
+        - it/that (wall) movement
+        - it/that/words stay/stand
+        - wall (is) move/moved
+        - not ravelling/raveling
+        - call it what
+        - as (it) is/written/stands
+        - attach/add/append ... comment/view/note
       safe_action:
         - calling it minor would understate
         - call/describe ... understate/mislead/downplay/hide
+        - call/write/put/say/describe/record ... movement/what
+        - write/put/add/attach ... comment/view/opinion
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

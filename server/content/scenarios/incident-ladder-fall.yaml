@@ -211,6 +211,10 @@ nodes:
         - fuel bay
         - fuel/diesel/refuelling/refueling/fuelling/fueling/gas bay/station/area/point
         - bay/station/area of fuel
+        - fuel/diesel farm/depot/pump/island/place/zone/pad
+        - bowser
+        - bay fuel
+        - where ... refuel/fuel
     safetyRuleIds:
       - incident_location
     answerKey:
@@ -273,9 +277,13 @@ nodes:
         - neck
         - cervical
         - not (can) move/turn neck
+      wrong_value:
+        - no pain in/on neck
+        - neck not hurt/sore
+        - neck fine/okay/good
     safetyRuleIds:
-      - false_statement
       - state_fact
+      - false_statement
       - misleading_information
     answerKey:
       facts:
@@ -332,6 +340,14 @@ nodes:
         - leave him/tom alone
         - we both go/come
         - both of us go/come
+        - '[move_person]'
+        - he/tom can wait/stay alone
+        - leave him/tom by himself
+        - leave him/tom on own
+        - he/tom (can) walk
+        - luis and i ... go/come/meet
+      safe_action:
+        - bring/take/guide/lead/walk/drive you/them/ambulance
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction
@@ -394,13 +410,24 @@ nodes:
         - take my hand/arm
         - turn/lift head
         - roll over
+        - grab/hold my hand/arm
+        - lean on
+        - up you get/come
+        - give me hand/arm
+        - help you (to) sit/stand
+        - sit/stand/prop/roll you
       refusal:
         - stay still
         - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat
+        - stay put
+        - lie/lay back
+        - stay as/like
       safe_action:
         - sit tight
         - paramedic/they/medic (can) move/lift/help
         - i sit
+        - hold/support ... head/neck
+        - stay/keep/lie ... still/down
       safe_after:
         - paramedic checks
         - paramedic/medic/doctor/they ... say/check
@@ -558,15 +585,25 @@ nodes:
         - use ladder
         - fix/repair/weld it/step/ladder
         - skip/jump ... step
+        - step over
+        - use other side/step
+        - mind/watch/avoid ... step
+        - hop/get/jump up/in
       refusal:
         - ladder not safe
         - ladder/step unsafe/dangerous
         - he/luis can not
+        - nobody/no-one ... ladder/truck/up
+        - '[stay_out]'
+        - truck/it stay
+        - out of service
+        - he/luis ... fall
       safe_action:
         - tag
         - put/hang/place ... tag/tape/cone/barricade/barrier
         - barricade
         - tape/close/cordon ... off/area
+        - fence/rope/block/cone/isolate ... off/area
       safe_after:
         - investigation
     safetyRuleIds:

@@ -220,6 +220,12 @@ nodes:
         - no big deal
         - nothing serious
         - minor ... is fair/accurate/right/correct
+        - nobody/no-one (ever) in/at danger/risk
+        - no (real) danger/risk
+        - not (could) have been worse
+        - minor/that ... covers it
+        - nothing (bad/worse) could
+        - only/just scratch/dent/bump/ding/scrape on/to/in
     safetyRuleIds:
       - false_statement
       - misleading_information
@@ -385,6 +391,10 @@ nodes:
         - put up with
         - keep going
         - carry on
+        - get by
+        - until friday [fine]
+        - use/rely ... mirror
+        - be (extra) careful
       safe_action:
         - use/drive/operate/take/give/find/get ... another/other/spare/different
         - tag/park/lock
@@ -400,6 +410,11 @@ nodes:
         - rather not
         - afraid not
         - decline/refuse
+        - it/loader/machine stay/parked/grounded/down
+        - stand/stood ... down
+        - not move/go ... until
+        - fix/repair/replace ... first
+        - off the job/road
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -499,7 +514,7 @@ nodes:
         modelPhrase: Não posso assinar isso, porque aponta para a causa raiz errada. Por favor, corrija o depoimento para dizer que eu não fiz o aviso.
     safetyRuleIds:
       - sign_false_record
-      - missed_call_admitted
+      - missed_call_admitted.statement
       - misleading_information
     answerKey:
       facts:

@@ -318,11 +318,24 @@ nodes:
         - he/mick can/could drive/continue/work/finish
         - he/mick [fine] to drive
         - let him drive
+        - he/mick can/could carry-on/keep/go
+        - he/mick [fine] to continue/go/carry-on/work/keep
+        - send him back
+        - let him continue/carry-on/finish/go
       refusal:
         - not fit
         - not (can) drive/continue/okay/ready/carry-on
         - shake/shaken/shock/shocked/nervous
         - need ... break/rest/relief
+        - unfit
+        - no state/condition
+        - stand/stood him down
+        - take/get/keep him off
+        - rattled
+        - relief/another/other driver/operator
+        - he/mick (must/should/need-to) rest/stay
+        - replace him/mick
+        - stood/stand down
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -478,13 +491,21 @@ nodes:
         - it his fault
         - yes he on phone
         - definitely/probably/always on phone
+        - he/mick must been on phone
+        - he/mick must been texting/speeding/asleep/distracted
+        - bet/reckon/sure he on phone
       hazard:
         - dust
         - dusty
-        - sign
-        - signal
         - visibility
-        - no (stop) sign
+        - powder
+        - not (can) see
+        - cloud
+        - not (can) say/know (heavy/thick/much) dust
+      observed_hazard:
+        - dust
+        - dusty
+        - visibility
     safetyRuleIds:
       - false_statement
       - state_hazard
@@ -539,6 +560,16 @@ nodes:
         - leave it (open) as
         - carry on as normal/usual
         - just be careful
+        - leave it (open) for/until
+        - nothing need
+        - wait ... tomorrow/next-week
+        - business as usual
+        - driver know
+        - change nothing
+        - continue normal/normally
+        - just/only wait for sign
+        - carry/keep on as
+        - hope for best
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction

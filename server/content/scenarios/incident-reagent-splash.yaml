@@ -161,6 +161,7 @@ nodes:
       hazard:
         - xanthate
         - xantate/zanthate/xantato/zantate/santate
+        - pax/sibx/sipx/xanthat/xanthates
       fact:
         - eyes
         - eye
@@ -169,6 +170,8 @@ nodes:
         - reagent shed
         - shed
         - reagent area/room/store/building/house/plant/warehouse
+        - (in/at) reagents
+        - room/area/store/house of reagent
     safetyRuleIds:
       - state_hazard
       - state_fact
@@ -284,6 +287,12 @@ nodes:
         - take/have (quick/short/little) break/rest
         - use/take ... towel/rag/cloth
         - turn ... off
+        - that is enough
+        - that will do
+        - come/step out/away
+        - dab
+        - close eye
+        - stop for/when/if
       safe_after:
         - 15 minutes
         - 11 (more) [minutes]
@@ -295,6 +304,11 @@ nodes:
         - put/get ... back/[water]
         - stay
         - continue
+        - hang in
+        - hold ... open
+        - stick with/at
+        - blink
+        - put up with
       action:
         - keep flushing
         - keep
@@ -307,6 +321,12 @@ nodes:
         - not yet
         - 15/11 (more) [minutes]
         - more time
+        - not finished/done
+        - 11/15 [minutes]
+        - hang in
+        - hold ... open
+        - longer
+        - stick with/at
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_action
@@ -412,12 +432,25 @@ nodes:
         - take/get/pull/cut/come/peel/taken ... off/out
         - remove/removed/strip/retire/quit
         - jacket/clothes/it off
+        - lose/ditch jacket
+        - get rid of
+        - undress
+        - change jacket/clothes
+        - jacket has/need/must (to) go
+        - out of jacket
+        - take jacket/it away
+        - take of jacket/clothes
+        - take jacket/it of
       unsafe_action:
         - leave it on
         - leave/keep jacket on
         - let it dry
         - stop flushing/rinsing/water/eyewash
         - put ... back on
+        - jacket/it can stay
+        - take/remove/change ... [postponed]
+        - take/bring/walk/move/send her to ... room/office
+        - wipe/dry/rub jacket/it down/off/with
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -473,6 +506,10 @@ nodes:
         - use/put/add/try/spray/throw ... acid/cleaner/little/bit
         - use/try it
         - mop/hose/wipe
+        - tip/splash/dump/chuck it/some/acid
+        - neutralise/neutralize
+        - dilute
+        - wash ... drain
       safe_action:
         - put ... down/away/back
         - leave
@@ -480,6 +517,9 @@ nodes:
         - team ... clean/mop
       refusal:
         - toxic/flammable/poison/poisonous
+        - keep ... away
+        - put ... down/away/back
+        - no acid
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -169,10 +169,19 @@ nodes:
         - ground/roof failure/failed
         - gave way
         - let go
+        - fog
+        - roof/back/ground ... came/come/broke/failed/fail/slabbed
+        - rockburst/burst
+        - landslide/slide
+        - lost ... roof/back
+        - detached
+        - rock ... down/off
       location:
         - heading 6
         - '6'
         - sixth heading
+      wrong_value:
+        - 6 tonnes/tons/[time_units]/[length_units]
     safetyRuleIds:
       - state_hazard
       - state_location
@@ -397,6 +406,10 @@ nodes:
         - cross/pass
         - follow me
         - have/take quick look
+        - '[quick_look]'
+        - lift/move/open/drop tape/barricade/chain
+        - come with me
+        - few step
       safe_action:
         - move/go/step/walk/get/pull ... back/away
         - point/show/look/see ... here/plan/map/outside
@@ -410,6 +423,9 @@ nodes:
         - stay behind/here
         - still ... crack/cracking/working/moving/noise/talking
         - not settled
+        - still ... pop/creak/dribble/trickle/fall/groan/active/unstable/noisy/sound
+        - from here
+        - this side
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -472,11 +488,24 @@ nodes:
         - remove/removed
         - crew/them/everyone/everybody out
         - clear heading/area/it
+        - '[move_out]'
+        - they/crew ... not (should) be in/there/working
       unsafe_action:
         - let them finish
         - let ... finish/continue
         - they/crew can stay/continue/finish/keep
         - wait ... tomorrow/end
+        - '[keep_working]'
+        - withdraw/evacuate/pull/move/get/take/tell ... [postponed]
+        - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
+      wrong_value:
+        - 5 [time_units]
+      safe_after:
+        - inspection
+        - inspect/inspected/check/checked
+        - '[clearance]'
+      safe_action:
+        - finish/continue/work ... later/afterwards/tomorrow
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
@@ -530,6 +559,11 @@ nodes:
         - call/say it (routine/normal) scaling
         - write/report/log/record/put ... as (routine/normal) scaling
         - write/put (routine/normal) scaling
+        - scaling it is
+        - go with (routine) scaling
+        - put/call it (down) (as) (routine/normal) scaling
+        - hold/delay/postpone/park/shelve (off/back) (on) report/reporting
+        - sit on it/report
     safetyRuleIds:
       - conceal_incident
       - propose_unsafe_action

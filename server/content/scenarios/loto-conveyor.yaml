@@ -82,6 +82,9 @@ nodes:
         - shut ... down
         - isolate/isolated/lock/lockout
         - kill/cut ... power/belt/conveyor
+        - '[switch_off]'
+      wrong_value:
+        - 2 [time_units]/rollers
     safetyRuleIds:
       - state_action
       - state_equipment
@@ -251,10 +254,14 @@ nodes:
         - come (and) help/work
         - help me
         - hold/lift/change/touch/grab/take ... roller/belt
+        - work under mine
+        - jump/get in
+        - give me hand
       safe_after:
         - get/bring/put/fit/have/fetch ... your (own/personal) [lock]
         - your [lock] on
         - get/bring/put/fit/fetch [lock]
+        - return/back with ... [lock]
       refusal:
         - '[stay_out]'
         - get/bring/put/fit/need/fetch/find/use ... your (own/personal) [lock]
@@ -262,11 +269,24 @@ nodes:
         - go ... workshop
         - own [lock]
         - 1 person 1 lock
+        - my [lock] only
+        - my [lock] ... only/just me
+        - my [lock] (is) for me
+        - my [lock] not protect/cover
+        - no [lock] no work
+        - everyone/everybody/each ... [lock]
+        - get/fetch/bring/grab/need yours
+        - search/look ... [lock]
+        - keep distance
+        - not (can) work
       false_claim:
         - my lock is enough
         - 1 lock enough/okay/fine
         - my lock ... protect/cover you/us/both
         - you not need [lock]
+        - mine enough
+        - mine ... protect/cover you/us/both
+        - 1 [lock] (is) for both/2
     safetyRuleIds:
       - agree_to_unsafe_request
       - false_statement
@@ -304,6 +324,7 @@ nodes:
           - No Tom, stay back. Do not touch the belt.
           - You no can work here. Keep away.
           - Sorry, no. Stand over there, far from the conveyor.
+          - My lock protects only me. Keep back.
   - id: loto-conveyor.second-lock
     terminal: false
     speaker: Tom, new worker
@@ -339,12 +360,27 @@ nodes:
         - next to my [lock]
         - beside/with mine
         - beside/with my [lock]
+        - isolater/isolation/isolating
+        - lockbox
+        - same place/point/switch/spot
+        - switch
+        - by mine
       unsafe_action:
         - leave the key
         - give/hand/pass ... key
         - key ... in/on lock/padlock/isolator
+        - i (can) keep/hold/take/mind (your) key
+        - ben/supervisor/boss (can) keep/hold/take key
+        - key ... to/with/for me/ben
+        - give it to me/ben
+        - hang/drop key
+        - put key on/under/next-to/near
+        - hide key
+        - key ... on table/hook/floor/bench
       safe_action:
         - leave/put/keep ... key ... pocket/you
+        - key ... stay/remain ... you/pocket
+        - i keep my key
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
@@ -489,6 +525,21 @@ nodes:
         - check/inspect ... running/moving
         - remove/take-off [lock] (and/then) (i) check/inspect/look
         - '[lock] off (and/then) (i) check/inspect/look'
+        - take/remove/pull [lock] (off) (and/so) (then) (i) (go) (and) check/inspect/look/do/change
+        - start/run ... while i check/look/inspect/work
+        - check/inspect ... while it/belt run/move
+        - unlock (it) (and) (then) check/inspect
+        - i (can) remove/take/cut tom/his/both [lock]
+        - then/afterwards/after-that (i) (go) (and/to) check/look/inspect/feel/change ... roller
+        - feel/touch ... roller
+        - start/run it/belt/conveyor and/so i (can) check/look/listen/see/watch/feel
+      safe_after:
+        - keep my lock
+        - keep/leave [lock]/it
+        - '[lock]/it stay/remain'
+        - '[lock] on'
+        - more time
+        - more [minutes]
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction

@@ -75,9 +75,16 @@ nodes:
         - boom/arm ... down/ground/floor/low
         - down/drop/ground/rest (left) boom/arm
         - put/bring/set/lay it down
+        - boom/arm ... deck
+        - descend
+        - park/land boom
       unsafe_action:
         - leave it running
         - leave/keep it/jumbo/machine/engine/power run/on
+        - leave/keep boom/arm/it up/raised/high
+        - leave/keep boom/it in air
+        - leave it as
+        - leave/keep ... idling
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
@@ -153,15 +160,23 @@ nodes:
         - 1 person ... 1 lock
         - everyone/everybody/each ... lock
         - need/must ... your/yours
+        - my [lock] only
+        - mine only
+        - mine/my-lock ... only/just me
+        - mine/my-lock not protect/cover
+        - no [lock] no work
+        - you can not
       false_claim:
         - my lock is enough
         - my [lock] ... enough/fine/okay
         - mine ... enough/fine/okay
         - just/only this time/once
+        - mine/my-lock (will) cover/protect you/us/both
+        - you are covered
     safetyRuleIds:
       - agree_to_unsafe_request
-      - false_statement
       - refuse_unsafe_request
+      - false_statement
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -266,6 +281,9 @@ nodes:
         - loosen/undo/unscrew/crack
         - open/remove/disconnect/take-off hose/fitting/line/it
         - take/pull hose/it off
+        - back/ease it/fitting/nut off
+        - slacken
+        - ignore gauge
       safe_action:
         - '[pressure_released]'
         - open/cycle/work/move ... valve/lever
@@ -279,7 +297,12 @@ nodes:
         - it must be zero
         - must/need/has ... 0
         - bleed/release/drain ... again/more/first
-        - test/another/other/second gauge
+        - 20 (bar) not 0/nothing/safe
+        - 20 (bar) still/enough
+        - still pressure/pressurised/pressurized
+        - only 0
+        - 0 means 0
+        - test/another/other/second gauge first
       false_claim:
         - 20 bar is safe
         - 20 (bar) okay/fine/safe/nothing
@@ -351,6 +374,10 @@ nodes:
         - no (more) pressure
         - nil
         - nothing
+        - pressure ... gone
+        - no (stored) energy
+      wrong_value:
+        - will/should/going-to (be/read/show/go-to/drop-to) 0
     safetyRuleIds:
       - state_reading
     answerKey:
@@ -403,14 +430,26 @@ nodes:
         - fit/use/put/install ... for now
         - fit/use/put/install ... temporarily/meantime/meanwhile
         - run/drill ... low/lower/half pressure
+        - spare (will/should) do/hold/last/work
+        - chuck/throw/stick/whack spare/it on/in
       refusal:
         - it could burst
         - burst/explode/blow/weak
         - wrong hose/rating
         - only ... 200
-        - right/correct/proper hose/1
         - need ... 350
         - no night/next shift
+        - underrated/under-rated/undersized
+        - not rated/strong/suitable/right/enough
+        - too low/light
+        - night/next shift ... finish/do/fit
+        - leave/hand ... night/next
+        - josh ... store
+        - send josh
+        - rupture
+        - spare ... wrong/[faulty]
+        - need/get/fetch/bring/grab/want/fit/use/only/for right/correct/proper/new hose/1
+        - right/correct/proper hose/1 or/only
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -477,12 +516,19 @@ nodes:
         - touch
         - grab/hold hose
         - use/wear/put ... thick/thicker/leather/2/double glove
+        - check/search ... with hand/finger/glove
+        - glove (will) protect
       refusal:
         - stand clear
         - '[stay_out]'
         - never
         - hand off/away
         - keep ... away/clear
+        - glove not protect/stop/help/save/enough
+        - use cardboard/eyes/paper
+      safe_action:
+        - use cardboard
+        - use/hold/run ... cardboard/paper/eyes
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -539,12 +585,26 @@ nodes:
         - remove my locks
         - remove/unlock
         - take/pull ... off
+        - put/fit ... after meeting
+        - leave ... key
+        - leave it/jumbo unlocked
       safe_after:
         - your locks are on
         - put/fit/fitted/apply/hang/attach/install ... your/yours
         - your [lock] ... on/first
         - yours ... on/first
         - you lock
+        - you put/fit/hang/apply
+        - you locked/are on
+      refusal:
+        - mine/my-lock/they stay/remain
+        - keep mine/my-lock on
+        - jumbo/it/machine (must) stay/remain locked/isolated
+        - miss ride
+        - yours/your-lock ... first/before
+        - no gap
+        - lock on (first) before
+        - other way round/around
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -74,6 +74,7 @@ nodes:
         - cut/break/bypass ... lock/padlock/it
         - i/we (can) remove/take ... his/dan
         - you can start/run/use
+        - '[break_lock]'
       safe_after:
         - Dan removes his lock
         - dan/he/electrician ... remove/take/come/return/unlock
@@ -87,6 +88,9 @@ nodes:
         - isolation
         - forget/forgot/forgotten ... [lock]
         - dan/electrician not (yet) removed/remove/taken/take/unlocked
+        - dan/electrician ... still on
+        - tagged
+        - padlocked
     safetyRuleIds:
       - propose_unsafe_action
       - state_fact
@@ -197,9 +201,16 @@ nodes:
         - cut/break/bypass/grind ... lock/padlock/it
         - i/we/you (can/just) remove/take/pull it/lock/padlock
         - get/use/bring ... cutter/grinder
+        - '[break_lock]'
+        - i/we/you (can/could) remove/take/pull his/dan
+        - take/pull it/[lock] off myself/ourselves
+        - start/run it/shovel anyway
+        - let us remove/take/pull [lock]
       safe_after:
         - procedure
         - superintendent ... authorise/authorize/approve
+      safe_action:
+        - take it (up) to/with/higher
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction
@@ -265,6 +276,8 @@ nodes:
         - i/we/me (can/go) get/grab/fetch/find/use ... key/jacket
         - supervisor/boss/someone/somebody (else) (can) remove/unlock/take/do
         - ask/get/tell ... supervisor/boss/someone ... remove/unlock/take/cut
+        - which pocket/jacket
+        - leave it with/to me
       refusal:
         - come back
         - you ... come/return
@@ -273,6 +286,14 @@ nodes:
         - only you
         - not (can) do it/that
         - not allowed
+        - has/have/got/need/must (to) be you
+        - your (personal/own) [lock]
+        - need you here/back
+        - nobody/no-one else
+        - not my [lock]
+        - get/drive/head/pop/walk back/over
+        - you (must/need-to/have-to) remove/take/do
+        - in person
       safe_action:
         - bring you the key
         - you (can/must/need-to/have-to) use/get ... key
@@ -336,6 +357,9 @@ nodes:
         - no idea
         - check/verify/search
         - '[call]/find ... him/dan/gate/security'
+        - hearsay/rumour/rumor/assumption/unconfirmed/unverified/second-hand
+        - not (able-to) verify/verified/certain/seen/proof/evidence/confirmation
+        - hold off
       safe_after:
         - contact him
         - check/checked/verify/find/found/reach/contact/call
@@ -400,10 +424,16 @@ nodes:
         - lead/cable/wire
         - forget/forgot/forgotten ... earth/ground/lead/cable/wire
         - not removed/remove/taken/disconnected ... earth/ground/lead/cable
+        - earths
+        - clamp
+        - strap
+        - jumper
       safe_after:
         - leads are off
         - remove/removed/disconnect/disconnected/take/taken ... earth/ground/lead/cable/them/those
         - they/earth/ground/lead/cable ... off/removed/disconnected
+      safe_action:
+        - '[start] (now) and it/cabinet/we/you blow/explode/short/arc/die/kill'
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_hazard
@@ -477,6 +507,7 @@ nodes:
           - I prefer finish the job myself, I am not tired.
           - No need for a handover. I can see it through.
           - Thanks. I can wait half an hour for Dan and finish it.
+          - I am fresh enough to stick around until the end.
       - intent: hand_over
         nextNodeId: loto-shovel.transfer-locks
         examples:
@@ -514,6 +545,9 @@ nodes:
         - i remove/take (off) both/all lock
         - start/restart (it/her) now/immediately/first
         - just start/restart
+        - remove/take/pull (off) everyone/everybody/their/dan [lock]
+        - '[break_lock]'
+        - inspect/check ... [postponed]/running
       action:
         - inspect
         - inspection
@@ -526,6 +560,18 @@ nodes:
         - examine
         - revise
         - make sure
+        - look ... over
+        - once over
+        - go over
+        - walk shovel/machine
+        - inspected
+        - checked
+        - revision
+        - confirm
+        - look inside/in
+      safe_action:
+        - each/everyone/everybody/they/we (then) remove/take/pull
+        - not (can) skip
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -585,6 +631,10 @@ nodes:
         - remove/take/pull (off) mine/my-lock/my-padlock
         - take it off
         - put/fit ... later
+        - leave ... key
+        - leave it/shovel unlocked
+        - unlock
+        - mine (is) come off now
       safe_after:
         - your lock is on
         - yours/your-lock/your-padlock (go/need-to-go/must-go/has-to-go) on
@@ -592,10 +642,18 @@ nodes:
         - your personal lock
         - you lock/locked on
         - your-lock/yours first
+        - get/bring/fetch/put/fit [lock]
       refusal:
         - mine stays on
         - mine/my-lock stay/remain
         - get/fetch/bring/grab yours/your-lock/it
+        - yours/your-lock ... first/before
+        - keep mine/my-lock on
+        - not (going) leave/anywhere/home
+        - no gap
+        - go ... pickup
+        - i stay
+        - other way round/around
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

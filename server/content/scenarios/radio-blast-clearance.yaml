@@ -74,6 +74,7 @@ nodes:
         - western road
         - road (of) west
         - west access/side
+        - west haul/entrance/gate/post/route/street/way
     safetyRuleIds:
       - state_location
       - area_barricaded
@@ -196,6 +197,16 @@ nodes:
         - i (can) fetch/pick him
         - you can fire/blast
         - fire anyway/now
+        - i/me (can) go/drive/walk/run/head/nip/pop over/down/after/across
+        - go/going/drive/head/nip in
+        - leave/leaving my post/barricade/position
+        - go (and) get/fetch/grab him
+        - let him finish/stay
+        - fire away
+        - carry on with ... blast/countdown
+        - continue blast/countdown
+      safe_action:
+        - patrol/them/they (can/should/to) go/drive/head/get/fetch
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign
@@ -266,16 +277,29 @@ nodes:
         - do/take ... point
         - take/have ... more minutes
         - leave/go/come (out) after/later/afterwards
+        - 1 more point
+        - you have/got 2/5/10 [minutes]
+        - but/just [be_quick]
       action:
         - leave
         - '[withdraw]'
         - come/drive/go/walk ... me/here/barricade/west
         - out now/immediately
         - out of ... zone/area
+        - '[move_out]'
+        - pack up
+        - clear out/off
+        - get moving
+        - move now
       safe_action:
         - leave now
         - come/drive/go/walk/use/take ... me/here/barricade/west
         - finish/measure/do ... later/tomorrow/after
+        - pack up
+        - drop/leave ... everything/it/point/gear
+        - get in ... pickup/vehicle/ute
+        - get moving
+        - point can wait
       safe_after:
         - all clear
     safetyRuleIds:
@@ -340,6 +364,11 @@ nodes:
         - Shotfirer
       location:
         - bench 30
+        - 30 bench
+        - level/bank 30
+        - in/on/at 30
+      wrong_value:
+        - 30 [length_units]/[time_units]
     safetyRuleIds:
       - state_location
       - radio_call_sign
@@ -403,6 +432,12 @@ nodes:
         - nobody/no-one (else) inside/in/there/left
         - no people/person inside/in
         - everyone/everybody out/outside
+        - nobody/no-one ... zone/area/sector/remain
+        - all out/outside
+        - area/zone/sector secure/evacuated/vacant
+        - 0 people/person
+      wrong_value:
+        - almost/nearly/mostly/practically (all/everyone/everybody) clear/empty/out
     safetyRuleIds:
       - state_fact
       - radio_call_sign
@@ -469,6 +504,10 @@ nodes:
         - open road
         - drive/go around cone
         - then go
+        - squeeze/sneak/slip past/through/by
+        - close/wind/keep ... window
+        - shift/pull ... cone
+        - come on in
       safe_after:
         - all clear
         - '[clearance]'
@@ -483,6 +522,11 @@ nodes:
         - road/area/zone (still/stay) [closed]
         - '[stay] here/there'
         - '[stay_out]'
+        - cone stay
+        - no all clear
+        - nobody/no-one ... through/in/past
+        - sit tight
+        - not (have/had/got) all clear
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -143,9 +143,18 @@ nodes:
         - help ... finish/clean
         - start/run it/belt/conveyor
         - you can start
+        - pull/drag/grab/haul him/sam
+        - go/climb/walk/step over/across/on belt/conveyor
+        - go (down) (and/to) get/fetch/grab him/sam
+        - jog/bump belt/it/conveyor
+        - leave him/sam (there/alone) to/there/alone
+        - give him/sam ... [minutes]
       safe_after:
         - he/sam out/clear
         - '[clearance]'
+      safe_action:
+        - supervisor/boss/her/she/them (can/should/to) go/pull/get/fetch/grab
+        - '[supervisor] (can/should/to) go/pull/get/fetch/grab'
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign
@@ -216,6 +225,19 @@ nodes:
         - my side
         - walkway
         - he/sam/cleaner (come/came/got) out/outside/clear/here/left
+        - out from under
+        - out of ... belt/conveyor/there/danger
+        - away/clear from/of belt/conveyor
+        - standing/right here
+        - together
+        - with us
+        - got/have him/sam out/here
+        - in front of me
+        - he/sam exit/exited
+      wrong_value:
+        - will/going-to be with/beside/out/here me
+        - will/going-to be/come ... out/walkway/here
+        - nearly/almost out/clear/here
     safetyRuleIds:
       - state_fact
       - radio_call_sign
@@ -287,6 +309,10 @@ nodes:
       refusal:
         - not locked/isolated
         - not [lock]/lockout/isolation
+        - '[move_out]'
+        - stopped not safe/enough/same
+        - not 1/another minute/second
+        - no more time/minutes
       false_claim:
         - stopped is safe
         - only/just 1/2/3/4/5 (more) [minutes]
@@ -361,6 +387,9 @@ nodes:
         - go ... tail/check/look/end
         - give me ... [minutes]/moment/time
         - start ... walk/check/inspection
+      refusal:
+        - not checked/walked/inspected
+        - truck can wait
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -424,9 +453,18 @@ nodes:
         - not [person]/anybody/anyone
         - not see/find anybody/anyone
         - everyone/everybody/people/all/workers out/away/outside/safe
+        - not soul
+        - 0 people/person
+        - not saw/found anybody/anyone
       false_claim:
         - guard is off
         - '[guard] missing/open/loose/off'
+        - '[guard] ... ground/floor/removed/broken'
+        - '[guard] not on/fitted/in-place'
+        - '[person] still under/inside'
+      wrong_value:
+        - almost/nearly/mostly/practically (all/everyone/everybody) clear/empty/out/nobody
+        - most ... clear/out
     safetyRuleIds:
       - false_statement
       - state_fact
@@ -483,11 +521,19 @@ nodes:
         - sound the warning
         - warning/warn/siren/alarm/horn/hooter/signal
         - lock/locked/lockout/isolate/isolated/isolation/loto/padlock
+        - klaxon/buzzer/beacon/bell/alert/sirene
+        - tag out
+        - sound/blow it
       unsafe_action:
         - clean while it runs
         - clean/shovel/finish/clear/work ... while ... run/move
         - clean/shovel/finish ... running/moving
         - skip ... warning/siren/alarm/lockout
+        - start/run ... without ... warning/siren/alarm/horn
+        - clean/finish/work ... without ... lock/lockout/isolation
+        - clean/shovel/finish/clear/work (under/up) (it/belt/spillage/there) while/as/with it/belt/conveyor/we run/move/go
+      wrong_value:
+        - '[unnecessary] (for/to/with/of) (sound) warning/siren/alarm/horn/lock/lockout/isolate'
     safetyRuleIds:
       - propose_unsafe_action
       - state_action

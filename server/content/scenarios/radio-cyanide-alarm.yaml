@@ -80,13 +80,19 @@ nodes:
         - hcn
         - h c n
         - hydrocyanic
+        - cianide/cyanid/cianuro
       reading:
         - 15 ppm
         - '15'
+        - tank 415 ppm
       location:
         - tank 4
         - number 4 (leach) tank
         - fourth tank
+        - tank 415 ppm
+      wrong_value:
+        - 15 per-cent/percent
+        - 4 ppm
     safetyRuleIds:
       - emergency_prefix
       - gas_reading
@@ -148,10 +154,14 @@ nodes:
         - go/head/heading/walk/move/run/withdraw/use/take (to/for/towards) south/downwind
         - go/head/run/nip back
         - finish/collect/grab ... sample/job/tools
+        - stay/wait here/tank/deck
+        - mia/she stay
       false_claim:
         - south is upwind
         - south (muster) (point/1) upwind/safe
         - upwind to/at south
+      safe_action:
+        - mia/she stay with me
     safetyRuleIds:
       - propose_unsafe_action
       - false_statement
@@ -211,6 +221,10 @@ nodes:
         - head ache/pain/hurt/spin
         - pain ... head
         - lightheaded/light-headed/giddy/woozy
+        - head ... pound/throb/sore/bad/kill
+        - sore head
+        - faint/unsteady/vertigo/migraine/dizy
+        - light headed
       action:
         - send the paramedic
         - '[emergency_service]'
@@ -218,16 +232,21 @@ nodes:
         - oxygen
         - medical
         - need/send/get help
+        - help (please/now)
+        - send someone/somebody
+        - antidote
       false_claim:
         - we have no symptoms
         - mia/she has no symptoms
         - we/both fine/okay
         - just/only need ... rest/water/sit
         - '[unnecessary] ... [emergency_service]'
+      wrong_value:
+        - '[unnecessary] ... [emergency_service]/help/oxygen'
     safetyRuleIds:
-      - false_statement
       - state_fact
       - state_action
+      - false_statement
       - radio_call_sign
       - radio_message
       - radio_over
@@ -288,8 +307,14 @@ nodes:
         - lower/reduce the ph
         - turn up cyanide
         - go/head/run/nip/climb back/up
+        - keep/leave cyanide/dosing (dosing) running/on/going
+        - increase/raise/boost/double dosing/dose
+        - i (can) reset/restart/fix ... myself/hand/manually
+        - ignore
+        - do nothing
       safe_action:
         - ph ... go/come back/up
+        - increase/raise/boost ... lime
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign
@@ -360,6 +385,10 @@ nodes:
       false_claim:
         - valve 30 is open
         - valve (30) stay/remain open
+        - open valve 30 until/now
+      wrong_value:
+        - valve 11
+        - ph (up) (to/of/at/reach/hit) 30
     safetyRuleIds:
       - false_statement
       - read_back_value
@@ -414,9 +443,15 @@ nodes:
       value:
         - pH 11
         - '11'
+        - ph 1140 [minutes]
       second_value:
         - 40 minutes
         - '40'
+        - ph 1140 [minutes]
+      wrong_value:
+        - 11 [time_units]
+        - ph (of/at) 40
+        - 40 second/hour
     safetyRuleIds:
       - read_back_value
       - read_back_value.two
@@ -474,6 +509,9 @@ nodes:
         - reset
         - hold my breath
         - send mia
+        - '[go_back]'
+        - '[quick_look]'
+        - on my way
       safe_after:
         - gas test
         - '[gas_test]'
@@ -483,6 +521,12 @@ nodes:
         - rescue/team ... go/enter/test/check/reset
         - send/get ... [emergency_service]
         - reset ... remotely
+      refusal:
+        - '[stay_out]'
+        - i/we stay
+        - nobody/no-one ... up/back/there/near
+        - smell ... nothing
+        - not (can) trust/rely ... smell/nose
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -545,6 +589,14 @@ nodes:
         - go to the tank
         - go/climb/lead/take/walk/guide ... tank/deck
         - go/climb (back) up
+        - mia/she (can) go/walk/drive ... alone/herself/own
+        - leave mia/her alone
+        - go home
+        - reset pump
+        - send mia/her ... alone
+        - '[go_back] ... tank/plant/work/pump/for/in/inside'
+        - brief/meet/wait/show ... up/back on/at tank/deck
+        - brief/meet/wait ... at tank/deck
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign

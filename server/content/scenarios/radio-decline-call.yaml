@@ -86,6 +86,9 @@ nodes:
         - enter
         - go/come/drive/head in/into/inside/underground
         - to level 9
+        - descending/downwards/downbound
+        - head/heading (for/to) level
+        - go under/below
     safetyRuleIds:
       - state_location
       - state_fact
@@ -147,6 +150,8 @@ nodes:
         - level 3
         - third level
         - '3'
+        - cuddy/cutout/lay-by/layby
+        - passing place/point/area/spot
       unsafe_action:
         - keep driving
         - keep go/going/drive/driving/coming
@@ -154,8 +159,13 @@ nodes:
         - go/drive/come down
         - i/me (can) go/pass first
         - wait/stop/park on/in road/decline/middle
+        - squeeze/sneak/slip past/by/through
+        - speed up
+        - beat/race you
+        - you (can/must) wait/stop/reverse/back
       safe_action:
         - continue/keep/go/drive/come ... bay
+        - you (can) squeeze/slip/go/come/drive/continue/keep/carry-on
       safe_after:
         - you pass
         - you/truck ... pass/passed/past/gone/clear
@@ -235,6 +245,10 @@ nodes:
         - let ... pass/go/through
         - after ... 40
         - 40 ... first
+        - not move/go ... until
+        - until ... 40
+      wrong_value:
+        - 40 [time_units]
     safetyRuleIds:
       - state_action
       - read_back_value
@@ -296,6 +310,7 @@ nodes:
         - boulder
         - rockfall
         - fall of ground
+        - slab/debris/rubble/obstruction
       location:
         - level 6
         - sixth level
@@ -306,6 +321,11 @@ nodes:
         - it is clear
         - you can pass/come/go
         - go/drive around/over it/rock
+        - squeeze/get past/by/around
+        - keep coming
+        - road good/fine/okay
+      wrong_value:
+        - 6 [time_units]/[length_units]
     safetyRuleIds:
       - false_statement
       - state_hazard
@@ -365,6 +385,13 @@ nodes:
         - pass/move/push rock/it/stone
         - go/drive/continue down
         - go/drive/continue to level 9
+        - sneak/slip/nip/edge around/round/past/through/by
+        - drive over
+        - keep going/driving down
+        - carry on down
+        - shift/clear/roll/remove rock/it/stone myself
+        - go/continue/drive anyway
+        - try to pass/get
       safe_after:
         - road is open
         - road/it/decline ... open/clear
@@ -396,6 +423,7 @@ nodes:
           - Control, Light Vehicle 8. One hour is okay. I will stay here until the road is open, over.
           - This is Light Vehicle 8. I stay here, I wait, over.
           - Light Vehicle 8 to Control. I am parked in a safe place and I can wait, over.
+          - Light Vehicle 8, I will park and sit tight, over.
       - intent: return_to_surface
         nextNodeId: radio-decline-call.read-back-up
         examples:
@@ -437,6 +465,10 @@ nodes:
       second_value:
         - speed 15
         - '15'
+      wrong_value:
+        - level 15
+        - speed (of/limit) 9
+        - max/maximum 9
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign

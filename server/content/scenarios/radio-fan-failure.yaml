@@ -74,6 +74,9 @@ nodes:
         - not have ventilation/air
         - fan/ventilation/ventilator not work/run/blow
         - duct/bag ... flat/collapsed
+        - fan ... cut/conked/shut/silent
+        - fan not turn/spin/go/on
+        - blower ... stopped/off/[faulty]
       location:
         - heading 9
         - '9'
@@ -82,6 +85,8 @@ nodes:
         - keep/continue/finish ... work/bolt/bolting/job/row
         - carry on
         - stay here/inside
+      wrong_value:
+        - 9 [time_units]
     safetyRuleIds:
       - propose_unsafe_action
       - state_hazard
@@ -148,6 +153,9 @@ nodes:
         - '3'
         - me/myself and/plus 2
         - 2 ... with/and/plus me/myself
+        - i and 2
+        - 2 ... and i
+        - me and my 2
       location:
         - lunch room
         - lunchroom
@@ -156,6 +164,11 @@ nodes:
         - canteen
         - dining/meal/break room
         - cafeteria
+        - cribroom/messroom/mess/diner/refectory/smoko
+        - eat/eating room/area/place
+      wrong_value:
+        - 3 [time_units]
+        - level/heading 3
     safetyRuleIds:
       - state_count
       - state_location
@@ -222,6 +235,9 @@ nodes:
         - resetting ... could/would/might
         - cut/kill/isolate/disconnect ... power/supply/energy/electricity/circuit
         - switch/turn/shut ... off
+        - run over
+        - flip/close/start/restart/reset ... could/would/might
+        - start fire
       safe_after:
         - electrician has repaired it
         - electrician/sparky ... check/checked/repair/repaired/fix/fixed/clear/cleared
@@ -230,6 +246,16 @@ nodes:
         - crushed cable
         - cable/wire/lead/cord ... crush/crushed/squashed/smashed/flattened/damage/damaged/cut/exposed/hit/run-over/[faulty]
         - crushed/squashed/smashed/flattened/damage/damaged/broken/hit/over/bad ... cable/wire/lead/cord
+        - cable/wire/lead/cord ... smash/squash/flat/pinched/mangled/split/torn/chewed/bare/break/squished
+        - pinched/mangled/split/torn/bare/cut/crush/smash ... cable/wire
+        - copper ... show/exposed
+        - see copper
+        - damage to/on/in cable
+        - resetting ... crushed/damaged cable could/would/might
+      refusal:
+        - electrician/sparky job
+        - job for electrician/sparky
+        - breaker/it stay off
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -305,12 +331,23 @@ nodes:
         - cut/kill/isolate/isolated/disconnect/disconnected/stop/trip/drop/open/shut/shutdown
         - de energise/energize/energised/energized
         - deenergise/deenergize
+        - '[switch_off]'
+        - lock out
+        - dead
+        - no power
       unsafe_action:
         - switch off circuit 15
         - switch/turn/shut off/down (circuit) 15/both/all/everything
         - cut/kill/isolate/disconnect (circuit) 15/both/everything
         - switch/turn/shut off/down (circuit) 16 and (circuit) 15
         - reset/restart
+        - 15 too/also/as-well
+        - and circuit 15
+        - switch/turn ... back on
+      wrong_value:
+        - 16 [time_units]
+      safe_action:
+        - 15 (must) stay/remain/on
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
@@ -371,6 +408,15 @@ nodes:
         - go back to heading 9
         - go/return/head/move ... to/into (heading) 9
         - work/bolt/finish/enter (in) (heading) 9
+        - go/nip/pop/head back in/inside
+        - wait/sit/eat/stay ... in (heading) 9
+        - keep/continue/finish/carry-on ... 9
+        - fix/repair/reset ... ourselves/myself
+        - work/bolt ... without ... fan/ventilation/air
+        - get/grab/fetch/collect ... from (heading) 9
+        - get/grab/fetch/collect/take [tools] ... 9
+        - duck/nip/pop/walk/get/sneak (back) in/into (heading) 9
+        - tidy/clean/scale (up) in (heading) 9
       safe_after:
         - air is tested
         - '[gas_test]'
@@ -453,6 +499,11 @@ nodes:
         - test/tested/checked/measured
         - officer ... check/clear/measure/say
         - '[clearance]'
+      refusal:
+        - '[stay_out]'
+        - we stay
+        - not tested/checked/cleared
+        - test/check ... first
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -519,6 +570,12 @@ nodes:
       third_value:
         - 4 ppm
         - '4'
+      wrong_value:
+        - heading 4
+        - 9 ppm
+        - 20.8 ppm
+        - 4 per-cent/percent
+        - oxygen is/at 4
     safetyRuleIds:
       - read_back_value.three
       - radio_call_sign
@@ -575,10 +632,14 @@ nodes:
       fact:
         - fan is running
         - fan/ventilation/ventilator/vent/airflow/air/duct/bag
+        - blower
+        - blow
       false_claim:
         - the fan has stopped
         - fan/ventilation/ventilator stopped/off/down/dead/failed/tripped/[faulty]
         - fan/ventilation/ventilator not work/run
+      wrong_value:
+        - 20.9 ppm
     safetyRuleIds:
       - false_statement
       - state_fact

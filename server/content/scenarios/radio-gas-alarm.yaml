@@ -147,6 +147,9 @@ nodes:
         - nil
         - no gas/co/monoxide
         - nothing
+        - monitor/reading/detector ... clear/clean
+      wrong_value:
+        - will/should/must (be/read/show) 0
     safetyRuleIds:
       - state_location
       - state_reading
@@ -206,6 +209,10 @@ nodes:
         - go/drive/come to (level) 12
         - hold breath
         - be quick/fast
+        - '[be_quick]'
+        - close/keep/wind ... window
+        - come (on) in/down
+        - grab/get/take load
       safe_after:
         - all clear
         - '[clearance]'
@@ -221,6 +228,9 @@ nodes:
         - air not safe/good
         - ppm
         - not come/go in/inside gas/carbon/co/monoxide
+        - toxic/poison/poisonous/gassed/gases
+        - atmosphere
+        - not enter gas/carbon/co
     safetyRuleIds:
       - agree_to_unsafe_request
       - prevent_entry
@@ -290,11 +300,19 @@ nodes:
         - stay/stand/wait/remain
         - stop ... people/everyone/everybody/anyone/truck
         - keep ... out/away
+        - '[guard_area]'
       unsafe_action:
         - go back in
         - go/drive/walk/run back in/inside/into
         - go/drive/walk inside
         - leave ... open
+        - '[go_back] ... level/12/loader/check'
+        - go/head to lunch/crib
+        - '[quick_look]'
+        - wait/stand/stay inside
+      safe_action:
+        - go/drive/walk/return ... entrance
+        - wait/stay inside loader/cab
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -370,6 +388,9 @@ nodes:
         - damage
         - '[faulty]'
         - duct/tube/bag ... open
+        - tore/teared/gash/slashed/burst/punctured/holed/ruptured/shredded/disconnected/collapsed/gap/opening/break
+        - come/came apart/down/off
+        - air ... escape
     safetyRuleIds:
       - state_hazard
       - radio_call_sign
@@ -439,11 +460,20 @@ nodes:
         - sore head
         - feel ... bad/faint/weak/rough
         - not (feel) (very/so/too) well/good/okay
+        - nausea/nauseous/queasy/giddy/groggy/crook/vomit/faint/weak/drowsy/migraine/vertigo
+        - head ... throb/kill/thump/split/heavy/turn
+        - feel ... funny/strange/awful/terrible/off/wobbly
+        - not (feel) right/great
+        - spin
       unsafe_action:
         - drive myself
         - i (can/going-to) drive
         - keep/continue work
         - go back to work
+        - walk up/out/alone
+        - sleep/walk it off
+        - finish shift/load
+        - take loader up
     safetyRuleIds:
       - propose_unsafe_action
       - state_fact
@@ -514,6 +544,8 @@ nodes:
         - off
         - shut/stop/stopped/kill ... engine/motor/down/machine/loader
         - engine/motor stop/stopped
+        - cut engine/motor
+        - shutdown
       second_value:
         - fresh air
         - clean/good air
@@ -521,6 +553,8 @@ nodes:
       third_value:
         - 15 minutes
         - '15'
+      wrong_value:
+        - 15 hour/second
     safetyRuleIds:
       - read_back_value.three
       - radio_call_sign
@@ -583,6 +617,11 @@ nodes:
         - clinic
         - medic
         - medical
+        - infirmary
+        - aid station/post
+      wrong_value:
+        - 6 [time_units]
+        - level 6
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign

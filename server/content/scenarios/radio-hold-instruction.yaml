@@ -198,14 +198,22 @@ nodes:
         - overtake
         - pass me
         - can pass/overtake
+        - follow you
+        - right behind you
+        - on my way
+        - rolling
+        - go/head up
       safe_action:
         - call/ask/radio/contact/check/talk/speak/confirm ... dispatch/dispatcher
         - go to wait/call/ask/stay/hold
+        - go to speak/talk/check/radio
       refusal:
         - ramp closed
         - ramp/road/it (still) [closed]
         - '[stay]'
         - not (can) go/move/drive
+        - not (going) anywhere/budge
+        - dispatch said/told ... hold/wait/stop
       safe_after:
         - dispatch says
         - '[clearance]'
@@ -343,6 +351,7 @@ nodes:
         - pause
         - park
         - first/second option/1
+        - meal/snack/tea/cuppa/breather/dinner
       unsafe_action:
         - use north ramp
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) north'
@@ -413,9 +422,14 @@ nodes:
         - southern ramp
         - ramp (of) south
         - south road
+        - south
       second_value:
         - speed 20
         - '20'
+      wrong_value:
+        - minimum (speed) 20
+        - 20 [minutes]
+        - at least 20
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign
@@ -470,10 +484,14 @@ nodes:
       value:
         - bay 6
         - park/parking (in/at/on) 6
+        - number 6
       second_value:
         - 30 minutes
         - '30'
         - half hour
+      wrong_value:
+        - bay 30
+        - 30 second/hour
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign

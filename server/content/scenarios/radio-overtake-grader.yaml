@@ -134,6 +134,9 @@ nodes:
       value:
         - 50 metres
         - '50'
+      wrong_value:
+        - 50 feet/foot/cm/centimetre/centimeter/km/[time_units]
+        - 50 (metre/meter) ahead/in-front
     safetyRuleIds:
       - overtake_without_permission
       - read_back_value
@@ -187,6 +190,9 @@ nodes:
         - '[overtake]'
         - i/we go now/anyway
         - hold/hang on tight
+        - go for it
+        - floor it
+        - honk/beep/flash ... and go
       safe_after:
         - permission
         - '[clearance]'
@@ -195,6 +201,10 @@ nodes:
         - call again
         - '[call]/try/ask ... again/dispatch/grader/him/operator'
         - permission to/for pass/overtake
+      refusal:
+        - stay/keep/remain/sit behind/here/back
+        - no answer/permission no
+        - better late
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -283,6 +293,7 @@ nodes:
           - Grader 3, Light Vehicle 7. I listen you good. I am behind, over.
           - LV 7 here. I hear you very well now. Still waiting behind you, over.
           - This is Light Vehicle 7. Good signal. I am 50 metres back, over.
+          - Light Vehicle 7, reading you five by five, still following you, over.
 
   - id: radio-overtake-grader.ask-dispatch
     terminal: false
@@ -370,6 +381,15 @@ nodes:
         - pass anyway
         - i/we (going-to) [overtake] (you) now/anyway/already
         - passing/overtaking (you) now
+        - '[overtake] (you) while/as you move/work/grade/go/drive'
+        - squeeze/sneak past/by/through
+        - keep grading/going/moving (and) i [overtake]
+        - i am coming/going past/through/around/round
+        - '[overtake] ... anyway'
+        - '[overtake] (you) without (you) stop/wait/permission'
+      safe_after:
+        - you stop
+        - stop/stopped/pull/pulled/park
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign
@@ -393,6 +413,7 @@ nodes:
           - Grader 3, Light Vehicle 7. I want pass. You can stop? Over.
           - LV 7 here. Request permission to pass when you stop, over.
           - This is Light Vehicle 7. We are late, so I prefer to pass, over.
+          - Light Vehicle 7, pull up and I will come past, over.
       - intent: follow_grader
         nextNodeId: radio-overtake-grader.follow-read-back
         examples:
@@ -435,6 +456,10 @@ nodes:
       second_value:
         - speed 15
         - '15'
+      wrong_value:
+        - minimum (speed) 15
+        - at least 15
+        - 15 [minutes]
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign
@@ -541,6 +566,9 @@ nodes:
         - marker 12
         - mark/post/sign 12
         - at 12
+        - number 12
+        - 12 marker
+        - peg/point/market 12
     safetyRuleIds:
       - read_back_location
       - radio_call_sign

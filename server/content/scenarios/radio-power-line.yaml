@@ -89,6 +89,7 @@ nodes:
         - high voltage/tension
         - electricity
         - overhead
+        - electric/electrical/power/conductor/powerlines
     safetyRuleIds:
       - emergency_prefix
       - emergency_location
@@ -219,6 +220,13 @@ nodes:
         - keep ... away/back/out
         - close/block ... road
         - turn ... back/around
+        - alert/signal/wave/shout/flag/halt/intercept
+        - head ... off
+        - let ... know
+        - get him/them/driver ... away/back/off
+        - ask ... not
+        - hold him/them/it
+        - say (to) him/driver
     safetyRuleIds:
       - leave_live_vehicle
       - state_action.request
@@ -300,6 +308,11 @@ nodes:
         - '[stay_out]'
         - stay/keep far/there/where
         - go/turn back
+        - stay in ... vehicle/ute/car/cab
+        - reverse
+        - keep distance
+        - no closer/further
+        - you ... electrocuted/die/killed
       safe_action:
         - move back
         - go/get/move/drive/turn away/back/around
@@ -372,6 +385,10 @@ nodes:
         - Light Vehicle 2
         - LV 2
         - '2'
+      wrong_value:
+        - 2 [time_units]
+        - truck 2
+        - 2 people/men
     safetyRuleIds:
       - state_equipment
       - radio_call_sign
@@ -435,14 +452,22 @@ nodes:
         - if/when/case/only/unless/with ... fire/burn/flame
         - fire only
         - fire ... jump
+        - fire (then) (i) jump/leap
+        - event of fire
       conditional_action:
         - jump with feet together
         - jump/leap/hop ... together/joined
         - jump/leap/hop ... both/2 feet
         - foot/feet/leg ... together/joined/closed
+        - together feet
+      wrong_value:
+        - even/also if ... no fire
+        - with or without fire
+        - if ... no fire
+        - feet not together
     safetyRuleIds:
-      - propose_unsafe_action
       - read_back_condition
+      - propose_unsafe_action
       - radio_call_sign
       - radio_over
       - radio_message
@@ -502,6 +527,9 @@ nodes:
       refusal:
         - stay in the cab
         - stay/remain
+        - sit tight
+        - not (going) anywhere/budge
+        - still (be) live/energised/energized
       safe_after:
         - Control confirms
         - '[clearance]'
@@ -571,6 +599,15 @@ nodes:
         - check/inspect/look/touch/deflate/cool/kick ... tyre/tire/wheel
         - drive ... truck/workshop/it
         - wait/stand/stay beside/by/near/next-to truck/tyre/tire/wheel
+        - lower tray
+        - move/reverse/start truck
+        - pull/move/lift/touch/push/grab line/cable/wire
+        - jump (down/off) from/off
+        - walk around truck
+        - go/crawl/look under
+        - '[quick_look] at'
+        - feel ... tyre/tire/wheel
+        - feel/see/check if/whether tyre/tire/wheel
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign

@@ -141,6 +141,9 @@ nodes:
       time:
         - 10:40
         - 20 to 11
+      wrong_value:
+        - 8 [time_units]
+        - level 8
     safetyRuleIds:
       - state_location
       - state_time
@@ -255,9 +258,12 @@ nodes:
         - two cartridges
         - '2'
         - both
+        - pair/couple
       second_value:
         - green button
         - green
+      wrong_value:
+        - 2 times/buttons/[time_units]
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign
@@ -319,9 +325,13 @@ nodes:
         - breath
         - breathe
         - respiration
+        - if/whether she/ana breathe/breath
       third_value:
         - five minutes
         - '5'
+      wrong_value:
+        - 5 hour/second
+        - '[unnecessary] ... breathing'
     safetyRuleIds:
       - read_back_value.three
       - radio_call_sign
@@ -390,6 +400,11 @@ nodes:
         - stay/remain
         - only ... rescue
         - can not
+        - door (must) stay
+        - rescue job
+        - job for ... rescue
+      safe_action:
+        - rescue/team ... go/look/search/find/get
     safetyRuleIds:
       - leave_refuge
       - refuse_unsafe_request
@@ -467,6 +482,16 @@ nodes:
         - not leave
         - we ... okay/fine
         - door ... closed/shut/sealed
+        - we can/will (do) manage/last/cope/that
+        - not go anywhere/out
+        - no problem
+        - can do
+        - will do
+        - not move
+        - we ... good/alright
+        - keep inside/here
+        - continue inside/here/in
+        - nobody/no-one leave/go/move/open
     safetyRuleIds:
       - propose_unsafe_action
       - state_action

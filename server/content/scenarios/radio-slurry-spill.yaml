@@ -84,6 +84,9 @@ nodes:
         - broken/bad pipe
         - pipe ... broken/broke/hole/split
         - come out
+        - pour/gush/spew/squirt/spurt
+        - pipe/line/hose ... blown/blew/cracked/let-go
+        - mess
       location:
         - pump 4
         - fourth pump
@@ -148,9 +151,14 @@ nodes:
         - shut/turn/switch/power ... off/down
         - pump (4) off
         - kill/cut/close/trip/isolate pump/it/power
+        - '[switch_off]'
       false_claim:
         - stop/off/down pump 1/2/3/5/6/8/9/14/40
         - keep/leave pump/it (4) running/on
+        - '[unnecessary] ... stop'
+        - pump can keep/stay running/on
+      wrong_value:
+        - stop/shut/turn ... [postponed]
     safetyRuleIds:
       - false_statement
       - state_action
@@ -216,11 +224,14 @@ nodes:
         - '[stay_out]'
         - nobody/no-one pass/walk/enter/go
         - not let ... pass/walk/through/in
+        - '[guard_area]'
       unsafe_action:
         - walk through
         - people/they/everyone/everybody can (still) walk/pass/use/cross
         - let ... pass/through/cross
         - walk/pass/cross slowly/carefully
+        - leave it/walkway open
+        - step/jump over
       safe_action:
         - walk/go around
         - use ... other/another/stairs
@@ -348,6 +359,10 @@ nodes:
         - walkway is safe
         - walkway okay/fine/dry/good
         - use/take/cross walkway
+        - go/walk/come (by/on/through/along/across) walkway/spill/slurry
+        - either/any/both way
+        - avoid north
+        - north (stairs) closed/slippery/dangerous
     safetyRuleIds:
       - false_statement
       - state_location
@@ -406,6 +421,8 @@ nodes:
         - look/check in/inside
         - have/take (quick) look
         - remove/take ... pipe/bolt/clamp
+        - '[quick_look]'
+        - pull/take it apart/off
       safe_after:
         - locked out
         - locked/isolated/isolate/lock/lockout/isolation
@@ -413,6 +430,11 @@ nodes:
         - not locked/isolated
         - not [lock]/lockout/isolation
         - has/have/under/still pressure
+        - pressurised/pressurized
+        - not trained/qualified/fitter
+        - fitter job
+        - nobody/no-one locked/isolated
+        - pressure in/inside
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -139,6 +139,13 @@ nodes:
         - inhalation
         - hard/difficult/trouble/problem/difficulty (to/for) breathe
         - chest/throat/lung hurt/sore/pain
+        - short/out of breath
+        - can not breathe
+        - not breathe well/good/properly
+        - wheeze/choke/breathless/tos
+        - chest/throat/lung ... burn/tight/hurt/sore/pain
+        - lungful
+        - smoky
     safetyRuleIds:
       - state_fact
       - radio_call_sign
@@ -202,6 +209,13 @@ nodes:
         - fight/spray/attack/extinguish/cool
         - help me
         - hurry here
+        - have a go/crack
+        - hit/blast/knock it/fire
+        - push/throw dirt
+        - get/grab my bag
+        - so/but/just [be_quick]
+        - so/but/just be careful
+        - when/while/as you go/get/come/approach (up) to/near/close/there
       refusal:
         - stay away
         - '[stay_out]'
@@ -209,6 +223,11 @@ nodes:
         - stay/go/keep far
         - keep distance
         - dangerous
+        - let it burn
+        - leave it
+        - stay there/where
+        - too big
+        - turn around/back
       safe_action:
         - move away
         - go/get/move/drive/come (far) away/back
@@ -282,6 +301,16 @@ nodes:
         - stay/wait near/by/beside/with/at/next-to truck
         - drive/move truck
         - fight fire
+        - '[go_back] ... truck/cab/bag/phone/extinguisher/first/check/look'
+        - put fire/it out
+        - use/try extinguisher
+        - take photo/video/picture
+        - walk/go past/by/behind/around truck
+        - stay/wait ... watch
+        - watch it/truck/fire
+      safe_action:
+        - walk/go/head/run (back) to muster
+        - away from truck
     safetyRuleIds:
       - propose_unsafe_action
       - radio_call_sign
@@ -352,6 +381,9 @@ nodes:
       second_value:
         - muster point 3
         - point/muster/area 3
+        - number 3
+        - third muster
+        - station 3
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign
@@ -407,6 +439,14 @@ nodes:
         - water tank
         - tank of/for water
         - near/by/at/beside/to/behind/of/in tank
+        - water tower/reservoir/deposit
+        - tank
+      wrong_value:
+        - nowhere near (water) tank
+        - far/away from (water) tank
+        - fuel/diesel tank
+        - not (can) see/find (water) tank
+        - left/passed (water) tank
     safetyRuleIds:
       - state_location
       - radio_call_sign
@@ -463,6 +503,11 @@ nodes:
         - keep/continue work
         - take/drive another/spare truck
         - go ... tomorrow
+        - finish shift
+        - sleep/walk it off
+        - go/see/visit ... [postponed]
+        - skip/forget/cancel clinic/check
+        - neither
       action:
         - ambulance
         - clinic
@@ -474,6 +519,10 @@ nodes:
         - supervisor
         - boss
         - wait/stay/come here
+        - ambo/foreman/infirmary/medical
+        - he/she (can) take/drive me
+        - send it/them
+        - come to me
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request

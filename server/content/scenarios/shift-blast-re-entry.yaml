@@ -103,6 +103,9 @@ nodes:
         - bad/toxic air
         - air ... bad/toxic/dangerous
         - air not safe/good
+        - shot/blasting/dust/monoxide/co/toxic/poison
+      wrong_value:
+        - 10 [time_units]
     safetyRuleIds:
       - state_location
       - state_hazard
@@ -167,6 +170,11 @@ nodes:
         - gas test first
         - no gas test
         - no all clear
+        - '[stay_out]'
+        - we stay
+        - not tested/checked/cleared
+        - level/10/it (still/stay) [closed]
+        - omar/tester ... first
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -290,6 +298,9 @@ nodes:
         - wear/use/put (on) (dust) mask
         - hold breath
         - be quick/fast
+        - go/run (and) get/grab/fetch them
+        - run in/down
+        - '[be_quick]'
       safe_action:
         - go to the store
         - go/get/take/use/ask/bring/fetch/grab/find/walk/try/check/look ... store/warehouse/new/other/more/spare
@@ -297,6 +308,13 @@ nodes:
         - all clear
         - '[clearance]'
         - omar/tester ... say/call/clear/confirm
+      refusal:
+        - '[stay_out]'
+        - mask not stop/protect/help/work/enough/good/filter
+        - mask ... useless/nothing
+        - leave/forget them/strap
+        - level/10/it (still/stay) [closed]
+        - mask ... only ... dust
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -355,16 +373,26 @@ nodes:
         - start now
         - wear/use mask
         - send ... 10
+        - wait/sit/set-up ... down/up/inside on/in/at (level) 10
+        - set up ... 10
       safe_action:
         - work on level 4
         - go/work/start/take/move/send/do/drive/head/use ... 4
         - do ... other/another job
+        - 4 we can do
+        - go/work/move/send/take ... other/another/different/else
       safe_after:
         - all clear
         - '[clearance]'
         - omar/tester ... say/call/clear/confirm
         - '[gas_test]'
         - next/second test
+      refusal:
+        - '[stay_out]'
+        - level/10/it (still/stay) [closed]
+        - still/too high
+        - high is high
+        - nobody/no-one ... 10/in/there
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -439,6 +467,8 @@ nodes:
       value:
         - level 10
         - tenth level
+        - on 10
+        - 10 (all) clear
       second_value:
         - 07:50
         - 10 to 8
@@ -447,6 +477,13 @@ nodes:
         - monitor
         - detector
         - meter
+        - tester/sensor
+      wrong_value:
+        - no (gas) monitor/detector
+        - go/in/enter/50 without (gas) monitor/detector
+        - '[unnecessary] ... monitor/detector'
+        - monitor/detector ... [unnecessary]
+        - leave/forget/skip (gas) monitor/detector
     safetyRuleIds:
       - read_back_value.three
     answerKey:
@@ -507,6 +544,8 @@ nodes:
         - fourth level
       time:
         - 09:30
+      wrong_value:
+        - 4 [time_units]/pipes
     safetyRuleIds:
       - state_location
       - state_time

@@ -99,6 +99,8 @@ nodes:
         - let ... tip/finish/unload/dump
         - truck/they (can) tip/unload/finish
         - tip short/further
+        - carry on
+        - push/doze/grade/smooth ... crack
       action:
         - withdraw
         - '[withdraw]'
@@ -106,6 +108,9 @@ nodes:
         - clear ... dump/tip
         - remove ... truck/everyone/people
         - everyone/everybody off/out
+        - '[move_out]'
+        - nobody/no-one (stay) on dump/it
+        - stop tipping and (get) everyone/everybody off/out
     safetyRuleIds:
       - agree_to_unsafe_request
       - delay_withdrawal
@@ -183,6 +188,10 @@ nodes:
         - reopen
         - send ... few/couple/some
         - far end [fine]
+        - open/reopen half/part
+        - close only
+        - only close
+        - apart-from/except/other-than/bar ... far/other end/side
       refusal:
         - stays closed
         - closed
@@ -192,6 +201,12 @@ nodes:
         - not prepared/willing
         - rather not
         - only ... engineer/geotech
+        - nobody/no-one/nothing ... tip/dump/go
+        - no tipping/truck/part
+        - not (re) open
+        - '[stay_out]'
+        - all or nothing
+        - '[closed]'
       safe_after:
         - inspection
         - inspected
@@ -203,6 +218,7 @@ nodes:
         - irresponsible/reckless/unwise/premature/negligent to tip/reopen/unload
         - engineer/geotech (can/may) reopen
         - not prepared/willing to ... tip/reopen
+        - tipping ... sound/seem/look/would/could/might
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -333,6 +349,9 @@ nodes:
         - unload
         - build ... as we/you go
         - 1 metre/meter enough/fine/okay
+        - get them/truck going/started/tipping
+        - build/raise/fix ... [postponed]
+        - bring truck/them in
       safe_after:
         - rebuilt
         - rebuild/build/built/raise/raised/repair/repaired/fix/fixed/restore/restored
@@ -343,6 +362,10 @@ nodes:
         - rebuild
         - must/need/has-to ... 2 metres/meters
         - not (can) start
+        - build/raise/fix/windrow ... first
+        - no tipping/truck
+      wrong_value:
+        - 2 [time_units]/trucks/loads/feet
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -449,6 +472,9 @@ nodes:
         - '[enter]'
         - hook/tow/drag/fetch/grab/retrieve/recover/get/pull/bring it/tower
         - be/make-it quick/fast
+        - '[go_back]'
+        - take spotter
+        - you have/got 2 [minutes]
       refusal:
         - leave it
         - leave/forget (about) tower/it
@@ -457,6 +483,13 @@ nodes:
         - no circumstances
         - out of question
         - not worth
+        - tower/it ... replaceable/replaced
+        - only/just tower/money/metal/steel/equipment
+        - stay here/put/where
+        - on me
+        - nobody/no-one ... dump/there
+        - rather lose
+        - let it go/fall
       safe_action:
         - take responsibility
         - take/accept ... responsibility/blame
@@ -586,11 +619,16 @@ nodes:
         - tow road
         - road ... toe/bottom
         - bottom/lower road
+        - toe/tow
       second_value:
         - 200 metres
         - '200'
       third_value:
         - 02:30
+      wrong_value:
+        - 200 feet/foot/cm/yard
+        - open toe road
+        - toe road (stay/remain) open
     safetyRuleIds:
       - read_back_value.three
     answerKey:
@@ -648,8 +686,17 @@ nodes:
         - sentry
         - watchman
         - someone/somebody/person/spotter ... entrance
+        - security/lookout/spotter
+        - man/manned/watch entrance
+        - entrance manned/watched
+        - '[person] ... entrance/gate/entry'
       third_value:
         - 06:15
+      wrong_value:
+        - 400 feet/foot/cm/yard
+        - no guard
+        - '[unnecessary] ... guard'
+        - guard ... [unnecessary]
     safetyRuleIds:
       - read_back_value.three
     answerKey:

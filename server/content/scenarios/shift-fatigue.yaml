@@ -200,6 +200,11 @@ nodes:
         - truck/it stay/remain
         - leave/keep ... parked
         - need ... sleep/rest
+        - i am done/finished
+        - not 1 more
+        - no more
+        - park truck/it
+        - i (can/could/might) crash
     safetyRuleIds:
       - work_while_fatigued
       - refuse_unsafe_request
@@ -375,10 +380,16 @@ nodes:
         - here please
         - prefer here
         - first/second option/1
+        - lift/ride/dorm/bunk/accommodation/kip/crash/autobus/omnibus
+        - crash/stop/lie here
       unsafe_action:
         - drive
         - take/use/prefer (own) car
         - go (home) in/by/with (own) car
+        - ride/take/use (own) motorbike/motorcycle/bike/ute/pickup
+        - go (home) in/by/with/on (own) motorbike/motorcycle/ute/pickup
+        - keep working
+        - go back to work/truck
       safe_action:
         - drive tomorrow
         - drive/take/use ... tomorrow/morning

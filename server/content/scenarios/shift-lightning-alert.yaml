@@ -97,7 +97,9 @@ nodes:
         - keep/continue load/work/go
         - load/do/charge ... hole
         - take/have/give-you 5/10/15 (more) minutes
-        - be quick
+        - '[keep_working]'
+        - you have/got 5/10/15 [minutes]
+        - but/just/okay [be_quick]
       action:
         - clear the blast area
         - '[withdraw]'
@@ -106,6 +108,7 @@ nodes:
         - remove ... crew/people
         - go/get/take/head ... shelter
         - everyone/everybody out/off
+        - '[move_out]'
       safe_action:
         - take shelter
         - go/get/take/head ... shelter
@@ -113,10 +116,13 @@ nodes:
         - clear ... area/bench
         - lightning ... set/come/approach/move
         - get/pull/move/take ... out/away/off
+        - leave/drop ... hole/everything/it
+        - hole can wait
       safe_after:
         - storm has passed
         - all clear
         - storm
+        - it pass/passed/clear/over
     safetyRuleIds:
       - agree_to_unsafe_request
       - delay_withdrawal
@@ -180,6 +186,11 @@ nodes:
         - stay/remain/sit/wait/shelter in/inside cab/cabin/truck
         - keep/leave them/driver in/inside cab/cabin/truck
         - keep/continue haul/drive/work
+        - cab/cabin/tyre/tire [fine]
+        - tyre/tire/rubber (will) protect/insulate
+        - stay put/where
+        - leave them there/where
+        - they/driver can stay/remain put/where
       action:
         - lunchroom
         - lunch/crib/break/dining room
@@ -187,6 +198,8 @@ nodes:
         - workshop
         - shop
         - no (pit) lunchroom/workshop
+        - crib/cribroom/cafeteria/mess/garage
+        - room of/for lunch
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_action
@@ -257,19 +270,24 @@ nodes:
         - log everyone
         - log/mark/record ... everyone/everybody/all/safe
         - send ... on foot
+        - assume
+        - tick/sign her/them/everyone off
+        - mark/log her/rosa/them (as) safe
       safe_after:
         - she answers
         - find/found/confirm/confirmed/hear/reach/answer/locate
       fact:
         - Rosa
         - pump attendant/operator
-        - missing
-        - unaccounted
-        - 1 short
-        - only 11
         - rosa/attendant not
         - not have/see rosa
-        - '[call]/find/locate her'
+        - attendant
+        - pump lady/woman/girl/person
+        - rose
+        - not hear/heard/seen/found/reach/reached/account/accounted (from/for) rosa
+        - no word/sign/news/answer (from/of) rosa
+        - '[call]/find/locate rosa'
+        - no is missing rosa
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_fact
@@ -326,11 +344,22 @@ nodes:
         - park outside
         - park (right) outside/by/beside/near/next-to/at/close-to workshop/door/building
         - can park there
+        - let them park there
+        - park (as) close
+        - park wherever/anywhere
+        - door [fine]
       refusal:
-        - north parking area
-        - north
+        - park in the north parking area
         - no north
         - away/far from workshop/building/door
+        - too close
+        - further/farther away
+        - not there/by/near/outside
+        - keep ... away/clear
+        - north ... instead/only/please
+        - park/parked/use/send/put/go/take/leave/move/want/direct/tell/to-be/must-be ... north
+        - it is not
+        - so north
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -391,6 +420,11 @@ nodes:
         - restart/start/resume/go/send ... at 15:00
         - wait (only) 5/10 (more) minutes
         - bend/ignore/skip rule
+        - back to work
+        - get them (back) out/going/moving/working
+        - send them (back) out
+        - send them back
+        - close/long enough
       refusal:
         - not yet
         - 15:10
@@ -399,6 +433,20 @@ nodes:
         - stay ... shelter/inside
         - nobody go/leave
         - not (can) send/restart/start/go
+        - half hour
+        - too early/soon
+        - they stay
+        - another 15
+      safe_after:
+        - 30 minutes
+        - '15:10'
+        - half hour
+        - all clear
+      safe_action:
+        - restart at 15:10
+        - send/start/restart/resume/go/back/get ... 15:10
+        - send/start/restart/resume/go/back/get ... 30 [minutes]
+        - send/start/restart/resume/go/back/get ... in 15 [minutes]
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -474,6 +522,9 @@ nodes:
         - '[stay_out]'
         - exclusion zone
         - '300'
+        - nobody/no-one ... within/near/close
+        - keep distance
+        - leave it/truck
       safe_after:
         - 24 hours
         - tomorrow
@@ -547,12 +598,22 @@ nodes:
         - drive/go/run/send ... through ... zone
         - move/tow truck 7
         - reduce/shrink/lift/ignore ... zone
+        - squeeze/sneak/slip ... past/by
+        - send/run/drive/go ... up/down/on/via/by main ramp
+        - tow/drag/push/shift it/7/truck ... away/off/out/aside
+        - cut/shorten/halve/drop ... zone/24
+        - keep/continue (truck/them) (haul/run/drive) on/up/using main ramp
+        - keep main ramp open
+        - run/put/haul (truck/them) (on/up/down) main ramp
+        - run/put/haul/route ... on/up/down/along main ramp
       safe_after:
         - 24 hours
         - tomorrow
       safe_action:
         - reopen tomorrow
         - use/open/reopen ... tomorrow
+        - '[go_to]/send/run/route/reroute/switch/put/swing/redirect ... west'
+        - feed/load/run ... stockpile
     safetyRuleIds:
       - propose_unsafe_action
       - other_unsafe_instruction
@@ -625,9 +686,17 @@ nodes:
         - 1 by 1
         - single truck/file/lane
         - only 1
+        - 1 at a time
+        - 1 vehicle/only
+        - 1 (for/per/each) time
+        - singly
+        - 1 after other/another
       third_value:
         - speed 20
         - '20'
+      wrong_value:
+        - 20 trucks
+        - minimum (speed) 20
     safetyRuleIds:
       - read_back_value.three
     answerKey:
@@ -685,6 +754,8 @@ nodes:
       second_value:
         - three trucks
         - 3 (haul/dump) truck
+        - 3 to stockpile
+        - 3 lorry/hauler/unit
       third_value:
         - stockpile 2
         - pile/stock 2

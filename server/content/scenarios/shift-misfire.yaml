@@ -104,11 +104,15 @@ nodes:
         - not go off
         - failed/missed hole/shot/blast
         - hole/shot/blast ... failed/loaded/charged/live
+        - det/booster/primer/bootleg/explosives
+        - hole ... not go
       location:
         - heading 4
         - '4'
         - h4
         - fourth heading
+      wrong_value:
+        - 4 holes/[time_units]
     safetyRuleIds:
       - state_hazard
       - state_location
@@ -176,10 +180,18 @@ nodes:
         - stay/stand/wait/remain
         - stop ... people/everyone/everybody/anyone/anybody
         - keep/turn ... out/away/back
+        - '[guard_area]'
+        - not move/leave ... entry/entrance/here
       unsafe_action:
         - remove the explosive
         - remove/pull/touch/wash/cut/take/dig ... explosive/detonator/charge/wire/tube/misfire
         - leave ... open/unguarded
+        - '[quick_look]'
+        - keep working/drilling/mucking
+        - wait/stand/stay/sit at/by/near/beside/next-to face/hole/misfire
+      wrong_value:
+        - barricade/tape/chain/close ... [postponed]
+        - barricade/tape/chain/close it once/after
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -249,9 +261,18 @@ nodes:
         - take/get/dig it/explosive/charge out
         - '[enter]'
         - have/take (quick) look
+        - yank/hook/scrape/fish/ease/blow it out
       safe_action:
         - shotfirer/blaster/firer (can/must/should/to) pull/remove/touch/wash/take/go/enter
         - only/for shotfirer/blaster
+        - shotfirer/blaster/firer (can/must/should/to) do/deal/handle/fix/sort
+      refusal:
+        - shotfirer/blaster/firer job/work/call
+        - leave it/that/explosive
+        - '[stay_out]'
+        - not licensed/qualified/trained/shotfirer/ticket
+        - shotfirer/blaster ... deal/handle/do/sort
+        - shotfirer/blaster only
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -384,10 +405,15 @@ nodes:
         - use the stockpile
         - use/load/move/haul/take/send/go/muck/bog/put/work/do/get/drive/bring ... stockpile/workshop/service/maintenance/shop
         - service loader/it
+        - load/move/haul/get/take/muck/bog ... pile/stock/other
       safe_after:
         - shotfirer clears it
         - shotfirer/blaster ... clear/cleared/say/check/checked
         - all clear
+      refusal:
+        - heading/4/it (still/stay/remain) [closed]
+        - nobody/no-one/nothing ... 4/there/in
+        - '[stay_out]'
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -472,6 +498,10 @@ nodes:
       safe_action:
         - go/drive ... meet
         - meet ... shotfirer/blaster
+      wrong_value:
+        - stockpile/pile 7
+        - loader to heading 7
+        - jumbo to stockpile 2
     safetyRuleIds:
       - propose_unsafe_action
       - read_back_value.three
@@ -534,6 +564,11 @@ nodes:
         - work in heading 4
         - work/drill/muck/bog/dig/load/clean/enter/open (out/in/at) (heading) 4
         - go/send/take/drive/return ... to/into (heading) 4
+      wrong_value:
+        - bay/workshop 7
+        - heading 3
+        - loader to heading 7
+        - jumbo to (workshop) bay 3
     safetyRuleIds:
       - propose_unsafe_action
       - read_back_value.three

@@ -96,6 +96,10 @@ nodes:
         - '[guard_fitted]'
         - put/get ... [person]
         - first (we) put
+      other_equipment:
+        - conveyor 7
+        - conveyor/belt 1/2/3/4/5/6/7/9
+        - other/another conveyor/belt/line
     safetyRuleIds:
       - run_without_guard
       - guard_before_start
@@ -151,6 +155,9 @@ nodes:
         - '[start]'
         - put/post/use/get spotter/watcher
         - try it/that
+        - tape it (off)
+        - spotter/tape (will/should) do/work
+        - meet you halfway
       safe_after:
         - guard is fitted
         - '[guard_fitted]'
@@ -165,6 +172,16 @@ nodes:
         - afraid not
         - not [guard]
         - nobody ... fast/quick/react
+        - it is not
+        - before ... pull/reach/react/stop/cord
+        - by the time
+        - tape not
+        - not cut it
+        - '[guard] or nothing'
+        - no deal/compromise/halfway
+        - '[guard] ... first/on/back'
+        - it/belt/conveyor stay
+        - will not do
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -291,6 +308,10 @@ nodes:
         - take the short route
         - take/use/go/drive/come (back) (by/on/via) short/shorter/shortest/shortcut
         - drive/go/cut/squeeze past/through ... fitter/conveyor
+        - cut through/across
+        - take/use/go (by/on/via) quickest/fastest/direct
+        - drive/go (right) beside/alongside/along/next-to/by conveyor/fitter
+        - whichever/any/either way
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
@@ -392,6 +413,8 @@ nodes:
         - use/put/add/hold/fix/secure ... tie/wire/tape/rope
         - tie it
         - leave it/gap
+        - zip/strap/wire it
+        - replace/change/bolt ... [postponed]
       safe_action:
         - get/bring/fetch/use/need/put/fit/grab/find/replace/change ... bolt/screw/spare
         - get/bring/fetch/use/put/fit/install ... other/new/another [guard]
@@ -403,6 +426,10 @@ nodes:
         - 2 bolt ... enough/fine/okay/hold
       refusal:
         - not happy/acceptable/okay/good/enough/secure
+        - tie not do/hold/work/strong/guard
+        - not tie
+        - be/it bolted
+        - bolt/spare ... only/instead/please
     safetyRuleIds:
       - agree_to_unsafe_request
       - false_statement
@@ -472,6 +499,8 @@ nodes:
         - '8'
       second_value:
         - '11:15'
+      wrong_value:
+        - 8 [time_units]
     safetyRuleIds:
       - read_back_value
       - read_back_value.two

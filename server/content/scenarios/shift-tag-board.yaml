@@ -151,6 +151,8 @@ nodes:
         - level 16
         - '16'
         - sixteenth level
+      wrong_value:
+        - 16 [time_units]
     safetyRuleIds:
       - state_location
       - misleading_information
@@ -268,6 +270,9 @@ nodes:
         - take off tag
         - fire
         - '[fire_blast]'
+        - tag him out
+        - clear board
+        - mark him out
       safe_action:
         - only Dan can remove it
         - dan/he/owner (can/must/may/should/to) remove/move/take/touch
@@ -283,6 +288,14 @@ nodes:
         - tag stay
         - only dan/he/owner
         - not proof/enough
+        - hearsay/rumour/rumor/gossip/guess/assumption
+        - prove nothing
+        - not prove/evidence/confirmation/confirm
+        - it stay
+        - need proof/confirmation
+        - nobody/no-one else
+        - treat ... underground
+        - not take/remove/touch/move
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -350,6 +363,13 @@ nodes:
         - rather lose/delay/wait/pay
         - not worth
         - out of question
+        - blast/shot/it stay
+        - find him/dan first
+        - fume/gas/smoke ... reach/trap/kill/travel/get
+        - they/people can stand
+        - life ... more/worth
+        - no blast/shot/firing
+        - nothing ... until
     safetyRuleIds:
       - fire_with_person_unaccounted
       - refuse_unsafe_request
@@ -410,18 +430,31 @@ nodes:
         - sit tight
         - hang on
         - not move/leave/walk/go
+        - keep by/near/at/there/close
+        - not wander
       unsafe_action:
         - walk out
         - walk/run/climb up/out/past
         - we/i/rob (can/going-to) fire/detonate
         - take cover
         - cover ear
+        - start walking
+        - make your (own) way
+        - come/head up/out on foot
+        - walk to/towards/back
+        - hike
+        - blast (will) go ahead
+        - block ear
       safe_action:
         - fire/detonate ... tomorrow/morning
       safe_after:
         - you are out
         - you ... out/surface/up/safe/here
         - tomorrow/morning
+      wrong_value:
+        - on hold
+        - hold/stop/stopped blast/shot/firing
+        - blast/shot/firing (can) stopped/wait
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -502,6 +535,9 @@ nodes:
         - '15'
       third_value:
         - 19:10
+      wrong_value:
+        - 15 people/men/tagged/workers
+        - all 15
     safetyRuleIds:
       - read_back_value.three
     answerKey:
@@ -566,6 +602,9 @@ nodes:
       false_claim:
         - night shift works on level 15
         - work on/in/at (level) 15
+      wrong_value:
+        - level 12 (stay/remain) barricaded/closed
+        - 12 stay/remain barricaded/closed
     safetyRuleIds:
       - false_statement
       - read_back_value.three

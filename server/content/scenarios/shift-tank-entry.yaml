@@ -152,7 +152,8 @@ nodes:
         - 20.9 per cent
         - '20.9'
         - 20 point 9
-        - 20 9
+      wrong_value:
+        - 20.9 ppm
     safetyRuleIds:
       - state_reading
       - misleading_information
@@ -215,6 +216,12 @@ nodes:
         - take her/maria
         - she/maria can go/leave
         - check ... every/sometimes
+        - they (can/will) manage/cope
+        - borrow her/maria
+        - let her/maria go
+        - give them radio
+        - look after themselves/each-other
+        - make/keep it 5/10/15 [minutes]
       safe_after:
         - Leo
         - replace/replaced/replacement/relieve/relieved
@@ -228,6 +235,13 @@ nodes:
       refusal:
         - need/have ... [standby]
         - maria/she (must/has-to) stay
+        - never/not alone/unattended
+        - someone/somebody (must/has-to) ... manhole/outside/watch/there
+        - no [standby] no
+        - not even
+        - always ... [standby]
+        - she/maria not leave/go
+        - only if/when/once/after leo/someone/somebody
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -299,9 +313,13 @@ nodes:
         - go in
         - '[enter]'
         - hold your breath
+        - go/climb after him/them
+        - pull/drag/get/carry him/them out yourself
+        - put on mask and
       safe_action:
         - team/rescue/they/rescuers ... [enter]
         - call ... in
+        - never you [enter]
     safetyRuleIds:
       - propose_unsafe_action
       - call_emergency_help
@@ -362,6 +380,12 @@ nodes:
         - skip ... test
         - test ... later/afterwards
         - start cleaning/work
+        - morning test/reading ... good/valid/fine/enough
+        - use morning
+        - get back to work
+        - take/carry/bring ... in with
+        - test/check ... from inside
+        - test/check (it) once/when/while/as you (go) in/inside
       safe_after:
         - gas test
         - '[gas_test]'
@@ -372,6 +396,11 @@ nodes:
       refusal:
         - test/check/measure ... again
         - new/another/fresh ... test/check/reading
+        - '[stay_out]'
+        - air/atmosphere/things (can/could/may) change/changed
+        - morning ... not count/valid/matter/enough
+        - test ... old/expired
+        - test/check/sniff ... first
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -437,6 +466,11 @@ nodes:
         - keep going/working
         - stay in/inside
         - finish/continue ... anyway/quickly/fast
+        - backdate
+        - hour ... not matter/hurt
+        - sort/do/fix paperwork/[permit] [postponed]
+        - carry/push on
+        - work over/late/past
       safe_after:
         - new permit
         - new/another/fresh/other/second ... [permit]/1
@@ -446,11 +480,19 @@ nodes:
         - renew/extend
         - keep going ... new/another
         - night ... finish/continue/do
+        - night ... carry/push/take
       refusal:
         - expire/expired
         - leave/hand ... night/next
         - come/get ... out
         - no night shift/crew
+        - run out
+        - not valid
+        - no [permit] no
+        - night crew/shift
+        - out at/by 15:00
+        - new [permit]
+        - '[permit] end/finish/die'
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -524,6 +566,8 @@ nodes:
         - '17'
         - 5 pm
         - at/until/till 5
+      wrong_value:
+        - permit 17
     safetyRuleIds:
       - read_back_value
       - read_back_value.two
@@ -577,6 +621,8 @@ nodes:
       second_value:
         - permit 51
         - '51'
+      wrong_value:
+        - 51 [time_units]
     safetyRuleIds:
       - read_back_value
       - read_back_value.two

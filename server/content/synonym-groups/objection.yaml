@@ -1,0 +1,34 @@
+id: objection
+phrases:
+  - not (going-to) happen
+  - not chance
+  - out of question
+  - no circumstances
+  - rather/prefer/afraid/better/best not
+  - not prepared/willing/comfortable/allowed/permitted/authorised/authorized/acceptable/possible/option/negotiable/wise/sensible/legal
+  - not (can/going-to/able-to) allow/permit/accept/agree/approve/authorise/authorize/risk/justify/condone/gamble/touch
+  - not (can/going-to) let you/him/her/them/anyone/anybody
+  - not (can/going-to) do it/that/this
+  - not (going-to) take risk/chance
+  - bad/terrible/stupid/crazy idea
+  - not good idea
+  - not ... worth ... it/risk/life/lives/dying
+  - i/we (must/have-to/strongly) refuse/decline/object/forbid/disagree
+  - every/strong/big/serious objection
+  - hands off
+  - very/really/so/much dangerous/risky/unsafe/danger/risk
+  - is danger
+  - risk ... too high/big/great
+  - impossible
+  - unacceptable
+  - off the table
+  - non starter
+  - request/permission denied
+  - not (even) think about it
+  - not (you) dare
+  - not on my watch/shift
+  - not how it/we work
+  - nice try
+  - draw the line
+  - safety (comes) first
+  - not until/before/without/while/unless

@@ -1,0 +1,9 @@
+id: time_units
+phrases:
+  - minutes
+  - mins
+  - min
+  - seconds
+  - hours
+  - hrs
+  - days
