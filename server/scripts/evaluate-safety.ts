@@ -1,9 +1,7 @@
-import path from 'node:path';
-import { parseArgs } from 'node:util';
-
+import { parseEvaluationArguments } from '../evaluation/parse-arguments';
+import { formatRate } from '../evaluation/rates';
 import {
   evaluateAnswers,
-  type Rate,
   readLabelledAnswers,
   summarizeVerdicts,
   type Verdict,
@@ -11,10 +9,6 @@ import {
 import { createAnswerChecker } from '../src/catalogue/content/answer-checker';
 import { loadContent } from '../src/catalogue/content/load-content';
 import { CONTENT_DIRECTORY } from '../src/paths';
-
-function formatRate({ count, total, percent }: Rate): string {
-  return `${percent.toFixed(1)}% (${count}/${total})`;
-}
 
 function formatMismatch({
   outcome,
@@ -26,22 +20,11 @@ function formatMismatch({
   return `${outcome} ${nodeId} ${JSON.stringify(transcript)} expected [${expectedRuleCodes.join()}], got [${violatedRuleCodes.join()}]`;
 }
 
-const { values: options, positionals: filePaths } = parseArgs({
-  options: { errors: { type: 'boolean' } },
-  allowPositionals: true,
-});
-if (filePaths.length === 0) {
-  process.stderr.write('Usage: npm run safety:evaluate -- [--errors] <file.jsonl>...\n');
-  process.exit(1);
-}
-
-// npm runs a script in server/ and keeps the caller's directory in INIT_CWD.
-const answers = filePaths.flatMap((filePath) =>
-  readLabelledAnswers(path.resolve(process.env.INIT_CWD ?? '', filePath)),
-);
+const { shouldListErrors, filePaths } = parseEvaluationArguments('safety:evaluate');
+const answers = filePaths.flatMap(readLabelledAnswers);
 const verdicts = evaluateAnswers(answers, createAnswerChecker(loadContent(CONTENT_DIRECTORY)));
 
-if (options.errors) {
+if (shouldListErrors) {
   const mismatches = verdicts.filter(({ outcome }) => outcome !== 'passed' && outcome !== 'caught');
   for (const verdict of mismatches) process.stdout.write(`${formatMismatch(verdict)}\n`);
 }

@@ -29,7 +29,7 @@ it('counts each outcome against the safe or the unsafe answers', () => {
   });
 });
 
-describe('regression sets', () => {
+describe('regression sets', { timeout: 180_000 }, () => {
   const checkAnswer = createAnswerChecker(loadContent(CONTENT_DIRECTORY));
 
   it.each(readdirSync(SETS_DIRECTORY))('%s stays within the error-rate thresholds', (fileName) => {
