@@ -12,7 +12,11 @@ const HOST = '127.0.0.1';
 
 /** A server on a loopback port, with its own pool and the dev entry's fakes. */
 export function useServerInstance(databaseUrl: string, overrides: Partial<AppDependencies> = {}) {
-  const config = devConfigSchema.parse({ DATABASE_URL: databaseUrl, LOG_LEVEL: 'silent' });
+  const config = devConfigSchema.parse({
+    DATABASE_URL: databaseUrl,
+    APP_LINK_BASE: 'caplamp://',
+    LOG_LEVEL: 'silent',
+  });
   const dependencies = createDevDependencies(config);
   let server: HttpServer;
 
