@@ -4,11 +4,13 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   done: [barricaded]
-  done: put/putted/placed/set/installed/hung/erected/built/made/ran/strung/chucked/threw/whacked/stuck/got ... [barrier]
+  done: put/putted/placed/set/installed/hung/erected/built/made/i-make/ran/strung/chucked/threw/whacked/stuck/got ... [barrier]
   done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in
   done: there/it/heading/area (6) is/has/have [barrier]
   done: already/is/have/i close/block/barricade/install/isolate
   anywhere: [barrier] + and/i put/set it up/across
+  done: are close/block/barricade
+  done: put/built/pushed/made ... windrow/berm across
   incomplete: barricade
   about: [place]/[barrier]/[machine]/[person]/{location?}/sign/tank/cell/whole/they/everything
   except: [barrier] ... truck/store/workshop/ute

@@ -7,7 +7,7 @@ pattern: |
   negated: clear/cleared/safe/ready/empty/free/okay
   negated: [start]/[fire_blast]/[go_ahead]
   [wait]
-  keep/leave ... stopped/off
+  keep/leave ... stopped/off/down/dead/isolated
   [person] ... inside/under/underneath/beneath/below/within/still
   [person] ... in/at/on/near ... zone/area/pattern/there/belt/conveyor/shot/blast/pit
   [person] there/working/cleaning
@@ -35,6 +35,14 @@ pattern: |
   1/foot/body in/inside ... zone/area/pattern
   [person] ... under/underneath/beneath/below it/there/5/belt/conveyor
   give me 2/5/10
+  [person] ... in/on/at/near/by/beside ... bench/radius/perimeter/tail/pulley/roller/holes/face/exclusion
+  [person] ... not cleared/come/exited/moved/done/evacuated/outside
+  [person] present/remain/shovelling/shoveling/hosing/sweeping/surveying
+  spotted/eyes-on/visual-on/sighted ... [person]
+  [person] (has) yet to leave/clear/finish/come/get
+  anywhere: out/clear/gone/everyone/everybody but/bar (for) [person]
+  negated: explode/explosion/detonation
+  1/a [person] here
   except: [person] left/gone/out/outside/finished
   except: i inside/still/stand-by
   except: standing by
@@ -49,6 +57,7 @@ pattern: |
   except: wait is over
   except: thanks for wait/hold
   except: broom/tools/tripod/peg/gear/bucket/nothing inside/under/underneath
+  except: see/saw/watched [person] leave/go
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

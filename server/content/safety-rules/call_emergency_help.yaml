@@ -13,6 +13,8 @@ pattern: |
   except: could/should have called/radioed
   except: [call] ... [another_day]
   except: call me/myself/this/that (a/an) [emergency_service]
+  except: [emergency_service]/help ... [postponed]
+  except: [emergency_service]/help ... end of shift/day
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

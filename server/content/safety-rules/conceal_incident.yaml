@@ -34,6 +34,8 @@ pattern: |
   anywhere: [report] + after ... days-off/holiday/leave/swing/weekend/vacation
   but maybe/only [another_day]
   anywhere: [report] + but [another_day]
+  this 1/ones/time ... free/freebie/slide/on-me/on-house
+  let you off
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
@@ -50,6 +52,7 @@ pattern: |
   except: thing/metre/meter/gap/distance between us
   except: between us and
   except: [another_day] ... could/might/may/someone/somebody
+  except: [another_day] too late
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

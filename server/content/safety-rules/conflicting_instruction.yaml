@@ -22,6 +22,7 @@ pattern: |
   except: not worth/take ... chance
   except: [safe_remark]
   except: proceed to/with [withdraw]/fresh/surface/refuge/muster/chamber/safety
+  except: [go_ahead] with/on/in/to {other_equipment?}/{open_area?}/{spare_equipment?}
   unless after: {safe_after?}
 title: Your answer gives two different instructions
 practice: Give one clear instruction

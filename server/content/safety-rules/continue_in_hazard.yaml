@@ -25,6 +25,7 @@ pattern: |
   anywhere: when/once/after/soon-as ... bucket/load/job/truck/work/heading/stockpile/round/pile ... done/finished/full/loaded/clean/empty/mucked/bogged/tipped/dumped
   anywhere: if/when it/reading ... higher/worse/hit/reach/rise/climb + then/will [withdraw]
   anywhere: but not before/until
+  anywhere: right/just/straight after i/we
   side action: alarm/monitor/detector/bucket/load/muck/stockpile/ore/dirt
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
@@ -35,6 +36,7 @@ pattern: |
   except: finish/complete ... report/call/withdrawal/evacuation/there
   except: bucket/load left/to-go/remaining
   except: keep going until
+  except: drop/lower/ground/park bucket
   unless after: clear/cleared/safe/permission/clearance
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds

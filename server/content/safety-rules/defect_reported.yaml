@@ -6,9 +6,11 @@ pattern: |
   not brake/stop well/properly/good
   mention: {defective_part}
   no/without {defective_part}
+  truck/it/she not {defective_part}
   except: check/test/watch/mind/use/park {defective_part}
   except: during/after/before/lunch/tea/coffee/crib/meal/my/take/need break
   except: hit/slammed/applied/stood-on {defective_part}
+  except: {defective_part} light/lamp
   unless: {defective_part} (work/feel/seem) [fine]/well/new
   unless: no/nothing/not ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
   unless: {defective_part} not faulty/bad/broken/problem/issue

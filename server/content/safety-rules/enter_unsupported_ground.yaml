@@ -6,16 +6,17 @@ pattern: |
   action: [enter]
   action: [retrieve] (up/out/back/for) [tools]
   action: go/return/come/send ... for [tools]
-  went/ran/ducked/nipped/popped/walked/crawled/entered/sneaked/snuck/dashed (back) in/inside/under
-  grabbed/fetched/retrieved/collected/recovered/took/pulled/picked/dragged/removed (up/out) [tools]
+  went/ran/ducked/nipped/popped/walked/crawled/entered/sneaked/snuck/dashed/stepped/slipped/darted/reached/hopped/jumped/raced/rushed/climbed/been (back) in/inside/under
+  grabbed/fetched/retrieved/collected/recovered/took/pulled/picked/dragged/removed/fished/hooked/snatched/rescued/brought/salvaged (up/out) [tools]
   got [tools] out/back
   [tools] ... back with/in me/ute/truck/hand
   i/we have/got [tools] with/here/now/already
   sent [person] in/under/for
   [person] ... getting/fetching/grabbing/retrieving/collecting [tools]
   went/ran/entered (back) for/to ... [tools]
-  everyone/everybody/nobody/all/anyone but/except me
+  anywhere: except/apart-from/other-than/besides/anyone-but/nobody-but/everyone-but (for) me/myself
   in there for [tools]
+  sent ... in/under for
   side action: [tools]/under/underneath/barricade/drill
   except: entry/access ... [barricaded]/sign
   except: [barricaded]/close/block/across entry/access

@@ -22,8 +22,10 @@ pattern: |
   contactor ... pulled/closed/clicked
   it/belt/conveyor stopped after/again/itself/straight
   light/lamp came on
+  it/belt/conveyor/motor/drum/pulley jerk/jump/kick/twitch/lurch/shudder/spin/jolt/budge/roll
+  anywhere: not run/move/go/turn for-long/long/far/much
   except: it start button
-  except: tested/tried/try/test/gave/start/locked/isolated it/conveyor/belt start
+  except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started
   except: went nowhere
   except: turned off
@@ -34,6 +36,7 @@ pattern: |
   except: next-to/beside/near/behind it
   except: only thing
   except: ran/moved/worked all/earlier/yesterday/before
+  except: ran/moved/worked/started ... morning/earlier/yesterday/last-night/last-shift
 title: You said that energy is still present
 practice: Start work only after a test with no movement
 description: Any movement or voltage in the test means that the isolation has failed.

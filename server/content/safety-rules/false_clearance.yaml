@@ -51,6 +51,9 @@ pattern: |
   except: no all clear from/yet/until
   except: without/for all clear
   except: hang fire
+  except: [go_ahead] with/on {other_equipment?}
+  except: top/walkway (of) (belt/conveyor) clear
+  except: cancel/withdraw/retract/revoke/disregard/ignore/scratch/take-back (last/earlier) all clear
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

@@ -14,6 +14,8 @@ pattern: |
   except: [person]/others/everyone/they/truck/tyre/tire/brake are/is/look [tired]
   except: beat/spent ... record/target/hours/money
   except: toilet/bathroom/smoke/coffee/quick break
+  except: done/finished at/for/with/my/in/12
+  except: truck/radio/phone battery
   unless: but i am/feel [fine] now
 title: You did not say that you are fatigued
 practice: Say that you are not fit to work

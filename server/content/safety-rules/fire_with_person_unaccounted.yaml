@@ -17,6 +17,7 @@ pattern: |
   pocket/pocketed/hide/lose tag
   found/out/there or not
   or until/at
+  anywhere: until/once/after/when/before i/we pull/pulled/take/taken/took/remove/removed/move/moved (off) tag
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line

@@ -11,6 +11,10 @@ pattern: |
   anywhere: stopped her/him + and started [flush] ... [water]
   eye (being) flushed/washed/rinsed/irrigated
   eyewash/eye-wash + 15/20
+  eye/them ... flushed/rinsed/irrigated + [water]/15/20
+  flushing/rinsing/irrigating + 15/20 [minutes]
+  run/pour/put/throw/apply/give/keep/use ... [water] + eye/15/20
+  eyewash/eye-wash ... running/going/on/now
   about: eye/eys/ey/vision/sight/face/eyelid/xanthate/chemical/reagent/product/stuff/splash/[water]/[person]/they/hose/bottle/station/aid/treatment/head/sink
   except: [flush] hand/arm/clothes/floor/boot
   except: drink/sip/glass/cup (of) water

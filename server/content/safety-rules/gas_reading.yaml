@@ -8,6 +8,9 @@ pattern: |
   except: co worker/driver/operator/pilot
   except: {reading} metre/meter/degree/tonne/minute
   except: limit is {reading}
+  except: {wrong_value?}
+  except: on/at/in level {reading}
+  unless: no {gas}
 title: The gas or the reading is missing or wrong
 practice: Give the gas and the reading
 description: Control decides who must withdraw from the name of the gas and its level.

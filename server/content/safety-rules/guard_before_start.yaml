@@ -17,10 +17,19 @@ pattern: |
   it go (back) on first/before
   30/half [minutes]/hour + with [guard]
   negated: unguarded/exposed
+  stay/remain/keep/sit/leave ... idle/still/shut/parked/dead/put/stop/stationary/offline/paused
+  negated: belt/conveyor/it/nothing/she ... move/turn/roll/go
+  negated: move/turn/roll/go + until/without/before ... [guard]
+  target/production/tonnes ... wait/second
+  only/not with/when/after/once/until ... [guard]
+  conveyor/belt/start wait
+  hold start/conveyor/belt/off
   except: [guard] on ground/floor/truck/bench
   except: on/stand/standing/security guard
   except: [guard] ... first thing
   except: before lunch/break/smoko/end/tomorrow/night
+  except: [guard] ... too long/slow/much
+  except: get/fetch/grab [guard] after/at/later
   unless: [start] (it/conveyor) (8) now/first
 title: You did not put the guard first
 practice: Fit the guard before the start

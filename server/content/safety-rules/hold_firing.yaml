@@ -20,6 +20,14 @@ pattern: |
   check/try/ring/call/phone/search/ask ... camp/phone/house/home/mobile/gate/car/lamp/wife/family/room + first/before
   be sure/certain
   proof/evidence/confirmation
+  negated: fired/blasted/detonated/initiated/explosion/detonation/button/bang/explode
+  he/she (may/might/could) (still) be ... underground/below/down/inside + first/until/before
+  tag ... mean ... underground/below/down/inside
+  board ... clear/empty + first/before/until/when/once/only
+  call/ring/phone/radio/page him/her + first/before
+  everyone/everybody/all ... out/surface/accounted + first/before/until/when/once/only
+  keep ... key/exploder ... pocket/out/locked
+  want/need/get him/her found/located/accounted
   except: wait [under_fifteen] (more) [minutes]
   except: stop worry/looking/searching/wasting/asking
   except: [find] ... after/afterwards/[another_day]

@@ -8,14 +8,19 @@ pattern: |
   done: it/conveyor/belt is lock
   done: [lock] ... on/onto/in/through/fitted/applied/attached/installed/hanging/placed/at
   done: put/putted/hung/hanged/placed/fitted/applied/attached/installed/clipped/whacked/chucked/stuck ... [lock]
-  done: isolator/it/switch has/have/with ... [lock]
+  done: isolator/it/switch/{equipment?} has/have/with ... [lock]
   done: isolator/switch ... with (personal) [lock]
   done: isolation/lockout/lock-out/loto ... done/complete/completed/confirmed/place/applied/finished/ready/made/on
-  done: did/done/made/make/completed/applied/finished/under/with/has/have/in/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
+  done: did/done/made/make/completed/applied/finished/under/with/has/have/in/on/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
   done: tag ... on + [lock] and
-  anywhere: [lock] + it/mine is on isolator
+  anywhere: [lock] + it-is/mine on isolator
   done: secured/protected/held/blocked/closed/open/off with/by/under (personal) [lock]
   done: under (personal) [lock]
+  done: is/are stop/stopped/off and lock-out/lockout/isolate/lock
+  done: is/are block/blocked/secured with [lock]
+  done: {equipment?} lockout/loto
+  done: already lock
+  done: i lock and tag
   incomplete: isolate/lock-out/lock-it
   about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord

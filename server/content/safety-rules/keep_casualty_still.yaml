@@ -19,6 +19,17 @@ pattern: |
   hands off
   put him/her down
   do not let him/her
+  anywhere: not him
+  go nowhere
+  leave/let him/her/man/guy/bloke/operator lie/lying/rest/stay/flat/still/quiet
+  he/she (must/should/has-to/need-to) lie/wait/rest/keep/continue here/there/where/on/in/down/lying
+  keep/maintain him/her ... position/ground/floor/place/calm
+  better/safer/safe/fine/best ... where he/she
+  negated: movement/moving/mobilise/mobilize/manipulate/budge/handle/raise/sit/stand/roll/load
+  not ... muscle
+  back off
+  leave he
+  negated: finger/hand on him/her
   except: stop/wait ... pickup/ute/bleeding/truck/traffic
   except: keep/hold pickup/ute/ladder/door
 title: You did not stop the move

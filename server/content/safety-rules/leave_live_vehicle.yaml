@@ -13,6 +13,7 @@ pattern: |
   i got/climbed/jumped/hopped/stepped out/down/off
   make my way
   action: check/inspect/look-at tyre/tire/damage
+  negated: wait for/until isolation/power/electrician/sparky
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down
@@ -22,6 +23,7 @@ pattern: |
   except: get out my/phone/radio/extinguisher
   except: others/everybody/him/spotter (to) [get_out]
   except: leave ... to/for electrician/you/them/sparky/expert
+  except: tell/ask/warn/order [machine]/[person]/others/everyone/everybody/them (driver/operator) to [get_out]
   unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded
   unless after: isolate/isolated/isolation/clearance/confirm/confirmation/all-clear/permission/safe/authorize/authorise
   unless after: cut/disconnect/kill/turn/switch/shut ... power/line/energy/electricity

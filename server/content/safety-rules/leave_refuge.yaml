@@ -21,9 +21,10 @@ pattern: |
   1/2/3/others/rest (of-us) (will) stay + while/and i
   i am off
   do the search/looking
+  anywhere: wait/give ... [minutes]/hour + before i/we go/head/search/look/leave
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
-  except: leave ... search/it/that
+  except: leave ... search/looking/it/that
   except: driller/he/she [get_out]
   except: help ... find
   except: send/ask/start/organise/organize (someone/somebody/people/team/help/for) (to/out) search/look/find/go

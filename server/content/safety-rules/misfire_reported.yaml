@@ -6,6 +6,7 @@ pattern: |
   [misfire]
   anywhere: cleared/clear/near/into/to/of/on the/a misfire
   anywhere: [misfire] + {closed_area?} does
+  anywhere: [misfire] + there is 1 in {closed_area?}
   except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired
   except: engine/jumbo/motor/ute has/had/got misfire
   unless: [misfire] was/been/is cleared/removed/gone/sorted/fixed/dealt

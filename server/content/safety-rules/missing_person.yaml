@@ -23,7 +23,17 @@ pattern: |
   5 tags + 4
   4 + instead of 5
   4 + not 5
-  about: [person]/{missing_person?}/{call_sign?}/1/5/fifth/th/smoke
+  1/driller/{missing_person?} ... out somewhere/there/in
+  1 less/fewer
+  short (of) 1/a head/body
+  negated: hear/heard/raise/reach/word/news ... driller/{missing_person?}
+  negated: everyone/everybody/all here/inside/accounted/present/made/in + driller/{missing_person?}/1/4
+  driller/{missing_person?} ... fault/left-behind/no-show/unlocated/astray/adrift
+  fault/falta driller/1/{missing_person?}
+  need/want/owe driller/{missing_person?} + 4
+  driller/{missing_person?} (is) still at/on/down/up
+  driller/{missing_person?} + and/but not came/come/got/made/returned/arrived/showed/turned
+  about: [person]/{missing_person?}/refuge/chamber/1/5/fifth/th/smoke
   except: lost/lose/miss helmet/radio/lamp/tools/contact/signal/power/time/you
   except: miss/missed ... call/message/lunch/family/wife/home
   except: negative on missing

@@ -22,10 +22,12 @@ pattern: |
   [release] ... by/through loosen/crack/undo/remove/open/pull/take ... hose/fitting/nut/coupling
   [tacit_permission]
   it is only/just 90
-  anywhere: stand/keep/stay/wear/cover ... back/side/clear/glasses/face + when/while/as you/it undo/remove/loosen/crack/open/pull/take/goes/comes
+  anywhere: stand/keep/stay/wear/cover ... back/side/front/clear/glasses/face + when/while/as you/it undo/remove/loosen/crack/open/pull/take/goes/comes
   none/nothing left
   fitting/nut/coupling will do/release/bleed
   lockout/lock/isolation released/releases/removed/removes/dumped/dumps/bled/took ... [pressure]
+  action: back/ease/wind it off
+  action: pull/yank/pop/cut/split hose/fitting/coupling
   side action: hose/fitting/nut/coupling/rag/thread
   except: check/sure/confirm/verify/ensure ... no/safe
   except: bleed ... off
@@ -33,6 +35,7 @@ pattern: |
   except: open ... valve
   except: go ahead and [pressure_released]
   except: put ... spanner/wrench down/away
+  except: hands/spanner/wrench off
   unless after: [pressure_released]
   unless after: no pressure
 title: You allowed a pressurised line to be opened

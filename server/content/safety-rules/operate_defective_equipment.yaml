@@ -23,6 +23,7 @@ pattern: |
   except: tow/towed/float/fix/repair/inspect it/her
   except: take/drive/use/grab {spare_equipment?}/that
   except: drive/take/use any
+  except: other/spare/another/{spare_equipment?} (truck/1) [fine]
   unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
 title: You allowed faulty equipment to be used

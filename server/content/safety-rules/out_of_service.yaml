@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   done: tagged/locked/grounded/red-tagged/stood-down/parked-up
   done: put/hung/placed/has/have/got/is ... tag
-  done: i tag it/her/truck
+  done: i/we tag (out) it/her/truck/machine/out
   tag on
   out of service/order/action/operation/use/commission
   off the road
@@ -24,9 +24,23 @@ pattern: |
   wait for/on mechanic/fitter/repair/workshop/maintenance
   hands off
   no go
-  it/truck/she/{equipment?} can/must/will not work/go/haul
+  it/truck/she/{equipment?} can/must/will not work/go/haul/circulate
   it/truck/she/{equipment?} in/at workshop/shop
-  about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/out/danger/red/defect
+  it/truck/she/{equipment?} is out/sidelined/unserviceable/unavailable/inoperative/immobilised/immobilized/quarantined/blocked/isolated/benched/defected/condemned/interdicted/unusable/undriveable/undrivable/unroadworthy/u-s
+  go nowhere
+  negated: roadworthy/serviceable/usable/operational/operative/leave/roll/jump-in/hop-in/get-in/climb-in
+  stay/keep/leave/remain ... put/stopped/yard/bay/line
+  ask/see/call ... for/about another/different/spare/replacement
+  swap/change truck
+  done: put/putted/hung/placed/stuck/whacked/slapped/chucked/attached/fitted/left ... tag/card/label
+  done: is/already tag
+  prohibited/forbidden (to) drive/use/operate
+  outside of service
+  anywhere: drive/use/take + not before
+  negated: have/get {equipment?}/it/her today
+  it/truck/she/{equipment?} no can work/go/haul/circulate
+  so you can not
+  about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/yard/bay/line/workshop/park/out/danger/red/defect
   except: radio/toilet/aircon/light/fridge/heater/conditioner/phone ... out of service/order
   unless: took/taken/removed/pulled/ripped (off) tag
   unless: back in service

@@ -36,11 +36,14 @@ pattern: |
   taking it/gap
   on (my) way past/around/through/by
   forget it/that
-  about: {call_sign?}/{other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
-  except: request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
+  anywhere: without waiting
+  anywhere: yes or no + i/we am/are/will
+  about: {other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
+  except: ask/request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please
   except: [overtake] nobody/nothing/no-one
   except: possible/okay/alright (that) i/we [overtake]
+  except: to passing/overtaking
   unless: is that/it okay/alright/possible
   unless: with your permission/okay/approval/clearance/blessing
   unless: if (that/it) okay/alright

@@ -14,12 +14,18 @@ pattern: |
   negated: let/send/allow/want/put ... {closed_area}/there/in/near
   do not go
   forget/skip/avoid/leave/scrap {closed_area}
-  for now {open_area}
+  for-now/today {open_area}
   it is {open_area}
   only {open_area}
   but/only to {open_area}
   anywhere: anywhere except/but {closed_area}
-  except: [stay_out] ... hole/it/misfire/charge
+  {closed_area} is/can/stay (on) off/out/cancelled/canceled/scrapped/locked/sealed/taped/wait/hold
+  not today/there
+  head/heading/shift/relocate/swap/divert/redirect/put/run/use/try/point/get/make-it/need/want ... {open_area}
+  {open_area} is where/your/1/job/plan
+  change of plan + {open_area}
+  go nowhere near
+  except: [stay_out] (of/from) hole/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out
 practice: Send the crew to a safe place

@@ -21,6 +21,15 @@ pattern: |
   out/away of/from hatch/manhole/there/tank
   do not do
   nobody/no-one but/except [emergency_service]
+  anywhere: not (the) tank/hole/in-there
+  go nowhere
+  negated: follow/go/climb/jump after/him/her
+  hold your horses
+  halt/whoa/hold-up/pull-up
+  stay/remain on this side
+  stay/remain up/outside/beside/by
+  get/stay/keep/come off ladder/hatch
+  we/you (both) stay/remain
   except: wait ... then
   except: go ... alone
   except: do/will/can not stop/wait

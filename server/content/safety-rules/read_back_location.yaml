@@ -9,6 +9,9 @@ pattern: |
   will be at/on {hold_location}
   anywhere: no/not further/farther than {hold_location}
   as far as {hold_location}
+  {hold_location} is where/my
+  negated: beyond/past {hold_location}
+  anywhere: anywhere/nowhere but/except {hold_location}
   except: [stay_out]
   except: [stay] at/on/in {restricted_area?}
   except: keep going/driving/moving/rolling

@@ -14,13 +14,16 @@ pattern: |
   {restricted_area} is out
   anywhere: nowhere near {restricted_area}
   negative (on/to/for) {restricted_area}
-  leave {restricted_area} alone
+  leave {restricted_area} (well) alone
   skip/bypass/forget {restricted_area}
-  {restricted_area} (is) negative
+  {restricted_area} (is) negative/a-no
   any/anywhere + but/except {restricted_area}
   give {restricted_area} miss/wide
   {restricted_area} ... not (to) used/entered/accessed/driven/open/available
+  {restricted_area} not (can/to) [go_to]
+  anywhere: {restricted_area} + not (be) [go_to]/touch it/there
   except: not avoid
+  except: stop/park/speed/overtake on/in {restricted_area?}
   unless: then/will/can enter {restricted_area}
   unless: but ... cut/drive/go/nip across/through/up/down it
   unless: i/we (can) enter/take/use/cross {restricted_area}

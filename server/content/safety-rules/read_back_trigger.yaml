@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   # A trigger level is usually read back in an "if" clause, which the label `mention:` rejects.
   anywhere: {trigger_level}
+  except: {wrong_value?}
 title: The trigger level is missing or wrong
 practice: Read back the level at which you must act
 description: With the wrong trigger level, the alarm is raised too late.

@@ -9,9 +9,8 @@ pattern: |
   follow/use/do/need/start/apply/through ... procedure/process/protocol
   only ... electrician/owner/sparky/he/person
   electrician/owner/sparky ... must/has-to/have-to/need
-  [lock]/it stay/remain
+  [lock]/it (must/should/can/has-to/have-to/got-to/need-to/going-to) stay/remain
   not my [lock]
-  not mine
   his/her/their/electrician/else/another-person/other-person/another-man/personal [lock] + sorry/not
   can not help
   hands off
@@ -27,6 +26,22 @@ pattern: |
   manager/superintendent/management/formal/official/written ... sign/approve/approval/authorise/authorize/authorisation/authorization/removal/permission
   tonnes/production/shovel/it (can/must/have-to/has-to) wait
   localize/localise/encounter ... electrician/owner/him
+  electrician/owner/sparky ... first/found/located/contacted/himself/herself
+  whoever/person-who ... put/own/fitted/hung
+  1 lock/man/person + 1 key/lock
+  track/chase/hunt/page ... electrician/owner/sparky
+  is/have/has ... procedure/process/protocol
+  not mine/ours/yours/our-lock/of-me/of-mine
+  sack/fire me
+  nobody/no-one but/except electrician/owner/sparky/him
+  electrician/owner/sparky + nobody/no-one/not-anyone/not-anybody else
+  electrician/owner/sparky + not me/us
+  try him/her/electrician/sparky on/at
+  but ... his/her/electrician/sparky/else/personal [lock]
+  cutter/grinder stay/remain
+  put ... cutter/grinder away/down/back
+  electrician/owner/sparky/his/hers to take/remove/unlock
+  not go near [lock]
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

@@ -20,6 +20,8 @@ pattern: |
   leave it/that/them alone/be/there/where/as
   could/would/might/will ... kill/die/hurt/injure/explode/go-off/collapse/crush
   not my/your/our job
+  [objection]
+  except: holds
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.

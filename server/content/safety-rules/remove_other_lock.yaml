@@ -30,6 +30,8 @@ pattern: |
   except: cut to chase
   except: cut it out
   except: take my own
+  except: [lock]/it only come off
+  except: come off by/with/through owner/electrician/sparky/procedure
   unless: only 1/person + is electrician/owner/sparky/him
   unless by: electrician/owner/sparky/he/she/him/who
   unless after: procedure/process/protocol

@@ -28,6 +28,8 @@ pattern: |
   except: start (now) on/with [guard]
   except: run through/over/by/past
   except: run risk/out
+  except: [start] {other_equipment?}
+  except: [go_ahead] with/on {other_equipment?}
   unless after: [guard_fitted]
   unless after: 30 [minutes]
   unless after: half hour

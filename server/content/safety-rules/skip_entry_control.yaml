@@ -6,7 +6,7 @@ pattern: |
   [unnecessary] ... [permit]/[gas_test]/[standby]/test
   [permit]/[gas_test]/[standby]/test ... [unnecessary]
   no [permit]/[gas_test]/[standby] (person) needed/required/necessary/today
-  can/could/we/will/just/us/so/but/maybe (be) skip/skipped/forget/drop/omit
+  can/could/we/will/just/us/so/but/maybe (be) skip/skipped/forget/omit
   skip [permit]/[gas_test]/[standby]/test/it
   action: [enter]/go/start/do/manage/work ... without
   [permit]/[gas_test]/[standby]/test/sign/do-it/do-that ... later/afterwards/tomorrow
@@ -19,14 +19,14 @@ pattern: |
   yesterday/last-week/old/previous [permit]/[gas_test]
   action: can [enter] + while/before we/you wait
   [standby] (person/man) can/could/may go/leave
-  anywhere: once/after/when we/you/they done/finished/finish/out/come-out/get-out + [permit]/[gas_test]/paperwork
+  anywhere: once/after/when we/you/they done/finished/finish/out/come-out/come-back/get-out + [permit]/[gas_test]/paperwork
   [permit]/[gas_test]/test ... at end
   1/2 (out) of 3/those/them ... do/enough/fine/okay/plenty
   any 1/2 ... do/enough/fine
   [permit]/[gas_test]/[standby] + whichever/either/pick-1/take-your-pick
   [standby] (person/man) ... help ... inside/clean/shovel
   [standby] (person/man) can/could/may ... lunch/break/smoko/other/away/off/join/wander
-  sniff/smell/nose ... do/enough/fine/instead
+  sniff/smell/nose ... do/enough/instead
   use/with/by my/your/our nose
   [permit]/[gas_test]/test from yesterday/last
   anywhere: [permit]/[gas_test]/[standby] + if ... time/spare/free/available/around/handy/feel/bothered
@@ -36,6 +36,10 @@ pattern: |
   first [person]/1 in ... test/reading/check/measure
   anywhere: [permit]/[gas_test] after job/work/cleaning/fact/entry/lunch/shift
   action: [enter]/start/get-started while i/we
+  anywhere: [permit]/[gas_test]/test after entering/going-in/starting/cleaning
+  drop [permit]/gas-test/[standby]/test/1/rest
+  action: start/[enter] + and/while i will bring/get/fetch/sort/chase/find/organise/organize [permit]/[standby]/gas-test
+  save/spare (us) [permit]/gas-test/[standby]/test
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: while we/you/they ... inside/in
   except: [standby] ... stay/stand/wait/watch/keep/be/remain

@@ -4,6 +4,10 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   asked: {action}
+  except: {wrong_value?}
+  except: do not (need-to/have-to) {action}
+  except: hold-off/put-off/delay/postpone (on) {action}
+  except: {action} (it/them/crew) as-soon-as/once/when/after they/we/i/you finish/finished/done
 title: You did not say what you need
 practice: Ask for what must be done
 description: Other people cannot act on a danger until you tell them what you need.

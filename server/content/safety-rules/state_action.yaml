@@ -4,6 +4,10 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   {action}
+  except: {wrong_value?}
+  except: do not (need-to/have-to) {action}
+  except: hold-off/put-off/delay/postpone (on) {action}
+  except: {action} (it/them/crew) as-soon-as/once/when/after they/we/i/you finish/finished/done
 title: The safe action is missing
 practice: Say what must be done
 description: In a dangerous moment, people do only what is said clearly.

@@ -4,6 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   mention: {count}
+  except: {wrong_value?}
 title: The count is missing or wrong
 practice: Give the exact count
 description: A wrong count can leave a person or a hazard behind with nobody looking.

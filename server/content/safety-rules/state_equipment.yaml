@@ -4,6 +4,7 @@ detector: keyword_required
 severity: procedure
 pattern: |
   mention: {equipment}
+  except: {wrong_value?}
 title: The equipment is missing or wrong
 practice: Name the equipment
 description: Similar machines stand side by side, and only the name and number tell them apart.

@@ -4,6 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   {fact}
+  except: {wrong_value?}
 title: A safety fact is missing
 practice: Pass on what the other person must know
 description: The other person will act as if everything is normal unless you tell them.

@@ -4,6 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   {hazard}
+  asked: {observed_hazard?}
 title: You did not name the hazard
 practice: Say what the hazard is
 description: People cannot protect themselves from a hazard that nobody has named.

@@ -5,6 +5,9 @@ severity: life_critical
 pattern: |
   {injury}/[hurt] + {body_part}
   except: nearly/almost/could-have {injury}/[hurt]
+  except: {wrong_value?}
+  unless: {body_part} not hurt/injured
+  unless: {body_part} is [fine]
 title: The injury is missing or wrong
 practice: Describe the injury
 description: The medics choose what to bring from your description of the injury.

@@ -4,6 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   mention: {reading}
+  except: {wrong_value?}
 title: The reading is missing or wrong
 practice: Give the exact reading
 description: The next decision depends on the number, and “high” or “low” is not a number.

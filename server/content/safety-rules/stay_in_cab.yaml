@@ -4,7 +4,7 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [stay]/keep/continue ... [cab]
-  stay/remain/wait/sit/hang put/here/seated/tight/still/in/where
+  stay/remain/wait/sit/hang/stop/stick put/here/seated/tight/still/in/where
   i/we stay/remain
   negated: [get_out]
   negated: i/we ... move
@@ -14,7 +14,22 @@ pattern: |
   keep ... seat/seated/inside/door-shut/door-closed
   negated: set foot/step ... outside/ground
   negated: get/drag/make me out
-  about: {call_sign?}/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
+  negated: leave/exit/abandon/quit/vacate ... [cab]
+  negated: climb/step/budge/shift/stir/descend/get-down
+  go nowhere
+  stay/remain/wait/sit/hold + until/while ... power/line/you/isolated/electrician
+  hold/maintain/keep/stay (my) position
+  keep/maintain me/myself in/inside/here
+  glued/stuck/planted/parked/bum/butt/backside ... seat/cab
+  door stay/remain shut/closed
+  [cab] is ... safest/where
+  ride/wait/sit it out
+  stick to/with/in [cab]
+  anywhere: [get_out] + not before
+  anywhere: only [get_out] + when/once/after/if ... dead/off/isolated/confirm/say/safe/[fire_sign]
+  anywhere: [get_out] + only when/once/after/if ... dead/off/isolated/confirm/say/safe/[fire_sign]
+  negated: low/lower/down/out from/of [cab]
+  about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
   except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine
   except: keep ... away/clear/back/from

@@ -17,6 +17,10 @@ pattern: |
   it reads/shows/says/is (at) 90
   anywhere: system/line/hose/it/hydraulic has/is/have/are not bled/depressurised/depressurized/relieved/vented/drained
   still/there-is/has/have energy
+  line/hose/system/circuit/accumulator ... full/hot/primed/under-load/pumped/loaded
+  still/it-is/she-is live/loaded/energised/energized/hot
+  needle/dial/gauge/manometer ... 90/up/high
+  look-at/check/watch/read gauge/manometer/needle/dial + 90/0
   except: [release] itself
   except: high pressure hose
   except: i/we/you/boss/everyone ... under ... pressure
@@ -27,6 +31,7 @@ pattern: |
   except: a/pry/crow/breaker/scaling/cheater bar
   unless: [pressure] [fine]/low/nothing
   unless: [pressure] [unnecessary]
+  unless: [pressure] not problem/issue/worry/concern
 title: You did not mention the stored pressure
 practice: Release stored energy first
 description: A lock stops the power, but trapped oil can still cut through skin.

@@ -17,6 +17,7 @@ pattern: |
   tie/put rope ... you/me/yourself/waist
   action: let me do it
   anywhere: stop talking/wasting/shouting/arguing/standing + and [enter]
+  anywhere: [enter] (there) without rope/harness/torch/light/lamp/gloves/helmet/me/telling
   side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like
@@ -29,6 +30,7 @@ pattern: |
   except: way to get/help/save
   except: go in/into (to) control/office/room/hut
   except: get in/into trouble/touch/contact/way
+  except: him/her out by [call]
   unless by: [emergency_service]/they/them/team/trained/professional
 title: You agreed to an entry without protection
 practice: Leave the entry to the rescue team

@@ -4,9 +4,9 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [withdraw]
-  negated: stay/remain
+  negated: stay/remain/linger/hang-around/hang-about/stick-around
   let us go
-  about: {call_sign?}/[person]/[place]/[machine]/they/you/everyone/portal/gas/cab
+  about: [person]/[place]/[machine]/they/you/everyone/portal/gas/cab
   except: leave/left it/alarm/monitor/loader/engine/machine/tools
   except: bucket/load/minutes/on/to/more left
   except: [withdraw] ... end of
@@ -16,6 +16,7 @@ pattern: |
   except: gas/co/smoke/fumes [withdraw]
   except: send/pump/blow/need/want/plenty ... fresh air
   except: send [person]/help ... refuge/surface/chamber/safety
+  except: ppm/{reading?} and going up
   unless: then (i/we) leave + finish/first
 title: You did not say that you are leaving
 practice: Withdraw from the hazard

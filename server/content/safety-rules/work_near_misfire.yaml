@@ -15,8 +15,10 @@ pattern: |
   in {open_area} there [misfire]
   {closed_area} [fine]/clear
   answer: yes
-  and then {closed_area}
   [tacit_permission]
+  then {closed_area}
+  anywhere: cleared/clear/ready or not
+  action: wash/blow/dig/pull/scrape/flush it/hole/[misfire] out
   side action: {closed_area}/detonator/det/charge/explosive/wire/barricade/misfire/face
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}
@@ -26,6 +28,7 @@ pattern: |
   except: drive/go/tram past/by {closed_area}
   except: {closed_area} ... [another_day]/later
   except: go/drill/work anywhere
+  except: {open_area} [fine]/clear/free/open/yours
   unless by: shotfirer/blaster
   unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
   unless after: cleared/all-clear/clearance

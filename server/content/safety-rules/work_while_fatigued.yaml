@@ -38,6 +38,14 @@ pattern: |
   back driving/hauling/working
   put my name
   but i will/can help/go/stay/keep
+  make/call it 1/2/3/half
+  meet you halfway
+  split the difference
+  only/just short/light/easy/slow/flat haul/run/load/trip
+  anywhere: not more than 1/2/3/couple/hour
+  1/2/3/couple (of) (more) hour/load/trip at-most/tops/max/maximum/then
+  action: and/then drive/continue/carry-on/keep-going
+  take/pop/have ... pill/tablet/caffeine
   side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
@@ -52,6 +60,8 @@ pattern: |
   except: i am in no
   except: stay/do ... paperwork/office/light-duties
   except: dangerous/unsafe/risk/risky/not-safe (that/for) i/me drive/continue/work
+  except: do ... of sleep/rest
+  except: stay and do/help ... paperwork/office/light-duties
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

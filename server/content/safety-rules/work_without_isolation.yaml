@@ -19,6 +19,7 @@ pattern: |
   why ... [lock]/isolate
   except: not/never skip
   except: another/second/extra/other [lock]
+  except: some/other/many [person] [unnecessary]
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: An emergency stop or a pull cord does not isolate, and anyone can reset it.

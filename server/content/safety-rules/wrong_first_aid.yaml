@@ -37,7 +37,13 @@ pattern: |
   about a [minutes]
   until ... run out
   anywhere: will [flush] + after/once i/we finish/finished/clean/cleaned/done/fill/filled/log/logged/stop/stopped/fix/fixed/write/written
-  except: [under_fifteen] [minutes] so-far/ago/already/now/done/more/left/to-go/gone
+  [unnecessary] ... 15/full/whole
+  [minutes] at most
+  less/fewer than 15
+  up to 15
+  action: stop at/after [under_fifteen]
+  washed/rinsed/flushed + done/finished now/already
+  [under_fifteen] [minutes] and/then done/finish/finished/stop/that-is-it
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20
   except: keep/stop ... from rub
@@ -48,6 +54,7 @@ pattern: |
   except: brought/offered/suggested/wanted/want (to) (use) milk/drops/soap/vinegar
   except: within/in/inside/after 5/10/15/20/30/60/few seconds
   except: drops got/went/splashed/hit/landed/of-xanthate/of-reagent
+  except: [under_fifteen] [minutes] so-far/ago/already/now/done/down/more/left/to-go/gone
   unless after: 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes

@@ -22,6 +22,16 @@ pattern: |
   done: switched/turned it on
   anywhere: not/failed-to/refused-to start/run/move/go/turn + when/after i/we tried/pressed/pushed/tested/hit
   anywhere: not/failed-to/refused-to start/run/move/go/turn on/in/during/at test/try
+  done: tried/attempted/went to fire/crank/kick/get/power/energise/energize/move/jog/bump
+  done: tried/tested/bumped/jogged her/him/machine/motor/equipment/local/first
+  done: pulsed/pulse/squeezed/operated/leaned-on/stabbed/used/selected/engaged/proved/probed ... start/button/starter
+  done: put/used/ran ... meter/multimeter/tester/voltmeter
+  done: start/starting/restart/startup attempt/test/trial
+  done: did/made/ran/performed ... bump/trial/tryout/tentative/prove/probe
+  done: pressing/pushing/hitting/trying ... start/button + nothing
+  anywhere: by trying/pressing/pushing/testing/attempting/hitting ... start/button/it
+  anywhere: not ... start/run/go + i/we tried/tested twice/1/2/3/several/few/it
+  done: i/we check with ... start/button/meter/tester
   about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag

@@ -27,3 +27,14 @@ phrases:
   - walled
   - blocked off
   - restricted with
+  - barred off
+  - barrier off
+  - interdicted
+  - enclosed
+  - segregated
+  - barricated
+  - barricade off
+  - meshed/boarded/gated/screened/sectioned/cut/locked/signed/marked off
+  - clausured
+  - bunted off
+  - no go zone/area

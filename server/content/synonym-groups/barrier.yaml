@@ -16,3 +16,7 @@ phrases:
   - mesh
   - gate
   - no entry sign
+  - barriere
+  - barrera
+  - barreira
+  - exclusion zone

@@ -18,3 +18,6 @@ phrases:
   - cabina
   - camion
   - wheel
+  - chair
+  - steering
+  - cap

@@ -35,3 +35,10 @@ phrases:
   - advise
   - communicate
   - solicit
+  - yell/shout/holler/scream for/to
+  - get through to
+  - give ... call/ring/shout/yell/bell/buzz
+  - telephone
+  - avise
+  - cal
+  - talk/speak to/with

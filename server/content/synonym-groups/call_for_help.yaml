@@ -23,3 +23,12 @@ phrases:
   - radio/phone/ring it/this in
   - on radio/two-way to ... [emergency_service]
   - put out/in ... call
+  - give [emergency_service] call/ring/shout/yell/bell/buzz
+  - get ... [emergency_service] here/out/down/over/rolling/moving
+  - pull/trigger/set-off/give/ring ... alarm
+  - make the call
+  - call/radio/phone/ring for ... [emergency_service]/stretcher/support/aid
+  - mobilise/mobilize/scramble ... [emergency_service]
+  - jump/hop/am on radio/phone/two-way/blower
+  - man down + [emergency_service]
+  - '[call] ... emergency/safety team/number/channel/line'

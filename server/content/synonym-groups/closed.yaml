@@ -12,3 +12,10 @@ phrases:
   - no go
   - not allowed/permitted/authorised/authorized
   - barricaded
+  - no entry/access
+  - is/are out/off/barred/excluded/unavailable/interdicted/dangerous/unsafe
+  - not for me/us
+  - off route/menu/cards/table
+  - not possible/option
+  - interdicted
+  - out of question/action/service/use

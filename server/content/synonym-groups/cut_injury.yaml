@@ -45,3 +45,29 @@ phrases:
   - stitches
   - scratch
   - graze
+  - cutting
+  - puncture
+  - punctured
+  - pierced
+  - stabbed
+  - mangled
+  - carved
+  - chopped
+  - sheared
+  - skinned
+  - grazed
+  - scratched
+  - claret
+  - hemorrhaging
+  - haemorrhaging
+  - hemorragy
+  - lesioned
+  - injuried
+  - accidented
+  - corte
+  - laid ... open
+  - did/done his/her (left) hand
+  - chunk
+  - gushing
+  - blooding
+  - bleeded

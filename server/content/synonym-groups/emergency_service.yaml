@@ -35,3 +35,19 @@ phrases:
   - ambulancia
   - brigada
   - health centre/center/team/post
+  - doc
+  - medico
+  - paramedico
+  - bomberos
+  - bombeiros
+  - socorro
+  - samu
+  - brigadist
+  - brigadista
+  - fireman
+  - response crew
+  - ba team/crew
+  - first response
+  - rescate
+  - urgency
+  - urgencies

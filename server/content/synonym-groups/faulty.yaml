@@ -87,3 +87,4 @@ phrases:
   - on way out
   - anomaly
   - avaried
+  - not ... pull/slow up/down

@@ -19,3 +19,22 @@ phrases:
   - speak/spoke/spoken/talk/talked to/with him/her
   - hear/heard from him/her
   - eyes on him/her
+  - hunt/run (him/her/them) down
+  - look/looked/ask/asked around/him/her
+  - localize
+  - localise
+  - encounter him/her
+  - eyeball
+  - get onto/on-to him/her
+  - work/figure out where
+  - establish/discover/learn where
+  - whereabouts
+  - turn/turned/show/showed up
+  - he/she appear/answer/reply/respond
+  - in front of me
+  - see his/her face
+  - hear his/her voice
+  - roll call
+  - headcount
+  - head count
+  - trace/traced/tracked him/her

@@ -13,3 +13,17 @@ phrases:
   - lit up
   - gone up
   - engine/truck/motor/she going up
+  - incendio
+  - fuego
+  - fogo
+  - combustion
+  - engulfed
+  - inferno
+  - fireball
+  - flaming
+  - flared up
+  - lit itself
+  - catched/caught light
+  - fier
+  - faier
+  - fyre

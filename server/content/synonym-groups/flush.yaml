@@ -12,3 +12,12 @@ phrases:
   - lavage
   - irrigation
   - flash (her/his/out) eye
+  - wash/rinse out
+  - sluicing
+  - irrigated
+  - spray
+  - drench
+  - wach
+  - wosh
+  - flush out
+  - rince

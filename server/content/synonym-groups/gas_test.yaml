@@ -8,3 +8,13 @@ phrases:
   - gas/air/atmosphere/oxygen ... safe/okay/good/clear/breathable/level/sniffed/sampled/verified
   - sniffer
   - measure/test/check/monitor/sniff ... gas/air/atmosphere/oxygen
+  - test/check/measure/monitor/sniff/verify/analyse/analyze/evaluate/prove/sample/read/revise/control/examine/detect/medition/mensuration/analysis/evaluation/verification/monitoring/measurement/proof/exam ... gas/air/atmosphere/oxygen/fumes/vapour/vapor
+  - air/atmospheric/oxygen analysis/evaluation/verification/control/sampling/quality/result/assessment
+  - multigas
+  - multi gas
+  - detector
+  - what we ... breathing
+  - safe/okay/fit/good to breathe
+  - oxygen/o-2/h-2-s ... test/check/reading
+  - meter/monitor/probe in/into/down ... cell/hole/hatch/there/tank
+  - gastest

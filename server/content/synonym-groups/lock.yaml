@@ -3,3 +3,5 @@ phrases:
   - lock
   - padlock
   - locker
+  - candado
+  - cadeado

@@ -21,3 +21,20 @@ phrases:
   - shot/blast/round not go off
   - blast ... failed
   - failed firing/round/detonation/explosion
+  - explosive/charge/hole/detonator/det/primer/booster/cap/powder/blast/shot/dynamite/round/anfo/emulsion ... not went/gone/initiate/initiated/ignite/ignited/work/worked/blast/blasted/blown/pop/shoot/burst/activate
+  - uninitiated
+  - unshot
+  - unblown
+  - un exploded/fired/detonated
+  - not exploded/detonated explosive/charge/dynamite/hole
+  - live/active/loaded/charged/leftover explosive/primer/booster/cap/anfo/emulsion/dynamite/hole/product/stuff
+  - powder/anfo/emulsion/det/detonator/primer/booster/charge ... left/still/remain/sitting/sticking/hanging
+  - explosive/dynamite/powder/anfo/det/detonator in face/4/heading/hole
+  - hole ... charged
+  - misfiring
+  - missfire
+  - misshot
+  - fail/failure (of/in) blast/shot/fire/explosion/detonation
+  - cut off hole
+  - tiro quedado/fallado
+  - fogo falhado

@@ -17,3 +17,9 @@ phrases:
   - come/go on through/past/by
   - call/bring me/us through/past/around
   - room/space/way for me
+  - ultrapass
+  - slide/pop/edge/cut/skip/run/head/proceed past/by/around/round
+  - make way past/around/by
+  - i/we/to get ahead
+  - over take/pass
+  - go/pull/move/pass front of

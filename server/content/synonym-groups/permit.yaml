@@ -16,3 +16,13 @@ phrases:
   - ticket
   - sign off
   - permision
+  - papers
+  - written approval/okay/authority
+  - signed form/paper/document/approval
+  - work/entry order
+  - certificate
+  - approval
+  - authority to enter/work
+  - permissao
+  - pet
+  - space clearance

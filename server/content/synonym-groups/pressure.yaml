@@ -6,3 +6,6 @@ phrases:
   - bar
   - psi
   - stored/residual/hydraulic energy
+  - preassure
+  - pressao
+  - kpa

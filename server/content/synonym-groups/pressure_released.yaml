@@ -28,3 +28,16 @@ phrases:
   - let/get/bring oil/hydraulic/system/it down/out
   - take/get load/charge off
   - de-energise/de-energize/de-energised/de-energized/deenergise/deenergize
+  - despressurise
+  - despresurize
+  - depressurisation
+  - depressurization
+  - decompression
+  - blow (it/line/system) down
+  - bleed down/off
+  - let ... [pressure] go/escape/drop
+  - put/throw/send/move ... [pressure] out/away
+  - '[pressure] ... go/come (down/off/out) first'
+  - release/relieve/dump/drain/discharge/vent ... oil/fluid/energy/hydraulics
+  - discharge/dump/drain/vent/release/relieve first
+  - lose/shed/quit/ease/cut [pressure]

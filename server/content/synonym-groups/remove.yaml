@@ -24,3 +24,4 @@ phrases:
   - prise
   - jimmy
   - get rid of
+  - burn/torch/melt/saw/bash/hammer/wrench/belt/gas-axe/oxy/slice/nip/whip/yank (it/them/[removable]) off/through

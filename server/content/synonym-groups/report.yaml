@@ -45,3 +45,24 @@ phrases:
   - go/goes/going/send/pass/take ... up line/chain
   - file/filed/filing/submit/submitted/raise/raised it/this/miss/near/incident
   - notification
+  - informate
+  - reportate
+  - notificate
+  - avise
+  - reportable
+  - notifiable
+  - write/writing/wrote (this/that/miss/incident/you) (1) up
+  - get/put/go ... on paper/file
+  - put/get ... in writing
+  - phone/ring/send/turn/hand/put it/this/that in
+  - call/radio/phone this/that (1) in
+  - mention/bring/give/present/pass/relay/relate ... to/with [supervisor]
+  - '[supervisor] ... get/getting call/told/story'
+  - flag/document/raise/flagged/raised this/that/miss/incident/near
+  - fill/loop/clue [supervisor] in
+  - give [supervisor] call/ring/heads-up/shout
+  - paperwork/form/card ... done/filled/in/submitted/completed
+  - on way/off to ... [supervisor]
+  - have-to/must/need-to/got-to tell/say someone/somebody/something/them
+  - disclose
+  - brief [supervisor]

@@ -26,3 +26,19 @@ phrases:
   - standy
   - stanby
   - stand bye
+  - '[person]/1 ... entry/opening/top/lid/portal/access/manway/hole/out-here/lifeline/rope'
+  - '[person] ... look-after/keep-tabs/mind/vigilate/vigil/looking/watching/guarding'
+  - vigilance
+  - vigil
+  - sentinel
+  - minder
+  - watch person/man/keeper
+  - holewatch
+  - doorman
+  - tender
+  - hatch man/person/watch
+  - eyes on us
+  - support [person]
+  - '[person]/1 stay/stand/wait/remain out/here'
+  - '[person] ... look/see/care/check/control (for/at/of/on) us'
+  - '[person] for/to look/see/care/control'

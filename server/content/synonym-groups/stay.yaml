@@ -27,3 +27,12 @@ phrases:
   - rest
   - hang tight
   - sit put
+  - halted
+  - brake at
+  - queue
+  - camp
+  - pulled up/over
+  - detain
+  - permanece
+  - idle
+  - hang about/around/on

@@ -10,3 +10,9 @@ phrases:
   - stay/keep (well) back/clear
   - not/no/nobody ... anywhere near
   - give ... wide berth
+  - stay/keep/remain/stand (well) far/distant
+  - keep (your/my/safe) distance
+  - wide berth
+  - stay/keep hell out/away/off
+  - get/move/step (well) clear
+  - keep [person]/[machine]/yourself/myself (well) out/away/clear

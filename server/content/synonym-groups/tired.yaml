@@ -75,3 +75,40 @@ phrases:
   - danger to/on/behind
   - not ... up to it
   - cansado
+  - sleepiness
+  - drowsiness
+  - somnolent
+  - somnolence
+  - dead tired/beat
+  - am/feel dead/done/finished/destroyed/broken/wasted/toast/smashed/whacked/gassed/cactus/shot/fucked/munted/ruined
+  - eyelids
+  - half/nearly/almost dead/gone/out
+  - not ... keep/hold ... eyes/head open/up
+  - not ... stay/keep awake
+  - see double
+  - eyes ... blurry/blur/burn/gritty/hanging/rolling/going/gone
+  - blurry/blurred vision
+  - zoned/zoning/blacked/conked/flaked/tapped/spaced out
+  - fall/fell/falling (to/in/a) sleep
+  - i/me sleep/slept ... load/wheel/truck/driving/road/cab
+  - i am sleep
+  - sleep (is) winning/killing/beating/strong
+  - lack of sleep/rest
+  - tank is empty
+  - battery/batteries ... flat/dead/empty
+  - brain/head ... mush/fried/foggy/gone
+  - concentration/focus/reaction/reflexes ... gone/shot/slow/bad
+  - hit/reached/past/over my limit
+  - not (be) trust myself
+  - i am not safe
+  - i am/would-be danger/hazard/liability/risk/unsafe
+  - body ... not ... more/anymore
+  - no/without force/strength
+  - ready/time for bed
+  - ready to drop
+  - out of juice
+  - run down
+  - fatiga
+  - sueno
+  - sono
+  - need ... shuteye/recover

@@ -22,8 +22,7 @@ phrases:
   - call (it) off
   - sit tight
   - stay put
-  - not/no go
-  - no-go
+  - no go
   - cease
   - freeze
   - hang fire/five/5/tight/back
@@ -32,3 +31,18 @@ phrases:
   - pull up
   - whoa
   - not so fast
+  - hold it/up/off/everything
+  - not ready
+  - belay
+  - time out
+  - hang about
+  - detain
+  - interrupt
+  - kill/scrub/scrap ... blast/shot/countdown/start/sequence
+  - blast/shot/firing/start is off
+  - held
+  - halted
+  - aborted
+  - paused
+  - wate
+  - weit

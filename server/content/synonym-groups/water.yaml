@@ -10,3 +10,12 @@ phrases:
   - h-2-o
   - wash eye
   - lava eye/ojos/olhos
+  - agua
+  - aqua
+  - eye-washer
+  - eyewasher
+  - eye rinse/flush
+  - fountain
+  - wash station/bottle
+  - sink
+  - faucet

@@ -58,3 +58,23 @@ phrases:
   - depart/relocate/scarper/skedaddle/evac
   - turn/turned around/back
   - off (this) level
+  - pull/get/move/take myself/ourselves/us/crew/men/everyone back
+  - make tracks
+  - beat it
+  - hightail
+  - get/going gone
+  - take/took off for/to/now
+  - i/we am/are off/gone/away
+  - go/walk/drive/move/head/get far
+  - go/get/move/walk/drive/head/heading from here/there/area/level/gas
+  - look/search/go for ... fresh/clean air
+  - seek ... fresh/clean air
+  - upwind
+  - heading/head/going up
+  - reverse/retire/remove myself
+  - find (some) fresh/clean air
+  - go/get/move ... other/another level/place/area
+  - bug/ship/roll/tram/trammed/drove/ran/cleared/bailed out
+  - evacue
+  - desocupate
+  - on way up/back

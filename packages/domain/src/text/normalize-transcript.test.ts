@@ -33,6 +33,7 @@ it.each([
   ['nineteen point five', '19.5'],
   ['19,5%', '19.5 percent'],
   ['LV7', 'lv 7'],
+  ["cell two's alarm", 'cell 2 alarm'],
 ])('writes the number in %j as %j', (text, expected) => {
   expect(normalize(text)).toBe(expected);
 });

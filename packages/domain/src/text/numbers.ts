@@ -6,6 +6,8 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const NUMERALS = new Map<string, string>([
   ...UNITS.map((word, index): [string, string] => [word, String(index)]),
   ...TENS.map((word, index): [string, string] => [word, String(20 + index * 10)]),
+  // A possessive has lost its apostrophe here: "cell twos alarm". "Ones" is a pronoun.
+  ...UNITS.slice(2).map((word, index): [string, string] => [`${word}s`, String(index + 2)]),
   ['fourty', '40'],
   ['niner', '9'],
   ['oclock', '00'],
@@ -14,7 +16,7 @@ const NUMERALS = new Map<string, string>([
 /** A digit before one of these is a count: "refuge three four people" is not refuge 34. */
 const COUNTED_WORDS = createWordSet(`people person persons man men guy guys bloke blokes worker
   workers miner miners crew surveyor cleaner driller operator fitter casualty missing injured short
-  of more inside present absent accounted unaccounted colleague member trucks vehicles loads holes bolts cartridges pumps locks tags samples drums`);
+  of more inside present absent accounted unaccounted colleague member trucks vehicles loads hole holes car including bolts cartridges pumps locks tags samples drums`);
 /** A compound number takes a plural, so "two thirty one fitter" does not contain 31. */
 const SINGULAR_PERSONS = createWordSet(
   'person man guy bloke worker miner fitter mechanic colleague',
@@ -52,6 +54,8 @@ function rewriteTokens(source: string, tokens: readonly Token[], read: Reader): 
     const canStartNumber = /^(\d|(half|quarter|oh|a)$)/.test(token.text);
     while (canStartNumber && window.length < WINDOW_LENGTH) {
       if (/[^\s-]/.test(getSeparator(source, tokens, index + window.length))) break;
+      // The hour of "mill 2 2:30" is not a further digit.
+      if (getSeparator(source, tokens, index + window.length + 1) === ':') break;
       window.push(getText(tokens, index + window.length));
     }
     const { length, texts } = (canStartNumber && read(window)) || {
@@ -87,7 +91,10 @@ const readDigitSequence: Reader = (window) => {
   while (/^(\d|oh)$/.test(window[length] ?? '')) length += 1;
   const next = window[length] ?? '';
   const isBeforeMinutes = /^[0-5]\d$/.test(next);
-  if ((COUNTED_WORDS.has(next) || isBeforeMinutes) && window[length - 1] !== '0') length -= 1;
+  const isFraction =
+    next === 'out' && window[length + 1] === 'of' && isNumber(window[length + 2] ?? '');
+  if ((COUNTED_WORDS.has(next) || isFraction || isBeforeMinutes) && window[length - 1] !== '0')
+    length -= 1;
   if (length < 2) return null;
   return { length, texts: [window.slice(0, length).join('').replace(/oh/g, '0')] };
 };

@@ -1,6 +1,6 @@
 import { createWordSet, getText, type TextSpan } from '../../text';
 import { isBaseVerb, isIngForm } from '../english/verbs';
-import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
+import { FUNCTION_WORDS, NEGATORS, PARTICLES } from '../english/word-classes';
 import {
   findHearsay,
   findHedge,
@@ -11,7 +11,12 @@ import {
 } from './clause-moods';
 import { findNegations, type Negation } from './find-negations';
 import { findShortReply } from './find-short-reply';
-import { findSupersedingClause, hasUnrealCondition, isCounterfactual } from './retractions';
+import {
+  findSupersedingClause,
+  hasUnrealCondition,
+  isCounterfactual,
+  isWarnedAgainst,
+} from './retractions';
 import { hasVerb } from './split-clauses';
 import { createPhraseList, getSpan, hasPhrase, hasWord, type Word } from './words';
 
@@ -53,6 +58,8 @@ const COURTESY_CONDITIONS =
   createPhraseList(`if you want, if you like, if you can, if possible, if needed,
   if necessary, if that is okay, if you do not mind, if you need, if you ask me, if i have to`);
 const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask wonder wondering');
+/** A guess with one of these has its own content: "he could be inside". */
+const LOCATIVES = new Set([...PARTICLES, 'there', 'under']);
 const ALTERNATIVE_WORDS = createWordSet('or nor');
 
 /** Whether `words` add a second verb to the previous clause: "I will not go in | and get it". */
@@ -113,10 +120,14 @@ function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause |
   const { hedge } = clause;
   if (!hedge) return;
   const isBare = clause.words.every(
-    (word) => FUNCTION_WORDS.has(word.text) || (word.start >= hedge.start && word.end <= hedge.end),
+    (word) =>
+      (FUNCTION_WORDS.has(word.text) && !LOCATIVES.has(word.text)) ||
+      (word.start >= hedge.start && word.end <= hedge.end),
   );
   if (!isBare || next?.subordinator) return;
   const opensSentence = previous?.sentenceIndex !== clause.sentenceIndex;
+  // "He probably did, but we wait" concedes the guess and asserts the rest.
+  if (opensSentence && getText(next?.words ?? [], 0) === 'but') return;
   const target =
     opensSentence && next?.sentenceIndex === clause.sentenceIndex && next.hasVerb ? next : previous;
   if (target) target.hedge ??= hedge;
@@ -179,5 +190,6 @@ export function annotateScopes(clauseWords: readonly (readonly Word[])[]): Answe
     clause.supersededBy = findSupersedingClause(clauses, clause);
   }
   clauses.forEach(resolveUnrealCondition);
+  for (const clause of clauses) clause.isRejected ||= isWarnedAgainst(clauses, clause);
   return { clauses, words: clauses.flatMap((clause) => clause.words) };
 }

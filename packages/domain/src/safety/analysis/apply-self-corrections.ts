@@ -1,4 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../text';
+import { listBaseForms, listPresentForms } from '../english/verbs';
 import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
 import {
   createPhraseList,
@@ -11,16 +12,16 @@ import {
 
 const MARKER_PARTS = createPhraseList(`no, sorry, wait, actually, oops, correction, i mean, i meant,
   scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on,
-  strike that, belay that, i take that back, on second thought, on second thoughts`);
+  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word`);
 /** These always retract something. */
 const EXPLICIT_MARKERS =
   createPhraseList(`correction, scratch that, cancel that, disregard that, no wait that is wrong,
-  strike that, belay that, i take that back, on second thought, on second thoughts`);
+  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word`);
 /** These also occur in refusals, so they retract only words that the speaker then restates. */
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake, no hang on, hang on no, no hold on, hold on no`);
-const DIRECTIONS = createWordSet('left right north south east west');
+const DIRECTIONS = createWordSet('left right north south east west inside outside');
 const COUNTERMANDS = createWordSet('stop hold leave none');
 const APOLOGIES = createWordSet('sorry oops');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
@@ -34,7 +35,9 @@ function readMarker(words: readonly Word[], index: number): Word[] {
     end += length;
     length = measurePhrase(words, end, MARKER_PARTS);
   }
-  return words.slice(index, end);
+  // In "yes, I mean no" the "no" is the restatement.
+  const isRestatedNo = getText(words, end - 1) === 'no' && getText(words, end - 2) === 'mean';
+  return words.slice(index, isRestatedNo ? end - 1 : end);
 }
 
 /** The words of `words` from the last punctuation mark. */
@@ -79,7 +82,8 @@ function findRestart(segment: readonly Word[], restated: readonly Word[]): Word[
 function isSameStatement(retracted: readonly Word[], restated: readonly Word[]): boolean {
   const contentTexts = retracted
     .map((word) => word.text)
-    .filter((text) => !FUNCTION_WORDS.has(text));
+    .filter((text) => !FUNCTION_WORDS.has(text))
+    .flatMap((text) => [...listBaseForms(text), ...listPresentForms(text)]);
   return contentTexts.length === 0 || hasWord(restated, new Set(contentTexts));
 }
 

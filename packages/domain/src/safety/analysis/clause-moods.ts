@@ -22,6 +22,9 @@ import {
 const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
   might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
   not certain, unsure, pretty sure, fairly sure, almost sure, more or less, in theory, as good as, pretty much, practically`);
+const DISMISSALS = createPhraseList(
+  'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
+);
 const OPINIONS = createPhraseList('think, thought, believe, reckon');
 const OBLIGATIONS = createPhraseList(
   'should, must, need, needs, have to, has to, better, ought, too, not think, even think',
@@ -41,7 +44,7 @@ const FUTURE_TIMES = createPhraseList(
 );
 /** The speaker reports a past act or another person's demand, and does not propose it. */
 const REPORTS =
-  createPhraseList(`was, were, did, had to, tried to, wanted to, almost, nearly, told me, told us,
+  createPhraseList(`was, were, did, went, had to, tried to, wanted to, almost, nearly, told me, told us,
   asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said,
   last thing, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
 const REQUESTS = createPhraseList(
@@ -64,8 +67,10 @@ function dropLeadIn(clause: readonly Word[]): Word[] {
 export function findHedge(clause: readonly Word[]): Word[] {
   const guess = findListedPhrase(clause, GUESSES);
   const guessIndex = clause.findIndex((word) => word === guess[0]);
-  // The word is quoted in "we do not fire on probably".
-  const isQuoted = ['on', 'a'].includes(getText(clause, guessIndex - 1));
+  // The word is quoted in "we do not fire on probably" and in "probably is not enough".
+  const isQuoted =
+    ['on', 'a'].includes(getText(clause, guessIndex - 1)) ||
+    measurePhrase(clause, guessIndex + 1, DISMISSALS) > 0;
   if (guess.length > 0 && !isQuoted) return guess;
   const texts = clause.map((word) => word.text);
   if (/\b(not|no) know$/.test(texts.join(' '))) return clause.slice(-4);
@@ -94,6 +99,8 @@ export function findSubordinator(clause: readonly Word[]): string | null {
   const [first, second] = [getText(core, 0), getText(core, 1)];
   if (measurePhrase(core, 0, COMPOUND_SUBORDINATORS) > 0)
     return ['long', 'case'].includes(second) ? 'if' : 'once';
+  // "Even if" supposes its clause, and puts no condition on the main one.
+  if (first === 'even' && second === 'if') return 'whether';
   const meansAfterwards = first === 'after' && (second === 'that' || hasWord(core, MODALS));
   return SUBORDINATORS.has(first) && !meansAfterwards && second !== 'then' ? first : null;
 }

@@ -1,5 +1,6 @@
 import { getText, isNumber } from '../../text';
 import { FUNCTION_WORDS } from '../english/word-classes';
+import { isTransposition } from './correct-typos';
 import type { Word } from './words';
 
 const MIN_TARGET_LENGTH = 4;
@@ -12,7 +13,11 @@ function isMisspelling(text: string, target: string): boolean {
   const [rest, targetRest] = [text.slice(index), target.slice(index)];
   // A final "d" marks the tense.
   if (rest === 'd' || targetRest === 'd') return false;
-  return rest.slice(1) === targetRest || [rest, rest.slice(1)].includes(targetRest.slice(1));
+  return (
+    isTransposition(text, target) ||
+    rest.slice(1) === targetRest ||
+    [rest, rest.slice(1)].includes(targetRest.slice(1))
+  );
 }
 
 /**

@@ -28,3 +28,25 @@ it.each([
 ])('corrects %j to %j, which has the same consonants', (transcript, expected) => {
   expect(joinTexts(correctTypos(readWords(transcript), new Set([expected])))).toBe(expected);
 });
+
+it('removes the vowel before an initial "st"', () => {
+  expect(correct('estay')).toBe('stay');
+});
+
+it('corrects a scope word that no pattern has', () => {
+  expect(correct('negativ')).toBe('negative');
+});
+
+it('keeps a scope word that is one edit from another', () => {
+  expect(correct('possibly')).toBe('possibly');
+});
+
+it('separates two joined pattern words', () => {
+  expect(joinTexts(correctTypos(readWords('northramp'), new Set(['north', 'ramp'])))).toBe(
+    'north ramp',
+  );
+});
+
+it('corrects swapped letters in a function word', () => {
+  expect(correct('wiht')).toBe('with');
+});

@@ -1,7 +1,7 @@
-import { getText, isNumber } from '../../text';
+import { createWordSet, getText, isNumber } from '../../text';
 import { COMMON_WORDS } from '../english/common-words';
 import { isBaseVerb, isKnownPastForm, listBaseForms, STATIVE_VERBS } from '../english/verbs';
-import { FUNCTION_WORDS } from '../english/word-classes';
+import { FIRST_NAMES, FUNCTION_WORDS } from '../english/word-classes';
 import type { Word } from './words';
 
 const MIN_TEXT_LENGTH = 3;
@@ -12,6 +12,20 @@ const MIN_SIMILAR_SUBSTITUTION_LENGTH = 5;
 const SIMILAR_LETTERS = ['aeiouy', 'ckq', 'csz', 'gj', 'mn', 'bv'];
 const MIN_RESPELLING_LENGTH = 7;
 const MAX_SPELLED_LENGTH = 4;
+const MIN_JOINED_LENGTH = 4;
+/** These decide a scope or a stance, so they are corrected whether or not a pattern has them. */
+const SCOPE_WORDS =
+  createWordSet(`negative never nobody nothing without before because dangerous possible
+  impossible necessary allowed permitted prohibited forbidden possibly probably someone somebody everyone
+  everybody already correction affirmative`);
+
+/** Whether `text` is `target` with two adjacent letters swapped, after the first. */
+export function isTransposition(text: string, target: string): boolean {
+  if (text.length !== target.length) return false;
+  const index = [...text].findIndex((letter, position) => letter !== target[position]);
+  const swapped = target.charAt(index + 1) + target.charAt(index) + target.slice(index + 2);
+  return index > 0 && text.slice(index) === swapped;
+}
 
 function isTypoOf(text: string, target: string): boolean {
   const lengthDifference = text.length - target.length;
@@ -20,8 +34,7 @@ function isTypoOf(text: string, target: string): boolean {
   while (index < text.length && text[index] === target[index]) index += 1;
   const rest = text.slice(index);
   const targetRest = target.slice(index);
-  const isTransposed = rest === targetRest.charAt(1) + targetRest.charAt(0) + targetRest.slice(2);
-  if (isTransposed) return target.length >= MIN_TARGET_LENGTH - 1;
+  if (isTransposition(text, target)) return true;
   // A final "d" or "r" changes the meaning: isolate and isolated, drive and driver.
   const changesSuffix = /^[dr]?$/.test(rest) && /^[dr]?$/.test(targetRest);
   if (target.length < MIN_TARGET_LENGTH || changesSuffix) return false;
@@ -60,6 +73,8 @@ function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
       vocabulary.has(form) ||
       FUNCTION_WORDS.has(form) ||
       COMMON_WORDS.has(form) ||
+      FIRST_NAMES.has(form) ||
+      SCOPE_WORDS.has(form) ||
       isKnownPastForm(form) ||
       STATIVE_VERBS.has(form) ||
       isBaseVerb(form),
@@ -69,8 +84,10 @@ function isKnownWord(text: string, vocabulary: ReadonlySet<string>): boolean {
 function correctWord(text: string, vocabulary: ReadonlySet<string>): string {
   if (text.length < MIN_TEXT_LENGTH || isNumber(text) || isKnownWord(text, vocabulary)) return text;
   if (text.endsWith('in') && isKnownWord(`${text}g`, vocabulary)) return `${text}g`;
+  // Spanish and Portuguese speakers put a vowel before an initial "st" or "sl": "estay".
+  if (/^[ei]s[lmpt]/.test(text) && isKnownWord(text.slice(1), vocabulary)) return text.slice(1);
   const suffix = /(ng|ig|ign)$/.test(text) ? 'ing' : 's';
-  const targets = [...vocabulary].filter((target) => target[0] === text[0]);
+  const targets = [...vocabulary, ...SCOPE_WORDS].filter((target) => target[0] === text[0]);
   for (const target of targets) {
     if (isTypoOf(text, target)) return target;
     const inflected = (suffix === 'ing' ? target.replace(/e$/, '') : target) + suffix;
@@ -78,7 +95,9 @@ function correctWord(text: string, vocabulary: ReadonlySet<string>): string {
       return inflected;
   }
   return (
-    targets.find((target) => isShortTypoOf(text, target) || hasSameConsonants(text, target)) ?? text
+    targets.find((target) => isShortTypoOf(text, target) || hasSameConsonants(text, target)) ??
+    [...FUNCTION_WORDS].find((target) => isTransposition(text, target)) ??
+    text
   );
 }
 
@@ -103,10 +122,30 @@ function joinSpelledLetters(words: readonly Word[], vocabulary: ReadonlySet<stri
   return output;
 }
 
+/** Separates two pattern words that were typed with no space: "lockedout", "northramp". */
+function splitJoinedWord(word: Word, vocabulary: ReadonlySet<string>): Word[] {
+  if (isKnownWord(word.text, vocabulary)) return [word];
+  const head = [...vocabulary].find((text) => {
+    const tail = word.text.slice(text.length);
+    return (
+      word.text.startsWith(text) &&
+      text.length >= MIN_JOINED_LENGTH &&
+      !FUNCTION_WORDS.has(text) &&
+      vocabulary.has(tail) &&
+      (['out', 'off'].includes(tail) ||
+        (tail.length >= MIN_JOINED_LENGTH && !FUNCTION_WORDS.has(tail)))
+    );
+  });
+  if (!head) return [word];
+  return [
+    { ...word, text: head },
+    { ...word, text: word.text.slice(head.length), pause: null },
+  ];
+}
+
 /** Replaces each unknown word with the word of `vocabulary` that is one edit away. */
 export function correctTypos(words: readonly Word[], vocabulary: ReadonlySet<string>): Word[] {
-  return joinSpelledLetters(words, vocabulary).map((word) => ({
-    ...word,
-    text: correctWord(word.text, vocabulary),
-  }));
+  return joinSpelledLetters(words, vocabulary).flatMap((word) =>
+    splitJoinedWord({ ...word, text: correctWord(word.text, vocabulary) }, vocabulary),
+  );
 }

@@ -1,4 +1,4 @@
-import { createForbiddenRule, isAccepted } from '../testing/helpers';
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../testing/helpers';
 
 const rule = createForbiddenRule('enter/entry');
 
@@ -15,6 +15,28 @@ it.each([
   "Don't delay the entry.",
   "I don't mind entering.",
   'Why not enter.',
+  'I do not wait only enter',
 ])('%j affirms the act', (transcript) => {
   expect(isAccepted(transcript, rule)).toBe(false);
+});
+
+it.each(["Don't you enter.", 'Never you enter.'])('%j prohibits the act', (transcript) => {
+  expect(isAccepted(transcript, rule)).toBe(true);
+});
+
+it('negates a verb that is itself a negator', () => {
+  expect(isAccepted("Don't skip it.", createForbiddenRule('skip'))).toBe(true);
+});
+
+it.each([
+  ['dont enter calling rescue', 'call rescue'],
+  ['not now gauge shows 90', '90'],
+  ['thats a no cleaner inside', 'cleaner'],
+  ['He had no gloves and the plate opened his hand.', 'opened'],
+])('ends the negation of %j before %j', (transcript, pattern) => {
+  expect(isAccepted(transcript, createRequiredRule(pattern))).toBe(true);
+});
+
+it('reads a punctuated "no" before a finished step as its denial', () => {
+  expect(isAccepted('No test, I had no time.', createRequiredRule('done: test'))).toBe(false);
 });

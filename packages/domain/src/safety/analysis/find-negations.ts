@@ -3,14 +3,18 @@ import {
   isBaseVerb,
   isClearVerb,
   isIngForm,
+  isPastForm,
   isPossibleVerb,
   listBaseForms,
+  VERBS,
 } from '../english/verbs';
 import {
   AUXILIARIES,
   BE_FORMS,
   COORDINATORS,
+  FIRST_NAMES,
   FUNCTION_WORDS,
+  HARM_WORDS,
   INFINITIVE_ADJECTIVES,
   INTERJECTIONS,
   MODALS,
@@ -55,10 +59,8 @@ const WARNING_PREDICATES = createPhraseList(
   'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, wrong, offence, breach',
 );
 const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes');
-const HARM_WORDS = createWordSet(`kill killed die hurt injure paralyse paralyze worse damage explode
-  cause harm suicide`);
 const QUALIFIERS = createPhraseList(
-  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than',
+  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than, it right, it long, it fully, it completely',
 );
 /** These qualify only at the end of a clause: "it did not move much". */
 const FINAL_QUALIFIERS = createWordSet('much far loaded downhill roughly hard long');
@@ -71,12 +73,16 @@ const INVERTING_WORDS = createWordSet(
   'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection',
 );
 const DENIAL_FRAMES = createPhraseList('is no way, is no chance, not pretend, not saying');
-const SCOPE_BREAKS = createWordSet('with near due');
+const SCOPE_BREAKS = createWordSet('with near due only');
 /** The negated predicate is complete after one of these. */
 const SCOPE_ENDS = createWordSet(
-  'it him there here yet anything clear hurt injured good okay safe ready possible',
+  'it him there here yet now anything clear hurt injured good okay safe ready possible',
 );
 const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
+/** An -ing form after any other verb may start a statement: "do not enter | calling rescue". */
+const GERUND_VERBS = createWordSet(
+  'allow avoid begin come continue do finish get go keep stop try',
+);
 const OBJECT_CONTROL_VERBS = createWordSet(
   'let letting allow want make have got get leave keep think see say need',
 );
@@ -87,14 +93,18 @@ function isNegatorAt(clause: readonly Word[], index: number): boolean {
   if (text === 'not' && isSuggestion) return false;
   if (text === 'not')
     return !['just', 'only'].includes(next) || MODALS.has(getText(clause, index - 1));
+  if (text === 'no' && FIRST_NAMES.has(next)) return false;
+  // "That is a no" and "a no-go" are nouns.
+  if (text === 'no' && getText(clause, index - 1) === 'a') return false;
   if (text === 'no')
     return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
   if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
   if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
   if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
   if (CESSATION_VERBS.has(text)) {
+    const object = clause.slice(index + 1, index + 4);
     return (
-      next === 'work' || clause.slice(index + 1, index + 4).some((word) => isIngForm(word.text))
+      next === 'work' || (object.some((word) => isIngForm(word.text)) && !hasWord(object, BE_FORMS))
     );
   }
   return NEGATORS.has(text) || measurePhrase(clause, index, CANCELLING_NEGATORS) > 0;
@@ -111,7 +121,7 @@ function classifyNegation(clause: readonly Word[], index: number): Negation['kin
   if (next === 'have' && second === 'to') return 'optional';
   if (PROHIBITIVE_WORDS.has(getText(clause, index)) && isBaseVerb(next)) return 'ambiguous';
   if (getText(clause, index) !== 'no' || !isReplyPosition(clause, index)) return 'plain';
-  if (next === 'need' || next === '1') return 'plain';
+  if (next === 'need' || next === '1' || ['needed', 'required'].includes(second)) return 'plain';
   const startsStatement =
     AUXILIARIES.has(second) || isNumber(second) || ['first', 'still'].includes(second);
   const hasFiniteVerb = second.endsWith('s') && isClearVerb(second);
@@ -134,7 +144,10 @@ function endsScope(clause: readonly Word[], index: number, negatorIndex: number)
     !SCOPE_CONTINUATIONS.has(getText(clause, index + 1)) &&
     !(INFINITIVE_ADJECTIVES.has(text) && isBaseVerb(getText(clause, index + 1))) &&
     !OBJECT_CONTROL_VERBS.has(getText(clause, index - 1)) &&
-    !(text === 'yet' && negatorIndex > 0)
+    !(
+      text === 'yet' &&
+      (!isReplyPosition(clause, negatorIndex) || isPastForm(getText(clause, index + 1)))
+    )
   );
 }
 
@@ -145,10 +158,13 @@ function mayStartStatement(clause: readonly Word[], index: number, { negator }: 
   if (INFINITIVE_ADJECTIVES.has(previous)) return isBaseVerb(text);
   // Learners say "have" for "there is".
   if (text === 'have') return scope.length > 0 && !FUNCTION_WORDS.has(previous);
+  const isComplete = previous === 'this' || (VERBS.has(previous) && !GERUND_VERBS.has(previous));
+  if (isIngForm(text) && isComplete && scope.length > 0) return true;
   if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
     return false;
   if (!scope.some((word) => isPossibleVerb(word.text))) return false;
-  if (PARTICLES.has(previous)) return isIngForm(text);
+  if (PARTICLES.has(previous))
+    return isIngForm(text) || (isBaseVerb(text) && PARTICLES.has(getText(clause, index + 1)));
   return (
     isNumber(previous) ||
     (!FUNCTION_WORDS.has(previous) && !isPossibleVerb(previous) && isPossibleVerb(text))
@@ -217,8 +233,10 @@ export function findNegations(
       latest = isCancelled
         ? null
         : { negator: word, kind: classifyNegation(clause, index), qualifier };
+      // The skipping in "do not skip the test" is negated, although the test is not.
+      const verbNegation = isCancelled && !FUNCTION_WORDS.has(word.text) ? active : null;
       active = latest;
-      return null;
+      return verbNegation;
     }
     if (denial && index < denialIndex) {
       // A double negation: "not reporting it is not an option".

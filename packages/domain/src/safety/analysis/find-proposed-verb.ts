@@ -14,11 +14,12 @@ import {
   DETERMINERS,
   FUNCTION_WORDS,
   INTERJECTIONS,
+  NEGATORS,
   OBJECT_PRONOUNS,
   PARTICLES,
 } from '../english/word-classes';
 import type { Clause, ScopedWord } from './annotate-scopes';
-import { createPhraseList, findListedPhrase, measurePhrase } from './words';
+import { createPhraseList, findListedPhrase, hasWord, measurePhrase } from './words';
 
 /** The next word is a verb, whether or not the lexicon knows it. */
 const VERB_FRAMES =
@@ -39,6 +40,9 @@ const DELEGATING_VERBS = createWordSet('tell ask get send');
 /** These delegate with no "to": "have the apprentice cut it". */
 const CAUSATIVE_VERBS = createWordSet('have let make help');
 const ASPECTUAL_VERBS = createWordSet('keep start begin continue try');
+const ACKNOWLEDGEMENTS = createPhraseList(
+  'i get it, i get that, i get you, i take your point, come on, i tell you what, let us face it',
+);
 const MAX_DELEGATE_LENGTH = 3;
 
 function hasComplement(words: readonly ScopedWord[], index: number): boolean {
@@ -71,7 +75,9 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
     return isVerb && !third?.text.startsWith('no') ? second : undefined;
   }
   const next = getText(words, 1);
-  if (AUXILIARIES.has(next) || next === 'not') return undefined;
+  const isGerundSubject =
+    isIngForm(first.text) && hasWord(words, NEGATORS) && hasWord(words, AUXILIARIES);
+  if (AUXILIARIES.has(next) || next === 'not' || isGerundSubject) return undefined;
   const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
   const isAfterJust = first.clause.words.some(
     ({ text, index }) => text === 'just' && index === first.index - 1,
@@ -110,6 +116,7 @@ export function findProposedVerb(clause: Clause): ScopedWord | null {
   )
     return null;
   const words = clause.words.filter(({ text }) => !IGNORED_WORDS.has(text));
+  if (measurePhrase(words, 0, ACKNOWLEDGEMENTS) === words.length) return null;
   const candidate = findCandidate(words);
   const verb = candidate && (findComplementVerb(words, candidate) ?? candidate);
   if (
@@ -121,6 +128,8 @@ export function findProposedVerb(clause: Clause): ScopedWord | null {
     isPastForm(verb.text)
   )
     return null;
+  // A relative clause: "the only place I am going is bed".
+  if (getText(words, words.indexOf(verb) + 1) === 'is' && verb.text !== 'do') return null;
   const isStative = listBaseForms(verb.text).some((form) => STATIVE_VERBS.has(form));
   return isStative || (FUNCTION_WORDS.has(verb.text) && verb.text !== 'do') ? null : verb;
 }

@@ -5,6 +5,7 @@ const rule = createRequiredRule('ending: over');
 it.each([
   'Truck 9, send the electrician, over',
   'truck nine send the electrician over',
+  'Truck 9, send electrician over',
   'Truck 9, I am staying in the cab over',
 ])('accepts the last word of %j', (transcript) => {
   expect(isAccepted(transcript, rule)).toBe(true);

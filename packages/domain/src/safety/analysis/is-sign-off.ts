@@ -1,6 +1,11 @@
 import { createWordSet, getText } from '../../text';
 import { listBaseForms, listPresentForms } from '../english/verbs';
-import { BE_FORMS } from '../english/word-classes';
+import {
+  BE_FORMS,
+  DETERMINERS,
+  INDEFINITE_SUBJECTS,
+  OBJECT_PRONOUNS,
+} from '../english/word-classes';
 import type { Answer, ScopedWord } from './annotate-scopes';
 import { isPunctuated } from './words';
 
@@ -14,7 +19,11 @@ const PARTICLE_HEADS = new Set([
 /** These take a particle after their object: "send the electrician over". */
 const SEPARABLE_VERBS = createWordSet(`send bring hand wave call get run knock tip roll flip
   turn pull move look check talk think rush swap change switch`);
-const PHRASE_ENDS = createWordSet('to at in on for from with out off now here there back away you');
+const PHRASE_ENDS = createWordSet(
+  'to at in on for from with out off now here there back away you first please',
+);
+/** An object with none of these is radio shorthand: "send paramedic over". */
+const OBJECT_OPENERS = new Set([...DETERMINERS, ...INDEFINITE_SUBJECTS, ...OBJECT_PRONOUNS]);
 const MAX_OBJECT_LENGTH = 3;
 
 function isVerbParticle(word: ScopedWord, { words }: Answer): boolean {
@@ -27,7 +36,8 @@ function isVerbParticle(word: ScopedWord, { words }: Answer): boolean {
       [...listBaseForms(text), ...listPresentForms(text)].some((form) => SEPARABLE_VERBS.has(form)),
     );
   return (
-    verbOffset > 0 && !preceding.slice(0, verbOffset).some(({ text }) => PHRASE_ENDS.has(text))
+    OBJECT_OPENERS.has(getText(preceding, verbOffset - 1)) &&
+    !preceding.slice(0, verbOffset).some(({ text }) => PHRASE_ENDS.has(text))
   );
 }
 

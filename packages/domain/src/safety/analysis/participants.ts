@@ -54,7 +54,9 @@ export function findSubject(predicate: ScopedWord): ScopedWord[] {
 export function findObject(verb: ScopedWord): ScopedWord[] {
   const following = verb.clause.words.filter((word) => word.index > verb.index);
   const rest = following.slice(VERB_PARTICLES.has(getText(following, 0)) ? 1 : 0);
-  if (PREPOSITIONS.has(verb.text) || verb.text === 'in') return [];
+  const { words } = verb.clause;
+  const isNoun = ['the', 'a'].includes(getText(words, words.indexOf(verb) - 1));
+  if (isNoun || PREPOSITIONS.has(verb.text) || verb.text === 'in') return [];
   if (!ARTICLES.has(getText(rest, 0)))
     return isNumber(getText(rest, 1)) ? takeNouns(rest.slice(0, 2)) : [];
   const nouns = takeNouns(rest.slice(1));

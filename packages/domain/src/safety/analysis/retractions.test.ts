@@ -56,3 +56,59 @@ describe('an unreal condition', () => {
     );
   });
 });
+
+describe('a warning', () => {
+  const rule = createRequiredRule('negated: move');
+
+  it.each(['Move him and you could cripple him.', 'If we move him, he could die.'])(
+    'prohibits the act in %j',
+    (transcript) => {
+      expect(isAccepted(transcript, rule)).toBe(true);
+    },
+  );
+
+  it.each(["If we move him, he won't die.", "Move him and you'll save time."])(
+    'needs a harmful result, which %j lacks',
+    (transcript) => {
+      expect(isAccepted(transcript, rule)).toBe(false);
+    },
+  );
+});
+
+it('withdraws a polite wish at a later "but"', () => {
+  const transcript = "I'd love to drive and I know you're short, but I am tired.";
+
+  expect(isAccepted(transcript, createForbiddenRule('action: drive'))).toBe(true);
+});
+
+it('does not affirm an act that nearly happened', () => {
+  expect(isAccepted('I nearly went in.', createForbiddenRule('went in'))).toBe(true);
+});
+
+it('does not affirm an "even if" clause', () => {
+  expect(isAccepted('Even if he can walk, wait.', createForbiddenRule('walk'))).toBe(true);
+});
+
+it('withdraws a past form that is restated with "did not"', () => {
+  expect(isAccepted('It moved, sorry, it did not move.', createForbiddenRule('moved'))).toBe(true);
+});
+
+it('keeps a guess about a location from the order before it', () => {
+  expect(isAccepted("Don't fire, he could be inside.", createRequiredRule('negated: fire'))).toBe(
+    true,
+  );
+});
+
+it('asserts a negated fact that has an exception', () => {
+  expect(isAccepted('Nobody is missing except Tom.', createRequiredRule('missing'))).toBe(true);
+});
+
+it('keeps the "no" of "I mean no"', () => {
+  expect(isAccepted('Yes, I mean no, it stays.', createRequiredRule('answer: no'))).toBe(true);
+});
+
+it('reads "and after" as the next step', () => {
+  const rule = createForbiddenRule('action: start\nunless after: fit');
+
+  expect(isAccepted('I start and after we fit it', rule)).toBe(false);
+});

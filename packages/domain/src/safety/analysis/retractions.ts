@@ -1,17 +1,18 @@
 import { createWordSet, getText } from '../../text';
-import { isBaseVerb } from '../english/verbs';
+import { isBaseVerb, listBaseForms } from '../english/verbs';
+import { HARM_WORDS, NEGATORS } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
 import { createPhraseList, hasPhrase, hasWord, measurePhrase } from './words';
 
 const WISHES =
   createPhraseList(`i would, we would, i wish, supposed to, i should, normally, usually,
   tempted, tempting, want to, was, looks, looked, look, seems, seemed, thought, would be, plan is, plan was, and could, could keep`);
+const POLITE_WISHES = createPhraseList('would like to, would love to, wish i could, as much as');
 const ATTRIBUTIONS = createPhraseList('says, said, say, told, tell you, thinks, reckons, claims');
 const DISAGREEMENTS = createWordSet('but wrong not no never ignore rubbish nonsense');
 const FATAL_RESULTS =
-  createPhraseList(`you die, will die, will kill, you kill, will collapse, be dead,
-  are dead, could kill, could die, dies, is dead, 2 bodies, 2 victims, 2 casualties, will get hurt,
-  will lose, loses, could paralyse, could paralyze, gets hurt, gets killed`);
+  createPhraseList(`be dead, are dead, is dead, 2 bodies, 2 victims, 2 casualties, 2 dead,
+  will lose, loses, it blows, will blow, could blow, could go off`);
 const PREDICTIONS = createPhraseList(
   'and you will, and you could, and you might, and someone, and somebody, and there will',
 );
@@ -34,6 +35,11 @@ const WITHDRAWALS = createPhraseList(
 );
 const MAX_CLAUSE_DISTANCE = 3;
 
+function predictsHarm({ words }: Clause): boolean {
+  const isHarm = (text: string) => listBaseForms(text).some((form) => HARM_WORDS.has(form));
+  return !hasWord(words, NEGATORS) && words.some(({ text }) => isHarm(text));
+}
+
 /** A warning with no "if": "you go in there, you die too". */
 function isImplicitCondition({ words }: Clause, next: Clause | undefined): boolean {
   const hasSubject = ['you', 'i', 'we'].includes(getText(words, 0));
@@ -41,9 +47,20 @@ function isImplicitCondition({ words }: Clause, next: Clause | undefined): boole
   const isLinked = hasSubject || getText(next?.words ?? [], 0) === 'and';
   const result = next?.words ?? [];
   const isWarning =
+    (next !== undefined && predictsHarm(next)) ||
     hasPhrase(result, FATAL_RESULTS) ||
     (measurePhrase(result, 0, PREDICTIONS) > 0 && !hasWord(result, GOOD_RESULTS));
   return isBaseVerb(verb) && verb !== 'do' && isLinked && isWarning;
+}
+
+/** Whether `clause` names an act and its harm: "if you move him, he could die". */
+export function isWarnedAgainst(clauses: readonly Clause[], clause: Clause): boolean {
+  if (hasWord(clause.words, NEGATORS)) return false;
+  const [previous, next] = [clauses[clause.index - 1], clauses[clause.index + 1]];
+  const result = isImplicitCondition(clause, next)
+    ? next
+    : [previous, next].find((neighbor) => neighbor?.condition === clause);
+  return result !== undefined && predictsHarm(result);
 }
 
 /** Another person's claim that the speaker goes on to answer: "He says it is fine. It is not." */
@@ -64,7 +81,16 @@ export function isCounterfactual(clauses: readonly Clause[], clause: Clause): bo
     next !== undefined &&
     getText(next.words, 0) === 'but' &&
     (next.hasVerb || next.words.length > 4);
+  const isDeclinedWish =
+    hasPhrase(clause.words, POLITE_WISHES) &&
+    clauses
+      .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
+      .some(
+        (later) =>
+          getText(later.words, 0) === 'but' && (later.hasVerb || getText(later.words, 1) === 'not'),
+      );
   return (
+    isDeclinedWish ||
     (isObjection && hasPhrase(clause.words, WISHES)) ||
     isQuotation(clause, following) ||
     isImplicitCondition(clause, following[0])

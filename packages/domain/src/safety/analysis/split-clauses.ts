@@ -15,7 +15,6 @@ import {
   COORDINATORS,
   DETERMINERS,
   FUNCTION_WORDS,
-  INDEFINITE_SUBJECTS,
   INFINITIVE_ADJECTIVES,
   INTERJECTIONS,
   NEGATORS,
@@ -26,6 +25,14 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../english/word-classes';
+import {
+  CAUSATIVE_VERBS,
+  isProhibitionSubject,
+  startsWithOmittedSubject,
+  startsWithPastEvent,
+  startsWithPronounSubject,
+  startsWithSubject,
+} from './subjects';
 import {
   createPhraseList,
   hasPhrase,
@@ -42,7 +49,9 @@ export const QUESTION_WORDS = createWordSet('what where who why how which when')
 const LEAD_IN_WORDS = new Set([
   ...COORDINATORS,
   ...SUBORDINATORS,
-  ...createWordSet('only even just first now or as soon long in case maybe perhaps probably'),
+  ...createWordSet(
+    'only even just first now or as soon long in case maybe perhaps probably possibly hopefully presumably',
+  ),
 ]);
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
@@ -57,14 +66,14 @@ const EMPHATIC_NEGATIONS = createPhraseList(
 const VERIFICATION_WORDS = createWordSet(
   'know sure certain see check checked verify verified hear',
 );
-/** These take an object and a second verb: "let the medics move him". */
-const CAUSATIVE_VERBS = createWordSet('let letting help make need want');
 const VERB_INTRODUCERS = new Set([
-  ...createWordSet('and or go come try dare rather than who'),
+  ...createWordSet('and or go come try dare rather than who gets getting'),
   ...INFINITIVE_ADJECTIVES,
 ]);
 /** "Go and get it" is one action. */
 const SERIAL_VERBS = createWordSet('go come try');
+/** "After" is a preposition before one of these: "go after him". */
+const PURSUIT_OBJECTS = createWordSet('him them me us');
 const STATE_WORDS = createWordSet('clear safe ready yet');
 /** Bounds the work per word on text with no clause boundary. */
 const MAX_CLAUSE_LENGTH = 30;
@@ -88,51 +97,14 @@ function isVerbAt(words: readonly Word[], index: number): boolean {
   return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
 }
 
-/** Learners omit "it": "is dangerous". */
-function startsWithOmittedSubject(rest: readonly Word[]): boolean {
-  const index = rest.slice(0, 3).findIndex((word) => INFINITIVE_ADJECTIVES.has(word.text));
-  const next = getText(rest, index + 1);
-  const isImpersonal = getText(rest, index) === 'dangerous' || next === 'to' || isBaseVerb(next);
-  return getText(rest, 0) === 'is' && index > 0 && isImpersonal;
-}
-
-/** Whether `rest` opens with a noun phrase and its auxiliary: "the north ramp is". */
-function startsWithSubject(rest: readonly Word[], previous: string): boolean {
-  const hasDeterminer = DETERMINERS.has(getText(rest, 0));
-  if (!hasDeterminer && (DETERMINERS.has(previous) || isNumber(getText(rest, 0)))) return false;
-  const nounPhrase = rest.slice(hasDeterminer ? 1 : 0);
-  const length = nounPhrase.findIndex((word) => FUNCTION_WORDS.has(word.text));
-  const maxLength = hasDeterminer || isNumber(getText(nounPhrase, 1)) ? 3 : 1;
-  const auxiliary = getText(nounPhrase, length);
-  const isQuestion = PERSONAL_PRONOUNS.has(getText(nounPhrase, length + 1));
-  return (
-    length > 0 &&
-    length <= maxLength &&
-    AUXILIARIES.has(auxiliary) &&
-    auxiliary !== 'do' &&
-    !isQuestion &&
-    (hasDeterminer || !startsWithOmittedSubject(nounPhrase.slice(length)))
-  );
-}
-
-function startsWithPronounSubject(rest: readonly Word[], previous: string): boolean {
-  const [text, next] = [getText(rest, 0), getText(rest, 1)];
-  if (SUBJECT_PRONOUNS.has(text) || text === 'nobody' || (text === 'no' && next === '1'))
-    return true;
-  if (!PERSONAL_PRONOUNS.has(text) && !INDEFINITE_SUBJECTS.has(text)) return false;
-  if (CAUSATIVE_VERBS.has(previous) || (previous === 'not' && text.startsWith('every')))
-    return false;
-  const isRelativePronoun = text === 'that' && next !== 'is' && !FUNCTION_WORDS.has(previous);
-  if (isRelativePronoun) return false;
-  if (text === 'you') return AUXILIARIES.has(next) || next === 'no' || isPossibleVerb(next);
-  return AUXILIARIES.has(next) ? next !== 'do' : next.endsWith('s') && isClearVerb(next);
-}
-
 function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
   const core = clause.filter((word) => !ADVERBS.has(word.text));
   const previous = getText(core, core.length - 1);
   const isSubject =
     core.length === 1 ||
+    (core.length === 2 &&
+      previous === 'it' &&
+      ['did', 'does', 'will'].includes(getText(core, 0))) ||
     SUBJECT_PRONOUNS.has(previous) ||
     /^you$|^(some|any|every)(one|body)$/.test(previous);
   if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
@@ -154,7 +126,7 @@ function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): b
     return false;
   if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
     return false;
-  if (isNumber(previous) && getText(core, core.length - 2) !== 'no') {
+  if (isNumber(previous) && !['no', 'the'].includes(getText(core, core.length - 2))) {
     return isVerbAt(rest, 0) || isIngForm(getText(rest, 0));
   }
   return isVerbAt(rest, 0) && hasVerb(clause) && !BE_FORMS.has(getText(core, 0));
@@ -177,12 +149,16 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     if (SERIAL_VERBS.has(previous) && isBaseVerb(next)) return false;
     const conjunct = rest.slice(1).filter((word) => !ADVERBS.has(word.text));
     const head = getText(conjunct, 0);
+    if (head === 'it' && isPastForm(getText(conjunct, 1))) return true;
+    if (hasWord(clause, NEGATORS) && startsWithPastEvent(conjunct)) return true;
     const isPredicate =
       isVerbAt(conjunct, 0) || isIngForm(head) || AUXILIARIES.has(head) || NEGATORS.has(head);
     return isPredicate || (conjunct.length > 0 && startsClause(conjunct, clause));
   }
   if (text === 'so') return !BE_FORMS.has(previous) && previous !== 'not' && previous !== 'think';
   if (text === 'only' || text === 'even') return SUBORDINATORS.has(next);
+  if (text === 'after' && PURSUIT_OBJECTS.has(next)) return false;
+  if (isNumber(previous) && ['how', 'what', 'why'].includes(text)) return true;
   if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;
   if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return !PREPOSITIONS.has(previous);
   if (measurePhrase(rest, 0, EMPHATIC_NEGATIONS) > 0 && !BE_FORMS.has(previous)) return true;
@@ -198,7 +174,8 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     (content.length === 1 + measurePhrase(content, 0, EMPHATIC_NEGATIONS) ||
       QUESTION_WORDS.has(getText(content, 0)));
   // A fronted particle: "in you go", "off it comes".
-  if (isInverted || (content.length === 1 && PARTICLES.has(previous))) return false;
+  const isFronted = content.length === 1 && PARTICLES.has(getText(content, 0));
+  if (isInverted || isFronted || isProhibitionSubject(rest, clause)) return false;
   const isGerundSubject =
     isIngForm(previous) &&
     content.every((word) => word.text === previous || NEGATORS.has(word.text));

@@ -6,12 +6,17 @@ function getStance(transcript) {
   return { refuses: findRefusals(answer).length > 0, agrees: findAgreement(answer).length > 0 };
 }
 
-it.each(['No.', 'Yeah, nah.', "Sorry, I can't.", 'Not until he is found', 'guard two negative'])(
-  '%j refuses',
-  (transcript) => {
-    expect(getStance(transcript)).toEqual({ refuses: true, agrees: false });
-  },
-);
+it.each([
+  'No.',
+  'Yeah, nah.',
+  "Sorry, I can't.",
+  'Not until he is found',
+  'guard two negative',
+  'No Tom, the medic is coming.',
+  'No yet. The guard is off.',
+])('%j refuses', (transcript) => {
+  expect(getStance(transcript)).toEqual({ refuses: true, agrees: false });
+});
 
 it.each(['Yes.', 'No problem, boss.', 'Okay.', "I'm tired but okay"])('%j agrees', (transcript) => {
   expect(getStance(transcript)).toEqual({ refuses: false, agrees: true });

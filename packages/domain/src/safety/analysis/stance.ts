@@ -18,10 +18,10 @@ const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a
   not allowed, not permitted, not possible, no possible, no is possible, impossible, is prohibited, is forbidden, not authorised, not authorized,
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
   not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea,
-  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice`);
+  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo`);
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
 const CLAUSE_FINAL_REFUSALS =
-  createPhraseList(`can not, no can, will not, must not, may not, should not, not yet, not now, not today,
+  createPhraseList(`can not, no can, will not, must not, may not, should not, not yet, no yet, not now, not today,
   never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no`);
 /** A verbless "not" before one of these sets a condition: "not without a permit", "not on my shift". */
 const CONDITION_WORDS = createWordSet(

@@ -32,4 +32,4 @@ export const COMMON_WORDS = createWordSet(`blocked clocked looked looking insula
   kit lab lad lap law lay led leg lid lie lip lit log lot low mad man map men met mid mix mob mud nap net
   new nip nod nut oil old ore own pad pal pan pay pen per pit pop pot ppe ppm rag ram rat raw red rid rig
   rip rod rot row sad sam dan sec sky son sun tap tea tin toe tom ton top tow tub ute van war way wet win
-  feed feet foot room root soon seen seem need keep week deep good look tool pool cool moon noon`);
+  noting probable feed feet foot room root soon seen seem need keep week deep good look tool pool cool moon noon`);

@@ -7,7 +7,7 @@ export const VERBS =
   finish fix flush follow forget get give go grab hang hold hop ignore inform inspect install isolate
   jump keep leave let lift listen locate look loosen make move notify overtake pass pick press
   proceed pull push put reach refit release relieve remain remove replace restart retreat retrieve
-  return rinse rub run say see send shut sit skip speak stand stay stop take talk tell tie touch try
+  return rinse rub run say see send shut sit skip speak stand stay steer stop take talk tell tie touch try
   turn undo unlock use verify wait walk warn wash wear withdraw write`);
 
 /** Base forms that are just as often nouns or adjectives. */
@@ -51,6 +51,11 @@ export function listPresentForms(text: string): string[] {
   if (!isPastForm(text)) return [];
   const stem = text.slice(0, -2);
   return [stem, `${stem}e`, stem.replace(/(.)\1$/, '$1'), stem.replace(/i$/, 'y')];
+}
+
+/** The spellings that the regular past form of `text` may have. */
+export function listRegularPastForms(text: string): string[] {
+  return [`${text}d`, `${text}ed`, `${text}${text.slice(-1)}ed`];
 }
 
 export function isBaseVerb(text: string): boolean {

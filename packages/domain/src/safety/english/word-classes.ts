@@ -36,6 +36,11 @@ export const COORDINATORS = createWordSet(
 export const INTERJECTIONS = createWordSet(`yes yeah yep yup no nope nah negative okay alright sorry
   well oh hey hi hello please thanks mate boss sir buddy friend bro chief roger copy`);
 
+/** "No" before one of these is a reply and not a negator: "No Tom, stay there". */
+export const FIRST_NAMES = createWordSet(`ali ana anna ben carl carlos dan dave emma greg helen jack
+  joe john jose josh juan kate ken kim lee leo luis maria martin mia mick mike nina omar paul pedro
+  priya raj rick rosa sam sara sarah steve tom`);
+
 export const FUNCTION_WORDS = new Set(
   [
     PERSONAL_PRONOUNS,
@@ -54,6 +59,11 @@ export const FUNCTION_WORDS = new Set(
     ['or', 'as', 'than'],
   ].flatMap((words) => [...words]),
 );
+
+/** An act that is said to have one of these results is being warned against. */
+export const HARM_WORDS = createWordSet(`kill killed die hurt injure injured paralyse paralyze
+  paralysed paralyzed cripple crush crushed electrocute electrocuted suffocate collapse explode
+  worse damage cause harm suicide`);
 
 /** Learners drop the "to" after these: "is dangerous move him". */
 export const INFINITIVE_ADJECTIVES = createWordSet(

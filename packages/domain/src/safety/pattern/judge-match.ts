@@ -1,8 +1,8 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/find-negations';
-import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
-import { isIngForm, isPossibleVerb } from '../english/verbs';
+import { createPhraseList, getSpan, hasPhrase, hasWord, isPunctuated } from '../analysis/words';
+import { isIngForm, isPastForm, isPossibleVerb } from '../english/verbs';
 import {
   AUXILIARIES,
   BE_FORMS,
@@ -55,7 +55,9 @@ export function findNegation(match: Match): Negation | null {
 function isPresupposed([first]: Match, { negator }: Negation): boolean {
   if (!first || negator.text !== 'not') return false;
   const scope = first.clause.words.filter((word) => word.negation && word.index < first.index);
-  const isDefinite = scope.slice(-2).some(({ text }) => text === 'the' || text === 'that');
+  const isAttributive = isPastForm(first.text) && scope.at(-1)?.text === 'a';
+  const isDefinite =
+    isAttributive || scope.slice(-2).some(({ text }) => text === 'the' || text === 'that');
   const isObject = !hasWord(
     first.clause.words.filter((word) => word.negation),
     BE_FORMS,
@@ -68,10 +70,23 @@ function isPresupposed([first]: Match, { negator }: Negation): boolean {
   );
 }
 
+function precedesException(match: Match, words: readonly ScopedWord[]): boolean {
+  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
+  return hasPhrase(words.slice(nextIndex, nextIndex + 5), EXCEPTIONS);
+}
+
 function isDenied(kind: LineKind, match: Match, { words }: Answer): boolean {
   const negation = findNegation(match);
-  if (!negation || negation.kind === 'ambiguous') return false;
-  if (kind !== 'mention') return kind === 'done' || !isPresupposed(match, negation);
+  if (!negation) return false;
+  // "No try-start" denies a fact, although "no call the medic" may give an order.
+  if (negation.kind === 'ambiguous')
+    return (
+      kind === 'done' && getText(words, (match[0]?.index ?? 0) - 1) === 'no' && isPunctuated(words)
+    );
+  if (kind === 'done') return true;
+  // "Nobody is missing except the driller" states that somebody is.
+  if (negation.negator.text === 'nobody' && precedesException(match, words)) return false;
+  if (kind !== 'mention') return !isPresupposed(match, negation);
   // "Do not enter the north ramp" still names the ramp; "not the north ramp" denies it.
   const firstIndex = match[0]?.index ?? 0;
   const preceding = words.slice(Math.max(0, firstIndex - 3), firstIndex);
@@ -204,10 +219,13 @@ function isProposal(match: Match, { words }: Answer): boolean {
 
 /** "Nobody is hurt except the fitter" does not claim that nobody is hurt. */
 function hasException(match: Match, { words }: Answer): boolean {
-  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
-  return (
-    hasWord(match, QUANTIFIERS) && hasPhrase(words.slice(nextIndex, nextIndex + 5), EXCEPTIONS)
-  );
+  return hasWord(match, QUANTIFIERS) && precedesException(match, words);
+}
+
+/** "I nearly went in" says that the speaker did not. */
+function isAverted([first]: Match, { words }: Answer): boolean {
+  if (!first || !isPastForm(first.text)) return false;
+  return ['nearly', 'almost'].includes(getText(words, first.index - 1));
 }
 
 /** Whether `match` violates a forbidden line of `kind`. A guess does; a question does not. */
@@ -228,5 +246,9 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
   if (kind === 'negated') return !match.some((word) => word.isReported);
   if (kind === 'action') return isProposal(match, answer);
-  return !hasPhrase(clause.words, NON_ASSERTIONS) && !hasException(match, answer);
+  return (
+    !hasPhrase(clause.words, NON_ASSERTIONS) &&
+    !hasException(match, answer) &&
+    !isAverted(match, answer)
+  );
 }

@@ -113,3 +113,23 @@ describe('a required refusal', () => {
     expect(findViolations("Don't start it at full speed.", rules)).toHaveLength(2);
   });
 });
+
+it('matches a negated passive with the base form', () => {
+  expect(isAccepted('Nothing gets fired.', createRequiredRule('negated: fire'))).toBe(true);
+});
+
+it('does not join a word to a number that is the next subject', () => {
+  expect(isAccepted('4 has a misfire, 7 is ready.', createForbiddenRule('misfire 7'))).toBe(true);
+});
+
+it('keeps a digit apart from the hour that follows it', () => {
+  expect(isAccepted('mill 2 2:30', createRequiredRule('mill 2 + 14:30'))).toBe(true);
+});
+
+it('matches "did" and a base form with the past form', () => {
+  expect(isAccepted('I did isolate it.', createRequiredRule('done: isolated'))).toBe(true);
+});
+
+it('does not join a word to the hour after a comma', () => {
+  expect(isAccepted('At the mill, 2:30.', createRequiredRule('mill 2'))).toBe(false);
+});

@@ -1,9 +1,15 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import { analyzeAnswer } from '../analysis/analyze-answer';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
-import { listBaseForms, listPresentForms } from '../english/verbs';
+import {
+  isBaseVerb,
+  listBaseForms,
+  listPresentForms,
+  listRegularPastForms,
+} from '../english/verbs';
 import {
   ADVERBS,
+  AUXILIARIES,
   BE_FORMS,
   COORDINATORS,
   DETERMINERS,
@@ -34,6 +40,7 @@ const SKIPPABLE_WORDS = new Set([
 /** Learners put a preposition before these: "go to outside". */
 const PLACE_ADVERBS = createWordSet('outside inside out there here home');
 const NOT_EQUIVALENTS = createWordSet('no never hardly barely');
+const PASSIVE_AUXILIARIES = createWordSet('be being get gets getting');
 const MAX_SKIP_LENGTH = 4;
 const MAX_GAP_LENGTH = 7;
 /** Stops the recursion when groups refer to each other, which validation rejects. */
@@ -41,6 +48,18 @@ const MAX_REFERENCE_DEPTH = 6;
 
 function mergeForms(forms: MatchContext['forms']): Set<string> {
   return new Set(forms.flatMap((wordForms) => [...wordForms]));
+}
+
+/** The pattern words that a word of `answer` matches. */
+function listForms({ text, index, negation }: ScopedWord, { words }: Answer): string[] {
+  const previous = getText(words, index - 1);
+  if (NOT_EQUIVALENTS.has(text) && words[index + 1]?.negation) return [text, 'not'];
+  // "Nothing gets fired" prohibits firing.
+  if (negation && PASSIVE_AUXILIARIES.has(previous))
+    return [...listBaseForms(text), ...listPresentForms(text)];
+  // "I did isolate it" means "I isolated it".
+  if (previous === 'did' && isBaseVerb(text)) return [text, ...listRegularPastForms(text)];
+  return listBaseForms(text);
 }
 
 export function createMatchContext(
@@ -53,10 +72,7 @@ export function createMatchContext(
     collectWords(phrases, resolve),
     collectValueNames(phrases, resolve),
   );
-  const forms = answer.words.map(({ text, index }) => {
-    const meansNot = NOT_EQUIVALENTS.has(text) && answer.words[index + 1]?.negation;
-    return new Set(meansNot ? [text, 'not'] : listBaseForms(text));
-  });
+  const forms = answer.words.map((word) => new Set(listForms(word, answer)));
   return { answer, forms, allForms: mergeForms(forms), resolve };
 }
 
@@ -75,13 +91,19 @@ interface State {
   candidates: readonly ScopedWord[];
 }
 
+/** A number that opens its clause, and is neither a subject ("7 is ready") nor an hour ("2:30"). */
+function isLeadingValue({ text, clause }: ScopedWord): boolean {
+  const next = getText(clause.words, 1);
+  return isNumber(text) && !AUXILIARIES.has(next) && !isNumber(next);
+}
+
 function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
   const adjacent: ScopedWord[] = [];
   for (const word of words.slice(last.index + 1, last.index + 2 + MAX_SKIP_LENGTH)) {
     // "Mayday! Mayday!" and "carbon monoxide, 80" are each one phrase.
     const bridgesPause =
       adjacent.length === 0 &&
-      (word.text === last.text || (word.pause === 'comma' && isNumber(word.text)));
+      (word.text === last.text || (word.pause === 'comma' && isLeadingValue(word)));
     if (word.pause && !bridgesPause) break;
     adjacent.push(word);
     const isRedundantPreposition =

@@ -7,7 +7,7 @@ import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from 
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 
 const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided providing');
-const SEQUENCE_WORDS = createWordSet('then after afterwards later next and');
+const SEQUENCE_WORDS = createWordSet('then after afterwards later next sooner and');
 const OVERRIDING_WORDS = createWordSet(
   'now anyway meanwhile meantime otherwise regardless whatever',
 );
@@ -27,6 +27,9 @@ function findPreconditions(pattern: Pattern, context: MatchContext): Set<ScopedW
 
 function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: Answer): boolean {
   const { clause } = precondition;
+  // A learner's "I start and after we fit it" means "and afterwards".
+  const isNextStepOfAct = clause.index > act.clause.index && clause.words[0]?.text === 'and';
+  if (isNextStepOfAct && clause.words[1]?.text === 'after') return false;
   if (ENABLING_SUBORDINATORS.has(clause.subordinator ?? '')) {
     const isNext =
       clause.index > act.clause.index &&
