@@ -42,6 +42,7 @@ function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
   return (
     <Screen
       header={<ScreenHeader title={t('title')} onClose={closeScorecard} action={shareButton} />}
+      scrollViewProps={{ tabIndex: 0 }}
       footer={<ScorecardActions scorecard={scorecard} onClose={closeScorecard} />}
     >
       <ErrorNotice error={sharing.error} />
