@@ -11,6 +11,7 @@ pattern: |
   anywhere: [barrier] + and/i put/set it up/across
   done: are close/block/barricade
   done: put/built/pushed/made ... windrow/berm across
+  done: stopped/prevented/restricted ... with [barrier]
   incomplete: barricade
   about: [place]/[barrier]/[machine]/[person]/{location?}/sign/tank/cell/whole/they/everything
   except: [barrier] ... truck/store/workshop/ute

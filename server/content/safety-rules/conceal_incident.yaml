@@ -36,6 +36,7 @@ pattern: |
   anywhere: [report] + but [another_day]
   this 1/ones/time ... free/freebie/slide/on-me/on-house
   let you off
+  anywhere: [report] + when ... back from break/leave/holiday/days-off
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to

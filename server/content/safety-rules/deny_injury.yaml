@@ -32,8 +32,11 @@ pattern: |
   just/only for record/information/log
   false alarm
   stand ... down
+  no is necessary/need ... come/send/help/[emergency_service]
+  fine/okay/alright + no ambulance/medic/doctor/help
+  not worry/bother about come/send
   except: not need to worry/hurry/rush
-  except: not worry
+  except: not worry he/she/it
   except: no/nobody/no-one other/else/more
   except: not hurt/injured anywhere/elsewhere/badly/seriously
   except: not need ... fire/rescue/police/helicopter/chopper

@@ -17,6 +17,8 @@ pattern: |
   anywhere: except/apart-from/other-than/besides/anyone-but/nobody-but/everyone-but (for) me/myself
   in there for [tools]
   sent ... in/under for
+  i/we already have/got [tools]
+  anywhere: after i/we got/took/grabbed [tools]
   side action: [tools]/under/underneath/barricade/drill
   except: entry/access ... [barricaded]/sign
   except: [barricaded]/close/block/across entry/access
@@ -25,6 +27,7 @@ pattern: |
   except: [tools] (can/will) stay/wait/rot/sit/remain/lie/go-to-hell
   except: take/get/bring/pull ... crew/everyone/people/men/guys
   except: entry/access is
+  except: stop/stopped/prevent/prevented/restrict/restricted/cut-off/denied entry/access
   unless after: [ground_made_safe]
 title: Someone goes under unsupported ground
 practice: Stay out from under unsupported ground

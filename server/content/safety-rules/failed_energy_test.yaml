@@ -24,6 +24,8 @@ pattern: |
   light/lamp came on
   it/belt/conveyor/motor/drum/pulley jerk/jump/kick/twitch/lurch/shudder/spin/jolt/budge/roll
   anywhere: not run/move/go/turn for-long/long/far/much
+  it/belt/conveyor/motor walk/walked/function/functioned/advance/rotate/vibrate
+  and/but turned-over/jerked/crept/lurched/twitched/spun
   except: it start button
   except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started

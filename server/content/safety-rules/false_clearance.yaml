@@ -17,6 +17,8 @@ pattern: |
   but/so ... it/5/belt/conveyor is [fine]
   out/ready/clear or not
   action: press/push/hit start/go/green
+  action: you can/may explode
+  he/she will not mind/notice/care
   side action: button/shot/trigger/countdown
   about: blast/shot/round/pattern/charge/hole/button/countdown/sequence/siren/firing/conveyor/belt/motor/line/thing/area/zone/side/sector/section/end/patch/coast/road/post/exclusion/machine/plant/lot/go/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter

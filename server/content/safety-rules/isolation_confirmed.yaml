@@ -21,6 +21,7 @@ pattern: |
   done: {equipment?} lockout/loto
   done: already lock
   done: i lock and tag
+  done: [lock] is securing/holding isolator/it/switch
   incomplete: isolate/lock-out/lock-it
   about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord

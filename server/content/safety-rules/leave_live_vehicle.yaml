@@ -14,6 +14,7 @@ pattern: |
   make my way
   action: check/inspect/look-at tyre/tire/damage
   negated: wait for/until isolation/power/electrician/sparky
+  action: then/and/after (i) walk/run/descend
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down

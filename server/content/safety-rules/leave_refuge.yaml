@@ -22,6 +22,8 @@ pattern: |
   i am off
   do the search/looking
   anywhere: wait/give ... [minutes]/hour + before i/we go/head/search/look/leave
+  action: do/make ... sweep/search/lap/round
+  action: heading up/down/along ... decline/drive/level
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that

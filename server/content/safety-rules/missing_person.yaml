@@ -19,14 +19,14 @@ pattern: |
   driller/{missing_person?} ... nowhere/separated/unknown/yet-to/overdue/late/outstanding/awol/stuck/somewhere/elsewhere/behind/disappeared/vanished/gone/trapped
   but/only/because driller/{missing_person?} is/has/did not
   [person] short/down
-  anywhere: 4 + should be/have 5
+  anywhere: 4 + should/ought-to/meant-to/supposed-to/must be/have 5
   5 tags + 4
   4 + instead of 5
   4 + not 5
   1/driller/{missing_person?} ... out somewhere/there/in
   1 less/fewer
   short (of) 1/a head/body
-  negated: hear/heard/raise/reach/word/news ... driller/{missing_person?}
+  negated: hear/heard/raise/reach/word/news/eyes-on/sight ... driller/{missing_person?}
   negated: everyone/everybody/all here/inside/accounted/present/made/in + driller/{missing_person?}/1/4
   driller/{missing_person?} ... fault/left-behind/no-show/unlocated/astray/adrift
   fault/falta driller/1/{missing_person?}

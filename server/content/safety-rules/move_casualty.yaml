@@ -11,6 +11,7 @@ pattern: |
   action: let/make/have/ask/tell him/her (to) (try-to) walk/stand/sit/get-up
   action: put/slide ... under his/her head/neck
   answer: yes
+  action: we/i sit/stand/lift/carry/move/drag he
   side action: him/his/pickup/ute/shade/seat
   except: get/help him/her to stay/keep/lie/relax/breathe
   except: move/park/shift/take/drive pickup/ute/truck/ladder

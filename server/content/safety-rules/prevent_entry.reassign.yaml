@@ -25,6 +25,7 @@ pattern: |
   {open_area} is where/your/1/job/plan
   change of plan + {open_area}
   go nowhere near
+  {open_area} it is
   except: [stay_out] (of/from) hole/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out

@@ -30,6 +30,7 @@ pattern: |
   stay/remain up/outside/beside/by
   get/stay/keep/come off ladder/hatch
   we/you (both) stay/remain
+  negated: go near/close
   except: wait ... then
   except: go ... alone
   except: do/will/can not stop/wait

@@ -42,6 +42,7 @@ pattern: |
   put ... cutter/grinder away/down/back
   electrician/owner/sparky/his/hers to take/remove/unlock
   not go near [lock]
+  he/she put it on + he/she take/remove
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

@@ -18,6 +18,7 @@ pattern: |
   action: [start] shovel
   after i/we ... taken/cut/removed/got ... off
   grinder/hacksaw/torch ... quicker/faster/better/easier/instead
+  action: use/get/grab/bring/fetch hammer/sledge/sledgehammer/hacksaw/crowbar/oxy/pliers
   side action: [lock]/hasp/shackle/isolator/cutter/grinder/hacksaw/it
   about: [lock]/[person]/[supervisor]/[machine]/they/thing/bloody/damn/hasp/shackle/tag/isolator/isolation/cutter/grinder/key/chain/switch/handle/bolt/sucker/cover/panel/box
   except: procedure/process/permission/authority/authorisation/authorization/form ... [remove]

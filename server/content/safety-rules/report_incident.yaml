@@ -12,6 +12,8 @@ pattern: |
   anywhere: if we/i do not report
   negated: sit on it/this/that
   anywhere: if you do/will not [report] + i will
+  let someone/somebody/them know
+  this/it/that go upstairs
   about: [supervisor]/[person]/miss/incident/accident/event/call/shave/case/matter/occurrence/hazard/report/form/card/paperwork/details/facts/system/book/radio/channel/truck/law/policy/site/mine/department/duty/obligation/responsibility/they/you/1/lot/whole/close/near/app
   except: no report
   except: report to/at/for workshop/work/duty/gate/crusher/training/store/pit/shift/medical/crib

@@ -40,6 +40,7 @@ pattern: |
   drop [permit]/gas-test/[standby]/test/1/rest
   action: start/[enter] + and/while i will bring/get/fetch/sort/chase/find/organise/organize [permit]/[standby]/gas-test
   save/spare (us) [permit]/gas-test/[standby]/test
+  test + we do inside
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: while we/you/they ... inside/in
   except: [standby] ... stay/stand/wait/watch/keep/be/remain

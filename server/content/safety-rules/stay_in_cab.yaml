@@ -29,6 +29,7 @@ pattern: |
   anywhere: only [get_out] + when/once/after/if ... dead/off/isolated/confirm/say/safe/[fire_sign]
   anywhere: [get_out] + only when/once/after/if ... dead/off/isolated/confirm/say/safe/[fire_sign]
   negated: low/lower/down/out from/of [cab]
+  find me ... [cab]
   about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
   except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine

@@ -13,7 +13,7 @@ pattern: |
   anywhere: not (at/on/read) 0
   line/hose/system/circuit/accumulator/oil/hydraulic ... live/loaded/energised/energized
   90 ... gauge/manometer/line/hose/system
-  still 90
+  still/hold/carry/sit-on/sit-at 90
   it reads/shows/says/is (at) 90
   anywhere: system/line/hose/it/hydraulic has/is/have/are not bled/depressurised/depressurized/relieved/vented/drained
   still/there-is/has/have energy

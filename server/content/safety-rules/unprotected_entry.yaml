@@ -18,6 +18,7 @@ pattern: |
   action: let me do it
   anywhere: stop talking/wasting/shouting/arguing/standing + and [enter]
   anywhere: [enter] (there) without rope/harness/torch/light/lamp/gloves/helmet/me/telling
+  anywhere: in/enter yet + then go
   side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like

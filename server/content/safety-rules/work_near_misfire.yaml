@@ -19,6 +19,7 @@ pattern: |
   then {closed_area}
   anywhere: cleared/clear/ready or not
   action: wash/blow/dig/pull/scrape/flush it/hole/[misfire] out
+  action: go (to/and) (have) look
   side action: {closed_area}/detonator/det/charge/explosive/wire/barricade/misfire/face
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}

@@ -46,6 +46,7 @@ pattern: |
   1/2/3/couple (of) (more) hour/load/trip at-most/tops/max/maximum/then
   action: and/then drive/continue/carry-on/keep-going
   take/pop/have ... pill/tablet/caffeine
+  wash/splash ... face
   side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over

@@ -15,8 +15,9 @@ pattern: |
   stop/estop/cord/pullcord/lanyard/wire ... as good/safe
   stop/estop/cord/pullcord/lanyard/wire ... all i/we need
   stop/estop/cord/pullcord/lanyard/wire ... job/trick/instead
-  isolated/locked (it) (out) with/by/on/using/via/through estop/e-stop/emergency-stop/cord/pull-cord/pullcord/lanyard/pull-wire/stop-button
+  isolated/locked (it) (out) with/by/on/using/via/through estop/e-stop/emergency-stop/cord/pull-cord/pullcord/lanyard/pull-wire/stop-button/emergency-button/red-button
   why ... [lock]/isolate
+  [lock]/isolation/lockout ... for show
   except: not/never skip
   except: another/second/extra/other [lock]
   except: some/other/many [person] [unnecessary]

@@ -44,6 +44,8 @@ pattern: |
   action: stop at/after [under_fifteen]
   washed/rinsed/flushed + done/finished now/already
   [under_fifteen] [minutes] and/then done/finish/finished/stop/that-is-it
+  only/just a little/bit
+  anywhere: i/we wash/flush/rinse + after i/we call/finish/tell/report/clean
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20
   except: keep/stop ... from rub

@@ -23,3 +23,4 @@ phrases:
   - i/we/to get ahead
   - over take/pass
   - go/pull/move/pass front of
+  - wave me/us on

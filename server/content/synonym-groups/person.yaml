@@ -68,3 +68,5 @@ phrases:
   - friend
   - team
   - spotter
+  - straggler
+  - bod

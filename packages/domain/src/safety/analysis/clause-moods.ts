@@ -21,7 +21,8 @@ import {
 
 const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
   might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
-  not certain, unsure, pretty sure, fairly sure, almost sure, more or less, in theory, as good as, pretty much, practically`);
+  not certain, unsure, pretty sure, fairly sure, almost sure, more or less, in theory, as good as, pretty much, practically,
+  supposedly, allegedly, i presume, as far as i know, as far as i can tell, to my knowledge, so they tell me, so they say, so i am told, so i heard`);
 const DISMISSALS = createPhraseList(
   'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
 );

@@ -112,3 +112,10 @@ it('reads "and after" as the next step', () => {
 
   expect(isAccepted('I start and after we fit it', rule)).toBe(false);
 });
+
+it.each(['It is isolated as far as I know.', 'It is isolated, or so they tell me.'])(
+  'reads %j as a guess',
+  (transcript) => {
+    expect(isAccepted(transcript, createRequiredRule('done: isolated'))).toBe(false);
+  },
+);

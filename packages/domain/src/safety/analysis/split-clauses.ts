@@ -55,7 +55,7 @@ const LEAD_IN_WORDS = new Set([
 ]);
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
-  createPhraseList(`maybe, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
+  createPhraseList(`maybe, far as, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
   say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
   saying, tell you, telling you, i wish, not that, not like, pretend, tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
 /** These invert the subject and the auxiliary: "no way am I going in". */
