@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { UiLanguage } from '@caplamp/domain/common';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
