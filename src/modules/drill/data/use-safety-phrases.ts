@@ -5,9 +5,5 @@ import { listSafetyPhrases } from '../logic/safety-phrases';
 
 export function useSafetyPhrases() {
   const records = useLearnerRecords(({ drills, passedRules }) => ({ drills, passedRules }));
-  const phrases = listSafetyPhrases(records, useCatalogue());
-  return {
-    weakPhrases: phrases.filter(({ drill }) => drill !== null),
-    masteredPhrases: phrases.filter(({ drill }) => drill === null),
-  };
+  return listSafetyPhrases(records, useCatalogue());
 }

@@ -7,7 +7,7 @@ import { pressControl } from '@dev/testing/user-actions';
 const NODE_ID = 'lockout.state';
 const TODAY = '2027-01-12';
 
-function renderWithDrill(url, overrides = {}) {
+function renderWithDrill(url, overrides = {}, passedRuleId = 'read_back') {
   const drill = {
     nodeId: NODE_ID,
     ruleIds: ['isolation'],
@@ -15,7 +15,7 @@ function renderWithDrill(url, overrides = {}) {
     dueDate: TODAY,
     ...overrides,
   };
-  const passedRules = { no_lock: { ruleId: 'no_lock', nodeId: 'lockout.plan' } };
+  const passedRules = { [passedRuleId]: { ruleId: passedRuleId, nodeId: 'lockout.plan' } };
   return renderRolePlay({ url, records: { drills: { [NODE_ID]: drill }, passedRules } });
 }
 
@@ -99,7 +99,7 @@ describe('safety phrases', () => {
       'To practise',
       'Practice of isolation',
       'Mastered',
-      'Practice of no_lock',
+      'Practice of read_back',
     ]);
   });
 
@@ -109,8 +109,24 @@ describe('safety phrases', () => {
       'Safety phrases',
       'Mastered',
       'Practice of isolation',
-      'Practice of no_lock',
+      'Practice of read_back',
     ]);
+  });
+
+  it('shows a phrase once when it has several rules', async () => {
+    await renderWithDrill('/safety-phrases', { ruleIds: ['isolation', 'no_lock'] });
+    expect(screen.getAllByText(ISOLATION_ANSWER)).toHaveLength(1);
+    expect(screen.getByText('Also: Practice of no_lock')).toBeOnTheScreen();
+  });
+
+  it('does not list a passed keyword_forbidden rule as mastered', async () => {
+    await renderWithDrill('/safety-phrases', {}, 'no_lock');
+    expect(listHeadings()).toEqual(['Safety phrases', 'To practise', 'Practice of isolation']);
+  });
+
+  it('does not list a rule as mastered while it is weak on another node', async () => {
+    await renderWithDrill('/safety-phrases', {}, 'isolation');
+    expect(listHeadings()).toEqual(['Safety phrases', 'To practise', 'Practice of isolation']);
   });
 
   it('plays a phrase', async () => {

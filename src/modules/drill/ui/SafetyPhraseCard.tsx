@@ -10,7 +10,7 @@ import { PhraseRow } from '@/modules/voice';
 import type { SafetyPhrase } from '../logic/safety-phrases';
 import { DrillSchedule } from './DrillSchedule';
 
-export function SafetyPhraseCard({ rule, phrase, drill }: SafetyPhrase) {
+export function SafetyPhraseCard({ phrase, mainRule, otherRules, drill }: SafetyPhrase) {
   const { t } = useTranslation('drill');
   const translateField = useTranslatedField();
 
@@ -19,12 +19,19 @@ export function SafetyPhraseCard({ rule, phrase, drill }: SafetyPhrase) {
       <CardTitle
         icon={drill ? ShieldAlert : ShieldCheck}
         tone={drill ? 'warning' : 'success'}
-        title={translateField(rule, 'practice')}
+        title={translateField(mainRule, 'practice')}
       />
       <Text variant="bodyMedium" color="muted">
-        {translateField(rule, 'description')}
+        {translateField(mainRule, 'description')}
       </Text>
       <PhraseRow phrase={phrase} />
+      {otherRules.length > 0 && (
+        <Text variant="bodyMedium" color="muted">
+          {t('phrases.otherRules', {
+            practices: otherRules.map((rule) => translateField(rule, 'practice')).join(' · '),
+          })}
+        </Text>
+      )}
       {drill && (
         <>
           <DrillSchedule drill={drill} />

@@ -42,12 +42,12 @@ export function SafetyPhrasesScreen() {
     <Screen header={header} scrollable={false} padded={false}>
       <FlashList
         data={items}
-        keyExtractor={(item) => ('rule' in item ? item.rule.id : item.title)}
-        getItemType={(item) => ('rule' in item ? 'phrase' : 'header')}
+        keyExtractor={(item) => ('phrase' in item ? item.nodeId : item.title)}
+        getItemType={(item) => ('phrase' in item ? 'phrase' : 'header')}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            {'rule' in item ? <SafetyPhraseCard {...item} /> : <SectionHeader {...item} />}
+            {'phrase' in item ? <SafetyPhraseCard {...item} /> : <SectionHeader {...item} />}
           </View>
         )}
       />

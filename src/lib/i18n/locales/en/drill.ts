@@ -21,6 +21,7 @@ export const drill = {
     counts: '{{masteredCount}} mastered · {{weakCount}} to practise',
     weak: 'To practise',
     mastered: 'Mastered',
+    otherRules: 'Also: {{practices}}',
     practise: 'Practise now',
     empty: {
       title: 'No safety phrases yet',

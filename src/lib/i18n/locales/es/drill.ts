@@ -25,6 +25,7 @@ export const drill: Translation<typeof english> = {
     counts: 'Dominadas: {{masteredCount}} · Por practicar: {{weakCount}}',
     weak: 'Por practicar',
     mastered: 'Dominadas',
+    otherRules: 'También: {{practices}}',
     practise: 'Practicar ahora',
     empty: {
       title: 'Aún no hay frases de seguridad',

@@ -25,6 +25,7 @@ export const drill: Translation<typeof english> = {
     counts: 'Dominadas: {{masteredCount}} · Para praticar: {{weakCount}}',
     weak: 'Para praticar',
     mastered: 'Dominadas',
+    otherRules: 'Também: {{practices}}',
     practise: 'Praticar agora',
     empty: {
       title: 'Ainda não há frases de segurança',
