@@ -187,7 +187,7 @@ it('puts the report beside the model report', () => {
   const { scorecard } = buildResult(['He cut his hand', 'Here', 'Here'], INCIDENT_SCENARIO);
 
   expect(scorecard.report).toMatchObject([
-    { fieldId: 'what', value: 'cut his hand' },
+    { fieldId: 'what', value: 'He cut his hand' },
     { fieldId: 'where', value: null, modelValue: 'mill 2' },
   ]);
 });

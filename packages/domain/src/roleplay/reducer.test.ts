@@ -184,7 +184,15 @@ describe('incident report', () => {
   const playIncident = (steps) => playSteps(steps, INCIDENT_SCENARIO);
 
   it("fills a field with the learner's words", () => {
-    expect(playIncident([partialReport]).reportValues).toEqual({ what: 'CUT his hand' });
+    expect(playIncident([partialReport]).reportValues).toEqual({ what: 'Pedro CUT his hand' });
+  });
+
+  it.each([
+    ['Medic, a fitter cut his hand at mill 2', 'a fitter cut his hand'],
+    ['I am at mill 2 and Dan cut his hand', 'Dan cut his hand'],
+    ['Help. At 14:30 Dan cut his hand', 'At 14:30 Dan cut his hand'],
+  ])('fills the first field from the start of its clause in %j', (transcript, expected) => {
+    expect(playIncident([transcript]).reportValues.what).toBe(expected);
   });
 
   it('asks for a missing field', () => {

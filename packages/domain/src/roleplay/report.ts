@@ -5,6 +5,13 @@ import { filterAttempts, type RolePlayState } from './state';
 /** After this many answers the other party leaves the field empty, so no learner is trapped. */
 const MAX_QUESTION_COUNT_PER_FIELD = 2;
 
+const CLAUSE_BOUNDARY = /[.,;:!?](?!\d)|\n|\b(?:and|but|because|so|then|when|while)\b/i;
+
+/** The words from the start of the clause up to `index`, such as "A fitter " before "cut". */
+function getClausePrefix(transcript: string, index: number): string {
+  return transcript.slice(0, index).split(CLAUSE_BOUNDARY).pop()?.trimStart() ?? '';
+}
+
 /** A filled field changes only on a node that asks for it, where the answer is the most direct. */
 export function fillReport(
   { scenario, synonymGroups }: RolePlayContent,
@@ -13,10 +20,13 @@ export function fillReport(
   transcript: string,
 ): RolePlayState['reportValues'] {
   const filledValues = { ...reportValues };
-  for (const { id, pattern } of scenario.report?.fields ?? []) {
+  for (const [fieldIndex, { id, pattern }] of (scenario.report?.fields ?? []).entries()) {
     if (id in reportValues && !node.reportFieldIds.includes(id)) continue;
     const span = findAssertedSpan({ transcript, pattern, synonymGroups, values: node.values });
-    if (span) filledValues[id] = transcript.slice(span.start, span.end);
+    if (!span) continue;
+    // The first field is the event, which needs its subject. The others are short values.
+    const prefix = fieldIndex === 0 ? getClausePrefix(transcript, span.start) : '';
+    filledValues[id] = prefix + transcript.slice(span.start, span.end);
   }
   return filledValues;
 }

@@ -63,7 +63,7 @@ export const roleplay = {
       description: 'Before and after each call',
     },
     noise: {
-      title: 'Background noise',
+      title: 'Radio noise',
       description: 'Harder to hear, like a real shift',
     },
     listenOnly: {

@@ -56,7 +56,7 @@ export const roleplay: Translation<typeof english> = {
     retryCount: 'Reintento {{retryNumber}} de {{maxRetryCount}}',
     noRetriesLeft: 'No quedan reintentos',
     sayCorrectly: 'Decirlo correctamente',
-    practiceInstruction: 'Repite la frase modelo. No cuenta para la nota.',
+    practiceInstruction: 'Repite la frase modelo. No cuenta para el puntaje.',
   },
   radio: {
     callSign: 'Tú: {{callSign}}',
@@ -66,7 +66,7 @@ export const roleplay: Translation<typeof english> = {
       description: 'Antes y después de cada llamada',
     },
     noise: {
-      title: 'Ruido de fondo',
+      title: 'Ruido de radio',
       description: 'Más difícil de oír, como en un turno real',
     },
     listenOnly: {

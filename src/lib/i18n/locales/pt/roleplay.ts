@@ -66,7 +66,7 @@ export const roleplay: Translation<typeof english> = {
       description: 'Antes e depois de cada chamada',
     },
     noise: {
-      title: 'Ruído de fundo',
+      title: 'Ruído de rádio',
       description: 'Mais difícil de ouvir, como em um turno real',
     },
     listenOnly: {

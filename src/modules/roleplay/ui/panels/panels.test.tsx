@@ -41,7 +41,7 @@ describe('radio', () => {
   });
 
   it('adds background noise when it is turned on', async () => {
-    const app = await renderWithRadioOption('Background noise');
+    const app = await renderWithRadioOption('Radio noise');
 
     expect(app.services.audioPlayer.requests.at(-1)).toMatchObject({
       hasSquelch: true,
@@ -53,11 +53,11 @@ describe('radio', () => {
 describe('incident report', () => {
   it("fills in from the learner's words", async () => {
     await renderRolePlay({ url: '/roleplay/incident' });
-    await sendAnswers('Pedro cut his hand');
+    await sendAnswers('Medic, Pedro cut his hand');
     await pressControl(/Your report/);
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
-    expect(screen.getByText('cut his hand')).toBeOnTheScreen();
+    expect(screen.getByText('Pedro cut his hand')).toBeOnTheScreen();
   });
 
   it('asks for a missing field and shows its fact', async () => {
