@@ -12,12 +12,31 @@ import type {
 } from '../src/gateways/language-model';
 import type { ModelScripts } from './model-scripts';
 
-const QUOTED_WORD_COUNT = 8;
+const QUOTED_WORD_COUNT = 16;
 
-const COMMENTS: Record<UiLanguage, { complete: string; incomplete: string; misworded: string }> = {
-  en: { complete: 'You gave every fact.', incomplete: 'Also mention', misworded: 'Say' },
-  es: { complete: 'Diste todos los datos.', incomplete: 'Menciona también', misworded: 'Di' },
-  pt: { complete: 'Você deu todos os dados.', incomplete: 'Mencione também', misworded: 'Diga' },
+/** Every argument is already in quotation marks. */
+interface CommentFormats {
+  formatPraise: (answer: string) => string;
+  formatOmission: (answer: string, facts: string) => string;
+  formatCorrection: (mistake: string, correction: string) => string;
+}
+
+const COMMENT_FORMATS: Record<UiLanguage, CommentFormats> = {
+  en: {
+    formatPraise: (answer) => `You gave all the facts in ${answer}`,
+    formatOmission: (answer, facts) => `Add ${facts} to your answer ${answer}`,
+    formatCorrection: (mistake, correction) => `Use ${correction} instead of ${mistake}.`,
+  },
+  es: {
+    formatPraise: (answer) => `Diste todos los datos en ${answer}`,
+    formatOmission: (answer, facts) => `Agrega ${facts} a tu respuesta ${answer}`,
+    formatCorrection: (mistake, correction) => `Usa ${correction} en vez de ${mistake}.`,
+  },
+  pt: {
+    formatPraise: (answer) => `Você deu todas as informações em ${answer}`,
+    formatOmission: (answer, facts) => `Acrescente ${facts} à sua resposta ${answer}`,
+    formatCorrection: (mistake, correction) => `Use ${correction} em vez de ${mistake}.`,
+  },
 };
 
 function quoteFirstWords(text: string): string {
@@ -58,15 +77,15 @@ export class FakeLanguageModel implements LanguageModel {
       answerKey: rubric.answerKey,
       languageRules: await findPublishedItems(this.database, 'language_rule'),
     });
-    const { complete, incomplete, misworded } = COMMENTS[language];
-    const corrections = languageErrors.map(
-      ({ quote, correction }) => `“${quote}”: ${misworded} “${correction}”.`,
+    const { formatPraise, formatOmission, formatCorrection } = COMMENT_FORMATS[language];
+    const corrections = languageErrors.map(({ quote, correction }) =>
+      formatCorrection(`“${quote}”`, `“${correction}”`),
     );
     const quote = quoteFirstWords(transcript);
     if (missedFacts.length === 0) {
-      return { score, maintain: [`${quote}: ${complete}`], correct: corrections };
+      return { score, maintain: [formatPraise(quote)], correct: corrections };
     }
-    const omission = `${quote}: ${incomplete} “${missedFacts.join('”, “')}”.`;
+    const omission = formatOmission(quote, `“${missedFacts.join('”, “')}”`);
     return { score, maintain: [], correct: [omission, ...corrections] };
   }
 }

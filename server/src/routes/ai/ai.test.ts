@@ -80,7 +80,7 @@ describe('feedback', () => {
       ...ANSWER,
       transcript: 'It is off.',
     });
-    expect(body.correct).toEqual(['“It is off.”: Also mention “isolated”.']);
+    expect(body.correct).toEqual(['Add “isolated” to your answer “It is off.”']);
   });
 
   it('rates a free-text exercise against its expected facts', async () => {
