@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { createApiClient } from '@/lib/api';
 
 import { API_URL } from './support/addresses';
+import { clickButton } from './support/controls';
 import { createEmailAddress, signInByCode, syncRecords } from './support/learner';
 import { RolePlayPage } from './support/roleplay';
 import { completeOnboarding, expectHeading } from './support/sign-in';
@@ -16,7 +17,8 @@ test('a new user corrects a lockout error, and the server stores the scorecard',
   const apiClient = createApiClient({ baseUrl: API_URL, fetch, token });
 
   await page.getByRole('tab', { name: 'Learn' }).click();
-  await page.getByRole('tab', { name: 'Scenarios' }).click();
+  await clickButton(page, 'Search');
+  await page.getByLabel('Title or word').fill('lock out');
   await page.getByRole('button', { name: 'Lock out conveyor 2' }).click();
   const rolePlay = await RolePlayPage.startFromBrief(page, apiClient, 'loto-conveyor');
   await rolePlay.sendModelPhrases('loto-conveyor.confirm-isolation');

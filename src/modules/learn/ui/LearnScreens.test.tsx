@@ -65,9 +65,19 @@ describe('filters', () => {
     expect(screen.getByText('Isolate the pump')).toBeOnTheScreen();
   });
 
+  it('list a lockout scenario of another setting last', async () => {
+    await renderLearn('/learn/scenarios', { profile: { settings: ['open_pit'] } });
+    const texts = screen.getAllByText(/^(Truck fire|Lockout in other areas|Isolate the pump)$/);
+    expect(texts.map((text) => text.props.children)).toEqual([
+      'Truck fire',
+      'Lockout in other areas',
+      'Isolate the pump',
+    ]);
+  });
+
   it('are shared by the tabs', async () => {
     await renderLearn('/learn/processes');
-    await pressAndWait('button', 'Work setting: All settings');
+    await pressAndWait('button', 'Work setting: Whole mine');
     await pressAndWait('radio', 'Underground');
     await pressAndWait('tab', 'Scenarios');
     expect(screen.getByText('Gas alarm')).toBeOnTheScreen();

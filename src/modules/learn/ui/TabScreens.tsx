@@ -64,15 +64,21 @@ export function LessonsScreen() {
 export function ScenariosScreen() {
   const { t } = useTranslation('learn');
   const { scenarios } = useCatalogue();
+  const { filters, profile } = useFilters();
   const itemResults = useLearnerRecords((records) => records.itemResults);
+
+  // The `profile` filter also passes the lockout scenarios of the other work settings.
+  const isOtherSetting = (scenario: Scenario) =>
+    filters.setting === 'profile' && !profile.settings.includes(scenario.setting);
+  const domainGroups = SCENARIO_SECTION_ORDER.map((domain) => ({
+    title: t(`scenarioSections.${domain}`),
+    includesItem: (scenario: Scenario) => scenario.domain === domain && !isOtherSetting(scenario),
+  }));
 
   return (
     <FilteredList
       items={scenarios}
-      groups={SCENARIO_SECTION_ORDER.map((domain) => ({
-        title: t(`scenarioSections.${domain}`),
-        includesItem: (scenario: Scenario) => scenario.domain === domain,
-      }))}
+      groups={[...domainGroups, { title: t('otherLockouts'), includesItem: isOtherSetting }]}
       isDone={(scenario) => scenario.id in itemResults}
       renderItem={(scenario) => <ScenarioCard scenario={scenario} />}
     />

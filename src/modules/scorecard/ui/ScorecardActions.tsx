@@ -33,7 +33,7 @@ export function ScorecardActions({
       <Row gap="sm" align="stretch">
         <Button
           variant={needsRetry ? 'primary' : 'secondary'}
-          label={t('common:actions.retry')}
+          label={t('retry')}
           style={styles.button}
           onPress={() => router.replace(`/${scorecard.kind}/${scorecard.refId}`)}
         />

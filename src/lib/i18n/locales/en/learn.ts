@@ -6,9 +6,9 @@ export const learn = {
   },
   settingFilter: {
     title: 'Work setting',
-    profile: 'My settings',
+    profile: 'Where I work',
     profileDescription: '{{settings}}, and every lockout scenario',
-    all: 'All settings',
+    all: 'Whole mine',
   },
   levelFilter: {
     title: 'Level',
@@ -40,6 +40,7 @@ export const learn = {
     loto: 'Lockout/tagout',
     other: 'On the job',
   },
+  otherLockouts: 'Lockout in other areas',
   doneCount: '{{doneCount}} of {{totalCount}} done',
   turnCount_one: '{{count}} turn',
   turnCount_other: '{{count}} turns',

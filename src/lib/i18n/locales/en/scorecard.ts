@@ -1,6 +1,7 @@
 export const scorecard = {
   title: 'Scorecard',
   share: 'Share',
+  retry: 'Try again',
   verdict: {
     safetyErrors_one: '{{count}} safety error to fix',
     safetyErrors_other: '{{count}} safety errors to fix',

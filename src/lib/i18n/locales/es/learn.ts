@@ -43,6 +43,7 @@ export const learn: Translation<typeof english> = {
     loto: 'Bloqueo y etiquetado',
     other: 'En el trabajo',
   },
+  otherLockouts: 'Bloqueo en otras áreas',
   doneCount: 'Llevas {{doneCount}} de {{totalCount}}',
   turnCount_one: '{{count}} paso',
   turnCount_other: '{{count}} pasos',

@@ -8,9 +8,9 @@ export const profile: Translation<typeof english> = {
     required: 'Escribe tu nombre.',
   },
   workSettings: {
-    title: 'Lugares de trabajo',
-    description: 'Elige todos los que correspondan. Tu plan usará el inglés de cada lugar.',
-    required: 'Elige al menos uno.',
+    title: 'Áreas de trabajo',
+    description: 'Elige todas las que correspondan. Tu plan usará el inglés de cada área.',
+    required: 'Elige al menos una.',
     examples: {
       open_pit: 'Camiones, palas y voladuras',
       underground: 'Cargadores, ventilación y fortificación',

@@ -4,6 +4,7 @@ import type { scorecard as english } from '../en/scorecard';
 export const scorecard: Translation<typeof english> = {
   title: 'Resultado',
   share: 'Compartir',
+  retry: 'Repetir',
   verdict: {
     safetyErrors_one: '{{count}} error de seguridad por corregir',
     safetyErrors_other: '{{count}} errores de seguridad por corregir',

@@ -67,7 +67,7 @@ export const settings: Translation<typeof english> = {
     account: {
       title: 'Cuenta y ajustes',
       purpose:
-        'Tu correo, nombre, lugares de trabajo, idioma, zona horaria, recordatorio y un código al azar de este teléfono. Sirven para iniciar sesión y adaptar tu plan.',
+        'Tu correo, nombre, áreas de trabajo, idioma, zona horaria, recordatorio y un código al azar de este teléfono. Sirven para iniciar sesión y adaptar tu plan.',
       retention: 'Hasta que elimines tu cuenta',
     },
     activity: {

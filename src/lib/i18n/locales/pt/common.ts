@@ -30,7 +30,7 @@ export const common: Translation<typeof english> = {
   },
   scenarioDomains: {
     radio: 'Rádio',
-    incident_report: 'Relato de incidente',
+    incident_report: 'Relatório de incidente',
     shift_coordination: 'Coordenação de turno',
     handover: 'Passagem de turno',
     loto: 'Bloqueio e etiquetagem',

@@ -8,9 +8,9 @@ export const profile: Translation<typeof english> = {
     required: 'Digite seu nome.',
   },
   workSettings: {
-    title: 'Locais de trabalho',
-    description: 'Marque todos os que se aplicam. Seu plano usará o inglês de cada local.',
-    required: 'Escolha pelo menos um.',
+    title: 'Áreas de trabalho',
+    description: 'Marque todas as que se aplicam. Seu plano usará o inglês de cada área.',
+    required: 'Escolha pelo menos uma.',
     examples: {
       open_pit: 'Caminhões, escavadeiras e desmonte',
       underground: 'Carregadeiras, ventilação e contenção',

@@ -4,6 +4,7 @@ import type { scorecard as english } from '../en/scorecard';
 export const scorecard: Translation<typeof english> = {
   title: 'Resultado',
   share: 'Compartilhar',
+  retry: 'Refazer',
   verdict: {
     safetyErrors_one: '{{count}} erro de segurança para corrigir',
     safetyErrors_other: '{{count}} erros de segurança para corrigir',

@@ -66,7 +66,7 @@ export const settings: Translation<typeof english> = {
     account: {
       title: 'Conta e configurações',
       purpose:
-        'Seu e-mail, nome, locais de trabalho, idioma, fuso horário, lembrete e um código aleatório deste celular. Servem para você entrar e para adaptar seu plano.',
+        'Seu e-mail, nome, áreas de trabalho, idioma, fuso horário, lembrete e um código aleatório deste celular. Servem para você entrar e para adaptar seu plano.',
       retention: 'Até você excluir sua conta',
     },
     activity: {
