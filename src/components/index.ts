@@ -1,6 +1,7 @@
 export { Badge } from './content/Badge';
 export { Card } from './content/Card';
 export { CardTitle } from './content/CardTitle';
+export { SKILL_TONES } from './content/skill-tones';
 export { SCENARIO_DOMAIN_ICONS, SKILL_ICONS, WORK_SETTING_ICONS } from './content/domain-icons';
 export { IconDisc } from './content/IconDisc';
 export { ListCard } from './content/ListCard';

@@ -1,24 +1,15 @@
-import { type LessonSkill } from '@caplamp/domain/common';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, IconDisc, ListCard, SKILL_ICONS } from '@/components';
+import { Icon, IconDisc, ListCard, SKILL_ICONS, SKILL_TONES } from '@/components';
 import type { Lesson } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
-import type { Tone } from '@/lib/theme';
 
 import { useLockMessage } from '../data/use-lock-message';
 import { LevelBadge, ResultBadge } from './ItemBadges';
-
-const SKILL_TONES: Record<LessonSkill, Tone> = {
-  grammar: 'accent',
-  reading: 'info',
-  listening: 'success',
-  writing: 'warning',
-};
 
 export function LessonCard({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation(['learn', 'common']);

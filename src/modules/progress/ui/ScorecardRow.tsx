@@ -3,7 +3,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconDisc, ListCard, SCENARIO_DOMAIN_ICONS, SKILL_ICONS } from '@/components';
+import {
+  Badge,
+  IconDisc,
+  ListCard,
+  SCENARIO_DOMAIN_ICONS,
+  SKILL_ICONS,
+  SKILL_TONES,
+} from '@/components';
 import type { Scorecard } from '@/lib/api';
 import { useCatalogue, useScorecardTitle } from '@/lib/catalogue';
 import { useDateFormat } from '@/lib/i18n';
@@ -14,7 +21,7 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
   const { formatRelativeDate } = useDateFormat();
   const getScorecardTitle = useScorecardTitle();
   const scenario = useCatalogue().scenariosById.get(scorecard.refId);
-  const { id, kind, skill, score, safetyErrors, pendingFeedbackCount, createdAt } = scorecard;
+  const { id, skill, score, safetyErrors, pendingFeedbackCount, createdAt } = scorecard;
   const icon = scenario ? SCENARIO_DOMAIN_ICONS[scenario.domain] : SKILL_ICONS[skill];
 
   function renderStatusBadge() {
@@ -30,7 +37,7 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
     <ListCard
       title={getScorecardTitle(scorecard)}
       subtitle={formatRelativeDate(createdAt)}
-      leading={<IconDisc icon={icon} tone={kind === 'roleplay' ? 'warning' : 'info'} />}
+      leading={<IconDisc icon={icon} tone={SKILL_TONES[skill]} />}
       badges={renderStatusBadge()}
       trailing={<Badge label={String(score)} tone={getScoreTone(score)} />}
       onPress={() => router.navigate(`/scorecard/${id}`)}

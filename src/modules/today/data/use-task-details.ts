@@ -5,7 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
-import { SCENARIO_DOMAIN_ICONS, SKILL_ICONS } from '@/components';
+import { SCENARIO_DOMAIN_ICONS, SKILL_ICONS, SKILL_TONES } from '@/components';
 import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import type { Tone } from '@/lib/theme';
@@ -46,7 +46,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
           itemResults[id]?.bestScore,
         ),
         icon: SCENARIO_DOMAIN_ICONS[domain],
-        tone: 'success',
+        tone: SKILL_TONES.speaking,
         href: `/scenario/${id}`,
       };
     }
@@ -61,7 +61,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
           itemResults[id]?.bestScore,
         ),
         icon: SKILL_ICONS[skill],
-        tone: 'info',
+        tone: SKILL_TONES[skill],
         href: `/lesson/${id}`,
       };
     }
@@ -76,13 +76,14 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
       };
     }
     case 'review': {
-      const hasDueCards = dueCardCount > 0;
+      const hasDueCards = !task.done && dueCardCount > 0;
+      const idleSubtitle = t(task.done ? 'tasks.done' : 'tasks.nothingDue');
       const minutes = t('common:minutes', {
         count: Math.ceil((dueCardCount * SECONDS_PER_CARD) / 60),
       });
       return {
         title: hasDueCards ? t('tasks.reviewCards', { count: dueCardCount }) : t('tasks.review'),
-        subtitle: hasDueCards ? `${t('tasks.dueNow')} · ${minutes}` : t('tasks.nothingDue'),
+        subtitle: hasDueCards ? `${t('tasks.dueNow')} · ${minutes}` : idleSubtitle,
         icon: Layers,
         tone: 'warning',
         href: '/review',

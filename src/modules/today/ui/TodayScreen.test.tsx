@@ -85,6 +85,17 @@ describe('plan', () => {
     expect(screen.getByText('Shift complete, Ana!')).toBeOnTheScreen();
   });
 
+  it('lists cards that become due later apart from the finished review task', async () => {
+    const tasks = [{ type: 'review', refId: null }];
+    const dailyActivity = {
+      '2027-01-12': { date: '2027-01-12', taskCount: 1, completedTasks: tasks },
+    };
+    await renderToday({ records: { ...records, dailyActivity } });
+
+    expect(screen.getByRole('button', { name: /^Done: Card review/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Review 1 card/ })).toBeOnTheScreen();
+  });
+
   it('omits a task whose item has left the catalogue', async () => {
     const tasks = [
       { type: 'lesson', refId: 'removed' },

@@ -29,13 +29,16 @@ export function TodayScreen() {
     );
   }
 
+  const reviewTask = tasks.find((task) => task.type === 'review');
+  const showsCardsSection = !reviewTask || (reviewTask.done && dueCardCount > 0);
+
   return (
     <Screen>
       <StreakHero />
       <ResumeCards />
       <FeedbackCards />
       <PlanSection tasks={tasks} dueCardCount={dueCardCount} />
-      {!tasks.some((task) => task.type === 'review') && (
+      {showsCardsSection && (
         <>
           <SectionHeader title={t('cardsTitle')} />
           <TaskCard task={{ type: 'review', done: false }} dueCardCount={dueCardCount} />
