@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/lib/theme';
+import { SPACING, useIsWindowShort } from '@/lib/theme';
 
 import { Button, type ButtonAction } from '../controls/Button';
 import { SpotIllustration, type SpotIllustrationName } from '../illustrations';
@@ -16,9 +16,15 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+  const isWindowShort = useIsWindowShort();
   return (
-    <Column gap="xl" align="center" justify="center" style={styles.container}>
-      <SpotIllustration name={illustration} />
+    <Column
+      gap={isWindowShort ? 'md' : 'xl'}
+      align="center"
+      justify="center"
+      style={styles.container}
+    >
+      <SpotIllustration name={illustration} size={isWindowShort ? 112 : undefined} />
       <Column gap="sm">
         <Text role="heading" variant="titleLarge" align="center">
           {title}

@@ -4,3 +4,4 @@ export { DURATIONS_MS, RADII, SPACING, TARGET_SIZES, type Spacing } from './metr
 export { getScoreTone } from './score-tone';
 export { useAppTheme, type AppTheme } from './themes';
 export type { Tone } from './tones';
+export { useIsWindowShort } from './use-is-window-short';

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
@@ -14,10 +14,7 @@ import {
   Text,
 } from '@/components';
 import { BrandMark, WelcomeLandscape } from '@/components/illustrations';
-import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
-
-/** Below this height the pictures are smaller, so that the first step fits without scrolling. */
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
+import { RADII, SPACING, TARGET_SIZES, useAppTheme, useIsWindowShort } from '@/lib/theme';
 
 interface SignInLayoutProps extends PropsWithChildren {
   action?: ReactNode;
@@ -28,7 +25,7 @@ interface SignInLayoutProps extends PropsWithChildren {
 export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
   const { t } = useTranslation(['auth', 'common']);
   const { colors } = useAppTheme();
-  const isWindowShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
 
   return (
     <Screen background={<HeroBackground />} padded={false} contentStyle={styles.content}>

@@ -1,12 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Badge, Column, MAX_CHROME_FONT_SCALE, Row, Text, useAnnouncement } from '@/components';
 import type { VocabItem } from '@/lib/api';
-import { SPACING } from '@/lib/theme';
+import { SPACING, useIsWindowShort } from '@/lib/theme';
 import {
   SafetyTermBadge,
   TermEquivalents,
@@ -19,9 +19,6 @@ import {
 import { AudioButton } from '@/modules/voice';
 
 import { FlipCard } from './FlipCard';
-
-/** Below this window height, the back of a card needs the compact layout to fit. */
-const MIN_REGULAR_HEIGHT = 760;
 
 function TermHeading({ vocabItem, isNew = false }: { vocabItem: VocabItem; isNew?: boolean }) {
   const { t } = useTranslation('review');
@@ -47,7 +44,7 @@ function TermHeading({ vocabItem, isNew = false }: { vocabItem: VocabItem; isNew
 
 function CardBack({ vocabItem }: { vocabItem: VocabItem }) {
   const [isTranslated, setIsTranslated] = useState(false);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsWindowShort();
   const align = isCompact ? 'left' : 'center';
   useAnnouncement(vocabItem.definition);
 

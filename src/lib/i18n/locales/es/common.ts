@@ -12,7 +12,7 @@ export const common: Translation<typeof english> = {
     hidePassword: 'Ocultar contraseña',
     openSettings: 'Ajustes',
     openSystemSettings: 'Abrir ajustes del teléfono',
-    retry: 'Intentar de nuevo',
+    retry: 'Reintentar',
     save: 'Guardar',
     showPassword: 'Mostrar contraseña',
     start: 'Empezar',
