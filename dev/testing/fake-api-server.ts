@@ -1,4 +1,5 @@
 import { applyOperations, createEmptyRecords, type LearnerRecords } from '@caplamp/domain/learner';
+import { gunzipSync, strFromU8 } from 'fflate';
 
 import type {
   Account,
@@ -21,6 +22,12 @@ export const TEST_ACCOUNT: Account = {
 
 export function createErrorResponse(status: number, code: ErrorCode): Response {
   return new Response(JSON.stringify({ error: { code, message: code } }), { status });
+}
+
+async function decompressRequest(request: Request): Promise<Request> {
+  if (request.headers.get('Content-Encoding') !== 'gzip') return request;
+  const body = strFromU8(gunzipSync(new Uint8Array(await request.arrayBuffer())));
+  return new Request(request.url, { method: request.method, headers: request.headers, body });
 }
 
 /** An in-memory API for one user. A test scripts further routes with `setRoute`. */
@@ -88,7 +95,7 @@ export class FakeApiServer {
     this.requestLog.push(route);
     const handler = this.routes.get(route);
     if (!handler) return createErrorResponse(503, 'service_unavailable');
-    const result = await handler(request);
+    const result = await handler(await decompressRequest(request));
     if (result instanceof Response) return result;
     return result === undefined
       ? new Response(null, { status: 204 })

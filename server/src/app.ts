@@ -5,6 +5,7 @@ import { createErrorHandler } from './http/error-handler';
 import { ApiError } from './http/errors';
 import { createRouter } from './http/openapi';
 import { authenticate } from './middleware/authenticate';
+import { decompressBody } from './middleware/decompress-body';
 import { disableCaching } from './middleware/disable-caching';
 import { limitBody } from './middleware/limit-body';
 import { logRequests } from './middleware/log-requests';
@@ -34,6 +35,7 @@ export function createApp(dependencies: AppDependencies) {
 
   // Every route below this line needs a bearer token.
   app.use(authenticate(dependencies.database));
+  app.post('/sync', decompressBody);
   app.route('/', createAccountRouter(dependencies));
   app.route('/', createMeRouter(dependencies));
   app.route('/', createSyncRouter(dependencies));

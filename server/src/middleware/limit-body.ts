@@ -10,8 +10,12 @@ const MAX_BODY_BYTES_BY_PATH: Record<string, number> = {
   '/transcribe': 1024 * 1024,
 };
 
+export function getMaxBodyBytes(path: string): number {
+  return MAX_BODY_BYTES_BY_PATH[path] ?? DEFAULT_MAX_BODY_BYTES;
+}
+
 export const limitBody: MiddlewareHandler<AppEnv> = (context, next) => {
-  const maxSize = MAX_BODY_BYTES_BY_PATH[context.req.path] ?? DEFAULT_MAX_BODY_BYTES;
+  const maxSize = getMaxBodyBytes(context.req.path);
   const onError = () => {
     throw new ApiError('payload_too_large', `The request body exceeds ${maxSize} bytes`);
   };

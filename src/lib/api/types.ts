@@ -1,10 +1,13 @@
-import type { components } from './schema.generated';
+import type { components, operations } from './schema.generated';
 
 type Schemas = components['schemas'];
 
 export type Account = Schemas['Account'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ErrorResponse = Schemas['ErrorResponse'];
+export type PasswordChange =
+  operations['setPassword']['requestBody']['content']['application/json'];
+export type ProfileChanges = Schemas['ProfileChanges'];
 export type SignInResponse = Schemas['SignInResponse'];
 
 export type AnswerNode = Schemas['AnswerNode'];

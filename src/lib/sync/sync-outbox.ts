@@ -1,6 +1,12 @@
 import { MAX_SYNC_BATCH_SIZE } from '@caplamp/domain/common';
 
-import { hasErrorCode, readResponseData, type ApiClient, type Operation } from '@/lib/api';
+import {
+  COMPRESSED_BODY_OPTIONS,
+  hasErrorCode,
+  readResponseData,
+  type ApiClient,
+  type Operation,
+} from '@/lib/api';
 import type { UserStorage } from '@/lib/storage';
 
 /** Keeps a batch below the server's body limit, and within the request timeout on a slow uplink. */
@@ -29,7 +35,9 @@ async function sendBatch({ storage, apiClient }: SyncOutboxOptions): Promise<voi
   const { cursor, pendingOperations } = storage.getState();
   const request = { cursor, operations: selectBatch(pendingOperations) };
   try {
-    const response = await readResponseData(apiClient.POST('/sync', { body: request }));
+    const response = await readResponseData(
+      apiClient.POST('/sync', { body: request, ...COMPRESSED_BODY_OPTIONS }),
+    );
     await storage.saveSyncResponse(request, response);
   } catch (error) {
     // Only a batch of one operation can exceed the server's limit. It must not block the others.

@@ -9,7 +9,8 @@ export const syncRoute = createRoute({
   method: 'post',
   path: '/sync',
   summary: 'Apply queued operations and get the records changed since a cursor',
-  description: 'Each operation id is applied once. An invalid operation does not block the others.',
+  description:
+    'Each operation id is applied once. An invalid operation does not block the others. The body may have `Content-Encoding: gzip`.',
   request: { body: describeJsonBody(syncRequestSchema) },
   responses: {
     200: describeJsonResponse(syncResponseSchema, 'The valid operations are committed'),

@@ -1,0 +1,26 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+
+import type { MiddlewareHandler } from 'hono';
+
+import { ApiError } from '../http/errors';
+import type { AppEnv } from '../http/openapi';
+import { getMaxBodyBytes } from './limit-body';
+
+async function decompressBytes(bytes: ArrayBuffer, maxOutputLength: number): Promise<Buffer> {
+  try {
+    return await promisify(gunzip)(bytes, { maxOutputLength });
+  } catch (error) {
+    throw error instanceof RangeError
+      ? new ApiError('payload_too_large', `The decompressed body exceeds ${maxOutputLength} bytes`)
+      : new ApiError('validation_failed', 'The request body is not valid gzip');
+  }
+}
+
+export const decompressBody: MiddlewareHandler<AppEnv> = async ({ req }, next) => {
+  if (req.header('Content-Encoding') === 'gzip') {
+    const body = await decompressBytes(await req.raw.arrayBuffer(), getMaxBodyBytes(req.path));
+    req.raw = new Request(req.url, { method: req.method, headers: req.raw.headers, body });
+  }
+  await next();
+};
