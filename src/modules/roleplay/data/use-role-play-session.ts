@@ -20,6 +20,12 @@ import { requestFeedback, requestModelVerdict } from './model-requests';
 
 export type RolePlaySession = ReturnType<typeof useRolePlaySession>;
 
+interface SessionOptions {
+  isResumable?: (draft: RolePlayDraft) => boolean;
+  /** An unscored session requests no feedback. */
+  isScored?: boolean;
+}
+
 /**
  * Resumes the draft stored under `draftName` if `isResumable` accepts it, or starts `scenario`. The
  * returned `draft` changes only after it is stored, so the screen never shows progress that a
@@ -28,7 +34,7 @@ export type RolePlaySession = ReturnType<typeof useRolePlaySession>;
 export function useRolePlaySession(
   draftName: string,
   scenario: Scenario,
-  isResumable: (draft: RolePlayDraft) => boolean = () => true,
+  { isResumable = () => true, isScored = true }: SessionOptions = {},
 ) {
   const { clock, generateId } = useServices();
   const apiClient = useApiClient();
@@ -70,7 +76,7 @@ export function useRolePlaySession(
       if (action.type === 'submit_answer') setPendingTranscript(null);
 
       const completedTurn = state.completedTurns[turnIndex];
-      if (!completedTurn) return;
+      if (!completedTurn || !isScored) return;
       const body = { nodeId: completedTurn.nodeId, transcript: getFinalTranscript(completedTurn) };
       requestFeedback(apiClient, body)
         .then((feedback) => feedback && dispatch({ type: 'receive_feedback', turnIndex, feedback }))

@@ -37,12 +37,11 @@ function SingleTurn({
 }: SingleTurnPracticeProps & { scenario: Scenario }) {
   const { t } = useTranslation(['roleplay', 'common']);
   const { localDate, timeZone } = useCurrentTime();
-  const session = useRolePlaySession(
-    `turn-draft:${nodeId}`,
-    startAtNode(scenario, nodeId),
+  const session = useRolePlaySession(`turn-draft:${nodeId}`, startAtNode(scenario, nodeId), {
     // An answer from an earlier date must not count as today's.
-    ({ state }) => getLocalDate(new Date(state.startedAt), timeZone) === localDate,
-  );
+    isResumable: ({ state }) => getLocalDate(new Date(state.startedAt), timeZone) === localDate,
+    isScored: false,
+  });
   const [turn] = session.draft.state.completedTurns;
   const result = turn && getPracticeResult(turn, ruleIds);
 
