@@ -2,17 +2,25 @@ import type { SafetyViolation } from '@caplamp/domain/safety';
 
 const MAX_QUOTE_LENGTH = 80;
 
-function selectMessageKey({ reason, span, expectedValue }: SafetyViolation) {
-  if (!span) return reason === 'unsafe_action' ? 'unsafe_answer' : 'missing';
-  return reason === 'value_mismatch' && expectedValue === null ? 'missing' : reason;
+/** Only the node defines what these rules require, so their titles cannot name it. */
+const GENERIC_RULE_CODES = ['confirm_done', 'state_action', 'state_fact', 'state_hazard'];
+
+function selectMessageKey({ reason, span, expectedValue }: SafetyViolation, ruleCode: string) {
+  const missingKey = GENERIC_RULE_CODES.includes(ruleCode) ? 'missing_from_task' : 'missing';
+  if (!span) return reason === 'unsafe_action' ? 'unsafe_answer' : missingKey;
+  const isMissing = reason === 'missing' || (reason === 'value_mismatch' && expectedValue === null);
+  return isMissing ? missingKey : reason;
 }
 
 /** The translation key and values of the sentence that says what is wrong. */
-export function getViolationMessage(violation: SafetyViolation, transcript: string) {
+export function getViolationMessage(
+  violation: SafetyViolation,
+  { transcript, ruleCode, task }: { transcript: string; ruleCode: string; task: string },
+) {
   const words = transcript.slice(violation.span?.start, violation.span?.end);
   const quote = words.length > MAX_QUOTE_LENGTH ? `${words.slice(0, MAX_QUOTE_LENGTH)}…` : words;
   return {
-    key: selectMessageKey(violation),
-    values: { quote, expectedValue: violation.expectedValue ?? '' },
+    key: selectMessageKey(violation, ruleCode),
+    values: { quote, task, expectedValue: violation.expectedValue ?? '' },
   } as const;
 }

@@ -41,9 +41,10 @@ export const roleplay = {
     recorded: 'Safety error recorded',
     reasons: {
       missing: 'Your answer leaves this out.',
+      missing_from_task: 'Your task was: {{task}}',
       negated: '“{{quote}}” says the opposite of what is needed.',
       uncertain: '“{{quote}}” is a guess, not a fact.',
-      incomplete_action: '“{{quote}}” means it is not done yet.',
+      incomplete_action: 'You said “{{quote}}”, but not that it is already done.',
       value_mismatch: 'You said “{{quote}}”, but it is “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” is not safe here.',
       unsafe_answer: 'Your answer is not safe here.',

@@ -44,9 +44,10 @@ export const roleplay: Translation<typeof english> = {
     recorded: 'Error de seguridad registrado',
     reasons: {
       missing: 'Esto falta en tu respuesta.',
+      missing_from_task: 'Tu tarea era: {{task}}',
       negated: '“{{quote}}” dice lo contrario de lo necesario.',
       uncertain: '“{{quote}}” es una suposición, no un hecho.',
-      incomplete_action: '“{{quote}}” significa que todavía no está hecho.',
+      incomplete_action: 'Dijiste “{{quote}}”, pero no que ya está hecho.',
       value_mismatch: 'Dijiste “{{quote}}”, pero es “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” no es seguro aquí.',
       unsafe_answer: 'Tu respuesta no es segura aquí.',

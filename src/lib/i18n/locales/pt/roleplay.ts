@@ -44,9 +44,10 @@ export const roleplay: Translation<typeof english> = {
     recorded: 'Erro de segurança registrado',
     reasons: {
       missing: 'Isso faltou na sua resposta.',
+      missing_from_task: 'Sua tarefa era: {{task}}',
       negated: '“{{quote}}” diz o contrário do que é preciso.',
       uncertain: '“{{quote}}” é uma suposição, não um fato.',
-      incomplete_action: '“{{quote}}” significa que ainda não foi feito.',
+      incomplete_action: 'Você disse “{{quote}}”, mas não que já foi feito.',
       value_mismatch: 'Você disse “{{quote}}”, mas é “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” não é seguro aqui.',
       unsafe_answer: 'A sua resposta não é segura aqui.',

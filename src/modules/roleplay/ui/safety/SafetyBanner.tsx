@@ -43,7 +43,11 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
   const isRecorded = retryNumber > MAX_RETRY_COUNT;
   const [leadingError, ...otherErrors] = attempt.violations.map((violation) => {
     const rule = getById(content.safetyRules, violation.ruleId);
-    const { key, values } = getViolationMessage(violation, attempt.transcript);
+    const { key, values } = getViolationMessage(violation, {
+      transcript: attempt.transcript,
+      ruleCode: rule.code,
+      task: translateField(node, 'task'),
+    });
     return {
       rule,
       title: translateField(rule, 'title'),

@@ -1,0 +1,16 @@
+import { getViolationMessage } from './violation-message';
+
+const OMISSION = { reason: 'missing', span: null, expectedValue: null };
+const ANSWER = { transcript: 'He is fine', task: 'Say that he is awake.' };
+
+it('names the task when the phrase of a generic rule is missing', () => {
+  expect(getViolationMessage(OMISSION, { ...ANSWER, ruleCode: 'state_fact' })).toMatchObject({
+    key: 'missing_from_task',
+    values: { task: ANSWER.task },
+  });
+});
+
+it("omits the task when the rule's title names the missing phrase", () => {
+  const { key } = getViolationMessage(OMISSION, { ...ANSWER, ruleCode: 'isolation_confirmed' });
+  expect(key).toBe('missing');
+});
