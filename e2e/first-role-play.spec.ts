@@ -27,7 +27,7 @@ test('a new user corrects a lockout error, and the server stores the scorecard',
   await rolePlay.sendModelPhrases();
   await rolePlay.clickButton('See my scorecard');
 
-  await expectHeading(page, 'Finished safely');
+  await expectHeading(page, 'Safe after 1 correction');
   await expect
     .poll(async () => (await syncRecords(apiClient)).scorecards)
     .toMatchObject([{ refId: 'loto-conveyor', safetyErrors: [] }]);

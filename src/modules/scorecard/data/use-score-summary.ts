@@ -20,7 +20,11 @@ export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; detai
     }
     if (scorecard.uncheckedTurnCount > 0) return { label: t('verdict.unchecked'), tone: 'warning' };
     if (scorecard.pendingFeedbackCount > 0) return { label: t('verdict.pending'), tone: 'warning' };
-    if (kind === 'roleplay') return { label: t('verdict.safe'), tone: 'success' };
+    if (kind === 'roleplay') {
+      const count = scorecard.correct.filter((item) => item.kind === 'corrected_on_retry').length;
+      const label = count > 0 ? t('verdict.corrected', { count }) : t('verdict.safe');
+      return { label, tone: 'success' };
+    }
     return getScoreTone(score) === 'success'
       ? { label: t('verdict.highScore'), tone: 'success' }
       : { label: t('verdict.lowScore'), tone: 'warning' };

@@ -30,6 +30,14 @@ describe('after a role-play', () => {
     expect(screen.getByText(/no penalty/)).toBeOnTheScreen();
   });
 
+  it('counts the corrected turns in the verdict', async () => {
+    const { server } = await renderRolePlay();
+    server.setRoute('POST /ai/safety-check', () => ({ violatedRuleIds: [] }));
+    await finishRolePlay(UNSAFE_ANSWER, ISOLATION_ANSWER, START_ANSWER);
+
+    expect(screen.getByText('Safe after 1 correction')).toBeOnTheScreen();
+  });
+
   it('is not fully checked when the role-play was offline', async () => {
     await renderRolePlay({ isOnline: false });
     await finishRolePlay(ISOLATION_ANSWER, START_ANSWER);

@@ -8,6 +8,8 @@ export const scorecard = {
     unchecked: 'Not fully checked yet',
     pending: 'Feedback pending',
     safe: 'Finished safely',
+    corrected_one: 'Safe after {{count}} correction',
+    corrected_other: 'Safe after {{count}} corrections',
     highScore: 'Well done',
     lowScore: 'Keep practising',
   },

@@ -11,6 +11,8 @@ export const scorecard: Translation<typeof english> = {
     unchecked: 'Aún falta una revisión',
     pending: 'Comentarios pendientes',
     safe: 'Terminaste de forma segura',
+    corrected_one: 'Seguro tras {{count}} corrección',
+    corrected_other: 'Seguro tras {{count}} correcciones',
     highScore: 'Muy bien',
     lowScore: 'Sigue practicando',
   },

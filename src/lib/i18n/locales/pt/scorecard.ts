@@ -11,6 +11,8 @@ export const scorecard: Translation<typeof english> = {
     unchecked: 'Ainda falta uma verificação',
     pending: 'Feedback pendente',
     safe: 'Concluído com segurança',
+    corrected_one: 'Seguro após {{count}} correção',
+    corrected_other: 'Seguro após {{count}} correções',
     highScore: 'Muito bem',
     lowScore: 'Continue praticando',
   },
