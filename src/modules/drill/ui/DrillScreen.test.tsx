@@ -80,6 +80,12 @@ describe('safety drill', () => {
     ]);
   });
 
+  it('explains why a pass before the due date does not count', async () => {
+    await renderWithDrill(`/drill?nodeId=${NODE_ID}`, { dueDate: '2027-01-15' });
+    await finishDrill(ISOLATION_ANSWER);
+    expect(screen.getByText(/This was extra practice/)).toBeOnTheScreen();
+  });
+
   it('names the next date when nothing is due', async () => {
     await renderWithDrill('/drill', { dueDate: '2027-01-15' });
     expect(screen.getByText('Next drill: 15 Jan 2027')).toBeOnTheScreen();

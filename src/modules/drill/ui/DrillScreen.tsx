@@ -70,11 +70,7 @@ export function DrillScreen() {
         </>
       }
     >
-      {drills.length > 0 ? (
-        <DrillSummary nodeIds={drills.map(({ nodeId }) => nodeId)} />
-      ) : (
-        <NothingDueState />
-      )}
+      {drills.length > 0 ? <DrillSummary drills={drills} /> : <NothingDueState />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isDrillDue } from '@caplamp/domain/drill';
+import { isDrillDue, type SafetyDrill } from '@caplamp/domain/drill';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -34,12 +34,19 @@ function DrillResultCard({ nodeId }: { nodeId: string }) {
   );
 }
 
-export function DrillSummary({ nodeIds }: { nodeIds: string[] }) {
+/** `drills` are as they were before the session. */
+export function DrillSummary({ drills }: { drills: SafetyDrill[] }) {
   const { t } = useTranslation('drill');
+  const { localDate } = useCurrentTime();
+  const wasDue = drills.some((drill) => isDrillDue(drill, localDate));
   return (
     <>
-      <EmptyState illustration="shield" title={t('summary.title')} message={t('summary.message')} />
-      {nodeIds.map((nodeId) => (
+      <EmptyState
+        illustration="shield"
+        title={t('summary.title')}
+        message={t(wasDue ? 'summary.message' : 'summary.extraMessage')}
+      />
+      {drills.map(({ nodeId }) => (
         <DrillResultCard key={nodeId} nodeId={nodeId} />
       ))}
     </>

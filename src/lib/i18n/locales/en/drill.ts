@@ -9,6 +9,7 @@ export const drill = {
   summary: {
     title: 'Drill complete',
     message: 'Say a phrase right the first time in three drills to master it.',
+    extraMessage: 'This was extra practice. A pass counts only when the drill is due.',
     passed: 'Right first time',
     returns: 'This one comes back',
   },

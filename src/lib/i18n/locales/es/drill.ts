@@ -12,6 +12,7 @@ export const drill: Translation<typeof english> = {
   summary: {
     title: 'Práctica terminada',
     message: 'Di una frase bien a la primera en tres prácticas para dominarla.',
+    extraMessage: 'Esta fue una práctica extra. Un acierto solo cuenta desde la fecha programada.',
     passed: 'Bien a la primera',
     returns: 'Esta volverá',
   },

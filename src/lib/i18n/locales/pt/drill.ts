@@ -12,6 +12,7 @@ export const drill: Translation<typeof english> = {
   summary: {
     title: 'Treino concluído',
     message: 'Acerte uma frase de primeira em três treinos para dominá-la.',
+    extraMessage: 'Este foi um treino extra. Um acerto só conta a partir da data marcada.',
     passed: 'Certo de primeira',
     returns: 'Esta vai voltar',
   },
