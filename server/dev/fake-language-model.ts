@@ -82,10 +82,13 @@ export class FakeLanguageModel implements LanguageModel {
       formatCorrection(`“${quote}”`, `“${correction}”`),
     );
     const quote = quoteFirstWords(transcript);
-    if (missedFacts.length === 0) {
-      return { score, maintain: [formatPraise(quote)], correct: corrections };
-    }
-    const omission = formatOmission(quote, `“${missedFacts.join('”, “')}”`);
-    return { score, maintain: [], correct: [omission, ...corrections] };
+    const isComplete = missedFacts.length === 0;
+    const omissions = isComplete ? [] : [formatOmission(quote, `“${missedFacts.join('”, “')}”`)];
+    return {
+      score,
+      maintain: isComplete ? [formatPraise(quote)] : [],
+      // A role-play's scorecard already lists the answer key's findings.
+      correct: rubric.medium === 'speech' ? [] : [...omissions, ...corrections],
+    };
   }
 }
