@@ -4,8 +4,8 @@ import type { Tone } from '@/lib/theme';
 
 export const SKILL_TONES: Record<Skill, Tone> = {
   speaking: 'success',
-  grammar: 'accent',
-  reading: 'info',
+  grammar: 'info',
+  reading: 'accent',
   listening: 'success',
   writing: 'warning',
 };

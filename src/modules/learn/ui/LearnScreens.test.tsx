@@ -100,7 +100,7 @@ describe('items', () => {
   ])('on %s are locked above level + 1, with the level that opens them', async (url, name) => {
     await renderLearn(url);
     expect(screen.getByRole('button', { name, disabled: true })).toHaveTextContent(
-      /Opens at level A2/,
+      /Opens when you reach A2/,
     );
   });
 

@@ -51,7 +51,7 @@ describe('route', () => {
       url: LESSON_URL,
       catalogueItems: [createLessonItem([GAP_QUESTION], { level: 'B1' })],
     });
-    expect(screen.getByText('Opens at level A2')).toBeOnTheScreen();
+    expect(screen.getByText('Opens when you reach A2')).toBeOnTheScreen();
   });
 
   it('offers the course for an unknown id', async () => {

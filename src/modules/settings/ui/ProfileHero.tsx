@@ -31,7 +31,7 @@ export function ProfileHero() {
           <Text variant="titleLarge" color="onSolid">
             {displayName}
           </Text>
-          <Text variant="bodyMedium" color="onSolid">
+          <Text variant="bodyMedium" color="onSolid" numberOfLines={1} ellipsizeMode="middle">
             {account.email}
           </Text>
         </Column>

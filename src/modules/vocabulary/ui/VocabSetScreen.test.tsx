@@ -113,7 +113,7 @@ it('shows an error when the cards cannot be saved', async () => {
 
 it('locks a set above level + 1 that a deep link opens', async () => {
   await renderVocabSet({ catalogueItems: [createVocabSet(items, { level: 'B2' })] });
-  expect(screen.getByText('Opens at level B1')).toBeOnTheScreen();
+  expect(screen.getByText('Opens when you reach B1')).toBeOnTheScreen();
   expect(screen.queryByText('Definition of misfire.')).toBeNull();
 });
 

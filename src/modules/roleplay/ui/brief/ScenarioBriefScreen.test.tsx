@@ -36,7 +36,7 @@ it.each([BRIEF_URL, '/roleplay/lockout'])('locks %s above level + 1', async (url
     catalogueItems: createCatalogueItems([{ ...LOCKOUT_SCENARIO, level: 'B1' }]),
   });
 
-  expect(screen.getByText('Opens at level A2')).toBeOnTheScreen();
+  expect(screen.getByText('Opens when you reach A2')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start role-play' })).toBeNull();
 });
 
