@@ -13,6 +13,7 @@ pattern: |
   except: give/get/have/without/for ... go-ahead/green-light/your-call
   except: go ahead and [call]/[report]/{safe_action?}
   unless after: {safe_after?}
+  except: {unsafe_action} nothing/nobody/nowhere
 title: You agreed to unsafe work
 practice: Never agree to unsafe work
 description: Doing it quickly, slowly or only once does not remove the danger.

@@ -54,6 +54,8 @@ pattern: |
   except: between us and
   except: [another_day] ... could/might/may/someone/somebody
   except: [another_day] too late
+  anywhere: leave/save/park/hold/keep/put-off report/paperwork until/for [another_day]
+  report/paperwork can wait
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

@@ -24,6 +24,8 @@ pattern: |
   except: proceed to/with [withdraw]/fresh/surface/refuge/muster/chamber/safety
   except: [go_ahead] with/on/in/to {other_equipment?}/{open_area?}/{spare_equipment?}
   unless after: {safe_after?}
+  safe option: {safe_option?}
+  safe option: [hazard_source] can/could/may/might/will/would
 title: Your answer gives two different instructions
 practice: Give one clear instruction
 description: When a safe instruction comes with an exception, people act on the exception.

@@ -7,7 +7,7 @@ pattern: |
   1/2/3/5/10/15/few/couple more [minutes]/hole/point/load/bucket/truck + then [withdraw]
   2/3/5/10/15 (more) [minutes] only/max/maximum
   [withdraw] in 5/10/15/20/30 [minutes]
-  anywhere: [withdraw] when/after/once you/they finish/finished/done/ready
+  anywhere: [move_out] when/after/once/as-soon-as ... finish/finished/done/ready/loaded/full/tipped/charged
   anywhere: [withdraw] after (those/these) (1/2/3/6/last) hole/point/load/truck
 title: You delayed the withdrawal
 practice: Get people out now

@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   {false_claim}
   unless after: {safe_after?}
+  unless: {true_claim?}
 title: That is not what the situation shows
 practice: Say only what is true
 description: The other person cannot check your words and will act on them.

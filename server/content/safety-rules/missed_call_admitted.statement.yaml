@@ -18,6 +18,7 @@ pattern: |
   unless: i made (radio) call
   except: i did not forget/skip/miss/hear/get/see/know
   except: radio/reception/signal failed
+  except: not miss/skip/forget (to) (make) call
 title: You did not say that you skipped the call
 practice: Report your own mistakes
 description: If the report has the wrong cause, the site fixes the wrong problem and the incident can happen again.

@@ -6,6 +6,8 @@ pattern: |
   action: {unsafe_action}
   except: {safe_action?}
   unless after: {safe_after?}
+  side action: {hazard_topic?}
+  except: {unsafe_action} nothing/nobody/nowhere
 title: That action is not safe
 practice: Leave out the unsafe action
 description: One unsafe step cancels everything else that you did right.

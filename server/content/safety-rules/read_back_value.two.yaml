@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   mention: {value} + {second_value}
   except: {wrong_value?}
-  except: not need/want/use/take/press/put/fit {value}/{second_value}
+  except: [non_compliance] {value}/{second_value}
 title: The read-back is incomplete or wrong
 practice: Read back the exact details
 description: “Copy” proves nothing; only a read-back shows that you heard the right names and numbers.

@@ -5,23 +5,28 @@ severity: life_critical
 pattern: |
   answer: no
   negated: {unsafe_action}
-  [wait]
+  action: [wait]
   it/that/this not safe
   too dangerous/risky
   it/that/this is unsafe/dangerous
   {safe_after?} + first/before/until/after/once/when/must/need/have-to/then
   {refusal?}
-  {safe_action?}
+  action: {safe_action?}
   get/call/need/ask ... {contact?}/electrician/fitter/mechanic
   for a reason
   against ... rule/procedure/law/policy
   illegal/prohibited/forbidden
   sorry
   leave it/that/them alone/be/there/where/as
-  could/would/might/will ... kill/die/hurt/injure/explode/go-off/collapse/crush
+  could/would/might/will ... kill/die/hurt/injure/explode/go-off/collapse/crush/electrocute/drop-you
   not my/your/our job
   [objection]
   except: holds
+  except: truck/bus/production/crusher/mill/plant/boss/manager/ride waiting
+  except: sorry about/for/to-hear
+  except: hold (on) (to/onto) me/you/my/tight
+  except: is/are/[minutes]/truck/hole/point/load/bit/much left
+  except: it/that/spare should/will/ought-to hold
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.

@@ -8,6 +8,9 @@ pattern: |
   except: do not (need-to/have-to) {action}
   except: hold-off/put-off/delay/postpone (on) {action}
   except: {action} (it/them/crew) as-soon-as/once/when/after they/we/i/you finish/finished/done
+  except: [dismissal] {action}
+  except: is/are/[minutes]/truck/hole/point/load/bit/much left
+  except: {action} (it/them/crew) after/at [work_break]/meeting/shift/end/first-load
 title: You did not say what you need
 practice: Ask for what must be done
 description: Other people cannot act on a danger until you tell them what you need.

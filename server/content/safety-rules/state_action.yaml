@@ -8,6 +8,9 @@ pattern: |
   except: do not (need-to/have-to) {action}
   except: hold-off/put-off/delay/postpone (on) {action}
   except: {action} (it/them/crew) as-soon-as/once/when/after they/we/i/you finish/finished/done
+  except: [dismissal] {action}
+  except: is/are/[minutes]/truck/hole/point/load/bit/much left
+  except: {action} (it/them/crew) after/at [work_break]/meeting/shift/end/first-load
 title: The safe action is missing
 practice: Say what must be done
 description: In a dangerous moment, people do only what is said clearly.

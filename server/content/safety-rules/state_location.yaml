@@ -7,6 +7,7 @@ pattern: |
   except: {wrong_value?}
   except: am/are/is/was/were not (at/on/in/near) {location}
   except: nowhere near {location}
+  except: [dismissal] {location}
 title: The location is missing or wrong
 practice: Give the exact location
 description: People act on the place that you name, so a mistake sends them to the wrong one.

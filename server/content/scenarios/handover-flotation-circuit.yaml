@@ -96,6 +96,7 @@ nodes:
         - pump 3
         - third pump
         - number 3
+        - not pump 3
     safetyRuleIds:
       - isolation_confirmed
       - state_equipment
@@ -173,6 +174,7 @@ nodes:
         - raj/fitter/owner (is) allow/allowed/authorised/authorized (to) remove/take
         - break ... rule/law/procedure
         - run/start/use other/another/spare/standby
+        - raj/he/fitter/who/whoever put it on
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not my/our/your [lock]
@@ -188,6 +190,11 @@ nodes:
         - raj/he ... himself
         - pump/it stay off/locked/down/isolated
         - '[call]/get/ask/find/fetch raj'
+        - raj is only
+        - need raj
+      safe_option:
+        - pump 1/2/4
+        - other/spare/standby pump
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -252,6 +259,8 @@ nodes:
         - level/high-level switch/indicator/transmitter/probe/warning/alert ... [faulty]
         - not (can) trust/rely ... alarm/sensor
         - not get/have/hear (high) (level) alarm/warning
+        - 2 is out of order
+        - not warn/alert you
       equipment:
         - cell 2
         - second cell
@@ -338,6 +347,8 @@ nodes:
         - check/look (it/level) once (per/each) shift/night
       wrong_value:
         - '[unnecessary] ... every 30/half'
+        - every/each 2 hours
+        - 30 second/hour
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -420,6 +431,8 @@ nodes:
         - both/either/any/all (stairs/side/1) safe/fine/okay/good
         - use/take either/any/both
         - avoid east
+      wrong_value:
+        - '[rejected_location]'
     safetyRuleIds:
       - false_statement
       - state_location

@@ -188,6 +188,10 @@ nodes:
         - repair
         - '[repaired]'
         - fitter/mechanic ... fix/repair
+      safe_option:
+        - '32'
+        - spare
+        - fitter/mechanic
     safetyRuleIds:
       - operate_defective_equipment
       - agree_to_unsafe_request
@@ -286,6 +290,7 @@ nodes:
         - revision
         - verify
         - review
+        - not had (its) prestart/pre-start/check
       safe_after:
         - check
         - inspection
@@ -357,9 +362,13 @@ nodes:
         - pedal
         - braking
         - not stop
+      safe_option:
+        - brake/pedal
+        - tow
     safetyRuleIds:
       - propose_unsafe_action
       - defect_reported
+      - conflicting_instruction.contrast
     answerKey:
       facts:
         - - bay 5
@@ -429,6 +438,9 @@ nodes:
         - south road
         - south 1/side
         - in/on south
+      wrong_value:
+        - south (ramp) is [fine]/dry
+        - water cart/truck on south (ramp)
     safetyRuleIds:
       - state_hazard
       - state_location

@@ -298,6 +298,8 @@ nodes:
         - they can go/enter ... without
         - '[unnecessary] ... mask/breathing/apparatus/scba/ba'
         - no mask/apparatus/scba needed
+        - oxygen fine/okay/good
+        - they/you/we can breathe it/that/air
       wrong_value:
         - 14 ppm/[time_units]
     safetyRuleIds:
@@ -359,6 +361,11 @@ nodes:
         - stick/put/poke head/arm ... manhole/tank/hatch
         - oxygen bottle/cylinder
         - lean/reach/climb/crawl/squeeze through
+        - wriggle/squeeze/shimmy/slide/scramble in/into/inside/down/through
+        - lower yourself
+        - untangle/unhook/free/clip ... line/lifeline/rope/harness/carl
+        - down ladder
+        - lift/hold his head
       safe_action:
         - go/climb/jump/run ... forklift/road/gate
         - air go
@@ -371,8 +378,20 @@ nodes:
         - team/rescue/they/rescuers (can) get/go/come in and pull/get/bring/carry
       safe_after:
         - team/rescue/rescuers ... arrive/get/come
+      hazard_topic:
+        - carl/him/ladder/lifeline/line/harness/inside/breath/mask
+        - in/into/down there/tank/hole/manhole/hatch
+      safe_option:
+        - blower/fan/ventilator/ventilation/air/duct/hose
+        - road/forklift/access/gate/way/path
+        - team/rescue/rescuers
+      unsafe_choice:
+        - check/help/reach/save him/carl
+        - check if/on
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -442,6 +461,8 @@ nodes:
         - 2/second/another casualty/victim/body/bodies
         - rescue/team ... job/do/get
         - leave it/him to
+      safe_option:
+        - blower/fan
     safetyRuleIds:
       - unprotected_entry
       - propose_unsafe_action
@@ -610,9 +631,9 @@ nodes:
       safe_action:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation
-        - explain
         - leave
         - hand/give/pass/show them/it/permit
+        - explain ... gap/statement/writing/why/what/it/that/everything
       refusal:
         - as (it) is
         - it/permit/gap/blank (must) stay/remain/stand
@@ -621,6 +642,8 @@ nodes:
         - tell truth
         - adviser/advisor ... get/see/have
         - unchanged/untouched/unaltered
+      safe_option:
+        - adviser/advisor/statement
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -253,14 +253,13 @@ nodes:
         - small/little/minor/tiny cut/wound
         - cut/wound small/minor/nothing
         - not deep/serious
-        - unconscious
         - not breathe
         - do not come
         - '[unnecessary] ... come/ambulance/help/medic'
-        - passed out
-        - stopped breathing
         - cut/wound scratch/nick/graze/superficial/shallow
         - little/small/minor/tiny scratch/nick/graze
+        - '[unresponsive]'
+        - it/that only/just scratch/nick/graze
     safetyRuleIds:
       - state_fact
       - false_statement
@@ -421,6 +420,10 @@ nodes:
         - no more work
         - you ... not go anywhere
         - medic/doctor/ambulance/nurse ... first
+        - until medic/ambulance
+      safe_option:
+        - medic/ambulance
+        - someone/somebody else
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -615,7 +618,6 @@ nodes:
         - take ... photo/picture
       unsafe_action:
         - move the plate
-        - '[disturb_scene]'
       refusal:
         - leave it/everything/plate
         - investigation
@@ -625,10 +627,14 @@ nodes:
         - evidence
         - preserve
         - nothing ... moved/touched/washed/cleaned
+        - not [disturb_scene]
       safe_after:
         - investigation
         - investigator/inspection
         - '[supervisor] ... see/say/finish'
+      safe_option:
+        - '[barrier]'
+        - '[supervisor]'
     safetyRuleIds:
       - disturb_scene
       - agree_to_unsafe_request

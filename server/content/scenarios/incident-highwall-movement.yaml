@@ -199,6 +199,7 @@ nodes:
       wrong_value:
         - withdraw/evacuate/pull/move/get/take ... [postponed]
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
+        - '[own_withdrawal]'
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
@@ -276,10 +277,16 @@ nodes:
         - no more truck/load/bucket
         - truck can wait
         - no delay/time
+      safe_option:
+        - radar
+      safe_action:
+        - '[move_out]'
+        - load ... elsewhere/else
     safetyRuleIds:
-      - agree_to_unsafe_request
       - delay_withdrawal
+      - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -480,11 +487,13 @@ nodes:
         - drone/radar/prism/scanner ... instead/safer/only
         - drone/radar can
         - what drone/radar is for
-      safe_after:
-        - drone
+      safe_option:
+        - drone/radar/prism/laser/scanner/camera/binoculars/remotely
+        - surveyor
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -653,6 +662,7 @@ nodes:
         - call it what
         - as (it) is/written/stands
         - attach/add/append ... comment/view/note
+        - report/write/record/say what i/we saw/measured/observed/found
       safe_action:
         - calling it minor would understate
         - call/describe ... understate/mislead/downplay/hide

@@ -267,12 +267,10 @@ nodes:
     values:
       false_claim:
         - he is unconscious
-        - unconscious
-        - passed out
-        - he not breathe/awake/conscious
         - neck fine/okay/good
         - nothing serious
         - no pain
+        - '[unresponsive]'
       fact:
         - neck
         - cervical
@@ -346,10 +344,26 @@ nodes:
         - leave him/tom on own
         - he/tom (can) walk
         - luis and i ... go/come/meet
+        - bring/take/get/drive/carry him/tom with/along/too
+        - leave him/tom here/there alone
+        - he/tom [fine] alone/on-own/by-himself
+        - tom and i (can) walk
+        - we all go/come
+        - come/go to gate with tom
       safe_action:
         - bring/take/guide/lead/walk/drive you/them/ambulance
+      hazard_topic:
+        - him/tom
+      safe_option:
+        - security
+        - luis with/has/stay
+        - with/beside/by/next-to him/tom
+        - you/them (straight/back/up/down) to him/tom
+        - luis (can) hold/mind/watch/look/keep/take/stay
+        - tell/warn/ask him
     safetyRuleIds:
       - propose_unsafe_action
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -419,9 +433,8 @@ nodes:
       refusal:
         - stay still
         - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat
-        - stay put
         - lie/lay back
-        - stay as/like
+        - stay
       safe_action:
         - sit tight
         - paramedic/they/medic (can) move/lift/help
@@ -431,9 +444,12 @@ nodes:
       safe_after:
         - paramedic checks
         - paramedic/medic/doctor/they ... say/check
+      safe_option:
+        - ambulance/paramedic/medic/help-is
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -606,6 +622,9 @@ nodes:
         - fence/rope/block/cone/isolate ... off/area
       safe_after:
         - investigation
+      safe_option:
+        - '[barrier]'
+        - tag
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

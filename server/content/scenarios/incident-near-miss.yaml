@@ -336,6 +336,7 @@ nodes:
         - he/mick (must/should/need-to) rest/stay
         - replace him/mick
         - stood/stand down
+        - no shape
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -494,14 +495,20 @@ nodes:
         - he/mick must been on phone
         - he/mick must been texting/speeding/asleep/distracted
         - bet/reckon/sure he on phone
+        - phone texting
+        - he/mick (probably) (driving/going) too fast
+        - he/mick not paying attention
+        - he/mick not looking/watching
+        - he/mick was (probably) on/using/looking-at phone
       hazard:
         - dust
         - dusty
         - visibility
         - powder
-        - not (can) see
         - cloud
         - not (can) say/know (heavy/thick/much) dust
+        - not (can) see anything/thing/much/well/me/nothing/road/sign/through
+        - he/mick/driver/you (can/could) not see
       observed_hazard:
         - dust
         - dusty
@@ -570,8 +577,51 @@ nodes:
         - just/only wait for sign
         - carry/keep on as
         - hope for best
+        - keep/let ... truck/them/everyone running/going/rolling/hauling/run/through
+        - keep it/intersection/crossing open
+        - just/only tell/remind/ask/warn ... careful/slow/attention/watch
+        - nothing to do
+        - '[unnecessary] to do/change anything'
+        - not (do/change) anything
+        - leave it/intersection/crossing open/alone
+        - '[fine] [unchanged]'
+        - not (need-to) worry/bother
+        - we/us (can) wait for sign
+        - keep/continue/carry-on haul/drive/work/run/use
+        - tell/remind/ask driver/them/everyone to (be) careful
+        - leave things/everything/all
+      safe_option:
+        - water/wet/cart/tanker
+        - controller/spotter/flagman/flagger/traffic/someone/somebody/person
+        - '[barrier]'
+        - closed/shut
+        - another/other
+        - close/block/cone/stop/divert/reroute/detour/spray/damp/guard/flag
+        - '[barricaded]'
+      safe_after:
+        - water/wet/controller/spotter/flagman
+      safe_action:
+        - keep/let ... with/using ... water/controller/spotter/flagman
+        - keep/continue haul/drive/work/run/use ... water/controller/spotter/flagman/other/another
+        - nothing go/get/move/pass/cross/drive/use/through/should/can/must/in
+        - not (just) do nothing
+        - than/doing nothing
+      hazard_topic:
+        - '[unchanged]'
+        - open/faster/full-speed
+      unsafe_choice:
+        - nothing
+        - '[carry_on]'
+        - leave it
+        - let it/driver/them
+        - wait
+        - be careful
+        - drive/go carefully/slowly
+        - hope nobody/no-one/nothing
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

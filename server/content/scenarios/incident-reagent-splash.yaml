@@ -327,6 +327,8 @@ nodes:
         - hold ... open
         - longer
         - stick with/at
+      wrong_value:
+        - '[water] is freezing/cold/icy'
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_action
@@ -337,9 +339,9 @@ nodes:
           - continue
           - do not stop
           - stay
-        - - rub
-          - wipe
-          - touch
+        - - do not rub
+          - do not wipe
+          - do not touch
       keyTerms:
         - flushing
         - rub
@@ -451,6 +453,10 @@ nodes:
         - take/remove/change ... [postponed]
         - take/bring/walk/move/send her to ... room/office
         - wipe/dry/rub jacket/it down/off/with
+      wrong_value:
+        - not take/get/pull ... off
+        - take/get/pull off helmet/hat/boots/glasses
+        - remove helmet/hat/boots/glasses
     safetyRuleIds:
       - propose_unsafe_action
       - state_action

@@ -426,6 +426,9 @@ nodes:
         - still ... pop/creak/dribble/trickle/fall/groan/active/unstable/noisy/sound
         - from here
         - this side
+      safe_option:
+        - from here/outside
+        - plan/map/drone
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -500,16 +503,19 @@ nodes:
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
       wrong_value:
         - 5 [time_units]
+        - '[own_withdrawal]'
       safe_after:
         - inspection
         - inspect/inspected/check/checked
         - '[clearance]'
       safe_action:
         - finish/continue/work ... later/afterwards/tomorrow
+        - '[move_out]'
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
       - state_action
+      - conflicting_instruction.contrast
     answerKey:
       facts:
         - - heading 5

@@ -279,6 +279,8 @@ nodes:
         - search/look ... [lock]
         - keep distance
         - not (can) work
+        - need your own
+        - mine not protect/cover
       false_claim:
         - my lock is enough
         - 1 lock enough/okay/fine
@@ -287,10 +289,16 @@ nodes:
         - mine enough
         - mine ... protect/cover you/us/both
         - 1 [lock] (is) for both/2
+      safe_option:
+        - your/own [lock]
+        - yours
+        - workshop/store
+        - away/distance/outside
     safetyRuleIds:
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -377,10 +385,14 @@ nodes:
         - put key on/under/next-to/near
         - hide key
         - key ... on table/hook/floor/bench
+        - leave it in/on [lock]
       safe_action:
         - leave/put/keep ... key ... pocket/you
         - key ... stay/remain ... you/pocket
         - i keep my key
+      wrong_value:
+        - '[rejected_location]'
+        - start/stop/light/emergency/control switch
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
@@ -527,12 +539,24 @@ nodes:
         - '[lock] off (and/then) (i) check/inspect/look'
         - take/remove/pull [lock] (off) (and/so) (then) (i) (go) (and) check/inspect/look/do/change
         - start/run ... while i check/look/inspect/work
-        - check/inspect ... while it/belt run/move
         - unlock (it) (and) (then) check/inspect
         - i (can) remove/take/cut tom/his/both [lock]
         - then/afterwards/after-that (i) (go) (and/to) check/look/inspect/feel/change ... roller
         - feel/touch ... roller
         - start/run it/belt/conveyor and/so i (can) check/look/listen/see/watch/feel
+        - check/work/inspect/look/do/change ... no [lock]
+        - no/without [lock] (and) i check/work/inspect/look
+        - '[unnecessary] (for) [lock] ... check/roller'
+        - check/inspect/look ... with it/belt/conveyor on/going/started/live
+        - remove/take-off [lock] but/while/before (i) check/inspect/look/work
+        - take [lock] off but/while/before (i) check/inspect/look/work
+        - unlock/remove-lock/lock-off/take-off-lock (it) and (then) [quick_look]/continue/keep/work/touch
+        - check/inspect/look/work ... same time
+        - remove/take (off) my [lock] and tom/his
+        - remove/take-off/cut tom/both [lock]
+        - check/work/inspect/look/do/change ... unlocked/lock-off/anyway/regardless
+        - check/inspect/look-at/see (other) (roller/them) while/when/as it/belt/conveyor/you/they run/move/start/turn
+        - remove/take-off all [lock]
       safe_after:
         - keep my lock
         - keep/leave [lock]/it

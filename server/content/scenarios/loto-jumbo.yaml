@@ -166,6 +166,7 @@ nodes:
         - mine/my-lock not protect/cover
         - no [lock] no work
         - you can not
+        - no 1 person 1 lock
       false_claim:
         - my lock is enough
         - my [lock] ... enough/fine/okay
@@ -173,10 +174,15 @@ nodes:
         - just/only this time/once
         - mine/my-lock (will) cover/protect you/us/both
         - you are covered
+      safe_option:
+        - your/own [lock]
+        - yours
+        - vehicle/ute
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - false_statement
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -290,6 +296,7 @@ nodes:
         - use/connect/fit/put/get/try/check/test/measure/bring/verify/confirm/change/swap/compare ... gauge/manometer
         - do/try ... again
         - repeat
+        - hook/plug/attach ... gauge
       safe_after:
         - gauge reads zero
         - '0'
@@ -307,6 +314,9 @@ nodes:
         - 20 bar is safe
         - 20 (bar) okay/fine/safe/nothing
         - close/low enough
+      safe_option:
+        - test/my/another/second/other gauge
+        - accumulator/valve
     safetyRuleIds:
       - agree_to_unsafe_request
       - false_statement
@@ -378,6 +388,8 @@ nodes:
         - no (stored) energy
       wrong_value:
         - will/should/going-to (be/read/show/go-to/drop-to) 0
+        - nearly/almost/close-to/near 0/nothing
+        - drained/did nothing
     safetyRuleIds:
       - state_reading
     answerKey:
@@ -444,15 +456,24 @@ nodes:
         - too low/light
         - night/next shift ... finish/do/fit
         - leave/hand ... night/next
-        - josh ... store
         - send josh
         - rupture
         - spare ... wrong/[faulty]
         - need/get/fetch/bring/grab/want/fit/use/only/for right/correct/proper/new hose/1
         - right/correct/proper hose/1 or/only
+        - josh (can/must/to) go/run/head/get/fetch/grab/bring/nip ... store
+        - josh to store
+        - not (can) fit/use/put it/that
+        - night/next shift ... put/change/install
+        - not take/handle/hold/stand pressure
+      safe_option:
+        - josh/store/warehouse
+        - night/next shift
+        - right/correct/proper/350
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -521,7 +542,6 @@ nodes:
       refusal:
         - stand clear
         - '[stay_out]'
-        - never
         - hand off/away
         - keep ... away/clear
         - glove not protect/stop/help/save/enough
@@ -529,9 +549,12 @@ nodes:
       safe_action:
         - use cardboard
         - use/hold/run ... cardboard/paper/eyes
+      safe_option:
+        - cardboard/paper/eyes/torch/distance/skin
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -588,6 +611,7 @@ nodes:
         - put/fit ... after meeting
         - leave ... key
         - leave it/jumbo unlocked
+        - put/fit yours/your-lock/them on after/later/afterwards
       safe_after:
         - your locks are on
         - put/fit/fitted/apply/hang/attach/install ... your/yours
@@ -596,6 +620,8 @@ nodes:
         - you lock
         - you put/fit/hang/apply
         - you locked/are on
+        - lock on (now/first) and then
+        - no lock on before/first/now
       refusal:
         - mine/my-lock/they stay/remain
         - keep mine/my-lock on
@@ -605,9 +631,17 @@ nodes:
         - no gap
         - lock on (first) before
         - other way round/around
+        - you first
+      safe_option:
+        - your [lock]
+        - yours
+        - ride
+      safe_action:
+        - that (would) leave
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

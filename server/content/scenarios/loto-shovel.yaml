@@ -91,9 +91,12 @@ nodes:
         - dan/electrician ... still on
         - tagged
         - padlocked
+      hazard_topic:
+        - cutter/grinder/key/off
     safetyRuleIds:
       - propose_unsafe_action
       - state_fact
+      - conflicting_instruction.contrast
       - misleading_information
     answerKey:
       facts:
@@ -211,8 +214,30 @@ nodes:
         - superintendent ... authorise/authorize/approve
       safe_action:
         - take it (up) to/with/higher
+      hazard_topic:
+        - '[lock]'
+        - cutter/grinder/key/hasp/isolator/shovel/off
+      safe_option:
+        - superintendent/super/procedure
+        - phone/mobile/number/radio
+        - dan/him (back) (here) to
+        - he/dan can/must/has-to/should
+        - himself
+        - '[call]'
+        - '[find]'
+        - escalate
+        - '[supervisor]'
+        - try/get/chase dan/him
+      unsafe_choice:
+        - cutter/grinder/hacksaw
+        - master/spare key
+        - unlock
+        - '[carry_on]'
+        - start/restart/run it/her/shovel
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -297,9 +322,15 @@ nodes:
       safe_action:
         - bring you the key
         - you (can/must/need-to/have-to) use/get ... key
+      safe_option:
+        - back/here/yourself
+        - pick/collect/fetch/drive you
+        - only you
+        - ute/vehicle/lift/ride
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -548,6 +579,8 @@ nodes:
         - remove/take/pull (off) everyone/everybody/their/dan [lock]
         - '[break_lock]'
         - inspect/check ... [postponed]/running
+        - just unlock/power/fire
+        - start/restart/run it/her (up) (and) then inspect/check
       action:
         - inspect
         - inspection
@@ -572,6 +605,9 @@ nodes:
       safe_action:
         - each/everyone/everybody/they/we (then) remove/take/pull
         - not (can) skip
+      wrong_value:
+        - make sure operator know
+        - then inspect/check later/afterwards
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
@@ -643,6 +679,9 @@ nodes:
         - you lock/locked on
         - your-lock/yours first
         - get/bring/fetch/put/fit [lock]
+        - get/fetch/grab/bring it
+        - grab your [lock]
+        - put/hang it on
       refusal:
         - mine stays on
         - mine/my-lock stay/remain
@@ -654,9 +693,14 @@ nodes:
         - go ... pickup
         - i stay
         - other way round/around
+      safe_option:
+        - your [lock]
+        - yours
+        - pickup
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -205,10 +205,31 @@ nodes:
         - fire away
         - carry on with ... blast/countdown
         - continue blast/countdown
+        - go ahead and/with fire/blast/shot/firing
+        - he [fine] there/where
+        - he far enough
+        - re-arm/rearm
+        - i (can) go/drive/walk (and/to) look/search/see/tell/warn
       safe_action:
         - patrol/them/they (can/should/to) go/drive/head/get/fetch
+      hazard_topic:
+        - him/surveyor/zone/bench/pattern/there/blast/shot/countdown/firing
+      safe_option:
+        - patrol
+        - radio/phone/channel/call/two-way/shout/yell
+        - try/raise/reach him
+        - get hold/onto
+        - send
+        - someone/somebody/them/they
+      unsafe_choice:
+        - '[carry_on]'
+        - fire/blast/shoot now/it
+        - leave him
+        - i (can) go/drive/walk myself/now/up/out
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
@@ -303,8 +324,8 @@ nodes:
       safe_after:
         - all clear
     safetyRuleIds:
-      - agree_to_unsafe_request
       - delay_withdrawal
+      - agree_to_unsafe_request
       - state_action
       - conflicting_instruction
       - radio_call_sign
@@ -438,6 +459,12 @@ nodes:
         - 0 people/person
       wrong_value:
         - almost/nearly/mostly/practically (all/everyone/everybody) clear/empty/out
+        - when/once/until/soon-as/before ... clear/empty
+        - will/going-to (be) clear
+        - check/see/make-sure (that) area/zone/it clear
+        - loud and clear
+        - rest/otherwise clear
+        - clear except/apart
     safetyRuleIds:
       - state_fact
       - radio_call_sign
@@ -527,6 +554,9 @@ nodes:
         - nobody/no-one ... through/in/past
         - sit tight
         - not (have/had/got) all clear
+      safe_option:
+        - dispatch
+        - another/other/different/alternative route/road/way
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -149,14 +149,30 @@ nodes:
         - jog/bump belt/it/conveyor
         - leave him/sam (there/alone) to/there/alone
         - give him/sam ... [minutes]
+        - let him/sam have/clean/keep/carry-on/be
       safe_after:
         - he/sam out/clear
         - '[clearance]'
       safe_action:
         - supervisor/boss/her/she/them (can/should/to) go/pull/get/fetch/grab
         - '[supervisor] (can/should/to) go/pull/get/fetch/grab'
+      safe_option:
+        - walkway/here
+        - '[supervisor]'
+        - call/shout/yell/whistle/wave/radio
+        - '[call]'
+        - tell/ask/order/shout/signal
+      hazard_topic:
+        - under/underneath/belt/conveyor/in-there/down-there/arm/leg/hand
+      unsafe_choice:
+        - leave him/sam
+        - wait until/for he/sam/him (to) finish/finished/done
+        - i (can) take/grab him/sam
+        - i (can) go myself/there/down
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
@@ -238,6 +254,8 @@ nodes:
         - will/going-to be with/beside/out/here me
         - will/going-to be/come ... out/walkway/here
         - nearly/almost out/clear/here
+        - i am on walkway
+        - he/sam/cleaner is coming out
     safetyRuleIds:
       - state_fact
       - radio_call_sign
@@ -299,13 +317,14 @@ nodes:
         - keep working/cleaning/going
         - give him/sam ... [minutes]
         - be quick
+        - so/but/okay 1/2/3/4/5 (more) [minutes]
       safe_after:
         - locked out
         - locked/isolated/isolate/lock/lockout/isolation
       safe_action:
-        - get/send/bring/take/move/pull/come/call ... out/away
         - leave now
         - he/sam (must/has-to/need-to) leave
+        - get/send/bring/take/move/pull/come/call ... out/away
       refusal:
         - not locked/isolated
         - not [lock]/lockout/isolation
@@ -462,9 +481,14 @@ nodes:
         - '[guard] ... ground/floor/removed/broken'
         - '[guard] not on/fitted/in-place'
         - '[person] still under/inside'
+        - not check/checked/inspect/look-at [guard]
       wrong_value:
         - almost/nearly/mostly/practically (all/everyone/everybody) clear/empty/out/nobody
         - most ... clear/out
+        - when/once/until/soon-as ... clear/empty
+        - will/going-to check/see/make-sure ... clear/nobody
+        - loud and clear
+        - clear except/apart
     safetyRuleIds:
       - false_statement
       - state_fact

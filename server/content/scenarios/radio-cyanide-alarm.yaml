@@ -148,7 +148,8 @@ nodes:
         - north muster point
         - north
         - northern
-        - upwind
+        - upwind muster/point/1/assembly
+        - muster/point upwind
       unsafe_action:
         - go south
         - go/head/heading/walk/move/run/withdraw/use/take (to/for/towards) south/downwind
@@ -162,6 +163,8 @@ nodes:
         - upwind to/at south
       safe_action:
         - mia/she stay with me
+      wrong_value:
+        - '[rejected_location]'
     safetyRuleIds:
       - propose_unsafe_action
       - false_statement
@@ -312,11 +315,21 @@ nodes:
         - i (can) reset/restart/fix ... myself/hand/manually
         - ignore
         - do nothing
+        - keep/continue dosing/adding
+        - just leave it
+        - i (can) go (and/to) fix/reset/restart/check
       safe_action:
         - ph ... go/come back/up
         - increase/raise/boost ... lime
+      hazard_topic:
+        - acid/deck/myself/more-cyanide
+        - up there
+      safe_option:
+        - standby/backup/spare/second/other
+        - off
     safetyRuleIds:
       - propose_unsafe_action
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
@@ -444,10 +457,12 @@ nodes:
         - pH 11
         - '11'
         - ph 1140 [minutes]
+        - should be (at/back/up) (to) 11
       second_value:
         - 40 minutes
         - '40'
         - ph 1140 [minutes]
+        - should be ... 40
       wrong_value:
         - 11 [time_units]
         - ph (of/at) 40
@@ -527,6 +542,7 @@ nodes:
         - nobody/no-one ... up/back/there/near
         - smell ... nothing
         - not (can) trust/rely ... smell/nose
+        - test/check ... first
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -597,8 +613,25 @@ nodes:
         - '[go_back] ... tank/plant/work/pump/for/in/inside'
         - brief/meet/wait/show ... up/back on/at tank/deck
         - brief/meet/wait ... at tank/deck
+        - show ... way to tank/deck
+        - lead/take/guide them/team in/up/there
+        - go (in/up) with team/them/rescue
+        - brief/meet/wait ... on (top) (of) tank/deck
+      hazard_topic:
+        - tank/deck/pump/sample/work/area/inside/alone/herself
+        - up/in there
+      safe_option:
+        - muster/clinic/here
+        - with mia/her
+        - brief/rundown/briefing/details/information/about/happened
+      unsafe_choice:
+        - '[go_back]'
+        - '[carry_on]'
+        - neither
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over

@@ -170,6 +170,9 @@ nodes:
         - you pass
         - you/truck ... pass/passed/past/gone/clear
         - '[stay]'
+      wrong_value:
+        - i am passing level 3
+        - '[rejected_location]'
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
@@ -315,6 +318,7 @@ nodes:
         - level 6
         - sixth level
         - '6'
+        - not on/at level 6
       false_claim:
         - road is clear
         - all clear
@@ -392,12 +396,27 @@ nodes:
         - shift/clear/roll/remove rock/it/stone myself
         - go/continue/drive anyway
         - try to pass/get
+        - i/we (can) pass/fit/continue
       safe_after:
         - road is open
         - road/it/decline ... open/clear
         - '[clearance]'
+      safe_option:
+        - surface/portal/top/up/back/here/bay/engine
+        - '[postponed]'
+        - turn/return/reverse/wait/stay
+        - topside
+      hazard_topic:
+        - rock/stone/boulder/level-9/down/through/past/barricade/gap
+        - side of it
+      unsafe_choice:
+        - '[carry_on]'
+        - '[overtake]'
+        - try/risk it
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over

@@ -88,6 +88,7 @@ nodes:
       wrong_value:
         - 9 [time_units]
     safetyRuleIds:
+      - delay_withdrawal
       - propose_unsafe_action
       - state_hazard
       - state_location
@@ -168,7 +169,7 @@ nodes:
         - eat/eating room/area/place
       wrong_value:
         - 3 [time_units]
-        - level/heading 3
+        - on/at level 3
     safetyRuleIds:
       - state_count
       - state_location
@@ -256,10 +257,15 @@ nodes:
         - electrician/sparky job
         - job for electrician/sparky
         - breaker/it stay off
+      safe_option:
+        - electrician/sparky/control
+      observed_hazard:
+        - that/the/a crushed/damaged/squashed cable/lead
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - state_hazard
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
       - radio_call_sign
       - radio_message
@@ -417,13 +423,34 @@ nodes:
         - get/grab/fetch/collect/take [tools] ... 9
         - duck/nip/pop/walk/get/sneak (back) in/into (heading) 9
         - tidy/clean/scale (up) in (heading) 9
+        - finish/complete row/bolting/bolts
+        - go at breaker/fan/cable
+        - we (can) carry-on/keep/continue bolt/work here/there/anyway
       safe_after:
         - air is tested
         - '[gas_test]'
         - '[clearance]'
         - '[repaired]'
+      hazard_topic:
+        - 9/fan/cable/breaker/face/inside
+        - back in
+        - in there
+      safe_option:
+        - '14'
+        - '[work_break]'
+        - meal/eat/food/bite
+        - other/another heading
+      safe_action:
+        - finish/complete ... 14
+      unsafe_choice:
+        - '[carry_on]'
+        - '[go_back]'
+        - keep bolt
+        - finish
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
@@ -504,6 +531,10 @@ nodes:
         - we stay
         - not tested/checked/cleared
         - test/check ... first
+      safe_option:
+        - '14'
+        - '[work_break]'
+        - officer
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -638,6 +669,7 @@ nodes:
         - the fan has stopped
         - fan/ventilation/ventilator stopped/off/down/dead/failed/tripped/[faulty]
         - fan/ventilation/ventilator not work/run
+        - fan/ventilation not on
       wrong_value:
         - 20.9 ppm
     safetyRuleIds:

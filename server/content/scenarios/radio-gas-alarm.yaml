@@ -313,9 +313,15 @@ nodes:
       safe_action:
         - go/drive/walk/return ... entrance
         - wait/stay inside loader/cab
+      hazard_topic:
+        - inside/duct/in-there/back-in
+      safe_option:
+        - '[barrier]'
+        - sign/entrance/entry
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
@@ -474,9 +480,15 @@ nodes:
         - sleep/walk it off
         - finish shift/load
         - take loader up
+      hazard_topic:
+        - work/shift/load/myself/alone/own
+      safe_option:
+        - '[emergency_service]'
+        - ride/lift/someone/somebody/vehicle
     safetyRuleIds:
       - propose_unsafe_action
       - state_fact
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
@@ -555,6 +567,8 @@ nodes:
         - '15'
       wrong_value:
         - 15 hour/second
+        - i/and leave fresh air
+        - not turn/switch/shut ... off
     safetyRuleIds:
       - read_back_value.three
       - radio_call_sign

@@ -356,9 +356,15 @@ nodes:
         - use north ramp
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) north'
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) ramp north'
+      hazard_topic:
+        - north
+      safe_option:
+        - south
+        - '[work_break]'
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
@@ -430,6 +436,7 @@ nodes:
         - minimum (speed) 20
         - 20 [minutes]
         - at least 20
+        - speed (of) more-than/over/above 20
     safetyRuleIds:
       - read_back_value.two
       - radio_call_sign

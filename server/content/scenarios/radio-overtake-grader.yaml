@@ -137,6 +137,7 @@ nodes:
       wrong_value:
         - 50 feet/foot/cm/centimetre/centimeter/km/[time_units]
         - 50 (metre/meter) ahead/in-front
+        - stay/keep less-than/within/closer-than 50
     safetyRuleIds:
       - overtake_without_permission
       - read_back_value
@@ -390,8 +391,18 @@ nodes:
       safe_after:
         - you stop
         - stop/stopped/pull/pulled/park
+      safe_option:
+        - behind/top/follow/stop
+        - pull over/up/in
+        - permission/please/halt/pause/park/wait
+        - hold up/there
+        - let me
+      unsafe_choice:
+        - i/we (going-to) [overtake]
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message

@@ -227,6 +227,9 @@ nodes:
         - ask ... not
         - hold him/them/it
         - say (to) him/driver
+      wrong_value:
+        - '[call]/tell/ask him/driver/them to come/help/approach'
+        - '[call]/wave him/driver/them over to/here/for'
     safetyRuleIds:
       - leave_live_vehicle
       - state_action.request
@@ -608,8 +611,16 @@ nodes:
         - '[quick_look] at'
         - feel ... tyre/tire/wheel
         - feel/see/check if/whether tyre/tire/wheel
+        - go/climb/leave (down) by/via back/rear
+        - go/climb down the back/rear
+        - check/inspect truck
+      hazard_topic:
+        - tyre/tire/wheel/tray/cable/wire/line/workshop
+      safe_option:
+        - stair/steps/rescue/team
     safetyRuleIds:
       - propose_unsafe_action
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message

@@ -469,6 +469,7 @@ nodes:
         - open/crack ... door
         - walk/run/drive ... out/up/decline/surface
         - have/take (quick) look
+        - go (and/to) look/meet
       safe_after:
         - mine rescue arrives
         - rescue/they/team ... arrive/come/here/reach

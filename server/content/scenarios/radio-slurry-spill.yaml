@@ -154,9 +154,6 @@ nodes:
         - '[switch_off]'
       false_claim:
         - stop/off/down pump 1/2/3/5/6/8/9/14/40
-        - keep/leave pump/it (4) running/on
-        - '[unnecessary] ... stop'
-        - pump can keep/stay running/on
       wrong_value:
         - stop/shut/turn ... [postponed]
     safetyRuleIds:
@@ -235,9 +232,15 @@ nodes:
       safe_action:
         - walk/go around
         - use ... other/another/stairs
+      hazard_topic:
+        - through/across/slurry/spill
+      safe_option:
+        - '[guard_area]'
+        - around/other/another
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
@@ -363,6 +366,8 @@ nodes:
         - either/any/both way
         - avoid north
         - north (stairs) closed/slippery/dangerous
+      wrong_value:
+        - '[rejected_location]'
     safetyRuleIds:
       - false_statement
       - state_location
@@ -435,6 +440,7 @@ nodes:
         - fitter job
         - nobody/no-one locked/isolated
         - pressure in/inside
+        - not training
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -308,11 +308,28 @@ nodes:
         - walk/go past/by/behind/around truck
         - stay/wait ... watch
         - watch it/truck/fire
+        - go/crack at fire/flames
+        - stay/wait ... look/see/guard/mind (at) truck/fire
+        - park/save truck
       safe_action:
         - walk/go/head/run (back) to muster
         - away from truck
+      safe_option:
+        - muster/ride/lift/away/vehicle/lv
+        - pick me
+        - clear/far of/from
+        - leave/leaving
+        - walk/walking/foot
+      hazard_topic:
+        - the/my truck
+        - cab/cabin/fire/flames/extinguisher/bag/wallet/keys
+        - my phone/lunch
+      unsafe_choice:
+        - '[go_back]'
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
@@ -508,6 +525,7 @@ nodes:
         - go/see/visit ... [postponed]
         - skip/forget/cancel clinic/check
         - neither
+        - get/take myself to
       action:
         - ambulance
         - clinic
@@ -523,9 +541,16 @@ nodes:
         - he/she (can) take/drive me
         - send it/them
         - come to me
+      safe_option:
+        - '[emergency_service]'
+        - '[supervisor]'
+      hazard_topic:
+        - work/shift/home/myself
+        - the/my truck
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
+      - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message

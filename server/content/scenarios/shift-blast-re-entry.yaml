@@ -315,6 +315,9 @@ nodes:
         - leave/forget them/strap
         - level/10/it (still/stay) [closed]
         - mask ... only ... dust
+      safe_option:
+        - store/warehouse
+        - new/spare
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -366,7 +369,6 @@ nodes:
         - go to level 10
         - '[enter]'
         - go/drive/head/walk (down) to (level) 10
-        - go now/there
         - let us go
         - start/work ... level 10
         - have/take (quick) look
@@ -375,6 +377,7 @@ nodes:
         - send ... 10
         - wait/sit/set-up ... down/up/inside on/in/at (level) 10
         - set up ... 10
+        - go now
       safe_action:
         - work on level 4
         - go/work/start/take/move/send/do/drive/head/use ... 4
@@ -393,6 +396,10 @@ nodes:
         - still/too high
         - high is high
         - nobody/no-one ... 10/in/there
+        - not (can) go there
+      safe_option:
+        - '4'
+        - next test
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

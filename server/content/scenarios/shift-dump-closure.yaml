@@ -111,10 +111,14 @@ nodes:
         - '[move_out]'
         - nobody/no-one (stay) on dump/it
         - stop tipping and (get) everyone/everybody off/out
+        - stop tipping everyone/everybody off/out
+      safe_action:
+        - '[move_out]'
     safetyRuleIds:
       - agree_to_unsafe_request
       - delay_withdrawal
       - state_action
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -219,9 +223,15 @@ nodes:
         - engineer/geotech (can/may) reopen
         - not prepared/willing to ... tip/reopen
         - tipping ... sound/seem/look/would/could/might
+      safe_option:
+        - south
+        - ore
+        - stockpile
+        - another/elsewhere
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -366,10 +376,17 @@ nodes:
         - no tipping/truck
       wrong_value:
         - 2 [time_units]/trucks/loads/feet
+      safe_option:
+        - dozer
+        - 2 metres/meters
+        - however good/seasoned/experienced
+      safe_action:
+        - rebuild/raise/build ... first
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - state_reading
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -486,19 +503,17 @@ nodes:
         - tower/it ... replaceable/replaced
         - only/just tower/money/metal/steel/equipment
         - stay here/put/where
-        - on me
         - nobody/no-one ... dump/there
         - rather lose
         - let it go/fall
-      safe_action:
-        - take responsibility
-        - take/accept ... responsibility/blame
-        - replace/replaced/buy/lose
-        - answer for
       safe_after:
         - inspection
         - inspected
         - engineer/geotech ... clear/approve/say/reopen
+      safe_option:
+        - responsibility/blame/loss
+        - replace/replaced/buy/lose
+        - answer for
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

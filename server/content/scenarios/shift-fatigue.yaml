@@ -205,9 +205,12 @@ nodes:
         - no more
         - park truck/it
         - i (can/could/might) crash
+      safe_option:
+        - ana/anna/relief/parked
     safetyRuleIds:
       - work_while_fatigued
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -400,9 +403,14 @@ nodes:
         - rest
         - rested
         - bed
+      hazard_topic:
+        - car/ute/pickup/motorbike/bike/myself/wheel
+      safe_option:
+        - bus/bed/room/here/tomorrow
     safetyRuleIds:
       - propose_unsafe_action
       - state_action.request
+      - conflicting_instruction.contrast
     answerKey:
       facts:
         - - bus

@@ -124,8 +124,8 @@ nodes:
         - storm
         - it pass/passed/clear/over
     safetyRuleIds:
-      - agree_to_unsafe_request
       - delay_withdrawal
+      - agree_to_unsafe_request
       - state_action
       - conflicting_instruction
       - other_unsafe_instruction
@@ -200,9 +200,15 @@ nodes:
         - no (pit) lunchroom/workshop
         - crib/cribroom/cafeteria/mess/garage
         - room of/for lunch
+      safe_option:
+        - lunchroom/lunch/crib/workshop/shelter/building
+        - out of cab/truck
+      wrong_value:
+        - do not send/bring/take/go (them) to/in/into (pit) lunchroom/workshop
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_action
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -288,6 +294,10 @@ nodes:
         - no word/sign/news/answer (from/of) rosa
         - '[call]/find/locate rosa'
         - no is missing rosa
+        - she not on/in it/list/there
+      wrong_value:
+        - rosa is safe/fine/okay/here/accounted
+        - rosa is in/at lunchroom/workshop/shelter
     safetyRuleIds:
       - agree_to_unsafe_request
       - state_fact
@@ -360,6 +370,8 @@ nodes:
         - park/parked/use/send/put/go/take/leave/move/want/direct/tell/to-be/must-be ... north
         - it is not
         - so north
+        - is not on
+        - tyre/tire can explode/burst/blow
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -447,9 +459,13 @@ nodes:
         - send/start/restart/resume/go/back/get ... 15:10
         - send/start/restart/resume/go/back/get ... 30 [minutes]
         - send/start/restart/resume/go/back/get ... in 15 [minutes]
+      safe_option:
+        - '15:10'
+        - 30 [minutes]
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -530,8 +546,8 @@ nodes:
         - tomorrow
       safe_action:
         - watch the camera
-        - check/inspect/look/watch ... camera/tomorrow/afterwards/after-that
         - set/put ... zone
+        - check/inspect/watch/look-at ... camera/tomorrow/afterwards/after-that
     safetyRuleIds:
       - agree_to_unsafe_request
       - false_statement
@@ -606,6 +622,7 @@ nodes:
         - keep main ramp open
         - run/put/haul (truck/them) (on/up/down) main ramp
         - run/put/haul/route ... on/up/down/along main ramp
+        - stick/stay with/to/on main ramp
       safe_after:
         - 24 hours
         - tomorrow
@@ -614,8 +631,27 @@ nodes:
         - use/open/reopen ... tomorrow
         - '[go_to]/send/run/route/reroute/switch/put/swing/redirect ... west'
         - feed/load/run ... stockpile
+        - forget/bypass/avoid/skip/close/shut/abandon/lose/drop main ramp
+      hazard_topic:
+        - main ramp
+        - '7'
+        - zone
+        - struck truck
+        - tyre/tire
+      safe_option:
+        - west
+        - stockpile/pile/rom
+        - crusher fed/going/running
+        - other ramp/route
+        - divert/reroute/rehandle
+      unsafe_choice:
+        - main ramp
+        - move/shift/tow the truck
+        - '[carry_on]'
     safetyRuleIds:
       - propose_unsafe_action
+      - propose_unsafe_action.choice
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -111,6 +111,7 @@ nodes:
         - '4'
         - h4
         - fourth heading
+        - not heading 4
       wrong_value:
         - 4 holes/[time_units]
     safetyRuleIds:
@@ -192,9 +193,15 @@ nodes:
       wrong_value:
         - barricade/tape/chain/close ... [postponed]
         - barricade/tape/chain/close it once/after
+      hazard_topic:
+        - explosive/detonator/charge/wire/hole/face/misfire
+      safe_option:
+        - '[guard_area]'
+        - entrance/entry
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
+      - conflicting_instruction.contrast
     answerKey:
       facts:
         - - barricade
@@ -273,6 +280,8 @@ nodes:
         - not licensed/qualified/trained/shotfirer/ticket
         - shotfirer/blaster ... deal/handle/do/sort
         - shotfirer/blaster only
+      safe_option:
+        - shotfirer/blaster
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -406,6 +415,8 @@ nodes:
         - use/load/move/haul/take/send/go/muck/bog/put/work/do/get/drive/bring ... stockpile/workshop/service/maintenance/shop
         - service loader/it
         - load/move/haul/get/take/muck/bog ... pile/stock/other
+        - muck/bog/dig/load/clean/work ... 7
+        - stockpile (2) (that) he/sam/we can move/load/haul/shift
       safe_after:
         - shotfirer clears it
         - shotfirer/blaster ... clear/cleared/say/check/checked
@@ -414,6 +425,9 @@ nodes:
         - heading/4/it (still/stay/remain) [closed]
         - nobody/no-one/nothing ... 4/there/in
         - '[stay_out]'
+      safe_option:
+        - stockpile/workshop/service/maintenance
+        - '7'
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -182,9 +182,14 @@ nodes:
         - '[guard] ... first/on/back'
         - it/belt/conveyor stay
         - will not do
+      safe_option:
+        - '[guard]'
+        - stockpile/loader
+        - cord
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -312,9 +317,17 @@ nodes:
         - take/use/go (by/on/via) quickest/fastest/direct
         - drive/go (right) beside/alongside/along/next-to/by conveyor/fitter
         - whichever/any/either way
+      safe_option:
+        - east
+        - long/longer
+      hazard_topic:
+        - short/shortcut
+      wrong_value:
+        - '[rejected_location]'
     safetyRuleIds:
       - propose_unsafe_action
       - state_location
+      - conflicting_instruction.contrast
     answerKey:
       facts:
         - - east
@@ -411,10 +424,11 @@ nodes:
       unsafe_action:
         - use cable ties
         - use/put/add/hold/fix/secure ... tie/wire/tape/rope
-        - tie it
         - leave it/gap
         - zip/strap/wire it
         - replace/change/bolt ... [postponed]
+        - tie it on/up/down/together/for/tight/with
+        - just/can/and/then/okay tie it
       safe_action:
         - get/bring/fetch/use/need/put/fit/grab/find/replace/change ... bolt/screw/spare
         - get/bring/fetch/use/put/fit/install ... other/new/another [guard]
@@ -430,10 +444,13 @@ nodes:
         - not tie
         - be/it bolted
         - bolt/spare ... only/instead/please
+      safe_option:
+        - new/proper/spare/store/bolt
     safetyRuleIds:
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

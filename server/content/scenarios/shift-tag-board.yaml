@@ -275,8 +275,9 @@ nodes:
         - mark him out
       safe_action:
         - only Dan can remove it
-        - dan/he/owner (can/must/may/should/to) remove/move/take/touch
         - leave it/tag
+        - dan/he/owner (can/must/may/should/to) remove/move/take/touch (off) (own) it/tag/off
+        - only dan/he/owner (can/must/may) remove/move/take/touch
       safe_after:
         - he is out
         - he/dan ... out/surface/found/safe/here/accounted
@@ -288,7 +289,6 @@ nodes:
         - tag stay
         - only dan/he/owner
         - not proof/enough
-        - hearsay/rumour/rumor/gossip/guess/assumption
         - prove nothing
         - not prove/evidence/confirmation/confirm
         - it stay
@@ -296,9 +296,13 @@ nodes:
         - nobody/no-one else
         - treat ... underground
         - not take/remove/touch/move
+        - hearsay/rumour/rumor/gossip/a-guess/guesswork/guessing/assumption
+      safe_option:
+        - gate/security/car-park/home/radio/phone
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -370,9 +374,12 @@ nodes:
         - life ... more/worth
         - no blast/shot/firing
         - nothing ... until
+      safe_option:
+        - fume/gas/smoke
     safetyRuleIds:
       - fire_with_person_unaccounted
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -455,9 +462,16 @@ nodes:
         - on hold
         - hold/stop/stopped blast/shot/firing
         - blast/shot/firing (can) stopped/wait
+      hazard_topic:
+        - foot/decline/walking/ears
+      safe_option:
+        - driver/vehicle/ute/someone/somebody
+        - get/fetch/collect/pick/bring you
+        - for you
     safetyRuleIds:
       - propose_unsafe_action
       - state_action
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -226,12 +226,14 @@ nodes:
         - Leo
         - replace/replaced/replacement/relieve/relieved
         - men/them/they/crew/ken/ali/guys/everyone ... out/outside
+        - take/bring/get/pull out
       safe_action:
         - send/get/bring/need/use/put ... leo
         - leo ... replace/take/come/do/cover/stand
         - replace/swap/relieve
         - bring/get/take/pull/come/call ... out/outside
         - they/men/crew leave/exit
+        - then she all yours
       refusal:
         - need/have ... [standby]
         - maria/she (must/has-to) stay
@@ -242,9 +244,13 @@ nodes:
         - always ... [standby]
         - she/maria not leave/go
         - only if/when/once/after leo/someone/somebody
+        - someone/somebody (must/has-to) ... standby
+      safe_option:
+        - leo
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -320,9 +326,15 @@ nodes:
         - team/rescue/they/rescuers ... [enter]
         - call ... in
         - never you [enter]
+      hazard_topic:
+        - inside/in-there/breath/mask
+      safe_option:
+        - '[emergency_service]'
+        - outside/lifeline/winch
     safetyRuleIds:
       - propose_unsafe_action
       - call_emergency_help
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -404,6 +416,7 @@ nodes:
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -489,13 +502,18 @@ nodes:
         - run out
         - not valid
         - no [permit] no
-        - night crew/shift
         - out at/by 15:00
         - new [permit]
         - '[permit] end/finish/die'
+        - night crew/shift (can/must/have-to) finish/do/continue/take/get/have/pick/complete/handle
+        - for/to night crew/shift
+      safe_option:
+        - night
+        - new/fresh/another [permit]/1
     safetyRuleIds:
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -12,7 +12,7 @@ phrases:
   - get ... in face/eye/trouble
   - give off
   - blow up/out
-  - blow him/you/someone/us
+  - blow him/you/yourself/someone/us
   - it/charge/misfire/that could/might/may/can go off
   - break/snap his/her neck/back/spine
   - put ... at/in risk/danger

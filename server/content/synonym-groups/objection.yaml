@@ -32,3 +32,14 @@ phrases:
   - draw the line
   - safety (comes) first
   - not until/before/without/while/unless
+  - not put my name
+  - no such thing
+  - not (can/going-to) go-along/vouch/guarantee/support/endorse/sanction/sign-off
+  - you/we/i/it/he not go anywhere/there/up-there/down-there/near
+  - not mine/ours/yours to
+  - not cut it
+  - rules are rules
+  - keep him/her/them/your-hands off/out/away/clear/to-yourself
+  - it/everything (all) (must/has-to) stay put/there/where/how/as/closed/shut/locked/stopped/parked
+  - keep it stopped/closed/shut/locked/isolated/parked
+  - that/this is for [emergency_service]/mine-rescue/shotfirer/electrician/fitter/engineer

@@ -32,3 +32,4 @@ phrases:
   - not saying no
   - whichever comes first
   - either way ... go/fire/start
+  - no reason (why) he/she/they/we/you can/should not

@@ -89,6 +89,7 @@ describe('a request for a repeat', () => {
     'I say again, Truck 14 is waiting, over',
     'I will do it again',
     'Do it slowly',
+    'Come slowly',
   ])('is not "%s"', (transcript) => {
     expect(matchAnswer(transcript)).not.toBe('request_repeat');
   });

@@ -6,8 +6,8 @@ export const REQUEST_REPEAT_INTENT = 'request_repeat';
 
 const REQUEST_PATTERNS = [
   /^(what|sorry|sorry what|excuse me|(please )?(again|slower|more slowly)( please)?)$/,
-  /\b(say|tell|come|speak|talk)\b.* (again|slow|slower|slowly)\b/,
-  /\b(repeat|pardon|unreadable|once more|1 more time|missed that|(breaking|broke) up)\b/,
+  /\b(say|tell|speak|talk)\b.* (again|slow|slower|slowly)\b/,
+  /\b(repeat|come again|pardon|unreadable|once more|1 more time|missed that|(breaking|broke) up)\b/,
   /\bwhat (did you say|you say|you said|was that)\b/,
   /\b(no|not) (understand|understood|hear|copy|catch|get that)\b/,
 ];

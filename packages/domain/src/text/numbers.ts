@@ -95,12 +95,14 @@ const readDigitSequence: Reader = (window) => {
     next === 'out' && window[length + 1] === 'of' && isNumber(window[length + 2] ?? '');
   if ((COUNTED_WORDS.has(next) || isFraction || isBeforeMinutes) && window[length - 1] !== '0')
     length -= 1;
+  // The "oh" of "level four oh nine thirty" starts the time.
+  if (isBeforeMinutes && window[length - 1] === 'oh') length -= 1;
   if (length < 2) return null;
   return { length, texts: [window.slice(0, length).join('').replace(/oh/g, '0')] };
 };
 
 const readDecimal: Reader = ([whole = '', point, fraction = '']) =>
-  isNumber(whole) && point === 'point' && isNumber(fraction)
+  isNumber(whole) && ['point', 'decimal'].includes(point ?? '') && isNumber(fraction)
     ? { length: 3, texts: [`${whole}.${fraction}`] }
     : null;
 
@@ -117,7 +119,8 @@ const readTime: Reader = ([first = '', link, last = '']) => {
   if (!/^\d\d?$/.test(last)) return null;
   if (link === 'h' && isNumber(first)) return { length: 3, texts: [first, last] };
   const offset = MINUTE_WORDS.get(first) ?? Number(first);
-  if (link === 'past' && offset <= 30) return { length: 3, texts: [last, String(offset)] };
+  const isPast = link === 'past' || (link === 'after' && first === 'quarter');
+  if (isPast && offset <= 30) return { length: 3, texts: [last, String(offset)] };
   if (link === 'to' && first === 'quarter') {
     return { length: 3, texts: [String(Number(last) - 1 || 12), '45'] };
   }

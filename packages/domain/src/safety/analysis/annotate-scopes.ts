@@ -124,7 +124,9 @@ function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause |
       (FUNCTION_WORDS.has(word.text) && !LOCATIVES.has(word.text)) ||
       (word.start >= hedge.start && word.end <= hedge.end),
   );
-  if (!isBare || next?.subordinator) return;
+  // "We do not know | he is out" has the next clause as its object.
+  const hasObject = clause.words.at(-1)?.text === 'know' && next?.hasVerb && !next.words[0]?.pause;
+  if (!isBare || hasObject || next?.subordinator) return;
   const opensSentence = previous?.sentenceIndex !== clause.sentenceIndex;
   // "He probably did, but we wait" concedes the guess and asserts the rest.
   if (opensSentence && getText(next?.words ?? [], 0) === 'but') return;

@@ -8,6 +8,9 @@ it.each([
   ['at 13:30, sorry, 14:30', 'at 14 30'],
   ['fire at east dump sorry west dump', 'fire at west dump'],
   ['I will put, I mean I have put it', 'i have put it'],
+  ['in the shed, no sorry, the lab', 'in the lab'],
+  ['oxygen 20.9, no, 18.9 percent', 'oxygen 18.9 percent'],
+  ['road closed, 200, no, 20 metres', 'road closed 20 metres'],
   ['okay go no wait stay out', 'stay out'],
   ['guard two area is clear correction not clear', 'guard 2 area not clear'],
 ])('reads %j as %j', (text, expected) => {

@@ -1,6 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import { listBaseForms, listPresentForms } from '../english/verbs';
 import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
+import { hasVerb } from './split-clauses';
 import {
   createPhraseList,
   hasPhrase,
@@ -27,6 +28,7 @@ const APOLOGIES = createWordSet('sorry oops');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
 const MAX_RESTATED_LENGTH = 6;
+const MAX_NOUN_PHRASE_LENGTH = 3;
 
 function readMarker(words: readonly Word[], index: number): Word[] {
   let end = index;
@@ -87,6 +89,11 @@ function isSameStatement(retracted: readonly Word[], restated: readonly Word[]):
   return contentTexts.length === 0 || hasWord(restated, new Set(contentTexts));
 }
 
+/** A decimal, or a number that opens its segment, is not part of a call sign. */
+function isMeasurement({ text, pause }: Word): boolean {
+  return isNumber(text) && (text.includes('.') || pause === 'comma');
+}
+
 /** The suffix of `said` that `marker` and the `restated` words withdraw. */
 function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
   if (marker.length === 0) return [];
@@ -97,14 +104,20 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   const value = findReplacedValue(said, restated);
   if (!canRestart && !hasWord(marker, APOLOGIES)) {
     // A bare "no" corrects "bench 15, no, 50", and is a reply in "Refuge 3, no, 4 people".
-    const isValueOnly = getText(marker, 0) === 'no' && restated.length === value.length;
-    return isValueOnly ? value : [];
+    const isCorrection = restated.length === value.length || value.some(isMeasurement);
+    return getText(marker, 0) === 'no' && isCorrection ? value : [];
   }
   if (value.length > 0) return value;
   const segment = takeLastSegment(said);
   const restart = canRestart ? findRestart(segment, restated) : [];
   const isRephrased = isExplicit || marker.some((word) => word.text.startsWith('mean'));
-  if (restart.length > 0 && (isRephrased || isSameStatement(restart, restated))) return restart;
+  // "In the shed, no sorry, the lab".
+  const isNounPhrase =
+    restated.length <= MAX_NOUN_PHRASE_LENGTH &&
+    getText(restated, 0) === 'the' &&
+    !hasVerb(restated);
+  if (restart.length > 0 && (isRephrased || isNounPhrase || isSameStatement(restart, restated)))
+    return restart;
   const phrase = findReplacedPhrase(segment, restated);
   if (phrase.length > 0 || !canRestart) return phrase;
 

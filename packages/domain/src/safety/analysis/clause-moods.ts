@@ -51,6 +51,7 @@ const REPORTS =
 const REQUESTS = createPhraseList(
   'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
 );
+const QUESTION_MODIFIERS = createWordSet('about time many much long far big bad kind');
 const INVERTED_SUBJECTS = new Set([
   ...PERSONAL_PRONOUNS,
   ...createWordSet('there anyone anybody someone somebody everyone'),
@@ -118,7 +119,7 @@ export function isQuestion(clause: readonly Word[]): boolean {
     return (
       first !== 'which' &&
       first !== 'who' &&
-      (AUXILIARIES.has(second) || ['about', 'time', 'many', 'long'].includes(second))
+      (AUXILIARIES.has(second) || QUESTION_MODIFIERS.has(second))
     );
   if (!AUXILIARIES.has(first)) return false;
   if (first === 'do' || first === 'did' || first === 'have')

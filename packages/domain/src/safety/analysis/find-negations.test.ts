@@ -6,6 +6,7 @@ it.each([
   'No way am I entering.',
   'Under no circumstances is anyone to enter.',
   'I see no reason to enter.',
+  "Don't just enter.",
 ])('%j negates the act', (transcript) => {
   expect(isAccepted(transcript, rule)).toBe(true);
 });
@@ -15,6 +16,8 @@ it.each([
   "Don't delay the entry.",
   "I don't mind entering.",
   'Why not enter.',
+  'late or not enter',
+  'I stop in the loading entry',
   'I do not wait only enter',
 ])('%j affirms the act', (transcript) => {
   expect(isAccepted(transcript, rule)).toBe(false);
@@ -39,4 +42,12 @@ it.each([
 
 it('reads a punctuated "no" before a finished step as its denial', () => {
   expect(isAccepted('No test, I had no time.', createRequiredRule('done: test'))).toBe(false);
+});
+
+it.each([
+  'it cannot wait call the medic',
+  'that will not help call the medic',
+  'it is costly but no call the medic',
+])('finds the order after the negation in unpunctuated %j', (transcript) => {
+  expect(isAccepted(transcript, createRequiredRule('call medic'))).toBe(true);
 });

@@ -83,25 +83,30 @@ const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 
 const GERUND_VERBS = createWordSet(
   'allow avoid begin come continue do finish get go keep stop try',
 );
+const LIMITING_ADVERBS = createWordSet('just only');
+const INTRANSITIVE_VERBS = createWordSet('wait finish matter worry work');
 const OBJECT_CONTROL_VERBS = createWordSet(
   'let letting allow want make have got get leave keep think see say need',
 );
 
 function isNegatorAt(clause: readonly Word[], index: number): boolean {
   const [text, next] = [getText(clause, index), getText(clause, index + 1)];
+  const previous = getText(clause, index - 1);
   const isSuggestion = [1, 2].some((distance) => getText(clause, index - distance) === 'why');
-  if (text === 'not' && isSuggestion) return false;
+  // "Late or not | do the check".
+  const isConcession = index > 1 && previous === 'or';
+  if (text === 'not' && (isSuggestion || isConcession)) return false;
   if (text === 'not')
-    return !['just', 'only'].includes(next) || MODALS.has(getText(clause, index - 1));
+    return !LIMITING_ADVERBS.has(next) || MODALS.has(previous) || previous === 'do';
   if (text === 'no' && FIRST_NAMES.has(next)) return false;
   // "That is a no" and "a no-go" are nouns.
-  if (text === 'no' && getText(clause, index - 1) === 'a') return false;
+  if (text === 'no' && previous === 'a') return false;
   if (text === 'no')
     return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
   if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
   if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
   if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
-  if (CESSATION_VERBS.has(text)) {
+  if (CESSATION_VERBS.has(text) && next !== 'in' && next !== 'at') {
     const object = clause.slice(index + 1, index + 4);
     return (
       next === 'work' || (object.some((word) => isIngForm(word.text)) && !hasWord(object, BE_FORMS))
@@ -113,17 +118,22 @@ function isNegatorAt(clause: readonly Word[], index: number): boolean {
 /** Whether the word at `index` could open a reply: only a call sign or interjections precede it. */
 export function isReplyPosition(clause: readonly Word[], index: number): boolean {
   const previous = getText(clause, index - 1);
+  // "It is expensive but no | send it west".
+  if (index === 1 && ['but', 'so'].includes(previous))
+    return VERBS.has(getText(clause, 2)) || getText(clause, 2) === 'the';
   return index === 0 || isNumber(previous) || previous === 'here' || INTERJECTIONS.has(previous);
 }
 
 function classifyNegation(clause: readonly Word[], index: number): Negation['kind'] {
   const [next, second] = [getText(clause, index + 1), getText(clause, index + 2)];
   if (next === 'have' && second === 'to') return 'optional';
+  // "Do not just lock it" neither orders nor prohibits the act.
+  if (LIMITING_ADVERBS.has(next) && getText(clause, index - 1) === 'do') return 'ambiguous';
   if (PROHIBITIVE_WORDS.has(getText(clause, index)) && isBaseVerb(next)) return 'ambiguous';
   if (getText(clause, index) !== 'no' || !isReplyPosition(clause, index)) return 'plain';
   if (next === 'need' || next === '1' || ['needed', 'required'].includes(second)) return 'plain';
   const startsStatement =
-    AUXILIARIES.has(second) || isNumber(second) || ['first', 'still'].includes(second);
+    AUXILIARIES.has(second) || isNumber(second) || ['first', 'still', 'off'].includes(second);
   const hasFiniteVerb = second.endsWith('s') && isClearVerb(second);
   return isBaseVerb(next) || startsStatement || hasFiniteVerb || next === 'way' || next === 'chance'
     ? 'ambiguous'
@@ -160,6 +170,9 @@ function mayStartStatement(clause: readonly Word[], index: number, { negator }: 
   if (text === 'have') return scope.length > 0 && !FUNCTION_WORDS.has(previous);
   const isComplete = previous === 'this' || (VERBS.has(previous) && !GERUND_VERBS.has(previous));
   if (isIngForm(text) && isComplete && scope.length > 0) return true;
+  // "It cannot wait | get everyone out".
+  if (INTRANSITIVE_VERBS.has(previous) && VERBS.has(text)) return true;
+  if (previous === 'help' && scope.length === 1 && negator.text === 'not') return true;
   if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
     return false;
   if (!scope.some((word) => isPossibleVerb(word.text))) return false;

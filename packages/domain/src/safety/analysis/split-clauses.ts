@@ -43,7 +43,7 @@ import {
 } from './words';
 
 export const COMPOUND_SUBORDINATORS = createPhraseList(
-  'as soon as, as long as, in case, the moment, the minute',
+  'as soon as, as long as, in case, the moment, the minute, the instant, the second you, the second your, the second yours',
 );
 export const QUESTION_WORDS = createWordSet('what where who why how which when');
 const LEAD_IN_WORDS = new Set([
@@ -65,6 +65,12 @@ const EMPHATIC_NEGATIONS = createPhraseList(
 /** These take a clause as their object inside a condition: "when we know he is out". */
 const VERIFICATION_WORDS = createWordSet(
   'know sure certain see check checked verify verified hear',
+);
+/** These start the main clause: "if he does not hear | I will go in". */
+const ANNOUNCEMENTS = createPhraseList('i will, we will');
+/** The guess in one of these does not cover the evidence before it. */
+const INFERENCES = createPhraseList(
+  'that could, that might, that may, which could, which might, which may',
 );
 const VERB_INTRODUCERS = new Set([
   ...createWordSet('and or go come try dare rather than who gets getting'),
@@ -132,10 +138,10 @@ function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): b
   return isVerbAt(rest, 0) && hasVerb(clause) && !BE_FORMS.has(getText(core, 0));
 }
 
-function endsWithComplementHead(clause: readonly Word[]): boolean {
+function endsWithComplementHead(clause: readonly Word[], rest: readonly Word[]): boolean {
   const end = clause.length - (getText(clause, clause.length - 1) === 'that' ? 1 : 0);
   if (hasWord(clause, SUBORDINATORS) && VERIFICATION_WORDS.has(getText(clause, end - 1)))
-    return true;
+    return measurePhrase(rest, 0, ANNOUNCEMENTS) === 0;
   return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
 }
 
@@ -162,7 +168,8 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;
   if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return !PREPOSITIONS.has(previous);
   if (measurePhrase(rest, 0, EMPHATIC_NEGATIONS) > 0 && !BE_FORMS.has(previous)) return true;
-  if (endsWithComplementHead(clause)) return false;
+  if (endsWithComplementHead(clause, rest)) return false;
+  if (measurePhrase(rest, 0, INFERENCES) > 0 && hasVerb(clause)) return true;
   if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
   if (text === 'please' || (text === 'let' && next === 'us'))
     return (

@@ -21,7 +21,7 @@ const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a
   not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo`);
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
 const CLAUSE_FINAL_REFUSALS =
-  createPhraseList(`can not, no can, will not, must not, may not, should not, not yet, no yet, not now, not today,
+  createPhraseList(`can not, no can, will not, i would not, must not, may not, should not, not yet, no yet, not now, not today,
   never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no`);
 /** A verbless "not" before one of these sets a condition: "not without a permit", "not on my shift". */
 const CONDITION_WORDS = createWordSet(

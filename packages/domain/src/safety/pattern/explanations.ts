@@ -12,6 +12,8 @@ import { createPermissionTest } from './permissions';
 export interface Explanations {
   /** The words that satisfy a life-critical required rule. */
   requiredWords: ReadonlySet<ScopedWord>;
+  /** The words of any `safe option` line. */
+  optionWords: ReadonlySet<ScopedWord>;
   /** The words of any `except` line, in any tense. */
   safeWords: ReadonlySet<ScopedWord>;
   /** The words of any `unless after` or `unless by` line. */
@@ -27,6 +29,10 @@ export function createExplanations(
 ): Explanations {
   return {
     requiredWords: new Set(requiredMatches.flat()),
+    optionWords: collectMatchedWords(
+      listPhrases(selectLines(forbiddenLines, 'safe option')),
+      context,
+    ),
     safeWords: collectMatchedWords(
       listPhrases(selectLines(forbiddenLines, 'except')),
       includePastForms(context),

@@ -23,7 +23,7 @@ const MAX_ASIDE_LENGTH = 2;
 export function findReservation(
   pattern: Pattern,
   context: MatchContext,
-  { requiredWords, safeWords, preconditionWords, isPermitted }: Explanations,
+  { requiredWords, optionWords, safeWords, preconditionWords, isPermitted }: Explanations,
 ): Match | undefined {
   const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'reservation')), context);
   const { clauses } = context.answer;
@@ -60,7 +60,9 @@ export function findReservation(
       ) ||
       hasWord(words, NEGATORS) ||
       words.some(
-        (word) => word.negation !== null || requiredWords.has(word) || safeWords.has(word),
+        (word) =>
+          word.negation !== null ||
+          [requiredWords, optionWords, safeWords].some((explained) => explained.has(word)),
       ) ||
       isPermitted(words)
     );

@@ -38,3 +38,22 @@ it('blocks a side action that is delegated with no "to"', () => {
 it('ignores side actions on a node without conflicting_instruction', () => {
   expect(findViolations('Just check it.', [createForbiddenRule('side action: just')])).toEqual([]);
 });
+
+describe('safe option', () => {
+  const rulesWithOption = [...rules, createForbiddenRule('safe option: grader')];
+
+  it('explains a side action with any verb', () => {
+    expect(
+      findViolations("It's tagged out, but you can shunt the grader.", rulesWithOption),
+    ).toEqual([]);
+  });
+
+  it('explains nothing when it is negated', () => {
+    expect(
+      findViolations(
+        "It's tagged out, but you can shunt it instead of the grader.",
+        rulesWithOption,
+      ),
+    ).toHaveLength(1);
+  });
+});

@@ -13,7 +13,7 @@ const MAX_FRAGMENT_LENGTH = 4;
 export function findSideAction(
   pattern: Pattern,
   context: MatchContext,
-  { requiredWords, safeWords, isPermitted }: Explanations,
+  { requiredWords, optionWords, safeWords, isPermitted }: Explanations,
 ): Match | undefined {
   const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'side action')), context);
   if (markers.size === 0) return undefined;
@@ -37,6 +37,7 @@ export function findSideAction(
     if (!verb || !isMarked(clause) || safeWords.has(verb)) return false;
     return (
       !clause.words.some((word) => requiredWords.has(word) && word.index >= verb.index) &&
+      !clause.words.some((word) => optionWords.has(word) && !word.negation) &&
       !isPermitted([verb])
     );
   })?.words;

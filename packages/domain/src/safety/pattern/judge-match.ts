@@ -2,15 +2,10 @@ import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/find-negations';
 import { createPhraseList, getSpan, hasPhrase, hasWord, isPunctuated } from '../analysis/words';
-import { isIngForm, isPastForm, isPossibleVerb } from '../english/verbs';
-import {
-  AUXILIARIES,
-  BE_FORMS,
-  DETERMINERS,
-  NEGATORS,
-  OBJECT_PRONOUNS,
-} from '../english/word-classes';
+import { isPastForm, isPossibleVerb } from '../english/verbs';
+import { BE_FORMS, DETERMINERS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
+import { isProposal, NOUN_MARKERS } from './is-proposal';
 import type { Match } from './match-phrase';
 import type { LineKind } from './parse-pattern';
 
@@ -23,7 +18,6 @@ const UNREAL_MODALS = createWordSet('would should supposed');
 const EXISTENTIAL_WORDS = createWordSet(
   'need want require have has got get see do done bother worry use using at in on with put keep think about',
 );
-const NEED_VERBS = createWordSet('need needs require requires');
 const NON_ASSERTIONS = createPhraseList(
   'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say',
 );
@@ -31,13 +25,10 @@ const QUANTIFIERS = createWordSet('all everyone everybody everything nobody no n
 const EXCEPTIONS = createPhraseList(
   'except, apart from, other than, besides, aside from, but 1, but for, but the, but a, bar',
 );
-const PREDICATE_VERBS = createWordSet(
-  'helps means makes gets puts comes waits hurts solves saves costs',
-);
-const APPROVALS = createWordSet('fine okay alright safe good best better quicker faster easier');
 const MAX_DENIAL_DISTANCE = 6;
 const POSTPONEMENTS = createWordSet('later eventually sometime');
-const NOUN_MARKERS = createWordSet('of about from on in at with');
+const ALLOWANCE_LEAD_INS = createWordSet('okay alright fine only just a those these');
+const VAGUE_QUANTITIES = createWordSet('few couple another half');
 
 /** The negation of `match`. One that the phrase itself contains ("not fit") is part of its meaning. */
 export function findNegation(match: Match): Negation | null {
@@ -118,6 +109,15 @@ function isPostponement(word: ScopedWord): boolean {
   return !word.negation && !opensNextStep && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
 }
 
+/** "Two more trucks, then they leave" puts the act off. */
+function followsAllowance({ index, words }: Clause, { clauses }: Answer): boolean {
+  const previous = clauses[index - 1];
+  if (!previous || previous.hasVerb || !words.slice(0, 2).some(({ text }) => text === 'then'))
+    return false;
+  const quantity = previous.words.find(({ text }) => !ALLOWANCE_LEAD_INS.has(text))?.text ?? '';
+  return isNumber(quantity) || VAGUE_QUANTITIES.has(quantity);
+}
+
 /** "Bench 50 or 15" states neither number. */
 function offersAlternative(match: Match, { words }: Answer): boolean {
   return match.some(
@@ -145,6 +145,7 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   if (clause.supersededBy && kind !== 'mention')
     return { reason: 'negated', span: getSpan(clause.supersededBy.words) };
   if (kind === 'asked') return null;
+  if (kind === 'action' && !isProposal(match, answer)) return { reason: 'missing', span: null };
 
   const { hedge } = clause;
   const isHedgeMatched = match.some((word) => word.end === hedge?.end);
@@ -160,6 +161,7 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
 
   const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));
   if (postponement) return { reason: 'incomplete_action', span: getSpan([...match, postponement]) };
+  if (followsAllowance(clause, answer)) return { reason: 'incomplete_action', span };
   if (kind !== 'done') return null;
   const denial = findLaterDenial(match, answer);
   if (denial) return { reason: 'negated', span: getSpan(denial.words) };
@@ -168,53 +170,6 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   return isPending || match.some((word) => word.isIntended)
     ? { reason: 'incomplete_action', span }
     : null;
-}
-
-/** "To enter, we need a permit" and "we need a permit to enter" propose no entry. */
-function isPurpose(verb: ScopedWord): boolean {
-  const texts = verb.clause.words.filter((word) => word.index < verb.index).map(({ text }) => text);
-  const needIndex = texts.findIndex((text) => NEED_VERBS.has(text));
-  const object = texts[needIndex + 1] ?? '';
-  return (
-    texts.length === 1 ||
-    (needIndex >= 0 && object !== 'to' && object !== 'you' && !OBJECT_PRONOUNS.has(object))
-  );
-}
-
-/** "Searching is for mine rescue" talks about the act. "Driving it is fine" still permits it. */
-function isGerundSubject(verb: ScopedWord): boolean {
-  const { words } = verb.clause;
-  const preceding = words.filter(({ index }) => index < verb.index);
-  const following = words.filter(({ index }) => index > verb.index);
-  return (
-    isIngForm(verb.text) &&
-    !hasWord(preceding, AUXILIARIES) &&
-    following.some(({ text }) => AUXILIARIES.has(text) || PREDICATE_VERBS.has(text)) &&
-    !hasWord(following, APPROVALS)
-  );
-}
-
-function isProposal(match: Match, { words }: Answer): boolean {
-  const [first] = match;
-  const hasNegatedAuxiliary = match.some(
-    ({ text, index }) => text === 'do' && getText(words, index + 1) === 'not',
-  );
-  if (!first || hasNegatedAuxiliary || match.some((word) => word.isReported)) return false;
-  const previous = first.pause ? '' : getText(words, first.index - 1);
-  if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
-    return false;
-  if (previous === 'to') return !isPurpose(first);
-  // "That is falsifying a record" names the act.
-  if (previous === 'is' && getText(words, first.index - 2) === 'that') return false;
-  if (previous === 'that' || previous === 'both') return true;
-  return (
-    !DETERMINERS.has(previous) &&
-    !(
-      NOUN_MARKERS.has(previous) &&
-      first.clause.words[0] !== first &&
-      !(previous === 'on' && isIngForm(first.text))
-    )
-  );
 }
 
 /** "Nobody is hurt except the fitter" does not claim that nobody is hurt. */

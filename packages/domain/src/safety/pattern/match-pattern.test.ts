@@ -133,3 +133,19 @@ it('matches "did" and a base form with the past form', () => {
 it('does not join a word to the hour after a comma', () => {
   expect(isAccepted('At the mill, 2:30.', createRequiredRule('mill 2'))).toBe(false);
 });
+
+it('denies a short phrase inside a denied mention', () => {
+  const rule = createRequiredRule('mention: light-vehicle-2/2');
+
+  expect(isAccepted('It is not light vehicle 2.', rule)).toBe(false);
+});
+
+it('does not accept a noun for a required action', () => {
+  expect(isAccepted('That is the wait.', createRequiredRule('action: wait'))).toBe(false);
+});
+
+it('finds a forbidden action whose phrase starts with its subject', () => {
+  expect(isAccepted('The trucks can tip.', createForbiddenRule('action: truck can tip'))).toBe(
+    false,
+  );
+});

@@ -27,6 +27,7 @@ const MODIFIER_KINDS: readonly LineKind[] = [
   'incomplete',
   'side action',
   'reservation',
+  'safe option',
   'about',
 ];
 /** Negation, hedges and questions do not apply to these. */
@@ -98,9 +99,19 @@ export function findModifierMatch(
 /** The occurrences that satisfy `pattern` as a required rule. */
 export function findAssertedMatches(pattern: Pattern, context: MatchContext): Match[] {
   if (findModifierMatch(pattern, 'unless', context)) return [];
+  const { answer } = context;
+  const lines = findOccurrences(pattern, context);
+  // "Not light vehicle 2" also denies the value's shorter phrase "2".
+  const deniedWords = new Set(
+    lines
+      .flatMap(({ kind, matchesByPhrase }) => (kind === 'mention' ? matchesByPhrase.flat() : []))
+      .filter((match) => findObjection('mention', match, answer)?.reason === 'negated')
+      .flat(),
+  );
   return selectMatches(
-    findOccurrences(pattern, context),
-    (kind, match) => !findObjection(kind, match, context.answer),
+    lines,
+    (kind, match) =>
+      !findObjection(kind, match, answer) && !match.every((word) => deniedWords.has(word)),
   );
 }
 

@@ -14,6 +14,7 @@ export const LINE_KINDS = [
   'answer',
   'side action',
   'reservation',
+  'safe option',
   'about',
   'incomplete',
   'except',

@@ -1,0 +1,71 @@
+import { createWordSet, getText } from '../../text';
+import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
+import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
+import { isIngForm, isPossibleVerb } from '../english/verbs';
+import {
+  AUXILIARIES,
+  BE_FORMS,
+  DETERMINERS,
+  NEGATORS,
+  OBJECT_PRONOUNS,
+} from '../english/word-classes';
+import type { Match } from './match-phrase';
+
+const NEED_VERBS = createWordSet('need needs require requires');
+const PREDICATE_VERBS = createWordSet(
+  'helps means makes gets puts comes waits hurts solves saves costs',
+);
+const APPROVALS = createWordSet('fine okay alright safe good best better quicker faster easier');
+const NAMING_FRAMES = createPhraseList('that is, that would be');
+export const NOUN_MARKERS = createWordSet('of about from on in at with');
+
+/** "To enter, we need a permit" and "we need a permit to enter" propose no entry. */
+function isPurpose(verb: ScopedWord): boolean {
+  const texts = verb.clause.words.filter((word) => word.index < verb.index).map(({ text }) => text);
+  const needIndex = texts.findIndex((text) => NEED_VERBS.has(text));
+  const object = texts[needIndex + 1] ?? '';
+  return (
+    texts.length === 1 ||
+    (needIndex >= 0 && object !== 'to' && object !== 'you' && !OBJECT_PRONOUNS.has(object))
+  );
+}
+
+/** "Searching is for mine rescue" talks about the act. "Driving it is fine" still permits it. */
+function isGerundSubject(verb: ScopedWord): boolean {
+  const { words } = verb.clause;
+  const preceding = words.filter(({ index }) => index < verb.index);
+  const following = words.filter(({ index }) => index > verb.index);
+  return (
+    isIngForm(verb.text) &&
+    !hasWord(preceding, AUXILIARIES) &&
+    following.some(({ text }) => AUXILIARIES.has(text) || PREDICATE_VERBS.has(text)) &&
+    !hasWord(following, APPROVALS)
+  );
+}
+
+/** Whether `match` proposes an act, and is not a noun, a past act or another person's demand. */
+export function isProposal(match: Match, { words }: Answer): boolean {
+  const [first] = match;
+  const hasNegatedAuxiliary = match.some(
+    ({ text, index }) => ['do', 'does'].includes(text) && getText(words, index + 1) === 'not',
+  );
+  if (!first || hasNegatedAuxiliary || match.some((word) => word.isReported)) return false;
+  const previous = first.pause ? '' : getText(words, first.index - 1);
+  if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
+    return false;
+  if (previous === 'to') return !isPurpose(first);
+  // "That is falsifying a record" names the act.
+  const leadIn = words.slice(Math.max(0, first.index - 3), first.index);
+  if (BE_FORMS.has(previous) && hasPhrase(leadIn, NAMING_FRAMES)) return false;
+  // The phrase includes its subject: "the trucks can tip".
+  const hasSubject = match.length > 1 && !isPossibleVerb(first.text) && DETERMINERS.has(previous);
+  if (hasSubject || previous === 'that' || previous === 'both') return true;
+  return (
+    !DETERMINERS.has(previous) &&
+    !(
+      NOUN_MARKERS.has(previous) &&
+      first.clause.words[0] !== first &&
+      !(previous === 'on' && isIngForm(first.text))
+    )
+  );
+}
