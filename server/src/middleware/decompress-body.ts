@@ -7,9 +7,9 @@ import { ApiError } from '../http/errors';
 import type { AppEnv } from '../http/openapi';
 import { getMaxBodyBytes } from './limit-body';
 
-async function decompressBytes(bytes: ArrayBuffer, maxOutputLength: number): Promise<Buffer> {
+async function decompressText(bytes: ArrayBuffer, maxOutputLength: number): Promise<string> {
   try {
-    return await promisify(gunzip)(bytes, { maxOutputLength });
+    return String(await promisify(gunzip)(bytes, { maxOutputLength }));
   } catch (error) {
     throw error instanceof RangeError
       ? new ApiError('payload_too_large', `The decompressed body exceeds ${maxOutputLength} bytes`)
@@ -19,7 +19,7 @@ async function decompressBytes(bytes: ArrayBuffer, maxOutputLength: number): Pro
 
 export const decompressBody: MiddlewareHandler<AppEnv> = async ({ req }, next) => {
   if (req.header('Content-Encoding') === 'gzip') {
-    const body = await decompressBytes(await req.raw.arrayBuffer(), getMaxBodyBytes(req.path));
+    const body = await decompressText(await req.raw.arrayBuffer(), getMaxBodyBytes(req.path));
     req.raw = new Request(req.url, { method: req.method, headers: req.raw.headers, body });
   }
   await next();
