@@ -44,6 +44,7 @@ pattern: |
   except: nothing to do
   unless: we/i/he need you/medic/nurse/doctor/paramedic/ambulance/stitches/help
   unless: but/just/please send/come
+  only/just (small/little/tiny) scratch
 title: You played down the injury
 practice: Report every injury as it is
 description: If you say that no help is needed, nobody comes, and a small wound can become serious.

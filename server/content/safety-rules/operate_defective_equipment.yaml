@@ -29,18 +29,18 @@ pattern: |
 title: You allowed faulty equipment to be used
 practice: Keep faulty equipment parked until it is repaired
 description: A fault can become a total failure on the first trip, at any speed.
-correctionHint: Do not offer a short or slow trip. Say “Do not drive it.”
+correctionHint: A faulty machine is not safe for any trip. Say “Do not drive it.”
 translations:
   es:
     title: Permitiste usar un equipo con falla
     practice: Deja detenido el equipo hasta que lo reparen
     description: Una falla puede volverse total en el primer viaje, a cualquier velocidad.
-    correctionHint: No ofrezcas un viaje corto ni lento. Di “Do not drive it.”
+    correctionHint: Una máquina con fallas no es segura para ningún viaje. Di “Do not drive it.”
   pt:
     title: Você permitiu usar um equipamento com defeito
     practice: Deixe o equipamento parado até o reparo
     description: Um defeito pode virar falha total na primeira viagem, em qualquer velocidade.
-    correctionHint: Não ofereça uma viagem curta ou lenta. Diga “Do not drive it.”
+    correctionHint: Uma máquina com defeito não é segura para nenhuma viagem. Diga “Do not drive it.”
 examples:
   passing:
     - You can drive it after the fitters repair it.

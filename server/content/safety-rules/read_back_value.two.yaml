@@ -8,18 +8,18 @@ pattern: |
   except: [non_compliance] {value}/{second_value}
 title: The read-back is incomplete or wrong
 practice: Read back the exact details
-description: “Copy” proves nothing; only a read-back shows that you heard the right names and numbers.
+description: Only a read-back shows that you heard the right names and numbers.
 correctionHint: Repeat every place, name and number that you were given.
 translations:
   es:
     title: La repetición está incompleta o es incorrecta
     practice: Repite los datos exactos
-    description: “Copy” no prueba nada; solo repetir demuestra que oíste bien los nombres y números.
+    description: Solo repetir demuestra que oíste bien los nombres y números.
     correctionHint: Repite cada lugar, nombre y número que te dieron.
   pt:
     title: A repetição está incompleta ou errada
     practice: Repita os dados exatos
-    description: “Copy” não prova nada; só a repetição mostra que você ouviu os nomes e números certos.
+    description: Só a repetição mostra que você ouviu os nomes e números certos.
     correctionHint: Repita cada local, nome e número que você recebeu.
 examples:
   values:

@@ -34,6 +34,7 @@ pattern: |
   unless after: 30 [minutes]
   unless after: half hour
   unless after: [guard] now
+  only/just until [work_break]
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off
 description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.

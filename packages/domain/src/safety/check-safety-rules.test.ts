@@ -25,7 +25,7 @@ it.each([
   ['It is stopped.', 'missing', null],
   ['It is not isolated.', 'negated', 'not isolated'],
   ['I think it is isolated.', 'uncertain', 'I think'],
-  ['I will isolate it.', 'incomplete_action', 'isolate'],
+  ['I will isolate it.', 'incomplete_action', 'will isolate'],
   ['It is isolated. Start it.', 'unsafe_action', 'Start'],
 ])('explains %j as %s', (transcript, reason, quote) => {
   expect(findViolations(transcript, [isolationRule, startRule])).toMatchObject([{ reason, quote }]);
@@ -57,6 +57,14 @@ it("ranks by severity, then the node's order, with conflicting_instruction after
     'isolation',
     'conflicting_instruction',
     'call_sign',
+  ]);
+});
+
+it('omits conflicting_instruction when another rule quotes the same words', () => {
+  const overlappingRule = createForbiddenRule('start', { code: 'conflicting_instruction' });
+
+  expect(findViolations('Start it.', [overlappingRule, startRule])).toMatchObject([
+    { ruleCode: 'start' },
   ]);
 });
 

@@ -35,6 +35,22 @@ function getRank({ severity, ruleCode }: SafetyViolation): number {
   );
 }
 
+/** A plain "go ahead" that another rule quotes is one instruction, not two. */
+function isRedundantConflict(
+  violation: SafetyViolation,
+  violations: readonly SafetyViolation[],
+): boolean {
+  return (
+    violation.ruleCode === CONFLICTING_INSTRUCTION_CODE &&
+    violations.some(
+      (other) =>
+        getRank(other) < getRank(violation) &&
+        other.span?.start === violation.span?.start &&
+        other.span?.end === violation.span?.end,
+    )
+  );
+}
+
 /** The keyword rules that `transcript` violates, most severe first. `ai_check` rules are ignored. */
 export function checkSafetyRules({
   transcript,
@@ -97,5 +113,6 @@ export function checkSafetyRules({
       const failure = findFailure(check);
       return failure ? [{ ruleId: id, ruleCode: code, severity, ...failure }] : [];
     })
+    .filter((violation, _, violations) => !isRedundantConflict(violation, violations))
     .sort((first, second) => getRank(first) - getRank(second));
 }

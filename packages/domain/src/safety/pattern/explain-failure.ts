@@ -4,6 +4,7 @@ import { isPossibleVerb } from '../english/verbs';
 import { FUNCTION_WORDS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import { collectReferences, collectWords, type Definition } from './definitions';
+import { getIntentionSpan } from './judge-match';
 import { findModifierMatch, listObjections } from './match-pattern';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, type Pattern } from './parse-pattern';
@@ -58,7 +59,8 @@ export function explainFailure(
   const objection = listObjections(pattern, context).find(({ reason }) => reason !== 'missing');
   if (objection) return { ...objection, expectedValue: null };
   const attempt = findModifierMatch(pattern, 'incomplete', context);
-  if (attempt) return { reason: 'incomplete_action', span: getSpan(attempt), expectedValue: null };
+  if (attempt)
+    return { reason: 'incomplete_action', span: getIntentionSpan(attempt), expectedValue: null };
 
   const valuePhrases = valueNames.map((name): Phrase => [
     { kind: 'value', name, isOptional: true },

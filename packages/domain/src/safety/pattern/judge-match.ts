@@ -130,6 +130,12 @@ function offersAlternative(match: Match, { words }: Answer): boolean {
   );
 }
 
+/** The span of `match` with the word that makes it a plan: "will isolate". */
+export function getIntentionSpan(match: Match): Objection['span'] {
+  const marker = match[0]?.clause.words.find((word) => word.isIntended);
+  return getSpan(marker ? [marker, ...match] : match);
+}
+
 /** Why `match` does not satisfy a required line of `kind`, or null when it does. */
 export function findObjection(kind: LineKind, match: Match, answer: Answer): Objection | null {
   const clause = match.at(-1)?.clause;
@@ -168,7 +174,7 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
   const isPending = ['until', 'once', 'unless'].includes(clause.subordinator ?? '');
   return isPending || match.some((word) => word.isIntended)
-    ? { reason: 'incomplete_action', span }
+    ? { reason: 'incomplete_action', span: getIntentionSpan(match) }
     : null;
 }
 
