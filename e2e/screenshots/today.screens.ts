@@ -20,6 +20,8 @@ function createHistory(): SeedOperation[] {
     { type: 'add_cards', vocabItemIds: LOCKOUT_TERM_IDS },
     ...createCompletions([27, 26, 26, 24, 23, 23, 23, 22, 21, 21, 20, 19, 19, 15, 14, 14, 14, 13]),
     ...createCompletions([12, 12, 11, 10, 10, 10, 10, 9, 8, 8, 7, 3, 3, 2, 2, 2, 1, 1]),
+    createSessionCompletion({ refId: 'shift-fatigue', createdAt: getPastTimestamp(3) }),
+    createSessionCompletion({ refId: 'loto-conveyor', score: 94, createdAt: getPastTimestamp(1) }),
     createSessionCompletion({ refId: 'radio-hold-instruction', score: 73 }),
     createSessionCompletion({
       kind: 'lesson',
@@ -72,6 +74,9 @@ test('Today and Progress with history', async ({ page, uiLanguage, texts }) => {
   await page.getByText(texts.progress.averages.title).hover();
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'progress-scorecards');
+
+  await page.getByRole('button', { name: texts.progress.scorecards.all }).click();
+  await captureScreen(page, 'scorecard-list');
 });
 
 test('Today offline, with a session to resume and new feedback', async ({

@@ -1,1 +1,2 @@
 export { ProgressScreen } from './ui/ProgressScreen';
+export { ScorecardListScreen } from './ui/ScorecardListScreen';

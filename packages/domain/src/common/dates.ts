@@ -14,14 +14,19 @@ export function addDaysToLocalDate(localDate: LocalDate, dayCount: number): Loca
   return addDaysToTimestamp(`${localDate}T00:00:00.000Z`, dayCount).slice(0, 10);
 }
 
+/** Constructing a formatter costs far more than using one, most of all in Hermes. */
+const dateFormattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  })
-    .format(instant)
-    .split('/');
+  const formatter =
+    dateFormattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dateFormattersByTimeZone.set(timeZone, formatter);
+  const [month, day, year] = formatter.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }

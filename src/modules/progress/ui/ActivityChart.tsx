@@ -1,7 +1,7 @@
 import { addDaysToLocalDate } from '@caplamp/domain/common';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -25,12 +25,18 @@ export function ActivityChart() {
   const { localDate } = useCurrentTime();
   const dailyActivity = useLearnerRecords((records) => records.dailyActivity);
   const [selectedIndex, setSelectedIndex] = useState(LAST_INDEX);
+  const chartWidth = useRef(0);
 
   const getDate = (index: number) => addDaysToLocalDate(localDate, index - LAST_INDEX);
   const getTaskCount = (index: number) => dailyActivity[getDate(index)]?.taskCount ?? 0;
   const taskCounts = Array.from({ length: DAY_COUNT }, (_, index) => getTaskCount(index));
   const totalTaskCount = taskCounts.reduce((sum, taskCount) => sum + taskCount);
   const scaleTaskCount = Math.max(MIN_SCALE_TASK_COUNT, ...taskCounts);
+
+  function selectBar(locationX: number) {
+    const index = Math.floor((DAY_COUNT * locationX) / chartWidth.current);
+    setSelectedIndex(Math.min(index, LAST_INDEX));
+  }
 
   function getBarStyle(taskCount: number, index: number) {
     const color = taskCount > 0 ? tones.success.graphic : colors.outlineVariant;
@@ -45,19 +51,18 @@ export function ActivityChart() {
       <CardTitle title={t('chart.title')} detail={t('chart.tasks', { count: totalTaskCount })} />
       <Column gap="xs">
         {/* A bar is narrower than a glove, so the buttons below select a day too. */}
-        <Row aria-hidden>
+        <Pressable
+          aria-hidden
+          testID="activity-chart"
+          tabIndex={-1}
+          style={styles.bars}
+          onLayout={({ nativeEvent }) => (chartWidth.current = nativeEvent.layout.width)}
+          onPressIn={({ nativeEvent }) => selectBar(nativeEvent.locationX)}
+        >
           {taskCounts.map((taskCount, index) => (
-            <Pressable
-              key={index}
-              testID={`activity-bar-${getDate(index)}`}
-              tabIndex={-1}
-              style={styles.barTarget}
-              onPress={() => setSelectedIndex(index)}
-            >
-              <View style={[styles.bar, getBarStyle(taskCount, index)]} />
-            </Pressable>
+            <View key={index} style={[styles.bar, getBarStyle(taskCount, index)]} />
           ))}
-        </Row>
+        </Pressable>
         <Row aria-hidden justify="space-between">
           {[0, LAST_INDEX].map((index) => (
             <Text key={index} variant="bodySmall" color="muted">
@@ -90,7 +95,13 @@ export function ActivityChart() {
 }
 
 const styles = StyleSheet.create({
-  barTarget: { flex: 1, height: CHART_HEIGHT, justifyContent: 'flex-end' },
-  bar: { marginHorizontal: SPACING.xs / 2, borderRadius: RADII.small },
+  // With `box-only`, `locationX` is relative to the chart and not to a bar.
+  bars: {
+    height: CHART_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-only',
+  },
+  bar: { flex: 1, marginHorizontal: SPACING.xs / 2, borderRadius: RADII.small },
   selection: { borderRadius: RADII.control },
 });

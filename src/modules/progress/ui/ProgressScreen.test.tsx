@@ -43,7 +43,9 @@ it('counts the tasks of the last 30 days only', async () => {
 
 it("shows a day's date and task count when its bar is tapped", async () => {
   await renderProgress();
-  fireEvent.press(screen.getByTestId('activity-bar-2027-01-10', { includeHiddenElements: true }));
+  const chart = screen.getByTestId('activity-chart', { includeHiddenElements: true });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 275 } });
   expect(screen.getByText('10 Jan 2027 · 3 tasks')).toBeOnTheScreen();
 });
 
@@ -71,6 +73,7 @@ describe('scorecards', () => {
   it("appends the server's older scorecards without repeats", async () => {
     const { server } = await renderProgress({ scorecards });
     server.setRoute('GET /scorecards', () => ({ scorecards: allScorecards, nextCursor: null }));
+    await pressControl('All scorecards');
     await pressControl('Show older scorecards');
 
     // The list is virtualized, so most rows are not rendered.
@@ -82,6 +85,7 @@ describe('scorecards', () => {
   it('offers the older scorecards again after newer ones have displaced the recent ones', async () => {
     const app = await renderProgress({ scorecards });
     app.server.setRoute('GET /scorecards', () => ({ scorecards: allScorecards, nextCursor: null }));
+    await pressControl('All scorecards');
     await pressControl('Show older scorecards');
 
     app.server.records.scorecards = indexScorecards(
@@ -94,6 +98,7 @@ describe('scorecards', () => {
 
   it('explains offline that older scorecards need the server', async () => {
     await renderProgress({ scorecards }, { isOnline: false });
+    await pressControl('All scorecards');
     await pressControl('Show older scorecards');
     expect(screen.getByText(/can’t reach the server/)).toBeOnTheScreen();
   });

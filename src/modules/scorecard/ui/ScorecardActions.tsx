@@ -2,17 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ErrorNotice, Notice, Row } from '@/components';
+import { Button, ErrorNotice, navigateBack, Notice, Row } from '@/components';
 import type { Scorecard } from '@/lib/api';
 import { useMissedTerms } from '@/modules/vocabulary';
 
-export function ScorecardActions({
-  scorecard,
-  onClose,
-}: {
-  scorecard: Scorecard;
-  onClose: () => void;
-}) {
+export function ScorecardActions({ scorecard }: { scorecard: Scorecard }) {
   const { t } = useTranslation(['scorecard', 'common']);
   const missedTerms = useMissedTerms(scorecard.missedTerms);
   const needsRetry = scorecard.safetyErrors.length > 0;
@@ -41,7 +35,7 @@ export function ScorecardActions({
           variant={needsRetry ? 'secondary' : 'primary'}
           label={t('common:actions.done')}
           style={styles.button}
-          onPress={onClose}
+          onPress={navigateBack}
         />
       </Row>
     </>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import {
   ErrorNotice,
   ErrorState,
   IconButton,
+  navigateBack,
   NotFoundScreen,
   Notice,
   Screen,
@@ -27,12 +28,6 @@ import { SafetyErrorCard } from './SafetyErrorCard';
 import { ScorecardActions } from './ScorecardActions';
 import { SummaryCard } from './SummaryCard';
 
-/** Returns to the tab that the learner came from, past the scenario's brief. */
-function closeScorecard(): void {
-  if (router.canDismiss()) router.dismissAll();
-  else router.replace('/today');
-}
-
 function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
   const { t } = useTranslation('scorecard');
   const message = useShareText(scorecard);
@@ -41,9 +36,9 @@ function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('title')} onClose={closeScorecard} action={shareButton} />}
+      header={<ScreenHeader title={t('title')} onClose={navigateBack} action={shareButton} />}
       scrollViewProps={{ tabIndex: 0 }}
-      footer={<ScorecardActions scorecard={scorecard} onClose={closeScorecard} />}
+      footer={<ScorecardActions scorecard={scorecard} />}
     >
       <ErrorNotice error={sharing.error} />
       <SummaryCard scorecard={scorecard} />
@@ -77,7 +72,7 @@ export function ScorecardScreen() {
   if (hasErrorCode(error, 'not_found', 'validation_failed')) return <NotFoundScreen />;
 
   return (
-    <Screen header={<ScreenHeader title={t('title')} onClose={closeScorecard} />}>
+    <Screen header={<ScreenHeader title={t('title')} onClose={navigateBack} />}>
       {error ? (
         <ErrorState
           illustration={hasErrorCode(error, 'network_unreachable') ? 'offline' : 'error'}

@@ -21,6 +21,7 @@ export const progress = {
     pending: 'Feedback pending',
     safetyErrors_one: '{{count}} safety error',
     safetyErrors_other: '{{count}} safety errors',
+    all: 'All scorecards',
     loadMore: 'Show older scorecards',
   },
   empty: {

@@ -24,6 +24,7 @@ export const progress: Translation<typeof english> = {
     pending: 'Comentarios pendientes',
     safetyErrors_one: '{{count}} error de seguridad',
     safetyErrors_other: '{{count}} errores de seguridad',
+    all: 'Todos los resultados',
     loadMore: 'Ver resultados anteriores',
   },
   empty: {

@@ -24,6 +24,7 @@ export const progress: Translation<typeof english> = {
     pending: 'Feedback pendente',
     safetyErrors_one: '{{count}} erro de segurança',
     safetyErrors_other: '{{count}} erros de segurança',
+    all: 'Todos os resultados',
     loadMore: 'Ver resultados anteriores',
   },
   empty: {

@@ -1,0 +1,1 @@
+export { ScorecardListScreen as default } from '@/modules/progress';

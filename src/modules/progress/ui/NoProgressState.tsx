@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components';
+
+export function NoProgressState() {
+  const { t } = useTranslation('progress');
+  return (
+    <EmptyState
+      illustration="no_progress"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('empty.action'), onPress: () => router.navigate('/today') }}
+    />
+  );
+}
