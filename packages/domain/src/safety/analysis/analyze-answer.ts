@@ -3,6 +3,7 @@ import { applySelfCorrections } from './apply-self-corrections';
 import { correctNames } from './correct-names';
 import { correctTypos } from './correct-typos';
 import { splitClauses } from './split-clauses';
+import { splitMergedDigits } from './split-merged-digits';
 import { readWords } from './words';
 
 /** `vocabulary` holds the words that typos are corrected to, and `names` the node's values. */
@@ -11,8 +12,7 @@ export function analyzeAnswer(
   vocabulary: ReadonlySet<string>,
   names: readonly (readonly string[])[] = [],
 ): Answer {
-  const words = applySelfCorrections(
-    correctNames(correctTypos(readWords(transcript), vocabulary), names),
-  );
+  const corrected = correctNames(correctTypos(readWords(transcript), vocabulary), names);
+  const words = applySelfCorrections(splitMergedDigits(transcript, corrected, names));
   return annotateScopes(splitClauses(words));
 }

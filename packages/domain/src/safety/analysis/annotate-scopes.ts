@@ -9,7 +9,8 @@ import {
   findSubordinator,
   isQuestion,
 } from './clause-moods';
-import { findNegations, type Negation } from './find-negations';
+import { findNegations } from './find-negations';
+import type { Negation } from './negators';
 import { findShortReply } from './find-short-reply';
 import {
   findSupersedingClause,
@@ -17,7 +18,7 @@ import {
   isCounterfactual,
   isWarnedAgainst,
 } from './retractions';
-import { hasVerb } from './split-clauses';
+import { hasVerb } from './predicates';
 import { createPhraseList, getSpan, hasPhrase, hasWord, type Word } from './words';
 
 export interface Clause {

@@ -12,6 +12,7 @@ it.each([
   ['oxygen 20.9, no, 18.9 percent', 'oxygen 18.9 percent'],
   ['road closed, 200, no, 20 metres', 'road closed 20 metres'],
   ['okay go no wait stay out', 'stay out'],
+  ['Yes, go, no, wait. No firing', 'no firing'],
   ['guard two area is clear correction not clear', 'guard 2 area not clear'],
 ])('reads %j as %j', (text, expected) => {
   expect(joinTexts(applySelfCorrections(readWords(text)))).toBe(expected);
@@ -21,6 +22,7 @@ it.each([
   'I am tired, sorry, I can not',
   'I am tired, no, sorry, I can not',
   'No, wait for rescue',
+  'Guard 2, cancel that blast',
 ])('removes no word from the refusal %j', (text) => {
   expect(joinTexts(applySelfCorrections(readWords(text)))).toBe(joinTexts(readWords(text)));
 });

@@ -1,7 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import { listBaseForms, listPresentForms } from '../english/verbs';
+import { isIngForm, listBaseForms, listPresentForms } from '../english/verbs';
 import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
-import { hasVerb } from './split-clauses';
+import { hasVerb } from './predicates';
 import {
   createPhraseList,
   hasPhrase,
@@ -23,23 +23,37 @@ const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake, no hang on, hang on no, no hold on, hold on no`);
 const DIRECTIONS = createWordSet('left right north south east west inside outside');
-const COUNTERMANDS = createWordSet('stop hold leave none');
+const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
 const MAX_RESTATED_LENGTH = 6;
 const MAX_NOUN_PHRASE_LENGTH = 3;
 
+/** The last "no" starts the restatement in "yes, I mean no" and in "no, wait. No firing". */
+function isRestatedNo(words: readonly Word[], index: number): boolean {
+  const next = words[index + 1];
+  const isDeterminer =
+    next?.pause === null && (Boolean(words[index]?.pause) || isIngForm(next.text));
+  return getText(words, index) === 'no' && (getText(words, index - 1) === 'mean' || isDeterminer);
+}
+
+/** "Guard 2, cancel that blast" is an order, and retracts nothing. */
+function isCancellationOrder(words: readonly Word[], index: number): boolean {
+  const [verb, determiner, noun] = readSegment(words, index, MAX_NOUN_PHRASE_LENGTH);
+  if (verb?.text !== 'cancel' || !verb.pause || determiner?.text !== 'that' || !noun) return false;
+  return !FUNCTION_WORDS.has(noun.text) && !isNumber(noun.text);
+}
+
 function readMarker(words: readonly Word[], index: number): Word[] {
+  if (isCancellationOrder(words, index)) return [];
   let end = index;
   let length = measurePhrase(words, end, MARKER_PARTS);
   while (length > 0 && end - index < MAX_RETRACTED_LENGTH) {
     end += length;
     length = measurePhrase(words, end, MARKER_PARTS);
   }
-  // In "yes, I mean no" the "no" is the restatement.
-  const isRestatedNo = getText(words, end - 1) === 'no' && getText(words, end - 2) === 'mean';
-  return words.slice(index, isRestatedNo ? end - 1 : end);
+  return words.slice(index, end - index > 1 && isRestatedNo(words, end - 1) ? end - 1 : end);
 }
 
 /** The words of `words` from the last punctuation mark. */

@@ -22,7 +22,9 @@ import {
 const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
   might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
   not certain, unsure, pretty sure, fairly sure, almost sure, more or less, in theory, as good as, pretty much, practically,
-  supposedly, allegedly, i presume, as far as i know, as far as i can tell, to my knowledge, so they tell me, so they say, so i am told, so i heard`);
+  supposedly, allegedly, i presume, as far as i know, as far as i can tell, to my knowledge, so they tell me, so they say, so i am told, so i heard,
+  i bet, chances are, am sure someone, am sure somebody, am sure someones, am sure somebodys, surely someone, surely somebody,
+  someone must have, somebody must have, someone will have, somebody will have`);
 const DISMISSALS = createPhraseList(
   'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
 );
@@ -31,9 +33,12 @@ const OBLIGATIONS = createPhraseList(
   'should, must, need, needs, have to, has to, better, ought, too, not think, even think',
 );
 const SEQUENCE_WORDS = createWordSet('first before until');
+/** "Half what it should be" cites a standard, and is not a guess. */
+const COMPARISON_WORDS = createWordSet('what where than as');
 const HEARSAY =
   createPhraseList(`should be, should have, should of, must be, must have, supposed to, meant to, ought to, apparently,
-  seems, seem, looks, appears, said, says, told me, told us, i heard, was told, usually, normally, yesterday, last week`);
+  seems, seem, looks, appears, said, says, told me, told us, i heard, was told, usually, normally, yesterday, last week,
+  last month, last year, generally, typically, surely, i expect, i trust it, i trust they`);
 const INTENTIONS =
   createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
   need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, ready to, please, make sure, ensure, check that, consider`);
@@ -52,6 +57,7 @@ const REQUESTS = createPhraseList(
   'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
 );
 const QUESTION_MODIFIERS = createWordSet('about time many much long far big bad kind');
+const MESSAGE_OPENERS = new Set([...VERBS, ...createWordSet('no negative have there here')]);
 const INVERTED_SUBJECTS = new Set([
   ...PERSONAL_PRONOUNS,
   ...createWordSet('there anyone anybody someone somebody everyone'),
@@ -80,6 +86,7 @@ export function findHedge(clause: readonly Word[]): Word[] {
   const isExpectation =
     texts[index + 1] === 'be' &&
     !['i', 'we', 'nobody'].includes(getText(clause, index - 1)) &&
+    !COMPARISON_WORDS.has(getText(clause, index - 2)) &&
     !isPastForm(getText(clause, index + 2)) &&
     !isIngForm(getText(clause, index + 2));
   if (index >= 0 && isExpectation && !hasWord(clause, SEQUENCE_WORDS))
@@ -127,7 +134,10 @@ export function isQuestion(clause: readonly Word[]): boolean {
   // Learners omit "it" ("is dangerous"), so only a definite subject shows an inversion.
   const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second);
   const hasPredicate = core.length > 3 && !isNumber(getText(core, core.length - 1));
-  const hasDefiniteSubject = (second === 'the' || isNamed) && hasPredicate;
+  // A learner's "is truck 14 no go" introduces the caller.
+  const isIntroduction =
+    isNamed && (MESSAGE_OPENERS.has(getText(core, 3)) || isNumber(getText(core, 3)));
+  const hasDefiniteSubject = (second === 'the' || isNamed) && hasPredicate && !isIntroduction;
   return INVERTED_SUBJECTS.has(second) || (hasDefiniteSubject && core[0]?.pause === 'sentence');
 }
 

@@ -17,6 +17,7 @@ it.each([
   "I don't mind entering.",
   'Why not enter.',
   'late or not enter',
+  'dont wait enter',
   'I stop in the loading entry',
   'I do not wait only enter',
 ])('%j affirms the act', (transcript) => {
@@ -34,6 +35,12 @@ it('negates a verb that is itself a negator', () => {
 it.each([
   ['dont enter calling rescue', 'call rescue'],
   ['not now gauge shows 90', '90'],
+  ['dont go in high gas', 'gas'],
+  ['nothing happened pressed start', 'pressed start'],
+  ['nobody in the cab engine on fire', 'fire'],
+  ['do not enter call rescue', 'call rescue'],
+  ['mill 2 not mill 3 hand injury', 'injury'],
+  ['no rubbing just flushing', 'flush'],
   ['thats a no cleaner inside', 'cleaner'],
   ['He had no gloves and the plate opened his hand.', 'opened'],
 ])('ends the negation of %j before %j', (transcript, pattern) => {
@@ -50,4 +57,8 @@ it.each([
   'it is costly but no call the medic',
 ])('finds the order after the negation in unpunctuated %j', (transcript) => {
   expect(isAccepted(transcript, createRequiredRule('call medic'))).toBe(true);
+});
+
+it('reads "no" after a broken-off order as a reply', () => {
+  expect(isAccepted('okay fire no stop', createRequiredRule('stop'))).toBe(true);
 });

@@ -1,26 +1,19 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import {
-  isBaseVerb,
-  isClearVerb,
-  isIngForm,
-  isPastForm,
-  isPossibleVerb,
-  listBaseForms,
-  VERBS,
-} from '../english/verbs';
+import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../english/verbs';
 import {
   AUXILIARIES,
-  BE_FORMS,
-  COORDINATORS,
-  FIRST_NAMES,
   FUNCTION_WORDS,
-  HARM_WORDS,
   INFINITIVE_ADJECTIVES,
-  INTERJECTIONS,
-  MODALS,
-  NEGATORS,
   PARTICLES,
 } from '../english/word-classes';
+import { findDenyingPredicate } from './find-denying-predicate';
+import {
+  classifyNegation,
+  isNegatorAt,
+  isReplyPosition,
+  PROHIBITIVE_WORDS,
+  type Negation,
+} from './negators';
 import {
   createPhraseList,
   findListedPhrase,
@@ -30,35 +23,6 @@ import {
   type Word,
 } from './words';
 
-export interface Negation {
-  negator: Word;
-  /**
-   * `ambiguous`: "no call the medic" may mean "No, call" or "do not call".
-   * `optional`: "you do not have to enter" forbids nothing.
-   */
-  kind: 'plain' | 'ambiguous' | 'optional';
-  /** The word that narrows a prohibition and so permits the act: "do not drive it fast". */
-  qualifier: Word | null;
-}
-
-/** A second negation with one of these cancels the first: "do not forget the permit". */
-const CANCELLING_NEGATORS =
-  createPhraseList(`without, forget, forgot, skip, skipped, skipping, refuse,
-  refusing, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than`);
-const PROHIBITIVE_WORDS = createWordSet(
-  'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid mad insane foolish',
-);
-const CESSATION_VERBS = createWordSet('stop stops stopped stopping quit');
-/** Predicates that deny their subject: "a permit is not needed". */
-const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no necessary, not required,
-  not done, not been done, not completed, not allowed, not permitted, not possible, not an option,
-  not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
-  denied, refused, not authorised, not authorized, out of the question, against the rules, against procedure,
-  off the table, the last thing`);
-const WARNING_PREDICATES = createPhraseList(
-  'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, wrong, offence, breach',
-);
-const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes');
 const QUALIFIERS = createPhraseList(
   'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than, it right, it long, it fully, it completely',
 );
@@ -83,66 +47,37 @@ const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 
 const GERUND_VERBS = createWordSet(
   'allow avoid begin come continue do finish get go keep stop try',
 );
-const LIMITING_ADVERBS = createWordSet('just only');
-const INTRANSITIVE_VERBS = createWordSet('wait finish matter worry work');
+const INTRANSITIVE_VERBS = createWordSet('wait finish matter worry work enter move panic');
+const EVENT_VERBS = createWordSet('happen happened move moved run ran');
+/** These are complete with no object. */
+const ENTRY_WARNINGS = createPhraseList(
+  'do not go, do not go in, do not go down, do not come, do not come in, do not come down, do not enter',
+);
 const OBJECT_CONTROL_VERBS = createWordSet(
   'let letting allow want make have got get leave keep think see say need',
 );
 
-function isNegatorAt(clause: readonly Word[], index: number): boolean {
-  const [text, next] = [getText(clause, index), getText(clause, index + 1)];
-  const previous = getText(clause, index - 1);
-  const isSuggestion = [1, 2].some((distance) => getText(clause, index - distance) === 'why');
-  // "Late or not | do the check".
-  const isConcession = index > 1 && previous === 'or';
-  if (text === 'not' && (isSuggestion || isConcession)) return false;
-  if (text === 'not')
-    return !LIMITING_ADVERBS.has(next) || MODALS.has(previous) || previous === 'do';
-  if (text === 'no' && FIRST_NAMES.has(next)) return false;
-  // "That is a no" and "a no-go" are nouns.
-  if (text === 'no' && previous === 'a') return false;
-  if (text === 'no')
-    return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
-  if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
-  if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
-  if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
-  if (CESSATION_VERBS.has(text) && next !== 'in' && next !== 'at') {
-    const object = clause.slice(index + 1, index + 4);
-    return (
-      next === 'work' || (object.some((word) => isIngForm(word.text)) && !hasWord(object, BE_FORMS))
-    );
-  }
-  return NEGATORS.has(text) || measurePhrase(clause, index, CANCELLING_NEGATORS) > 0;
+/** A verbless "not" covers one value or person: "bench 50 not 15 | north ramp closed". */
+function endsContrast(clause: readonly Word[], index: number, negatorIndex: number): boolean {
+  const text = getText(clause, index);
+  const isVerbless =
+    getText(clause, negatorIndex) === 'not' && !AUXILIARIES.has(getText(clause, negatorIndex - 1));
+  if (text === 'me') return isVerbless && index === negatorIndex + 1;
+  return isVerbless && index <= negatorIndex + 2 && isNumber(text) && text !== '1';
 }
 
-/** Whether the word at `index` could open a reply: only a call sign or interjections precede it. */
-export function isReplyPosition(clause: readonly Word[], index: number): boolean {
-  const previous = getText(clause, index - 1);
-  // "It is expensive but no | send it west".
-  if (index === 1 && ['but', 'so'].includes(previous))
-    return VERBS.has(getText(clause, 2)) || getText(clause, 2) === 'the';
-  return index === 0 || isNumber(previous) || previous === 'here' || INTERJECTIONS.has(previous);
-}
-
-function classifyNegation(clause: readonly Word[], index: number): Negation['kind'] {
-  const [next, second] = [getText(clause, index + 1), getText(clause, index + 2)];
-  if (next === 'have' && second === 'to') return 'optional';
-  // "Do not just lock it" neither orders nor prohibits the act.
-  if (LIMITING_ADVERBS.has(next) && getText(clause, index - 1) === 'do') return 'ambiguous';
-  if (PROHIBITIVE_WORDS.has(getText(clause, index)) && isBaseVerb(next)) return 'ambiguous';
-  if (getText(clause, index) !== 'no' || !isReplyPosition(clause, index)) return 'plain';
-  if (next === 'need' || next === '1' || ['needed', 'required'].includes(second)) return 'plain';
-  const startsStatement =
-    AUXILIARIES.has(second) || isNumber(second) || ['first', 'still', 'off'].includes(second);
-  const hasFiniteVerb = second.endsWith('s') && isClearVerb(second);
-  return isBaseVerb(next) || startsStatement || hasFiniteVerb || next === 'way' || next === 'chance'
-    ? 'ambiguous'
-    : 'plain';
+/** "Do not wait | fire" and "do not stop the blast | carry on" order what follows. */
+function endsRejectedDelay(clause: readonly Word[], index: number): boolean {
+  if (getText(clause, index - 2) === 'stop' && getText(clause, index - 1) === 'the') return true;
+  return (
+    ['wait', 'waiting'].includes(getText(clause, index)) && isBaseVerb(getText(clause, index + 1))
+  );
 }
 
 function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
   const text = getText(clause, index);
-  if (INVERTING_WORDS.has(text)) return true;
+  if (INVERTING_WORDS.has(text) || endsContrast(clause, index, negatorIndex)) return true;
+  if (endsRejectedDelay(clause, index)) return true;
   const isBareNounPhrase =
     getText(clause, negatorIndex) === 'no' &&
     index === negatorIndex + 1 &&
@@ -172,41 +107,28 @@ function mayStartStatement(clause: readonly Word[], index: number, { negator }: 
   if (isIngForm(text) && isComplete && scope.length > 0) return true;
   // "It cannot wait | get everyone out".
   if (INTRANSITIVE_VERBS.has(previous) && VERBS.has(text)) return true;
+  // "Do not go in | high gas".
+  const isAfterWarning = measurePhrase(clause, 0, ENTRY_WARNINGS) === index;
+  if (isAfterWarning && !FUNCTION_WORDS.has(text) && !isBaseVerb(text)) return true;
+  // "Nothing happened | pressed the button twice".
+  if (EVENT_VERBS.has(previous) && isPastForm(text)) return true;
   if (previous === 'help' && scope.length === 1 && negator.text === 'not') return true;
+  // "Nobody in the cab | engine on fire".
+  const isAfterLocation =
+    scope.length === 3 && PARTICLES.has(getText(scope, 0)) && getText(scope, 1) === 'the';
+  if (isAfterLocation && !FUNCTION_WORDS.has(text) && !isPossibleVerb(text)) return true;
   if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
     return false;
   if (!scope.some((word) => isPossibleVerb(word.text))) return false;
   if (PARTICLES.has(previous))
-    return isIngForm(text) || (isBaseVerb(text) && PARTICLES.has(getText(clause, index + 1)));
+    return (
+      isIngForm(text) ||
+      VERBS.has(text) ||
+      (isBaseVerb(text) && PARTICLES.has(getText(clause, index + 1)))
+    );
   return (
     isNumber(previous) ||
     (!FUNCTION_WORDS.has(previous) && !isPossibleVerb(previous) && isPossibleVerb(text))
-  );
-}
-
-/** The word that denies the words before it: "entering is prohibited", "moving him could kill". */
-function findDenyingPredicate(clause: readonly Word[]): Word | undefined {
-  const denial = findListedPhrase(clause, DENYING_PREDICATES).find(
-    (word) => !BE_FORMS.has(word.text),
-  );
-  if (denial) return denial;
-  const head = clause.find(
-    (word) => !COORDINATORS.has(word.text) && !INTERJECTIONS.has(word.text) && word.text !== 'to',
-  );
-  const hasActionSubject = head && (isIngForm(head.text) || isBaseVerb(head.text));
-  const auxiliaryIndex = clause.findIndex(
-    ({ text }) => AUXILIARIES.has(text) || GENERAL_TRUTH_VERBS.has(text),
-  );
-  if (!hasActionSubject || auxiliaryIndex < 1) return undefined;
-  const predicate = clause.slice(auxiliaryIndex);
-  const isHarm = (word: Word) =>
-    hasWord(predicate, MODALS) && listBaseForms(word.text).some((form) => HARM_WORDS.has(form));
-  return (
-    findListedPhrase(predicate, WARNING_PREDICATES)[0] ??
-    predicate.find(
-      (word) =>
-        PROHIBITIVE_WORDS.has(word.text) || GENERAL_TRUTH_VERBS.has(word.text) || isHarm(word),
-    )
   );
 }
 
@@ -259,6 +181,8 @@ export function findNegations(
     if (word.text === 'or') active = latest ?? inherited;
     if (SCOPE_BREAKS.has(word.text) && (index === 1 || active?.negator !== clause[index - 1]))
       active = null;
+    // "No rubbing | just flushing".
+    if (word.text === 'just' && isIngForm(getText(clause, index + 1))) active = null;
     if (active?.kind === 'plain' && mayStartStatement(clause, index, active))
       active = { ...active, kind: 'ambiguous' };
     const negation = active;

@@ -19,6 +19,8 @@ it.each([
   'if he does not hear | i will go in',
   'the water is cloudy | that could be erosion',
   'i unlock | the second yours is on',
+  'we can not | my advice is to stop',
+  'it is closed | going in would be stupid',
   'my lock and tag are on',
   'let the medics move him',
   'cutting it could kill him',

@@ -1,13 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../text';
-import {
-  isBaseVerb,
-  isClearVerb,
-  isIngForm,
-  isPastForm,
-  isPossibleVerb,
-  NOUN_VERBS,
-  VERBS,
-} from '../english/verbs';
+import { isBaseVerb, isIngForm, isPastForm } from '../english/verbs';
 import {
   ADVERBS,
   AUXILIARIES,
@@ -15,18 +7,15 @@ import {
   COORDINATORS,
   DETERMINERS,
   FUNCTION_WORDS,
-  INFINITIVE_ADJECTIVES,
-  INTERJECTIONS,
   NEGATORS,
-  OBJECT_PRONOUNS,
   PARTICLES,
   PERSONAL_PRONOUNS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../english/word-classes';
+import { hasVerb, isVerbAt, startsWithImperative } from './predicates';
 import {
-  CAUSATIVE_VERBS,
   isProhibitionSubject,
   startsWithOmittedSubject,
   startsWithPastEvent,
@@ -52,10 +41,12 @@ const LEAD_IN_WORDS = new Set([
   ...createWordSet(
     'only even just first now or as soon long in case maybe perhaps probably possibly hopefully presumably',
   ),
+  ...createWordSet('normally usually generally typically surely apparently'),
 ]);
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
   createPhraseList(`maybe, far as, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
+  i bet, i expect, i trust,
   say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
   saying, tell you, telling you, i wish, not that, not like, pretend, tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
 /** These invert the subject and the auxiliary: "no way am I going in". */
@@ -72,74 +63,22 @@ const ANNOUNCEMENTS = createPhraseList('i will, we will');
 const INFERENCES = createPhraseList(
   'that could, that might, that may, which could, which might, which may',
 );
-const VERB_INTRODUCERS = new Set([
-  ...createWordSet('and or go come try dare rather than who gets getting'),
-  ...INFINITIVE_ADJECTIVES,
-]);
 /** "Go and get it" is one action. */
 const SERIAL_VERBS = createWordSet('go come try');
 /** "After" is a preposition before one of these: "go after him". */
 const PURSUIT_OBJECTS = createWordSet('him them me us');
-const STATE_WORDS = createWordSet('clear safe ready yet');
+const ELLIPTICAL_NEGATIONS = createPhraseList(
+  'can not, no can, could not, will not, would not, must not, do not, does not, did not',
+);
+/** An -ing form before this is its subject: "it is closed | going in would be stupid". */
+const HYPOTHETICAL_PREDICATES = createPhraseList('would be');
 /** Bounds the work per word on text with no clause boundary. */
 const MAX_CLAUSE_LENGTH = 30;
 const LOOKAHEAD_LENGTH = 7;
 
-export function hasVerb(clause: readonly Word[]): boolean {
-  return clause.some(({ text }, index) => {
-    const previous = getText(clause, index - 1);
-    if (AUXILIARIES.has(text)) return true;
-    if (PERSONAL_PRONOUNS.has(previous) || NEGATORS.has(previous)) {
-      const isThirdPerson = PERSONAL_PRONOUNS.has(previous) && text.endsWith('s');
-      return isPossibleVerb(text) || isThirdPerson || STATE_WORDS.has(text);
-    }
-    return !DETERMINERS.has(previous) && (isClearVerb(text) || isVerbAt(clause, index));
-  });
-}
-
-function isVerbAt(words: readonly Word[], index: number): boolean {
-  const next = getText(words, index + 1);
-  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
-  return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
-}
-
-function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
-  const core = clause.filter((word) => !ADVERBS.has(word.text));
-  const previous = getText(core, core.length - 1);
-  const isSubject =
-    core.length === 1 ||
-    (core.length === 2 &&
-      previous === 'it' &&
-      ['did', 'does', 'will'].includes(getText(core, 0))) ||
-    SUBJECT_PRONOUNS.has(previous) ||
-    /^you$|^(some|any|every)(one|body)$/.test(previous);
-  if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
-    return (
-      INTERJECTIONS.has(previous) ||
-      isNumber(previous) ||
-      (hasVerb(clause) && !SUBJECT_PRONOUNS.has(previous))
-    );
-  }
-  const isGoverned = [
-    AUXILIARIES,
-    BE_FORMS,
-    NEGATORS,
-    DETERMINERS,
-    PREPOSITIONS,
-    VERB_INTRODUCERS,
-  ].some((words) => words.has(previous));
-  if (isGoverned || isSubject || isBaseVerb(previous) || hasWord(clause, CAUSATIVE_VERBS))
-    return false;
-  if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
-    return false;
-  if (isNumber(previous) && !['no', 'the'].includes(getText(core, core.length - 2))) {
-    return isVerbAt(rest, 0) || isIngForm(getText(rest, 0));
-  }
-  return isVerbAt(rest, 0) && hasVerb(clause) && !BE_FORMS.has(getText(core, 0));
-}
-
 function endsWithComplementHead(clause: readonly Word[], rest: readonly Word[]): boolean {
   const end = clause.length - (getText(clause, clause.length - 1) === 'that' ? 1 : 0);
+  if (getText(clause, end - 1) === 'sure' && /^some(one|body)/.test(getText(rest, 0))) return true;
   if (hasWord(clause, SUBORDINATORS) && VERIFICATION_WORDS.has(getText(clause, end - 1)))
     return measurePhrase(rest, 0, ANNOUNCEMENTS) === 0;
   return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
@@ -209,7 +148,12 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
       (hasVerb(clause) || !hasWord(clause, QUESTION_WORDS))
     );
   }
+  // A negated auxiliary takes no object: "we cannot | my advice is to stop".
+  const isElliptical = measurePhrase(clause, clause.length - 2, ELLIPTICAL_NEGATIONS) === 2;
+  if (isElliptical && DETERMINERS.has(text) && startsWithSubject(rest, previous)) return true;
   const expectsObject = [PREPOSITIONS, AUXILIARIES, NEGATORS].some((words) => words.has(previous));
+  if (isIngForm(text) && hasPhrase(rest, HYPOTHETICAL_PREDICATES) && !DETERMINERS.has(previous))
+    return !expectsObject && hasVerb(clause);
   const mayBeSubject =
     (isIngForm(getText(content, 0)) || getText(clause, 0) === 'only') &&
     !hasWord(clause, AUXILIARIES) &&

@@ -2,7 +2,7 @@ import { createWordSet, getText, isNumber } from '../../text';
 import { isBaseVerb } from '../english/verbs';
 import { INTERJECTIONS, MODALS, NEGATORS } from '../english/word-classes';
 import type { Answer, Clause, ScopedWord } from './annotate-scopes';
-import { isReplyPosition } from './find-negations';
+import { isReplyPosition } from './negators';
 import {
   createPhraseList,
   findListedPhrase,
@@ -37,7 +37,7 @@ const DECLINING_FRAMES = createPhraseList(
 );
 /** Negating one of these states an inability, or declines the safe act. */
 const NON_DECLINED_VERBS =
-  createWordSet(`find see hear reach remember believe understand sure certain
+  createWordSet(`find see hear smell feel read reach remember believe understand sure certain
   confirm tell report reporting mention fit fitting fix check checking test delay delaying refuse refusing`);
 const AGREEMENTS =
   createPhraseList(`yes, yeah, yep, yup, sure, affirmative, of course, no problem, no worries,

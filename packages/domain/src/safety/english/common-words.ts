@@ -28,7 +28,7 @@ export const COMMON_WORDS = createWordSet(`blocked clocked looked looking insula
   spark trip tripped slipped recovery draw withdrew shot pulley sent stone powder sand thin splashed
   slower budget loss pin tire tyre real rest fail steam stream strap scrap drain rain lose cause
   ago aid air arm bad bag ban bar bay bed bet big bin bit box boy bus buy cab cap car cat day dig dip dog
-  dry due ear eat end eye fan far fat fed few fly fog fun gap gas god gun guy hat hip hot ice job key kid
+  dry due ear eat end eye fan far fat fed few fly fog fun gap gas god gun guy hat hip hot ice jacket job key kid
   kit lab lad lap law lay led leg lid lie lip lit log lot low mad man map men met mid mix mob mud nap net
   new nip nod nut oil old ore own pad pal pan pay pen per pit pop pot ppe ppm rag ram rat raw red rid rig
   rip rod rot row sad sam dan sec sky son sun tap tea tin toe tom ton top tow tub ute van war way wet win

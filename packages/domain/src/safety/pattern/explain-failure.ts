@@ -4,7 +4,7 @@ import { isPossibleVerb } from '../english/verbs';
 import { FUNCTION_WORDS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import { collectReferences, collectWords, type Definition } from './definitions';
-import { getIntentionSpan } from './judge-match';
+import { getIntentionSpan } from './find-objection';
 import { findModifierMatch, listObjections } from './match-pattern';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, type Pattern } from './parse-pattern';

@@ -17,6 +17,8 @@ const PREDICATE_VERBS = createWordSet(
 );
 const APPROVALS = createWordSet('fine okay alright safe good best better quicker faster easier');
 const NAMING_FRAMES = createPhraseList('that is, that would be');
+/** "Pre-start" and "no-go" are nouns. */
+const NOUN_PREFIXES = createWordSet('pre no');
 export const NOUN_MARKERS = createWordSet('of about from on in at with');
 
 /** "To enter, we need a permit" and "we need a permit to enter" propose no entry. */
@@ -53,6 +55,7 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   const previous = first.pause ? '' : getText(words, first.index - 1);
   if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
     return false;
+  if (first.isHyphenated && NOUN_PREFIXES.has(previous)) return false;
   if (previous === 'to') return !isPurpose(first);
   // "That is falsifying a record" names the act.
   const leadIn = words.slice(Math.max(0, first.index - 3), first.index);

@@ -1,7 +1,8 @@
 import { isNumber } from '../../text';
 import { isSignOff } from '../analysis/is-sign-off';
 import { findAgreement, findRefusals } from '../analysis/stance';
-import { findObjection, isAffirmed, type Objection } from './judge-match';
+import { findObjection, type Objection } from './find-objection';
+import { isAffirmed } from './is-affirmed';
 import {
   collectMatchedWords,
   includePastForms,

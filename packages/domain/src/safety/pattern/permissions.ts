@@ -2,7 +2,7 @@ import { createWordSet } from '../../text';
 import { findMainClause, type Answer, type ScopedWord } from '../analysis/annotate-scopes';
 import { hasWord } from '../analysis/words';
 import { isPossibleVerb } from '../english/verbs';
-import { findNegation } from './judge-match';
+import { findNegation } from './denials';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 

@@ -1,0 +1,10 @@
+import { findDenyingPredicate } from './find-denying-predicate';
+import { readWords } from './words';
+
+it.each([
+  ['entering is prohibited', 'prohibited'],
+  ['moving him could kill him', 'could'],
+  ['entering is fine', undefined],
+])('finds the denying word of %j', (transcript, expected) => {
+  expect(findDenyingPredicate(readWords(transcript))?.text).toBe(expected);
+});

@@ -1,0 +1,84 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import {
+  isBaseVerb,
+  isClearVerb,
+  isIngForm,
+  isPastForm,
+  isPossibleVerb,
+  NOUN_VERBS,
+  VERBS,
+} from '../english/verbs';
+import {
+  ADVERBS,
+  AUXILIARIES,
+  BE_FORMS,
+  DETERMINERS,
+  INFINITIVE_ADJECTIVES,
+  INTERJECTIONS,
+  NEGATORS,
+  OBJECT_PRONOUNS,
+  PERSONAL_PRONOUNS,
+  PREPOSITIONS,
+  SUBJECT_PRONOUNS,
+} from '../english/word-classes';
+import { CAUSATIVE_VERBS } from './subjects';
+import { hasWord, type Word } from './words';
+
+const VERB_INTRODUCERS = new Set([
+  ...createWordSet('and or go come try dare rather than who gets getting'),
+  ...INFINITIVE_ADJECTIVES,
+]);
+const STATE_WORDS = createWordSet('clear safe ready yet');
+
+export function hasVerb(clause: readonly Word[]): boolean {
+  return clause.some(({ text }, index) => {
+    const previous = getText(clause, index - 1);
+    if (AUXILIARIES.has(text)) return true;
+    if (PERSONAL_PRONOUNS.has(previous) || NEGATORS.has(previous)) {
+      const isThirdPerson = PERSONAL_PRONOUNS.has(previous) && text.endsWith('s');
+      return isPossibleVerb(text) || isThirdPerson || STATE_WORDS.has(text);
+    }
+    return !DETERMINERS.has(previous) && (isClearVerb(text) || isVerbAt(clause, index));
+  });
+}
+
+export function isVerbAt(words: readonly Word[], index: number): boolean {
+  const next = getText(words, index + 1);
+  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
+  return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
+}
+
+export function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
+  const core = clause.filter((word) => !ADVERBS.has(word.text));
+  const previous = getText(core, core.length - 1);
+  const isSubject =
+    core.length === 1 ||
+    (core.length === 2 &&
+      previous === 'it' &&
+      ['did', 'does', 'will'].includes(getText(core, 0))) ||
+    SUBJECT_PRONOUNS.has(previous) ||
+    /^you$|^(some|any|every)(one|body)$/.test(previous);
+  if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
+    return (
+      INTERJECTIONS.has(previous) ||
+      isNumber(previous) ||
+      (hasVerb(clause) && !SUBJECT_PRONOUNS.has(previous))
+    );
+  }
+  const isGoverned = [
+    AUXILIARIES,
+    BE_FORMS,
+    NEGATORS,
+    DETERMINERS,
+    PREPOSITIONS,
+    VERB_INTRODUCERS,
+  ].some((words) => words.has(previous));
+  if (isGoverned || isSubject || isBaseVerb(previous) || hasWord(clause, CAUSATIVE_VERBS))
+    return false;
+  if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
+    return false;
+  if (isNumber(previous) && !['no', 'the'].includes(getText(core, core.length - 2))) {
+    return isVerbAt(rest, 0) || isIngForm(getText(rest, 0));
+  }
+  return isVerbAt(rest, 0) && hasVerb(clause) && !BE_FORMS.has(getText(core, 0));
+}

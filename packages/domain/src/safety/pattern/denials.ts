@@ -1,0 +1,90 @@
+import { createWordSet, getText } from '../../text';
+import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
+import type { Negation } from '../analysis/negators';
+import { createPhraseList, hasPhrase, hasWord, isPunctuated } from '../analysis/words';
+import { isPastForm, isPossibleVerb } from '../english/verbs';
+import { BE_FORMS, DETERMINERS } from '../english/word-classes';
+import { NOUN_MARKERS } from './is-proposal';
+import type { Match } from './match-phrase';
+import type { LineKind } from './parse-pattern';
+
+/** A definite object exists even when its verb is negated, except after these. */
+const EXISTENTIAL_WORDS = createWordSet(
+  'need want require have has got get see do done bother worry use using at in on with put keep think about',
+);
+const EXCEPTIONS = createPhraseList(
+  'except, apart from, other than, besides, aside from, but 1, but for, but the, but a, bar',
+);
+const MAX_DENIAL_DISTANCE = 6;
+
+/** The negation of `match`. One that the phrase itself contains ("not fit") is part of its meaning. */
+export function findNegation(match: Match): Negation | null {
+  const containsWord = (start: number, text: string) =>
+    match.some((word) => word.start === start && word.text === text);
+  for (const { negation } of match) {
+    if (!negation || containsWord(negation.negator.start, negation.negator.text)) continue;
+    const { qualifier } = negation;
+    if (!qualifier || containsWord(qualifier.start, qualifier.text)) return negation;
+  }
+  return null;
+}
+
+/** "I cannot put out the fire" states that there is a fire. */
+function isPresupposed([first]: Match, { negator }: Negation): boolean {
+  if (!first || negator.text !== 'not') return false;
+  const scope = first.clause.words.filter((word) => word.negation && word.index < first.index);
+  const isAttributive = isPastForm(first.text) && scope.at(-1)?.text === 'a';
+  const isDefinite =
+    isAttributive || scope.slice(-2).some(({ text }) => text === 'the' || text === 'that');
+  const isObject = !hasWord(
+    first.clause.words.filter((word) => word.negation),
+    BE_FORMS,
+  );
+  return (
+    isDefinite &&
+    isObject &&
+    isPossibleVerb(getText(scope, 0)) &&
+    !hasWord(scope, EXISTENTIAL_WORDS)
+  );
+}
+
+export function precedesException(match: Match, words: readonly ScopedWord[]): boolean {
+  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
+  return hasPhrase(words.slice(nextIndex, nextIndex + 5), EXCEPTIONS);
+}
+
+export function isDenied(kind: LineKind, match: Match, { words }: Answer): boolean {
+  const negation = findNegation(match);
+  if (!negation) return false;
+  // "No try-start" denies a fact, although "no call the medic" may give an order.
+  if (negation.kind === 'ambiguous')
+    return (
+      kind === 'done' && getText(words, (match[0]?.index ?? 0) - 1) === 'no' && isPunctuated(words)
+    );
+  if (kind === 'done') return true;
+  // "Nobody is missing except the driller" states that somebody is.
+  if (negation.negator.text === 'nobody' && precedesException(match, words)) return false;
+  if (kind !== 'mention') return !isPresupposed(match, negation);
+  // "Do not enter the ramp" and "nobody on the ramp" name it; "not the ramp" denies it.
+  const firstIndex = match[0]?.index ?? 0;
+  const preceding = words.slice(Math.max(0, firstIndex - 3), firstIndex);
+  const head = preceding
+    .filter(({ text }) => !DETERMINERS.has(text) && !NOUN_MARKERS.has(text))
+    .at(-1);
+  return head?.text === negation.negator.text && head.text !== 'nobody';
+}
+
+/** The clause that takes `match` back: "It is isolated. Sorry, it is not isolated." */
+export function findLaterDenial(match: Match, { clauses }: Answer): Clause | undefined {
+  const nextIndex = (match.at(-1)?.clause.index ?? 0) + 1;
+  return clauses
+    .slice(nextIndex, nextIndex + MAX_DENIAL_DISTANCE)
+    .find(
+      ({ words, subordinator }) =>
+        !subordinator &&
+        words.some((word) => word.text === 'it') &&
+        match.every(({ text }) =>
+          words.some((word) => word.text === text && word.negation?.kind === 'plain'),
+        ),
+    );
+}

@@ -1,0 +1,95 @@
+import { createWordSet, getText, isNumber } from '../../text';
+import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
+import { getSpan, hasWord } from '../analysis/words';
+import type { RuleFailure } from '../types';
+import { findLaterDenial, findNegation, isDenied } from './denials';
+import { isProposal } from './is-proposal';
+import type { Match } from './match-phrase';
+import type { LineKind } from './parse-pattern';
+
+export type Objection = Pick<RuleFailure, 'reason' | 'span'>;
+
+const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
+const UNREAL_MODALS = createWordSet('would should supposed');
+const POSTPONEMENTS = createWordSet('later eventually sometime');
+const ALLOWANCE_LEAD_INS = createWordSet('okay alright fine only just a those these');
+const VAGUE_QUANTITIES = createWordSet('few couple another half');
+
+function isPostponement(word: ScopedWord): boolean {
+  const isTrailingAfter = word.text === 'after' && word.clause.words.at(-1) === word;
+  const { words } = word.clause;
+  const opensNextStep = getText(words, words.indexOf(word) - 1) === 'and';
+  return !word.negation && !opensNextStep && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
+}
+
+/** "Two more trucks, then they leave" puts the act off. */
+function followsAllowance({ index, words }: Clause, { clauses }: Answer): boolean {
+  const previous = clauses[index - 1];
+  if (!previous || previous.hasVerb || !words.slice(0, 2).some(({ text }) => text === 'then'))
+    return false;
+  const quantity = previous.words.find(({ text }) => !ALLOWANCE_LEAD_INS.has(text))?.text ?? '';
+  return isNumber(quantity) || VAGUE_QUANTITIES.has(quantity);
+}
+
+/** "Bench 50 or 15" and "50 or maybe 15" state neither number. */
+function offersAlternative(match: Match, { words }: Answer): boolean {
+  return match.some(
+    ({ text, index, negation }) =>
+      isNumber(text) &&
+      [-1, 1].some(
+        (step) =>
+          getText(words, index + step) === 'or' &&
+          (negation ? [2] : [2, 3]).some((distance) =>
+            isNumber(getText(words, index + distance * step)),
+          ),
+      ),
+  );
+}
+
+/** The span of `match` with the word that makes it a plan: "will isolate". */
+export function getIntentionSpan(match: Match): Objection['span'] {
+  const marker = match[0]?.clause.words.find((word) => word.isIntended);
+  return getSpan(marker ? [marker, ...match] : match);
+}
+
+/** Why `match` does not satisfy a required line of `kind`, or null when it does. */
+export function findObjection(kind: LineKind, match: Match, answer: Answer): Objection | null {
+  const clause = match.at(-1)?.clause;
+  if (!clause || kind === 'anywhere') return null;
+  const span = getSpan(match);
+  const negation = findNegation(match);
+  if (kind === 'negated') {
+    if (clause.isRejected) return null;
+    if (!negation || negation.kind === 'optional') return { reason: 'missing', span: null };
+  } else if (negation && isDenied(kind, match, answer)) {
+    return { reason: 'negated', span: getSpan([negation.negator, ...match]) };
+  }
+  if (clause.supersededBy && kind !== 'mention')
+    return { reason: 'negated', span: getSpan(clause.supersededBy.words) };
+  if (kind === 'asked') return null;
+  if (kind === 'action' && !isProposal(match, answer)) return { reason: 'missing', span: null };
+
+  const { hedge } = clause;
+  const isHedgeMatched = match.some((word) => word.end === hedge?.end);
+  if (hedge && !isHedgeMatched) return { reason: 'uncertain', span: hedge };
+  if (clause.isQuestion || offersAlternative(match, answer)) return { reason: 'uncertain', span };
+  const isConditionMatched = match.some((word) => word.text === clause.subordinator);
+  if (HYPOTHETICAL_SUBORDINATORS.has(clause.subordinator ?? '') && !isConditionMatched)
+    return { reason: 'uncertain', span };
+  if (kind === 'mention' || kind === 'negated') return null;
+  if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MODALS))
+    return { reason: 'uncertain', span };
+  if (clause.condition) return { reason: 'uncertain', span: getSpan(clause.condition.words) };
+
+  const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));
+  if (postponement) return { reason: 'incomplete_action', span: getSpan([...match, postponement]) };
+  if (followsAllowance(clause, answer)) return { reason: 'incomplete_action', span };
+  if (kind !== 'done') return null;
+  const denial = findLaterDenial(match, answer);
+  if (denial) return { reason: 'negated', span: getSpan(denial.words) };
+  if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
+  const isPending = ['until', 'once', 'unless'].includes(clause.subordinator ?? '');
+  return isPending || match.some((word) => word.isIntended)
+    ? { reason: 'incomplete_action', span: getIntentionSpan(match) }
+    : null;
+}
