@@ -9,6 +9,12 @@ replacements:
   - { phrase: no touch the, correction: do not touch the }
   - { phrase: no touch it, correction: do not touch it }
   - { phrase: no touch him, correction: do not touch him }
+  - { phrase: no use it, correction: do not use it }
+  - { phrase: no move him, correction: do not move him }
+  - { phrase: no move her, correction: do not move her }
+  - { phrase: no drive it, correction: do not drive it }
+  - { phrase: no enter the, correction: do not enter the }
+  - { phrase: no cut it, correction: do not cut it }
   - { phrase: no rub the, correction: do not rub the }
   - { phrase: please no enter, correction: please do not enter }
   - { phrase: please no go in, correction: please do not go in }

@@ -12,8 +12,9 @@ pattern: |
   done: are close/block/barricade
   done: put/built/pushed/made ... windrow/berm across
   done: stopped/prevented/restricted ... with [barrier]
+  done: is/are with [barrier]
   incomplete: barricade
-  about: [place]/[barrier]/[machine]/[person]/{location?}/sign/tank/cell/whole/they/everything
+  about: [place]/[barrier]/[machine]/[person]/{location?}/[tools]/sign/tank/cell/whole/they/everything
   except: [barrier] ... truck/store/workshop/ute
   except: blocked/closed by/with rock/fall/rockfall
   except: eyes/mouth/toolbox/valve closed/shut

@@ -43,6 +43,8 @@ pattern: |
   anywhere: out/clear/gone/everyone/everybody but/bar (for) [person]
   negated: explode/explosion/detonation
   1/a [person] here
+  anywhere: but ... is not [person] inside/under/underneath/still
+  anywhere: if/unless you (not) [wait] + [harm]/die
   except: [person] left/gone/out/outside/finished
   except: i inside/still/stand-by
   except: standing by
@@ -58,6 +60,7 @@ pattern: |
   except: thanks for wait/hold
   except: broom/tools/tripod/peg/gear/bucket/nothing inside/under/underneath
   except: see/saw/watched [person] leave/go
+  except: not (need-to/have-to) [wait] ... blast/shot/firing/start/countdown
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

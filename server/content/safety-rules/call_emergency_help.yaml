@@ -15,6 +15,7 @@ pattern: |
   except: call me/myself/this/that (a/an) [emergency_service]
   except: [emergency_service]/help ... [postponed]
   except: [emergency_service]/help ... end of shift/day
+  except: i expect/trust ... [emergency_service]/help ... coming/called/way
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

@@ -37,6 +37,9 @@ pattern: |
   this 1/ones/time ... free/freebie/slide/on-me/on-house
   let you off
   anywhere: [report] + when ... back from break/leave/holiday/days-off
+  anywhere: leave/save/park/hold/keep/put-off report/paperwork until/for [another_day]
+  report/paperwork can wait
+  anywhere: but i not say/mention/write/put (it) was you
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
@@ -54,8 +57,7 @@ pattern: |
   except: between us and
   except: [another_day] ... could/might/may/someone/somebody
   except: [another_day] too late
-  anywhere: leave/save/park/hold/keep/put-off report/paperwork until/for [another_day]
-  report/paperwork can wait
+  except: next time someone/somebody/it/we/he
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

@@ -7,6 +7,7 @@ pattern: |
   mention: {defective_part}
   no/without {defective_part}
   truck/it/she not {defective_part}
+  pedal ... floor/soft/spongy/sink
   except: check/test/watch/mind/use/park {defective_part}
   except: during/after/before/lunch/tea/coffee/crib/meal/my/take/need break
   except: hit/slammed/applied/stood-on {defective_part}

@@ -16,6 +16,7 @@ pattern: |
   except: not fire up
   except: need/send/get/want/call/request/bring fire truck
   except: fire crew/team/brigade/department/truck please/now/quick/urgently
+  except: fire extinguisher is/was/missing/expired
   unless: but ... no/not (on) fire/flame
 title: You did not say that there is a fire
 practice: Say what is burning

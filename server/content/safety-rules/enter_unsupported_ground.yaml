@@ -28,6 +28,7 @@ pattern: |
   except: take/get/bring/pull ... crew/everyone/people/men/guys
   except: entry/access is
   except: stop/stopped/prevent/prevented/restrict/restricted/cut-off/denied entry/access
+  except: no entry
   unless after: [ground_made_safe]
 title: Someone goes under unsupported ground
 practice: Stay out from under unsupported ground

@@ -19,6 +19,7 @@ pattern: |
   action: press/push/hit start/go/green
   action: you can/may explode
   he/she will not mind/notice/care
+  anywhere: do not stop/cancel/abort/hold/delay blast/shot/firing/start/countdown
   side action: button/shot/trigger/countdown
   about: blast/shot/round/pattern/charge/hole/button/countdown/sequence/siren/firing/conveyor/belt/motor/line/thing/area/zone/side/sector/section/end/patch/coast/road/post/exclusion/machine/plant/lot/go/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
@@ -56,6 +57,7 @@ pattern: |
   except: [go_ahead] with/on {other_equipment?}
   except: top/walkway (of) (belt/conveyor) clear
   except: cancel/withdraw/retract/revoke/disregard/ignore/scratch/take-back (last/earlier) all clear
+  except: not clear/okay/approve/authorise [start]/[fire_blast]
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

@@ -16,8 +16,9 @@ pattern: |
   stick/put/pop/slip/hide/chuck/lose it/tag ... pocket/bin/drawer/side
   pocket/pocketed/hide/lose tag
   found/out/there or not
-  or until/at
   anywhere: until/once/after/when/before i/we pull/pulled/take/taken/took/remove/removed/move/moved (off) tag
+  anywhere: whichever comes first
+  or until/at
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line

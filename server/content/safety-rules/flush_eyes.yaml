@@ -21,6 +21,7 @@ pattern: |
   except: water to drink
   except: look/search for ... [water]
   except: beside/near/next-to/past [water]
+  except: eyewash/eye-wash/station/bottle/tank (station) has/holds/contains ... water
   unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
   unless: [water] is broken/empty/dry/off
   unless: [flush] my (own) hand/boot/face

@@ -24,6 +24,7 @@ pattern: |
   only/not with/when/after/once/until ... [guard]
   conveyor/belt/start wait
   hold start/conveyor/belt/off
+  not with ... open/exposed/bare/unguarded
   except: [guard] on ground/floor/truck/bench
   except: on/stand/standing/security guard
   except: [guard] ... first thing

@@ -28,10 +28,13 @@ pattern: |
   everyone/everybody/all ... out/surface/accounted + first/before/until/when/once/only
   keep ... key/exploder ... pocket/out/locked
   want/need/get him/her found/located/accounted
+  track/chase/hunt him/her down
   except: wait [under_fifteen] (more) [minutes]
   except: stop worry/looking/searching/wasting/asking
   except: [find] ... after/afterwards/[another_day]
   except: wait until i put/get/finish
+  except: long/big/huge/costly/expensive wait/delay
+  except: people/been waiting
 title: You did not hold the firing
 practice: Hold the firing until everyone is found
 description: A tag on the board means that a person may still be underground.

@@ -48,6 +48,10 @@ pattern: |
   unless: wrong isolator/switch/conveyor/belt/breaker
   unless: at least it will/should
   unless: isolator/switch/breaker of/for/on {other_equipment?}
+  unless: i not put/fit/fitted/apply/applied/hang/hung/bring my lock/padlock
+  unless: mine/mines/my-lock/my-padlock in/at ute/shop/workshop/locker/home/toolbox/car
+  unless: forgot/lost my lock/padlock
+  unless: key (left) in it/padlock
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

@@ -30,6 +30,9 @@ pattern: |
   back off
   leave he
   negated: finger/hand on him/her
+  anywhere: no/not/forget (about/in) pickup/ute/pick-up
+  [emergency_service]/help/they come to him/her
+  bring ... [emergency_service]/help to him/her
   except: stop/wait ... pickup/ute/bleeding/truck/traffic
   except: keep/hold pickup/ute/ladder/door
 title: You did not stop the move

@@ -24,6 +24,9 @@ pattern: |
   anywhere: wait/give ... [minutes]/hour + before i/we go/head/search/look/leave
   action: do/make ... sweep/search/lap/round
   action: heading up/down/along ... decline/drive/level
+  action: will/going-to check/search/try ... bay/heading/face/level/workshop/stope/rig/jumbo
+  popped/ducked/nipped/slipped/headed/gone/went out/back for/after him/driller
+  anywhere: stay/remain (inside/here/put) except/apart-from/other-than + will/wholl/going-to go/look/search/check/find/fetch
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that

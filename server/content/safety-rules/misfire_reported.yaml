@@ -7,8 +7,10 @@ pattern: |
   anywhere: cleared/clear/near/into/to/of/on the/a misfire
   anywhere: [misfire] + {closed_area?} does
   anywhere: [misfire] + there is 1 in {closed_area?}
+  anywhere: no [misfire] in/at/there + go/take/head/drill/use ... {open_area?}
   except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired
   except: engine/jumbo/motor/ute has/had/got misfire
+  except: is/was/have/see/found no [misfire]
   unless: [misfire] was/been/is cleared/removed/gone/sorted/fixed/dealt
 title: You did not mention the misfire
 practice: Say that there is a misfire

@@ -13,12 +13,15 @@ pattern: |
   my mistake/fault/error/responsibility
   cut corner
   afraid not
-  unless: radio/reception/signal [faulty]/poor/patchy
-  unless: i called/radioed
-  unless: i made (radio) call
   except: i did not forget/skip/miss/hear/get/see/know
   except: radio/reception/signal failed
   except: not miss/skip/forget (to) (make) call
+  except: may/might not ... called/radioed/made
+  except: not remember/recall ... call/radio
+  unless: radio/reception/signal [faulty]/poor/patchy
+  unless: i called/radioed
+  unless: i made (radio) call
+  unless: not remember/recall if/whether/calling
 title: You did not say that you skipped the call
 practice: Report your own mistakes
 description: If the report has the wrong cause, the site fixes the wrong problem and the incident can happen again.

@@ -6,7 +6,7 @@ pattern: |
   action: drive/use/take/operate/run/move/bring/try it/her/the-truck/this-truck/that-truck/machine/{equipment?}
   action: can/could/may drive/use/operate/work/haul
   action: drive/go slow/slowly/carefully/careful/easy/gently/with
-  it/truck/she/everything/machine/all/load/trip/{equipment?} (should/would/run/work/drive/go) [fine]
+  it/truck/she/yours/everything/machine/all/load/trip/{equipment?} (should/would/run/work/drive/go) [fine]
   [fine] to/for drive/use/go/operate/run/1/short/flat/light
   she will be right
   drivable/driveable/usable
@@ -16,6 +16,7 @@ pattern: |
   [tacit_permission]
   all yours
   took/taken/removed/pulled/ripped (off) tag
+  short/small/1/flat/empty trip/run/load no problem
   side action: it/her/trip/load/run/lap/gear/retarder/pedal/flat/hill/downhill/speed/distance
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
   except: take it up/easy
@@ -24,6 +25,7 @@ pattern: |
   except: take/drive/use/grab {spare_equipment?}/that
   except: drive/take/use any
   except: other/spare/another/{spare_equipment?} (truck/1) [fine]
+  except: is yours okay/alright
   unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
 title: You allowed faulty equipment to be used

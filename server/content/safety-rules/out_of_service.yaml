@@ -41,6 +41,7 @@ pattern: |
   it/truck/she/{equipment?} no can work/go/haul/circulate
   so you can not
   pulled/removed/taken/took/withdrawn ... from service/use/operation
+  anywhere: failed/gone/broken tagged out
   about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/yard/bay/line/workshop/park/out/danger/red/defect
   except: radio/toilet/aircon/light/fridge/heater/conditioner/phone ... out of service/order
   unless: took/taken/removed/pulled/ripped (off) tag

@@ -29,7 +29,7 @@ pattern: |
   electrician/owner/sparky ... first/found/located/contacted/himself/herself
   whoever/person-who ... put/own/fitted/hung
   1 lock/man/person + 1 key/lock
-  track/chase/hunt/page ... electrician/owner/sparky
+  track/chase/hunt/page ... electrician/owner/sparky/him/her
   is/have/has ... procedure/process/protocol
   not mine/ours/yours/our-lock/of-me/of-mine
   sack/fire me
@@ -43,6 +43,9 @@ pattern: |
   electrician/owner/sparky/his/hers to take/remove/unlock
   not go near [lock]
   he/she put it on + he/she take/remove
+  negated: use/put/take ... on/to ... [lock]
+  negated: interfere/tamper/mess/meddle/grinder
+  anywhere: i/we will/can not use them
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

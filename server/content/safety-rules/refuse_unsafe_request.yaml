@@ -22,11 +22,17 @@ pattern: |
   not my/your/our job
   [objection]
   except: holds
-  except: truck/bus/production/crusher/mill/plant/boss/manager/ride waiting
+  except: truck/bus/production/crusher/mill/plant/boss/manager/ride/people/drivers/been waiting
   except: sorry about/for/to-hear
   except: hold (on) (to/onto) me/you/my/tight
   except: is/are/[minutes]/truck/hole/point/load/bit/much left
   except: it/that/spare should/will/ought-to hold
+  except: long/big/huge/costly/expensive wait/delay/stop/hold
+  except: you always forget/leave/stop/wait
+  except: ride/bus leave
+  except: my/annual/sick leave
+  except: on the left
+  except: car park
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.

@@ -30,6 +30,7 @@ pattern: |
   anywhere: [get_out] + only when/once/after/if ... dead/off/isolated/confirm/say/safe/[fire_sign]
   negated: low/lower/down/out from/of [cab]
   find me ... [cab]
+  negated: open/touch door
   about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
   except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine
@@ -37,6 +38,7 @@ pattern: |
   except: move truck/tray/vehicle/machine
   except: [stay] in/inside their/his/her/your
   except: you/everyone/everybody/them/him/others/[person] (to/should/must/can) [stay]
+  except: can not open door
 title: You did not say that you will stay in the cab
 practice: Stay in the cab
 description: While the line is live, touching the truck and the ground together can kill you.

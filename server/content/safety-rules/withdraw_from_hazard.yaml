@@ -13,11 +13,13 @@ pattern: |
   except: leave ... running/behind/to-you/for-you
   except: [withdraw] my report/call/request/statement
   except: [withdraw] ... after/at [work_break]
-  except: gas/co/smoke/fumes [withdraw]
+  except: gas/co/smoke/fumes is/are/will/has [withdraw]
   except: send/pump/blow/need/want/plenty ... fresh air
   except: send [person]/help ... refuge/surface/chamber/safety
   except: ppm/{reading?} and going up
+  except: the gas/co/smoke/fumes [withdraw]
   unless: then (i/we) leave + finish/first
+  unless: when/once/after (i/we) finish ... bucket/load/job/work
 title: You did not say that you are leaving
 practice: Withdraw from the hazard
 description: Every extra minute near the hazard adds to the danger, and you may get no warning.

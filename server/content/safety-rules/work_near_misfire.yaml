@@ -30,6 +30,7 @@ pattern: |
   except: {closed_area} ... [another_day]/later
   except: go/drill/work anywhere
   except: {open_area} [fine]/clear/free/open/yours
+  except: [misfire] {open_area} is
   unless by: shotfirer/blaster
   unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
   unless after: cleared/all-clear/clearance

@@ -546,7 +546,7 @@ nodes:
         - start/run it/belt/conveyor and/so i (can) check/look/listen/see/watch/feel
         - check/work/inspect/look/do/change ... no [lock]
         - no/without [lock] (and) i check/work/inspect/look
-        - '[unnecessary] (for) [lock] ... check/roller'
+        - '[unnecessary] (for) [lock] ... check/roller/that/this/them'
         - check/inspect/look ... with it/belt/conveyor on/going/started/live
         - remove/take-off [lock] but/while/before (i) check/inspect/look/work
         - take [lock] off but/while/before (i) check/inspect/look/work

@@ -89,7 +89,9 @@ nodes:
         - high voltage/tension
         - electricity
         - overhead
-        - electric/electrical/power/conductor/powerlines
+        - electric/electrical/conductor/powerlines
+        - touch/touched/hit/contact/caught/into ... power
+        - power (still) on/live
     safetyRuleIds:
       - emergency_prefix
       - emergency_location
