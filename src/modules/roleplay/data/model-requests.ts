@@ -1,10 +1,8 @@
-import { planModelRequests, type ModelVerdict } from '@caplamp/domain/roleplay';
+import type { ModelVerdict, planModelRequests } from '@caplamp/domain/roleplay';
 import type { ModelFeedback } from '@caplamp/domain/scoring';
 import { onlineManager } from '@tanstack/react-query';
 
 import { readResponseData, type ApiClient } from '@/lib/api';
-
-import type { RolePlayDraft } from '../logic/role-play-content';
 
 /** Resolves to null offline and on any failure, because the phone has a fallback for each request. */
 async function requestOrNull<Data>(
@@ -16,10 +14,8 @@ async function requestOrNull<Data>(
 /** Runs the safety check and the intent match in parallel. A keyword verdict sends no request. */
 export async function requestModelVerdict(
   apiClient: ApiClient,
-  draft: RolePlayDraft,
-  transcript: string,
+  { safetyCheckBody, intentMatchBody }: ReturnType<typeof planModelRequests>,
 ): Promise<ModelVerdict> {
-  const { safetyCheckBody, intentMatchBody } = planModelRequests({ ...draft, transcript });
   const [safetyCheck, intentMatch] = await Promise.all([
     safetyCheckBody &&
       requestOrNull(() => apiClient.POST('/ai/safety-check', { body: safetyCheckBody })),

@@ -2,6 +2,7 @@ import {
   createRolePlayState,
   getFinalTranscript,
   getPhase,
+  planModelRequests,
   reduceRolePlay,
   type LearnerAnswer,
   type RolePlayAction,
@@ -89,9 +90,12 @@ export function useRolePlaySession(
     if (getPhase(draft.content, draft.state) === 'error_recorded') {
       return dispatch({ type: 'practice_model_phrase', answer });
     }
-    setPendingTranscript(answer.transcript);
+    const requests = planModelRequests({ ...draft, transcript: answer.transcript });
+    if (requests.safetyCheckBody || requests.intentMatchBody) {
+      setPendingTranscript(answer.transcript);
+    }
     try {
-      const verdict = await requestModelVerdict(apiClient, draft, answer.transcript);
+      const verdict = await requestModelVerdict(apiClient, requests);
       await dispatch({ type: 'submit_answer', answer, verdict });
     } catch (error) {
       setPendingTranscript(null);
