@@ -58,13 +58,21 @@ export class FakeLanguageModel implements LanguageModel {
     return violatedRuleIds;
   }
 
-  async matchIntent({ userId, transcript, node }: IntentRequest): Promise<string | null> {
-    const [{ intent }, rules, synonymGroups] = await Promise.all([
-      this.scripts.simulateRequest(userId),
+  /** The matcher runs during the scripted delay, so that a call takes that delay and no longer. */
+  async matchIntent(request: IntentRequest): Promise<string | null> {
+    const [{ intent }, matchedIntent] = await Promise.all([
+      this.scripts.simulateRequest(request.userId),
+      this.runOfflineMatcher(request),
+    ]);
+    return intent === undefined ? matchedIntent : intent;
+  }
+
+  private async runOfflineMatcher({ transcript, node }: IntentRequest): Promise<string | null> {
+    const [rules, synonymGroups] = await Promise.all([
       findPublishedItems(this.database, 'safety_rule', node.safetyRuleIds),
       findPublishedItems(this.database, 'synonym_group'),
     ]);
-    return intent === undefined ? matchIntent({ transcript, node, rules, synonymGroups }) : intent;
+    return matchIntent({ transcript, node, rules, synonymGroups });
   }
 
   async generateFeedback(request: FeedbackRequest): Promise<ModelFeedback> {
