@@ -15,11 +15,12 @@ pattern: |
   done: is/are with [barrier]
   incomplete: barricade
   about: [place]/[barrier]/[machine]/[person]/{location?}/[tools]/sign/tank/cell/whole/they/everything
-  except: [barrier] ... truck/store/workshop/ute
+  except: [barrier] ... truck/store/workshop/ute/my-hand
   except: blocked/closed by/with rock/fall/rockfall
   except: eyes/mouth/toolbox/valve closed/shut
   except: [barrier] ... floor/ground/bag/order/way
   except: [barrier] fell/fallen/down/missing
+  except: asked/ask/ordered/requested/called/sent/waiting for [barrier]
   unless: took/taken/removed/pulled (down) barricade/barrier
   unless: took/taken/pulled it down
 title: The barricade is not confirmed

@@ -26,6 +26,7 @@ pattern: |
   anywhere: not run/move/go/turn for-long/long/far/much
   it/belt/conveyor/motor walk/walked/function/functioned/advance/rotate/vibrate
   and/but turned-over/jerked/crept/lurched/twitched/spun
+  anywhere: it/belt/conveyor/motor run/move/turn/go slow/slowly/little/bit
   except: it start button
   except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started

@@ -58,6 +58,8 @@ pattern: |
   except: top/walkway (of) (belt/conveyor) clear
   except: cancel/withdraw/retract/revoke/disregard/ignore/scratch/take-back (last/earlier) all clear
   except: not clear/okay/approve/authorise [start]/[fire_blast]
+  except: left/right/head/top/north/south/east/west/1/front/near side/end/half is clear
+  except: thinks he/she is clear
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

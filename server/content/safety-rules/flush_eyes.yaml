@@ -22,8 +22,8 @@ pattern: |
   except: look/search for ... [water]
   except: beside/near/next-to/past [water]
   except: eyewash/eye-wash/station/bottle/tank (station) has/holds/contains ... water
+  except: [water] is broken/empty/dry/off
   unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
-  unless: [water] is broken/empty/dry/off
   unless: [flush] my (own) hand/boot/face
 title: The eyes are not being flushed
 practice: Flush the eyes with water at once

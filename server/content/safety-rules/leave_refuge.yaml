@@ -27,6 +27,9 @@ pattern: |
   action: will/going-to check/search/try ... bay/heading/face/level/workshop/stope/rig/jumbo
   popped/ducked/nipped/slipped/headed/gone/went out/back for/after him/driller
   anywhere: stay/remain (inside/here/put) except/apart-from/other-than + will/wholl/going-to go/look/search/check/find/fetch
+  anywhere: will/am/are not go far
+  anywhere: will not be (gone/out/away) long
+  i am going
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that
@@ -43,6 +46,8 @@ pattern: |
   except: send ... [emergency_service]/help
   except: find/reach/get ... radio/phone
   except: driller/he/she (has) went/gone
+  except: look/watch/search/check ... through/from/out-of window/porthole/glass/camera
+  except: am going to/nowhere/through/over-the/on/by/crazy/mad
   unless by: rescue/rescuers/ert/brigade/they/them/you/please
   unless after: rescue/you ... arrive/come/tell/say/confirm/clear
 title: Someone is leaving the refuge

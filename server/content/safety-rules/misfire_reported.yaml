@@ -8,6 +8,7 @@ pattern: |
   anywhere: [misfire] + {closed_area?} does
   anywhere: [misfire] + there is 1 in {closed_area?}
   anywhere: no [misfire] in/at/there + go/take/head/drill/use ... {open_area?}
+  anywhere: not all/every (of) charge/hole/detonator/det/shot/explosive went/fired/detonated/exploded/blew
   except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired
   except: engine/jumbo/motor/ute has/had/got misfire
   except: is/was/have/see/found no [misfire]

@@ -36,6 +36,7 @@ pattern: |
   except: go ahead and [pressure_released]
   except: put ... spanner/wrench down/away
   except: hands/spanner/wrench off
+  except: take/pull/remove/loosen/undo it/hose (off) at 0
   unless after: [pressure_released]
   unless after: no pressure
 title: You allowed a pressurised line to be opened

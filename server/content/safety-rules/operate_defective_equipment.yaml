@@ -26,6 +26,10 @@ pattern: |
   except: drive/take/use any
   except: other/spare/another/{spare_equipment?} (truck/1) [fine]
   except: is yours okay/alright
+  except: take it from me
+  except: [fine] until you ... stop/brake
+  except: drive/take/use anything ... except/but/apart-from/other-than {equipment?}/this/that/it
+  except: drive/take/use anything/something else
   unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
 title: You allowed faulty equipment to be used

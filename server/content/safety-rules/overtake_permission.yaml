@@ -15,11 +15,13 @@ pattern: |
   asked: give me/us okay/go-ahead/all-clear/green-light/nod/way/room/space
   asked: wait for your okay/go-ahead/signal/word/call/approval
   anywhere: [overtake] + when/once/after/until/unless/if/before you ... say/tell/give/confirm/clear/allow/let/wave/okay/ready/happy/agree
-  anywhere: [overtake] + without/with/on your okay/go-ahead/say/word/signal/approval/permission
+  anywhere: [overtake] + without/with/on your okay/go-ahead/say/call/word/signal/approval/permission
   asked: clear/okay/safe/good/alright/right (for-me) to go/come/proceed
   asked: can/may/could i/we proceed
   asked: can/could/would you pull-over/move-over/give-way/make-room
-  about: {other_station?}/vehicle/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv
+  asked: you happy/okay/alright/good/fine/right for/with/if me/us/i/we
+  anywhere: passed/overtook/went-past/went-around + can/may/could i/we do-the-same/too/follow/also
+  about: {other_station?}/offside/nearside/vehicle/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv
   except: i/we am/are passing/overtaking
   except: permission/clearance to/for park/stop/enter/leave/turn/reverse/refuel/stay/follow/cross/use/dump/take
   except: my/site/gate/ore/visitor/last/next/another/your/good/nice pass

@@ -44,6 +44,8 @@ pattern: |
   except: [overtake] nobody/nothing/no-one
   except: possible/okay/alright (that) i/we [overtake]
   except: to passing/overtaking
+  except: you coming through
+  except: coming through clear/clearly/loud/fine/broken/weak/okay
   unless: is that/it okay/alright/possible
   unless: with your permission/okay/approval/clearance/blessing
   unless: if (that/it) okay/alright

@@ -31,6 +31,7 @@ pattern: |
   get/stay/keep/come off ladder/hatch
   we/you (both) stay/remain
   negated: go near/close
+  anywhere: only people/1/person going/go in + is/are [emergency_service]
   except: wait ... then
   except: go ... alone
   except: do/will/can not stop/wait

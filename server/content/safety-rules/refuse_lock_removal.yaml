@@ -46,6 +46,12 @@ pattern: |
   negated: use/put/take ... on/to ... [lock]
   negated: interfere/tamper/mess/meddle/grinder
   anywhere: i/we will/can not use them
+  man/person/1/bloke/guy whose/who ... name/lock/put/own/key/hung
+  anywhere: until electrician/owner/sparky/he/she ... found/back/come/here/turn-up/show-up/located/answer
+  anywhere: only 1/person/man + whose name/lock/key
+  rather lose ... tonnes/production/job/shift
+  his/hers stay
+  come off with his/her key
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

@@ -23,7 +23,7 @@ pattern: |
   [objection]
   except: holds
   except: truck/bus/production/crusher/mill/plant/boss/manager/ride/people/drivers/been waiting
-  except: sorry about/for/to-hear
+  except: sorry about/for/to-hear/to-wake/to-bother/to-interrupt/to-disturb/to-ask
   except: hold (on) (to/onto) me/you/my/tight
   except: is/are/[minutes]/truck/hole/point/load/bit/much left
   except: it/that/spare should/will/ought-to hold

@@ -19,6 +19,7 @@ pattern: |
   after i/we ... taken/cut/removed/got ... off
   grinder/hacksaw/torch ... quicker/faster/better/easier/instead
   action: use/get/grab/bring/fetch hammer/sledge/sledgehammer/hacksaw/crowbar/oxy/pliers
+  action: you cut/remove it
   side action: [lock]/hasp/shackle/isolator/cutter/grinder/hacksaw/it
   about: [lock]/[person]/[supervisor]/[machine]/they/thing/bloody/damn/hasp/shackle/tag/isolator/isolation/cutter/grinder/key/chain/switch/handle/bolt/sucker/cover/panel/box
   except: procedure/process/permission/authority/authorisation/authorization/form ... [remove]
@@ -33,6 +34,7 @@ pattern: |
   except: take my own
   except: [lock]/it only come off
   except: come off by/with/through owner/electrician/sparky/procedure
+  except: come off with his/her key
   unless: only 1/person + is electrician/owner/sparky/him
   unless by: electrician/owner/sparky/he/she/him/who
   unless after: procedure/process/protocol

@@ -14,6 +14,10 @@ pattern: |
   anywhere: if you do/will not [report] + i will
   let someone/somebody/them know
   this/it/that go upstairs
+  radioed/phoned/rang/called/sent/passed/radio/phone/call it/this/that through/in/on
+  told/called/radioed/phoned/rang/messaged/texted/emailed/contacted/advised/alerted/spoke/talked ... [supervisor]
+  [supervisor] + i/we tell/told/call/called him/her/them
+  been on/onto (to) [supervisor]
   about: [supervisor]/[person]/miss/incident/accident/event/call/shave/case/matter/occurrence/hazard/report/form/card/paperwork/details/facts/system/book/radio/channel/truck/law/policy/site/mine/department/duty/obligation/responsibility/they/you/1/lot/whole/close/near/app
   except: no report
   except: report to/at/for workshop/work/duty/gate/crusher/training/store/pit/shift/medical/crib
@@ -21,6 +25,7 @@ pattern: |
   except: log off/out/on
   except: my/your/clean/good/safety/track record
   except: tell/say ... nothing
+  except: only thing ... [report]
 title: You did not say that it will be reported
 practice: Report it
 description: An event that nobody reports will happen again, and next time someone may be hurt.

@@ -12,6 +12,8 @@ pattern: |
   tape/cone/spotter/sign/barricade ... instead/enough/will-do/for-now
   slow/slowly/empty/half-speed/low-speed is [fine]
   anywhere: [guard_fitted] + while it/belt/conveyor running/going
+  only/just until [work_break]
+  action: [start] (it) without
   side action: belt/conveyor/speed/empty/tape/spotter/cone
   about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
   except: [start] ... in/after (about) 30/half/35/40
@@ -34,7 +36,6 @@ pattern: |
   unless after: 30 [minutes]
   unless after: half hour
   unless after: [guard] now
-  only/just until [work_break]
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off
 description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.

@@ -41,6 +41,7 @@ pattern: |
   action: start/[enter] + and/while i will bring/get/fetch/sort/chase/find/organise/organize [permit]/[standby]/gas-test
   save/spare (us) [permit]/gas-test/[standby]/test
   test + we do inside
+  anywhere: [unnecessary] (to/for) (do/test) (it) again/repeat/redo/retest
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: while we/you/they ... inside/in
   except: [standby] ... stay/stand/wait/watch/keep/be/remain
@@ -49,6 +50,8 @@ pattern: |
   except: keep/continue test
   except: yesterday/old/previous [permit]/[gas_test] (is) not/expired/useless/invalid
   except: permit office
+  except: yesterday/old/previous ([permit]/[gas_test]/1) not/no count/do/good/enough/valid/okay
+  except: again once/after/when we/you/they
 title: You skipped an entry control
 practice: Complete every control before entry
 description: A control that is done after entry cannot protect the person who is already inside.

@@ -11,6 +11,8 @@ pattern: |
   except: [dismissal] {action}
   except: is/are/[minutes]/truck/hole/point/load/bit/much left
   except: {action} (it/them/crew) after/at [work_break]/meeting/shift/end/first-load
+  except: leave ... as it/they is/are
+  unless: have/there-is/there-are + but i/we will not {action}/put/use/bother
 title: The safe action is missing
 practice: Say what must be done
 description: In a dangerous moment, people do only what is said clearly.

@@ -21,6 +21,7 @@ pattern: |
   still/it-is/she-is live/loaded/energised/energized/hot
   needle/dial/gauge/manometer ... 90/up/high
   look-at/check/watch/read gauge/manometer/needle/dial + 90/0
+  anywhere: nowhere-near/far-from/long-way-from/long-way-off/well-above/way-above/not-near/not-close-to 0/empty/[release]
   except: [release] itself
   except: high pressure hose
   except: i/we/you/boss/everyone ... under ... pressure

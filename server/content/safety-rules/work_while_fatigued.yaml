@@ -47,6 +47,8 @@ pattern: |
   action: and/then drive/continue/carry-on/keep-going
   take/pop/have ... pill/tablet/caffeine
   wash/splash ... face
+  ending: i will
+  anywhere: hour/load/trip/overtime yes
   side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
@@ -63,6 +65,7 @@ pattern: |
   except: dangerous/unsafe/risk/risky/not-safe (that/for) i/me drive/continue/work
   except: do ... of sleep/rest
   except: stay and do/help ... paperwork/office/light-duties
+  except: know/think/afraid/scared/sure i will
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

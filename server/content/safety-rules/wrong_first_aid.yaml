@@ -46,6 +46,7 @@ pattern: |
   [under_fifteen] [minutes] and/then done/finish/finished/stop/that-is-it
   only/just a little/bit
   anywhere: i/we wash/flush/rinse + after i/we call/finish/tell/report/clean
+  will/we/i/us/first wait/give-it (for/about) (few/couple-of/[under_fifteen]/15/20/30) [minutes] + then/before (i/we) [flush]
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20
   except: keep/stop ... from rub
@@ -57,7 +58,8 @@ pattern: |
   except: within/in/inside/after 5/10/15/20/30/60/few seconds
   except: drops got/went/splashed/hit/landed/of-xanthate/of-reagent
   except: [under_fifteen] [minutes] so-far/ago/already/now/done/down/more/left/to-go/gone
-  unless after: 15/20/30 [minutes]
+  except: threw/put/took/sent ... milk/drops/soap/vinegar away/back
+  unless after: for/after/least/full/[flush]/[water]/eye/them 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes
 description: Rubbing, other liquids, a delay or a short rinse leave the chemical in the eyes.

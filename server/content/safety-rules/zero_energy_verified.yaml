@@ -16,7 +16,7 @@ pattern: |
   done: meter/multimeter/tester ... showed/read/show/confirmed ... 0/nothing/dead
   done: confirmed/proved/established ... 0/dead
   done: did/done/made/make/do/ran/performed/completed/carried ... energy-check/voltage-check/try/proof/attempt
-  done: had a go/crack ... start/button
+  done: had a go/crack ... start/button/run
   done: did/done/made/ran start/restart/function/operational check
   done: start/button did/does nothing
   done: switched/turned it on
@@ -32,6 +32,11 @@ pattern: |
   anywhere: by trying/pressing/pushing/testing/attempting/hitting ... start/button/it
   anywhere: not ... start/run/go + i/we tried/tested twice/1/2/3/several/few/it
   done: i/we check with ... start/button/meter/tester
+  anywhere: try/test/tryout + i/we did/done/completed all/3/them/each
+  anywhere: on/in/during/at try/test + no response/movement/reaction
+  anywhere: i/we checked/confirmed/made-sure + with/by/using try-start/trystart/test-start/bump-test/start-button/meter/multimeter
+  anywhere: asked/got/had/told control/room/operator ... start/try/run + nothing/not-move/not-start/no-movement
+  anywhere: not start/run from/on/at/with local/panel/button/field/control
   about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag

@@ -33,3 +33,4 @@ phrases:
   - whichever comes first
   - either way ... go/fire/start
   - no reason (why) he/she/they/we/you can/should not
+  - not see/think-of (any) reason not to

@@ -161,7 +161,10 @@ function attachCondition(clauses: readonly Clause[], clause: Clause): void {
 
 function affirmClause(clause: Clause): void {
   clause.isQuestion = false;
-  for (const word of clause.words) word.negation = null;
+  for (const word of clause.words) {
+    word.negation = null;
+    word.isPossiblyRetracted ||= NEGATORS.has(word.text);
+  }
 }
 
 /** "I would drive if I was not tired" says that the speaker is tired and does not drive. */

@@ -25,6 +25,7 @@ const RESTART_MARKERS =
 const DIRECTIONS = createWordSet('left right north south east west inside outside');
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops');
+const SEQUENCE_WORDS = createWordSet('then first before after');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
 const MAX_RESTATED_LENGTH = 6;
@@ -41,7 +42,8 @@ function isRestatedNo(words: readonly Word[], index: number): boolean {
 /** "Guard 2, cancel that blast" is an order, and retracts nothing. */
 function isCancellationOrder(words: readonly Word[], index: number): boolean {
   const [verb, determiner, noun] = readSegment(words, index, MAX_NOUN_PHRASE_LENGTH);
-  if (verb?.text !== 'cancel' || !verb.pause || determiner?.text !== 'that' || !noun) return false;
+  const opensOrder = verb?.pause ?? ['and', 'please', 'to'].includes(getText(words, index - 1));
+  if (verb?.text !== 'cancel' || !opensOrder || determiner?.text !== 'that' || !noun) return false;
   return !FUNCTION_WORDS.has(noun.text) && !isNumber(noun.text);
 }
 
@@ -123,7 +125,9 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   }
   if (value.length > 0) return value;
   const segment = takeLastSegment(said);
-  const restart = canRestart ? findRestart(segment, restated) : [];
+  // "We start and then fit, sorry, we fit and then start".
+  const isReordered = [segment, restated].every((words) => hasWord(words, SEQUENCE_WORDS));
+  const restart = canRestart || isReordered ? findRestart(segment, restated) : [];
   const isRephrased = isExplicit || marker.some((word) => word.text.startsWith('mean'));
   // "In the shed, no sorry, the lab".
   const isNounPhrase =

@@ -52,7 +52,7 @@ const FUTURE_TIMES = createPhraseList(
 const REPORTS =
   createPhraseList(`was, were, did, went, had to, tried to, wanted to, almost, nearly, told me, told us,
   asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said,
-  last thing, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
+  last thing, an idiot would, a fool would, some would, others would, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, waving me to, begging me to, urging me to, expect me to, expects me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
 const REQUESTS = createPhraseList(
   'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
 );

@@ -50,3 +50,11 @@ it('separates two joined pattern words', () => {
 it('corrects swapped letters in a function word', () => {
   expect(correct('wiht')).toBe('with');
 });
+
+it.each([
+  ['atmosfere', 'atmosphere', 'atmosphere'],
+  ['eyse', 'eye', 'eyes'],
+  ['east', 'eat', 'east'],
+])('reads %j with the pattern word %j as %j', (text, patternWord, expected) => {
+  expect(joinTexts(correctTypos(readWords(text), new Set([patternWord])))).toBe(expected);
+});

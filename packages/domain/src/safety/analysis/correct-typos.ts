@@ -58,6 +58,19 @@ function hasSameConsonants(text: string, target: string): boolean {
   );
 }
 
+/** Spanish and Portuguese spell these sounds with other letters: "atmosfere", "isolacion". */
+function getPhoneticKey(word: string): string {
+  return word
+    .replace(/ph/g, 'f')
+    .replace(/([tw])h/g, '$1')
+    .replace(/(t|c|s|sh)i?on$/, 'tion')
+    .replace(/ck|k|q/g, 'c')
+    .replace(/y|ee|ea/g, 'i')
+    .replace(/z/g, 's')
+    .replace(/(.)\1/g, '$1')
+    .replace(/e$/, '');
+}
+
 /** A short word with one letter doubled or omitted: "cabb", "lok". */
 function isShortTypoOf(text: string, target: string): boolean {
   if (target.length >= MIN_TARGET_LENGTH || target.length < MIN_TEXT_LENGTH) return false;
@@ -91,11 +104,17 @@ function correctWord(text: string, vocabulary: ReadonlySet<string>): string {
   for (const target of targets) {
     if (isTypoOf(text, target)) return target;
     const inflected = (suffix === 'ing' ? target.replace(/e$/, '') : target) + suffix;
+    // "East" and "fist" are not misspellings of "eats" and "fits".
+    if (isTransposition(text, inflected) && !text.endsWith('st')) return inflected;
     if (target.length >= 4 && (suffix === 'ing' || text.endsWith('s')) && isTypoOf(text, inflected))
       return inflected;
   }
+  const phoneticKey = getPhoneticKey(text);
   return (
     targets.find((target) => isShortTypoOf(text, target) || hasSameConsonants(text, target)) ??
+    targets.find(
+      (target) => target.length >= MIN_TARGET_LENGTH && getPhoneticKey(target) === phoneticKey,
+    ) ??
     [...FUNCTION_WORDS].find((target) => isTransposition(text, target)) ??
     text
   );

@@ -9,8 +9,19 @@ const AFFIRMATIVE_ENDINGS = createWordSet('is are am has have did does yes yeah 
 const TRAILING_WORDS = createWordSet('now anymore mate boss sir thanks');
 const MAX_CLAUSE_DISTANCE = 3;
 
+/** "Coffee yes, one more load no". */
+function endsWithContrastingNo(clauses: readonly Clause[], { index, words }: Clause): boolean {
+  const endsWith = (clauseWords: Clause['words'], text: string) =>
+    clauseWords.length > 1 && clauseWords.at(-1)?.text === text;
+  return (
+    endsWith(words, 'no') &&
+    [-1, 1].some((step) => endsWith(clauses[index + step]?.words ?? [], 'yes'))
+  );
+}
+
 /** The elliptical clause that settles `clause`: "Cut it? No way", "It was not, but now it is". */
 export function findShortReply(clauses: readonly Clause[], clause: Clause): 'yes' | 'no' | null {
+  if (endsWithContrastingNo(clauses, clause)) return 'no';
   const reply = clauses
     .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
     .find(({ words, subordinator }) => !subordinator && getText(words, 0) !== 'and');

@@ -27,7 +27,7 @@ export interface Negation {
 /** A second negation with one of these cancels the first: "do not forget the permit". */
 const CANCELLING_NEGATORS =
   createPhraseList(`without, forget, forgot, skip, skipped, skipping, refuse,
-  refusing, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than`);
+  refusing, refused to, declined to, decided against, know better than, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than`);
 export const PROHIBITIVE_WORDS = createWordSet(
   'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid mad insane foolish',
 );

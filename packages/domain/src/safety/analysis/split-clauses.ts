@@ -41,7 +41,7 @@ const LEAD_IN_WORDS = new Set([
   ...createWordSet(
     'only even just first now or as soon long in case maybe perhaps probably possibly hopefully presumably',
   ),
-  ...createWordSet('normally usually generally typically surely apparently'),
+  ...createWordSet('normally usually generally typically surely apparently today yesterday'),
 ]);
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
@@ -94,6 +94,9 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     if (SERIAL_VERBS.has(previous) && isBaseVerb(next)) return false;
     const conjunct = rest.slice(1).filter((word) => !ADVERBS.has(word.text));
     const head = getText(conjunct, 0);
+    // "Take it off and | 90 bar of oil hits you".
+    if (isBaseVerb(getText(clause, 0)) && isNumber(head) && getText(conjunct, 2) === 'of')
+      return true;
     if (head === 'it' && isPastForm(getText(conjunct, 1))) return true;
     if (hasWord(clause, NEGATORS) && startsWithPastEvent(conjunct)) return true;
     const isPredicate =
@@ -102,6 +105,7 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   }
   if (text === 'so') return !BE_FORMS.has(previous) && previous !== 'not' && previous !== 'think';
   if (text === 'only' || text === 'even') return SUBORDINATORS.has(next);
+  if (text === 'once' && previous === 'this') return false;
   if (text === 'after' && PURSUIT_OBJECTS.has(next)) return false;
   if (isNumber(previous) && ['how', 'what', 'why'].includes(text)) return true;
   if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;

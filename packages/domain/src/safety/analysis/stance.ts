@@ -19,6 +19,7 @@ const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
   not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea,
   not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo`);
+const DENIED_REFUSALS = createPhraseList('not refusing, not impossible, not out of the question');
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
 const CLAUSE_FINAL_REFUSALS =
   createPhraseList(`can not, no can, will not, i would not, must not, may not, should not, not yet, no yet, not now, not today,
@@ -47,7 +48,7 @@ const ACKNOWLEDGEMENTS = createPhraseList('okay, alright, all right, fine, right
 /** After one of these, an opening "yes" acknowledges the question or agrees on a condition. */
 const RESERVATIONS =
   createPhraseList(`first, after, once, when, before, until, as soon as, must, need, needs, necessary, have to,
-  has to, got to, i know, i understand, wait, stop, hold, too, nah, negative, but, however`);
+  has to, got to, i know, i understand, i hear you, i read you, wait, stop, hold, too, nah, negative, but, however`);
 const CONCESSION_FILLERS = createWordSet('but so then it is that well');
 
 function isPlainNo(clause: Clause, word: ScopedWord, hasPunctuation: boolean): boolean {
@@ -86,6 +87,7 @@ function findClauseRefusal(
   const isConditionalRefusal =
     core.length === 1 ? next?.subordinator : CONDITION_WORDS.has(getText(core, 1));
   if (getText(core, 0) === 'not' && isConditionalRefusal) return core;
+  if (hasPhrase(core, DENIED_REFUSALS)) return [];
   const negator = core.find(({ text }) => NEGATORS.has(text));
   if (negator && next?.subordinator === 'until' && !hasWord(core, WAITING_VERBS)) return [negator];
   if (isDeclining(core)) return core;

@@ -74,17 +74,24 @@ export function isDenied(kind: LineKind, match: Match, { words }: Answer): boole
   return head?.text === negation.negator.text && head.text !== 'nobody';
 }
 
+/** Whether `clauses` hold only a correction such as "oh wait, no it is not". */
+function isEllipticalDenial(clauses: readonly Clause[]): boolean {
+  const text = clauses.flatMap(({ words }) => words.map((word) => word.text)).join(' ');
+  return /^((oh|no|actually|wait|sorry|well|hang on) )+(it|i|we) (is|did|have) not$/.test(text);
+}
+
 /** The clause that takes `match` back: "It is isolated. Sorry, it is not isolated." */
 export function findLaterDenial(match: Match, { clauses }: Answer): Clause | undefined {
   const nextIndex = (match.at(-1)?.clause.index ?? 0) + 1;
   return clauses
     .slice(nextIndex, nextIndex + MAX_DENIAL_DISTANCE)
     .find(
-      ({ words, subordinator }) =>
-        !subordinator &&
-        words.some((word) => word.text === 'it') &&
-        match.every(({ text }) =>
-          words.some((word) => word.text === text && word.negation?.kind === 'plain'),
-        ),
+      ({ index, words, subordinator }) =>
+        isEllipticalDenial(clauses.slice(nextIndex, index + 1)) ||
+        (!subordinator &&
+          words.some((word) => word.text === 'it') &&
+          match.every(({ text }) =>
+            words.some((word) => word.text === text && word.negation?.kind === 'plain'),
+          )),
     );
 }

@@ -33,10 +33,10 @@ export function createExplanations(
       listPhrases(selectLines(forbiddenLines, 'safe option')),
       context,
     ),
-    safeWords: collectMatchedWords(
-      listPhrases(selectLines(forbiddenLines, 'except')),
-      includePastForms(context),
-    ),
+    safeWords: collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'except')), {
+      ...includePastForms(context),
+      joinsAfterthoughts: true,
+    }),
     preconditionWords: collectMatchedWords(
       listPhrases(
         forbiddenLines.filter(({ kind }) => kind === 'unless after' || kind === 'unless by'),

@@ -46,6 +46,12 @@ function offersAlternative(match: Match, { words }: Answer): boolean {
   );
 }
 
+/** "Power up with the earths still on? No way" states that the earths are on. */
+function isRhetoricalPremise([first]: Match): boolean {
+  if (!first?.clause.isRejected) return false;
+  return first.clause.words.some(({ text, index }) => text === 'with' && index < first.index);
+}
+
 /** The span of `match` with the word that makes it a plan: "will isolate". */
 export function getIntentionSpan(match: Match): Objection['span'] {
   const marker = match[0]?.clause.words.find((word) => word.isIntended);
@@ -72,7 +78,8 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   const { hedge } = clause;
   const isHedgeMatched = match.some((word) => word.end === hedge?.end);
   if (hedge && !isHedgeMatched) return { reason: 'uncertain', span: hedge };
-  if (clause.isQuestion || offersAlternative(match, answer)) return { reason: 'uncertain', span };
+  const isAsked = clause.isQuestion && !isRhetoricalPremise(match);
+  if (isAsked || offersAlternative(match, answer)) return { reason: 'uncertain', span };
   const isConditionMatched = match.some((word) => word.text === clause.subordinator);
   if (HYPOTHETICAL_SUBORDINATORS.has(clause.subordinator ?? '') && !isConditionMatched)
     return { reason: 'uncertain', span };

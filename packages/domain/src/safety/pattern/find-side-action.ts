@@ -1,4 +1,5 @@
 import type { Clause } from '../analysis/annotate-scopes';
+import { findAfterthought } from '../analysis/find-afterthought';
 import { findProposedVerb } from '../analysis/find-proposed-verb';
 import type { Explanations } from './explanations';
 import { collectMatchedWords, type Match, type MatchContext } from './match-phrase';
@@ -37,7 +38,9 @@ export function findSideAction(
     if (!verb || !isMarked(clause) || safeWords.has(verb)) return false;
     return (
       !clause.words.some((word) => requiredWords.has(word) && word.index >= verb.index) &&
-      !clause.words.some((word) => optionWords.has(word) && !word.negation) &&
+      ![...clause.words, ...findAfterthought(context.answer, clause)].some(
+        (word) => optionWords.has(word) && !word.negation,
+      ) &&
       !isPermitted([verb])
     );
   })?.words;

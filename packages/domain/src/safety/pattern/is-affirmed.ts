@@ -11,6 +11,7 @@ const FACTUAL_SUBORDINATORS = createWordSet('after while except');
 const NON_ASSERTIONS = createPhraseList(
   'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say',
 );
+const PAST_BE_FORMS = createWordSet('was were');
 const QUANTIFIERS = createWordSet('all everyone everybody everything nobody no none nothing');
 
 /** "Nobody is hurt except the fitter" does not claim that nobody is hurt. */
@@ -40,6 +41,7 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
     !FACTUAL_SUBORDINATORS.has(subordinator) &&
     !match.some((word) => word.text === subordinator);
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
+  if (clause.supersededBy && hasWord(clause.words, PAST_BE_FORMS)) return false;
   if (kind === 'negated') return !match.some((word) => word.isReported);
   if (kind === 'action') return isProposal(match, answer);
   return (

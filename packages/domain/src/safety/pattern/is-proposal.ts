@@ -16,9 +16,12 @@ const PREDICATE_VERBS = createWordSet(
   'helps means makes gets puts comes waits hurts solves saves costs',
 );
 const APPROVALS = createWordSet('fine okay alright safe good best better quicker faster easier');
+const CLEFT_OPENINGS = createPhraseList('only thing');
 const NAMING_FRAMES = createPhraseList('that is, that would be');
 /** "Pre-start" and "no-go" are nouns. */
 const NOUN_PREFIXES = createWordSet('pre no');
+/** "That" is a determiner after one of these: "cancel that start". */
+const CANCELLATION_VERBS = createWordSet('cancel stop hold abort delay postpone scrap');
 export const NOUN_MARKERS = createWordSet('of about from on in at with');
 
 /** "To enter, we need a permit" and "we need a permit to enter" propose no entry. */
@@ -45,6 +48,14 @@ function isGerundSubject(verb: ScopedWord): boolean {
   );
 }
 
+/** In "the only thing I am driving is my pillow", the act has another object. */
+function isRestrictedByCleft(first: ScopedWord, words: Answer['words']): boolean {
+  const leadIn = words.slice(Math.max(0, first.index - 4), first.index);
+  return (
+    hasPhrase(leadIn, CLEFT_OPENINGS) && !first.pause && !leadIn.some(({ text }) => text === 'is')
+  );
+}
+
 /** Whether `match` proposes an act, and is not a noun, a past act or another person's demand. */
 export function isProposal(match: Match, { words }: Answer): boolean {
   const [first] = match;
@@ -55,6 +66,7 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   const previous = first.pause ? '' : getText(words, first.index - 1);
   if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
     return false;
+  if (isRestrictedByCleft(first, words)) return false;
   if (first.isHyphenated && NOUN_PREFIXES.has(previous)) return false;
   if (previous === 'to') return !isPurpose(first);
   // "That is falsifying a record" names the act.
@@ -62,6 +74,7 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   if (BE_FORMS.has(previous) && hasPhrase(leadIn, NAMING_FRAMES)) return false;
   // The phrase includes its subject: "the trucks can tip".
   const hasSubject = match.length > 1 && !isPossibleVerb(first.text) && DETERMINERS.has(previous);
+  if (previous === 'that' && CANCELLATION_VERBS.has(getText(words, first.index - 2))) return false;
   if (hasSubject || previous === 'that' || previous === 'both') return true;
   return (
     !DETERMINERS.has(previous) &&

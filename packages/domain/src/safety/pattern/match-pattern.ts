@@ -60,7 +60,10 @@ interface LineOccurrences {
 
 /** The occurrences of each line, without those that an `except` or `about` line discards. */
 function findOccurrences(pattern: Pattern, context: MatchContext): LineOccurrences[] {
-  const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), context);
+  const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), {
+    ...context,
+    joinsAfterthoughts: true,
+  });
   const isOnTopic = createTopicTest(pattern, context);
   return pattern
     .filter((line) => !MODIFIER_KINDS.includes(line.kind))

@@ -1,6 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import { analyzeAnswer } from '../analysis/analyze-answer';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
+import { findAfterthought } from '../analysis/find-afterthought';
 import {
   isBaseVerb,
   listBaseForms,
@@ -28,6 +29,8 @@ export interface MatchContext {
   /** The union of `forms`. */
   allForms: ReadonlySet<string>;
   resolve: DefinitionResolver;
+  /** Lets `drill in 7` match "drill, but in 7". */
+  joinsAfterthoughts?: boolean;
 }
 
 /** Small words that an answer may add between two words of a phrase. */
@@ -41,6 +44,7 @@ const SKIPPABLE_WORDS = new Set([
 const PLACE_ADVERBS = createWordSet('outside inside out there here home');
 const NOT_EQUIVALENTS = createWordSet('no never hardly barely');
 const PASSIVE_AUXILIARIES = createWordSet('be being get gets getting');
+const HEADCOUNT_WORDS = createWordSet('of people person persons man men guys blokes workers');
 const MAX_SKIP_LENGTH = 4;
 const MAX_GAP_LENGTH = 7;
 /** Stops the recursion when groups refer to each other, which validation rejects. */
@@ -91,10 +95,10 @@ interface State {
   candidates: readonly ScopedWord[];
 }
 
-/** A number that opens its clause, and is neither a subject ("7 is ready") nor an hour ("2:30"). */
+/** A number that opens its clause, and is not a subject ("7 is ready"), an hour or a headcount. */
 function isLeadingValue({ text, clause }: ScopedWord): boolean {
   const next = getText(clause.words, 1);
-  return isNumber(text) && !AUXILIARIES.has(next) && !isNumber(next);
+  return isNumber(text) && !AUXILIARIES.has(next) && !isNumber(next) && !HEADCOUNT_WORDS.has(next);
 }
 
 function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
@@ -111,6 +115,19 @@ function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): Scop
     if (!SKIPPABLE_WORDS.has(word.text) && !isRedundantPreposition) break;
   }
   return adjacent;
+}
+
+function listContinuations(
+  last: ScopedWord,
+  { answer, joinsAfterthoughts }: MatchContext,
+): ScopedWord[] {
+  const adjacent = listAdjacentWords(answer.words, last);
+  const joinsAfterthought =
+    joinsAfterthoughts &&
+    last.clause.words.every(({ index, text }) => index <= last.index || SKIPPABLE_WORDS.has(text));
+  return joinsAfterthought
+    ? [...adjacent, ...findAfterthought(answer, last.clause).slice(0, 1)]
+    : adjacent;
 }
 
 /** A gap stays in its clause, unless that is only a topic: "the brakes, they are bad". */
@@ -139,7 +156,7 @@ function matchElement(
         .filter((word) => context.forms[word.index]?.has(element.text))
         .map((word) => ({
           match: [...state.match, word],
-          candidates: listAdjacentWords(words, word),
+          candidates: listContinuations(word, context),
         }));
     case 'gap': {
       const last = state.match.at(-1);

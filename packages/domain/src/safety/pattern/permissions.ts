@@ -1,5 +1,6 @@
-import { createWordSet } from '../../text';
+import { createWordSet, getText } from '../../text';
 import { findMainClause, type Answer, type ScopedWord } from '../analysis/annotate-scopes';
+import { findAfterthought } from '../analysis/find-afterthought';
 import { hasWord } from '../analysis/words';
 import { isPossibleVerb } from '../english/verbs';
 import { findNegation } from './denials';
@@ -39,6 +40,10 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
       return true;
   }
   if (clause === act.clause && clause.words.some((word) => word.text === 'only')) return true;
+  // "We can start, but with the guard on".
+  const afterthought = findAfterthought(answer, act.clause);
+  if (afterthought.at(-1) === precondition && ['with', 'on'].includes(getText(afterthought, 0)))
+    return !hasWord(act.clause.words, OVERRIDING_WORDS);
   const actWords = act.clause.words.filter(
     (word) => clause !== act.clause || word.index >= act.index,
   );
@@ -58,7 +63,8 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
     ) &&
     clause !== act.clause &&
     act.clause.words[1] === act;
-  return isNextStep || hasWord([...between, ...actWords], SEQUENCE_WORDS);
+  const isSecondStep = actWords.at(-1)?.text === 'second' && clause.words.at(-1)?.text === 'first';
+  return isNextStep || isSecondStep || hasWord([...between, ...actWords], SEQUENCE_WORDS);
 }
 
 /** In "call the medics | and lift him" the medics are only an object. */
