@@ -5,8 +5,8 @@ import { isRepeatRequest, REQUEST_REPEAT_INTENT } from './repeat-request';
 import { calculateTopicRelevance } from './topic-relevance';
 import type { IntentNode } from './types';
 
-const MIN_TOPIC_RELEVANCE = 0.25;
-const MIN_RELEVANCE_WITHOUT_REQUIREMENT = 0.5;
+const MIN_TOPIC_RELEVANCE = 0.3;
+const MIN_RELEVANCE_WITHOUT_REQUIREMENT = 0.7;
 /** A closer call is a miss, because a wrong branch confuses the learner more than a hint does. */
 const MIN_BRANCH_MARGIN = 0.25;
 
