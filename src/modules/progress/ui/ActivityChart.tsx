@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, CardTitle, Column, IconButton, Row, Text } from '@/components';
 import { useDateFormat } from '@/lib/i18n';
@@ -51,18 +51,18 @@ export function ActivityChart() {
       <CardTitle title={t('chart.title')} detail={t('chart.tasks', { count: totalTaskCount })} />
       <Column gap="xs">
         {/* A bar is narrower than a glove, so the buttons below select a day too. */}
-        <Pressable
+        <View
           aria-hidden
           testID="activity-chart"
-          tabIndex={-1}
           style={styles.bars}
           onLayout={({ nativeEvent }) => (chartWidth.current = nativeEvent.layout.width)}
-          onPressIn={({ nativeEvent }) => selectBar(nativeEvent.locationX)}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) => selectBar(nativeEvent.locationX)}
         >
           {taskCounts.map((taskCount, index) => (
             <View key={index} style={[styles.bar, getBarStyle(taskCount, index)]} />
           ))}
-        </Pressable>
+        </View>
         <Row aria-hidden justify="space-between">
           {[0, LAST_INDEX].map((index) => (
             <Text key={index} variant="bodySmall" color="muted">

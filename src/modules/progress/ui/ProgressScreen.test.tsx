@@ -45,7 +45,7 @@ it("shows a day's date and task count when its bar is tapped", async () => {
   await renderProgress();
   const chart = screen.getByTestId('activity-chart', { includeHiddenElements: true });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
-  fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 275 } });
+  fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 275 } });
   expect(screen.getByText('10 Jan 2027 · 3 tasks')).toBeOnTheScreen();
 });
 
