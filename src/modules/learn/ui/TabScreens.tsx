@@ -1,4 +1,4 @@
-import { LESSON_SKILLS, SCENARIO_DOMAINS, type ScenarioDomain } from '@caplamp/domain/common';
+import { LESSON_SKILLS, SCENARIO_DOMAINS } from '@caplamp/domain/common';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -15,12 +15,6 @@ import { ScenarioCard } from './ScenarioCard';
 
 /** Above this font scale, a long word of a title does not fit in half of the screen. */
 const MAX_GRID_FONT_SCALE = 1.15;
-
-/** Lockout is first because it is life-critical in every setting. */
-const SCENARIO_SECTION_ORDER: ScenarioDomain[] = [
-  'loto',
-  ...SCENARIO_DOMAINS.filter((domain) => domain !== 'loto'),
-];
 
 export function ProcessesScreen() {
   const { t } = useTranslation();
@@ -70,7 +64,7 @@ export function ScenariosScreen() {
   // The `profile` filter also passes the lockout scenarios of the other work settings.
   const isOtherSetting = (scenario: Scenario) =>
     filters.setting === 'profile' && !profile.settings.includes(scenario.setting);
-  const domainGroups = SCENARIO_SECTION_ORDER.map((domain) => ({
+  const domainGroups = SCENARIO_DOMAINS.map((domain) => ({
     title: t(`scenarioSections.${domain}`),
     includesItem: (scenario: Scenario) => scenario.domain === domain && !isOtherSetting(scenario),
   }));
