@@ -69,8 +69,8 @@ function compileDefinition(sources: readonly string[], kind: Reference['kind']):
     phrases,
     phrasesByFirstWord,
     unindexedPhrases,
-    words: listWords(phrases),
-    references: listElements(phrases).filter(isReference),
+    words: [...new Set(listWords(phrases))],
+    references: [...new Set(listElements(phrases).filter(isReference))],
   };
   definitionCache.set(sources, definition);
   return definition;

@@ -1,3 +1,4 @@
+import { memoizeParser } from './memoize-parser';
 import { parsePhrase, type Phrase } from './parse-phrase';
 
 /** The label before a line's colon. A line without a label is `stated`. */
@@ -54,20 +55,13 @@ export function findLineKind(label: string): LineKind | undefined {
   return LINE_KINDS.find((kind) => kind === label);
 }
 
-/** Keys are catalogue patterns, so the size is bounded by the catalogue. */
-const patternCache = new Map<string, Pattern>();
-
 /** Lines with an unknown label are dropped here and reported by `validatePattern`. */
-export function parsePattern(source: string): Pattern {
-  const pattern =
-    patternCache.get(source) ??
-    splitLines(source).flatMap(({ label, parts }) => {
-      const kind = findLineKind(label);
-      return kind ? [{ kind, source: parts.join(' + '), phrases: parts.map(parsePhrase) }] : [];
-    });
-  patternCache.set(source, pattern);
-  return pattern;
-}
+export const parsePattern = memoizeParser((source): Pattern =>
+  splitLines(source).flatMap(({ label, parts }) => {
+    const kind = findLineKind(label);
+    return kind ? [{ kind, source: parts.join(' + '), phrases: parts.map(parsePhrase) }] : [];
+  }),
+);
 
 export function listPhrases(pattern: Pattern): Phrase[] {
   return pattern.flatMap((line) => line.phrases);

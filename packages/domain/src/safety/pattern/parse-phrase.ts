@@ -1,4 +1,5 @@
 import { normalizeTranscript } from '../../text';
+import { memoizeParser } from './memoize-parser';
 
 export type Reference =
   { kind: 'group'; name: string } | { kind: 'value'; name: string; isOptional: boolean };
@@ -16,9 +17,9 @@ const CLOCK_TIME = /^(\d\d?):(\d\d)$/;
 const GROUP_REFERENCE = /^\[([\w.-]+)\]$/;
 const VALUE_REFERENCE = /^\{([\w.-]+)(\??)\}$/;
 
-function parseWords(text: string): PhraseElement[] {
-  return normalizeTranscript(text).map((token) => ({ kind: 'word', text: token.text }));
-}
+const parseWords = memoizeParser((text): Phrase =>
+  normalizeTranscript(text).map((token) => ({ kind: 'word', text: token.text })),
+);
 
 function listTimeSpellings(hour: number, minutes: string): string[] {
   const clockHour = hour % 12 || 12;
@@ -48,7 +49,7 @@ function splitOptions(item: string): string[] {
   return optional ? [...optional.split('/'), ''] : item.split('/');
 }
 
-function parseItem(item: string): PhraseElement[] {
+const parseItem = memoizeParser((item): Phrase => {
   if (item === GAP) return [{ kind: 'gap' }];
   const options = splitOptions(item);
   if (options.length > 1) return [{ kind: 'choice', options: options.map(parseItem) }];
@@ -59,7 +60,7 @@ function parseItem(item: string): PhraseElement[] {
   const [, hour, minutes] = CLOCK_TIME.exec(item) ?? [];
   if (!minutes) return parseWords(item);
   return [{ kind: 'choice', options: listTimeSpellings(Number(hour), minutes).map(parseWords) }];
-}
+});
 
 export function parsePhrase(source: string): Phrase {
   // Consecutive plain words are normalized together, because "twenty two" is one token.
