@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { loadContent, validateContent } from '../src/catalogue/content/load-content';
 import { formatContentReport, summarizeContent } from '../src/catalogue/content/summarize-content';
+import { createFileValidator } from '../src/catalogue/validation/validate-item';
 import { resolveContentDirectory } from './resolve-content-directory';
 
 const { values, positionals } = parseArgs({
@@ -9,7 +10,8 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
 });
 
-const content = validateContent(loadContent(resolveContentDirectory(positionals[0])));
+const contentDirectory = resolveContentDirectory(positionals[0]);
+const content = validateContent(loadContent(contentDirectory), createFileValidator);
 const report = values.json
   ? JSON.stringify(summarizeContent(content))
   : formatContentReport(content);

@@ -43,6 +43,16 @@ describe('catalogue:check', () => {
       stdout: expect.stringContaining('placement-items/b1-must.yaml: level: '),
     });
   });
+
+  it('exits with 1 when a required prompt translation is missing', () => {
+    const content = copyFixtureContent();
+    content.replaceText('lessons/handover-note.yaml', /prompt: Inform.*?, /g, '');
+
+    expect(runScript('catalogue:check', [content.directory])).toMatchObject({
+      status: 1,
+      stdout: expect.stringContaining('exercises[handover-note.write].translations: '),
+    });
+  });
 });
 
 describe('safety:check', () => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { copyFixtureContent, FIXTURE_DIRECTORY } from '../../../test/catalogue-fixtures';
 import { CONTENT_DIRECTORY } from '../../paths';
+import { createFileValidator } from '../validation/validate-item';
 import { loadContent, validateContent } from './load-content';
 
 const SET_FILE = 'vocab-sets/lockout-words.yaml';
@@ -83,7 +84,7 @@ describe('loadContent', () => {
 
 describe('the course in server/content', () => {
   it('is valid', { timeout: 120_000 }, () => {
-    const { items, errors } = validateContent(loadContent(CONTENT_DIRECTORY));
+    const { items, errors } = validateContent(loadContent(CONTENT_DIRECTORY), createFileValidator);
 
     expect(errors).toEqual([]);
     expect(items).not.toEqual([]);

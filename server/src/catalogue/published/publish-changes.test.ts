@@ -229,3 +229,33 @@ describe('a safety rule or synonym group in use', () => {
     expect(await pullUpsertedIds()).toEqual(['radio-call-sign', 'spill-report']);
   });
 });
+
+describe('prompt translations', () => {
+  const INSERT_SPOKEN_ITEM_SQL = `
+    INSERT INTO authoring.placement_items
+      (id, status, level, skill, type, prompt, model_answer, expected_facts)
+    VALUES ('a1-help', 'published', 'A1', 'speaking', 'free_text', 'Ask for help.', 'Help me.',
+      '[["help"]]')`;
+
+  it('are published with a spoken placement item', async () => {
+    const translations = { es: { prompt: 'Pide ayuda.' }, pt: { prompt: 'Peça ajuda.' } };
+    await runSql(INSERT_SPOKEN_ITEM_SQL);
+    await runSql(`UPDATE authoring.placement_items
+      SET translations = '${JSON.stringify(translations)}' WHERE id = 'a1-help'`);
+
+    expect((await pullChanges()).upserts).toMatchObject([{ data: { translations } }]);
+  });
+
+  it('are optional in the row of a spoken placement item', async () => {
+    await runSql(INSERT_SPOKEN_ITEM_SQL);
+
+    expect(await pullUpsertedIds()).toEqual(['a1-help']);
+  });
+
+  it('are optional in the rows of a lesson', async () => {
+    await runSql(`UPDATE authoring.exercises
+      SET translations = translations #- '{es,prompt}' #- '{pt,prompt}'`);
+
+    expect(await pullUpsertedIds()).toEqual(['handover-note']);
+  });
+});

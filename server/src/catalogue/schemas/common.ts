@@ -19,7 +19,7 @@ export const audioUrlSchema = z
   .default(null);
 
 /** The Spanish and Portuguese text of the English fields named in `shape`. */
-function createTranslationsSchema<Shape extends z.ZodRawShape>(shape: Shape) {
+export function createTranslationsSchema<Shape extends z.ZodRawShape>(shape: Shape) {
   return z.strictObject({ es: z.strictObject(shape), pt: z.strictObject(shape) });
 }
 

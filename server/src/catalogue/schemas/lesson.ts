@@ -6,6 +6,7 @@ import {
   audioUrlSchema,
   contentIdSchema,
   contentTextSchema,
+  createTranslationsSchema,
   levelSchema,
   workSettingSchema,
 } from './common';
@@ -48,7 +49,15 @@ export const questionShape = {
 };
 
 const exerciseSchema = z
-  .strictObject({ ...questionShape, ...addTranslations({ explanation: contentTextSchema }) })
+  .strictObject({
+    ...questionShape,
+    explanation: contentTextSchema,
+    translations: createTranslationsSchema({
+      /** The instruction or question of the prompt, without the English that it tests. */
+      prompt: contentTextSchema.optional(),
+      explanation: contentTextSchema,
+    }),
+  })
   .openapi('Exercise');
 
 export const lessonSchema = z

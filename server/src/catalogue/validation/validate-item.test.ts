@@ -75,6 +75,12 @@ const DEFECTS = {
     ['a gap with options', 'type: choice', 'type: gap', 'options: Not allowed'],
     ['listening without audio', 'grammar', 'listening', 'audioText: Required'],
     ['a spoken choice', 'grammar', 'speaking', 'require each other'],
+    [
+      'a translated choice',
+      'type: choice',
+      'type: choice\ntranslations: { es: { prompt: Elige. }, pt: { prompt: Escolha. } }',
+      'translations: Not allowed',
+    ],
   ],
 };
 

@@ -4,6 +4,10 @@ import { prefixIssues, type ValidationIssue } from './issues';
 import { validateGraph } from './validate-graph';
 import { indexIdOwners, validateIds } from './validate-ids';
 import { validatePanels } from './validate-panels';
+import {
+  validateExerciseTranslations,
+  validateTranslationCoverage,
+} from './validate-prompt-translations';
 import { validatePlacementItem, validateQuestion } from './validate-question';
 import { validateSafetyRule, validateSynonymGroup } from './validate-rules';
 import { validateScenarioPatterns } from './validate-scenario-patterns';
@@ -16,7 +20,10 @@ function validateStructure({ kind, data }: AuthoredItem): Iterable<ValidationIss
       return [...validateGraph(data), ...validatePanels(data)];
     case 'lesson':
       return data.exercises.flatMap((exercise) =>
-        prefixIssues(`exercises[${exercise.id}]`, validateQuestion(exercise)),
+        prefixIssues(`exercises[${exercise.id}]`, [
+          ...validateQuestion(exercise),
+          ...validateExerciseTranslations(exercise),
+        ]),
       );
     case 'placement_item':
       return validatePlacementItem(data);
@@ -52,4 +59,13 @@ export function createItemValidator(catalogue: AuthoredItem[]): ItemValidator {
   const findStructureIssues = createStructureValidator(catalogue);
   const library = createRuleLibrary(catalogue);
   return (item) => [...findStructureIssues(item), ...validatePatterns(item, library)];
+}
+
+/**
+ * The checks of publishing, and the required prompt translations. Publishing does not require
+ * those, so that an author's stored rows without them stay editable.
+ */
+export function createFileValidator(catalogue: AuthoredItem[]): ItemValidator {
+  const validateItem = createItemValidator(catalogue);
+  return (item) => [...validateItem(item), ...validateTranslationCoverage(item)];
 }

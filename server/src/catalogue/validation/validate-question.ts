@@ -1,7 +1,7 @@
 import type { PlacementItem } from '../items';
 import { formatValue, validateUniqueness, type ValidationIssue } from './issues';
 
-type Question = Omit<PlacementItem, 'level' | 'skill'>;
+type Question = Omit<PlacementItem, 'level' | 'skill' | 'translations'>;
 type FieldName = keyof Question;
 
 const FIELDS_BY_TYPE: Record<Question['type'], { required: FieldName[]; unused: FieldName[] }> = {
@@ -55,5 +55,8 @@ export function* validatePlacementItem(item: PlacementItem): Iterable<Validation
   }
   if (item.skill === 'listening' && !item.audioText) {
     yield { path: 'audioText', message: 'Required when skill is "listening"' };
+  }
+  if (item.type !== 'free_text' && item.translations) {
+    yield { path: 'translations', message: `Not allowed when type is "${item.type}"` };
   }
 }

@@ -85,6 +85,7 @@ export const placementItems = authoring.table(
     level: levelEnum().notNull(),
     skill: placementSkillEnum().notNull(),
     ...createQuestionColumns(),
+    translations: jsonb(),
   },
-  checkQuestion,
+  (table) => [...checkQuestion(table), checkTranslations(table.translations)],
 );

@@ -27,20 +27,24 @@ exercises:
     options: [Pump 4, Mill 1, Belt 2]
     answerKey: Pump 4
     explanation: Read the tag.
-    translations: &translations
-      es: { explanation: Lee la tarjeta. }
-      pt: { explanation: Leia a etiqueta. }
+    translations:
+      es: { prompt: '¿Qué equipo tiene la tarjeta?', explanation: Lee la tarjeta. }
+      pt: { prompt: 'Qual equipamento tem a etiqueta?', explanation: Leia a etiqueta. }
   - id: handover-note.gap
     type: gap
     prompt: Do not ___ Pump 4.
     answerKey: operate
     acceptedAnswers: [start]
     explanation: Read the tag.
-    translations: *translations
+    translations:
+      es: { explanation: Lee la tarjeta. }
+      pt: { explanation: Leia a etiqueta. }
   - id: handover-note.write
     type: free_text
     prompt: Tell the next shift about Pump 4.
     modelAnswer: Pump 4 is isolated.
     expectedFacts: [[pump 4], [isolated, locked out]]
     explanation: Read the tag.
-    translations: *translations
+    translations:
+      es: { prompt: Informa sobre la bomba 4., explanation: Lee la tarjeta. }
+      pt: { prompt: Informe sobre a bomba 4., explanation: Leia a etiqueta. }
