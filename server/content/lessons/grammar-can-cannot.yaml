@@ -46,8 +46,10 @@ exercises:
     explanation: Put “can” before “I”. You do not need “do” or “to”.
     translations:
       es:
+        prompt: Quieres entrar al área de trabajo de la pala. ¿Cómo lo pides?
         explanation: Pon “can” antes de “I”. No necesitas “do” ni “to”.
       pt:
+        prompt: Você quer entrar na área de trabalho da escavadeira. Como você pede?
         explanation: Coloque “can” antes de “I”. Não precisa de “do” nem de “to”.
   - id: grammar-can-cannot.dust
     type: gap
@@ -70,8 +72,10 @@ exercises:
     explanation: “Negative” and “cannot” say no twice, and both are easy to hear.
     translations:
       es:
+        prompt: Un conductor pide pasar, pero no es seguro. ¿Qué respuesta es más clara en una radio con ruido?
         explanation: “Negative” y “cannot” dicen no dos veces y se oyen bien.
       pt:
+        prompt: Um motorista pede para passar, mas não é seguro. Qual resposta é mais clara em um rádio com ruído?
         explanation: “Negative” e “cannot” dizem não duas vezes e são fáceis de ouvir.
   - id: grammar-can-cannot.hear
     type: gap
@@ -94,8 +98,10 @@ exercises:
     explanation: Silence means no. Stay behind and call again.
     translations:
       es:
+        prompt: Preguntas “Can I pass?” El conductor del camión no responde. ¿Qué es cierto?
         explanation: El silencio significa no. Quédate atrás y llama otra vez.
       pt:
+        prompt: Você pergunta “Can I pass?” O motorista do caminhão não responde. O que é verdade?
         explanation: Silêncio significa não. Fique atrás e chame de novo.
   - id: grammar-can-cannot.tired
     type: choice
@@ -108,6 +114,8 @@ exercises:
     explanation: The negative of “can” is “cannot”, never “no can” or “don't can”.
     translations:
       es:
+        prompt: Tienes mucho sueño y estacionas en un lugar seguro. ¿Qué le dices a despacho?
         explanation: No puedo es “I cannot”, nunca “no can” ni “don't can”.
       pt:
+        prompt: Você está com muito sono e estaciona em um lugar seguro. O que você diz ao despacho?
         explanation: Não posso é “I cannot”, nunca “no can” nem “don't can”.

@@ -49,8 +49,10 @@ exercises:
     explanation: “Have locked” is finished. “Have to lock” is a job that is still waiting.
     translations:
       es:
+        prompt: ¿Qué oración dice que el paso está terminado?
         explanation: “Have locked” ya está hecho. “Have to lock” sigue pendiente.
       pt:
+        prompt: Qual frase diz que a etapa está concluída?
         explanation: “Have locked” já foi feito. “Have to lock” continua pendente.
   - id: grammar-have-isolated.released
     type: gap
@@ -73,8 +75,10 @@ exercises:
     explanation: “I'll” means “I will”. Nothing has been done, so stay clear.
     translations:
       es:
+        prompt: ¿Qué sabes por lo que dice la electricista?
         explanation: "“I'll” es “I will”. Aún no se hizo nada: no te acerques."
       pt:
+        prompt: O que você sabe pelo que a eletricista diz?
         explanation: "“I'll” é “I will”. Nada foi feito ainda: fique longe."
   - id: grammar-have-isolated.has
     type: gap
@@ -97,8 +101,10 @@ exercises:
     explanation: “Have you tried” asks for a result. “Will” asks about a plan, and “do” about a habit.
     translations:
       es:
+        prompt: Necesitas saber si la prueba de arranque está hecha. ¿Qué preguntas?
         explanation: “Have you tried” pregunta por un resultado; “will”, por un plan; “do”, por una costumbre.
       pt:
+        prompt: Você precisa saber se o teste de partida está feito. O que você pergunta?
         explanation: “Have you tried” pergunta pelo resultado; “will”, por um plano; “do”, por um hábito.
   - id: grammar-have-isolated.done
     type: gap
@@ -121,6 +127,8 @@ exercises:
     explanation: “Insulated” means covered, and “blocked” sounds like jammed. “Disconnected” confirms no lock or test.
     translations:
       es:
+        prompt: Terminaste todos los pasos del bloqueo. ¿Qué reporte lo dice?
         explanation: “Insulated” es con aislante y “blocked” suena a atascado. “Disconnected” no confirma candado ni prueba.
       pt:
+        prompt: Você terminou todas as etapas do bloqueio. Qual relato diz isso?
         explanation: “Insulated” é com isolante e “blocked” soa como entupido. “Disconnected” não confirma cadeado nem teste.

@@ -56,8 +56,10 @@ exercises:
     explanation: “Unless” gives the only exception to the ban.
     translations:
       es:
+        prompt: ¿Quién puede conducir el cargador?
         explanation: “Unless” introduce la única excepción a la prohibición.
       pt:
+        prompt: Quem pode dirigir a carregadeira?
         explanation: “Unless” apresenta a única exceção à proibição.
   - id: grammar-if-unless-until.until
     type: gap
@@ -81,8 +83,10 @@ exercises:
     explanation: The first action you hear is not always the first you do. Follow “first” and “before”.
     translations:
       es:
+        prompt: ¿Cuál es el orden?
         explanation: Lo primero que oyes no siempre es lo primero que haces. Guíate por “first” y “before”.
       pt:
+        prompt: Qual é a ordem?
         explanation: O que você ouve primeiro nem sempre vem primeiro. Guie-se por “first” e “before”.
   - id: grammar-if-unless-until.when
     type: choice
@@ -95,8 +99,10 @@ exercises:
     explanation: “Will” goes in the main part. The part with “when” stays in the present.
     translations:
       es:
+        prompt: ¿Qué promesa está en inglés correcto?
         explanation: “Will” va en la parte principal. La parte con “when” va en presente.
       pt:
+        prompt: Qual promessa está em inglês correto?
         explanation: “Will” fica na parte principal. A parte com “when” fica no presente.
   - id: grammar-if-unless-until.re-entry
     type: choice
@@ -109,6 +115,8 @@ exercises:
     explanation: “And” joins two conditions, and you need both. Time alone is never permission.
     translations:
       es:
+        prompt: La prueba está hecha. ¿Y ahora?
         explanation: “And” une dos condiciones y necesitas ambas. El tiempo por sí solo nunca es permiso.
       pt:
+        prompt: O teste está feito. E agora?
         explanation: “And” une duas condições e você precisa das duas. O tempo por si só nunca é permissão.

@@ -46,8 +46,10 @@ exercises:
     explanation: The order is “it”, “is”, “not”. English needs “it”.
     translations:
       es:
+        prompt: El techo tiene una grieta grande. ¿Qué oración es correcta?
         explanation: El orden es “it”, “is”, “not”. En inglés no se omite “it”.
       pt:
+        prompt: O teto tem uma trinca grande. Qual frase está correta?
         explanation: A ordem é “it”, “is”, “not”. Em inglês não se omite “it”.
   - id: grammar-it-is-not-safe.fan
     type: gap
@@ -70,8 +72,10 @@ exercises:
     explanation: You cannot count smoke, so say “there is”.
     translations:
       es:
+        prompt: Ves humo en la rampa. ¿Qué dices?
         explanation: El humo no se cuenta, por eso hay es “there is”.
       pt:
+        prompt: Você vê fumaça na rampa. O que você diz?
         explanation: Tem fumaça é “there is smoke”. Não use “have” nesse sentido.
   - id: grammar-it-is-not-safe.people
     type: gap
@@ -104,6 +108,8 @@ exercises:
     explanation: For a question, put “is” before “it”.
     translations:
       es:
+        prompt: Quieres entrar. Pregunta primero al supervisor.
         explanation: Para preguntar, pon “is” antes de “it”.
       pt:
+        prompt: Você quer entrar. Pergunte primeiro ao supervisor.
         explanation: Para perguntar, coloque “is” antes de “it”.

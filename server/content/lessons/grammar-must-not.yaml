@@ -48,8 +48,10 @@ exercises:
     explanation: Only “must not” forbids. The other two let him choose.
     translations:
       es:
+        prompt: Un trabajador nuevo quiere retirar el candado de Pedro. ¿Qué le dices?
         explanation: Solo “must not” prohíbe. Las otras dos lo dejan elegir.
       pt:
+        prompt: Um trabalhador novo quer retirar o cadeado de Pedro. O que você diz?
         explanation: Só “must not” proíbe. As outras duas deixam que ele escolha.
   - id: grammar-must-not.lunch
     type: gap
@@ -72,8 +74,10 @@ exercises:
     explanation: “Don't have to” says there is no obligation. It is not a ban.
     translations:
       es:
+        prompt: ¿Qué significa esta oración?
         explanation: “Don't have to” dice que no hay obligación. No prohíbe.
       pt:
+        prompt: O que significa esta frase?
         explanation: “Don't have to” diz que não há obrigação. Não proíbe.
   - id: grammar-must-not.blast-area
     type: gap
@@ -96,8 +100,10 @@ exercises:
     explanation: “Must” never changes, and the next verb has no “to”.
     translations:
       es:
+        prompt: ¿Qué regla está en inglés correcto?
         explanation: “Must” nunca cambia y el verbo siguiente va sin “to”.
       pt:
+        prompt: Qual regra está em inglês correto?
         explanation: “Must” nunca muda e o verbo seguinte vem sem “to”.
   - id: grammar-must-not.seat-belt
     type: gap
@@ -120,6 +126,8 @@ exercises:
     explanation: Ask about a rule with “Do I have to” + verb.
     translations:
       es:
+        prompt: Tienes dudas sobre la regla. ¿Cómo preguntas?
         explanation: Pregunta por una regla con “Do I have to” + verbo.
       pt:
+        prompt: Você tem dúvidas sobre a regra. Como você pergunta?
         explanation: Pergunte sobre uma regra com “Do I have to” + verbo.

@@ -48,8 +48,10 @@ exercises:
     explanation: 'A command uses the simple verb: no “to”, no -s.'
     translations:
       es:
+        prompt: Un hombre está en peligro en la correa. ¿Qué gritas?
         explanation: 'La orden usa el verbo solo: sin “to” y sin -s.'
       pt:
+        prompt: Um homem está em perigo na correia. O que você grita?
         explanation: 'A ordem usa só o verbo: sem “to” e sem -s.'
   - id: grammar-safety-commands.do-not-enter
     type: gap
@@ -73,8 +75,10 @@ exercises:
     explanation: “Don't” is short for “do not”. The verb comes next.
     translations:
       es:
+        prompt: El tubo está muy caliente. ¿Qué dices?
         explanation: “Don't” es la forma corta de “do not”. Después va el verbo.
       pt:
+        prompt: O tubo está muito quente. O que você diz?
         explanation: “Don't” é a forma curta de “do not”. Depois vem o verbo.
   - id: grammar-safety-commands.pull-cord
     type: gap
@@ -83,8 +87,10 @@ exercises:
     explanation: You pull a thing towards you. You push it away.
     translations:
       es:
+        prompt: Mueve el cable de emergencia hacia ti.
         explanation: “Pull” es jalar hacia ti. “Push” es lo contrario.
       pt:
+        prompt: Mova o cabo de emergência na sua direção.
         explanation: “Pull” é puxar. “Push” parece puxar, mas é empurrar.
   - id: grammar-safety-commands.hard-hat
     type: choice
@@ -97,8 +103,10 @@ exercises:
     explanation: First the action, “put on”. Then the thing.
     translations:
       es:
+        prompt: Ana está sin casco. ¿Qué orden es correcta?
         explanation: Primero la acción, “put on” (ponte). Después la cosa.
       pt:
+        prompt: Ana está sem capacete. Qual ordem está correta?
         explanation: Primeiro a ação, “put on” (coloque). Depois a coisa.
   - id: grammar-safety-commands.wait
     type: gap
@@ -107,6 +115,8 @@ exercises:
     explanation: The verb does not change for a group.
     translations:
       es:
+        prompt: Pide a tres trabajadores que esperen.
         explanation: 'El verbo no cambia para un grupo: “wait” es espera y esperen.'
       pt:
+        prompt: Peça a três trabalhadores que esperem.
         explanation: 'O verbo não muda para um grupo: “wait” é espere e esperem.'

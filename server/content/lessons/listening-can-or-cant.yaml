@@ -48,8 +48,10 @@ exercises:
     explanation: "The driver says “can't” and gives a reason: a grader is coming."
     translations:
       es:
+        prompt: Conduces el vehículo liviano 2. ¿Qué haces?
         explanation: "El conductor dice “can't” y da un motivo: viene una motoniveladora."
       pt:
+        prompt: Você dirige o veículo leve 2. O que você faz?
         explanation: "O motorista diz “can't” e dá um motivo: vem uma motoniveladora."
   - id: listening-can-or-cant.ramp
     type: gap
@@ -74,8 +76,10 @@ exercises:
     explanation: “But” shows a change, from “can hear” to “can't see”.
     translations:
       es:
+        prompt: ¿Cuál es el problema de la operadora?
         explanation: "“But” marca un cambio: de “can hear” (te oye) a “can't see” (no te ve)."
       pt:
+        prompt: Qual é o problema da operadora?
         explanation: "“But” marca uma mudança: de “can hear” (ouve você) para “can't see” (não vê você)."
   - id: listening-can-or-cant.steer
     type: gap
@@ -100,8 +104,10 @@ exercises:
     explanation: “Roger” is not yes, and “stand by” means wait.
     translations:
       es:
+        prompt: Pediste entrar al área del cargador. ¿Puedes entrar?
         explanation: “Roger” no es un sí, y “stand by” significa espera.
       pt:
+        prompt: Você pediu para entrar na área da carregadeira. Pode entrar?
         explanation: “Roger” não é um sim, e “stand by” significa aguarde.
   - id: listening-can-or-cant.fuel
     type: audio_choice
@@ -115,6 +121,8 @@ exercises:
     explanation: “Can't … or …” says no to both places. Only the workshop comes after “can”.
     translations:
       es:
+        prompt: ¿Adónde puedes ir?
         explanation: “Can't … or …” niega los dos lugares. Solo el taller va después de “can”.
       pt:
+        prompt: Aonde você pode ir?
         explanation: “Can't … or …” nega os dois lugares. Só a oficina vem depois de “can”.

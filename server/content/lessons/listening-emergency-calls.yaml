@@ -49,8 +49,10 @@ exercises:
     explanation: “I am at” gives the location. The workshop is where she works, and the gate is where people are going.
     translations:
       es:
+        prompt: ¿Dónde es el incendio?
         explanation: “I am at” da la ubicación. Ella trabaja en el taller y la gente va hacia el portón.
       pt:
+        prompt: Onde é o incêndio?
         explanation: “I am at” dá a localização. Ela trabalha na oficina e as pessoas estão indo para o portão.
   - id: listening-emergency-calls.condition
     type: audio_choice
@@ -64,8 +66,10 @@ exercises:
     explanation: “Unconscious” means he does not respond. The rescue team needs this fact and “breathing”.
     translations:
       es:
+        prompt: ¿Cómo está el mecánico?
         explanation: “Unconscious” significa que no responde. La brigada necesita ese dato y saber que respira.
       pt:
+        prompt: Como está o mecânico?
         explanation: “Unconscious” significa que ele não responde. A brigada precisa desse dado e de saber que ele respira.
   - id: listening-emergency-calls.missing
     type: gap
@@ -77,8 +81,10 @@ exercises:
     explanation: “I should have” gives the expected number, 14. Only 12 have arrived.
     translations:
       es:
+        prompt: ¿Cuántas personas faltan?
         explanation: “I should have” da el número esperado, 14. Solo llegaron 12.
       pt:
+        prompt: Quantas pessoas faltam?
         explanation: “I should have” dá o número esperado, 14. Só chegaram 12.
   - id: listening-emergency-calls.silence
     type: audio_choice
@@ -92,8 +98,10 @@ exercises:
     explanation: At this site, radio silence includes confirmations. The channel and the road are for the rescue.
     translations:
       es:
+        prompt: Estás conduciendo y no tienes información sobre esto. ¿Qué haces?
         explanation: En este sitio, el silencio radial incluye las confirmaciones. El canal y el camino son para el rescate.
       pt:
+        prompt: Você está dirigindo e não tem informação sobre isso. O que você faz?
         explanation: Neste local, o silêncio de rádio inclui as confirmações. O canal e a estrada são para o resgate.
   - id: listening-emergency-calls.trapped
     type: gap
@@ -118,6 +126,8 @@ exercises:
     explanation: “Lifted” means a rule has ended. “Except” introduces the part that has not changed.
     translations:
       es:
+        prompt: ¿Qué sigue prohibido?
         explanation: “Lifted” significa que se levantó la medida. “Except” introduce lo que no cambió.
       pt:
+        prompt: O que continua proibido?
         explanation: “Lifted” significa que a medida acabou. “Except” apresenta o que não mudou.

@@ -50,8 +50,10 @@ exercises:
     explanation: “One, five” is 15. Fifty is “five, zero”.
     translations:
       es:
+        prompt: ¿Qué camión debe parar?
         explanation: “One, five” es 15. El 50 es “five, zero”.
       pt:
+        prompt: Qual caminhão deve parar?
         explanation: “One, five” é 15. O 50 é “five, zero”.
   - id: listening-fifteen-or-fifty.distance
     type: audio_choice
@@ -65,8 +67,10 @@ exercises:
     explanation: “Fifty” is strong at the start and has no n at the end.
     translations:
       es:
+        prompt: ¿A qué distancia del cargador debes quedarte?
         explanation: “Fifty” suena fuerte al inicio y no termina en n.
       pt:
+        prompt: A que distância da carregadeira você deve ficar?
         explanation: “Fifty” é forte no começo e não termina em n.
   - id: listening-fifteen-or-fifty.channel
     type: gap
@@ -92,8 +96,10 @@ exercises:
     explanation: There are two numbers. “Fourteen” comes just before “is broken”.
     translations:
       es:
+        prompt: ¿Qué bomba está dañada?
         explanation: Hay dos números. “Fourteen” va justo antes de “is broken” (está dañada).
       pt:
+        prompt: Qual bomba está quebrada?
         explanation: São dois números. “Fourteen” vem logo antes de “is broken” (está quebrada).
   - id: listening-fifteen-or-fifty.speed
     type: gap
@@ -120,6 +126,8 @@ exercises:
     explanation: Repeat the number with its digits. Then the other person can check it.
     translations:
       es:
+        prompt: ¿Qué dices?
         explanation: Repite el número con sus dígitos. Así la otra persona puede comprobarlo.
       pt:
+        prompt: O que você diz?
         explanation: Repita o número com os dígitos. Assim a outra pessoa pode conferir.

@@ -48,8 +48,10 @@ exercises:
     explanation: “Loud” means a lot of noise. Earplugs go in your ears.
     translations:
       es:
+        prompt: ¿Qué debes proteger?
         explanation: “Loud” es ruidoso. Los “earplugs” van en los oídos.
       pt:
+        prompt: O que você deve proteger?
         explanation: “Loud” é barulhento. Os “earplugs” vão nos ouvidos.
   - id: listening-first-day-at-the-plant.gloves
     type: gap
@@ -74,8 +76,10 @@ exercises:
     explanation: You hear “do not need” for the office, and “wear it” for the crusher.
     translations:
       es:
+        prompt: ¿Dónde usas la mascarilla contra el polvo?
         explanation: Oyes “do not need” para la oficina y “wear it” para la chancadora (“crusher”).
       pt:
+        prompt: Onde você usa a máscara contra poeira?
         explanation: Você ouve “do not need” para o escritório e “wear it” para o britador (“crusher”).
   - id: listening-first-day-at-the-plant.broken
     type: audio_choice
@@ -89,8 +93,10 @@ exercises:
     explanation: The problem comes after “but”. A broken hard hat does not protect you.
     translations:
       es:
+        prompt: ¿Qué necesitas?
         explanation: El problema viene después de “but” (pero). Un casco roto no te protege.
       pt:
+        prompt: Do que você precisa?
         explanation: O problema vem depois de “but” (mas). Um capacete quebrado não protege.
   - id: listening-first-day-at-the-plant.goggles
     type: gap
@@ -115,6 +121,8 @@ exercises:
     explanation: “Stay behind” means do not cross. The last word is “line”.
     translations:
       es:
+        prompt: ¿Dónde debes quedarte?
         explanation: “Stay behind” es quédate detrás. La última palabra es “line” (línea).
       pt:
+        prompt: Onde você deve ficar?
         explanation: “Stay behind” é fique atrás. A última palavra é “line” (linha).

@@ -48,8 +48,10 @@ exercises:
     explanation: “We were going to” is the old plan. The new plan comes with “instead”.
     translations:
       es:
+        prompt: ¿Dónde trabajará hoy la cuadrilla?
         explanation: “We were going to” (íbamos a) es el plan anterior. El nuevo viene con “instead”.
       pt:
+        prompt: Onde a equipe vai trabalhar hoje?
         explanation: “We were going to” (íamos) é o plano antigo. O novo vem com “instead”.
   - id: listening-ground-toolbox-talk.hollow
     type: gap
@@ -74,8 +76,10 @@ exercises:
     explanation: '“The main thing is” marks the key point: supported ground and a way out.'
     translations:
       es:
+        prompt: ¿Qué es lo más importante?
         explanation: '“The main thing is” marca el punto clave: techo fortificado y una vía de escape.'
       pt:
+        prompt: O que é mais importante?
         explanation: '“The main thing is” marca o ponto principal: teto com suporte e uma rota de fuga.'
   - id: listening-ground-toolbox-talk.warning
     type: audio_choice
@@ -90,8 +94,10 @@ exercises:
     explanation: The tools come first in the talk, but with “don't”. The first action is “get out”.
     translations:
       es:
+        prompt: Oyes crujidos. ¿Qué haces primero?
         explanation: "Las herramientas se nombran primero, pero con “don't”. La primera acción es “get out”: salir."
       pt:
+        prompt: Você ouve estalos. O que você faz primeiro?
         explanation: "As ferramentas aparecem primeiro, mas com “don't”. A primeira ação é “get out”: sair."
   - id: listening-ground-toolbox-talk.bolts
     type: gap
@@ -116,6 +122,8 @@ exercises:
     explanation: “Left his tag on the board” means he did not tag out, so the board showed him underground.
     translations:
       es:
+        prompt: ¿Por qué se atrasó la voladura?
         explanation: '“Left his tag on the board”: no retiró su ficha, y el tablero lo mostraba dentro de la mina.'
       pt:
+        prompt: Por que a detonação atrasou?
         explanation: '“Left his tag on the board”: ele não retirou a ficha, e o quadro o mostrava no subsolo.'

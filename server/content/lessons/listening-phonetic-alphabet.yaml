@@ -57,8 +57,10 @@ exercises:
     explanation: “Delta” is D. B is “Bravo”, T is “Tango” and P is “Papa”.
     translations:
       es:
+        prompt: ¿Qué portón es?
         explanation: “Delta” es D. La B es “Bravo”, la T es “Tango” y la P es “Papa”.
       pt:
+        prompt: Qual é o portão?
         explanation: “Delta” é D. B é “Bravo”, T é “Tango” e P é “Papa”.
   - id: listening-phonetic-alphabet.conveyor
     type: audio_choice
@@ -73,8 +75,10 @@ exercises:
     explanation: “Charlie, Victor” is CV, and “one, seven” is 17. One wrong letter means the wrong machine.
     translations:
       es:
+        prompt: ¿Qué correa debes aislar?
         explanation: “Charlie, Victor” es CV y “one, seven” es 17. Una letra equivocada es otro equipo.
       pt:
+        prompt: Qual correia você deve isolar?
         explanation: “Charlie, Victor” é CV e “one, seven” é 17. Uma letra errada é outra máquina.
   - id: listening-phonetic-alphabet.name
     type: gap
@@ -86,8 +90,10 @@ exercises:
     explanation: 'Write the first letter of each word: R, E, I, D.'
     translations:
       es:
+        prompt: Escribe el apellido.
         explanation: 'Escribe la primera letra de cada palabra: R, E, I, D.'
       pt:
+        prompt: Escreva o sobrenome.
         explanation: 'Escreva a primeira letra de cada palavra: R, E, I, D.'
   - id: listening-phonetic-alphabet.caller
     type: audio_choice
@@ -102,8 +108,10 @@ exercises:
     explanation: The caller comes after “this is”. WT3 is receiving the call.
     translations:
       es:
+        prompt: ¿Quién llama?
         explanation: Quien llama va después de “this is”. WT3 recibe la llamada.
       pt:
+        prompt: Quem está chamando?
         explanation: Quem chama vem depois de “this is”. O WT3 recebe a chamada.
   - id: listening-phonetic-alphabet.correction
     type: gap
@@ -115,8 +123,10 @@ exercises:
     explanation: '“Correction” cancels the first letter. Use the one after it: “November”, N.'
     translations:
       es:
+        prompt: Escribe la letra.
         explanation: '“Correction” anula la primera letra. Vale la que viene después: “November”, N.'
       pt:
+        prompt: Escreva a letra.
         explanation: '“Correction” cancela a primeira letra. Vale a que vem depois: “November”, N.'
   - id: listening-phonetic-alphabet.read-back
     type: audio_choice
@@ -130,6 +140,8 @@ exercises:
     explanation: Repeat the action and the place. “Copy” does not show that you understood.
     translations:
       es:
+        prompt: ¿Cuál es la mejor respuesta?
         explanation: Repite la acción y el lugar. “Copy” no demuestra que entendiste.
       pt:
+        prompt: Qual é a melhor resposta?
         explanation: Repita a ação e o local. “Copy” não mostra que você entendeu.

@@ -79,8 +79,10 @@ exercises:
     explanation: “Leave by 13:30” means at 13:30 or before. 14:00 is the blast.
     translations:
       es:
+        prompt: Trabajas en el área de voladura. ¿A qué hora debes salir, a más tardar?
         explanation: “Leave by 13:30” es salir a más tardar a las 13:30. La voladura es a las 14:00.
       pt:
+        prompt: Você trabalha na área de detonação. A que horas deve sair, no máximo?
         explanation: “Leave by 13:30” é sair até as 13:30. A detonação é às 14:00.
   - id: reading-blast-sign.road
     type: gap
@@ -103,8 +105,10 @@ exercises:
     explanation: Read the part “Before the blast”. It says “Go to the workshop”.
     translations:
       es:
+        prompt: ¿Adónde vas antes de la voladura?
         explanation: 'Lee la parte “Before the blast” (antes). Dice que vayas al taller: “workshop”.'
       pt:
+        prompt: Aonde você vai antes da detonação?
         explanation: 'Leia a parte “Before the blast” (antes). Ela manda ir à oficina: “workshop”.'
   - id: reading-blast-sign.siren
     type: choice
@@ -117,8 +121,10 @@ exercises:
     explanation: Here, the blast is in five minutes. Other mines use other sirens.
     translations:
       es:
+        prompt: Oyes tres sirenas cortas en esta mina. ¿Qué significan?
         explanation: Aquí faltan cinco minutos para la voladura. Otras minas usan otras sirenas.
       pt:
+        prompt: Você ouve três sirenes curtas nesta mina. O que significam?
         explanation: Aqui, faltam cinco minutos para a detonação. Outras minas usam outras sirenes.
   - id: reading-blast-sign.smoke
     type: choice
@@ -131,6 +137,8 @@ exercises:
     explanation: “Poison” makes you very sick. “Stay away” means do not go near.
     translations:
       es:
+        prompt: Ves humo naranja. ¿Qué haces?
         explanation: “Poison” es veneno. “Stay away” significa no te acerques.
       pt:
+        prompt: Você vê fumaça laranja. O que você faz?
         explanation: “Poison” é veneno. “Stay away” significa fique longe.

@@ -71,8 +71,10 @@ exercises:
     explanation: Only the named entrants go in. The attendant and the issuer have other jobs.
     translations:
       es:
+        prompt: ¿Quién puede entrar a la celda?
         explanation: Solo entran los “entrants” nombrados. El vigía y quien emite el permiso tienen otras funciones.
       pt:
+        prompt: Quem pode entrar na célula?
         explanation: Só entram os “entrants” indicados. O vigia e quem emite a permissão têm outras funções.
   - id: reading-confined-space-permit.weld
     type: choice
@@ -85,8 +87,10 @@ exercises:
     explanation: “Hot work” means welding, cutting or grinding. A different job needs a different permit.
     translations:
       es:
+        prompt: Luis encuentra una grieta y quiere soldarla. ¿El permiso lo autoriza?
         explanation: “Hot work” es soldar, cortar o esmerilar. Otro trabajo requiere otro permiso.
       pt:
+        prompt: Luis encontra uma trinca e quer soldá-la. A permissão autoriza isso?
         explanation: “Hot work” é soldar, cortar ou esmerilhar. Outro trabalho exige outra permissão.
   - id: reading-confined-space-permit.retest
     type: gap
@@ -114,8 +118,10 @@ exercises:
     explanation: At this site, oxygen must be between 19.5% and 23.5%. At 18.9%, nobody can stay inside.
     translations:
       es:
+        prompt: ¿Qué lectura está fuera de los límites de esta mina?
         explanation: En este sitio, el oxígeno debe estar entre 19.5% y 23.5%. Con 18.9% nadie puede quedarse adentro.
       pt:
+        prompt: Qual leitura está fora dos limites desta mina?
         explanation: Neste local, o oxigênio deve ficar entre 19,5% e 23,5%. Com 18,9%, ninguém pode ficar lá dentro.
   - id: reading-confined-space-permit.collapse
     type: choice
@@ -128,8 +134,10 @@ exercises:
     explanation: “Not for any reason” includes rescue. The same air would harm him too.
     translations:
       es:
+        prompt: Beatriz se desmaya adentro. ¿Qué debe hacer Dan?
         explanation: “Not for any reason” incluye el rescate. El mismo aire también lo afectaría a él.
       pt:
+        prompt: Beatriz desmaia lá dentro. O que Dan deve fazer?
         explanation: “Not for any reason” inclui o resgate. O mesmo ar também faria mal a ele.
   - id: reading-confined-space-permit.expiry
     type: gap

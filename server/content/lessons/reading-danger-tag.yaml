@@ -70,8 +70,10 @@ exercises:
     explanation: Look at “Equipment”. The number 5 is the radio channel.
     translations:
       es:
+        prompt: ¿Qué máquina tiene la tarjeta?
         explanation: Mira “Equipment”. El número 5 es el canal de radio.
       pt:
+        prompt: Qual máquina está com a etiqueta?
         explanation: Veja “Equipment”. O número 5 é o canal do rádio.
   - id: reading-danger-tag.reason
     type: gap
@@ -82,8 +84,10 @@ exercises:
     explanation: '“Reason” tells you why the tag is there: a broken cable.'
     translations:
       es:
+        prompt: ¿Cuál es el problema?
         explanation: '“Reason” dice por qué está la tarjeta: un cable dañado.'
       pt:
+        prompt: Qual é o problema?
         explanation: '“Reason” diz por que a etiqueta está ali: um cabo danificado.'
   - id: reading-danger-tag.owner
     type: choice
@@ -96,8 +100,10 @@ exercises:
     explanation: The owner is the person next to “Name”. Tom is her supervisor.
     translations:
       es:
+        prompt: ¿Quién puede retirar la tarjeta?
         explanation: La dueña es la persona junto a “Name”. Tom es su supervisor.
       pt:
+        prompt: Quem pode retirar a etiqueta?
         explanation: A dona é a pessoa ao lado de “Name”. Tom é o supervisor dela.
   - id: reading-danger-tag.time
     type: choice
@@ -110,8 +116,10 @@ exercises:
     explanation: The tag uses the 24-hour clock. 07:30 is morning; 19:30 is evening.
     translations:
       es:
+        prompt: ¿Cuándo puso Rosa la tarjeta?
         explanation: La tarjeta usa el reloj de 24 horas. 07:30 es “morning”; 19:30, “evening”.
       pt:
+        prompt: Quando Rosa colocou a etiqueta?
         explanation: A etiqueta usa o relógio de 24 horas. 07:30 é “morning”; 19:30, “evening”.
   - id: reading-danger-tag.need-pump
     type: choice
@@ -124,8 +132,10 @@ exercises:
     explanation: “Do not operate” means no start at all. Rosa is working on it.
     translations:
       es:
+        prompt: Necesitas esta bomba ahora. ¿Qué haces?
         explanation: “Do not operate” significa no arrancarla ni un momento. Rosa está trabajando en ella.
       pt:
+        prompt: Você precisa desta bomba agora. O que você faz?
         explanation: “Do not operate” significa não ligar nem por um instante. Rosa está trabalhando nela.
   - id: reading-danger-tag.channel
     type: gap

@@ -64,8 +64,10 @@ exercises:
     explanation: It is step 1, and it says “immediately”. You call control later, from the chamber.
     translations:
       es:
+        prompt: Hueles humo. ¿Qué haces primero?
         explanation: Es el paso 1 y dice “immediately”. Llamas a control después, desde el refugio.
       pt:
+        prompt: Você sente cheiro de fumaça. O que você faz primeiro?
         explanation: É o passo 1 e diz “immediately”. Você chama o controle depois, da câmara de refúgio.
   - id: reading-fire-underground.hot
     type: choice
@@ -78,8 +80,10 @@ exercises:
     explanation: “This is normal. Keep it on.” The heat does not mean it is broken.
     translations:
       es:
+        prompt: Tu autorrescatador se calienta. ¿Qué haces?
         explanation: '“Keep it on”: déjatelo puesto. El calor es normal y no indica una falla.'
       pt:
+        prompt: Sua máscara de fuga esquenta. O que você faz?
         explanation: '“Keep it on”: continue usando. O calor é normal e não indica defeito.'
   - id: reading-fire-underground.level
     type: gap
@@ -112,8 +116,10 @@ exercises:
     explanation: “Only when” gives the one condition. Some poison gas has no smell.
     translations:
       es:
+        prompt: ¿Cuándo puedes quitarte el autorrescatador?
         explanation: “Only when” (solo cuando) da la única condición. Hay gases tóxicos sin olor.
       pt:
+        prompt: Quando você pode tirar a máscara de fuga?
         explanation: “Only when” (só quando) dá a única condição. Há gases tóxicos sem cheiro.
   - id: reading-fire-underground.control
     type: choice
@@ -126,6 +132,8 @@ exercises:
     explanation: “Give the names” means say who is there. Then control knows who is missing.
     translations:
       es:
+        prompt: ¿Qué debes informar según el paso 4?
         explanation: “Give the names” es decir quiénes están. Así control sabe quién falta.
       pt:
+        prompt: O que você deve informar segundo o passo 4?
         explanation: “Give the names” é dizer quem está ali. Assim o controle sabe quem falta.

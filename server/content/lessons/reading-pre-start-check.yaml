@@ -72,8 +72,10 @@ exercises:
     explanation: The seat belt is an A item. One A fault is enough to stop the vehicle.
     translations:
       es:
+        prompt: ¿João puede conducir el LV08 ahora?
         explanation: El cinturón es un punto A. Una sola falla A basta para detener el vehículo.
       pt:
+        prompt: João pode dirigir o LV08 agora?
         explanation: O cinto é um item A. Um único defeito A já para o veículo.
   - id: reading-pre-start-check.extinguisher
     type: choice
@@ -86,8 +88,10 @@ exercises:
     explanation: '“Was missing” is the past. Read to the end: a new one was fitted.'
     translations:
       es:
+        prompt: ¿Qué es cierto sobre el extintor ahora?
         explanation: '“Was missing” es pasado. Lee hasta el final: instalaron uno nuevo.'
       pt:
+        prompt: O que é verdade sobre o extintor agora?
         explanation: '“Was missing” é passado. Leia até o fim: instalaram um novo.'
   - id: reading-pre-start-check.key
     type: gap
@@ -110,8 +114,10 @@ exercises:
     explanation: The rule says the steering wheel. The next driver will see it there.
     translations:
       es:
+        prompt: ¿Dónde va la tarjeta?
         explanation: La regla dice “steering wheel” (volante). Ahí la verá el próximo conductor.
       pt:
+        prompt: Onde vai a etiqueta?
         explanation: A regra diz “steering wheel” (volante). Ali o próximo motorista vai ver.
   - id: reading-pre-start-check.count
     type: gap
@@ -122,8 +128,10 @@ exercises:
     explanation: The seat belt and the inside light. “No leaks” is good news, and the extinguisher is OK now.
     translations:
       es:
+        prompt: ¿Cuántas fallas tiene el LV08 ahora?
         explanation: El cinturón y la luz interior. “No leaks” es sin fugas, y el extintor ya está bien.
       pt:
+        prompt: Quantas falhas o LV08 tem agora?
         explanation: O cinto e a luz interna. “No leaks” é sem vazamentos, e o extintor já está em ordem.
   - id: reading-pre-start-check.b-fault
     type: choice
@@ -136,6 +144,8 @@ exercises:
     explanation: A B fault does not stop the vehicle, but you must report it before your shift ends.
     translations:
       es:
+        prompt: Otro vehículo tiene solo una falla B. ¿Qué hace su conductor?
         explanation: Una falla B no detiene el vehículo, pero debes reportarla antes de terminar tu turno.
       pt:
+        prompt: Outro veículo tem só uma falha B. O que o motorista faz?
         explanation: Um defeito B não para o veículo, mas você deve avisar antes do fim do turno.

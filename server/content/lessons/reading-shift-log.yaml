@@ -72,8 +72,10 @@ exercises:
     explanation: The restart at 23:10 is old news. The 02:15 and 05:55 entries give the current status.
     translations:
       es:
+        prompt: ¿Cómo está la bomba 1 al final del turno?
         explanation: El arranque de las 23:10 ya no vale. Las entradas de las 02:15 y 05:55 dan el estado actual.
       pt:
+        prompt: Como está a bomba 1 no final do turno?
         explanation: A partida das 23:10 já não vale. Os registros das 02:15 e 05:55 dão a situação atual.
   - id: reading-shift-log.part
     type: gap
@@ -100,8 +102,10 @@ exercises:
     explanation: “D/S to replace” is a future job. “Removed”, “reported” and “ordered” are finished.
     translations:
       es:
+        prompt: ¿Qué trabajo queda para el turno de día?
         explanation: “D/S to replace” es una tarea pendiente. “Removed”, “reported” y “ordered” ya se hicieron.
       pt:
+        prompt: Qual trabalho fica para o turno do dia?
         explanation: “D/S to replace” é uma tarefa pendente. “Removed”, “reported” e “ordered” já foram feitos.
   - id: reading-shift-log.stairs
     type: choice
@@ -114,8 +118,10 @@ exercises:
     explanation: “Still dripping” means the leak continues, so the stairs will get slippery again.
     translations:
       es:
+        prompt: ¿Por qué sigue cerrada la escalera norte?
         explanation: '“Still dripping” significa que sigue goteando: la escalera volverá a estar resbalosa.'
       pt:
+        prompt: Por que a escada norte continua fechada?
         explanation: '“Still dripping” significa que continua pingando: a escada vai ficar escorregadia de novo.'
   - id: reading-shift-log.locks
     type: choice
@@ -128,8 +134,10 @@ exercises:
     explanation: At this site, a transfer lock keeps the pump isolated between shifts. Each worker still needs their own lock.
     translations:
       es:
+        prompt: Eres del turno de día y vas a reparar la bomba 1. ¿Qué debes hacer primero?
         explanation: En este sitio, un candado de transferencia mantiene el bloqueo entre turnos. Cada persona necesita además el suyo.
       pt:
+        prompt: Você é do turno do dia e vai reparar a bomba 1. O que deve fazer primeiro?
         explanation: Neste local, um cadeado de transferência mantém o bloqueio entre turnos. Cada pessoa ainda precisa do seu.
   - id: reading-shift-log.hourly
     type: gap

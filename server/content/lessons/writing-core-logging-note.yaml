@@ -132,6 +132,8 @@ exercises:
     explanation: The engineer needs the hole, the interval and the contrast in RQD. Keep what you measured apart from what it “suggests”.
     translations:
       es:
+        prompt: 'Escribe de 60 a 90 palabras al ingeniero geotécnico. Sondaje 27, de 112 m a 118 m: testigo fracturado con arcilla. Recuperación de 60% y RQD de 15%, contra un RQD de cerca de 85% arriba y abajo. Se planea una rampa nueva por esa zona. Da los hechos, tu interpretación y una recomendación.'
         explanation: El ingeniero necesita el sondaje, el tramo y el contraste de RQD. Separa lo que mediste de lo que eso sugiere.
       pt:
+        prompt: 'Escreva de 60 a 90 palavras ao engenheiro geotécnico. Furo 27, de 112 m a 118 m: testemunho fraturado com argila. Recuperação de 60% e RQD de 15%, contra um RQD de cerca de 85% acima e abaixo. Há uma rampa nova planejada nessa zona. Dê os fatos, sua interpretação e uma recomendação.'
         explanation: O engenheiro precisa do furo, do intervalo e do contraste de RQD. Separe o que você mediu do que isso sugere.

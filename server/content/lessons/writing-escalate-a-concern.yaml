@@ -146,6 +146,8 @@ exercises:
     explanation: The decision comes first and rests on measurements. Correcting the point about smell without ridicule, and offering a route to restart, makes it easy to agree.
     translations:
       es:
+        prompt: Escribe de 90 a 130 palabras a Dana, tu gerente. Quiere que limpien un sumidero esta noche para no perder un turno. Dos detectores marcan 14 ppm de ácido sulfhídrico adentro; el límite de entrada aquí es 1 ppm. El extractor no funciona. Según Dana, ya no hay olor, así que el gas se disipó. Niégate, responde a su argumento y pon condiciones para empezar.
         explanation: La decisión va primero y se apoya en mediciones. Corregir lo del olor sin ridiculizar y ofrecer una vía para reanudar facilita el acuerdo.
       pt:
+        prompt: Escreva de 90 a 130 palavras a Dana, sua gerente. Ela quer que limpem um poço de drenagem esta noite para não perder um turno. Dois detectores marcam 14 ppm de gás sulfídrico lá dentro; o limite de entrada aqui é 1 ppm. O exaustor não funciona. Segundo Dana, o cheiro sumiu, então o gás se dissipou. Recuse, responda ao argumento dela e defina condições para começar.
         explanation: A decisão vem primeiro e se apoia em medições. Corrigir a questão do cheiro sem ridicularizar e oferecer um caminho para retomar facilita o acordo.

@@ -56,8 +56,10 @@ exercises:
     explanation: 'In English, “big” goes before the thing: “a big hole”.'
     translations:
       es:
+        prompt: ¿Qué oración es correcta?
         explanation: 'En inglés, el adjetivo va antes de la cosa: “a big hole”.'
       pt:
+        prompt: Qual frase está correta?
         explanation: 'Em inglês, o adjetivo vem antes da coisa: “a big hole”.'
   - id: writing-hazard-card.place
     type: choice
@@ -70,8 +72,10 @@ exercises:
     explanation: Write the name and number of the machine. The reader cannot see where you are.
     translations:
       es:
+        prompt: ¿Qué tarjeta ayuda a encontrar el peligro?
         explanation: Escribe el nombre y el número del equipo. Quien lee no ve dónde estás.
       pt:
+        prompt: Qual cartão ajuda a encontrar o perigo?
         explanation: Escreva o nome e o número da máquina. Quem lê não vê onde você está.
   - id: writing-hazard-card.plural
     type: gap
@@ -113,6 +117,8 @@ exercises:
     explanation: “There is oil” says what. “On the stairs near tank 4” says where. Now someone can find it and clean it.
     translations:
       es:
+        prompt: 'Reporta un peligro en dos o tres oraciones. Peligro: aceite. Lugar: la escalera, cerca del tanque 4. Di si es seguro o no.'
         explanation: “There is oil” dice qué. “On the stairs near tank 4” dice dónde. Así alguien puede encontrarlo y limpiarlo.
       pt:
+        prompt: 'Relate um perigo em duas ou três frases. Perigo: óleo. Local: a escada, perto do tanque 4. Diga se é seguro ou não.'
         explanation: “There is oil” diz o quê. “On the stairs near tank 4” diz onde. Assim alguém pode achar e limpar.

@@ -130,8 +130,10 @@ exercises:
     explanation: The swapped labels are established, so state them flatly; their date is not, so hedge it. Linking the missed try-start to the job card points to a cause that can be fixed.
     translations:
       es:
+        prompt: 'Escribe los hallazgos en 80 a 120 palabras, sin culpar a nadie. Un mecánico bloqueó el seccionador 3 para trabajar en la bomba 3. La bomba arrancó automáticamente y le golpeó la mano. Evidencia: los rótulos de los seccionadores 3 y 4 se invirtieron, probablemente en una modernización de abril, pero ningún registro lo confirma. No hubo prueba de arranque; la orden de trabajo no la incluía.'
         explanation: 'El cambio de rótulos está probado: afírmalo. Su fecha no: matízala. Ligar la falta de prueba de arranque a la orden de trabajo señala una causa corregible.'
       pt:
+        prompt: 'Escreva as constatações em 80 a 120 palavras, sem culpar ninguém. Um mecânico bloqueou a seccionadora 3 para trabalhar na bomba 3. A bomba partiu automaticamente e contundiu a mão dele. Evidências: as etiquetas das seccionadoras 3 e 4 foram trocadas, provavelmente em uma modernização de abril, mas nenhum registro confirma isso. Não houve teste de partida; a ordem de serviço não o incluía.'
         explanation: 'A troca das etiquetas está provada: afirme. A data não: relativize. Ligar a falta do teste de partida à ordem de serviço aponta uma causa corrigível.'
   - id: writing-incident-findings.actions
     type: free_text
@@ -167,6 +169,8 @@ exercises:
     explanation: Nobody can audit “be more careful”. “Is to” assigns a duty to one role, and a record or signature proves that it was done.
     translations:
       es:
+        prompt: 'Escribe dos acciones comprobables en 40 a 70 palabras. Reemplazan este borrador: “Everyone should be more careful.” Dos seccionadores estaban mal rotulados y las órdenes de trabajo omiten la prueba de arranque. El supervisor eléctrico responde por los rótulos, y el planificador de mantenimiento, por las órdenes. Plazo: 30 de junio.'
         explanation: Nadie puede auditar “be more careful”. “Is to” asigna el deber a un cargo, y un registro o firma prueba que se cumplió.
       pt:
+        prompt: 'Escreva duas ações verificáveis em 40 a 70 palavras. Elas substituem este rascunho: “Everyone should be more careful.” Duas seccionadoras estavam com etiquetas erradas e as ordens de serviço omitem o teste de partida. O supervisor de elétrica responde pelas etiquetas, e o planejador de manutenção, pelas ordens. Prazo: 30 de junho.'
         explanation: Ninguém consegue auditar “be more careful”. “Is to” atribui o dever a um cargo, e um registro ou assinatura prova o cumprimento.

@@ -112,8 +112,10 @@ exercises:
     explanation: “Actually”, “blocked” and “eventually” are all false friends here. He needed “currently”, “locked out” and “may”.
     translations:
       es:
+        prompt: 'Reescribe la nota de un colega. Dice: “Actually the compressor is blocked. Eventually there is pressure in the tank.” Quiere decir que ahora está bloqueado con candado y que puede haber presión. Agrega una instrucción para la siguiente cuadrilla.'
         explanation: “Actually”, “blocked” y “eventually” son falsos amigos. Debió usar “currently”, “locked out” y “may”.
       pt:
+        prompt: 'Reescreva o recado de um colega. Diz: “Actually the compressor is blocked. Eventually there is pressure in the tank.” Ele quer dizer que agora está bloqueado com cadeado e que pode haver pressão. Inclua uma instrução para a próxima equipe.'
         explanation: “Actually”, “blocked” e “eventually” são falsos cognatos. O certo seria “currently”, “locked out” e “may”.
   - id: writing-isolation-handover.handover
     type: free_text
@@ -154,6 +156,8 @@ exercises:
     explanation: The stored pressure is what could hurt the next crew, so set it apart with “however” and end with the steps in order.
     translations:
       es:
+        prompt: 'Escribe una entrega de turno de 60 a 90 palabras. Trabajo: cambio de sello de la bomba 6, carcasa aún sin abrir. Motor: aislado, con candado y prueba de arranque. Las dos válvulas: cerradas, con candado. Línea de descarga: sin drenar, manómetro en 1.5 bar. Candado de traspaso: puesto antes de retirar los de tu cuadrilla. Di a la siguiente cuadrilla qué hacer con sus candados y con la línea.'
         explanation: 'La presión acumulada es lo que puede lastimar a la siguiente cuadrilla: destácala con “however” y termina con los pasos en orden.'
       pt:
+        prompt: 'Escreva uma passagem de turno de 60 a 90 palavras. Trabalho: troca do selo da bomba 6, carcaça ainda fechada. Motor: isolado, com cadeado e teste de partida. As duas válvulas: fechadas, com cadeado. Linha de descarga: não drenada, manômetro em 1.5 bar. Cadeado de transferência: posto antes de retirar os da sua equipe. Diga à próxima equipe o que fazer com os cadeados dela e com a linha.'
         explanation: 'A pressão acumulada é o que pode ferir a próxima equipe: destaque-a com “however” e termine com as etapas em ordem.'

@@ -46,8 +46,10 @@ exercises:
     explanation: A reader in a hurry may see only the first line. Production can come later.
     translations:
       es:
+        prompt: ¿Cuál es la mejor primera línea para la entrega de turno?
         explanation: Quien lee con prisa quizá vea solo la primera línea. La producción puede ir después.
       pt:
+        prompt: Qual é a melhor primeira linha para a passagem de turno?
         explanation: Quem lê com pressa pode ver só a primeira linha. A produção pode vir depois.
   - id: writing-misfire-handover.touched
     type: gap
@@ -70,8 +72,10 @@ exercises:
     explanation: Only “must not” is a ban. A loader bucket can detonate a misfire.
     translations:
       es:
+        prompt: ¿Qué oración deja claro que el cargador queda fuera?
         explanation: Solo “must not” prohíbe. El balde del cargador puede detonar un tiro quedado.
       pt:
+        prompt: Qual frase deixa claro que a carregadeira fica fora?
         explanation: Só “must not” proíbe. A caçamba da carregadeira pode detonar um fogo falhado.
   - id: writing-misfire-handover.yet
     type: gap
@@ -130,6 +134,8 @@ exercises:
     explanation: Lead with the hazard and place. Then say what you have done, what will happen next and what is forbidden until then.
     translations:
       es:
+        prompt: Escribe una entrega de turno de 40 a 60 palabras. Con el área ya liberada, viste un tiro quedado en el frente de 8 North. Te retiraste, pusiste una barrera y avisaste a Kim, la encargada de voladura. Ella lo inspeccionará a las 19:30. Da una instrucción clara al turno de noche.
         explanation: Empieza con el peligro y el lugar. Luego di qué hiciste, qué pasará después y qué está prohibido hasta entonces.
       pt:
+        prompt: Escreva uma passagem de turno de 40 a 60 palavras. Com a área já liberada, você viu um fogo falhado na frente de 8 North. Você se retirou, pôs uma barreira e avisou Kim, a blaster. Ela vai inspecionar às 19:30. Dê uma instrução clara ao turno da noite.
         explanation: Comece pelo perigo e pelo local. Depois diga o que você fez, o que vai acontecer e o que é proibido até lá.

@@ -58,8 +58,10 @@ exercises:
     explanation: Write what a camera would record. You cannot see what another person thinks.
     translations:
       es:
+        prompt: ¿Qué oración va en un reporte de cuasi accidente?
         explanation: Escribe lo que grabaría una cámara. No puedes ver lo que piensa otra persona.
       pt:
+        prompt: Qual frase cabe em um relato de quase acidente?
         explanation: Escreva o que uma câmera gravaria. Você não vê o que outra pessoa pensa.
   - id: writing-near-miss-report.injuries
     type: choice
@@ -72,8 +74,10 @@ exercises:
     explanation: “Nobody” is already negative. A second negative changes the meaning.
     translations:
       es:
+        prompt: No hubo heridos. ¿Qué oración lo dice correctamente?
         explanation: “Nobody” ya es negativo. En inglés, una segunda negación cambia el sentido.
       pt:
+        prompt: Não houve feridos. Qual frase diz isso corretamente?
         explanation: “Nobody” já é negativo. Em inglês, uma segunda negação muda o sentido.
   - id: writing-near-miss-report.nearly
     type: gap
@@ -136,6 +140,8 @@ exercises:
     explanation: Start with when and where, tell the events in order, then give injuries and actions. Change your notes into the past tense.
     translations:
       es:
+        prompt: 'Reporta un cuasi accidente en 40 a 60 palabras. Tus notas: hoy, 10:20, afuera del taller. Pasas junto a un andamio. Cae un martillo a un metro. Sin heridos. Tus acciones: poner una barrera, llamar al supervisor.'
         explanation: Empieza con cuándo y dónde, cuenta los hechos en orden y termina con lesiones y acciones. Pasa tus notas al pasado.
       pt:
+        prompt: 'Relate um quase acidente em 40 a 60 palavras. Suas notas: hoje, 10:20, fora da oficina. Você passa por um andaime. Cai um martelo a um metro. Sem feridos. Suas ações: pôr uma barreira, chamar o supervisor.'
         explanation: Comece por quando e onde, conte os fatos em ordem e termine com lesões e ações. Passe suas notas para o passado.

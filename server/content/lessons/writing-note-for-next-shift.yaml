@@ -58,8 +58,10 @@ exercises:
     explanation: “Did” already shows the past, so “test” does not change.
     translations:
       es:
+        prompt: No tuviste tiempo de probar la alarma. ¿Qué escribes?
         explanation: “Did” ya marca el pasado, así que “test” no cambia.
       pt:
+        prompt: Você não teve tempo de testar o alarme. O que você escreve?
         explanation: “Did” já marca o passado, então “test” não muda.
   - id: writing-note-for-next-shift.found
     type: gap
@@ -82,8 +84,10 @@ exercises:
     explanation: A “team” is people. Machines are “equipment”, with no -s.
     translations:
       es:
+        prompt: Las herramientas y las máquinas están en el almacén. ¿Qué escribes?
         explanation: “Team” es un equipo de personas. Las máquinas son “equipment”, sin -s.
       pt:
+        prompt: As ferramentas e as máquinas estão no almoxarifado. O que você escreve?
         explanation: “Team” é uma equipe de pessoas. Equipamentos são “equipment”, sem -s.
   - id: writing-note-for-next-shift.note
     type: free_text
@@ -137,6 +141,8 @@ exercises:
     explanation: “Replaced” shows the finished job and “did not fit” shows the open one. Always say that a machine is locked out.
     translations:
       es:
+        prompt: 'Escribe una nota para el turno de noche. Usa tres o cuatro oraciones. Terminado hoy: cambiar la manguera de la bomba 2. Pendiente: instalar la guarda. La bomba sigue bloqueada. Pide que terminen el trabajo.'
         explanation: “Replaced” muestra lo terminado y “did not fit”, lo pendiente. Avisa siempre que un equipo está bloqueado.
       pt:
+        prompt: 'Escreva um recado para o turno da noite. Use três ou quatro frases. Terminado hoje: trocar a mangueira da bomba 2. Pendente: instalar a proteção. A bomba continua bloqueada. Peça que terminem o trabalho.'
         explanation: “Replaced” mostra o que terminou e “did not fit”, o que falta. Sempre avise que a máquina está bloqueada.

@@ -48,8 +48,10 @@ exercises:
     explanation: Name the part and the problem. “Bad” does not say what is wrong.
     translations:
       es:
+        prompt: ¿Qué palabras explican el problema a la siguiente persona?
         explanation: Nombra la pieza y el problema. “Bad” no dice qué está mal.
       pt:
+        prompt: Quais palavras explicam o problema à próxima pessoa?
         explanation: Diga a peça e o problema. “Bad” não diz o que está errado.
   - id: writing-out-of-service-tag.broken
     type: gap
@@ -72,8 +74,10 @@ exercises:
     explanation: In the US, 6/7 is June 7. The name of the month is always clear.
     translations:
       es:
+        prompt: ¿Qué fecha es clara en todos los países?
         explanation: En EE. UU., 6/7 es 7 de junio. El nombre del mes siempre es claro.
       pt:
+        prompt: Qual data é clara em todos os países?
         explanation: Nos EUA, 6/7 é 7 de junho. O nome do mês é sempre claro.
   - id: writing-out-of-service-tag.service
     type: gap
@@ -82,8 +86,10 @@ exercises:
     explanation: “Out of service” means nobody can use it.
     translations:
       es:
+        prompt: Completa el título de la tarjeta.
         explanation: '“Out of service” es fuera de servicio: nadie puede usarlo.'
       pt:
+        prompt: Complete o título da etiqueta.
         explanation: '“Out of service” é fora de serviço: ninguém pode usar.'
   - id: writing-out-of-service-tag.ladder
     type: free_text
@@ -118,6 +124,8 @@ exercises:
     explanation: A good tag has the problem, “Do not use” and your name. Then people can ask you about it.
     translations:
       es:
+        prompt: Escribe una tarjeta. Te llamas Luis Rojas y encuentras una escalera de mano con un peldaño roto. Di cuál es el problema, pide que no la usen y pon tu nombre.
         explanation: Una buena tarjeta lleva el problema, “Do not use” y tu nombre. Así pueden preguntarte.
       pt:
+        prompt: Escreva uma etiqueta. Você se chama Luis Rojas e encontra uma escada de mão com um degrau quebrado. Diga qual é o problema, peça que não a usem e ponha seu nome.
         explanation: Uma boa etiqueta tem o problema, “Do not use” e seu nome. Assim podem perguntar a você.

@@ -46,8 +46,10 @@ exercises:
     explanation: It gives the side, the part and the problem, so the mechanic brings the right part.
     translations:
       es:
+        prompt: ¿Qué reporte ayuda más al mecánico?
         explanation: Da el lado, la pieza y el problema, así el mecánico lleva el repuesto correcto.
       pt:
+        prompt: Qual relato ajuda mais o mecânico?
         explanation: Dá o lado, a peça e o problema, e o mecânico leva a peça certa.
   - id: writing-truck-fault-report.leaking
     type: gap
@@ -80,8 +82,10 @@ exercises:
     explanation: Write “does not work” or “is not working”. Do not mix the two.
     translations:
       es:
+        prompt: ¿Qué oración es correcta?
         explanation: Escribe “does not work” o “is not working”. No mezcles las dos formas.
       pt:
+        prompt: Qual frase está correta?
         explanation: Escreva “does not work” ou “is not working”. Não misture as duas formas.
   - id: writing-truck-fault-report.brakes
     type: free_text
@@ -111,6 +115,8 @@ exercises:
     explanation: The number finds the truck, the fault tells the mechanic what to check, and the tag protects the next driver.
     translations:
       es:
+        prompt: 'Reporta una falla en tres o cuatro oraciones. Vehículo: camión 14. Problema: frenos débiles en tu prueba de preuso. Lugar actual: el estacionamiento. Tu acción: una tarjeta de fuera de servicio.'
         explanation: El número identifica el camión, la falla dice qué revisar y la tarjeta protege al próximo conductor.
       pt:
+        prompt: 'Relate uma falha em três ou quatro frases. Veículo: caminhão 14. Problema: freios fracos no seu teste de pré-uso. Local atual: o estacionamento. Sua ação: uma etiqueta de fora de serviço.'
         explanation: O número identifica o caminhão, o defeito diz o que verificar e a etiqueta protege o próximo motorista.

@@ -3,6 +3,11 @@ level: A1
 skill: speaking
 type: free_text
 prompt: 'Ask for help. Give these facts: your hand hurts; you are in the workshop; you need a doctor.'
+translations:
+  es:
+    prompt: 'Pide ayuda. Di en inglés: te duele la mano; estás en el taller; necesitas un médico.'
+  pt:
+    prompt: 'Peça ajuda. Diga em inglês: sua mão dói; você está na oficina; precisa de um médico.'
 modelAnswer: Help, please. My hand hurts. I am in the workshop. I need a doctor.
 expectedFacts:
   - - hand hurts

@@ -3,6 +3,11 @@ level: A2
 skill: speaking
 type: free_text
 prompt: 'Tell a workmate what you did yesterday. Use the past: check the pump; find a leak; call the supervisor.'
+translations:
+  es:
+    prompt: 'Cuéntale a un colega qué hiciste ayer. Usa el pasado: revisar la bomba; encontrar una fuga; llamar al supervisor.'
+  pt:
+    prompt: 'Conte a um colega o que você fez ontem. Use o passado: verificar a bomba; encontrar um vazamento; chamar o supervisor.'
 modelAnswer: Yesterday I checked the pump and I found a leak. Then I called the supervisor.
 expectedFacts:
   - - checked the pump

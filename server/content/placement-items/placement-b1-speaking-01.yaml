@@ -3,6 +3,11 @@ level: B1
 skill: speaking
 type: free_text
 prompt: 'Report an accident to the medical centre. Use these notes: Paulo / slip on the stairs / ten minutes ago; hurt his ankle; not able to walk; ask for a paramedic.'
+translations:
+  es:
+    prompt: Reporta un accidente al centro médico. Paulo resbaló en la escalera hace diez minutos, se lastimó el tobillo y no puede caminar. Pide un paramédico.
+  pt:
+    prompt: Relate um acidente ao centro médico. Paulo escorregou na escada há dez minutos, machucou o tornozelo e não consegue andar. Peça um paramédico.
 modelAnswer: Paulo slipped on the stairs ten minutes ago. He has hurt his ankle and he cannot walk. Could you send a paramedic, please?
 expectedFacts:
   - - slipped on the stairs

@@ -3,6 +3,11 @@ level: B1
 skill: speaking
 type: free_text
 prompt: "Hand over to the next shift. Use these notes: pump / stop at three o'clock; you / already change the filter; pump / still leak; nobody / use it."
+translations:
+  es:
+    prompt: Entrega el turno. La bomba se detuvo a las tres. Ya cambiaste el filtro, pero la bomba sigue con una fuga. Nadie debe usarla.
+  pt:
+    prompt: Passe o turno. A bomba parou às três. Você já trocou o filtro, mas a bomba continua vazando. Ninguém deve usá-la.
 modelAnswer: The pump stopped at three o'clock. I have already changed the filter, but the pump is still leaking, so nobody should use it.
 expectedFacts:
   - - stopped at three

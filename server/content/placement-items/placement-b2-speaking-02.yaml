@@ -3,6 +3,11 @@ level: B2
 skill: speaking
 type: free_text
 prompt: Explain a near miss at a safety meeting. A truck almost hit a pickup. Dust made it hard to see. Say what the pickup driver should have done (a radio call), and recommend watering the road.
+translations:
+  es:
+    prompt: Explica un cuasi accidente en una reunión de seguridad. Un camión casi choca con una camioneta. El polvo dificultaba ver. Di qué debió hacer el conductor de la camioneta (llamar por radio) y recomienda regar el camino.
+  pt:
+    prompt: Explique um quase acidente em uma reunião de segurança. Um caminhão quase bateu em uma caminhonete. A poeira dificultava a visão. Diga o que o motorista da caminhonete deveria ter feito (chamar pelo rádio) e recomende molhar a via.
 modelAnswer: Yesterday a truck nearly hit a pickup, because dust had reduced visibility. The pickup driver should have called the truck on the radio before approaching. To stop this happening again, I recommend watering the road more often.
 expectedFacts:
   - - nearly hit
