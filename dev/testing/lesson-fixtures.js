@@ -2,6 +2,17 @@ export const EXPLANATION = 'This is the site rule.';
 
 const addTranslations = (fields) => ({ ...fields, translations: { es: fields, pt: fields } });
 
+function createExercise({ translations, ...question }) {
+  return {
+    ...question,
+    explanation: EXPLANATION,
+    translations: {
+      es: { ...translations?.es, explanation: EXPLANATION },
+      pt: { ...translations?.pt, explanation: EXPLANATION },
+    },
+  };
+}
+
 export function createLessonItem(questions, overrides) {
   const data = {
     id: 'hazards',
@@ -13,10 +24,7 @@ export function createLessonItem(questions, overrides) {
       { example: 'There is water.', ...addTranslations({ note: 'For one thing.' }) },
     ],
     document: null,
-    exercises: questions.map((question) => ({
-      ...question,
-      ...addTranslations({ explanation: EXPLANATION }),
-    })),
+    exercises: questions.map(createExercise),
     ...overrides,
   };
   return { kind: 'lesson', data };

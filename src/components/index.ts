@@ -10,6 +10,7 @@ export { ListRow } from './content/ListRow';
 export { SectionHeader } from './content/SectionHeader';
 export { StatTile } from './content/StatTile';
 export { Thumbnail } from './content/Thumbnail';
+export { Translations } from './content/Translations';
 export { Button } from './controls/Button';
 export { DoubleTapGuard } from './controls/DoubleTapGuard';
 export { FilterChip } from './controls/FilterChip';

@@ -1,4 +1,4 @@
-import { hashText } from '../common';
+import { hashText, type UiLanguage } from '../common';
 import { areAnswersEquivalent, normalizeTranscript } from '../text';
 
 /** What a lesson exercise and a placement item have in common. */
@@ -13,11 +13,24 @@ export interface Question {
   audioUrl: string | null;
   modelAnswer: string | null;
   expectedFacts: string[][];
+  translations?: Record<Exclude<UiLanguage, 'en'>, { prompt?: string }>;
 }
 
 const GAP_MARKER = '___';
 const TRAILING_HINT_PATTERN = /\s*\(([^()]+)\)$/;
 const MIN_COPIED_BIGRAM_RATIO = 0.85;
+
+export function hasTranslatedPrompt({ translations }: Question): boolean {
+  return translations?.es.prompt !== undefined && translations.pt.prompt !== undefined;
+}
+
+/** Falls back to the English prompt. */
+export function getTranslatedPrompt(
+  { prompt, translations }: Question,
+  language: UiLanguage,
+): string {
+  return language === 'en' ? prompt : (translations?.[language].prompt ?? prompt);
+}
 
 /** A choice prompt can have a gap too. */
 export function hasSingleGap(prompt: string): boolean {

@@ -8,6 +8,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { UserStorage } from '@/lib/storage';
 
+const DOUBLE_TAP_DELAY_MS = 400;
 const SPOKEN_ANSWER = 'There is oil on the stairs near tank 4.';
 const PLACED_PROFILE = {
   level: 'B1',
@@ -21,9 +22,9 @@ function renderPlacement(options) {
 }
 
 /** Resumes a stored test at its first item of `skill`. Every earlier answer is correct. */
-async function renderAtSkill(skill, options) {
+async function resumePlacement(skill, { placementItems = PLACEMENT_ITEMS, ...options } = {}) {
   const app = await renderPlacement(options);
-  const catalogue = { placementItems: PLACEMENT_ITEMS, languageRules: [] };
+  const catalogue = { placementItems, languageRules: [] };
   const { storage: store, clock, generateId } = app.services;
   let state = startPlacement(catalogue, {
     id: generateId(),
@@ -45,7 +46,7 @@ async function answerKeyedItem(text) {
   await pressControl('Next');
 }
 
-async function typeSpokenItem(text) {
+async function submitTypedAnswer(text) {
   await enterText('Your answer', text);
   await pressControl('Send');
 }
@@ -58,7 +59,7 @@ it('acceptance check 2: correct B1 and B2 items and wrong C1 items give level B2
   for (let itemNumber = 1; itemNumber < 30; itemNumber += 1) {
     await answerKeyedItem(isC1Item() ? 'wrong' : 'right');
   }
-  await typeSpokenItem(isC1Item() ? 'wrong' : SPOKEN_ANSWER);
+  await submitTypedAnswer(isC1Item() ? 'wrong' : SPOKEN_ANSWER);
 
   expect(screen.getByRole('heading', { name: 'Level B2' })).toBeOnTheScreen();
 }, 120_000);
@@ -70,7 +71,7 @@ describe('introduction', () => {
     expect(app.services.audioPlayer.requests.at(-1).text).toMatch(/^Radio check/);
   });
 
-  it('does not offer the test without a bank of items', async () => {
+  it('does not offer the test when the catalogue has no placement items', async () => {
     await renderPlacement({ catalogueItems: [] });
     expect(screen.getByText('The test isn’t available')).toBeOnTheScreen();
   });
@@ -80,29 +81,29 @@ describe('items', () => {
   it('advances once after a double tap on "I don’t know"', async () => {
     await renderPlacement();
     await pressControl('Start the test');
-    await advanceTimers(400);
+    await advanceTimers(DOUBLE_TAP_DELAY_MS);
     await pressControl('I don’t know');
     await pressControl('I don’t know');
     expect(screen.getByText('2 / 30')).toBeOnTheScreen();
   });
 
   it('swaps an inaudible item without advancing', async () => {
-    await renderAtSkill('listening');
+    await resumePlacement('listening');
     const progressLabel = screen.getByRole('progressbar').props['aria-label'];
-    await advanceTimers(400);
+    await advanceTimers(DOUBLE_TAP_DELAY_MS);
     await pressControl('I can’t hear this');
     expect(screen.queryByText(/listening item/)).toBeNull();
     expect(screen.getByLabelText(progressLabel)).toBeOnTheScreen();
   });
 
   it('does not assess speaking when the last item is typed', async () => {
-    await renderAtSkill('speaking', { isOnline: false });
-    await typeSpokenItem(SPOKEN_ANSWER);
+    await resumePlacement('speaking', { isOnline: false });
+    await submitTypedAnswer(SPOKEN_ANSWER);
     expect(screen.getByText('Not assessed')).toBeOnTheScreen();
   });
 
   it('scores speaking when the last item is spoken', async () => {
-    const app = await renderAtSkill('speaking');
+    const app = await resumePlacement('speaking');
     app.server.setRoute('POST /transcribe', () => ({ transcript: SPOKEN_ANSWER }));
     app.server.setRoute('POST /ai/feedback', () => ({ score: 85, maintain: [], correct: [] }));
     const microphone = screen.getByRole('button', { name: 'Hold to talk' });
@@ -117,8 +118,26 @@ describe('items', () => {
   });
 });
 
+describe('the spoken item in a Spanish interface', () => {
+  const profile = { level: null, uiLanguage: 'es' };
+
+  it('opens with its translated prompt', async () => {
+    const translations = { es: { prompt: 'Pide ayuda.' }, pt: { prompt: 'Peça ajuda.' } };
+    const placementItems = PLACEMENT_ITEMS.map((item) =>
+      item.skill === 'speaking' ? { ...item, translations } : item,
+    );
+    await resumePlacement('speaking', { profile, placementItems });
+    expect(screen.getByRole('heading', { name: 'Pide ayuda.' })).toBeOnTheScreen();
+  });
+
+  it('opens in English when it was stored without translations', async () => {
+    await resumePlacement('speaking', { profile });
+    expect(screen.getByRole('heading', { name: /Report a hazard/ })).toBeOnTheScreen();
+  });
+});
+
 describe('an unfinished test', () => {
-  async function restartAt(now, url) {
+  async function restartDuringTest(now, url) {
     const app = await renderPlacement({
       clock: new FakeClock('2027-01-12T15:00:00.000Z'),
       profile: { level: 'A1' },
@@ -130,19 +149,19 @@ describe('an unfinished test', () => {
   }
 
   it('resumes from Today within 24 hours', async () => {
-    await restartAt('2027-01-13T14:59:00.000Z', '/today');
+    await restartDuringTest('2027-01-13T14:59:00.000Z', '/today');
     await pressControl(/^Continue.*Placement test/);
     expect(screen.getByText('2 / 30')).toBeOnTheScreen();
   });
 
   it('starts again after 24 hours', async () => {
-    await restartAt('2027-01-13T15:00:00.000Z', '/placement');
+    await restartDuringTest('2027-01-13T15:00:00.000Z', '/placement');
     expect(screen.getByText(/more than 24 hours old/)).toBeOnTheScreen();
   });
 });
 
 describe('a finished test', () => {
-  it('leads from the result to Today', async () => {
+  it('navigates from the result to Today', async () => {
     const app = await renderPlacement({ url: '/progress', profile: PLACED_PROFILE });
     await pressControl(/Placement test/);
     await pressControl('Go to Today');

@@ -1,4 +1,9 @@
-import { hasSingleGap, isAnswerCorrect, type Question } from '@caplamp/domain/lesson';
+import {
+  hasSingleGap,
+  hasTranslatedPrompt,
+  isAnswerCorrect,
+  type Question,
+} from '@caplamp/domain/lesson';
 import Headphones from 'lucide-react-native/icons/headphones';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -8,11 +13,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconDisc, Row, Text } from '@/components';
+import { useUiLanguage } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
 import { ListeningPlayer } from '@/modules/voice';
 
 import { GapSentence } from './GapSentence';
+import { PromptTranslation } from './PromptTranslation';
 import { TaskBrief } from './TaskBrief';
+import { TranslatedTaskBrief } from './TranslatedTaskBrief';
 
 const FORMAT_ICONS = {
   choice: ListChecks,
@@ -34,14 +42,14 @@ interface QuestionPromptProps {
   action?: ReactNode;
 }
 
-function PromptText({ question, answer, isGraded }: QuestionPromptProps) {
+function EnglishPrompt({ question, answer, isGraded }: QuestionPromptProps) {
   const { type, prompt } = question;
-  if (type === 'free_text') return <TaskBrief prompt={prompt} />;
+  if (type === 'free_text') return <TaskBrief prompt={prompt} language="en" />;
 
   const variant = prompt.length > MAX_LARGE_PROMPT_LENGTH ? 'titleSmall' : 'titleLarge';
   if (!hasSingleGap(prompt)) {
     return (
-      <Text role="heading" variant={variant}>
+      <Text role="heading" variant={variant} accessibilityLanguage="en">
         {prompt}
       </Text>
     );
@@ -54,6 +62,22 @@ function PromptText({ question, answer, isGraded }: QuestionPromptProps) {
 
   return (
     <GapSentence prompt={prompt} answer={answer.trim()} tone={getGapTone()} variant={variant} />
+  );
+}
+
+function PromptText(props: QuestionPromptProps) {
+  const uiLanguage = useUiLanguage();
+  const { question } = props;
+
+  if (!hasTranslatedPrompt(question)) return <EnglishPrompt {...props} />;
+  if (question.type === 'free_text' && uiLanguage !== 'en') {
+    return <TranslatedTaskBrief question={question} />;
+  }
+  return (
+    <>
+      <EnglishPrompt {...props} />
+      <PromptTranslation question={question} />
+    </>
   );
 }
 

@@ -1,3 +1,5 @@
+import type { UiLanguage } from '@caplamp/domain/common';
+
 import { Card, Text } from '@/components';
 
 const FIRST_SENTENCE_PATTERN = /^.*?[.?!](?=\s|$)/s;
@@ -5,7 +7,7 @@ const FIRST_SENTENCE_PATTERN = /^.*?[.?!](?=\s|$)/s;
 const MAX_HEADING_LENGTH = 70;
 
 /** A free-text prompt: its first sentence as the heading, and its facts on a card. */
-export function TaskBrief({ prompt }: { prompt: string }) {
+export function TaskBrief({ prompt, language }: { prompt: string; language: UiLanguage }) {
   const firstSentence = FIRST_SENTENCE_PATTERN.exec(prompt)?.[0] ?? '';
   const heading = firstSentence.length <= MAX_HEADING_LENGTH ? firstSentence : '';
   const details = prompt.slice(heading.length).trim();
@@ -13,13 +15,13 @@ export function TaskBrief({ prompt }: { prompt: string }) {
   return (
     <>
       {heading ? (
-        <Text role="heading" variant="titleLarge">
+        <Text role="heading" variant="titleLarge" accessibilityLanguage={language}>
           {heading}
         </Text>
       ) : null}
       {details ? (
         <Card>
-          <Text>{details}</Text>
+          <Text accessibilityLanguage={language}>{details}</Text>
         </Card>
       ) : null}
     </>

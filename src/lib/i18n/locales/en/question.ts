@@ -6,6 +6,8 @@ export const question = {
     audio_gap: 'Listen and fill in the gap',
     free_text: 'Answer in your own words',
   },
+  translate: 'Translate',
+  showEnglish: 'Show in English',
   gap: 'blank',
   answerLabel: 'Your answer',
   gapPlaceholder: 'Type what is missing',
