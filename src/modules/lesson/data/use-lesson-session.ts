@@ -68,7 +68,7 @@ export function useLessonSession(lesson: Lesson) {
   }
 
   function endSession(operations: OperationInput[], onEnded: () => void) {
-    // The result is safe in the outbox by then, so a failed deletion must not hold the learner here.
+    // The outbox already stores the result, so a failed deletion must not block navigation.
     outboxWrite.recordOperations(operations, () =>
       stateDeletion.mutate(undefined, { onSettled: onEnded }),
     );

@@ -7,6 +7,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveCatalogueChanges } from '@/lib/storage';
 
 const LESSON_URL = '/lesson/hazards';
+const DOUBLE_TAP_DELAY_MS = 400;
+const SYNC_DELAY_MS = 5000;
 const WRITTEN_ANSWER = 'There is oil on stairs.';
 const FEEDBACK = { score: 80, maintain: ['You named the hazard.'], correct: ['Name the tank.'] };
 const LISTENING_QUESTION = {
@@ -15,9 +17,9 @@ const LISTENING_QUESTION = {
   audioText: 'Only the owner removes it.',
 };
 
-/** Waits out the double-tap guard first. */
+/** Presses the button after the timeout of its double-tap guard. */
 async function pressButton(name) {
-  await advanceTimers(400);
+  await advanceTimers(DOUBLE_TAP_DELAY_MS);
   await pressControl(name);
 }
 
@@ -36,7 +38,7 @@ async function submitText(text, buttonName = 'Check') {
   await pressButton(buttonName);
 }
 
-const submitWriting = () => submitText(WRITTEN_ANSWER, 'Send for feedback');
+const submitWrittenAnswer = () => submitText(WRITTEN_ANSWER, 'Send for feedback');
 const listOperations = (app, type) =>
   app.server.appliedOperations.filter((operation) => operation.type === type);
 
@@ -61,11 +63,16 @@ describe('route', () => {
 });
 
 describe('keyed exercises', () => {
-  it('marks the key and explains it after a wrong choice', async () => {
+  it('marks the correct option after a wrong choice', async () => {
     await startLesson([CHOICE_QUESTION]);
     await pressControl('Anyone', 'radio');
     await pressButton('Check');
     expect(screen.getByLabelText('The owner, Correct answer')).toBeOnTheScreen();
+  });
+
+  it('shows the explanation after a wrong answer', async () => {
+    await startLesson([GAP_QUESTION]);
+    await submitText('insulated');
     expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
   });
 
@@ -73,17 +80,22 @@ describe('keyed exercises', () => {
     await startLesson([GAP_QUESTION]);
     await submitText('Locked out ');
     expect(screen.getByText('That’s right')).toBeOnTheScreen();
+  });
+
+  it('lists the other accepted answers of a gap', async () => {
+    await startLesson([GAP_QUESTION]);
+    await submitText('locked out');
     expect(screen.getByText('Also accepted: isolated')).toBeOnTheScreen();
   });
 
-  it.each(['  ', 'a'.repeat(81)])(
-    'does not check a blank or oversized gap answer (%#)',
-    async (text) => {
-      await startLesson([GAP_QUESTION]);
-      await enterText('Your answer', text);
-      expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
-    },
-  );
+  it.each([
+    ['blank', '  '],
+    ['too long', 'a'.repeat(81)],
+  ])('disables Check for a gap answer that is %s', async (_description, text) => {
+    await startLesson([GAP_QUESTION]);
+    await enterText('Your answer', text);
+    expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+  });
 
   it('keeps the explanation on screen after a double tap on Check', async () => {
     await startLesson([GAP_QUESTION, CHOICE_QUESTION]);
@@ -140,24 +152,34 @@ it.each(['tag', 'sign', 'permit', 'safety_data_sheet', 'shift_log', 'procedure',
 );
 
 describe('writing', () => {
-  it('shows the feedback and the model answer', async () => {
+  it('shows the feedback', async () => {
     const app = await startLesson([FREE_TEXT_QUESTION]);
     app.server.setRoute('POST /ai/feedback', () => FEEDBACK);
-    await submitWriting();
+    await submitWrittenAnswer();
     expect(screen.getByText('Name the tank.')).toBeOnTheScreen();
+  });
+
+  it('shows the model answer without waiting for feedback', async () => {
+    await startLesson([FREE_TEXT_QUESTION], { isOnline: false });
+    await submitWrittenAnswer();
     expect(screen.getByText(FREE_TEXT_QUESTION.modelAnswer)).toBeOnTheScreen();
   });
 
-  it('marks the feedback as pending offline, without a request', async () => {
-    const app = await startLesson([FREE_TEXT_QUESTION], { isOnline: false });
-    await submitWriting();
+  it('marks the feedback as pending offline', async () => {
+    await startLesson([FREE_TEXT_QUESTION], { isOnline: false });
+    await submitWrittenAnswer();
     expect(screen.getByText('Feedback pending')).toBeOnTheScreen();
+  });
+
+  it('requests no feedback offline', async () => {
+    const app = await startLesson([FREE_TEXT_QUESTION], { isOnline: false });
+    await submitWrittenAnswer();
     expect(app.server.requestLog).not.toContain('POST /ai/feedback');
   });
 
-  it('offers another attempt when the feedback request fails', async () => {
+  it('retries a failed feedback request on demand', async () => {
     const app = await startLesson([FREE_TEXT_QUESTION]);
-    await submitWriting();
+    await submitWrittenAnswer();
     app.server.setRoute('POST /ai/feedback', () => FEEDBACK);
     await pressButton('Try again');
     expect(screen.getByText('Name the tank.')).toBeOnTheScreen();
@@ -166,15 +188,15 @@ describe('writing', () => {
   it('records a null score when the learner finishes before the feedback arrives', async () => {
     const app = await startLesson([FREE_TEXT_QUESTION]);
     app.server.setRoute('POST /ai/feedback', () => new Promise(() => {}));
-    await submitWriting();
+    await submitWrittenAnswer();
     await pressButton('Finish');
-    await advanceTimers(5000);
+    await advanceTimers(SYNC_DELAY_MS);
     expect(listOperations(app, 'complete_session')).toMatchObject([
       { session: { turns: [{ score: null }] } },
     ]);
   });
 
-  it('refuses a copy of the prompt', async () => {
+  it('rejects a copy of the prompt', async () => {
     await startLesson([FREE_TEXT_QUESTION]);
     await submitText(FREE_TEXT_QUESTION.prompt, 'Send for feedback');
     expect(screen.getByText(/only repeats the task/)).toBeOnTheScreen();
@@ -222,11 +244,11 @@ describe('finishing', () => {
   it('completes the task once after a double tap', async () => {
     const app = await startLesson([GAP_QUESTION]);
     await submitText('isolated');
-    await advanceTimers(400);
+    await advanceTimers(DOUBLE_TAP_DELAY_MS);
     const finishButton = screen.getByRole('button', { name: 'Finish' });
     fireEvent.press(finishButton);
     fireEvent.press(finishButton);
-    await advanceTimers(5000);
+    await advanceTimers(SYNC_DELAY_MS);
     expect(listOperations(app, 'complete_task')).toMatchObject([
       { task: { type: 'lesson', refId: 'hazards' } },
     ]);

@@ -16,7 +16,7 @@ export function PlacementScreen() {
   const retakeDate = usePendingRetakeDate();
   const { state, isExpired } = useStoredPlacement();
 
-  // Recording a result starts the wait, so this also leads from the last item to the result.
+  // Recording a result sets `retakeDate`, so this also redirects after the last item.
   if (retakeDate) return <Redirect href="/placement/result" />;
   if (state?.currentItem)
     return <ItemStep key={state.currentItem.id} state={state} item={state.currentItem} />;

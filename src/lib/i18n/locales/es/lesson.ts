@@ -36,7 +36,7 @@ export const lesson: Translation<typeof english> = {
     feedback: 'Comentarios',
     score: 'Puntaje',
     pending:
-      'Tu respuesta está guardada. Continúa: los comentarios llegarán a tu resultado tras la próxima sincronización.',
+      'Tu respuesta está guardada. Continúa: los comentarios aparecerán en tu resultado después de la próxima sincronización.',
     modelAnswer: 'Respuesta modelo',
   },
   leave: {

@@ -11,14 +11,15 @@ export const placement: Translation<typeof english> = {
       description: 'Algunas preguntas serán muy difíciles. Toca “No sé” en vez de adivinar.',
     },
     speaking: {
-      title: 'Una respuesta hablada',
-      description: 'Es la última. Sin micrófono o señal, escríbela.',
+      title: 'Una respuesta oral',
+      description: 'Es la última. Si no tienes micrófono o señal, escríbela.',
     },
     resume: {
       title: 'Pausa cuando quieras',
       description: 'Tienes 24 horas para terminar.',
     },
-    expired: 'Tu prueba sin terminar tiene más de 24 horas, así que empieza de nuevo.',
+    expired:
+      'Pasaron más de 24 horas desde que empezaste la prueba, así que hay que empezar de nuevo.',
     start: 'Empezar la prueba',
     startWithoutSound: 'Empezar sin sonido',
   },
@@ -29,13 +30,13 @@ export const placement: Translation<typeof english> = {
   question: {
     next: 'Siguiente',
     unknown: 'No sé',
-    speakingTip: 'Habla con oraciones completas. Si escribes, no se evaluará tu habla.',
+    speakingTip: 'Usa oraciones completas. Si escribes, no se evalúa tu expresión oral.',
     inaudible: 'No puedo oírlo',
   },
   unavailable: {
     title: 'La prueba no está disponible',
     message:
-      'Las preguntas aún no están en este teléfono. Inténtalo tras la próxima sincronización.',
+      'Las preguntas aún no están en este teléfono. Vuelve a intentarlo después de la próxima sincronización.',
   },
   result: {
     title: 'Tu resultado',

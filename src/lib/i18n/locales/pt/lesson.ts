@@ -36,7 +36,7 @@ export const lesson: Translation<typeof english> = {
     feedback: 'Feedback',
     score: 'Nota',
     pending:
-      'Sua resposta está salva. Continue: o feedback entra no seu resultado após a próxima sincronização.',
+      'Sua resposta está salva. Continue: o feedback aparece no seu resultado após a próxima sincronização.',
     modelAnswer: 'Resposta modelo',
   },
   leave: {

@@ -12,29 +12,30 @@ export const placement: Translation<typeof english> = {
     },
     speaking: {
       title: 'Uma resposta falada',
-      description: 'É a última. Sem microfone ou sinal, digite.',
+      description: 'É a última. Se estiver sem microfone ou sinal, digite.',
     },
     resume: {
       title: 'Pause quando precisar',
       description: 'Você tem 24 horas para terminar.',
     },
-    expired: 'Seu teste inacabado tem mais de 24 horas, por isso ele recomeça.',
+    expired: 'Você começou o teste há mais de 24 horas, então é preciso começar de novo.',
     start: 'Começar o teste',
     startWithoutSound: 'Começar sem som',
   },
   soundCheck: {
     title: 'Teste de som',
-    instruction: 'Toque o áudio e ajuste o volume.',
+    instruction: 'Ouça o áudio e ajuste o volume.',
   },
   question: {
     next: 'Próxima',
     unknown: 'Não sei',
-    speakingTip: 'Fale com frases completas. Se você digitar, sua fala não será avaliada.',
+    speakingTip: 'Use frases completas. Se você digitar, sua fala não será avaliada.',
     inaudible: 'Não consigo ouvir',
   },
   unavailable: {
     title: 'O teste não está disponível',
-    message: 'As perguntas ainda não estão neste celular. Tente após a próxima sincronização.',
+    message:
+      'As perguntas ainda não estão neste celular. Tente de novo após a próxima sincronização.',
   },
   result: {
     title: 'Seu resultado',
@@ -52,7 +53,7 @@ export const placement: Translation<typeof english> = {
   },
   retake: {
     untaken: 'Descubra seu nível em cerca de 15 minutos',
-    available: 'Você já pode refazer',
+    available: 'Você já pode refazer o teste',
     scheduled: 'Você pode refazer a partir de {{date}}',
     interval: 'Um teste a cada {{dayCount}} dias',
   },
