@@ -1,7 +1,8 @@
 import { MAX_FREE_TEXT_LENGTH } from '../common';
 import { isRepeatRequest, matchIntent, REQUEST_REPEAT_INTENT } from '../intent';
-import { checkSafetyRules, type SafetyRule, type SafetyViolation } from '../safety';
+import type { SafetyRule, SafetyViolation } from '../safety';
 import { findPhrase, normalizeTranscript } from '../text';
+import { checkNodeRules } from './check-node-rules';
 import { getAnswerNode, getBranch, getNodeRules, type RolePlayContent } from './content';
 import { isRadioRuleCode } from './radio';
 import { fillReport } from './report';
@@ -49,9 +50,8 @@ function getWholeAnswer(submission: Submission): string {
 }
 
 export function checkKeywordRules(submission: Submission): SafetyViolation[] {
-  const { node, rules, synonymGroups, isFollowUp } = getContext(submission);
-  const checkText = (transcript: string) =>
-    checkSafetyRules({ transcript, rules, synonymGroups, values: node.values });
+  const { node, isFollowUp } = getContext(submission);
+  const checkText = (transcript: string) => checkNodeRules(submission.content, node, transcript);
   const violations = checkText(submission.transcript);
   if (!isFollowUp) return violations;
 
