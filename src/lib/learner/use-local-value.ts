@@ -17,20 +17,16 @@ function useLocalValueSelection<Selection>(
   }).data;
 }
 
-/**
- * A JSON value that stays on this phone for this user, such as a draft or a preference. Saving null
- * deletes it. The value changes once it is stored, and the promise rejects when the write fails.
- */
-export function useLocalValue<Value>(
-  name: string,
-): [value: Value | null, saveValue: (value: Value | null) => Promise<void>] {
+type LocalValue<Value> = [value: Value | null, saveValue: (value: Value | null) => Promise<void>];
+
+function selectValue<Value>(localValues: Record<string, unknown>, name: string): Value | null {
+  return (localValues[name] ?? null) as Value | null;
+}
+
+function useSaveLocalValue<Value>(name: string) {
   const { account, storage } = useLearner();
   const queryClient = useQueryClient();
-  const value = useLocalValueSelection(
-    (localValues) => (localValues[name] ?? null) as Value | null,
-  );
-
-  const saveValue = useCallback(
+  return useCallback(
     async (nextValue: Value | null) => {
       await storage.saveLocalValue(name, nextValue);
       const queryKey = queryKeys.localValues(account.id);
@@ -38,8 +34,21 @@ export function useLocalValue<Value>(
     },
     [account.id, name, queryClient, storage],
   );
+}
 
-  return [value, saveValue];
+/**
+ * A JSON value that stays on this phone for this user, such as a draft or a preference. Saving null
+ * deletes it. The value changes once it is stored, and the promise rejects when the write fails.
+ */
+export function useLocalValue<Value>(name: string): LocalValue<Value> {
+  const value = useLocalValueSelection((localValues) => selectValue<Value>(localValues, name));
+  return [value, useSaveLocalValue(name)];
+}
+
+/** Like `useLocalValue`, but a save does not render the caller, which keeps its own state. */
+export function useUnobservedLocalValue<Value>(name: string): LocalValue<Value> {
+  const { storage } = useLearner();
+  return [selectValue(storage.getLocalValues(), name), useSaveLocalValue(name)];
 }
 
 /** The local values whose name starts with `prefix`. */

@@ -7,13 +7,12 @@ import {
   type LearnerAnswer,
   type RolePlayAction,
 } from '@caplamp/domain/roleplay';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import type { Scenario } from '@/lib/api';
 import { useApiClient } from '@/lib/auth';
 import { useCatalogue } from '@/lib/catalogue';
-import { useLocalValue } from '@/lib/learner';
+import { useUnobservedLocalValue } from '@/lib/learner';
 import { useServices } from '@/services';
 
 import { selectRolePlayContent, type RolePlayDraft } from '../logic/role-play-content';
@@ -40,7 +39,7 @@ export function useRolePlaySession(
   const { clock, generateId } = useServices();
   const apiClient = useApiClient();
   const catalogue = useCatalogue();
-  const [storedDraft, saveDraft] = useLocalValue<RolePlayDraft>(draftName);
+  const [storedDraft, saveDraft] = useUnobservedLocalValue<RolePlayDraft>(draftName);
   const [draft, setDraft] = useState((): RolePlayDraft => {
     if (storedDraft && isResumable(storedDraft)) return storedDraft;
     return {
@@ -54,6 +53,7 @@ export function useRolePlaySession(
   });
   const [pendingTranscript, setPendingTranscript] = useState<string | null>(null);
   const latestState = useRef(draft.state);
+  const lastAction = useRef(Promise.resolve());
   const isOpen = useRef(true);
 
   // A reply that arrives after the screen has closed must not overwrite a newer draft.
@@ -64,27 +64,30 @@ export function useRolePlaySession(
     };
   }, []);
 
-  // The scope serializes actions, so background feedback cannot overwrite a newer answer.
-  const { mutateAsync: dispatch } = useMutation({
-    scope: { id: draftName },
-    mutationFn: async (action: RolePlayAction): Promise<void> => {
-      if (!isOpen.current) return;
-      const turnIndex = latestState.current.completedTurns.length;
-      const state = reduceRolePlay(draft.content, latestState.current, action);
-      await saveDraft({ ...draft, state });
-      latestState.current = state;
-      setDraft({ ...draft, state });
-      if (action.type === 'submit_answer') setPendingTranscript(null);
+  async function applyAction(action: RolePlayAction): Promise<void> {
+    if (!isOpen.current) return;
+    const turnIndex = latestState.current.completedTurns.length;
+    const state = reduceRolePlay(draft.content, latestState.current, action);
+    await saveDraft({ ...draft, state });
+    latestState.current = state;
+    setDraft({ ...draft, state });
+    if (action.type === 'submit_answer') setPendingTranscript(null);
 
-      const completedTurn = state.completedTurns[turnIndex];
-      if (!completedTurn || !isScored) return;
-      const body = { nodeId: completedTurn.nodeId, transcript: getFinalTranscript(completedTurn) };
-      requestFeedback(apiClient, body)
-        .then((feedback) => feedback && dispatch({ type: 'receive_feedback', turnIndex, feedback }))
-        // Without stored feedback, the answer key scores the turn.
-        .catch(() => undefined);
-    },
-  });
+    const completedTurn = state.completedTurns[turnIndex];
+    if (!completedTurn || !isScored) return;
+    const body = { nodeId: completedTurn.nodeId, transcript: getFinalTranscript(completedTurn) };
+    requestFeedback(apiClient, body)
+      .then((feedback) => feedback && dispatch({ type: 'receive_feedback', turnIndex, feedback }))
+      // Without stored feedback, the answer key scores the turn.
+      .catch(() => undefined);
+  }
+
+  /** Actions run one at a time, so background feedback cannot overwrite a newer answer. */
+  function dispatch(action: RolePlayAction): Promise<void> {
+    const result = lastAction.current.then(() => applyAction(action));
+    lastAction.current = result.catch(() => undefined);
+    return result;
+  }
 
   async function submitAnswer(answer: LearnerAnswer): Promise<void> {
     if (getPhase(draft.content, draft.state) === 'error_recorded') {

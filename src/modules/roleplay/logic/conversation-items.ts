@@ -5,23 +5,21 @@ import type { AnswerNode, Scenario } from '@/lib/api';
 
 import type { ReportField, RolePlayDraft, ScenarioNode } from './role-play-content';
 
-export interface PromptItem {
-  kind: 'prompt';
-  key: string;
+export interface Prompt {
   node: ScenarioNode;
   /** Set when the prompt is the follow-up question for a report field. */
   field: ReportField | null;
 }
 
-export interface AnswerItem {
-  kind: 'answer';
-  key: string;
+export interface Answer {
   node: AnswerNode;
   turn: RolePlayTurn;
   attempt: Attempt;
 }
 
-export type ConversationItem = PromptItem | AnswerItem;
+type PromptItem = Prompt & { kind: 'prompt'; key: string };
+export type AnswerItem = Answer & { kind: 'answer'; key: string };
+type ConversationItem = PromptItem | AnswerItem;
 
 /** The other party speaks after every answer but a blocked one, which gets the safety banner. */
 function isPromptedAfter(previousAttempt: Attempt | undefined): boolean {
@@ -81,7 +79,7 @@ export function listConversationItems(
     : items;
 }
 
-export function getPromptText({ node, field }: PromptItem, language: UiLanguage): string {
+export function getPromptText({ node, field }: Prompt, language: UiLanguage): string {
   return field
     ? getTranslatedField(field, 'question', language)
     : getTranslatedField(node, 'promptText', language);

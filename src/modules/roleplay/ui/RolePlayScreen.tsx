@@ -2,7 +2,7 @@ import { getPhase, getProgress } from '@caplamp/domain/roleplay';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, Stack } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -24,7 +24,8 @@ import { ConversationScreen } from './ConversationScreen';
 import { BoardPanel } from './panels/BoardPanel';
 import { ReportPanel } from './panels/ReportPanel';
 
-function RolePlay({ scenario }: { scenario: Scenario }) {
+/** Memoized, because the parent renders again after each save of the draft. */
+const RolePlay = memo(function RolePlay({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation('roleplay');
   const translateField = useTranslatedField();
   const session = useRolePlaySession(getDraftName(scenario.id), scenario);
@@ -110,7 +111,7 @@ function RolePlay({ scenario }: { scenario: Scenario }) {
       />
     </>
   );
-}
+});
 
 export function RolePlayScreen() {
   const { scenario, isLocked } = useRouteScenario();

@@ -6,7 +6,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ import { SPACING } from '@/lib/theme';
 import { PlaybackAction } from '@/modules/voice';
 
 import { getAnswerStatus } from '../../logic/answer-status';
-import type { AnswerItem } from '../../logic/conversation-items';
+import type { Answer } from '../../logic/conversation-items';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { ModelPhraseCard } from '../safety/ModelPhraseCard';
 import { AnswerBubble } from './AnswerBubble';
@@ -28,18 +28,22 @@ const STATUS_BADGES = {
   repeat_requested: { tone: 'info', icon: Repeat },
 } as const;
 
-interface AnswerMessageProps {
+interface AnswerMessageProps extends Answer {
   content: RolePlayContent;
-  answer: AnswerItem;
   /** The safety banner follows this answer and names its violation. */
   hasBanner: boolean;
 }
 
-export function AnswerMessage({ content, answer, hasBanner }: AnswerMessageProps) {
+export const AnswerMessage = memo(function AnswerMessage({
+  content,
+  node,
+  turn,
+  attempt,
+  hasBanner,
+}: AnswerMessageProps) {
   const { t } = useTranslation('roleplay');
   const translateField = useTranslatedField();
   const [showsModelPhrase, setShowsModelPhrase] = useState(false);
-  const { node, turn, attempt } = answer;
   const [violation] = attempt.violations;
   const status = getAnswerStatus(turn, attempt);
   const radioChecks = getRadioChecks(content, node, attempt);
@@ -87,7 +91,7 @@ export function AnswerMessage({ content, answer, hasBanner }: AnswerMessageProps
       {showsModelPhrase && <ModelPhraseCard node={node} />}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { columnGap: SPACING.xs, rowGap: SPACING.sm },

@@ -64,9 +64,20 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
               <ScrollAnchor showsPreviousRow={item.kind === 'prompt'} onMove={moveAnchor} />
             )}
             {item.kind === 'prompt' ? (
-              <PromptBubble prompt={item} isLatest={item === latestPrompt} autoPlay={isLast} />
+              <PromptBubble
+                node={item.node}
+                field={item.field}
+                isLatest={item === latestPrompt}
+                autoPlay={isLast}
+              />
             ) : (
-              <AnswerMessage content={content} answer={item} hasBanner={hasBanner} />
+              <AnswerMessage
+                content={content}
+                node={item.node}
+                turn={item.turn}
+                attempt={item.attempt}
+                hasBanner={hasBanner}
+              />
             )}
             {hasBanner && <SafetyBanner content={content} answer={item} />}
           </Fragment>

@@ -4,7 +4,7 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Languages from 'lucide-react-native/icons/languages';
 import Phone from 'lucide-react-native/icons/phone';
 import Radio from 'lucide-react-native/icons/radio';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,19 +13,22 @@ import { RADII, SPACING } from '@/lib/theme';
 import { PlaybackAction, PlaybackControls } from '@/modules/voice';
 
 import { useRadioPreferences } from '../../data/use-radio-preferences';
-import { getPromptText, type PromptItem } from '../../logic/conversation-items';
+import { getPromptText, type Prompt } from '../../logic/conversation-items';
 import { Translations } from './Translations';
 
 const MEDIUM_ICONS = { in_person: HardHat, radio: Radio, phone: Phone };
 
-interface PromptBubbleProps {
-  prompt: PromptItem;
+interface PromptBubbleProps extends Prompt {
   /** The latest prompt has the playback and translation actions. */
   isLatest: boolean;
   autoPlay: boolean;
 }
 
-export function PromptBubble({ prompt, isLatest, autoPlay }: PromptBubbleProps) {
+export const PromptBubble = memo(function PromptBubble({
+  isLatest,
+  autoPlay,
+  ...prompt
+}: PromptBubbleProps) {
   const { t } = useTranslation('roleplay');
   const { squelch, listenOnly } = useRadioPreferences().preferences;
   const [isRevealed, setIsRevealed] = useState(false);
@@ -77,7 +80,7 @@ export function PromptBubble({ prompt, isLatest, autoPlay }: PromptBubbleProps) 
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bubble: {
