@@ -75,16 +75,18 @@ export function Panel({ icon, title, summary, action, isCompact, children }: Pan
           </Touchable>
           {action}
         </Row>
-        {isExpanded && (
-          <ScrollView
-            tabIndex={0}
-            persistentScrollbar
-            style={{ maxHeight: height * MAX_BODY_HEIGHT_RATIO }}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {/* The body stays mounted, because it opens again in the same frame as the next prompt. */}
+        <ScrollView
+          tabIndex={0}
+          persistentScrollbar
+          style={{
+            display: isExpanded ? 'flex' : 'none',
+            maxHeight: height * MAX_BODY_HEIGHT_RATIO,
+          }}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
       </Card>
     </Column>
   );
