@@ -33,7 +33,7 @@ export const roleplay = {
     checking: 'Checking your answer',
     corrected: 'Corrected. Well done.',
     practiced: 'That is the safe way',
-    unmatched: 'Not understood. Try other words.',
+    unmatched: 'Not quite. Read the hint.',
     repeat_requested: 'Good: ask, don’t guess',
   },
   safety: {

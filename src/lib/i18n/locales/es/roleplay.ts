@@ -36,7 +36,7 @@ export const roleplay: Translation<typeof english> = {
     checking: 'Revisando tu respuesta',
     corrected: 'Corregido. Muy bien.',
     practiced: 'Esa es la forma segura',
-    unmatched: 'No se entendió. Usa otras palabras.',
+    unmatched: 'Aún falta algo. Mira la pista.',
     repeat_requested: 'Bien: pregunta, no adivines',
   },
   safety: {

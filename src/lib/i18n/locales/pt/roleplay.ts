@@ -36,7 +36,7 @@ export const roleplay: Translation<typeof english> = {
     checking: 'Verificando a sua resposta',
     corrected: 'Corrigido. Muito bem.',
     practiced: 'Esse é o jeito seguro',
-    unmatched: 'Não deu para entender. Use outras palavras.',
+    unmatched: 'Ainda falta algo. Veja a dica.',
     repeat_requested: 'Isso: pergunte, não adivinhe',
   },
   safety: {

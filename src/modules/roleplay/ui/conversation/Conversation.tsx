@@ -44,7 +44,7 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
   const suggestion = findSuggestion(content, state);
   const isPending = pendingTranscript !== null;
   const isAnswerExpected = !conclusion && !isPending && phase !== 'error_recorded';
-  const isAnchoredAtLastItem = !isPending && assistance === null;
+  const isAnchoredAtLastItem = !isPending && assistance === null && !suggestion;
 
   return (
     <ScrollView

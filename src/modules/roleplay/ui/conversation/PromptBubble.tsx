@@ -1,20 +1,19 @@
 import Eye from 'lucide-react-native/icons/eye';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Headphones from 'lucide-react-native/icons/headphones';
-import Languages from 'lucide-react-native/icons/languages';
 import Phone from 'lucide-react-native/icons/phone';
 import Radio from 'lucide-react-native/icons/radio';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, Row, Text } from '@/components';
+import { Card, Icon, Row, Text, Translations } from '@/components';
 import { RADII, SPACING } from '@/lib/theme';
 import { PlaybackAction, PlaybackControls } from '@/modules/voice';
 
 import { useRadioPreferences } from '../../data/use-radio-preferences';
 import { getPromptText, type Prompt } from '../../logic/conversation-items';
-import { Translations } from './Translations';
+import { TranslationToggle } from './TranslationToggle';
 
 const MEDIUM_ICONS = { in_person: HardHat, radio: Radio, phone: Phone };
 
@@ -69,12 +68,7 @@ export const PromptBubble = memo(function PromptBubble({
               onPress={() => setIsRevealed(true)}
             />
           ) : (
-            <PlaybackAction
-              icon={Languages}
-              label={t('prompt.translate')}
-              isActive={isTranslated}
-              onPress={() => setIsTranslated(!isTranslated)}
-            />
+            <TranslationToggle value={isTranslated} onChange={setIsTranslated} />
           )}
         </PlaybackControls>
       )}

@@ -1,15 +1,14 @@
 import { getTranslatedField } from '@caplamp/domain/common';
-import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Text } from '@/components';
+import { Column, Text, Translations } from '@/components';
 import type { AnswerNode } from '@/lib/api';
 import { RADII, SPACING, useAppTheme } from '@/lib/theme';
-import { PlaybackAction, PlaybackControls } from '@/modules/voice';
+import { PlaybackControls } from '@/modules/voice';
 
-import { Translations } from '../conversation/Translations';
+import { TranslationToggle } from '../conversation/TranslationToggle';
 
 export function ModelPhraseCard({ node, autoPlay }: { node: AnswerNode; autoPlay?: boolean }) {
   const { t } = useTranslation('roleplay');
@@ -29,12 +28,7 @@ export function ModelPhraseCard({ node, autoPlay }: { node: AnswerNode; autoPlay
         <Translations getText={(language) => getTranslatedField(node, 'modelPhrase', language)} />
       )}
       <PlaybackControls text={node.modelPhrase} autoPlay={autoPlay}>
-        <PlaybackAction
-          icon={Languages}
-          label={t('prompt.translate')}
-          isActive={isTranslated}
-          onPress={() => setIsTranslated(!isTranslated)}
-        />
+        <TranslationToggle value={isTranslated} onChange={setIsTranslated} />
       </PlaybackControls>
     </Column>
   );

@@ -34,6 +34,8 @@ async function playTerm() {
   return audioPlayer;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('AudioButton', () => {
   it('plays its source without effects', async () => {
     expect((await playTerm()).requests).toEqual([
@@ -66,13 +68,12 @@ describe('AudioButton', () => {
   });
 
   it('opens no second dialog when a retry fails on iOS', async () => {
-    const platformMock = jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.replaceProperty(Platform, 'OS', 'ios');
     const audioPlayer = await playTerm();
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
 
     await pressControl('Try again');
     await applyChange(() => audioPlayer.finishPlayback('no_english_voice'));
-    platformMock.restore();
 
     expect(screen.queryByText(NO_VOICE_TITLE)).toBeNull();
   });
