@@ -20,10 +20,16 @@ function getDevApiBaseUrl(): string {
   return `http://${new URL(bundlerUrl).hostname}:${DEV_SERVER_PORT}`;
 }
 
-/** Set `fake-notification-permission` to `denied` in localStorage to preview blocked reminders. */
+/**
+ * To preview a reminder notice, set `fake-notification-mode` in localStorage to `denied`, `inexact`
+ * or `failing`.
+ */
 function createBrowserPushGateway(): FakePushGateway {
-  const isDenied = localStorage.getItem('fake-notification-permission') === 'denied';
-  return new FakePushGateway(isDenied ? 'denied' : 'granted');
+  const mode = localStorage.getItem('fake-notification-mode');
+  const pushGateway = new FakePushGateway(mode === 'denied' ? 'denied' : 'granted');
+  pushGateway.restrictsExactAlarms = mode === 'inexact';
+  pushGateway.rejectsSchedule = mode === 'failing';
+  return pushGateway;
 }
 
 /** A phone gets the device services; the browser gets fakes for the modules that it cannot run. */

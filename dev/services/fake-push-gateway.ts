@@ -9,6 +9,8 @@ export interface ScheduledReminder extends ReminderContent {
 export class FakePushGateway implements PushGateway {
   readonly calls: ('register' | 'schedule' | 'cancel')[] = [];
   scheduledReminders: ScheduledReminder[] = [];
+  restrictsExactAlarms = false;
+  rejectsSchedule = false;
 
   private deliveredReminder: ScheduledReminder | undefined;
   private tapListener: (() => void) | null = null;
@@ -32,6 +34,7 @@ export class FakePushGateway implements PushGateway {
 
   async schedule(time: string, days: number[], content: ReminderContent) {
     this.calls.push('schedule');
+    if (this.rejectsSchedule) throw new Error('Scheduling failed because rejectsSchedule is true');
     this.scheduledReminders = days.map((day) => ({ ...content, day, time }));
   }
 

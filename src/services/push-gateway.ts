@@ -10,6 +10,8 @@ export interface ReminderContent {
 
 /** The only owner of the app's notifications. They are local: the server sends no push. */
 export interface PushGateway {
+  /** True where the system delays reminders until the learner allows exact alarms. */
+  readonly restrictsExactAlarms: boolean;
   /** Asks for the permission. Returns the installation id, or null when it is denied. */
   register(channelName: string): Promise<string | null>;
   /** Never shows a prompt. */

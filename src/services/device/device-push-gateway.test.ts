@@ -136,6 +136,19 @@ describe('permission', () => {
   });
 });
 
+describe('restrictsExactAlarms', () => {
+  it.each([
+    [33, false],
+    [34, Platform.OS === 'android'],
+  ])('on platform version %i is %s', (version, expected) => {
+    const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    const { restrictsExactAlarms } = new DevicePushGateway();
+    versionSpy.mockRestore();
+
+    expect(restrictsExactAlarms).toBe(expected);
+  });
+});
+
 describe('taps', () => {
   const listener = jest.fn();
 

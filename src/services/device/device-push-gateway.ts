@@ -7,6 +7,7 @@ import type { NotificationPermission, PushGateway, ReminderContent } from '../pu
 
 const CHANNEL_ID = 'reminders';
 const INSTALLATION_ID_KEY = 'installation-id';
+const ANDROID_14_API_LEVEL = 34;
 
 async function saveChannel(name: string): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -24,6 +25,9 @@ async function isChannelBlocked(): Promise<boolean> {
 }
 
 export class DevicePushGateway implements PushGateway {
+  /** From Android 14 they are denied by default, and expo-notifications sets an inexact alarm. */
+  readonly restrictsExactAlarms =
+    Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
   private lastChange: Promise<unknown> = Promise.resolve();
   private lastTapId: string | null = null;
 

@@ -1,24 +1,19 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { Notice } from '@/components';
-import { openAndroidSettings } from '@/services';
+import { openAndroidSettings, useServices } from '@/services';
 
 import { useNotificationPermission } from '../data/use-notification-permission';
 
-const ANDROID_14_API_LEVEL = 34;
 const EXACT_ALARM_SETTINGS_INTENT = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 
-/**
- * From Android 14, exact alarms are denied by default, and expo-notifications then sets an inexact
- * one. It does not report the permission, so the notice stays after the learner has granted it.
- */
+/** expo-notifications does not report the permission, so this stays after the learner grants it. */
 export function ExactAlarmNotice() {
   const { t } = useTranslation('reminders');
   const permission = useNotificationPermission();
-  const isDeniedByDefault = Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
-  if (!isDeniedByDefault || permission !== 'granted') return null;
+  const { pushGateway } = useServices();
+  if (!pushGateway.restrictsExactAlarms || permission !== 'granted') return null;
 
   return (
     <Notice
