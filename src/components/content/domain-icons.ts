@@ -7,13 +7,13 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Factory from 'lucide-react-native/icons/factory';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Headphones from 'lucide-react-native/icons/headphones';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mic from 'lucide-react-native/icons/mic';
 import Mountain from 'lucide-react-native/icons/mountain';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Radio from 'lucide-react-native/icons/radio';
+import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 
 export const WORK_SETTING_ICONS: Record<WorkSetting, LucideIcon> = {
@@ -27,7 +27,8 @@ export const SCENARIO_DOMAIN_ICONS: Record<ScenarioDomain, LucideIcon> = {
   incident_report: ClipboardList,
   shift_coordination: Users,
   handover: ArrowLeftRight,
-  loto: LockKeyhole,
+  // A padlock would read as a locked scenario.
+  loto: Tag,
   other: HardHat,
 };
 

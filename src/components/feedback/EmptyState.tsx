@@ -3,45 +3,54 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING, useIsWindowShort } from '@/lib/theme';
 
+import { Card } from '../content/Card';
+import { SpotHeading, type SpotHeadingProps } from '../content/SpotHeading';
 import { Button, type ButtonAction } from '../controls/Button';
-import { SpotIllustration, type SpotIllustrationName } from '../illustrations';
+import { SpotIllustration } from '../illustrations';
 import { Column } from '../layout/Flex';
 import { Text } from '../text/Text';
 
-interface EmptyStateProps extends PropsWithChildren {
-  illustration: SpotIllustrationName;
-  title: string;
-  message?: string;
+interface EmptyStateProps extends SpotHeadingProps, PropsWithChildren {
   action?: ButtonAction;
+  /** Other content shares the screen, so a short window gets a card that keeps `action` visible. */
+  embedded?: boolean;
 }
 
-export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+export function EmptyState({ action, embedded = false, children, ...heading }: EmptyStateProps) {
   const isWindowShort = useIsWindowShort();
+
+  if (embedded && isWindowShort) {
+    return (
+      <Card>
+        <SpotHeading {...heading} />
+        <Column gap="xs">
+          {action && <Button {...action} />}
+          {children}
+        </Column>
+      </Card>
+    );
+  }
+
   return (
-    <Column
-      gap={isWindowShort ? 'md' : 'xl'}
-      align="center"
-      justify="center"
-      style={styles.container}
-    >
-      <SpotIllustration name={illustration} size={isWindowShort ? 112 : undefined} />
+    <Column gap="xl" align="center" justify="center" style={styles.container}>
+      <SpotIllustration name={heading.illustration} size={isWindowShort ? 144 : 176} />
       <Column gap="sm">
         <Text role="heading" variant="titleLarge" align="center">
-          {title}
+          {heading.title}
         </Text>
-        {message ? (
-          <Text color="muted" align="center">
-            {message}
-          </Text>
-        ) : null}
+        <Text color="muted" align="center">
+          {heading.message}
+        </Text>
       </Column>
-      {action && <Button style={styles.action} {...action} />}
-      {children}
+      <Column gap="sm">
+        {action && <Button style={styles.action} {...action} />}
+        {children}
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: SPACING.lg },
+  container: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   action: { minWidth: 200 },
 });

@@ -9,7 +9,7 @@ export function NotFoundScreen() {
   return (
     <Screen>
       <EmptyState
-        illustration="no_results"
+        illustration="signpost"
         title={t('notFound.title')}
         message={t('notFound.message')}
         action={{ label: t('common:actions.back'), onPress: navigateBack }}

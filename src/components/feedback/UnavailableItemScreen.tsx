@@ -46,7 +46,7 @@ export function MissingItemScreen() {
   return (
     <UnavailableItemScreen
       headerTitle={t('common:tabs.learn')}
-      illustration="no_results"
+      illustration="signpost"
       title={t('missing.title')}
       message={t('missing.message')}
     />

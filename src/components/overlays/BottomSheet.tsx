@@ -50,7 +50,9 @@ function SheetPanel({ title, onDismiss, footer, children }: Omit<BottomSheetProp
       >
         {children}
       </ScrollView>
-      {footer && <Column style={styles.section}>{footer}</Column>}
+      {footer && (
+        <Column style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>{footer}</Column>
+      )}
     </Animated.View>
   );
 }
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: { padding: SPACING.sm, paddingLeft: SPACING.lg, paddingTop: SPACING.md },
   section: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

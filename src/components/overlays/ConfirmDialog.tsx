@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '@/lib/theme';
+import { RADII, SPACING, type Tone } from '@/lib/theme';
 
 import { Card } from '../content/Card';
 import { IconDisc } from '../content/IconDisc';
@@ -14,6 +14,8 @@ import { ModalOverlay, type OverlayProps } from './ModalOverlay';
 interface ConfirmDialogProps extends OverlayProps {
   message: string;
   icon?: LucideIcon;
+  /** Defaults to the tone of the confirm button. */
+  iconTone?: Tone;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
@@ -28,6 +30,7 @@ export function ConfirmDialog({
   title,
   message,
   icon,
+  iconTone,
   confirmLabel,
   cancelLabel,
   destructive = false,
@@ -52,7 +55,7 @@ export function ConfirmDialog({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          {icon && <IconDisc icon={icon} tone={tone} />}
+          {icon && <IconDisc icon={icon} tone={iconTone ?? tone} />}
           <Column gap="sm">
             <Text role="heading" variant="titleLarge">
               {title}

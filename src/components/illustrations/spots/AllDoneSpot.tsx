@@ -1,8 +1,8 @@
 import { Circle, G, Path } from 'react-native-svg';
 
 import { palette } from '../palette';
-import { CheckBadge } from '../parts/CheckBadge';
 import { Sparkle } from '../parts/Sparkle';
+import { StatusBadge } from '../parts/StatusBadge';
 import { Stroke } from '../parts/Stroke';
 import { Worker } from '../parts/Worker';
 
@@ -15,7 +15,7 @@ export function AllDoneSpot() {
       <Path d="M-52 46l10-4 6-12h72l6 12 10 4a70 70 0 0 1-104 0z" fill={palette.green} />
       <Path d="M-40 57l14-3 5-9h42l5 9 14 3a70 70 0 0 1-80 0z" fill={palette.greenDark} />
       <Worker transform="translate(0 32) scale(1.4)" pose="cheering" />
-      <CheckBadge transform="translate(46 30) scale(0.95)" />
+      <StatusBadge symbol="check" transform="translate(46 30) scale(0.95)" />
       {/* Confetti */}
       <Sparkle transform="translate(-52 -42) scale(1.4)" />
       <Sparkle transform="translate(54 -40) scale(1.1)" color={palette.green} />

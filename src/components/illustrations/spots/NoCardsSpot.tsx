@@ -1,9 +1,9 @@
-import { Circle, G, Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
 import { Flashcard } from '../parts/Flashcard';
 import { Sparkle } from '../parts/Sparkle';
-import { Stroke } from '../parts/Stroke';
+import { StatusBadge } from '../parts/StatusBadge';
 
 export function NoCardsSpot() {
   return (
@@ -18,9 +18,7 @@ export function NoCardsSpot() {
         fill={palette.green}
       />
       <Flashcard transform="translate(6 -2) rotate(6)" />
-      <Circle cx={38} cy={36} r={19} fill={palette.white} />
-      <Circle cx={38} cy={36} r={16} fill={palette.yellow} />
-      <Stroke d="M38 29v14M31 36h14" color={palette.charcoal} width={4} />
+      <StatusBadge symbol="plus" transform="translate(38 36)" />
       <Sparkle transform="translate(52 -44)" />
     </G>
   );

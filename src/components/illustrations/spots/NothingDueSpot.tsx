@@ -1,9 +1,9 @@
 import { G, Rect } from 'react-native-svg';
 
 import { palette } from '../palette';
-import { CheckBadge } from '../parts/CheckBadge';
 import { Flashcard } from '../parts/Flashcard';
 import { Sparkle } from '../parts/Sparkle';
+import { StatusBadge } from '../parts/StatusBadge';
 
 export function NothingDueSpot() {
   return (
@@ -11,7 +11,7 @@ export function NothingDueSpot() {
       <Rect x={-24} y={-54} width={48} height={40} rx={8} fill={palette.greenDark} />
       <Rect x={-30} y={-46} width={60} height={40} rx={8} fill={palette.green} />
       <Flashcard transform="translate(0 6) scale(1.1)" />
-      <CheckBadge transform="translate(36 38) scale(1.15)" />
+      <StatusBadge symbol="check" transform="translate(36 38) scale(1.15)" />
       <Sparkle transform="translate(-54 -22) scale(1.2)" />
       <Sparkle transform="translate(54 -36) scale(0.9)" />
     </G>

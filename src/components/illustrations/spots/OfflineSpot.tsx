@@ -2,6 +2,7 @@ import { Circle, G } from 'react-native-svg';
 
 import { palette } from '../palette';
 import { Cloud } from '../parts/Cloud';
+import { StatusBadge } from '../parts/StatusBadge';
 import { Stroke } from '../parts/Stroke';
 
 export function OfflineSpot() {
@@ -19,9 +20,7 @@ export function OfflineSpot() {
         opacity={0.5}
         width={4.5}
       />
-      <Circle cx={38} cy={28} r={19} fill={palette.white} />
-      <Circle cx={38} cy={28} r={16} fill={palette.steelDark} />
-      <Stroke d="M32 22l12 12M44 22L32 34" color={palette.white} width={4} />
+      <StatusBadge symbol="cross" transform="translate(38 28)" />
     </G>
   );
 }

@@ -1,9 +1,8 @@
 import { AllDoneSpot } from './AllDoneSpot';
 import { DownloadSpot } from './DownloadSpot';
 import { ErrorSpot } from './ErrorSpot';
-import { HeadphonesSpot } from './HeadphonesSpot';
+import { KeySpot } from './KeySpot';
 import { LockedSpot } from './LockedSpot';
-import { MailSpot } from './MailSpot';
 import { NoCardsSpot } from './NoCardsSpot';
 import { NoProgressSpot } from './NoProgressSpot';
 import { NoResultsSpot } from './NoResultsSpot';
@@ -11,7 +10,9 @@ import { NothingDueSpot } from './NothingDueSpot';
 import { OfflineSpot } from './OfflineSpot';
 import { PlacementSpot } from './PlacementSpot';
 import { ReminderSpot } from './ReminderSpot';
+import { SearchSpot } from './SearchSpot';
 import { ShieldSpot } from './ShieldSpot';
+import { SignpostSpot } from './SignpostSpot';
 
 /** Each spot is centered on the origin, within -80 to 80 on both axes. */
 export const SPOTS = {
@@ -24,9 +25,10 @@ export const SPOTS = {
   offline: OfflineSpot,
   error: ErrorSpot,
   download: DownloadSpot,
-  mail: MailSpot,
   reminder: ReminderSpot,
   locked: LockedSpot,
   shield: ShieldSpot,
-  headphones: HeadphonesSpot,
+  key: KeySpot,
+  search: SearchSpot,
+  signpost: SignpostSpot,
 };

@@ -66,7 +66,7 @@ export function PasswordScreen() {
         footer={<Button label={t('common:actions.done')} onPress={navigateBack} />}
       >
         <EmptyState
-          illustration="shield"
+          illustration="key"
           title={t('passwordChange.saved.title')}
           message={t('passwordChange.saved.message')}
         />
@@ -96,7 +96,7 @@ export function PasswordScreen() {
       }
     >
       <Column align="center" gap="sm">
-        <SpotIllustration name="locked" size={112} />
+        <SpotIllustration name="key" size={112} />
         <Text color="muted" align="center">
           {t('passwordChange.introduction', { email: account.email })}
         </Text>

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardTitle, EmptyState } from '@/components';
+import { Card, CardTitle, ResultHeading } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
 import { useLearnerRecords } from '@/lib/learner';
 import { useCurrentTime } from '@/lib/time';
@@ -41,7 +41,7 @@ export function DrillSummary({ drills }: { drills: SafetyDrill[] }) {
   const wasDue = drills.some((drill) => isDrillDue(drill, localDate));
   return (
     <>
-      <EmptyState
+      <ResultHeading
         illustration="shield"
         title={t('summary.title')}
         message={t(wasDue ? 'summary.message' : 'summary.extraMessage')}

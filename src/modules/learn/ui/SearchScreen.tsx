@@ -29,7 +29,7 @@ function NoResults({ query }: { query: string }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.noResults}>
       <EmptyState
-        illustration="no_results"
+        illustration={query ? 'no_results' : 'search'}
         title={query ? t('search.emptyTitle', { query }) : t('search.promptTitle')}
         message={t(query ? 'search.emptyMessage' : 'search.promptMessage')}
       />

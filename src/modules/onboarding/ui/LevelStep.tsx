@@ -30,7 +30,7 @@ export function LevelStep({ header, answers }: StepProps) {
       }
     >
       <Column flex={1} gap="sm" align="center" justify="center">
-        <SpotIllustration name="placement" />
+        {!error && <SpotIllustration name="placement" />}
         <LevelScale />
       </Column>
     </StepLayout>

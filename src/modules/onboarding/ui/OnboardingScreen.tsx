@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,6 +58,7 @@ export function OnboardingScreen() {
       />
       <ConfirmDialog
         visible={isExitDialogVisible}
+        icon={LogOut}
         title={t('exit.title')}
         message={t('exit.message', { email: account.email })}
         confirmLabel={t('exit.confirm')}

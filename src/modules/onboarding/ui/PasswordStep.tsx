@@ -56,7 +56,7 @@ export function PasswordStep({ header, onNext }: StepProps) {
         <ErrorNotice error={error} />
       )}
       <Column flex={1} align="center" justify="center">
-        <SpotIllustration name="locked" size={128} />
+        {!error && <SpotIllustration name="key" size={128} />}
       </Column>
     </StepLayout>
   );

@@ -23,7 +23,7 @@ interface StepLayoutProps extends PropsWithChildren {
 export function StepLayout({ header, title, message, footer, children }: StepLayoutProps) {
   useAnnouncement(title);
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollViewProps={{ tabIndex: 0 }}>
       <Column gap="xs" style={styles.question}>
         <Text role="heading" variant="headlineMedium">
           {title}

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components';
 
-export function NoProgressState() {
+export function NoProgressState({ embedded }: { embedded?: boolean }) {
   const { t } = useTranslation('progress');
   return (
     <EmptyState
+      embedded={embedded}
       illustration="no_progress"
       title={t('empty.title')}
       message={t('empty.message')}

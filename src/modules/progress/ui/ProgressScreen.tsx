@@ -51,7 +51,7 @@ export function ProgressScreen() {
         </>
       )}
       <RetakeRow />
-      {hasActivity ? <LatestScorecards /> : <NoProgressState />}
+      {hasActivity ? <LatestScorecards /> : <NoProgressState embedded />}
     </Screen>
   );
 }

@@ -12,13 +12,18 @@ import { ScorecardRow } from './ScorecardRow';
 export function ScorecardListScreen() {
   const { t } = useTranslation('progress');
   const { scorecards, hasMore, loadMore, isLoading, error } = useScorecardHistory();
+  const header = <ScreenHeader title={t('scorecards.title')} onBack={navigateBack} />;
+
+  if (scorecards.length === 0) {
+    return (
+      <Screen header={header}>
+        <NoProgressState />
+      </Screen>
+    );
+  }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('scorecards.title')} onBack={navigateBack} />}
-      scrollable={false}
-      padded={false}
-    >
+    <Screen header={header} scrollable={false} padded={false}>
       <FlashList
         testID="scorecard-list"
         data={scorecards}
@@ -29,7 +34,6 @@ export function ScorecardListScreen() {
             <ScorecardRow scorecard={item} />
           </View>
         )}
-        ListEmptyComponent={NoProgressState}
         ListFooterComponent={
           <Column gap="md">
             <ErrorNotice error={error} />

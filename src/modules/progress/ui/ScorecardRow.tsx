@@ -10,6 +10,7 @@ import {
   SCENARIO_DOMAIN_ICONS,
   SKILL_ICONS,
   SKILL_TONES,
+  Text,
 } from '@/components';
 import type { Scorecard } from '@/lib/api';
 import { useCatalogue, useScorecardTitle } from '@/lib/catalogue';
@@ -39,7 +40,11 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
       subtitle={formatRelativeDate(createdAt)}
       leading={<IconDisc icon={icon} tone={SKILL_TONES[skill]} />}
       badges={renderStatusBadge()}
-      trailing={<Badge label={String(score)} tone={getScoreTone(score)} />}
+      trailing={
+        <Text variant="titleLarge" color={getScoreTone(score)}>
+          {score}
+        </Text>
+      }
       onPress={() => router.navigate(`/scorecard/${id}`)}
     />
   );

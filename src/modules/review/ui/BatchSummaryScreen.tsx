@@ -14,6 +14,7 @@ import {
   ListRow,
   MAX_CHROME_FONT_SCALE,
   Notice,
+  ResultHeading,
   Row,
   Screen,
   SectionHeader,
@@ -21,6 +22,7 @@ import {
   useAnnouncement,
 } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
+import { useUiLanguage } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
 import { AudioButton } from '@/modules/voice';
 
@@ -28,7 +30,6 @@ import { useNothingDueMessage } from '../data/use-nothing-due-message';
 import { MAX_BATCH_SIZE, type CardReview } from '../data/use-review-batch';
 import { DeckNotices } from './DeckNotices';
 import { GRADE_TONES } from './grade-tones';
-import { ResultHeading } from './ResultHeading';
 
 function GradeCounts({ reviews }: { reviews: CardReview[] }) {
   const { t } = useTranslation('review');
@@ -51,6 +52,7 @@ function GradeCounts({ reviews }: { reviews: CardReview[] }) {
 function ForgottenTerms({ lapses }: { lapses: CardReview[] }) {
   const { t } = useTranslation('review');
   const { vocabItemsById } = useCatalogue();
+  const uiLanguage = useUiLanguage();
   const vocabItems = lapses.flatMap(({ vocabItemId }) => vocabItemsById.get(vocabItemId) ?? []);
   if (vocabItems.length === 0) return null;
 
@@ -58,11 +60,11 @@ function ForgottenTerms({ lapses }: { lapses: CardReview[] }) {
     <>
       <SectionHeader title={t('summary.forgotten')} />
       <ListGroup>
-        {vocabItems.map(({ id, term, definition, audioUrl }) => (
+        {vocabItems.map(({ id, term, definition, equivalents, audioUrl }) => (
           <ListRow
             key={id}
             title={term}
-            subtitle={definition}
+            subtitle={uiLanguage === 'en' ? definition : equivalents[uiLanguage].join(', ')}
             trailing={<AudioButton text={term} audioUrl={audioUrl} />}
           />
         ))}

@@ -5,13 +5,12 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconDisc, ListCard, Row, Screen, StatTile } from '@/components';
+import { EmptyState, IconDisc, ListCard, ResultHeading, Row, Screen, StatTile } from '@/components';
 
 import { useCards } from '../data/use-cards';
 import { useNothingDueMessage } from '../data/use-nothing-due-message';
 import { countCards } from '../logic/count-cards';
 import { DeckNotices } from './DeckNotices';
-import { ResultHeading } from './ResultHeading';
 
 const STATE_TILES = [
   { state: 'new', icon: Sparkles, tone: 'info' },

@@ -11,16 +11,14 @@ import {
   Badge,
   Card,
   CardTitle,
-  Column,
   ListGroup,
   navigateBack,
-  Row,
   Screen,
   ScreenHeader,
   SectionHeader,
+  SpotHeading,
   Text,
 } from '@/components';
-import { SpotIllustration } from '@/components/illustrations';
 
 import { SettingsRow } from './SettingsRow';
 
@@ -38,15 +36,11 @@ export function YourDataScreen() {
       header={<ScreenHeader title={t('yourData.title')} onBack={navigateBack} />}
       scrollViewProps={{ tabIndex: 0 }}
     >
-      <Row gap="md">
-        <SpotIllustration name="shield" size={96} />
-        <Column flex={1} gap="xs">
-          <Text variant="titleMedium">{t('yourData.headline')}</Text>
-          <Text variant="bodyMedium" color="muted">
-            {t('yourData.introduction')}
-          </Text>
-        </Column>
-      </Row>
+      <SpotHeading
+        illustration="shield"
+        title={t('yourData.headline')}
+        message={t('yourData.introduction')}
+      />
       <SectionHeader title={t('yourData.collected')} />
       <ListGroup>
         {DATA_CATEGORIES.map(({ name, icon, tone }) => (

@@ -1,6 +1,6 @@
 import { useMemo, type PropsWithChildren } from 'react';
 
-import { Screen, Skeleton, SkeletonList } from '@/components';
+import { HeaderBar, Screen, Skeleton, SkeletonList } from '@/components';
 import type { Account } from '@/lib/api';
 import { useCatalogueSync, useStoredCatalogue } from '@/lib/catalogue';
 import { LearnerContext, useOpenUserStorage, useUserState } from '@/lib/learner';
@@ -10,7 +10,13 @@ import { DownloadScreen } from './DownloadScreen';
 
 function LoadingScreen() {
   return (
-    <Screen>
+    <Screen
+      header={
+        <HeaderBar>
+          <Skeleton width={96} height={20} />
+        </HeaderBar>
+      }
+    >
       <Skeleton height={150} />
       <SkeletonList />
     </Screen>

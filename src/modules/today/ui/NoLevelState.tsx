@@ -10,6 +10,7 @@ export function NoLevelState() {
 
   return (
     <EmptyState
+      embedded
       illustration="placement"
       title={t('placement.title')}
       message={t('placement.message')}

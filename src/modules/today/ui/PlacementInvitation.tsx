@@ -1,24 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, Row, Text } from '@/components';
-import { SpotIllustration } from '@/components/illustrations';
+import { Button, Card, SpotHeading } from '@/components';
 
 export function PlacementInvitation() {
   const { t } = useTranslation('today');
   return (
     <Card>
-      <Row gap="md">
-        <SpotIllustration name="placement" size={84} />
-        <Column flex={1} gap="xs">
-          <Text role="heading" variant="titleSmall">
-            {t('invitation.title')}
-          </Text>
-          <Text variant="bodyMedium" color="muted">
-            {t('invitation.message')}
-          </Text>
-        </Column>
-      </Row>
+      <SpotHeading
+        illustration="placement"
+        title={t('invitation.title')}
+        message={t('invitation.message')}
+      />
       <Button
         compact
         variant="secondary"

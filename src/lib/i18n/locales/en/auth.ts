@@ -25,7 +25,7 @@ export const auth = {
   },
   code: {
     title: 'Check your e-mail',
-    sentTo: 'Tap the link or type the code we sent to',
+    sentTo: 'Tap the link or type the code sent to',
     label: 'Six-digit code',
     hint: 'It works for 15 minutes. No e-mail? Look in your spam folder.',
     incomplete: 'Enter all six digits.',

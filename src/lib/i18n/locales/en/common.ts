@@ -69,7 +69,7 @@ export const common = {
     unsynced_other: '{{count}} results to sync',
   },
   level: 'Level {{level}}',
-  opensAtLevel: 'Opens when you reach {{level}}',
+  opensAtLevel: 'Opens when you reach\u00a0{{level}}',
   minutes: '{{count}}\u00a0min',
   loading: 'Loading',
   step: 'Step {{current}} of {{total}}',

@@ -72,7 +72,7 @@ export const common: Translation<typeof english> = {
     unsynced_other: '{{count}} resultados por sincronizar',
   },
   level: 'Nivel {{level}}',
-  opensAtLevel: 'Se abre al llegar a {{level}}',
+  opensAtLevel: 'Se abre al llegar a\u00a0{{level}}',
   minutes: '{{count}}\u00a0min',
   loading: 'Cargando',
   step: 'Paso {{current}} de {{total}}',

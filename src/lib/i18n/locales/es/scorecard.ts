@@ -17,8 +17,8 @@ export const scorecard: Translation<typeof english> = {
     lowScore: 'Sigue practicando',
   },
   details: {
-    penalty: 'Idioma {{languageScore}}, seguridad −{{penalty}}',
-    noPenalty: 'Idioma {{languageScore}}, sin descuento',
+    penalty: 'Inglés {{languageScore}}, seguridad −{{penalty}}',
+    noPenalty: 'Inglés {{languageScore}}, sin penalización',
     safeTurns: 'Seguro a la primera: {{passedTurnCount}} de {{turnCount}}',
     correctAnswers_zero: 'Ninguna respuesta correcta',
     correctAnswers_one: '{{count}} respuesta correcta',

@@ -72,7 +72,7 @@ export const common: Translation<typeof english> = {
     unsynced_other: '{{count}} resultados para sincronizar',
   },
   level: 'Nível {{level}}',
-  opensAtLevel: 'Abre ao chegar ao {{level}}',
+  opensAtLevel: 'Abre ao chegar ao\u00a0{{level}}',
   minutes: '{{count}}\u00a0min',
   loading: 'Carregando',
   step: 'Etapa {{current}} de {{total}}',

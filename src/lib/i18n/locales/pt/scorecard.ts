@@ -17,8 +17,8 @@ export const scorecard: Translation<typeof english> = {
     lowScore: 'Continue praticando',
   },
   details: {
-    penalty: 'Idioma {{languageScore}}, segurança −{{penalty}}',
-    noPenalty: 'Idioma {{languageScore}}, sem desconto',
+    penalty: 'Inglês {{languageScore}}, segurança −{{penalty}}',
+    noPenalty: 'Inglês {{languageScore}}, sem penalidade',
     safeTurns: 'Seguro de primeira: {{passedTurnCount}} de {{turnCount}}',
     correctAnswers_zero: 'Nenhuma resposta certa',
     correctAnswers_one: '{{count}} resposta certa',

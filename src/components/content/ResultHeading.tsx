@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING, useIsWindowShort } from '@/lib/theme';
+
+import { SpotIllustration } from '../illustrations';
+import { Column } from '../layout/Flex';
+import { Text } from '../text/Text';
+import type { SpotHeadingProps } from './SpotHeading';
+
+/** In a short window the picture moves beside the text, so that the results under it are visible. */
+export function ResultHeading({ illustration, title, message }: SpotHeadingProps) {
+  const isWindowShort = useIsWindowShort();
+  const align = isWindowShort ? 'left' : 'center';
+  return (
+    <Column align="center" style={isWindowShort ? styles.horizontal : styles.vertical}>
+      <SpotIllustration name={illustration} size={isWindowShort ? 96 : 136} />
+      <Column gap="xs" flex={isWindowShort ? 1 : undefined}>
+        <Text role="heading" variant="headlineSmall" align={align}>
+          {title}
+        </Text>
+        <Text color="muted" align={align}>
+          {message}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  horizontal: { flexDirection: 'row', gap: SPACING.md },
+  vertical: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingBottom: SPACING.sm },
+});
