@@ -1,4 +1,4 @@
-import { calculateIntervalDays, GRADES, type Grade, type SrsCard } from '@caplamp/domain/srs';
+import { GRADES, type Grade } from '@caplamp/domain/srs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +8,6 @@ import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 import { GRADE_TONES } from './grade-tones';
 
 interface GradeButtonsProps {
-  card: SrsCard;
   onGrade: (grade: Grade) => void;
 }
 
@@ -18,7 +17,8 @@ const SINGLE_LINE_PROPS = {
   maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE,
 };
 
-export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
+/** Describes each grade instead of its interval, which SM-2 makes equal for all passing grades. */
+export function GradeButtons({ onGrade }: GradeButtonsProps) {
   const { t } = useTranslation('review');
   const { tones } = useAppTheme();
 
@@ -27,11 +27,11 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
       {GRADES.map((grade) => {
         const tone = GRADE_TONES[grade];
         const label = t(`grades.${grade}`);
-        const interval = t('interval', { count: calculateIntervalDays(card, grade) });
+        const description = t(`gradeDescriptions.${grade}`);
         return (
           <Touchable
             key={grade}
-            aria-label={t('gradeLabel', { grade: label, interval })}
+            aria-label={`${label}, ${description}`}
             onPress={() => onGrade(grade)}
             style={[styles.button, { backgroundColor: tones[tone].tint }]}
           >
@@ -39,7 +39,7 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
               {label}
             </Text>
             <Text variant="bodySmall" color={tone} {...SINGLE_LINE_PROPS}>
-              {interval}
+              {description}
             </Text>
           </Touchable>
         );

@@ -2,7 +2,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { Badge, Column, MAX_CHROME_FONT_SCALE, Row, Text, useAnnouncement } from '@/components';
 import type { VocabItem } from '@/lib/api';
@@ -51,7 +50,7 @@ function CardBack({ vocabItem }: { vocabItem: VocabItem }) {
   return (
     <View style={[styles.face, isCompact && styles.compactFace]}>
       {isCompact ? <TermHeadingRow vocabItem={vocabItem} /> : <TermHeading vocabItem={vocabItem} />}
-      <Divider bold />
+      <TermEquivalents vocabItem={vocabItem} align={align} />
       <Column gap="xs">
         <Text align={align} accessibilityLanguage="en" style={!isCompact && styles.definition}>
           {vocabItem.definition}
@@ -60,7 +59,6 @@ function CardBack({ vocabItem }: { vocabItem: VocabItem }) {
         <TermVariants vocabItem={vocabItem} align={align} />
       </Column>
       <TermExample vocabItem={vocabItem} align={align} />
-      <TermEquivalents vocabItem={vocabItem} align={align} />
       <TranslateButton
         term={vocabItem.term}
         isTranslated={isTranslated}
@@ -98,7 +96,7 @@ export function ReviewCard({ vocabItem, isNew, isRevealed, onReveal }: ReviewCar
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl },
-  compactFace: { gap: SPACING.sm, padding: SPACING.lg },
+  compactFace: { gap: SPACING.md, padding: SPACING.lg },
   definition: { fontSize: 18, lineHeight: 26 },
   prompt: { marginTop: SPACING.md },
 });

@@ -58,7 +58,7 @@ function ReviewBatch() {
       <SaveError error={batch.error} />
       <DoubleTapGuard key={isRevealed ? 'grade' : 'reveal'}>
         {isRevealed ? (
-          <GradeButtons card={card} onGrade={(grade) => batch.gradeCard(card, grade)} />
+          <GradeButtons onGrade={(grade) => batch.gradeCard(card, grade)} />
         ) : (
           <Button label={t('showAnswer')} onPress={() => batch.revealCard(card)} />
         )}

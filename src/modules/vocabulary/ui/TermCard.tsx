@@ -23,13 +23,13 @@ export function TermCard({ vocabItem, action }: { vocabItem: VocabItem; action: 
   return (
     <Card style={styles.card}>
       <TermHeadingRow vocabItem={vocabItem} />
+      <TermEquivalents vocabItem={vocabItem} />
       <Column gap="xs">
         <Text accessibilityLanguage="en">{definition}</Text>
         {isTranslated && <TranslatedDefinition vocabItem={vocabItem} />}
         <TermVariants vocabItem={vocabItem} />
       </Column>
       <TermExample vocabItem={vocabItem} />
-      <TermEquivalents vocabItem={vocabItem} />
       <Row wrap gap="sm">
         <TranslateButton term={term} isTranslated={isTranslated} onChange={setIsTranslated} />
         <Column style={styles.action}>{action}</Column>

@@ -9,9 +9,12 @@ export const review = {
     good: 'Good',
     easy: 'Easy',
   },
-  interval_one: '{{count}} day',
-  interval_other: '{{count}} days',
-  gradeLabel: '{{grade}}, next review in {{interval}}',
+  gradeDescriptions: {
+    again: 'Forgot',
+    hard: 'With effort',
+    good: 'Knew it',
+    easy: 'At once',
+  },
   noCards: {
     title: 'No cards yet',
     message: 'Add terms from a work process. Each one comes back just before you would forget it.',

@@ -12,9 +12,12 @@ export const review: Translation<typeof english> = {
     good: 'Bien',
     easy: 'Fácil',
   },
-  interval_one: '{{count}} día',
-  interval_other: '{{count}} días',
-  gradeLabel: '{{grade}}, próximo repaso en {{interval}}',
+  gradeDescriptions: {
+    again: 'La olvidé',
+    hard: 'Me costó',
+    good: 'La sabía',
+    easy: 'Al instante',
+  },
   noCards: {
     title: 'Aún no tienes tarjetas',
     message: 'Agrega términos de un proceso. Cada uno vuelve justo antes de que lo olvides.',

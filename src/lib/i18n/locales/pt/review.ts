@@ -12,9 +12,12 @@ export const review: Translation<typeof english> = {
     good: 'Bom',
     easy: 'Fácil',
   },
-  interval_one: '{{count}} dia',
-  interval_other: '{{count}} dias',
-  gradeLabel: '{{grade}}, próxima revisão em {{interval}}',
+  gradeDescriptions: {
+    again: 'Esqueci',
+    hard: 'Demorei',
+    good: 'Lembrei',
+    easy: 'Na hora',
+  },
   noCards: {
     title: 'Você ainda não tem cartões',
     message: 'Adicione termos de um processo. Cada um volta pouco antes de você esquecer.',
