@@ -1,12 +1,13 @@
 import type { Grade } from '@caplamp/domain/srs';
 import type { Page } from '@playwright/test';
 
-import { readResponseData, type ApiClient, type CatalogueChanges } from '@/lib/api';
+import { readResponseData, type ApiClient } from '@/lib/api';
 import type { es } from '@/lib/i18n/locales/es';
 
 import { createPastReview, LOCKOUT_TERM_IDS } from '../support/cards';
+import { failStorageWrites, omitCatalogueItems } from '../support/failures';
 import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, captureText, test } from '../support/screenshots';
 import { createSessionCompletion } from '../support/sessions';
 
 const ADD_LOCKOUT_TERMS: SeedOperation = { type: 'add_cards', vocabItemIds: LOCKOUT_TERM_IDS };
@@ -64,14 +65,7 @@ test('Learn tabs and filters', async ({ page, uiLanguage, texts }) => {
 
 test('Learn with locked items and with none', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage });
-  await page.route('**/catalogue', async (route) => {
-    const response = await route.fetch();
-    const catalogue: CatalogueChanges = await response.json();
-    const upserts = catalogue.upserts.filter(
-      ({ kind, data }) => kind !== 'lesson' || data.level !== 'B1',
-    );
-    await route.fulfill({ response, json: { ...catalogue, upserts } });
-  });
+  await omitCatalogueItems(page, ({ kind, data }) => kind === 'lesson' && data.level === 'B1');
   await openScreen(page, '/learn/processes', texts.common.levelNames.A1);
   await page.getByRole('button', { name: `${texts.learn.levelFilter.title}:` }).click();
   await captureScreen(page, 'learn-level-filter');
@@ -104,6 +98,14 @@ test('vocabulary set', async ({ page, uiLanguage, texts }) => {
   await captureScreen(page, 'review-front');
 });
 
+test('vocabulary set with a full disk', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage, operations: [ADD_LOCKOUT_TERMS] });
+  await openScreen(page, '/vocabulary/vocab-lockout-tagout', texts.vocabulary.safetyTerm);
+  await failStorageWrites(page);
+  await page.getByRole('button', { name: '10' }).click();
+  await captureText(page, texts.errors.saveFailed, 'vocabulary-save-error');
+});
+
 test('locked and missing vocabulary sets', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage });
   await openScreen(page, '/vocabulary/vocab-flotation', texts.learn.browse);
@@ -124,14 +126,28 @@ test('review batch', async ({ page, uiLanguage, texts }) => {
   await captureScreen(page, 'review-summary');
 });
 
+test('review offline, with more cards than a batch', async ({
+  page,
+  context,
+  uiLanguage,
+  texts,
+}) => {
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  const vocabItemIds = await listTermIds(apiClient, ['vocab-first-aid', 'vocab-on-the-radio']);
+  await syncRecords(
+    apiClient,
+    vocabItemIds.map((id) => createPastReview(id, 'good', 3)),
+  );
+  await openScreen(page, '/review', texts.review.showAnswer);
+  await context.setOffline(true);
+  for (let count = 0; count < 20; count += 1) await gradeCard(page, texts, 'good');
+  await captureText(page, texts.review.summary.batchTitle, 'review-backlog-offline');
+});
+
 test('review with a full disk', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage, operations: [ADD_LOCKOUT_TERMS] });
   await openScreen(page, '/review', texts.review.showAnswer);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('QuotaExceededError');
-    };
-  });
+  await failStorageWrites(page);
   await gradeCard(page, texts, 'good');
   await captureScreen(page, 'review-save-error');
 });

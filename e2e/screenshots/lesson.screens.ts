@@ -1,6 +1,7 @@
 import { CoursePage } from '../support/course';
+import { failStorageWrites } from '../support/failures';
 import { signInAsLearner } from '../support/learner';
-import { captureScreen, test as screenshotTest } from '../support/screenshots';
+import { captureScreen, captureText, test as screenshotTest } from '../support/screenshots';
 import { setModelScript } from '../support/voice';
 
 const test = screenshotTest.extend<{
@@ -19,6 +20,8 @@ test('grammar lesson', async ({ page, course, texts }) => {
   await course.clickButton(texts.lesson.startExercises);
   await page.getByRole('radio').filter({ hasNotText: 'must not remove' }).first().click();
   await captureScreen(page, 'lesson-choice');
+  await course.clickButton(texts.question.translate);
+  await captureScreen(page, 'lesson-prompt-translated');
   await course.clickButton(texts.lesson.check);
   await captureScreen(page, 'lesson-choice-wrong');
   await course.clickButton(texts.common.actions.continue);
@@ -66,13 +69,15 @@ for (const topic of [
   });
 }
 
-test('writing lesson', async ({ page, course, learner, texts }) => {
+test('writing lesson', async ({ page, course, learner, uiLanguage, texts }) => {
   await setModelScript(learner.token, { isUnavailable: true });
   const lesson = await course.openLesson('writing-hazard-card');
   await course.clickButton(texts.lesson.startExercises);
   await course.answerKeyedExercises(lesson);
   await page.getByRole('textbox').fill('There is oil in the stairs. It is not safe.');
   await captureScreen(page, 'lesson-writing');
+  await course.clickButton(texts.question[uiLanguage === 'en' ? 'translate' : 'showEnglish']);
+  await captureScreen(page, 'lesson-task-translated');
   await course.clickButton(texts.lesson.send);
   await page.getByText(texts.lesson.writing.pending).waitFor();
   await captureScreen(page, 'lesson-writing-pending');
@@ -94,4 +99,19 @@ test('locked lesson', async ({ page, uiLanguage, texts }) => {
   await page.goto('/lesson/writing-escalate-a-concern');
   await page.getByText(texts.common.opensAtLevel.replace('{{level}}', 'B2')).waitFor();
   await captureScreen(page, 'lesson-locked');
+});
+
+test('missing lesson', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.goto('/lesson/removed');
+  await captureText(page, texts.learn.missing.title, 'lesson-missing');
+});
+
+test('lesson with a full disk', async ({ page, course, texts }) => {
+  await course.openLesson('grammar-must-not');
+  await course.clickButton(texts.lesson.startExercises);
+  await page.getByRole('radio').first().click();
+  await failStorageWrites(page);
+  await course.clickButton(texts.lesson.check);
+  await captureText(page, texts.errors.saveFailed, 'lesson-save-error');
 });

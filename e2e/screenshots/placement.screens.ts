@@ -1,8 +1,9 @@
 import { addDaysToTimestamp } from '@caplamp/domain/common';
 
 import { CoursePage } from '../support/course';
+import { failStorageWrites, omitCatalogueItems } from '../support/failures';
 import { signInAsLearner } from '../support/learner';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, captureText, test } from '../support/screenshots';
 import { installFakeMicrophone } from '../support/voice';
 
 test('placement test', async ({ page, context, uiLanguage, texts }) => {
@@ -51,6 +52,10 @@ test('unfinished placement test', async ({ page, uiLanguage, texts }) => {
   await page.goto('/placement');
   await page.getByText(texts.placement.introduction.expired).waitFor();
   await captureScreen(page, 'placement-expired');
+
+  await failStorageWrites(page);
+  await page.getByRole('button', { name: texts.placement.introduction.start }).click();
+  await captureText(page, texts.errors.saveFailed, 'placement-save-error');
 });
 
 test('retake date', async ({ page, uiLanguage, texts }) => {
@@ -61,4 +66,11 @@ test('retake date', async ({ page, uiLanguage, texts }) => {
   await page.getByText(texts.placement.title).click();
   await page.getByText(texts.placement.result.atWork).waitFor();
   await captureScreen(page, 'placement-last-result');
+});
+
+test('empty placement bank', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { level: null, uiLanguage });
+  await omitCatalogueItems(page, ({ kind }) => kind === 'placement_item');
+  await page.goto('/placement');
+  await captureText(page, texts.placement.unavailable.title, 'placement-unavailable');
 });

@@ -1,6 +1,8 @@
+import { clickRow, scrollToEnd } from '../support/controls';
+import { failStorageWrites, stallRequests } from '../support/failures';
 import { signInAsLearner } from '../support/learner';
 import { RolePlayPage } from '../support/roleplay';
-import { test as screenshotTest, captureScreen } from '../support/screenshots';
+import { test as screenshotTest, captureScreen, captureText } from '../support/screenshots';
 
 const test = screenshotTest.extend<{ openAtNode: (nodeId: string) => Promise<RolePlayPage> }>({
   openAtNode: ({ page, uiLanguage, texts }, provide) =>
@@ -17,6 +19,8 @@ test('scenario brief', async ({ page, uiLanguage, texts }) => {
   await page.goto('/scenario/loto-conveyor');
   await page.getByText(texts.roleplay.brief.start).waitFor();
   await captureScreen(page, 'brief');
+  await scrollToEnd(page);
+  await captureScreen(page, 'brief-key-phrases');
 
   await page.goto('/roleplay/shift-tag-board');
   await page.getByText(texts.roleplay.brief.locked).waitFor();
@@ -65,6 +69,8 @@ test('incident report', async ({ page, texts, openAtNode }) => {
   const rolePlay = await openAtNode('incident-hand-injury.first-report');
   await rolePlay.sendModelPhrase();
   await captureScreen(page, 'roleplay-report');
+  await clickRow(page, texts.roleplay.report.title);
+  await captureScreen(page, 'roleplay-report-toggled');
   await rolePlay.clickButton(texts.roleplay.report.scene);
   await captureScreen(page, 'roleplay-scene');
 });
@@ -81,4 +87,24 @@ test('shift board, leaving and resuming', async ({ page, texts, openAtNode }) =>
   await page.goto('/scenario/shift-fatigue');
   await page.getByText(texts.roleplay.brief.restart).waitFor();
   await captureScreen(page, 'brief-resume');
+  await rolePlay.clickButton(texts.roleplay.brief.restart);
+  await captureText(page, texts.roleplay.brief.restartMessage, 'brief-restart');
+});
+
+test('answer with a full disk, then with a slow check', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('loto-conveyor.confirm-isolation');
+  await page.getByRole('textbox').fill(rolePlay.getNode().modelPhrase);
+  await failStorageWrites(page);
+  await rolePlay.clickButton(texts.voice.composer.send);
+  await captureText(page, texts.errors.saveFailed, 'roleplay-save-error');
+
+  await stallRequests(page, '/ai/*');
+  await rolePlay.clickButton(texts.voice.composer.send);
+  await captureScreen(page, 'roleplay-checking');
+});
+
+test('toggled shift board', async ({ page, openAtNode }) => {
+  await openAtNode('shift-fatigue.one-more-load');
+  await page.locator('[aria-expanded]').first().click();
+  await captureScreen(page, 'roleplay-board-toggled');
 });

@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { API_URL } from '../support/addresses';
 import { LOCKOUT_TERM_IDS } from '../support/cards';
+import { scrollToEnd } from '../support/controls';
+import { blockServer } from '../support/failures';
 import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
 import { RolePlayPage } from '../support/roleplay';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, captureText, test } from '../support/screenshots';
 import { createSessionCompletion, getPastTimestamp } from '../support/sessions';
 
 function createCompletions(elapsedDayCounts: number[]): SeedOperation[] {
@@ -32,22 +33,6 @@ function createHistory(): SeedOperation[] {
   ];
 }
 
-test('download', async ({ page, uiLanguage, texts }) => {
-  await signInAsLearner(page, { uiLanguage });
-  await page.route('**/catalogue*', () => undefined);
-  await page.goto('/today');
-  await page.getByText(texts.common.download.title).waitFor();
-  await captureScreen(page, 'download-loading');
-});
-
-test('download without a connection', async ({ page, uiLanguage, texts }) => {
-  await signInAsLearner(page, { uiLanguage });
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.goto('/today');
-  await page.getByText(texts.common.download.failed).waitFor();
-  await captureScreen(page, 'download-offline');
-});
-
 test('Today and Progress before placement', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage, level: null });
   await page.goto('/today');
@@ -67,12 +52,13 @@ test('Today and Progress with history', async ({ page, uiLanguage, texts }) => {
   await page.goto('/today');
   await page.getByText(texts.today.plan.title).waitFor();
   await captureScreen(page, 'today');
+  await scrollToEnd(page);
+  await captureScreen(page, 'today-plan');
 
   await page.getByRole('tab', { name: texts.common.tabs.progress }).click();
   await captureScreen(page, 'progress');
 
-  await page.getByText(texts.progress.averages.title).hover();
-  await page.mouse.wheel(0, 2000);
+  await scrollToEnd(page);
   await captureScreen(page, 'progress-scorecards');
 
   await page.getByRole('button', { name: texts.progress.scorecards.all }).click();
@@ -91,10 +77,10 @@ test('Today offline, with a session to resume and new feedback', async ({
   const { apiClient } = await signInAsLearner(page, { uiLanguage, operations });
   const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
   await rolePlay.sendModelPhrase();
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await blockServer(page);
   await page.goto('/today');
   await page.getByText(texts.today.feedbackArrived).waitFor();
-  await captureScreen(page, 'today-offline');
+  await captureText(page, texts.common.sync.offline, 'today-offline');
 });
 
 test('Today finished', async ({ page, uiLanguage, texts }) => {
@@ -109,4 +95,6 @@ test('Today finished', async ({ page, uiLanguage, texts }) => {
   await page.reload();
   await page.getByText(texts.today.finished.message).waitFor();
   await captureScreen(page, 'today-finished');
+  await scrollToEnd(page);
+  await captureScreen(page, 'today-finished-plan');
 });

@@ -1,6 +1,6 @@
 import { signInAsLearner } from '../support/learner';
 import { RolePlayPage } from '../support/roleplay';
-import { captureScreen, test as screenshotTest } from '../support/screenshots';
+import { captureScreen, captureText, test as screenshotTest } from '../support/screenshots';
 import {
   denyMicrophone,
   holdMicrophone,
@@ -34,6 +34,19 @@ test('spoken answer', async ({ page, texts: { voice }, openRadioCall }) => {
   await captureScreen(page, 'composer-transcript');
   await rolePlay.clickButton(voice.composer.edit);
   await captureScreen(page, 'composer-edit');
+});
+
+test('tap to talk', async ({ page, uiLanguage, texts }) => {
+  const { composer, preferences } = texts.voice;
+  await installFakeMicrophone(page);
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  await page.goto('/settings');
+  await page.getByRole('switch', { name: preferences.tapToTalk.title }).click();
+  await page.getByRole('switch', { name: preferences.tapToTalk.title, checked: true }).waitFor();
+  const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
+  await captureText(page, composer.tap.start, 'composer-tap-to-talk');
+  await rolePlay.clickButton(composer.tap.start);
+  await captureText(page, composer.tap.finish, 'composer-tap-recording');
 });
 
 test('failed transcription', async ({ page, texts: { voice }, openRadioCall }) => {

@@ -49,14 +49,17 @@ export async function signInByCode(email: string): Promise<SignInResponse> {
   return readResponseData(apiClient.POST('/auth/verify', { body: { email, code } }));
 }
 
+export function createOperation({
+  occurredAt = new Date().toISOString(),
+  ...input
+}: SeedOperation) {
+  const localDate = getLocalDate(new Date(occurredAt), TIME_ZONE);
+  return { ...input, id: crypto.randomUUID(), occurredAt, localDate };
+}
+
 /** Applies `seedOperations` as another phone would, and returns all of the user's records. */
 export async function syncRecords(apiClient: ApiClient, seedOperations: SeedOperation[] = []) {
-  const operations = seedOperations.map(({ occurredAt = new Date().toISOString(), ...input }) => ({
-    ...input,
-    id: crypto.randomUUID(),
-    occurredAt,
-    localDate: getLocalDate(new Date(occurredAt), TIME_ZONE),
-  }));
+  const operations = seedOperations.map(createOperation);
   const { rejected, changes } = await readResponseData(
     apiClient.POST('/sync', { body: { cursor: 0, operations } }),
   );

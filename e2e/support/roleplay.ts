@@ -21,6 +21,23 @@ async function fetchMainPath(apiClient: ApiClient, scenarioId: string): Promise<
   return path;
 }
 
+export async function sendTypedAnswer(
+  page: Page,
+  texts: typeof en | typeof es,
+  transcript: string,
+): Promise<void> {
+  const textbox = page.getByRole('textbox');
+  const typeButton = page.getByRole('button', { name: texts.voice.composer.type, exact: true });
+  await expect(textbox.or(typeButton)).toBeVisible();
+  if (await typeButton.isVisible()) await typeButton.click();
+  await textbox.fill(transcript);
+  await clickButton(page, texts.voice.composer.send);
+  // The composer clears its text, or closes, once the verdict is stored.
+  const readValues = () =>
+    textbox.evaluateAll((inputs: HTMLInputElement[]) => inputs.map(({ value }) => value));
+  await expect.poll(readValues).not.toContain(transcript);
+}
+
 /** Drives a role-play along its main path, so that tests do not repeat the course's wording. */
 export class RolePlayPage {
   private nodeIndex = 0;
@@ -63,17 +80,7 @@ export class RolePlayPage {
   }
 
   async sendAnswer(transcript: string): Promise<void> {
-    const { page, texts } = this;
-    const textbox = page.getByRole('textbox');
-    const typeButton = page.getByRole('button', { name: texts.voice.composer.type, exact: true });
-    await expect(textbox.or(typeButton)).toBeVisible();
-    if (await typeButton.isVisible()) await typeButton.click();
-    await textbox.fill(transcript);
-    await this.clickButton(texts.voice.composer.send);
-    // The composer clears its text, or closes, once the verdict is stored.
-    const readValues = () =>
-      textbox.evaluateAll((inputs: HTMLInputElement[]) => inputs.map(({ value }) => value));
-    await expect.poll(readValues).not.toContain(transcript);
+    await sendTypedAnswer(this.page, this.texts, transcript);
   }
 
   /** Answers up to the node `nodeId`, or to the ending. */
