@@ -12,7 +12,13 @@ function createAppProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'metro', platform },
+          configFile: './dev/testing/babel.config.js',
+        },
+      ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`,
