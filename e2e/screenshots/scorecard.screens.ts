@@ -27,7 +27,7 @@ test('scorecard with a safety error, and the safety phrases', async ({
   await captureScreen(page, 'scorecard-feedback');
 
   await page.goto('/safety-phrases');
-  await page.getByText(texts.drill.phrases.weak).waitFor();
+  await page.getByText(texts.drill.phrases.scheduled).waitFor();
   await captureScreen(page, 'safety-phrases');
   await scrollToEnd(page);
   await captureScreen(page, 'safety-phrases-passed');

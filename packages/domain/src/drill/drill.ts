@@ -3,7 +3,7 @@ import { addDaysToLocalDate, type LocalDate } from '../common';
 /** The days until the next drill, indexed by `passCount`. */
 export const DRILL_INTERVAL_DAYS = [1, 3, 7] as const;
 
-/** A role-play turn that the learner did not pass on the first attempt. */
+/** A role-play turn that the learner did not pass on the first attempt, or chose to practice. */
 export interface SafetyDrill {
   nodeId: string;
   /** The rules that the learner has violated on this node. */
@@ -21,6 +21,11 @@ function calculateDueDate(passCount: number, localDate: LocalDate): LocalDate | 
 
 export function createDrill(nodeId: string, ruleIds: string[], localDate: LocalDate): SafetyDrill {
   return { nodeId, ruleIds, passCount: 0, dueDate: calculateDueDate(0, localDate) };
+}
+
+/** The drill of a node without a violation, which is due as soon as the learner requests it. */
+export function createVoluntaryDrill(nodeId: string, localDate: LocalDate): SafetyDrill {
+  return { nodeId, ruleIds: [], passCount: 0, dueDate: localDate };
 }
 
 export function isDrillDue(drill: SafetyDrill, localDate: LocalDate): boolean {

@@ -127,6 +127,11 @@ describe('sessions', () => {
     ]);
   });
 
+  it('counts the first pass of a drill that the learner starts', () => {
+    const records = createRecords({ type: 'answer_drill', nodeId: 'node', violatedRuleIds: [] });
+    expect(records.drills.node).toMatchObject({ passCount: 1, dueDate: '2027-03-04' });
+  });
+
   it('restarts a drill that is failed after a pass', () => {
     const records = createRecords(
       createCompletion({}, [blockedTurn]),

@@ -1,4 +1,4 @@
-import { passDrill } from '../drill';
+import { createVoluntaryDrill, passDrill } from '../drill';
 import { includesTask } from '../plan/tasks';
 import { applyCardEvent, createCard } from '../srs';
 import { extendStreak } from '../streak';
@@ -36,9 +36,9 @@ function answerDrill(
   draft: LearnerRecords,
   { nodeId, violatedRuleIds, localDate }: OperationOfType<'answer_drill'>,
 ): void {
-  const drill = draft.drills[nodeId];
+  const drill = draft.drills[nodeId] ?? createVoluntaryDrill(nodeId, localDate);
   if (violatedRuleIds.length > 0) restartDrill(draft, nodeId, violatedRuleIds, localDate);
-  else if (drill) draft.drills[nodeId] = passDrill(drill, localDate);
+  else draft.drills[nodeId] = passDrill(drill, localDate);
 }
 
 function applyOperation(draft: LearnerRecords, operation: Operation): void {

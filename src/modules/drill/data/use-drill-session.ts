@@ -1,4 +1,4 @@
-import { isDrillDue, type SafetyDrill } from '@caplamp/domain/drill';
+import { createVoluntaryDrill, isDrillDue, type SafetyDrill } from '@caplamp/domain/drill';
 import { useState } from 'react';
 
 import { useCatalogue } from '@/lib/catalogue';
@@ -23,16 +23,25 @@ export function useScheduledDrills(): SafetyDrill[] {
 /** Steps through the drills that are due on mount, or only `requestedNodeId` when it is given. */
 export function useDrillSession(requestedNodeId: string | undefined) {
   const scheduledDrills = useScheduledDrills();
+  const records = useLearnerRecords(({ drills, passedRules }) => ({ drills, passedRules }));
   const { localDate } = useCurrentTime();
   const { mutateAsync: recordOperations } = useRecordOperations();
   const [turnIndex, setTurnIndex] = useState(0);
-  const [drills] = useState(() =>
-    scheduledDrills
-      .filter((drill) =>
-        requestedNodeId ? drill.nodeId === requestedNodeId : isDrillDue(drill, localDate),
-      )
-      .slice(0, MAX_TURNS_PER_DRILL),
-  );
+  const [drills] = useState(selectDrills);
+
+  function selectDrills(): SafetyDrill[] {
+    if (!requestedNodeId) {
+      return scheduledDrills
+        .filter((drill) => isDrillDue(drill, localDate))
+        .slice(0, MAX_TURNS_PER_DRILL);
+    }
+    const isPassed = Object.values(records.passedRules).some(
+      ({ nodeId }) => nodeId === requestedNodeId,
+    );
+    return isPassed && !records.drills[requestedNodeId]
+      ? [createVoluntaryDrill(requestedNodeId, localDate)]
+      : scheduledDrills.filter(({ nodeId }) => nodeId === requestedNodeId);
+  }
 
   async function completeTurn(
     nodeId: string,

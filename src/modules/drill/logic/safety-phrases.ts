@@ -11,8 +11,9 @@ export interface SafetyPhrase {
   /** The most severe rule that the learner met on the node. */
   mainRule: SafetyRule;
   otherRules: SafetyRule[];
-  /** The unfinished drill that makes the phrase weak. Null for a mastered phrase. */
-  drill: SafetyDrill | null;
+  /** The node has an unfinished drill, no drill, or a finished drill. */
+  status: 'scheduled' | 'passed' | 'mastered';
+  drill: SafetyDrill | undefined;
 }
 
 type SafetyRecords = Pick<LearnerRecords, 'drills' | 'passedRules'>;
@@ -21,49 +22,43 @@ function findRules(ruleIds: string[], { safetyRulesById }: Catalogue): SafetyRul
   return ruleIds.flatMap((ruleId) => safetyRulesById.get(ruleId) ?? []);
 }
 
-/** Null when `rules` is empty or the catalogue no longer has `nodeId`. */
-function createSafetyPhrase(
-  nodeId: string,
-  rules: SafetyRule[],
-  drill: SafetyDrill | null,
-  { answerNodesById }: Catalogue,
-): SafetyPhrase | null {
-  const phrase = answerNodesById.get(nodeId)?.node.modelPhrase;
-  const mainRule = rules.find(({ severity }) => severity === 'life_critical') ?? rules[0];
-  if (!phrase || !mainRule) return null;
-  return { nodeId, phrase, mainRule, otherRules: rules.filter((rule) => rule !== mainRule), drill };
+function getStatus(drill: SafetyDrill | undefined): SafetyPhrase['status'] {
+  if (!drill) return 'passed';
+  return drill.dueDate === null ? 'mastered' : 'scheduled';
 }
 
-/** Omits the rules that only forbid, because an answer passes them without any phrase. */
-function listPassedRules(nodeId: string, { passedRules }: SafetyRecords, catalogue: Catalogue) {
-  const ruleIds = Object.values(passedRules)
+/** The violated rules, else the passed rules that require a phrase. */
+function listNodeRules(nodeId: string, records: SafetyRecords, catalogue: Catalogue) {
+  const violatedRules = findRules(records.drills[nodeId]?.ruleIds ?? [], catalogue);
+  if (violatedRules.length > 0) return violatedRules;
+  const ruleIds = Object.values(records.passedRules)
     .filter((passedRule) => passedRule.nodeId === nodeId)
     .map(({ ruleId }) => ruleId);
   return findRules(ruleIds, catalogue).filter(({ detector }) => detector === 'keyword_required');
 }
 
-/** One phrase for each node. A rule code that is weak on any node is mastered on none. */
-export function listSafetyPhrases(records: SafetyRecords, catalogue: Catalogue) {
-  const drills = Object.values(records.drills);
-  const weakPhrases = drills
-    .filter(({ dueDate }) => dueDate !== null)
-    .flatMap((drill) => {
-      const rules = findRules(drill.ruleIds, catalogue);
-      return createSafetyPhrase(drill.nodeId, rules, drill, catalogue) ?? [];
-    });
+function collectWeakRuleCodes({ drills }: SafetyRecords, catalogue: Catalogue): Set<string> {
+  const ruleIds = Object.values(drills)
+    .filter(({ nodeId, dueDate }) => dueDate !== null && catalogue.answerNodesById.has(nodeId))
+    .flatMap((drill) => drill.ruleIds);
+  return new Set(findRules(ruleIds, catalogue).map(({ code }) => code));
+}
 
-  const weakRules = weakPhrases.flatMap(({ mainRule, otherRules }) => [mainRule, ...otherRules]);
-  const weakRuleCodes = new Set(weakRules.map(({ code }) => code));
-  const nodeIds = [...drills, ...Object.values(records.passedRules)].map(({ nodeId }) => nodeId);
-  const masteredPhrases = [...new Set(nodeIds)].flatMap((nodeId) => {
+/** One phrase for each node. A rule code that is weak on any node is passed or mastered on none. */
+export function listSafetyPhrases(records: SafetyRecords, catalogue: Catalogue): SafetyPhrase[] {
+  const weakRuleCodes = collectWeakRuleCodes(records, catalogue);
+  const passedNodeIds = Object.values(records.passedRules).map(({ nodeId }) => nodeId);
+
+  return [...new Set([...Object.keys(records.drills), ...passedNodeIds])].flatMap((nodeId) => {
     const drill = records.drills[nodeId];
-    if (drill?.dueDate) return [];
-    const rules = drill
-      ? findRules(drill.ruleIds, catalogue)
-      : listPassedRules(nodeId, records, catalogue);
-    const masteredRules = rules.filter(({ code }) => !weakRuleCodes.has(code));
-    return createSafetyPhrase(nodeId, masteredRules, null, catalogue) ?? [];
+    const status = getStatus(drill);
+    const rules = listNodeRules(nodeId, records, catalogue).filter(
+      ({ code }) => status === 'scheduled' || !weakRuleCodes.has(code),
+    );
+    const phrase = catalogue.answerNodesById.get(nodeId)?.node.modelPhrase;
+    const mainRule = rules.find(({ severity }) => severity === 'life_critical') ?? rules[0];
+    if (!phrase || !mainRule) return [];
+    const otherRules = rules.filter((rule) => rule !== mainRule);
+    return { nodeId, phrase, mainRule, otherRules, status, drill };
   });
-
-  return { weakPhrases, masteredPhrases };
 }

@@ -97,26 +97,44 @@ describe('safety phrases', () => {
     return screen.getAllByRole('heading').map((heading) => heading.props.children);
   }
 
-  it('opens from the drill and lists weak rules before mastered ones', async () => {
+  it('opens from the drill and lists weak rules before passed ones', async () => {
     await renderWithDrill('/drill', { dueDate: '2027-01-15' });
     await pressControl('Safety phrases');
     expect(listHeadings()).toEqual([
       'Safety phrases',
       'To practise',
       'Practice of isolation',
-      'Mastered',
+      'Right first time',
       'Practice of read_back',
     ]);
   });
 
-  it('lists the rule of a finished drill as mastered', async () => {
+  it('lists only the rule of a finished drill as mastered', async () => {
     await renderWithDrill('/safety-phrases', { passCount: 3, dueDate: null });
     expect(listHeadings()).toEqual([
       'Safety phrases',
+      'Right first time',
+      'Practice of read_back',
       'Mastered',
       'Practice of isolation',
-      'Practice of read_back',
     ]);
+  });
+
+  describe('after one pass in a role-play', () => {
+    const passedRules = { isolation: { ruleId: 'isolation', nodeId: NODE_ID } };
+
+    it('starts a drill on "Practise now"', async () => {
+      await renderRolePlay({ url: '/safety-phrases', records: { passedRules } });
+      await pressControl('Practise now');
+      await finishDrill(ISOLATION_ANSWER);
+      expect(screen.getByText('1 of 3 passed')).toBeOnTheScreen();
+    });
+
+    it('lists the rule as mastered once that drill is finished', async () => {
+      const drills = { [NODE_ID]: { nodeId: NODE_ID, ruleIds: [], passCount: 3, dueDate: null } };
+      await renderRolePlay({ url: '/safety-phrases', records: { passedRules, drills } });
+      expect(listHeadings()).toEqual(['Safety phrases', 'Mastered', 'Practice of isolation']);
+    });
   });
 
   it('shows a phrase once when it has several rules', async () => {
@@ -125,12 +143,12 @@ describe('safety phrases', () => {
     expect(screen.getByText('Also: Practice of no_lock')).toBeOnTheScreen();
   });
 
-  it('does not list a passed keyword_forbidden rule as mastered', async () => {
+  it('does not list a passed keyword_forbidden rule', async () => {
     await renderWithDrill('/safety-phrases', {}, 'no_lock');
     expect(listHeadings()).toEqual(['Safety phrases', 'To practise', 'Practice of isolation']);
   });
 
-  it('does not list a rule as mastered while it is weak on another node', async () => {
+  it('does not list a passed rule while it is weak on another node', async () => {
     await renderWithDrill('/safety-phrases', {}, 'isolation');
     expect(listHeadings()).toEqual(['Safety phrases', 'To practise', 'Practice of isolation']);
   });

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Shield from 'lucide-react-native/icons/shield';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +11,26 @@ import { PhraseRow } from '@/modules/voice';
 import type { SafetyPhrase } from '../logic/safety-phrases';
 import { DrillSchedule } from './DrillSchedule';
 
-export function SafetyPhraseCard({ phrase, mainRule, otherRules, drill }: SafetyPhrase) {
+const TITLE_PROPS_BY_STATUS = {
+  scheduled: { icon: ShieldAlert, tone: 'warning' },
+  passed: { icon: Shield, tone: 'info' },
+  mastered: { icon: ShieldCheck, tone: 'success' },
+} as const;
+
+export function SafetyPhraseCard({
+  nodeId,
+  phrase,
+  mainRule,
+  otherRules,
+  status,
+  drill,
+}: SafetyPhrase) {
   const { t } = useTranslation('drill');
   const translateField = useTranslatedField();
 
   return (
     <Card>
-      <CardTitle
-        icon={drill ? ShieldAlert : ShieldCheck}
-        tone={drill ? 'warning' : 'success'}
-        title={translateField(mainRule, 'practice')}
-      />
+      <CardTitle {...TITLE_PROPS_BY_STATUS[status]} title={translateField(mainRule, 'practice')} />
       <Text variant="bodyMedium" color="muted">
         {translateField(mainRule, 'description')}
       </Text>
@@ -32,16 +42,19 @@ export function SafetyPhraseCard({ phrase, mainRule, otherRules, drill }: Safety
           })}
         </Text>
       )}
-      {drill && (
-        <>
-          <DrillSchedule drill={drill} />
-          <Button
-            compact
-            variant="secondary"
-            label={t('phrases.practise')}
-            onPress={() => router.push({ pathname: '/drill', params: { nodeId: drill.nodeId } })}
-          />
-        </>
+      {status === 'scheduled' && drill && <DrillSchedule drill={drill} />}
+      {status === 'passed' && (
+        <Text variant="bodyMedium" color="muted">
+          {t('phrases.masteryHint')}
+        </Text>
+      )}
+      {status !== 'mastered' && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('phrases.practise')}
+          onPress={() => router.push({ pathname: '/drill', params: { nodeId } })}
+        />
       )}
     </Card>
   );

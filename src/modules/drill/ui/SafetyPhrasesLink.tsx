@@ -8,13 +8,14 @@ import { useSafetyPhrases } from '../data/use-safety-phrases';
 
 export function SafetyPhrasesLink() {
   const { t } = useTranslation('drill');
-  const { weakPhrases, masteredPhrases } = useSafetyPhrases();
+  const phrases = useSafetyPhrases();
+  const masteredCount = phrases.filter(({ status }) => status === 'mastered').length;
   return (
     <ListCard
       title={t('phrases.title')}
       subtitle={t('phrases.counts', {
-        masteredCount: masteredPhrases.length,
-        weakCount: weakPhrases.length,
+        masteredCount,
+        phraseCount: phrases.length,
       })}
       leading={<IconDisc solid icon={ShieldCheck} />}
       onPress={() => router.navigate('/safety-phrases')}

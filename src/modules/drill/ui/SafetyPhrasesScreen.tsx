@@ -12,18 +12,17 @@ import { SafetyPhraseCard } from './SafetyPhraseCard';
 
 type ListItem = SafetyPhrase | { title: string; detail: string };
 
-function createSection(title: string, phrases: SafetyPhrase[]): ListItem[] {
-  return phrases.length > 0 ? [{ title, detail: String(phrases.length) }, ...phrases] : [];
-}
+const SECTION_STATUSES = ['scheduled', 'passed', 'mastered'] as const;
 
 export function SafetyPhrasesScreen() {
   const { t } = useTranslation('drill', { keyPrefix: 'phrases' });
-  const { weakPhrases, masteredPhrases } = useSafetyPhrases();
+  const phrases = useSafetyPhrases();
   const header = <ScreenHeader title={t('title')} onBack={navigateBack} />;
-  const items = [
-    ...createSection(t('weak'), weakPhrases),
-    ...createSection(t('mastered'), masteredPhrases),
-  ];
+  const items = SECTION_STATUSES.flatMap((status): ListItem[] => {
+    const sectionPhrases = phrases.filter((phrase) => phrase.status === status);
+    if (sectionPhrases.length === 0) return [];
+    return [{ title: t(status), detail: String(sectionPhrases.length) }, ...sectionPhrases];
+  });
 
   if (items.length === 0) {
     return (

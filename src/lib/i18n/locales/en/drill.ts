@@ -19,9 +19,11 @@ export const drill = {
   },
   phrases: {
     title: 'Safety phrases',
-    counts: '{{masteredCount}} mastered · {{weakCount}} to practise',
-    weak: 'To practise',
+    counts: '{{masteredCount}} of {{phraseCount}} mastered',
+    scheduled: 'To practise',
+    passed: 'Right first time',
     mastered: 'Mastered',
+    masteryHint: 'Pass it in three drills to master it.',
     otherRules: 'Also: {{practices}}',
     practise: 'Practise now',
     empty: {

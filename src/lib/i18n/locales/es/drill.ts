@@ -23,9 +23,11 @@ export const drill: Translation<typeof english> = {
   },
   phrases: {
     title: 'Frases de seguridad',
-    counts: 'Dominadas: {{masteredCount}} · Por practicar: {{weakCount}}',
-    weak: 'Por practicar',
+    counts: 'Dominadas: {{masteredCount}} de {{phraseCount}}',
+    scheduled: 'Por practicar',
+    passed: 'Bien a la primera',
     mastered: 'Dominadas',
+    masteryHint: 'Dila bien en tres prácticas para dominarla.',
     otherRules: 'También: {{practices}}',
     practise: 'Practicar ahora',
     empty: {

@@ -13,7 +13,7 @@ export const drill: Translation<typeof english> = {
     title: 'Treino concluído',
     message: 'Acerte uma frase de primeira em três treinos para dominá-la.',
     extraMessage: 'Este foi um treino extra. Um acerto só conta a partir da data marcada.',
-    passed: 'Certo de primeira',
+    passed: 'Acertou de primeira',
     returns: 'Esta vai voltar',
   },
   empty: {
@@ -23,9 +23,11 @@ export const drill: Translation<typeof english> = {
   },
   phrases: {
     title: 'Frases de segurança',
-    counts: 'Dominadas: {{masteredCount}} · Para praticar: {{weakCount}}',
-    weak: 'Para praticar',
+    counts: 'Dominadas: {{masteredCount}} de {{phraseCount}}',
+    scheduled: 'Para praticar',
+    passed: 'Acertou de primeira',
     mastered: 'Dominadas',
+    masteryHint: 'Acerte em três treinos para dominá-la.',
     otherRules: 'Também: {{practices}}',
     practise: 'Praticar agora',
     empty: {
