@@ -37,7 +37,7 @@ export const common: Translation<typeof english> = {
     other: 'En el trabajo',
   },
   skills: {
-    speaking: 'Habla',
+    speaking: 'Oral',
     grammar: 'Gramática',
     reading: 'Lectura',
     listening: 'Escucha',

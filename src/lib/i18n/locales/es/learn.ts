@@ -17,7 +17,7 @@ export const learn: Translation<typeof english> = {
     title: 'Nivel',
     profile: 'Para {{level}}',
     profileDescription: 'Primero tu nivel, luego el siguiente y los anteriores',
-    all: 'Todo nivel',
+    all: 'Todos los niveles',
   },
   search: {
     open: 'Buscar',

@@ -5,7 +5,7 @@ export const onboarding: Translation<typeof english> = {
   title: 'Primeros pasos',
   exit: {
     title: '¿Usar otra cuenta?',
-    message: 'Tu sesión es de {{email}}. Tus respuestas no se guardarán.',
+    message: 'Iniciaste sesión como {{email}}. Tus respuestas no se guardarán.',
     confirm: 'Cerrar sesión',
   },
   name: {
@@ -19,7 +19,7 @@ export const onboarding: Translation<typeof english> = {
     title: '¿Cuándo practicarás?',
     message: 'Te avisaremos una vez al día. Puedes elegir los días en Ajustes.',
     morning: 'Por la mañana',
-    evening: 'Por la tarde',
+    evening: 'Por la noche',
     custom: 'A otra hora',
     none: 'Sin recordatorio',
     required: 'Elige una hora o “Sin recordatorio”.',
@@ -34,7 +34,7 @@ export const onboarding: Translation<typeof english> = {
   },
   level: {
     title: 'Descubre tu nivel',
-    message: 'Una prueba corta elige las lecciones y los ejercicios adecuados para ti.',
+    message: 'Una prueba corta elige las lecciones y las simulaciones adecuadas para ti.',
     start: 'Hacer la prueba de nivel',
     skip: 'Omitir y empezar en A1',
   },

@@ -14,7 +14,7 @@ export const profile: Translation<typeof english> = {
     examples: {
       open_pit: 'Camiones, palas y voladuras',
       underground: 'Cargadores, ventilación y fortificación',
-      plant: 'Correas, chancado y flotación',
+      plant: 'Correas, trituración y flotación',
     },
   },
 };

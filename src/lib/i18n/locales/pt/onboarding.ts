@@ -34,7 +34,7 @@ export const onboarding: Translation<typeof english> = {
   },
   level: {
     title: 'Descubra seu nível',
-    message: 'Um teste curto escolhe as lições e os exercícios certos para você.',
+    message: 'Um teste curto escolhe as lições e as simulações certas para você.',
     start: 'Fazer o teste de nivelamento',
     skip: 'Pular e começar no A1',
   },

@@ -50,7 +50,7 @@ export const scorecard: Translation<typeof english> = {
     radioProcedure_other: 'Você disse seu indicativo e “over” nas {{count}} chamadas.',
     repeatRequested: 'Você pediu para repetir em vez de adivinhar.',
     overAndOut: 'Diga só “over”: ele pede resposta, e “out” encerra a chamada.',
-    safeFirstAttempt: 'Certo de primeira: {{practice}}',
+    safeFirstAttempt: 'Acertou de primeira: {{practice}}',
     correctedOnRetry: 'Corrigido em nova tentativa: {{practice}}',
     removedRule: 'uma regra de segurança',
     keyTermsUsed: 'Você usou os termos-chave: {{terms}}.',
