@@ -14,6 +14,12 @@ export async function pressControl(
   await advanceTimers();
 }
 
+/** Unlike `pressControl`, it requires one match, and by default waits until the sync has run. */
+export async function pressButton(name: string | RegExp, delayMs = 5000): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTimers(delayMs);
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTimers();

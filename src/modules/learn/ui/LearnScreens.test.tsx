@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { pressButton, pressControl } from '@dev/testing/user-actions';
 import { createCards, createVocabItem, createVocabSet } from '@dev/testing/vocabulary-fixtures';
 
 const REQUIRED_FIELDS = {
@@ -48,11 +49,6 @@ function createResultRecords(refId, overrides) {
   return { itemResults: { [refId]: result } };
 }
 
-async function pressAndWait(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(1000);
-}
-
 describe('filters', () => {
   it('start from the work setting of the profile', async () => {
     await renderLearn('/learn/scenarios', { profile: { settings: ['open_pit'] } });
@@ -77,18 +73,18 @@ describe('filters', () => {
 
   it('are shared by the tabs', async () => {
     await renderLearn('/learn/processes');
-    await pressAndWait('button', 'Work setting: Whole mine');
-    await pressAndWait('radio', 'Underground');
-    await pressAndWait('tab', 'Scenarios');
+    await pressButton('Work setting: Whole mine');
+    await pressControl('Underground', 'radio');
+    await pressControl('Scenarios', 'tab');
     expect(screen.getByText('Gas alarm')).toBeOnTheScreen();
     expect(screen.queryByText('Truck fire')).toBeNull();
   });
 
   it('can be cleared when nothing matches', async () => {
     await renderLearn('/learn/lessons');
-    await pressAndWait('button', 'Level: For A1');
-    await pressAndWait('radio', 'C1 · Advanced');
-    await pressAndWait('button', 'Show everything');
+    await pressButton('Level: For A1');
+    await pressControl('C1 · Advanced', 'radio');
+    await pressButton('Show everything');
     expect(screen.getByText('Must and must not')).toBeOnTheScreen();
   });
 });
@@ -106,7 +102,7 @@ describe('items', () => {
 
   it('open at level + 1', async () => {
     const app = await renderLearn('/learn/processes', { profile: { level: 'A2' } });
-    await pressAndWait('button', /Flotation/);
+    await pressButton(/Flotation/);
     expect(app.getPathname()).toBe('/vocabulary/flotation');
   });
 
@@ -133,7 +129,7 @@ describe('items', () => {
 describe('search', () => {
   async function searchCourse(query, options) {
     await renderLearn('/learn/lessons', options);
-    await pressAndWait('button', 'Search');
+    await pressButton('Search');
     fireEvent.changeText(screen.getByLabelText('Title or word'), query);
     await advanceTimers();
   }
@@ -155,7 +151,7 @@ describe('search', () => {
 
   it('opens a set with the found term first', async () => {
     await searchCourse('camellon');
-    await pressAndWait('button', /windrow/);
+    await pressButton(/windrow/);
     expect(screen.getAllByText(/^Definition of/)[0]).toHaveTextContent('Definition of windrow.');
   });
 

@@ -123,5 +123,6 @@ describe('an older scorecard', () => {
   it('offers a retry offline', async () => {
     await renderApp({ url: '/scorecard/old', isOnline: false });
     expect(screen.getByText(/can’t reach the server/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 import { createCards, createVocabItem, createVocabSet } from '@dev/testing/vocabulary-fixtures';
 
 const TODAY = '2027-01-12';
@@ -21,11 +22,6 @@ function renderVocabSet(options = {}) {
     catalogueItems: [createVocabSet(items)],
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(5000);
 }
 
 it.each([
