@@ -17,6 +17,8 @@ export interface TextFieldProps extends TextInputProps {
   labelHidden?: boolean;
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** A button beside the frame. The error and the counter run under both. */
+  sideAction?: ReactNode;
   hint?: string;
   error?: string | null;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
@@ -38,6 +40,7 @@ export function TextField({
   labelHidden = false,
   icon,
   trailing,
+  sideAction,
   hint,
   error,
   characterLimit,
@@ -60,41 +63,45 @@ export function TextField({
           {label}
         </Text>
       )}
-      <Row
-        style={[
-          styles.frame,
-          { borderColor, backgroundColor: colors.background },
-          isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
-          icon && styles.frameWithIcon,
-        ]}
-      >
-        {icon && <Icon icon={icon} />}
-        <TextInput
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          placeholder={labelHidden ? label : undefined}
-          placeholderTextColor={colors.onSurfaceVariant}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          cursorColor={colors.primary}
-          selectionColor={tones.success.graphic}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+      <Row gap="sm" align="flex-start">
+        <Row
+          flex={1}
           style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            { color: colors.onSurface },
-            style,
+            styles.frame,
+            { borderColor, backgroundColor: colors.background },
+            isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+            icon && styles.frameWithIcon,
           ]}
-          {...inputProps}
-        />
-        {trailing}
+        >
+          {icon && <Icon icon={icon} />}
+          <TextInput
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            placeholder={labelHidden ? label : undefined}
+            placeholderTextColor={colors.onSurfaceVariant}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            cursorColor={colors.primary}
+            selectionColor={tones.success.graphic}
+            keyboardAppearance={dark ? 'dark' : 'light'}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              inputProps.multiline && styles.multiline,
+              { color: colors.onSurface },
+              style,
+            ]}
+            {...inputProps}
+          />
+          {trailing}
+        </Row>
+        {sideAction}
       </Row>
       {hasSupportingText && (
         <Row gap="md" align="flex-start">

@@ -3,7 +3,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Column, IconButton, Row, TextField, useIsKeyboardVisible } from '@/components';
+import { Column, IconButton, TextField, useIsKeyboardVisible } from '@/components';
 import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
 import type { PanelProps } from './panel-props';
@@ -50,29 +50,25 @@ export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
         </Column>
       )}
       <TextPanelActions composer={composer} isBusy={isBusy} onHint={onHint} />
-      <Row gap="sm" align="flex-start">
-        <Column flex={1}>
-          <TextField
-            labelHidden
-            multiline
-            // The keyboard opens only when the learner asked for it.
-            autoFocus={status === null}
-            // A Spanish or Portuguese keyboard would replace English words.
-            autoCorrect={false}
-            spellCheck={false}
-            label={t('composer.answerLabel')}
-            placeholder={t('composer.placeholder')}
-            value={state.text}
-            error={errorMessage}
-            characterLimit={
-              state.text.length >= MIN_LENGTH_WITH_COUNTER ? MAX_FREE_TEXT_LENGTH : undefined
-            }
-            onChangeText={(text) => dispatch({ type: 'text_changed', text })}
-            style={styles.input}
-          />
-        </Column>
-        <SendButton isBusy={isBusy} onPress={submitAnswer} />
-      </Row>
+      <TextField
+        labelHidden
+        multiline
+        // The keyboard opens only when the learner asked for it.
+        autoFocus={status === null}
+        // A Spanish or Portuguese keyboard would replace English words.
+        autoCorrect={false}
+        spellCheck={false}
+        label={t('composer.answerLabel')}
+        placeholder={t('composer.placeholder')}
+        value={state.text}
+        error={errorMessage}
+        characterLimit={
+          state.text.length >= MIN_LENGTH_WITH_COUNTER ? MAX_FREE_TEXT_LENGTH : undefined
+        }
+        onChangeText={(text) => dispatch({ type: 'text_changed', text })}
+        style={styles.input}
+        sideAction={<SendButton isBusy={isBusy} onPress={submitAnswer} />}
+      />
     </Column>
   );
 }

@@ -30,7 +30,7 @@ export function TextPanelActions({ composer, isBusy, onHint }: PanelProps) {
   if (!onHint && voiceBlocker === 'offline') return null;
 
   return (
-    <Row wrap justify="space-between" style={styles.actions}>
+    <Row wrap justify={onHint ? 'space-between' : 'flex-end'} style={styles.actions}>
       {onHint && (
         <PlaybackAction
           icon={Lightbulb}

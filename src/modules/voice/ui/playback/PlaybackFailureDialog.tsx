@@ -28,6 +28,7 @@ export function PlaybackFailureDialog({ failure, onRetry, onDismiss }: PlaybackF
     <ConfirmDialog
       visible
       icon={VolumeX}
+      iconTone="warning"
       title={t(`playback.failures.${failure}`)}
       message={t(isAndroid ? 'playback.installVoiceOnAndroid' : 'playback.installVoiceOnIos')}
       confirmLabel={t(isAndroid ? 'playback.openVoiceSettings' : 'common:actions.retry')}
