@@ -1,9 +1,9 @@
+import { memoizeByObject } from '@caplamp/domain/common';
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { getTableConfig, type PgTable } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from './database';
-import { memoizeByObject } from './memoize';
 import { definePreparedQuery } from './prepared-query';
 
 /** Rows are one JSON parameter, so that one prepared statement serves every row count. */

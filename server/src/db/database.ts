@@ -1,10 +1,10 @@
+import { memoizeByObject } from '@caplamp/domain/common';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { getRootCause } from '../root-cause';
 import { CONNECTION_TIMEOUT_MS } from './client';
-import { memoizeByObject } from './memoize';
 import * as schema from './relational-schema';
 
 const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;

@@ -1,5 +1,6 @@
+import { memoizeByObject } from '@caplamp/domain/common';
+
 import type { Queryable } from './database';
-import { memoizeByObject } from './memoize';
 
 /** Drizzle binds a prepared query to one pool or connection; this builds it once for each. */
 export function definePreparedQuery<Query extends object>(

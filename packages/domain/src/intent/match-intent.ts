@@ -7,7 +7,7 @@ import type { IntentNode } from './types';
 
 const MIN_TOPIC_RELEVANCE = 0.3;
 const MIN_RELEVANCE_WITHOUT_REQUIREMENT = 0.7;
-/** A closer call is a miss, because a wrong branch confuses the learner more than a hint does. */
+/** A smaller margin gives no match, because a wrong branch confuses the learner more than a hint does. */
 const MIN_BRANCH_MARGIN = 0.25;
 
 interface IntentInput {

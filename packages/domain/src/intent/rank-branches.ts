@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../common';
 import { extractFeatures } from './features';
 import type { IntentNode } from './types';
 
@@ -21,26 +22,28 @@ function listTaskOptions({ task, branches }: IntentNode): string[] {
   return options.length === branches.length ? options : [];
 }
 
+const getBranchSources = memoizeByObject((node: IntentNode) => {
+  const taskOptions = listTaskOptions(node);
+  const createSource = (text: string, frequency: number) => ({
+    features: extractFeatures(text, node),
+    frequency,
+  });
+
+  return node.branches.map(({ intent, examples }, index) => {
+    const texts = index === 0 ? [...new Set([node.modelPhrase, ...examples])] : examples;
+    const sources = [
+      ...texts.map((text) => createSource(text, 1 / texts.length)),
+      createSource(intent, INTENT_NAME_FREQUENCY),
+      createSource(taskOptions[index] ?? '', TASK_OPTION_FREQUENCY),
+    ];
+    return { intent, sources };
+  });
+});
+
 /** Best first. Scores build on naive Bayes log-likelihoods, so only differences have a meaning. */
 export function rankBranches(transcript: string, node: IntentNode) {
   const answer = extractFeatures(transcript, node);
-  const taskOptions = listTaskOptions(node);
-
-  const scoredBranches = node.branches.map(({ intent, examples }, index) => {
-    const texts = index === 0 ? [...new Set([node.modelPhrase, ...examples])] : examples;
-    const nameFeatures = extractFeatures(intent, node);
-    const sources = [
-      ...texts.map((text) => ({
-        features: extractFeatures(text, node),
-        frequency: 1 / texts.length,
-      })),
-      { features: nameFeatures, frequency: INTENT_NAME_FREQUENCY },
-      {
-        features: extractFeatures(taskOptions[index] ?? '', node),
-        frequency: TASK_OPTION_FREQUENCY,
-      },
-    ];
-
+  const scoredBranches = getBranchSources(node).map(({ intent, sources }) => {
     const similarity = Math.max(
       ...sources.map(({ features }) => calculateSimilarity(answer, features)),
     );

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../common';
 import { getConceptWeight } from './concepts';
 import { extractConcepts } from './features';
 import type { IntentNode } from './types';
@@ -5,18 +6,25 @@ import type { IntentNode } from './types';
 /** The weight of a word that is in the turn's description and in none of its answers. */
 const CONTEXT_WEIGHT = 0.6;
 
+function collectConcepts(texts: readonly string[], node: IntentNode): Set<string> {
+  return new Set(texts.flatMap((text) => extractConcepts(text, node)));
+}
+
+const getNodeConcepts = memoizeByObject((node: IntentNode) => {
+  const { branches, modelPhrase, answerKey, promptText, situation, task, hint } = node;
+  const examples = branches.flatMap((branch) => branch.examples);
+  return {
+    answerConcepts: collectConcepts([modelPhrase, ...examples, ...answerKey.facts.flat()], node),
+    contextConcepts: collectConcepts([promptText, situation, task, hint], node),
+  };
+});
+
 /** The weighted share of the answer's concepts that the node's texts contain, from 0 to 1. */
 export function calculateTopicRelevance(transcript: string, node: IntentNode): number {
-  const { branches, modelPhrase, answerKey, promptText, situation, task, hint } = node;
-  const collectConcepts = (texts: readonly string[]) =>
-    new Set(texts.flatMap((text) => extractConcepts(text, node)));
-  const examples = branches.flatMap((branch) => branch.examples);
-  const answerConcepts = collectConcepts([modelPhrase, ...examples, ...answerKey.facts.flat()]);
-  const contextConcepts = collectConcepts([promptText, situation, task, hint]);
-
+  const { answerConcepts, contextConcepts } = getNodeConcepts(node);
   let knownWeight = 0;
   let totalWeight = 0;
-  for (const concept of collectConcepts([transcript])) {
+  for (const concept of collectConcepts([transcript], node)) {
     const weight = getConceptWeight(concept);
     totalWeight += weight;
     if (answerConcepts.has(concept)) knownWeight += weight;

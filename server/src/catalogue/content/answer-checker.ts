@@ -87,11 +87,20 @@ export function createAnswerChecker(content: Content) {
     }
 
     const rules = getRules(library, node.safetyRuleIds);
-    const violations = checkSafetyRules({ transcript, rules, synonymGroups, values: node.values });
+    // An evaluation reads only one of these for thousands of answers, so each runs on access.
     return {
-      violatedRuleCodes: [...new Set(violations.map(({ ruleCode }) => ruleCode))],
-      intent:
-        node.branches.length > 0 ? matchIntent({ transcript, node, rules, synonymGroups }) : null,
+      get violatedRuleCodes() {
+        const violations = checkSafetyRules({
+          transcript,
+          rules,
+          synonymGroups,
+          values: node.values,
+        });
+        return [...new Set(violations.map(({ ruleCode }) => ruleCode))];
+      },
+      get intent() {
+        return matchIntent({ transcript, node, rules, synonymGroups });
+      },
     };
   };
 }
