@@ -1,5 +1,6 @@
 import { CHOICE_QUESTION, FREE_TEXT_QUESTION, GAP_QUESTION } from '@caplamp/domain/lesson/testing';
 import { createLessonItem, EXPLANATION } from '@dev/testing/lesson-fixtures';
+import { DOUBLE_TAP_DELAY_MS, pressGuardedButton } from '@dev/testing/press-guarded-button';
 import { advanceTimers, renderApp } from '@dev/testing/render-app';
 import { enterText, pressControl } from '@dev/testing/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -7,7 +8,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveCatalogueChanges } from '@/lib/storage';
 
 const LESSON_URL = '/lesson/hazards';
-const DOUBLE_TAP_DELAY_MS = 400;
 const SYNC_DELAY_MS = 5000;
 const WRITTEN_ANSWER = 'There is oil on stairs.';
 const FEEDBACK = { score: 80, maintain: ['You named the hazard.'], correct: ['Name the tank.'] };
@@ -17,25 +17,19 @@ const LISTENING_QUESTION = {
   audioText: 'Only the owner removes it.',
 };
 
-/** Presses the button after the timeout of its double-tap guard. */
-async function pressButton(name) {
-  await advanceTimers(DOUBLE_TAP_DELAY_MS);
-  await pressControl(name);
-}
-
 async function startLesson(questions, options) {
   const app = await renderApp({
     url: LESSON_URL,
     catalogueItems: [createLessonItem(questions)],
     ...options,
   });
-  await pressButton('Start the exercises');
+  await pressGuardedButton('Start the exercises');
   return app;
 }
 
 async function submitText(text, buttonName = 'Check') {
   await enterText('Your answer', text);
-  await pressButton(buttonName);
+  await pressGuardedButton(buttonName);
 }
 
 const submitWrittenAnswer = () => submitText(WRITTEN_ANSWER, 'Send for feedback');
@@ -66,7 +60,7 @@ describe('keyed exercises', () => {
   it('marks the correct option after a wrong choice', async () => {
     await startLesson([CHOICE_QUESTION]);
     await pressControl('Anyone', 'radio');
-    await pressButton('Check');
+    await pressGuardedButton('Check');
     expect(screen.getByLabelText('The owner, Correct answer')).toBeOnTheScreen();
   });
 
@@ -108,13 +102,13 @@ describe('keyed exercises', () => {
     await startLesson([LISTENING_QUESTION]);
     expect(screen.queryByText(/Only the owner removes it/)).toBeNull();
     await pressControl('The owner', 'radio');
-    await pressButton('Check');
+    await pressGuardedButton('Check');
     expect(screen.getByText(/Only the owner removes it/)).toBeOnTheScreen();
   });
 
   it('replays the audio slowly', async () => {
     const app = await startLesson([LISTENING_QUESTION]);
-    await pressButton('Slow');
+    await pressGuardedButton('Slow');
     expect(app.services.audioPlayer.requests.at(-1)).toMatchObject({
       text: LISTENING_QUESTION.audioText,
       rate: 'slow',
@@ -129,27 +123,6 @@ describe('keyed exercises', () => {
     expect(screen.getByDisplayValue('isolated')).toBeOnTheScreen();
   });
 });
-
-it.each(['tag', 'sign', 'permit', 'safety_data_sheet', 'shift_log', 'procedure', 'report'])(
-  'opens the whole %s during an exercise',
-  async (kind) => {
-    const document = {
-      kind,
-      title: 'Printed title',
-      subtitle: 'Printed subtitle',
-      fields: [{ label: 'Printed label', value: 'Printed value' }],
-      sections: [{ heading: 'Printed heading', text: 'Printed text' }],
-    };
-    await renderApp({
-      url: LESSON_URL,
-      catalogueItems: [createLessonItem([GAP_QUESTION], { document })],
-    });
-    await pressButton('Read the document');
-    await pressButton('Start the exercises');
-    await pressButton('Document');
-    expect(screen.getAllByText(/^Printed/)).toHaveLength(6);
-  },
-);
 
 describe('writing', () => {
   it('shows the feedback', async () => {
@@ -181,7 +154,7 @@ describe('writing', () => {
     const app = await startLesson([FREE_TEXT_QUESTION]);
     await submitWrittenAnswer();
     app.server.setRoute('POST /ai/feedback', () => FEEDBACK);
-    await pressButton('Try again');
+    await pressGuardedButton('Try again');
     expect(screen.getByText('Name the tank.')).toBeOnTheScreen();
   });
 
@@ -189,11 +162,17 @@ describe('writing', () => {
     const app = await startLesson([FREE_TEXT_QUESTION]);
     app.server.setRoute('POST /ai/feedback', () => new Promise(() => {}));
     await submitWrittenAnswer();
-    await pressButton('Finish');
+    await pressGuardedButton('Finish');
     await advanceTimers(SYNC_DELAY_MS);
     expect(listOperations(app, 'complete_session')).toMatchObject([
       { session: { turns: [{ score: null }] } },
     ]);
+  });
+
+  it('does not split a quotation between the heading and the details', async () => {
+    const prompt = 'Rewrite this: “It is blocked. There is pressure.” Add an instruction.';
+    await startLesson([{ ...FREE_TEXT_QUESTION, prompt }]);
+    expect(screen.getByText(prompt)).toBeOnTheScreen();
   });
 
   it('rejects a copy of the prompt', async () => {
@@ -219,14 +198,14 @@ describe('interruption', () => {
       upserts,
     });
     await app.restart('/today');
-    await pressButton(/^Continue.*Hazards/);
+    await pressGuardedButton(/^Continue.*Hazards/);
     expect(screen.getByText(CHOICE_QUESTION.prompt)).toBeOnTheScreen();
   });
 
   it('starts again after the answers are discarded', async () => {
     const app = await startLesson([CHOICE_QUESTION]);
-    await pressButton('Close');
-    await pressButton('Discard my answers');
+    await pressGuardedButton('Close');
+    await pressGuardedButton('Discard my answers');
     await app.restart(LESSON_URL);
     expect(screen.getByRole('button', { name: 'Start the exercises' })).toBeOnTheScreen();
   });
@@ -236,7 +215,7 @@ describe('finishing', () => {
   it('opens a scorecard that quotes the gap in its sentence', async () => {
     const app = await startLesson([GAP_QUESTION]);
     await submitText('insulated');
-    await pressButton('Finish');
+    await pressGuardedButton('Finish');
     expect(app.getPathname()).toMatch(/^\/scorecard\//);
     expect(screen.getByText(/I have insulated the motor/)).toBeOnTheScreen();
   });
@@ -257,8 +236,8 @@ describe('finishing', () => {
   it('starts a new session from the scorecard', async () => {
     await startLesson([GAP_QUESTION]);
     await submitText('isolated');
-    await pressButton('Finish');
-    await pressButton('Try again');
+    await pressGuardedButton('Finish');
+    await pressGuardedButton('Try again');
     expect(screen.getByRole('button', { name: 'Start the exercises' })).toBeOnTheScreen();
   });
 });

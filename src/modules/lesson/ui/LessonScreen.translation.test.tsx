@@ -1,13 +1,13 @@
 import { CHOICE_QUESTION, FREE_TEXT_QUESTION } from '@caplamp/domain/lesson/testing';
 import { createLessonItem } from '@dev/testing/lesson-fixtures';
-import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { pressGuardedButton } from '@dev/testing/press-guarded-button';
+import { renderApp } from '@dev/testing/render-app';
 import { enterText, pressControl } from '@dev/testing/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import { saveCatalogueChanges } from '@/lib/storage';
 
 const LESSON_URL = '/lesson/hazards';
-const DOUBLE_TAP_DELAY_MS = 400;
 const TRANSLATED_CHOICE = {
   ...CHOICE_QUESTION,
   translations: {
@@ -58,10 +58,8 @@ describe('a question', () => {
     await startLesson([TRANSLATED_CHOICE, { ...TRANSLATED_CHOICE, id: 'lesson.second' }]);
     await pressControl('Traducir');
     await pressControl('The owner', 'radio');
-    await advanceTimers(DOUBLE_TAP_DELAY_MS);
-    await pressControl('Comprobar');
-    await advanceTimers(DOUBLE_TAP_DELAY_MS);
-    await pressControl('Continuar');
+    await pressGuardedButton('Comprobar');
+    await pressGuardedButton('Continuar');
     expect(screen.queryByText(/Quién puede/)).toBeNull();
   });
 

@@ -1,6 +1,6 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -63,7 +63,7 @@ export function DocumentButton({
       />
       <BottomSheet
         title={t(`kinds.${document.kind}`)}
-        footer={<Notice icon={Search} message={prompt} />}
+        footer={<Notice icon={CircleQuestionMark} message={prompt} />}
         {...sheetProps}
       >
         <DocumentView document={document} />

@@ -2,7 +2,8 @@ import type { UiLanguage } from '@caplamp/domain/common';
 
 import { Card, Text } from '@/components';
 
-const FIRST_SENTENCE_PATTERN = /^.*?[.?!](?=\s|$)/s;
+/** Does not match a sentence with a quotation, which can continue after the full stop. */
+const FIRST_SENTENCE_PATTERN = /^[^“"]*?[.?!](?=\s|$)/;
 /** A longer first sentence describes the situation instead of naming the task. */
 const MAX_HEADING_LENGTH = 70;
 

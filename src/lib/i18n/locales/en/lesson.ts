@@ -9,7 +9,8 @@ export const lesson = {
   document: {
     read: 'Read the document',
     open: 'Document',
-    instruction: 'Read it once. You can open it again at every question.',
+    readMore: 'Keep reading',
+    instruction: 'You can open it again at every question.',
     kinds: {
       tag: 'Danger tag',
       sign: 'Site sign',

@@ -12,6 +12,7 @@ export const question = {
   answerLabel: 'Your answer',
   gapPlaceholder: 'Type what is missing',
   freeTextPlaceholder: 'Write in English',
+  wordCount_zero: '0 words',
   wordCount_one: '{{count}} word',
   wordCount_other: '{{count}} words',
 } as const;

@@ -12,7 +12,8 @@ export const lesson: Translation<typeof english> = {
   document: {
     read: 'Leer el documento',
     open: 'Documento',
-    instruction: 'Léelo una vez. Podrás abrirlo de nuevo en cada pregunta.',
+    readMore: 'Seguir leyendo',
+    instruction: 'Podrás abrirlo de nuevo en cada pregunta.',
     kinds: {
       tag: 'Tarjeta de peligro',
       sign: 'Letrero',

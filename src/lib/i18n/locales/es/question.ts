@@ -15,6 +15,7 @@ export const question: Translation<typeof english> = {
   answerLabel: 'Tu respuesta',
   gapPlaceholder: 'Escribe lo que falta',
   freeTextPlaceholder: 'Escribe en inglés',
+  wordCount_zero: '0 palabras',
   wordCount_one: '{{count}} palabra',
   wordCount_other: '{{count}} palabras',
 };

@@ -12,7 +12,8 @@ export const lesson: Translation<typeof english> = {
   document: {
     read: 'Ler o documento',
     open: 'Documento',
-    instruction: 'Leia uma vez. Você poderá abri-lo de novo em cada pergunta.',
+    readMore: 'Continuar lendo',
+    instruction: 'Você pode abrir de novo a cada pergunta.',
     kinds: {
       tag: 'Etiqueta de perigo',
       sign: 'Placa de sinalização',

@@ -15,6 +15,7 @@ export const question: Translation<typeof english> = {
   answerLabel: 'Sua resposta',
   gapPlaceholder: 'Digite o que falta',
   freeTextPlaceholder: 'Escreva em inglês',
+  wordCount_zero: '0 palavras',
   wordCount_one: '{{count}} palavra',
   wordCount_other: '{{count}} palavras',
 };
