@@ -19,6 +19,7 @@ import {
   Screen,
   useIsKeyboardVisible,
 } from '@/components';
+import { useIsOnline } from '@/lib/query';
 import { AnswerInput, QuestionPrompt, useAnswerScrollProps } from '@/modules/question';
 import { AnswerComposer } from '@/modules/voice';
 
@@ -27,6 +28,7 @@ import { usePlacementSession } from '../data/use-placement-session';
 export function ItemStep({ state, item }: { state: PlacementState; item: PlacementItem }) {
   const { t } = useTranslation('placement');
   const session = usePlacementSession(state, item);
+  const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewProps = useAnswerScrollProps();
   const [text, setText] = useState('');
@@ -80,7 +82,7 @@ export function ItemStep({ state, item }: { state: PlacementState; item: Placeme
       }
     >
       <QuestionPrompt question={item} answer={text} />
-      {isSpokenItem && !isKeyboardVisible && (
+      {isSpokenItem && isOnline && !isKeyboardVisible && (
         <Notice icon={Mic} message={t('question.speakingTip')} />
       )}
       {!isSpokenItem && (

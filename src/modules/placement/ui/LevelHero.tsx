@@ -38,7 +38,7 @@ export function LevelHero({ level }: { level: Level }) {
   const { t } = useTranslation(['placement', 'common']);
   return (
     <Hero style={styles.hero}>
-      <Row gap="md" align="flex-end">
+      <Row gap="lg" align="flex-end">
         <Column flex={1}>
           <Text variant="labelMedium" color="onSolid">
             {t('result.level')}

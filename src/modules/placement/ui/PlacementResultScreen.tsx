@@ -45,6 +45,7 @@ export function PlacementResultScreen() {
       </Card>
       <Card>
         <CardTitle title={t('result.skills')} />
+        {level === 'A1' && <Text>{t('result.beginnerNote')}</Text>}
         {PLACEMENT_SKILLS.map((skill) => (
           <ScoreBar
             key={skill}

@@ -2,13 +2,14 @@ import { answerCurrentItem, startPlacement } from '@caplamp/domain/placement';
 import { PLACEMENT_ITEMS } from '@caplamp/domain/placement/testing';
 import { FakeClock } from '@dev/services/fake-clock';
 import { TEST_ACCOUNT } from '@dev/testing/fake-api-server';
+import { pressGuardedButton } from '@dev/testing/press-guarded-button';
 import { advanceTimers, renderApp } from '@dev/testing/render-app';
-import { enterText, pressControl } from '@dev/testing/user-actions';
+import { enterText, pressButton, pressControl } from '@dev/testing/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { UserStorage } from '@/lib/storage';
 
-const DOUBLE_TAP_DELAY_MS = 400;
+const CATALOGUE_ITEMS = PLACEMENT_ITEMS.map((data) => ({ kind: 'placement_item', data }));
 const SPOKEN_ANSWER = 'There is oil on the stairs near tank 4.';
 const PLACED_PROFILE = {
   level: 'B1',
@@ -17,8 +18,12 @@ const PLACED_PROFILE = {
 };
 
 function renderPlacement(options) {
-  const catalogueItems = PLACEMENT_ITEMS.map((data) => ({ kind: 'placement_item', data }));
-  return renderApp({ url: '/placement', catalogueItems, profile: { level: null }, ...options });
+  return renderApp({
+    url: '/placement',
+    catalogueItems: CATALOGUE_ITEMS,
+    profile: { level: null },
+    ...options,
+  });
 }
 
 /** Resumes a stored test at its first item of `skill`. Every earlier answer is correct. */
@@ -75,14 +80,23 @@ describe('introduction', () => {
     await renderPlacement({ catalogueItems: [] });
     expect(screen.getByText('The test isn’t available')).toBeOnTheScreen();
   });
+
+  it('downloads missing placement items on "Try again"', async () => {
+    const app = await renderPlacement({ catalogueItems: [] });
+    app.server.setRoute('GET /catalogue', () => ({
+      ...app.server.getCatalogueChanges(true),
+      upserts: CATALOGUE_ITEMS,
+    }));
+    await pressButton('Try again');
+    expect(screen.getByRole('button', { name: 'Start the test' })).toBeOnTheScreen();
+  });
 });
 
 describe('items', () => {
   it('advances once after a double tap on "I don’t know"', async () => {
     await renderPlacement();
     await pressControl('Start the test');
-    await advanceTimers(DOUBLE_TAP_DELAY_MS);
-    await pressControl('I don’t know');
+    await pressGuardedButton('I don’t know');
     await pressControl('I don’t know');
     expect(screen.getByText('2 / 30')).toBeOnTheScreen();
   });
@@ -90,8 +104,7 @@ describe('items', () => {
   it('swaps an inaudible item without advancing', async () => {
     await resumePlacement('listening');
     const progressLabel = screen.getByRole('progressbar').props['aria-label'];
-    await advanceTimers(DOUBLE_TAP_DELAY_MS);
-    await pressControl('I can’t hear this');
+    await pressGuardedButton('I can’t hear this');
     expect(screen.queryByText(/listening item/)).toBeNull();
     expect(screen.getByLabelText(progressLabel)).toBeOnTheScreen();
   });
@@ -100,6 +113,11 @@ describe('items', () => {
     await resumePlacement('speaking', { isOnline: false });
     await submitTypedAnswer(SPOKEN_ANSWER);
     expect(screen.getByText('Not assessed')).toBeOnTheScreen();
+  });
+
+  it('hides the speaking tip offline', async () => {
+    await resumePlacement('speaking', { isOnline: false });
+    expect(screen.queryByText(/Use full sentences/)).toBeNull();
   });
 
   it('scores speaking when the last item is spoken', async () => {
@@ -166,6 +184,11 @@ describe('a finished test', () => {
     await pressControl(/Placement test/);
     await pressControl('Go to Today');
     expect(app.getPathname()).toBe('/today');
+  });
+
+  it('explains low scores at level A1', async () => {
+    await renderPlacement({ profile: { ...PLACED_PROFILE, level: 'A1' } });
+    expect(screen.getByText(/Low scores are normal/)).toBeOnTheScreen();
   });
 
   it.each(['/placement', '/progress'])('shows the retake date at %s for 30 days', async (url) => {

@@ -1,17 +1,15 @@
 import { PLACEMENT_ITEM_COUNT } from '@caplamp/domain/placement';
 import { Redirect } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState, navigateBack, Screen, ScreenHeader } from '@/components';
 import { useCatalogue } from '@/lib/catalogue';
 
 import { usePendingRetakeDate } from '../data/use-pending-retake-date';
 import { useStoredPlacement } from '../data/use-stored-placement';
 import { IntroductionStep } from './IntroductionStep';
 import { ItemStep } from './ItemStep';
+import { UnavailableStep } from './UnavailableStep';
 
 export function PlacementScreen() {
-  const { t } = useTranslation('placement');
   const { placementItems } = useCatalogue();
   const retakeDate = usePendingRetakeDate();
   const { state, isExpired } = useStoredPlacement();
@@ -22,14 +20,5 @@ export function PlacementScreen() {
     return <ItemStep key={state.currentItem.id} state={state} item={state.currentItem} />;
   if (placementItems.length >= PLACEMENT_ITEM_COUNT)
     return <IntroductionStep isExpired={isExpired} />;
-
-  return (
-    <Screen header={<ScreenHeader title={t('title')} onClose={navigateBack} />}>
-      <EmptyState
-        illustration="download"
-        title={t('unavailable.title')}
-        message={t('unavailable.message')}
-      />
-    </Screen>
-  );
+  return <UnavailableStep />;
 }

@@ -2,7 +2,7 @@ export const placement = {
   title: 'Placement test',
   introduction: {
     heading: 'Find your level',
-    length: '{{itemCount}} questions, about 15 minutes',
+    length: '{{itemCount}} questions, about 15\u00a0minutes',
     adaptive: {
       title: 'It adapts to you',
       description: 'Some questions will be too hard. Tap “I don’t know” instead of guessing.',
@@ -26,18 +26,19 @@ export const placement = {
   question: {
     next: 'Next',
     unknown: 'I don’t know',
-    speakingTip: 'Speak in full sentences. If you type instead, your speaking is not assessed.',
+    speakingTip: 'Use full sentences. A typed answer gets no speaking score.',
     inaudible: 'I can’t hear this',
   },
   unavailable: {
     title: 'The test isn’t available',
-    message: 'Its questions are not on this phone yet. Try again after the next sync.',
+    message: 'Its questions are not on this phone yet. Connect and try again.',
   },
   result: {
     title: 'Your result',
     level: 'Your English level',
     atWork: 'What it means at work',
     skills: 'Your skills',
+    beginnerNote: 'Low scores are normal at the start. Your plan begins with the basics.',
     scale: 'Each level adds {{points}} points, so harder questions count for more.',
     meanings: {
       A1: 'You are starting with signs, numbers and short commands. Next: say who you are, where you are and what is wrong.',
@@ -48,7 +49,7 @@ export const placement = {
     },
   },
   retake: {
-    untaken: 'Find your level in about 15 minutes',
+    untaken: 'Find your level in about 15\u00a0minutes',
     available: 'You can retake it now',
     scheduled: 'You can retake it from {{date}}',
     interval: 'One test every {{dayCount}} days',

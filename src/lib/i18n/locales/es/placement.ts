@@ -5,7 +5,7 @@ export const placement: Translation<typeof english> = {
   title: 'Prueba de nivel',
   introduction: {
     heading: 'Descubre tu nivel',
-    length: '{{itemCount}} preguntas, unos 15 minutos',
+    length: '{{itemCount}} preguntas, unos 15\u00a0minutos',
     adaptive: {
       title: 'Se adapta a ti',
       description: 'Algunas preguntas serán muy difíciles. Toca “No sé” en vez de adivinar.',
@@ -30,19 +30,19 @@ export const placement: Translation<typeof english> = {
   question: {
     next: 'Siguiente',
     unknown: 'No sé',
-    speakingTip: 'Usa oraciones completas. Si escribes, no se evalúa tu expresión oral.',
+    speakingTip: 'Usa oraciones completas. Si escribes, no hay puntaje oral.',
     inaudible: 'No puedo oírlo',
   },
   unavailable: {
     title: 'La prueba no está disponible',
-    message:
-      'Las preguntas aún no están en este teléfono. Vuelve a intentarlo después de la próxima sincronización.',
+    message: 'Las preguntas aún no están en este teléfono. Conéctate y vuelve a intentarlo.',
   },
   result: {
     title: 'Tu resultado',
     level: 'Tu nivel de inglés',
     atWork: 'Qué significa en el trabajo',
     skills: 'Tus habilidades',
+    beginnerNote: 'Es normal empezar con puntajes bajos. Tu plan parte de lo básico.',
     scale: 'Cada nivel suma {{points}} puntos, así que las preguntas difíciles valen más.',
     meanings: {
       A1: 'Estás empezando con letreros, números y órdenes cortas. Lo que sigue: decir quién eres, dónde estás y qué pasa.',
@@ -53,7 +53,7 @@ export const placement: Translation<typeof english> = {
     },
   },
   retake: {
-    untaken: 'Descubre tu nivel en unos 15 minutos',
+    untaken: 'Descubre tu nivel en unos 15\u00a0minutos',
     available: 'Ya puedes repetirla',
     scheduled: 'Puedes repetirla desde el {{date}}',
     interval: 'Una prueba cada {{dayCount}} días',

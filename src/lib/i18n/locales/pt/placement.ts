@@ -5,7 +5,7 @@ export const placement: Translation<typeof english> = {
   title: 'Teste de nivelamento',
   introduction: {
     heading: 'Descubra seu nível',
-    length: '{{itemCount}} perguntas, cerca de 15 minutos',
+    length: '{{itemCount}} perguntas, cerca de 15\u00a0minutos',
     adaptive: {
       title: 'Ele se adapta a você',
       description: 'Algumas perguntas serão difíceis demais. Toque em “Não sei” em vez de chutar.',
@@ -29,19 +29,19 @@ export const placement: Translation<typeof english> = {
   question: {
     next: 'Próxima',
     unknown: 'Não sei',
-    speakingTip: 'Use frases completas. Se você digitar, sua fala não será avaliada.',
+    speakingTip: 'Use frases completas. Se digitar, não há nota de fala.',
     inaudible: 'Não consigo ouvir',
   },
   unavailable: {
     title: 'O teste não está disponível',
-    message:
-      'As perguntas ainda não estão neste celular. Tente de novo após a próxima sincronização.',
+    message: 'As perguntas ainda não estão neste celular. Conecte-se e tente de novo.',
   },
   result: {
     title: 'Seu resultado',
     level: 'Seu nível de inglês',
     atWork: 'O que significa no trabalho',
     skills: 'Suas habilidades',
+    beginnerNote: 'É normal começar com notas baixas. Seu plano parte do básico.',
     scale: 'Cada nível soma {{points}} pontos, então as perguntas difíceis valem mais.',
     meanings: {
       A1: 'Você está começando com placas, números e comandos curtos. A seguir: dizer quem você é, onde está e qual é o problema.',
@@ -52,7 +52,7 @@ export const placement: Translation<typeof english> = {
     },
   },
   retake: {
-    untaken: 'Descubra seu nível em cerca de 15 minutos',
+    untaken: 'Descubra seu nível em cerca de 15\u00a0minutos',
     available: 'Você já pode refazer o teste',
     scheduled: 'Você pode refazer a partir de {{date}}',
     interval: 'Um teste a cada {{dayCount}} dias',
