@@ -97,14 +97,14 @@ exercises:
       - Any electrician
       - Rosa Quispe
     answerKey: Rosa Quispe
-    explanation: The owner is the person next to “Name”. Tom is her supervisor.
+    explanation: Only the owner can remove the tag. Her supervisor cannot. Look at “Name”.
     translations:
       es:
         prompt: ¿Quién puede retirar la tarjeta?
-        explanation: La dueña es la persona junto a “Name”. Tom es su supervisor.
+        explanation: Solo la dueña puede retirar la tarjeta. Su supervisor no puede. Mira “Name”.
       pt:
         prompt: Quem pode retirar a etiqueta?
-        explanation: A dona é a pessoa ao lado de “Name”. Tom é o supervisor dela.
+        explanation: Só a dona pode retirar a etiqueta. O supervisor não pode. Veja “Name”.
   - id: reading-danger-tag.time
     type: choice
     prompt: When did Rosa put on the tag?

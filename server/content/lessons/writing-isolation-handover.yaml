@@ -77,7 +77,7 @@ exercises:
         explanation: A vírgula multiplicaria o valor por mil, e um número sem unidade poderia ser bar, psi ou MPa.
   - id: writing-isolation-handover.rewrite
     type: free_text
-    prompt: 'A colleague wrote: “Actually the compressor is blocked. Eventually there is pressure in the tank.” He means that it is under lockout at the moment, and that pressure is possible. Rewrite his note and add an instruction for the next crew.'
+    prompt: 'Rewrite this note from a colleague. He wrote: “Actually the compressor is blocked. Eventually there is pressure in the tank.” He means that it is under lockout at the moment, and that pressure is possible. Add an instruction for the next crew.'
     modelAnswer: The compressor is currently locked out. However, there may still be pressure in the tank. Before you start work, fit your own lock, release the pressure and confirm that the gauge reads zero.
     expectedFacts:
       - - locked out

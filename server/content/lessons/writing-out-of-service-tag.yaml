@@ -93,7 +93,7 @@ exercises:
         explanation: '“Out of service” é fora de serviço: ninguém pode usar.'
   - id: writing-out-of-service-tag.ladder
     type: free_text
-    prompt: Your name is Luis Rojas. You find a ladder with a broken step. Write a tag. Say what the problem is. Tell people not to use it. Add your name.
+    prompt: Write a tag. Your name is Luis Rojas. You find a ladder with a broken step. Say what the problem is. Tell people not to use it. Add your name.
     modelAnswer: 'The ladder has a broken step. Do not use it. Name: Luis Rojas.'
     expectedFacts:
       - - ladder

@@ -2,13 +2,13 @@ id: placement-c1-speaking-01
 level: C1
 skill: speaking
 type: free_text
-prompt: Brief the mine manager. Movement in a pit wall is speeding up. The data is incomplete, so be careful about how certain you sound. Recommend withdrawing the crews, and argue that this justifies the lost production.
+prompt: Brief the mine manager. Ground movement above a work area is speeding up. The data is incomplete, so be careful about how certain you sound. Recommend withdrawing the crews, and argue that this justifies the lost production.
 translations:
   es:
-    prompt: Informa al gerente de la mina. El movimiento de un talud se está acelerando. Los datos están incompletos, así que cuida cuánta certeza transmites. Recomienda retirar a las cuadrillas y argumenta que eso justifica la producción perdida.
+    prompt: Informa al gerente de la mina. El movimiento del terreno sobre un área de trabajo se está acelerando. Los datos están incompletos, así que cuida cuánta certeza transmites. Recomienda retirar a las cuadrillas y argumenta que eso justifica la producción perdida.
   pt:
-    prompt: Informe o gerente da mina. O movimento de um talude está acelerando. Os dados estão incompletos, então cuidado com a certeza que transmite. Recomende retirar as equipes e argumente que isso justifica a produção perdida.
-modelAnswer: The movement in the wall appears to be accelerating. Admittedly, the data is incomplete, so we cannot be certain that it will fail. Nevertheless, I strongly recommend withdrawing the crews at once. Were the wall to collapse, the consequences would far outweigh any lost production.
+    prompt: Informe o gerente da mina. O movimento do terreno sobre uma área de trabalho está acelerando. Os dados estão incompletos, então cuidado com a certeza que transmite. Recomende retirar as equipes e argumente que isso justifica a produção perdida.
+modelAnswer: The ground movement appears to be accelerating. Admittedly, the data is incomplete, so we cannot be certain that the rock will fail. Nevertheless, I strongly recommend withdrawing the crews at once. Were it to collapse, the consequences would far outweigh any lost production.
 expectedFacts:
   - - accelerating
     - accelerated
