@@ -1,26 +1,26 @@
 import {
+  getTranslatedPrompt,
   hasSingleGap,
   hasTranslatedPrompt,
   isAnswerCorrect,
   type Question,
 } from '@caplamp/domain/lesson';
 import Headphones from 'lucide-react-native/icons/headphones';
+import Languages from 'lucide-react-native/icons/languages';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, IconDisc, Row, Text } from '@/components';
+import { Column, IconDisc, Row, Text, Translations } from '@/components';
 import { useUiLanguage } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
-import { ListeningPlayer } from '@/modules/voice';
+import { ListeningPlayer, PlaybackAction } from '@/modules/voice';
 
 import { GapSentence } from './GapSentence';
-import { PromptTranslation } from './PromptTranslation';
 import { TaskBrief } from './TaskBrief';
-import { TranslatedTaskBrief } from './TranslatedTaskBrief';
 
 const FORMAT_ICONS = {
   choice: ListChecks,
@@ -65,46 +65,54 @@ function EnglishPrompt({ question, answer, isGraded }: QuestionPromptProps) {
   );
 }
 
-function PromptText(props: QuestionPromptProps) {
-  const uiLanguage = useUiLanguage();
-  const { question } = props;
-
-  if (!hasTranslatedPrompt(question)) return <EnglishPrompt {...props} />;
-  if (question.type === 'free_text' && uiLanguage !== 'en') {
-    return <TranslatedTaskBrief question={question} />;
-  }
-  return (
-    <>
-      <EnglishPrompt {...props} />
-      <PromptTranslation question={question} />
-    </>
-  );
-}
-
 export function QuestionPrompt({ question, answer, isGraded, action }: QuestionPromptProps) {
   const { t } = useTranslation('question');
+  const uiLanguage = useUiLanguage();
   const { type, audioText, audioUrl } = question;
   const format = type === 'gap' && audioText ? 'audio_gap' : type;
+  const hasTranslation = hasTranslatedPrompt(question);
+  // A task is an instruction, so its translation replaces the English and is shown first.
+  const isLocalizedTask = hasTranslation && type === 'free_text' && uiLanguage !== 'en';
+  const [isTranslated, setIsTranslated] = useState(isLocalizedTask);
+  const isEnglishHidden = isTranslated && isLocalizedTask;
+  const isTranslationAppended = isTranslated && !isLocalizedTask;
 
   return (
     <Column gap="md" style={styles.prompt}>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <IconDisc square icon={FORMAT_ICONS[format]} size={32} />
-        <Column flex={1}>
-          <Text variant="labelMedium" color="muted">
-            {t(`instructions.${format}`)}
-          </Text>
-        </Column>
-        {action}
+        <Text variant="labelMedium" color="muted" style={styles.instruction}>
+          {t(`instructions.${format}`)}
+        </Text>
+        <Row gap="xs">
+          {hasTranslation && (
+            <PlaybackAction
+              icon={Languages}
+              label={t(isEnglishHidden ? 'showEnglish' : 'translate')}
+              isActive={isTranslationAppended}
+              onPress={() => setIsTranslated(!isTranslated)}
+            />
+          )}
+          {action}
+        </Row>
       </Row>
       {audioText ? (
         <ListeningPlayer text={audioText} audioUrl={audioUrl} autoPlay={!isGraded} />
       ) : null}
-      <PromptText question={question} answer={answer} isGraded={isGraded} />
+      {isEnglishHidden ? (
+        <TaskBrief prompt={getTranslatedPrompt(question, uiLanguage)} language={uiLanguage} />
+      ) : (
+        <EnglishPrompt question={question} answer={answer} isGraded={isGraded} />
+      )}
+      {isTranslationAppended && (
+        <Translations getText={(language) => getTranslatedPrompt(question, language)} />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { marginBottom: SPACING.sm },
+  // With large text, the actions wrap before the instruction becomes narrower than its basis.
+  instruction: { flexGrow: 1, flexBasis: 96 },
 });

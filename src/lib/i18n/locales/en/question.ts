@@ -7,7 +7,7 @@ export const question = {
     free_text: 'Answer in your own words',
   },
   translate: 'Translate',
-  showEnglish: 'Show in English',
+  showEnglish: 'See original',
   gap: 'blank',
   answerLabel: 'Your answer',
   gapPlaceholder: 'Type what is missing',

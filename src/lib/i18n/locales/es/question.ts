@@ -10,7 +10,7 @@ export const question: Translation<typeof english> = {
     free_text: 'Responde en inglés',
   },
   translate: 'Traducir',
-  showEnglish: 'Ver en inglés',
+  showEnglish: 'Ver original',
   gap: 'espacio',
   answerLabel: 'Tu respuesta',
   gapPlaceholder: 'Escribe lo que falta',

@@ -10,7 +10,7 @@ export const question: Translation<typeof english> = {
     free_text: 'Responda em inglês',
   },
   translate: 'Traduzir',
-  showEnglish: 'Ver em inglês',
+  showEnglish: 'Ver original',
   gap: 'lacuna',
   answerLabel: 'Sua resposta',
   gapPlaceholder: 'Digite o que falta',
