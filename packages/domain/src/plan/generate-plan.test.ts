@@ -99,6 +99,15 @@ describe('role-play', () => {
     expect(getRefId(generatePlan({ plans }), 'roleplay')).toBe('pit-a2');
   });
 
+  it.each([
+    [{ bestScore: 69, lastSafetyErrorCount: 0 }, 'pit-a2'],
+    [{ bestScore: 85, lastSafetyErrorCount: 1 }, 'pit-a2'],
+    [{ bestScore: 70, lastSafetyErrorCount: 0 }, 'pit-b1'],
+  ])('after the result %j in pit-a2 is %s', (result, expected) => {
+    const itemResults = { 'pit-a2': { ...result, lastCompletedAt: '2027-03-02T10:00:00.000Z' } };
+    expect(getRefId(generatePlan({ itemResults }), 'roleplay')).toBe(expected);
+  });
+
   it('is the oldest completion once all are completed', () => {
     const itemResults = {
       'pit-a2': { lastCompletedAt: '2027-03-02T10:00:00.000Z' },

@@ -18,6 +18,7 @@ import type { DailyPlan, Task } from './tasks';
 const MIN_TASK_COUNT = 3;
 /** An item planned or completed within this many days is chosen last. */
 const RECENT_DAY_COUNT = 3;
+const MIN_PASSING_SCORE = 70;
 
 interface PlanItem {
   id: string;
@@ -86,11 +87,24 @@ function matchesWorkSettings(settings: WorkSetting[], { records }: PlanInput): b
   return settings.some((setting) => records.profile.settings.includes(setting));
 }
 
+function isFailed(item: PlanItem, { records }: PlanInput): boolean {
+  const result = records.itemResults[item.id];
+  if (!result) return false;
+  const { bestScore, lastSafetyErrorCount } = result;
+  return lastSafetyErrorCount > 0 || (bestScore !== null && bestScore < MIN_PASSING_SCORE);
+}
+
+/** A failed scenario up to the learner's level is repeated, and excludes the next level. */
 function selectScenario(input: PlanInput) {
   const scenarios = input.catalogue.scenarios.filter((scenario) =>
     matchesWorkSettings([scenario.setting], input),
   );
-  return selectItem(scenarios, input);
+  const scenariosUpToLevel = scenarios.filter(
+    ({ level }) => getLevelDifference(level, input.level) <= 0,
+  );
+  if (!scenariosUpToLevel.some((scenario) => isFailed(scenario, input)))
+    return selectItem(scenarios, input);
+  return selectItem(scenariosUpToLevel, input, (scenario) => (isFailed(scenario, input) ? 0 : 1));
 }
 
 function selectLesson(input: PlanInput) {
