@@ -53,6 +53,7 @@ test('a reload keeps the block and its retry count', async ({ page }) => {
   await rolePlay.sendAnswer(UNSAFE_ANSWER);
   await rolePlay.sendAnswer(UNSAFE_ANSWER);
 
+  await page.getByText('Retry 2 of 3').waitFor();
   await page.reload();
 
   await expect(page.getByText('Retry 2 of 3')).toBeVisible();

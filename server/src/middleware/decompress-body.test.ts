@@ -5,12 +5,12 @@ import { expect, it } from 'vitest';
 import { signIn } from '../../test/accounts';
 import { useTestServer } from '../../test/test-server';
 
-const context = useTestServer();
+const server = useTestServer();
 
 async function sendCompressedSync(body) {
-  const { token } = await signIn(context);
+  const { token } = await signIn(server);
   const headers = { 'Content-Encoding': 'gzip', 'Content-Type': 'application/json' };
-  return context.request('POST', '/sync', { token, headers, body });
+  return server.request('POST', '/sync', { token, headers, body });
 }
 
 it('reads a gzip body', async () => {

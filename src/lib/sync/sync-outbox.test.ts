@@ -12,6 +12,8 @@ import {
 
 import { syncOutbox } from './sync-outbox';
 
+jest.useFakeTimers();
+
 const MEGABYTE = 1024 * 1024;
 
 let store;
@@ -82,7 +84,6 @@ describe('syncOutbox', () => {
   });
 
   it('keeps every operation when the app is killed during a request', async () => {
-    jest.useFakeTimers();
     server.setRoute('POST /sync', () => new Promise(() => {}));
     void syncOutbox({ storage: await openStorageWithReviews(5), apiClient });
     await jest.advanceTimersByTimeAsync(1000);

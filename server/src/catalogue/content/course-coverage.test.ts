@@ -23,8 +23,6 @@ function selectItems(kind, fields = {}) {
     .filter((data) => Object.entries(fields).every(([name, value]) => data[name] === value));
 }
 
-/** The main path takes the first branch of every answer node. */
-
 function isDecisionNode({ branches }) {
   return new Set(branches.map(({ nextNodeId }) => nextNodeId)).size > 1;
 }

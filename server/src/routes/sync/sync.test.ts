@@ -9,7 +9,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { advanceTime } from '../../../test/clock';
+import { advanceTime, setCurrentTime } from '../../../test/clock';
 import {
   createLearner,
   createOperation,
@@ -79,6 +79,7 @@ describe('cursor', () => {
   });
 
   it('gives the sending phone and a second phone the same changes', async () => {
+    setCurrentTime(Date.now());
     const { cursor } = await learner.syncOperations(createOperationsForEveryTable());
 
     const sent = await learner.syncOperations([createTaskCompletion(), createReview()], cursor);
