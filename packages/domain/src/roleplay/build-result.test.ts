@@ -1,5 +1,6 @@
 import { buildRolePlayResult } from './build-result';
 import {
+  HELP_ANSWER,
   INCIDENT_SCENARIO,
   ISOLATION_ANSWER,
   LOCKOUT_SCENARIO,
@@ -180,6 +181,37 @@ describe('Correct', () => {
     );
 
     expect(scorecard.correct).toEqual([{ kind: 'over_and_out', quote: 'Over and out' }]);
+  });
+});
+
+describe('a decision', () => {
+  const answerKey = { facts: [['roller', 'helper']], keyTerms: ['roller', 'conveyor'] };
+  const scenario = {
+    ...LOCKOUT_SCENARIO,
+    nodes: LOCKOUT_SCENARIO.nodes.map((node) =>
+      node.id === 'lockout.plan' ? { ...node, answerKey } : node,
+    ),
+  };
+
+  it('does not expect the key terms of the other branch', () => {
+    const { scorecard } = buildResult([ISOLATION_ANSWER, HELP_ANSWER], scenario);
+
+    expect(scorecard).toMatchObject({ score: 100, missedTerms: [] });
+  });
+
+  it('names a missed fact in the words of the chosen branch', () => {
+    const { scorecard } = buildResult(
+      [ISOLATION_ANSWER, 'Please send help, it is heavy.'],
+      scenario,
+    );
+
+    expect(scorecard.correct).toMatchObject([{ kind: 'facts_missed', facts: ['helper'] }]);
+  });
+
+  it('does not list a key term that the learner used in another turn', () => {
+    const { scorecard } = buildResult([ISOLATION_ANSWER, START_ANSWER], scenario);
+
+    expect(scorecard.missedTerms).toEqual([]);
   });
 });
 

@@ -1,5 +1,6 @@
-import { createCommentItems, type FeedbackItem } from '../scoring';
+import { createCommentItems, scoreAgainstAnswerKey, type FeedbackItem } from '../scoring';
 import { getNodeRules, type RolePlayContent } from './content';
+import { getExpectedAnswer } from './expected-answer';
 import { findOverAndOut, getRadioChecks, isRadioRuleCode } from './radio';
 import { filterAttempts } from './state';
 import type { TurnSummary } from './summarize-turn';
@@ -15,9 +16,12 @@ function listUsedTerms(summaries: readonly TurnSummary[]): string[] {
 
 /** A term that the learner used in any turn is not missed. */
 export function listMissedTerms(summaries: readonly TurnSummary[]): string[] {
-  const usedTerms = listUsedTerms(summaries);
-  const missedTerms = new Set(summaries.flatMap(({ keyResult }) => keyResult.missedTerms));
-  return [...missedTerms].filter((term) => !usedTerms.includes(term));
+  const keyTerms = [...new Set(summaries.flatMap(({ keyResult }) => keyResult.missedTerms))];
+  return scoreAgainstAnswerKey({
+    transcript: summaries.map(({ record }) => record.transcript).join('\n'),
+    answerKey: { facts: [], keyTerms },
+    languageRules: [],
+  }).missedTerms;
 }
 
 function createTermItems(
@@ -79,9 +83,8 @@ function listRetryCorrections({ node, turn, safetyError }: TurnSummary): Feedbac
   const [attempt] = filterAttempts(turn, 'blocked');
   const ruleId = attempt?.violations[0]?.ruleId;
   if (safetyError || !attempt || !ruleId) return [];
-  return [
-    { kind: 'corrected_on_retry', ruleId, quote: attempt.transcript, correction: node.modelPhrase },
-  ];
+  const correction = getExpectedAnswer(node, turn.intent).modelPhrase;
+  return [{ kind: 'corrected_on_retry', ruleId, quote: attempt.transcript, correction }];
 }
 
 function listOverAndOut({ record }: TurnSummary): FeedbackItem[] {

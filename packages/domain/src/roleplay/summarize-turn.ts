@@ -7,6 +7,7 @@ import {
 } from '../scoring';
 import { getAnswerNode, type AnswerNode, type RolePlayContent } from './content';
 import { joinTranscripts } from './evaluate-answer';
+import { getExpectedAnswer } from './expected-answer';
 import {
   filterAttempts,
   findRecordedError,
@@ -69,7 +70,8 @@ export function summarizeTurn(
   const node = getAnswerNode(content.scenario, turn.nodeId);
   const attempts = selectFinalAttempts(turn);
   const transcript = joinTranscripts(attempts);
-  const keyResult = scoreAgainstAnswerKey({ transcript, answerKey: node.answerKey, languageRules });
+  const { answerKey } = getExpectedAnswer(node, turn.intent);
+  const keyResult = scoreAgainstAnswerKey({ transcript, answerKey, languageRules });
   const minScore = attempts.some(({ intent }) => intent !== null) ? MIN_UNDERSTOOD_SCORE : 0;
   const safetyError = findSafetyError(node, turn);
   const skippedRuleIds = listUncheckedRuleIds(turn);
