@@ -52,6 +52,7 @@ export function useRolePlaySession(
     };
   });
   const [pendingTranscript, setPendingTranscript] = useState<string | null>(null);
+  const [feedbackRequestCount, setFeedbackRequestCount] = useState(0);
   const latestState = useRef(draft.state);
   const lastAction = useRef(Promise.resolve());
   const isOpen = useRef(true);
@@ -76,10 +77,12 @@ export function useRolePlaySession(
     const completedTurn = state.completedTurns[turnIndex];
     if (!completedTurn || !isScored) return;
     const body = { nodeId: completedTurn.nodeId, transcript: getFinalTranscript(completedTurn) };
+    setFeedbackRequestCount((count) => count + 1);
     requestFeedback(apiClient, body)
       .then((feedback) => feedback && dispatch({ type: 'receive_feedback', turnIndex, feedback }))
       // Without stored feedback, the answer key scores the turn.
-      .catch(() => undefined);
+      .catch(() => undefined)
+      .finally(() => setFeedbackRequestCount((count) => count - 1));
   }
 
   /** Actions run one at a time, so background feedback cannot overwrite a newer answer. */
@@ -111,5 +114,6 @@ export function useRolePlaySession(
     return saveDraft(null);
   }
 
-  return { draft, pendingTranscript, dispatch, submitAnswer, deleteDraft };
+  const isFeedbackPending = feedbackRequestCount > 0;
+  return { draft, pendingTranscript, isFeedbackPending, dispatch, submitAnswer, deleteDraft };
 }

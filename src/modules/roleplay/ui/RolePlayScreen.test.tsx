@@ -105,6 +105,15 @@ describe('requests', () => {
     expect(screen.getByText('Everyone goes home safe.')).toBeOnTheScreen();
   });
 
+  it('opens the scorecard while feedback is pending', async () => {
+    const app = await renderRolePlay();
+    app.server.setRoute('POST /ai/feedback', stallRequest);
+    await sendAnswers(ISOLATION_ANSWER, START_ANSWER);
+    await pressControl('See my scorecard');
+
+    expect(app.getPathname()).toMatch(/^\/scorecard\/.+/);
+  });
+
   it("scores the session with the model's feedback", async () => {
     const app = await renderRolePlay();
     app.server.setRoute('POST /ai/feedback', () => ({ score: 72, maintain: [], correct: [] }));
@@ -123,6 +132,15 @@ describe('finishing', () => {
     await pressControl(name);
 
     expect(app.getPathname()).toMatch(/^\/scorecard\/.+/);
+  });
+
+  it('records the result when the app closes at the ending', async () => {
+    const app = await renderRolePlay();
+    await sendAnswers(ISOLATION_ANSWER, START_ANSWER);
+    await app.restart('/today');
+    await advanceTimers(5000);
+
+    expect(Object.values(app.server.records.scorecards)).toMatchObject([{ refId: 'lockout' }]);
   });
 
   it('syncs the session and the task on reconnect', async () => {

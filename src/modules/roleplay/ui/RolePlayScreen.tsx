@@ -1,8 +1,7 @@
 import { getPhase, getProgress } from '@caplamp/domain/roleplay';
-import { useMutation } from '@tanstack/react-query';
-import { Redirect, router, Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,19 +16,19 @@ import {
 import type { Scenario } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
 
+import { useRolePlayCompletion } from '../data/use-role-play-completion';
 import { useRolePlaySession } from '../data/use-role-play-session';
 import { useRouteScenario } from '../data/use-route-scenario';
-import { getDraftName, useRecordResult } from '../data/use-stored-role-play';
+import { getDraftName } from '../data/use-stored-role-play';
 import { ConversationScreen } from './ConversationScreen';
 import { BoardPanel } from './panels/BoardPanel';
 import { ReportPanel } from './panels/ReportPanel';
 
-/** Memoized, because the parent renders again after each save of the draft. */
-const RolePlay = memo(function RolePlay({ scenario }: { scenario: Scenario }) {
+function RolePlay({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation('roleplay');
   const translateField = useTranslatedField();
   const session = useRolePlaySession(getDraftName(scenario.id), scenario);
-  const recordResult = useRecordResult();
+  const completion = useRolePlayCompletion(session);
   const [isLeaving, setIsLeaving] = useState(false);
 
   const { draft } = session;
@@ -39,20 +38,8 @@ const RolePlay = memo(function RolePlay({ scenario }: { scenario: Scenario }) {
   const isCompact = phase !== 'answering' && phase !== 'finished';
   const hasAnswers = turnNumber > 1 || draft.state.currentTurn.attempts.length > 0;
 
-  const completion = useMutation({
-    mutationFn: async () => {
-      await recordResult(draft);
-      await session.deleteDraft();
-    },
-    onSuccess: () => router.replace(`/scorecard/${draft.state.sessionId}`),
-  });
-
-  function finishRolePlay() {
-    if (completion.isIdle || completion.isError) completion.mutate();
-  }
-
   function requestClose() {
-    if (phase === 'finished') finishRolePlay();
+    if (phase === 'finished') completion.openScorecard();
     else setIsLeaving(true);
   }
 
@@ -89,8 +76,8 @@ const RolePlay = memo(function RolePlay({ scenario }: { scenario: Scenario }) {
               <SaveError error={completion.error} />
               <Button
                 label={t('ending.openScorecard')}
-                loading={completion.isPending}
-                onPress={finishRolePlay}
+                loading={completion.isOpening}
+                onPress={completion.openScorecard}
               />
             </>
           )
@@ -111,7 +98,7 @@ const RolePlay = memo(function RolePlay({ scenario }: { scenario: Scenario }) {
       />
     </>
   );
-});
+}
 
 export function RolePlayScreen() {
   const { scenario, isLocked } = useRouteScenario();
