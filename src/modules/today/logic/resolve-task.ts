@@ -29,3 +29,10 @@ export function resolveTask(
   const vocabSet = catalogue.vocabSetsById.get(refId);
   return vocabSet && { type, done, vocabSet };
 }
+
+/** True when `task` is not done and is the lesson or scenario `refId`. */
+export function isOpenTaskFor(task: ResolvedTask, refId: string | null): boolean {
+  if (task.done) return false;
+  if (task.type === 'roleplay') return task.scenario.id === refId;
+  return task.type === 'lesson' && task.lesson.id === refId;
+}

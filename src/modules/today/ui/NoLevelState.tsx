@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ErrorNotice } from '@/components';
 import { useRecordOperations } from '@/lib/learner';
+import { useResumablePlacement } from '@/modules/placement';
 
 export function NoLevelState() {
   const { t } = useTranslation('today');
   const { mutate: recordOperations, error } = useRecordOperations();
+  const placementProgress = useResumablePlacement();
+  const label = t(placementProgress ? 'placement.resume' : 'placement.action');
 
   return (
     <EmptyState
@@ -14,7 +17,7 @@ export function NoLevelState() {
       illustration="placement"
       title={t('placement.title')}
       message={t('placement.message')}
-      action={{ label: t('placement.action'), onPress: () => router.navigate('/placement') }}
+      action={{ label, onPress: () => router.navigate('/placement') }}
     >
       <Button
         compact

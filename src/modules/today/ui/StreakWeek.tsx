@@ -7,24 +7,27 @@ import { Column, MAX_CHROME_FONT_SCALE, Row, Text } from '@/components';
 import { useDateFormat } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import { RADII, useAppTheme } from '@/lib/theme';
-import { DAYS_OF_WEEK } from '@/lib/time';
+
+/** Mine rosters ignore the calendar week, which would also hide a running streak each Monday. */
+const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
 export function StreakWeek({ today }: { today: LocalDate }) {
   const { t } = useTranslation('today');
   const { colors } = useAppTheme();
   const { formatWeekday } = useDateFormat();
   const dailyActivity = useLearnerRecords((records) => records.dailyActivity);
-  const todayIndex = DAYS_OF_WEEK.indexOf(new Date(today).getUTCDay());
 
   return (
     <Row justify="space-between">
-      {DAYS_OF_WEEK.map((weekday, index) => {
-        const isActive = addDaysToLocalDate(today, index - todayIndex) in dailyActivity;
+      {DAY_OFFSETS.map((offset) => {
+        const date = addDaysToLocalDate(today, offset);
+        const weekday = new Date(date).getUTCDay();
+        const isActive = date in dailyActivity;
         const day = formatWeekday(weekday, 'long');
         const discStyle = {
           backgroundColor: isActive ? colors.highlight : colors.heroOverlay,
           borderColor: isActive ? colors.onSolid : colors.highlight,
-          borderWidth: index === todayIndex ? 2 : 0,
+          borderWidth: date === today ? 2 : 0,
         };
         return (
           <Column

@@ -7,12 +7,15 @@ import { Button, Card, Icon, IconDisc, ListCard, ListRow } from '@/components';
 import { SceneIllustration } from '@/components/illustrations';
 
 import { useTaskDetails } from '../data/use-task-details';
-import type { ResolvedTask } from '../logic/resolve-task';
+import { useUnfinishedSessions } from '../data/use-unfinished-sessions';
+import { isOpenTaskFor, type ResolvedTask } from '../logic/resolve-task';
 
 export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCount: number }) {
   const { t } = useTranslation(['today', 'common']);
-  const { title, subtitle, icon, tone, href } = useTaskDetails(task, dueCardCount);
-  const openTask = () => router.navigate(href);
+  const { title, icon, tone, ...details } = useTaskDetails(task, dueCardCount);
+  const session = useUnfinishedSessions().find(({ refId }) => isOpenTaskFor(task, refId));
+  const subtitle = session ? t('common:step', session.progress) : details.subtitle;
+  const openTask = () => router.navigate(session?.href ?? details.href);
 
   if (task.done) {
     return (
@@ -40,7 +43,13 @@ export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCo
         <ListRow
           title={title}
           subtitle={subtitle}
-          trailing={<Button compact label={t('common:actions.start')} onPress={openTask} />}
+          trailing={
+            <Button
+              compact
+              label={t(session ? 'common:actions.continue' : 'common:actions.start')}
+              onPress={openTask}
+            />
+          }
         />
       </Card>
     );
@@ -48,7 +57,7 @@ export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCo
 
   return (
     <ListCard
-      title={title}
+      title={session ? t('resume', { title }) : title}
       subtitle={subtitle}
       leading={<IconDisc solid icon={icon} tone={tone} />}
       onPress={openTask}

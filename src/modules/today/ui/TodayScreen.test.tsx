@@ -38,6 +38,14 @@ describe('streak', () => {
     expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   });
 
+  it('shows the seven days that end today', async () => {
+    const dailyActivity = {
+      '2027-01-10': { date: '2027-01-10', taskCount: 1, completedTasks: [] },
+    };
+    await renderToday({ records: { dailyActivity } });
+    expect(screen.getByLabelText('Sunday: practised')).toBeOnTheScreen();
+  });
+
   it('marks today in the week once it counts', async () => {
     await renderToday({ records });
     expect(screen.getByLabelText('Tuesday: no practice')).toBeOnTheScreen();
@@ -140,13 +148,32 @@ it('opens Review for a card that became due after the plan was generated', async
   expect(app.getPathname()).toBe('/review');
 });
 
-it('resumes an interrupted role-play', async () => {
-  const app = await renderToday({ url: '/roleplay/lockout' });
-  await sendAnswers('It is not isolated yet');
-  await app.restart();
-  await pressControl(/^Continue: /);
+describe('an interrupted role-play', () => {
+  const ROLE_PLAY_TASK = { type: 'roleplay', refId: 'lockout' };
 
-  expect(screen.getByText('Retry 1 of 3')).toBeOnTheScreen();
+  async function interruptRolePlay(planTask) {
+    const plans = { '2027-01-12': { date: '2027-01-12', tasks: [planTask] } };
+    const app = await renderToday({ url: '/roleplay/lockout', records: { plans } });
+    await sendAnswers('It is not isolated yet');
+    await app.restart();
+  }
+
+  it('resumes from a card of its own when it is not in the plan', async () => {
+    await interruptRolePlay({ type: 'review', refId: null });
+    await pressControl(/^Continue: /);
+    expect(screen.getByText('Retry 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('resumes from its task in the plan', async () => {
+    await interruptRolePlay(ROLE_PLAY_TASK);
+    await pressControl('Continue');
+    expect(screen.getByText('Retry 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('is listed once when it is in the plan', async () => {
+    await interruptRolePlay(ROLE_PLAY_TASK);
+    expect(screen.getAllByText(/^Continue/)).toHaveLength(1);
+  });
 });
 
 it('announces late feedback until the learner opens it', async () => {

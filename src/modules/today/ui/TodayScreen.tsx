@@ -23,7 +23,6 @@ export function TodayScreen() {
     return (
       <Screen>
         <StreakHero />
-        <ResumeCards />
         <NoLevelState />
       </Screen>
     );
@@ -35,7 +34,7 @@ export function TodayScreen() {
   return (
     <Screen>
       <StreakHero />
-      <ResumeCards />
+      <ResumeCards tasks={tasks} />
       <FeedbackCards />
       <PlanSection tasks={tasks} dueCardCount={dueCardCount} />
       {showsCardsSection && (

@@ -39,6 +39,7 @@ export const today = {
     title: 'Find your level',
     message: 'Take the placement test to get your plan.',
     action: 'Take the placement test',
+    resume: 'Continue the test',
     skip: 'Skip, start at A1',
   },
   invitation: {

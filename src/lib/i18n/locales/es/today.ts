@@ -42,6 +42,7 @@ export const today: Translation<typeof english> = {
     title: 'Descubre tu nivel',
     message: 'Haz la prueba de nivel para recibir tu plan.',
     action: 'Hacer la prueba de nivel',
+    resume: 'Continuar la prueba',
     skip: 'Omitir y empezar en A1',
   },
   invitation: {

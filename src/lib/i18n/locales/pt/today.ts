@@ -42,6 +42,7 @@ export const today: Translation<typeof english> = {
     title: 'Descubra seu nível',
     message: 'Faça o teste de nivelamento para receber seu plano.',
     action: 'Fazer o teste de nivelamento',
+    resume: 'Continuar o teste',
     skip: 'Pular e começar no A1',
   },
   invitation: {
