@@ -6,8 +6,6 @@ import type { Catalogue } from '@/lib/catalogue';
 
 export interface SafetyPhrase {
   nodeId: string;
-  /** The node's model phrase. */
-  phrase: string;
   /** The most severe rule that the learner met on the node. */
   mainRule: SafetyRule;
   otherRules: SafetyRule[];
@@ -55,10 +53,9 @@ export function listSafetyPhrases(records: SafetyRecords, catalogue: Catalogue):
     const rules = listNodeRules(nodeId, records, catalogue).filter(
       ({ code }) => status === 'scheduled' || !weakRuleCodes.has(code),
     );
-    const phrase = catalogue.answerNodesById.get(nodeId)?.node.modelPhrase;
     const mainRule = rules.find(({ severity }) => severity === 'life_critical') ?? rules[0];
-    if (!phrase || !mainRule) return [];
+    if (!mainRule || !catalogue.answerNodesById.has(nodeId)) return [];
     const otherRules = rules.filter((rule) => rule !== mainRule);
-    return { nodeId, phrase, mainRule, otherRules, status, drill };
+    return { nodeId, mainRule, otherRules, status, drill };
   });
 }

@@ -153,6 +153,13 @@ describe('safety phrases', () => {
     expect(listHeadings()).toEqual(['Safety phrases', 'To practise', 'Practice of isolation']);
   });
 
+  it('translates a phrase into the UI language', async () => {
+    const passedRules = { isolation: { ruleId: 'isolation', nodeId: NODE_ID } };
+    const profile = { uiLanguage: 'es' };
+    await renderRolePlay({ url: '/safety-phrases', profile, records: { passedRules } });
+    expect(screen.getByText(`es: ${ISOLATION_ANSWER}`)).toBeOnTheScreen();
+  });
+
   it('plays a phrase', async () => {
     const { services } = await renderWithDrill('/safety-phrases');
     await pressControl(`Listen: ${ISOLATION_ANSWER}`);

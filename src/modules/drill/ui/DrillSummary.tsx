@@ -4,19 +4,17 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardTitle, ResultHeading } from '@/components';
-import { useCatalogue } from '@/lib/catalogue';
 import { useLearnerRecords } from '@/lib/learner';
 import { useCurrentTime } from '@/lib/time';
-import { PhraseRow } from '@/modules/voice';
 
 import { DrillSchedule } from './DrillSchedule';
+import { ModelPhrase } from './ModelPhrase';
 
 function DrillResultCard({ nodeId }: { nodeId: string }) {
   const { t } = useTranslation('drill');
   const { localDate } = useCurrentTime();
   const drill = useLearnerRecords((records) => records.drills[nodeId] ?? null);
-  const phrase = useCatalogue().answerNodesById.get(nodeId)?.node.modelPhrase;
-  if (!drill || !phrase) return null;
+  if (!drill) return null;
 
   // An unchecked answer leaves the drill due.
   const isPassed = drill.passCount > 0 && !isDrillDue(drill, localDate);
@@ -28,7 +26,7 @@ function DrillResultCard({ nodeId }: { nodeId: string }) {
       ) : (
         <CardTitle icon={RotateCcw} tone="warning" title={t('summary.returns')} />
       )}
-      <PhraseRow phrase={phrase} />
+      <ModelPhrase nodeId={nodeId} />
       <DrillSchedule drill={drill} />
     </Card>
   );

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, CardTitle, Text } from '@/components';
 import { useTranslatedField } from '@/lib/i18n';
-import { PhraseRow } from '@/modules/voice';
 
 import type { SafetyPhrase } from '../logic/safety-phrases';
 import { DrillSchedule } from './DrillSchedule';
+import { ModelPhrase } from './ModelPhrase';
 
 const TITLE_PROPS_BY_STATUS = {
   scheduled: { icon: ShieldAlert, tone: 'warning' },
@@ -17,14 +17,7 @@ const TITLE_PROPS_BY_STATUS = {
   mastered: { icon: ShieldCheck, tone: 'success' },
 } as const;
 
-export function SafetyPhraseCard({
-  nodeId,
-  phrase,
-  mainRule,
-  otherRules,
-  status,
-  drill,
-}: SafetyPhrase) {
+export function SafetyPhraseCard({ nodeId, mainRule, otherRules, status, drill }: SafetyPhrase) {
   const { t } = useTranslation('drill');
   const translateField = useTranslatedField();
 
@@ -34,7 +27,7 @@ export function SafetyPhraseCard({
       <Text variant="bodyMedium" color="muted">
         {translateField(mainRule, 'description')}
       </Text>
-      <PhraseRow phrase={phrase} />
+      <ModelPhrase nodeId={nodeId} />
       {otherRules.length > 0 && (
         <Text variant="bodyMedium" color="muted">
           {t('phrases.otherRules', {

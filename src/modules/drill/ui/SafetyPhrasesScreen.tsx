@@ -41,12 +41,12 @@ export function SafetyPhrasesScreen() {
     <Screen header={header} scrollable={false} padded={false}>
       <FlashList
         data={items}
-        keyExtractor={(item) => ('phrase' in item ? item.nodeId : item.title)}
-        getItemType={(item) => ('phrase' in item ? 'phrase' : 'header')}
+        keyExtractor={(item) => ('nodeId' in item ? item.nodeId : item.title)}
+        getItemType={(item) => ('nodeId' in item ? 'phrase' : 'header')}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            {'phrase' in item ? <SafetyPhraseCard {...item} /> : <SectionHeader {...item} />}
+            {'nodeId' in item ? <SafetyPhraseCard {...item} /> : <SectionHeader {...item} />}
           </View>
         )}
       />

@@ -3,7 +3,7 @@ import type { learn as english } from '../en/learn';
 
 export const learn: Translation<typeof english> = {
   tabs: {
-    processes: 'Procesos',
+    processes: 'Palabras',
     lessons: 'Lecciones',
     scenarios: 'Escenarios',
   },

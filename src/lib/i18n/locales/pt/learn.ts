@@ -3,7 +3,7 @@ import type { learn as english } from '../en/learn';
 
 export const learn: Translation<typeof english> = {
   tabs: {
-    processes: 'Processos',
+    processes: 'Palavras',
     lessons: 'Lições',
     scenarios: 'Cenários',
   },
