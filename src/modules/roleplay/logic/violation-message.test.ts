@@ -14,3 +14,13 @@ it("omits the task when the rule's title names the missing phrase", () => {
   const { key } = getViolationMessage(OMISSION, { ...ANSWER, ruleCode: 'isolation_confirmed' });
   expect(key).toBe('missing');
 });
+
+it('names the value that the answer omits', () => {
+  const violation = { ...OMISSION, expectedValue: 'bench 50' };
+  expect(
+    getViolationMessage(violation, { ...ANSWER, ruleCode: 'read_back_location' }),
+  ).toMatchObject({
+    key: 'missing_value',
+    values: { expectedValue: 'bench 50' },
+  });
+});

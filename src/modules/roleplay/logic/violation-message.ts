@@ -5,8 +5,13 @@ const MAX_QUOTE_LENGTH = 80;
 /** Only the node defines what these rules require, so their titles cannot name it. */
 const GENERIC_RULE_CODES = ['confirm_done', 'state_action', 'state_fact', 'state_hazard'];
 
+function selectMissingKey(expectedValue: string | null, ruleCode: string) {
+  if (GENERIC_RULE_CODES.includes(ruleCode)) return 'missing_from_task';
+  return expectedValue === null ? 'missing' : 'missing_value';
+}
+
 function selectMessageKey({ reason, span, expectedValue }: SafetyViolation, ruleCode: string) {
-  const missingKey = GENERIC_RULE_CODES.includes(ruleCode) ? 'missing_from_task' : 'missing';
+  const missingKey = selectMissingKey(expectedValue, ruleCode);
   if (!span) return reason === 'unsafe_action' ? 'unsafe_answer' : missingKey;
   const isMissing = reason === 'missing' || (reason === 'value_mismatch' && expectedValue === null);
   return isMissing ? missingKey : reason;

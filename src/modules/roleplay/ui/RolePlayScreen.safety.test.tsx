@@ -65,6 +65,15 @@ describe('safety banner', () => {
     expect(screen.getByText(/2 is iso_____\./)).toBeOnTheScreen();
   });
 
+  it('replays the prompt on request', async () => {
+    const app = await renderRolePlay();
+    await sendAnswers(UNSAFE_ANSWER);
+    await pressControl('Hear the message again');
+
+    const [firstRequest, secondRequest] = app.services.audioPlayer.requests;
+    expect(secondRequest).toEqual(firstRequest);
+  });
+
   it('vibrates and is announced', async () => {
     await renderRolePlay();
     await sendAnswers(UNSAFE_ANSWER);

@@ -41,6 +41,7 @@ export const roleplay = {
     recorded: 'Safety error recorded',
     reasons: {
       missing: 'Your answer leaves this out.',
+      missing_value: 'Your answer needs “{{expectedValue}}”.',
       missing_from_task: 'Your task was: {{task}}',
       negated: '“{{quote}}” says the opposite of what is needed.',
       uncertain: '“{{quote}}” is a guess, not a fact.',
@@ -49,6 +50,7 @@ export const roleplay = {
       unsafe_action: '“{{quote}}” is not safe here.',
       unsafe_answer: 'Your answer is not safe here.',
     },
+    replayPrompt: 'Hear the message again',
     alsoFix: 'Also fix',
     completePhrase: 'Complete this phrase',
     retryCount: 'Retry {{retryNumber}} of {{maxRetryCount}}',

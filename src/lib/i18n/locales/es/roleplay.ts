@@ -43,7 +43,8 @@ export const roleplay: Translation<typeof english> = {
     error: 'Error de seguridad',
     recorded: 'Error de seguridad registrado',
     reasons: {
-      missing: 'Esto falta en tu respuesta.',
+      missing: 'No lo dijiste en tu respuesta.',
+      missing_value: 'A tu respuesta le falta “{{expectedValue}}”.',
       missing_from_task: 'Tu tarea era: {{task}}',
       negated: '“{{quote}}” dice lo contrario de lo necesario.',
       uncertain: '“{{quote}}” es una suposición, no un hecho.',
@@ -52,6 +53,7 @@ export const roleplay: Translation<typeof english> = {
       unsafe_action: '“{{quote}}” no es seguro aquí.',
       unsafe_answer: 'Tu respuesta no es segura aquí.',
     },
+    replayPrompt: 'Oír el mensaje otra vez',
     alsoFix: 'Corrige también',
     completePhrase: 'Completa esta frase',
     retryCount: 'Reintento {{retryNumber}} de {{maxRetryCount}}',
@@ -93,8 +95,8 @@ export const roleplay: Translation<typeof english> = {
     sceneTitle: 'Lo que ves',
   },
   board: {
-    updateCount_one: '{{count}} cambio',
-    updateCount_other: '{{count}} cambios',
+    updateCount_one: '{{count}} novedad',
+    updateCount_other: '{{count}} novedades',
     statuses: {
       available: 'Disponible',
       assigned: 'Asignado',

@@ -44,6 +44,7 @@ export const roleplay: Translation<typeof english> = {
     recorded: 'Erro de segurança registrado',
     reasons: {
       missing: 'Isso faltou na sua resposta.',
+      missing_value: 'Faltou “{{expectedValue}}” na sua resposta.',
       missing_from_task: 'Sua tarefa era: {{task}}',
       negated: '“{{quote}}” diz o contrário do que é preciso.',
       uncertain: '“{{quote}}” é uma suposição, não um fato.',
@@ -52,6 +53,7 @@ export const roleplay: Translation<typeof english> = {
       unsafe_action: '“{{quote}}” não é seguro aqui.',
       unsafe_answer: 'A sua resposta não é segura aqui.',
     },
+    replayPrompt: 'Ouvir a mensagem de novo',
     alsoFix: 'Corrija também',
     completePhrase: 'Complete esta frase',
     retryCount: 'Nova tentativa {{retryNumber}} de {{maxRetryCount}}',

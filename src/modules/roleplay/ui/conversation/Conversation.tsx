@@ -13,10 +13,11 @@ import { EndingCard } from './EndingCard';
 import { HintNotice } from './HintNotice';
 import { PendingAnswer } from './PendingAnswer';
 import { PromptBubble } from './PromptBubble';
-import { ScrollAnchor, useScrollAnchor } from './ScrollAnchor';
+import { ScrollAnchor } from './ScrollAnchor';
 import { SuggestionButton } from './SuggestionButton';
 import { TaskCard } from './TaskCard';
 import { useAnswerFeedback } from './use-answer-feedback';
+import { useConversationScroll } from './use-conversation-scroll';
 
 /** What the learner has asked for at the current prompt. */
 export type Assistance = 'hint' | 'practice' | null;
@@ -30,7 +31,8 @@ interface ConversationProps {
 
 export function Conversation({ session, assistance, conclusion }: ConversationProps) {
   const translateField = useTranslatedField();
-  const { scrollViewRef, scrollToAnchor, moveAnchor } = useScrollAnchor();
+  const { scrollViewRef, updateLayout } = useConversationScroll();
+  const moveAnchor = (anchorOffset: number) => updateLayout({ anchorOffset });
   const { draft, pendingTranscript, dispatch } = session;
   const { content, state } = draft;
 
@@ -38,7 +40,8 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
   const latestPrompt = items.filter((item) => item.kind === 'prompt').at(-1);
   useAnswerFeedback(items.filter((item) => item.kind === 'answer').at(-1));
 
-  const { node, field } = getCurrentPrompt(draft);
+  const currentPrompt = getCurrentPrompt(draft);
+  const { node, field } = currentPrompt;
   const phase = getPhase(content, state);
   const lastAnswer = findLastAnswer(state);
   const suggestion = findSuggestion(content, state);
@@ -51,7 +54,7 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
       ref={scrollViewRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToAnchor}
+      onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
       contentContainerStyle={styles.content}
     >
       {items.map((item, index) => {
@@ -79,7 +82,14 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
                 hasBanner={hasBanner}
               />
             )}
-            {hasBanner && <SafetyBanner content={content} answer={item} />}
+            {hasBanner && (
+              <SafetyBanner
+                content={content}
+                prompt={currentPrompt}
+                answer={item}
+                onLayout={({ nativeEvent }) => updateLayout({ banner: nativeEvent.layout })}
+              />
+            )}
           </Fragment>
         );
       })}

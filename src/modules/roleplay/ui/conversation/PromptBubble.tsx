@@ -11,6 +11,7 @@ import { Card, Icon, Row, Text, Translations } from '@/components';
 import { RADII, SPACING } from '@/lib/theme';
 import { PlaybackAction, PlaybackControls } from '@/modules/voice';
 
+import { usePromptAudio } from '../../data/use-prompt-audio';
 import { useRadioPreferences } from '../../data/use-radio-preferences';
 import { getPromptText, type Prompt } from '../../logic/conversation-items';
 import { TranslationToggle } from './TranslationToggle';
@@ -29,10 +30,11 @@ export const PromptBubble = memo(function PromptBubble({
   ...prompt
 }: PromptBubbleProps) {
   const { t } = useTranslation('roleplay');
-  const { squelch, listenOnly } = useRadioPreferences().preferences;
+  const { listenOnly } = useRadioPreferences().preferences;
+  const audio = usePromptAudio(prompt);
   const [isRevealed, setIsRevealed] = useState(false);
   const [isTranslated, setIsTranslated] = useState(false);
-  const { medium, speaker, promptAudioUrl } = prompt.node;
+  const { medium, speaker } = prompt.node;
   const isHidden = isLatest && listenOnly && medium === 'radio' && !isRevealed;
 
   return (
@@ -55,12 +57,7 @@ export const PromptBubble = memo(function PromptBubble({
         <Translations getText={(language) => getPromptText(prompt, language)} />
       )}
       {isLatest && (
-        <PlaybackControls
-          text={getPromptText(prompt, 'en')}
-          audioUrl={prompt.field ? null : promptAudioUrl}
-          isRadio={squelch && medium === 'radio'}
-          autoPlay={autoPlay}
-        >
+        <PlaybackControls {...audio} autoPlay={autoPlay}>
           {isHidden ? (
             <PlaybackAction
               icon={Eye}

@@ -10,7 +10,7 @@ export function RetryCounter({ retryNumber }: { retryNumber: number }) {
   const { danger } = useAppTheme().tones;
 
   return (
-    <Row gap="md">
+    <Row flex={1} gap="md">
       <Row gap="xs">
         {Array.from({ length: MAX_RETRY_COUNT }, (_, index) => (
           <View

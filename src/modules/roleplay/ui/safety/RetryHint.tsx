@@ -15,7 +15,7 @@ interface RetryHintProps {
   retryNumber: number;
 }
 
-/** Each retry adds a stronger hint. The newest comes first, where a small screen shows it. */
+/** Each retry shows a stronger hint, above the previous one. */
 export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
   const { t } = useTranslation('roleplay');
   const { colors } = useAppTheme();
@@ -36,7 +36,7 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
           </Column>
         )}
         {retryNumber >= 2 && <Text>{translateField(node, 'hint')}</Text>}
-        <Text>{translateField(rule, 'correctionHint')}</Text>
+        {retryNumber <= 2 && <Text>{translateField(rule, 'correctionHint')}</Text>}
       </Column>
     </Row>
   );

@@ -2,7 +2,7 @@ import { filterAttempts, getById, MAX_RETRY_COUNT } from '@caplamp/domain/rolepl
 import CircleX from 'lucide-react-native/icons/circle-x';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import {
@@ -17,8 +17,10 @@ import {
 } from '@/components';
 import { useTranslatedField } from '@/lib/i18n';
 import { DURATIONS_MS, SPACING, useAppTheme } from '@/lib/theme';
+import { AudioButton } from '@/modules/voice';
 
-import type { AnswerItem } from '../../logic/conversation-items';
+import { usePromptAudio } from '../../data/use-prompt-audio';
+import type { Answer, Prompt } from '../../logic/conversation-items';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { getViolationMessage } from '../../logic/violation-message';
 import { ModelPhraseCard } from './ModelPhraseCard';
@@ -27,18 +29,22 @@ import { RetryHint } from './RetryHint';
 
 interface SafetyBannerProps {
   content: RolePlayContent;
-  answer: AnswerItem;
+  prompt: Prompt;
+  answer: Answer;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function SafetyBanner({ content, answer: { node, turn, attempt } }: SafetyBannerProps) {
+export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBannerProps) {
   const { t } = useTranslation('roleplay');
   const { tones } = useAppTheme();
   const translateField = useTranslatedField();
+  const promptAudio = usePromptAudio(prompt);
   const entryProgress = useAnimatedProgress(1, DURATIONS_MS.short);
   const entryStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - entryProgress.get()) * SPACING.xxl }],
   }));
 
+  const { node, turn, attempt } = answer;
   const retryNumber = filterAttempts(turn, 'blocked').length;
   const isRecorded = retryNumber > MAX_RETRY_COUNT;
   const [leadingError, ...otherErrors] = attempt.violations.map((violation) => {
@@ -59,7 +65,7 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
   if (!leadingError) return null;
 
   return (
-    <Animated.View style={entryStyle}>
+    <Animated.View style={[styles.frame, entryStyle]} onLayout={onLayout}>
       <Card tone="danger" padded={false}>
         <Row
           accessible
@@ -78,7 +84,10 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
           </Column>
         </Row>
         <Column gap="sm" style={styles.body}>
-          <RetryCounter retryNumber={retryNumber} />
+          <Row justify="space-between">
+            <RetryCounter retryNumber={retryNumber} />
+            {!isRecorded && <AudioButton {...promptAudio} label={t('safety.replayPrompt')} />}
+          </Row>
           <Text>
             <Strong>{leadingError.reason}</Strong>{' '}
             {translateField(leadingError.rule, 'description')}
@@ -110,6 +119,8 @@ export function SafetyBanner({ content, answer: { node, turn, attempt } }: Safet
 }
 
 const styles = StyleSheet.create({
+  // The reported layout includes this padding, which keeps the card off the viewport's edges.
+  frame: { paddingVertical: SPACING.sm, marginVertical: -SPACING.sm },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  body: { padding: SPACING.lg, paddingTop: SPACING.md },
+  body: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });
