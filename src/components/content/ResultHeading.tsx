@@ -4,6 +4,7 @@ import { SPACING, useIsWindowShort } from '@/lib/theme';
 
 import { SpotIllustration } from '../illustrations';
 import { Column } from '../layout/Flex';
+import { MAX_CHROME_FONT_SCALE } from '../text/font-scale';
 import { Text } from '../text/Text';
 import type { SpotHeadingProps } from './SpotHeading';
 
@@ -15,7 +16,12 @@ export function ResultHeading({ illustration, title, message }: SpotHeadingProps
     <Column align="center" style={isWindowShort ? styles.horizontal : styles.vertical}>
       <SpotIllustration name={illustration} size={isWindowShort ? 96 : 136} />
       <Column gap="xs" flex={isWindowShort ? 1 : undefined}>
-        <Text role="heading" variant="headlineSmall" align={align}>
+        <Text
+          role="heading"
+          variant="headlineSmall"
+          align={align}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text color="muted" align={align}>

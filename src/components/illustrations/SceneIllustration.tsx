@@ -3,6 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Ellipse, G, Rect } from 'react-native-svg';
 
+import { useAppTheme } from '@/lib/theme';
+
 import { selectBackdrop } from './backdrops/select-backdrop';
 import { palette } from './palette';
 import { SUBJECTS, type SubjectName } from './subjects';
@@ -30,6 +32,7 @@ export const SceneIllustration = memo(function SceneIllustration({
 }: SceneIllustrationProps) {
   const { Backdrop, isMirrored } = selectBackdrop(setting, subject, seed);
   const Subject = SUBJECTS[subject];
+  const mutedColor = useAppTheme().dark ? palette.charcoal : palette.steelLight;
   return (
     <View aria-hidden style={[styles.container, style]}>
       <Svg
@@ -44,7 +47,7 @@ export const SceneIllustration = memo(function SceneIllustration({
         <Ellipse rx={76} ry={4.5} fill={palette.black} opacity={0.22} />
         <Subject />
         {muted && (
-          <Rect x={-224} y={-120} width={448} height={140} fill={palette.steel} opacity={0.68} />
+          <Rect x={-224} y={-120} width={448} height={140} fill={mutedColor} opacity={0.68} />
         )}
       </Svg>
     </View>

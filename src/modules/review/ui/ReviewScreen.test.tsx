@@ -140,8 +140,7 @@ describe('the end of a batch', () => {
   });
 
   it('lists a forgotten term with its equivalent in the UI language', async () => {
-    const cards = createCards(['misfire']);
-    await renderReview(cards, { records: { cards, profile: { uiLanguage: 'es' } } });
+    await renderReview(createCards(['misfire']), { profile: { uiLanguage: 'es' } });
     await pressButton('Mostrar respuesta');
     await pressButton(/^Otra vez/);
     expect(screen.getByText('palabra')).toBeOnTheScreen();

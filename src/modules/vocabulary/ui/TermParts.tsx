@@ -57,15 +57,15 @@ export function TermEquivalents({ vocabItem, align }: TermPartProps) {
   return (
     <Row wrap gap="sm" justify={align === 'center' ? 'center' : 'flex-start'}>
       {languages.map((language) => (
-        <Row key={language} gap="sm" style={[styles.pill, { backgroundColor: tones.accent.tint }]}>
+        <Row key={language} gap="sm" style={[styles.pill, { backgroundColor: tones.neutral.tint }]}>
           {languages.length > 1 ? (
-            <Text variant="bodySmall" color="accent" style={styles.languageCode}>
+            <Text variant="bodySmall" color="neutral" style={styles.languageCode}>
               {language.toUpperCase()}
             </Text>
           ) : (
-            <Icon icon={Languages} color="accent" size={16} />
+            <Icon icon={Languages} color="neutral" size={16} />
           )}
-          <Text variant="labelLarge" color="accent" accessibilityLanguage={language}>
+          <Text variant="labelLarge" accessibilityLanguage={language}>
             {vocabItem.equivalents[language].join(', ')}
           </Text>
         </Row>
