@@ -81,7 +81,7 @@ describe('a writing task', () => {
 
   it('switches to English on request', async () => {
     await startLesson([TRANSLATED_TASK]);
-    await pressControl('Ver en inglés');
+    await pressControl('Ver original');
     expect(screen.getByRole('heading', { name: 'Report a hazard.' })).toBeOnTheScreen();
   });
 
