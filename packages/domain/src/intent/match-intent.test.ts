@@ -80,6 +80,9 @@ describe('a request for a repeat', () => {
     'One more time, more slowly please',
     'Truck 14, you are breaking up, repeat your last message, over',
     'What?',
+    'repeat plis',
+    'Truck 14, no entiendo, over',
+    'Não entendi, pode repetir?',
   ])('is "%s"', (transcript) => {
     expect(matchAnswer(transcript)).toBe('request_repeat');
   });

@@ -10,6 +10,10 @@ const REQUEST_PATTERNS = [
   /\b(repeat|come again|pardon|unreadable|once more|1 more time|missed that|(breaking|broke) up)\b/,
   /\bwhat (did you say|you say|you said|was that)\b/,
   /\b(no|not) (understand|understood|hear|copy|catch|get that)\b/,
+  // A beginner asks in Spanish or Portuguese.
+  /\b(no|nao) (te |le )?(entiendo|entendi|entendo|comprendo|escuche|copie|ouvi)\b/,
+  /\b(repit[ae]|repete|repetir|otra vez|de nuevo|de novo)\b/,
+  /^(que|como|perdon|o que)$/,
 ];
 
 /** "I say again" announces the learner's own repetition. */
@@ -21,7 +25,9 @@ const REQUEST_WORDS = createWordSet(`what sorry excuse please again slow slower 
   understand understood hear copy catch get i you your me it that this the a is am are was were do
   did can could would will for to and but so of all last after before here thanks thank sir boss
   mate well very too bit little quite message question instruction instructions transmission part
-  number name noise noisy much radio signal bad control dispatch room`);
+  number name noise noisy much radio signal bad control dispatch room pls plz plis nao te le entiendo
+  entendi entendo comprendo escuche copie ouvi repita repite repete repetir otra vez de nuevo novo
+  que como perdon o por favor puede puedes pode nada cambio disculpa desculpa`);
 
 /** True only when the whole answer is a request, so a statement beside one is still checked. */
 export function isRepeatRequest(

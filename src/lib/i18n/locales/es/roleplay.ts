@@ -37,7 +37,7 @@ export const roleplay: Translation<typeof english> = {
     corrected: 'Corregido. Muy bien.',
     practiced: 'Esa es la forma segura',
     unmatched: 'Aún falta algo. Mira la pista.',
-    repeat_requested: 'Bien: pregunta, no adivines',
+    repeat_requested: 'Bien. Si dudas, di “Say again”',
   },
   safety: {
     error: 'Error de seguridad',

@@ -37,7 +37,7 @@ export const roleplay: Translation<typeof english> = {
     corrected: 'Corrigido. Muito bem.',
     practiced: 'Esse é o jeito seguro',
     unmatched: 'Ainda falta algo. Veja a dica.',
-    repeat_requested: 'Isso: pergunte, não adivinhe',
+    repeat_requested: 'Isso. Na dúvida, diga “Say again”',
   },
   safety: {
     error: 'Erro de segurança',
