@@ -8,7 +8,7 @@ export const voice = {
     hint: 'Hint',
     type: 'Type',
     speak: 'Speak',
-    transcriptTitle: 'We heard',
+    transcriptTitle: 'Check what we heard',
     edit: 'Edit',
     recordAgain: 'Record again',
     send: 'Send',

@@ -11,7 +11,7 @@ export const voice: Translation<typeof english> = {
     hint: 'Pista',
     type: 'Escribir',
     speak: 'Hablar',
-    transcriptTitle: 'Escuchamos',
+    transcriptTitle: 'Revisa lo que escuchamos',
     edit: 'Editar',
     recordAgain: 'Grabar de nuevo',
     send: 'Enviar',

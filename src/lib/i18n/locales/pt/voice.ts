@@ -11,7 +11,7 @@ export const voice: Translation<typeof english> = {
     hint: 'Dica',
     type: 'Digitar',
     speak: 'Falar',
-    transcriptTitle: 'Ouvimos',
+    transcriptTitle: 'Confira o que ouvimos',
     edit: 'Editar',
     recordAgain: 'Gravar de novo',
     send: 'Enviar',
