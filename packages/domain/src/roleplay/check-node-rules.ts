@@ -1,15 +1,16 @@
+import { memoizeByObject } from '../common';
 import { checkSafetyRules, type SafetyViolation } from '../safety';
 import { getNodeRules, type AnswerNode, type RolePlayContent } from './content';
 
 /** An answer is checked before the model requests and again in the reducer, with the same result. */
-const resultCaches = new WeakMap<RolePlayContent, Map<string, SafetyViolation[]>>();
+const getResultCache = memoizeByObject(() => new Map<string, SafetyViolation[]>());
 
 export function checkNodeRules(
   content: RolePlayContent,
   node: AnswerNode,
   transcript: string,
 ): SafetyViolation[] {
-  const cache = resultCaches.get(content) ?? new Map<string, SafetyViolation[]>();
+  const cache = getResultCache(content);
   const cacheKey = `${node.id}:${transcript}`;
   const violations =
     cache.get(cacheKey) ??
@@ -20,6 +21,5 @@ export function checkNodeRules(
       values: node.values,
     });
   cache.set(cacheKey, violations);
-  resultCaches.set(content, cache);
   return violations;
 }

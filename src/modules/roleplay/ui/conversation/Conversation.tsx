@@ -93,7 +93,7 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
           </Fragment>
         );
       })}
-      {!isAnchoredAtLastItem && <ScrollAnchor onMove={moveAnchor} />}
+      {!isAnchoredAtLastItem && <ScrollAnchor key={items.length} onMove={moveAnchor} />}
       {isPending && <PendingAnswer transcript={pendingTranscript} />}
       {isAnswerExpected && !node.terminal && (
         <>

@@ -18,7 +18,9 @@ import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
 /** Below this window height, an open panel would leave no room for the prompt and the task. */
 const MIN_EXPANDED_WINDOW_HEIGHT = 780;
-const MAX_BODY_HEIGHT_RATIO = 0.24;
+const DEFAULT_BODY_HEIGHT_RATIO = 0.24;
+/** For a panel that the learner has opened. */
+const OPENED_BODY_HEIGHT_RATIO = 0.36;
 
 interface PanelProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -40,6 +42,10 @@ export function Panel({ icon, title, summary, action, isCompact, children }: Pan
   const layoutKey = `${isCompact}:${isKeyboardVisible}`;
   const [expansionByLayout, setExpansionByLayout] = useState<Record<string, boolean>>({});
   const isExpanded = expansionByLayout[layoutKey] ?? hasRoom;
+  const heightRatio =
+    expansionByLayout[layoutKey] && !isKeyboardVisible
+      ? OPENED_BODY_HEIGHT_RATIO
+      : DEFAULT_BODY_HEIGHT_RATIO;
 
   return (
     <Column style={[styles.frame, { borderBottomColor: colors.outlineVariant }]}>
@@ -81,7 +87,7 @@ export function Panel({ icon, title, summary, action, isCompact, children }: Pan
           persistentScrollbar
           style={{
             display: isExpanded ? 'flex' : 'none',
-            maxHeight: height * MAX_BODY_HEIGHT_RATIO,
+            maxHeight: height * heightRatio,
           }}
           contentContainerStyle={styles.body}
         >
