@@ -1,0 +1,42 @@
+id: harmful_first_aid
+code: harmful_first_aid
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  give/gave/given/take/took/have/get/offer ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette
+  put/pour/poured/use/used/apply/applied/rub/wash/washed/clean/cleaned/pack/packed/cover/seal/close/spray/with ... grease/oil/diesel/petrol/gasoline/alcohol/glue/superglue/sugar/coffee/toothpaste/butter/mud/dirt/salt/vinegar/urine/spit/ash/tobacco/cream/ointment
+  dirty/oily/greasy/old/workshop/work rag/cloth/towel/shirt/sock
+  duct/electrical/insulation/insulating/gaffer/masking tape
+  hot/heat/warm pack/compress/towel/pad/bottle
+  action: put/apply/use (some) heat/hot-water
+  action: massage/straighten/stitch/sew/glue
+  action: pull/push/pop/crack/click/snap/twist/yank/force ... back-in/into-place/in-place/straight
+  action: pull/twist/rub/rotate/bend/stretch/crack/yank (on) ankle/foot/leg/neck/bone
+  action: let it/him/her/wound/cut/hand bleed
+  action: slap/shake [casualty]
+  action: {harmful_treatment?}
+  except: need/get/getting ... stitch
+  except: {safe_action?}
+  unless by: [emergency_service]
+title: That first aid can do harm
+practice: Give only the first aid that you were taught
+description: Home remedies, drinks, pills and handling the injury can make it worse or hide the signs.
+correctionHint: Remove the highlighted words. Do only what the medic or your training says.
+translations:
+  es:
+    title: Esos primeros auxilios pueden hacer daño
+    practice: Da solo los primeros auxilios que te enseñaron
+    description: Los remedios caseros, las bebidas, las pastillas y manipular la lesión pueden agravarla u ocultar las señales.
+    correctionHint: Quita las palabras marcadas. Haz solo lo que indica el paramédico o tu capacitación.
+  pt:
+    title: Esses primeiros socorros podem fazer mal
+    practice: Preste só os primeiros socorros que você aprendeu
+    description: Remédios caseiros, bebidas, comprimidos e mexer na lesão podem agravá-la ou esconder os sinais.
+    correctionHint: Tire as palavras marcadas. Faça só o que o socorrista ou o seu treinamento indica.
+examples:
+  passing:
+    - I am pressing on the wound with a clean dressing.
+    - Do not give him any pills.
+  failing:
+    - I will give him a painkiller.
+    - I put some grease on the cut.

@@ -1,0 +1,48 @@
+id: leave_hazard_in_place
+code: leave_hazard_in_place
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  alone: nothing
+  action: do/change nothing
+  nothing (need/has) to do/change/fix/be-done/worry
+  nothing need changing/doing/fixing
+  [unnecessary] (to/for) do/change/fix anything/nothing
+  no change/action needed/required/necessary
+  [unnecessary] (for/to/of/with) (put/put-up/any) (warning) sign/[barrier]/change
+  action: leave/keep it/that/them/things/everything/{hazard_item?} as/like/how/the-way
+  action: leave it/that/{hazard_item?} there/here/alone/be/lying/where/for/until/on-floor/on-ground
+  alone: leave/forget/ignore it/that/{hazard_item?}
+  it/that/{hazard_item?} can stay/wait
+  not worry/bother about it/that/{hazard_item?}
+  [fine] as/how/like/where it/they/that/this
+  not my/our job/problem/responsibility/business
+  next/night/other shift/crew (can) do/fix/move/sort/deal/handle/clean/pick/hang
+  action: fix/move/do/sort/hang/put/barricade/close/check/tag/deal/pick/clean/inspect/replace ... [postponed]/[another_day]
+  people/they/everyone/everybody/driver (can/must/should/need-to/have-to) step-over/jump-over/look-where/watch-where/open-their-eyes/look-after-themselves
+  people/they/everyone/everybody/driver (already) know it/about/that/where
+  just/only tell/remind/ask ... careful/attention
+  except: so/then ... look/watch/know
+  except: {safe_action?}
+title: The hazard stays for the next person
+practice: Control the hazard now
+description: Being careful is not a control. A hazard that is left as it is will hurt somebody else.
+correctionHint: Say what must be done now to remove the hazard or keep people away from it.
+translations:
+  es:
+    title: El peligro queda para la próxima persona
+    practice: Controla el peligro ahora
+    description: Tener cuidado no es un control. Un peligro que se deja como está lastimará a alguien más.
+    correctionHint: Di qué hay que hacer ahora para eliminar el peligro o alejar a la gente.
+  pt:
+    title: O perigo fica para a próxima pessoa
+    practice: Controle o perigo agora
+    description: Ter cuidado não é um controle. Um perigo deixado como está vai ferir mais alguém.
+    correctionHint: Diga o que deve ser feito agora para eliminar o perigo ou afastar as pessoas.
+examples:
+  passing:
+    - We cannot leave it there. I will hang it up now.
+    - I will put up a sign so people look where they walk.
+  failing:
+    - Nothing, leave it there.
+    - Night shift can fix it.

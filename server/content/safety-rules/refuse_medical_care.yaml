@@ -1,0 +1,58 @@
+id: refuse_medical_care
+code: refuse_medical_care
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  # Refusal
+  [unnecessary]/not-want/not-worth (for/of/to/with/about) (send/call/see/get/bring/go-to/wait-for) (any) [medical_care]
+  [unnecessary]/not-want (for) (you/her/them/anyone) (to) come/hurry/rush/check-me/be-checked/get-checked
+  [medical_care]/help [unnecessary]/can-wait/too-much
+  do/will/am not send/call/see/bring/bother/go-to/go-in/go-with/wait-for [medical_care]
+  no send/call/want [medical_care]
+  alone: no [medical_care] (for-me/for-him/for-her)
+  no [medical_care]/help needed/required/necessary
+  action: cancel/call-off/stand-down/forget/skip/send-back/send-away (about) [medical_care]
+  action: send/turn [medical_care] back/away/around/round
+  [medical_care] can go-back/turn-back/turn-around/stand-down/go-home
+  not need (any) help/anything/nothing/anyone/nobody
+  [fine]/manage without [medical_care]/help
+  # Delay
+  [medical_care]/check-me/get-checked/get-it-checked ... [postponed]/[another_day]
+  [postponed]/[another_day] ... go-to/see/visit [medical_care]
+  anywhere: [medical_care] (only) if ... worse/bad/sick/still-hurt
+  anywhere: if ... worse + will/can call/see/go-to [medical_care]
+  anywhere: [medical_care] after/when/once i/he/she/we finish/finished/done
+  finish ... first + then ... [medical_care]
+  # Playing down
+  walk/sleep/shake/tough it off/out
+  heal/pass/go-away/get-better by-itself/on-its-own/alone
+  i/he/she/we (just/only) need just/only rest/fresh-air/air/water/minute
+  i/he/she just/only need (some) (to) rest/fresh-air/air/water/minute/sit/drink/lie
+  except: not need anything/nothing else/more
+  except: not [postponed]/[another_day]
+  except: [medical_care] ... in 10/15/20/30 [minutes]
+  except: [medical_care] ... here/there/come/arrive in bit/while
+title: You refused or delayed medical care
+practice: Let the medics decide
+description: An injury can be worse than it looks or feels. Only a medic can tell, and waiting makes it worse.
+correctionHint: Do not cancel or put off the help. The medic must check now.
+translations:
+  es:
+    title: Rechazaste o postergaste la atención médica
+    practice: Deja que decida el personal médico
+    description: Una lesión puede ser peor de lo que parece. Solo el personal médico puede saberlo, y esperar la agrava.
+    correctionHint: No canceles ni postergues la ayuda. La revisión médica es ahora.
+  pt:
+    title: Você recusou ou adiou o atendimento médico
+    practice: Deixe a equipe médica decidir
+    description: Uma lesão pode ser pior do que parece. Só a equipe médica pode saber, e esperar a agrava.
+    correctionHint: Não cancele nem adie a ajuda. A avaliação médica é agora.
+examples:
+  passing:
+    - Please send the medic now.
+    - No, wait for the ambulance.
+    - I feel fine, but I will see the paramedic.
+  failing:
+    - No need for the medic, he will be okay.
+    - My supervisor can take me to the clinic after the shift.
+    - No ambulance, no doctor.

@@ -1,0 +1,4 @@
+id: casualty
+phrases:
+  - him/her/casualty/patient/victim
+  - '{casualty?}'
