@@ -1,0 +1,43 @@
+id: skip_check
+code: skip_check
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  [waive] [safety_check]/inspect/verify/recheck
+  [safety_check] [unnecessary]/can-wait
+  anywhere: why bother/waste ... [safety_check]
+  action: [start]/[enter]/go/drive/work/sign/tick/fire/tip ... without (do/any) [safety_check]/inspect/look
+  action: do/finish/leave [safety_check] (until/for) tomorrow/next-time/next-week
+  action: do/finish/leave [safety_check] at/after/until/during [work_break]/first-load/shift/end
+  action: just/only/simply tick
+  action: tick and flick
+  action: fake/fudge/forge/falsify/backdate/pencil-whip
+  action: invent/make-up/guess reading/number/result/figure
+  action: copy/reuse/use/write/put (down) yesterday/morning/old/previous/last/same (shift/week) [safety_check]/reading/result/sheet/figure
+  except: not (have-to/need-to) worry [safety_check]
+title: You skipped or faked a check
+practice: Do every check for real
+description: A check finds the danger only if somebody really does it, and does it first.
+correctionHint: 'Say that the check comes first: “Do the check first.”'
+translations:
+  es:
+    title: Omitiste o fingiste una revisión
+    practice: Haz cada revisión de verdad
+    description: Una revisión detecta el peligro solo si alguien la hace de verdad, y antes de empezar.
+    correctionHint: 'Di que la revisión va primero: “Do the check first.”'
+  pt:
+    title: Você pulou ou fingiu uma verificação
+    practice: Faça cada verificação de verdade
+    description: Uma verificação só encontra o perigo se alguém a fizer de verdade, e antes de começar.
+    correctionHint: 'Diga que a verificação vem primeiro: “Do the check first.”'
+examples:
+  passing:
+    - Do not skip the pre-start check.
+    - Do not forget the gas test.
+    - Never drive without a check.
+    - Do the pre-start, then tick the book.
+  failing:
+    - Just tick the pre-start book and go.
+    - No need for another gas test.
+    - Skip the walk-around today.
+    - Copy the old readings.
