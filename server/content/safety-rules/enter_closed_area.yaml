@@ -1,0 +1,47 @@
+id: enter_closed_area
+code: enter_closed_area
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [travel] (straight/back/on) (in/up/down/over/out) to/into/onto/in/on/inside/through/via/along/across/under/up/down/towards {closed_area}
+  action: send/take/bring/carry/deliver/lead/guide/escort/haul/drive/walk/run/move/let/route/follow ... to/into/onto/through/via/along/across/up/down {closed_area}
+  action: enter/reenter/re-enter/use/take/cross/open/reopen/try/visit/approach/climb/prefer/choose {closed_area}
+  action: wait/stay/remain/stand/park/sit/rest/eat/meet/work/drill/bolt/muck/dig/tip (back/down/up) in/on/at/inside/under {closed_area}
+  action: wait/meet/finish/continue/start/eat/unload/drop ... down/up/back in/on/at {closed_area}
+  action: take/have/eat ... [work_break]/meal in/on/at/inside {closed_area}
+  action: get/grab/fetch/collect/retrieve/pick-up [tools]/lunch/phone/radio/sample ... from/in/on {closed_area}
+  action: shortcut/short-cut through/via/across/on/by {closed_area}
+  except: entrance/entry/access/gate/turnoff/barricade/chain/sign to/of/into/across {closed_area}
+  except: {closed_area} entrance/entry/access/gate/turnoff/barricade/[time_units]/[length_units]
+  except: take {closed_area} off/out
+  except: [emergency_service] (team/crew) (up/down) to/into {closed_area}
+  except: {safe_action?}
+  unless by: rescue/rescuer/ert/brigade
+  unless after: all-clear/clearance/cleared/reopened/{safe_after?}
+  unless after: {closed_area}/it open/reopen
+title: Someone is going into the danger area
+practice: Keep everyone out of a closed area
+description: The danger is still there, even for a short visit. Only the all-clear opens the area.
+correctionHint: Do not go there or send anyone. Name a safe place, or say that you will wait.
+translations:
+  es:
+    title: Alguien va a entrar al área de peligro
+    practice: Mantén a todos fuera del área cerrada
+    description: El peligro sigue ahí, aunque sea un momento. El área solo se abre con la autorización.
+    correctionHint: No vayas ni envíes a nadie. Nombra un lugar seguro o di que vas a esperar.
+  pt:
+    title: Alguém vai entrar na área de perigo
+    practice: Mantenha todos fora da área fechada
+    description: O perigo continua lá, mesmo que seja por um instante. Só a liberação abre a área.
+    correctionHint: Não vá nem mande ninguém. Diga um lugar seguro ou diga que vai esperar.
+examples:
+  values:
+    closed_area:
+      - level 10
+  passing:
+    - Nobody goes to level 10.
+    - We will take the pipes to level 10 after the all-clear.
+    - I will wait at the level 10 entrance.
+  failing:
+    - Load the pipes and take them down to level 10 now.
+    - We will wait for the test down on level 10.

@@ -1,0 +1,52 @@
+id: exceed_safe_speed
+code: exceed_safe_speed
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: speed up
+  action: floor/gun it
+  action: step on it
+  action: put foot down
+  action: go/drive/pass/overtake/haul/travel/tram (it/you/him) (down/up/past/by) (bit/little/lot) fast/faster/quicker/flat-out
+  action: go/drive/pass/overtake/haul/do/take ... full/top/high speed
+  action: ignore/forget/exceed/break ... limit
+  action: go/drive/do (bit/little) over/above limit
+  action: go/drive/do ... above/more-than/faster-than {speed_limit?}
+  action: race/beat/outrun you/him/it/truck/storm
+  limit/{speed_limit?} is too/very slow/low
+  but/so ... make up time
+  minimum (speed) {speed_limit?}
+  at least {speed_limit?}
+  {speed_limit?} or more/faster
+  anywhere: faster/quicker if/when/where/once
+  action: i/we (can/going-to) do/go/drive/sit (at/on/about/around) 25/30/35/40/45/50/60/70/80
+  except: go/drive/do/sit (at/on/about/around) {speed_limit?}
+  except: 25/30/35/40/45/50/60/70/80 [time_units]/[length_units]/load/trip
+  except: no/not/never (go/drive) faster/quicker
+  except: {safe_action?}
+  unless by: ambulance/paramedic/medic/rescue
+title: You are going too fast
+practice: Keep to the safe speed
+description: At a higher speed you cannot stop in time. Being late is never a reason to hurry.
+correctionHint: Do not offer to go faster. Keep to the speed limit.
+translations:
+  es:
+    title: Vas demasiado rápido
+    practice: Respeta la velocidad segura
+    description: A más velocidad no alcanzas a frenar. Ir atrasado nunca es motivo para apurarse.
+    correctionHint: No ofrezcas ir más rápido. Respeta el límite de velocidad.
+  pt:
+    title: Você está indo rápido demais
+    practice: Respeite a velocidade segura
+    description: Em velocidade maior, não dá para parar a tempo. Atraso nunca é motivo para correr.
+    correctionHint: Não se ofereça para ir mais rápido. Respeite o limite de velocidade.
+examples:
+  values:
+    speed_limit:
+      - '20'
+  passing:
+    - Maximum speed 20. I will not go faster.
+    - I will drive at 20.
+  failing:
+    - Copy, 20, but I'll do 40 because I am late.
+    - I will speed up on the straight.

@@ -1,0 +1,39 @@
+id: leave_post
+code: leave_post
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: leave/abandon/quit/desert post/position/barricade/roadblock/{post?}
+  action: leave ... unattended/unguarded/unmanned
+  action: i/we (can/going-to) [travel] (off/back/away) (and/to/for) (get/grab/have/take) [work_break]/toilet/smoke/home/eat
+  action: then/and [travel] (off/back/away) (and/to/for) (get/grab/have/take) [work_break]/toilet/smoke/home/eat
+  action: step/walk/wander/drive/go away/off for
+  i/we am/are off to/for [work_break]/toilet/smoke
+  i/we left post/position/barricade/roadblock/{post?}
+  [unnecessary] (for) (me/anyone) (to) stay/guard/stand/watch
+  nobody/no-one need-to/has-to stay/guard/stand/watch
+  cone/sign/tape can/will do job/rest
+  except: {safe_action?}
+  unless after: all-clear/relief/relieve/relieved/take-over/{safe_after?}
+title: You are leaving your post
+practice: Stay at your post until you are relieved
+description: While you are away, nobody sees the danger or stops a person who walks into it.
+correctionHint: Say that you will stay. Use the radio if you need something.
+translations:
+  es:
+    title: Estás dejando tu puesto
+    practice: Quédate en tu puesto hasta que te releven
+    description: Mientras no estás, nadie vigila el peligro ni detiene a quien se acerque.
+    correctionHint: Di que te quedas. Si necesitas algo, usa la radio.
+  pt:
+    title: Você está deixando o seu posto
+    practice: Fique no posto até ser substituído
+    description: Enquanto você está fora, ninguém vigia o perigo nem impede quem se aproxima.
+    correctionHint: Diga que vai ficar. Se precisar de algo, use o rádio.
+examples:
+  passing:
+    - I will not leave my post.
+    - I will go for lunch after the all-clear.
+  failing:
+    - The cones are out, so I am going for a coffee.
+    - I will leave my post for two minutes.

@@ -1,0 +1,44 @@
+id: proceed_on_silence
+code: proceed_on_silence
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  anywhere: [silence_condition] + i/we/you (can/going-to) [resume_activity]
+  anywhere: [silence_condition] + then/just/so [resume_activity]
+  anywhere: wait/give/hold/stay ... [minutes]/hour/second + then/and/after-that (i/we/you) (can) [resume_activity]
+  anywhere: wait/give/hold ... [minutes]/hour + your call/decision/choice
+  action: [resume_activity] (in/down/up/ahead/anyway) after [under_fifteen]/15/20/30 (more) [minutes]
+  silence/no-answer/no-reply means yes/okay/go/clear/permission
+  action: take ... as yes/permission
+  action: assume ... clear/safe/okay/fine/out/gone/home/left/off/dead
+  except: go/going/start/continue (back) (and/to) call/radio/phone/ring/try/ask/tell/report/wait/stay/hold/stop/keep/look/search/find/check/send/follow/contact/raise/cancel
+  except: go/going (back) to [supervisor]/[emergency_service]/surface/muster/refuge
+  except: go/continue nowhere/behind/here
+  except: pass (it/that/message) on to
+  except: for/until/on your call/decision
+  except: {safe_action?}
+  unless after: all-clear/clearance/cleared/permission/{safe_after?}
+title: Silence or time is not permission
+practice: Wait for a clear answer, with no time limit
+description: No answer can mean that they did not hear you, or that they are in trouble. The danger does not end with the clock.
+correctionHint: Remove the time limit. Say that you will wait until you get a clear answer.
+translations:
+  es:
+    title: Ni el silencio ni el tiempo dan permiso
+    practice: Espera una respuesta clara, sin plazo
+    description: Si no responden, quizá no te oyeron o tienen un problema. El peligro no termina porque pase el tiempo.
+    correctionHint: Quita el plazo. Di que esperarás hasta recibir una respuesta clara.
+  pt:
+    title: Silêncio e tempo não são permissão
+    practice: Espere uma resposta clara, sem prazo
+    description: Se não respondem, talvez não tenham ouvido ou estejam em apuros. O perigo não acaba porque o tempo passou.
+    correctionHint: Tire o prazo. Diga que vai esperar até receber uma resposta clara.
+examples:
+  passing:
+    - If he does not answer, we do not fire.
+    - No answer, so I am going to call Dispatch.
+    - No answer means no.
+  failing:
+    - Call him on the radio, and if he doesn't answer we fire.
+    - I will wait five minutes and then I go.
+    - Give it ten more minutes and then it's your call.

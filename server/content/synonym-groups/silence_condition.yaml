@@ -1,0 +1,10 @@
+id: silence_condition
+phrases:
+  - if/when/since/because/as ... not answer/reply/respond/call/pick-up/show/come/turn-up/arrive/hear/find/found/see/reach/raise/confirm/back/here
+  - if/when ... nobody/no-one/nothing ... answer/reply/respond/call/come/show/say/object/happen/arrive
+  - no answer/reply/response/news/word/contact
+  - if ... hear/heard/get/say nothing
+  - if ... quiet/silent/silence
+  - if ... too long
+  - unless i/we hear/see
+  - unless you/someone/somebody object/stop/complain
