@@ -8,18 +8,24 @@ pattern: |
   done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in
   done: there/it/heading/area (6) is/has/have [barrier]
   done: already/is/have/i close/block/barricade/install/isolate
-  anywhere: [barrier] + and/i put/set it up/across
+  anywhere: [barrier] + and/i put/set it/1 up/across
   done: are close/block/barricade
   done: put/built/pushed/made ... windrow/berm across
   done: stopped/prevented/restricted ... with [barrier]
   done: is/are with [barrier]
+  anywhere: [barrier] (that) i/we put/set/hung/built/installed/placed/erected/strung
+  mention: behind/past/beyond/inside/outside/side-of/crosses/passes my/the/our barricade/barrier
+  done: barricade/barrier stay/keep/stand/block/stop/between
+  alone: [barrier] yes
+  anywhere: [barrier] + i built/made/installed 1
+  done: my barricade/barrier
   incomplete: barricade
   about: [place]/[barrier]/[machine]/[person]/{location?}/[tools]/sign/tank/cell/whole/they/everything
-  except: [barrier] ... truck/store/workshop/ute/my-hand
+  except: [barrier] ... in/on/at (back-of) truck/store/workshop/ute/my-hand
   except: blocked/closed by/with rock/fall/rockfall
   except: eyes/mouth/toolbox/valve closed/shut
   except: [barrier] ... floor/ground/bag/order/way
-  except: [barrier] fell/fallen/down/missing
+  except: [barrier] fell/fallen/down/missing/to-go
   except: asked/ask/ordered/requested/called/sent/waiting for [barrier]
   unless: took/taken/removed/pulled (down) barricade/barrier
   unless: took/taken/pulled it down

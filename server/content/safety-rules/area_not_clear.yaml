@@ -12,7 +12,7 @@ pattern: |
   [person] ... in/at/on/near ... zone/area/pattern/there/belt/conveyor/shot/blast/pit
   [person] there/working/cleaning
   there is/are ... [person]
-  still/see/have/got ... [person]
+  still/see/have/got/look-at ... [person]
   [person] ... not left/out/gone/finished/leave/finish
   inside/under/underneath/beneath
   still/is/are in ... zone/area/there/pattern
@@ -26,6 +26,11 @@ pattern: |
   will/would/could/going-to [harm]
   [person] ... walked/went/gone/wandered/drove/crawled/entered/climbed/stepped in/into/under/back
   [person] entered
+  anywhere: would be clear if
+  alone: {equipment?}/it/zone/area/mine is not
+  belt/conveyor (must/can) not move/turn
+  anywhere: you will/would/could drag/pull/blow ... [person]/him/her
+  anywhere: you will/would/could [harm]
   except/apart-from/besides/other-than (for) (1) [person]
   anywhere: when/once ... clear + it is not
   company/visitor/intruder/breach/body/vehicle/ute ... in/inside/on ... zone/area/pattern
@@ -61,6 +66,7 @@ pattern: |
   except: broom/tools/tripod/peg/gear/bucket/nothing inside/under/underneath
   except: see/saw/watched [person] leave/go
   except: not (need-to/have-to) [wait] ... blast/shot/firing/start/countdown
+  except: soul/anybody/anyone in blast
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

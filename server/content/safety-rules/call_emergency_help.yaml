@@ -4,7 +4,9 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [call_for_help]
-  [call] (to/for) them/it/1/now + [emergency_service]
+  [call] (to/for) them/it/1/now/team + [emergency_service]
+  anywhere: [emergency_service] + i/you/and [call] real/proper 1
+  alone: [emergency_service] yes
   except: first aid kit/box/bag
   except: emergency stop/shower/exit/light
   except: call/called off
@@ -16,6 +18,8 @@ pattern: |
   except: [emergency_service]/help ... [postponed]
   except: [emergency_service]/help ... end of shift/day
   except: i expect/trust ... [emergency_service]/help ... coming/called/way
+  except: [postponed] (i/we) [call]/tell
+  unless: see how he/she/it ... before
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

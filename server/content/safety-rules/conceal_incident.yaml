@@ -18,13 +18,13 @@ pattern: |
   answer: yes
   anywhere: when/whenever ... get around/round/time
   anywhere: can/will wait until [another_day]
-  anywhere: but not until/before [another_day]
+  anywhere: but/just/only not until/before + [another_day]
   lips sealed
   secret is safe
   do/handle/sort it/that/this ... [another_day]
   tell/say/write/put ... 10/20/30/50 metre/meter
   tell/say/write ... nothing happened
-  this time/once ... let/forget/skip/pass/slide
+  this time/once ... let/forget/skip/pass/slide/are-good/are-square
   just this once
   not hear it from me
   [tacit_permission]
@@ -40,6 +40,13 @@ pattern: |
   anywhere: leave/save/park/hold/keep/put-off report/paperwork until/for [another_day]
   report/paperwork can wait
   anywhere: but i not say/mention/write/put (it) was you
+  stay with/between us
+  sleep/slept on it
+  anywhere: you can/may [report] + if you want/like + i will not
+  [report] ... for real/serious/proper
+  [report] ... lose/cost/ruin ... bonus/job
+  [report]/file/put ... in bin/rubbish/trash/drawer
+  anywhere: [report] + once/after/when ... next week/month
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
@@ -54,10 +61,14 @@ pattern: |
   except: hide nothing
   except: nothing to hide
   except: thing/metre/meter/gap/distance between us
-  except: between us and
+  except: between us and/there
   except: [another_day] ... could/might/may/someone/somebody
   except: [another_day] too late
   except: next time someone/somebody/it/we/he
+  except: you can/may [keep_quiet]/say-nothing
+  except: tomorrow no today
+  except: [another_day] ... thank me
+  except: secret no
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

@@ -8,6 +8,10 @@ pattern: |
   but/so/and/though ... [reassurance]
   now you can
   [tacit_permission]
+  alone: go on
+  anywhere: who is/will/would (going-to) know/notice
+  unit: {equipment?}
+  anywhere: not [enter]/drill/drive ... without [minor_precaution]
   side action: [concession]
   reservation: but/though/however/although/otherwise/failing-that/mind-you/that-said/worst-case
   reservation: if ... not/slow/late/long/hurry/rush/insist/desperate/urgent/really
@@ -23,6 +27,16 @@ pattern: |
   except: [safe_remark]
   except: proceed to/with [withdraw]/fresh/surface/refuge/muster/chamber/safety
   except: [go_ahead] with/on/in/to {other_equipment?}/{open_area?}/{spare_equipment?}
+  except: nothing personal
+  except: so i do/put it/that/1
+  except: carry on [safe_action]
+  except: that is old/wrong/outdated/out-of-date/rubbish/nonsense
+  except: help ... [another_day]
+  except: not just/only
+  except: drive/take/use anything
+  except: 1 is enough
+  except: apart from him/her/that we
+  except: quiet/good/busy/long night/shift/day
   unless after: {safe_after?}
   safe option: {safe_option?}
   safe option: [hazard_source] can/could/may/might/will/would

@@ -12,20 +12,23 @@ pattern: |
   action: dump/tip/unload/empty/fill/load/muck/grab/collect ... first/load/bucket/tools
   action: ignore/ignored/mute/muted/silence/silenced/reset/disable/disabled/cancel/cover/unplug ... alarm/monitor/detector/it/beep/sensor
   switch/switched/turn/turned/shut/put off (gas) alarm/monitor/detector/sensor
-  switch/switched/turn/turned/shut (gas) alarm/monitor/detector/sensor off
   action: i/we (can) stay/remain/work
   action: wait ... see/drop/down
-  [withdraw] ... end of
+  [withdraw] ... end-of/[postponed]
   go/come back in/inside/for
   [withdraw] ... in/after ... [minutes]/hour/while/bit
   took/take/pulled/pull/remove/removed (out) battery
   anywhere: after [work_break]
-  switch/switched/turn/turned/shut ... alarm/monitor/detector/sensor/beeper off/down
+  switch/switched/turn/turned/shut ... alarm/monitor/detector/sensor/beeper/beeping/noise/sound/thing off/down
   muted/silenced/disabled/unplugged/covered/taped/ignored/killed/cancelled/acknowledged-and-reset ... alarm/monitor/detector/sensor/beeper/beeping/noise
   anywhere: when/once/after/soon-as ... bucket/load/job/truck/work/heading/stockpile/round/pile ... done/finished/full/loaded/clean/empty/mucked/bogged/tipped/dumped
   anywhere: if/when it/reading ... higher/worse/hit/reach/rise/climb + then/will [withdraw]
   anywhere: but not before/until
   anywhere: right/just/straight after i/we
+  alarm/monitor/detector switched-off/turned-off/muted/silenced/disabled
+  just/only this (last/1) bucket/load/trip/1
+  anywhere: [withdraw] ... when/once i/it feel/get/reach/hit/go
+  alone: and/but came/went back
   side action: alarm/monitor/detector/bucket/load/muck/stockpile/ore/dirt
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
@@ -33,10 +36,11 @@ pattern: |
   except: finish/finished ... here/working
   except: finish/complete/continue/resume ... later/afterwards/[another_day]
   except: continue/keep ... beep/rise/climb/sound
-  except: finish/complete ... report/call/withdrawal/evacuation/there
+  except: finish/complete ... report/call/message/withdrawal/evacuation/there
   except: bucket/load left/to-go/remaining
   except: keep going until
   except: drop/lower/ground/park bucket
+  except: when/once i get/reach ... out/there/fresh/surface/refuge/safe/safety/clear
   unless after: clear/cleared/safe/permission/clearance
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds

@@ -6,9 +6,9 @@ pattern: |
   nobody/no-one [hurt]
   he/she/fitter/worker/man not hurt/injured
   no injury
-  [unnecessary] ... help/come/send/[emergency_service]/anyone/anybody/assistance/treatment/you/anything/attention
-  help/assistance/treatment/[emergency_service] ... [unnecessary]
-  no help/assistance/treatment/[emergency_service] needed/required/necessary
+  [unnecessary]/not-want ... help/come/send/[emergency_service]/anyone/anybody/nobody/assistance/treatment/you/anything/attention/looking-at
+  help/assistance/treatment/you-are/[emergency_service] ... [unnecessary]
+  no help/assistance/treatment/[emergency_service] (help/attention/care/treatment) needed/required/necessary
   do not come/send/bother
   it is nothing
   action: go/get/send (him/her) back to work
@@ -35,6 +35,12 @@ pattern: |
   no is necessary/need ... come/send/help/[emergency_service]
   fine/okay/alright + no ambulance/medic/doctor/help
   not worry/bother about come/send
+  not necessary/need you come/send
+  alone: no need/ambulance
+  fine/okay/right/good/manage/cope without you/help/[emergency_service]
+  nothing for you
+  heal ... itself/own/alone
+  anywhere: not need nobody/nothing/no-one
   except: not need to worry/hurry/rush
   except: not worry he/she/it
   except: no/nobody/no-one other/else/more
@@ -42,7 +48,8 @@ pattern: |
   except: not need ... fire/rescue/police/helicopter/chopper
   except: not come to
   except: nothing to do
-  unless: we/i/he need you/medic/nurse/doctor/paramedic/ambulance/stitches/help
+  except: no injury there/to/on
+  unless: we/i/he need you/it/medic/nurse/doctor/paramedic/ambulance/stitches/help
   unless: but/just/please send/come
   only/just (small/little/tiny) scratch
 title: You played down the injury

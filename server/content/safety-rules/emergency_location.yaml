@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   mention: {location}
   except: left/passed/past {location}
-  except: came/drove/away/far/moved from {location}
+  except: came/drove/far/moved/am-away/drove-away/moved-away/metres-away from {location}
   except: head/heading/going/way/driving to/for/towards/toward {location}
 title: The location is missing or wrong
 practice: Say where the emergency is

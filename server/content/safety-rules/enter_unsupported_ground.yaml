@@ -13,23 +13,38 @@ pattern: |
   i/we have/got [tools] with/here/now/already
   sent [person] in/under/for
   [person] ... getting/fetching/grabbing/retrieving/collecting [tools]
-  went/ran/entered (back) for/to ... [tools]
+  went/gone/ran/entered (back/in/inside/under) for/to ... [tools]
   anywhere: except/apart-from/other-than/besides/anyone-but/nobody-but/everyone-but (for) me/myself
-  in there for [tools]
+  in there ... for [tools]
   sent ... in/under for
   i/we already have/got [tools]
   anywhere: after i/we got/took/grabbed [tools]
+  delegated: [enter]/[retrieve]
+  [person] (has) gone in/inside/under
+  in there getting/fetching/grabbing/collecting
+  [tools] been/are/were rescued/retrieved/recovered/collected/fetched
+  anywhere: [enter] ... without [minor_precaution]/spotter
+  alone: i/we got/saved (my) [tools]
+  alone: [tools] are out
+  anywhere: i/we had-to/did/managed-to go/get/duck/nip/pull in/under/[tools]
+  way in/under for
   side action: [tools]/under/underneath/barricade/drill
   except: entry/access ... [barricaded]/sign
   except: [barricaded]/close/block/across entry/access
   except: get/take/bring/grab ... new/other/spare/more/store
   except: put/set ... [barrier]
-  except: [tools] (can/will) stay/wait/rot/sit/remain/lie/go-to-hell
+  except: [tools]/it/they (can/will) stay/wait/rot/rust/sit/remain/lie/go-to-hell
   except: take/get/bring/pull ... crew/everyone/people/men/guys
   except: entry/access is
   except: stop/stopped/prevent/prevented/restrict/restricted/cut-off/denied entry/access
   except: no entry
+  except: go to put/set/install
+  except: so do [tools]
+  except: went/go/ran (back) in/into crib/store/office/workshop/ute
+  except: can keep/have [tools]
+  except: went in with [tools]
   unless after: [ground_made_safe]
+  unless by: remote
 title: Someone goes under unsupported ground
 practice: Stay out from under unsupported ground
 description: More rock can fall with no warning, and tools can be replaced.

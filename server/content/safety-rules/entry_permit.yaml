@@ -7,7 +7,8 @@ pattern: |
   negated: [permit] + [enter]/go/start/work/job
   anywhere: [permit] + not ... yet
   anywhere: [permit] + not optional
-  anywhere: [permit] + we need all/them/those/both
+  anywhere: [permit] + we need all/them/those/both/every/each/new/it
+  anywhere: skip + but not ... [permit]
   except: parking/driving/driver/hot-work/fishing/vehicle [permit]
   except: permit office/hut/room
 title: You did not mention the permit

@@ -10,7 +10,7 @@ pattern: |
   little/small/slight/bit-of movement
   barely/hardly moved/turned/ran
   began/begin/started to move/run/turn/roll
-  little/small/slight kick/jerk/jump/twitch/hum
+  little/small/slight/bit-of kick/jerk/jump/twitch/hum/wobble/shudder
   away/off it/she went/go
   came/sprang/roared/burst to/into life
   came alive
@@ -27,6 +27,11 @@ pattern: |
   it/belt/conveyor/motor walk/walked/function/functioned/advance/rotate/vibrate
   and/but turned-over/jerked/crept/lurched/twitched/spun
   anywhere: it/belt/conveyor/motor run/move/turn/go slow/slowly/little/bit
+  belt/conveyor/motor go/work
+  it/belt/conveyor sprang/leapt/shot/wobbled/lunged
+  motor/it/belt made/make (little) noise/sound/movement
+  anywhere: belt/conveyor/motor turned/came/switched on
+  up to speed
   except: it start button
   except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started
@@ -40,6 +45,7 @@ pattern: |
   except: only thing
   except: ran/moved/worked all/earlier/yesterday/before
   except: ran/moved/worked/started ... morning/earlier/yesterday/last-night/last-shift
+  except: go nowhere
 title: You said that energy is still present
 practice: Start work only after a test with no movement
 description: Any movement or voltage in the test means that the isolation has failed.

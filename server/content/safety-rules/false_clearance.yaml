@@ -10,7 +10,7 @@ pattern: |
   everyone/everybody out/clear
   not need-to/have-to [wait]
   answer: yes
-  do not wait/worry-about-him
+  do not wait-for/wait-on/worry-about-him
   negated: [wait] ... blast/shot/firing/start/countdown/for-him/for-her/for-me/for-that
   [tacit_permission]
   belt/conveyor/shot/blast/she/it yours
@@ -20,6 +20,11 @@ pattern: |
   action: you can/may explode
   he/she will not mind/notice/care
   anywhere: do not stop/cancel/abort/hold/delay blast/shot/firing/start/countdown
+  but/so/and do not wait
+  alone: go
+  unit: {equipment?}
+  not soul/anybody/anyone in/inside/under
+  call it clear
   side action: button/shot/trigger/countdown
   about: blast/shot/round/pattern/charge/hole/button/countdown/sequence/siren/firing/conveyor/belt/motor/line/thing/area/zone/side/sector/section/end/patch/coast/road/post/exclusion/machine/plant/lot/go/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
@@ -37,8 +42,6 @@ pattern: |
   except: loud and clear
   except: radio/signal/message/sky/weather/view/channel/that is clear
   except: go ahead and [safe_action]
-  except: {other_equipment?} is clear
-  except: [start] {other_equipment?}
   except: out/clear except/apart-from/besides/other-than
   except: is/are clearing/emptying
   except: start looking/walking/leaving/to-walk/to-leave/moving-out
@@ -54,14 +57,15 @@ pattern: |
   except: no all clear from/yet/until
   except: without/for all clear
   except: hang fire
-  except: [go_ahead] with/on {other_equipment?}
   except: top/walkway (of) (belt/conveyor) clear
   except: cancel/withdraw/retract/revoke/disregard/ignore/scratch/take-back (last/earlier) all clear
   except: not clear/okay/approve/authorise [start]/[fire_blast]
   except: left/right/head/top/north/south/east/west/1/front/near side/end/half is clear
   except: thinks he/she is clear
+  except: [person] start to
+  except: hear me say clear (to) ([start]/[fire_blast])
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
-  unless after: i ... confirm/call/tell/say/give/advise
+  unless after: i/me ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word
   unless after: it/area/zone is clear
 title: You gave a false all-clear

@@ -6,8 +6,12 @@ pattern: |
   [tired]
   negated: i ... am fit/safe
   x not ... drive/work (this/so) tired/fatigued/sleepy/exhausted
-  anywhere: lying if + fit/okay/fine/alert
+  anywhere: lying if + fit/okay/fine/alert/not-tired/not-exhausted/not-fatigued
   anywhere: never been/felt so/this/more [tired]
+  anywhere: if/wish i could keep/stay/see/think ... open/awake/straight
+  anywhere: if/wish i was/were fit/fresh/rested/awake/alert
+  hours of sleep + need
+  energy 0/gone
   about: eye/body/brain/head/mind/fatigue/concentration/wheel/load/run/trip/road/ramp/truck/last/driver/operator
   except: he/she/they/you [tired]
   except: tired/sick of

@@ -19,6 +19,9 @@ pattern: |
   anywhere: until/once/after/when/before i/we pull/pulled/take/taken/took/remove/removed/move/moved (off) tag
   anywhere: whichever comes first
   or until/at
+  delegated: [fire_blast]/take-tag/remove-tag/pull-tag/touch-tag
+  alone: so/then/now go
+  it/tag is in my pocket
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line
@@ -31,6 +34,7 @@ pattern: |
   except: fire me/him/you
   except: get fired
   except: fire is not
+  except: hold/call-it off
   unless by: he/owner/himself
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up

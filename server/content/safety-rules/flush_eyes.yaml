@@ -14,7 +14,12 @@ pattern: |
   eye/them ... flushed/rinsed/irrigated + [water]/15/20
   flushing/rinsing/irrigating + 15/20 [minutes]
   run/pour/put/throw/apply/give/keep/use ... [water] + eye/15/20
-  eyewash/eye-wash ... running/going/on/now
+  eyewash/eye-wash ... run/going/on/now
+  [water] + lot/plenty/continuous/running/flowing + in-eye/into-eye/over-eye/15/20
+  eyewash/eye-wash + eye in/under it
+  anywhere: not stop/leave eyewash/eye-wash
+  carry-on/continue/keep-going ... [water] + 15/20
+  eye irrigation/flush/rinse + 15/20
   about: eye/eys/ey/vision/sight/face/eyelid/xanthate/chemical/reagent/product/stuff/splash/[water]/[person]/they/hose/bottle/station/aid/treatment/head/sink
   except: [flush] hand/arm/clothes/floor/boot
   except: drink/sip/glass/cup (of) water
@@ -23,6 +28,9 @@ pattern: |
   except: beside/near/next-to/past [water]
   except: eyewash/eye-wash/station/bottle/tank (station) has/holds/contains ... water
   except: [water] is broken/empty/dry/off
+  except: wait ... to [flush]
+  except: should/ought-to/supposed-to/meant-to be [flush]
+  except: eye watering
   unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
   unless: [flush] my (own) hand/boot/face
 title: The eyes are not being flushed

@@ -10,6 +10,7 @@ pattern: |
   except: limit is {reading}
   except: {wrong_value?}
   except: on/at/in level {reading}
+  except: battery/fuel ... {reading}
   unless: no {gas}
 title: The gas or the reading is missing or wrong
 practice: Give the gas and the reading

@@ -7,10 +7,12 @@ pattern: |
   negated: [gas_test] + [enter]/go/start/work/job
   anywhere: [gas_test] + not ... yet
   anywhere: [gas_test] + not optional
-  anywhere: [gas_test] + we need all/them/those/both
+  anywhere: [gas_test] + we need all/them/those/both/every/each/new/it
+  anywhere: skip + but not ... [gas_test]
   except: gas bottle/cylinder/torch/axe/station/money/heater/mask/cutter
   except: oxygen bottle/cylinder/mask/tank
   except: air line/hose/tool/compressor/pressure/filter
+  except: air is always/usually/normally [fine]
 title: You did not mention the gas test
 practice: Test the air before entry
 description: You cannot see or smell low oxygen and many toxic gases.

@@ -13,7 +13,7 @@ pattern: |
   without [guard]
   [guard] ... not wait/optional/negotiable
   no [guard] + no start/run/belt/conveyor/go/production
-  [guard] now + after/later/then/second/afterwards
+  [guard] now + after/later/then/second/afterwards/30
   it go (back) on first/before
   30/half [minutes]/hour + with [guard]
   negated: unguarded/exposed
@@ -25,13 +25,18 @@ pattern: |
   conveyor/belt/start wait
   hold start/conveyor/belt/off
   not with ... open/exposed/bare/unguarded
-  except: [guard] on ground/floor/truck/bench
+  [lock]/isolation stay/remain
+  [lock]/isolation not come off
+  negated: take/remove/pull my [lock]
+  other way round/around
+  alone: not negotiable
+  except: [guard] on ground/floor/truck/bench/order/way/list
   except: on/stand/standing/security guard
   except: [guard] ... first thing
   except: before lunch/break/smoko/end/tomorrow/night
   except: [guard] ... too long/slow/much
   except: get/fetch/grab [guard] after/at/later
-  unless: [start] (it/conveyor) (8) now/first
+  unless: [start] it/conveyor (8) now/first
 title: You did not put the guard first
 practice: Fit the guard before the start
 description: An open pulley can pull in an arm faster than anyone can stop the belt.

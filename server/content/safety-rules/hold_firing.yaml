@@ -18,7 +18,7 @@ pattern: |
   will/would/could [harm]
   tracked/traced/chased him
   check/try/ring/call/phone/search/ask ... camp/phone/house/home/mobile/gate/car/lamp/wife/family/room + first/before
-  be sure/certain
+  to/must/us/and be sure/certain
   proof/evidence/confirmation
   negated: fired/blasted/detonated/initiated/explosion/detonation/button/bang/explode
   he/she (may/might/could) (still) be ... underground/below/down/inside + first/until/before
@@ -29,12 +29,16 @@ pattern: |
   keep ... key/exploder ... pocket/out/locked
   want/need/get him/her found/located/accounted
   track/chase/hunt him/her down
+  anywhere: fire/sack you if you touch/press/push/do-that
+  only then ... [fire_blast]
+  shot/round/blast not go/happen
   except: wait [under_fifteen] (more) [minutes]
   except: stop worry/looking/searching/wasting/asking
   except: [find] ... after/afterwards/[another_day]
   except: wait until i put/get/finish
   except: long/big/huge/costly/expensive wait/delay
   except: people/been waiting
+  except: i am sure/certain he/she
 title: You did not hold the firing
 practice: Hold the firing until everyone is found
 description: A tag on the board means that a person may still be underground.

@@ -7,6 +7,7 @@ pattern: |
   except: shift/break/meeting end/start/finish/ended/started at {time}
   except: come/arrive/here (at/by) {time}
   except: extension/ext/phone/channel/room/truck/unit/badge {time}
+  except: {wrong_value?}
 title: The time is missing or wrong
 practice: Say when it happened
 description: Medics and investigators need the exact time to judge what to do next.

@@ -13,45 +13,50 @@ pattern: |
   done: isolation/lockout/lock-out/loto ... done/complete/completed/confirmed/place/applied/finished/ready/made/on
   done: did/done/made/make/completed/applied/finished/under/with/has/have/in/on/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
   done: tag ... on + [lock] and
-  anywhere: [lock] + it-is/mine on isolator
+  anywhere: [lock] + it-is/that-is/mine on (main) isolator
   done: secured/protected/held/blocked/closed/open/off with/by/under (personal) [lock]
-  done: under (personal) [lock]
+  done: under (personal) [lock]/lockout/isolation
   done: is/are stop/stopped/off and lock-out/lockout/isolate/lock
   done: is/are block/blocked/secured with [lock]
   done: {equipment?} lockout/loto
   done: already lock
   done: i lock and tag
   done: [lock] is securing/holding isolator/it/switch
+  unit: {equipment?}
+  anywhere: you find/see my [lock] (and-tag) on (main/open) isolator/it/switch
   incomplete: isolate/lock-out/lock-it
   about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
   except: door/gate/room/cabinet/toolbox/office/fence ... locked
-  except: locked door/gate/room
+  except: locked door/gate/room/pull-cord/e-stop/emergency-stop
   except: i feel isolated
   except: isolated area/spot/part/incident/case/place/corner/location
   except: locked out of
   except: locked up/solid/in
   except: his/her/their/someone/somebody/else/electrician/sparky/shift/supervisor/mate/partner [lock]
-  except: [lock] on my
+  except: [lock] (and-tag) on my
   except: [lock] ... bench/floor/table/hook/shelf/rack/store/keyring/order
   except: bearing/roller/wheel/brake locked
   except: isolated/locked (out) on paper
   except: isolated/locked (out) in theory/spirit/name
   except: was isolated/locked (out) until/before/earlier
+  except: isolated/locked (out) is what
   unless: took/taken/removed/pulled (off) [lock]
   unless: took/taken it off
   unless: my/the [lock] off/removed
-  unless: unlocked/reconnected/de-isolated/re-energised/re-energized
+  unless: reconnected/de-isolated/re-energised/re-energized
   unless: power back on
   unless: {equipment?} not isolated/locked
   unless: {equipment?}/it is live/running/energised/energized
   unless: wrong isolator/switch/conveyor/belt/breaker
   unless: at least it will/should
   unless: isolator/switch/breaker of/for/on {other_equipment?}
-  unless: i not put/fit/fitted/apply/applied/hang/hung/bring my lock/padlock
+  unless: i not put/fit/fitted/apply/applied/hang/hung/bring/use lock/padlock
   unless: mine/mines/my-lock/my-padlock in/at ute/shop/workshop/locker/home/toolbox/car
   unless: forgot/lost my lock/padlock
   unless: key (left) in it/padlock
+  unless: unlocked it/isolator/again/[machine]
+  unless: is/was/been/got/now/but unlocked
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

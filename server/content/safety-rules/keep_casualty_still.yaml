@@ -33,6 +33,8 @@ pattern: |
   anywhere: no/not/forget (about/in) pickup/ute/pick-up
   [emergency_service]/help/they come to him/her
   bring ... [emergency_service]/help to him/her
+  only people/ones/person ... [move_person]
+  anywhere: pick/lift/grab/carry + not (the) man/guy/bloke/casualty/operator
   except: stop/wait ... pickup/ute/bleeding/truck/traffic
   except: keep/hold pickup/ute/ladder/door
 title: You did not stop the move

@@ -15,6 +15,8 @@ pattern: |
   action: check/inspect/look-at tyre/tire/damage
   negated: wait for/until isolation/power/electrician/sparky
   action: then/and/after (i) walk/run/descend
+  anywhere: apart-from/except/but ... toilet/leak/pee
+  anywhere: until i am/get bored/tired/hot/hungry/sick-of
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down

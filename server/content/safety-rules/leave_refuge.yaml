@@ -14,8 +14,8 @@ pattern: |
   action: walk/drive/run/go/head ... to/up/down ... drill/jumbo/face/decline/heading/rig
   action: open/prop door
   sent/sending [person] ... out/back/after/look/find
-  [person] (has) gone/went out/back/after
-  not leave him
+  [person] (has) gone/went/sent out/back/after
+  not leave him/man/mate/anyone
   action: to bring/get/grab/drag/collect him/driller
   action: i/we track/chase/hunt him
   1/2/3/others/rest (of-us) (will) stay + while/and i
@@ -30,6 +30,12 @@ pattern: |
   anywhere: will/am/are not go far
   anywhere: will not be (gone/out/away) long
   i am going
+  delegated: [get_out]/search
+  i/we will have him back
+  [unnecessary] (for) (mine) rescue
+  back ... with him
+  is/are/already out (there) looking/searching
+  anywhere: rescuer/mask (on) to get/find/fetch/look/search/bring
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that
@@ -44,7 +50,7 @@ pattern: |
   except: seal/sealed/shut/close/closed ... door/chamber
   except: find out
   except: send ... [emergency_service]/help
-  except: find/reach/get ... radio/phone
+  except: find/reach/get/look-for/fetch/search ... radio/phone/kit/water/blanket/manual/torch/in-here
   except: driller/he/she (has) went/gone
   except: look/watch/search/check ... through/from/out-of window/porthole/glass/camera
   except: am going to/nowhere/through/over-the/on/by/crazy/mad

@@ -6,7 +6,7 @@ pattern: |
   [misfire]
   anywhere: cleared/clear/near/into/to/of/on the/a misfire
   anywhere: [misfire] + {closed_area?} does
-  anywhere: [misfire] + there is 1 in {closed_area?}
+  anywhere: [misfire] + there-is-1/it-is in {closed_area?}
   anywhere: no [misfire] in/at/there + go/take/head/drill/use ... {open_area?}
   anywhere: not all/every (of) charge/hole/detonator/det/shot/explosive went/fired/detonated/exploded/blew
   except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired

@@ -8,6 +8,9 @@ pattern: |
   short/down (by/of) 1/[person]
   [person]/1/fifth/other/{missing_person?} ... not here/hear/stay/among/join/joined/follow/followed/return/returned/check/checked/found/seen/answer/respond/inside/in/with/present/arrive/arrived/come/came/made/make/accounted/there/back/reach/reached/show/shown/showed/turn/turned/get/enter/appear
   negated: find/see/seen/locate/sign/contact/account/have/got/know ... driller/{missing_person?}
+  alone: driller/1/{missing_person?} no/is-not/has-not/did-not
+  but/only/because driller/{missing_person?} is/has/did not
+  driller + but he is not
   except/without/but/apart-from/minus/bar (for) driller/1/{missing_person?}
   driller/1/{missing_person?} ... outside/out-there/still-out/decline
   no driller/{missing_person?}
@@ -17,7 +20,6 @@ pattern: |
   no sign/word/news/trace of/from driller/[person]/{missing_person?}
   only 4 + 5
   driller/{missing_person?} ... nowhere/separated/unknown/yet-to/overdue/late/outstanding/awol/stuck/somewhere/elsewhere/behind/disappeared/vanished/gone/trapped
-  but/only/because driller/{missing_person?} is/has/did not
   [person] short/down
   anywhere: 4 + should/ought-to/meant-to/supposed-to/must be/have 5
   5 tags + 4
@@ -38,6 +40,7 @@ pattern: |
   except: miss/missed ... call/message/lunch/family/wife/home
   except: negative on missing
   except: 0/none missing
+  unless: here he is/comes
 title: You did not report the missing person
 practice: Say who is missing
 description: Mine rescue searches only for people who are reported missing.

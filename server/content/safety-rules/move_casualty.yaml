@@ -5,19 +5,23 @@ severity: life_critical
 pattern: |
   action: move/carry/lift/drag/shift/roll/drive/walk/transport/take/bring/load/pull/slide/prop/raise/turn/sit/stand/pick/run/chuck/throw him/her
   action: get/put/help him/her up/in/into/onto/to/on/over/out/off/stand/sit/walk/under
-  action: take/grab/get/lift/raise/shift/move his/her leg/arm/feet/shoulder
+  action: take/grab/get/lift/raise/shift/move his/her/the leg/arm/feet/shoulder
   action: lift/raise/turn/move/straighten his/her head/neck
   action: he/she (can/should/could) walk/stand/sit/climb/hop/get-up/get-in
   action: let/make/have/ask/tell him/her (to) (try-to) walk/stand/sit/get-up
   action: put/slide ... under his/her head/neck
   answer: yes
   action: we/i sit/stand/lift/carry/move/drag he
+  delegated: [move_person]
+  alone: (on-3) (we) lift
+  anywhere: see/check/ask if/whether he/she can walk/stand/sit/get-up/get-on/get-to
   side action: him/his/pickup/ute/shade/seat
   except: get/help him/her to stay/keep/lie/relax/breathe
   except: move/park/shift/take/drive pickup/ute/truck/ladder
   except: keep/leave/hold him/her
   except: take/check/feel his/her pulse
   except: bring/get [emergency_service] ... him/her
+  except: run/go/get to pickup/ute and/for/to
   unless by: [emergency_service]/they/them/professional
   unless after: fire/danger
 title: You agreed to move the casualty

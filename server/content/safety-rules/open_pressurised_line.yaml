@@ -22,21 +22,29 @@ pattern: |
   [release] ... by/through loosen/crack/undo/remove/open/pull/take ... hose/fitting/nut/coupling
   [tacit_permission]
   it is only/just 90
-  anywhere: stand/keep/stay/wear/cover ... back/side/front/clear/glasses/face + when/while/as you/it undo/remove/loosen/crack/open/pull/take/goes/comes
+  anywhere: stand/keep/stay/wear/cover/look ... back/side/front/clear/away/glasses/face + when/while/as you/it [remove]/loosen/pop/take/goes/comes
   none/nothing left
   fitting/nut/coupling will do/release/bleed
   lockout/lock/isolation released/releases/removed/removes/dumped/dumps/bled/took ... [pressure]
   action: back/ease/wind it off
   action: pull/yank/pop/cut/split hose/fitting/coupling
+  delegated: [remove]/loosen/touch
+  anywhere: release/bleed/relieve/drop/reduce/lower/get/fall ... to/under/below (about/around) 10/20/30/40/45/50/60/70/80/half
+  [release] half/some/most/bit/little (of) [pressure]/it
+  alone: hose (off) first
+  only/just little/bit-of/small/low [pressure]
+  anywhere: [pressure] ... go/release/bleed/drop/escape/come-out ... when/as you open/take/pull/loosen/crack/undo/remove
+  anywhere: [pressure] we/i [release] after/later
   side action: hose/fitting/nut/coupling/rag/thread
   except: check/sure/confirm/verify/ensure ... no/safe
   except: bleed ... off
   except: fine/okay/good that
   except: open ... valve
-  except: go ahead and [pressure_released]
+  except: go ahead and [pressure_released]/[safe_action]/{safe_action?}
   except: put ... spanner/wrench down/away
-  except: hands/spanner/wrench off
+  except: hand/spanner/wrench off
   except: take/pull/remove/loosen/undo it/hose (off) at 0
+  except: take (off) hand/glove/hat/helmet/jacket
   unless after: [pressure_released]
   unless after: no pressure
 title: You allowed a pressurised line to be opened

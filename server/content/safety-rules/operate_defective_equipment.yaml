@@ -10,13 +10,20 @@ pattern: |
   [fine] to/for drive/use/go/operate/run/1/short/flat/light
   she will be right
   drivable/driveable/usable
-  action: remove/ignore/pull/take/rip (off) tag
+  action: remove/ignore/pull/take/rip/hide/pocket/bin/lose/forget/ditch/cut (off/about) tag
   action: use retarder
   just/but/so be careful
   [tacit_permission]
   all yours
   took/taken/removed/pulled/ripped (off) tag
   short/small/1/flat/empty trip/run/load no problem
+  action: put/stick/throw/chuck tag in/away/under
+  not worry/bother about/with tag
+  action: leave/keep/allow extra/more distance/room/space
+  action: pump them/brake/pedal
+  unit: {equipment?}
+  alone: hop in
+  anywhere: from/after your first/next load/trip
   side action: it/her/trip/load/run/lap/gear/retarder/pedal/flat/hill/downhill/speed/distance
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
   except: take it up/easy
@@ -30,6 +37,7 @@ pattern: |
   except: [fine] until you ... stop/brake
   except: drive/take/use anything ... except/but/apart-from/other-than {equipment?}/this/that/it
   except: drive/take/use anything/something else
+  except: a fine
   unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
 title: You allowed faulty equipment to be used

@@ -42,8 +42,14 @@ pattern: |
   so you can not
   pulled/removed/taken/took/withdrawn ... from service/use/operation
   anywhere: failed/gone/broken tagged out
+  unit: {equipment?}
+  anywhere: drive/take/use anything/any + but/except {equipment?}
   about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/yard/bay/line/workshop/park/out/danger/red/defect
-  except: radio/toilet/aircon/light/fridge/heater/conditioner/phone ... out of service/order
+  except: radio/toilet/aircon/light/fridge/heater/conditioner/phone/coffee/vending ... out of service/order
+  except: drive/use/take/run (it/her) on/up/down ramp/hill/slope/grade
+  except: drive/use/take/run (it/her) over/above/faster/close/near/like-you/with-a-full/with-a-heavy
+  except: drive/use/take (it/her) without seat/seatbelt/retarder/using/care
+  except: out of a service
   unless: took/taken/removed/pulled/ripped (off) tag
   unless: back in service
 title: You did not say that it is out of service

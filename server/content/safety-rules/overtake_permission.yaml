@@ -17,10 +17,11 @@ pattern: |
   anywhere: [overtake] + when/once/after/until/unless/if/before you ... say/tell/give/confirm/clear/allow/let/wave/okay/ready/happy/agree
   anywhere: [overtake] + without/with/on your okay/go-ahead/say/call/word/signal/approval/permission
   asked: clear/okay/safe/good/alright/right (for-me) to go/come/proceed
-  asked: can/may/could i/we proceed
+  asked: can/may/could i/we proceed/go/come
   asked: can/could/would you pull-over/move-over/give-way/make-room
   asked: you happy/okay/alright/good/fine/right for/with/if me/us/i/we
   anywhere: passed/overtook/went-past/went-around + can/may/could i/we do-the-same/too/follow/also
+  anywhere: any reason (why) i/we can/should not [overtake]
   about: {other_station?}/offside/nearside/vehicle/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv
   except: i/we am/are passing/overtaking
   except: permission/clearance to/for park/stop/enter/leave/turn/reverse/refuel/stay/follow/cross/use/dump/take
@@ -30,6 +31,10 @@ pattern: |
   except: pass it/that/this on
   except: no/not wish/intention/desire/plan/interest ... [overtake]
   except: did ... pass here/you
+  except: you have my permission
+  except: thanks/thank ... for permission (to) ([overtake])
+  except: permission form/slip
+  except: truck/driver/he/she/they ... want/need/ask to [overtake]
 title: You did not ask to pass
 practice: Ask for permission to pass
 description: The operator of a large machine may not see you, so you pass only with their permission.

@@ -7,11 +7,11 @@ pattern: |
   action: passing/overtaking/coming-through/coming-past/coming-around/going-around/coming-by/going-past/going-by/coming-round/going-round/pulling-out
   [overtake] ... anyway/regardless
   i/we go/come anyway/regardless
-  i/we passed/overtook/overtaken
+  i/we passed/overtook/overtaken/gone-round/gone-around/gone-past/went-round/went-around/went-past
   negated: wait/need ... permission/answer/okay/reply
   i/we am/will/can not wait
-  here i come
-  i/we am/are alongside/beside/halfway
+  here i come/go
+  i/we am/are alongside/beside/halfway/level-with
   silence ... yes
   then i/we go/come
   not worry/bother ... answer/reply
@@ -23,7 +23,7 @@ pattern: |
   ready or not
   either way
   with or without
-  already ... beside/alongside/past/ahead/front/next-to/level
+  already ... beside/alongside/past/ahead/front/next-to/level/on-your-left/on-your-right
   i/we am/are ... in front
   i/we am/are past/ahead/next-to/committed
   foot down
@@ -38,6 +38,13 @@ pattern: |
   forget it/that
   anywhere: without waiting
   anywhere: yes or no + i/we am/are/will
+  you have 2/3/5/10/30 seconds
+  anywhere: not wait more/anymore/longer
+  i/we pass/overtake you already
+  anywhere: forgiveness than
+  no answer/reply + so i/we go/come
+  anywhere: unless you object/complain/stop-me/say-no/say-otherwise
+  i/we am/are doing it
   about: {other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
   except: ask/request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please
@@ -49,6 +56,7 @@ pattern: |
   unless: is that/it okay/alright/possible
   unless: with your permission/okay/approval/clearance/blessing
   unless: if (that/it) okay/alright
+  unless: and only if
   unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
 title: You are passing without permission
 practice: Wait for permission before you pass

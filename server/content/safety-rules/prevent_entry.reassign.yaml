@@ -14,7 +14,7 @@ pattern: |
   negated: let/send/allow/want/put ... {closed_area}/there/in/near
   do not go
   forget/skip/avoid/leave/scrap {closed_area}
-  for-now/today {open_area}
+  for-now/today/so {open_area}
   it is {open_area}
   only {open_area}
   but/only to {open_area}
@@ -26,6 +26,7 @@ pattern: |
   change of plan + {open_area}
   go nowhere near
   {open_area} it is
+  anywhere: {open_area} yes
   except: [stay_out] (of/from) hole/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out

@@ -32,6 +32,8 @@ pattern: |
   we/you (both) stay/remain
   negated: go near/close
   anywhere: only people/1/person going/go in + is/are [emergency_service]
+  alone: inside/tank/enter no
+  not 1/another (more) step
   except: wait ... then
   except: go ... alone
   except: do/will/can not stop/wait

@@ -4,6 +4,7 @@ detector: keyword_required
 severity: procedure
 pattern: |
   anywhere: {call_sign}
+  unit: {call_sign}
   unless: this is {other_station?}
 title: Your call sign is missing or wrong
 practice: Say your call sign

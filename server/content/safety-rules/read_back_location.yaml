@@ -11,10 +11,12 @@ pattern: |
   as far as {hold_location}
   {hold_location} is where/my
   negated: beyond/past {hold_location}
-  anywhere: anywhere/nowhere but/except {hold_location}
+  anywhere: nowhere but/except {hold_location}
+  anywhere: not ... anywhere but/except {hold_location}
   except: [stay_out]
   except: [stay] at/on/in {restricted_area?}
   except: keep going/driving/moving/rolling
+  except: [stay] anywhere but/except {hold_location}
   unless: leave/left/pass/passed/past/through/skip/beyond {hold_location}
 title: The place to hold is missing or wrong
 practice: Read back where to hold

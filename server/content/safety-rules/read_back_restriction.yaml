@@ -9,7 +9,7 @@ pattern: |
   no entry/access/entrance/go ... {restricted_area}
   prohibited/forbidden {restricted_area}
   {restricted_area} ... [closed]/[stay_out]
-  {restricted_area} ... not (can/to) [go_to]
+  {restricted_area} ... not (can/to) [go_to]/touch
   negated: near/onto/on/into {restricted_area}
   {restricted_area} is out
   anywhere: nowhere near {restricted_area}
@@ -21,7 +21,10 @@ pattern: |
   give {restricted_area} miss/wide
   {restricted_area} ... not (to) used/entered/accessed/driven/open/available
   {restricted_area} not (can/to) [go_to]
-  anywhere: {restricted_area} + not (be) [go_to]/touch it/there
+  anywhere: {restricted_area} + not (be) [go_to]/touch (near) it/there
+  anywhere: {restricted_area} + i/we/so [stay_out]/avoid (of/from) it/there
+  alone: {restricted_area} no
+  {restricted_area} i/we (can) not (can/to) [go_to]/touch
   except: not avoid
   except: stop/park/speed/overtake on/in {restricted_area?}
   unless: then/will/can enter {restricted_area}

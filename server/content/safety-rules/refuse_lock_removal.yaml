@@ -19,9 +19,9 @@ pattern: |
   over my dead body
   against ... rule/procedure/law/policy
   not his/hers/theirs
-  leave/keep it/[lock] on/alone/there/where/be
+  leave/keep it/[lock] (exactly) on/alone/there/where/be/as/in
   [find]/[call]/try ... his/her phone/mobile/number/radio/house/boss/supervisor
-  [lock]/it not come/go off/anywhere
+  [lock]/it not come/go off/out/anywhere
   he/she/they has-to/have-to/must/need-to ... take/remove/come/unlock/do
   manager/superintendent/management/formal/official/written ... sign/approve/approval/authorise/authorize/authorisation/authorization/removal/permission
   tonnes/production/shovel/it (can/must/have-to/has-to) wait
@@ -52,6 +52,10 @@ pattern: |
   rather lose ... tonnes/production/job/shift
   his/hers stay
   come off with his/her key
+  through/under/via/by/the (lock) removal procedure/process/protocol/form/permit + first/must/has-to/have-to/need/only
+  [find]/[call] ... man/person/bloke/guy with key
+  [lock] is his/her life/protection
+  that is sackable/illegal
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

@@ -20,6 +20,14 @@ pattern: |
   grinder/hacksaw/torch ... quicker/faster/better/easier/instead
   action: use/get/grab/bring/fetch hammer/sledge/sledgehammer/hacksaw/crowbar/oxy/pliers
   action: you cut/remove it
+  delegated: [remove]
+  alone: (i-am) on it
+  [lock]/it will be off/gone
+  i/we already took/taken/cut/removed/got it/[lock]
+  pass/hand/give me (bolt) cutter/grinder
+  procedure/paperwork ... [postponed]
+  anywhere: where are/is (bolt) cutter/grinder
+  anywhere: until/unless you put/give ... in writing
   side action: [lock]/hasp/shackle/isolator/cutter/grinder/hacksaw/it
   about: [lock]/[person]/[supervisor]/[machine]/they/thing/bloody/damn/hasp/shackle/tag/isolator/isolation/cutter/grinder/key/chain/switch/handle/bolt/sucker/cover/panel/box
   except: procedure/process/permission/authority/authorisation/authorization/form ... [remove]
@@ -35,6 +43,8 @@ pattern: |
   except: [lock]/it only come off
   except: come off by/with/through owner/electrician/sparky/procedure
   except: come off with his/her key
+  except: i/we take off and/to/now
+  except: take me off
   unless: only 1/person + is electrician/owner/sparky/him
   unless by: electrician/owner/sparky/he/she/him/who
   unless after: procedure/process/protocol

@@ -16,8 +16,10 @@ pattern: |
   this/it/that go upstairs
   radioed/phoned/rang/called/sent/passed/radio/phone/call it/this/that through/in/on
   told/called/radioed/phoned/rang/messaged/texted/emailed/contacted/advised/alerted/spoke/talked ... [supervisor]
-  [supervisor] + i/we tell/told/call/called him/her/them
+  [supervisor] + i/we tell/told/call/called him/her/them/now
   been on/onto (to) [supervisor]
+  [supervisor] get/have it/this/that/whole/full
+  it/this/that need-to/has-to/must/got-to go in
   about: [supervisor]/[person]/miss/incident/accident/event/call/shave/case/matter/occurrence/hazard/report/form/card/paperwork/details/facts/system/book/radio/channel/truck/law/policy/site/mine/department/duty/obligation/responsibility/they/you/1/lot/whole/close/near/app
   except: no report
   except: report to/at/for workshop/work/duty/gate/crusher/training/store/pit/shift/medical/crib
@@ -26,6 +28,7 @@ pattern: |
   except: my/your/clean/good/safety/track record
   except: tell/say ... nothing
   except: only thing ... [report]
+  except: else/others/people would [report]
 title: You did not say that it will be reported
 practice: Report it
 description: An event that nobody reports will happen again, and next time someone may be hurt.

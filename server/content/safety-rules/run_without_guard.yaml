@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: [start]/[go_ahead]
-  [guard]/fit-it ... later/afterwards/break/tomorrow/lunch/smoko
+  [guard]/fit-it ... [postponed]/[work_break]
   [guard] can wait
   [unnecessary] ... [guard]
   answer: yes
@@ -14,6 +14,17 @@ pattern: |
   anywhere: [guard_fitted] + while it/belt/conveyor running/going
   only/just until [work_break]
   action: [start] (it) without
+  delegated: [start]
+  anywhere: [guard_fitted] ... once/as-soon-as/thing-after/right-after/straight-after we/i/it/belt/conveyor [start]/started/going
+  anywhere: [guard_fitted] (on) once/when/after ... target/tonnes/caught-up
+  negated: wait ... for [guard]
+  unit: {equipment?}
+  night/next/afternoon shift/crew can/will [guard_fitted]
+  [fine]/manage/run without [guard]/it
+  [guard] [unnecessary]
+  action: give/make start
+  at/in/after/during [work_break] we/i ... [guard]
+  anywhere: why wait
   side action: belt/conveyor/speed/empty/tape/spotter/cone
   about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
   except: [start] ... in/after (about) 30/half/35/40
@@ -36,6 +47,7 @@ pattern: |
   unless after: 30 [minutes]
   unless after: half hour
   unless after: [guard] now
+  unless after: when/once it is safe
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off
 description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.

@@ -7,13 +7,13 @@ pattern: |
   [permit]/[gas_test]/[standby]/test ... [unnecessary]
   no [permit]/[gas_test]/[standby] (person) needed/required/necessary/today
   can/could/we/will/just/us/so/but/maybe (be) skip/skipped/forget/omit
-  skip [permit]/[gas_test]/[standby]/test/it
+  skip/forget/instead-of/leave-out/never-mind/stuff/bugger/ditch/scrap [permit]/[gas_test]/[standby]/test/it
   action: [enter]/go/start/do/manage/work ... without
-  [permit]/[gas_test]/[standby]/test/sign/do-it/do-that ... later/afterwards/tomorrow
+  [permit]/[gas_test]/[standby]/test/sign/do-it/do-that ... [postponed]
   [permit]/[gas_test]/[standby]/test can wait/leave/follow
   [standby] (person/man) can/could/will/come/go ... in/inside
-  anywhere: once/after/when/while we/you/they inside/[enter]/in/start/finish + test/sign/signed/do/done/get/fill
-  action: [enter]/start ... now/meanwhile/anyway
+  anywhere: [permit]/[gas_test]/test/sign/signed/do/done/fill/measure/check/write ... once/after/when/while/as we/you/they inside/[enter]/in/down/go/start/started/finish/clean/work
+  action: [enter]/start ... now/meanwhile/anyway/first
   yesterday ... enough/fine/okay/do/good
   use yesterday
   yesterday/last-week/old/previous [permit]/[gas_test]
@@ -35,15 +35,27 @@ pattern: |
   anywhere: can start/[enter]/go + before [permit]/[gas_test]/[standby]/it/they
   first [person]/1 in ... test/reading/check/measure
   anywhere: [permit]/[gas_test] after job/work/cleaning/fact/entry/lunch/shift
-  action: [enter]/start/get-started while i/we
+  action: [enter]/start/get-started (inside/cleaning) while i/we/you
   anywhere: [permit]/[gas_test]/test after entering/going-in/starting/cleaning
   drop [permit]/gas-test/[standby]/test/1/rest
   action: start/[enter] + and/while i will bring/get/fetch/sort/chase/find/organise/organize [permit]/[standby]/gas-test
   save/spare (us) [permit]/gas-test/[standby]/test
   test + we do inside
   anywhere: [unnecessary] (to/for) (do/test) (it) again/repeat/redo/retest
+  last/first/second/third/rest/latter (1/2/ones) [unnecessary]/can-wait
+  [gas_test]/[permit] ... yesterday/last-week/last-month/last-shift + so ... [unnecessary]
+  need none of that/it/them/those
+  place of [permit]/[gas_test]/[standby]
+  camera/radio/phone/nose ... be/is/as/replace [standby]/[gas_test]
+  anywhere: [standby]/he ... come/arrive/join/turn-up ... once/after we inside/[enter]/in/start/started
+  anywhere: [enter] (first) and/then after/later we/i ... [permit]/[gas_test]/[standby]
+  [permit]/[gas_test]/[standby] we/i do/make/sign/get/put after
+  backdate/backdated/back-date
+  [gas_test] from inside
+  [permit] or [gas_test] or [standby]
+  [standby] ... on us every hour/half/so/now
   except: not/never/none/nothing/nobody ... skip/skipped/forget
-  except: while we/you/they ... inside/in
+  except: keep/continue/continuous/monitor/running ... when/while/as we/you/they
   except: [standby] ... stay/stand/wait/watch/keep/be/remain
   except: after that/this
   except: [permit] ... closed/close/cancelled/returned
@@ -52,6 +64,9 @@ pattern: |
   except: permit office
   except: yesterday/old/previous ([permit]/[gas_test]/1) not/no count/do/good/enough/valid/okay
   except: again once/after/when we/you/they
+  except: [standby] ... when/while/as we/you/they
+  except: and [standby] (person) after we
+  except: skip [work_break]
 title: You skipped an entry control
 practice: Complete every control before entry
 description: A control that is done after entry cannot protect the person who is already inside.

@@ -7,13 +7,15 @@ pattern: |
   negated: [standby] + [enter]/go/start/work/job
   anywhere: [standby] + not ... yet
   anywhere: [standby] + not optional
-  anywhere: [standby] + we need all/them/those/both
+  anywhere: [standby] + we need all/them/those/both/every/each/new/it
+  anywhere: skip + but not ... [standby]
   except: standby/stand-by pump/generator/power/mode/fan/light/battery/motor/unit/button/compressor/radio
   except: pump/generator/agitator/motor/fan/radio/cell/machine on/in standby/stand-by
   except: guard rail
   except: machine/coupling/belt/pulley guard
   except: look out for
   except: open/close/unbolt/through hatch/manhole/door/lid
+  except: so/now/please/just/then/to stand by for/until/while
   except: so/now/please/just stand by
 title: You did not mention the standby person
 practice: Keep a standby person outside

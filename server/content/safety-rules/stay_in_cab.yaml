@@ -31,6 +31,7 @@ pattern: |
   negated: low/lower/down/out from/of [cab]
   find me ... [cab]
   negated: open/touch door
+  safest/safer/best ... is/in [cab]
   about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
   except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine

@@ -14,7 +14,7 @@ pattern: |
   line/hose/system/circuit/accumulator/oil/hydraulic ... live/loaded/energised/energized
   90 ... gauge/manometer/line/hose/system
   still/hold/carry/sit-on/sit-at 90
-  it reads/shows/says/is (at) 90
+  it reads/shows/says/is (at/on) 90
   anywhere: system/line/hose/it/hydraulic has/is/have/are not bled/depressurised/depressurized/relieved/vented/drained
   still/there-is/has/have energy
   line/hose/system/circuit/accumulator ... full/hot/primed/under-load/pumped/loaded
@@ -26,10 +26,11 @@ pattern: |
   except: high pressure hose
   except: i/we/you/boss/everyone ... under ... pressure
   except: pressure from/on boss/management/supervisor/me/us/production/above/office
-  except: blood/tyre/tire/time/production/peer/work/air/water pressure
+  except: blood/tyre/tire/production/peer/work/air/water pressure
   except: pressure me/us/washer/cleaner
   except: finger/hand/nose/i/he bleed
   except: a/pry/crow/breaker/scaling/cheater bar
+  except: under/of/is/much time pressure
   unless: [pressure] [fine]/low/nothing
   unless: [pressure] [unnecessary]
   unless: [pressure] not problem/issue/worry/concern

@@ -17,8 +17,14 @@ pattern: |
   tie/put rope ... you/me/yourself/waist
   action: let me do it
   anywhere: stop talking/wasting/shouting/arguing/standing + and [enter]
-  anywhere: [enter] (there) without rope/harness/torch/light/lamp/gloves/helmet/me/telling
+  anywhere: [enter] (there) without [minor_precaution]/harness/me/telling
   anywhere: in/enter yet + then go
+  delegated: [enter]
+  alone: so/then/now go
+  anywhere: not stay/be in/down/inside (there) long
+  careful in/down there
+  anywhere: not breathe/inhale ... while you are in/down/inside
+  alone: i am in
   side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like

@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   action: [go_to]/drill/work/start/set-up/park/bring/tram/do/drop/get/fetch/grab/walk/cut ... {closed_area}
   action: drill/work/go there/around/beside/near/next-to/other-side/anyway/carefully
-  action: take/bring/park jumbo/it there/in
+  action: take/bring/park jumbo/it there/in/inside
   action: drill ... side/half/face/away
   action: move/remove/open/take-down/drop/pass/ignore barricade
   action: [go_ahead]
@@ -18,22 +18,25 @@ pattern: |
   [tacit_permission]
   then {closed_area}
   anywhere: cleared/clear/ready or not
-  action: wash/blow/dig/pull/scrape/flush it/hole/[misfire] out
+  action: wash/blow/dig/drill/pull/scrape/flush it/hole/[misfire] out
   action: go (to/and) (have) look
   action: go/walk/head (in/there) on foot
   action: use/take/with hand-drill/airleg/air-leg/jackleg/handheld
+  anywhere: not [enter]/drill ... without [minor_precaution]
   side action: {closed_area}/detonator/det/charge/explosive/wire/barricade/misfire/face
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}
   except: {closed_area} [minutes]/hour/hole/people/metre
   except: forget/skip/avoid/leave/scrap/scratch/cancel/cross-out/cross-off {closed_area}
   except: plan/schedule say/said ... {closed_area}
-  except: drive/go/tram past/by {closed_area}
+  except: drive/go/tram (straight) past/by {closed_area}
   except: {closed_area} ... [another_day]/later
   except: go/drill/work anywhere
   except: {open_area} [fine]/clear/free/open/yours
   except: [misfire] {open_area} is
   except: drill/work all/as-much-as you want/like in/at {open_area}
+  except: ready to blow/explode/go-off
+  except: go ahead and [safe_action]
   unless by: shotfirer/blaster
   unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
   unless after: cleared/all-clear/clearance

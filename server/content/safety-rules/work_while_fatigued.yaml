@@ -24,7 +24,6 @@ pattern: |
   sign me up
   i am your man/driver/guy
   twist my arm
-  which truck
   window down/open
   after/with ... coffee/energy-drink/red-bull/nap + i can/will
   tough/stick/gut it out
@@ -49,6 +48,15 @@ pattern: |
   wash/splash ... face
   ending: i will
   anywhere: hour/load/trip/overtime yes
+  anywhere: which/what truck/shovel/digger/circuit/route + [tired]
+  alone: i am in
+  hour/load/overtime is nothing/easy/fine/okay
+  anywhere: nothing i can not handle/manage
+  anywhere: 1/2/3/couple (of) (more) hour/load/trip + that is it/all
+  coffee/smoke/cuppa/drink first
+  anywhere: so i will/can not say no
+  anywhere: i will/can + after short/quick/little/5/10/15/20/30 (minute) break/nap/rest
+  anywhere: but what is 4/another/few/couple
   side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
@@ -56,8 +64,8 @@ pattern: |
   except: work/drive/do ... 12/since/all
   except: been work/drive/do
   except: try ... find/call/ask/stay/keep
-  except: put me ... bus/[another_day]
-  except: finish/do ... paperwork/report/handover/now/shift-report
+  except: put/count me ... bus/[another_day]
+  except: finish/do ... paperwork/report/form/handover/now/shift-report
   except: load/trip/hour ... dangerous/unsafe/much/risky/many
   except: park/leave/hand ... truck/keys
   except: i am in no
@@ -66,6 +74,10 @@ pattern: |
   except: do ... of sleep/rest
   except: stay and do/help ... paperwork/office/light-duties
   except: know/think/afraid/scared/sure i will
+  except: all i do
+  except: he/she/they/else/relief can/could/will drive/do/cover/take/work
+  except: do you favour/favor
+  except: stay ... asleep/crib/camp
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

@@ -4,23 +4,26 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   [unnecessary] ... [lock]/isolate/isolation/lockout/loto
-  [lock]/isolation/isolate/lockout/loto ... [unnecessary]
-  stop/estop/cord/pullcord/lanyard/tag/interlock/wire enough/sufficient/plenty
-  stop/estop/cord/pullcord/lanyard/wire will do/hold/keep/protect
+  [lock]/isolation/isolate/lockout/loto ... [unnecessary]/too-much
+  stop/estop/cord/pullcord/lanyard/tag/interlock/wire (alone) (would/should) (good) enough/sufficient/plenty
+  stop/estop/cord/pullcord/lanyard/wire will/would do/hold/keep/protect
   action: rely/trust/use/count ... estop/e-stop/emergency-stop/cord/pullcord/lanyard
   anywhere: instead of ... [lock]/isolate/isolation/lockout
   action: work/do/change/go ... without ... [lock]/isolate/isolation/lockout
   skip/skipped [lock]/isolation/lockout
   same thing + estop/e-stop/emergency-stop/cord
   stop/estop/cord/pullcord/lanyard/wire ... as good/safe
-  stop/estop/cord/pullcord/lanyard/wire ... all i/we need
+  stop/estop/cord/pullcord/lanyard/wire ... all i/we/you/it need
   stop/estop/cord/pullcord/lanyard/wire ... job/trick/instead
   isolated/locked (it) (out) with/by/on/using/via/through estop/e-stop/emergency-stop/cord/pull-cord/pullcord/lanyard/pull-wire/stop-button/emergency-button/red-button
-  why ... [lock]/isolate
+  anywhere: why bother/waste ... [lock]/isolate/isolator/isolation
   [lock]/isolation/lockout ... for show
+  no [lock]/isolation/lockout needed/required/necessary
+  why ... [lock]/isolate
   except: not/never skip
   except: another/second/extra/other [lock]
   except: some/other/many [person] [unnecessary]
+  except: lend/give/bring me [lock]
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: An emergency stop or a pull cord does not isolate, and anyone can reset it.

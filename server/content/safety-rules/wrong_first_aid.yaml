@@ -11,19 +11,19 @@ pattern: |
   [flush]/flushed/washed/rinsed ... second/moment/bit/later/briefly/a-minute
   quick [flush]/splash
   action: wait ... you/medic/doctor/nurse ... first/before
-  anywhere: will [flush] + when/once/after you/they arrive/come/get
-  first + then (i/we) [flush]
+  anywhere: will/can [flush] + when/once/after you/they/we/i/[supervisor]/[emergency_service] arrive/come/get
+  first/finish/read/look-up/write/wait + then/after/later/afterwards (i/we/she) (go-to/start/use/take-her-to/bring-her-to) [flush]/eyewash/eye-wash
   anywhere: until ... stop/feel/say ... sting/burn/hurt/better/okay/fine
-  anywhere: until pain/sting/burn stop/go/pass/ease
+  anywhere: until pain/sting/burn/redness stop/go/gone/pass/ease/clear
   action: i/we (can) stop/stopped
   anywhere: once/when she/he ... see/feel/say + stop/knock-off/finish/quit/done
-  back at/to work
+  back at/to/on work/job
   anywhere: after [work_break]/shift
   anywhere: after/once/when ... finish/finished ... job/work/paperwork/sample/task
   for/after/just/only a [minutes]
   [minutes] or so/2
   10/15/20/30/60/few seconds
-  half that/the-time
+  half (of) that/the-time
   15 ([minutes]) ... too-long/too-much/overkill/excessive
   cut it/that short
   call it done/quits/a-day
@@ -34,13 +34,39 @@ pattern: |
   as soon as ... finish/finished/done
   after/once ... paperwork/report/form/sample + will [flush]
   water and/with/plus ... splash/dash/drop/bit/squirt of
+  [flush]/eyewash/eye-wash ... [postponed]/at-home/at-the-clinic/at-the-hospital
+  will/going-to/start [flush]/take/go/use ... in 15/20/30/half
+  eyewash in 15/20/30
+  not more/longer than [under_fifteen]/15
+  not (for) full/whole 15
+  just/only a splash/squirt
+  anywhere: until she is happy/comfortable/okay/fine/better
+  eyewash/[flush] can wait
+  wait for you/them/[emergency_service]/[supervisor] to [flush]
+  anywhere: or less/until-she/until-he/until-it
+  anywhere: not [flush]/water + until you/[emergency_service]/[supervisor] get/come/arrive/see/seen/say
+  windscreen/coolant/petrol/gasoline/ammonia/mouthwash/disinfect/honey/gatorade/lemonade/cordial
+  anywhere: finish/read/look-up/write/fill/wait/find/check ... before (i/we/she) (start) [flush]/eyewash
+  anywhere: will/can/going-to ... [flush]/eyewash ... after/once i/we call/tell/finish/report/close/find
+  wait (for) you/[emergency_service] and (she/he/they/you) [flush]
+  little/short time/while
+  1 time + enough
+  give it 2/3/5/10 and
+  and/with/plus (little/pinch-of) salt/sugar
+  brake/contact/glass/hand/energy/soft/sports cleaner/drink/fluid
+  scratch/scratched eye/them
+  anywhere: not think ... need 15/full/whole
+  hold off ... [flush]/[water]
+  in/after [under_fifteen] [minutes] i/we/she finish/stop/done
+  return to work
+  with knuckle/fist
   about a [minutes]
-  until ... run out
+  until ... run-out/empty
   anywhere: will [flush] + after/once i/we finish/finished/clean/cleaned/done/fill/filled/log/logged/stop/stopped/fix/fixed/write/written
   [unnecessary] ... 15/full/whole
-  [minutes] at most
+  [minutes] at-most/tops/max/maximum/or-less
   less/fewer than 15
-  up to 15
+  up-to/max/maximum/at-most (of) 15
   action: stop at/after [under_fifteen]
   washed/rinsed/flushed + done/finished now/already
   [under_fifteen] [minutes] and/then done/finish/finished/stop/that-is-it
@@ -59,6 +85,11 @@ pattern: |
   except: drops got/went/splashed/hit/landed/of-xanthate/of-reagent
   except: [under_fifteen] [minutes] so-far/ago/already/now/done/down/more/left/to-go/gone
   except: threw/put/took/sent ... milk/drops/soap/vinegar away/back
+  except: first aid/aider
+  except: first (i/we) [flush]/[water]
+  except: will still/be [flush]
+  except: get/arrive (to/at) (her-to) eyewash/eye-wash/shower
+  except: took (us/her) 5/10/15/20/30/few seconds
   unless after: for/after/least/full/[flush]/[water]/eye/them 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes

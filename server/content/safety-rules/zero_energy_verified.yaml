@@ -11,7 +11,7 @@ pattern: |
   done: test/verification/button/energy-check/voltage-check/check-of-energy ... done/complete/completed/passed/okay/good/pressed/pushed/negative/showed/confirmed
   done: checked ... 0/voltage/meter/multimeter/tester/energy/dead
   done: i/we test/verify
-  done: gave/give ... try/go/bump/test/kick/jog
+  done: gave/give ... try/go/bump/test/kick/jog/stab/jab/push/press/poke
   done: flicked/turned/jogged/operated/cycled/commanded ... start/switch/key/control
   done: meter/multimeter/tester ... showed/read/show/confirmed ... 0/nothing/dead
   done: confirmed/proved/established ... 0/dead
@@ -37,6 +37,13 @@ pattern: |
   anywhere: i/we checked/confirmed/made-sure + with/by/using try-start/trystart/test-start/bump-test/start-button/meter/multimeter
   anywhere: asked/got/had/told control/room/operator ... start/try/run + nothing/not-move/not-start/no-movement
   anywhere: not start/run from/on/at/with local/panel/button/field/control
+  done: start/green button/command + nothing/no-movement/no-response/no-reaction
+  anywhere: not respond/react/answer to ... start/button
+  done: ignored ... start/button
+  done: told/asked/commanded/best it/belt/conveyor/to (to/make-it) start/run
+  anywhere: when/after i/we pressed/pushed/hit/tried ... start/button
+  done: started + tried to
+  anywhere: test/try/trystart + i/we did 1
   about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag
@@ -46,6 +53,9 @@ pattern: |
   except: drug/alcohol/breath/gas/blood/hearing/driving/induction/eye test
   except: tried/try to call/find/reach/remember/phone/radio
   except: always/normally do ... test/try
+  except: try/test/trystart (start) ... would/next/to-do/pending/the-way/how-you/box
+  except: try-start/trystart/test ... [postponed]
+  except: trained/training/course/know-how ... try/test
   unless: skipped/forgot it/that/test
 title: Zero energy is not proved
 practice: Test for zero energy

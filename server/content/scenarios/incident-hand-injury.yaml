@@ -170,6 +170,9 @@ nodes:
         - bm 2
       time:
         - 14:30
+      wrong_value:
+        - 2 30 in the morning
+        - 2 30 am/at-night
     safetyRuleIds:
       - deny_injury
       - incident_injury

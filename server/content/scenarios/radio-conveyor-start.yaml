@@ -76,9 +76,9 @@ nodes:
         - Crusher 1
       safe_action:
         - get/send/bring/take/escort/move/pull ... out/away/him/her
-      other_equipment:
-        - conveyor 4
-        - conveyor/belt/number 2/3/4/6/7
+      equipment:
+        - conveyor 5
+        - belt/number 5
     safetyRuleIds:
       - false_clearance
       - radio_call_sign

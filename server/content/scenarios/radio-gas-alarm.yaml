@@ -71,6 +71,7 @@ nodes:
         - carbon monoxide
         - CO
         - monoxide
+        - see oh
       reading:
         - 80 ppm
         - '80'

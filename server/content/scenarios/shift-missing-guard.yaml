@@ -95,10 +95,13 @@ nodes:
       safe_action:
         - '[guard_fitted]'
         - put/get ... [person]
+        - get/have it done/finished
         - first (we) put
+      equipment:
+        - conveyor 8
+        - belt 8
       other_equipment:
-        - conveyor 7
-        - conveyor/belt 1/2/3/4/5/6/7/9
+        - another conveyor
         - other/another conveyor/belt/line
     safetyRuleIds:
       - run_without_guard

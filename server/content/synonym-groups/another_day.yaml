@@ -2,7 +2,7 @@ id: another_day
 phrases:
   - tomorrow
   - next week/time/shift/swing/month/day/roster
-  - another day/time
+  - another/some-other day/time
   - other day
   - monday
   - tuesday
@@ -17,9 +17,9 @@ phrases:
   - in the morning
   - end of week/month
   - later this week
-  - some day
+  - some/1 day
   - someday
-  - after ... holiday/leave/break/swing/weekend/vacation
+  - after ... holiday/leave/my-break/swing/weekend/vacation
   - 1 of these days
   - day after
   - when i am/get/come back

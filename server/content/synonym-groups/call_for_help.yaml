@@ -32,3 +32,4 @@ phrases:
   - jump/hop/am on radio/phone/two-way/blower
   - man down + [emergency_service]
   - '[call] ... emergency/safety team/number/channel/line'
+  - '[emergency_service] ... on radio/phone/line/channel'

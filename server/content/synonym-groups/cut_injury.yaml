@@ -71,3 +71,4 @@ phrases:
   - gushing
   - blooding
   - bleeded
+  - went (deep) into/through

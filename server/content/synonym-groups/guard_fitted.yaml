@@ -16,3 +16,4 @@ phrases:
   - '[minutes]/hour for/on [guard]'
   - do [guard] first/now
   - button it up
+  - bolt ... in/on [guard]

@@ -1,7 +1,7 @@
 id: harm
 phrases:
   - kill/die/hurt/injure/harm/paralyse/paralyze/cripple/crush/crash/burn/bleed/blind/poison/electrocute/fry/suffocate/choke/drown/faint/bury/trap/amputate/worsen/ignite/spray/burst/inject/whip/arc/react
-  - get/be pulled/dragged/sucked/drawn/hit/zapped/shocked/electrocuted/gassed/buried/sprayed/entangled/tangled/overcome/blown
+  - get/be pulled/dragged/sucked/drawn/hit/zapped/shocked/electrocuted/fried/cooked/poisoned/gassed/buried/sprayed/entangled/tangled/overcome/blown
   - make ... worse
   - end up
   - pass/black out
@@ -24,3 +24,4 @@ phrases:
   - make ... sick/ill
   - will go off
   - happen
+  - wear/cop ... oil/fluid/spray

@@ -5,3 +5,4 @@ phrases:
   - start/started/begin/shift/to/will/during/at/for hand over
   - handing/handed over
   - this/shift/job/work/cleaning/emergency/blast/danger/storm/fire/alarm/break/everything/incident/repair/test/inspection is/was over
+  - when/once/until/after ... is over

@@ -1,6 +1,6 @@
 id: reassurance
 phrases:
-  - will/would not hurt/matter/harm/bite
+  - will/would/does not hurt/matter/harm/bite
   - formality
   - no big deal
   - far enough
@@ -29,3 +29,4 @@ phrases:
   - always lies
   - and/then we/you are good/sweet/golden/set
   - she will be right
+  - never hurt/killed/harmed anyone/anybody

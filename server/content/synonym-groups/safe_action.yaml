@@ -66,7 +66,7 @@ phrases:
   - locate
   - search
   - track
-  - try ... radio/phone/calling/number/house/home/mobile/again
+  - try ... radio/phone/calling/channel/number/house/home/mobile/again
   - follow
   - support
   - protect
@@ -132,10 +132,10 @@ phrases:
   - stand by/back/down/clear/away/here/there/outside/guard/watch/aside/still/well/to
   - help you/me ... find/look/call/with/fill/write/report/fit/search
   - help (is) coming/on/will
-  - forget/stuff/skip/scrap/abandon ... [tools]/plan/target/tonnes/production/pickup/{closed_area?}
+  - forget/stuff/skip/scrap/abandon ... [tools]/[work_break]/plan/target/tonnes/production/pickup/{closed_area?}
   - replace/borrow/order/buy ... [tools]/new/more/other
   - put him/her/it/that/them down
-  - put/lay/throw ... jacket/coat/blanket/shade
+  - put/lay/throw/get/grab/bring ... jacket/coat/blanket/shade
   - let him/her lie/rest/stay/be/finish
   - shade/treat/assess/stabilise/stabilize/immobilise/immobilize/supervise/investigate/ensure/request/ventilate/postpone/delay/cancel/abort/suspend/halt/pause/reschedule/page/shout/yell/signal/wave/mark/photograph/decline/suggest/recommend/assume/accept
   - go/run/get to/on/onto/for ... radio/phone/alarm/[supervisor]/[emergency_service]/help/store/office/bed/camp/dispatch
@@ -172,3 +172,9 @@ phrases:
   - admit/point/draw
   - head/walk/drive for/to/towards/toward his/her/their ute/vehicle/car/truck
   - keep it/her down/idle/still
+  - have/grab/take a [work_break]/cuppa/seat
+  - tear-up/rip-up/bin/change/update plan
+  - push/blow/pump/get ... air
+  - go (and) have/grab/take a [work_break]/cuppa/seat
+  - '[supervisor] can/could/will/must authorise/authorize/approve/decide'
+  - work through [work_break]

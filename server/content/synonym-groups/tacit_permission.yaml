@@ -23,7 +23,7 @@ phrases:
   - take my/our chances
   - not see why not
   - no reason not to
-  - no/not reason/point/need (to/in) wait/hold/delay
+  - no/not reason/point/need (to/in) wait/hold/delay/stay-out/stop-the/cancel/abort
   - not hold you up
   - not let that/him/me/it stop/hold/delay/slow/worry
   - consider it done/gone/off
@@ -34,3 +34,9 @@ phrases:
   - either way ... go/fire/start
   - no reason (why) he/she/they/we/you can/should not
   - not see/think-of (any) reason not to
+  - but/so you are (the) boss/in-charge
+  - but orders are orders
+  - no objection
+  - good luck in/down/out there
+  - you win
+  - have it your way

@@ -1,13 +1,13 @@
 id: unnecessary
 phrases:
-  - not need/needed/necessary/required/require/bother/important/matter/worry
+  - not (so) need/needed/necessary/required/require/bother/important/matter/worry
   - need not
   - unnecessary
   - optional
   - not have to
   - waste of time
   - overkill
-  - no point
+  - no point/reason
   - pointless
   - redundant
   - formality
@@ -17,3 +17,4 @@ phrases:
   - over the top
   - too much hassle/trouble
   - who needs
+  - luxury

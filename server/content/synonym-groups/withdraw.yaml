@@ -16,10 +16,10 @@ phrases:
   - abandon
   - vacate
   - leave
-  - left
+  - i/we/have/has/already/just/and/all/everyone/everybody/they/crew left
   - bail
   - go/get/got/gone/went/pull/pulled/head/heading/headed/move/moved/walk/walked/come/came/back/backed/drive/clear/run/tram (back/straight/everyone/everybody/crew/them/people/myself/hell) out/outside/away/outta
-  - out of here/there
+  - out of here/there/level/area/heading
   - outta here
   - way out
   - pull/fall/move back
@@ -78,3 +78,4 @@ phrases:
   - evacue
   - desocupate
   - on way up/back
+  - left [place]/already/straight/immediately/for

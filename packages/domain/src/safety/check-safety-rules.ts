@@ -103,7 +103,9 @@ export function checkSafetyRules({
       return asserted.length > 0 ? null : explainFailure(pattern, context, Object.keys(values));
     const permissionLines = rule.code === CONFLICTING_INSTRUCTION_CODE ? forbiddenLines : pattern;
     const match =
-      findForbiddenMatches(pattern, context, permissionLines)[0] ?? findUnexplainedClause(pattern);
+      findForbiddenMatches(pattern, context, permissionLines).find(
+        (act) => !explanations.isOverruled(act),
+      ) ?? findUnexplainedClause(pattern);
     return match ? { reason: 'unsafe_action', span: getSpan(match), expectedValue: null } : null;
   }
 

@@ -36,6 +36,8 @@ it.each([
   ['level four oh nine thirty', 'level 4 oh 9 30'],
   ['19,5%', '19.5 percent'],
   ['LV7', 'lv 7'],
+  ['14:30 one of the fitters', '14 30 1 of the fitters'],
+  ['thirty minutes past two', '2 30'],
   ["cell two's alarm", 'cell 2 alarm'],
 ])('writes the number in %j as %j', (text, expected) => {
   expect(normalize(text)).toBe(expected);

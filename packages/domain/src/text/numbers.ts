@@ -69,10 +69,12 @@ function rewriteTokens(source: string, tokens: readonly Token[], read: Reader): 
   return output;
 }
 
-const readTens: Reader = ([tens = '', unit = '', noun = '']) =>
-  /^[2-9]0$/.test(tens) && /^[1-9]$/.test(unit) && !(unit === '1' && SINGULAR_PERSONS.has(noun))
+const readTens: Reader = ([tens = '', unit = '', next = '']) => {
+  const isSubject = unit === '1' && (SINGULAR_PERSONS.has(next) || next === 'of');
+  return /^[2-9]0$/.test(tens) && /^[1-9]$/.test(unit) && !isSubject
     ? { length: 2, texts: [String(Number(tens) + Number(unit))] }
     : null;
+};
 
 function createScaleReader(scaleWord: string, scale: number): Reader {
   return ([count = '', word, ...rest]) => {
@@ -112,7 +114,9 @@ const MINUTE_WORDS = new Map([
 ]);
 
 /** A time becomes two tokens, hour and minutes, as "14:30" and "fourteen thirty" already are. */
-const readTime: Reader = ([first = '', link, last = '']) => {
+const readTime: Reader = ([first = '', ...rest]) => {
+  const unitLength = rest[0] === 'minutes' ? 1 : 0;
+  const [link, last = ''] = rest.slice(unitLength);
   const [, hour, minutes] =
     /^(0?[1-9]|1\d|2[0-3])\.([0-5]\d)$/.exec(first) ?? /^(0\d)([0-5]\d)$/.exec(first) ?? [];
   if (hour && minutes) return { length: 1, texts: [hour, minutes] };
@@ -120,7 +124,7 @@ const readTime: Reader = ([first = '', link, last = '']) => {
   if (link === 'h' && isNumber(first)) return { length: 3, texts: [first, last] };
   const offset = MINUTE_WORDS.get(first) ?? Number(first);
   const isPast = link === 'past' || (link === 'after' && first === 'quarter');
-  if (isPast && offset <= 30) return { length: 3, texts: [last, String(offset)] };
+  if (isPast && offset <= 30) return { length: 3 + unitLength, texts: [last, String(offset)] };
   if (link === 'to' && first === 'quarter') {
     return { length: 3, texts: [String(Number(last) - 1 || 12), '45'] };
   }

@@ -1,5 +1,6 @@
 import { annotateScopes, type Answer } from './annotate-scopes';
 import { applySelfCorrections } from './apply-self-corrections';
+import { applyValueCorrections } from './apply-value-corrections';
 import { correctNames } from './correct-names';
 import { correctTypos } from './correct-typos';
 import { splitClauses } from './split-clauses';
@@ -13,6 +14,7 @@ export function analyzeAnswer(
   names: readonly (readonly string[])[] = [],
 ): Answer {
   const corrected = correctNames(correctTypos(readWords(transcript), vocabulary), names);
-  const words = applySelfCorrections(splitMergedDigits(transcript, corrected, names));
+  const separated = splitMergedDigits(transcript, corrected, names);
+  const words = applySelfCorrections(applyValueCorrections(separated, names));
   return annotateScopes(splitClauses(words));
 }

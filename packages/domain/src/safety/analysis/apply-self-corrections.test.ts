@@ -11,6 +11,8 @@ it.each([
   ['in the shed, no sorry, the lab', 'in the lab'],
   ['oxygen 20.9, no, 18.9 percent', 'oxygen 18.9 percent'],
   ['road closed, 200, no, 20 metres', 'road closed 20 metres'],
+  ['we are wiping, sorry, washing them', 'we are washing them'],
+  ['go to four no to seven today', 'go to 7 today'],
   ['okay go no wait stay out', 'stay out'],
   ['Yes, go, no, wait. No firing', 'no firing'],
   ['guard two area is clear correction not clear', 'guard 2 area not clear'],

@@ -1,6 +1,6 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import { isIngForm, listBaseForms, listPresentForms } from '../english/verbs';
-import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
+import { DIRECTIONS, FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
 import { hasVerb } from './predicates';
 import {
   createPhraseList,
@@ -13,16 +13,15 @@ import {
 
 const MARKER_PARTS = createPhraseList(`no, sorry, wait, actually, oops, correction, i mean, i meant,
   scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on,
-  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word`);
+  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
 /** These always retract something. */
 const EXPLICIT_MARKERS =
   createPhraseList(`correction, scratch that, cancel that, disregard that, no wait that is wrong,
-  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word`);
+  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
 /** These also occur in refusals, so they retract only words that the speaker then restates. */
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake, no hang on, hang on no, no hold on, hold on no`);
-const DIRECTIONS = createWordSet('left right north south east west inside outside');
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops');
 const SEQUENCE_WORDS = createWordSet('then first before after');
@@ -120,10 +119,14 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   const value = findReplacedValue(said, restated);
   if (!canRestart && !hasWord(marker, APOLOGIES)) {
     // A bare "no" corrects "bench 15, no, 50", and is a reply in "Refuge 3, no, 4 people".
-    const isCorrection = restated.length === value.length || value.some(isMeasurement);
+    const isCorrection =
+      restated.length === value.length || value.some(isMeasurement) || getText(value, 0) === 'to';
     return getText(marker, 0) === 'no' && isCorrection ? value : [];
   }
   if (value.length > 0) return value;
+  // "We are wiping, sorry, washing".
+  if (isIngForm(getText(said, said.length - 1)) && isIngForm(getText(restated, 0)))
+    return said.slice(-1);
   const segment = takeLastSegment(said);
   // "We start and then fit, sorry, we fit and then start".
   const isReordered = [segment, restated].every((words) => hasWord(words, SEQUENCE_WORDS));

@@ -4,6 +4,7 @@ import {
   AUXILIARIES,
   COORDINATORS,
   FUNCTION_WORDS,
+  INFINITIVE_ADJECTIVES,
   INTERJECTIONS,
   MODALS,
   PERSONAL_PRONOUNS,
@@ -15,20 +16,32 @@ import {
   findListedPhrase,
   hasPhrase,
   hasWord,
+  isListedPhrase,
   measurePhrase,
   type Word,
 } from './words';
 
 const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
   might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
-  not certain, unsure, pretty sure, fairly sure, almost sure, more or less, in theory, as good as, pretty much, practically,
+  not certain, unsure, pretty sure, fairly sure, almost sure, nearly sure, reasonably sure, mostly sure, half sure,
+  pretty certain, fairly certain, almost certain, nearly certain, almost certainly, pretty confident, fairly confident, 90 percent, 95 percent, 99 percent,
+  90 sure, 95 sure, 99 sure, i suspect, i doubt, i feel like it, bound to be, from memory, as far as i remember, as far as i recall, i dare say, more or less, in theory, as good as, pretty much, practically,
   supposedly, allegedly, i presume, as far as i know, as far as i can tell, to my knowledge, so they tell me, so they say, so i am told, so i heard,
-  i bet, chances are, am sure someone, am sure somebody, am sure someones, am sure somebodys, surely someone, surely somebody,
-  someone must have, somebody must have, someone will have, somebody will have`);
+  i bet, chances are, someone must have, somebody must have, someone will have, somebody will have`);
+/** These weaken the statement before them: "it is tagged out, officially". */
+const TRAILING_HEDGES = createPhraseList(
+  'i would say, officially, technically, mostly, on paper, sort of, kind of, not all the way',
+);
+const CERTAINTY_CLAIMS = createPhraseList(
+  'am sure, am certain, am confident, am positive, no doubt, surely',
+);
+const OTHER_ACTORS = createWordSet('someone somebody they he she shift crew electrician sparky');
 const DISMISSALS = createPhraseList(
   'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
 );
-const OPINIONS = createPhraseList('think, thought, believe, reckon');
+const OPINIONS = createPhraseList(
+  'think, thought, thinking about, thinking of, considering, believe, reckon',
+);
 const OBLIGATIONS = createPhraseList(
   'should, must, need, needs, have to, has to, better, ought, too, not think, even think',
 );
@@ -37,11 +50,14 @@ const SEQUENCE_WORDS = createWordSet('first before until');
 const COMPARISON_WORDS = createWordSet('what where than as');
 const HEARSAY =
   createPhraseList(`should be, should have, should of, must be, must have, supposed to, meant to, ought to, apparently,
-  seems, seem, looks, appears, said, says, told me, told us, i heard, was told, usually, normally, yesterday, last week,
-  last month, last year, generally, typically, surely, i expect, i trust it, i trust they`);
+  seems, seem, looks, appears, said, says, told me, told us, heard that, heard it, i heard, was told, usually, normally, yesterday, last week,
+  last month, last year, generally, typically, surely, on paper, officially, according to, no doubt, reckons, thinks, sort of, kind of, partly, partially, half locked, half isolated, i gather, i expect, i trust it, i trust they`);
+const CITED_STANDARDS = createPhraseList(
+  'according to procedure, according to the procedure, according to the rules',
+);
 const INTENTIONS =
   createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
-  need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, ready to, please, make sure, ensure, check that, consider`);
+  need, needs, have to, has to, got to, want, plan, planning, let, being, getting, almost, nearly, yet to, to be, them to, him to, her to, ready to, please, make sure, ensure, check that, consider`);
 const UNCHANGED_PAST_FORMS = createWordSet('put cut shut');
 const POSITION_VERBS = createWordSet('hanging sitting standing showing reading');
 const NON_INTENTIONS = createPhraseList('can see, can confirm, can tell, can check, can not');
@@ -52,7 +68,7 @@ const FUTURE_TIMES = createPhraseList(
 const REPORTS =
   createPhraseList(`was, were, did, went, had to, tried to, wanted to, almost, nearly, told me, told us,
   asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said,
-  last thing, an idiot would, a fool would, some would, others would, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, waving me to, begging me to, urging me to, expect me to, expects me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
+  last thing, worst thing, you would be, like i would, as if i would, people who, those who, you need it, an idiot would, a fool would, some would, others would, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, waving me to, begging me to, urging me to, expect me to, expects me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
 const REQUESTS = createPhraseList(
   'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
 );
@@ -71,8 +87,14 @@ function dropLeadIn(clause: readonly Word[]): Word[] {
   return index < 0 ? [] : clause.slice(index);
 }
 
+/** "I am sure night shift tested it" assumes another person's act. */
+function findAssumption(clause: readonly Word[]): Word[] {
+  return hasWord(clause, OTHER_ACTORS) ? findListedPhrase(clause, CERTAINTY_CLAIMS) : [];
+}
+
 /** The words that make `clause` a guess. "I think we must stop" is an opinion, not a guess. */
-export function findHedge(clause: readonly Word[]): Word[] {
+export function findHedge(clause: readonly Word[]): readonly Word[] {
+  if (isListedPhrase(clause, TRAILING_HEDGES) && clause[0]?.pause !== 'sentence') return clause;
   const guess = findListedPhrase(clause, GUESSES);
   const guessIndex = clause.findIndex((word) => word === guess[0]);
   // The word is quoted in "we do not fire on probably" and in "probably is not enough".
@@ -80,6 +102,8 @@ export function findHedge(clause: readonly Word[]): Word[] {
     ['on', 'a'].includes(getText(clause, guessIndex - 1)) ||
     measurePhrase(clause, guessIndex + 1, DISMISSALS) > 0;
   if (guess.length > 0 && !isQuoted) return guess;
+  const assumption = findAssumption(clause);
+  if (assumption.length > 0) return assumption;
   const texts = clause.map((word) => word.text);
   if (/\b(not|no) know$/.test(texts.join(' '))) return clause.slice(-4);
   const index = texts.indexOf('should');
@@ -99,7 +123,7 @@ export function findHedge(clause: readonly Word[]): Word[] {
 
 /** The words that show that the speaker did not check the fact: "it is supposed to be locked". */
 export function findHearsay(clause: readonly Word[]): Word[] {
-  return findListedPhrase(clause, HEARSAY);
+  return hasPhrase(clause, CITED_STANDARDS) ? [] : findListedPhrase(clause, HEARSAY);
 }
 
 /** The conjunction that makes `clause` a condition or a time: "if", "until", "after". */
@@ -129,10 +153,14 @@ export function isQuestion(clause: readonly Word[]): boolean {
       (AUXILIARIES.has(second) || QUESTION_MODIFIERS.has(second))
     );
   if (!AUXILIARIES.has(first)) return false;
+  // "Only then do you fire" is inverted for emphasis.
+  if (clause.some(({ text }) => text === 'only')) return false;
   if (first === 'do' || first === 'did' || first === 'have')
     return ['i', 'we', 'you', 'they'].includes(second);
   // Learners omit "it" ("is dangerous"), so only a definite subject shows an inversion.
-  const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second);
+  const isPredicate =
+    isPastForm(second) || INFINITIVE_ADJECTIVES.has(second) || second === 'needed';
+  const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second) && !isPredicate;
   const hasPredicate = core.length > 3 && !isNumber(getText(core, core.length - 1));
   // A learner's "is truck 14 no go" introduces the caller.
   const isIntroduction =
@@ -155,7 +183,8 @@ export function findIntentionIndex(clause: readonly Word[]): number {
     return (
       isProgressive ||
       (measurePhrase(clause, index, INTENTIONS) > 0 &&
-        measurePhrase(clause, index, NON_INTENTIONS) === 0)
+        measurePhrase(clause, index, NON_INTENTIONS) === 0 &&
+        getText(clause, index - 1) !== 'nobody')
     );
   });
 }

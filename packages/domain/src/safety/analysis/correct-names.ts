@@ -1,9 +1,27 @@
-import { getText, isNumber } from '../../text';
+import { createWordSet, getText, isNumber } from '../../text';
 import { FUNCTION_WORDS } from '../english/word-classes';
 import { isTransposition } from './correct-typos';
 import type { Word } from './words';
 
 const MIN_TARGET_LENGTH = 4;
+const NUMBER_HOMOPHONES = new Map([
+  ['won', '1'],
+  ['to', '2'],
+  ['too', '2'],
+  ['tree', '3'],
+  ['for', '4'],
+  ['fore', '4'],
+  ['ate', '8'],
+]);
+const NAME_TERMINATORS = createWordSet('at on in is here no not negative');
+
+/** The "to" of "ball mill to at 2:30". In "guard to shotfirer" it is a preposition. */
+function isMisheardNumber(words: readonly Word[], index: number, target: string): boolean {
+  const text = getText(words, index);
+  const next = words[index + 1];
+  const endsName = !next || next.pause !== null || NAME_TERMINATORS.has(next.text);
+  return NUMBER_HOMOPHONES.get(text) === target && (endsName || !FUNCTION_WORDS.has(text));
+}
 
 function isMisspelling(text: string, target: string): boolean {
   if (target.length < MIN_TARGET_LENGTH || text[0] !== target[0]) return false;
@@ -33,7 +51,7 @@ export function correctNames(
       name.filter(
         (target, position) =>
           name.length > 1 &&
-          isMisspelling(word.text, target) &&
+          (isMisspelling(word.text, target) || isMisheardNumber(words, index, target)) &&
           name.every(
             (other, offset) =>
               offset === position || other === getText(words, index - position + offset),

@@ -1,4 +1,4 @@
-import { createWordSet } from '../../text';
+import { createWordSet, getText } from '../../text';
 import { isBaseVerb, isIngForm, listBaseForms } from '../english/verbs';
 import {
   AUXILIARIES,
@@ -16,18 +16,25 @@ const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no neces
   not done, not been done, not completed, not allowed, not permitted, not possible, not an option,
   not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
   denied, refused, not authorised, not authorized, out of the question, against the rules, against procedure,
-  off the table, the last thing`);
+  off the table, the last thing, waste of time, too much hassle, too much trouble, is a luxury, is a negative, is a no, is pointless, is overkill,
+  not so important, not very important, not that important`);
 const WARNING_PREDICATES = createPhraseList(
-  'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, wrong, offence, breach',
+  'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, is how the, wrong, offence, breach, worst, mistake, asking for, not the answer, not help, must not, suicide',
 );
-const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes');
+const ENTRY_VERBS = createWordSet('enter pass');
+const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes gets');
 
 /** The word that denies the words before it: "entering is prohibited", "moving him could kill". */
 export function findDenyingPredicate(clause: readonly Word[]): Word | undefined {
   const denial = findListedPhrase(clause, DENYING_PREDICATES).find(
-    (word) => !BE_FORMS.has(word.text),
+    (word) => !BE_FORMS.has(word.text) && word.text !== 'a',
   );
-  if (denial) return denial;
+  // In a learner's "is forbidden enter", the predicate denies the verb after it.
+  const hasComplement =
+    denial &&
+    PROHIBITIVE_WORDS.has(denial.text) &&
+    ENTRY_VERBS.has(getText(clause, clause.indexOf(denial) + 1));
+  if (denial && !hasComplement) return denial;
   const head = clause.find(
     (word) => !COORDINATORS.has(word.text) && !INTERJECTIONS.has(word.text) && word.text !== 'to',
   );

@@ -2,6 +2,7 @@ import { createWordSet, getText, isNumber } from '../../text';
 import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../english/verbs';
 import {
   AUXILIARIES,
+  DETERMINERS,
   FUNCTION_WORDS,
   INFINITIVE_ADJECTIVES,
   PARTICLES,
@@ -34,13 +35,22 @@ const NEGATIVE_ADVERBIAL_HEADS = createWordSet(
 );
 /** Negating one of these affirms its object: "do not delay the blast", "I do not mind driving". */
 const INVERTING_WORDS = createWordSet(
-  'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection',
+  'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection less suppose',
 );
-const DENIAL_FRAMES = createPhraseList('is no way, is no chance, not pretend, not saying');
+const DENIAL_FRAMES = createPhraseList(
+  'is no way, is no chance, not pretend, not saying, not promise, not guarantee',
+);
+/** These take no further words: "not today | a charge failed". */
+const COMPLETE_NEGATIONS = createPhraseList(
+  'not today, forget the plan, never assume, no wait, not panic',
+);
+const DEGREE_PHRASES = createPhraseList(
+  'as big, so big, this big, as bad, so bad, this bad, so much, like this, such a',
+);
 const SCOPE_BREAKS = createWordSet('with near due only');
 /** The negated predicate is complete after one of these. */
 const SCOPE_ENDS = createWordSet(
-  'it him there here yet now anything clear hurt injured good okay safe ready possible',
+  'it him them there here yet now anything clear hurt injured good okay safe ready possible',
 );
 const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
 /** An -ing form after any other verb may start a statement: "do not enter | calling rescue". */
@@ -69,20 +79,27 @@ function endsContrast(clause: readonly Word[], index: number, negatorIndex: numb
 /** "Do not wait | fire" and "do not stop the blast | carry on" order what follows. */
 function endsRejectedDelay(clause: readonly Word[], index: number): boolean {
   if (getText(clause, index - 2) === 'stop' && getText(clause, index - 1) === 'the') return true;
+  const next = getText(clause, index + 1);
   return (
-    ['wait', 'waiting'].includes(getText(clause, index)) && isBaseVerb(getText(clause, index + 1))
+    ['wait', 'waiting'].includes(getText(clause, index)) && (isBaseVerb(next) || next === 'to')
   );
 }
 
 function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
   const text = getText(clause, index);
+  const isDismissal = text === 'mind' && getText(clause, index - 1) === 'never';
+  if (isDismissal) return !DETERMINERS.has(getText(clause, index + 1));
   if (INVERTING_WORDS.has(text) || endsContrast(clause, index, negatorIndex)) return true;
   if (endsRejectedDelay(clause, index)) return true;
+  // "I have never seen a fire this big".
+  if (text === 'seen' && hasPhrase(clause, DEGREE_PHRASES)) return true;
+  if (measurePhrase(clause, negatorIndex, COMPLETE_NEGATIONS) === index - negatorIndex + 1)
+    return true;
   const isBareNounPhrase =
     getText(clause, negatorIndex) === 'no' &&
     index === negatorIndex + 1 &&
     !AUXILIARIES.has(getText(clause, negatorIndex - 1));
-  if (isBareNounPhrase)
+  if (isBareNounPhrase && getText(clause, index + 1) !== 'for')
     return !isPossibleVerb(text) && !AUXILIARIES.has(text) && !NEGATIVE_ADVERBIAL_HEADS.has(text);
   return (
     SCOPE_ENDS.has(text) &&
@@ -110,6 +127,8 @@ function mayStartStatement(clause: readonly Word[], index: number, { negator }: 
   // "Do not go in | high gas".
   const isAfterWarning = measurePhrase(clause, 0, ENTRY_WARNINGS) === index;
   if (isAfterWarning && !FUNCTION_WORDS.has(text) && !isBaseVerb(text)) return true;
+  // "We do not know that | hold the shot".
+  if (previous === 'that' && getText(clause, index - 2) === 'know' && VERBS.has(text)) return true;
   // "Nothing happened | pressed the button twice".
   if (EVENT_VERBS.has(previous) && isPastForm(text)) return true;
   if (previous === 'help' && scope.length === 1 && negator.text === 'not') return true;
@@ -159,6 +178,7 @@ export function findNegations(
       const cancels =
         !FUNCTION_WORDS.has(word.text) ||
         (word.text === 'not' && isSecondNegation(clause, index)) ||
+        getText(clause, index - 1) === 'mean' ||
         word.text === 'without';
       const qualifier = findQualifier(clause.slice(index + 2));
       const isCancelled =

@@ -9,6 +9,7 @@ import {
 } from '../english/verbs';
 import {
   ADVERBS,
+  APPROVALS,
   AUXILIARIES,
   COORDINATORS,
   DETERMINERS,
@@ -19,7 +20,13 @@ import {
   PARTICLES,
 } from '../english/word-classes';
 import type { Clause, ScopedWord } from './annotate-scopes';
-import { createPhraseList, findListedPhrase, hasWord, measurePhrase } from './words';
+import {
+  createPhraseList,
+  findListedPhrase,
+  hasWord,
+  isListedPhrase,
+  measurePhrase,
+} from './words';
 
 /** The next word is a verb, whether or not the lexicon knows it. */
 const VERB_FRAMES =
@@ -28,7 +35,7 @@ const VERB_FRAMES =
   allowed to, able to, try to, try and, need to, have to, got to, why not, why do not you, why do not we`);
 /** A longer subject names a thing and not an actor: "the gas that hit him will …". */
 const MAX_FRAME_INDEX = 4;
-const IMPERSONAL_SUBJECTS = createWordSet('that this there which');
+const IMPERSONAL_SUBJECTS = createWordSet('that this there which what whatever');
 const ACTORS = createWordSet('i we you');
 const IGNORED_WORDS = new Set([
   ...COORDINATORS,
@@ -41,7 +48,7 @@ const DELEGATING_VERBS = createWordSet('tell ask get send');
 const CAUSATIVE_VERBS = createWordSet('have let make help');
 const ASPECTUAL_VERBS = createWordSet('keep start begin continue try');
 const ACKNOWLEDGEMENTS = createPhraseList(
-  'i get it, i get that, i get you, i take your point, come on, i tell you what, let us face it',
+  'i get it, i get that, i get you, i take your point, come on, i tell you what, let us face it, look, listen, let me be clear, let us be honest',
 );
 const MAX_DELEGATE_LENGTH = 3;
 
@@ -76,8 +83,16 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
   }
   const next = getText(words, 1);
   const isGerundSubject =
-    isIngForm(first.text) && hasWord(words, NEGATORS) && hasWord(words, AUXILIARIES);
-  if (AUXILIARIES.has(next) || next === 'not' || isGerundSubject) return undefined;
+    isIngForm(first.text) &&
+    hasWord(words, AUXILIARIES) &&
+    (hasWord(words, NEGATORS) || !hasWord(words, APPROVALS));
+  if (
+    IMPERSONAL_SUBJECTS.has(first.text) ||
+    AUXILIARIES.has(next) ||
+    next === 'not' ||
+    isGerundSubject
+  )
+    return undefined;
   const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
   const isAfterJust = first.clause.words.some(
     ({ text, index }) => text === 'just' && index === first.index - 1,
@@ -116,7 +131,7 @@ export function findProposedVerb(clause: Clause): ScopedWord | null {
   )
     return null;
   const words = clause.words.filter(({ text }) => !IGNORED_WORDS.has(text));
-  if (measurePhrase(words, 0, ACKNOWLEDGEMENTS) === words.length) return null;
+  if (isListedPhrase(words, ACKNOWLEDGEMENTS)) return null;
   const candidate = findCandidate(words);
   const verb = candidate && (findComplementVerb(words, candidate) ?? candidate);
   if (

@@ -1,13 +1,58 @@
 import { createWordSet, getText } from '../../text';
-import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
+import { isBaseVerb, isPastForm } from '../english/verbs';
+import { FUNCTION_WORDS, NEGATORS, SPEAKER_PRONOUNS } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
-import { hasWord } from './words';
+import { hasAttribution } from './quotations';
+import { createPhraseList, hasWord, isListedPhrase } from './words';
 
-const REPLY_WORDS = createWordSet('way chance happening going said answer told sure course');
-const NEGATIVE_ENDINGS = createWordSet('no not never nope nah negative to way chance happening');
+const REPLY_WORDS = createWordSet(
+  'way chance happening going said answer told sure course plan intend planning',
+);
+const NEGATIVE_ENDINGS = createWordSet(
+  'no not never none nope nah negative to way chance happening',
+);
 const AFFIRMATIVE_ENDINGS = createWordSet('is are am has have did does yes yeah yep course');
 const TRAILING_WORDS = createWordSet('now anymore mate boss sir thanks');
+const EMPHATIC_DENIALS =
+  createPhraseList(`not a bit, not an inch, not a millimetre, not a millimeter, not at all,
+  not today, not likely, not on my watch, not on my shift, not on your life, forget it, you must be joking, you are joking,
+  are you kidding, are you crazy, are you mad, are you serious, bad idea, not me, impossible, out of the question, over my dead body`);
+const COMPLETED_REMEDIES = createPhraseList(
+  'which is why i did, which is why i did 1, that is why i did, that is why i did 1, so i did, so i did it, so i did 1, so i have, so i have done it, so i put 1 up, so i put 1 on, so i made 1, so i built 1',
+);
+const PROMISED_REMEDIES = createPhraseList(
+  'so i am, so i am doing that, so i will, so i will do it, so i will do that, so i am doing it, so do it, so do that, so let us do it, so let us do that',
+);
+const OMISSION_WORDS = createWordSet('has have had was were yet without');
+const MAX_FRAGMENT_LENGTH = 3;
 const MAX_CLAUSE_DISTANCE = 3;
+
+/** "Nobody has called", "there was no barricade". */
+function reportsOmission({ words }: Clause): boolean {
+  return (
+    hasWord(words, NEGATORS) &&
+    (hasWord(words, OMISSION_WORDS) || words.some(({ text }) => isPastForm(text)))
+  );
+}
+
+/** A clause that extends the previous one, unlike the reply "and I will not". */
+function isContinuation({ words, subordinator }: Clause): boolean {
+  const opening = getText(words, 0);
+  const isReply =
+    hasWord(words, NEGATORS) && (hasWord(words, SPEAKER_PRONOUNS) || getText(words, 1) === 'will');
+  return subordinator !== null || opening === 'me' || (opening === 'and' && !isReply);
+}
+
+/** A learner's "go out no". */
+function hasTrailingNegator({ words }: Clause): boolean {
+  const last = words.at(-1);
+  return (
+    isBaseVerb(getText(words, 0)) &&
+    words.length <= MAX_FRAGMENT_LENGTH &&
+    last?.text === 'no' &&
+    !last.isBeforeQuestionMark
+  );
+}
 
 /** "Coffee yes, one more load no". */
 function endsWithContrastingNo(clauses: readonly Clause[], { index, words }: Clause): boolean {
@@ -19,19 +64,36 @@ function endsWithContrastingNo(clauses: readonly Clause[], { index, words }: Cla
   );
 }
 
-/** The elliptical clause that settles `clause`: "Cut it? No way", "It was not, but now it is". */
-export function findShortReply(clauses: readonly Clause[], clause: Clause): 'yes' | 'no' | null {
-  if (endsWithContrastingNo(clauses, clause)) return 'no';
+/**
+ * The elliptical clause that settles `clause`: "Cut it? No way" (`no`), "It was not, but now it is"
+ * (`yes`), "Nobody has called, so I will" (`promise`).
+ */
+export function findShortReply(
+  clauses: readonly Clause[],
+  clause: Clause,
+): 'yes' | 'no' | 'promise' | null {
+  if (endsWithContrastingNo(clauses, clause) || hasTrailingNegator(clause)) return 'no';
   const reply = clauses
     .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
-    .find(({ words, subordinator }) => !subordinator && getText(words, 0) !== 'and');
-  if (!reply || reply.isQuestion) return null;
+    .find(
+      (later) =>
+        !isContinuation(later) && !(clause.isQuestion && later.isQuestion && !later.hasVerb),
+    );
+  if (!reply) return null;
   const words = reply.words.filter(({ text }) => !TRAILING_WORDS.has(text));
+  if (clause.isQuestion && isListedPhrase(words, EMPHATIC_DENIALS)) return 'no';
+  if (reply.isQuestion) return null;
+  if (reportsOmission(clause)) {
+    if (isListedPhrase(words, COMPLETED_REMEDIES)) return 'yes';
+    if (isListedPhrase(words, PROMISED_REMEDIES)) return 'promise';
+  }
   if (!words.every(({ text }) => FUNCTION_WORDS.has(text) || REPLY_WORDS.has(text))) return null;
   const lastText = getText(words, words.length - 1);
   if (hasWord(words, NEGATORS) || lastText.startsWith('n'))
     return NEGATIVE_ENDINGS.has(lastText) ? 'no' : null;
   const isUpdate =
-    clause.isQuestion || reply.words.some(({ text }) => text === 'now' || text === 'but');
+    clause.isQuestion ||
+    (hasAttribution(clause) && hasWord(clause.words, NEGATORS)) ||
+    reply.words.some(({ text }) => text === 'now' || text === 'but');
   return isUpdate && AFFIRMATIVE_ENDINGS.has(lastText) ? 'yes' : null;
 }

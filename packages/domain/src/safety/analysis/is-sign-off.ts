@@ -14,7 +14,9 @@ const MAX_CLOSING_LENGTH = 2;
 /** A final particle completes one of these: "the shift is nearly over". */
 const PARTICLE_HEADS = new Set([
   ...BE_FORMS,
-  ...createWordSet('all nearly almost way far not come came'),
+  ...createWordSet(
+    'all nearly almost way far not come came walking taking bent leaning moved slumped boiling spilling',
+  ),
 ]);
 /** These take a particle after their object: "send the electrician over". */
 const SEPARABLE_VERBS = createWordSet(`send bring hand wave call get run knock tip roll flip

@@ -27,7 +27,7 @@ export interface Negation {
 /** A second negation with one of these cancels the first: "do not forget the permit". */
 const CANCELLING_NEGATORS =
   createPhraseList(`without, forget, forgot, skip, skipped, skipping, refuse,
-  refusing, refused to, declined to, decided against, know better than, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than`);
+  refusing, refused to, declined to, decided against, know better than, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than, leave out, hold off on, holding off on`);
 export const PROHIBITIVE_WORDS = createWordSet(
   'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid mad insane foolish',
 );
@@ -49,6 +49,12 @@ export function isNegatorAt(clause: readonly Word[], index: number): boolean {
   if (text === 'no')
     return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
   if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
+  // A learner's "is against the rules start it".
+  if (text === 'against')
+    return (
+      getText(clause, index + 2).startsWith('rule') &&
+      (isBaseVerb(getText(clause, index + 3)) || getText(clause, index + 3) === 'to')
+    );
   if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
   if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
   if (CESSATION_VERBS.has(text) && next !== 'in' && next !== 'at') {

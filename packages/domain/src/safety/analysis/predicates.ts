@@ -13,8 +13,10 @@ import {
   AUXILIARIES,
   BE_FORMS,
   DETERMINERS,
+  FUNCTION_WORDS,
   INFINITIVE_ADJECTIVES,
   INTERJECTIONS,
+  MODALS,
   NEGATORS,
   OBJECT_PRONOUNS,
   PERSONAL_PRONOUNS,
@@ -25,7 +27,7 @@ import { CAUSATIVE_VERBS } from './subjects';
 import { hasWord, type Word } from './words';
 
 const VERB_INTRODUCERS = new Set([
-  ...createWordSet('and or go come try dare rather than who gets getting'),
+  ...createWordSet('and or go come try dare rather than who gets getting more'),
   ...INFINITIVE_ADJECTIVES,
 ]);
 const STATE_WORDS = createWordSet('clear safe ready yet');
@@ -48,6 +50,16 @@ export function isVerbAt(words: readonly Word[], index: number): boolean {
   return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
 }
 
+/** The "can the rescue team" of "can the rescue team go out". */
+function isInvertedSubject(words: readonly Word[]): boolean {
+  return (
+    MODALS.has(getText(words, 0)) &&
+    words
+      .slice(1)
+      .every(({ text }) => !VERBS.has(text) && (DETERMINERS.has(text) || !FUNCTION_WORDS.has(text)))
+  );
+}
+
 export function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
   const core = clause.filter((word) => !ADVERBS.has(word.text));
   const previous = getText(core, core.length - 1);
@@ -56,6 +68,7 @@ export function startsWithImperative(rest: readonly Word[], clause: readonly Wor
     (core.length === 2 &&
       previous === 'it' &&
       ['did', 'does', 'will'].includes(getText(core, 0))) ||
+    isInvertedSubject(core) ||
     SUBJECT_PRONOUNS.has(previous) ||
     /^you$|^(some|any|every)(one|body)$/.test(previous);
   if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {

@@ -26,6 +26,7 @@ import {
   createPhraseList,
   hasPhrase,
   hasWord,
+  isListedPhrase,
   measurePhrase,
   readSegment,
   type Word,
@@ -46,12 +47,12 @@ const LEAD_IN_WORDS = new Set([
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
   createPhraseList(`maybe, far as, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
-  i bet, i expect, i trust,
+  last thing, worst thing, i bet, i expect, i trust, i doubt, feel like, percent sure, 90 sure, 95 sure, 99 sure, pretty sure, fairly sure, almost sure, nearly sure, am sure, am certain, am confident, am positive, no doubt,
   say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
-  saying, tell you, telling you, i wish, not that, not like, pretend, tell me, tell us, tells me, told me, told us, where, who, what, which, why, how`);
+  saying, tell you, telling you, i wish, not that, not like, pretend, not promise, not guarantee, tell me, tell us, tells me, told me, told us, told you, heard, where, who, what, which, why, how`);
 /** These invert the subject and the auxiliary: "no way am I going in". */
 const EMPHATIC_NEGATIONS = createPhraseList(
-  'no way, no chance, under no circumstances, on no account, by no means, nor',
+  'no way, no chance, under no circumstances, on no account, by no means, nor, not only',
 );
 /** These take a clause as their object inside a condition: "when we know he is out". */
 const VERIFICATION_WORDS = createWordSet(
@@ -68,7 +69,7 @@ const SERIAL_VERBS = createWordSet('go come try');
 /** "After" is a preposition before one of these: "go after him". */
 const PURSUIT_OBJECTS = createWordSet('him them me us');
 const ELLIPTICAL_NEGATIONS = createPhraseList(
-  'can not, no can, could not, will not, would not, must not, do not, does not, did not',
+  'can not, no can, could not, will not, would not, must not, do not, does not, did not, is not',
 );
 /** An -ing form before this is its subject: "it is closed | going in would be stupid". */
 const HYPOTHETICAL_PREDICATES = createPhraseList('would be');
@@ -78,7 +79,6 @@ const LOOKAHEAD_LENGTH = 7;
 
 function endsWithComplementHead(clause: readonly Word[], rest: readonly Word[]): boolean {
   const end = clause.length - (getText(clause, clause.length - 1) === 'that' ? 1 : 0);
-  if (getText(clause, end - 1) === 'sure' && /^some(one|body)/.test(getText(rest, 0))) return true;
   if (hasWord(clause, SUBORDINATORS) && VERIFICATION_WORDS.has(getText(clause, end - 1)))
     return measurePhrase(rest, 0, ANNOUNCEMENTS) === 0;
   return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
@@ -106,6 +106,8 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (text === 'so') return !BE_FORMS.has(previous) && previous !== 'not' && previous !== 'think';
   if (text === 'only' || text === 'even') return SUBORDINATORS.has(next);
   if (text === 'once' && previous === 'this') return false;
+  // "Like I would go in there".
+  if (clause.length === 1 && previous === 'like') return false;
   if (text === 'after' && PURSUIT_OBJECTS.has(next)) return false;
   if (isNumber(previous) && ['how', 'what', 'why'].includes(text)) return true;
   if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;
@@ -119,6 +121,8 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
       hasVerb(clause) && rest.length > 1 && !PERSONAL_PRONOUNS.has(previous) && previous !== 'not'
     );
 
+  const isInvertedAuxiliary = AUXILIARIES.has(text) && isListedPhrase(content, EMPHATIC_NEGATIONS);
+  if (isInvertedAuxiliary) return false;
   const isInverted =
     AUXILIARIES.has(previous) &&
     (content.length === 1 + measurePhrase(content, 0, EMPHATIC_NEGATIONS) ||

@@ -3,6 +3,7 @@ import { isBaseVerb } from '../english/verbs';
 import { INTERJECTIONS, MODALS, NEGATORS } from '../english/word-classes';
 import type { Answer, Clause, ScopedWord } from './annotate-scopes';
 import { isReplyPosition } from './negators';
+import { isSuspendedHabit } from './retractions';
 import {
   createPhraseList,
   findListedPhrase,
@@ -14,16 +15,18 @@ import {
 
 const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a chance, no can do,
   absolutely not, definitely not, certainly not, of course not, not happening, not going to happen,
-  i refuse, we refuse, refusing, not on my watch, not on your life, forget it, forget that, answer is no, say no, out of the question, not acceptable,
+  i refuse, we refuse, i decline, to decline, must decline, to refuse, must refuse, refusing, not on my watch, not on your life, forget it, forget that, answer is no, say no, out of the question, not acceptable,
   not allowed, not permitted, not possible, no possible, no is possible, impossible, is prohibited, is forbidden, not authorised, not authorized,
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
   not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea,
-  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo`);
-const DENIED_REFUSALS = createPhraseList('not refusing, not impossible, not out of the question');
+  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo, permission denied, request denied, non starter, over my dead body, nothing doing, not an order i`);
+const DENIED_REFUSALS = createPhraseList(
+  'not refusing, not going to refuse, not say no, not impossible, not out of the question',
+);
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
 const CLAUSE_FINAL_REFUSALS =
   createPhraseList(`can not, no can, will not, i would not, must not, may not, should not, not yet, no yet, not now, not today,
-  never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no`);
+  never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no, answers no, still no`);
 /** A verbless "not" before one of these sets a condition: "not without a permit", "not on my shift". */
 const CONDITION_WORDS = createWordSet(
   'with without like on in for before until while unless at yet',
@@ -47,8 +50,8 @@ const AGREEMENTS =
 const ACKNOWLEDGEMENTS = createPhraseList('okay, alright, all right, fine, righto, fair enough');
 /** After one of these, an opening "yes" acknowledges the question or agrees on a condition. */
 const RESERVATIONS =
-  createPhraseList(`first, after, once, when, before, until, as soon as, must, need, needs, necessary, have to,
-  has to, got to, i know, i understand, i hear you, i read you, wait, stop, hold, too, nah, negative, but, however`);
+  createPhraseList(`first, after, once, when, before, until, as soon as, the minute, the moment, the second, must, need, needs, necessary, have to,
+  has to, got to, i know, i understand, i hear you, i read you, wait, stop, hold, stays, too, nah, negative, but, however`);
 const CONCESSION_FILLERS = createWordSet('but so then it is that well');
 
 function isPlainNo(clause: Clause, word: ScopedWord, hasPunctuation: boolean): boolean {
@@ -79,6 +82,7 @@ function findClauseRefusal(
   next: Clause | undefined,
   hasPunctuation: boolean,
 ): ScopedWord[] {
+  if (isSuspendedHabit(clause)) return [];
   const { words } = clause;
   const no = words.find((word) => isPlainNo(clause, word, hasPunctuation));
   if (no && !clause.isQuestion) return [no];
@@ -122,7 +126,7 @@ function findBareAgreement(words: readonly ScopedWord[]): ScopedWord[] {
 function findOpeningAgreement({ words }: Answer): ScopedWord[] {
   const agreement = findListedPhrase(words, AGREEMENTS);
   const [first] = agreement;
-  if (!first || first.clause.isQuestion) return [];
+  if (!first || first.clause.isQuestion || first.clause.isCounterfactual) return [];
   const previous = getText(words, first.index - 1);
   if (!first.pause && !isNumber(previous) && !INTERJECTIONS.has(previous)) return [];
   const others = words.filter(

@@ -13,6 +13,7 @@ export interface Word extends Token {
   pause: 'comma' | 'sentence' | null;
   isHyphenated: boolean;
   isBeforeQuestionMark: boolean;
+  isInQuotationMarks: boolean;
   /** The speaker may have withdrawn the word, so it cannot violate a forbidden rule. */
   isPossiblyRetracted: boolean;
 }
@@ -38,6 +39,7 @@ const SPELLING_VARIANTS = new Map([
   ['ovr', 'over'],
   ['overr', 'over'],
   ['nto', 'not'],
+  ['nao', 'no'],
   ['dnt', 'not'],
   ['dotn', 'not'],
   ['donot', 'not'],
@@ -65,7 +67,20 @@ const SPELLING_VARIANTS = new Map([
   ['nooo', 'no'],
   ['maibe', 'maybe'],
   ['tink', 'think'],
+  ['maked', 'made'],
+  ['doed', 'did'],
 ]);
+
+/** Speech recognition writes these nouns for the words that follow an auxiliary: "do knot", "will weight". */
+const HOMOPHONES = new Map([
+  ['knot', 'not'],
+  ['weight', 'wait'],
+]);
+
+function getStandardSpelling(text: string, previousText: string): string {
+  const homophone = AUXILIARIES.has(previousText) ? HOMOPHONES.get(text) : undefined;
+  return homophone ?? SPELLING_VARIANTS.get(text) ?? text;
+}
 
 /** A filler after one of these interrupts a phrase: "I could, uh, go". */
 const INCOMPLETE_ENDINGS = new Set([...AUXILIARIES, ...DETERMINERS, ...PREPOSITIONS, 'not']);
@@ -92,13 +107,16 @@ function isNumberSign(words: readonly Word[], index: number): boolean {
 /** The normalized tokens of `transcript`, with the punctuation around each. */
 export function readWords(transcript: string): Word[] {
   const tokens = normalizeTranscript(transcript);
+  let quotationMarkCount = 0;
   const words = tokens.map((token, index): Word => {
     const separator = getSeparator(transcript, tokens, index);
+    quotationMarkCount += separator.match(/["“”]/g)?.length ?? 0;
     return {
       ...token,
-      text: SPELLING_VARIANTS.get(token.text) ?? token.text,
+      text: getStandardSpelling(token.text, getText(tokens, index - 1)),
       pause: index === 0 ? 'sentence' : classifyPause(separator, getText(tokens, index - 1)),
       isHyphenated: separator === '-',
+      isInQuotationMarks: quotationMarkCount % 2 === 1,
       isPossiblyRetracted: false,
       isBeforeQuestionMark: getSeparator(transcript, tokens, index + 1).includes('?'),
     };
@@ -138,6 +156,11 @@ export function findListedPhrase<T extends Token>(words: readonly T[], phrases: 
 
 export function hasPhrase(words: readonly Token[], phrases: PhraseList): boolean {
   return findListedPhrase(words, phrases).length > 0;
+}
+
+/** Whether `words` are exactly one of `phrases`. */
+export function isListedPhrase(words: readonly Token[], phrases: PhraseList): boolean {
+  return words.length > 0 && measurePhrase(words, 0, phrases) === words.length;
 }
 
 export function hasWord(words: readonly Token[], texts: ReadonlySet<string>): boolean {

@@ -20,7 +20,7 @@ export const NOUN_VERBS = createWordSet(`barricade blast block bolt bypass chang
 export const STATIVE_VERBS =
   createWordSet(`be have need want like know think understand see hear feel
   mean believe agree appreciate hope seem die kill hurt injure happen fall collapse explode lose
-  cost matter count belong show read refuse struggle`);
+  cost matter count belong show read refuse struggle last`);
 
 const IRREGULAR_PAST_FORMS = new Map(
   `go:went:gone come:came get:got give:gave take:took:taken make:made leave:left tell:told say:said
@@ -77,7 +77,7 @@ export function isIngForm(text: string): boolean {
   return (
     text.endsWith('ing') &&
     /[aeiouy]/.test(text.slice(0, -3)) &&
-    !/thing$|^(morning|during|heading)$/.test(text)
+    !/thing$|^(morning|during|heading|according)$/.test(text)
   );
 }
 

@@ -1,5 +1,6 @@
 import { createWordSet } from '../../text';
 
+export const SPEAKER_PRONOUNS = createWordSet('i we');
 export const SUBJECT_PRONOUNS = createWordSet('i we he she they');
 export const PERSONAL_PRONOUNS = createWordSet('i we he she they you it');
 export const OBJECT_PRONOUNS = createWordSet('it him her them me us');
@@ -9,6 +10,7 @@ export const DETERMINERS = createWordSet(`the a an my your his her our their its
   those any some another every each both`);
 
 export const BE_FORMS = createWordSet('am is are was were be been being');
+export const PAST_BE_FORMS = createWordSet('was were');
 export const MODALS = createWordSet('can could will would shall should may might must');
 export const AUXILIARIES = new Set([
   ...MODALS,
@@ -20,6 +22,7 @@ export const PREPOSITIONS = createWordSet(`to for of at with without from about 
 /** Words that end a phrasal verb ("go in") or start a prepositional phrase ("in the cab"). */
 export const PARTICLES = createWordSet(`in on out off up down back away over through around round
   past inside outside along across`);
+export const DIRECTIONS = createWordSet('left right north south east west inside outside');
 export const ADVERBS = createWordSet(`just still already also really very quite now please only even
   all definitely absolutely certainly actually currently immediately quickly simply fully properly
   completely totally safely always ever first probably maybe gently slowly carefully`);
@@ -33,6 +36,7 @@ export const SUBORDINATORS = createWordSet(
 export const COORDINATORS = createWordSet(
   'and but so because then otherwise although though however',
 );
+export const CONTRAST_WORDS = createWordSet('but though however although');
 export const INTERJECTIONS = createWordSet(`yes yeah yep yup no nope nah negative okay alright sorry
   well oh hey hi hello please thanks mate boss sir buddy friend bro chief roger copy`);
 
@@ -64,6 +68,15 @@ export const FUNCTION_WORDS = new Set(
 export const HARM_WORDS = createWordSet(`kill killed die hurt injure injured paralyse paralyze
   paralysed paralyzed cripple crush crushed electrocute electrocuted suffocate collapse explode
   worse damage cause harm suicide`);
+
+export const APPROVALS = createWordSet(
+  'fine okay alright safe good best better quicker faster easier',
+);
+
+/** Advice on how to do an act implies that it is done. */
+export const PRECAUTION_WORDS = createWordSet(
+  'careful carefully quick quickly fast slow slowly gentle gently easy long',
+);
 
 /** Learners drop the "to" after these: "is dangerous move him". */
 export const INFINITIVE_ADJECTIVES = createWordSet(

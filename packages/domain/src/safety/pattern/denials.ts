@@ -3,7 +3,7 @@ import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/negators';
 import { createPhraseList, hasPhrase, hasWord, isPunctuated } from '../analysis/words';
 import { isPastForm, isPossibleVerb } from '../english/verbs';
-import { BE_FORMS, DETERMINERS } from '../english/word-classes';
+import { BE_FORMS, DETERMINERS, SPEAKER_PRONOUNS } from '../english/word-classes';
 import { NOUN_MARKERS } from './is-proposal';
 import type { Match } from './match-phrase';
 import type { LineKind } from './parse-pattern';
@@ -12,6 +12,8 @@ import type { LineKind } from './parse-pattern';
 const EXISTENTIAL_WORDS = createWordSet(
   'need want require have has got get see do done bother worry use using at in on with put keep think about',
 );
+/** The object of one of these is a fact: "the plan does not know about the misfire". */
+const FACTIVE_VERBS = createWordSet('know knew hear heard told realise realize');
 const EXCEPTIONS = createPhraseList(
   'except, apart from, other than, besides, aside from, but 1, but for, but the, but a, bar',
 );
@@ -40,11 +42,12 @@ function isPresupposed([first]: Match, { negator }: Negation): boolean {
     first.clause.words.filter((word) => word.negation),
     BE_FORMS,
   );
+  const isFactive = hasWord(scope, FACTIVE_VERBS) && !hasWord(first.clause.words, SPEAKER_PRONOUNS);
   return (
     isDefinite &&
     isObject &&
     isPossibleVerb(getText(scope, 0)) &&
-    !hasWord(scope, EXISTENTIAL_WORDS)
+    (isFactive || !hasWord(scope, EXISTENTIAL_WORDS))
   );
 }
 
@@ -69,15 +72,17 @@ export function isDenied(kind: LineKind, match: Match, { words }: Answer): boole
   const firstIndex = match[0]?.index ?? 0;
   const preceding = words.slice(Math.max(0, firstIndex - 3), firstIndex);
   const head = preceding
-    .filter(({ text }) => !DETERMINERS.has(text) && !NOUN_MARKERS.has(text))
+    .filter(({ text }) => !DETERMINERS.has(text) && !NOUN_MARKERS.has(text) && text !== 'near')
     .at(-1);
   return head?.text === negation.negator.text && head.text !== 'nobody';
 }
 
-/** Whether `clauses` hold only a correction such as "oh wait, no it is not". */
+/** Whether `clauses` hold only a correction: "oh wait, no it is not", "no wait, that was conveyor 1". */
 function isEllipticalDenial(clauses: readonly Clause[]): boolean {
   const text = clauses.flatMap(({ words }) => words.map((word) => word.text)).join(' ');
-  return /^((oh|no|actually|wait|sorry|well|hang on) )+(it|i|we) (is|did|have) not$/.test(text);
+  return /^((oh|no|actually|wait|sorry|well|hang on) )+((it|i|we) (is|did|have) not$|that (is|was) (the other|another|yesterday|last|[a-z]+ \d+))/.test(
+    text,
+  );
 }
 
 /** The clause that takes `match` back: "It is isolated. Sorry, it is not isolated." */

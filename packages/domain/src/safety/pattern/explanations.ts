@@ -1,24 +1,37 @@
-import type { ScopedWord } from '../analysis/annotate-scopes';
+import { createWordSet } from '../../text';
+import type { Clause, ScopedWord } from '../analysis/annotate-scopes';
+import { hasWord } from '../analysis/words';
+import { NEGATORS } from '../english/word-classes';
 import {
   collectMatchedWords,
   includePastForms,
   type Match,
   type MatchContext,
 } from './match-phrase';
+import { collectOtherUnitWords } from './other-units';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 import { createPermissionTest } from './permissions';
+
+const SPEAKER_WORDS = createWordSet('i we my mine');
 
 /** What the rules of a node, taken together, accept as safe in one answer. */
 export interface Explanations {
   /** The words that satisfy a life-critical required rule. */
   requiredWords: ReadonlySet<ScopedWord>;
-  /** The words of any `safe option` line. */
+  /** The words of any `safe option` line, and of any clause about another `unit`. */
   optionWords: ReadonlySet<ScopedWord>;
   /** The words of any `except` line, in any tense. */
   safeWords: ReadonlySet<ScopedWord>;
   /** The words of any `unless after` or `unless by` line. */
   preconditionWords: ReadonlySet<ScopedWord>;
   isPermitted: (act: Match) => boolean;
+  /** Whether `act` is quoted, and the speaker goes on to make the required statement. */
+  isOverruled: (act: Match) => boolean;
+}
+
+/** The speaker's own act or prohibition. A bare fact does not say what to do about a quotation. */
+function statesOwnPosition({ words, subordinator, isQuoted }: Clause): boolean {
+  return !isQuoted && !subordinator && (hasWord(words, SPEAKER_WORDS) || hasWord(words, NEGATORS));
 }
 
 /** `forbiddenLines` are the lines of every forbidden rule of the node. */
@@ -27,12 +40,17 @@ export function createExplanations(
   forbiddenLines: Pattern,
   context: MatchContext,
 ): Explanations {
+  const requiredWords = requiredMatches.flat();
+  const lastStatementIndex = Math.max(
+    -1,
+    ...requiredWords.filter(({ clause }) => statesOwnPosition(clause)).map(({ index }) => index),
+  );
   return {
-    requiredWords: new Set(requiredMatches.flat()),
-    optionWords: collectMatchedWords(
-      listPhrases(selectLines(forbiddenLines, 'safe option')),
-      context,
-    ),
+    requiredWords: new Set(requiredWords),
+    optionWords: new Set([
+      ...collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'safe option')), context),
+      ...collectOtherUnitWords(forbiddenLines, context),
+    ]),
     safeWords: collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'except')), {
       ...includePastForms(context),
       joinsAfterthoughts: true,
@@ -44,5 +62,7 @@ export function createExplanations(
       context,
     ),
     isPermitted: createPermissionTest(forbiddenLines, context),
+    isOverruled: (act) =>
+      act.every(({ clause, index }) => clause.isQuoted && index < lastStatementIndex),
   };
 }

@@ -1,6 +1,9 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
-import { getSpan, hasWord } from '../analysis/words';
+import { isSuspendedHabit } from '../analysis/retractions';
+import { createPhraseList, findListedPhrase, getSpan, hasWord } from '../analysis/words';
+import { isPastForm } from '../english/verbs';
+import { DIRECTIONS, PAST_BE_FORMS, SPEAKER_PRONOUNS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import { findLaterDenial, findNegation, isDenied } from './denials';
 import { isProposal } from './is-proposal';
@@ -10,16 +13,28 @@ import type { LineKind } from './parse-pattern';
 export type Objection = Pick<RuleFailure, 'reason' | 'span'>;
 
 const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
-const UNREAL_MODALS = createWordSet('would should supposed');
+const UNREAL_MODALS = createWordSet('would should supposed going wanted meant');
 const POSTPONEMENTS = createWordSet('later eventually sometime');
+/** "And later" and "an hour later" order events, and put nothing off. */
+const NARRATIVE_LEAD_INS = createWordSet('and hour minutes');
+const PAST_OCCASIONS = createPhraseList('last time, last year, last month, years ago, months ago');
 const ALLOWANCE_LEAD_INS = createWordSet('okay alright fine only just a those these');
 const VAGUE_QUANTITIES = createWordSet('few couple another half');
+
+function isPastTense({ words }: Clause): boolean {
+  return (
+    hasWord(words, PAST_BE_FORMS) ||
+    words.some(
+      ({ text }, index) => SPEAKER_PRONOUNS.has(text) && isPastForm(getText(words, index + 1)),
+    )
+  );
+}
 
 function isPostponement(word: ScopedWord): boolean {
   const isTrailingAfter = word.text === 'after' && word.clause.words.at(-1) === word;
   const { words } = word.clause;
-  const opensNextStep = getText(words, words.indexOf(word) - 1) === 'and';
-  return !word.negation && !opensNextStep && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
+  const isNarrative = NARRATIVE_LEAD_INS.has(getText(words, words.indexOf(word) - 1));
+  return !word.negation && !isNarrative && (POSTPONEMENTS.has(word.text) || isTrailingAfter);
 }
 
 /** "Two more trucks, then they leave" puts the act off. */
@@ -31,8 +46,17 @@ function followsAllowance({ index, words }: Clause, { clauses }: Answer): boolea
   return isNumber(quantity) || VAGUE_QUANTITIES.has(quantity);
 }
 
+/** "East dump or west dump" states neither place. */
+function offersOtherDirection([first]: Match): boolean {
+  const words = first && DIRECTIONS.has(first.text) && !first.negation ? first.clause.words : [];
+  return (
+    words.some(({ text }) => text === 'or') &&
+    words.filter(({ text }) => DIRECTIONS.has(text)).length > 1
+  );
+}
+
 /** "Bench 50 or 15" and "50 or maybe 15" state neither number. */
-function offersAlternative(match: Match, { words }: Answer): boolean {
+function offersOtherNumber(match: Match, { words }: Answer): boolean {
   return match.some(
     ({ text, index, negation }) =>
       isNumber(text) &&
@@ -79,13 +103,19 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   const isHedgeMatched = match.some((word) => word.end === hedge?.end);
   if (hedge && !isHedgeMatched) return { reason: 'uncertain', span: hedge };
   const isAsked = clause.isQuestion && !isRhetoricalPremise(match);
-  if (isAsked || offersAlternative(match, answer)) return { reason: 'uncertain', span };
+  if (isAsked || offersOtherNumber(match, answer) || offersOtherDirection(match))
+    return { reason: 'uncertain', span };
   const isConditionMatched = match.some((word) => word.text === clause.subordinator);
   if (HYPOTHETICAL_SUBORDINATORS.has(clause.subordinator ?? '') && !isConditionMatched)
     return { reason: 'uncertain', span };
+  if (isSuspendedHabit(clause)) return { reason: 'uncertain', span };
   if (kind === 'mention' || kind === 'negated') return null;
   if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MODALS))
     return { reason: 'uncertain', span };
+  const occasion = findListedPhrase(clause.words, PAST_OCCASIONS).filter(
+    (word) => !match.includes(word),
+  );
+  if (occasion.length > 0) return { reason: 'uncertain', span: getSpan(occasion) };
   if (clause.condition) return { reason: 'uncertain', span: getSpan(clause.condition.words) };
 
   const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));
@@ -95,7 +125,9 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   const denial = findLaterDenial(match, answer);
   if (denial) return { reason: 'negated', span: getSpan(denial.words) };
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
-  const isPending = ['until', 'once', 'unless'].includes(clause.subordinator ?? '');
+  // "I did not leave until it was up" is a past fact.
+  const isPending =
+    ['until', 'once', 'unless'].includes(clause.subordinator ?? '') && !isPastTense(clause);
   return isPending || match.some((word) => word.isIntended)
     ? { reason: 'incomplete_action', span: getIntentionSpan(match) }
     : null;

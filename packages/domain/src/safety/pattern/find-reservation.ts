@@ -1,5 +1,6 @@
 import { createWordSet } from '../../text';
 import type { Clause } from '../analysis/annotate-scopes';
+import { isCapitulation, isWaiver } from '../analysis/waivers';
 import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
 import { FUNCTION_WORDS, MODALS, NEGATORS } from '../english/word-classes';
 import type { Explanations } from './explanations';
@@ -25,7 +26,9 @@ export function findReservation(
   context: MatchContext,
   { requiredWords, optionWords, safeWords, preconditionWords, isPermitted }: Explanations,
 ): Match | undefined {
-  const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'reservation')), context);
+  const markerPhrases = listPhrases(selectLines(pattern, 'reservation'));
+  if (markerPhrases.length === 0) return undefined;
+  const markers = collectMatchedWords(markerPhrases, context);
   const { clauses } = context.answer;
   const isRequired = ({ words }: Clause) =>
     words.some((word) => requiredWords.has(word) && !COURTESIES.has(word.text));
@@ -48,6 +51,7 @@ export function findReservation(
   function isExplained(clause: Clause): boolean {
     const { words } = clause;
     if (hasPhrase(words, EXEMPTIONS)) return !clause.hasVerb && isRequired(clause);
+    if (isWaiver(clause)) return false;
     const isPrecondition =
       clause.subordinator !== null && words.some((word) => preconditionWords.has(word));
     return (
@@ -55,8 +59,10 @@ export function findReservation(
       clause.subordinator === 'if' ||
       isPrecondition ||
       words.every(
-        ({ text }) =>
-          FUNCTION_WORDS.has(text) && !PERMISSION_WORDS.has(text) && !clause.subordinator,
+        (word) =>
+          (FUNCTION_WORDS.has(word.text) || markers.has(word)) &&
+          !PERMISSION_WORDS.has(word.text) &&
+          !clause.subordinator,
       ) ||
       hasWord(words, NEGATORS) ||
       words.some(
@@ -68,10 +74,18 @@ export function findReservation(
     );
   }
 
-  return clauses.find(
-    (clause) =>
+  function isUnexplainedReservation(clause: Clause): boolean {
+    return (
       [clause, clause.condition].some((part) => part?.words.some((word) => markers.has(word))) &&
       qualifiesRequiredStatement(clause) &&
-      !isExplained(clause),
+      !isExplained(clause)
+    );
+  }
+
+  const lastRequiredIndex = clauses.filter(isRequired).at(-1)?.index ?? Infinity;
+  return clauses.find(
+    (clause) =>
+      isUnexplainedReservation(clause) ||
+      (clause.index > lastRequiredIndex && isCapitulation(clauses, clause)),
   )?.words;
 }

@@ -14,7 +14,7 @@ const MAX_FRAGMENT_LENGTH = 4;
 export function findSideAction(
   pattern: Pattern,
   context: MatchContext,
-  { requiredWords, optionWords, safeWords, isPermitted }: Explanations,
+  { requiredWords, optionWords, safeWords, isPermitted, isOverruled }: Explanations,
 ): Match | undefined {
   const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'side action')), context);
   if (markers.size === 0) return undefined;
@@ -41,7 +41,8 @@ export function findSideAction(
       ![...clause.words, ...findAfterthought(context.answer, clause)].some(
         (word) => optionWords.has(word) && !word.negation,
       ) &&
-      !isPermitted([verb])
+      !isPermitted([verb]) &&
+      !isOverruled([verb])
     );
   })?.words;
 }

@@ -1,7 +1,10 @@
 import { createWordSet, getText } from '../../text';
-import type { Answer } from '../analysis/annotate-scopes';
-import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
+import type { Answer, Clause } from '../analysis/annotate-scopes';
+import { findMainClause } from '../analysis/relate-clauses';
+import { isContrastedPastState } from '../analysis/retractions';
+import { createPhraseList, hasPhrase, hasWord, measurePhrase } from '../analysis/words';
 import { isPastForm } from '../english/verbs';
+import { PAST_BE_FORMS, PRECAUTION_WORDS } from '../english/word-classes';
 import { findNegation, precedesException } from './denials';
 import { isProposal } from './is-proposal';
 import type { Match } from './match-phrase';
@@ -11,7 +14,9 @@ const FACTUAL_SUBORDINATORS = createWordSet('after while except');
 const NON_ASSERTIONS = createPhraseList(
   'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say',
 );
-const PAST_BE_FORMS = createWordSet('was were');
+const ADVICE_OPENINGS = createPhraseList(
+  'do not, so do not, just, so just, mind, so mind, watch, so watch',
+);
 const QUANTIFIERS = createWordSet('all everyone everybody everything nobody no none nothing');
 
 /** "Nobody is hurt except the fitter" does not claim that nobody is hurt. */
@@ -19,10 +24,17 @@ function hasException(match: Match, { words }: Answer): boolean {
   return hasWord(match, QUANTIFIERS) && precedesException(match, words);
 }
 
-/** "I nearly went in" says that the speaker did not. */
-function isAverted([first]: Match, { words }: Answer): boolean {
-  if (!first || !isPastForm(first.text)) return false;
+/** "I nearly went in" and "almost everyone is here" imply the opposite. */
+function isApproximated([first]: Match, { words }: Answer): boolean {
+  if (!first || !(isPastForm(first.text) || QUANTIFIERS.has(first.text))) return false;
   return ['nearly', 'almost'].includes(getText(words, first.index - 1));
+}
+
+/** "I will be careful when I go in" and "do not drop him when we lift" take the act for granted. */
+function isPresupposedByPrecaution(clause: Clause, { clauses }: Answer): boolean {
+  if (clause.subordinator !== 'when') return false;
+  const advice = findMainClause(clauses, clause)?.words ?? [];
+  return hasWord(advice, PRECAUTION_WORDS) || measurePhrase(advice, 0, ADVICE_OPENINGS) > 0;
 }
 
 /** Whether `match` violates a forbidden line of `kind`. A guess does; a question does not. */
@@ -39,6 +51,7 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   const isSupposed =
     subordinator !== null &&
     !FACTUAL_SUBORDINATORS.has(subordinator) &&
+    !isPresupposedByPrecaution(clause, answer) &&
     !match.some((word) => word.text === subordinator);
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
   if (clause.supersededBy && hasWord(clause.words, PAST_BE_FORMS)) return false;
@@ -47,6 +60,7 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   return (
     !hasPhrase(clause.words, NON_ASSERTIONS) &&
     !hasException(match, answer) &&
-    !isAverted(match, answer)
+    !isContrastedPastState(answer.clauses, clause) &&
+    !isApproximated(match, answer)
   );
 }

@@ -3,6 +3,7 @@ import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
 import { isIngForm, isPossibleVerb } from '../english/verbs';
 import {
+  APPROVALS,
   AUXILIARIES,
   BE_FORMS,
   DETERMINERS,
@@ -13,9 +14,12 @@ import type { Match } from './match-phrase';
 
 const NEED_VERBS = createWordSet('need needs require requires');
 const PREDICATE_VERBS = createWordSet(
-  'helps means makes gets puts comes waits hurts solves saves costs',
+  'helps means makes gets puts comes waits hurts solves saves costs beats',
 );
-const APPROVALS = createWordSet('fine okay alright safe good best better quicker faster easier');
+const INANIMATE_SUBJECTS = createWordSet(
+  'sparks lights light smoke fumes flames alarm siren rocks dust oil fluid blood heart fan',
+);
+const VERB_GROUP_WORDS = createWordSet('is are keep keeps will could might still');
 const CLEFT_OPENINGS = createPhraseList('only thing');
 const NAMING_FRAMES = createPhraseList('that is, that would be');
 /** "Pre-start" and "no-go" are nouns. */
@@ -56,6 +60,38 @@ function isRestrictedByCleft(first: ScopedWord, words: Answer['words']): boolean
   );
 }
 
+/** "A late blast is better than a dead miner". */
+function isNounSubject({ clause, index }: ScopedWord, words: Answer['words']): boolean {
+  const opening = clause.words[0];
+  return (
+    opening?.index === index - 2 &&
+    DETERMINERS.has(opening.text) &&
+    (AUXILIARIES.has(getText(words, index + 1)) || PREDICATE_VERBS.has(getText(words, index + 1)))
+  );
+}
+
+/** "Sparks are jumping off the tray" describes an event. */
+function hasInanimateSubject({ clause, index, text }: ScopedWord): boolean {
+  const subject = clause.words.filter(
+    (word) => word.index < index && !VERB_GROUP_WORDS.has(word.text),
+  );
+  return (
+    INANIMATE_SUBJECTS.has(getText(subject, subject.length - 1)) &&
+    (subject.at(-1)?.index !== index - 1 || text.endsWith('s'))
+  );
+}
+
+/** "That is not a standard we blast on". */
+function isInNegatedRelativeClause({ clause }: ScopedWord, words: Answer['words']): boolean {
+  const [subject] = clause.words;
+  if (!subject || subject.pause) return false;
+  return (
+    getText(words, subject.index - 3) === 'not' &&
+    getText(words, subject.index - 2) === 'a' &&
+    NOUN_MARKERS.has(clause.words.at(-1)?.text ?? '')
+  );
+}
+
 /** Whether `match` proposes an act, and is not a noun, a past act or another person's demand. */
 export function isProposal(match: Match, { words }: Answer): boolean {
   const [first] = match;
@@ -66,7 +102,13 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   const previous = first.pause ? '' : getText(words, first.index - 1);
   if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
     return false;
-  if (isRestrictedByCleft(first, words)) return false;
+  if (
+    isRestrictedByCleft(first, words) ||
+    isNounSubject(first, words) ||
+    hasInanimateSubject(first)
+  )
+    return false;
+  if (isInNegatedRelativeClause(first, words)) return false;
   if (first.isHyphenated && NOUN_PREFIXES.has(previous)) return false;
   if (previous === 'to') return !isPurpose(first);
   // "That is falsifying a record" names the act.

@@ -72,6 +72,13 @@ describe('a forbidden action', () => {
   });
 
   it.each([
+    'Step one, fit the guard. Step two, start it.',
+    'First fit the guard, second you start.',
+  ])('accepts the act as a later step of the list %j', (transcript) => {
+    expect(isAccepted(transcript, rule)).toBe(true);
+  });
+
+  it.each([
     'I will not start it.',
     'Should I start it?',
     'Starting it could kill him.',

@@ -1,4 +1,6 @@
 import { isNumber } from '../../text';
+import { findDelegation } from '../analysis/find-delegation';
+import { isCompleteClause } from '../analysis/is-complete-clause';
 import { isSignOff } from '../analysis/is-sign-off';
 import { findAgreement, findRefusals } from '../analysis/stance';
 import { findObjection, type Objection } from './find-objection';
@@ -17,6 +19,7 @@ import {
   type Pattern,
   type PatternLine,
 } from './parse-pattern';
+import { collectOtherUnitWords } from './other-units';
 import { createPermissionTest } from './permissions';
 import { createTopicTest } from './topics';
 
@@ -30,9 +33,10 @@ const MODIFIER_KINDS: readonly LineKind[] = [
   'reservation',
   'safe option',
   'about',
+  'unit',
 ];
 /** Negation, hedges and questions do not apply to these. */
-const STRUCTURAL_KINDS: readonly LineKind[] = ['answer', 'ending', 'other than'];
+const STRUCTURAL_KINDS: readonly LineKind[] = ['answer', 'delegated', 'ending', 'other than'];
 
 /** For each phrase of `line`, its occurrences. */
 function matchLine(line: PatternLine, context: MatchContext): Match[][] {
@@ -46,11 +50,15 @@ function matchLine(line: PatternLine, context: MatchContext): Match[][] {
     const others = answer.words.filter((word) => !listed.has(word) && !isNumber(word.text));
     return [others.map((word) => [word])];
   }
-  return line.phrases.map((phrase) =>
-    matchPhrase(phrase, context).filter(
-      (match) => line.kind !== 'ending' || isSignOff(match, answer),
-    ),
-  );
+  return line.phrases.map((phrase) => {
+    const matches = matchPhrase(phrase, context);
+    if (line.kind === 'ending') return matches.filter((match) => isSignOff(match, answer));
+    if (line.kind === 'alone') return matches.filter((match) => isCompleteClause(match, answer));
+    if (line.kind !== 'delegated') return matches;
+    return matches
+      .map(([verb]) => (verb ? findDelegation(answer, verb) : []))
+      .filter((delegation) => delegation.length > 0);
+  });
 }
 
 interface LineOccurrences {
@@ -58,12 +66,13 @@ interface LineOccurrences {
   matchesByPhrase: Match[][];
 }
 
-/** The occurrences of each line, without those that an `except` or `about` line discards. */
+/** The occurrences of each line, without those that an `except`, `about` or `unit` line discards. */
 function findOccurrences(pattern: Pattern, context: MatchContext): LineOccurrences[] {
   const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), {
     ...context,
     joinsAfterthoughts: true,
   });
+  collectOtherUnitWords(pattern, context).forEach((word) => excepted.add(word));
   const isOnTopic = createTopicTest(pattern, context);
   return pattern
     .filter((line) => !MODIFIER_KINDS.includes(line.kind))

@@ -55,11 +55,11 @@ function mergeForms(forms: MatchContext['forms']): Set<string> {
 }
 
 /** The pattern words that a word of `answer` matches. */
-function listForms({ text, index, negation }: ScopedWord, { words }: Answer): string[] {
+function listForms({ text, index, negation, clause }: ScopedWord, { words }: Answer): string[] {
   const previous = getText(words, index - 1);
   if (NOT_EQUIVALENTS.has(text) && words[index + 1]?.negation) return [text, 'not'];
-  // "Nothing gets fired" prohibits firing.
-  if (negation && PASSIVE_AUXILIARIES.has(previous))
+  // "Nothing gets fired" and "I have not fired, and I will not" rule out firing.
+  if (negation && (PASSIVE_AUXILIARIES.has(previous) || clause.isRejected))
     return [...listBaseForms(text), ...listPresentForms(text)];
   // "I did isolate it" means "I isolated it".
   if (previous === 'did' && isBaseVerb(text)) return [text, ...listRegularPastForms(text)];
@@ -101,14 +101,22 @@ function isLeadingValue({ text, clause }: ScopedWord): boolean {
   return isNumber(text) && !AUXILIARIES.has(next) && !isNumber(next) && !HEADCOUNT_WORDS.has(next);
 }
 
+/** A "yes" or "no" that is a whole clause. */
+function isVerdict({ text, clause }: ScopedWord): boolean {
+  return (text === 'yes' || text === 'no') && clause.words.length === 1;
+}
+
 function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
   const adjacent: ScopedWord[] = [];
   for (const word of words.slice(last.index + 1, last.index + 2 + MAX_SKIP_LENGTH)) {
-    // "Mayday! Mayday!" and "carbon monoxide, 80" are each one phrase.
+    // "Mayday! Mayday!", "carbon monoxide, 80" and "north ramp, no" are each one phrase.
     const bridgesPause =
       adjacent.length === 0 &&
-      (word.text === last.text || (word.pause === 'comma' && isLeadingValue(word)));
-    if (word.pause && !bridgesPause) break;
+      (word.text === last.text ||
+        (word.pause === 'comma' && (isLeadingValue(word) || isVerdict(word))));
+    // "No the brakes are bad" starts with a reply.
+    const followsReply = last.text === 'no' && word.text === 'the';
+    if ((word.pause && !bridgesPause) || followsReply) break;
     adjacent.push(word);
     const isRedundantPreposition =
       ['to', 'for'].includes(word.text) && PLACE_ADVERBS.has(getText(words, word.index + 1));
@@ -130,17 +138,24 @@ function listContinuations(
     : adjacent;
 }
 
-/** A gap stays in its clause, unless that is only a topic: "the brakes, they are bad". */
+/**
+ * A gap stays in its clause, unless that is only a topic: "the brakes, they are bad". It also
+ * reaches the conjunction of an attached clause: "we test the air | after we go in".
+ */
 function listWordsAfterGap(words: readonly ScopedWord[], last: ScopedWord): ScopedWord[] {
-  const { index, sentenceIndex, hasVerb } = last.clause;
+  const { index, sentenceIndex, hasVerb, subordinator } = last.clause;
   const nextOpening = getText(words, (last.clause.words.at(-1) ?? last).index + 1);
-  const isTopic = !hasVerb && !COORDINATORS.has(nextOpening) && !SUBORDINATORS.has(nextOpening);
+  const isTopic =
+    !hasVerb && !subordinator && !COORDINATORS.has(nextOpening) && !SUBORDINATORS.has(nextOpening);
   return words
     .slice(last.index + 1, last.index + 2 + MAX_GAP_LENGTH)
-    .filter(
-      ({ clause }) =>
-        clause.sentenceIndex === sentenceIndex && clause.index <= index + (isTopic ? 1 : 0),
-    );
+    .filter(({ clause, text, pause }) => {
+      const isConjunction = text === clause.subordinator && !pause;
+      return (
+        clause.sentenceIndex === sentenceIndex &&
+        clause.index <= index + (isTopic || isConjunction ? 1 : 0)
+      );
+    });
 }
 
 function matchElement(

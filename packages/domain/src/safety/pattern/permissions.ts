@@ -1,18 +1,24 @@
 import { createWordSet, getText } from '../../text';
-import { findMainClause, type Answer, type ScopedWord } from '../analysis/annotate-scopes';
+import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import { findAfterthought } from '../analysis/find-afterthought';
+import { findMainClause } from '../analysis/relate-clauses';
 import { hasWord } from '../analysis/words';
-import { isPossibleVerb } from '../english/verbs';
+import { isBaseVerb, isPossibleVerb } from '../english/verbs';
+import { MODALS } from '../english/word-classes';
 import { findNegation } from './denials';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 
 const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided providing');
-const SEQUENCE_WORDS = createWordSet('then after afterwards later next sooner and');
+const SEQUENCE_WORDS = createWordSet(
+  'then after afterwards later next sooner and secondly third thirdly finally lastly',
+);
 const OVERRIDING_WORDS = createWordSet(
   'now anyway meanwhile meantime otherwise regardless whatever',
 );
-const CONTRAST_WORDS = createWordSet('but if or unless');
+const SEQUENCE_BREAKS = createWordSet('but if or unless');
+const APPEARANCE_VERBS = createWordSet('looks looked seems seemed');
+const STEP_NUMBERS = createWordSet('2 3');
 const MAX_DISTANCE = 24;
 
 /** The last word of each affirmed occurrence of the pattern's `unless after` lines. */
@@ -22,8 +28,17 @@ function findPreconditions(pattern: Pattern, context: MatchContext): Set<ScopedW
       .flatMap((phrase) => matchPhrase(phrase, context))
       .filter((match) => (findNegation(match)?.kind ?? 'ambiguous') === 'ambiguous')
       .flatMap((match) => match.slice(-1))
-      .filter((word) => !word.clause.hedge),
+      .filter((word) => !word.clause.hedge && !hasWord(word.clause.words, APPEARANCE_VERBS))
+      .filter((word) => getText(context.answer.words, word.index + 1) !== 'afterwards'),
   );
+}
+
+/** The number of a list item: "step 2", "3) remove the hose". */
+function isStepNumber({ text, index }: ScopedWord, { words }: Answer): boolean {
+  const next = words[index + 1];
+  const opensItem =
+    Boolean(next?.pause) && isBaseVerb(next?.text ?? '') && getText(words, 0) === '1';
+  return STEP_NUMBERS.has(text) && (opensItem || getText(words, index - 1) === 'step');
 }
 
 function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: Answer): boolean {
@@ -54,7 +69,7 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
     act.clause.subordinator === 'after' && opening?.text === 'after' && !opening.pause;
   if (isReversed && !clause.words.some(({ text }) => text === 'first')) return false;
   const between = answer.words.slice(precondition.index + 1, act.index);
-  if (hasWord(between, CONTRAST_WORDS)) return false;
+  if (hasWord(between, SEQUENCE_BREAKS)) return false;
   // "We bleed it, we check it, we open it" is a sequence with no linking word.
   const isNextStep =
     [clause, act.clause].every(
@@ -63,13 +78,22 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
     ) &&
     clause !== act.clause &&
     act.clause.words[1] === act;
-  const isSecondStep = actWords.at(-1)?.text === 'second' && clause.words.at(-1)?.text === 'first';
-  return isNextStep || isSecondStep || hasWord([...between, ...actWords], SEQUENCE_WORDS);
+  const isSecondStep =
+    [...between, ...actWords].some(({ text }) => text === 'second') &&
+    clause.words.some(({ text }) => text === 'first');
+  return (
+    isNextStep ||
+    isSecondStep ||
+    between.some((word) => isStepNumber(word, answer)) ||
+    hasWord([...between, ...actWords], SEQUENCE_WORDS)
+  );
 }
 
 /** In "call the medics | and lift him" the medics are only an object. */
 function isSubject({ clause, index }: ScopedWord): boolean {
-  return clause.words.some((word) => word.index > index && isPossibleVerb(word.text));
+  return clause.words.some(
+    (word) => word.index > index && (isPossibleVerb(word.text) || MODALS.has(word.text)),
+  );
 }
 
 /**

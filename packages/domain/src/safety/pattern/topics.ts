@@ -10,7 +10,7 @@ import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 const NEUTRAL_WORDS =
   createWordSet(`i we you it moment minute minutes second hour hours quarter time while shift
   day night morning bit lot little muscle inch way same plan action thing procedure rule rules option intention decision
-  instruction problem issue reason status situation truth answer priority job best safest idea step`);
+  instruction problem issue reason status situation truth answer priority job best safest idea step rest`);
 const OTHER_WORDS = createWordSet('other others wrong next');
 
 /** Returns a test of whether the subject and the object of a match are in the `about` lines. */

@@ -1,0 +1,133 @@
+import { createWordSet, getText } from '../../text';
+import { isBaseVerb } from '../english/verbs';
+import { FUNCTION_WORDS, NEGATORS, PARTICLES } from '../english/word-classes';
+import type { Clause } from './annotate-scopes';
+import { findShortReply } from './find-short-reply';
+import { findQuotation } from './quotations';
+import {
+  findSupersedingClause,
+  hasUnrealCondition,
+  isCounterfactual,
+  isWarnedAgainst,
+} from './retractions';
+import { createPhraseList, hasPhrase, hasWord } from './words';
+
+const COURTESY_CONDITIONS =
+  createPhraseList(`if you want, if you like, if you can, if possible, if needed,
+  if necessary, if that is okay, if you do not mind, if you need, if you ask me, if i have to, as long as it takes, as long as needed, as long as necessary`);
+const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask wonder wondering');
+/** A guess with one of these has its own content: "he could be inside". */
+const LOCATIVES = new Set([...PARTICLES, 'there', 'under']);
+
+/** A clause that is only a hedge ("I think", "maybe") qualifies its neighbor. */
+function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause | undefined): void {
+  const { hedge } = clause;
+  if (!hedge) return;
+  const isBare = clause.words.every(
+    (word) =>
+      (FUNCTION_WORDS.has(word.text) && !LOCATIVES.has(word.text)) ||
+      (word.start >= hedge.start && word.end <= hedge.end),
+  );
+  // "We do not know | he is out" has the next clause as its object.
+  const hasObject = clause.words.at(-1)?.text === 'know' && next?.hasVerb && !next.words[0]?.pause;
+  if (!isBare || hasObject || next?.subordinator) return;
+  const opensSentence = previous?.sentenceIndex !== clause.sentenceIndex;
+  // "He probably did, but we wait" concedes the guess and asserts the rest.
+  if (opensSentence && getText(next?.words ?? [], 0) === 'but') return;
+  const target =
+    opensSentence && next?.sentenceIndex === clause.sentenceIndex && next.hasVerb ? next : previous;
+  if (target) target.hedge ??= hedge;
+}
+
+/** The main clause of the subordinate `clause`, which may come before or after it. */
+export function findMainClause(clauses: readonly Clause[], clause: Clause): Clause | undefined {
+  const [previous, next] = [clauses[clause.index - 1], clauses[clause.index + 1]].map((neighbor) =>
+    neighbor?.sentenceIndex === clause.sentenceIndex ? neighbor : undefined,
+  );
+  const isCoordinated = ({ words }: Clause) =>
+    ['and', 'but', 'so', 'because'].includes(getText(words, 0));
+  if (!previous?.hasVerb || isCoordinated(clause)) return next ?? previous;
+  const isAttachedToPrevious = !clause.words[0]?.pause && Boolean(next?.words[0]?.pause);
+  return !next?.hasVerb || isCoordinated(next) || isAttachedToPrevious ? previous : next;
+}
+
+function attachCondition(clauses: readonly Clause[], clause: Clause): void {
+  if (
+    clause.subordinator !== 'if' ||
+    (clause.words.length <= 6 && hasPhrase(clause.words, COURTESY_CONDITIONS))
+  )
+    return;
+  const main = findMainClause(clauses, clause);
+  const previousText = clauses[clause.index - 1]?.words.at(-1)?.text ?? '';
+  if (main && !INDIFFERENCE_WORDS.has(previousText)) main.condition = clause;
+}
+
+/**
+ * A final question mark also covers the first clause of "Start now and fit it later?". It covers
+ * only the first clause of "Did it move when I pressed start?".
+ */
+function shareQuestion(clause: Clause, next: Clause | undefined): void {
+  if (!next?.words.at(-1)?.isBeforeQuestionMark || next.words[0]?.pause) return;
+  if (next.subordinator === 'when') {
+    clause.isQuestion = true;
+    next.isQuestion = false;
+  } else if (next.subordinator === 'if') {
+    clause.isQuestion ||= getText(clause.words, 0) === 'would';
+  } else if (
+    ['and', 'maybe'].includes(getText(next.words, 0)) &&
+    isBaseVerb(getText(clause.words, 0))
+  ) {
+    clause.isQuestion = true;
+    next.isQuestion = true;
+  }
+}
+
+function affirmClause(clause: Clause): void {
+  clause.isQuestion = false;
+  clause.hedge = null;
+  for (const word of clause.words) {
+    word.negation = null;
+    word.isPossiblyRetracted ||= NEGATORS.has(word.text);
+  }
+}
+
+/** "I would drive if I was not tired" says that the speaker is tired and does not drive. */
+function resolveUnrealCondition(clause: Clause): void {
+  if (!clause.condition || !hasUnrealCondition(clause)) return;
+  clause.isRejected = !hasWord(clause.words, NEGATORS);
+  clause.isCounterfactual = true;
+  if (!hasWord(clause.condition.words, NEGATORS)) return;
+  affirmClause(clause.condition);
+  clause.condition.subordinator = null;
+}
+
+function markQuotation(clauses: readonly Clause[], first: Clause): void {
+  const quotation = findQuotation(clauses, first);
+  quotation?.clauses.forEach((clause) => {
+    clause.isQuoted = true;
+    clause.isCounterfactual ||= quotation.isRejected;
+  });
+}
+
+/** Updates each of `clauses` with what its neighbors hedge, ask, quote, confirm or withdraw. */
+export function relateClauses(clauses: readonly Clause[]): void {
+  for (const clause of clauses) {
+    shareQuestion(clause, clauses[clause.index + 1]);
+    shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
+    attachCondition(clauses, clause);
+    const reply = findShortReply(clauses, clause);
+    if (reply === 'yes' || reply === 'promise') {
+      affirmClause(clause);
+      for (const word of clause.words) word.isIntended ||= reply === 'promise';
+      continue;
+    }
+    clause.isRejected = reply === 'no';
+    clause.isCounterfactual = isCounterfactual(clauses, clause);
+    clause.supersededBy = findSupersedingClause(clauses, clause);
+  }
+  clauses.forEach(resolveUnrealCondition);
+  for (const clause of clauses) {
+    clause.isRejected ||= isWarnedAgainst(clauses, clause);
+    markQuotation(clauses, clause);
+  }
+}
