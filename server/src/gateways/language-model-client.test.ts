@@ -88,6 +88,16 @@ describe('request', () => {
     expect(requests[0].body).toContain('Latin American Spanish');
   });
 
+  it.each([
+    ['writing', 'an unsafe act scores at most 30'],
+    ['speech', 'Safety is rated elsewhere'],
+  ])('states how to score safety in %s', async (medium, expectedInstruction) => {
+    const respond = respondWithReply({ score: 70, maintain: [], correct: [] });
+    const { client, requests } = await connectClient(respond);
+    await client.generateFeedback({ ...REQUEST, rubric: { ...REQUEST.rubric, medium } });
+    expect(requests[0].body).toContain(expectedInstruction);
+  });
+
   it('refuses an empty URL', () => {
     expect(() => createLanguageModelClient({ url: '', model: 'tutor' })).toThrow('Invalid URL');
   });

@@ -63,6 +63,18 @@ export function createIntentPrompt({ node }: IntentRequest) {
   };
 }
 
+const INSTRUCTIONS_BY_MEDIUM = {
+  speech: [
+    'The answer is speech: ignore punctuation, capitals and spelling.',
+    'Safety is rated elsewhere.',
+  ],
+  // A lesson has no safety rules, so its feedback is the only safety check of a written answer.
+  writing: [
+    'The answer is writing: spelling counts.',
+    'An answer that instructs or proposes an unsafe act scores at most 30. Quote that act first under "correct", with the safe instruction, and never under "maintain". Forbidding an unsafe act, or reporting a past one, is safe.',
+  ],
+};
+
 export function createFeedbackPrompt({ rubric, language }: FeedbackRequest) {
   const { medium, level, task, modelAnswer, answerKey } = rubric;
   return {
@@ -71,10 +83,8 @@ export function createFeedbackPrompt({ rubric, language }: FeedbackRequest) {
       task,
       `Reference: ${JSON.stringify({ cefrLevel: level, modelAnswer, ...answerKey })}`,
       'Each fact lists alternative phrases. A paraphrase counts.',
-      'Score from 0 to 100: up to 55 for completing the task with its facts, 30 for clear English at the level, and 15 for technical vocabulary. An answer that is off topic or not in English scores 0. Safety is rated elsewhere.',
-      medium === 'speech'
-        ? 'The answer is speech: ignore punctuation, capitals and spelling.'
-        : 'The answer is writing: spelling counts.',
+      'Score from 0 to 100: up to 55 for completing the task with its facts, 30 for clear English at the level, and 15 for technical vocabulary. An answer that is off topic or not in English scores 0.',
+      ...INSTRUCTIONS_BY_MEDIUM[medium],
       `Give up to ${MAX_COMMENT_COUNT} items under "maintain" (done well) and up to ${MAX_COMMENT_COUNT} under "correct" (to change, with the better English wording). Invent no error.`,
       `"quote" is a few consecutive words copied exactly from the answer. "comment" is one short sentence about them in ${COMMENT_LANGUAGES[language]}.`,
     ],
