@@ -1,2 +1,3 @@
 export { useResumableLesson } from './data/use-stored-lesson';
 export { LessonScreen } from './ui/LessonScreen';
+export { WrittenAnswers } from './ui/WrittenAnswers';

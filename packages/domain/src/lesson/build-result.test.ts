@@ -44,6 +44,12 @@ it('lists the comments of the feedback', () => {
   expect([maintain.at(-1).comment, correct.at(-1).comment]).toEqual(['Clear.', 'Name the tank.']);
 });
 
+it('reports each written answer with its model answer', () => {
+  expect(buildResult(ANSWERS).scorecard.report).toMatchObject([
+    { value: 'Oil is on stairs.', modelValue: FREE_TEXT_QUESTION.modelAnswer },
+  ]);
+});
+
 it('limits Maintain to three answers, typed ones first', () => {
   const choices = ['a', 'b', 'c'].map((id) => ({ ...CHOICE_QUESTION, id }));
   const exercises = [...choices, GAP_QUESTION];

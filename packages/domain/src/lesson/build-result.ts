@@ -16,6 +16,8 @@ interface AnsweredExercise extends LessonAnswer {
 
 const MAX_MAINTAIN_ANSWER_COUNT = 3;
 const MAX_CORRECTION_COUNT = 5;
+/** The API's limit for `Scorecard.report`. */
+const MAX_REPORT_FIELD_COUNT = 20;
 
 function scoreAnswer({ exercise, text, feedback }: AnsweredExercise): number | null {
   if (exercise.type === 'free_text') return feedback?.score ?? null;
@@ -67,6 +69,16 @@ function listCorrectionItems(wrongAnswers: AnsweredExercise[]): FeedbackItem[] {
   });
 }
 
+function listWrittenAnswers(answers: AnsweredExercise[]): Scorecard['report'] {
+  return answers
+    .flatMap(({ exercise: { id, prompt, modelAnswer }, text }) =>
+      modelAnswer === null
+        ? []
+        : { fieldId: id, label: prompt, value: text, modelValue: modelAnswer },
+    )
+    .slice(0, MAX_REPORT_FIELD_COUNT);
+}
+
 /** The session is `abandoned` when an exercise has no answer. */
 export function buildLessonResult(
   { sessionId, startedAt, lesson, answersByExerciseId }: LessonState,
@@ -100,7 +112,7 @@ export function buildLessonResult(
       correct: [...listCorrectionItems(wrongAnswers), ...listCommentItems('correct')],
       safetyErrors: [],
       missedTerms: wrongAnswers.flatMap(({ exercise }) => exercise.answerKey ?? []),
-      report: [],
+      report: listWrittenAnswers(answers),
       createdAt: now,
       feedbackReceivedAt: null,
     },

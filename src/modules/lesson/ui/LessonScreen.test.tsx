@@ -220,6 +220,15 @@ describe('finishing', () => {
     expect(screen.getByText(/I have insulated the motor/)).toBeOnTheScreen();
   });
 
+  it('shows the written answer with its model answer on the scorecard', async () => {
+    await startLesson([FREE_TEXT_QUESTION], { isOnline: false });
+    await submitWrittenAnswer();
+    await pressGuardedButton('Finish');
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(screen.getByText(WRITTEN_ANSWER)).toBeOnTheScreen();
+    expect(screen.getByText(FREE_TEXT_QUESTION.modelAnswer)).toBeOnTheScreen();
+  });
+
   it('completes the task once after a double tap', async () => {
     const app = await startLesson([GAP_QUESTION]);
     await submitText('isolated');

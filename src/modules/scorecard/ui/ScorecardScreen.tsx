@@ -19,6 +19,7 @@ import {
 } from '@/components';
 import { hasErrorCode, type Scorecard } from '@/lib/api';
 import { useErrorMessage } from '@/lib/i18n';
+import { WrittenAnswers } from '@/modules/lesson';
 
 import { useScorecard } from '../data/use-scorecard';
 import { useShareText } from '../data/use-share-text';
@@ -55,9 +56,12 @@ function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
       {scorecard.pendingFeedbackCount > 0 && (
         <Notice tone="warning" icon={Clock} message={t('pendingNotice')} />
       )}
-      {scorecard.report.length > 0 && <ReportComparison scorecard={scorecard} />}
+      {scorecard.kind === 'roleplay' && scorecard.report.length > 0 && (
+        <ReportComparison scorecard={scorecard} />
+      )}
       <FeedbackCard scorecard={scorecard} listName="maintain" />
       <FeedbackCard scorecard={scorecard} listName="correct" />
+      {scorecard.kind === 'lesson' && <WrittenAnswers scorecard={scorecard} />}
     </Screen>
   );
 }
