@@ -32,6 +32,7 @@ function getRecordKeys(operation: SyncOperation): Partial<RecordKeys> {
   switch (operation.type) {
     case 'save_plan':
       return { dates: [operation.date] };
+    case 'finish_placement':
     case 'complete_task':
       return { dates: [operation.localDate] };
     case 'add_cards':
@@ -46,7 +47,6 @@ function getRecordKeys(operation: SyncOperation): Partial<RecordKeys> {
     case 'update_profile':
     case 'save_reminder':
     case 'skip_placement':
-    case 'finish_placement':
     case 'abandon_session':
       return {};
   }

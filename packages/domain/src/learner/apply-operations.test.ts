@@ -70,6 +70,19 @@ describe('plans and tasks', () => {
     expect(records.plans[TODAY].tasks).toEqual([REVIEW_TASK]);
   });
 
+  it.each([
+    ['A1', 'first'],
+    ['B2', 'second'],
+  ])('after an A1 learner is placed at %s, keeps the %s plan', (resultLevel, expectedRefId) => {
+    const records = createRecords(
+      { type: 'skip_placement' },
+      { type: 'save_plan', date: TODAY, tasks: [{ type: 'lesson', refId: 'first' }] },
+      createPlacement(resultLevel),
+      { type: 'save_plan', date: TODAY, tasks: [{ type: 'lesson', refId: 'second' }] },
+    );
+    expect(records.plans[TODAY].tasks).toMatchObject([{ refId: expectedRefId }]);
+  });
+
   it('counts a repeated task twice and lists it once', () => {
     const completion = { type: 'complete_task', task: REVIEW_TASK };
     expect(createRecords(completion, completion).dailyActivity[TODAY]).toEqual({

@@ -1,5 +1,5 @@
 import { createVoluntaryDrill, passDrill } from '../drill';
-import { includesTask } from '../plan/tasks';
+import { findSavedPlan, includesTask } from '../plan/tasks';
 import { applyCardEvent, createCard } from '../srs';
 import { extendStreak } from '../streak';
 import type { Operation, OperationOfType } from './operations';
@@ -8,15 +8,23 @@ import { completeSession, restartDrill } from './session-results';
 
 function finishPlacement(
   draft: LearnerRecords,
-  { attempt, occurredAt }: OperationOfType<'finish_placement'>,
+  { attempt, occurredAt, localDate }: OperationOfType<'finish_placement'>,
 ): void {
   if (draft.profile.placedAt !== null && draft.profile.placedAt > occurredAt) return;
+  if (draft.plans[localDate] && attempt.resultLevel !== draft.profile.level) {
+    // Sync sends no deletions, so a plan without tasks stands for a discarded one.
+    draft.plans[localDate] = { date: localDate, tasks: [] };
+  }
   draft.profile = {
     ...draft.profile,
     level: attempt.resultLevel,
     placedAt: occurredAt,
     placementScores: attempt.skillScores,
   };
+}
+
+function savePlan(draft: LearnerRecords, { date, tasks }: OperationOfType<'save_plan'>): void {
+  if (!findSavedPlan(draft.plans, date)) draft.plans[date] = { date, tasks };
 }
 
 function completeTask(
@@ -55,8 +63,7 @@ function applyOperation(draft: LearnerRecords, operation: Operation): void {
     case 'finish_placement':
       return finishPlacement(draft, operation);
     case 'save_plan':
-      draft.plans[operation.date] ??= { date: operation.date, tasks: operation.tasks };
-      return;
+      return savePlan(draft, operation);
     case 'complete_task':
       return completeTask(draft, operation);
     case 'add_cards':

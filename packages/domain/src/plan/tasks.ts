@@ -16,6 +16,15 @@ export interface DailyPlan {
 
 export type PlanTask = Task & { done: boolean };
 
+/** Undefined also for a plan without tasks, which a new level has discarded. */
+export function findSavedPlan(
+  plans: Record<LocalDate, DailyPlan>,
+  date: LocalDate,
+): DailyPlan | undefined {
+  const plan = plans[date];
+  return plan?.tasks.length ? plan : undefined;
+}
+
 export function includesTask(tasks: readonly Task[], task: Task): boolean {
   return tasks.some(({ type, refId }) => type === task.type && refId === task.refId);
 }

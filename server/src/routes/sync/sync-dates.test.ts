@@ -4,6 +4,7 @@ import { setCurrentTime } from '../../../test/clock';
 import {
   createLearner,
   createOperation,
+  createPlacementCompletion,
   createSessionCompletion,
   createTaskCompletion,
 } from '../../../test/operations';
@@ -77,6 +78,15 @@ describe('plan', () => {
     await learner.syncOperations([createPlan('2027-09-30', [lesson])]);
     const { changes } = await learner.syncOperations([createPlan('2027-09-30', [roleplay])]);
     expect(changes.plans).toEqual([{ date: '2027-09-30', tasks: [lesson] }]);
+  });
+
+  it('replaces the plan after a placement test changes the level', async () => {
+    await learner.syncOperations([createPlan('2027-10-01', [lesson])]);
+    await learner.syncOperations([createPlacementCompletion()]);
+
+    const { changes } = await learner.syncOperations([createPlan('2027-10-01', [roleplay])]);
+
+    expect(changes.plans).toEqual([{ date: '2027-10-01', tasks: [roleplay] }]);
   });
 
   it("merges two phones' completed tasks", async () => {

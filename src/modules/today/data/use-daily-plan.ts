@@ -1,4 +1,4 @@
-import { generateDailyPlan, getPlanTasks } from '@caplamp/domain/plan';
+import { findSavedPlan, generateDailyPlan, getPlanTasks } from '@caplamp/domain/plan';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useCatalogue } from '@/lib/catalogue';
@@ -8,7 +8,7 @@ import { useCurrentTime } from '@/lib/time';
 import { omitRemovedContent } from '../logic/omit-removed-content';
 import { resolveTask, type ResolvedTask } from '../logic/resolve-task';
 
-/** Today's tasks, or null before placement. The plan is generated and saved once a local date. */
+/** Today's tasks, or null before placement. The plan is saved once for each date and level. */
 export function useDailyPlan(): ResolvedTask[] | null {
   const { account } = useLearner();
   const catalogue = useCatalogue();
@@ -17,7 +17,7 @@ export function useDailyPlan(): ResolvedTask[] | null {
   const { mutate: recordOperations } = useRecordOperations();
 
   const { level } = records.profile;
-  const savedPlan = records.plans[date];
+  const savedPlan = findSavedPlan(records.plans, date);
   const plan =
     savedPlan ??
     (level &&
@@ -30,17 +30,17 @@ export function useDailyPlan(): ResolvedTask[] | null {
         records: omitRemovedContent(records, catalogue),
       }));
 
-  const unsavedDate = plan && !savedPlan ? date : null;
+  const unsavedPlanKey = plan && !savedPlan ? `${date}:${level}` : null;
   // A sync does not return the plan of a date far from today. Saving it again would never end.
-  const lastSavedDateRef = useRef<string | null>(null);
+  const lastSavedKeyRef = useRef<string | null>(null);
   const savePlan = useEffectEvent(() => {
-    if (!plan || lastSavedDateRef.current === date) return;
-    lastSavedDateRef.current = date;
+    if (!plan || lastSavedKeyRef.current === unsavedPlanKey) return;
+    lastSavedKeyRef.current = unsavedPlanKey;
     recordOperations([{ type: 'save_plan', ...plan }]);
   });
   useEffect(() => {
-    if (unsavedDate) savePlan();
-  }, [unsavedDate]);
+    if (unsavedPlanKey) savePlan();
+  }, [unsavedPlanKey]);
 
   if (!plan) return null;
   const completedTasks = records.dailyActivity[date]?.completedTasks ?? [];
