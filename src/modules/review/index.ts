@@ -1,3 +1,3 @@
-export { useDueCards } from './data/use-cards';
+export { useCardsDueLaterToday, useDueCards } from './data/use-cards';
 export { ReviewScreen } from './ui/ReviewScreen';
 export { SuspendedCardsScreen } from './ui/SuspendedCardsScreen';

@@ -44,7 +44,7 @@ export function createCard(vocabItemId: string, now: Timestamp): SrsCard {
   };
 }
 
-export function calculateIntervalDays(card: SrsCard, grade: Grade): number {
+function calculateIntervalDays(card: SrsCard, grade: Grade): number {
   if (grade === 'again' || card.repetitions === 0) return 1;
   if (card.repetitions === 1) return 6;
   // Integer hundredths keep a product such as 130.5 from rounding down in floating point.

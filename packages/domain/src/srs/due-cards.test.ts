@@ -1,5 +1,5 @@
 import { createCard } from './card';
-import { findNextDueAt, selectDueCards } from './due-cards';
+import { findNextDueAt, selectCardsDueLaterToday, selectDueCards } from './due-cards';
 
 const NOW = '2027-03-01T10:00:00.000Z';
 const TODAY = '2027-03-01';
@@ -41,6 +41,17 @@ describe('selectDueCards', () => {
   it('orders overdue cards before new cards', () => {
     const cards = [...createCards(1), ...createCards(1, { state: 'review' })];
     expect(selectDueCards(cards, NOW, TODAY).map((card) => card.state)).toEqual(['review', 'new']);
+  });
+});
+
+describe('selectCardsDueLaterToday', () => {
+  it.each([
+    [NOW, 0],
+    ['2027-03-02T04:59:59.999Z', 1],
+    ['2027-03-02T05:00:00.000Z', 0],
+  ])('for dueAt %s selects %i cards in Lima', (dueAt, expectedCount) => {
+    const cards = createCards(1, { state: 'review', dueAt });
+    expect(selectCardsDueLaterToday(cards, NOW, 'America/Lima')).toHaveLength(expectedCount);
   });
 });
 

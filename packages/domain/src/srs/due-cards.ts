@@ -1,4 +1,4 @@
-import type { LocalDate, Timestamp } from '../common';
+import { addDaysToTimestamp, getLocalDate, type LocalDate, type Timestamp } from '../common';
 import type { SrsCard } from './card';
 
 export const MAX_NEW_CARDS_PER_DAY = 20;
@@ -25,6 +25,21 @@ export function selectDueCards(
     ...overdueCards.sort(compareByDueAt),
     ...newCards.sort(compareByDueAt).slice(0, newCardLimit),
   ];
+}
+
+/** The cards that become due between `now` and the next midnight in `timeZone`, earliest first. */
+export function selectCardsDueLaterToday(
+  cards: readonly SrsCard[],
+  now: Timestamp,
+  timeZone: string,
+): SrsCard[] {
+  const today = getLocalDate(new Date(now), timeZone);
+  // The comparison of timestamps spares most cards the slower `getLocalDate`.
+  const maxDueAt = addDaysToTimestamp(now, 1);
+  return cards
+    .filter((card) => isScheduled(card) && card.dueAt > now && card.dueAt < maxDueAt)
+    .filter((card) => getLocalDate(new Date(card.dueAt), timeZone) === today)
+    .sort(compareByDueAt);
 }
 
 /** The earliest `dueAt` of the cards that are neither new nor suspended. */

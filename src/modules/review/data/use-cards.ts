@@ -1,4 +1,4 @@
-import { selectDueCards, type SrsCard } from '@caplamp/domain/srs';
+import { selectCardsDueLaterToday, selectDueCards, type SrsCard } from '@caplamp/domain/srs';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '@/lib/catalogue';
@@ -22,4 +22,10 @@ export function useDueCards(): SrsCard[] {
   const { localDate } = useCurrentTime();
   // `useCurrentTime().now` can precede the `dueAt` of a card that was restored a moment ago.
   return selectDueCards(useCards(), clock.getNow().toISOString(), localDate);
+}
+
+export function useCardsDueLaterToday(): SrsCard[] {
+  const { clock } = useServices();
+  const { timeZone } = useCurrentTime();
+  return selectCardsDueLaterToday(useCards(), clock.getNow().toISOString(), timeZone);
 }

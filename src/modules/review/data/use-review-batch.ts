@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { useExclusiveOperations, type OperationInput } from '@/lib/learner';
 import { triggerHaptic } from '@/services';
 
-import { useDueCards } from './use-cards';
+import { useCardsDueLaterToday, useDueCards } from './use-cards';
 
 export const MAX_BATCH_SIZE = 20;
 
@@ -26,13 +26,16 @@ const INITIAL_STATE: BatchState = { reviews: [], revealedCardId: null, isComplet
 /** Each grade is stored before the next card shows, so an interrupted batch loses nothing. */
 export function useReviewBatch() {
   const dueCards = useDueCards();
+  const laterCards = useCardsDueLaterToday();
+  const [isEarlyReview, setIsEarlyReview] = useState(false);
+  const queuedCards = isEarlyReview ? [...dueCards, ...laterCards] : dueCards;
   const { recordOperations, error } = useExclusiveOperations();
   const [state, setState] = useState(INITIAL_STATE);
 
   const { reviews, revealedCardId, isComplete } = state;
   // A card that falls due must not replace the one whose answer is showing.
-  const revealedCard = dueCards.find((card) => card.vocabItemId === revealedCardId);
-  const cardCount = Math.min(MAX_BATCH_SIZE, reviews.length + dueCards.length);
+  const revealedCard = queuedCards.find((card) => card.vocabItemId === revealedCardId);
+  const cardCount = Math.min(MAX_BATCH_SIZE, reviews.length + queuedCards.length);
 
   const resetBatch = useCallback(() => setState(INITIAL_STATE), []);
 
@@ -61,15 +64,16 @@ export function useReviewBatch() {
   }
 
   return {
-    card: revealedCard ?? dueCards[0],
+    card: revealedCard ?? queuedCards[0],
     isRevealed: revealedCard !== undefined,
     cardCount,
-    dueCount: dueCards.length,
+    dueCount: queuedCards.length,
     reviews,
     isComplete,
     error,
     revealCard,
     gradeCard,
     resetBatch,
+    startEarlyReview: () => setIsEarlyReview(true),
   };
 }

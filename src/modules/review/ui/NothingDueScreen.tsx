@@ -5,9 +5,18 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconDisc, ListCard, ResultHeading, Row, Screen, StatTile } from '@/components';
+import {
+  Button,
+  EmptyState,
+  IconDisc,
+  ListCard,
+  ResultHeading,
+  Row,
+  Screen,
+  StatTile,
+} from '@/components';
 
-import { useCards } from '../data/use-cards';
+import { useCards, useCardsDueLaterToday } from '../data/use-cards';
 import { useNothingDueMessage } from '../data/use-nothing-due-message';
 import { countCards } from '../logic/count-cards';
 import { DeckNotices } from './DeckNotices';
@@ -22,9 +31,10 @@ function openProcesses() {
   router.navigate('/learn/processes');
 }
 
-export function NothingDueScreen() {
+export function NothingDueScreen({ onStartEarlyReview }: { onStartEarlyReview: () => void }) {
   const { t } = useTranslation('review');
   const cards = useCards();
+  const laterCardCount = useCardsDueLaterToday().length;
   const message = useNothingDueMessage();
 
   if (cards.length === 0) {
@@ -43,6 +53,12 @@ export function NothingDueScreen() {
   return (
     <Screen>
       <ResultHeading illustration="nothing_due" title={t('nothingDue.title')} message={message} />
+      {laterCardCount > 0 && (
+        <Button
+          label={t('nothingDue.reviewEarly', { count: laterCardCount })}
+          onPress={onStartEarlyReview}
+        />
+      )}
       <Row gap="sm" align="stretch">
         {STATE_TILES.map(({ state, ...appearance }) => (
           <StatTile

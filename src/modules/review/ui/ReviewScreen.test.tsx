@@ -205,6 +205,14 @@ describe('with nothing due', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('reviews a card that is due later today on request', async () => {
+    const dueAt = '2027-01-12T21:00:00.000Z';
+    await renderReview(createCards(['misfire'], { ...MATURE_CARD, dueAt }));
+    await pressButton('Review 1 card now');
+    await gradeCards('Good');
+    expect(screen.getByText('You remembered 1 of 1 card.')).toBeOnTheScreen();
+  });
+
   it('shows a card when it falls due', async () => {
     const dueAt = '2027-01-12T15:01:00.000Z';
     const { clock } = await renderReview(createCards(['misfire'], { ...MATURE_CARD, dueAt }));

@@ -43,7 +43,7 @@ function ReviewBatch() {
   }
 
   const vocabItem = card && vocabItemsById.get(card.vocabItemId);
-  if (!card || !vocabItem) return <NothingDueScreen />;
+  if (!card || !vocabItem) return <NothingDueScreen onStartEarlyReview={batch.startEarlyReview} />;
 
   return (
     <Screen scrollable={false}>

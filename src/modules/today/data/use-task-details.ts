@@ -9,6 +9,7 @@ import { SCENARIO_DOMAIN_ICONS, SKILL_ICONS, SKILL_TONES } from '@/components';
 import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import type { Tone } from '@/lib/theme';
+import { useCardsDueLaterToday } from '@/modules/review';
 
 import type { ResolvedTask } from '../logic/resolve-task';
 
@@ -27,6 +28,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
   const { t } = useTranslation(['today', 'common']);
   const translateField = useTranslatedField();
   const itemResults = useLearnerRecords((records) => records.itemResults);
+  const laterCardCount = useCardsDueLaterToday().length;
 
   function formatSubtitle(label: string, durationSeconds: number, score?: number | null): string {
     if (!task.done)
@@ -77,7 +79,9 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
     }
     case 'review': {
       const hasDueCards = !task.done && dueCardCount > 0;
-      const idleSubtitle = t(task.done ? 'tasks.done' : 'tasks.nothingDue');
+      const nothingDueSubtitle =
+        laterCardCount > 0 ? t('tasks.dueLater', { count: laterCardCount }) : t('tasks.nothingDue');
+      const idleSubtitle = task.done ? t('tasks.done') : nothingDueSubtitle;
       const minutes = t('common:minutes', {
         count: Math.ceil((dueCardCount * SECONDS_PER_CARD) / 60),
       });

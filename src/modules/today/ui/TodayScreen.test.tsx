@@ -74,6 +74,16 @@ describe('plan', () => {
     expect(app.server.appliedOperations).toMatchObject([{ type: 'save_plan', date: '2027-01-12' }]);
   });
 
+  it('is generated again after a placement test has discarded it', async () => {
+    const app = await renderToday();
+    app.server.records.profile.level = 'A2';
+    app.server.records.plans['2027-01-12'] = { date: '2027-01-12', tasks: [] };
+    await app.setAppActive(false);
+    await app.setAppActive(true);
+    await advanceTimers(5000);
+    expect(app.server.records.plans['2027-01-12'].tasks).not.toEqual([]);
+  });
+
   it("is saved once when the server does not return the phone's wrong date", async () => {
     const { server } = await renderToday({
       configureServer: (server) =>
@@ -137,6 +147,12 @@ describe('plan', () => {
   });
 });
 
+it('counts the cards that are due later today', async () => {
+  const cards = createCards(['berm'], { state: 'review', dueAt: '2027-01-12T16:00:00.000Z' });
+  await renderToday({ records: { cards } });
+  expect(screen.getByText('1 card due later today')).toBeOnTheScreen();
+});
+
 it('opens Review for a card that became due after the plan was generated', async () => {
   const cards = createCards(['berm'], { state: 'review', dueAt: '2027-01-12T16:00:00.000Z' });
   const app = await renderToday({ records: { cards } });
@@ -185,4 +201,14 @@ it('announces late feedback until the learner opens it', async () => {
 
   expect(screen.getByText('Today’s plan')).toBeOnTheScreen();
   expect(screen.queryByText('Your feedback has arrived')).not.toBeOnTheScreen();
+});
+
+it('announces the late feedback of several scorecards in one card', async () => {
+  const feedbackReceivedAt = '2027-01-12T14:00:00.000Z';
+  const scorecards = ['first', 'second'].map((id) => createScorecard({ id, feedbackReceivedAt }));
+  const app = await renderToday({ records: { scorecards: indexScorecards(scorecards) } });
+
+  await pressControl(/2 scorecards updated/);
+
+  expect(app.getPathname()).toBe('/scorecards');
 });

@@ -26,6 +26,8 @@ export const review = {
     tomorrow: 'Nothing due. Next review at {{time}} tomorrow.',
     later: 'Nothing due. Next review at {{time}} on {{date}}.',
     unscheduled: 'Nothing due. Restore a suspended card or add more terms.',
+    reviewEarly_one: 'Review {{count}} card now',
+    reviewEarly_other: 'Review {{count}} cards now',
     addTerms: 'Add more terms',
     addTermsDescription: 'Words for each work process',
   },

@@ -23,6 +23,8 @@ export const today = {
     reviewCards_one: 'Review {{count}} card',
     reviewCards_other: 'Review {{count}} cards',
     dueNow: 'Due now',
+    dueLater_one: '{{count}} card due later today',
+    dueLater_other: '{{count}} cards due later today',
     nothingDue: '0 cards due',
     drill: 'Safety drill',
     drillDescription: 'Say it right the first time',

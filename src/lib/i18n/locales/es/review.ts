@@ -29,6 +29,8 @@ export const review: Translation<typeof english> = {
     tomorrow: 'Nada pendiente. Próximo repaso mañana a las {{time}}.',
     later: 'Nada pendiente. Próximo repaso el {{date}} a las {{time}}.',
     unscheduled: 'Nada pendiente. Reactiva una tarjeta suspendida o agrega más términos.',
+    reviewEarly_one: 'Repasar {{count}} tarjeta ahora',
+    reviewEarly_other: 'Repasar {{count}} tarjetas ahora',
     addTerms: 'Agregar más términos',
     addTermsDescription: 'Palabras de cada proceso',
   },

@@ -26,6 +26,8 @@ export const today: Translation<typeof english> = {
     reviewCards_one: 'Repasa {{count}} tarjeta',
     reviewCards_other: 'Repasa {{count}} tarjetas',
     dueNow: 'Para ahora',
+    dueLater_one: '{{count}} tarjeta para hoy',
+    dueLater_other: '{{count}} tarjetas para hoy',
     nothingDue: '0 tarjetas pendientes',
     drill: 'Práctica de seguridad',
     drillDescription: 'Dilo bien a la primera',

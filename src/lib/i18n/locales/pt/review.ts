@@ -29,6 +29,8 @@ export const review: Translation<typeof english> = {
     tomorrow: 'Nada pendente. Próxima revisão amanhã às {{time}}.',
     later: 'Nada pendente. Próxima revisão em {{date}} às {{time}}.',
     unscheduled: 'Nada pendente. Reative um cartão suspenso ou adicione mais termos.',
+    reviewEarly_one: 'Revisar {{count}} cartão agora',
+    reviewEarly_other: 'Revisar {{count}} cartões agora',
     addTerms: 'Adicionar mais termos',
     addTermsDescription: 'Palavras de cada processo',
   },

@@ -26,6 +26,8 @@ export const today: Translation<typeof english> = {
     reviewCards_one: 'Revise {{count}} cartão',
     reviewCards_other: 'Revise {{count}} cartões',
     dueNow: 'Para agora',
+    dueLater_one: '{{count}} cartão para hoje',
+    dueLater_other: '{{count}} cartões para hoje',
     nothingDue: '0 cartões pendentes',
     drill: 'Treino de segurança',
     drillDescription: 'Acerte de primeira',
