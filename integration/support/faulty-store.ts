@@ -1,6 +1,6 @@
 import { FakeKeyValueStore } from '@dev/services/fake-key-value-store';
 
-export interface WriteFault {
+interface WriteFault {
   /** The count of writes that succeed before the fault. */
   successCount: number;
   /** A crash fails every later write too, until the app restarts. */

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import type { Mailer, MailMessage } from '../src/gateways/mailer';
 
-export interface CapturedMessage extends MailMessage {
+interface CapturedMessage extends MailMessage {
   code: string | undefined;
   link: string | undefined;
   token: string | undefined;

@@ -20,7 +20,7 @@ export const modelScriptSchema = z
   })
   .partial();
 
-export type ModelScript = z.infer<typeof modelScriptSchema>;
+type ModelScript = z.infer<typeof modelScriptSchema>;
 
 /** The replies that tests prescribe for the fake models. Each user has one, so tests can overlap. */
 export class ModelScripts {

@@ -5,7 +5,7 @@ export interface RequestOptions {
   headers?: Record<string, string>;
 }
 
-export interface TestResponse<Body> {
+interface TestResponse<Body> {
   status: number;
   headers: Headers;
   body: Body;

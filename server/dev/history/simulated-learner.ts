@@ -23,7 +23,7 @@ type OperationInput<Operation = SyncOperation> = Operation extends unknown
   ? Omit<Operation, 'id' | 'occurredAt' | 'localDate'>
   : never;
 
-export interface StudyDay {
+interface StudyDay {
   date: LocalDate;
   startedAt: Timestamp;
   isOnline: boolean;

@@ -8,7 +8,7 @@ import { calculateSha256, hashSecret, verifySecret } from './secrets';
 export const CHALLENGE_LIFETIME_MINUTES = 15;
 const MAX_CODE_ATTEMPT_COUNT = 5;
 
-export interface EmailChallenge {
+interface EmailChallenge {
   email: string;
   token: string;
   code: string;

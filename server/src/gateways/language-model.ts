@@ -4,7 +4,7 @@ import type { AnswerKey, ModelFeedback } from '@caplamp/domain/scoring';
 
 import type { AnswerNode } from '../catalogue/items';
 
-export interface LearnerAnswer {
+interface LearnerAnswer {
   /** Never sent to a model server. */
   userId: string;
   transcript: string;

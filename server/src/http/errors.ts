@@ -20,7 +20,7 @@ const errorCodeSchema = z
     description: 'Only `unauthorized` and `account_deleted` mean that the bearer token is invalid.',
   });
 
-export type ErrorCode = z.infer<typeof errorCodeSchema>;
+type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 const STATUS_BY_ERROR_CODE: Record<ErrorCode, ContentfulStatusCode> = {
   validation_failed: 400,

@@ -6,7 +6,7 @@ import { queryKeys } from '@/lib/query';
 import { UserStorage } from '@/lib/storage';
 import { useServices } from '@/services';
 
-export interface Learner {
+interface Learner {
   account: Account;
   storage: UserStorage;
 }

@@ -6,7 +6,7 @@ export const MAX_RESULT_COUNT = 20;
  * `text` has the value's normalized texts between semicolons: ";haul truck;camion;". A query scans
  * them, because sorting every word costs more than all the queries of a typical search.
  */
-export type PrefixIndex<Value> = readonly { text: string; value: Value }[];
+type PrefixIndex<Value> = readonly { text: string; value: Value }[];
 
 export function createPrefixIndex<Value>(
   values: readonly Value[],

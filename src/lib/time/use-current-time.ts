@@ -7,7 +7,7 @@ import { useServices, type Clock } from '@/services';
 /** Divides a minute, so an update falls on midnight in every time zone. */
 const UPDATE_INTERVAL_MS = 15_000;
 
-export interface CurrentTime {
+interface CurrentTime {
   now: Timestamp;
   localDate: LocalDate;
   timeZone: string;

@@ -25,13 +25,13 @@ interface PlanItem {
   level: Level;
 }
 
-export interface PlanCatalogue {
+interface PlanCatalogue {
   scenarios: readonly (PlanItem & { setting: WorkSetting })[];
   lessons: readonly (PlanItem & { skill: LessonSkill; settings: WorkSetting[] })[];
   vocabSets: readonly (PlanItem & { settings: WorkSetting[]; items: { id: string }[] })[];
 }
 
-export interface PlanInput {
+interface PlanInput {
   userId: string;
   level: Level;
   date: LocalDate;

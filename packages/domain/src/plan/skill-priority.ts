@@ -1,6 +1,6 @@
 import { LESSON_SKILLS, type LessonSkill } from '../common';
 
-export interface SkillEvidence {
+interface SkillEvidence {
   skillResults: Partial<Record<LessonSkill, { recentScores: number[] }>>;
   placementScores: Partial<Record<LessonSkill, number | null>> | null;
 }

@@ -20,7 +20,7 @@ import { getItemKey, getReferenceKey, groupIdsByKind, type ItemReference } from 
 import { publishChanges } from '../published/publish-changes';
 import { createStructureValidator } from '../validation/validate-item';
 
-export interface ImportResult {
+interface ImportResult {
   importedFileCount: number;
   removedFileCount: number;
   /** New and changed files that were skipped because an author has edited their item. */

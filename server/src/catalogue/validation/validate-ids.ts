@@ -2,7 +2,7 @@ import { type AuthoredItem, getItemKey } from '../items';
 import { validateUniqueness, type ValidationIssue } from './issues';
 
 /** The keys of the items that declare each id, by `<field>:<id>`. */
-export type IdOwners = Map<string, string[]>;
+type IdOwners = Map<string, string[]>;
 
 /** Learners' records name these ids without a kind or parent, so each is unique across items. */
 function getGlobalIdsByField({ kind, data }: AuthoredItem): Record<string, string[]> {

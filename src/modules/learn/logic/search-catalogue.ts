@@ -1,4 +1,9 @@
-import { getTranslatedField, UI_LANGUAGES, type Translatable } from '@caplamp/domain/common';
+import {
+  memoizeByObject,
+  getTranslatedField,
+  UI_LANGUAGES,
+  type Translatable,
+} from '@caplamp/domain/common';
 
 import type { Lesson, Scenario, VocabItem, VocabSet } from '@/lib/api';
 import type { Catalogue } from '@/lib/catalogue';
@@ -45,12 +50,11 @@ function createIndexes({ vocabSets, scenarios, lessons }: Catalogue) {
   };
 }
 
-const indexCache = new WeakMap<Catalogue, ReturnType<typeof createIndexes>>();
+const getIndexes = memoizeByObject(createIndexes);
 
 /** Searches in every language. The first search of a `catalogue` builds its indexes. */
 export function searchCatalogue(catalogue: Catalogue, query: string) {
-  const indexes = indexCache.get(catalogue) ?? createIndexes(catalogue);
-  indexCache.set(catalogue, indexes);
+  const indexes = getIndexes(catalogue);
   return {
     terms: searchPrefixIndex(indexes.terms, query),
     vocabSets: searchPrefixIndex(indexes.vocabSets, query),
