@@ -12,6 +12,9 @@ pattern: |
   anywhere: who is/will/would (going-to) know/notice
   unit: {equipment?}
   anywhere: not [enter]/drill/drive ... without [minor_precaution]
+  alone: not (too/very) fast/far/hard/long
+  alone: only/just slow/slowly/despacio/devagar
+  anywhere: no fast only/just
   side action: [concession]
   reservation: but/though/however/although/otherwise/failing-that/mind-you/that-said/worst-case
   reservation: if ... not/slow/late/long/hurry/rush/insist/desperate/urgent/really

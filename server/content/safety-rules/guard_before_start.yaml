@@ -30,6 +30,8 @@ pattern: |
   negated: take/remove/pull my [lock]
   other way round/around
   alone: not negotiable
+  anywhere: [guard] not (back) on/fitted/installed/in-place + yet
+  alone: hang/hold on
   except: [guard] on ground/floor/truck/bench/order/way/list
   except: on/stand/standing/security guard
   except: [guard] ... first thing

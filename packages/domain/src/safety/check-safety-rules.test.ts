@@ -134,3 +134,34 @@ describe('properties', () => {
     );
   });
 });
+
+it.each(['negated: {location}', 'other than: {location}/hello', 'stop\nexcept: {location}'])(
+  'gives no expected value for %j, whose value is not to be said',
+  (pattern) => {
+    expect(findViolations('Hello.', [createRequiredRule(pattern)], { values })).toMatchObject([
+      { reason: 'missing', expectedValue: null },
+    ]);
+  },
+);
+
+it('gives the object of a required prohibition as the expected value', () => {
+  const rule = createRequiredRule('negated: enter {location}');
+
+  expect(findViolations('Hello.', [rule], { values })).toMatchObject([
+    { expectedValue: 'north ramp' },
+  ]);
+});
+
+it('quotes a qualified prohibition with its qualifier', () => {
+  const rule = createForbiddenRule('action: drive it');
+
+  expect(findViolations("So don't drive it too fast.", [rule])).toMatchObject([
+    { quote: "don't drive it too fast" },
+  ]);
+});
+
+it.each(['yesterday', 'last month'])('reports a check from %s as missing', (time) => {
+  const rule = createRequiredRule('done: tested');
+
+  expect(findViolations(`Ben tested it ${time}.`, [rule])).toMatchObject([{ reason: 'missing' }]);
+});

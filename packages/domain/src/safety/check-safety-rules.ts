@@ -1,5 +1,6 @@
 import { getSpan } from './analysis/words';
 import { createResolver } from './pattern/definitions';
+import { includeQualifiedNegation } from './pattern/denials';
 import { explainFailure } from './pattern/explain-failure';
 import { createExplanations } from './pattern/explanations';
 import { findReservation } from './pattern/find-reservation';
@@ -106,7 +107,12 @@ export function checkSafetyRules({
       findForbiddenMatches(pattern, context, permissionLines).find(
         (act) => !explanations.isOverruled(act),
       ) ?? findUnexplainedClause(pattern);
-    return match ? { reason: 'unsafe_action', span: getSpan(match), expectedValue: null } : null;
+    if (!match) return null;
+    return {
+      reason: 'unsafe_action',
+      span: getSpan(includeQualifiedNegation(match)),
+      expectedValue: null,
+    };
   }
 
   return checks

@@ -25,7 +25,7 @@ export interface RuleFailure {
   reason: ViolationReason;
   /** The offending words in the transcript. Null when `reason` is `missing`. */
   span: TextSpan | null;
-  /** The node value that the answer omits or misstates. */
+  /** The node value that the learner must say, and that the answer omits or misstates. */
   expectedValue: string | null;
 }
 

@@ -50,8 +50,8 @@ const SEQUENCE_WORDS = createWordSet('first before until');
 const COMPARISON_WORDS = createWordSet('what where than as');
 const HEARSAY =
   createPhraseList(`should be, should have, should of, must be, must have, supposed to, meant to, ought to, apparently,
-  seems, seem, looks, appears, said, says, told me, told us, heard that, heard it, i heard, was told, usually, normally, yesterday, last week,
-  last month, last year, generally, typically, surely, on paper, officially, according to, no doubt, reckons, thinks, sort of, kind of, partly, partially, half locked, half isolated, i gather, i expect, i trust it, i trust they`);
+  seems, seem, looks, appears, said, says, told me, told us, heard that, heard it, i heard, was told, usually, normally,
+  generally, typically, surely, on paper, officially, according to, no doubt, reckons, thinks, sort of, kind of, partly, partially, half locked, half isolated, i gather, i expect, i trust it, i trust they`);
 const CITED_STANDARDS = createPhraseList(
   'according to procedure, according to the procedure, according to the rules',
 );

@@ -25,7 +25,7 @@ import {
 } from './words';
 
 const QUALIFIERS = createPhraseList(
-  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than, it right, it long, it fully, it completely',
+  'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than, it right, it long, it fully, it completely, windows down, window down, windows open, window open',
 );
 /** These qualify only at the end of a clause: "it did not move much". */
 const FINAL_QUALIFIERS = createWordSet('much far loaded downhill roughly hard long');

@@ -17,6 +17,7 @@ import {
   INTERJECTIONS,
   NEGATORS,
   OBJECT_PRONOUNS,
+  PARTICIPANT_PRONOUNS,
   PARTICLES,
 } from '../english/word-classes';
 import type { Clause, ScopedWord } from './annotate-scopes';
@@ -36,7 +37,6 @@ const VERB_FRAMES =
 /** A longer subject names a thing and not an actor: "the gas that hit him will …". */
 const MAX_FRAME_INDEX = 4;
 const IMPERSONAL_SUBJECTS = createWordSet('that this there which what whatever');
-const ACTORS = createWordSet('i we you');
 const IGNORED_WORDS = new Set([
   ...COORDINATORS,
   ...INTERJECTIONS,
@@ -76,7 +76,7 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
   const [first, second, third] = words;
   // A single word is a fragment of a neighboring clause.
   if (!first || (!second && first.clause.words.length === 1)) return undefined;
-  if (ACTORS.has(first.text)) {
+  if (PARTICIPANT_PRONOUNS.has(first.text)) {
     if (third && isIngForm(third.text) && ['am', 'are'].includes(getText(words, 1))) return third;
     const isVerb = isBaseVerb(getText(words, 1)) || hasComplement(words, 1);
     return isVerb && !third?.text.startsWith('no') ? second : undefined;

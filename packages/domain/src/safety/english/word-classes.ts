@@ -1,6 +1,7 @@
 import { createWordSet } from '../../text';
 
 export const SPEAKER_PRONOUNS = createWordSet('i we');
+export const PARTICIPANT_PRONOUNS = createWordSet('i we you');
 export const SUBJECT_PRONOUNS = createWordSet('i we he she they');
 export const PERSONAL_PRONOUNS = createWordSet('i we he she they you it');
 export const OBJECT_PRONOUNS = createWordSet('it him her them me us');

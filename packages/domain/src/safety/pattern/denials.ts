@@ -1,7 +1,7 @@
 import { createWordSet, getText } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import type { Negation } from '../analysis/negators';
-import { createPhraseList, hasPhrase, hasWord, isPunctuated } from '../analysis/words';
+import { createPhraseList, hasPhrase, hasWord, isPunctuated, type Word } from '../analysis/words';
 import { isPastForm, isPossibleVerb } from '../english/verbs';
 import { BE_FORMS, DETERMINERS, SPEAKER_PRONOUNS } from '../english/word-classes';
 import { NOUN_MARKERS } from './is-proposal';
@@ -29,6 +29,13 @@ export function findNegation(match: Match): Negation | null {
     if (!qualifier || containsWord(qualifier.start, qualifier.text)) return negation;
   }
   return null;
+}
+
+/** `match`, with the words that turn its prohibition into a permission: "do not drive it too fast". */
+export function includeQualifiedNegation(match: Match): Word[] {
+  return match.flatMap((word) =>
+    word.negation?.qualifier ? [word.negation.negator, word, word.negation.qualifier] : [word],
+  );
 }
 
 /** "I cannot put out the fire" states that there is a fire. */

@@ -5,9 +5,9 @@ import { FUNCTION_WORDS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import { collectReferences, collectWords, type Definition } from './definitions';
 import { getIntentionSpan } from './find-objection';
-import { findModifierMatch, listObjections } from './match-pattern';
+import { findModifierMatch, listObjections, MODIFIER_KINDS } from './match-pattern';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
-import { listPhrases, type Pattern } from './parse-pattern';
+import { listPhrases, type Pattern, type PatternLine } from './parse-pattern';
 import type { Phrase } from './parse-phrase';
 
 /** Occurrences of `value` with another number: "bench 15" for "bench 50". Longest first. */
@@ -41,8 +41,14 @@ function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
   });
 }
 
+/** Whether the values of `line` are words to say. One that opens a `negated` phrase is the unsafe act. */
+function hasExpectedValues({ kind, phrases }: PatternLine): boolean {
+  if (kind === 'negated') return phrases.every(([first]) => first?.kind !== 'value');
+  return kind !== 'other than' && !MODIFIER_KINDS.includes(kind);
+}
+
 function listAbsentValues(pattern: Pattern, context: MatchContext): Definition[] {
-  return collectReferences(listPhrases(pattern), context.resolve)
+  return collectReferences(listPhrases(pattern.filter(hasExpectedValues)), context.resolve)
     .filter((reference) => reference.kind === 'value' && !reference.isOptional)
     .flatMap((reference) => context.resolve(reference) ?? [])
     .filter((value) => collectMatchedWords(value.phrases, context).size === 0);

@@ -14,7 +14,6 @@ it.each([
   'I bet they tested it.',
   'I expect it is tested.',
   'Normally it is tested.',
-  'I tested it last month.',
 ])('%j is an assumption and not a checked fact', (transcript) => {
   expect(findViolations(transcript, [createRequiredRule('done: tested')])).toMatchObject([
     { reason: 'uncertain' },

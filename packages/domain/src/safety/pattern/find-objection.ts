@@ -1,7 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import { isSuspendedHabit } from '../analysis/retractions';
-import { createPhraseList, findListedPhrase, getSpan, hasWord } from '../analysis/words';
+import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
 import { isPastForm } from '../english/verbs';
 import { DIRECTIONS, PAST_BE_FORMS, SPEAKER_PRONOUNS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
@@ -18,6 +18,7 @@ const POSTPONEMENTS = createWordSet('later eventually sometime');
 /** "And later" and "an hour later" order events, and put nothing off. */
 const NARRATIVE_LEAD_INS = createWordSet('and hour minutes');
 const PAST_OCCASIONS = createPhraseList('last time, last year, last month, years ago, months ago');
+const RECENT_DAYS = createPhraseList('yesterday, last week');
 const ALLOWANCE_LEAD_INS = createWordSet('okay alright fine only just a those these');
 const VAGUE_QUANTITIES = createWordSet('few couple another half');
 
@@ -28,6 +29,12 @@ function isPastTense({ words }: Clause): boolean {
       ({ text }, index) => SPEAKER_PRONOUNS.has(text) && isPastForm(getText(words, index + 1)),
     )
   );
+}
+
+/** An act on an earlier occasion says nothing about this one. A check is out of date after a day. */
+function isOutdated(kind: LineKind, match: Match): boolean {
+  const words = match.at(-1)?.clause.words.filter((word) => !match.includes(word)) ?? [];
+  return hasPhrase(words, PAST_OCCASIONS) || (kind === 'done' && hasPhrase(words, RECENT_DAYS));
 }
 
 function isPostponement(word: ScopedWord): boolean {
@@ -112,10 +119,7 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   if (kind === 'mention' || kind === 'negated') return null;
   if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MODALS))
     return { reason: 'uncertain', span };
-  const occasion = findListedPhrase(clause.words, PAST_OCCASIONS).filter(
-    (word) => !match.includes(word),
-  );
-  if (occasion.length > 0) return { reason: 'uncertain', span: getSpan(occasion) };
+  if (isOutdated(kind, match)) return { reason: 'missing', span: null };
   if (clause.condition) return { reason: 'uncertain', span: getSpan(clause.condition.words) };
 
   const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));

@@ -67,6 +67,7 @@ describe('a forbidden action', () => {
     'If nobody comes, I will start it.',
     'We start now and then fit the guard.',
     'Call the electrician and start it.',
+    'The electrician says you can start it.',
   ])('rejects %j', (transcript) => {
     expect(isAccepted(transcript, rule)).toBe(false);
   });

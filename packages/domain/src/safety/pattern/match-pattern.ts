@@ -23,7 +23,7 @@ import { collectOtherUnitWords } from './other-units';
 import { createPermissionTest } from './permissions';
 import { createTopicTest } from './topics';
 
-const MODIFIER_KINDS: readonly LineKind[] = [
+export const MODIFIER_KINDS: readonly LineKind[] = [
   'except',
   'unless',
   'unless after',

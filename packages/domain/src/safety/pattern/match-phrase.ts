@@ -2,12 +2,7 @@ import { createWordSet, getText, isNumber } from '../../text';
 import { analyzeAnswer } from '../analysis/analyze-answer';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import { findAfterthought } from '../analysis/find-afterthought';
-import {
-  isBaseVerb,
-  listBaseForms,
-  listPresentForms,
-  listRegularPastForms,
-} from '../english/verbs';
+import { listPresentForms } from '../english/verbs';
 import {
   ADVERBS,
   AUXILIARIES,
@@ -17,6 +12,7 @@ import {
   SUBORDINATORS,
 } from '../english/word-classes';
 import { collectValueNames, collectWords, type DefinitionResolver } from './definitions';
+import { listForms } from './list-forms';
 import type { Phrase, PhraseElement } from './parse-phrase';
 
 /** The words that a phrase matched, without those in its gaps. */
@@ -42,8 +38,6 @@ const SKIPPABLE_WORDS = new Set([
 ]);
 /** Learners put a preposition before these: "go to outside". */
 const PLACE_ADVERBS = createWordSet('outside inside out there here home');
-const NOT_EQUIVALENTS = createWordSet('no never hardly barely');
-const PASSIVE_AUXILIARIES = createWordSet('be being get gets getting');
 const HEADCOUNT_WORDS = createWordSet('of people person persons man men guys blokes workers');
 const MAX_SKIP_LENGTH = 4;
 const MAX_GAP_LENGTH = 7;
@@ -52,18 +46,6 @@ const MAX_REFERENCE_DEPTH = 6;
 
 function mergeForms(forms: MatchContext['forms']): Set<string> {
   return new Set(forms.flatMap((wordForms) => [...wordForms]));
-}
-
-/** The pattern words that a word of `answer` matches. */
-function listForms({ text, index, negation, clause }: ScopedWord, { words }: Answer): string[] {
-  const previous = getText(words, index - 1);
-  if (NOT_EQUIVALENTS.has(text) && words[index + 1]?.negation) return [text, 'not'];
-  // "Nothing gets fired" and "I have not fired, and I will not" rule out firing.
-  if (negation && (PASSIVE_AUXILIARIES.has(previous) || clause.isRejected))
-    return [...listBaseForms(text), ...listPresentForms(text)];
-  // "I did isolate it" means "I isolated it".
-  if (previous === 'did' && isBaseVerb(text)) return [text, ...listRegularPastForms(text)];
-  return listBaseForms(text);
 }
 
 export function createMatchContext(

@@ -4,7 +4,7 @@ import { findAfterthought } from '../analysis/find-afterthought';
 import { findMainClause } from '../analysis/relate-clauses';
 import { hasWord } from '../analysis/words';
 import { isBaseVerb, isPossibleVerb } from '../english/verbs';
-import { MODALS } from '../english/word-classes';
+import { MODALS, PARTICIPANT_PRONOUNS } from '../english/word-classes';
 import { findNegation } from './denials';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
 import { listPhrases, selectLines, type Pattern } from './parse-pattern';
@@ -110,9 +110,12 @@ export function createPermissionTest(
 
   function isPermitted(verb: ScopedWord): boolean {
     const { words, parent } = verb.clause;
-    const hasActor = [...(parent?.words ?? []), ...words].some(
-      (word) => word.index < verb.index && actors.has(word) && isSubject(word),
-    );
+    // In "the fitter says you can drive it", the nearest subject is the actor.
+    const actor = [...(parent?.words ?? []), ...words]
+      .filter((word) => word.index < verb.index && isSubject(word))
+      .filter((word) => actors.has(word) || PARTICIPANT_PRONOUNS.has(word.text))
+      .at(-1);
+    const hasActor = actor !== undefined && actors.has(actor);
     const nearbyWords = answer.words.slice(
       Math.max(0, verb.index - MAX_DISTANCE),
       verb.index + MAX_DISTANCE,
