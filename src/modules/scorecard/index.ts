@@ -1,1 +1,2 @@
+export { countCorrections } from './logic/count-corrections';
 export { ScorecardScreen } from './ui/ScorecardScreen';

@@ -103,3 +103,9 @@ describe('scorecards', () => {
     expect(screen.getByText(/can’t reach the server/)).toBeOnTheScreen();
   });
 });
+
+it('marks a role-play that was safe only after a retry', async () => {
+  const correct = [{ kind: 'corrected_on_retry', ruleId: 'rule', quote: 'Yes', correction: 'No.' }];
+  await renderProgress({ scorecards: indexScorecards([createScorecard({ correct })]) });
+  expect(screen.getByText('1 correction')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,6 +17,7 @@ import type { Scorecard } from '@/lib/api';
 import { useCatalogue, useScorecardTitle } from '@/lib/catalogue';
 import { useDateFormat } from '@/lib/i18n';
 import { getScoreTone } from '@/lib/theme';
+import { countCorrections } from '@/modules/scorecard';
 
 export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
   const { t } = useTranslation('progress');
@@ -24,11 +26,17 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
   const scenario = useCatalogue().scenariosById.get(scorecard.refId);
   const { id, skill, score, safetyErrors, pendingFeedbackCount, createdAt } = scorecard;
   const icon = scenario ? SCENARIO_DOMAIN_ICONS[scenario.domain] : SKILL_ICONS[skill];
+  const correctionCount = countCorrections(scorecard);
+  const scoreTone = safetyErrors.length + correctionCount > 0 ? 'warning' : getScoreTone(score);
 
   function renderStatusBadge() {
     if (safetyErrors.length > 0) {
       const label = t('scorecards.safetyErrors', { count: safetyErrors.length });
       return <Badge tone="danger" icon={OctagonAlert} label={label} />;
+    }
+    if (correctionCount > 0) {
+      const label = t('scorecards.corrections', { count: correctionCount });
+      return <Badge tone="warning" icon={RotateCcw} label={label} />;
     }
     if (pendingFeedbackCount > 0) return <Badge icon={Clock} label={t('scorecards.pending')} />;
     return undefined;
@@ -41,7 +49,7 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
       leading={<IconDisc icon={icon} tone={SKILL_TONES[skill]} />}
       badges={renderStatusBadge()}
       trailing={
-        <Text variant="titleLarge" color={getScoreTone(score)}>
+        <Text variant="titleLarge" color={scoreTone}>
           {score}
         </Text>
       }

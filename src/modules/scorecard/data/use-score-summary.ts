@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Scorecard } from '@/lib/api';
 import { getScoreTone, type Tone } from '@/lib/theme';
 
+import { countCorrections } from '../logic/count-corrections';
+
 interface Verdict {
   label: string;
   tone: Tone;
@@ -21,9 +23,10 @@ export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; detai
     if (scorecard.uncheckedTurnCount > 0) return { label: t('verdict.unchecked'), tone: 'warning' };
     if (scorecard.pendingFeedbackCount > 0) return { label: t('verdict.pending'), tone: 'warning' };
     if (kind === 'roleplay') {
-      const count = scorecard.correct.filter((item) => item.kind === 'corrected_on_retry').length;
-      const label = count > 0 ? t('verdict.corrected', { count }) : t('verdict.safe');
-      return { label, tone: 'success' };
+      const count = countCorrections(scorecard);
+      return count > 0
+        ? { label: t('verdict.corrected', { count }), tone: 'warning' }
+        : { label: t('verdict.safe'), tone: 'success' };
     }
     return getScoreTone(score) === 'success'
       ? { label: t('verdict.highScore'), tone: 'success' }

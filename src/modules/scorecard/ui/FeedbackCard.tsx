@@ -23,10 +23,15 @@ interface FeedbackCardProps {
 export function FeedbackCard({ scorecard, listName }: FeedbackCardProps) {
   const { t } = useTranslation('scorecard');
   const lines = scorecard[listName].map(useFeedbackLine(scorecard.refId));
+  if (lines.length === 0 && scorecard.pendingFeedbackCount > 0) return null;
 
   return (
     <Card>
-      <CardTitle title={t(`${listName}.title`)} {...HEADINGS[listName]} />
+      <CardTitle
+        title={t(`${listName}.title`)}
+        detail={lines.length > 0 ? t(`${listName}.detail`) : undefined}
+        {...HEADINGS[listName]}
+      />
       {lines.length === 0 && <Text color="muted">{t(`${listName}.empty`)}</Text>}
       {lines.map(({ comment, quote, correction }, index) => (
         <Fragment key={index}>

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ErrorNotice, navigateBack, Notice, Row } from '@/components';
 import type { Scorecard } from '@/lib/api';
-import { SPACING } from '@/lib/theme';
 import { useMissedTerms } from '@/modules/vocabulary';
 
 export function ScorecardActions({ scorecard }: { scorecard: Scorecard }) {
@@ -44,5 +43,5 @@ export function ScorecardActions({ scorecard }: { scorecard: Scorecard }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: SPACING.xs },
+  button: { flex: 1 },
 });

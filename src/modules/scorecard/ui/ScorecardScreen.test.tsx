@@ -78,6 +78,11 @@ it('replaces a provisional score when the feedback arrives', async () => {
   expect(screen.getByLabelText('Score 91 out of 100')).toBeOnTheScreen();
 });
 
+it('does not claim that there are no corrections while feedback is pending', async () => {
+  await renderScorecard({ kind: 'lesson', pendingFeedbackCount: 1 });
+  expect(screen.queryByText('No language corrections this time.')).not.toBeOnTheScreen();
+});
+
 it("shows the learner's report beside the model report", async () => {
   await renderScorecard({
     report: [{ fieldId: 'where', label: 'Where', value: 'at the mill', modelValue: 'Ball mill 2' }],

@@ -7,8 +7,8 @@ import { useScoreSummary } from '../data/use-score-summary';
 export function SummaryCard({ scorecard }: { scorecard: Scorecard }) {
   const getScorecardTitle = useScorecardTitle();
   const { verdict, details } = useScoreSummary(scorecard);
-  // A high score with a safety error must not look like a pass.
-  const ringTone = verdict.tone === 'danger' ? 'warning' : undefined;
+  // A high score with an unsafe or unchecked answer must not look like a pass.
+  const ringTone = verdict.tone === 'success' ? undefined : 'warning';
 
   return (
     <Card>

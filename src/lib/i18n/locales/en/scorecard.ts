@@ -36,10 +36,12 @@ export const scorecard = {
   },
   maintain: {
     title: 'Maintain',
+    detail: 'Keep doing this',
     empty: 'You finished it. Try again while it is fresh.',
   },
   correct: {
     title: 'Correct',
+    detail: 'Change next time',
     empty: 'No language corrections this time.',
   },
   feedback: {

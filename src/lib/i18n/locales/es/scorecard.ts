@@ -19,7 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglés {{languageScore}}, seguridad −{{penalty}}',
     noPenalty: 'Inglés {{languageScore}}, sin penalización',
-    safeTurns: 'Seguro a la primera: {{passedTurnCount}} de {{turnCount}}',
+    safeTurns: '{{passedTurnCount}} de {{turnCount}} respuestas seguras al primer intento',
     correctAnswers_zero: 'Ninguna respuesta correcta',
     correctAnswers_one: '{{count}} respuesta correcta',
     correctAnswers_other: '{{count}} respuestas correctas',
@@ -39,10 +39,12 @@ export const scorecard: Translation<typeof english> = {
   },
   maintain: {
     title: 'Mantén',
+    detail: 'Sigue así',
     empty: 'Llegaste al final. Inténtalo de nuevo ahora que lo tienes fresco.',
   },
   correct: {
     title: 'Corrige',
+    detail: 'Para la próxima',
     empty: 'Esta vez no hay correcciones de idioma.',
   },
   feedback: {

@@ -19,7 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglês {{languageScore}}, segurança −{{penalty}}',
     noPenalty: 'Inglês {{languageScore}}, sem penalidade',
-    safeTurns: 'Seguro de primeira: {{passedTurnCount}} de {{turnCount}}',
+    safeTurns: '{{passedTurnCount}} de {{turnCount}} respostas seguras na primeira tentativa',
     correctAnswers_zero: 'Nenhuma resposta certa',
     correctAnswers_one: '{{count}} resposta certa',
     correctAnswers_other: '{{count}} respostas certas',
@@ -39,10 +39,12 @@ export const scorecard: Translation<typeof english> = {
   },
   maintain: {
     title: 'Mantenha',
+    detail: 'Continue assim',
     empty: 'Você chegou ao fim. Tente de novo enquanto está fresco na memória.',
   },
   correct: {
     title: 'Corrija',
+    detail: 'Para a próxima',
     empty: 'Desta vez não há correções de idioma.',
   },
   feedback: {
