@@ -5,7 +5,7 @@ import { useLearnerRecords } from '@/lib/learner';
 import { useDueCards } from '@/modules/review';
 
 import { useDailyPlan } from '../data/use-daily-plan';
-import { FeedbackCards } from './FeedbackCards';
+import { LateFeedbackCard } from './LateFeedbackCard';
 import { NoLevelState } from './NoLevelState';
 import { PlacementInvitation } from './PlacementInvitation';
 import { PlanSection } from './PlanSection';
@@ -35,7 +35,7 @@ export function TodayScreen() {
     <Screen>
       <StreakHero />
       <ResumeCards tasks={tasks} />
-      <FeedbackCards />
+      <LateFeedbackCard />
       <PlanSection tasks={tasks} dueCardCount={dueCardCount} />
       {showsCardsSection && (
         <>

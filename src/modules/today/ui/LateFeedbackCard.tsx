@@ -1,6 +1,6 @@
 import { addDaysToTimestamp } from '@caplamp/domain/common';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +11,9 @@ import { useCurrentTime } from '@/lib/time';
 
 const ANNOUNCEMENT_DAY_COUNT = 7;
 
-/** One card for each scorecard that the server completed recently, until it is opened from here. */
-export function FeedbackCards() {
-  const { t } = useTranslation('today');
+/** Announces the scorecards that the server completed recently, until it is pressed. */
+export function LateFeedbackCard() {
+  const { t } = useTranslation(['today', 'progress']);
   const getScorecardTitle = useScorecardTitle();
   const [openedIds, saveOpenedIds] = useLocalValue<string[]>('opened-feedback-ids');
   // A failed write only leaves the card on Today.
@@ -24,23 +24,28 @@ export function FeedbackCards() {
       ({ feedbackReceivedAt }) => feedbackReceivedAt !== null && feedbackReceivedAt > cutoffTime,
     ),
   );
+  const [scorecard, ...otherScorecards] = scorecards.filter(({ id }) => !openedIds?.includes(id));
+  if (!scorecard) return null;
 
-  function openScorecard(scorecardId: string) {
-    const recentIds = scorecards.map(({ id }) => id);
-    storeOpenedIds(recentIds.filter((id) => id === scorecardId || openedIds?.includes(id)));
-    router.navigate(`/scorecard/${scorecardId}`);
+  const isGrouped = otherScorecards.length > 0;
+  const href: Href = isGrouped ? '/scorecards' : `/scorecard/${scorecard.id}`;
+  const subtitle = isGrouped
+    ? t('progress:scorecards.updated', { count: otherScorecards.length + 1 })
+    : getScorecardTitle(scorecard);
+
+  function openFeedback() {
+    storeOpenedIds(scorecards.map(({ id }) => id));
+    router.navigate(href);
   }
 
-  return scorecards
-    .filter(({ id }) => !openedIds?.includes(id))
-    .map((scorecard) => (
-      <Card key={scorecard.id} tone="info" padded={false}>
-        <ListRow
-          title={t('feedbackArrived')}
-          subtitle={getScorecardTitle(scorecard)}
-          leading={<IconDisc solid icon={MessageSquareText} tone="info" size={40} />}
-          onPress={() => openScorecard(scorecard.id)}
-        />
-      </Card>
-    ));
+  return (
+    <Card tone="info" padded={false}>
+      <ListRow
+        title={t('feedbackArrived')}
+        subtitle={subtitle}
+        leading={<IconDisc solid icon={MessageSquareText} tone="info" size={40} />}
+        onPress={openFeedback}
+      />
+    </Card>
+  );
 }
