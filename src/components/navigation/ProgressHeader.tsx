@@ -24,7 +24,7 @@ export function ProgressHeader({ title, current, total, ...headerBarProps }: Pro
         <Text
           role="heading"
           variant="titleSmall"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         >
           {title}
