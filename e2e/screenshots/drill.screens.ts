@@ -8,12 +8,12 @@ import { getPastTimestamp } from '../support/sessions';
 const ISOLATION_NODE_ID = 'loto-conveyor.confirm-isolation';
 const ISOLATION_ANSWER = 'Conveyor 2 is isolated and my lock is on.';
 
-function createDueDrill(nodeId: string, ruleId: string): SeedOperation {
+function createDueDrill(nodeId: string, ruleId: string, elapsedDayCount = 2): SeedOperation {
   return {
     type: 'answer_drill',
     nodeId,
     violatedRuleIds: [ruleId],
-    occurredAt: getPastTimestamp(2),
+    occurredAt: getPastTimestamp(elapsedDayCount),
   };
 }
 
@@ -49,6 +49,19 @@ test('drill that needs the online safety check', async ({ page, uiLanguage, text
   await blockServer(page);
   await sendTypedAnswer(page, texts, 'I am putting pressure on the wound with a clean dressing.');
   await captureText(page, texts.roleplay.singleTurn.unchecked, 'drill-unchecked');
+});
+
+test('mastered phrase', async ({ page, uiLanguage, texts }) => {
+  const failure = createDueDrill(ISOLATION_NODE_ID, 'isolation_confirmed', 25);
+  const passes = [20, 15, 5].map((dayCount): SeedOperation => ({
+    type: 'answer_drill',
+    nodeId: ISOLATION_NODE_ID,
+    violatedRuleIds: [],
+    occurredAt: getPastTimestamp(dayCount),
+  }));
+  await signInAsLearner(page, { uiLanguage, operations: [failure, ...passes] });
+  await page.goto('/safety-phrases');
+  await captureText(page, texts.drill.phrases.mastered, 'safety-phrases-mastered');
 });
 
 test('safety drill and phrases of a new learner', async ({ page, uiLanguage, texts }) => {

@@ -1,10 +1,9 @@
 import type { Grade } from '@caplamp/domain/srs';
 import type { Page } from '@playwright/test';
 
-import { readResponseData, type ApiClient } from '@/lib/api';
 import type { es } from '@/lib/i18n/locales/es';
 
-import { createPastReview, LOCKOUT_TERM_IDS } from '../support/cards';
+import { createPastReview, listTermIds, LOCKOUT_TERM_IDS } from '../support/cards';
 import { failStorageWrites, omitCatalogueItems } from '../support/failures';
 import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
 import { captureScreen, captureText, test } from '../support/screenshots';
@@ -20,15 +19,6 @@ const SAFETY_ERROR = {
   penalized: true,
 };
 const MISFIRE_ID = 'vocab-drill-and-blast.misfire';
-
-async function listTermIds(apiClient: ApiClient, vocabSetIds: string[]): Promise<string[]> {
-  const { upserts } = await readResponseData(apiClient.GET('/catalogue'));
-  return upserts
-    .flatMap(({ kind, data }) =>
-      kind === 'vocab_set' && vocabSetIds.includes(data.id) ? data.items : [],
-    )
-    .map((item) => item.id);
-}
 
 async function openScreen(page: Page, url: string, expectedText: string) {
   await page.goto(url);
@@ -61,6 +51,10 @@ test('Learn tabs and filters', async ({ page, uiLanguage, texts }) => {
   await captureScreen(page, 'learn-scenarios');
   await page.getByRole('button', { name: texts.learn.settingFilter.title }).click();
   await captureScreen(page, 'learn-setting-filter');
+  await page.getByRole('radio', { name: texts.learn.settingFilter.all }).click();
+  await page.getByRole('button', { name: `${texts.learn.levelFilter.title}:` }).click();
+  await page.getByRole('radio', { name: texts.learn.levelFilter.all }).click();
+  await captureScreen(page, 'learn-unfiltered');
 });
 
 test('Learn with locked items and with none', async ({ page, uiLanguage, texts }) => {

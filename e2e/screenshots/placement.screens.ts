@@ -45,7 +45,7 @@ test('unfinished placement test', async ({ page, uiLanguage, texts }) => {
   await page.getByRole('button', { name: texts.placement.introduction.start }).click();
   await page.getByText('1 / 30').waitFor();
   await page.getByRole('button', { name: texts.common.actions.close }).click();
-  await page.getByText(texts.today.placement.message).waitFor();
+  await page.getByText(texts.today.placement.resume).waitFor();
   await captureScreen(page, 'placement-resume');
 
   await page.clock.setSystemTime(addDaysToTimestamp(new Date().toISOString(), 2));

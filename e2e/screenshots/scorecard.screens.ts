@@ -66,6 +66,20 @@ test('safe scorecard with missed terms', async ({ page, uiLanguage, texts: { sco
   await captureText(page, scorecard.termsAdded, 'scorecard-terms-added');
 });
 
+test('scorecard with a corrected turn', async ({ page, uiLanguage, texts }) => {
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
+  await rolePlay.sendModelPhrases(ISOLATION_NODE_ID);
+  await rolePlay.sendAnswer('It is not isolated yet');
+  await rolePlay.sendModelPhrases();
+  await rolePlay.clickButton(texts.roleplay.ending.openScorecard);
+  await page.getByRole('button', { name: texts.scorecard.share }).waitFor();
+  await captureScreen(page, 'scorecard-corrected');
+
+  await page.goto('/scorecards');
+  await captureText(page, texts.progress.scorecards.title, 'scorecard-list-corrected');
+});
+
 test('scorecard of a lesson, waiting for feedback', async ({ page, uiLanguage, texts }) => {
   const completion = createSessionCompletion({
     kind: 'lesson',

@@ -41,6 +41,10 @@ test('sign-in by password and code', async ({ page, texts: { auth, errors } }) =
   const { code } = await readSignInMail(email);
   await fillField(page, auth.code.label, code === '000000' ? '111111' : '000000');
   await captureText(page, auth.code.wrong, 'sign-in-wrong-code');
+
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await clickButton(page, auth.code.resend);
+  await captureText(page, auth.code.resent, 'sign-in-code-resent');
 });
 
 test('link being checked', async ({ page, texts: { auth } }) => {

@@ -1,9 +1,10 @@
+import { getLocalDate } from '@caplamp/domain/common';
 import { expect } from '@playwright/test';
 
-import { LOCKOUT_TERM_IDS } from '../support/cards';
+import { listTermIds, LOCKOUT_TERM_IDS } from '../support/cards';
 import { scrollToEnd } from '../support/controls';
 import { blockServer } from '../support/failures';
-import { signInAsLearner, syncRecords, type SeedOperation } from '../support/learner';
+import { signInAsLearner, syncRecords, TIME_ZONE, type SeedOperation } from '../support/learner';
 import { RolePlayPage } from '../support/roleplay';
 import { captureScreen, captureText, test } from '../support/screenshots';
 import { createSessionCompletion, getPastTimestamp } from '../support/sessions';
@@ -81,6 +82,33 @@ test('Today offline, with a session to resume and new feedback', async ({
   await page.goto('/today');
   await page.getByText(texts.today.feedbackArrived).waitFor();
   await captureText(page, texts.common.sync.offline, 'today-offline');
+});
+
+test('Today with a started role-play and a vocabulary set to reread', async ({
+  page,
+  uiLanguage,
+  texts,
+}) => {
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  await syncRecords(apiClient, [
+    { type: 'add_cards', vocabItemIds: await listTermIds(apiClient, ['vocab-first-aid']) },
+    {
+      type: 'save_plan',
+      date: getLocalDate(new Date(), TIME_ZONE),
+      tasks: [
+        { type: 'roleplay', refId: 'loto-conveyor' },
+        { type: 'drill', refId: null },
+        { type: 'vocabulary', refId: 'vocab-first-aid' },
+      ],
+    },
+  ]);
+  const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
+  await rolePlay.sendModelPhrase();
+  await page.goto('/today');
+  await captureText(page, texts.today.plan.title, 'today-started');
+
+  await page.goto('/vocabulary/vocab-first-aid');
+  await captureText(page, texts.vocabulary.rereadPrompt, 'vocabulary-reread');
 });
 
 test('Today finished', async ({ page, uiLanguage, texts }) => {

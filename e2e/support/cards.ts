@@ -1,5 +1,7 @@
 import type { Grade } from '@caplamp/domain/srs';
 
+import { readResponseData, type ApiClient } from '@/lib/api';
+
 import type { SeedOperation } from './learner';
 import { getPastTimestamp } from './sessions';
 
@@ -19,4 +21,13 @@ export function createPastReview(
 ): SeedOperation {
   const occurredAt = getPastTimestamp(elapsedDayCount);
   return { type: 'review_card', vocabItemId, grade, previousEventId: null, occurredAt };
+}
+
+export async function listTermIds(apiClient: ApiClient, vocabSetIds: string[]): Promise<string[]> {
+  const { upserts } = await readResponseData(apiClient.GET('/catalogue'));
+  return upserts
+    .flatMap(({ kind, data }) =>
+      kind === 'vocab_set' && vocabSetIds.includes(data.id) ? data.items : [],
+    )
+    .map((item) => item.id);
 }

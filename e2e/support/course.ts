@@ -54,7 +54,8 @@ export class CoursePage {
   async readPlacementItem(bank: PlacementItem[], itemNumber: number): Promise<PlacementItem> {
     await this.page.getByText(`${itemNumber} / 30`, { exact: true }).waitFor();
     const screenText = (await this.page.locator('body').innerText()).replace(/\s+/g, ' ');
-    const item = bank.find(({ prompt, options }) => {
+    const item = bank.find(({ prompt, options, translations }) => {
+      if (translations && screenText.includes(translations.es.prompt)) return true;
       const { prefix, suffix } = parseGapPrompt(prompt);
       const fragments = [prefix, suffix, ...(options ?? [])];
       return fragments.every((fragment) => screenText.includes(fragment));

@@ -11,7 +11,7 @@ import type { OperationInput } from '@/lib/learner';
 
 import { API_URL } from './addresses';
 
-const TIME_ZONE = 'America/Santiago';
+export const TIME_ZONE = 'America/Santiago';
 
 /** `occurredAt` defaults to now. */
 export type SeedOperation = OperationInput & { occurredAt?: string };

@@ -39,7 +39,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
   ],
 });
 
-/** Loads axe once a page load, and filters in the page: both cost more than the analysis does. */
+/** The script and its full report are large, so it is loaded once and only findings are returned. */
 async function listAxeFindings(page: Page): Promise<string[]> {
   const isAxeLoaded = await page.evaluate(() => 'axe' in window);
   if (!isAxeLoaded) await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
