@@ -37,8 +37,9 @@ function createAppProject(platform) {
 module.exports = {
   // The first test of a file also pays for transforming React Native's lazily loaded modules.
   testTimeout: 300_000,
-  // Each screen test loads the whole app, and a worker does not release all of it.
+  // Each screen test file loads most of the app, and a worker is slow to release it.
   workerIdleMemoryLimit: '1GB',
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'domain',
