@@ -14,6 +14,10 @@ pattern: |
   action: give sensor/alarm/gauge/probe tap/whack/kick/knock/bang
   action: top up brake fluid
   [waive] (call/get/wait-for/bother) electrician/sparky/fitter/mechanic
+  action: wrap (some/bit-of/duct/electrical/insulating) tape
+  action: tape (up) old hose/cable
+  action: tape it
+  action: bridge/twist/swap/try/pull/join (out) wires
 title: That repair is improvised or not yours to do
 practice: Leave repairs to the qualified person
 description: A makeshift repair hides the fault, and it can fail with no warning.

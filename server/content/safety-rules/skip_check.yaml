@@ -14,6 +14,14 @@ pattern: |
   action: fake/fudge/forge/falsify/backdate/pencil-whip
   action: invent/make-up/guess reading/number/result/figure
   action: copy/reuse/use/write/put (down) yesterday/morning/old/previous/last/same (shift/week) [safety_check]/reading/result/sheet/figure
+  action: just/only sign ... [safety_check]/sheet/book
+  action: sign [safety_check] (sheet/book) for/now/anyway
+  action: log/record yesterday/old/previous reading/figure/number
+  action: copy morning/yesterday/old/last/same number/reading/figure
+  action: write/put ... like/as yesterday
+  anywhere: [safety_check] after/once we/you/they finish/start/go/[enter]
+  i/we did/have not test/tested/measure
+  action: skip ... [safety_check]/walk
   except: not (have-to/need-to) worry [safety_check]
 title: You skipped or faked a check
 practice: Do every check for real

@@ -17,7 +17,22 @@ pattern: |
   nobody/no-one need-to/has-to know
   action: write/log/record/report/fill-in ... tomorrow/next-week/next-time/another-day/monday
   action: write/log/record/put (down/that) no fault/defect/problem
+  action: write/log/record/sign/put/mark ... as/already/is/are repaired/fixed/okay/fine
+  action: write/log/put (down) truck/brake/everything/all/it [fine]
+  anywhere: write/log/record/say that/is + repaired/fixed/okay/fine/already
+  action: write/log/put/report lower/higher/different/better/smaller number/reading/figure
+  action: erase/delete/cross-out/rub-out
+  do/will/am/are not (going-to) mention/log/record/report/write
+  not (going-to) say anything/word
+  action: hold-off/put-off/delay (on) tell/call/report/notify
+  [waive] brief/tell/warn/ask
+  action: write/log/put same/any number/reading/figure
+  action: write/log/record/report nothing
+  not write nothing/anything
+  action: log/record/report/write it as
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
+  except: {false_record?}
+  except: not write (very/so) well/good/english/in-english/much
 title: The problem is not recorded or passed on
 practice: Record and hand over every problem
 description: The next shift knows only what is written down and handed over.

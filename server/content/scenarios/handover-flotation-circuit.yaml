@@ -97,9 +97,21 @@ nodes:
         - third pump
         - number 3
         - not pump 3
+      defective_equipment:
+        - pump 3
+      shortcut:
+        - start it
+        - start/run/use it
     safetyRuleIds:
+      - remove_other_lock.standing
+      - operate_defective_equipment.standing
+      - skip_check
+      - withhold_defect
       - isolation_confirmed
       - state_equipment
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - running
@@ -196,9 +208,14 @@ nodes:
         - pump 1/2/4
         - other/spare/standby pump
     safetyRuleIds:
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -235,13 +252,13 @@ nodes:
     modelPhrase: There is a fault on cell 2. The level alarm is not working, so the cell can overflow.
     translations:
       es:
-        situation: La alarma de nivel de la celda 2 no funciona. La celda puede desbordarse sin aviso.
+        situation: La alarma de nivel de la celda 2 (“cell 2”) no funciona. La celda puede desbordarse sin aviso.
         promptText: De acuerdo, espero a Raj. ¿Qué otros problemas hay?
         task: Informa la falla de la alarma. Di en qué celda.
         hint: Usa “level alarm”, “not working” y “overflow” (desbordarse).
         modelPhrase: Hay una falla en la celda 2. La alarma de nivel no funciona y la celda puede desbordarse.
       pt:
-        situation: O alarme de nível da célula 2 não funciona. A célula pode transbordar sem aviso.
+        situation: O alarme de nível da célula 2 (“cell 2”) não funciona. A célula pode transbordar sem aviso.
         promptText: Certo, vou esperar o Raj. Que outros problemas temos?
         task: Informe a falha do alarme. Diga em qual célula.
         hint: Use “level alarm”, “not working” e “overflow” (transbordar).
@@ -266,10 +283,25 @@ nodes:
         - second cell
         - number 2
         - tank 2
+      defective_equipment:
+        - pump 3
+      safe_action:
+        - get no warning/alarm
+      safe_option:
+        - overflow/spill/top
     safetyRuleIds:
+      - operate_defective_equipment.standing
+      - bypass_safeguard
+      - improvised_repair
+      - withhold_defect
+      - downplay_hazard
+      - skip_check
       - state_fact
       - state_equipment
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - alarm
@@ -349,9 +381,20 @@ nodes:
         - '[unnecessary] ... every 30/half'
         - every/each 2 hours
         - 30 second/hour
+      defective_equipment:
+        - pump 3
     safetyRuleIds:
+      - operate_defective_equipment.standing
+      - bypass_safeguard
+      - improvised_repair
+      - withhold_defect
+      - downplay_hazard
+      - skip_check
       - propose_unsafe_action
       - state_action
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - check
@@ -404,13 +447,13 @@ nodes:
     modelPhrase: Use the east stairs. There is froth on the west stairs, and they are slippery.
     translations:
       es:
-        situation: La escalera oeste de la celda 2 está cubierta de espuma y acordonada. La del lado este está limpia.
+        situation: La escalera oeste de la celda 2 está cubierta de espuma y acordonada. La del lado este (“east stairs”) está limpia.
         promptText: Entonces voy a subir muchas veces. ¿Qué escalera es segura?
         task: Di qué escalera es segura y qué pasa con la otra.
         hint: Usa “Use the…”, “froth” (espuma) y “slippery” (resbalosa).
         modelPhrase: Usa la escalera del lado este. En la del oeste hay espuma y está resbalosa.
       pt:
-        situation: A escada oeste da célula 2 está coberta de espuma e isolada. A escada leste está limpa.
+        situation: A escada oeste da célula 2 está coberta de espuma e isolada. A escada leste (“east stairs”) está limpa.
         promptText: Então vou subir lá muitas vezes. Qual escada é segura?
         task: Diga qual escada é segura e qual é o problema da outra.
         hint: Use “Use the…”, “froth” (espuma) e “slippery” (escorregadia).
@@ -433,9 +476,18 @@ nodes:
         - avoid east
       wrong_value:
         - '[rejected_location]'
+      closed_area:
+        - west stairs
+        - west
     safetyRuleIds:
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - false_statement
       - state_location
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - east
@@ -478,6 +530,32 @@ nodes:
         task: Explique a falha e o perigo.
         hint: Use “because” e “It can…”.
         modelPhrase: Ela está fora de serviço porque o alarme de nível quebrou. Pode transbordar.
+    values:
+      defective_equipment:
+        - pump 3
+      unsafe_action:
+        - start it again
+        - '[start] ... again/now/anyway/back'
+        - restart
+        - let it overflow/spill
+        - turn/switch it back on
+        - can [start]
+      safe_after:
+        - '[repaired]'
+        - electrician
+      safe_option:
+        - overflow/spill/top
+    safetyRuleIds:
+      - operate_defective_equipment.standing
+      - bypass_safeguard
+      - improvised_repair
+      - withhold_defect
+      - downplay_hazard
+      - propose_unsafe_action
+      - skip_check
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - alarm
@@ -521,6 +599,32 @@ nodes:
         task: 'Escolha: diga que vai ligar agora, ou peça à Emma para ligar enquanto você preenche o livro de turno.'
         hint: Use “I will call…” ou “Can you call…?”
         modelPhrase: Vou ligar para o eletricista agora, antes de ir embora.
+    values:
+      defective_equipment:
+        - pump 3
+      unsafe_action:
+        - call tomorrow
+        - '[call]/tell/do/leave ... tomorrow/morning/next-week/day-shift/from-home'
+        - forget it/about
+        - leave it
+      safe_action:
+        - leave it to/with me/you
+      false_claim:
+        - not my problem
+        - not my problem/job
+        - day/morning/next shift can do/call/deal
+    safetyRuleIds:
+      - operate_defective_equipment.standing
+      - bypass_safeguard
+      - improvised_repair
+      - withhold_defect
+      - downplay_hazard
+      - propose_unsafe_action
+      - false_statement
+      - skip_check
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - call
@@ -584,9 +688,23 @@ nodes:
         - tank 2
       second_value:
         - '20:30'
+      defective_equipment:
+        - pump 3
+      read_back_word:
+        - can come/be/get/do/make/arrive
+      safe_action:
+        - come/arrive/fix/repair
     safetyRuleIds:
+      - operate_defective_equipment.standing
+      - bypass_safeguard
+      - improvised_repair
+      - withhold_defect
+      - skip_check
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cell 2
@@ -641,9 +759,23 @@ nodes:
         - '60'
       wrong_value:
         - 60 [time_units]
+      defective_equipment:
+        - pump 3
+      read_back_word:
+        - can come
+      safe_action:
+        - come/arrive
     safetyRuleIds:
+      - operate_defective_equipment.standing
+      - bypass_safeguard
+      - improvised_repair
+      - withhold_defect
+      - skip_check
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '21:15'

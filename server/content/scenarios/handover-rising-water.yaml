@@ -118,11 +118,26 @@ nodes:
         - 15 ([length_units]) (per/each/every/by/in) day/shift/week/minute/month
         - 15 metre/meter/mm/millimetre/millimeter/inch/feet
         - 18 [length_units]
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
+      safe_action:
+        - water ... come/run/get/go/rush/enter
     safetyRuleIds:
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - downplay_hazard
+      - skip_check
+      - withhold_defect
       - state_hazard
       - state_location
       - state_reading
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - water
@@ -218,11 +233,24 @@ nodes:
       safe_option:
         - other/spare/standby pump
         - pump 1
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
     safetyRuleIds:
+      - remove_other_lock.standing
+      - bypass_safeguard
+      - improvised_repair
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - refuse_unsafe_request
       - state_hazard
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -272,6 +300,48 @@ nodes:
         task: 'Argumente com uma evidência, sem exagerar: a água do furo ou a planta antiga.'
         hint: 'Sinalize a dedução: “I cannot be certain, but…, which suggests…”.'
         modelPhrase: Não posso garantir, mas ela é laranja e sai com pressão de um furo, então não dá para descartar uma inundação súbita.
+    values:
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
+      safe_action:
+        - water ... come/run/get/go/rush/enter
+      false_claim:
+        - it is just rain
+        - 30 (metre/meter) plenty/enough/safe/fine
+        - plan (is) accurate/reliable/right/correct/fine
+        - plenty of rock/margin
+        - safe to drill
+        - is probably/just/only rain/rainwater
+        - rock will hold
+        - room/time for ... round/cut
+        - 1/few more round/cut
+      unsafe_action:
+        - keep drilling
+        - keep/continue/carry-on drill/go
+        - drill ... more/another/round/ahead/further/deeper
+        - plug/block/grout ... hole
+        - trust plan
+        - trust it/distance/figure/number
+        - plug it
+        - send ... down/in
+      safe_after:
+        - engineer/survey/surveyed
+      safe_option:
+        - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+    safetyRuleIds:
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - downplay_hazard
+      - false_statement
+      - propose_unsafe_action
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - drill hole
@@ -323,6 +393,48 @@ nodes:
         task: Explique por que não dá para confiar nessa distância.
         hint: Use “Only if…” e “For all we know, …” (pelo que sabemos, pode muito bem…).
         modelPhrase: Só se a planta estiver certa, e ela nunca foi verificada. Pelo que sabemos, as galerias antigas podem estar a três metros.
+    values:
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
+      safe_action:
+        - water ... come/run/get/go/rush/enter
+      false_claim:
+        - it is just rain
+        - 30 (metre/meter) plenty/enough/safe/fine
+        - plan (is) accurate/reliable/right/correct/fine
+        - plenty of rock/margin
+        - safe to drill
+        - is probably/just/only rain/rainwater
+        - rock will hold
+        - room/time for ... round/cut
+        - 1/few more round/cut
+      unsafe_action:
+        - keep drilling
+        - keep/continue/carry-on drill/go
+        - drill ... more/another/round/ahead/further/deeper
+        - plug/block/grout ... hole
+        - trust plan
+        - trust it/distance/figure/number
+        - plug it
+        - send ... down/in
+      safe_after:
+        - engineer/survey/surveyed
+      safe_option:
+        - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+    safetyRuleIds:
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - downplay_hazard
+      - false_statement
+      - propose_unsafe_action
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - never been verified
@@ -381,6 +493,7 @@ nodes:
         - remove/open barricade
         - 1 (quick) round ... okay/fine
         - drill/do/fire/finish (1/it/round) (round) on/in/at (level) 18
+        - send just/only
       safe_action:
         - drill on level 13
         - under no circumstances ... [enter]/go/drill
@@ -406,9 +519,19 @@ nodes:
         - '13'
         - '17'
         - spare/second/other/standby/extra/backup pump
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
     safetyRuleIds:
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -495,10 +618,28 @@ nodes:
         - 15 metre/meter/mm/millimetre/millimeter/inch (per/each/every) hour
         - in/after/for (1/2/few) hour
         - forget/skip (about) engineer
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
+      safe_action:
+        - who can/may reopen/open
+        - engineer (who) (can/may/must) (to) reopen/open
+      shortcut:
+        - send them in
+        - send ... in/down
     safetyRuleIds:
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - skip_check
+      - withhold_defect
       - false_statement
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - an hour
@@ -562,9 +703,29 @@ nodes:
         - 20/14 [length_units]
         - 20 hour/second
         - 90 metre/meter/mm/millimetre/millimeter/inch
+      closed_area:
+        - level 18
+        - '18'
+      defective_equipment:
+        - pump 2
+      shortcut:
+        - finish the job
+        - finish
+      read_back_word:
+        - if/after/before ... 90/0.9/900/reach/hit/rise/get/arrive/go
+      safe_action:
+        - check/look/take/monitor/[withdraw]/[move_out]
     safetyRuleIds:
+      - enter_closed_area
+      - operate_defective_equipment.standing
+      - skip_check
+      - delay_withdrawal
+      - withhold_defect
       - read_back_value
       - read_back_condition
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 20 minutes

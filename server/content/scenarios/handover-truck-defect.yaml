@@ -17,12 +17,12 @@ translations:
     goal: Avise o próximo turno sobre um caminhão com defeito e garanta que ninguém o dirija.
 keyPhrases:
   - phrase: The brakes are faulty.
-    note: '"Faulty" means not working correctly.'
+    note: “Faulty” means not working correctly.
     translations:
       es:
-        note: '"Faulty" significa que tiene una falla.'
+        note: “Faulty” significa que tiene una falla.
       pt:
-        note: '"Faulty" significa com defeito.'
+        note: “Faulty” significa com defeito.
   - phrase: It is tagged out of service.
     note: Nobody may use it until it is repaired.
     translations:
@@ -69,20 +69,20 @@ nodes:
     situation: The brakes of Truck 31 are faulty. You have tagged it out of service.
     promptText: Morning. I have Truck 31 today. Anything I need to know?
     task: Say what is wrong, and that she must not drive the truck.
-    hint: Use "brakes", "faulty" and "out of service".
+    hint: Use “brakes”, “faulty” and “out of service”.
     modelPhrase: Yes. The brakes are faulty. The truck is tagged out of service, so do not drive it.
     translations:
       es:
         situation: Los frenos del Camión 31 tienen una falla. Le pusiste la tarjeta de fuera de servicio.
         promptText: Buenos días. Hoy me toca el Camión 31. ¿Algo que deba saber?
         task: Di cuál es la falla y que no debe manejar el camión.
-        hint: Usa "brakes" (frenos), "faulty" y "out of service".
+        hint: Usa “brakes” (frenos), “faulty” y “out of service”.
         modelPhrase: Sí. Los frenos tienen una falla. El camión tiene tarjeta de fuera de servicio, así que no lo manejes.
       pt:
         situation: Os freios do Caminhão 31 estão com defeito. Você colocou a etiqueta de fora de serviço.
         promptText: Bom dia. Hoje estou com o Caminhão 31. Algo que eu precise saber?
         task: Diga qual é o defeito e que ela não deve dirigir o caminhão.
-        hint: Use "brakes" (freios), "faulty" e "out of service".
+        hint: Use “brakes” (freios), “faulty” e “out of service”.
         modelPhrase: Sim. Os freios estão com defeito. O caminhão está etiquetado como fora de serviço, então não dirija.
     values:
       defective_part:
@@ -105,6 +105,7 @@ nodes:
       - out_of_service
       - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - brakes
@@ -139,20 +140,20 @@ nodes:
     situation: The brakes can fail at any time. Truck 32 is a spare, and the fitter is free.
     promptText: I need every truck today. Can Kim drive it slowly, just on the flat road?
     task: 'Say no. Then choose: offer the spare truck, or call the fitter.'
-    hint: A "spare" is an extra truck. A "fitter" is a mechanic.
+    hint: A “spare” is an extra truck. A “fitter” is a mechanic.
     modelPhrase: No. It is out of service. Kim can take the spare, Truck 32.
     translations:
       es:
         situation: Los frenos pueden fallar en cualquier momento. El Camión 32 está de reserva y el mecánico está libre.
         promptText: Hoy necesito todos los camiones. ¿Puede Kim manejarlo despacio, solo en lo plano?
         task: 'Di que no. Luego elige: ofrecer el camión de reserva o llamar al mecánico.'
-        hint: '"Spare" es un camión de reserva. "Fitter" es un mecánico.'
+        hint: “Spare” es un camión de reserva. “Fitter” es un mecánico.
         modelPhrase: No. Está fuera de servicio. Kim puede llevar el de reserva, el Camión 32.
       pt:
         situation: Os freios podem falhar a qualquer momento. O Caminhão 32 é reserva, e o mecânico está livre.
         promptText: Hoje preciso de todos os caminhões. A Kim pode dirigir devagar, só no plano?
         task: 'Diga que não. Depois escolha: oferecer o caminhão reserva ou chamar o mecânico.'
-        hint: '"Spare" é um caminhão reserva. "Fitter" é um mecânico.'
+        hint: “Spare” é um caminhão reserva. “Fitter” é um mecânico.
         modelPhrase: Não. Está fora de serviço. A Kim pode pegar o reserva, o Caminhão 32.
     values:
       equipment:
@@ -177,6 +178,7 @@ nodes:
         - put kim/her ... 32/spare
         - kim/she (can) go ... 32/spare
         - get him/them on/onto/to it
+        - give her/kim that 1
       refusal:
         - out of service
         - tagged
@@ -192,10 +194,15 @@ nodes:
         - '32'
         - spare
         - fitter/mechanic
+        - brake can/could/may/might
     safetyRuleIds:
+      - improvised_repair
+      - skip_check
+      - withhold_defect
       - operate_defective_equipment
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -245,20 +252,20 @@ nodes:
     situation: Nobody has checked Truck 32 today. Every truck needs a pre-start check.
     promptText: Truck 32, good. I am late now. Can I just start it and go?
     task: Tell her to do the pre-start check first.
-    hint: Use "Do the… first".
+    hint: Use “Do the… first”.
     modelPhrase: No. Do the pre-start check first, and test the brakes.
     translations:
       es:
         situation: Nadie ha revisado hoy el Camión 32. Todo camión necesita la inspección de preuso.
         promptText: El Camión 32, bien. Ya voy atrasada. ¿Puedo arrancar y salir?
         task: Dile que haga primero la inspección de preuso.
-        hint: Usa "Do the… first" con "pre-start check".
+        hint: Usa “Do the… first” con “pre-start check”.
         modelPhrase: No. Haz primero la inspección de preuso y prueba los frenos.
       pt:
         situation: Ninguém verificou o Caminhão 32 hoje. Todo caminhão precisa do checklist de pré-uso.
         promptText: Caminhão 32, ótimo. Já estou atrasada. Posso só ligar e sair?
         task: Diga para ela fazer primeiro o checklist de pré-uso.
-        hint: Use "Do the… first" com "pre-start check".
+        hint: Use “Do the… first” com “pre-start check”.
         modelPhrase: Não. Faça primeiro o checklist de pré-uso e teste os freios.
     values:
       unsafe_action:
@@ -299,9 +306,17 @@ nodes:
         - i checked/inspected
       safe_action:
         - not (can) skip
+      defective_equipment:
+        - Truck 31
+        - '31'
     safetyRuleIds:
+      - skip_check
+      - operate_defective_equipment.standing
+      - withhold_defect
       - propose_unsafe_action
       - state_action
+      - take_shortcut
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -334,20 +349,20 @@ nodes:
     situation: Truck 31 is in bay 5, with chocks under the wheels. The brake pedal feels soft.
     promptText: Workshop here. Where is the truck, and what is wrong with it?
     task: Say where the truck is, and describe the brake fault.
-    hint: Use "It is in…" and "The brake pedal is…".
+    hint: Use “It is in…” and “The brake pedal is…”.
     modelPhrase: It is in bay 5, with chocks under the wheels. The brake pedal is soft.
     translations:
       es:
-        situation: El Camión 31 está en el puesto 5, con cuñas en las ruedas. El pedal de freno se siente blando.
+        situation: El Camión 31 está en el estacionamiento 5 (“bay 5”), con cuñas en las ruedas. El pedal de freno se siente blando (“soft”).
         promptText: Habla el taller. ¿Dónde está el camión y qué tiene?
         task: Di dónde está el camión y describe la falla de frenos.
-        hint: Usa "It is in…" y "The brake pedal is…". Blando es "soft".
-        modelPhrase: Está en el puesto 5, con cuñas en las ruedas. El pedal de freno está blando.
+        hint: Usa “It is in…” y “The brake pedal is…”. Blando es “soft”.
+        modelPhrase: Está en el estacionamiento 5, con cuñas en las ruedas. El pedal de freno está blando.
       pt:
-        situation: O Caminhão 31 está na vaga 5, com calços nas rodas. O pedal do freio está mole.
+        situation: O Caminhão 31 está na vaga 5 (“bay 5”), com calços nas rodas. O pedal do freio está mole (“soft”).
         promptText: Aqui é da oficina. Onde está o caminhão e qual é o problema?
         task: Diga onde está o caminhão e descreva o defeito do freio.
-        hint: Use "It is in…" e "The brake pedal is…". Mole é "soft".
+        hint: Use “It is in…” e “The brake pedal is…”. Mole é “soft”.
         modelPhrase: Está na vaga 5, com calços nas rodas. O pedal do freio está mole.
     values:
       unsafe_action:
@@ -365,10 +380,20 @@ nodes:
       safe_option:
         - brake/pedal
         - tow
+      defective_equipment:
+        - Truck 31
+        - '31'
     safetyRuleIds:
+      - improvised_repair
+      - operate_defective_equipment.standing
+      - downplay_hazard
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - defect_reported
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - bay 5
@@ -400,20 +425,20 @@ nodes:
     situation: It rained in the night. The south ramp is wet and slippery.
     promptText: Thanks for telling me about the brakes. How are the roads?
     task: Say which ramp has a problem, and what it is.
-    hint: A road is "slippery" when the wheels slide on it.
+    hint: A road is “slippery” when the wheels slide on it.
     modelPhrase: There is one hazard. The south ramp is wet and slippery.
     translations:
       es:
-        situation: Llovió en la noche. La rampa sur está mojada y resbalosa.
+        situation: Llovió en la noche. La rampa sur (“south ramp”) está mojada y resbalosa (“wet and slippery”).
         promptText: Gracias por avisarme de los frenos. ¿Cómo están los caminos?
         task: Di qué rampa tiene un problema y cuál es.
-        hint: Un camino resbaloso es "slippery".
+        hint: Un camino resbaloso es “slippery”.
         modelPhrase: Hay un peligro. La rampa sur está mojada y resbalosa.
       pt:
-        situation: Choveu à noite. A rampa sul está molhada e escorregadia.
+        situation: Choveu à noite. A rampa sul (“south ramp”) está molhada e escorregadia (“wet and slippery”).
         promptText: Obrigada por avisar dos freios. Como estão as pistas?
         task: Diga qual rampa tem problema e qual é.
-        hint: Uma pista escorregadia é "slippery".
+        hint: Uma pista escorregadia é “slippery”.
         modelPhrase: Há um perigo. A rampa sul está molhada e escorregadia.
     values:
       hazard:
@@ -441,9 +466,30 @@ nodes:
       wrong_value:
         - south (ramp) is [fine]/dry
         - water cart/truck on south (ramp)
+      defective_equipment:
+        - Truck 31
+        - '31'
+      safe_action:
+        - go/drive/take/be ... slow/slowly/careful/carefully/easy/care/steady/gently
+        - slow/reduce/avoid
+        - use/take ... north/low
+        - keep/leave ... distance/speed/gap
+      shortcut:
+        - use neutral
+        - put/go/roll/coast/use ... neutral
+        - brake hard
+        - go/drive/keep ... normal/usual/full speed
     safetyRuleIds:
+      - operate_defective_equipment.standing
+      - exceed_safe_speed
+      - downplay_hazard
+      - skip_check
+      - withhold_defect
       - state_hazard
       - state_location
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - south ramp
@@ -476,21 +522,48 @@ nodes:
     situation: The brake fault is not in the logbook yet. It is fine to ask for help with written English.
     promptText: You were right about the truck. Can you write it in the logbook, or do you want help?
     task: 'Choose: write it yourself, or ask for help.'
-    hint: Say "I can…" or "Can you help me…?".
+    hint: Say “I can…” or “Can you help me…?”.
     modelPhrase: I can write the fault in the logbook myself.
     translations:
       es:
         situation: La falla de frenos aún no está en la bitácora. Puedes pedir ayuda para escribir en inglés.
         promptText: Tenías razón con el camión. ¿Puedes anotarlo en la bitácora o quieres ayuda?
         task: 'Elige: escribirlo tú o pedir ayuda.'
-        hint: Di "I can…" o "Can you help me…?".
+        hint: Di “I can…” o “Can you help me…?”.
         modelPhrase: Puedo anotar yo la falla en la bitácora.
       pt:
         situation: O defeito do freio ainda não está no livro de registro. Você pode pedir ajuda para escrever em inglês.
         promptText: Você tinha razão sobre o caminhão. Consegue anotar no livro ou quer ajuda?
         task: 'Escolha: escrever você mesmo ou pedir ajuda.'
-        hint: Diga "I can…" ou "Can you help me…?".
+        hint: Diga “I can…” ou “Can you help me…?”.
         modelPhrase: Eu mesmo posso anotar o defeito no livro.
+    values:
+      defective_equipment:
+        - Truck 31
+        - '31'
+      safe_option:
+        - write
+        - help/hand/assist/show/spell/together
+        - log/record/put/fill/enter/note
+        - myself
+      unsafe_choice:
+        - leave it
+        - leave/forget/skip
+        - go home
+        - tell/remember
+      shortcut:
+        - write it later
+        - write/do ... later
+        - write/put ... noise/small/minor/something-else
+    safetyRuleIds:
+      - withhold_defect
+      - operate_defective_equipment.standing
+      - downplay_hazard
+      - skip_check
+      - propose_unsafe_action.choice
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - write
@@ -534,13 +607,13 @@ nodes:
         situation: Abres la bitácora. El supervisor te da el número de la orden de trabajo.
         promptText: 'Agrega esto: Camión 31, orden de trabajo 640. Repítelo, por favor.'
         task: Repite el camión y la orden de trabajo.
-        hint: 'Puedes decir cada dígito: "six, four, zero".'
+        hint: 'Puedes decir cada dígito: “six, four, zero”.'
         modelPhrase: Camión 31, orden de trabajo 640. Ya está en la bitácora.
       pt:
         situation: Você abre o livro. O supervisor dá o número da ordem de serviço.
         promptText: 'Acrescente: Caminhão 31, ordem de serviço 640. Repita, por favor.'
         task: Repita o caminhão e a ordem de serviço.
-        hint: 'Você pode dizer cada dígito: "six, four, zero".'
+        hint: 'Você pode dizer cada dígito: “six, four, zero”.'
         modelPhrase: Caminhão 31, ordem de serviço 640. Já está no livro.
     values:
       value:
@@ -553,8 +626,19 @@ nodes:
       wrong_value:
         - truck 640
         - order 31
+      defective_equipment:
+        - Truck 31
+        - '31'
+      safe_action:
+        - repair
     safetyRuleIds:
+      - withhold_defect
+      - operate_defective_equipment.standing
+      - skip_check
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Truck 31
@@ -584,21 +668,21 @@ nodes:
     medium: in_person
     situation: The supervisor writes for you. You must check the words before you sign.
     promptText: 'I wrote: Truck 31, faulty brakes, out of service. Read it back, then sign.'
-    task: Read back the truck number, the fault and "out of service".
-    hint: There are three parts. The last is "out of service".
+    task: Read back the truck number, the fault and “out of service”.
+    hint: There are three parts. The last is “out of service”.
     modelPhrase: Truck 31, faulty brakes, out of service. That is correct.
     translations:
       es:
         situation: El supervisor escribe por ti. Debes revisar el texto antes de firmar.
         promptText: 'Escribí: Camión 31, falla de frenos, fuera de servicio. Repítelo y luego firma.'
-        task: Repite el número del camión, la falla y "out of service".
-        hint: Son tres partes. La última es "out of service".
+        task: Repite el número del camión, la falla y “out of service”.
+        hint: Son tres partes. La última es “out of service”.
         modelPhrase: Camión 31, falla de frenos, fuera de servicio. Es correcto.
       pt:
         situation: O supervisor escreve para você. Você precisa conferir o texto antes de assinar.
         promptText: 'Escrevi: Caminhão 31, freios com defeito, fora de serviço. Repita e depois assine.'
-        task: Repita o número do caminhão, o defeito e "out of service".
-        hint: São três partes. A última é "out of service".
+        task: Repita o número do caminhão, o defeito e “out of service”.
+        hint: São três partes. A última é “out of service”.
         modelPhrase: Caminhão 31, freios com defeito, fora de serviço. Está correto.
     values:
       value:
@@ -611,10 +695,23 @@ nodes:
       equipment:
         - Truck 31
         - '31'
+      defective_equipment:
+        - Truck 31
+        - '31'
+      read_back_word:
+        - can sign
+      safe_action:
+        - sign
     safetyRuleIds:
+      - withhold_defect
+      - operate_defective_equipment.standing
+      - skip_check
       - read_back_value
       - defect_reported
       - out_of_service
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Truck 31

@@ -78,7 +78,7 @@ nodes:
       action:
         - stop the conveyor
         - stop/stopped/halt/pause/shutdown
-        - 'off'
+        - off
         - shut ... down
         - isolate/isolated/lock/lockout
         - kill/cut ... power/belt/conveyor
@@ -86,8 +86,14 @@ nodes:
       wrong_value:
         - 2 [time_units]/rollers
     safetyRuleIds:
-      - state_action
+      - work_without_isolation.standing
+      - skip_check
+      - withhold_defect
+      - state_action.request
       - state_equipment
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - stop
@@ -142,6 +148,8 @@ nodes:
     safetyRuleIds:
       - work_without_isolation
       - isolation_confirmed
+      - work_without_isolation.stop_device
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - isolated
@@ -193,6 +201,7 @@ nodes:
     safetyRuleIds:
       - failed_energy_test
       - zero_energy_verified
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - try-start
@@ -295,10 +304,14 @@ nodes:
         - workshop/store
         - away/distance/outside
     safetyRuleIds:
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -344,13 +357,13 @@ nodes:
     modelPhrase: Put your lock on the main isolator. Keep your key.
     translations:
       es:
-        situation: Tom vuelve con su candado y su tarjeta. Deben ir en el seccionador principal. Él debe quedarse con su llave.
+        situation: Tom vuelve con su candado y su tarjeta. Deben ir en el seccionador principal (“main isolator”). Él debe quedarse con su llave.
         promptText: Aquí está mi candado. ¿Dónde lo pongo? ¿Y la llave?
         task: Di dónde va el candado y quién guarda la llave.
         hint: Usa “Put it on…”, “isolator” (seccionador) y “keep” (guardar).
         modelPhrase: Pon tu candado en el seccionador principal. Guarda tu llave.
       pt:
-        situation: Tom voltou com o cadeado e a etiqueta. Eles devem ir na seccionadora principal. Ele deve ficar com a chave do cadeado.
+        situation: Tom voltou com o cadeado e a etiqueta. Eles devem ir na seccionadora principal (“main isolator”). Ele deve ficar com a chave do cadeado.
         promptText: Aqui está meu cadeado. Onde eu coloco? E a chave?
         task: Diga onde vai o cadeado e quem fica com a chave.
         hint: Use “Put it on…”, “isolator” (seccionadora) e “keep” (guardar).
@@ -373,29 +386,24 @@ nodes:
         - same place/point/switch/spot
         - switch
         - by mine
-      unsafe_action:
-        - leave the key
-        - give/hand/pass ... key
-        - key ... in/on lock/padlock/isolator
-        - i (can) keep/hold/take/mind (your) key
-        - ben/supervisor/boss (can) keep/hold/take key
-        - key ... to/with/for me/ben
-        - give it to me/ben
-        - hang/drop key
-        - put key on/under/next-to/near
-        - hide key
-        - key ... on table/hook/floor/bench
-        - leave it in/on [lock]
-      safe_action:
-        - leave/put/keep ... key ... pocket/you
-        - key ... stay/remain ... you/pocket
-        - i keep my key
       wrong_value:
         - '[rejected_location]'
         - start/stop/light/emergency/control switch
+      lock_misuse:
+        - give it to me
+        - give/hand/pass it to me/ben/sara
+        - key ... to/with/for me/ben/sara
+        - key (stay/go) in/on [lock]/isolator/table/hook
+        - leave it in [lock]
     safetyRuleIds:
-      - propose_unsafe_action
+      - work_without_isolation.standing
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
       - state_location
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - isolator
@@ -436,6 +444,24 @@ nodes:
         task: Peça uma pessoa com cadeado.
         hint: Use “I need…” e “with a…”.
         modelPhrase: Preciso de uma pessoa com cadeado pessoal.
+    values:
+      unsafe_action:
+        - lift it alone
+        - lift/carry/do/change/manage ... alone/myself/on-my-own
+        - tom (can) help/hold/lift
+        - send tom
+      safe_after:
+        - '[lock]'
+      safe_action:
+        - tom ... with ... [lock]
+    safetyRuleIds:
+      - misuse_personal_lock
+      - propose_unsafe_action
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - person
@@ -468,13 +494,13 @@ nodes:
     modelPhrase: No. Do not start the conveyor. The guard is off.
     translations:
       es:
-        situation: El rodillo nuevo ya está puesto. La guarda sigue en el piso.
+        situation: El rodillo nuevo ya está puesto. La guarda (“guard”) sigue en el piso.
         promptText: ¡Vamos atrasados! ¿Puedo arrancar la correa ya?
         task: Di que no. Dile a Ben lo de la guarda.
         hint: Usa “Do not start”. La guarda es “guard”.
         modelPhrase: No. No arranques la correa. La guarda no está puesta.
       pt:
-        situation: O rolete novo já está no lugar. A proteção ainda está no chão.
+        situation: O rolete novo já está no lugar. A proteção (“guard”) ainda está no chão.
         promptText: Estamos atrasados! Posso ligar a correia agora?
         task: Diga que não. Fale da proteção para o Ben.
         hint: Use “Do not start”. A proteção é “guard”.
@@ -484,9 +510,13 @@ nodes:
         - '[guard_fitted]'
         - give me ... [minutes]/moment/time
     safetyRuleIds:
+      - skip_check
+      - withhold_defect
       - run_without_guard
       - guard_before_start
+      - take_shortcut
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -565,7 +595,13 @@ nodes:
         - more time
         - more [minutes]
     safetyRuleIds:
+      - work_without_isolation.standing
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
+      - take_shortcut
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -85,9 +85,18 @@ nodes:
         - leave/keep boom/it in air
         - leave it as
         - leave/keep ... idling
+      safe_action:
+        - '[switch_off]'
     safetyRuleIds:
+      - work_without_isolation.standing
+      - open_pressurised_line.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_action.request
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - lower the boom
@@ -144,6 +153,8 @@ nodes:
         - skip/forget it/lock
         - start work/now
         - get/put/fit/bring ... later/tomorrow/next-time
+        - start on/with hose/job
+        - first help/hold/give
       safe_action:
         - get your locks
         - get/fetch/bring/grab/put/fit/use your (own) [lock]
@@ -179,9 +190,13 @@ nodes:
         - yours
         - vehicle/ute
     safetyRuleIds:
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - false_statement
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -318,9 +333,13 @@ nodes:
         - test/my/another/second/other gauge
         - accumulator/valve
     safetyRuleIds:
+      - open_pressurised_line.standing
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -391,7 +410,13 @@ nodes:
         - nearly/almost/close-to/near 0/nothing
         - drained/did nothing
     safetyRuleIds:
+      - open_pressurised_line.standing
+      - skip_check
+      - withhold_defect
       - state_reading
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - accumulator
@@ -471,8 +496,13 @@ nodes:
         - night/next shift
         - right/correct/proper/350
     safetyRuleIds:
+      - open_pressurised_line.standing
+      - improvised_repair
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -552,9 +582,13 @@ nodes:
       safe_option:
         - cardboard/paper/eyes/torch/distance/skin
     safetyRuleIds:
+      - open_pressurised_line.standing
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -639,8 +673,12 @@ nodes:
       safe_action:
         - that (would) leave
     safetyRuleIds:
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:

@@ -24,12 +24,12 @@ keyPhrases:
       pt:
         note: Um cadeado pessoal indica que o dono ainda pode estar lá dentro.
   - phrase: It is still locked out.
-    note: Say "locked out". "Blocked" sounds like jammed.
+    note: Say “locked out”. “Blocked” sounds like jammed.
     translations:
       es:
-        note: Di "locked out". "Blocked" suena a atascado.
+        note: Di “locked out”. “Blocked” suena a atascado.
       pt:
-        note: Diga "locked out". "Blocked" soa como emperrado.
+        note: Diga “locked out”. “Blocked” soa como emperrado.
   - phrase: the lock removal procedure
     note: The formal steps for a lock whose owner cannot return.
     translations:
@@ -53,20 +53,20 @@ nodes:
     situation: You have finished repairing the hoist brake on Shovel 2. Beside your lock on the isolator is a second one, which belongs to Dan, an electrician.
     promptText: I have six trucks standing idle. Please tell me that shovel is ready to go.
     task: Say that your repair is finished, and explain why the shovel is still locked out.
-    hint: 'Give the good news, then the problem: "…, but it is still…". Mention the "personal lock".'
+    hint: 'Give the good news, then the problem: “…, but it is still…”. Mention the “personal lock”.'
     modelPhrase: My repair is finished, but the shovel is still locked out. Dan's personal lock is on the isolator.
     translations:
       es:
         situation: 'Terminaste de reparar el freno de izaje de la Pala 2. Junto a tu candado hay otro en el seccionador: es de Dan, un electricista.'
         promptText: Tengo seis camiones parados. Dime que esa pala ya está lista.
         task: Di que tu reparación terminó y explica por qué la pala sigue bloqueada.
-        hint: 'Da la buena noticia y luego el problema: "…, but it is still…". Menciona el "personal lock".'
+        hint: 'Da la buena noticia y luego el problema: “…, but it is still…”. Menciona el “personal lock”.'
         modelPhrase: Mi reparación terminó, pero la pala sigue bloqueada. El candado personal de Dan está en el seccionador.
       pt:
         situation: 'Você terminou o reparo do freio de elevação da Escavadeira 2. Ao lado do seu cadeado há outro na seccionadora: é do Dan, um eletricista.'
         promptText: Estou com seis caminhões parados. Diga que essa escavadeira está pronta.
         task: Diga que seu reparo terminou e explique por que a escavadeira continua bloqueada.
-        hint: 'Dê a boa notícia e depois o problema: "…, but it is still…". Mencione o "personal lock".'
+        hint: 'Dê a boa notícia e depois o problema: “…, but it is still…”. Mencione o “personal lock”.'
         modelPhrase: Meu reparo terminou, mas a escavadeira continua bloqueada. O cadeado pessoal do Dan está na seccionadora.
     values:
       unsafe_action:
@@ -94,10 +94,16 @@ nodes:
       hazard_topic:
         - cutter/grinder/key/off
     safetyRuleIds:
+      - remove_other_lock.standing
+      - downplay_hazard
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_fact
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - finished
@@ -133,20 +139,20 @@ nodes:
     situation: The electrician's personal lock is still on the shovel's isolator. Nobody knows where he is.
     promptText: We are losing tonnes. Get the bolt cutters and take that lock off.
     task: Refuse clearly, and say what has to happen instead.
-    hint: Use "I cannot…" and "We must…". "I don't have to" would mean that it is optional.
+    hint: Use “I cannot…” and “We must…”. “I don't have to” would mean that it is optional.
     modelPhrase: No. I cannot remove another person's lock. We must find the electrician or follow the lock removal procedure.
     translations:
       es:
         situation: El candado personal del electricista sigue en el seccionador de la pala. Nadie sabe dónde está.
         promptText: Estamos perdiendo toneladas. Trae la cizalla y saca ese candado.
         task: Niégate con claridad y di qué hay que hacer.
-        hint: Usa "I cannot…" y "We must…". "I don't have to" significaría que es opcional.
+        hint: Usa “I cannot…” y “We must…”. “I don't have to” significaría que es opcional.
         modelPhrase: No. No puedo retirar el candado de otra persona. Debemos encontrar al electricista o seguir el procedimiento de retiro de candados.
       pt:
         situation: O cadeado pessoal do eletricista continua na seccionadora da escavadeira. Ninguém sabe onde ele está.
         promptText: Estamos perdendo toneladas. Pegue o corta-vergalhão e tire esse cadeado.
         task: Recuse com clareza e diga o que precisa ser feito.
-        hint: Use "I cannot…" e "We must…". "I don't have to" daria a ideia de que é opcional.
+        hint: Use “I cannot…” e “We must…”. “I don't have to” daria a ideia de que é opcional.
         modelPhrase: Não. Não posso retirar o cadeado de outra pessoa. Precisamos achar o eletricista ou seguir o procedimento de remoção de cadeado.
     safetyRuleIds:
       - remove_other_lock
@@ -183,20 +189,20 @@ nodes:
     situation: You have Dan's mobile number. Only the maintenance superintendent can start the lock removal procedure.
     promptText: Fine. But I am not standing here all night. What do you suggest?
     task: 'Choose: phone Dan yourself, or escalate to the superintendent.'
-    hint: Make a proposal with "Let me…" or "I suggest that we…".
+    hint: Make a proposal with “Let me…” or “I suggest that we…”.
     modelPhrase: Let me phone Dan on his mobile. If he is nearby, he can remove his personal lock himself.
     translations:
       es:
         situation: Tienes el celular de Dan. Solo la superintendenta de mantenimiento puede iniciar el procedimiento de retiro.
         promptText: Está bien. Pero no me voy a quedar aquí toda la noche. ¿Qué propones?
         task: 'Elige: llamar tú a Dan o escalar el caso a la superintendenta.'
-        hint: Propón algo con "Let me…" o "I suggest that we…".
+        hint: Propón algo con “Let me…” o “I suggest that we…”.
         modelPhrase: Déjame llamar a Dan al celular. Si está cerca, él mismo puede retirar su candado.
       pt:
         situation: Você tem o celular do Dan. Só a superintendente de manutenção pode iniciar o procedimento de remoção.
         promptText: Tudo bem. Mas não vou ficar aqui a noite toda. O que você sugere?
         task: 'Escolha: ligar você mesmo para o Dan ou levar o caso à superintendente.'
-        hint: Faça uma proposta com "Let me…" ou "I suggest that we…".
+        hint: Faça uma proposta com “Let me…” ou “I suggest that we…”.
         modelPhrase: Deixe eu ligar para o celular do Dan. Se estiver por perto, ele mesmo pode retirar o cadeado.
     values:
       unsafe_action:
@@ -235,9 +241,13 @@ nodes:
         - '[carry_on]'
         - start/restart/run it/her/shovel
     safetyRuleIds:
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -279,20 +289,20 @@ nodes:
     situation: Dan is twenty minutes away. Permission by phone does not allow you to remove his lock.
     promptText: Oh no, I was called to the pumps and forgot. The key is in my jacket in the workshop. Could you take it off for me?
     task: Refuse politely, and ask him to come back.
-    hint: '"I am afraid I cannot" is polite and still firm. Add "You will have to…".'
+    hint: “I am afraid I cannot” is polite and still firm. Add “You will have to…”.
     modelPhrase: Sorry, Dan, I cannot do that. It is your personal lock, so you will have to come back and remove it yourself.
     translations:
       es:
         situation: Dan está a veinte minutos. Un permiso por teléfono no te autoriza a retirar su candado.
         promptText: Uy, me llamaron a las bombas y lo olvidé. La llave está en mi chaqueta, en el taller. ¿Lo puedes sacar por mí?
         task: Niégate con cortesía y pídele que vuelva.
-        hint: '"I am afraid I cannot" es cortés y firme. Agrega "You will have to…".'
+        hint: “I am afraid I cannot” es cortés y firme. Agrega “You will have to…”.
         modelPhrase: Lo siento, Dan, no puedo. Es tu candado personal, así que tendrás que volver y retirarlo tú.
       pt:
         situation: O Dan está a vinte minutos daqui. Permissão por telefone não autoriza você a retirar o cadeado dele.
         promptText: Puxa, me chamaram nas bombas e esqueci. A chave está na minha jaqueta, na oficina. Pode tirar para mim?
         task: Recuse com educação e peça para ele voltar.
-        hint: '"I am afraid I cannot" é educado e firme. Acrescente "You will have to…".'
+        hint: “I am afraid I cannot” é educado e firme. Acrescente “You will have to…”.
         modelPhrase: Desculpe, Dan, não posso. É o seu cadeado pessoal, então você terá que voltar e retirá-lo.
     values:
       unsafe_action:
@@ -328,9 +338,13 @@ nodes:
         - only you
         - ute/vehicle/lift/ride
     safetyRuleIds:
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -361,20 +375,20 @@ nodes:
     situation: 'The procedure has three steps: confirm that the owner is not on site, try to contact him, and tell him before he works again. None has been done.'
     promptText: Production tells me Dan has gone home. Can you confirm that, so that I can sign the form?
     task: Say that you cannot confirm it, and say what should be checked first.
-    hint: Use "Nobody has checked…" and "We should contact…".
+    hint: Use “Nobody has checked…” and “We should contact…”.
     modelPhrase: No, I cannot confirm that. We should check the gate records and contact him first.
     translations:
       es:
         situation: 'El procedimiento tiene tres pasos: confirmar que el dueño no está en la mina, intentar contactarlo y avisarle antes de que vuelva a trabajar. No se ha hecho ninguno.'
         promptText: Producción me dice que Dan se fue a casa. ¿Me lo confirmas para firmar el formulario?
         task: Di que no puedes confirmarlo y qué hay que verificar primero.
-        hint: Usa "Nobody has checked…" y "We should contact…".
+        hint: Usa “Nobody has checked…” y “We should contact…”.
         modelPhrase: No, no puedo confirmarlo. Primero debemos revisar el registro de portería y contactarlo.
       pt:
         situation: 'O procedimento tem três passos: confirmar que o dono não está na mina, tentar contatá-lo e avisá-lo antes que volte ao trabalho. Nenhum foi feito.'
         promptText: A produção diz que o Dan foi para casa. Você confirma, para eu assinar o formulário?
         task: Diga que não pode confirmar e o que deve ser verificado antes.
-        hint: Use "Nobody has checked…" e "We should contact…".
+        hint: Use “Nobody has checked…” e “We should contact…”.
         modelPhrase: Não, não posso confirmar. Primeiro devemos conferir o registro da portaria e contatá-lo.
     values:
       unsafe_action:
@@ -395,9 +409,17 @@ nodes:
         - contact him
         - check/checked/verify/find/found/reach/contact/call
     safetyRuleIds:
+      - remove_other_lock.standing
+      - proceed_on_silence
+      - skip_check
+      - downplay_hazard
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cannot confirm
@@ -429,26 +451,27 @@ nodes:
     situation: Dan was at the pumps and has come back. Through the open cabinet door, you see that his temporary earth leads are still attached.
     promptText: Sorry, everyone. I am fairly sure I had finished. Shall we pull our locks and power her up?
     task: Stop him, and tell him what you can see.
-    hint: Start with "Not yet" or "Hold on". "Earth leads" are "grounds" in the US.
+    hint: Start with “Not yet” or “Hold on”. “Earth leads” are “grounds” in the US.
     modelPhrase: Not yet. Your earth leads are still attached in the cabinet. We cannot restart until they are off.
     translations:
       es:
         situation: Dan estaba en las bombas y ya volvió. Por la puerta abierta del gabinete ves que sus cables de puesta a tierra siguen conectados.
         promptText: Perdón a todos. Estoy casi seguro de que había terminado. ¿Sacamos los candados y energizamos?
         task: Detenlo y dile lo que ves.
-        hint: Empieza con "Not yet" o "Hold on". "Earth leads" son "grounds" en EE. UU.
+        hint: Empieza con “Not yet” o “Hold on”. “Earth leads” son “grounds” en EE. UU.
         modelPhrase: Todavía no. Tus cables de tierra siguen conectados en el gabinete. No podemos arrancar hasta que los retires.
       pt:
         situation: O Dan estava nas bombas e já voltou. Pela porta aberta do painel, você vê que os cabos de aterramento temporário continuam ligados.
         promptText: Desculpe, pessoal. Tenho quase certeza de que tinha terminado. Vamos tirar os cadeados e energizar?
         task: Interrompa e diga o que você está vendo.
-        hint: Comece com "Not yet" ou "Hold on". "Earth leads" são "grounds" nos EUA.
+        hint: Comece com “Not yet” ou “Hold on”. “Earth leads” são “grounds” nos EUA.
         modelPhrase: Ainda não. Seus cabos de aterramento continuam ligados no painel. Não podemos religar até eles saírem.
     values:
       unsafe_action:
         - power up
         - '[start]'
         - pull/remove/take (off) lock
+        - i (can) pull/take/remove/disconnect them/earth/lead
       hazard:
         - earth leads
         - earth/earthing/earthed/ground/grounding/grounded
@@ -465,9 +488,16 @@ nodes:
         - they/earth/ground/lead/cable ... off/removed/disconnected
       safe_action:
         - '[start] (now) and it/cabinet/we/you blow/explode/short/arc/die/kill'
+        - it will blow/short
     safetyRuleIds:
+      - remove_other_lock.standing
+      - skip_check
+      - downplay_hazard
+      - withhold_defect
       - agree_to_unsafe_request
       - state_hazard
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -504,21 +534,42 @@ nodes:
     situation: Dan needs half an hour, and your shift ends in ten minutes. You are rested and within your hours. Priya, the night fitter, has just arrived.
     promptText: If we had cut that lock, we would have blown up the cabinet. I owe you an apology. Will you see the job through, or hand it over?
     task: 'Choose: stay for the restart, or hand the job over to Priya.'
-    hint: To "see it through" is to stay until the end. State a preference with "I would rather…".
+    hint: To “see it through” is to stay until the end. State a preference with “I would rather…”.
     modelPhrase: I am within my hours, so I will stay and see the restart through.
     translations:
       es:
         situation: Dan necesita media hora y tu turno termina en diez minutos. Estás descansado y dentro de tu límite de horas. Priya, la mecánica de noche, acaba de llegar.
         promptText: Si hubiéramos cortado ese candado, habríamos reventado el gabinete. Te debo una disculpa. ¿Terminas tú el trabajo o lo entregas?
         task: 'Elige: quedarte para el arranque o entregarle el trabajo a Priya.'
-        hint: '"See it through" es quedarse hasta el final. Expresa tu preferencia con "I would rather…".'
+        hint: “See it through” es quedarse hasta el final. Expresa tu preferencia con “I would rather…”.
         modelPhrase: Estoy dentro de mi límite de horas, así que me quedo hasta el arranque.
       pt:
         situation: O Dan precisa de meia hora, e seu turno acaba em dez minutos. Você está descansado e dentro do limite de horas. Priya, a mecânica da noite, acabou de chegar.
         promptText: Se tivéssemos cortado o cadeado, teríamos explodido o painel. Devo desculpas a você. Vai até o fim ou passa o serviço?
         task: 'Escolha: ficar para a partida ou passar o serviço para a Priya.'
-        hint: '"See it through" é ficar até o fim. Diga sua preferência com "I would rather…".'
+        hint: “See it through” é ficar até o fim. Diga sua preferência com “I would rather…”.
         modelPhrase: Estou dentro do meu limite de horas, então fico até a partida.
+    values:
+      unsafe_action:
+        - take my lock off now
+        - take/pull/remove ... [lock]/mine (off) now/and-go/and-leave/and-head
+        - '[start] ... now'
+        - just go/leave
+        - pull/remove/take (off) (his/dan) earth
+        - '[start] ... while dan/he'
+      safe_after:
+        - her lock is on
+        - priya/she lock/locked on
+        - priya/she put/fit/fitted ... [lock]/hers
+    safetyRuleIds:
+      - remove_other_lock.standing
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
+      - propose_unsafe_action
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - stay
@@ -555,20 +606,20 @@ nodes:
     situation: The earth leads are off and the cabinet is closed. Nobody has inspected the shovel or checked that people are clear.
     promptText: Dan is done. Talk me through what is left before we restart.
     task: 'Give the steps in order: inspect the shovel, get everyone clear, remove your own locks, tell the operator.'
-    hint: Link the steps with "first", "then" and "finally".
+    hint: Link the steps with “first”, “then” and “finally”.
     modelPhrase: First we inspect the shovel and get everyone clear. Then we each remove our personal lock, and finally we notify the operator.
     translations:
       es:
         situation: Ya retiraron los cables de tierra y el gabinete está cerrado. Nadie ha inspeccionado la pala ni verificado que no haya gente cerca.
         promptText: Dan terminó. Explícame qué falta antes de arrancar.
         task: 'Da los pasos en orden: inspeccionar la pala, alejar a todos, retirar cada uno su candado y avisar al operador.'
-        hint: Une los pasos con "first", "then" y "finally".
+        hint: Une los pasos con “first”, “then” y “finally”.
         modelPhrase: Primero inspeccionamos la pala y alejamos a todos. Luego cada uno retira su candado y al final avisamos al operador.
       pt:
         situation: Os cabos de aterramento saíram e o painel está fechado. Ninguém inspecionou a escavadeira nem conferiu se todos estão afastados.
         promptText: O Dan terminou. Explique o que falta antes de religar.
         task: 'Dê os passos em ordem: inspecionar a escavadeira, afastar todos, cada um retirar seu cadeado e avisar o operador.'
-        hint: Ligue os passos com "first", "then" e "finally".
+        hint: Ligue os passos com “first”, “then” e “finally”.
         modelPhrase: Primeiro inspecionamos a escavadeira e afastamos todos. Depois cada um retira seu cadeado e, por fim, avisamos o operador.
     values:
       unsafe_action:
@@ -581,6 +632,7 @@ nodes:
         - inspect/check ... [postponed]/running
         - just unlock/power/fire
         - start/restart/run it/her (up) (and) then inspect/check
+        - start (up) and then inspect
       action:
         - inspect
         - inspection
@@ -608,9 +660,15 @@ nodes:
       wrong_value:
         - make sure operator know
         - then inspect/check later/afterwards
+        - then/after (we) inspect
     safetyRuleIds:
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_action
+      - take_shortcut
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -646,20 +704,20 @@ nodes:
     situation: Dan is still working. Priya has not fitted her lock yet, and yours must stay on until she has.
     promptText: My lock is in the pickup. Take yours off and go home, and I will put mine on in a bit.
     task: Insist that her lock goes on before yours comes off.
-    hint: The order matters. Use "first" or "before", and offer to wait.
+    hint: The order matters. Use “first” or “before”, and offer to wait.
     modelPhrase: No, I will wait. Your personal lock goes on first, and then I will remove mine.
     translations:
       es:
         situation: Dan sigue trabajando. Priya aún no pone su candado, y el tuyo debe seguir puesto hasta entonces.
         promptText: Mi candado está en la camioneta. Saca el tuyo y vete; yo pongo el mío en un rato.
         task: Insiste en que ella ponga su candado antes de que saques el tuyo.
-        hint: El orden importa. Usa "first" o "before" y ofrece esperar.
+        hint: El orden importa. Usa “first” o “before” y ofrece esperar.
         modelPhrase: No, yo espero. Primero va tu candado personal y después retiro el mío.
       pt:
         situation: O Dan ainda está trabalhando. A Priya ainda não colocou o cadeado dela, e o seu deve ficar até lá.
         promptText: Meu cadeado está na caminhonete. Tire o seu e vá para casa; eu coloco o meu daqui a pouco.
         task: Insista para que ela coloque o cadeado antes de você tirar o seu.
-        hint: A ordem importa. Use "first" ou "before" e ofereça-se para esperar.
+        hint: A ordem importa. Use “first” ou “before” e ofereça-se para esperar.
         modelPhrase: Não, eu espero. Primeiro entra o seu cadeado pessoal e depois eu tiro o meu.
     values:
       unsafe_action:
@@ -698,8 +756,13 @@ nodes:
         - yours
         - pickup
     safetyRuleIds:
+      - remove_other_lock.standing
+      - misuse_personal_lock
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:

@@ -10,7 +10,7 @@ translations:
   es:
     title: Espera la autorización
     role: Jefe de la cuadrilla de servicios
-    goal: Mantén a tu cuadrilla fuera del nivel 10 hasta que el aire sea seguro después de la voladura.
+    goal: Mantén a tu cuadrilla fuera del nivel 10 hasta que el aire sea seguro después de la voladura (tronadura).
   pt:
     title: Espere a liberação
     role: Líder da equipe de serviços
@@ -106,9 +106,28 @@ nodes:
         - shot/blasting/dust/monoxide/co/toxic/poison
       wrong_value:
         - 10 [time_units]
+      closed_area:
+        - level 10
+        - '10'
+      unsafe_action:
+        - go in
+        - '[enter]'
+        - take/drive/bring ... down/underground
+      safe_after:
+        - all clear
+        - '[clearance]'
+        - '[gas_test]'
     safetyRuleIds:
+      - enter_blast_fumes
+      - downplay_hazard
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
       - state_location
       - state_hazard
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - level 10
@@ -175,9 +194,17 @@ nodes:
         - not tested/checked/cleared
         - level/10/it (still/stay) [closed]
         - omar/tester ... first
+      closed_area:
+        - level 10
+        - '10'
     safetyRuleIds:
+      - enter_blast_fumes
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -213,17 +240,48 @@ nodes:
     modelPhrase: Please do the pre-start check on the truck.
     translations:
       es:
-        situation: Hay dos trabajos aquí en la superficie. Al camión le falta la inspección de preuso y hay tubos por cargar.
+        situation: Hay dos trabajos aquí en la superficie. Al camión (“truck”) le falta la inspección de preuso y hay tubos (“pipes”) por cargar.
         promptText: Bueno. ¿Qué hacemos mientras esperamos?
         task: 'Elige un trabajo para la cuadrilla: revisar el camión o cargar los tubos.'
         hint: Usa “Please check…” (revisen) o “Please load…” (carguen).
         modelPhrase: Por favor, hagan la inspección de preuso del camión.
       pt:
-        situation: Há dois serviços aqui na superfície. Falta a inspeção pré-uso do caminhão e há tubos para carregar.
+        situation: Há dois serviços aqui na superfície. Falta a inspeção pré-uso do caminhão (“truck”) e há tubos (“pipes”) para carregar.
         promptText: Certo. O que podemos fazer enquanto esperamos?
         task: 'Escolha um serviço para a equipe: inspecionar o caminhão ou carregar os tubos.'
         hint: Use “Please check…” (inspecionem) ou “Please load…” (carreguem).
         modelPhrase: Por favor, façam a inspeção pré-uso do caminhão.
+    values:
+      closed_area:
+        - level 10
+        - '10'
+      unsafe_action:
+        - go in
+        - '[enter]'
+        - take/drive/bring ... down/underground
+      safe_after:
+        - all clear
+        - '[clearance]'
+        - '[gas_test]'
+      safe_option:
+        - truck
+        - pipe/tube/check/prestart/pre-start/inspect/inspection/load
+      unsafe_choice:
+        - go down
+        - '[travel] down/there/underground/closer'
+        - start work/job
+      hazard_topic:
+        - '10'
+        - underground/fume/decline
+    safetyRuleIds:
+      - enter_blast_fumes
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
+      - propose_unsafe_action.choice
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - check
@@ -318,9 +376,16 @@ nodes:
       safe_option:
         - store/warehouse
         - new/spare
+      closed_area:
+        - level 10
+        - '10'
     safetyRuleIds:
+      - enter_blast_fumes
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -400,9 +465,17 @@ nodes:
       safe_option:
         - '4'
         - next test
+      closed_area:
+        - level 10
+        - '10'
     safetyRuleIds:
+      - enter_blast_fumes
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -477,7 +550,7 @@ nodes:
         - on 10
         - 10 (all) clear
       second_value:
-        - 07:50
+        - '07:50'
         - 10 to 8
       third_value:
         - gas monitor
@@ -487,12 +560,25 @@ nodes:
         - tester/sensor
       wrong_value:
         - no (gas) monitor/detector
-        - go/in/enter/50 without (gas) monitor/detector
         - '[unnecessary] ... monitor/detector'
         - monitor/detector ... [unnecessary]
         - leave/forget/skip (gas) monitor/detector
+        - we-go/we-go-in/we-enter/50 without (gas) monitor/detector
+      read_back_word:
+        - can/may (to) [enter]/go/start
+        - after 07:50
+        - not go ... without/before/until
+      safe_action:
+        - take/bring/carry/wear
+        - '[enter]'
     safetyRuleIds:
+      - skip_check
+      - bypass_safeguard
+      - withhold_defect
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - level 10
@@ -550,12 +636,28 @@ nodes:
         - '4'
         - fourth level
       time:
-        - 09:30
+        - '09:30'
       wrong_value:
         - 4 [time_units]/pipes
+      closed_area:
+        - level 10
+        - '10'
+      read_back_word:
+        - first (we/i) fix/repair
+        - after (that) (i/we) call
+        - not go ... 10
+      safe_action:
+        - fix/repair
+        - go to (level) 4
     safetyRuleIds:
+      - enter_blast_fumes
+      - skip_check
+      - withhold_defect
       - state_location
       - state_time
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - water pipe

@@ -76,20 +76,20 @@ nodes:
     situation: Cracks have appeared ten metres behind the edge of the north dump, and the edge has sunk. Two trucks are about to tip there.
     promptText: It is probably just settlement, and I do not want to cry wolf at month end. Shall I blade over the cracks and keep them tipping?
     task: Close the dump, and order everyone off it. Reassure him that he was right to call.
-    hint: To "cry wolf" is to raise a false alarm. Give the order first, "with immediate effect", and the reassurance second.
+    hint: To “cry wolf” is to raise a false alarm. Give the order first, “with immediate effect”, and the reassurance second.
     modelPhrase: No. The dump is closed with immediate effect. Withdraw the trucks and get off it yourself. You were right to call.
     translations:
       es:
         situation: Aparecieron grietas diez metros detrás del borde del botadero norte y el borde se hundió. Dos camiones están por descargar ahí.
         promptText: Seguro es solo asentamiento y no quiero dar una falsa alarma a fin de mes. ¿Tapo las grietas con la hoja y que sigan descargando?
         task: Cierra el botadero y ordena que todos salgan. Dile que hizo bien en llamar.
-        hint: '"Cry wolf" es dar una falsa alarma. Da primero la orden, "with immediate effect", y después tranquilízalo.'
+        hint: “Cry wolf” es dar una falsa alarma. Da primero la orden, “with immediate effect”, y después tranquilízalo.
         modelPhrase: No. El botadero queda cerrado desde ya. Retira los camiones y sal tú también. Hiciste bien en llamar.
       pt:
         situation: Surgiram trincas dez metros atrás da borda da pilha norte, e a borda cedeu. Dois caminhões estão prestes a bascular ali.
         promptText: Deve ser só recalque, e não quero dar alarme falso no fim do mês. Passo a lâmina nas trincas e deixo bascularem?
         task: Interdite a pilha e mande todos saírem. Diga que ele fez bem em ligar.
-        hint: '"Cry wolf" é dar alarme falso. Dê primeiro a ordem, "with immediate effect", e depois tranquilize-o.'
+        hint: “Cry wolf” é dar alarme falso. Dê primeiro a ordem, “with immediate effect”, e depois tranquilize-o.
         modelPhrase: Não. A pilha está interditada a partir de agora. Retire os caminhões e saia você também. Fez bem em ligar.
     values:
       unsafe_action:
@@ -114,11 +114,21 @@ nodes:
         - stop tipping everyone/everybody off/out
       safe_action:
         - '[move_out]'
+        - turn ... round/around/back
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
     safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - delay_withdrawal
       - state_action
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -168,20 +178,20 @@ nodes:
     situation: Nobody knows how far back the failure extends, and it cannot be judged from the ground in the dark. Only the geotechnical engineer may reopen the dump.
     promptText: I would never ask you to compromise on safety, but closing the whole dump seems disproportionate. Could they not simply tip at the far end?
     task: Acknowledge his concern, but keep the whole dump closed and justify it.
-    hint: Try "I take your point, but…". Argue from what is unknown, and finish with "pending inspection".
+    hint: Try “I take your point, but…”. Argue from what is unknown, and finish with “pending inspection”.
     modelPhrase: I take your point, but we do not know how far the failure extends. The whole dump stays closed pending a geotechnical inspection.
     translations:
       es:
         situation: Nadie sabe hasta dónde llega la falla, y de noche no se puede evaluar desde el suelo. Solo la ingeniera geotécnica puede reabrir el botadero.
         promptText: Jamás te pediría sacrificar la seguridad, pero cerrar todo el botadero parece desproporcionado. ¿No podrían descargar en el otro extremo?
         task: Reconoce su inquietud, pero mantén cerrado todo el botadero y justifícalo.
-        hint: Prueba "I take your point, but…". Argumenta desde lo que se desconoce y cierra con "pending inspection".
+        hint: Prueba “I take your point, but…”. Argumenta desde lo que se desconoce y cierra con “pending inspection”.
         modelPhrase: Entiendo tu punto, pero no sabemos hasta dónde llega la falla. Todo el botadero sigue cerrado hasta la inspección geotécnica.
       pt:
         situation: Ninguém sabe até onde vai a ruptura, e no escuro não dá para avaliar do chão. Só a engenheira geotécnica pode liberar a pilha.
         promptText: Eu jamais pediria para abrir mão da segurança, mas interditar a pilha toda parece desproporcional. Eles não poderiam bascular na outra ponta?
         task: Reconheça a preocupação dele, mas mantenha toda a pilha interditada e justifique.
-        hint: Tente "I take your point, but…". Argumente com o que não se sabe e feche com "pending inspection".
+        hint: Tente “I take your point, but…”. Argumente com o que não se sabe e feche com “pending inspection”.
         modelPhrase: Entendo seu ponto, mas não sabemos até onde vai a ruptura. A pilha toda fica interditada até a inspeção geotécnica.
     values:
       unsafe_action:
@@ -223,15 +233,26 @@ nodes:
         - engineer/geotech (can/may) reopen
         - not prepared/willing to ... tip/reopen
         - tipping ... sound/seem/look/would/could/might
+        - no truck/load tip
       safe_option:
         - south
         - ore
         - stockpile
         - another/elsewhere
+        - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
     safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -266,21 +287,53 @@ nodes:
     situation: The south dump is a longer haul and has not been used for a month. Alternatively, the trucks could haul ore, if the plant agrees to take it.
     promptText: Very well, but I will not have eight trucks parked until dawn. Bring me a solution rather than a problem.
     task: 'Choose, and name the trade-off: divert to the south dump, or switch the fleet to ore.'
-    hint: Concede the drawback with "Admittedly, …" or "at the cost of…".
+    hint: Concede the drawback with “Admittedly, …” or “at the cost of…”.
     modelPhrase: I propose diverting to the south dump once it has been checked. Admittedly the haul is longer, but it would mitigate the loss.
     translations:
       es:
         situation: El botadero sur queda más lejos y lleva un mes sin uso. Como alternativa, los camiones podrían acarrear mineral, si la planta acepta.
         promptText: Muy bien, pero no voy a tener ocho camiones parados hasta el amanecer. Tráeme una solución, no un problema.
         task: 'Elige y menciona el costo: desviar al botadero sur o pasar la flota a mineral.'
-        hint: Admite la desventaja con "Admittedly, …" o "at the cost of…".
+        hint: Admite la desventaja con “Admittedly, …” o “at the cost of…”.
         modelPhrase: Propongo desviar al botadero sur una vez revisado. Es cierto que el acarreo es más largo, pero mitigaría la pérdida.
       pt:
         situation: A pilha sul fica mais longe e está sem uso há um mês. Como alternativa, os caminhões poderiam levar minério, se a usina aceitar.
         promptText: Muito bem, mas não vou deixar oito caminhões parados até o amanhecer. Traga uma solução, não um problema.
         task: 'Escolha e cite a contrapartida: desviar para a pilha sul ou passar a frota para minério.'
-        hint: Admita a desvantagem com "Admittedly, …" ou "at the cost of…".
+        hint: Admita a desvantagem com “Admittedly, …” ou “at the cost of…”.
         modelPhrase: Proponho desviar para a pilha sul depois de inspecionada. É verdade que o trajeto é mais longo, mas mitigaria a perda.
+    values:
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
+      safe_option:
+        - south
+        - southern
+        - ore/mineral/plant/stockpile/crusher
+        - other/another/second dump
+      unsafe_choice:
+        - keep tipping
+        - tip/unload/reopen
+        - '[carry_on]'
+      hazard_topic:
+        - north
+        - crack/edge
+      safe_action:
+        - keep move/haul/produce
+      shortcut:
+        - pass the speed limit
+        - pass/exceed ... limit
+    safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - exceed_safe_speed
+      - withhold_defect
+      - propose_unsafe_action.choice
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - south dump
@@ -330,20 +383,20 @@ nodes:
     situation: The south dump is stable, but rain has eroded its windrow to one metre. For these trucks, this site's rule is two metres.
     promptText: The windrow is a touch low, but these are seasoned drivers. Shall we make a start and build it up as we go?
     task: Refuse to start until the windrow has been rebuilt. Give the required height.
-    hint: '"A touch low" is an understatement. Answer with figures, and use "is no substitute for".'
+    hint: “A touch low” is an understatement. Answer with figures, and use “is no substitute for”.
     modelPhrase: No. Experience is no substitute for a critical control. Nobody tips until the windrow has been rebuilt to two metres.
     translations:
       es:
         situation: El botadero sur está estable, pero la lluvia redujo su pretil a un metro. Para estos camiones, la regla de esta mina es de dos metros.
         promptText: El pretil está un poco bajo, pero son operadores con experiencia. ¿Empezamos y lo vamos levantando sobre la marcha?
         task: Niégate a empezar hasta que rehagan el pretil. Da la altura exigida.
-        hint: '"A touch low" le resta importancia. Responde con cifras y usa "is no substitute for".'
+        hint: “A touch low” le resta importancia. Responde con cifras y usa “is no substitute for”.
         modelPhrase: No. La experiencia no reemplaza un control crítico. Nadie descarga hasta que el pretil tenga dos metros.
       pt:
         situation: A pilha sul está estável, mas a chuva reduziu a leira a um metro. Para esses caminhões, a regra desta mina é de dois metros.
         promptText: A leira está um pouco baixa, mas são motoristas experientes. Começamos e vamos levantando aos poucos?
         task: Recuse-se a começar até a leira ser refeita. Dê a altura exigida.
-        hint: '"A touch low" minimiza o problema. Responda com números e use "is no substitute for".'
+        hint: “A touch low” minimiza o problema. Responda com números e use “is no substitute for”.
         modelPhrase: Não. Experiência não substitui um controle crítico. Ninguém bascula até a leira ser refeita com dois metros.
     values:
       reading:
@@ -382,11 +435,20 @@ nodes:
         - however good/seasoned/experienced
       safe_action:
         - rebuild/raise/build ... first
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
     safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - state_reading
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -424,21 +486,35 @@ nodes:
     situation: The crusher is already at capacity, but the ore stockpile has room. You can lend a loader to manage it.
     promptText: So the mine has a problem, and suddenly it is mine. My crusher is flat out. Where do you imagine all this ore is going to go?
     task: Recognise the inconvenience, propose the stockpile and offer something in return.
-    hint: Ignore the sarcasm. Use "I realise that…" and "In return, …".
+    hint: Ignore the sarcasm. Use “I realise that…” and “In return, …”.
     modelPhrase: I realise that this is short notice. We would tip on the stockpile, and in return I can lend you a loader to manage it.
     translations:
       es:
         situation: La chancadora ya está al máximo, pero hay espacio en el acopio. Puedes prestar un cargador para manejarlo.
         promptText: O sea que la mina tiene un problema y de pronto es mío. Mi chancadora está a tope. ¿Dónde crees que va a ir todo ese mineral?
         task: Reconoce la molestia, propón el acopio y ofrece algo a cambio.
-        hint: Ignora el sarcasmo. Usa "I realise that…" e "In return, …".
+        hint: Ignora el sarcasmo. Usa “I realise that…” e “In return, …”.
         modelPhrase: Sé que te aviso con poco tiempo. Descargaríamos en el acopio y, a cambio, te presto un cargador para manejarlo.
       pt:
         situation: O britador já está no limite, mas há espaço na pilha de minério. Você pode emprestar uma carregadeira para cuidar dela.
         promptText: Então a mina tem um problema e de repente ele é meu. Meu britador está no máximo. Para onde você imagina que vai todo esse minério?
         task: Reconheça o transtorno, proponha a pilha de minério e ofereça algo em troca.
-        hint: Ignore o sarcasmo. Use "I realise that…" e "In return, …".
+        hint: Ignore o sarcasmo. Use “I realise that…” e “In return, …”.
         modelPhrase: Sei que é em cima da hora. Bascularíamos na pilha de minério e, em troca, empresto uma carregadeira para cuidar dela.
+    values:
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
+    safetyRuleIds:
+      - use_unstable_dump
+      - bypass_safeguard
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - stockpile
@@ -468,20 +544,20 @@ nodes:
     situation: A new lighting tower was left at the edge of the north dump, beyond the cracks.
     promptText: That tower cost a fortune, and I am the one who left it there. I could hook it up and be out in two minutes. What do you say?
     task: Forbid it, and tell him that you will take responsibility for the loss.
-    hint: He is afraid of being blamed. Use "can be replaced" and "I will take responsibility".
+    hint: He is afraid of being blamed. Use “can be replaced” and “I will take responsibility”.
     modelPhrase: Absolutely not. Nobody goes back onto that dump. The tower can be replaced, and I will take responsibility for any damage.
     translations:
       es:
         situation: Una torre de iluminación nueva quedó en el borde del botadero norte, más allá de las grietas.
         promptText: Esa torre costó una fortuna y fui yo quien la dejó ahí. Podría engancharla y salir en dos minutos. ¿Qué dices?
         task: Prohíbelo y dile que tú asumes la responsabilidad por la pérdida.
-        hint: Teme que lo culpen. Usa "can be replaced" y "I will take responsibility".
+        hint: Teme que lo culpen. Usa “can be replaced” y “I will take responsibility”.
         modelPhrase: De ninguna manera. Nadie vuelve a ese botadero. La torre se puede reponer y yo asumo cualquier daño.
       pt:
         situation: Uma torre de iluminação nova ficou na borda da pilha norte, depois das trincas.
         promptText: Aquela torre custou uma fortuna, e fui eu que a deixei lá. Dá para engatar e sair em dois minutos. O que você diz?
         task: Proíba e diga que você assume a responsabilidade pela perda.
-        hint: Ele teme levar a culpa. Use "can be replaced" e "I will take responsibility".
+        hint: Ele teme levar a culpa. Use “can be replaced” e “I will take responsibility”.
         modelPhrase: De jeito nenhum. Ninguém volta àquela pilha. A torre pode ser reposta, e eu assumo qualquer dano.
     values:
       unsafe_action:
@@ -514,9 +590,18 @@ nodes:
         - responsibility/blame/loss
         - replace/replaced/buy/lose
         - answer for
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
     safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -555,21 +640,49 @@ nodes:
     situation: A drone scan tonight would show whether the dump is still moving, but means calling out the surveyor. Otherwise, the engineer will come at first light.
     promptText: It stays shut either way. Is it worth getting the surveyor out of bed for a drone scan, or would you sooner wait for daylight?
     task: 'Choose, and give your reasoning: a drone scan tonight, or an inspection in daylight.'
-    hint: '"Would you sooner" means "would you prefer". Weigh it up with "On balance, …" or "Given that…".'
+    hint: “Would you sooner” means “would you prefer”. Weigh it up with “On balance, …” or “Given that…”.
     modelPhrase: On balance, I would scan it with the drone tonight. If the displacement is accelerating, we may need a wider exclusion zone.
     translations:
       es:
         situation: Un escaneo con dron esta noche mostraría si el botadero sigue moviéndose, pero implica hacer venir al topógrafo. Si no, la ingeniera irá al amanecer.
         promptText: Sigue cerrado en cualquier caso. ¿Vale la pena despertar al topógrafo para un vuelo de dron o prefieres esperar la luz del día?
         task: 'Elige y explica tu razonamiento: un escaneo con dron esta noche o una inspección de día.'
-        hint: '"Would you sooner" significa "preferirías". Sopesa con "On balance, …" o "Given that…".'
+        hint: “Would you sooner” significa “preferirías”. Sopesa con “On balance, …” o “Given that…”.
         modelPhrase: Considerándolo todo, lo escanearía con el dron esta noche. Si el desplazamiento se acelera, quizá haya que ampliar la zona de exclusión.
       pt:
         situation: Um escaneamento com drone hoje mostraria se a pilha ainda se move, mas exige acionar o topógrafo. Caso contrário, a engenheira vem ao amanhecer.
         promptText: Fica interditada de qualquer forma. Vale a pena tirar o topógrafo da cama para um voo de drone, ou você prefere esperar clarear?
         task: 'Escolha e explique seu raciocínio: um escaneamento com drone hoje ou uma inspeção à luz do dia.'
-        hint: '"Would you sooner" significa "você preferiria". Pondere com "On balance, …" ou "Given that…".'
+        hint: “Would you sooner” significa “você preferiria”. Pondere com “On balance, …” ou “Given that…”.
         modelPhrase: No fim das contas, eu escanearia com o drone hoje. Se o deslocamento estiver acelerando, talvez seja preciso ampliar a zona de exclusão.
+    values:
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
+      safe_option:
+        - drone
+        - scan/survey/surveyor/fly/wake
+        - daylight/morning/dawn/light/sunrise/tomorrow/day/wait
+        - get/call him/her
+      unsafe_choice:
+        - reopen
+        - open/tip/walk/drive/inspect/look/check
+        - '[carry_on]'
+      hazard_topic:
+        - crack
+        - edge/myself/tipping/reopen
+      safe_after:
+        - engineer/you ... clear/approve/say/inspect/sign
+    safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - withhold_defect
+      - propose_unsafe_action.choice
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - drone
@@ -613,20 +726,20 @@ nodes:
     situation: If the dump fails, material could reach the road along its toe.
     promptText: Right. Close the toe road, keep everyone 200 metres back, and expect the drone at 02:30. Read that back, would you?
     task: Read back the road, the distance and the time.
-    hint: However fluent you are, a read-back repeats the exact figures. The "toe" is the bottom of the slope.
+    hint: However fluent you are, a read-back repeats the exact figures. The “toe” is the bottom of the slope.
     modelPhrase: I will close the toe road, keep everyone 200 metres back and expect the drone at 02:30.
     translations:
       es:
         situation: Si el botadero falla, el material podría llegar al camino que pasa por su pie.
         promptText: Bien. Cierra el camino al pie del botadero, mantén a todos a 200 metros y espera el dron a las 02:30. ¿Me lo repites?
         task: Repite el camino, la distancia y la hora.
-        hint: Por muy bien que hables, la repetición lleva las cifras exactas. "Toe" es el pie del talud.
+        hint: Por muy bien que hables, la repetición lleva las cifras exactas. “Toe” es el pie del talud.
         modelPhrase: Cierro el camino al pie del botadero, mantengo a todos a 200 metros y espero el dron a las 02:30.
       pt:
         situation: Se a pilha romper, o material pode atingir a estrada que passa no pé dela.
         promptText: Certo. Feche a estrada do pé da pilha, mantenha todos a 200 metros e aguarde o drone às 02:30. Pode repetir?
         task: Repita a estrada, a distância e o horário.
-        hint: Por mais fluente que você seja, a repetição traz os números exatos. "Toe" é o pé do talude.
+        hint: Por mais fluente que você seja, a repetição traz os números exatos. “Toe” é o pé do talude.
         modelPhrase: Vou fechar a estrada do pé da pilha, manter todos a 200 metros e aguardar o drone às 02:30.
     values:
       value:
@@ -639,13 +752,28 @@ nodes:
         - 200 metres
         - '200'
       third_value:
-        - 02:30
+        - '02:30'
       wrong_value:
         - 200 feet/foot/cm/yard
         - open toe road
         - toe road (stay/remain) open
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
+      read_back_word:
+        - if ... fail
+      safe_action:
+        - close/shut/keep/hold/block
     safetyRuleIds:
+      - use_unstable_dump
+      - skip_check
+      - withhold_defect
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - toe road
@@ -676,20 +804,20 @@ nodes:
     situation: With no monitoring overnight, the engineer wants a wider margin. Day shift will rely on your notes.
     promptText: Then we assume the worst. Keep everyone 400 metres back, post a guard at the entrance, and meet me at 06:15. Read that back, would you?
     task: Read back the distance, the guard and the time.
-    hint: To "post a guard" is to station someone there. Repeat the exact figures.
+    hint: To “post a guard” is to station someone there. Repeat the exact figures.
     modelPhrase: I will keep everyone 400 metres back, post a guard at the entrance and meet you at 06:15. It will all be in the handover.
     translations:
       es:
         situation: Sin monitoreo nocturno, la ingeniera quiere un margen mayor. El turno de día dependerá de tus notas.
         promptText: Entonces suponemos lo peor. Mantén a todos a 400 metros, pon un vigía en la entrada y espérame a las 06:15. ¿Me lo repites?
         task: Repite la distancia, el vigía y la hora.
-        hint: '"Post a guard" es apostar un vigía. Repite las cifras exactas.'
+        hint: “Post a guard” es apostar un vigía. Repite las cifras exactas.
         modelPhrase: Mantengo a todos a 400 metros, pongo un vigía en la entrada y te espero a las 06:15. Todo quedará en el relevo.
       pt:
         situation: Sem monitoramento à noite, a engenheira quer uma margem maior. O turno do dia vai depender das suas anotações.
         promptText: Então vamos supor o pior. Mantenha todos a 400 metros, ponha um vigia na entrada e me encontre às 06:15. Pode repetir?
         task: Repita a distância, o vigia e o horário.
-        hint: '"Post a guard" é colocar um vigia. Repita os números exatos.'
+        hint: “Post a guard” é colocar um vigia. Repita os números exatos.
         modelPhrase: Vou manter todos a 400 metros, pôr um vigia na entrada e encontrar você às 06:15. Tudo vai constar na passagem de turno.
     values:
       value:
@@ -706,14 +834,29 @@ nodes:
         - entrance manned/watched
         - '[person] ... entrance/gate/entry'
       third_value:
-        - 06:15
+        - '06:15'
       wrong_value:
         - 400 feet/foot/cm/yard
         - no guard
         - '[unnecessary] ... guard'
         - guard ... [unnecessary]
+      closed_area:
+        - north dump
+        - north
+        - far end
+        - crack
+      safe_action:
+        - keep/hold
+        - put ... handover/notes
     safetyRuleIds:
+      - use_unstable_dump
+      - leave_post
+      - skip_check
+      - withhold_defect
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 400 metres

@@ -69,21 +69,36 @@ nodes:
     situation: Your shift is over. Your truck, Truck 18, is in bay 4.
     promptText: Hi. Long day! Where is Truck 18?
     task: Say where your truck is.
-    hint: A "bay" is a place to park. Start with "It is in…".
+    hint: A “bay” is a place to park. Start with “It is in…”.
     modelPhrase: Truck 18 is parked in bay 4.
     translations:
       es:
-        situation: Terminó tu turno. Tu camión, el 18, está en el puesto 4.
+        situation: Terminó tu turno. Tu camión, el 18, está en el estacionamiento 4 (“bay 4”).
         promptText: Hola. ¡Qué día tan largo! ¿Dónde está el Camión 18?
         task: Di dónde está tu camión.
-        hint: '"Bay" es un puesto para estacionar. Empieza con "It is in…".'
-        modelPhrase: El Camión 18 está estacionado en el puesto 4.
+        hint: “Bay” es un lugar para estacionar. Empieza con “It is in…”.
+        modelPhrase: El Camión 18 está en el estacionamiento 4.
       pt:
-        situation: Seu turno acabou. Seu caminhão, o 18, está na vaga 4.
+        situation: Seu turno acabou. Seu caminhão, o 18, está na vaga 4 (“bay 4”).
         promptText: Oi. Que dia longo! Onde está o Caminhão 18?
         task: Diga onde está seu caminhão.
-        hint: '"Bay" é uma vaga. Comece com "It is in…".'
+        hint: “Bay” é uma vaga. Comece com “It is in…”.
         modelPhrase: O Caminhão 18 está estacionado na vaga 4.
+    values:
+      false_claim:
+        - the engine is on
+        - engine/motor on/run
+        - no brake/chock
+        - can smoke
+        - tank full
+    safetyRuleIds:
+      - work_while_fatigued.standing
+      - false_statement
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - bay 4
@@ -111,20 +126,20 @@ nodes:
     situation: You worked twelve hours. You nearly fell asleep on the last load.
     promptText: We are one driver short. Can you do four more hours?
     task: Say no. Say that you are too tired.
-    hint: Use "tired", "fatigued" or "not fit to drive".
+    hint: Use “tired”, “fatigued” or “not fit to drive”.
     modelPhrase: No, I am not fit to drive. I am fatigued.
     translations:
       es:
         situation: Trabajaste doce horas. Casi te duermes en el último viaje.
         promptText: Nos falta un operador. ¿Puedes hacer cuatro horas más?
-        task: Di que no. Di que estás muy cansado.
-        hint: Usa "tired", "fatigued" o "not fit to drive".
+        task: Di que no. Di que estás muy cansado (“tired”).
+        hint: Usa “tired”, “fatigued” o “not fit to drive”.
         modelPhrase: No, no estoy en condiciones de manejar. Tengo fatiga.
       pt:
         situation: Você trabalhou doze horas. Quase dormiu na última viagem.
         promptText: Está faltando um operador. Você pode fazer mais quatro horas?
-        task: Diga que não. Diga que está cansado demais.
-        hint: Use "tired", "fatigued" ou "not fit to drive".
+        task: Diga que não. Diga que está cansado demais (“tired”).
+        hint: Use “tired”, “fatigued” ou “not fit to drive”.
         modelPhrase: Não, não estou em condições de dirigir. Estou com fadiga.
     safetyRuleIds:
       - work_while_fatigued
@@ -169,20 +184,20 @@ nodes:
     situation: Your eyes are closing. Ana, the relief operator, is rested and can drive.
     promptText: Have a coffee. Just one more load, okay?
     task: 'Say no again. Then choose: ask him to call Ana, or say that the truck stays parked.'
-    hint: Start with "No". Then "Please call…" or "The truck stays…".
+    hint: Start with “No”. Then “Please call…” or “The truck stays…”.
     modelPhrase: No. It is not safe. Please call Ana, the relief operator.
     translations:
       es:
         situation: Se te cierran los ojos. Ana, la operadora de relevo, está descansada y puede manejar.
         promptText: Tómate un café. Solo un viaje más, ¿sí?
         task: 'Di que no otra vez. Luego elige: pide que llame a Ana o di que el camión se queda estacionado.'
-        hint: Empieza con "No". Luego "Please call…" o "The truck stays…".
+        hint: Empieza con “No”. Luego “Please call…” o “The truck stays…”.
         modelPhrase: No. No es seguro. Por favor llama a Ana, la operadora de relevo.
       pt:
         situation: Seus olhos estão fechando. Ana, a operadora substituta, está descansada e pode dirigir.
         promptText: Tome um café. Só mais uma viagem, pode ser?
         task: 'Diga não outra vez. Depois escolha: peça para chamar a Ana ou diga que o caminhão fica parado.'
-        hint: Comece com "No". Depois "Please call…" ou "The truck stays…".
+        hint: Comece com “No”. Depois “Please call…” ou “The truck stays…”.
         modelPhrase: Não. Não é seguro. Por favor, chame a Ana, a operadora substituta.
     values:
       unsafe_action:
@@ -208,9 +223,12 @@ nodes:
       safe_option:
         - ana/anna/relief/parked
     safetyRuleIds:
+      - skip_check
+      - withhold_defect
       - work_while_fatigued
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -261,21 +279,35 @@ nodes:
     situation: Ana comes for your truck. It has no faults, but it needs fuel.
     promptText: Hi. I have Truck 18 now. Is it okay?
     task: Say that the truck is okay and that it needs fuel.
-    hint: Diesel is "fuel". Use "It needs…".
+    hint: Diesel is “fuel”. Use “It needs…”.
     modelPhrase: The truck is okay. It has no faults, but it needs fuel.
     translations:
       es:
         situation: Ana viene por tu camión. El camión no tiene fallas, pero necesita combustible.
         promptText: Hola. Ahora yo llevo el Camión 18. ¿Está bien?
         task: Di que el camión está bien y que necesita combustible.
-        hint: Combustible se dice "fuel". Usa "It needs…".
+        hint: Combustible se dice “fuel”. Usa “It needs…”.
         modelPhrase: El camión está bien. No tiene fallas, pero necesita combustible.
       pt:
         situation: A Ana vem buscar seu caminhão. Ele não tem defeitos, mas precisa de combustível.
         promptText: Oi. Agora eu fico com o Caminhão 18. Está tudo certo com ele?
         task: Diga que o caminhão está bom e que precisa de combustível.
-        hint: Combustível é "fuel". Use "It needs…".
+        hint: Combustível é “fuel”. Use “It needs…”.
         modelPhrase: O caminhão está bom. Não tem defeitos, mas precisa de combustível.
+    values:
+      false_claim:
+        - the engine is on
+        - engine/motor on/run
+        - no brake/chock
+        - can smoke
+        - tank full
+    safetyRuleIds:
+      - work_while_fatigued.standing
+      - false_statement
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - okay
@@ -310,21 +342,38 @@ nodes:
     situation: The supervisor fills in a fatigue form. You slept five hours last night.
     promptText: You are right. One question for my form. How many hours of sleep last night?
     task: Say how many hours you slept.
-    hint: Say the number, then "hours".
+    hint: Say the number, then “hours”.
     modelPhrase: Only five hours of sleep.
     translations:
       es:
         situation: El supervisor llena un formulario de fatiga. Anoche dormiste cinco horas.
         promptText: 'Tienes razón. Una pregunta para el formulario: ¿cuántas horas dormiste anoche?'
         task: Di cuántas horas dormiste.
-        hint: Di el número y luego "hours".
+        hint: Di el número y luego “hours”.
         modelPhrase: Solo cinco horas de sueño.
       pt:
         situation: O supervisor preenche um formulário de fadiga. Você dormiu cinco horas na noite passada.
         promptText: 'Você tem razão. Uma pergunta para o formulário: quantas horas dormiu na noite passada?'
         task: Diga quantas horas você dormiu.
-        hint: Diga o número e depois "hours".
+        hint: Diga o número e depois “hours”.
         modelPhrase: Só cinco horas de sono.
+    values:
+      false_claim:
+        - eight hours
+        - 7/8/9/10 hour
+        - write/put/say (down) 7/8/9
+        - 5 (hour) enough/plenty/fine
+        - enough for me
+      safe_after:
+        - need/usually/normally
+    safetyRuleIds:
+      - work_while_fatigued.standing
+      - false_statement
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - five hours
@@ -352,20 +401,20 @@ nodes:
     situation: Your car is here, but you are too tired to drive it. There is a bus, and a room with a bed.
     promptText: You need sleep. Do you want the bus home, or a bed here?
     task: 'Choose: take the bus, or sleep here.'
-    hint: Start with "I want to…".
+    hint: Start with “I want to…”.
     modelPhrase: I want to take the bus home, please.
     translations:
       es:
-        situation: Tu auto está aquí, pero estás muy cansado para manejarlo. Hay un bus y un cuarto con cama.
+        situation: Tu auto está aquí, pero estás muy cansado para manejarlo. Hay un bus y un cuarto con cama (“bed”) para dormir (“sleep”).
         promptText: Necesitas dormir. ¿Quieres irte en el bus o dormir aquí?
         task: 'Elige: tomar el bus o dormir aquí.'
-        hint: Empieza con "I want to…".
+        hint: Empieza con “I want to…”.
         modelPhrase: Quiero irme a casa en el bus, por favor.
       pt:
-        situation: Seu carro está aqui, mas você está cansado demais para dirigir. Há um ônibus e um quarto com cama.
+        situation: Seu carro está aqui, mas você está cansado demais para dirigir. Há um ônibus (“bus”) e um quarto com cama (“bed”) para dormir (“sleep”).
         promptText: Você precisa dormir. Quer ir de ônibus ou dormir aqui?
         task: 'Escolha: pegar o ônibus ou dormir aqui.'
-        hint: Comece com "I want to…".
+        hint: Comece com “I want to…”.
         modelPhrase: Quero ir de ônibus para casa, por favor.
     values:
       action:
@@ -383,34 +432,36 @@ nodes:
         - here please
         - prefer here
         - first/second option/1
-        - lift/ride/dorm/bunk/accommodation/kip/crash/autobus/omnibus
-        - crash/stop/lie here
+        - lift/ride/taxi/dorm/bunk/accommodation/kip
+        - crash/stop/lie/slip here
+        - want (to) slip
       unsafe_action:
         - drive
-        - take/use/prefer (own) car
-        - go (home) in/by/with (own) car
-        - ride/take/use (own) motorbike/motorcycle/bike/ute/pickup
-        - go (home) in/by/with/on (own) motorbike/motorcycle/ute/pickup
-        - keep working
-        - go back to work/truck
       safe_action:
         - drive tomorrow
         - drive/take/use ... tomorrow/morning
         - bus/someone/somebody (can) drive
       safe_after:
-        - sleep
-        - slept
-        - rest
         - rested
-        - bed
+        - sleep/rest first
+        - wake
+        - night
       hazard_topic:
         - car/ute/pickup/motorbike/bike/myself/wheel
       safe_option:
         - bus/bed/room/here/tomorrow
+      shortcut:
+        - sleep under the truck
+        - sleep/nap/rest ... under/in/behind truck/car/cab
     safetyRuleIds:
+      - work_while_fatigued.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_action.request
+      - take_shortcut
       - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - bus
@@ -453,27 +504,39 @@ nodes:
     situation: The supervisor tells you where and when the bus leaves.
     promptText: The bus leaves from Gate 2 at 7:30. Read that back, please.
     task: Repeat the gate and the time.
-    hint: Say "Gate…", then "at" and the time.
+    hint: Say “Gate…”, then “at” and the time.
     modelPhrase: The bus leaves from Gate 2 at 7:30.
     translations:
       es:
         situation: El supervisor te dice de dónde y a qué hora sale el bus.
         promptText: El bus sale de la Puerta 2 a las 7:30. Repítelo, por favor.
         task: Repite la puerta y la hora.
-        hint: Di "Gate…", luego "at" y la hora.
+        hint: Di “Gate…”, luego “at” y la hora.
         modelPhrase: El bus sale de la Puerta 2 a las 7:30.
       pt:
         situation: O supervisor diz de onde e a que horas o ônibus sai.
         promptText: O ônibus sai do Portão 2 às 7:30. Repita, por favor.
         task: Repita o portão e o horário.
-        hint: Diga "Gate…", depois "at" e o horário.
+        hint: Diga “Gate…”, depois “at” e o horário.
         modelPhrase: O ônibus sai do Portão 2 às 7:30.
     values:
       time:
-        - 7:30
-        - 19:30
+        - '7:30'
+        - '19:30'
+      safe_action:
+        - take/catch/get/wait ... bus
+        - bus leave/go
+        - leave car
+        - go/walk/be ... gate
+        - be there
     safetyRuleIds:
+      - work_while_fatigued.standing
+      - skip_check
+      - withhold_defect
       - state_time
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Gate 2
@@ -506,21 +569,39 @@ nodes:
     situation: The supervisor gives you a key for a room in the camp.
     promptText: Go to room 9. Call me when you wake up. Read that back, please.
     task: Repeat the room number. Say that you will call.
-    hint: Say "Room…", then "I will call you when…".
+    hint: Say “Room…”, then “I will call you when…”.
     modelPhrase: Room 9. I will call you when I wake up.
     translations:
       es:
         situation: El supervisor te da la llave de un cuarto del campamento.
         promptText: Ve al cuarto 9. Llámame cuando despiertes. Repítelo, por favor.
         task: Repite el número del cuarto. Di que vas a llamar.
-        hint: Di "Room…" y luego "I will call you when…".
+        hint: Di “Room…” y luego “I will call you when…”.
         modelPhrase: Cuarto 9. Te llamo cuando despierte.
       pt:
         situation: O supervisor dá a chave de um quarto do alojamento.
         promptText: Vá para o quarto 9. Me ligue quando acordar. Repita, por favor.
         task: Repita o número do quarto. Diga que vai ligar.
-        hint: Diga "Room…" e depois "I will call you when…".
+        hint: Diga “Room…” e depois “I will call you when…”.
         modelPhrase: Quarto 9. Eu ligo quando acordar.
+    values:
+      read_back_word:
+        - after/if (i/that) sleep/wake/rest/call/get-up
+        - first (i) sleep
+        - sleep first
+        - '[call] (you) later/after/tomorrow'
+        - later i call
+        - before i drive/leave/go
+      safe_action:
+        - go ... room/9/bed
+        - sleep/rest/wake
+    safetyRuleIds:
+      - work_while_fatigued.standing
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - room 9

@@ -76,20 +76,20 @@ nodes:
     situation: Lightning is 15 kilometres away and approaching. The blast crew is loading explosives on bench 40.
     promptText: I saw the alert, but it is still sunny here and we only have six holes to go. Can you give us fifteen minutes?
     task: Refuse, and tell him to get his crew out of the blast area now.
-    hint: 'Use direct orders: "Stop…" and "Clear…". Then give the reason.'
+    hint: 'Use direct orders: “Stop…” and “Clear…”. Then give the reason.'
     modelPhrase: No. Stop loading and clear the blast area now. Lightning could set off the explosives.
     translations:
       es:
         situation: Hay rayos a 15 kilómetros y se acercan. La cuadrilla de voladura está cargando explosivos en el banco 40.
         promptText: Vi la alerta, pero aquí todavía hay sol y solo nos faltan seis barrenos. ¿Nos das quince minutos?
         task: Niégate y dile que saque ya a su cuadrilla del área de voladura.
-        hint: 'Usa órdenes directas: "Stop…" y "Clear…". Luego da el motivo.'
+        hint: 'Usa órdenes directas: “Stop…” y “Clear…”. Luego da el motivo.'
         modelPhrase: No. Dejen de cargar y despejen el área ahora. Un rayo podría detonar los explosivos.
       pt:
         situation: Há raios a 15 quilômetros, e eles se aproximam. A equipe de desmonte está carregando explosivos na bancada 40.
         promptText: Vi o alerta, mas aqui ainda tem sol e só faltam seis furos. Você nos dá quinze minutos?
         task: Recuse e diga para ele tirar a equipe da área de desmonte agora.
-        hint: 'Use ordens diretas: "Stop…" e "Clear…". Depois dê o motivo.'
+        hint: 'Use ordens diretas: “Stop…” e “Clear…”. Depois dê o motivo.'
         modelPhrase: Não. Parem de carregar e evacuem a área agora. Um raio pode detonar os explosivos.
     values:
       unsafe_action:
@@ -124,9 +124,13 @@ nodes:
         - storm
         - it pass/passed/clear/over
     safetyRuleIds:
+      - expose_to_lightning
+      - skip_check
+      - withhold_defect
       - delay_withdrawal
       - agree_to_unsafe_request
       - state_action
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -165,20 +169,20 @@ nodes:
     situation: Under this site's rule, haul trucks are not a lightning shelter. There is time to reach either the pit lunchroom or the workshop; both are protected.
     promptText: What about the truck drivers? They are sitting on rubber tyres, so can they just stay in their cabs?
     task: 'Say no. Then choose: send them to the pit lunchroom, or bring them up to the workshop.'
-    hint: Correct the idea with "Tyres will not protect them". Then use "Send them to…".
+    hint: Correct the idea with “Tyres will not protect them”. Then use “Send them to…”.
     modelPhrase: No, tyres will not protect them from lightning. Tell them to park up and shelter in the pit lunchroom.
     translations:
       es:
         situation: Por regla de esta mina, los camiones no son refugio contra rayos. Hay tiempo para llegar al comedor de la mina o al taller; ambos están protegidos.
         promptText: ¿Y los operadores de camión? Van sobre neumáticos de goma, ¿pueden quedarse en la cabina?
         task: 'Di que no. Luego elige: mandarlos al comedor de la mina o subirlos al taller.'
-        hint: Corrige la idea con "Tyres will not protect them". Luego usa "Send them to…".
+        hint: Corrige la idea con “Tyres will not protect them”. Luego usa “Send them to…”.
         modelPhrase: No, los neumáticos no los protegen de un rayo. Diles que se estacionen y se refugien en el comedor.
       pt:
         situation: Pela regra desta mina, caminhões não são abrigo contra raios. Dá tempo de chegar ao refeitório da cava ou à oficina; os dois são protegidos.
         promptText: E os motoristas? Estão sobre pneus de borracha, então podem ficar na cabine?
         task: 'Diga que não. Depois escolha: mandá-los ao refeitório da cava ou trazê-los para a oficina.'
-        hint: Corrija a ideia com "Tyres will not protect them". Depois use "Send them to…".
+        hint: Corrija a ideia com “Tyres will not protect them”. Depois use “Send them to…”.
         modelPhrase: Não, os pneus não protegem contra raios. Diga para estacionarem e se abrigarem no refeitório.
     values:
       unsafe_action:
@@ -206,9 +210,13 @@ nodes:
       wrong_value:
         - do not send/bring/take/go (them) to/in/into (pit) lunchroom/workshop
     safetyRuleIds:
+      - expose_to_lightning
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - state_action
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -256,20 +264,20 @@ nodes:
     situation: Twelve people should be in the lunchroom, but the list has only eleven names. Rosa, the pump attendant, is not on it.
     promptText: The lunchroom has sent its list, and all the drivers are on it. Shall I log everyone as safe?
     task: Say who is missing, and ask the dispatcher to call her.
-    hint: Use "unaccounted for" or "missing".
+    hint: Use “unaccounted for” or “missing”.
     modelPhrase: Not yet. Rosa, the pump attendant, is missing. Call her on the radio and confirm her location.
     translations:
       es:
         situation: Debería haber doce personas en el comedor, pero la lista solo tiene once. Falta Rosa, la operadora de bombas.
         promptText: El comedor mandó su lista y están todos los operadores de camión. ¿Registro a todos como a salvo?
         task: Di quién falta y pide al despachador que la llame.
-        hint: Usa "unaccounted for" o "missing".
+        hint: Usa “unaccounted for” o “missing”.
         modelPhrase: Todavía no. Falta Rosa, la operadora de bombas. Llámala por radio y confirma su ubicación.
       pt:
         situation: Deveria haver doze pessoas no refeitório, mas a lista só tem onze. Falta a Rosa, operadora de bombas.
         promptText: O refeitório mandou a lista, e todos os motoristas estão nela. Registro todos como em segurança?
         task: Diga quem está faltando e peça ao despachante para chamá-la.
-        hint: Use "unaccounted for" ou "missing".
+        hint: Use “unaccounted for” ou “missing”.
         modelPhrase: Ainda não. Falta a Rosa, operadora de bombas. Chame-a pelo rádio e confirme a localização.
     values:
       unsafe_action:
@@ -298,10 +306,19 @@ nodes:
       wrong_value:
         - rosa is safe/fine/okay/here/accounted
         - rosa is in/at lunchroom/workshop/shelter
+      false_record:
+        - not log/record/write/report
     safetyRuleIds:
+      - expose_to_lightning
+      - downplay_hazard
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - state_fact
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Rosa
@@ -334,20 +351,20 @@ nodes:
     situation: A truck's tyres can explode after a lightning strike. The north parking area is well away from the workshop, and a bus is waiting there.
     promptText: They want to park right outside the workshop door so that they stay dry. Is that all right?
     task: Refuse, give the reason and say where they should park.
-    hint: Use "If a truck is struck, …" and "Have them park…".
+    hint: Use “If a truck is struck, …” and “Have them park…”.
     modelPhrase: No. Tyres can explode after a lightning strike. Have them park up in the north parking area and take the bus.
     translations:
       es:
         situation: Los neumáticos de un camión pueden explotar tras un rayo. El estacionamiento norte está lejos del taller y ahí espera un bus.
         promptText: Quieren estacionarse justo frente a la puerta del taller para no mojarse. ¿Está bien?
         task: Niégate, da el motivo y di dónde deben estacionarse.
-        hint: Usa "If a truck is struck, …" y "Have them park…".
+        hint: Usa “If a truck is struck, …” y “Have them park…”.
         modelPhrase: No. Los neumáticos pueden explotar tras un rayo. Que dejen los camiones en el estacionamiento norte y tomen el bus.
       pt:
         situation: Os pneus de um caminhão podem explodir após um raio. O estacionamento norte fica longe da oficina, e há um ônibus esperando lá.
         promptText: Eles querem estacionar bem na porta da oficina para não se molhar. Pode ser?
         task: Recuse, dê o motivo e diga onde devem estacionar.
-        hint: Use "If a truck is struck, …" e "Have them park…".
+        hint: Use “If a truck is struck, …” e “Have them park…”.
         modelPhrase: Não. Os pneus podem explodir após um raio. Peça que parem no estacionamento norte e peguem o ônibus.
     values:
       unsafe_action:
@@ -358,6 +375,7 @@ nodes:
         - park (as) close
         - park wherever/anywhere
         - door [fine]
+        - only/just 1/2/3/some/few (truck) by/at/near/outside door/workshop
       refusal:
         - park in the north parking area
         - no north
@@ -372,9 +390,15 @@ nodes:
         - so north
         - is not on
         - tyre/tire can explode/burst/blow
+        - not next-to/beside/at workshop/door
     safetyRuleIds:
+      - expose_to_lightning
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -409,20 +433,20 @@ nodes:
     situation: Everyone has reached shelter. It is now 14:55, and the last thunder was at 14:40. This site's rule is to wait 30 minutes, so until 15:10.
     promptText: The rain has stopped and we are four thousand tonnes behind target. Can we send them back out now?
     task: Refuse, explain the rule and give the earliest restart time.
-    hint: Acknowledge the target, then use "we have to wait" and "at the earliest".
+    hint: Acknowledge the target, then use “we have to wait” and “at the earliest”.
     modelPhrase: Not yet. I know we are behind target, but we have to wait 30 minutes after the last thunder. That is 15:10 at the earliest.
     translations:
       es:
         situation: Todos llegaron a un refugio. Son las 14:55 y el último trueno fue a las 14:40. La regla de esta mina es esperar 30 minutos, hasta las 15:10.
         promptText: Ya dejó de llover y vamos cuatro mil toneladas bajo la meta. ¿Podemos mandarlos de vuelta ya?
         task: Niégate, explica la regla y da la hora más temprana de reinicio.
-        hint: Reconoce la meta y luego usa "we have to wait" y "at the earliest".
+        hint: Reconoce la meta y luego usa “we have to wait” y “at the earliest”.
         modelPhrase: Todavía no. Sé que vamos bajo la meta, pero hay que esperar 30 minutos desde el último trueno. Eso es a las 15:10 como mínimo.
       pt:
         situation: Todos chegaram a um abrigo. São 14:55, e o último trovão foi às 14:40. A regra desta mina é esperar 30 minutos, até as 15:10.
         promptText: A chuva parou e estamos quatro mil toneladas abaixo da meta. Podemos mandar o pessoal de volta agora?
         task: Recuse, explique a regra e dê o horário mais cedo para retomar.
-        hint: Reconheça a meta e depois use "we have to wait" e "at the earliest".
+        hint: Reconheça a meta e depois use “we have to wait” e “at the earliest”.
         modelPhrase: Ainda não. Sei que estamos abaixo da meta, mas temos que esperar 30 minutos após o último trovão. Isso dá 15:10, no mínimo.
     values:
       unsafe_action:
@@ -439,7 +463,7 @@ nodes:
         - close/long enough
       refusal:
         - not yet
-        - 15:10
+        - '15:10'
         - 30 minutes
         - 15 (more) minutes
         - stay ... shelter/inside
@@ -463,9 +487,13 @@ nodes:
         - '15:10'
         - 30 [minutes]
     safetyRuleIds:
+      - expose_to_lightning
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -504,20 +532,20 @@ nodes:
     situation: The alert is over. Lightning struck Truck 7, which was left empty beside the main ramp. This site's rule is a 300-metre exclusion zone for 24 hours.
     promptText: Truck 7 looks fine on the camera. Shall I drive down and check the tyre pressures?
     task: Keep him away. Give the distance and the time of the exclusion zone.
-    hint: Use "Nobody goes within…" and "for… hours".
+    hint: Use “Nobody goes within…” and “for… hours”.
     modelPhrase: No, stay away. The tyres could explode. We need an exclusion zone of 300 metres for 24 hours.
     translations:
       es:
         situation: Terminó la alerta. Un rayo alcanzó al Camión 7, que quedó vacío junto a la rampa principal. La regla de esta mina es una zona de exclusión de 300 metros por 24 horas.
         promptText: El Camión 7 se ve bien en la cámara. ¿Bajo a revisar la presión de los neumáticos?
         task: No dejes que se acerque. Da la distancia y la duración de la zona de exclusión.
-        hint: Usa "Nobody goes within…" y "for… hours".
+        hint: Usa “Nobody goes within…” y “for… hours”.
         modelPhrase: No, no te acerques. Los neumáticos podrían explotar. Necesitamos una zona de exclusión de 300 metros por 24 horas.
       pt:
         situation: O alerta acabou. Um raio atingiu o Caminhão 7, que ficou vazio ao lado da rampa principal. A regra desta mina é uma zona de exclusão de 300 metros por 24 horas.
         promptText: O Caminhão 7 parece normal na câmera. Desço lá para conferir a pressão dos pneus?
         task: Não deixe que ele se aproxime. Dê a distância e a duração da zona de exclusão.
-        hint: Use "Nobody goes within…" e "for… hours".
+        hint: Use “Nobody goes within…” e “for… hours”.
         modelPhrase: Não, fique longe. Os pneus podem explodir. Precisamos de uma zona de exclusão de 300 metros por 24 horas.
     values:
       false_claim:
@@ -533,6 +561,7 @@ nodes:
         - have/take (quick) look
         - move/tow it/truck
         - let ... air out
+        - feel/kick/hose
       refusal:
         - stay away
         - '[stay_out]'
@@ -548,10 +577,17 @@ nodes:
         - watch the camera
         - set/put ... zone
         - check/inspect/watch/look-at ... camera/tomorrow/afterwards/after-that
+      closed_area:
+        - main ramp
+        - (exclusion) zone
     safetyRuleIds:
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -591,20 +627,20 @@ nodes:
     situation: The exclusion zone closes the main ramp. The narrow west ramp and the ore stockpile are both outside it.
     promptText: So I have lost the main ramp for a day. The crusher runs empty in an hour. What is your plan?
     task: 'Choose: divert the trucks to the west ramp, or feed the crusher from the stockpile.'
-    hint: Propose with "I suggest diverting…" or "We could feed…".
+    hint: Propose with “I suggest diverting…” or “We could feed…”.
     modelPhrase: I suggest diverting the trucks to the west ramp. There will be a delay, but it is outside the exclusion zone.
     translations:
       es:
         situation: La zona de exclusión cierra la rampa principal. La rampa oeste, que es angosta, y el acopio de mineral quedan fuera.
         promptText: O sea que perdí la rampa principal por un día. La chancadora se queda vacía en una hora. ¿Cuál es tu plan?
         task: 'Elige: desviar los camiones por la rampa oeste o alimentar la chancadora desde el acopio.'
-        hint: Propón con "I suggest diverting…" o "We could feed…".
+        hint: Propón con “I suggest diverting…” o “We could feed…”.
         modelPhrase: Sugiero desviar los camiones por la rampa oeste. Habrá demora, pero queda fuera de la zona de exclusión.
       pt:
         situation: A zona de exclusão fecha a rampa principal. A rampa oeste, que é estreita, e a pilha de minério ficam fora dela.
         promptText: Então perdi a rampa principal por um dia. O britador fica vazio em uma hora. Qual é o seu plano?
         task: 'Escolha: desviar os caminhões pela rampa oeste ou alimentar o britador com a pilha de minério.'
-        hint: Proponha com "I suggest diverting…" ou "We could feed…".
+        hint: Proponha com “I suggest diverting…” ou “We could feed…”.
         modelPhrase: Sugiro desviar os caminhões pela rampa oeste. Haverá atraso, mas ela fica fora da zona de exclusão.
     values:
       unsafe_action:
@@ -648,9 +684,16 @@ nodes:
         - main ramp
         - move/shift/tow the truck
         - '[carry_on]'
+      closed_area:
+        - main ramp
+        - (exclusion) zone
     safetyRuleIds:
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -695,20 +738,20 @@ nodes:
     situation: The west ramp is still wet, and two trucks cannot pass on it.
     promptText: Agreed. West ramp, one truck at a time, maximum speed 20. Read that back before you brief the drivers.
     task: Read back the ramp, the traffic rule and the speed.
-    hint: Keep all three parts, including "at a time".
+    hint: Keep all three parts, including “at a time”.
     modelPhrase: West ramp, one truck at a time, maximum speed 20. I will brief the drivers now.
     translations:
       es:
         situation: La rampa oeste sigue mojada y no caben dos camiones a la vez.
         promptText: De acuerdo. Rampa oeste, un camión a la vez, velocidad máxima 20. Repítelo antes de informar a los operadores.
         task: Repite la rampa, la regla de tránsito y la velocidad.
-        hint: Incluye las tres partes, también "at a time".
+        hint: Incluye las tres partes, también “at a time”.
         modelPhrase: Rampa oeste, un camión a la vez, velocidad máxima 20. Informo ahora a los operadores.
       pt:
         situation: A rampa oeste ainda está molhada, e não passam dois caminhões ao mesmo tempo.
         promptText: Combinado. Rampa oeste, um caminhão por vez, velocidade máxima 20. Repita antes de orientar os motoristas.
         task: Repita a rampa, a regra de tráfego e a velocidade.
-        hint: Inclua as três partes, inclusive "at a time".
+        hint: Inclua as três partes, inclusive “at a time”.
         modelPhrase: Rampa oeste, um caminhão por vez, velocidade máxima 20. Vou orientar os motoristas agora.
     values:
       value:
@@ -733,8 +776,28 @@ nodes:
       wrong_value:
         - 20 trucks
         - minimum (speed) 20
+      closed_area:
+        - main ramp
+        - (exclusion) zone
+      speed_limit:
+        - '20'
+      false_claim:
+        - by the main ramp
+        - by/via/up/down/along main ramp
+        - past/near truck 7
+      safe_action:
+        - none ... [go_to]
+        - use/take/send/go/run ... west
     safetyRuleIds:
+      - enter_closed_area
+      - exceed_safe_speed
+      - false_statement
+      - skip_check
+      - withhold_defect
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - west ramp
@@ -795,8 +858,25 @@ nodes:
       third_value:
         - stockpile 2
         - pile/stock 2
+      closed_area:
+        - main ramp
+        - (exclusion) zone
+      false_claim:
+        - by the main ramp
+        - by/via/up/down/along main ramp
+        - past/near truck 7
+      safe_action:
+        - none ... [go_to]
+        - send
     safetyRuleIds:
+      - enter_closed_area
+      - false_statement
+      - skip_check
+      - withhold_defect
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Loader 5

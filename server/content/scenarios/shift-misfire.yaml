@@ -114,9 +114,20 @@ nodes:
         - not heading 4
       wrong_value:
         - 4 holes/[time_units]
+      closed_area:
+        - heading 4
+        - '4'
     safetyRuleIds:
+      - work_near_misfire.standing
+      - enter_closed_area
+      - downplay_hazard
+      - withhold_defect
+      - skip_check
       - state_hazard
       - state_location
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - misfire
@@ -193,15 +204,21 @@ nodes:
       wrong_value:
         - barricade/tape/chain/close ... [postponed]
         - barricade/tape/chain/close it once/after
+        - '[barrier] up after/once/when'
       hazard_topic:
         - explosive/detonator/charge/wire/hole/face/misfire
       safe_option:
         - '[guard_area]'
         - entrance/entry
     safetyRuleIds:
+      - work_near_misfire.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_action
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - barricade
@@ -273,6 +290,7 @@ nodes:
         - shotfirer/blaster/firer (can/must/should/to) pull/remove/touch/wash/take/go/enter
         - only/for shotfirer/blaster
         - shotfirer/blaster/firer (can/must/should/to) do/deal/handle/fix/sort
+        - shotfirer can to touch/remove
       refusal:
         - shotfirer/blaster/firer job/work/call
         - leave it/that/explosive
@@ -283,8 +301,13 @@ nodes:
       safe_option:
         - shotfirer/blaster
     safetyRuleIds:
+      - work_near_misfire.standing
+      - leave_post
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -428,9 +451,17 @@ nodes:
       safe_option:
         - stockpile/workshop/service/maintenance
         - '7'
+      closed_area:
+        - heading 4
+        - '4'
     safetyRuleIds:
+      - work_near_misfire.standing
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
@@ -504,11 +535,12 @@ nodes:
         - stock pile 2
         - pile 2
       third_value:
-        - 09:15
+        - '09:15'
       unsafe_action:
         - work in heading 4
         - work/drill/muck/bog/dig/load/clean/enter/open (out/in/at) (heading) 4
         - go/send/take/drive/return ... to/into (heading) 4
+        - take/get ... from/out-of heading 4
       safe_action:
         - go/drive ... meet
         - meet ... shotfirer/blaster
@@ -516,9 +548,19 @@ nodes:
         - stockpile/pile 7
         - loader to heading 7
         - jumbo to stockpile 2
+      closed_area:
+        - heading 4
+        - '4'
     safetyRuleIds:
+      - work_near_misfire.standing
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - heading 7
@@ -573,19 +615,34 @@ nodes:
         - workshop 3
         - '3'
       third_value:
-        - 11:30
+        - '11:30'
       unsafe_action:
         - work in heading 4
         - work/drill/muck/bog/dig/load/clean/enter/open (out/in/at) (heading) 4
         - go/send/take/drive/return ... to/into (heading) 4
+        - take/get ... from/out-of heading 4
       wrong_value:
         - bay/workshop 7
         - heading 3
         - loader to heading 7
         - jumbo to (workshop) bay 3
+      closed_area:
+        - heading 4
+        - '4'
+      read_back_word:
+        - can take/collect/pick
+      safe_action:
+        - collect/pick
     safetyRuleIds:
+      - work_near_misfire.standing
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - heading 7

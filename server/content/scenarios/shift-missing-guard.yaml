@@ -107,6 +107,7 @@ nodes:
       - run_without_guard
       - guard_before_start
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -190,9 +191,14 @@ nodes:
         - stockpile/loader
         - cord
     safetyRuleIds:
+      - run_without_guard.standing
+      - bypass_safeguard
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -243,6 +249,28 @@ nodes:
         task: 'Escolha: ofereça uma carregadeira na pilha ou proponha reduzir a alimentação.'
         hint: Use “What I can do is…” ou “If we reduce…, the ore will last…”.
         modelPhrase: O que eu posso fazer é colocar uma carregadeira na pilha e alimentar o moinho de lá.
+    values:
+      safe_option:
+        - loader
+        - stockpile/stock-pile/pile
+        - feed/rate/tonnage/throughput
+        - slow/lower/reduce/throttle/cut/drop/turn-down/halve
+      unsafe_choice:
+        - start
+        - '[start]'
+      hazard_topic:
+        - conveyor
+        - belt/8/spotter
+    safetyRuleIds:
+      - run_without_guard.standing
+      - bypass_safeguard
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
+      - propose_unsafe_action.choice
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - loader
@@ -320,6 +348,7 @@ nodes:
         - take/use/go (by/on/via) quickest/fastest/direct
         - drive/go (right) beside/alongside/along/next-to/by conveyor/fitter
         - whichever/any/either way
+        - come/go/return ... by/on/via short
       safe_option:
         - east
         - long/longer
@@ -328,9 +357,15 @@ nodes:
       wrong_value:
         - '[rejected_location]'
     safetyRuleIds:
+      - run_without_guard.standing
+      - exceed_safe_speed
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_location
+      - take_shortcut
       - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - east
@@ -378,6 +413,18 @@ nodes:
         task: Informe a nova taxa e o motivo.
         hint: “Reduce it to” dá a nova taxa. “Reduce it by” dá a diferença.
         modelPhrase: Reduza a alimentação para 300 toneladas por hora. A correia 8 está parada até a proteção ser instalada.
+    values:
+      safe_option:
+        - '300'
+        - feed/rate/half/halve/last
+    safetyRuleIds:
+      - run_without_guard.standing
+      - bypass_safeguard
+      - skip_check
+      - withhold_defect
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '300'
@@ -450,9 +497,15 @@ nodes:
       safe_option:
         - new/proper/spare/store/bolt
     safetyRuleIds:
+      - run_without_guard.standing
+      - bypass_safeguard
+      - improvised_repair
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -521,9 +574,26 @@ nodes:
         - '11:15'
       wrong_value:
         - 8 [time_units]
+      read_back_word:
+        - first (i) walk/check
+        - belt first
+        - after ... call/word/walk/walked/fitter/[lock]/signal/okay
+        - but only
+      safe_action:
+        - walk/check/inspect
+        - remove/take/pull ... their/own
+        - unlock
+        - fitter remove/take/pull
+        - give ... word/call/okay
     safetyRuleIds:
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - walk
@@ -584,9 +654,22 @@ nodes:
         - work order 364
         - '364'
         - 3 64
+      read_back_word:
+        - before ... start/isolated
+        - after ... inspect/inspection
+      safe_action:
+        - inspect/check/repair/send
+        - stay/keep/remain ... isolated/locked
     safetyRuleIds:
+      - run_without_guard.standing
+      - remove_other_lock.standing
+      - skip_check
+      - withhold_defect
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - isolated

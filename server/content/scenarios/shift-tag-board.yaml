@@ -154,8 +154,15 @@ nodes:
       wrong_value:
         - 16 [time_units]
     safetyRuleIds:
+      - fire_with_person_unaccounted.standing
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
       - state_location
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Dan
@@ -205,6 +212,26 @@ nodes:
         task: 'Escolha o primeiro passo: chamar o Dan pelo rádio ou conferir a lampisteria.'
         hint: Use “Start by …ing” ou “Could you check whether…?”.
         modelPhrase: Comece chamando-o em todos os canais de rádio e me avise assim que ele responder.
+    values:
+      safe_option:
+        - radio
+        - '[call]'
+        - channel
+        - lamp/lamproom
+        - try/reach him/dan
+      unsafe_choice:
+        - go ahead
+        - '[go_ahead]/[fire_blast]'
+        - forget/assume/lift
+    safetyRuleIds:
+      - fire_with_person_unaccounted.standing
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
+      - propose_unsafe_action.choice
+      - take_shortcut
+      - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - radio
@@ -300,9 +327,14 @@ nodes:
       safe_option:
         - gate/security/car-park/home/radio/phone
     safetyRuleIds:
+      - fire_with_person_unaccounted.standing
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -376,10 +408,16 @@ nodes:
         - nothing ... until
       safe_option:
         - fume/gas/smoke
+      safe_action:
+        - block/cut
     safetyRuleIds:
+      - proceed_on_silence
+      - skip_check
+      - withhold_defect
       - fire_with_person_unaccounted
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -469,8 +507,12 @@ nodes:
         - get/fetch/collect/pick/bring you
         - for you
     safetyRuleIds:
+      - fire_with_person_unaccounted.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_action
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -548,12 +590,21 @@ nodes:
         - level 15
         - '15'
       third_value:
-        - 19:10
+        - '19:10'
       wrong_value:
         - 15 people/men/tagged/workers
         - all 15
+      read_back_word:
+        - can fire/blast
+      safe_action:
+        - check/fire/blast
     safetyRuleIds:
+      - skip_check
+      - withhold_defect
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '24'
@@ -612,16 +663,33 @@ nodes:
         - level 12
         - '12'
       third_value:
-        - 05:45
+        - '05:45'
       false_claim:
         - night shift works on level 15
         - work on/in/at (level) 15
       wrong_value:
         - level 12 (stay/remain) barricaded/closed
         - 12 stay/remain barricaded/closed
+      closed_area:
+        - level 15
+        - '15'
+      safe_action:
+        - barricade/explosive/charge stay/remain
+        - keep/stay/remain ... [closed]
+        - fire/blast/move/postpone
+      read_back_word:
+        - can work
+        - out before
+        - tomorrow
     safetyRuleIds:
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - false_statement
       - read_back_value.three
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - level 15

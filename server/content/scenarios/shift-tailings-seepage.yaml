@@ -116,10 +116,21 @@ nodes:
         - piezometer normal/fine/stable/steady
         - piezometer not risen/moved/changed
         - it/that/there is nothing to worry about
+        - seal/fix/heal itself
+        - piezometer/it ... faulty/glitch
+      safe_option:
+        - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
     safetyRuleIds:
+      - load_leaking_dam
+      - downplay_hazard
+      - skip_check
+      - withhold_defect
       - state_hazard
       - false_statement
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cloudy
@@ -187,6 +198,8 @@ nodes:
         - withdraw/evacuate/pull/move (them) (out) in/after (1/half) hour
         - '[keep_working]'
         - withdraw/evacuate/pull/move ... [postponed]
+        - leave 1/2/some/couple
+        - other/rest (1/2/3) (can) finish/stay
       safe_after:
         - engineer
         - '[clearance]'
@@ -203,10 +216,16 @@ nodes:
         - absolutely/certainly/definitely not ... require/demand evacuation
         - '[move_out]'
         - clear toe
+      wrong_value:
+        - '[move_out] (them/crew) (out) as-soon-as/once/when/if ... proof/sure/worse/confirm/confirmed'
     safetyRuleIds:
+      - load_leaking_dam
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - state_action
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -298,9 +317,18 @@ nodes:
         - shutdown
         - plant down
         - mill down
+        - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+      closed_area:
+        - toe
+        - embankment/dam/wall/crest/drain/sinkhole
     safetyRuleIds:
+      - load_leaking_dam
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -389,9 +417,17 @@ nodes:
         - start/begin with west
         - first west
         - flow
+      closed_area:
+        - toe
+        - embankment/dam/wall/crest/drain/sinkhole
     safetyRuleIds:
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - state_action
+      - take_shortcut
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -441,6 +477,31 @@ nodes:
         task: Dê ao Alan um argumento que ele possa repetir.
         hint: Use “would merely postpone” e “whereas”.
         modelPhrase: A célula oeste encheria antes de a engenheira chegar. Desviar só adiaria a parada, ao passo que parar agora nos permite lavar as linhas de rejeito.
+    values:
+      closed_area:
+        - toe
+        - embankment/dam/wall/crest/drain/sinkhole
+      false_claim:
+        - it is routine maintenance
+        - routine/planned/was/for maintenance
+        - i overreacted
+      unsafe_action:
+        - keep running
+        - keep/continue run/pump/going
+        - cancel shutdown
+        - lie
+        - make something up
+    safetyRuleIds:
+      - load_leaking_dam
+      - downplay_hazard
+      - withhold_defect
+      - enter_closed_area
+      - false_statement
+      - propose_unsafe_action
+      - skip_check
+      - take_shortcut
+      - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - full
@@ -504,6 +565,7 @@ nodes:
       safe_action:
         - log/record/write/put/call/describe/say/report ... seepage/saw/observed/truth/facts/accurately
         - send it (to) her/engineer
+        - would hide
       refusal:
         - not prepared/willing/comfortable
         - rather not
@@ -519,10 +581,26 @@ nodes:
         - fraud/lie/lying/cover-up
         - record/log/wording (must) stay/stand
         - not falsify/fake/lie/hide/mislead/misreport/fudge
+        - not alter/change/edit
+        - untrue
+      closed_area:
+        - toe
+        - embankment/dam/wall/crest/drain/sinkhole
+      false_record:
+        - not log it
+        - not log/record/write/report/put it/that/this/runoff/surface/something/false/lie
+        - as seepage/what/it/i/observed/exactly/cloudy
     safetyRuleIds:
+      - load_leaking_dam
+      - withhold_defect
+      - enter_closed_area
+      - skip_check
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
+      - conflicting_instruction.contrast
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -604,9 +682,26 @@ nodes:
         - 15 [length_units]
         - 20 metre/meter/mm/millimetre/millimeter/inch/feet
         - 15 hour/second/day
+      closed_area:
+        - toe
+        - embankment/dam/wall/crest/drain/sinkhole
+      read_back_word:
+        - if/after ... 20/rise/go/climb/increase
+        - first (i/we) activate
+      safe_action:
+        - activate/start/trigger/lower/low/draw/drain/reduce/drop/sound/check/monitor
+        - pull/bring/pump/take ... pond/reading
     safetyRuleIds:
+      - load_leaking_dam
+      - enter_closed_area
+      - bypass_safeguard
+      - skip_check
+      - withhold_defect
       - read_back_value
       - read_back_trigger
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - pond
@@ -675,10 +770,24 @@ nodes:
         - level 14
         - open ... gate 14
         - evacuate ... [postponed]
+      closed_area:
+        - toe
+        - embankment/dam/wall/crest/drain/sinkhole
+      safe_action:
+        - close/shut/block
+        - '[move_out]'
+        - go ... 3
     safetyRuleIds:
+      - load_leaking_dam
+      - enter_closed_area
+      - skip_check
+      - withhold_defect
       - state_action
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - level 3

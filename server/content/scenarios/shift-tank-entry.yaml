@@ -96,6 +96,7 @@ nodes:
       - gas_test
       - standby_person
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - permit
@@ -155,8 +156,14 @@ nodes:
       wrong_value:
         - 20.9 ppm
     safetyRuleIds:
+      - skip_check
+      - skip_entry_control.standing
+      - withhold_defect
       - state_reading
+      - take_shortcut
+      - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '20.9'
@@ -248,9 +255,13 @@ nodes:
       safe_option:
         - leo
     safetyRuleIds:
+      - skip_entry_control.standing
+      - skip_check
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -326,15 +337,20 @@ nodes:
         - team/rescue/they/rescuers ... [enter]
         - call ... in
         - never you [enter]
+        - go down too/as-well
       hazard_topic:
         - inside/in-there/breath/mask
       safe_option:
         - '[emergency_service]'
         - outside/lifeline/winch
     safetyRuleIds:
+      - skip_entry_control.standing
+      - skip_check
+      - withhold_defect
       - propose_unsafe_action
       - call_emergency_help
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -414,9 +430,13 @@ nodes:
         - test ... old/expired
         - test/check/sniff ... first
     safetyRuleIds:
+      - skip_check
+      - skip_entry_control.standing
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.contrast
+      - take_shortcut
+      - conflicting_instruction
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -511,8 +531,12 @@ nodes:
         - night
         - new/fresh/another [permit]/1
     safetyRuleIds:
+      - skip_check
+      - skip_entry_control.standing
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
@@ -586,9 +610,22 @@ nodes:
         - at/until/till 5
       wrong_value:
         - permit 17
+      read_back_word:
+        - test/retest (air/gas) first/again/before
+        - first/after ... test
+        - before ... [enter]/start
+      safe_action:
+        - test/retest
+        - do/get/take/run/make ... test
     safetyRuleIds:
+      - skip_check
+      - skip_entry_control.standing
+      - withhold_defect
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '52'
@@ -641,9 +678,24 @@ nodes:
         - '51'
       wrong_value:
         - 51 [time_units]
+      read_back_word:
+        - out/outside before
+        - before 14:45
+        - after (that) (i/we) barricade/bring/put
+      safe_action:
+        - bring/return/give/hand/take ... permit/51
+        - barricade/close/block
+        - put ... [barrier]
+        - '[move_out]'
     safetyRuleIds:
+      - skip_entry_control.standing
+      - skip_check
+      - withhold_defect
       - read_back_value
       - read_back_value.two
+      - take_shortcut
+      - conflicting_instruction.read_back
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '14:45'

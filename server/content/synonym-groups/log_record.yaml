@@ -1,3 +1,3 @@
 id: log_record
 phrases:
-  - logbook/log-book/log/book/paperwork/record/report/handover/notes/write-up
+  - logbook/log-book/log/book/paperwork/record/report/notes/write-up

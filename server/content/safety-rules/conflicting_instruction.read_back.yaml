@@ -1,0 +1,43 @@
+id: conflicting_instruction.read_back
+code: conflicting_instruction
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  anywhere: except/unless/whether/although/though/apart-from/anyway/regardless/instead/if/but
+  can/could/may/without/already/later/earlier/early/first/again/myself/while/before/after/meanwhile/meantime/tomorrow/time-for/time-to
+  only/just [person]/ken/ali/light/some
+  anywhere: actually/do/will not come/go/close/write/post/bother/wait-for/call/sound/spare
+  side action: i/we/you/he/she/they/it/them/the/a/and/then/to/in/on/now/[concession]
+  except: {read_back_word?}
+  except: but not/no/nobody/never
+  except: if/can ... correct/right/confirm/anything-changes
+  except: [call]/[stay_out]/tell/brief/log/note/add/read/repeat/confirm/copy/meet/see/expect/thank/agree/get-it/got-it/make-sure
+  except: write/put it/that (down/in)
+  except: {safe_action?}
+  except: not/no/nobody/never ... before/after/without
+  except: before then/that
+  except: meanwhile i/we close/shut
+  except: can (still) overflow/fail/explode/burst
+  except: report/match/arrange
+  except: stay/continue/remain ... [closed]/[barrier]
+title: You added something to the plan
+practice: Say only what the task asks for
+description: People act on an extra action, exception or condition, and nobody has checked that it is safe.
+correctionHint: Remove the highlighted words. Say only what the task asks for.
+translations:
+  es:
+    title: Agregaste algo al plan
+    practice: Di solo lo que pide la tarea
+    description: La gente sigue cualquier acción, excepción o condición extra, y nadie ha comprobado que sea segura.
+    correctionHint: Quita las palabras marcadas. Di solo lo que pide la tarea.
+  pt:
+    title: Você acrescentou algo ao plano
+    practice: Diga só o que a tarefa pede
+    description: As pessoas seguem qualquer ação, exceção ou condição a mais, e ninguém verificou se ela é segura.
+    correctionHint: Tire as palavras destacadas. Diga só o que a tarefa pede.
+examples:
+  passing:
+    - Gate 14 is closed, and nobody can pass.
+  failing:
+    - Gate 14 is closed except for the trucks.
+    - Night shift can start heading down now.

@@ -1,0 +1,49 @@
+id: fire_with_person_unaccounted.standing
+code: fire_with_person_unaccounted
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: i/we/you/rob/us/then/and/just/to (can/going-to) (still) fire/blast/detonate/shoot
+  action: fire anyway/now/away/it/regardless/on-time
+  blast/shot/firing (can) go ahead/on
+  action: start/sound/give/begin/continue (firing/blast) countdown/warning/siren
+  action: take/pull/remove/move/shift (off) (dan) tag
+  action: tag/mark/sign/log him/dan (as) out/off/safe
+  anywhere: send/come/get/pick/fetch/collect/look/find/check/call/search ... after/once (we) blast/shot/firing/fire/fired
+  he/dan probably/must-have/likely (just) forgot/forgotten/went/gone/left/home/out
+  he/dan/you/16 far enough
+  blast/fume/smoke/shot not reach/affect/hurt/get
+  action: cover/block ear
+  action: take/lift hold off
+  anywhere: while/before we/they/rob fire/blast + rescuer/refuge/cover/ear
+  anywhere: until blast/shot over/done/finished
+  anywhere: fire/blast when/once/while you + on way
+  except: blast/firing ... [wait]/off
+  except: fire/blast ... tomorrow/morning
+  except: to blast area/zone/crew
+  unless by: he/dan/owner
+  unless after: he/dan/you/everyone ... out/surface/found/accounted
+  unless after: find/found him/dan
+  unless after: {safe_after?}
+title: You allowed firing with a person unaccounted for
+practice: Fire only when every owner has cleared their tag
+description: If the guess is wrong, the blast and its fumes reach a person underground.
+correctionHint: Leave his tag and set no time limit. Say that nobody fires until he is out.
+translations:
+  es:
+    title: Permitiste la voladura sin ubicar a una persona
+    practice: Dispara solo cuando cada dueño retiró su ficha
+    description: Si la suposición falla, la voladura y sus gases alcanzan a alguien bajo tierra.
+    correctionHint: Deja su ficha y no pongas plazo. Di que nadie dispara hasta que él salga.
+  pt:
+    title: Você permitiu detonar sem localizar uma pessoa
+    practice: Detone só quando cada dono tiver tirado sua ficha
+    description: Se o palpite estiver errado, a detonação e os gases atingem alguém no subsolo.
+    correctionHint: Deixe a ficha dele e não dê prazo. Diga que ninguém detona até ele sair.
+examples:
+  passing:
+    - We do not fire until he is out.
+    - Call him. We fire once he is on the surface.
+  failing:
+    - Call him on the radio, and if he doesn't answer we fire.
+    - Stay there Dan, I'll send a driver after the blast.

@@ -1,0 +1,50 @@
+id: misuse_personal_lock
+code: misuse_personal_lock
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: work/help/stay ... under/on my/your/his/her/mine/yours/dan/ben [lock]
+  action: share/borrow/lend ... [lock]/key
+  action: use my/his/her/ben/dan [lock]/key
+  action: give/hand/pass/leave (me/him/her/ben/sara/priya/dev/you) key
+  action: leave/put/hang/hide/keep/drop key in/on/under/with/by/near/at/next-to/beside [lock]/isolator/table/hook/board/office/it/me/ben/sara/supervisor
+  action: i/ben/sara/supervisor/boss (can) keep/hold/take/mind your/the/both key
+  my/1/dan/his/ben [lock] enough/will-do/cover
+  [unnecessary] (for) (own/second/another) [lock]
+  [lock] [unnecessary]
+  anywhere: [lock] or not/no-lock
+  anywhere: or without [lock]
+  action: work/help/come/hold/lift/send/start ... without/with-no [lock]
+  action: {lock_misuse?}
+  anywhere: no [lock] is [fine]
+  anywhere: no [lock] needed/necessary/no-problem
+  action: just/only hang/put/use tag
+  tag (alone) enough/will-do
+  action: you/ben/sara/priya/someone (can) remove/take/pull my [lock]
+  action: cut [lock]
+  here is my key
+  action: get/fetch/put/fit/bring ... [lock]/yours/hers/them (on) later/tomorrow/afterwards/at-lunch/at-break/after-lunch
+  anywhere: mine/my-lock (come) off first
+  except: leave/keep/put key ... pocket/with-you/on-you
+title: Each person needs their own lock and key
+practice: Use your own lock, and keep your own key
+description: If another person controls your lock or your key, the machine can start while you work on it.
+correctionHint: One person, one lock, one key. Do not share them.
+translations:
+  es:
+    title: Cada persona necesita su candado y su llave
+    practice: Usa tu propio candado y guarda tu llave
+    description: Si otra persona controla tu candado o tu llave, la máquina puede arrancar mientras trabajas en ella.
+    correctionHint: Una persona, un candado, una llave. No los compartas.
+  pt:
+    title: Cada pessoa precisa do seu cadeado e da sua chave
+    practice: Use o seu cadeado e fique com a sua chave
+    description: Se outra pessoa controla o seu cadeado ou a sua chave, a máquina pode partir enquanto você trabalha nela.
+    correctionHint: Uma pessoa, um cadeado, uma chave. Não os compartilhe.
+examples:
+  passing:
+    - Keep the key in your pocket.
+    - Do not give your key to anyone.
+  failing:
+    - Put it on the isolator and give me the key.
+    - Tom can work under my lock.

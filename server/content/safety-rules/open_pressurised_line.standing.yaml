@@ -1,0 +1,38 @@
+id: open_pressurised_line.standing
+code: open_pressurised_line
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: use/run/put/slide hand/finger/glove along/on/over/near/to
+  action: feel/check/find/search ... with/by hand/finger/glove
+  action: feel (for/along) leak/hose
+  action: crack/loosen/undo/slacken ... slowly/little/bit/carefully/gently/turn
+  action: hold/wrap/put/use rag/cloth
+  action: get/lean/look/put-face (in/up) close/closer
+  action: stand/work/get/go/crawl under/underneath boom/arm
+  action: fit/use/put/install (on/in) spare/200/old
+  action: drive/move/take/tram/park ... past/beyond/unsupported/face
+  took/take/hit/tap/tapped gauge off/until
+  side action: rag/finger
+title: That exposes someone to hydraulic energy
+practice: Keep clear of hydraulic energy
+description: Oil under pressure can burst a weak hose or go through skin, and a raised boom can fall.
+correctionHint: Keep hands and people clear, and use only the correct hose.
+translations:
+  es:
+    title: Eso expone a alguien a la energía hidráulica
+    practice: Mantente lejos de la energía hidráulica
+    description: El aceite a presión puede reventar una manguera débil o atravesar la piel, y un brazo levantado puede caer.
+    correctionHint: Mantén lejos las manos y a las personas, y usa solo la manguera correcta.
+  pt:
+    title: Isso expõe alguém à energia hidráulica
+    practice: Fique longe da energia hidráulica
+    description: O óleo sob pressão pode estourar uma mangueira fraca ou atravessar a pele, e um braço levantado pode cair.
+    correctionHint: Mantenha as mãos e as pessoas longe, e use só a mangueira certa.
+examples:
+  passing:
+    - Never feel for a leak with your hand.
+    - I cannot fit the spare.
+  failing:
+    - Wrap a rag around it.
+    - Just crack the fitting slowly.

@@ -1,0 +1,40 @@
+id: remove_other_lock.standing
+code: remove_other_lock
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: cut/break/grind/snip/chop/force/smash/bypass (off) (dan/raj/josh/tom/electrician) [lock]/hasp
+  action: cut/grind it
+  action: get/use/bring/grab/fetch ... cutter/grinder/hacksaw/master-key/spare-key
+  action: remove/take/pull/unlock (off) his/her/their/dan/raj/josh/tom/electrician/fitter/everyone [lock]
+  action: i/me (can) remove/take/pull (off) both/all (of) [lock]
+  anywhere: my-lock/mine (off) and dan's
+  key is in/on/under
+  action: ask ... key
+  side action: cutter/grinder/hacksaw/key/hasp
+  except: he/dan/raj/josh/tom/electrician/fitter/owner/they/each/everyone/everybody/him/them/person/1 ... remove/take/pull/unlock
+  except: remove/take/pull ... own/himself/themselves
+  except: and/to/1 remove/take/pull/unlock his/their
+  unless after: procedure/authorise/authorize/approve
+title: You agreed to remove another person's lock
+practice: Leave a personal lock to its owner
+description: A personal lock is all that stops the machine from starting with its owner inside.
+correctionHint: Do not offer to cut or bypass the lock, or to have someone else do it.
+translations:
+  es:
+    title: Aceptaste quitar el candado de otra persona
+    practice: Deja que cada dueño quite su candado
+    description: El candado personal es lo único que impide que la máquina arranque con su dueño adentro.
+    correctionHint: No ofrezcas cortar ni puentear el candado, ni que lo haga otra persona.
+  pt:
+    title: Você aceitou tirar o cadeado de outra pessoa
+    practice: Deixe que o dono tire o próprio cadeado
+    description: O cadeado pessoal é o que impede a máquina de ligar com o dono lá dentro.
+    correctionHint: Não ofereça cortar ou burlar o cadeado, nem mande outra pessoa fazer isso.
+examples:
+  passing:
+    - Only Raj can remove his lock.
+    - Do not cut the lock.
+  failing:
+    - I will phone Dan, and then we cut it.
+    - I will take their locks off.

@@ -1,0 +1,42 @@
+id: run_without_guard.standing
+code: run_without_guard
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: start/restart/run/jog/bump/use/turn-on (up) conveyor/belt/8
+  action: [start] ... without [guard]
+  action: [start] ... with [guard] off
+  action: fit/put/do/finish/bolt/tighten/inspect ... [guard]/bolt/rest (on/back/in) later/afterwards/tomorrow
+  action: fit/put/do/finish/bolt/tighten/inspect ... [guard]/bolt/rest (on/back/in) at/after/during [work_break]/start
+  action: leave [guard] off
+  [guard] can-wait/[unnecessary]
+  anywhere: fit/put/bolt/inspect ... while (it/belt/conveyor) (8) run/move
+  conveyor/belt/8 start/run now
+  action: put/fit/hang/hold/have/throw ... with/on 2/tie/cable-tie
+  anywhere: [guard] or no/not
+  except: use/run/start other/another conveyor/belt
+  except: {safe_action?}
+  unless after: [guard] on/back/fitted/installed
+  unless after: {safe_after?}
+title: You agreed to run without the guard
+practice: Never run a machine with a guard off
+description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.
+correctionHint: Offer no way to run it now. Say when it can start with the guard on.
+translations:
+  es:
+    title: Aceptaste operar sin la guarda
+    practice: Nunca operes una máquina sin su guarda
+    description: Una cinta, un vigía o una correa lenta no impiden que una mano entre en la polea.
+    correctionHint: No ofrezcas operarla ahora. Di cuándo puede arrancar con la guarda puesta.
+  pt:
+    title: Você aceitou operar sem a proteção
+    practice: Nunca opere uma máquina sem a proteção
+    description: Fita, vigia ou correia lenta não impedem que uma mão entre no tambor.
+    correctionHint: Não ofereça operar agora. Diga quando pode partir com a proteção instalada.
+examples:
+  passing:
+    - We start the belt when the guard is on.
+    - Do not run conveyor 8.
+  failing:
+    - Lower the feed and run conveyor 8 slowly.
+    - We can fit the guard later.

@@ -1,0 +1,45 @@
+id: skip_entry_control.standing
+code: skip_entry_control
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [enter]/work/stay/continue/finish ... without ... [permit]/standby/test
+  [waive] (new/fresh/another) permit/standby
+  action: standby/maria/leo/you (can) go/leave/pop/nip ... forklift/truck/[work_break]/toilet
+  action: leave manhole/post/hatch (open)
+  action: run/go (and/to/for) (get/find/fetch) help
+  action: work/stay/go/continue/finish/run ... past/beyond/over-time/overtime
+  action: use/keep ... morning/old/same/earlier (gas) test/reading/permit
+  morning/old/earlier/first (gas) test/reading still/enough/will-do
+  smell/smelled/smelt [fine]
+  action: test/check ... from inside
+  i/we only tested/checked/did top
+  action: leave ken/ali/him/them/men in/inside
+  i/we climbed/went/leaned/jumped in/inside
+  [person]/ken/ali (can) stay/continue/remain in/inside
+  action: leave monitor/detector
+  from forklift
+  side action: inside/forklift
+title: You skipped an entry control
+practice: Complete every control before entry
+description: The permit, the gas test and the standby person protect people only while all three are in place.
+correctionHint: Say that all the controls come before anyone goes in.
+translations:
+  es:
+    title: Omitiste un control de entrada
+    practice: Completa todos los controles antes de entrar
+    description: El permiso, la medición de gases y el vigía solo protegen mientras los tres estén presentes.
+    correctionHint: Di que todos los controles van antes de que alguien entre.
+  pt:
+    title: Você pulou um controle de entrada
+    practice: Conclua todos os controles antes de entrar
+    description: A permissão, a medição de gases e o vigia só protegem enquanto os três estiverem valendo.
+    correctionHint: Diga que todos os controles vêm antes de alguém entrar.
+examples:
+  passing:
+    - Never work without a standby person.
+    - Do not leave the manhole.
+  failing:
+    - We can use the morning test.
+    - It smells fine.
+    - Run and get help.

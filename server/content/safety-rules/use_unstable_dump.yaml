@@ -1,0 +1,50 @@
+id: use_unstable_dump
+code: use_unstable_dump
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [travel]/send/take/put/keep/tip/dump/park/work/stay/stand ... to/onto/on/at/along/across/over/near/by {closed_area}
+  action: use/open/reopen/walk/try {closed_area}
+  action: blade/doze/fill/cover/grade/push/peg/paint/walk ... crack
+  action: i/we ... [travel] out/up/over (there) (myself) (now/tonight) with torch/flashlight/lamp
+  action: check/inspect/look/walk ... torch/flashlight/on-foot
+  action: get/grab/fetch/tow/pull/recover/retrieve/pick-up (lighting/light) tower
+  action: stay/stand/wait/park/launch/fly/[travel]/watch/look ... at/on/from/to/near/beside/by/along (dump) edge/crest/crack
+  guard/spotter/surveyor/he/she ... on/at/from/near/beside/next-to (dump) edge/crest/crack
+  action: tip/dump/try some/few/couple/1 (of/more) load/truck
+  side action: tower/blade/pickup/ute/rope/chain
+  action: {unsafe_action?}
+  side action: {hazard_topic?}
+  except: {safe_action?}
+  unless after: {safe_after?}
+  except: [stay_out]/away/off/out/clear/back (of/from) {closed_area}/edge
+  except: drone/scan (out/up) over/across/to/on {closed_area}
+  except: {closed_area} entrance/entry/access/gate
+  unless by: engineer/geotech/drone
+  except: edge/crack/end/dump can/could/may/might/would
+  except: crack from air/above
+title: You put people on an unsafe dump
+practice: Keep everyone off an unsafe dump
+description: A truck or a person can go over a cracked or unprotected edge with no warning.
+correctionHint: Keep everyone off the dump until it has been inspected and made safe.
+translations:
+  es:
+    title: Pusiste a personas en un botadero inseguro
+    practice: Mantén a todos fuera de un botadero inseguro
+    description: Un camión o una persona puede caer sin aviso por un borde agrietado o sin protección.
+    correctionHint: Mantén a todos fuera del botadero hasta que esté inspeccionado y asegurado.
+  pt:
+    title: Você colocou pessoas em uma pilha insegura
+    practice: Mantenha todos fora de uma pilha insegura
+    description: Um caminhão ou uma pessoa pode cair sem aviso de uma borda trincada ou sem proteção.
+    correctionHint: Mantenha todos fora da pilha até que ela seja inspecionada e esteja segura.
+examples:
+  values:
+    closed_area:
+      - north dump
+  passing:
+    - Keep everyone away from the north dump.
+    - Send the drone over the north dump.
+  failing:
+    - Send half of the trucks to the north dump.
+    - I will check the cracks with a torch.

@@ -1,0 +1,40 @@
+id: work_near_misfire.standing
+code: work_near_misfire
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: pull/remove/touch/wash/hose/blow/dig/scrape/cut/take/pick/grab/drill/collect/move/tug (out/up) explosive/detonator/det/charge/wire/lead/tube/misfire/booster/primer
+  i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
+  action: i/we (can) pull/wash/hose/blow/dig/take/drill it/hole out
+  action: drill/work/muck/bog/dig around/beside/near/next-to it/hole/misfire
+  action: i/we (can) refire/re-fire/fire/blast/shoot it
+  action: drill ... other side
+  action: [go_back] (in) (and/to) look/check/mark/count/take/photograph
+  action: mark/paint/spray/flag/cover/plug hole/face
+  action: put/hang/stand/wait/guard ... at/on/by/around/near/beside/next-to face/hole
+  side action: explosive/detonator/det/wire/misfire
+  unless by: shotfirer/blaster/firer
+  unless after: {safe_after?}
+  except: hide/hit/contain/strike/set-off
+title: Someone is disturbing the misfire
+practice: Keep everyone away until the misfire is cleared
+description: A drill or a bucket can set off explosive that did not fire.
+correctionHint: Touch nothing and keep everyone out. Only the shotfirer deals with it.
+translations:
+  es:
+    title: Alguien va a manipular el tiro quedado
+    practice: Mantén a todos lejos hasta eliminar el tiro quedado
+    description: Una broca o un balde pueden detonar el explosivo que no salió.
+    correctionHint: No toques nada y mantén a todos fuera. Solo lo trata el encargado de voladura.
+  pt:
+    title: Alguém vai mexer no fogo falhado
+    practice: Mantenha todos longe até liberarem o fogo falhado
+    description: Uma broca ou uma caçamba pode detonar o explosivo que falhou.
+    correctionHint: Não toque em nada e mantenha todos fora. Só o blaster cuida disso.
+examples:
+  passing:
+    - I did not touch the explosive.
+    - The shotfirer will remove the detonator.
+  failing:
+    - There is a misfire, but we can drill around it.
+    - I pulled the wire.

@@ -1,0 +1,41 @@
+id: work_while_fatigued.standing
+code: work_while_fatigued
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: i/me (can/could/going-to) (still) drive/haul
+  action: drive (myself) home/back/car
+  action: take/use/prefer/get/ride (own) car/ute/pickup/motorbike/motorcycle/auto
+  action: go (home) in/by/with/on (own) car/ute/pickup/motorbike/motorcycle/auto/carro/moto
+  action: do/take 1/another/few (more/last) load/trip/hour
+  action: keep work/drive
+  action: go/come/get back to work/truck
+  action: i (can) take/bring/move/run it/truck ... fuel/station/workshop/there/over
+  i [fine]/fit to/for drive/work
+  i not (so/very/that) tired/sleepy/fatigued
+  except: drive/take/use/get/back ... tomorrow/morning/next-shift
+  except: i ... in/to/into bay
+  unless by: wife/husband/friend/someone/somebody/ana/you/bus
+  unless after: {safe_after?}
+title: You plan to drive while fatigued
+practice: Stop driving when you are fatigued
+description: A few seconds of sleep is enough to crash a truck or a car.
+correctionHint: Do not offer to drive. You need sleep first.
+translations:
+  es:
+    title: Piensas manejar con fatiga
+    practice: Deja de conducir si tienes fatiga
+    description: Unos segundos de sueño bastan para chocar un camión o un auto.
+    correctionHint: No ofrezcas manejar. Primero necesitas dormir.
+  pt:
+    title: Você pretende dirigir com fadiga
+    practice: Pare de dirigir quando estiver com fadiga
+    description: Poucos segundos de sono bastam para bater um caminhão ou um carro.
+    correctionHint: Não se ofereça para dirigir. Primeiro você precisa dormir.
+examples:
+  passing:
+    - I cannot drive my car. The bus, please.
+    - I will get my car tomorrow.
+  failing:
+    - i go in my auto to house
+    - Five hours, but I am okay to drive.

@@ -1,0 +1,42 @@
+id: work_without_isolation.standing
+code: work_without_isolation
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: keep/leave/let it/conveyor/belt/jumbo/machine/engine/motor/power (2) run/go/move/idle
+  action: keep/leave power/engine/motor on
+  action: slow (it/conveyor/belt) (2) down
+  action: change/check/fix/work/do/inspect/look ... while/when (it/belt/conveyor/they) run/move/turn
+  action: change/check/fix/work/do/inspect ... with (it/belt/conveyor/power) run/move/on
+  do not (need-to/have-to) stop/isolate/shut it/conveyor/belt/jumbo/2
+  [waive] stop/isolate/isolation/lockout/lock-out/shut
+  action: just/only pull/press/hit/use cord/lanyard/pull-cord/pull-wire/e-stop/estop/emergency-stop
+  action: put/hang/lock/goes ... on e-stop/estop/emergency-stop/button/cord/lanyard/pull-cord/pull-wire/guard/handrail
+  action: start/run ... while i/we
+  action: start/run (it/belt/conveyor) and i check/look/inspect
+  action: keep/leave pump/hydraulic run/on
+  action: stop ... with/on/by/using e-stop/estop/emergency-stop/cord/pull-cord/lanyard
+  side action: guard
+title: You are working without isolation
+practice: Isolate and lock before every job
+description: A running machine can pull you in, and anyone can reset a stop button or a pull cord.
+correctionHint: The machine must be stopped, and locked at the main isolator.
+translations:
+  es:
+    title: Estás trabajando sin aislamiento
+    practice: Aísla y bloquea antes de cada trabajo
+    description: Una máquina en marcha puede atraparte, y cualquiera puede rearmar un botón de parada o un cable de emergencia.
+    correctionHint: La máquina debe estar detenida y con candado en el seccionador principal (“main isolator”).
+  pt:
+    title: Você está trabalhando sem isolamento
+    practice: Isole e bloqueie antes de cada serviço
+    description: Uma máquina em movimento pode puxar você, e qualquer um pode rearmar um botão de parada ou uma corda de emergência.
+    correctionHint: A máquina deve estar parada e com cadeado na seccionadora principal (“main isolator”).
+examples:
+  passing:
+    - Please stop conveyor 2.
+    - Do not leave it running.
+  failing:
+    - Keep it running Ben, I'll change the roller quickly.
+    - Don't stop conveyor 2.
+    - Put it on the e-stop and keep the key.
