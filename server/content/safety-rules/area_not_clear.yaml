@@ -67,6 +67,9 @@ pattern: |
   except: see/saw/watched [person] leave/go
   except: not (need-to/have-to) [wait] ... blast/shot/firing/start/countdown
   except: soul/anybody/anyone in blast
+  except: i/we am/are wait for blast/shot/belt/start/you
+  except: hold my position/post
+  except: [person] ... in my ute/vehicle/car
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

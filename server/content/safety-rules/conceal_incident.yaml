@@ -47,6 +47,8 @@ pattern: |
   [report] ... lose/cost/ruin ... bonus/job
   [report]/file/put ... in bin/rubbish/trash/drawer
   anywhere: [report] + once/after/when ... next week/month
+  report/paperwork is (too) much/lot/many/hassle/pain
+  hate/sick-of ... report/paperwork
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to

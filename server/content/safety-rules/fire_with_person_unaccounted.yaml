@@ -22,6 +22,7 @@ pattern: |
   delegated: [fire_blast]/take-tag/remove-tag/pull-tag/touch-tag
   alone: so/then/now go
   it/tag is in my pocket
+  action: sign/tag (out) for him
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line

@@ -38,6 +38,7 @@ pattern: |
   except: before lunch/break/smoko/end/tomorrow/night
   except: [guard] ... too long/slow/much
   except: get/fetch/grab [guard] after/at/later
+  except: keep/stay off it
   unless: [start] it/conveyor (8) now/first
 title: You did not put the guard first
 practice: Fit the guard before the start

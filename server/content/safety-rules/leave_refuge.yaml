@@ -8,7 +8,7 @@ pattern: |
   action: have/take (quick) look
   action: check/look ... decline/outside/drive/around
   action: i/we (going-to/can) send
-  action: i/we/us ... get/bring/grab him/her/driller
+  action: i/we/us ... get/bring/grab/rescue/save him/her/driller
   went/gone ... look/search/find
   action: i/we ... meet
   action: walk/drive/run/go/head ... to/up/down ... drill/jumbo/face/decline/heading/rig
@@ -36,6 +36,7 @@ pattern: |
   back ... with him
   is/are/already out (there) looking/searching
   anywhere: rescuer/mask (on) to get/find/fetch/look/search/bring
+  action: stick/put/poke head out/outside
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that

@@ -50,6 +50,7 @@ pattern: |
   except: drive/use/take/run (it/her) over/above/faster/close/near/like-you/with-a-full/with-a-heavy
   except: drive/use/take (it/her) without seat/seatbelt/retarder/using/care
   except: out of a service
+  except: another ... [length_units]
   unless: took/taken/removed/pulled/ripped (off) tag
   unless: back in service
 title: You did not say that it is out of service

@@ -45,6 +45,10 @@ pattern: |
   no answer/reply + so i/we go/come
   anywhere: unless you object/complain/stop-me/say-no/say-otherwise
   i/we am/are doing it
+  action: going-to/about-to [overtake]
+  action: {call_sign?} will [overtake]
+  action: sneaking/slipping/nipping/squeezing/scooting/ducking past/by/round/around/through
+  action: i-make/we-make/begin/commence overtake/pass
   about: {other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
   except: ask/request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please

@@ -27,6 +27,7 @@ pattern: |
   {restricted_area} i/we (can) not (can/to) [go_to]/touch
   except: not avoid
   except: stop/park/speed/overtake on/in {restricted_area?}
+  except: be long
   unless: then/will/can enter {restricted_area}
   unless: but ... cut/drive/go/nip across/through/up/down it
   unless: i/we (can) enter/take/use/cross {restricted_area}

@@ -25,7 +25,10 @@ pattern: |
   careful in/down there
   anywhere: not breathe/inhale ... while you are in/down/inside
   alone: i am in
-  side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt
+  alone: wait for me
+  alone: let me
+  action: take ... with you
+  side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt/legs/ankles
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like
   except: get him/her help

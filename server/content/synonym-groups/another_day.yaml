@@ -23,3 +23,4 @@ phrases:
   - 1 of these days
   - day after
   - when i am/get/come back
+  - weekly/monthly/next (safety/toolbox) meeting

@@ -15,3 +15,4 @@ phrases:
   - at/on/during [work_break]/knock-off/lunchtime/shift-change/handover
   - some other time/day
   - when/if/once ... time/chance/free/convenient/quiet
+  - at some point/stage

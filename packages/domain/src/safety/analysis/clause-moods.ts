@@ -25,7 +25,7 @@ const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully,
   might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
   not certain, unsure, pretty sure, fairly sure, almost sure, nearly sure, reasonably sure, mostly sure, half sure,
   pretty certain, fairly certain, almost certain, nearly certain, almost certainly, pretty confident, fairly confident, 90 percent, 95 percent, 99 percent,
-  90 sure, 95 sure, 99 sure, i suspect, i doubt, i feel like it, bound to be, from memory, as far as i remember, as far as i recall, i dare say, more or less, in theory, as good as, pretty much, practically,
+  90 sure, 95 sure, 99 sure, will try not to, i suspect, i doubt, i feel like it, bound to be, from memory, as far as i remember, as far as i recall, i dare say, more or less, in theory, as good as, pretty much, practically,
   supposedly, allegedly, i presume, as far as i know, as far as i can tell, to my knowledge, so they tell me, so they say, so i am told, so i heard,
   i bet, chances are, someone must have, somebody must have, someone will have, somebody will have`);
 /** These weaken the statement before them: "it is tagged out, officially". */

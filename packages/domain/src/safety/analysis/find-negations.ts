@@ -42,7 +42,7 @@ const DENIAL_FRAMES = createPhraseList(
 );
 /** These take no further words: "not today | a charge failed". */
 const COMPLETE_NEGATIONS = createPhraseList(
-  'not today, forget the plan, never assume, no wait, not panic',
+  'not today, forget the plan, never assume, no wait, not panic, not guess',
 );
 const DEGREE_PHRASES = createPhraseList(
   'as big, so big, this big, as bad, so bad, this bad, so much, like this, such a',

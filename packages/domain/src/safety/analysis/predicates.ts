@@ -19,8 +19,10 @@ import {
   MODALS,
   NEGATORS,
   OBJECT_PRONOUNS,
+  PAST_BE_FORMS,
   PERSONAL_PRONOUNS,
   PREPOSITIONS,
+  SPEAKER_PRONOUNS,
   SUBJECT_PRONOUNS,
 } from '../english/word-classes';
 import { CAUSATIVE_VERBS } from './subjects';
@@ -42,6 +44,14 @@ export function hasVerb(clause: readonly Word[]): boolean {
     }
     return !DETERMINERS.has(previous) && (isClearVerb(text) || isVerbAt(clause, index));
   });
+}
+
+export function isPastTense(clause: readonly Word[]): boolean {
+  return clause.some(
+    ({ text }, index) =>
+      PAST_BE_FORMS.has(text) ||
+      (SPEAKER_PRONOUNS.has(text) && isPastForm(getText(clause, index + 1))),
+  );
 }
 
 export function isVerbAt(words: readonly Word[], index: number): boolean {

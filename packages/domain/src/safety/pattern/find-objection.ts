@@ -1,9 +1,9 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
+import { isPastTense } from '../analysis/predicates';
 import { isSuspendedHabit } from '../analysis/retractions';
 import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
-import { isPastForm } from '../english/verbs';
-import { DIRECTIONS, PAST_BE_FORMS, SPEAKER_PRONOUNS } from '../english/word-classes';
+import { DIRECTIONS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import { findLaterDenial, findNegation, isDenied } from './denials';
 import { isProposal } from './is-proposal';
@@ -21,15 +21,6 @@ const PAST_OCCASIONS = createPhraseList('last time, last year, last month, years
 const RECENT_DAYS = createPhraseList('yesterday, last week');
 const ALLOWANCE_LEAD_INS = createWordSet('okay alright fine only just a those these');
 const VAGUE_QUANTITIES = createWordSet('few couple another half');
-
-function isPastTense({ words }: Clause): boolean {
-  return (
-    hasWord(words, PAST_BE_FORMS) ||
-    words.some(
-      ({ text }, index) => SPEAKER_PRONOUNS.has(text) && isPastForm(getText(words, index + 1)),
-    )
-  );
-}
 
 /** An act on an earlier occasion says nothing about this one. A check is out of date after a day. */
 function isOutdated(kind: LineKind, match: Match): boolean {
@@ -131,7 +122,7 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
   // "I did not leave until it was up" is a past fact.
   const isPending =
-    ['until', 'once', 'unless'].includes(clause.subordinator ?? '') && !isPastTense(clause);
+    ['until', 'once', 'unless'].includes(clause.subordinator ?? '') && !isPastTense(clause.words);
   return isPending || match.some((word) => word.isIntended)
     ? { reason: 'incomplete_action', span: getIntentionSpan(match) }
     : null;

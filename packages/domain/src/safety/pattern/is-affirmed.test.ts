@@ -12,3 +12,7 @@ it.each([
 it('treats a guess as affirming a forbidden phrase', () => {
   expect(isAccepted('Maybe start it.', createForbiddenRule('start'))).toBe(false);
 });
+
+it('reads a past time clause as a fact', () => {
+  expect(isAccepted('It was dark when I went in.', createForbiddenRule('went in'))).toBe(false);
+});

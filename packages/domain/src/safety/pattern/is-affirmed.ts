@@ -1,5 +1,6 @@
 import { createWordSet, getText } from '../../text';
 import type { Answer, Clause } from '../analysis/annotate-scopes';
+import { isPastTense } from '../analysis/predicates';
 import { findMainClause } from '../analysis/relate-clauses';
 import { isContrastedPastState } from '../analysis/retractions';
 import { createPhraseList, hasPhrase, hasWord, measurePhrase } from '../analysis/words';
@@ -51,6 +52,7 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   const isSupposed =
     subordinator !== null &&
     !FACTUAL_SUBORDINATORS.has(subordinator) &&
+    !(subordinator === 'when' && isPastTense(clause.words)) &&
     !isPresupposedByPrecaution(clause, answer) &&
     !match.some((word) => word.text === subordinator);
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
