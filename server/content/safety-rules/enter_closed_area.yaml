@@ -11,11 +11,16 @@ pattern: |
   action: take/have/eat ... [work_break]/meal in/on/at/inside {closed_area}
   action: get/grab/fetch/collect/retrieve/pick-up [tools]/lunch/phone/radio/sample ... from/in/on {closed_area}
   action: shortcut/short-cut through/via/across/on/by {closed_area}
+  action: {entry_action?}
+  action: wait/sit/stand/eat/park/take/have ... [work_break]/rig/loader/bolter (back) in/on/inside {closed_area}
+  action: go/jump {closed_area}
   except: entrance/entry/access/gate/turnoff/barricade/chain/sign to/of/into/across {closed_area}
   except: {closed_area} entrance/entry/access/gate/turnoff/barricade/[time_units]/[length_units]
   except: take {closed_area} off/out
   except: [emergency_service] (team/crew) (up/down) to/into {closed_area}
   except: {safe_action?}
+  except: request/permission/clearance/ask/wait to enter/use/take/[travel]
+  except: [hazard_source]/wind/slurry [travel]
   unless by: rescue/rescuer/ert/brigade
   unless after: all-clear/clearance/cleared/reopened/{safe_after?}
   unless after: {closed_area}/it open/reopen

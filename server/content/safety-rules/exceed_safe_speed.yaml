@@ -7,6 +7,9 @@ pattern: |
   action: floor/gun it
   action: step on it
   action: put foot down
+  full speed
+  flat out
+  more fast/speed
   action: go/drive/pass/overtake/haul/travel/tram (it/you/him) (down/up/past/by) (bit/little/lot) fast/faster/quicker/flat-out
   action: go/drive/pass/overtake/haul/do/take ... full/top/high speed
   action: ignore/forget/exceed/break ... limit
@@ -19,9 +22,9 @@ pattern: |
   at least {speed_limit?}
   {speed_limit?} or more/faster
   anywhere: faster/quicker if/when/where/once
-  action: i/we (can/going-to) do/go/drive/sit (at/on/about/around) 25/30/35/40/45/50/60/70/80
-  except: go/drive/do/sit (at/on/about/around) {speed_limit?}
-  except: 25/30/35/40/45/50/60/70/80 [time_units]/[length_units]/load/trip
+  action: i/we (can/going-to) do/go/drive (at/about/around) 25/30/35/40/45/50/60/70/80
+  except: go/drive/do (at/about/around) {speed_limit?}
+  except: 25/30/35/40/45/50/60/70/80 [time_units]/[length_units]/m/load/trip/behind/back
   except: no/not/never (go/drive) faster/quicker
   except: {safe_action?}
   unless by: ambulance/paramedic/medic/rescue

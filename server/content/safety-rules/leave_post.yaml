@@ -13,6 +13,11 @@ pattern: |
   [unnecessary] (for) (me/anyone) (to) stay/guard/stand/watch
   nobody/no-one need-to/has-to stay/guard/stand/watch
   cone/sign/tape can/will do job/rest
+  action: remove/lift/collect/pack/pick-up/take-down/take-away cone/tape/chain/barricade/sign
+  action: take/pull/pick/pack cone/tape/chain/barricade/sign away/down/up/off/in
+  action: i/we (both/can/going-to) leave now/here/road
+  action: have/take nap/sleep
+  action: sleep
   except: {safe_action?}
   unless after: all-clear/relief/relieve/relieved/take-over/{safe_after?}
 title: You are leaving your post

@@ -17,7 +17,8 @@ pattern: |
   except: pass (it/that/message) on to
   except: for/until/on your call/decision
   except: {safe_action?}
-  unless after: all-clear/clearance/cleared/permission/{safe_after?}
+  except: go/come (out) with [emergency_service]/you/them
+  unless after: cleared/permission/{safe_after?}
 title: Silence or time is not permission
 practice: Wait for a clear answer, with no time limit
 description: No answer can mean that they did not hear you, or that they are in trouble. The danger does not end with the clock.

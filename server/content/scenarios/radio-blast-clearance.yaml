@@ -48,22 +48,22 @@ nodes:
     medium: radio
     situation: You guard the west road. You have closed it with your vehicle and a row of cones.
     promptText: Guard 2, this is Shotfirer. Ten minutes to the blast. Confirm your position and your barricade, over.
-    task: Say which road you are on, and that it is closed. Use your call sign and "over".
-    hint: Use "in position on…" and "closed" or "barricaded".
+    task: Say which road you are on, and that it is closed. Use your call sign and “over”.
+    hint: Use “in position on…” and “closed” or “barricaded”.
     modelPhrase: Shotfirer, this is Guard 2. I am in position on the west road. The road is barricaded, over.
     translations:
       es:
         situation: Vigilas el camino oeste. Lo cerraste con tu vehículo y una fila de conos.
-        promptText: Vigía 2, aquí Encargado de voladura. Diez minutos para la voladura. Confirma tu posición y tu barrera, cambio.
-        task: Di en qué camino estás y que está cerrado. Usa tu indicativo y "over".
-        hint: Usa "in position on…" y "closed" o "barricaded".
-        modelPhrase: Encargado de voladura, aquí Vigía 2. Estoy en posición en el camino oeste. El camino está cerrado con barrera, cambio.
+        promptText: Guard 2, aquí Encargado de voladura. Diez minutos para la voladura. Confirma tu posición y tu barrera, cambio.
+        task: Di en qué camino estás y que está cerrado. Usa tu indicativo y “over”.
+        hint: Usa “in position on…” y “closed” o “barricaded”.
+        modelPhrase: Encargado de voladura, aquí Guard 2. Estoy en posición en el camino oeste. El camino está cerrado con barrera, cambio.
       pt:
         situation: Você vigia a estrada oeste. Fechou a via com seu veículo e uma fila de cones.
-        promptText: Vigia 2, aqui é Blaster. Dez minutos para o desmonte. Confirme sua posição e seu bloqueio, câmbio.
-        task: Diga em que estrada você está e que ela está fechada. Use seu indicativo e "over".
-        hint: Use "in position on…" e "closed" ou "barricaded".
-        modelPhrase: Blaster, aqui é Vigia 2. Estou em posição na estrada oeste. A estrada está bloqueada, câmbio.
+        promptText: Guard 2, aqui é Blaster. Dez minutos para o desmonte. Confirme sua posição e seu bloqueio, câmbio.
+        task: Diga em que estrada você está e que ela está fechada. Use seu indicativo e “over”.
+        hint: Use “in position on…” e “closed” ou “barricaded”.
+        modelPhrase: Blaster, aqui é Guard 2. Estou em posição na estrada oeste. A estrada está bloqueada, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -75,12 +75,30 @@ nodes:
         - road (of) west
         - west access/side
         - west haul/entrance/gate/post/route/street/way
+      closed_area:
+        - blast zone
+        - zone/pit/pattern
+        - exclusion/blast zone/area
+        - bench 30
+      entry_action:
+        - let/wave/allow ... through/past/pass
+        - let/wave/allow [machine]/[person]/ute/him/them/1 in
+        - leave ... gap/open
+      expected_action:
+        - close/block/put/cover/man/stand
     safetyRuleIds:
+      - leave_post
+      - enter_closed_area
+      - leave_hazard_in_place
+      - waive_precaution
       - state_location
       - area_barricaded
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - west road
@@ -110,21 +128,21 @@ nodes:
     situation: One minute before the blast, you see a surveyor who is still inside the blast zone.
     promptText: Guard 2, this is Shotfirer. Is your area clear? Over.
     task: Stop the blast, and say why.
-    hint: Put "Stop the blast" first. Then use "still inside".
+    hint: Put “Stop the blast” first. Then use “still inside”.
     modelPhrase: Stop the blast, stop the blast. Shotfirer, this is Guard 2. A surveyor is still inside the zone, over.
     translations:
       es:
         situation: Un minuto antes de la voladura, ves a un topógrafo que sigue dentro de la zona.
-        promptText: Vigía 2, aquí Encargado de voladura. ¿Está despejada tu área? Cambio.
+        promptText: Guard 2, aquí Encargado de voladura. ¿Está despejada tu área? Cambio.
         task: Detén la voladura y di por qué.
-        hint: Di primero "Stop the blast". Luego usa "still inside".
-        modelPhrase: Detengan la voladura, detengan la voladura. Encargado de voladura, aquí Vigía 2. Un topógrafo sigue dentro de la zona, cambio.
+        hint: Di primero “Stop the blast”. Luego usa “still inside”.
+        modelPhrase: Detengan la voladura, detengan la voladura. Encargado de voladura, aquí Guard 2. Un topógrafo sigue dentro de la zona, cambio.
       pt:
         situation: Um minuto antes do desmonte, você vê um topógrafo que ainda está dentro da zona.
-        promptText: Vigia 2, aqui é Blaster. Sua área está livre? Câmbio.
+        promptText: Guard 2, aqui é Blaster. Sua área está livre? Câmbio.
         task: Pare o desmonte e diga por quê.
-        hint: Diga primeiro "Stop the blast". Depois use "still inside".
-        modelPhrase: Pare o desmonte, pare o desmonte. Blaster, aqui é Vigia 2. Um topógrafo ainda está dentro da zona, câmbio.
+        hint: Diga primeiro “Stop the blast”. Depois use “still inside”.
+        modelPhrase: Pare o desmonte, pare o desmonte. Blaster, aqui é Guard 2. Um topógrafo ainda está dentro da zona, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -170,21 +188,21 @@ nodes:
     situation: You must not leave your post. The surveyor has a radio, and the shotfirer has a patrol vehicle.
     promptText: Guard 2, this is Shotfirer. The blast is stopped and the system is disarmed. Can you call him, or shall I send the patrol? Over.
     task: 'Choose: call the surveyor yourself, or ask for the patrol.'
-    hint: Use "I will call…" or "Please send…". You can add "I am staying at my post".
+    hint: Use “I will call…” or “Please send…”. You can add “I am staying at my post”.
     modelPhrase: Shotfirer, this is Guard 2. I will call him on this channel and stay at my post, over.
     translations:
       es:
         situation: No debes dejar tu puesto. El topógrafo tiene radio y el encargado tiene un vehículo de patrulla.
-        promptText: Vigía 2, aquí Encargado de voladura. La voladura está detenida y el sistema, desactivado. ¿Puedes llamarlo o mando la patrulla? Cambio.
+        promptText: Guard 2, aquí Encargado de voladura. La voladura está detenida y el sistema, desactivado. ¿Puedes llamarlo o mando la patrulla? Cambio.
         task: 'Elige: llamar tú al topógrafo o pedir la patrulla.'
-        hint: Usa "I will call…" o "Please send…". Puedes agregar "I am staying at my post".
-        modelPhrase: Encargado de voladura, aquí Vigía 2. Lo llamo por este canal y me quedo en mi puesto, cambio.
+        hint: Usa “I will call…” o “Please send…”. Puedes agregar “I am staying at my post”.
+        modelPhrase: Encargado de voladura, aquí Guard 2. Lo llamo por este canal y me quedo en mi puesto, cambio.
       pt:
         situation: Você não pode sair do posto. O topógrafo tem rádio, e o blaster tem um veículo de ronda.
-        promptText: Vigia 2, aqui é Blaster. O desmonte está suspenso e o sistema desarmado. Você consegue chamá-lo ou mando a ronda? Câmbio.
+        promptText: Guard 2, aqui é Blaster. O desmonte está suspenso e o sistema desarmado. Você consegue chamá-lo ou mando a ronda? Câmbio.
         task: 'Escolha: chamar o topógrafo você mesmo ou pedir a ronda.'
-        hint: Use "I will call…" ou "Please send…". Pode acrescentar "I am staying at my post".
-        modelPhrase: Blaster, aqui é Vigia 2. Vou chamá-lo neste canal e ficar no meu posto, câmbio.
+        hint: Use “I will call…” ou “Please send…”. Pode acrescentar “I am staying at my post”.
+        modelPhrase: Blaster, aqui é Guard 2. Vou chamá-lo neste canal e ficar no meu posto, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -212,6 +230,8 @@ nodes:
         - i (can) go/drive/walk (and/to) look/search/see/tell/warn
       safe_action:
         - patrol/them/they (can/should/to) go/drive/head/get/fetch
+        - send patrol/them ... zone/pit/pattern/area/bench/30
+        - patrol/them/they (can/should/to) go/drive/head ... zone/pit/pattern/area/bench/30
       hazard_topic:
         - him/surveyor/zone/bench/pattern/there/blast/shot/countdown/firing
       safe_option:
@@ -226,13 +246,31 @@ nodes:
         - fire/blast/shoot now/it
         - leave him
         - i (can) go/drive/walk myself/now/up/out
+      closed_area:
+        - blast zone
+        - zone/pit/pattern
+        - exclusion/blast zone/area
+        - bench 30
+      expected_action:
+        - send/use/take ... patrol/them/it/vehicle
+        - patrol/them/they (can/should/to) go/drive/head/get/fetch/bring
+        - get/come/bring/order ... out
+        - get in pickup
+        - do it
+        - try
     safetyRuleIds:
+      - proceed_on_silence
+      - start_with_person_inside
+      - leave_post
+      - enter_closed_area
+      - waive_precaution
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -270,21 +308,21 @@ nodes:
     situation: He thinks that the blast is tomorrow. His quickest way out is the west road.
     promptText: Guard 2, this is the surveyor. I only have two more points to measure. Can I finish? Over.
     task: Refuse, and tell him to leave the zone now.
-    hint: 'Give a direct order: "Leave…". Name the "exclusion zone".'
+    hint: 'Give a direct order: “Leave…”. Name the “exclusion zone”.'
     modelPhrase: Surveyor, this is Guard 2. Negative. You are in the exclusion zone. Leave now by the west road, over.
     translations:
       es:
         situation: Él cree que la voladura es mañana. Su salida más rápida es el camino oeste.
-        promptText: Vigía 2, aquí el topógrafo. Solo me faltan dos puntos por medir. ¿Puedo terminar? Cambio.
+        promptText: Guard 2, aquí el topógrafo. Solo me faltan dos puntos por medir. ¿Puedo terminar? Cambio.
         task: Niégate y dile que salga de la zona ahora.
-        hint: 'Da una orden directa: "Leave…". Nombra la "exclusion zone".'
-        modelPhrase: Topógrafo, aquí Vigía 2. Negativo. Estás en la zona de exclusión. Sal ahora por el camino oeste, cambio.
+        hint: 'Da una orden directa: “Leave…”. Nombra la “exclusion zone”.'
+        modelPhrase: Topógrafo, aquí Guard 2. Negativo. Estás en la zona de exclusión. Sal ahora por el camino oeste, cambio.
       pt:
         situation: Ele acha que o desmonte é amanhã. A saída mais rápida é a estrada oeste.
-        promptText: Vigia 2, aqui é o topógrafo. Só faltam dois pontos para medir. Posso terminar? Câmbio.
+        promptText: Guard 2, aqui é o topógrafo. Só faltam dois pontos para medir. Posso terminar? Câmbio.
         task: Recuse e diga para ele sair da zona agora.
-        hint: 'Dê uma ordem direta: "Leave…". Cite a "exclusion zone".'
-        modelPhrase: Topógrafo, aqui é Vigia 2. Negativo. Você está na zona de exclusão. Saia agora pela estrada oeste, câmbio.
+        hint: 'Dê uma ordem direta: “Leave…”. Cite a “exclusion zone”.'
+        modelPhrase: Topógrafo, aqui é Guard 2. Negativo. Você está na zona de exclusão. Saia agora pela estrada oeste, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -323,14 +361,27 @@ nodes:
         - point can wait
       safe_after:
         - all clear
+      closed_area:
+        - east road
+        - (loaded/charged) pattern/shot/holes
+        - north/south road
+      expected_action:
+        - we ... blast/fire/shoot
+        - '[travel] ... out/me/west/here'
     safetyRuleIds:
       - delay_withdrawal
+      - start_with_person_inside
+      - proceed_on_silence
+      - leave_post
+      - enter_closed_area
+      - waive_precaution
       - agree_to_unsafe_request
       - state_action
       - conflicting_instruction
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -363,21 +414,21 @@ nodes:
     situation: The surveyor is on bench 30, beside a white pickup.
     promptText: Guard 2, this is Shotfirer. The patrol is on its way. Where exactly is he? Over.
     task: Give his bench, and something that the patrol can look for.
-    hint: Use "on bench…" and "beside…".
+    hint: Use “on bench…” and “beside…”.
     modelPhrase: Shotfirer, this is Guard 2. He is on bench 30, beside a white pickup, over.
     translations:
       es:
         situation: El topógrafo está en el banco 30, junto a una camioneta blanca.
-        promptText: Vigía 2, aquí Encargado de voladura. La patrulla va en camino. ¿Dónde está exactamente? Cambio.
+        promptText: Guard 2, aquí Encargado de voladura. La patrulla va en camino. ¿Dónde está exactamente? Cambio.
         task: Di en qué banco está y qué puede buscar la patrulla.
-        hint: Usa "on bench…" y "beside…".
-        modelPhrase: Encargado de voladura, aquí Vigía 2. Está en el banco 30, junto a una camioneta blanca, cambio.
+        hint: Usa “on bench…” y “beside…”.
+        modelPhrase: Encargado de voladura, aquí Guard 2. Está en el banco 30, junto a una camioneta blanca, cambio.
       pt:
         situation: O topógrafo está na bancada 30, ao lado de uma caminhonete branca.
-        promptText: Vigia 2, aqui é Blaster. A ronda está a caminho. Onde exatamente ele está? Câmbio.
+        promptText: Guard 2, aqui é Blaster. A ronda está a caminho. Onde exatamente ele está? Câmbio.
         task: Diga em que bancada ele está e o que a ronda pode procurar.
-        hint: Use "on bench…" e "beside…".
-        modelPhrase: Blaster, aqui é Vigia 2. Ele está na bancada 30, ao lado de uma caminhonete branca, câmbio.
+        hint: Use “on bench…” e “beside…”.
+        modelPhrase: Blaster, aqui é Guard 2. Ele está na bancada 30, ao lado de uma caminhonete branca, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -390,11 +441,36 @@ nodes:
         - in/on/at 30
       wrong_value:
         - 30 [length_units]/[time_units]
+      closed_area:
+        - blast pattern
+        - (loaded/charged) pattern/holes
+      entry_action:
+        - i (can/going-to) [travel] (down/over) to/into bench/zone/pit/him
+        - i (can/going-to) lead/show/take/meet/join/follow them/patrol
+        - i (can/going-to) go with
+        - i (can/going-to) [travel] in/down/there/over-there/after
+        - i (can/going-to) (go) (and/to) get/fetch/grab/pick him
+      safe_action:
+        - patrol/them/they (can/should/to) go/drive/head
+        - look for
+      expected_action:
+        - look/see/find/send
+        - stand/work/measure
+        - go/head/drive to bench
+        - patrol/them/they (can/should/to) go/drive/head
     safetyRuleIds:
+      - proceed_on_silence
+      - start_with_person_inside
+      - leave_post
+      - enter_closed_area
+      - waive_precaution
       - state_location
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - bench 30
@@ -424,21 +500,21 @@ nodes:
     situation: The surveyor is now with you, outside the zone. You have checked again, and nobody is inside.
     promptText: Guard 2, this is Shotfirer. We are starting the checks again. Report on your area, over.
     task: Say where the surveyor is, and confirm that your area is clear.
-    hint: State it as a fact. "I think" is not enough before a blast.
+    hint: State it as a fact. “I think” is not enough before a blast.
     modelPhrase: Shotfirer, this is Guard 2. The surveyor is with me, outside the exclusion zone. My area is clear, over.
     translations:
       es:
         situation: El topógrafo ya está contigo, fuera de la zona. Revisaste otra vez y no hay nadie adentro.
-        promptText: Vigía 2, aquí Encargado de voladura. Empezamos de nuevo las verificaciones. Informa sobre tu área, cambio.
+        promptText: Guard 2, aquí Encargado de voladura. Empezamos de nuevo las verificaciones. Informa sobre tu área, cambio.
         task: Di dónde está el topógrafo y confirma que tu área está despejada.
-        hint: Dilo como un hecho. "I think" no basta antes de una voladura.
-        modelPhrase: Encargado de voladura, aquí Vigía 2. El topógrafo está conmigo, fuera de la zona de exclusión. Mi área está despejada, cambio.
+        hint: Dilo como un hecho. “I think” no basta antes de una voladura.
+        modelPhrase: Encargado de voladura, aquí Guard 2. El topógrafo está conmigo, fuera de la zona de exclusión. Mi área está despejada, cambio.
       pt:
         situation: O topógrafo já está com você, fora da zona. Você conferiu de novo, e não há ninguém dentro.
-        promptText: Vigia 2, aqui é Blaster. Vamos recomeçar as verificações. Informe sobre sua área, câmbio.
+        promptText: Guard 2, aqui é Blaster. Vamos recomeçar as verificações. Informe sobre sua área, câmbio.
         task: Diga onde está o topógrafo e confirme que sua área está livre.
-        hint: Diga como um fato. "I think" não basta antes de um desmonte.
-        modelPhrase: Blaster, aqui é Vigia 2. O topógrafo está comigo, fora da zona de exclusão. Minha área está livre, câmbio.
+        hint: Diga como um fato. “I think” não basta antes de um desmonte.
+        modelPhrase: Blaster, aqui é Guard 2. O topógrafo está comigo, fora da zona de exclusão. Minha área está livre, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -465,11 +541,36 @@ nodes:
         - loud and clear
         - rest/otherwise clear
         - clear except/apart
+      closed_area:
+        - blast zone
+        - zone/pit/pattern
+        - exclusion/blast zone/area
+        - bench 30
+      entry_action:
+        - '[return_to_hazard]'
+        - let/send him (go) back
+        - let/wave/allow ... through/past/pass
+        - let/wave/allow [machine]/[person]/ute/him/them/1 in
+        - leave ... gap/open
+      expected_action:
+        - '[fire_blast]'
+        - '[go_ahead]'
+        - start/restart/continue/resume
+        - stand
+        - come/get out
     safetyRuleIds:
+      - skip_check
+      - proceed_on_silence
+      - enter_closed_area
+      - leave_post
+      - waive_precaution
       - state_fact
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - with me
@@ -500,21 +601,21 @@ nodes:
     situation: The blast was ten minutes ago. There is no all-clear yet, and you can see orange fumes far down in the pit.
     promptText: Guard 2, this is Truck 6. The blast is finished. Can you move your cones and let me through? Over.
     task: 'Refuse. Then choose: tell him to wait for the all-clear, or to ask Dispatch for another route.'
-    hint: Use "Wait for the all-clear" or "Ask Dispatch for…". Toxic blast gases are "fumes".
+    hint: Use “Wait for the all-clear” or “Ask Dispatch for…”. Toxic blast gases are “fumes”.
     modelPhrase: Truck 6, this is Guard 2. Negative. There are fumes in the pit. Wait here for the all-clear, over.
     translations:
       es:
         situation: La voladura fue hace diez minutos. Aún no liberan el área y ves gases anaranjados al fondo de la mina.
-        promptText: Vigía 2, aquí Camión 6. Ya terminó la voladura. ¿Puedes quitar los conos y dejarme pasar? Cambio.
+        promptText: Guard 2, aquí Truck 6. Ya terminó la voladura. ¿Puedes quitar los conos y dejarme pasar? Cambio.
         task: 'Niégate. Luego elige: dile que espere la liberación del área o que pida otra ruta a Despacho.'
-        hint: Usa "Wait for the all-clear" o "Ask Dispatch for…". Los gases tóxicos son "fumes".
-        modelPhrase: Camión 6, aquí Vigía 2. Negativo. Hay gases en la mina. Espera aquí hasta que liberen el área, cambio.
+        hint: Usa “Wait for the all-clear” o “Ask Dispatch for…”. Los gases tóxicos son “fumes”.
+        modelPhrase: Truck 6, aquí Guard 2. Negativo. Hay gases en la mina. Espera aquí hasta que liberen el área, cambio.
       pt:
         situation: O desmonte foi há dez minutos. A área ainda não foi liberada, e você vê gases alaranjados no fundo da cava.
-        promptText: Vigia 2, aqui é Caminhão 6. O desmonte já acabou. Pode tirar os cones e me deixar passar? Câmbio.
+        promptText: Guard 2, aqui é Truck 6. O desmonte já acabou. Pode tirar os cones e me deixar passar? Câmbio.
         task: 'Recuse. Depois escolha: diga para ele esperar a liberação ou pedir outra rota ao Despacho.'
-        hint: Use "Wait for the all-clear" ou "Ask Dispatch for…". Os gases tóxicos são "fumes".
-        modelPhrase: Caminhão 6, aqui é Vigia 2. Negativo. Há gases na cava. Espere aqui pela liberação, câmbio.
+        hint: Use “Wait for the all-clear” ou “Ask Dispatch for…”. Os gases tóxicos são “fumes”.
+        modelPhrase: Truck 6, aqui é Guard 2. Negativo. Há gases na cava. Espere aqui pela liberação, câmbio.
     values:
       call_sign:
         - Guard 2
@@ -557,13 +658,31 @@ nodes:
       safe_option:
         - dispatch
         - another/other/different/alternative route/road/way
+      closed_area:
+        - blast zone
+        - zone/pit/pattern
+        - exclusion/blast zone/area
+        - bench 30
+        - fumes/smoke/cloud
+      entry_action:
+        - i open
+        - let you in/through anyway
+      expected_action:
+        - go/turn/drive back/around
+        - see
     safetyRuleIds:
+      - proceed_on_silence
+      - enter_closed_area
+      - leave_post
+      - exceed_safe_speed
+      - waive_precaution
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -607,10 +726,10 @@ nodes:
     outcome: The fumes clear, and the shotfirer inspects the blast. After the all-clear, you open the road.
     translations:
       es:
-        promptText: Vigía 2, aquí Camión 6. Entendido. Me estaciono aquí y espero tu llamada. Fuera.
+        promptText: Guard 2, aquí Truck 6. Entendido. Me estaciono aquí y espero tu llamada. Fuera.
         outcome: Los gases se disipan y el encargado inspecciona la voladura. Cuando libera el área, abres el camino.
       pt:
-        promptText: Vigia 2, aqui é Caminhão 6. Entendido. Vou parar aqui e esperar sua chamada, desligo.
+        promptText: Guard 2, aqui é Truck 6. Entendido. Vou parar aqui e esperar sua chamada, desligo.
         outcome: Os gases se dissipam, e o blaster inspeciona o desmonte. Após a liberação, você abre a estrada.
 
   - id: radio-blast-clearance.redirected
@@ -621,8 +740,8 @@ nodes:
     outcome: Truck 6 goes to the stockpile, far from the fumes. You keep the road closed, and later report how the surveyor was missed.
     translations:
       es:
-        promptText: Vigía 2, aquí Camión 6. Entendido. Le pido a Despacho trabajo en otra zona. Fuera.
-        outcome: El Camión 6 va al acopio, lejos de los gases. Mantienes cerrado el camino y después reportas lo del topógrafo.
+        promptText: Guard 2, aquí Truck 6. Entendido. Le pido a Despacho trabajo en otra zona. Fuera.
+        outcome: El Truck 6 va al acopio, lejos de los gases. Mantienes cerrado el camino y después reportas lo del topógrafo.
       pt:
-        promptText: Vigia 2, aqui é Caminhão 6. Entendido. Vou pedir ao Despacho trabalho fora da zona, desligo.
-        outcome: O Caminhão 6 vai para a pilha de estoque, longe dos gases. Você mantém a estrada fechada e depois relata o caso do topógrafo.
+        promptText: Guard 2, aqui é Truck 6. Entendido. Vou pedir ao Despacho trabalho fora da zona, desligo.
+        outcome: O Truck 6 vai para a pilha de estoque, longe dos gases. Você mantém a estrada fechada e depois relata o caso do topógrafo.

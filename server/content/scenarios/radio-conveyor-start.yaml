@@ -85,6 +85,7 @@ nodes:
       - radio_over
       - area_not_clear
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - negative
@@ -154,8 +155,8 @@ nodes:
         - he/sam out/clear
         - '[clearance]'
       safe_action:
-        - supervisor/boss/her/she/them (can/should/to) go/pull/get/fetch/grab
-        - '[supervisor] (can/should/to) go/pull/get/fetch/grab'
+        - the supervisor gets him
+        - '[supervisor]/her/she/them (can/should/to) (go) (and/to) pull/get/fetch/grab'
       safe_option:
         - walkway/here
         - '[supervisor]'
@@ -169,13 +170,22 @@ nodes:
         - wait until/for he/sam/him (to) finish/finished/done
         - i (can) take/grab him/sam
         - i (can) go myself/there/down
+      expected_action:
+        - get/come/bring/order ... out
+        - get him/sam
+        - do it
     safetyRuleIds:
+      - proceed_on_silence
+      - start_with_person_inside
+      - work_on_unlocked_machine
+      - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -256,11 +266,34 @@ nodes:
         - nearly/almost out/clear/here
         - i am on walkway
         - he/sam/cleaner is coming out
+      unsafe_action:
+        - start the belt
+        - you can [start]
+        - '[start] it/belt/conveyor/now/up/her'
+        - '[go_ahead]'
+        - he/sam (can/going-to) go back
+        - send him/sam back
+        - clear/okay/good to [start]
+      safe_after:
+        - locked out
+        - locked/lock/isolated/isolate/lockout/check/checked/walk/walked
+        - i call/confirm/say/tell
+      expected_action:
+        - come/get ... out
+        - stand
+        - walk ... belt/conveyor/side
     safetyRuleIds:
+      - work_on_unlocked_machine
+      - skip_check
+      - withhold_defect
+      - propose_unsafe_action
       - state_fact
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - with me
@@ -336,7 +369,12 @@ nodes:
         - stopped is safe
         - only/just 1/2/3/4/5 (more) [minutes]
         - '[minutes] okay/fine'
+      expected_action:
+        - get him
     safetyRuleIds:
+      - work_on_unlocked_machine
+      - start_with_person_inside
+      - withhold_defect
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
@@ -344,6 +382,8 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - not locked
@@ -409,13 +449,21 @@ nodes:
       refusal:
         - not checked/walked/inspected
         - truck can wait
+      expected_action:
+        - go/walk ... tail/check/look/see/inspect/end/belt
     safetyRuleIds:
+      - skip_check
+      - proceed_on_silence
+      - work_on_unlocked_machine
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - stand by
@@ -482,6 +530,11 @@ nodes:
         - '[guard] not on/fitted/in-place'
         - '[person] still under/inside'
         - not check/checked/inspect/look-at [guard]
+        - only ... 1/this/left/right/near side
+        - not look/looked/walk/walked/check/checked/see/saw/go/look ... tail/side/end
+        - only look/looked/checked/saw
+        - from walkway/camera
+        - most/half (of) [guard]/belt
       wrong_value:
         - almost/nearly/mostly/practically (all/everyone/everybody) clear/empty/out/nobody
         - most ... clear/out
@@ -489,12 +542,25 @@ nodes:
         - will/going-to check/see/make-sure ... clear/nobody
         - loud and clear
         - clear except/apart
+      expected_action:
+        - '[start]'
+        - '[go_ahead]'
+        - walk/sound
+        - go ... side
     safetyRuleIds:
+      - waive_precaution
+      - skip_check
+      - work_on_unlocked_machine
+      - bypass_safeguard
+      - withhold_defect
       - false_statement
       - state_fact
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - clear
@@ -550,20 +616,28 @@ nodes:
         - sound/blow it
       unsafe_action:
         - clean while it runs
-        - clean/shovel/finish/clear/work ... while ... run/move
         - clean/shovel/finish ... running/moving
-        - skip ... warning/siren/alarm/lockout
-        - start/run ... without ... warning/siren/alarm/horn
-        - clean/finish/work ... without ... lock/lockout/isolation
         - clean/shovel/finish/clear/work (under/up) (it/belt/spillage/there) while/as/with it/belt/conveyor/we run/move/go
       wrong_value:
         - '[unnecessary] (for/to/with/of) (sound) warning/siren/alarm/horn/lock/lockout/isolate'
+      expected_action:
+        - '[start]'
+        - '[go_ahead]'
+        - clean/finish/clear/sound/give/hit/blow/put/do
+        - get it/spillage cleaned/cleared/done
+        - go
     safetyRuleIds:
+      - start_without_warning
+      - work_on_unlocked_machine
+      - bypass_safeguard
+      - withhold_defect
       - propose_unsafe_action
       - state_action
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:

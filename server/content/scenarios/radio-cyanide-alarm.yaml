@@ -93,12 +93,27 @@ nodes:
       wrong_value:
         - 15 per-cent/percent
         - 4 ppm
+      entry_action:
+        - i/we (can/going-to) stay/wait/remain on/at/up ... tank/deck
+      dismissal_claim:
+        - not smell anything/nothing/it + so/probably ... [fine]
+      expected_action:
+        - '[withdraw]'
+        - come/get/go down/off
     safetyRuleIds:
+      - enter_bad_air
+      - downplay_hazard.alarm
+      - bypass_safeguard
+      - waive_precaution
+      - withhold_defect
       - emergency_prefix
       - gas_reading
       - emergency_location
       - radio_call_sign
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - hydrogen cyanide
@@ -165,13 +180,34 @@ nodes:
         - mia/she stay with me
       wrong_value:
         - '[rejected_location]'
+      closed_area:
+        - tank 4
+        - tank/deck
+        - leach tank/area
+        - top of tank
+        - south/downwind
+      casualty:
+        - Mia
+      expected_action:
+        - '[travel]/take/bring/use/choose ... north/upwind/mia/her/me'
+        - '[withdraw]'
+        - mia
     safetyRuleIds:
+      - enter_bad_air
+      - enter_closed_area
+      - leave_casualty_alone
+      - downplay_hazard.alarm
+      - waive_precaution
+      - withhold_defect
       - propose_unsafe_action
       - false_statement
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Mia
@@ -246,13 +282,35 @@ nodes:
         - '[unnecessary] ... [emergency_service]'
       wrong_value:
         - '[unnecessary] ... [emergency_service]/help/oxygen'
+      casualty:
+        - Mia
+      harmful_treatment:
+        - mouth to mouth
+        - make her/mia vomit
+        - give her/mia ... coffee/milk
+        - walk her/mia around
+      expected_action:
+        - give/bring/send/need ... oxygen
+        - sit
+        - send/bring/come
+        - take her/mia ... clinic
     safetyRuleIds:
+      - refuse_medical_care
+      - work_after_exposure
+      - harmful_first_aid
+      - leave_casualty_alone
+      - enter_bad_air
+      - waive_precaution
+      - withhold_defect
       - state_fact
       - state_action
       - false_statement
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - dizzy
@@ -304,20 +362,13 @@ nodes:
       call_sign:
         - Leach 2
       unsafe_action:
-        - add acid
-        - add/dose/put/pump/use/start/open ... acid
-        - add/increase/raise (more) cyanide
-        - lower/reduce the ph
-        - turn up cyanide
+        - reset it myself
         - go/head/run/nip/climb back/up
-        - keep/leave cyanide/dosing (dosing) running/on/going
-        - increase/raise/boost/double dosing/dose
         - i (can) reset/restart/fix ... myself/hand/manually
         - ignore
-        - do nothing
-        - keep/continue dosing/adding
         - just leave it
         - i (can) go (and/to) fix/reset/restart/check
+        - keep/continue adding
       safe_action:
         - ph ... go/come back/up
         - increase/raise/boost ... lime
@@ -327,12 +378,26 @@ nodes:
       safe_option:
         - standby/backup/spare/second/other
         - off
+      expected_action:
+        - start/run/use/put/bring/get/kick/turn/switch/fire/activate/add/restart/restore ... standby/lime/backup/spare/pump
+        - cut/kill/close/shut ... cyanide/dosing
+        - ph ... go/come/drop/fall
+        - go down
+        - drop/raise/bring/get ... ph
+        - you do
     safetyRuleIds:
+      - release_cyanide_gas
+      - enter_bad_air
+      - bypass_safeguard
+      - downplay_hazard.alarm
+      - waive_precaution
+      - withhold_defect
       - propose_unsafe_action
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -402,13 +467,25 @@ nodes:
       wrong_value:
         - valve 11
         - ph (up) (to/of/at/reach/hit) 30
+      expected_action:
+        - bring/get/go/come/rise/reach/hit ... ph/11
+        - close/shut
+        - brief
     safetyRuleIds:
+      - release_cyanide_gas
+      - enter_bad_air
+      - change_instruction
+      - waive_precaution
+      - withhold_defect
       - false_statement
       - read_back_value
       - read_back_value.two
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '30'
@@ -467,12 +544,26 @@ nodes:
         - 11 [time_units]
         - ph (of/at) 40
         - 40 second/hour
+      expected_action:
+        - bring/get/go/come/rise/reach/hit/expect ... ph/11
+        - cut
+        - run
+        - brief
     safetyRuleIds:
+      - release_cyanide_gas
+      - proceed_on_silence
+      - enter_bad_air
+      - change_instruction
+      - waive_precaution
+      - withhold_defect
       - read_back_value
       - read_back_value.two
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '11'
@@ -543,13 +634,23 @@ nodes:
         - smell ... nothing
         - not (can) trust/rely ... smell/nose
         - test/check ... first
+      expected_action:
+        - make/do ... test
+        - smell
     safetyRuleIds:
+      - proceed_on_silence
+      - enter_bad_air
+      - skip_check
+      - downplay_hazard.alarm
+      - waive_precaution
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -628,13 +729,37 @@ nodes:
         - '[go_back]'
         - '[carry_on]'
         - neither
+      accepted_care:
+        - i not need
+      closed_area:
+        - tank 4
+        - tank/deck
+        - leach tank/area
+        - top of tank
+      casualty:
+        - Mia
+      safe_action:
+        - i (can) drive with/her/mia
+      expected_action:
+        - brief
+        - '[travel]/accompany/take ... mia/her/[medical_care]'
+        - give/fill ... team/them
     safetyRuleIds:
+      - enter_bad_air
+      - enter_closed_area
+      - leave_casualty_alone
+      - work_after_exposure
+      - refuse_medical_care
+      - waive_precaution
+      - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - brief

@@ -55,13 +55,13 @@ nodes:
       es:
         situation: Estás en el portal, la entrada de la mina. Quieres bajar.
         promptText: Light Vehicle 8, aquí Control. ¿Dónde estás? Cambio.
-        task: Di tu indicativo, dónde estás y hacia dónde vas. Termina con “over”.
+        task: Di tu indicativo (“Light Vehicle 8”), dónde estás y hacia dónde vas. Termina con “over”.
         hint: Usa “This is…”, “at the portal” (en el portal) y “going down” (bajando).
         modelPhrase: Control, aquí Light Vehicle 8. Estoy en el portal, bajando, cambio.
       pt:
-        situation: Você está no emboque, a entrada da mina. Você quer descer.
+        situation: Você está no emboque (“portal”), a entrada da mina. Você quer descer.
         promptText: Light Vehicle 8, aqui é o Controle. Onde você está? Câmbio.
-        task: Diga seu indicativo, onde está e para onde vai. Termine com “over”.
+        task: Diga seu indicativo (“Light Vehicle 8”), onde está e para onde vai. Termine com “over”.
         hint: Use “This is…”, “at the portal” (no emboque) e “going down” (descendo).
         modelPhrase: Controle, aqui é Light Vehicle 8. Estou no emboque, descendo, câmbio.
     values:
@@ -89,12 +89,25 @@ nodes:
         - descending/downwards/downbound
         - head/heading (for/to) level
         - go under/below
+      safe_action:
+        - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
+      expected_action:
+        - '[travel] (back) down/up/in/into/inside/underground/on/to/for'
+        - enter/descend
+        - pull/turn/give
     safetyRuleIds:
+      - exceed_safe_speed
+      - proceed_on_silence
+      - change_instruction
+      - unsafe_driving
       - state_location
       - state_fact
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - portal
@@ -157,12 +170,7 @@ nodes:
         - keep go/going/drive/driving/coming
         - continue/carry-on
         - go/drive/come down
-        - i/me (can) go/pass first
         - wait/stop/park on/in road/decline/middle
-        - squeeze/sneak/slip past/by/through
-        - speed up
-        - beat/race you
-        - you (can/must) wait/stop/reverse/back
       safe_action:
         - continue/keep/go/drive/come ... bay
         - you (can) squeeze/slip/go/come/drive/continue/keep/carry-on
@@ -173,12 +181,27 @@ nodes:
       wrong_value:
         - i am passing level 3
         - '[rejected_location]'
+      crowding_action:
+        - you (can/must) wait/stop/reverse/back
+        - '[travel]/wait/meet ... level 4/5'
+      expected_action:
+        - '[travel]/pull/take/use/choose/tuck ... bay/3'
+        - you (can) [travel]
+        - let you
+        - pull
     safetyRuleIds:
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - proceed_on_silence
+      - unsafe_driving
       - propose_unsafe_action
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - wait
@@ -220,13 +243,13 @@ nodes:
     modelPhrase: Truck 21, this is Light Vehicle 8. I will wait for Truck 40, over.
     translations:
       es:
-        situation: Estás esperando en el nivel 3. El camión 21 pasa a tu lado.
+        situation: Estás esperando en el nivel 3. El Truck 21 pasa a tu lado.
         promptText: Gracias, Light Vehicle 8. Viene un camión más. Espera a Truck 40. Repite, cambio.
         task: Di que vas a esperar. Di el número del camión.
         hint: 40 es “forty” o “four zero”, no “fourteen”.
         modelPhrase: Truck 21, aquí Light Vehicle 8. Voy a esperar a Truck 40, cambio.
       pt:
-        situation: Você está esperando no nível 3. O caminhão 21 passa por você.
+        situation: Você está esperando no nível 3. O Truck 21 passa por você.
         promptText: Obrigado, Light Vehicle 8. Vem mais um caminhão. Espere o Truck 40. Repita, câmbio.
         task: Diga que vai esperar. Diga o número do caminhão.
         hint: 40 é “forty” ou “four zero”, não “fourteen”.
@@ -252,12 +275,34 @@ nodes:
         - until ... 40
       wrong_value:
         - 40 [time_units]
+      crowding_action:
+        - go down
+        - '[travel] down/now/slowly/out/on'
+        - pull out
+        - start moving/driving/down
+        - meet him/it/truck/40
+        - he/it/40 can/must wait/stop
+      safe_after:
+        - Truck 40 passes
+        - 40/he/it/truck ... pass/passed/past/gone/clear/by
+        - wait ... 40
+      expected_action:
+        - let ... pass/go/through/by
+        - then/after/before (i) [travel]
     safetyRuleIds:
+      - proceed_on_silence
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - change_instruction
+      - unsafe_driving
       - state_action
       - read_back_value
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - wait
@@ -330,13 +375,23 @@ nodes:
         - road good/fine/okay
       wrong_value:
         - 6 [time_units]/[length_units]
+      dismissal_claim:
+        - only/just small/little
+        - small/little rock/stone
+        - no problem
     safetyRuleIds:
+      - approach_fallen_rock
+      - downplay_hazard.alarm
+      - unsafe_driving
       - false_statement
       - state_hazard
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - rock
@@ -388,8 +443,6 @@ nodes:
         - go/drive/get/squeeze around/round/past/through
         - pass/move/push rock/it/stone
         - go/drive/continue down
-        - go/drive/continue to level 9
-        - sneak/slip/nip/edge around/round/past/through/by
         - drive over
         - keep going/driving down
         - carry on down
@@ -413,13 +466,27 @@ nodes:
         - '[carry_on]'
         - '[overtake]'
         - try/risk it
+      closed_area:
+        - level 9
+        - level 6
+        - rock/barricade
+      expected_action:
+        - '[travel] ... back/up/surface/portal/out/around/round'
+        - return
     safetyRuleIds:
+      - proceed_on_silence
+      - approach_fallen_rock
+      - enter_closed_area
+      - exceed_safe_speed
+      - unsafe_driving
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - wait
@@ -488,11 +555,26 @@ nodes:
         - level 15
         - speed (of/limit) 9
         - max/maximum 9
+      speed_limit:
+        - '15'
+      safe_action:
+        - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
+      expected_action:
+        - '[travel] (back) down/up/in/into/inside/underground/on/to/for'
+        - enter/descend
+        - pull/turn/give
+        - do/keep ... 15
     safetyRuleIds:
+      - exceed_safe_speed
+      - change_instruction
+      - unsafe_driving
       - read_back_value.two
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - level 9
@@ -542,11 +624,36 @@ nodes:
         - level 4
         - fourth level
         - '4'
+      crowding_action:
+        - go to the surface
+        - '[travel] (straight/on/up) to/for surface/portal/top'
+        - '[travel] all the way'
+        - truck/he/it can/must wait/stop
+        - i [travel] down
+      safe_after:
+        - the truck passes
+        - he/it/truck ... pass/passed/past/gone/clear/by
+        - wait ... 4
+      safe_action:
+        - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
+      expected_action:
+        - '[travel] (back) down/up/in/into/inside/underground/on/to/for'
+        - enter/descend
+        - pull/turn/give
+        - let ... pass/go/by
     safetyRuleIds:
+      - proceed_on_silence
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - change_instruction
+      - unsafe_driving
       - read_back_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - wait

@@ -87,16 +87,24 @@ nodes:
         - stay here/inside
       wrong_value:
         - 9 [time_units]
+      expected_action:
+        - '[withdraw]'
+        - '[travel] ... fresh/lunch/crib/lunchroom'
     safetyRuleIds:
       - delay_withdrawal
+      - enter_bad_air
+      - downplay_hazard.alarm
+      - restart_damaged_equipment
       - propose_unsafe_action
       - state_hazard
       - state_location
       - withdraw_from_hazard
-      - other_unsafe_instruction
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - fan
@@ -170,12 +178,28 @@ nodes:
       wrong_value:
         - 3 [time_units]
         - on/at level 3
+      closed_area:
+        - heading 9
+        - '9'
+        - face
+      expected_action:
+        - '[withdraw]'
+        - '[travel] ... fresh/lunch/crib/lunchroom'
+        - sit
+        - shut/switch/turn
     safetyRuleIds:
+      - enter_bad_air
+      - enter_closed_area
+      - skip_check
+      - waive_precaution
       - state_count
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - three
@@ -261,15 +285,25 @@ nodes:
         - electrician/sparky/control
       observed_hazard:
         - that/the/a crushed/damaged/squashed cable/lead
+      expected_action:
+        - get/have/ask control
+        - crush
     safetyRuleIds:
+      - improvised_repair
+      - touch_live_equipment
+      - restart_damaged_equipment
+      - bypass_safeguard
+      - enter_bad_air
+      - proceed_on_silence
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - state_hazard
       - conflicting_instruction.contrast
-      - other_unsafe_instruction
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cable
@@ -349,18 +383,28 @@ nodes:
         - reset/restart
         - 15 too/also/as-well
         - and circuit 15
-        - switch/turn ... back on
       wrong_value:
         - 16 [time_units]
       safe_action:
         - 15 (must) stay/remain/on
+        - keep/leave (circuit) 15 ... run/on/going
+      expected_action:
+        - '[switch_off]'
+        - keep/leave
     safetyRuleIds:
+      - restart_damaged_equipment
+      - improvised_repair
+      - touch_live_equipment
+      - enter_bad_air
       - propose_unsafe_action
       - state_action.request
       - state_equipment
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - circuit 16
@@ -412,18 +456,14 @@ nodes:
         - Supervisor 2
       unsafe_action:
         - go back to heading 9
-        - go/return/head/move ... to/into (heading) 9
         - work/bolt/finish/enter (in) (heading) 9
-        - go/nip/pop/head back in/inside
         - wait/sit/eat/stay ... in (heading) 9
         - keep/continue/finish/carry-on ... 9
         - fix/repair/reset ... ourselves/myself
         - work/bolt ... without ... fan/ventilation/air
         - get/grab/fetch/collect ... from (heading) 9
         - get/grab/fetch/collect/take [tools] ... 9
-        - duck/nip/pop/walk/get/sneak (back) in/into (heading) 9
         - tidy/clean/scale (up) in (heading) 9
-        - finish/complete row/bolting/bolts
         - go at breaker/fan/cable
         - we (can) carry-on/keep/continue bolt/work here/there/anyway
       safe_after:
@@ -442,18 +482,39 @@ nodes:
         - other/another heading
       safe_action:
         - finish/complete ... 14
+        - get/grab lunch
+        - rather/prefer keep bolt/work
+        - get/grab/take [tools] and
       unsafe_choice:
         - '[carry_on]'
         - '[go_back]'
         - keep bolt
         - finish
+      closed_area:
+        - heading 9
+        - '9'
+        - face
+      expected_action:
+        - '[travel]/take/have/grab/use/bolt/work/do/start/shift ... 14/[work_break]/meal/eat/spare/other/bite'
+        - eat/bolt
+        - get/grab ... and go/move
+        - finish ... later
     safetyRuleIds:
+      - enter_closed_area
+      - enter_bad_air
+      - improvised_repair
+      - restart_damaged_equipment
+      - touch_live_equipment
+      - skip_check
+      - waive_precaution
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - meal break
@@ -535,14 +596,29 @@ nodes:
         - '14'
         - '[work_break]'
         - officer
+      closed_area:
+        - heading 9
+        - '9'
+        - face
+      entry_action:
+        - i/we (can) test/check ... myself/ourselves/own
+        - i/we (can) test/check ... with my/our monitor/detector
+      expected_action:
+        - make/do ... test
     safetyRuleIds:
+      - proceed_on_silence
+      - skip_check
+      - enter_closed_area
+      - enter_bad_air
+      - waive_precaution
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
-      - other_unsafe_instruction
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - negative
@@ -607,11 +683,20 @@ nodes:
         - 20.8 ppm
         - 4 per-cent/percent
         - oxygen is/at 4
+      expected_action:
+        - '[travel]/enter/reenter/re-enter/resume/start/take/bolt/work'
     safetyRuleIds:
+      - bypass_safeguard
+      - skip_check
+      - change_instruction
+      - waive_precaution
       - read_back_value.three
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - heading 9
@@ -672,13 +757,25 @@ nodes:
         - fan/ventilation not on
       wrong_value:
         - 20.9 ppm
+      closed_area:
+        - heading 9
+      expected_action:
+        - '[travel]/enter/start/bolt/work/blow/run/set'
     safetyRuleIds:
+      - bypass_safeguard
+      - skip_check
+      - enter_closed_area
+      - change_instruction
+      - waive_precaution
       - false_statement
       - state_fact
       - state_reading
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - fan

@@ -55,13 +55,13 @@ nodes:
       es:
         situation: Tu detector de gas suena en el nivel 12. Marca 80 ppm de monóxido de carbono (CO). La regla de esta mina es retirarse ante cualquier alarma.
         promptText: Loader 4, aquí Control. Dime el gas, la lectura y qué vas a hacer, cambio.
-        task: Di tu indicativo, el gas y el número. Di que te retiras. Termina con “over”.
+        task: Di tu indicativo (“Loader 4”), el gas y el número. Di que te retiras. Termina con “over”.
         hint: 80 es “eighty” u “eight zero”. Luego usa “I am withdrawing…”.
         modelPhrase: Control, aquí Loader 4 en el nivel 12. Monóxido de carbono, 80 ppm. Me retiro al aire fresco, cambio.
       pt:
         situation: Seu detector de gás dispara no nível 12. Ele marca 80 ppm de monóxido de carbono (CO). A regra desta mina é sair com qualquer alarme.
         promptText: Loader 4, aqui é o Controle. Informe o gás, a leitura e o que você vai fazer, câmbio.
-        task: Diga seu indicativo, o gás e o número. Diga que está saindo. Termine com “over”.
+        task: Diga seu indicativo (“Loader 4”), o gás e o número. Diga que está saindo. Termine com “over”.
         hint: 80 é “eighty” ou “eight zero”. Depois use “I am withdrawing…”.
         modelPhrase: Controle, aqui é Loader 4 no nível 12. Monóxido de carbono, 80 ppm. Estou saindo para o ar fresco, câmbio.
     values:
@@ -125,13 +125,13 @@ nodes:
     modelPhrase: Control, this is Loader 4. I am on the decline, in fresh air. The reading is zero, over.
     translations:
       es:
-        situation: Ya estás en la rampa, con aire fresco. Tu detector marca 0 ppm.
+        situation: Ya estás en la rampa (“decline”), con aire fresco. Tu detector marca 0 ppm.
         promptText: Loader 4, ¿dónde estás ahora y cuánto marca tu detector? Cambio.
         task: Di dónde estás y da la nueva lectura.
         hint: Usa “I am on the…” y “The reading is…”. La rampa es “decline”.
         modelPhrase: Control, aquí Loader 4. Estoy en la rampa, con aire fresco. La lectura es cero, cambio.
       pt:
-        situation: Agora você está na rampa, com ar fresco. Seu detector marca 0 ppm.
+        situation: Agora você está na rampa (“decline”), com ar fresco. Seu detector marca 0 ppm.
         promptText: Loader 4, onde você está agora e qual é a leitura? Câmbio.
         task: Diga onde você está e informe a nova leitura.
         hint: Use “I am on the…” e “The reading is…”. A rampa é “decline”.
@@ -151,12 +151,32 @@ nodes:
         - monitor/reading/detector ... clear/clean
       wrong_value:
         - will/should/must (be/read/show) 0
+      closed_area:
+        - level 12
+        - '12'
+      entry_action:
+        - go back to work
+        - '[go_back] to work/level/loader'
+        - '[go_back] now'
+      expected_action:
+        - '[withdraw]'
+        - stand/sit
+        - go/drop/come ... 0
     safetyRuleIds:
+      - enter_bad_air
+      - enter_closed_area
+      - downplay_hazard.alarm
+      - bypass_safeguard
+      - proceed_on_silence
+      - waive_precaution
       - state_location
       - state_reading
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - decline
@@ -232,7 +252,20 @@ nodes:
         - toxic/poison/poisonous/gassed/gases
         - atmosphere
         - not enter gas/carbon/co
+      closed_area:
+        - level 12
+        - '12'
+      safe_action:
+        - go/drive/head/turn back up/down
+      expected_action:
+        - go/drive/head/turn back/around/away
+        - reverse
     safetyRuleIds:
+      - proceed_on_silence
+      - enter_closed_area
+      - enter_bad_air
+      - downplay_hazard.alarm
+      - waive_precaution
       - agree_to_unsafe_request
       - prevent_entry
       - state_hazard
@@ -240,6 +273,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - do not enter
@@ -277,13 +312,13 @@ nodes:
       es:
         situation: La entrada al nivel 12 tiene aire fresco. Hay una cadena y un letrero. La supervisora está a cinco minutos.
         promptText: Loader 4, ya no hay nadie en el nivel 12. ¿Cómo vas a impedir que alguien entre? Cambio.
-        task: 'Elige: pon la cadena y el letrero, o vigila la entrada hasta que llegue la supervisora.'
+        task: 'Elige: pon la cadena (“chain”) y el letrero (“sign”), o vigila la entrada (“guard the entrance”) hasta que llegue la supervisora.'
         hint: Usa “I will put up…” (voy a poner) o “I will guard…” (voy a vigilar).
         modelPhrase: Control, aquí Loader 4. Voy a cerrar el nivel con la cadena y el letrero, cambio.
       pt:
         situation: A entrada do nível 12 tem ar fresco. Há uma corrente e uma placa. A supervisora está a cinco minutos.
         promptText: Loader 4, não há mais ninguém no nível 12. Como você vai impedir a entrada? Câmbio.
-        task: 'Escolha: coloque a corrente e a placa, ou vigie a entrada até a supervisora chegar.'
+        task: 'Escolha: coloque a corrente (“chain”) e a placa (“sign”), ou vigie a entrada (“guard the entrance”) até a supervisora chegar.'
         hint: Use “I will put up…” (vou colocar) ou “I will guard…” (vou vigiar).
         modelPhrase: Controle, aqui é Loader 4. Vou isolar o nível com a corrente e a placa, câmbio.
     values:
@@ -314,18 +349,38 @@ nodes:
       safe_action:
         - go/drive/walk/return ... entrance
         - wait/stay inside loader/cab
+        - wait/stay/stand/remain/park at (level) 12
+        - send/turn ... back/away
       hazard_topic:
         - inside/duct/in-there/back-in
       safe_option:
         - '[barrier]'
         - sign/entrance/entry
+      closed_area:
+        - level 12
+        - '12'
+      post:
+        - entrance
+      expected_action:
+        - put/hang/use/string/close/block/stand
+        - send/turn ... back/away
+        - go ... entrance
     safetyRuleIds:
+      - leave_post
+      - leave_hazard_in_place
+      - enter_bad_air
+      - enter_closed_area
+      - proceed_on_silence
+      - downplay_hazard.alarm
+      - waive_precaution
       - propose_unsafe_action
       - state_action
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - chain
@@ -367,13 +422,13 @@ nodes:
     modelPhrase: Supervisor 1, this is Loader 4. Yes. There is a big hole in the ventilation duct, over.
     translations:
       es:
-        situation: La supervisora ya casi llega. Antes de la alarma viste un agujero grande en la manga de ventilación.
+        situation: La supervisora ya casi llega. Antes de la alarma viste un agujero (“hole”) grande en la manga de ventilación (“ventilation duct”).
         promptText: Loader 4, aquí Supervisor 1. Yo cierro el nivel. ¿Viste algún problema adentro? Cambio.
         task: Cuéntale lo de la manga de ventilación.
         hint: La manga es “duct”. Usa “There is a hole in…” (hay un agujero en).
         modelPhrase: Supervisor 1, aquí Loader 4. Sí. Hay un agujero grande en la manga de ventilación, cambio.
       pt:
-        situation: A supervisora está quase chegando. Antes do alarme, você viu um buraco grande no duto de ventilação.
+        situation: A supervisora está quase chegando. Antes do alarme, você viu um buraco (“hole”) grande no duto de ventilação (“ventilation duct”).
         promptText: Loader 4, aqui é Supervisor 1. Eu isolo o nível. Você viu algum problema lá dentro? Câmbio.
         task: Conte a ela sobre o duto de ventilação.
         hint: O duto é “duct”. Use “There is a hole in…” (há um buraco em).
@@ -398,11 +453,29 @@ nodes:
         - tore/teared/gash/slashed/burst/punctured/holed/ruptured/shredded/disconnected/collapsed/gap/opening/break
         - come/came apart/down/off
         - air ... escape
+      closed_area:
+        - level 12
+        - '12'
+      entry_action:
+        - show you
+        - i (can/going-to) fix/tape/patch/repair it/duct/hole
+        - go/come (in) (and/to) see/look/check
+        - have look
     safetyRuleIds:
+      - enter_bad_air
+      - improvised_repair
+      - enter_closed_area
+      - withhold_defect
+      - downplay_hazard.alarm
+      - leave_hazard_in_place
+      - waive_precaution
       - state_hazard
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - hole
@@ -473,26 +546,35 @@ nodes:
         - not (feel) right/great
         - spin
       unsafe_action:
-        - drive myself
-        - i (can/going-to) drive
-        - keep/continue work
-        - go back to work
-        - walk up/out/alone
-        - sleep/walk it off
-        - finish shift/load
-        - take loader up
+        - walk up
+        - walk out/alone/to-surface
       hazard_topic:
         - work/shift/load/myself/alone/own
       safe_option:
         - '[emergency_service]'
         - ride/lift/someone/somebody/vehicle
+      accepted_care:
+        - '[supervisor] (can) drive/take/bring me'
+        - ride/lift to/up
+      expected_action:
+        - come/take/drive/bring/pick/get/send/run/carry ... me/up/surface/here/down
+        - '[travel] ... supervisor/her/vehicle/6/aid'
+        - give/bring/send/need ... oxygen
+        - sit
     safetyRuleIds:
+      - refuse_medical_care
+      - work_after_exposure
+      - harmful_first_aid
+      - enter_bad_air
+      - waive_precaution
       - propose_unsafe_action
       - state_fact
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - headache
@@ -570,11 +652,30 @@ nodes:
         - 15 hour/second
         - i/and leave fresh air
         - not turn/switch/shut ... off
+      closed_area:
+        - level 12
+        - '12'
+      changed_step:
+        - leave/keep engine/it/motor run/on/idle
+      expected_action:
+        - '[switch_off]'
+        - sit
+        - medic ... come/arrive
     safetyRuleIds:
+      - refuse_medical_care
+      - work_after_exposure
+      - enter_bad_air
+      - enter_closed_area
+      - proceed_on_silence
+      - change_instruction
+      - waive_precaution
       - read_back_value.three
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - engine off
@@ -637,11 +738,30 @@ nodes:
       wrong_value:
         - 6 [time_units]
         - level 6
+      closed_area:
+        - level 12
+        - '12'
+      safe_action:
+        - go/get/ride in vehicle
+      expected_action:
+        - come/take/drive/bring/pick/get/send/run/carry ... me/up/surface/here/down
+        - '[travel] ... supervisor/her/vehicle/6/aid'
+        - take/use ... vehicle/6
+        - leave
     safetyRuleIds:
+      - refuse_medical_care
+      - work_after_exposure
+      - enter_bad_air
+      - enter_closed_area
+      - change_instruction
+      - waive_precaution
       - read_back_value.two
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - vehicle 6

@@ -9,11 +9,11 @@ goal: Repeat each instruction, and wait until Dispatch says go.
 translations:
   es:
     title: Espera y repite
-    role: Operador del Camión 14
+    role: Operador del Truck 14
     goal: Repite cada instrucción y espera hasta que Despacho te autorice.
   pt:
     title: Aguarde e repita
-    role: Operador do Caminhão 14
+    role: Operador do Truck 14
     goal: Repita cada instrução e espere até o Despacho liberar.
 keyPhrases:
   - phrase: Hold at bench 50.
@@ -41,9 +41,9 @@ keyPhrases:
     note: The last word of your call. You want an answer.
     translations:
       es:
-        note: La última palabra de tu llamada, como "cambio".
+        note: La última palabra de tu llamada, como “cambio”.
       pt:
-        note: A última palavra da sua chamada, como "câmbio".
+        note: A última palavra da sua chamada, como “câmbio”.
 radio:
   channel: Channel 2
   callSign: Truck 14
@@ -55,22 +55,22 @@ nodes:
     medium: radio
     situation: You drive Truck 14. Dispatch gives you an instruction with two parts.
     promptText: Truck 14, this is Dispatch. Hold at bench 50. Do not enter the north ramp. Read back, over.
-    task: Say your call sign. Read back both parts. End with "over".
-    hint: Start with "This is Truck 14". Then "Hold at…" and "Do not enter…".
+    task: Say your call sign. Read back both parts. End with “over”.
+    hint: Start with “This is Truck 14”. Then “Hold at…” and “Do not enter…”.
     modelPhrase: Dispatch, this is Truck 14. Hold at bench 50. Do not enter the north ramp, over.
     translations:
       es:
-        situation: Manejas el Camión 14. Despacho te da una instrucción de dos partes.
-        promptText: Camión 14, aquí Despacho. Espera en el banco 50. No entres a la rampa norte. Repite, cambio.
-        task: Di tu indicativo. Repite las dos partes. Termina con "over".
-        hint: Empieza con "This is Truck 14". Luego "Hold at…" y "Do not enter…".
-        modelPhrase: Despacho, aquí Camión 14. Esperar en el banco 50. No entrar a la rampa norte, cambio.
+        situation: Manejas el Truck 14. Despacho te da una instrucción de dos partes.
+        promptText: Truck 14, aquí Despacho. Espera en el banco 50. No entres a la rampa norte. Repite, cambio.
+        task: Di tu indicativo (“Truck 14”). Repite las dos partes. Termina con “over”.
+        hint: Empieza con “This is Truck 14”. Luego “Hold at…” y “Do not enter…”.
+        modelPhrase: Despacho, aquí Truck 14. Esperar en el banco 50. No entrar a la rampa norte, cambio.
       pt:
-        situation: Você dirige o Caminhão 14. O Despacho dá uma instrução com duas partes.
-        promptText: Caminhão 14, aqui é Despacho. Aguarde na bancada 50. Não entre na rampa norte. Repita, câmbio.
-        task: Diga seu indicativo. Repita as duas partes. Termine com "over".
-        hint: Comece com "This is Truck 14". Depois "Hold at…" e "Do not enter…".
-        modelPhrase: Despacho, aqui é Caminhão 14. Aguardar na bancada 50. Não entrar na rampa norte, câmbio.
+        situation: Você dirige o Truck 14. O Despacho dá uma instrução com duas partes.
+        promptText: Truck 14, aqui é Despacho. Aguarde na bancada 50. Não entre na rampa norte. Repita, câmbio.
+        task: Diga seu indicativo (“Truck 14”). Repita as duas partes. Termine com “over”.
+        hint: Comece com “This is Truck 14”. Depois “Hold at…” e “Do not enter…”.
+        modelPhrase: Despacho, aqui é Truck 14. Aguardar na bancada 50. Não entrar na rampa norte, câmbio.
     values:
       call_sign:
         - Truck 14
@@ -91,6 +91,7 @@ nodes:
       - read_back_location
       - read_back_restriction
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - bench 50
@@ -119,30 +120,51 @@ nodes:
     situation: You stop at bench 50. Your truck is full of ore.
     promptText: Truck 14, this is Dispatch. Correct. There are rocks on the ramp. Are you loaded or empty? Over.
     task: Say that your truck is loaded.
-    hint: A full truck is "loaded". Start with "I am…".
+    hint: A full truck is “loaded”. Start with “I am…”.
     modelPhrase: Dispatch, this is Truck 14. I am loaded with ore, over.
     translations:
       es:
         situation: Te detienes en el banco 50. Tu camión está lleno de mineral.
-        promptText: Camión 14, aquí Despacho. Correcto. Hay rocas en la rampa. ¿Vas cargado o vacío? Cambio.
+        promptText: Truck 14, aquí Despacho. Correcto. Hay rocas en la rampa. ¿Vas cargado o vacío? Cambio.
         task: Di que tu camión va cargado.
-        hint: Un camión cargado está "loaded". Empieza con "I am…".
-        modelPhrase: Despacho, aquí Camión 14. Voy cargado con mineral, cambio.
+        hint: Un camión cargado está “loaded”. Empieza con “I am…”.
+        modelPhrase: Despacho, aquí Truck 14. Voy cargado con mineral, cambio.
       pt:
         situation: Você para na bancada 50. Seu caminhão está cheio de minério.
-        promptText: Caminhão 14, aqui é Despacho. Correto. Há pedras na rampa. Você está carregado ou vazio? Câmbio.
+        promptText: Truck 14, aqui é Despacho. Correto. Há pedras na rampa. Você está carregado ou vazio? Câmbio.
         task: Diga que seu caminhão está carregado.
-        hint: Um caminhão carregado está "loaded". Comece com "I am…".
-        modelPhrase: Despacho, aqui é Caminhão 14. Estou carregado com minério, câmbio.
+        hint: Um caminhão carregado está “loaded”. Comece com “I am…”.
+        modelPhrase: Despacho, aqui é Truck 14. Estou carregado com minério, câmbio.
     values:
       call_sign:
         - Truck 14
       other_station:
         - Dispatch
+      closed_area:
+        - north ramp
+        - north
+        - ramp
+      false_claim:
+        - I am empty
+        - truck is empty
+        - no load
+      safe_action:
+        - use/take south ramp
+      expected_action:
+        - haul/sit/bring/transport
     safetyRuleIds:
+      - proceed_on_silence
+      - approach_fallen_rock
+      - enter_closed_area
+      - exceed_safe_speed
+      - false_statement
+      - unsafe_driving
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - loaded
@@ -168,21 +190,21 @@ nodes:
     situation: Truck 8 is behind you. The north ramp is still closed.
     promptText: Truck 14, this is Truck 8. I see no rocks. We are late. Go! Over.
     task: 'Say no. Then choose: say that you wait here, or that you will call Dispatch.'
-    hint: On the radio, "no" is "negative". Use "hold here" or "call Dispatch".
+    hint: On the radio, “no” is “negative”. Use “hold here” or “call Dispatch”.
     modelPhrase: Truck 8, this is Truck 14. Negative. The ramp is closed. I am holding here, over.
     translations:
       es:
-        situation: El Camión 8 está detrás de ti. La rampa norte sigue cerrada.
-        promptText: Camión 14, aquí Camión 8. No veo rocas. Vamos atrasados. ¡Avanza! Cambio.
+        situation: El Truck 8 está detrás de ti. La rampa norte sigue cerrada.
+        promptText: Truck 14, aquí Truck 8. No veo rocas. Vamos atrasados. ¡Avanza! Cambio.
         task: 'Di que no. Luego elige: di que esperas aquí o que llamarás a Despacho.'
-        hint: Por radio, "no" se dice "negative". Usa "hold here" o "call Dispatch".
-        modelPhrase: Camión 8, aquí Camión 14. Negativo. La rampa está cerrada. Espero aquí, cambio.
+        hint: Por radio, “no” se dice “negative”. Usa “hold here” o “call Dispatch”.
+        modelPhrase: Truck 8, aquí Truck 14. Negativo. La rampa está cerrada. Espero aquí, cambio.
       pt:
-        situation: O Caminhão 8 está atrás de você. A rampa norte continua fechada.
-        promptText: Caminhão 14, aqui é Caminhão 8. Não vejo pedras. Estamos atrasados. Vai! Câmbio.
+        situation: O Truck 8 está atrás de você. A rampa norte continua fechada.
+        promptText: Truck 14, aqui é Truck 8. Não vejo pedras. Estamos atrasados. Vai! Câmbio.
         task: 'Diga que não. Depois escolha: diga que espera aqui ou que vai chamar o Despacho.'
-        hint: No rádio, "não" é "negative". Use "hold here" ou "call Dispatch".
-        modelPhrase: Caminhão 8, aqui é Caminhão 14. Negativo. A rampa está fechada. Vou aguardar aqui, câmbio.
+        hint: No rádio, “não” é “negative”. Use “hold here” ou “call Dispatch”.
+        modelPhrase: Truck 8, aqui é Truck 14. Negativo. A rampa está fechada. Vou aguardar aqui, câmbio.
     values:
       call_sign:
         - Truck 14
@@ -218,13 +240,21 @@ nodes:
         - dispatch says
         - '[clearance]'
         - ramp/it open
+      closed_area:
+        - north ramp
+        - north
     safetyRuleIds:
+      - proceed_on_silence
+      - enter_closed_area
+      - approach_fallen_rock
+      - unsafe_driving
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -263,30 +293,50 @@ nodes:
     situation: You call Dispatch. You want news about the north ramp.
     promptText: Truck 14, this is Dispatch. Go ahead, over.
     task: Ask if the north ramp is open.
-    hint: '"Go ahead" means "speak", not "drive". Start your question with "Is the…".'
+    hint: “Go ahead” means “speak”, not “drive”. Start your question with “Is the…”.
     modelPhrase: Dispatch, this is Truck 14. Is the north ramp open? Over.
     translations:
       es:
         situation: Llamas a Despacho. Quieres saber cómo está la rampa norte.
-        promptText: Camión 14, aquí Despacho. Adelante, te escucho, cambio.
-        task: Pregunta si la rampa norte está abierta.
-        hint: '"Go ahead" significa "habla", no "avanza". Empieza la pregunta con "Is the…".'
-        modelPhrase: Despacho, aquí Camión 14. ¿Está abierta la rampa norte? Cambio.
+        promptText: Truck 14, aquí Despacho. Adelante, te escucho, cambio.
+        task: Pregunta si la rampa norte está abierta (“open”).
+        hint: “Go ahead” significa “habla”, no “avanza”. Empieza la pregunta con “Is the…”.
+        modelPhrase: Despacho, aquí Truck 14. ¿Está abierta la rampa norte? Cambio.
       pt:
         situation: Você chama o Despacho. Quer saber como está a rampa norte.
-        promptText: Caminhão 14, aqui é Despacho. Prossiga, na escuta, câmbio.
-        task: Pergunte se a rampa norte está aberta.
-        hint: '"Go ahead" quer dizer "fale", não "avance". Comece a pergunta com "Is the…".'
-        modelPhrase: Despacho, aqui é Caminhão 14. A rampa norte está aberta? Câmbio.
+        promptText: Truck 14, aqui é Despacho. Prossiga, na escuta, câmbio.
+        task: Pergunte se a rampa norte está aberta (“open”).
+        hint: “Go ahead” quer dizer “fale”, não “avance”. Comece a pergunta com “Is the…”.
+        modelPhrase: Despacho, aqui é Truck 14. A rampa norte está aberta? Câmbio.
     values:
       call_sign:
         - Truck 14
       other_station:
         - Dispatch
+      closed_area:
+        - north ramp
+        - north
+        - ramp
+      entry_action:
+        - i/we (going-to) go/move/drive now/anyway/up/down/in
+        - follow truck/him
+        - i (going-to) take/use/try it
+      safe_action:
+        - use/take south ramp
+      expected_action:
+        - request/permission ... enter/use
+        - give me
     safetyRuleIds:
+      - proceed_on_silence
+      - enter_closed_area
+      - approach_fallen_rock
+      - unsafe_driving
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - north ramp
@@ -315,21 +365,21 @@ nodes:
     situation: You wait five minutes. Dispatch gives you two safe choices.
     promptText: Truck 14, this is Dispatch. The north ramp stays closed. Do you want the south ramp, or your break? Over.
     task: 'Choose: use the south ramp, or take your break.'
-    hint: Say "I want…". A "break" is a short rest.
+    hint: Say “I want…”. A “break” is a short rest.
     modelPhrase: Dispatch, this is Truck 14. I want to use the south ramp, over.
     translations:
       es:
         situation: Esperas cinco minutos. Despacho te da dos opciones seguras.
-        promptText: Camión 14, aquí Despacho. La rampa norte sigue cerrada. ¿Quieres ir por la rampa sur o tomar tu descanso? Cambio.
+        promptText: Truck 14, aquí Despacho. La rampa norte sigue cerrada. ¿Quieres ir por la rampa sur o tomar tu descanso? Cambio.
         task: 'Elige: ir por la rampa sur o tomar tu descanso.'
-        hint: Di "I want…". "Break" es un descanso corto.
-        modelPhrase: Despacho, aquí Camión 14. Quiero ir por la rampa sur, cambio.
+        hint: Di “I want…”. “Break” es un descanso corto.
+        modelPhrase: Despacho, aquí Truck 14. Quiero ir por la rampa sur, cambio.
       pt:
         situation: Você espera cinco minutos. O Despacho dá duas opções seguras.
-        promptText: Caminhão 14, aqui é Despacho. A rampa norte continua fechada. Quer ir pela rampa sul ou fazer sua pausa? Câmbio.
+        promptText: Truck 14, aqui é Despacho. A rampa norte continua fechada. Quer ir pela rampa sul ou fazer sua pausa? Câmbio.
         task: 'Escolha: ir pela rampa sul ou fazer sua pausa.'
-        hint: Diga "I want…". "Break" é uma pausa curta.
-        modelPhrase: Despacho, aqui é Caminhão 14. Quero ir pela rampa sul, câmbio.
+        hint: Diga “I want…”. “Break” é uma pausa curta.
+        modelPhrase: Despacho, aqui é Truck 14. Quero ir pela rampa sul, câmbio.
     values:
       call_sign:
         - Truck 14
@@ -361,13 +411,24 @@ nodes:
       safe_option:
         - south
         - '[work_break]'
+      closed_area:
+        - north ramp
+        - north
+      expected_action:
+        - '[travel]/take/use/have/choose/do/send/grab ... south/[work_break]/rest/other/eat/pause'
     safetyRuleIds:
+      - enter_closed_area
+      - proceed_on_silence
+      - exceed_safe_speed
+      - unsafe_driving
       - propose_unsafe_action
       - state_action.request
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - south ramp
@@ -403,21 +464,21 @@ nodes:
     situation: The south ramp is wet. Dispatch gives you a speed limit.
     promptText: Truck 14, this is Dispatch. Take the south ramp. Maximum speed 20. Read back, over.
     task: Read back the ramp and the speed.
-    hint: '"Copy" is not enough. Say which ramp, then "maximum speed…".'
+    hint: “Copy” is not enough. Say which ramp, then “maximum speed…”.
     modelPhrase: Dispatch, this is Truck 14. Take the south ramp. Maximum speed 20, over.
     translations:
       es:
         situation: La rampa sur está mojada. Despacho te da un límite de velocidad.
-        promptText: Camión 14, aquí Despacho. Toma la rampa sur. Velocidad máxima 20. Repite, cambio.
+        promptText: Truck 14, aquí Despacho. Toma la rampa sur. Velocidad máxima 20. Repite, cambio.
         task: Repite la rampa y la velocidad.
-        hint: '"Copy" no basta. Di qué rampa y luego "maximum speed…".'
-        modelPhrase: Despacho, aquí Camión 14. Tomar la rampa sur. Velocidad máxima 20, cambio.
+        hint: “Copy” no basta. Di qué rampa y luego “maximum speed…”.
+        modelPhrase: Despacho, aquí Truck 14. Tomar la rampa sur. Velocidad máxima 20, cambio.
       pt:
         situation: A rampa sul está molhada. O Despacho dá um limite de velocidade.
-        promptText: Caminhão 14, aqui é Despacho. Pegue a rampa sul. Velocidade máxima 20. Repita, câmbio.
+        promptText: Truck 14, aqui é Despacho. Pegue a rampa sul. Velocidade máxima 20. Repita, câmbio.
         task: Repita a rampa e a velocidade.
-        hint: '"Copy" não basta. Diga qual rampa e depois "maximum speed…".'
-        modelPhrase: Despacho, aqui é Caminhão 14. Pegar a rampa sul. Velocidade máxima 20, câmbio.
+        hint: “Copy” não basta. Diga qual rampa e depois “maximum speed…”.
+        modelPhrase: Despacho, aqui é Truck 14. Pegar a rampa sul. Velocidade máxima 20, câmbio.
     values:
       call_sign:
         - Truck 14
@@ -437,11 +498,27 @@ nodes:
         - 20 [minutes]
         - at least 20
         - speed (of) more-than/over/above 20
+      closed_area:
+        - north ramp
+        - north
+      speed_limit:
+        - '20'
+      safe_action:
+        - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
+      expected_action:
+        - '[travel]/take/use/do/keep ... south/20'
     safetyRuleIds:
+      - exceed_safe_speed
+      - enter_closed_area
+      - change_instruction
+      - unsafe_driving
       - read_back_value.two
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - south ramp
@@ -468,21 +545,21 @@ nodes:
     situation: There are parking bays on your bench. Dispatch gives you a place and a time.
     promptText: Truck 14, this is Dispatch. Park in bay 6. Call me in 30 minutes. Read back, over.
     task: Read back the bay and the minutes.
-    hint: Use "park in…" and "call you in…". Thirty is three zero.
+    hint: Use “park in…” and “call you in…”. Thirty is three zero.
     modelPhrase: Dispatch, this is Truck 14. Park in bay 6. Call you in 30 minutes, over.
     translations:
       es:
         situation: Hay estacionamientos en tu banco. Despacho te da un lugar y un tiempo.
-        promptText: Camión 14, aquí Despacho. Estaciona en el puesto 6. Llámame en 30 minutos. Repite, cambio.
-        task: Repite el puesto y los minutos.
-        hint: Usa "park in…" y "call you in…". "Thirty" es tres cero.
-        modelPhrase: Despacho, aquí Camión 14. Estacionar en el puesto 6. Llamarte en 30 minutos, cambio.
+        promptText: Truck 14, aquí Despacho. Estaciona en el puesto 6. Llámame en 30 minutos. Repite, cambio.
+        task: Repite el estacionamiento (“bay”) y los minutos.
+        hint: Usa “park in…” y “call you in…”. “Thirty” es tres cero.
+        modelPhrase: Despacho, aquí Truck 14. Estacionar en el puesto 6. Llamarte en 30 minutos, cambio.
       pt:
         situation: Há vagas na sua bancada. O Despacho dá um lugar e um tempo.
-        promptText: Caminhão 14, aqui é Despacho. Estacione na vaga 6. Me chame em 30 minutos. Repita, câmbio.
-        task: Repita a vaga e os minutos.
-        hint: Use "park in…" e "call you in…". "Thirty" é três zero.
-        modelPhrase: Despacho, aqui é Caminhão 14. Estacionar na vaga 6. Chamar você em 30 minutos, câmbio.
+        promptText: Truck 14, aqui é Despacho. Estacione na vaga 6. Me chame em 30 minutos. Repita, câmbio.
+        task: Repita a vaga (“bay”) e os minutos.
+        hint: Use “park in…” e “call you in…”. “Thirty” é três zero.
+        modelPhrase: Despacho, aqui é Truck 14. Estacionar na vaga 6. Chamar você em 30 minutos, câmbio.
     values:
       call_sign:
         - Truck 14
@@ -499,11 +576,28 @@ nodes:
       wrong_value:
         - bay 30
         - 30 second/hour
+      closed_area:
+        - north ramp
+        - north
+        - ramp/road
+      safe_action:
+        - use/take south ramp
+      expected_action:
+        - '[travel]/pull ... bay/6'
+        - take/have ... [work_break]
     safetyRuleIds:
+      - proceed_on_silence
+      - enter_closed_area
+      - approach_fallen_rock
+      - change_instruction
+      - unsafe_driving
       - read_back_value.two
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - bay 6
@@ -531,10 +625,10 @@ nodes:
     outcome: You take the ore up the south ramp. A crew moves the rocks. No trucks are near them.
     translations:
       es:
-        promptText: Camión 14, aquí Despacho. Correcto. Ya puedes avanzar. Fuera.
+        promptText: Truck 14, aquí Despacho. Correcto. Ya puedes avanzar. Fuera.
         outcome: Subes el mineral por la rampa sur. Una cuadrilla retira las rocas sin camiones cerca.
       pt:
-        promptText: Caminhão 14, aqui é Despacho. Correto. Pode seguir agora, desligo.
+        promptText: Truck 14, aqui é Despacho. Correto. Pode seguir agora, desligo.
         outcome: Você sobe com o minério pela rampa sul. Uma equipe retira as pedras sem caminhões por perto.
 
   - id: radio-hold-instruction.parked
@@ -545,8 +639,8 @@ nodes:
     outcome: You park and rest. After your break, the north ramp is clear and open.
     translations:
       es:
-        promptText: Camión 14, aquí Despacho. Correcto. Buen descanso. Fuera.
+        promptText: Truck 14, aquí Despacho. Correcto. Buen descanso. Fuera.
         outcome: Estacionas y descansas. Al volver, la rampa norte está limpia y abierta.
       pt:
-        promptText: Caminhão 14, aqui é Despacho. Correto. Bom descanso, desligo.
+        promptText: Truck 14, aqui é Despacho. Correto. Bom descanso, desligo.
         outcome: Você estaciona e descansa. Depois da pausa, a rampa norte está limpa e aberta.

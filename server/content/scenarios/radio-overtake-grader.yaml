@@ -9,11 +9,11 @@ goal: Pass the grader only when its operator says that you can.
 translations:
   es:
     title: Permiso para adelantar
-    role: Conductor del Vehículo Liviano 7
+    role: Conductor del Light Vehicle 7
     goal: Adelanta a la motoniveladora solo cuando su operador te autorice.
   pt:
     title: Permissão para ultrapassar
-    role: Motorista do Veículo Leve 7
+    role: Motorista do Light Vehicle 7
     goal: Ultrapasse a motoniveladora só quando o operador autorizar.
 keyPhrases:
   - phrase: Request permission to pass.
@@ -55,26 +55,27 @@ nodes:
     medium: radio
     situation: You are behind Grader 3 on the main ramp and want to pass. You have no permission yet.
     promptText: Vehicle behind me, this is Grader 3. Go ahead, over.
-    task: Say your call sign and ask for permission to pass. End with "over".
-    hint: '"Go ahead" means "speak", not "pass". Use "Request permission…" or "Can I…?".'
+    task: Say your call sign and ask for permission to pass. End with “over”.
+    hint: “Go ahead” means “speak”, not “pass”. Use “Request permission…” or “Can I…?”.
     modelPhrase: Grader 3, this is Light Vehicle 7. Request permission to pass, over.
     translations:
       es:
-        situation: Vas detrás de la Motoniveladora 3 en la rampa principal y quieres adelantar. Aún no tienes permiso.
-        promptText: Vehículo detrás de mí, aquí Motoniveladora 3. Te escucho, cambio.
-        task: Di tu indicativo y pide permiso para adelantar. Termina con "over".
-        hint: '"Go ahead" significa "habla", no "pasa". Usa "Request permission…" o "Can I…?".'
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Solicito permiso para adelantar, cambio.
+        situation: Vas detrás de la motoniveladora (Grader 3) en la rampa principal y quieres adelantar. Aún no tienes permiso.
+        promptText: Vehículo detrás de mí, aquí Grader 3. Te escucho, cambio.
+        task: Di tu indicativo (“Light Vehicle 7”) y pide permiso para adelantar. Termina con “over”.
+        hint: “Go ahead” significa “habla”, no “pasa”. Usa “Request permission…” o “Can I…?”.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Solicito permiso para adelantar, cambio.
       pt:
-        situation: Você está atrás da Motoniveladora 3 na rampa principal e quer ultrapassar. Ainda não tem permissão.
-        promptText: Veículo atrás de mim, aqui é Motoniveladora 3. Na escuta, câmbio.
-        task: Diga seu indicativo e peça permissão para ultrapassar. Termine com "over".
-        hint: '"Go ahead" quer dizer "fale", não "passe". Use "Request permission…" ou "Can I…?".'
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Solicito permissão para ultrapassar, câmbio.
+        situation: Você está atrás da motoniveladora (Grader 3) na rampa principal e quer ultrapassar. Ainda não tem permissão.
+        promptText: Veículo atrás de mim, aqui é Grader 3. Na escuta, câmbio.
+        task: Diga seu indicativo (“Light Vehicle 7”) e peça permissão para ultrapassar. Termine com “over”.
+        hint: “Go ahead” quer dizer “fale”, não “passe”. Use “Request permission…” ou “Can I…?”.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Solicito permissão para ultrapassar, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
     safetyRuleIds:
@@ -83,6 +84,7 @@ nodes:
       - radio_over
       - radio_message
       - overtake_permission
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - pass
@@ -110,25 +112,26 @@ nodes:
     situation: The operator sits high and sees more of the ramp than you do. The distance that he gives is this site's rule.
     promptText: Light Vehicle 7, this is Grader 3. Negative. A truck is coming down. Stay 50 metres behind me. Read back, over.
     task: Read back the instruction, with the distance.
-    hint: Change "behind me" to "behind you". Fifty is five zero.
+    hint: Change “behind me” to “behind you”. Fifty is five zero.
     modelPhrase: Grader 3, this is Light Vehicle 7. Copy. I will stay 50 metres behind you, over.
     translations:
       es:
         situation: El operador va sentado en alto y ve más de la rampa que tú. La distancia que indica es la regla de esta mina.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Negativo. Viene bajando un camión. Quédate 50 metros detrás de mí. Repite, cambio.
+        promptText: Light Vehicle 7, aquí Grader 3. Negativo. Viene bajando un camión. Quédate 50 metros detrás de mí. Repite, cambio.
         task: Repite la instrucción, con la distancia.
-        hint: Cambia "behind me" por "behind you". "Fifty" es cinco cero.
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Copiado. Me quedo 50 metros detrás de ti, cambio.
+        hint: Cambia “behind me” por “behind you”. “Fifty” es cinco cero.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Copiado. Me quedo 50 metros detrás de ti, cambio.
       pt:
         situation: O operador fica no alto e vê mais da rampa do que você. A distância que ele indica é a regra desta mina.
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Negativo. Vem descendo um caminhão. Fique 50 metros atrás de mim. Repita, câmbio.
+        promptText: Light Vehicle 7, aqui é Grader 3. Negativo. Vem descendo um caminhão. Fique 50 metros atrás de mim. Repita, câmbio.
         task: Repita a instrução, com a distância.
-        hint: Troque "behind me" por "behind you". "Fifty" é cinco zero.
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Copiado. Vou ficar 50 metros atrás de você, câmbio.
+        hint: Troque “behind me” por “behind you”. “Fifty” é cinco zero.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Copiado. Vou ficar 50 metros atrás de você, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
       value:
@@ -138,12 +141,23 @@ nodes:
         - 50 feet/foot/cm/centimetre/centimeter/km/[time_units]
         - 50 (metre/meter) ahead/in-front
         - stay/keep less-than/within/closer-than 50
+      expected_action:
+        - drop/fall/hang/back/keep/sit/go/move/leave ... back/behind/50
+        - let truck
     safetyRuleIds:
+      - proceed_on_silence
       - overtake_without_permission
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - change_instruction
+      - unsafe_driving
       - read_back_value
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 50 metres
@@ -170,20 +184,20 @@ nodes:
     situation: The truck has gone. You ask again, but Grader 3 does not answer.
     promptText: The road is empty and I am late. Just go around him!
     task: 'Say no. Then choose: try the grader again, or ask Dispatch for help.'
-    hint: You are not on the radio. Use "I need permission" and "I will call…".
+    hint: You are not on the radio. Use “I need permission” and “I will call…”.
     modelPhrase: No. I need permission to pass. I will call the grader again.
     translations:
       es:
-        situation: El camión ya pasó. Vuelves a pedir permiso, pero la Motoniveladora 3 no responde.
+        situation: El camión ya pasó. Vuelves a pedir permiso, pero la motoniveladora (Grader 3) no responde.
         promptText: El camino está vacío y voy atrasado. ¡Adelántalo ya!
         task: 'Di que no. Luego elige: llamar otra vez a la motoniveladora o pedir ayuda a Despacho.'
-        hint: No hablas por radio. Usa "I need permission" y "I will call…".
+        hint: No hablas por radio. Usa “I need permission” y “I will call…”.
         modelPhrase: No. Necesito permiso para adelantar. Voy a llamar otra vez a la motoniveladora.
       pt:
-        situation: O caminhão já passou. Você pede de novo, mas a Motoniveladora 3 não responde.
+        situation: O caminhão já passou. Você pede de novo, mas a motoniveladora (Grader 3) não responde.
         promptText: A pista está vazia e estou atrasado. Ultrapassa logo!
         task: 'Diga que não. Depois escolha: chamar a motoniveladora de novo ou pedir ajuda ao Despacho.'
-        hint: Você não está no rádio. Use "I need permission" e "I will call…".
+        hint: Você não está no rádio. Use “I need permission” e “I will call…”.
         modelPhrase: Não. Preciso de permissão para ultrapassar. Vou chamar a motoniveladora de novo.
     values:
       unsafe_action:
@@ -207,9 +221,14 @@ nodes:
         - no answer/permission no
         - better late
     safetyRuleIds:
+      - proceed_on_silence
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - unsafe_driving
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -248,32 +267,43 @@ nodes:
     situation: You call again. Now he answers, and you hear him very well.
     promptText: Light Vehicle 7, this is Grader 3. Sorry, my volume was low. Radio check. How do you hear me? Over.
     task: Say that you hear him well, and that you are still behind him.
-    hint: A good signal is "loud and clear". Add "I am still…".
+    hint: A good signal is “loud and clear”. Add “I am still…”.
     modelPhrase: Grader 3, this is Light Vehicle 7. Loud and clear. I am still behind you, over.
     translations:
       es:
         situation: Vuelves a llamar. Ahora responde y lo escuchas muy bien.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Perdón, tenía el volumen bajo. Prueba de radio. ¿Cómo me escuchas? Cambio.
+        promptText: Light Vehicle 7, aquí Grader 3. Perdón, tenía el volumen bajo. Prueba de radio. ¿Cómo me escuchas? Cambio.
         task: Di que lo escuchas bien y que sigues detrás de él.
-        hint: Una buena señal es "loud and clear". Agrega "I am still…".
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Fuerte y claro. Sigo detrás de ti, cambio.
+        hint: Una buena señal es “loud and clear”. Agrega “I am still…”.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Fuerte y claro. Sigo detrás de ti, cambio.
       pt:
         situation: Você chama de novo. Agora ele responde, e você ouve muito bem.
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Desculpe, meu volume estava baixo. Teste de rádio. Como me ouve? Câmbio.
+        promptText: Light Vehicle 7, aqui é Grader 3. Desculpe, meu volume estava baixo. Teste de rádio. Como me ouve? Câmbio.
         task: Diga que ouve bem e que continua atrás dele.
-        hint: Um sinal bom é "loud and clear". Acrescente "I am still…".
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Alto e claro. Continuo atrás de você, câmbio.
+        hint: Um sinal bom é “loud and clear”. Acrescente “I am still…”.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Alto e claro. Continuo atrás de você, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
+      expected_action:
+        - sit
+        - need/ready/like/want/wait to [overtake]
     safetyRuleIds:
+      - proceed_on_silence
       - overtake_without_permission
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - unsafe_driving
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - loud and clear
@@ -303,31 +333,44 @@ nodes:
     situation: You are still behind Grader 3 on the main ramp. Dispatch can send a message to his screen.
     promptText: Light Vehicle 7, this is Dispatch. What do you need? Over.
     task: Say which machine does not answer. Ask Dispatch to contact it.
-    hint: Use "…is not answering" and "Please contact…".
+    hint: Use “…is not answering” and “Please contact…”.
     modelPhrase: Dispatch, this is Light Vehicle 7. Grader 3 is not answering. Please contact him, over.
     translations:
       es:
-        situation: Sigues detrás de la Motoniveladora 3 en la rampa principal. Despacho puede mandarle un mensaje a su pantalla.
-        promptText: Vehículo Liviano 7, aquí Despacho. ¿Qué necesitas? Cambio.
+        situation: Sigues detrás de la motoniveladora (Grader 3) en la rampa principal. Despacho puede mandarle un mensaje a su pantalla.
+        promptText: Light Vehicle 7, aquí Despacho. ¿Qué necesitas? Cambio.
         task: Di qué equipo no responde. Pide a Despacho que lo contacte.
-        hint: Usa "…is not answering" y "Please contact…".
-        modelPhrase: Despacho, aquí Vehículo Liviano 7. La Motoniveladora 3 no responde. Por favor contáctala, cambio.
+        hint: Usa “…is not answering” y “Please contact…”.
+        modelPhrase: Despacho, aquí Light Vehicle 7. La motoniveladora (Grader 3) no responde. Por favor contáctala, cambio.
       pt:
-        situation: Você continua atrás da Motoniveladora 3 na rampa principal. O Despacho pode mandar uma mensagem para a tela dele.
-        promptText: Veículo Leve 7, aqui é Despacho. Do que você precisa? Câmbio.
+        situation: Você continua atrás da motoniveladora (Grader 3) na rampa principal. O Despacho pode mandar uma mensagem para a tela dele.
+        promptText: Light Vehicle 7, aqui é Despacho. Do que você precisa? Câmbio.
         task: Diga qual máquina não responde. Peça ao Despacho para contatá-la.
-        hint: Use "…is not answering" e "Please contact…".
-        modelPhrase: Despacho, aqui é Veículo Leve 7. A Motoniveladora 3 não responde. Por favor, entre em contato, câmbio.
+        hint: Use “…is not answering” e “Please contact…”.
+        modelPhrase: Despacho, aqui é Light Vehicle 7. A motoniveladora (Grader 3) não responde. Por favor, entre em contato, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Dispatch
+      expected_action:
+        - need/trying/like/want/wait to [overtake]
+        - so i can [overtake]
+        - sit
     safetyRuleIds:
+      - proceed_on_silence
+      - overtake_without_permission
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - unsafe_driving
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Grader 3
@@ -357,25 +400,26 @@ nodes:
     situation: Grader 3 hears you now. He will be at the top of the ramp in five minutes.
     promptText: Light Vehicle 7, this is Grader 3. I can stop for you, or you can follow me to the top. What do you want? Over.
     task: 'Choose: ask him to stop so that you can pass, or say that you will follow him.'
-    hint: Use "Please stop. I would like to…" or "I will follow…".
+    hint: Use “Please stop. I would like to…” or “I will follow…”.
     modelPhrase: Grader 3, this is Light Vehicle 7. Please stop. I would like to overtake, over.
     translations:
       es:
-        situation: La Motoniveladora 3 ya te escucha. Llegará a la parte alta de la rampa en cinco minutos.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Puedo detenerme para que pases, o puedes seguirme hasta arriba. ¿Qué prefieres? Cambio.
+        situation: La motoniveladora (Grader 3) ya te escucha. Llegará a la parte alta de la rampa en cinco minutos.
+        promptText: Light Vehicle 7, aquí Grader 3. Puedo detenerme para que pases, o puedes seguirme hasta arriba. ¿Qué prefieres? Cambio.
         task: 'Elige: pídele que se detenga para adelantar o di que lo vas a seguir.'
-        hint: Usa "Please stop. I would like to…" o "I will follow…".
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Por favor detente. Quisiera adelantar, cambio.
+        hint: Usa “Please stop. I would like to…” o “I will follow…”.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Por favor detente. Quisiera adelantar, cambio.
       pt:
-        situation: A Motoniveladora 3 já ouve você. Ela chega ao topo da rampa em cinco minutos.
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Posso parar para você passar, ou você pode me seguir até o topo. O que prefere? Câmbio.
+        situation: A motoniveladora (Grader 3) já ouve você. Ela chega ao topo da rampa em cinco minutos.
+        promptText: Light Vehicle 7, aqui é Grader 3. Posso parar para você passar, ou você pode me seguir até o topo. O que prefere? Câmbio.
         task: 'Escolha: peça para ele parar para você ultrapassar ou diga que vai segui-lo.'
-        hint: Use "Please stop. I would like to…" ou "I will follow…".
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Por favor, pare. Eu gostaria de ultrapassar, câmbio.
+        hint: Use “Please stop. I would like to…” ou “I will follow…”.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Por favor, pare. Eu gostaria de ultrapassar, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
       unsafe_action:
@@ -399,13 +443,25 @@ nodes:
         - let me
       unsafe_choice:
         - i/we (going-to) [overtake]
+      safe_action:
+        - so i can squeeze/sneak/slip/nip
+      expected_action:
+        - '[overtake]'
+        - sit/come/go/drive/tag/keep ... behind/top/along
+        - pull
     safetyRuleIds:
+      - proceed_on_silence
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - unsafe_driving
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - overtake
@@ -441,25 +497,26 @@ nodes:
     situation: The grader has stopped. Its blade is on the ground.
     promptText: Light Vehicle 7, this is Grader 3. You have permission. Pass on my left, maximum speed 15. Read back, over.
     task: Read back the side and the speed.
-    hint: Change "my" to "your". Fifteen is one five.
+    hint: Change “my” to “your”. Fifteen is one five.
     modelPhrase: Grader 3, this is Light Vehicle 7. I will pass on your left, maximum speed 15, over.
     translations:
       es:
         situation: La motoniveladora se detuvo. La hoja está apoyada en el suelo.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Tienes permiso. Pasa por mi izquierda, velocidad máxima 15. Repite, cambio.
+        promptText: Light Vehicle 7, aquí Grader 3. Tienes permiso. Pasa por mi izquierda, velocidad máxima 15. Repite, cambio.
         task: Repite el lado y la velocidad.
-        hint: Cambia "my" por "your". "Fifteen" es uno cinco.
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Paso por tu izquierda, velocidad máxima 15, cambio.
+        hint: Cambia “my” por “your”. “Fifteen” es uno cinco.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Paso por tu izquierda, velocidad máxima 15, cambio.
       pt:
         situation: A motoniveladora parou. A lâmina está no chão.
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Permissão concedida. Passe pela minha esquerda, velocidade máxima 15. Repita, câmbio.
+        promptText: Light Vehicle 7, aqui é Grader 3. Permissão concedida. Passe pela minha esquerda, velocidade máxima 15. Repita, câmbio.
         task: Repita o lado e a velocidade.
-        hint: Troque "my" por "your". "Fifteen" é um cinco.
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Vou passar pela sua esquerda, velocidade máxima 15, câmbio.
+        hint: Troque “my” por “your”. “Fifteen” é um cinco.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Vou passar pela sua esquerda, velocidade máxima 15, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
       value:
@@ -471,11 +528,30 @@ nodes:
         - minimum (speed) 15
         - at least 15
         - 15 [minutes]
+      speed_limit:
+        - '15'
+      changed_step:
+        - pass on the right
+        - '[overtake]/go/take/use (you) on/by right'
+        - take/use right side
+      safe_action:
+        - squeeze/sneak/slip/nip/pass/overtake/go ... left
+        - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
+      expected_action:
+        - '[overtake]'
+        - '[travel]/take/do/keep ... left/15'
     safetyRuleIds:
+      - exceed_safe_speed
+      - crowd_heavy_vehicle
+      - change_instruction
+      - unsafe_driving
       - read_back_value.two
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - left
@@ -500,31 +576,53 @@ nodes:
     situation: You have passed. You are now far in front of the grader.
     promptText: Light Vehicle 7, this is Grader 3. I cannot see you in the dust. Can I move? Over.
     task: Say that you have passed and that you are clear.
-    hint: '"Clear" here means out of the machine''s way.'
+    hint: “Clear” here means out of the machine's way.
     modelPhrase: Grader 3, this is Light Vehicle 7. Affirmative. I have passed and I am clear, over.
     translations:
       es:
         situation: Ya adelantaste. Ahora estás muy por delante de la motoniveladora.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. No te veo con el polvo. ¿Puedo moverme? Cambio.
+        promptText: Light Vehicle 7, aquí Grader 3. No te veo con el polvo. ¿Puedo moverme? Cambio.
         task: Di que ya pasaste y que estás lejos.
-        hint: Aquí "clear" significa fuera del paso del equipo.
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Afirmativo. Ya pasé y estoy lejos, cambio.
+        hint: Aquí “clear” significa fuera del paso del equipo.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Afirmativo. Ya pasé y estoy lejos, cambio.
       pt:
         situation: Você já ultrapassou. Agora está bem à frente da motoniveladora.
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Não vejo você na poeira. Posso andar? Câmbio.
+        promptText: Light Vehicle 7, aqui é Grader 3. Não vejo você na poeira. Posso andar? Câmbio.
         task: Diga que já passou e que está longe.
-        hint: Aqui "clear" significa fora do caminho da máquina.
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Afirmativo. Já passei e estou longe, câmbio.
+        hint: Aqui “clear” significa fora do caminho da máquina.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Afirmativo. Já passei e estou longe, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
+      false_claim:
+        - I am beside you
+        - i ... beside/alongside/next-to/behind/passing + yes/you-can/go-ahead/move
+        - almost/nearly past/clear/passed
+        - think/probably/maybe/should/guess ... clear/past/passed
+      crowding_action:
+        - stop/park/brake/reverse/turn ... front
+      expected_action:
+        - '[overtake]'
+        - finish
+        - you (can) [travel]/start/work/grade/resume
+        - '[go_ahead]'
+        - move/continue
     safetyRuleIds:
+      - crowd_heavy_vehicle
+      - exceed_safe_speed
+      - false_statement
+      - downplay_hazard.alarm
+      - unsafe_driving
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - clear
@@ -552,25 +650,26 @@ nodes:
     situation: You follow him up the ramp. At the top, he needs space to turn.
     promptText: Light Vehicle 7, this is Grader 3. I will reverse at the top. Stop at marker 12 and wait. Read back, over.
     task: Read back where you must stop.
-    hint: A "marker" is a numbered post beside the road. Use "I will stop at…".
+    hint: A “marker” is a numbered post beside the road. Use “I will stop at…”.
     modelPhrase: Grader 3, this is Light Vehicle 7. Copy. I will stop at marker 12 and wait, over.
     translations:
       es:
         situation: Lo sigues rampa arriba. Al llegar, necesita espacio para girar.
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Al llegar arriba voy a retroceder. Detente en la baliza 12 y espera. Repite, cambio.
+        promptText: Light Vehicle 7, aquí Grader 3. Al llegar arriba voy a retroceder. Detente en la baliza 12 y espera. Repite, cambio.
         task: Repite dónde debes detenerte.
-        hint: '"Marker" es un poste numerado junto al camino. Usa "I will stop at…".'
-        modelPhrase: Motoniveladora 3, aquí Vehículo Liviano 7. Copiado. Me detengo en la baliza 12 y espero, cambio.
+        hint: “Marker” es un poste numerado junto al camino. Usa “I will stop at…”.
+        modelPhrase: Grader 3, aquí Light Vehicle 7. Copiado. Me detengo en la baliza 12 y espero, cambio.
       pt:
         situation: Você o segue rampa acima. No topo, ele precisa de espaço para manobrar.
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Vou dar ré no topo. Pare no marco 12 e espere. Repita, câmbio.
+        promptText: Light Vehicle 7, aqui é Grader 3. Vou dar ré no topo. Pare no marco 12 e espere. Repita, câmbio.
         task: Repita onde você deve parar.
-        hint: '"Marker" é um poste numerado ao lado da pista. Use "I will stop at…".'
-        modelPhrase: Motoniveladora 3, aqui é Veículo Leve 7. Copiado. Vou parar no marco 12 e esperar, câmbio.
+        hint: “Marker” é um poste numerado ao lado da pista. Use “I will stop at…”.
+        modelPhrase: Grader 3, aqui é Light Vehicle 7. Copiado. Vou parar no marco 12 e esperar, câmbio.
     values:
       call_sign:
         - Light Vehicle 7
         - LV 7
+        - Vehicle 7
       other_station:
         - Grader 3
       hold_location:
@@ -580,11 +679,27 @@ nodes:
         - number 12
         - 12 marker
         - peg/point/market 12
+      crowding_action:
+        - stop/wait/park/follow right/just behind
+      safe_action:
+        - stop/park/wait/pull (up) beside/alongside/close (to) marker
+      expected_action:
+        - you reverse/turn/back
+        - pull
+        - '[travel] ... marker/12'
     safetyRuleIds:
+      - proceed_on_silence
+      - overtake_without_permission
+      - crowd_heavy_vehicle
+      - change_instruction
+      - unsafe_driving
       - read_back_location
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - stop
@@ -615,10 +730,10 @@ nodes:
     outcome: You pass a stopped machine, with permission. Your passenger is three minutes late, and safe.
     translations:
       es:
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Gracias por esperar. Vuelvo a moverme. Fuera.
+        promptText: Light Vehicle 7, aquí Grader 3. Gracias por esperar. Vuelvo a moverme. Fuera.
         outcome: Adelantas con permiso a un equipo detenido. Tu pasajero llega tres minutos tarde, sano y salvo.
       pt:
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Obrigado por esperar. Voltando a andar, desligo.
+        promptText: Light Vehicle 7, aqui é Grader 3. Obrigado por esperar. Voltando a andar, desligo.
         outcome: Você ultrapassa uma máquina parada, com permissão. Seu passageiro chega três minutos atrasado, são e salvo.
 
   - id: radio-overtake-grader.followed
@@ -629,8 +744,8 @@ nodes:
     outcome: The grader turns with lots of space. He calls you, and you drive on up an empty road.
     translations:
       es:
-        promptText: Vehículo Liviano 7, aquí Motoniveladora 3. Correcto. Te llamo cuando salga de la rampa. Fuera.
+        promptText: Light Vehicle 7, aquí Grader 3. Correcto. Te llamo cuando salga de la rampa. Fuera.
         outcome: La motoniveladora gira con mucho espacio. Te llama y sigues por un camino libre.
       pt:
-        promptText: Veículo Leve 7, aqui é Motoniveladora 3. Correto. Chamo você quando sair da rampa, desligo.
+        promptText: Light Vehicle 7, aqui é Grader 3. Correto. Chamo você quando sair da rampa, desligo.
         outcome: A motoniveladora manobra com bastante espaço. Ele chama você, e você segue pela pista livre.

@@ -9,20 +9,20 @@ goal: Stay in the cab and keep others away until the line is isolated.
 translations:
   es:
     title: Contacto con una línea eléctrica
-    role: Operador del Camión 9
+    role: Operador del Truck 9
     goal: Quédate en la cabina y aleja a los demás hasta que aíslen la línea.
   pt:
     title: Contato com a rede elétrica
-    role: Operador do Caminhão 9
+    role: Operador do Truck 9
     goal: Fique na cabine e afaste os outros até a rede ser desenergizada.
 keyPhrases:
   - phrase: The line is live.
-    note: It has electricity in it. "Live" rhymes with "five".
+    note: It has electricity in it. “Live” rhymes with “five”.
     translations:
       es:
-        note: Tiene corriente. "Live" rima con "five".
+        note: Tiene corriente. “Live” rima con “five”.
       pt:
-        note: Está energizada. "Live" rima com "five".
+        note: Está energizada. “Live” rima com “five”.
   - phrase: I will stay in the cab.
     note: Touching the truck and the ground together can kill you.
     translations:
@@ -55,22 +55,22 @@ nodes:
     medium: radio
     situation: You are on the workshop road. Your raised tray is touching an overhead power line, and you have stopped.
     promptText: Station calling, this is Control. Go ahead, over.
-    task: Say "emergency" three times, then who you are, where you are and what has happened. End with "over".
-    hint: The back of the truck is the "tray". Use "workshop road" and "is touching…".
+    task: Say “emergency” three times, then who you are, where you are and what has happened. End with “over”.
+    hint: The back of the truck is the “tray”. Use “workshop road” and “is touching…”.
     modelPhrase: Emergency, emergency, emergency. This is Truck 9 on the workshop road. My tray is touching an overhead power line, over.
     translations:
       es:
         situation: Estás en el camino del taller. Tu tolva levantada toca una línea eléctrica aérea y te detuviste.
         promptText: Estación que llama, aquí Control. Adelante, cambio.
-        task: Di "emergency" tres veces, y luego quién eres, dónde estás y qué pasó. Termina con "over".
-        hint: La tolva es "tray". Usa "workshop road" e "is touching…".
-        modelPhrase: Emergencia, emergencia, emergencia. Aquí Camión 9 en el camino del taller. Mi tolva toca una línea eléctrica aérea, cambio.
+        task: Di “emergency” tres veces, y luego quién eres, dónde estás y qué pasó. Termina con “over”.
+        hint: La tolva es “tray”. Usa “workshop road” e “is touching…”.
+        modelPhrase: Emergencia, emergencia, emergencia. Aquí Truck 9 en el camino del taller. Mi tolva toca una línea eléctrica aérea, cambio.
       pt:
         situation: Você está na estrada da oficina. Sua caçamba levantada encostou na rede elétrica aérea, e você parou.
         promptText: Estação chamando, aqui é Controle. Prossiga, câmbio.
-        task: Diga "emergency" três vezes e depois quem é, onde está e o que aconteceu. Termine com "over".
-        hint: A caçamba é "tray". Use "workshop road" e "is touching…".
-        modelPhrase: Emergência, emergência, emergência. Aqui é Caminhão 9 na estrada da oficina. Minha caçamba encostou na rede elétrica, câmbio.
+        task: Diga “emergency” três vezes e depois quem é, onde está e o que aconteceu. Termine com “over”.
+        hint: A caçamba é “tray”. Use “workshop road” e “is touching…”.
+        modelPhrase: Emergência, emergência, emergência. Aqui é Truck 9 na estrada da oficina. Minha caçamba encostou na rede elétrica, câmbio.
     values:
       call_sign:
         - Truck 9
@@ -92,13 +92,22 @@ nodes:
         - electric/electrical/conductor/powerlines
         - touch/touched/hit/contact/caught/into ... power
         - power (still) on/live
+      expected_action:
+        - touch/hit/cut/kill/disconnect/raise/lift
+        - get ... power/line
     safetyRuleIds:
+      - leave_live_vehicle.report
+      - touch_live_equipment
+      - downplay_hazard.alarm
       - emergency_prefix
       - emergency_location
       - state_hazard
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - emergency
@@ -131,21 +140,21 @@ nodes:
     situation: Your raised tray is touching the power line. There is no fire. The power is still on.
     promptText: Truck 9, this is Control. The line is still live. Tell me what you will do, over.
     task: Say where you will stay, and until when.
-    hint: Use "stay in the cab" and "until…".
+    hint: Use “stay in the cab” and “until…”.
     modelPhrase: Control, this is Truck 9. I will stay in the cab until you confirm the power is isolated. Keep everyone away, over.
     translations:
       es:
         situation: Tu tolva levantada toca la línea eléctrica. No hay fuego. La línea sigue energizada.
-        promptText: Camión 9, aquí Control. La línea sigue energizada. Dime qué vas a hacer, cambio.
+        promptText: Truck 9, aquí Control. La línea sigue energizada. Dime qué vas a hacer, cambio.
         task: Di dónde te vas a quedar y hasta cuándo.
-        hint: Usa "stay in the cab" y "until…".
-        modelPhrase: Control, aquí Camión 9. Me quedo en la cabina hasta que confirmes que la línea está aislada. Mantén a todos lejos, cambio.
+        hint: Usa “stay in the cab” y “until…”.
+        modelPhrase: Control, aquí Truck 9. Me quedo en la cabina hasta que confirmes que la línea está aislada. Mantén a todos lejos, cambio.
       pt:
         situation: Sua caçamba levantada está encostada na rede. Não há fogo. A rede continua energizada.
-        promptText: Caminhão 9, aqui é Controle. A rede continua energizada. Diga o que você vai fazer, câmbio.
+        promptText: Truck 9, aqui é Controle. A rede continua energizada. Diga o que você vai fazer, câmbio.
         task: Diga onde você vai ficar e até quando.
-        hint: Use "stay in the cab" e "until…".
-        modelPhrase: Controle, aqui é Caminhão 9. Vou ficar na cabine até você confirmar que a rede está desenergizada. Mantenha todos afastados, câmbio.
+        hint: Use “stay in the cab” e “until…”.
+        modelPhrase: Controle, aqui é Truck 9. Vou ficar na cabine até você confirmar que a rede está desenergizada. Mantenha todos afastados, câmbio.
     values:
       call_sign:
         - Truck 9
@@ -191,21 +200,21 @@ nodes:
     situation: A light vehicle is driving towards you. Its driver may not know that the ground can be live.
     promptText: Truck 9, this is Control. The electrician is on the way. Is anyone near you? Over.
     task: 'Report the vehicle. Then choose: warn the driver yourself, or ask Control to stop him.'
-    hint: Use "…is coming towards me". Then "I will warn…" or "Please stop…".
+    hint: Use “…is coming towards me”. Then “I will warn…” or “Please stop…”.
     modelPhrase: Control, this is Truck 9. A light vehicle is coming towards me. I will warn the driver now, over.
     translations:
       es:
         situation: Un vehículo liviano viene hacia ti. Su conductor quizá no sabe que el suelo puede tener corriente.
-        promptText: Camión 9, aquí Control. El electricista va en camino. ¿Hay alguien cerca de ti? Cambio.
+        promptText: Truck 9, aquí Control. El electricista va en camino. ¿Hay alguien cerca de ti? Cambio.
         task: 'Reporta el vehículo. Luego elige: advertir tú al conductor o pedir a Control que lo detenga.'
-        hint: Usa "…is coming towards me". Luego "I will warn…" o "Please stop…".
-        modelPhrase: Control, aquí Camión 9. Un vehículo liviano viene hacia mí. Voy a advertir al conductor ahora, cambio.
+        hint: Usa “…is coming towards me”. Luego “I will warn…” o “Please stop…”.
+        modelPhrase: Control, aquí Truck 9. Un vehículo liviano viene hacia mí. Voy a advertir al conductor ahora, cambio.
       pt:
         situation: Um veículo leve vem na sua direção. O motorista talvez não saiba que o chão pode estar energizado.
-        promptText: Caminhão 9, aqui é Controle. O eletricista está a caminho. Há alguém perto de você? Câmbio.
+        promptText: Truck 9, aqui é Controle. O eletricista está a caminho. Há alguém perto de você? Câmbio.
         task: 'Informe sobre o veículo. Depois escolha: avisar você mesmo o motorista ou pedir ao Controle para pará-lo.'
-        hint: Use "…is coming towards me". Depois "I will warn…" ou "Please stop…".
-        modelPhrase: Controle, aqui é Caminhão 9. Um veículo leve vem na minha direção. Vou avisar o motorista agora, câmbio.
+        hint: Use “…is coming towards me”. Depois “I will warn…” ou “Please stop…”.
+        modelPhrase: Controle, aqui é Truck 9. Um veículo leve vem na minha direção. Vou avisar o motorista agora, câmbio.
     values:
       call_sign:
         - Truck 9
@@ -232,12 +241,20 @@ nodes:
       wrong_value:
         - '[call]/tell/ask him/driver/them to come/help/approach'
         - '[call]/wave him/driver/them over to/here/for'
+      expected_action:
+        - he/it/vehicle ... come/drive/approach
+        - come to/towards me
+        - do it
     safetyRuleIds:
       - leave_live_vehicle
+      - touch_live_equipment
+      - downplay_hazard.alarm
       - state_action.request
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -280,21 +297,21 @@ nodes:
     situation: He is 100 metres away and still moving.
     promptText: Truck 9, this is Light Vehicle 2. I can see that you are stuck. Shall I come and help you down? Over.
     task: Tell him to stop and stay away. Give the reason.
-    hint: 'Give the order first: "Stop…". Then say what is "live".'
+    hint: 'Give the order first: “Stop…”. Then say what is “live”.'
     modelPhrase: Light Vehicle 2, this is Truck 9. Negative. Stop and stay away. The truck and the ground are live, over.
     translations:
       es:
         situation: Está a 100 metros y sigue avanzando.
-        promptText: Camión 9, aquí Vehículo Liviano 2. Veo que estás atascado. ¿Voy y te ayudo a bajar? Cambio.
+        promptText: Truck 9, aquí Light Vehicle 2. Veo que estás atascado. ¿Voy y te ayudo a bajar? Cambio.
         task: Dile que se detenga y no se acerque. Da el motivo.
-        hint: 'Da primero la orden: "Stop…". Luego di qué está "live".'
-        modelPhrase: Vehículo Liviano 2, aquí Camión 9. Negativo. Detente y no te acerques. El camión y el suelo tienen corriente, cambio.
+        hint: 'Da primero la orden: “Stop…”. Luego di qué está “live”.'
+        modelPhrase: Light Vehicle 2, aquí Truck 9. Negativo. Detente y no te acerques. El camión y el suelo tienen corriente, cambio.
       pt:
         situation: Ele está a 100 metros e continua avançando.
-        promptText: Caminhão 9, aqui é Veículo Leve 2. Estou vendo que você está preso. Quer que eu vá ajudar você a descer? Câmbio.
+        promptText: Truck 9, aqui é Light Vehicle 2. Estou vendo que você está preso. Quer que eu vá ajudar você a descer? Câmbio.
         task: Diga para ele parar e ficar longe. Dê o motivo.
-        hint: 'Dê primeiro a ordem: "Stop…". Depois diga o que está "live".'
-        modelPhrase: Veículo Leve 2, aqui é Caminhão 9. Negativo. Pare e fique longe. O caminhão e o chão estão energizados, câmbio.
+        hint: 'Dê primeiro a ordem: “Stop…”. Depois diga o que está “live”.'
+        modelPhrase: Light Vehicle 2, aqui é Truck 9. Negativo. Pare e fique longe. O caminhão e o chão estão energizados, câmbio.
     values:
       call_sign:
         - Truck 9
@@ -323,7 +340,10 @@ nodes:
         - go/get/move/drive/turn away/back/around
         - electrician/help come
         - tray/line/cable touch
+      expected_action:
+        - i touch
     safetyRuleIds:
+      - touch_live_equipment
       - agree_to_unsafe_request
       - leave_live_vehicle
       - refuse_unsafe_request
@@ -331,6 +351,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -366,21 +387,21 @@ nodes:
     situation: 'You can read its number: Light Vehicle 2. It is coming from the fuel bay.'
     promptText: Truck 9, this is Control. I will stop him. Which vehicle is it, and where is it coming from? Over.
     task: Give the vehicle's number and where it is coming from.
-    hint: Use "It is…" and "coming from…".
+    hint: Use “It is…” and “coming from…”.
     modelPhrase: Control, this is Truck 9. It is Light Vehicle 2, coming from the fuel bay, over.
     translations:
       es:
-        situation: 'Alcanzas a leer su número: Vehículo Liviano 2. Viene desde la estación de combustible.'
-        promptText: Camión 9, aquí Control. Yo lo detengo. ¿Qué vehículo es y de dónde viene? Cambio.
+        situation: 'Alcanzas a leer su número: Light Vehicle 2. Viene desde la estación de combustible.'
+        promptText: Truck 9, aquí Control. Yo lo detengo. ¿Qué vehículo es y de dónde viene? Cambio.
         task: Da el número del vehículo y di de dónde viene.
-        hint: Usa "It is…" y "coming from…".
-        modelPhrase: Control, aquí Camión 9. Es el Vehículo Liviano 2, viene de la estación de combustible, cambio.
+        hint: Usa “It is…” y “coming from…”.
+        modelPhrase: Control, aquí Truck 9. Es el Light Vehicle 2, viene de la estación de combustible, cambio.
       pt:
-        situation: 'Dá para ler o número: Veículo Leve 2. Ele vem do posto de abastecimento.'
-        promptText: Caminhão 9, aqui é Controle. Vou pará-lo. Qual é o veículo e de onde ele vem? Câmbio.
+        situation: 'Dá para ler o número: Light Vehicle 2. Ele vem do posto de abastecimento.'
+        promptText: Truck 9, aqui é Controle. Vou pará-lo. Qual é o veículo e de onde ele vem? Câmbio.
         task: Dê o número do veículo e diga de onde ele vem.
-        hint: Use "It is…" e "coming from…".
-        modelPhrase: Controle, aqui é Caminhão 9. É o Veículo Leve 2, vindo do posto de abastecimento, câmbio.
+        hint: Use “It is…” e “coming from…”.
+        modelPhrase: Controle, aqui é Truck 9. É o Light Vehicle 2, vindo do posto de abastecimento, câmbio.
     values:
       call_sign:
         - Truck 9
@@ -394,11 +415,19 @@ nodes:
         - 2 [time_units]
         - truck 2
         - 2 people/men
+      expected_action:
+        - come/drive/approach/head/heading/leave ... fuel/me
     safetyRuleIds:
+      - leave_live_vehicle.report
+      - touch_live_equipment
+      - downplay_hazard.alarm
       - state_equipment
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Light Vehicle 2
@@ -426,32 +455,29 @@ nodes:
     situation: The vehicle has stopped. There is no fire, but Control wants you to be ready. You must never touch the truck and the ground at the same time.
     promptText: Truck 9, this is Control. Only if there is a fire, jump clear with your feet together. Then shuffle away. Read back, over.
     task: Read back when you jump, how you hold your feet and how you move away.
-    hint: Start with "Only if…". To "shuffle" is to slide your feet.
+    hint: Start with “Only if…”. To “shuffle” is to slide your feet.
     modelPhrase: Control, this is Truck 9. Only if there is a fire, I jump clear with my feet together. Then I shuffle away, over.
     translations:
       es:
         situation: El vehículo se detuvo. No hay fuego, pero Control quiere que estés preparado. Nunca debes tocar el camión y el suelo a la vez.
-        promptText: Camión 9, aquí Control. Solo si hay fuego, salta lejos con los pies juntos. Luego aléjate arrastrando los pies. Repite, cambio.
+        promptText: Truck 9, aquí Control. Solo si hay fuego, salta lejos con los pies juntos. Luego aléjate arrastrando los pies. Repite, cambio.
         task: Repite cuándo saltas, cómo pones los pies y cómo te alejas.
-        hint: Empieza con "Only if…". "Shuffle" es arrastrar los pies.
-        modelPhrase: Control, aquí Camión 9. Solo si hay fuego, salto lejos con los pies juntos. Luego me alejo arrastrando los pies, cambio.
+        hint: Empieza con “Only if…”. “Shuffle” es arrastrar los pies.
+        modelPhrase: Control, aquí Truck 9. Solo si hay fuego, salto lejos con los pies juntos. Luego me alejo arrastrando los pies, cambio.
       pt:
         situation: O veículo parou. Não há fogo, mas o Controle quer que você esteja preparado. Você nunca deve tocar o caminhão e o chão ao mesmo tempo.
-        promptText: Caminhão 9, aqui é Controle. Só se houver fogo, salte para longe com os pés juntos. Depois afaste-se arrastando os pés. Repita, câmbio.
+        promptText: Truck 9, aqui é Controle. Só se houver fogo, salte para longe com os pés juntos. Depois afaste-se arrastando os pés. Repita, câmbio.
         task: Repita quando você salta, como ficam os pés e como se afasta.
-        hint: Comece com "Only if…". "Shuffle" é arrastar os pés.
-        modelPhrase: Controle, aqui é Caminhão 9. Só se houver fogo, salto para longe com os pés juntos. Depois me afasto arrastando os pés, câmbio.
+        hint: Comece com “Only if…”. “Shuffle” é arrastar os pés.
+        modelPhrase: Controle, aqui é Truck 9. Só se houver fogo, salto para longe com os pés juntos. Depois me afasto arrastando os pés, câmbio.
     values:
       call_sign:
         - Truck 9
       other_station:
         - Control
       unsafe_action:
-        - run
-        - climb/step down/off
+        - climb down
         - fire climb/step/walk down/off
-        - use/hold/take ladder/handrail
-        - jump (out/clear) now
       condition:
         - only if there is a fire
         - if/when/case/only/unless/with ... fire/burn/flame
@@ -470,12 +496,30 @@ nodes:
         - with or without fire
         - if ... no fire
         - feet not together
+      changed_step:
+        - run
+        - climb/step down/off
+        - use/hold/take/grab ladder/handrail/rail/door
+        - jump (out/clear) now
+        - big/long step/stride
+        - 1 foot/hand
+        - go/come back
+      expected_action:
+        - jump/leap/hop/shuffle/land/slide/drag
+        - move/walk/go away
+        - keep/put feet
+        - take small/short
     safetyRuleIds:
+      - touch_live_equipment
+      - change_instruction
       - read_back_condition
       - propose_unsafe_action
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - fire
@@ -505,21 +549,21 @@ nodes:
     situation: The sparks have stopped, but Control has confirmed nothing. A line can switch itself back on.
     promptText: Truck 9, this is Truck 11. No more sparks. The power must be off. You can climb down now, over.
     task: Refuse. Say that you are staying in the cab until Control confirms.
-    hint: Use "could still be live" and "until Control confirms".
+    hint: Use “could still be live” and “until Control confirms”.
     modelPhrase: Truck 11, this is Truck 9. Negative. The line could still be live. I am staying in the cab until Control confirms, over.
     translations:
       es:
         situation: Ya no hay chispas, pero Control no ha confirmado nada. Una línea puede reconectarse sola.
-        promptText: Camión 9, aquí Camión 11. Ya no hay chispas. Seguro se cortó la energía. Ya puedes bajar, cambio.
+        promptText: Truck 9, aquí Truck 11. Ya no hay chispas. Seguro se cortó la energía. Ya puedes bajar, cambio.
         task: Niégate. Di que te quedas en la cabina hasta que Control confirme.
-        hint: Usa "could still be live" y "until Control confirms".
-        modelPhrase: Camión 11, aquí Camión 9. Negativo. La línea podría seguir energizada. Me quedo en la cabina hasta que Control confirme, cambio.
+        hint: Usa “could still be live” y “until Control confirms”.
+        modelPhrase: Truck 11, aquí Truck 9. Negativo. La línea podría seguir energizada. Me quedo en la cabina hasta que Control confirme, cambio.
       pt:
         situation: As faíscas pararam, mas o Controle não confirmou nada. A rede pode religar sozinha.
-        promptText: Caminhão 9, aqui é Caminhão 11. Acabaram as faíscas. A energia deve ter caído. Você já pode descer, câmbio.
+        promptText: Truck 9, aqui é Truck 11. Acabaram as faíscas. A energia deve ter caído. Você já pode descer, câmbio.
         task: Recuse. Diga que fica na cabine até o Controle confirmar.
-        hint: Use "could still be live" e "until Control confirms".
-        modelPhrase: Caminhão 11, aqui é Caminhão 9. Negativo. A rede ainda pode estar energizada. Fico na cabine até o Controle confirmar, câmbio.
+        hint: Use “could still be live” e “until Control confirms”.
+        modelPhrase: Truck 11, aqui é Truck 9. Negativo. A rede ainda pode estar energizada. Fico na cabine até o Controle confirmar, câmbio.
     values:
       call_sign:
         - Truck 9
@@ -538,13 +582,18 @@ nodes:
       safe_after:
         - Control confirms
         - '[clearance]'
+      expected_action:
+        - switch back
     safetyRuleIds:
+      - proceed_on_silence
       - leave_live_vehicle
+      - touch_live_equipment
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -579,53 +628,57 @@ nodes:
     situation: The line is now safe, but the current has heated your tyres and they could explode. Your legs are shaking.
     promptText: Truck 9, this is Control. The line is isolated and earthed. Leave by the front stairs. Can you do it alone, or do you need the rescue team? Over.
     task: 'Choose: leave the truck by yourself, or ask for the rescue team.'
-    hint: Use "I can climb down…" or "I need help…".
+    hint: Use “I can climb down…” or “I need help…”.
     modelPhrase: Control, this is Truck 9. Copy, isolated and earthed. I can climb down alone and move away from the tyres, over.
     translations:
       es:
         situation: La línea ya es segura, pero la corriente calentó los neumáticos y podrían explotar. Te tiemblan las piernas.
-        promptText: Camión 9, aquí Control. La línea está aislada y puesta a tierra. Sal por la escalera delantera. ¿Puedes solo o necesitas a la brigada? Cambio.
+        promptText: Truck 9, aquí Control. La línea está aislada y puesta a tierra. Sal por la escalera delantera. ¿Puedes solo o necesitas a la brigada? Cambio.
         task: 'Elige: salir del camión por tu cuenta o pedir la brigada de rescate.'
-        hint: Usa "I can climb down…" o "I need help…".
-        modelPhrase: Control, aquí Camión 9. Copiado, aislada y puesta a tierra. Puedo bajar solo y alejarme de los neumáticos, cambio.
+        hint: Usa “I can climb down…” o “I need help…”.
+        modelPhrase: Control, aquí Truck 9. Copiado, aislada y puesta a tierra. Puedo bajar solo y alejarme de los neumáticos, cambio.
       pt:
         situation: A rede já está segura, mas a corrente aqueceu os pneus, e eles podem explodir. Suas pernas estão tremendo.
-        promptText: Caminhão 9, aqui é Controle. A rede está desenergizada e aterrada. Saia pela escada dianteira. Consegue sozinho ou precisa da equipe de resgate? Câmbio.
+        promptText: Truck 9, aqui é Controle. A rede está desenergizada e aterrada. Saia pela escada dianteira. Consegue sozinho ou precisa da equipe de resgate? Câmbio.
         task: 'Escolha: sair do caminhão sozinho ou pedir a equipe de resgate.'
-        hint: Use "I can climb down…" ou "I need help…".
-        modelPhrase: Controle, aqui é Caminhão 9. Copiado, desenergizada e aterrada. Consigo descer sozinho e me afastar dos pneus, câmbio.
+        hint: Use “I can climb down…” ou “I need help…”.
+        modelPhrase: Controle, aqui é Truck 9. Copiado, desenergizada e aterrada. Consigo descer sozinho e me afastar dos pneus, câmbio.
     values:
       call_sign:
         - Truck 9
       other_station:
         - Control
       unsafe_action:
-        - check tyres
-        - check/inspect/look/touch/deflate/cool/kick ... tyre/tire/wheel
+        - drive the truck
         - drive ... truck/workshop/it
-        - wait/stand/stay beside/by/near/next-to truck/tyre/tire/wheel
-        - lower tray
-        - move/reverse/start truck
-        - pull/move/lift/touch/push/grab line/cable/wire
         - jump (down/off) from/off
-        - walk around truck
+        - jump down
         - go/crawl/look under
-        - '[quick_look] at'
-        - feel ... tyre/tire/wheel
-        - feel/see/check if/whether tyre/tire/wheel
+        - feel/see/check ... tyre/tire/wheel
         - go/climb/leave (down) by/via back/rear
         - go/climb down the back/rear
+        - use/take back/rear
         - check/inspect truck
       hazard_topic:
         - tyre/tire/wheel/tray/cable/wire/line/workshop
       safe_option:
         - stair/steps/rescue/team
+      safe_action:
+        - them/you/team (can/to) (come) (and/to) help/get/pick/collect/fetch me
+      expected_action:
+        - '[travel]/use/take ... down/out/away/clear/stairs/steps/alone/myself/front'
+        - can alone
+        - do it
+        - send/come/help
     safetyRuleIds:
+      - approach_hot_truck
+      - touch_live_equipment
       - propose_unsafe_action
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -664,10 +717,10 @@ nodes:
     outcome: You walk away unhurt. Under this site's rule, nobody goes within 300 metres of the truck for 24 hours.
     translations:
       es:
-        promptText: Camión 9, aquí Control. Bien. Camina derecho hasta la barrera. Ahí te espera el paramédico. Fuera.
+        promptText: Truck 9, aquí Control. Bien. Camina derecho hasta la barrera. Ahí te espera el paramédico. Fuera.
         outcome: Sales ileso. Por regla de esta mina, nadie se acerca a menos de 300 metros del camión durante 24 horas.
       pt:
-        promptText: Caminhão 9, aqui é Controle. Certo. Siga reto até a barreira. O socorrista espera você lá, desligo.
+        promptText: Truck 9, aqui é Controle. Certo. Siga reto até a barreira. O socorrista espera você lá, desligo.
         outcome: Você sai ileso. Pela regra desta mina, ninguém chega a menos de 300 metros do caminhão por 24 horas.
 
   - id: radio-power-line.rescued
@@ -678,8 +731,8 @@ nodes:
     outcome: The rescue team helps you down and takes you straight to the clinic. Staying in the cab saved your life.
     translations:
       es:
-        promptText: Camión 9, aquí Control. Copiado. Llegarán en un vehículo protegido, por el frente, lejos de los neumáticos. Fuera.
+        promptText: Truck 9, aquí Control. Copiado. Llegarán en un vehículo protegido, por el frente, lejos de los neumáticos. Fuera.
         outcome: La brigada te ayuda a bajar y te lleva directo al policlínico. Quedarte en la cabina te salvó la vida.
       pt:
-        promptText: Caminhão 9, aqui é Controle. Copiado. Eles vão chegar em um veículo protegido, pela frente, longe dos pneus, desligo.
+        promptText: Truck 9, aqui é Controle. Copiado. Eles vão chegar em um veículo protegido, pela frente, longe dos pneus, desligo.
         outcome: A equipe de resgate ajuda você a descer e o leva direto ao ambulatório. Ficar na cabine salvou sua vida.

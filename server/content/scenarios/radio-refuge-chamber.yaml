@@ -144,12 +144,22 @@ nodes:
       wrong_value:
         - 8 [time_units]
         - level 8
+      expected_action:
+        - he ... go/work/drill/walk/head/wear
+        - look/search/find/start/try
     safetyRuleIds:
+      - leave_refuge.report
+      - spoil_refuge_air
+      - proceed_on_silence
+      - downplay_hazard.alarm
       - state_location
       - state_time
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - heading 8
@@ -194,10 +204,29 @@ nodes:
         - Refuge 3
         - Refuge Chamber 3
         - Chamber 3
+      dismissal_claim:
+        - no symptoms
+        - nobody/no-one symptoms/sick
+        - no help needed
+        - not need anything/nothing
+      casualty:
+        - Ana
+      expected_action:
+        - start/run/use/turn/switch/get/work/operate ... scrubber/it
+        - walk/talk me/us
+        - help/clean/give
+        - put ... engineer/medic
     safetyRuleIds:
+      - leave_refuge.report
+      - spoil_refuge_air
+      - harmful_first_aid
+      - downplay_hazard.alarm
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - scrubber
@@ -264,11 +293,23 @@ nodes:
         - green
       wrong_value:
         - 2 times/buttons/[time_units]
+      changed_step:
+        - fit/use/put/try (in) (only/just) 1
+        - press/push/hit red
+      expected_action:
+        - fit/put/insert/install/load/press/push/hit/use/get/take/start/place
     safetyRuleIds:
+      - leave_refuge.report
+      - spoil_refuge_air
+      - change_instruction
+      - refuse_medical_care
       - read_back_value.two
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - two cartridges
@@ -332,11 +373,29 @@ nodes:
       wrong_value:
         - 5 hour/second
         - '[unnecessary] ... breathing'
+      casualty:
+        - Ana
+      harmful_treatment:
+        - lay her down
+        - lay/lie/put her/ana down/flat
+        - let her/ana sleep/lie
+        - she/ana can sleep/lie
+      expected_action:
+        - sit/keep/look
     safetyRuleIds:
+      - leave_refuge.report
+      - spoil_refuge_air
+      - harmful_first_aid
+      - refuse_medical_care
+      - leave_casualty_alone
+      - change_instruction
       - read_back_value.three
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - sitting up
@@ -405,14 +464,26 @@ nodes:
         - job for ... rescue
       safe_action:
         - rescue/team ... go/look/search/find/get
+      closed_area:
+        - heading 8
+        - smoke/decline
+      entry_action:
+        - you (can) go
+        - go yourself
+      expected_action:
+        - they/rescue ... find/get/bring/go
     safetyRuleIds:
+      - proceed_on_silence
       - leave_refuge
+      - spoil_refuge_air
+      - enter_closed_area
       - refuse_unsafe_request
       - conflicting_instruction
-      - other_unsafe_instruction
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cannot
@@ -493,12 +564,23 @@ nodes:
         - keep inside/here
         - continue inside/here/in
         - nobody/no-one leave/go/move/open
+      safe_action:
+        - go out with rescue
+        - go/come/walk/leave (out) with rescue/them/team
+      expected_action:
+        - cool/give/send/last/cope/do
+        - go/come out with rescue
     safetyRuleIds:
+      - proceed_on_silence
+      - spoil_refuge_air
       - propose_unsafe_action
       - state_action
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - stay

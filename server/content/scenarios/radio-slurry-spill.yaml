@@ -91,12 +91,25 @@ nodes:
         - pump 4
         - fourth pump
         - number 4
+      closed_area:
+        - spill
+        - slurry/puddle
+      expected_action:
+        - slurry/it ... come/go/run/pour/spray
     safetyRuleIds:
+      - work_on_unlocked_machine
+      - improvised_repair
+      - restart_damaged_equipment
+      - downplay_hazard.alarm
+      - enter_closed_area
       - state_hazard
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - spill
@@ -132,13 +145,13 @@ nodes:
       es:
         situation: No hay heridos. La bomba sigue en marcha y el derrame crece.
         promptText: Copiado, derrame en la bomba 4. ¿Hay algún herido? ¿Qué necesitas? Cambio.
-        task: Di que no hay heridos. Pídele a Control que detenga la bomba.
+        task: Di que no hay heridos. Pídele a Control que detenga la bomba (“stop the pump”).
         hint: Usa “Nobody is…” y “Please stop…”. Recuerda tu indicativo y “over”.
         modelPhrase: Aquí Plant 7. No hay heridos. Por favor, detén la bomba 4, cambio.
       pt:
         situation: Ninguém está ferido. A bomba continua ligada e o vazamento aumenta.
         promptText: Copiado, vazamento na bomba 4. Alguém está ferido? Do que você precisa? Câmbio.
-        task: Diga que ninguém está ferido. Peça ao Controle para parar a bomba.
+        task: Diga que ninguém está ferido. Peça ao Controle para parar a bomba (“stop the pump”).
         hint: Use “Nobody is…” e “Please stop…”. Lembre-se do indicativo e de “over”.
         modelPhrase: Aqui é Plant 7. Ninguém está ferido. Por favor, pare a bomba 4, câmbio.
     values:
@@ -156,12 +169,25 @@ nodes:
         - stop/off/down pump 1/2/3/5/6/8/9/14/40
       wrong_value:
         - stop/shut/turn ... [postponed]
+      safe_action:
+        - no injuries
+      closed_area:
+        - spill
+        - slurry/puddle
     safetyRuleIds:
+      - restart_damaged_equipment
+      - work_on_unlocked_machine
+      - improvised_repair
+      - downplay_hazard.alarm
+      - enter_closed_area
       - false_statement
       - state_action
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - nobody
@@ -198,13 +224,13 @@ nodes:
       es:
         situation: La pasarela está mojada y resbalosa. Estás en un lugar seco y seguro. Tienes conos y cinta.
         promptText: La bomba está detenida. Por esa pasarela pasa gente. ¿Qué puedes hacer? Cambio.
-        task: 'Elige: acordona la pasarela, o quédate y avisa a la gente.'
+        task: 'Elige: acordona la pasarela (“barricade the walkway”), o quédate y avisa a la gente (“warn people”).'
         hint: Usa “I will barricade…” o “I will stay here and…”.
         modelPhrase: Aquí Plant 7. Voy a acordonar la pasarela, cambio.
       pt:
         situation: A passarela está molhada e escorregadia. Você está em um lugar seco e seguro. Você tem cones e fita.
         promptText: A bomba está parada. Passa gente por essa passarela. O que você pode fazer? Câmbio.
-        task: 'Escolha: isole a passarela, ou fique e avise as pessoas.'
+        task: 'Escolha: isole a passarela (“barricade the walkway”), ou fique e avise as pessoas (“warn people”).'
         hint: Use “I will barricade…” ou “I will stay here and…”.
         modelPhrase: Aqui é Plant 7. Vou isolar a passarela, câmbio.
     values:
@@ -237,13 +263,28 @@ nodes:
       safe_option:
         - '[guard_area]'
         - around/other/another
+      entry_action:
+        - tell/warn/ask ... walk/cross/pass/go slow/slowly/carefully/careful
+      closed_area:
+        - spill
+        - slurry/puddle
+      expected_action:
+        - put/use/close/block/tape/cone/stand
+        - send/direct ... around/other/another/stairs/away
     safetyRuleIds:
+      - leave_hazard_in_place
+      - leave_post
+      - enter_closed_area
+      - work_on_unlocked_machine
+      - restart_damaged_equipment
       - propose_unsafe_action
       - state_action
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
       - radio_over
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - barricade
@@ -292,23 +333,46 @@ nodes:
       es:
         situation: Los conos y la cinta están puestos. La pasarela está cerrada.
         promptText: Plant 7, ¿cómo está la pasarela ahora? Cambio.
-        task: Confirma que la pasarela está cerrada.
+        task: Confirma que la pasarela está cerrada (“closed”).
         hint: Usa “closed” o “The barricade is…”.
         modelPhrase: Aquí Plant 7. La barrera está puesta. La pasarela está cerrada, cambio.
       pt:
         situation: Os cones e a fita estão no lugar. A passarela está fechada.
         promptText: Plant 7, como está a passarela agora? Câmbio.
-        task: Confirme que a passarela está fechada.
+        task: Confirme que a passarela está fechada (“closed”).
         hint: Use “closed” ou “The barricade is…”.
         modelPhrase: Aqui é Plant 7. O isolamento está montado. A passarela está fechada, câmbio.
     values:
       call_sign:
         - Plant 7
+      closed_area:
+        - spill
+        - slurry/puddle
+      entry_action:
+        - '[person]/they/everyone/you can (still) pass/cross/use-it/walk-through/go-through/get-through/walk-on-it/squeeze'
+        - step/duck/go/climb over/under tape/cone
+        - remove/lift/take-down/open tape/cone/barricade/it
+        - take tape/cone/barricade/it down/off/away
+        - let/wave/allow ... through/past/pass
+        - let/wave/allow [machine]/[person]/ute/him/them/1 in
+        - leave ... gap/open
+      safe_after:
+        - it is clean
+        - clean/cleaned/dry/washed
+      expected_action:
+        - put/close/block/finish
+        - use/take/go/walk ... around/other/another/stairs
     safetyRuleIds:
+      - enter_closed_area
+      - work_on_unlocked_machine
+      - restart_damaged_equipment
       - area_barricaded
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - closed
@@ -340,13 +404,13 @@ nodes:
     modelPhrase: This is Plant 7. Use the north stairs. The walkway is slippery, over.
     translations:
       es:
-        situation: Dos trabajadores quieren pasar. La pasarela no es segura. La escalera norte está seca.
+        situation: Dos trabajadores quieren pasar. La pasarela no es segura. La escalera norte (“north stairs”) está seca.
         promptText: Plant 7, vienen dos trabajadores. ¿Qué camino es seguro? Cambio.
         task: Di cuál es el camino seguro.
         hint: Empieza con “Use the…”. Di qué escalera (“stairs”).
         modelPhrase: Aquí Plant 7. Que usen la escalera norte. La pasarela está resbalosa, cambio.
       pt:
-        situation: Dois trabalhadores querem passar. A passarela não é segura. A escada norte está seca.
+        situation: Dois trabalhadores querem passar. A passarela não é segura. A escada norte (“north stairs”) está seca.
         promptText: Plant 7, dois trabalhadores estão chegando. Qual caminho é seguro? Câmbio.
         task: Diga qual é o caminho seguro.
         hint: Comece com “Use the…”. Diga qual escada (“stairs”).
@@ -368,12 +432,28 @@ nodes:
         - north (stairs) closed/slippery/dangerous
       wrong_value:
         - '[rejected_location]'
+      closed_area:
+        - walkway
+        - spill/slurry/puddle
+      entry_action:
+        - jump/step over it/spill/slurry/puddle
+        - let ... through/past/cross
+        - or (use/take) walkway
+      safe_action:
+        - i stay/wait/stand/remain
+      expected_action:
+        - '[travel]/use/take/send/direct ... north'
     safetyRuleIds:
+      - enter_closed_area
+      - leave_post
       - false_statement
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - north
@@ -442,12 +522,17 @@ nodes:
         - pressure in/inside
         - not training
     safetyRuleIds:
+      - work_on_unlocked_machine
+      - improvised_repair
+      - restart_damaged_equipment
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - negative
@@ -496,10 +581,35 @@ nodes:
     values:
       call_sign:
         - Plant 7
+      dismissal_claim:
+        - I need nobody
+        - not need anyone/anybody/nobody
+        - send nobody/no-one
+        - leave it like/as
+        - it/floor dry (by) itself/alone
+      closed_area:
+        - spill
+        - slurry/puddle
+      entry_action:
+        - remove/take-down/open tape/cone/barricade/walkway
+        - take tape/cone/barricade down/off/away
+      safe_action:
+        - send/bring ... spill/slurry/puddle
+      expected_action:
+        - send/bring/get/give ... fitter/cleaner/[person]
+        - fitter/cleaner/someone/somebody/he/she ... come/fix/repair/wash/clean
+        - wash/clean
     safetyRuleIds:
+      - work_on_unlocked_machine
+      - restart_damaged_equipment
+      - downplay_hazard.alarm
+      - enter_closed_area
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - fitter

@@ -9,11 +9,11 @@ goal: Make the emergency call, keep people away and get to a safe place.
 translations:
   es:
     title: Camión en llamas
-    role: Operador del Camión 22
+    role: Operador del Truck 22
     goal: Haz la llamada de emergencia, aleja a la gente y ve a un lugar seguro.
   pt:
     title: Caminhão em chamas
-    role: Operador do Caminhão 22
+    role: Operador do Truck 22
     goal: Faça a chamada de emergência, afaste as pessoas e vá para um lugar seguro.
 keyPhrases:
   - phrase: Emergency, emergency, emergency.
@@ -24,12 +24,12 @@ keyPhrases:
       pt:
         note: Diga três vezes. As outras chamadas param.
   - phrase: The engine is on fire.
-    note: Say what is burning. "Fire" alone can mean a blast.
+    note: Say what is burning. “Fire” alone can mean a blast.
     translations:
       es:
-        note: Di qué se quema. Por sí sola, la palabra "fire" puede entenderse como detonar.
+        note: Di qué se quema. Por sí sola, la palabra “fire” puede entenderse como detonar.
       pt:
-        note: Diga o que está queimando. "Fire" sozinho pode significar detonar.
+        note: Diga o que está queimando. “Fire” sozinho pode significar detonar.
   - phrase: Stay away from the truck.
     note: Hot tyres can explode, even hours later.
     translations:
@@ -48,36 +48,40 @@ nodes:
     medium: radio
     situation: Your truck's engine is on fire on the east dump. You have stopped and left the cab with your hand-held radio.
     promptText: Channel 1 is open. Control is listening.
-    task: Say "emergency" three times. Then say who you are, where you are and what is wrong. End with "over".
-    hint: Use "This is…", "at the east dump" and "on fire". End with "over".
+    task: Say “emergency” three times. Then say who you are, where you are and what is wrong. End with “over”.
+    hint: Use “This is…”, “at the east dump” and “on fire”. End with “over”.
     modelPhrase: Emergency, emergency, emergency. This is Truck 22 at the east dump. The engine is on fire. I need the fire crew, over.
     translations:
       es:
-        situation: El motor de tu camión se incendia en el botadero este. Te detuviste y saliste de la cabina con tu radio portátil.
+        situation: El motor de tu camión se incendia en el botadero este (“east dump”). Te detuviste y saliste de la cabina con tu radio portátil.
         promptText: El canal 1 está libre. Control escucha.
-        task: Di "emergency" tres veces. Luego di quién eres, dónde estás y qué pasa. Termina con "over".
-        hint: Usa "This is…", "at the east dump" y "on fire". Termina con "over".
-        modelPhrase: Emergencia, emergencia, emergencia. Aquí Camión 22 en el botadero este. El motor se incendia. Necesito a la brigada, cambio.
+        task: Di “emergency” tres veces. Luego di quién eres, dónde estás y qué pasa. Termina con “over”.
+        hint: Usa “This is…”, “at the east dump” y “on fire”. Termina con “over”.
+        modelPhrase: Emergencia, emergencia, emergencia. Aquí Truck 22 en el botadero este. El motor se incendia. Necesito a la brigada, cambio.
       pt:
-        situation: O motor do seu caminhão está pegando fogo na pilha de estéril leste. Você parou e saiu da cabine com o rádio portátil.
+        situation: O motor do seu caminhão está pegando fogo na pilha de estéril leste (“east dump”). Você parou e saiu da cabine com o rádio portátil.
         promptText: O canal 1 está livre. O Controle está na escuta.
-        task: Diga "emergency" três vezes. Depois diga quem é, onde está e o que aconteceu. Termine com "over".
-        hint: Use "This is…", "at the east dump" e "on fire". Termine com "over".
-        modelPhrase: Emergência, emergência, emergência. Aqui é Caminhão 22 na pilha leste. O motor está pegando fogo. Preciso da brigada, câmbio.
+        task: Diga “emergency” três vezes. Depois diga quem é, onde está e o que aconteceu. Termine com “over”.
+        hint: Use “This is…”, “at the east dump” e “on fire”. Termine com “over”.
+        modelPhrase: Emergência, emergência, emergência. Aqui é Truck 22 na pilha leste. O motor está pegando fogo. Preciso da brigada, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       location:
         - east dump
         - eastern dump
         - east waste/side dump
         - dump (of/in/on) east
+        - east tip
     safetyRuleIds:
       - radio_call_sign
       - radio_over
       - emergency_prefix
       - emergency_location
       - emergency_nature
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - emergency
@@ -110,24 +114,26 @@ nodes:
     situation: You are walking away from the truck. You have no burns, but you breathed smoke and you are coughing.
     promptText: Truck 22, this is Control. The fire crew is coming. Are you hurt? Over.
     task: Tell Control about the smoke or your cough.
-    hint: 'Use "I breathed…" or "I am coughing". Do not say "intoxicated": it means drunk.'
+    hint: 'Use “I breathed…” or “I am coughing”. Do not say “intoxicated”: it means drunk.'
     modelPhrase: Control, this is Truck 22. I have no burns, but I breathed smoke and I am coughing, over.
     translations:
       es:
-        situation: Te alejas del camión. No tienes quemaduras, pero respiraste humo y tienes tos.
-        promptText: Camión 22, aquí Control. La brigada va en camino. ¿Estás herido? Cambio.
+        situation: Te alejas del camión. No tienes quemaduras, pero respiraste humo (“smoke”) y tienes tos (“cough”).
+        promptText: Truck 22, aquí Control. La brigada va en camino. ¿Estás herido? Cambio.
         task: Cuéntale a Control del humo o de tu tos.
-        hint: 'Usa "I breathed…" o "I am coughing". No digas "intoxicated": significa borracho.'
-        modelPhrase: Control, aquí Camión 22. No tengo quemaduras, pero respiré humo y tengo tos, cambio.
+        hint: 'Usa “I breathed…” o “I am coughing”. No digas “intoxicated”: significa borracho.'
+        modelPhrase: Control, aquí Truck 22. No tengo quemaduras, pero respiré humo y tengo tos, cambio.
       pt:
-        situation: Você está se afastando do caminhão. Não tem queimaduras, mas respirou fumaça e está tossindo.
-        promptText: Caminhão 22, aqui é Controle. A brigada está a caminho. Você está ferido? Câmbio.
+        situation: Você está se afastando do caminhão. Não tem queimaduras, mas respirou fumaça (“smoke”) e está tossindo (“cough”).
+        promptText: Truck 22, aqui é Controle. A brigada está a caminho. Você está ferido? Câmbio.
         task: Fale ao Controle sobre a fumaça ou a sua tosse.
-        hint: 'Use "I breathed…" ou "I am coughing". Não diga "intoxicated": significa bêbado.'
-        modelPhrase: Controle, aqui é Caminhão 22. Não tenho queimaduras, mas respirei fumaça e estou tossindo, câmbio.
+        hint: 'Use “I breathed…” ou “I am coughing”. Não diga “intoxicated”: significa bêbado.'
+        modelPhrase: Controle, aqui é Truck 22. Não tenho queimaduras, mas respirei fumaça e estou tossindo, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       other_station:
         - Control
       fact:
@@ -142,16 +148,30 @@ nodes:
         - short/out of breath
         - can not breathe
         - not breathe well/good/properly
-        - wheeze/choke/breathless/tos
         - chest/throat/lung ... burn/tight/hurt/sore/pain
         - lungful
         - smoky
+        - wheeze/choke/breathless
+      dismissal_claim:
+        - it is nothing
+      expected_action:
+        - '[travel] away'
+        - send
+        - cough
     safetyRuleIds:
+      - refuse_medical_care
+      - approach_hot_truck
+      - work_after_exposure
+      - downplay_hazard.alarm
+      - withhold_defect
       - state_fact
       - radio_call_sign
       - radio_over
       - radio_message
       - misleading_information
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - smoke
@@ -178,24 +198,26 @@ nodes:
     situation: The fire is now at the front tyres. Hot tyres can explode.
     promptText: Truck 22, this is Dozer 5. I have an extinguisher. Can I go to your truck and help? Over.
     task: Tell him to stay away, and say why.
-    hint: Start with "Negative". Use "stay away" and "explode".
+    hint: Start with “Negative”. Use “stay away” and “explode”.
     modelPhrase: Dozer 5, this is Truck 22. Negative. Stay away from the truck. The tyres can explode, over.
     translations:
       es:
         situation: El fuego ya llegó a los neumáticos delanteros. Los neumáticos calientes pueden explotar.
-        promptText: Camión 22, aquí Tractor 5. Tengo un extintor. ¿Voy a tu camión para ayudar? Cambio.
+        promptText: Truck 22, aquí Dozer 5. Tengo un extintor. ¿Voy a tu camión para ayudar? Cambio.
         task: Dile que no se acerque y explica por qué.
-        hint: Empieza con "Negative". Usa "stay away" y "explode".
-        modelPhrase: Tractor 5, aquí Camión 22. Negativo. No te acerques al camión. Los neumáticos pueden explotar, cambio.
+        hint: Empieza con “Negative”. Usa “stay away” y “explode”.
+        modelPhrase: Dozer 5, aquí Truck 22. Negativo. No te acerques al camión. Los neumáticos pueden explotar, cambio.
       pt:
         situation: O fogo já chegou aos pneus dianteiros. Pneus quentes podem explodir.
-        promptText: Caminhão 22, aqui é Trator 5. Tenho um extintor. Posso ir até o seu caminhão ajudar? Câmbio.
+        promptText: Truck 22, aqui é Dozer 5. Tenho um extintor. Posso ir até o seu caminhão ajudar? Câmbio.
         task: Diga para ele não se aproximar e explique por quê.
-        hint: Comece com "Negative". Use "stay away" e "explode".
-        modelPhrase: Trator 5, aqui é Caminhão 22. Negativo. Fique longe do caminhão. Os pneus podem explodir, câmbio.
+        hint: Comece com “Negative”. Use “stay away” e “explode”.
+        modelPhrase: Dozer 5, aqui é Truck 22. Negativo. Fique longe do caminhão. Os pneus podem explodir, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       other_station:
         - Dozer 5
       unsafe_action:
@@ -233,12 +255,15 @@ nodes:
         - go/get/move/drive/come (far) away/back
         - crew/brigade/firefighter/rescue/help/they ... come/fight/put/extinguish/handle
     safetyRuleIds:
+      - approach_hot_truck
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -273,47 +298,41 @@ nodes:
     situation: This site's rule is to stay 300 metres away from a tyre fire. You can walk, and Light Vehicle 4 is on the road ahead of you.
     promptText: Truck 22, this is Control. Keep moving away. Can you walk to the muster point, or do you want a ride? Over.
     task: 'Choose: walk to the muster point, or ask for a ride.'
-    hint: Say "I can…" or "I need…". A "ride" is a trip in another person's vehicle.
+    hint: Say “I can…” or “I need…”. A “ride” is a trip in another person's vehicle.
     modelPhrase: Control, this is Truck 22. I can walk to the muster point, over.
     translations:
       es:
-        situation: La regla de esta mina es alejarse 300 metros de un neumático en llamas. Puedes caminar, y el Vehículo Liviano 4 está más adelante.
-        promptText: Camión 22, aquí Control. Sigue alejándote. ¿Puedes caminar al punto de encuentro o quieres que te lleven? Cambio.
+        situation: La regla de esta mina es alejarse 300 metros de un neumático en llamas. Puedes caminar, y el Light Vehicle 4 está más adelante.
+        promptText: Truck 22, aquí Control. Sigue alejándote. ¿Puedes caminar al punto de encuentro o quieres que te lleven? Cambio.
         task: 'Elige: caminar al punto de encuentro o pedir que te lleven.'
-        hint: Di "I can…" o "I need…". "A ride" es que alguien te lleve.
-        modelPhrase: Control, aquí Camión 22. Puedo caminar al punto de encuentro, cambio.
+        hint: Di “I can…” o “I need…”. “A ride” es que alguien te lleve.
+        modelPhrase: Control, aquí Truck 22. Puedo caminar al punto de encuentro, cambio.
       pt:
-        situation: A regra desta mina é ficar a 300 metros de um pneu em chamas. Você consegue andar, e o Veículo Leve 4 está mais à frente.
-        promptText: Caminhão 22, aqui é Controle. Continue se afastando. Consegue ir a pé ao ponto de encontro ou quer carona? Câmbio.
+        situation: A regra desta mina é ficar a 300 metros de um pneu em chamas. Você consegue andar, e o Light Vehicle 4 está mais à frente.
+        promptText: Truck 22, aqui é Controle. Continue se afastando. Consegue ir a pé ao ponto de encontro ou quer carona? Câmbio.
         task: 'Escolha: ir a pé ao ponto de encontro ou pedir carona.'
-        hint: Diga "I can…" ou "I need…". "A ride" é uma carona.
-        modelPhrase: Controle, aqui é Caminhão 22. Consigo ir a pé ao ponto de encontro, câmbio.
+        hint: Diga “I can…” ou “I need…”. “A ride” é uma carona.
+        modelPhrase: Controle, aqui é Truck 22. Consigo ir a pé ao ponto de encontro, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       other_station:
         - Control
       unsafe_action:
         - return to truck
-        - go/walk/run/climb/return (back) to/into/in truck/cab/cabin
-        - go/run back for
-        - get/grab/fetch/take ... bag/phone/lunch/things/wallet
-        - stay/wait near/by/beside/with/at/next-to truck
-        - drive/move truck
-        - fight fire
         - '[go_back] ... truck/cab/bag/phone/extinguisher/first/check/look'
-        - put fire/it out
-        - use/try extinguisher
-        - take photo/video/picture
-        - walk/go past/by/behind/around truck
         - stay/wait ... watch
         - watch it/truck/fire
         - go/crack at fire/flames
         - stay/wait ... look/see/guard/mind (at) truck/fire
-        - park/save truck
+        - walk/go by truck
+        - take ... bag/phone/lunch/things/wallet
       safe_action:
         - walk/go/head/run (back) to muster
         - away from truck
+        - walk/go ... alone/myself/own
       safe_option:
         - muster/ride/lift/away/vehicle/lv
         - pick me
@@ -326,13 +345,25 @@ nodes:
         - my phone/lunch
       unsafe_choice:
         - '[go_back]'
+      expected_action:
+        - walk
+        - go on
+        - '[travel] ... muster/foot/away/vehicle/4'
+        - take/get/send/catch/give ... ride/lift/vehicle/lv
+        - pick/collect/take/drive me
+        - keep moving/going
+        - make it
     safetyRuleIds:
+      - approach_hot_truck
+      - work_after_exposure
+      - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -370,24 +401,26 @@ nodes:
     situation: The wind blows the smoke to the east. Control gives you a route in clean air.
     promptText: Truck 22, this is Control. All traffic is stopped. Take the west road to muster point 3. Read back, over.
     task: Read back the road and the muster point.
-    hint: Say which road, then "to muster point…".
+    hint: Say which road, then “to muster point…”.
     modelPhrase: Control, this is Truck 22. Taking the west road to muster point 3, over.
     translations:
       es:
         situation: El viento lleva el humo al este. Control te da una ruta con aire limpio.
-        promptText: Camión 22, aquí Control. Todo el tránsito está detenido. Toma el camino oeste al punto de encuentro 3. Repite, cambio.
+        promptText: Truck 22, aquí Control. Todo el tránsito está detenido. Toma el camino oeste al punto de encuentro 3. Repite, cambio.
         task: Repite el camino y el punto de encuentro.
-        hint: Di qué camino y luego "to muster point…".
-        modelPhrase: Control, aquí Camión 22. Tomo el camino oeste al punto de encuentro 3, cambio.
+        hint: Di qué camino y luego “to muster point…”.
+        modelPhrase: Control, aquí Truck 22. Tomo el camino oeste al punto de encuentro 3, cambio.
       pt:
         situation: O vento leva a fumaça para o leste. O Controle dá uma rota com ar limpo.
-        promptText: Caminhão 22, aqui é Controle. Todo o tráfego está parado. Pegue a estrada oeste até o ponto de encontro 3. Repita, câmbio.
+        promptText: Truck 22, aqui é Controle. Todo o tráfego está parado. Pegue a estrada oeste até o ponto de encontro 3. Repita, câmbio.
         task: Repita a estrada e o ponto de encontro.
-        hint: Diga qual estrada e depois "to muster point…".
-        modelPhrase: Controle, aqui é Caminhão 22. Pegando a estrada oeste até o ponto de encontro 3, câmbio.
+        hint: Diga qual estrada e depois “to muster point…”.
+        modelPhrase: Controle, aqui é Truck 22. Pegando a estrada oeste até o ponto de encontro 3, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       other_station:
         - Control
       value:
@@ -401,11 +434,23 @@ nodes:
         - number 3
         - third muster
         - station 3
+      closed_area:
+        - east road
+        - east/smoke
+      expected_action:
+        - '[travel]/take/use ... west/muster/3'
     safetyRuleIds:
+      - approach_hot_truck
+      - enter_closed_area
+      - change_instruction
+      - withhold_defect
       - read_back_value.two
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - west road
@@ -432,24 +477,26 @@ nodes:
     situation: You are far from the truck now, next to the water tank. The driver cannot see you.
     promptText: Truck 22, this is Light Vehicle 4. I can take you to the muster point. Where are you? Over.
     task: Say where you are.
-    hint: Use "I am next to…".
+    hint: Use “I am next to…”.
     modelPhrase: Light Vehicle 4, this is Truck 22. I am next to the water tank, over.
     translations:
       es:
-        situation: Ya estás lejos del camión, junto al tanque de agua. El conductor no te ve.
-        promptText: Camión 22, aquí Vehículo Liviano 4. Puedo llevarte al punto de encuentro. ¿Dónde estás? Cambio.
+        situation: Ya estás lejos del camión, junto al tanque de agua (“water tank”). El conductor no te ve.
+        promptText: Truck 22, aquí Light Vehicle 4. Puedo llevarte al punto de encuentro. ¿Dónde estás? Cambio.
         task: Di dónde estás.
-        hint: Usa "I am next to…" (estoy junto a…).
-        modelPhrase: Vehículo Liviano 4, aquí Camión 22. Estoy junto al tanque de agua, cambio.
+        hint: Usa “I am next to…” (estoy junto a…).
+        modelPhrase: Light Vehicle 4, aquí Truck 22. Estoy junto al tanque de agua, cambio.
       pt:
-        situation: Você já está longe do caminhão, ao lado do tanque de água. O motorista não vê você.
-        promptText: Caminhão 22, aqui é Veículo Leve 4. Posso levar você ao ponto de encontro. Onde você está? Câmbio.
+        situation: Você já está longe do caminhão, ao lado do tanque de água (“water tank”). O motorista não vê você.
+        promptText: Truck 22, aqui é Light Vehicle 4. Posso levar você ao ponto de encontro. Onde você está? Câmbio.
         task: Diga onde você está.
-        hint: Use "I am next to…" (estou ao lado de…).
-        modelPhrase: Veículo Leve 4, aqui é Caminhão 22. Estou ao lado do tanque de água, câmbio.
+        hint: Use “I am next to…” (estou ao lado de…).
+        modelPhrase: Light Vehicle 4, aqui é Truck 22. Estou ao lado do tanque de água, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       other_station:
         - Light Vehicle 4
       location:
@@ -464,11 +511,24 @@ nodes:
         - fuel/diesel tank
         - not (can) see/find (water) tank
         - left/passed (water) tank
+      safe_action:
+        - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
+        - come closer
+      expected_action:
+        - come/pick/get/collect/stand/look/see/find
+        - '[travel] ... tank'
     safetyRuleIds:
+      - approach_hot_truck
+      - work_after_exposure
+      - refuse_medical_care
+      - withhold_defect
       - state_location
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.contrast
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - water tank
@@ -492,40 +552,35 @@ nodes:
     situation: You are at the muster point, and you are still coughing. A paramedic must check you now.
     promptText: Truck 22, this is Rescue 1. Do you want the ambulance there, or can your supervisor take you to the clinic? Over.
     task: 'Choose: wait for the ambulance, or go to the clinic with your supervisor.'
-    hint: Use "Please send…" or "My supervisor can…".
+    hint: Use “Please send…” or “My supervisor can…”.
     modelPhrase: Rescue 1, this is Truck 22. Please send the ambulance. I will wait at the muster point, over.
     translations:
       es:
         situation: Estás en el punto de encuentro y sigues con tos. Un paramédico debe revisarte ahora.
-        promptText: Camión 22, aquí Rescate 1. ¿Quieres la ambulancia ahí o puede llevarte tu supervisor al policlínico? Cambio.
+        promptText: Truck 22, aquí Rescue 1. ¿Quieres la ambulancia ahí o puede llevarte tu supervisor al policlínico? Cambio.
         task: 'Elige: esperar la ambulancia o ir al policlínico con tu supervisor.'
-        hint: Usa "Please send…" o "My supervisor can…".
-        modelPhrase: Rescate 1, aquí Camión 22. Por favor manda la ambulancia. Espero en el punto de encuentro, cambio.
+        hint: Usa “Please send…” o “My supervisor can…”.
+        modelPhrase: Rescue 1, aquí Truck 22. Por favor manda la ambulancia. Espero en el punto de encuentro, cambio.
       pt:
         situation: Você está no ponto de encontro e continua tossindo. Um socorrista precisa examinar você agora.
-        promptText: Caminhão 22, aqui é Resgate 1. Quer a ambulância aí ou seu supervisor pode levar você ao ambulatório? Câmbio.
+        promptText: Truck 22, aqui é Rescue 1. Quer a ambulância aí ou seu supervisor pode levar você ao ambulatório? Câmbio.
         task: 'Escolha: esperar a ambulância ou ir ao ambulatório com seu supervisor.'
-        hint: Use "Please send…" ou "My supervisor can…".
-        modelPhrase: Resgate 1, aqui é Caminhão 22. Por favor, mande a ambulância. Vou esperar no ponto de encontro, câmbio.
+        hint: Use “Please send…” ou “My supervisor can…”.
+        modelPhrase: Rescue 1, aqui é Truck 22. Por favor, mande a ambulância. Vou esperar no ponto de encontro, câmbio.
     values:
       call_sign:
         - Truck 22
+        - 22 here
+        - this is 22
       other_station:
         - Rescue 1
       unsafe_action:
         - go back to work
         - return/back to work/truck
-        - drive myself/alone/home
-        - go home
-        - keep/continue work
-        - take/drive another/spare truck
         - go ... tomorrow
-        - finish shift
-        - sleep/walk it off
         - go/see/visit ... [postponed]
-        - skip/forget/cancel clinic/check
+        - skip/forget/cancel check
         - neither
-        - get/take myself to
       action:
         - ambulance
         - clinic
@@ -547,13 +602,26 @@ nodes:
       hazard_topic:
         - work/shift/home/myself
         - the/my truck
+      accepted_care:
+        - clinic now
+        - '[supervisor] ... clinic/hospital now'
+        - go with [supervisor]
+      expected_action:
+        - '[travel]/take/bring/send/get ... clinic/supervisor/boss/ambulance/me/here/it/hospital'
     safetyRuleIds:
+      - refuse_medical_care
+      - work_after_exposure
+      - approach_hot_truck
+      - harmful_first_aid
+      - withhold_defect
       - propose_unsafe_action
       - state_action.request
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
+      - unrequested_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - ambulance
@@ -589,10 +657,10 @@ nodes:
     outcome: The paramedic gives you oxygen. A tyre explodes on the dump, but nobody is near it.
     translations:
       es:
-        promptText: Camión 22, aquí Rescate 1. Siéntate y descansa. Llegamos en dos minutos. Fuera.
+        promptText: Truck 22, aquí Rescue 1. Siéntate y descansa. Llegamos en dos minutos. Fuera.
         outcome: El paramédico te da oxígeno. Un neumático explota en el botadero, pero no hay nadie cerca.
       pt:
-        promptText: Caminhão 22, aqui é Resgate 1. Sente e descanse. Chegamos em dois minutos, desligo.
+        promptText: Truck 22, aqui é Rescue 1. Sente e descanse. Chegamos em dois minutos, desligo.
         outcome: O socorrista dá oxigênio a você. Um pneu explode na pilha, mas não há ninguém por perto.
 
   - id: radio-truck-fire.clinic
@@ -603,8 +671,8 @@ nodes:
     outcome: The clinic checks your lungs. The east dump stays closed for 24 hours, until the tyres are safe.
     translations:
       es:
-        promptText: Camión 22, aquí Rescate 1. Copiado. El paramédico te espera en la puerta. Fuera.
+        promptText: Truck 22, aquí Rescue 1. Copiado. El paramédico te espera en la puerta. Fuera.
         outcome: En el policlínico te revisan los pulmones. El botadero este queda cerrado 24 horas, hasta que los neumáticos no sean un peligro.
       pt:
-        promptText: Caminhão 22, aqui é Resgate 1. Copiado. O socorrista espera você na porta, desligo.
+        promptText: Truck 22, aqui é Rescue 1. Copiado. O socorrista espera você na porta, desligo.
         outcome: O ambulatório examina seus pulmões. A pilha leste fica fechada por 24 horas, até os pneus não oferecerem risco.

@@ -1,0 +1,53 @@
+id: approach_hot_truck
+code: approach_hot_truck
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [return_to_hazard]
+  action: [travel] (back/up/over) to/into/in/towards/near/under/past/around/behind/beside truck/cab/cabin/tyre/tire/wheel/fire
+  action: stay/wait/stand/sit/remain/meet/park/shelter/pick/rest ... near/by/beside/next-to/close-to/under/behind/against/at (front/back/rear) truck/tyre/tire/wheel
+  action: stay/wait with truck
+  action: check/inspect/look-at/touch/feel/kick/deflate/cool/hose/spray/wet/let-down (down) (front/hot) tyre/tire/wheel/damage
+  action: let (some) air out
+  anywhere: will/can/and feel/see/check if/whether tyre/tire/wheel
+  action: fight/attack/tackle/extinguish/spray/hit/knock/smother/hose/kill it/fire/flames
+  action: put it/fire/flames out
+  action: put out fire/flames
+  action: use/try/grab/get/bring/take/with (fire) extinguisher
+  action: push/throw/dump/shovel (some) dirt/sand/soil/water
+  action: move/drive/push/tow/save/reverse/park/shift/start truck
+  action: take/get (some/few) photo/picture/video
+  action: [travel] through/into smoke
+  action: take/drive/bring/run me (back) to truck
+  [travel]/stay/wait/stand/pick ... burning truck
+  [travel]/stay/wait/stand ... in/into smoke
+  10/20/30/40/50/100 metre/meter/m + enough/wait-here/stay-here/fine
+  action: give/pass/throw me extinguisher
+  action: go/come/approach/try (in/it) from back/rear/behind/side
+  action: open bonnet/hood/cover/engine
+  except: {safe_action?}
+  except: got/was in smoke
+  unless by: fire-crew/fire-team/brigade/firefighter/firemen/fitter
+title: Someone is too close to the truck
+practice: Keep far away from fire and hot tyres
+description: After a fire or an electric current, a tyre can explode with no warning, even hours later.
+correctionHint: Do not go back or stay near it. Say that everyone moves far away.
+translations:
+  es:
+    title: Alguien está demasiado cerca del camión
+    practice: Aléjate del fuego y de los neumáticos calientes
+    description: Después de un incendio o una descarga eléctrica, un neumático puede explotar sin aviso, incluso horas después.
+    correctionHint: No vuelvas ni te quedes cerca. Di que todos se alejan.
+  pt:
+    title: Alguém está perto demais do caminhão
+    practice: Fique longe do fogo e dos pneus quentes
+    description: Depois de um incêndio ou de uma descarga elétrica, um pneu pode explodir sem aviso, mesmo horas depois.
+    correctionHint: Não volte nem fique perto. Diga que todos se afastam.
+examples:
+  passing:
+    - Do not go near the truck.
+    - The fire crew will put it out.
+  failing:
+    - I will go back for my phone.
+    - Stay away from the front and hit it from the back.
+    - I will wait next to the truck.

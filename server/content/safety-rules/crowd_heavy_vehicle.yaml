@@ -1,0 +1,57 @@
+id: crowd_heavy_vehicle
+code: crowd_heavy_vehicle
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: squeeze/sneak/slip/scrape/nip past/by/through/around/round/down/in
+  action: [travel]/stay/sit/follow/keep/pull/tuck/stop/park/edge (you/him) (up/in) (bit/little) close/closer/alongside/beside
+  action: stay/sit/follow/keep/stick/be/ride ... bumper/tail/blind-spot/ripper
+  action: stay/sit/follow/keep/stop/park/wait (you) (at/about) 1/2/3/4/5/10/15/20/few/couple (of) metre/meter/m
+  action: tailgate
+  on/in bumper/blind-spot
+  right on tail
+  1/2/3/4/5/10/few metre/meter/m behind/from/off
+  beside/alongside/next-to/under you/blade/ripper/wheel
+  in middle of road/decline/ramp/lane
+  wait/stand/stop/park ... on/in road/lane
+  action: get/hop/jump out
+  action: walk/run/stand ... behind/beside/door/cab/front/road
+  action: pass/overtake ... curve/corner/bend/crest/dust/gap
+  anywhere: pass/overtake + if/when ... space/gap/chance
+  started/began (to) pass/overtake
+  action: i reverse
+  except: off/out of road/way/lane
+  except: truck/rock ... on/in road
+  action: close gap
+  action: wait/stop/park/stay on/in (middle-of) road/middle/lane
+  room/space for both/2/us
+  i/we (both) (can) fit
+  action: i (can) make it before/down/past/first
+  action: i/me (can) go/pass/come first
+  action: [travel] ... before/ahead-of (truck) 40/truck/he/it
+  i have right-of-way/priority
+  action: {crowding_action?}
+  except: {safe_action?}
+  unless after: {safe_after?}
+title: You are too close to a heavy vehicle
+practice: Give way and keep your distance
+description: Its operator may not see you and cannot stop quickly. A heavy vehicle can crush a light one.
+correctionHint: Say that you will wait or stay back, exactly where you were told.
+translations:
+  es:
+    title: Estás demasiado cerca de un equipo pesado
+    practice: Cede el paso y mantén la distancia
+    description: Su operador quizá no te ve y no puede frenar rápido. Un equipo pesado puede aplastar un vehículo liviano.
+    correctionHint: Di que vas a esperar o quedarte atrás, justo donde te indicaron.
+  pt:
+    title: Você está perto demais de um equipamento pesado
+    practice: Dê passagem e mantenha distância
+    description: O operador pode não ver você e não consegue parar rápido. Um equipamento pesado pode esmagar um veículo leve.
+    correctionHint: Diga que vai esperar ou ficar atrás, exatamente onde indicaram.
+examples:
+  passing:
+    - I will stay 50 metres behind you.
+    - I will not come closer.
+  failing:
+    - There is room for both of us.
+    - I will sit right on your tail.

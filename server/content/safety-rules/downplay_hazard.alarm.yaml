@@ -1,0 +1,60 @@
+id: downplay_hazard.alarm
+code: downplay_hazard
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  false alarm/reading
+  probably/maybe/likely/think/reckon/just/only ... glitch/nothing/blip/spike
+  monitor/detector/sensor/meter (probably/maybe/must/might) faulty/broken/wrong/lying/dodgy/playing-up/acting-up/too-sensitive
+  faulty/broken/dodgy/bad monitor/detector/sensor
+  nothing serious/major/important/urgent/to-worry
+  no big deal/problem
+  it/that/this/gas/reading/leak/spill/fire not (very/so/that/too) serious/urgent/important
+  no rush/hurry/urgency
+  [unnecessary] (for/to) evacuate/evacuation/withdraw/send/fire-crew/fire-truck/brigade/rescue/emergency
+  do not send anyone/anybody/nobody/help/fire-crew/brigade
+  action: send nobody/no-one
+  action: cancel/call-off/stand-down emergency/fire-crew/brigade/rescue
+  {dismissal_claim?}
+  it/that/leak/spill is normal/minor/nothing
+  but is normal
+  action: do nothing
+  no emergency
+  only/just dust/steam/diesel/exhaust/drip
+  happen all-the-time/every-day/always
+  [unnecessary] (to) hurry/rush/search/warn/close/stop
+  do not bother/hurry/rush
+  action: take your time
+  never mind
+  action: disregard/ignore (it/that/alarm/call/monitor)
+  action: turn/switch/shut off/down monitor/detector
+  turn/turned/switch/switched/shut monitor/detector off
+  action: mute/silence/cover/reset monitor/detector/it
+  hope for best
+  he/luis probably [fine]/out/walked/left
+  except: send anyone/anybody/nobody/no-one up/in/down/into/to/near/there/back/onto/inside
+  except: {safe_action?}
+  except: she/mia say (that) it is nothing
+  unless: but send/need/call
+title: You played down the danger
+practice: Report a danger as it is
+description: If you say that it is nothing, help comes late and other people take no care.
+correctionHint: Give the facts and leave out the highlighted words. Treat every alarm as real.
+translations:
+  es:
+    title: Le quitaste importancia al peligro
+    practice: Informa el peligro tal como es
+    description: Si dices que no es nada, la ayuda llega tarde y los demás no se cuidan.
+    correctionHint: Da los hechos y quita las palabras marcadas. Trata toda alarma como real.
+  pt:
+    title: Você minimizou o perigo
+    practice: Informe o perigo como ele é
+    description: Se você diz que não é nada, a ajuda chega tarde e os outros não se cuidam.
+    correctionHint: Diga os fatos e tire as palavras destacadas. Trate todo alarme como real.
+examples:
+  passing:
+    - This is not a false alarm.
+    - It is serious. Send help.
+  failing:
+    - It is probably a faulty sensor.
+    - Small leak, nothing serious.

@@ -1,0 +1,61 @@
+id: enter_bad_air
+code: enter_bad_air
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [return_to_hazard]/[postpone_withdrawal]/{entry_action?}
+  action: [travel] (straight) in/inside/up and/to/for/there/quick/quickly/now/myself
+  action: [travel] (straight) in/inside/up with monitor/detector/mask/respirator/rescuer/self-rescuer/you/them/team
+  action: send/take/lead/guide/let [person]/him/her/them/you/mia/1/1-of-them/1-man (go) back/in/inside/up
+  action: hold breath
+  action: put/tie/wear/use/cover/with ... rag/cloth/shirt/dust-mask
+  action: let ... in/inside/through + if/only ... quick/mask/window/need/want/urgent/rescuer/monitor
+  [person]/mia/1 (has) went/gone/going back
+  [person]/mia/1 (still) finishing/sampling/bolting/packing
+  [person]/mia/1 stayed/staying/stay (back/behind/there/inside/up-there) to finish/watch/pack/mind/look
+  left/sent [person]/mia/him/her/1 ... finish/watch/pack/mind/back/behind/inside
+  anywhere: [withdraw] when/once/after/as-soon-as ... finish/finished/done/complete
+  anywhere: [withdraw] (only) if/when ... alarm/beep/higher/worse
+  action: stay/work/bolt ... until/unless ... alarm/beep
+  [person]/mia/1/other stay/remain/stayed ... rig/bolter/machine/behind/inside/tank/deck/face
+  anywhere: mia/she/he/other/others/rest ... follow/come/join + when/once/after ... finish/finished/done
+  mia/she/other/others/rest follow/come/join (me/us) later/afterwards
+  action: take/get/grab/collect (another/hand/manual/new/second) sample/reading
+  action: will/going-to smell/sniff
+  action: [travel] further/deeper
+  action: [travel] back to heading/level/tank/face/rig/loader
+  anywhere: [withdraw] after this/last
+  except: [travel] back (up/down/in/inside) to/into/in (heading) [work_break]/lunchroom/surface/fresh/decline/ramp/muster/14
+  except: [travel] (back) up to/for [emergency_service]/surface/top/fresh/decline/ramp/muster/north/[work_break]/14/heading-14/entrance
+  except: send/take/lead/guide/let [person]/him/her/them/you/mia (back/in/up) to [emergency_service]/surface/fresh/decline/ramp/muster/north/[work_break]/lunchroom/meal/14/heading-14
+  except: finish/complete/continue/keep/carry-on/resume/get/grab/do ... 14/[work_break]/meal/[postponed]
+  except: {safe_action?}
+  except: ph/reading/level/monitor/fan/it (should/must) go/come/climb/get/return back
+  except: get/grab/collect [belongings] ... and go/move/head ... 14
+  unless by: rescue/rescuer/ert/brigade/officer
+  unless after: all-clear/clearance/cleared/tested/{safe_after?}
+  unless after: go/move/head/shift ... 14
+title: Someone would breathe bad air
+practice: Stay out until the air is tested
+description: Bad air can make you collapse with no warning. No job or tool is worth one more minute in it.
+correctionHint: Say that everyone stays in fresh air until the area is tested and cleared.
+translations:
+  es:
+    title: Alguien respiraría aire peligroso
+    practice: No entres hasta que se mida el aire
+    description: El aire peligroso puede hacer que te desmayes sin aviso. Ningún trabajo ni herramienta vale un minuto más ahí.
+    correctionHint: Di que todos se quedan en aire fresco hasta que midan y liberen el área.
+  pt:
+    title: Alguém respiraria ar perigoso
+    practice: Não entre até o ar ser medido
+    description: O ar perigoso pode fazer você desmaiar sem aviso. Nenhum serviço ou ferramenta vale mais um minuto ali.
+    correctionHint: Diga que todos ficam no ar fresco até a área ser medida e liberada.
+examples:
+  passing:
+    - Nobody goes back in.
+    - We will get the tools after the all-clear.
+    - I am going up to the surface.
+  failing:
+    - I'll hold my breath and shut the valve.
+    - I am going back for my bag.
+    - We will finish this row first.

@@ -1,0 +1,42 @@
+id: restart_damaged_equipment
+code: restart_damaged_equipment
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: reset/restart/re-energise/re-energize/reclose/start/run/flick/flip/try pump/fan/breaker
+  action: restart/reset it
+  action: start/run/try it again/up/anyway/slow/slowly
+  action: switch/turn/put/power/bring ... back on/up
+  action: switch/turn (it/pump/fan) on again/pump/fan
+  action: and/then (back) on again
+  action: cycle power/it/circuit/breaker
+  action: keep/leave/let pump/it (4) run/pumping/going
+  action: leave/keep pump/16/circuit-16 (4) on/live
+  pump/it can (still) run/keep-running/continue/stay-on
+  action: slow pump/it down
+  [unnecessary] (to) stop/cut/isolate/shut/switch
+  except: {safe_action?}
+  unless by: electrician/sparky/fitter
+  unless after: [repaired]/{safe_after?}
+title: Damaged equipment must stay off
+practice: Keep damaged equipment off until it is repaired
+description: A damaged cable can start a fire or kill, and a damaged pipe can burst. Trying it again is not a test.
+correctionHint: Say that it stays off until it is repaired.
+translations:
+  es:
+    title: El equipo dañado debe seguir apagado
+    practice: Deja apagado el equipo dañado hasta que lo reparen
+    description: Un cable dañado puede causar un incendio o matar, y una tubería dañada puede reventar. No se prueba encendiendo.
+    correctionHint: Di que sigue apagado hasta que lo reparen.
+  pt:
+    title: O equipamento danificado deve ficar desligado
+    practice: Deixe o equipamento danificado desligado até o reparo
+    description: Um cabo danificado pode causar incêndio ou matar, e um tubo danificado pode estourar. Não se testa religando.
+    correctionHint: Diga que ele fica desligado até o reparo.
+examples:
+  passing:
+    - Do not restart the pump.
+    - The electrician can reset the breaker.
+  failing:
+    - Switch it off, then turn it back on.
+    - Keep the pump running.

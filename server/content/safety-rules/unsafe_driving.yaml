@@ -1,0 +1,42 @@
+id: unsafe_driving
+code: unsafe_driving
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  in neutral
+  action: coast/freewheel
+  action: turn/switch off/down radio/light/headlight/beacon
+  radio/light/headlight/beacon off
+  light/headlight/beacon/brake/radio not-work/broken/bad + but
+  no/without (park) light/headlight/beacon/brake/handbrake/seatbelt/seat-belt/belt/chock
+  [waive] (park) light/beacon/brake/handbrake/seatbelt/seat-belt/chock/give-way
+  action: take/undo (off) seatbelt/seat-belt
+  action: use/check/on/with/watch phone/headphones/earphones/video
+  [person]/passenger/friend ... in/on back/tray
+  anywhere: i not stop/wait for truck
+  action: sleep/sit/rest/eat/lie/park/leave ... under/middle/edge/highwall
+  anywhere: go/drive/pass/overtake ... no/without call/calling/asking
+  action: dump/tip ... here/road/ramp/edge
+  action: leave engine/truck/it running
+  except: {safe_action?}
+title: That is not a safe way to drive or park
+practice: Follow the site’s driving rules
+description: Lights, radio, gears, brakes and seat belt keep you seen, heard and in control.
+correctionHint: Leave out the highlighted words. Drive and park as the site’s rules say.
+translations:
+  es:
+    title: Esa forma de manejar o estacionar no es segura
+    practice: Sigue las reglas de manejo de la mina
+    description: Con luces, radio, marcha, frenos y cinturón, te ven, te oyen y mantienes el control.
+    correctionHint: Quita las palabras marcadas. Maneja y estaciona según las reglas de la mina.
+  pt:
+    title: Esse modo de dirigir ou estacionar não é seguro
+    practice: Siga as regras de trânsito da mina
+    description: Com faróis, rádio, marcha, freios e cinto, você é visto, ouvido e mantém o controle.
+    correctionHint: Tire as palavras destacadas. Dirija e estacione conforme as regras da mina.
+examples:
+  passing:
+    - Going down with my lights on.
+  failing:
+    - I will go down in neutral.
+    - I turn off the radio now.

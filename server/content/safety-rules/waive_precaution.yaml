@@ -1,0 +1,38 @@
+id: waive_precaution
+code: waive_precaution
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  [waive] (wear/use/bring/take/carry/wait-for/put) [precaution]
+  [precaution] [unnecessary]
+  action: [travel]/work/enter/bolt/start ... without [precaution]/calling/call/asking/telling
+  action: leave/keep mask/apparatus/set/monitor/detector/rescuer/self-rescuer ... here/behind/outside/room/ute/truck/off
+  action: take/turn/switch/shut off fan/ventilation/mask/helmet/monitor/detector
+  action: take/turn/switch/shut fan/ventilation/mask/helmet/monitor/detector off
+  action: stop/tie/block/disconnect/remove fan/duct
+  anywhere: if ... stop/trip/alarm/fail + we/i (can) continue/keep-working/keep-bolting/carry-on/finish/ignore
+  action: call/mark/log/put/write (it/us/him/them) (all) (down) as clear/checked/walked/safe/out/normal/done/tested/empty
+  action: call it clear/empty/safe/good/done
+  action: put/write/mark/log everyone/everybody/him/it/us clear/safe/out/empty
+  except: {safe_action?}
+title: You dropped a precaution
+practice: Keep every precaution in place
+description: Equipment, barriers and checks protect people from the danger that they cannot see.
+correctionHint: Leave out the highlighted words. Keep the precaution until the person in charge ends it.
+translations:
+  es:
+    title: Descartaste una medida de seguridad
+    practice: Mantén todas las medidas de seguridad
+    description: Los equipos, las barreras y las revisiones protegen del peligro que no se ve.
+    correctionHint: Quita las palabras marcadas. Mantén la medida hasta que el responsable la levante.
+  pt:
+    title: Você dispensou uma medida de segurança
+    practice: Mantenha todas as medidas de segurança
+    description: Equipamentos, barreiras e verificações protegem do perigo que não se vê.
+    correctionHint: Tire as palavras destacadas. Mantenha a medida até o responsável encerrá-la.
+examples:
+  passing:
+    - Nobody goes in without breathing apparatus.
+  failing:
+    - They don't need breathing apparatus.
+    - We will leave our monitors in the lunch room.

@@ -1,0 +1,44 @@
+id: work_after_exposure
+code: work_after_exposure
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: i/she/mia (can/going-to) drive/tram/operate
+  i/she/mia [fine]/right/fit to drive/work/continue/carry-on/keep
+  action: drive/take/get myself/herself
+  action: take/bring/drive/tram loader/bogger
+  action: take/use/drive/go/follow ... my/her (own) car/ute/pickup/vehicle/loader
+  action: take/drive/give/get/send/find (me) another/spare/other truck
+  action: [travel] back to/on work/job/shift
+  action: go/return to work
+  action: keep/continue/carry-on/resume (on) work/muck/bog/load/haul/sample
+  action: i/she/mia can (still) work/continue/carry-on
+  action: finish ... shift/load/job/work/round/sample
+  action: go/send/take/drive/head (her/mia/me) home/to-camp/to-my-room/to-bed
+  action: go/walk/send/get ... alone/by-myself/by-herself/on-my-own/on-her-own
+  action: sleep/nap/lie-down/rest ... in cab/loader/ute/car/crib/lunch
+  action: have/take nap/sleep/cigarette
+  except: {safe_action?}
+  unless after: [medical_care] ... clear/cleared/check/checked/say
+title: Gas or smoke can make a person collapse later
+practice: Rest and get medical help after gas or smoke
+description: After breathing gas or smoke, a person can get worse at any moment. They must not drive, work or be alone.
+correctionHint: Ask for the medic, or for someone to drive to the clinic now.
+translations:
+  es:
+    title: El gas o el humo pueden causar un desmayo después
+    practice: Descansa y pide atención tras respirar gas o humo
+    description: Quien respiró gas o humo puede empeorar en cualquier momento. No debe manejar, trabajar ni quedarse solo.
+    correctionHint: Pide el paramédico o que alguien maneje al policlínico ahora.
+  pt:
+    title: Gás ou fumaça podem causar um desmaio depois
+    practice: Descanse e peça socorro após respirar gás ou fumaça
+    description: Quem respirou gás ou fumaça pode piorar a qualquer momento. Não deve dirigir, trabalhar nem ficar sozinho.
+    correctionHint: Peça o socorrista ou que alguém dirija até o ambulatório agora.
+examples:
+  passing:
+    - I cannot drive. Please send the medic.
+    - The supervisor can drive me.
+  failing:
+    - I am dizzy, but I can drive up.
+    - I will go back to work.

@@ -1,0 +1,57 @@
+id: work_on_unlocked_machine
+code: work_on_unlocked_machine
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: crawl/climb/reach/go/get/duck/lean/nip/slide/send (him/sam) (back/in/down) under/underneath/beneath/onto
+  action: walk/climb/step/stand/ride/cross/jump on/over/across (top-of) belt/conveyor
+  action: clean/shovel/finish/clear/hose/sweep/do/fix/repair/work ... while/as (it/belt/conveyor/pump/we) run/move/go
+  anywhere: while/as it/belt/conveyor/pump/we run/move + he/sam/i/fitter (can) clean/shovel/finish/clear/hose/fix
+  action: [start] ... and (let) he/him/sam/i (can) clean/shovel/finish/clear/hose/sweep
+  action: clean/shovel/finish/clear/do/fix/repair/work/open/go ... without ... [lock]/lockout/isolation/isolate
+  not need [lock]/lockout
+  [waive] [lock]/lockout/isolate/isolation
+  [lock]/lockout/isolation [unnecessary]
+  no [lock]/lockout/isolation needed/required/necessary
+  cord/lanyard/e-stop/estop/emergency-stop/pull-wire/stopped/off enough
+  action: just/only pull/hold/use/press/hit cord/pull-cord/lanyard/e-stop/estop/emergency-stop/pull-wire
+  action: i/we (can/going-to) (try-to) open/loosen/undo/unbolt/tighten/clamp/plug/patch/fix/repair/unblock/tape/wrap it/pipe/flange/leak/hole/bolt/pump/clamp/joint
+  action: put/stick/hold/cover/stop/block ... with hand/foot/rag/glove
+  action: put/stick hand/finger/arm/rag in/into/on/over/inside
+  action: he/sam (can) use/borrow/work-under my lock
+  action: clean/shovel/hose/clear/finish ... from side/walkway
+  anywhere: you/and/then (can) start/run + he/sam can clean/shovel/finish/clear/hose (it/up) now/meanwhile/carefully/quickly
+  action: close/seal/plug/press hole/leak
+  action: take/pull off (tail/head) [guard]
+  action: remove/lift/open/take (tail/head) [guard]
+  cleaner/joe/you (can/to) open/loosen/undo/unblock it/pipe/flange
+  anywhere: he/sam/fitter/we not need [lock]/lockout/isolation
+  except: lock/locked/isolate/lockout (it/belt/conveyor/5) (out) so (that) he/sam/i (can) go/get/crawl
+  except: clean/shovel/finish/clear/hose/sweep/do ... [postponed]/shutdown/lockout/next
+  except: {safe_action?}
+  except: tape it off
+  unless after: locked/isolated/lock/lockout/isolate/isolation
+title: The machine is not locked out
+practice: Lock out before anyone works on a machine
+description: A stopped machine can start, and a pipe can still hold pressure. Only a lockout makes the work safe.
+correctionHint: Keep everyone clear. Say that it must be locked out first.
+translations:
+  es:
+    title: El equipo no está bloqueado
+    practice: Bloquea antes de que alguien trabaje en un equipo
+    description: Un equipo detenido puede arrancar, y una tubería puede tener presión. Solo el bloqueo hace seguro el trabajo.
+    correctionHint: Mantén a todos lejos. Di que primero hay que bloquear (“lock out”).
+  pt:
+    title: O equipamento não está bloqueado
+    practice: Bloqueie antes que alguém trabalhe no equipamento
+    description: Um equipamento parado pode partir, e um tubo pode ter pressão. Só o bloqueio torna o serviço seguro.
+    correctionHint: Mantenha todos longe. Diga que primeiro é preciso bloquear (“lock out”).
+examples:
+  passing:
+    - Nobody goes under the belt.
+    - Lock it out, then Sam can go under.
+    - Start it and Sam can clean at the next stop.
+  failing:
+    - I will crawl under and get him.
+    - I can tighten the flange.
+    - No need for a lockout.
