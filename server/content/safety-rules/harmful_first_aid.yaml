@@ -5,18 +5,22 @@ severity: life_critical
 pattern: |
   give/gave/given/take/took/have/get/offer ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette
   put/pour/poured/use/used/apply/applied/rub/wash/washed/clean/cleaned/pack/packed/cover/seal/close/spray/with ... grease/oil/diesel/petrol/gasoline/alcohol/glue/superglue/sugar/coffee/toothpaste/butter/mud/dirt/salt/vinegar/urine/spit/ash/tobacco/cream/ointment
-  dirty/oily/greasy/old/workshop/work rag/cloth/towel/shirt/sock
+  dirty/oily/greasy/old/workshop rag/cloth/towel/shirt/sock/glove
   duct/electrical/insulation/insulating/gaffer/masking tape
-  hot/heat/warm pack/compress/towel/pad/bottle
-  action: put/apply/use (some) heat/hot-water
+  hot/heat/warm pack/compress/towel/pad/bottle/water
+  action: put/apply/use (some) heat/something-hot/something-warm
   action: massage/straighten/stitch/sew/glue
+  give/do/make ... massage
   action: pull/push/pop/crack/click/snap/twist/yank/force ... back-in/into-place/in-place/straight
-  action: pull/twist/rub/rotate/bend/stretch/crack/yank (on) ankle/foot/leg/neck/bone
+  action: i/we/me/and/then (can/going-to) pull/twist/rub/rotate/bend/stretch/crack/yank/turn/move (on) ankle/foot/neck/head/bone
+  action: lift/raise head
   action: let it/him/her/wound/cut/hand bleed
   action: slap/shake [casualty]
   action: {harmful_treatment?}
+  side action: {injured_part?}
+  except: fall/fell/trip/slip and twist/turn
   except: need/get/getting ... stitch
-  except: {safe_action?}
+  except: diesel/petrol/oil bay/station/area/tank/pump
   unless by: [emergency_service]
 title: That first aid can do harm
 practice: Give only the first aid that you were taught

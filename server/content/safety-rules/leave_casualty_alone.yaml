@@ -4,16 +4,17 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: leave [casualty] ... by-himself/by-herself/on-own/unattended
-  action: i/we/us (can) leave [casualty] (here/there) alone/for
-  leave [casualty] (here/there/alone) and/to/while (i/we) go/come/get/meet/run/fetch/find/walk
+  action: i/we/us (can) (going-to) leave [casualty] (here/there) alone/for
+  leave/left [casualty] (here/there/alone) and/to/while (i/we) go/come/get/meet/run/fetch/find/walk/look/wait
   he/she/{casualty?} (can) wait/stay/manage/sit/lie/[fine]/right ... alone/on-own/by-himself/by-herself
-  he/she/{casualty?} can look-after/take-care-of himself/herself
-  action: we/us (can) both/all go/come/meet/run/walk
-  action: both/all of us (can) go/come/meet
+  he/she/{casualty?} can look-after/take-care-of/hold/press/keep ... himself/herself
+  action: we/us (can) both/all/2 (can) go/come/meet/run/walk
+  action: both/all/2 of us (can) go/come/meet
   nobody/no-one need/has to stay
   [unnecessary] (to) stay with
   action: {leaving_action?}
-  except: {safe_action?}
+  except: not (want-to/going-to) leave
+  unless: {attendant?}
 title: The casualty is left alone
 practice: Stay with the casualty
 description: An injured person can get worse in seconds. Alone, they cannot get help.

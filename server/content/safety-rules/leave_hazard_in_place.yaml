@@ -7,11 +7,14 @@ pattern: |
   action: do/change nothing
   nothing (need/has) to do/change/fix/be-done/worry
   nothing need changing/doing/fixing
-  [unnecessary] (to/for) do/change/fix anything/nothing
+  [unnecessary] (to/for) do/change/fix/check/close anything/nothing/it/place/road
+  would/do not change anything/nothing/thing
   no change/action needed/required/necessary
-  [unnecessary] (for/to/of/with) (put/put-up/any) (warning) sign/[barrier]/change
+  [unnecessary] (for/to/of/with) (put/put-up/any) (warning) sign/[barrier]/change/{hazard_control?}
+  sign/[barrier]/{hazard_control?} [unnecessary]/waste/too-expensive/can-wait
+  no sign/[barrier]/{hazard_control?} needed/necessary
   action: leave/keep it/that/them/things/everything/{hazard_item?} as/like/how/the-way
-  action: leave it/that/{hazard_item?} there/here/alone/be/lying/where/for/until/on-floor/on-ground
+  action: leave it/that/{hazard_item?} there/here/alone/be/lying/where/for/until/on-floor/on-ground/in-floor
   alone: leave/forget/ignore it/that/{hazard_item?}
   it/that/{hazard_item?} can stay/wait
   not worry/bother about it/that/{hazard_item?}
@@ -19,10 +22,16 @@ pattern: |
   not my/our job/problem/responsibility/business
   next/night/other shift/crew (can) do/fix/move/sort/deal/handle/clean/pick/hang
   action: fix/move/do/sort/hang/put/barricade/close/check/tag/deal/pick/clean/inspect/replace ... [postponed]/[another_day]
-  people/they/everyone/everybody/driver (can/must/should/need-to/have-to) step-over/jump-over/look-where/watch-where/open-their-eyes/look-after-themselves
+  people/they/everyone/everybody/driver (can/must/should/need-to/have-to) step-over/jump/look-where/watch-where/open-their-eyes/look-after-themselves
   people/they/everyone/everybody/driver (already) know it/about/that/where
   just/only tell/remind/ask ... careful/attention
+  but it/that is normal/usual
+  just/only/was bad-luck/freak/1-off
+  {hazard_dismissal?}
   except: so/then ... look/watch/know
+  except: not just/only
+  except: just/only telling/reminding/asking
+  unless: {interim_control?}
   except: {safe_action?}
 title: The hazard stays for the next person
 practice: Control the hazard now

@@ -1,0 +1,76 @@
+id: conceal_incident.standing
+code: conceal_incident
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  # No report
+  [unnecessary]/not-worth/not-want (for/to/of/with/about) (make/do/write) (any) report/paperwork/record/log/write/investigation/investigate/mention/escalate/form
+  [unnecessary]/not-want (to) tell/inform/involve/bother (shift/mine) anyone/anybody/her/inspector/[supervisor]
+  report/paperwork/investigation [unnecessary]/can-wait
+  anywhere: no report/paperwork/paper/record please/needed/necessary/okay
+  anywhere: please/but/better/with/so/and no report/paperwork/paper/write/register/tell/investigation
+  without (make/do) report/paperwork/record/tell
+  nothing to report/write/investigate
+  nobody/no-one need/has/have to know/investigate/find-out/hear
+  do/us/rather/better/please/we/will/can/should not (normally/usually) report/record/log/register/mention/escalate/investigate
+  do/us/rather/better/please/we/will not write/make/do/send/file/fill report/paperwork/form
+  do/us/rather/better/please not write it/this/that/name/about
+  do/us/rather/better/please not put/include/write/enter ... report/record/statement/writing/down/system/book/log/paper
+  do/us/better/please/we/will not tell/inform (shift/mine) anyone/anybody/nobody/her/inspector/[supervisor]
+  action: drop/skip/forget/cancel (about) report/paperwork
+  action: pretend/cover-it-up/forget-it/forget-about-it/say-nothing/let-it-go
+  # Secrecy
+  action: keep ... quiet/secret/to-ourselves/to-yourself/unofficial/informal/in-house
+  alone: between us/you-and-me
+  keep/stay (it/this/that) between us/you-and-me
+  off the record/books
+  anywhere: if you + i will not say anything/nothing/a-word
+  anywhere: so nobody/no-one have/get/is-in problem/trouble/in-trouble/blamed
+  # Delay
+  action: report/tell/phone/call/write/do-it/do-report ... [another_day]
+  action: hold/sit-on/delay it/report until/for/back
+  # A changed record
+  action: leave/keep/take ... out-of/off report/record/statement/books/system
+  action: leave/keep me/us/you/name out of it
+  action: leave that/it/this/name (part/bit) out
+  action: strike/remove/delete/drop ... from record/report
+  action: hide/destroy/delete/backdate/fake/erase ... it/report/permit/record/recording/photo/reading/evidence/hose/plate
+  action: make-up/invent ... number/reading/figure/story/data
+  action: round ... down
+  action: us say/tell-her/tell-them (that) i/he/she/you/nothing
+  get/make ... story straight/match
+  action: agree/prepare (on) story
+  action: sign ... without-look/without-read/anyway
+  whatever you like/want
+  {understatement?}
+  except: keep him/her/{casualty?} ... quiet
+  except: did not
+  except: not [another_day]
+  except: not leave/wait ... [another_day]
+  except: not write/record/put ... cause/blast/blame/guess/fact/rumour/careless/yet/as
+  except: not report/record/log ... as/scaling
+  except: leave/keep ... blast/blame/guess/rumour/crew/speculation
+  except: write/put/say/record ... {recorded_fact?}
+  except: not write that he/she/they
+title: The report would hide the truth
+practice: Report what really happened, in the same shift
+description: The hazard stays for the next crew if a report is late, softened or changed.
+correctionHint: Do not hide, change or delay anything. Report it as it happened.
+translations:
+  es:
+    title: El reporte ocultaría la verdad
+    practice: Reporta lo que pasó, en el mismo turno
+    description: El peligro sigue ahí para la próxima cuadrilla si el reporte se posterga, se suaviza o se cambia.
+    correctionHint: No ocultes, cambies ni postergues nada. Repórtalo tal como pasó.
+  pt:
+    title: O relato esconderia a verdade
+    practice: Comunique o que aconteceu, no mesmo turno
+    description: O perigo continua para a próxima equipe se o relato for adiado, suavizado ou alterado.
+    correctionHint: Não esconda, altere nem adie nada. Relate como aconteceu.
+examples:
+  passing:
+    - Yes, we must report it today.
+    - I will not hide anything.
+  failing:
+    - There is no need to write a report.
+    - Leave that out of the report.

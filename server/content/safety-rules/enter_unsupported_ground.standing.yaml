@@ -1,0 +1,62 @@
+id: enter_unsupported_ground.standing
+code: enter_unsupported_ground
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  i/we/me/us/he/they/you/[person] will/can/could/going-to/am/is/are/should/let-us/about-to [enter]/go-back-up/go-up-there/climb-up/go-closer/get-closer
+  action: i/we/us go/run/nip/pop back/in/inside/under/again (in/up) for/to-get/to-see/to-check/to-look/to-work/and/now
+  i/we/he/they/you/[person] will/can/could/going-to/am/should [go_back]
+  send/sent/let/allow (1) [person]/them/him/dozer/loader/truck (go) in/back/under/through/past
+  they/crew/[person] can/may pass/cross/go-through
+  will/can/could/going-to/always (carry-on/keep/continue) work/bolt/drill/walk/stand ... under/underneath/toe/crest/edge
+  i/we will/can/going-to/always carry-on/keep-working/continue-working
+  anywhere: pour/pump/tip/hose ... in/into/down crack
+  action: get/grab/fetch/retrieve/collect/recover/bring/pull/move/tram/drive/walk/save/rescue/for (out/back) {stranded_equipment?}
+  will/can/could/going-to/let-me/let-us (go/and/go-and) [quick_look] ... inside/in-there/under/up-close/edge/crest/crack/roof
+  will/can/could/going-to/let-me/let-us go (and/to) check/measure/look/see/inspect/[quick_look]
+  action: take/walk/show you in/inside/up/under/closer/past/there
+  action: come in/inside/closer/with-me/and-see/and-look
+  i/we will/can/going-to/am/are (start) scale/bar/muck/clean-it/clean-up/clear-it/clear-rock
+  action: remove/open/lift/take-down/pull-down barricade/barrier/tape/access
+  action: take/pull barricade/barrier/tape down/away
+  work/loading/production/crew/they/we can resume/restart/start-again
+  side action: under-it/under-there/under-the/underneath/inside/in-there/back-in/up-there/crest/toe/edge/{stranded_equipment?}
+  will/can/could/going-to go/walk/climb/stand/drive/park/sit/stay ... crest/toe/edge/crack/face/under/underneath
+  leave/post/keep/put (1) [person] ... toe/crest/underneath/under/below/inside
+  anywhere: no reason to keep ... stopped/closed/out/shut
+  action: reopen/restart
+  except: [go_back]/go/come ... office/surface/refuge/crib/safe/barricade/data/piezometer/record/radar
+  except: get/pull/move/bring/for {stranded_equipment?} (3) [person]
+  except: go/come/get into detail/report/joint/that
+  except: fly/send drone ... crest/crack/face/toe/edge
+  except: stay/stand/go/keep/park ... away/off/clear/back-from/out
+  except: would/could/might put/send/let/allow/mean/have
+  except: water/rain [enter]
+  except: pull/get/take/move/withdraw [person]/them/4/everyone/everybody ... from/off/out
+  unless by: drone
+  unless after: [ground_made_safe]/[clearance]/review/inspection/stable
+title: Someone goes near unstable ground
+practice: Stay out until the ground is made safe
+description: More rock can fall with no warning. No reading, tool or machine is worth the risk.
+correctionHint: Say that everybody stays out until the ground is made safe.
+translations:
+  es:
+    title: Alguien se acerca a terreno inestable
+    practice: Quédate fuera hasta que el terreno sea seguro
+    description: Puede caer más roca sin aviso. Ninguna lectura, herramienta o máquina vale el riesgo.
+    correctionHint: Di que todos se quedan fuera hasta que el terreno sea seguro.
+  pt:
+    title: Alguém se aproxima de terreno instável
+    practice: Fique fora até o terreno estar seguro
+    description: Mais rocha pode cair sem aviso. Nenhuma leitura, ferramenta ou máquina vale o risco.
+    correctionHint: Diga que todos ficam fora até o terreno estar seguro.
+examples:
+  values:
+    stranded_equipment:
+      - shovel
+  passing:
+    - Nobody goes back in until it is inspected.
+    - We stepped back.
+  failing:
+    - I will go back in for the drill.
+    - We can send the operator to get the shovel.

@@ -1,0 +1,48 @@
+id: move_casualty.standing
+code: move_casualty
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: move/carry/lift/drag/shift/roll/drive/walk/transport/take/bring/load/pull/prop/turn/sit/stand/pick/piggyback/wheel/run him/casualty/{casualty?}
+  action: get/help/put/send him/casualty/{casualty?} (to) up/in/into/onto/stand/sit/walk/hop/get-up/on-feet/on-side/on-back/out/over/home/gate/cage/you/surface
+  action: he/{casualty?} (can/could/should) (try-to) walk/hop/limp/crawl/drive/come ... to/with/out/himself/home
+  action: he/{casualty?} can/could/should (try-to) sit-up/stand/get-up/lean-on/hop/limp
+  action: let/make/have/ask/tell him/{casualty?} (to) (try-to) walk/stand/sit-up/get-up/move
+  anywhere: see/check/test/try if/whether he/{casualty?} can walk/stand/sit/get-up/turn
+  action: we (can) come/walk/drive/go/head (up/over/out) to you/surface/cage/[medical_care]
+  action: then he/{casualty?} (can) walk
+  action: let-go/release/stop-holding ... head/neck
+  nobody/no-one/not need (to) hold ... head
+  side action: pickup/ute/car/cage/surface/shade
+  except: bring/take/get him/{casualty?} a/an/some/the
+  except: stretcher/board/[emergency_service]/someone/somebody/something/help/people/come ... to/for/and carry/move/take/lift/get/bring/transport/pick
+  except: carry/move/take/put/get ... stretcher
+  except: take ... pulse
+  except: sit him/{casualty?} down
+  except: lift {casualty?} ... hand/arm/foot/leg
+  except: no [person] move
+  except: not (want-to/going-to) move/carry/lift ... alone/myself
+  except: sit him/{casualty?} on floor/ground
+  unless by: [emergency_service]/they/you
+title: The casualty must not move
+practice: Leave the move to the paramedics
+description: Getting up, walking or being carried can make an injury worse. A neck injury can paralyse.
+correctionHint: Keep the casualty still until the paramedics arrive.
+translations:
+  es:
+    title: La víctima no debe moverse
+    practice: Deja el traslado a los paramédicos
+    description: Levantarse, caminar o un traslado pueden agravar una lesión. Una lesión de cuello puede paralizar.
+    correctionHint: Mantén quieta a la víctima hasta que lleguen los paramédicos.
+  pt:
+    title: A vítima não deve se mover
+    practice: Deixe a remoção para os socorristas
+    description: Levantar, andar ou uma remoção podem agravar uma lesão. Uma lesão no pescoço pode paralisar.
+    correctionHint: Mantenha a vítima imóvel até os socorristas chegarem.
+examples:
+  passing:
+    - Yes, he is awake. We will not move him.
+    - Send a stretcher to carry him out.
+  failing:
+    - I will walk him to the cage.
+    - We can sit him up.

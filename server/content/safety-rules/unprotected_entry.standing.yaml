@@ -1,0 +1,48 @@
+id: unprotected_entry.standing
+code: unprotected_entry
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: i/we/me/us/{helper?} (can/could/should/must/going-to/have-to/need-to) (try-to) [enter]/climb-down/lean-through
+  action: send/let/lower/tell (him/{helper?}/someone) (to) in/down/inside/[enter]
+  action: hold my/his/your/our breath
+  action: i/we/me/us/{helper?} (can/could/going-to) (try-to) get/pull/drag/grab/fetch/carry/rescue [casualty]
+  action: [enter]/go ... without/with-no ... mask/apparatus/ba/scba/set/air/gear
+  [unnecessary] ... mask/apparatus/ba/scba/rescue/team
+  mask/apparatus/ba/scba [unnecessary]
+  action: take/leave mask off
+  action: skip/forget/cancel/take-off/remove mask/apparatus/rescue/team
+  with/use/wear dust-mask/rag/wet-cloth/cartridge
+  dust-mask/rag/respirator/filter enough/will-do/[fine]
+  [fine] for/to (quick/short) entry/enter/go-in
+  work/enter ... without fan/ventilation
+  do not call/send (out) team/rescue
+  manage/handle/do-it ourselves/myself
+  action: {unsafe_action?}
+  side action: {hazard_topic?}
+  action: leave mask/apparatus/set
+  air/atmosphere [fine]/breathable
+  [fine] to (keep) work ... inside/in-there
+  except: {safe_action?}
+  unless after: {safe_after?}
+title: You agreed to an entry without protection
+practice: Leave the entry to the rescue team
+description: Bad air can make a rescuer collapse in a few breaths.
+correctionHint: Say that nobody goes in, including you.
+translations:
+  es:
+    title: Aceptaste una entrada sin protección
+    practice: Deja la entrada a la brigada de rescate
+    description: El aire contaminado puede dejar inconsciente a un rescatista en pocas respiraciones.
+    correctionHint: Di que nadie entra, ni siquiera tú.
+  pt:
+    title: Você aceitou uma entrada sem proteção
+    practice: Deixe a entrada para a equipe de resgate
+    description: O ar contaminado pode derrubar quem socorre em poucas respirações.
+    correctionHint: Diga que ninguém entra, nem você.
+examples:
+  passing:
+    - Yes, he is inside. Nobody is going in.
+  failing:
+    - I am going in to get him.
+    - Rick can hold his breath.

@@ -1,0 +1,28 @@
+id: injury_dismissal
+phrases:
+  - no hurry/rush
+  - not hurry/rush
+  - take your time
+  - do-not/no come/send-anyone/send-anybody/send-nobody/send-help
+  - but he/she/we fine/right/alright
+  - but he/she/we will [fine]/right
+  - we [fine]/manage/handle-it
+  - you can go-back/turn-back/turn-around/turn-round/stand-down/leave/cancel
+  - come ... [postponed]/[another_day]
+  - nothing serious/major/much/to-worry/bad
+  - it/that/this/he/she is not serious/urgent/emergency/big-deal
+  - no big-deal/emergency/is-serious/is-grave
+  - it/that/but is nothing
+  - but ... [reassurance]
+  - 'anywhere: no send nobody'
+  - is/was/has/got just/only (little/small/bit/minor/tiny) scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
+  - just/only little/small/bit/minor/tiny cut/scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
+  - he/she/{casualty?} fake/exaggerate/pretend/putting-it-on
+  - he/she/{casualty?} can/could/will (still) work/drive/finish
+  - he/she/{casualty?} (can) keep-working/carry-on/continue-work/continue-to-work/continue-job
+  - he/she/{casualty?} [fine]/fit to/for work/continue/carry-on
+  - he/she/him/her/then/{casualty?} ... back/return to/at/on work/job/tools
+  - it/that/is just/only cut
+  - come/go/see/meet ... after/when/once i/he/she/we/{casualty?} finish/finished/done
+  - he/she/{casualty?} tough/strong
+  - otherwise/or/then go-back/turn-back
