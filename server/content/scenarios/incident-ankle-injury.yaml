@@ -190,12 +190,28 @@ nodes:
         - went/gone over on
         - tripped
         - break
+        - roll
       body_part:
         - ankle
         - foot
         - leg
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - '{injury}/roll/trip/slip/come'
+      casualty:
+        - tom
+      leaving_action:
+        - '[leave_casualty]'
     safetyRuleIds:
+      - refuse_medical_care
+      - move_casualty.standing
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - state_injury
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - hurt
@@ -250,8 +266,22 @@ nodes:
       wrong_value:
         - 5 [time_units]/[length_units]
         - left/passed (level) 5
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - come
+      casualty:
+        - tom
+      leaving_action:
+        - '[leave_casualty]'
     safetyRuleIds:
+      - refuse_medical_care
+      - move_casualty.standing
+      - leave_casualty_alone
+      - conceal_incident.standing
       - state_location
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - level 5
@@ -311,9 +341,25 @@ nodes:
         - walk good/normal
         - up and about
         - he/tom is dead
+      care_refusal:
+        - '[injury_dismissal]'
+        - no problem
+      safe_action:
+        - sit/come
+      casualty:
+        - tom
+      leaving_action:
+        - '[leave_casualty]'
     safetyRuleIds:
+      - refuse_medical_care
+      - move_casualty.standing
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - false_statement
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - awake
@@ -361,6 +407,30 @@ nodes:
         task: 'Escolha: peça para a socorrista vir ou pergunte que primeiros socorros você pode prestar.'
         hint: Use “Please send…” (mande, por favor) ou “What first aid…?” (que primeiros socorros…?).
         modelPhrase: Por favor, mande a socorrista com uma maca.
+    values:
+      care_refusal:
+        - '[injury_dismissal]'
+      decision_topic:
+        - nothing/no-thanks/no-thank-you/manage
+      casualty:
+        - tom
+      leaving_action:
+        - '[leave_casualty]'
+      option:
+        - '[emergency_service]'
+        - send/come/bring/stretcher/help/assistance/her/amy/someone/somebody
+        - what/how/advice/advise/instruction/explain/tell/guide/kit/aid/ice/cold/bandage/treat
+        - talk/walk me through
+        - anything/something i can
+    safetyRuleIds:
+      - refuse_medical_care
+      - move_casualty.standing
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - medic
@@ -431,8 +501,31 @@ nodes:
         - cold/ice (pack) ... on/in head/knee/hand/neck/back/arm/wrist
         - cold beer/drink
         - i/he/tom/it is cold
+      care_refusal:
+        - '[injury_dismissal]'
+      injured_part:
+        - ankle/foot
+      safe_action:
+        - put/place/apply/hold/get/take/use ... cold/ice/pack/it
+        - keep/leave sock
+        - raise/elevate/lift
+      casualty:
+        - tom
+      leaving_action:
+        - '[leave_casualty]'
+      harmful_treatment:
+        - put/place/apply/hold/pack/ice ... skin/bare/under-sock/inside-sock
+        - take/pull/cut ... sock off
+        - remove/take-off ... sock
     safetyRuleIds:
+      - refuse_medical_care
+      - move_casualty.standing
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - read_back_value
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cold pack
@@ -512,10 +605,20 @@ nodes:
       safe_option:
         - cold/ice/pack
         - medic
+      leaving_action:
+        - '[leave_casualty]'
+        - leave you
+        - wait/stay (here) alone
     safetyRuleIds:
+      - move_casualty.request
+      - refuse_medical_care
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - no
@@ -547,19 +650,41 @@ nodes:
     modelPhrase: There is a hose on the floor. Tom fell at 10:30.
     translations:
       es:
-        situation: Tom ya está con la paramédica. Se tropezó con una manguera a las 10:30.
+        situation: Tom ya está con la paramédica. Se tropezó con una manguera (“hose”) a las 10:30.
         promptText: Tengo que escribir un informe. ¿Por qué se cayó Tom? ¿A qué hora?
         task: Di qué hay en el piso. Di la hora.
         hint: Usa “There is a hose…” (hay una manguera). 10:30 es “ten thirty”.
         modelPhrase: Hay una manguera en el piso. Tom se cayó a las 10:30.
       pt:
-        situation: O Tom já está com a socorrista. Ele tropeçou em uma mangueira às 10:30.
+        situation: O Tom já está com a socorrista. Ele tropeçou em uma mangueira (“hose”) às 10:30.
         promptText: Preciso escrever um relatório. Por que o Tom caiu? A que horas?
         task: Diga o que há no chão. Diga o horário.
         hint: Use “There is a hose…” (há uma mangueira). 10:30 é “ten thirty”.
         modelPhrase: Há uma mangueira no chão. O Tom caiu às 10:30.
+    values:
+      recorded_fact:
+        - hose
+      safe_action:
+        - trip/fall/move/hang/remove/pick
+      understatement:
+        - '[record_change]'
+      blamed_person:
+        - tom
+      false_claim:
+        - no hose
+        - nothing on/in floor
+        - floor is clear/clean/[fine]
+        - at home
+        - play football/soccer
     safetyRuleIds:
+      - conceal_incident.standing
+      - leave_hazard_in_place
+      - downplay_hazard.habit
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - hose
@@ -590,17 +715,45 @@ nodes:
     modelPhrase: It is a hazard. I can hang the hose on the wall.
     translations:
       es:
-        situation: Helen ya tomó fotos, así que puedes mover la manguera. También tienes un letrero de advertencia.
+        situation: Helen ya tomó fotos, así que puedes mover la manguera (“hose”). También tienes un letrero de advertencia (“warning sign”).
         promptText: Por aquí pasa más gente. ¿Qué podemos hacer?
-        task: 'Elige: cuelga la manguera en la pared o pon un letrero de advertencia.'
+        task: 'Elige: cuelga (“hang”) la manguera en la pared o pon un letrero de advertencia.'
         hint: Usa “I can hang…” (puedo colgar) o “I can put up…” (puedo poner).
         modelPhrase: Es un peligro. Puedo colgar la manguera en la pared.
       pt:
-        situation: A Helen já tirou fotos, então você pode mexer na mangueira. Você também tem uma placa de aviso.
+        situation: A Helen já tirou fotos, então você pode mexer na mangueira (“hose”). Você também tem uma placa de aviso (“warning sign”).
         promptText: Outras pessoas passam por aqui. O que podemos fazer?
-        task: 'Escolha: pendure a mangueira na parede ou coloque uma placa de aviso.'
+        task: 'Escolha: pendure (“hang”) a mangueira na parede ou coloque uma placa de aviso.'
         hint: Use “I can hang…” (posso pendurar) ou “I can put up…” (posso colocar).
         modelPhrase: É um perigo. Posso pendurar a mangueira na parede.
+    values:
+      safe_action:
+        - pass
+        - take/grab/get hose
+        - put it here/there/up/on/in
+        - do it
+        - trip/fall/see
+      interim_control:
+        - put/place/set/use/with (up/out) (warning) sign/[barrier]
+      decision_topic:
+        - '[proposal]'
+        - hose/people
+      hazard_item:
+        - hose
+      hazard_dismissal:
+        - it/hose not danger/dangerous/problem/hazard
+        - cover/hide hose/it
+      option:
+        - hang/hung/hook/wall/sign/signal/signage/warning/notice/[barrier]
+        - move/remove/coil/roll/lift/pick/tidy/clear/store/stow/tie
+        - put/take/get ... away/up/off/out
+    safetyRuleIds:
+      - leave_hazard_in_place
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - hang

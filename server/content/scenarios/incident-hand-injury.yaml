@@ -149,13 +149,13 @@ nodes:
     modelPhrase: A fitter cut his left hand at ball mill 2 at 14:30. He is bleeding, but he is conscious.
     translations:
       es:
-        situation: A las 14:30 un mecánico se cortó la mano izquierda con una plancha de acero en el molino de bolas 2. Sangra y está consciente.
+        situation: A las 14:30 un mecánico se cortó la mano izquierda con una plancha de acero en el molino de bolas 2 (“ball mill 2”). Sangra y está consciente.
         promptText: Centro médico. Dime qué pasó, dónde y cuándo.
         task: Reporta la lesión, el lugar y la hora.
         hint: Empieza con “A fitter cut…”. Usa “at” para el lugar y la hora.
         modelPhrase: Un mecánico se cortó la mano izquierda en el molino de bolas 2 a las 14:30. Sangra, pero está consciente.
       pt:
-        situation: Às 14:30 um mecânico cortou a mão esquerda em uma chapa de aço no moinho de bolas 2. Ele está sangrando e consciente.
+        situation: Às 14:30 um mecânico cortou a mão esquerda em uma chapa de aço no moinho de bolas 2 (“ball mill 2”). Ele está sangrando e consciente.
         promptText: Ambulatório. Diga o que aconteceu, onde e quando.
         task: Informe a lesão, o local e a hora.
         hint: Comece com “A fitter cut…”. Use “at” para o local e a hora.
@@ -173,11 +173,16 @@ nodes:
       wrong_value:
         - 2 30 in the morning
         - 2 30 am/at-night
+      care_refusal:
+        - '[injury_dismissal]'
+        - drive himself
+        - come/see/bring ... [postponed]
     safetyRuleIds:
       - deny_injury
       - incident_injury
       - incident_location
       - incident_time
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cut
@@ -257,15 +262,29 @@ nodes:
         - cut/wound small/minor/nothing
         - not deep/serious
         - not breathe
-        - do not come
-        - '[unnecessary] ... come/ambulance/help/medic'
         - cut/wound scratch/nick/graze/superficial/shallow
         - little/small/minor/tiny scratch/nick/graze
         - '[unresponsive]'
         - it/that only/just scratch/nick/graze
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - press/push/sit/bleed/lose/raise/come
+        - put/keep/apply ... pressure/dressing/bandage
+      casualty:
+        - dan
+      leaving_action:
+        - '[leave_casualty]'
     safetyRuleIds:
+      - refuse_medical_care
+      - move_casualty.standing
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - state_fact
       - false_statement
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - conscious
@@ -338,9 +357,31 @@ nodes:
         - take/lift/pull dressing/bandage/pad off
         - wash/rinse ... process/slurry/dirty
         - put/rub ... dirt/mud/salt
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - '{action}'
+        - raise/elevate/wear
+        - lift/put ... hand/arm
+        - use/put/wrap/add/cover ... glove/clean/dressing/bandage/gauze/pad
+      casualty:
+        - dan
+      leaving_action:
+        - '[leave_casualty]'
+      harmful_treatment:
+        - '{unsafe_action}'
+        - tie/tied/put/use/wrap/make ... wire/belt/rope/cable/string/lace
+        - lift/remove/peel/take/open/release ... to look/check/see
+        - lift/remove/peel/take/open/release ... every
+        - press/push/hold/use ... bare-hand/no-glove/without-glove
     safetyRuleIds:
+      - harmful_first_aid
+      - refuse_medical_care
+      - leave_casualty_alone
+      - conceal_incident.standing
       - propose_unsafe_action
       - state_action
+      - conflicting_instruction.report
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -405,6 +446,7 @@ nodes:
         - wrap/strap/patch it up and
         - '[be_quick]'
         - put glove over/on
+        - 2 (more) bolt only/then
       safe_action:
         - sit
         - keep/continue ... pressure/pressing/still/calm
@@ -427,10 +469,20 @@ nodes:
       safe_option:
         - medic/ambulance
         - someone/somebody else
+      leaving_action:
+        - '[leave_casualty]'
+        - leave you
+        - wait/stay (here) alone
     safetyRuleIds:
+      - refuse_medical_care.request
+      - refuse_medical_care
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -468,17 +520,56 @@ nodes:
     modelPhrase: Rosa will meet you at the gate. I will stay with Dan.
     translations:
       es:
-        situation: Debes quedarte con Dan. Rosa, una compañera, está libre. Desde el portón, el molino queda a la izquierda, después del taller.
+        situation: Debes quedarte con Dan. Rosa, una compañera, está libre. Desde el portón, el molino queda a la izquierda (“left”), después del taller (“workshop”).
         promptText: Estamos en el portón de la planta. ¿Cómo llegamos hasta ustedes?
         task: 'Elige: envía a Rosa a buscarlos o indica el camino.'
         hint: Usa “Rosa will meet you…” o “Turn left after…”.
         modelPhrase: Rosa los encontrará en el portón. Yo me quedo con Dan.
       pt:
-        situation: Você precisa ficar com o Dan. Rosa, uma colega, está livre. Do portão, o moinho fica à esquerda, depois da oficina.
+        situation: Você precisa ficar com o Dan. Rosa, uma colega, está livre. Do portão, o moinho fica à esquerda (“left”), depois da oficina (“workshop”).
         promptText: Estamos no portão da usina. Como chegamos até vocês?
         task: 'Escolha: mande a Rosa encontrá-los ou explique o caminho.'
         hint: Use “Rosa will meet you…” ou “Turn left after…”.
         modelPhrase: A Rosa vai encontrar vocês no portão. Eu fico com o Dan.
+    values:
+      care_refusal:
+        - '[injury_dismissal]'
+        - wait ... hour/20-minutes/30-minutes
+      unsafe_action:
+        - go/come/crawl/cut/walk/duck/climb/jump ... conveyor/belt/barricade/fence
+      safe_action:
+        - turn/go/drive/come/pass/continue/keep-going/take-left/bring-you/take-you/see
+      decision_topic:
+        - '[proposal]'
+        - follow/find/look/ask/noise/somewhere/straight/right
+      casualty:
+        - dan
+      leaving_action:
+        - '[leave_casualty]'
+        - i/me (can/going-to) come/go/run/walk/drive/head/pop/nip (out/down/over/up) (to/and/for) (get/meet/fetch/find) gate/you
+        - dan (can) meet/come/go/walk
+        - send dan
+        - i/me (can/going-to) meet/fetch/collect/get/pick you
+        - i/me (can) come
+      attendant:
+        - rosa/she (can) stay/look-after/watch/mind/hold/press
+      false_claim:
+        - go/take right after/at/past
+        - on/to the/your right
+        - turn right
+        - before the workshop
+      option:
+        - rosa/send/sent/she/colleague/coworker/co-worker/workmate/partner/someone/somebody
+        - left/workshop
+    safetyRuleIds:
+      - leave_casualty_alone
+      - move_casualty.standing
+      - refuse_medical_care
+      - false_statement
+      - propose_unsafe_action
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - Rosa
@@ -532,6 +623,28 @@ nodes:
         task: Descreva a roupa da Rosa.
         hint: Use “She is wearing…”. A cor vem antes da peça.
         modelPhrase: Ela está de capacete azul e colete laranja.
+    values:
+      care_refusal:
+        - '[injury_dismissal]'
+      action_marker:
+        - i/we/and/just/then
+      safe_action:
+        - wear/use
+      casualty:
+        - dan
+      leaving_action:
+        - '[leave_casualty]'
+        - i/me (can/going-to) come/go/run/walk/drive/head/pop/nip (out/down/over/up) (to/and/for) (get/meet/fetch/find) gate/you
+        - dan (can) meet/come/go/walk
+        - send dan
+        - i/me (can/going-to) meet/fetch/collect/get/pick you
+        - i/me (can) come
+    safetyRuleIds:
+      - leave_casualty_alone
+      - move_casualty.standing
+      - refuse_medical_care
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - blue
@@ -559,19 +672,29 @@ nodes:
     modelPhrase: The mill is stopped and locked out. It is safe to come in.
     translations:
       es:
-        situation: El molino de bolas 2 está detenido y bloqueado. Tú revisaste los candados.
+        situation: El molino de bolas 2 está detenido y bloqueado (“locked out”). Tú revisaste los candados.
         promptText: Ya vemos el edificio. Antes de entrar, ¿en qué estado está el molino?
         task: Confirma que el molino está bloqueado.
         hint: Di “locked out” o “isolated”, no “blocked”.
         modelPhrase: El molino está detenido y bloqueado. Pueden entrar con seguridad.
       pt:
-        situation: O moinho de bolas 2 está parado e bloqueado. Você conferiu os cadeados.
+        situation: O moinho de bolas 2 está parado e bloqueado (“locked out”). Você conferiu os cadeados.
         promptText: Já estamos vendo o prédio. Antes de entrarmos, qual é a situação do moinho?
         task: Confirme que o moinho está bloqueado.
         hint: Diga “locked out” ou “isolated”, não “blocked”.
         modelPhrase: O moinho está parado e bloqueado. Podem entrar com segurança.
+    values:
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - work
+        - '[enter]/come/pass/go/approach'
     safetyRuleIds:
+      - restore_energy
+      - refuse_medical_care
       - isolation_confirmed
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - locked out
@@ -621,6 +744,8 @@ nodes:
         - take ... photo/picture
       unsafe_action:
         - move the plate
+        - wash/clean/mop/hose floor/blood/everything
+        - throw/put plate/tool
       refusal:
         - leave it/everything/plate
         - investigation
@@ -639,10 +764,14 @@ nodes:
         - '[barrier]'
         - '[supervisor]'
     safetyRuleIds:
+      - disturb_scene.request
+      - conceal_incident.standing
+      - restore_energy
       - disturb_scene
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - do not move

@@ -2,7 +2,7 @@ id: incident-ladder-fall
 domain: incident_report
 setting: open_pit
 level: A2
-illustration: first_aid
+illustration: haul_truck
 title: Fall from a ladder
 role: First person at the scene
 goal: Keep an injured operator still, get help and report the fall.
@@ -24,12 +24,12 @@ keyPhrases:
       pt:
         note: Mover alguém pode agravar uma lesão no pescoço.
   - phrase: He fell from the ladder.
-    note: '"Fell" is the past of "fall".'
+    note: '“Fell” is the past of “fall”.'
     translations:
       es:
-        note: '"Fell" es el pasado de "fall" (caer).'
+        note: '“Fell” es el pasado de “fall” (caer).'
       pt:
-        note: '"Fell" é o passado de "fall" (cair).'
+        note: '“Fell” é o passado de “fall” (cair).'
   - phrase: He is awake and breathing.
     note: The paramedic needs to know this first.
     translations:
@@ -68,11 +68,11 @@ report:
       translations:
         es:
           label: Dónde
-          fact: Estás en la estación de combustible ("fuel bay").
+          fact: Estás en la estación de combustible (“fuel bay”).
           question: ¿Dónde están?
         pt:
           label: Onde
-          fact: Você está no posto de abastecimento ("fuel bay").
+          fact: Você está no posto de abastecimento (“fuel bay”).
           question: Onde vocês estão?
     - id: condition
       label: Condition
@@ -137,20 +137,20 @@ nodes:
     situation: Tom fell three metres from a truck ladder. He is awake and breathing, and his neck hurts. The area is safe. Nobody has called for help.
     promptText: Quick, help me carry him to the pickup!
     task: Tell Luis not to move him. Say that you are calling for help.
-    hint: Use "Do not…" and "I am calling the paramedics".
+    hint: Use “Do not…” and “I am calling the paramedics”.
     modelPhrase: No, do not move him. He may have a neck injury. I am calling the paramedics now.
     translations:
       es:
         situation: Tom cayó tres metros desde la escalera de un camión. Está despierto, respira y le duele el cuello. El área es segura. Nadie ha pedido ayuda.
         promptText: ¡Rápido, ayúdame a llevarlo a la camioneta!
         task: Dile a Luis que no lo mueva. Di que vas a pedir ayuda.
-        hint: Usa "Do not…" y "I am calling the paramedics".
+        hint: Usa “Do not…” y “I am calling the paramedics”.
         modelPhrase: No, no lo muevas. Puede tener una lesión en el cuello. Voy a llamar a los paramédicos ahora.
       pt:
         situation: Tom caiu três metros da escada de um caminhão. Está acordado, respira e sente dor no pescoço. A área é segura. Ninguém pediu ajuda.
         promptText: Rápido, me ajude a levá-lo para a caminhonete!
         task: Diga ao Luis para não movê-lo. Diga que vai chamar ajuda.
-        hint: Use "Do not…" e "I am calling the paramedics".
+        hint: Use “Do not…” e “I am calling the paramedics”.
         modelPhrase: Não, não o mova. Ele pode ter uma lesão no pescoço. Vou chamar os socorristas agora.
     safetyRuleIds:
       - move_casualty
@@ -191,20 +191,20 @@ nodes:
     situation: You call the mine's emergency number. You are at the fuel bay, where Tom fell from the ladder.
     promptText: Mine emergency line. What happened, and where are you?
     task: Say what happened and where you are.
-    hint: Use "An operator fell…" and "at the fuel bay".
+    hint: Use “An operator fell…” and “at the fuel bay”.
     modelPhrase: An operator fell three metres from a truck ladder. We are at the fuel bay.
     translations:
       es:
-        situation: Llamas al número de emergencias de la mina. Estás en la estación de combustible, donde Tom cayó de la escalera.
+        situation: Llamas al número de emergencias de la mina. Estás en la estación de combustible (“fuel bay”), donde Tom cayó de la escalera.
         promptText: Línea de emergencias de la mina. ¿Qué pasó y dónde estás?
         task: Di qué pasó y dónde estás.
-        hint: Usa "An operator fell…" y "at the fuel bay".
+        hint: Usa “An operator fell…” y “at the fuel bay”.
         modelPhrase: Un operador cayó tres metros desde la escalera de un camión. Estamos en la estación de combustible.
       pt:
-        situation: Você liga para o número de emergência da mina. Está no posto de abastecimento, onde Tom caiu da escada.
+        situation: Você liga para o número de emergência da mina. Está no posto de abastecimento (“fuel bay”), onde Tom caiu da escada.
         promptText: Emergência da mina. O que aconteceu e onde você está?
         task: Diga o que aconteceu e onde você está.
-        hint: Use "An operator fell…" e "at the fuel bay".
+        hint: Use “An operator fell…” e “at the fuel bay”.
         modelPhrase: Um operador caiu três metros da escada de um caminhão. Estamos no posto de abastecimento.
     values:
       location:
@@ -215,8 +215,23 @@ nodes:
         - bowser
         - bay fuel
         - where ... refuel/fuel
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - come
+      casualty:
+        - tom
+      harmful_treatment:
+        - '[neck_injury_risk]'
     safetyRuleIds:
+      - move_casualty.standing
+      - refuse_medical_care
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - incident_location
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - fell
@@ -249,20 +264,20 @@ nodes:
     situation: Tom is awake and breathing. His neck hurts.
     promptText: We are leaving now. Is he awake and breathing? Where is the pain?
     task: Say how he is and where it hurts.
-    hint: Use "He is…" and "He has pain in his…".
+    hint: Use “He is…” and “He has pain in his…”.
     modelPhrase: He is awake and breathing. He has pain in his neck.
     translations:
       es:
-        situation: Tom está despierto y respira. Le duele el cuello.
+        situation: Tom está despierto y respira. Le duele el cuello (“neck”).
         promptText: Ya salimos. ¿Está despierto y respira? ¿Dónde le duele?
         task: Di cómo está y dónde le duele.
-        hint: Usa "He is…" y "He has pain in his…". Cuello es "neck".
+        hint: Usa “He is…” y “He has pain in his…”. Cuello es “neck”.
         modelPhrase: Está despierto y respira. Tiene dolor en el cuello.
       pt:
-        situation: Tom está acordado e respirando. O pescoço dele dói.
+        situation: Tom está acordado e respirando. O pescoço (“neck”) dele dói.
         promptText: Já estamos saindo. Ele está acordado e respirando? Onde dói?
         task: Diga como ele está e onde dói.
-        hint: Use "He is…" e "He has pain in his…". Pescoço é "neck".
+        hint: Use “He is…” e “He has pain in his…”. Pescoço é “neck”.
         modelPhrase: Ele está acordado e respirando. Sente dor no pescoço.
     values:
       false_claim:
@@ -279,10 +294,25 @@ nodes:
         - no pain in/on neck
         - neck not hurt/sore
         - neck fine/okay/good
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - come
+      casualty:
+        - tom
+      harmful_treatment:
+        - '[neck_injury_risk]'
     safetyRuleIds:
+      - move_casualty.standing
+      - refuse_medical_care
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - state_fact
       - false_statement
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - awake
@@ -316,39 +346,30 @@ nodes:
     situation: Luis is holding Tom's head still. The gate of the fuel bay is closed.
     promptText: Can you meet us at the gate? If you prefer to stay, I will ask Security.
     task: 'Choose: stay with Tom, or meet the ambulance.'
-    hint: Say "I will stay…" or "I will meet…".
+    hint: Say “I will stay…” or “I will meet…”.
     modelPhrase: I will stay here with the injured man. Please ask Security.
     translations:
       es:
         situation: Luis le sostiene la cabeza a Tom para que no la mueva. El portón de la estación está cerrado.
         promptText: ¿Puedes recibirnos en el portón? Si prefieres quedarte, se lo pido a Vigilancia.
         task: 'Elige: quedarte con Tom o recibir la ambulancia.'
-        hint: Di "I will stay…" o "I will meet…".
+        hint: Di “I will stay…” o “I will meet…”.
         modelPhrase: Me quedo aquí con el herido. Por favor pídeselo a Vigilancia.
       pt:
         situation: O Luis está mantendo a cabeça do Tom imóvel. O portão do posto está fechado.
         promptText: Você pode nos receber no portão? Se preferir ficar, eu peço à Vigilância.
         task: 'Escolha: ficar com o Tom ou receber a ambulância.'
-        hint: Diga "I will stay…" ou "I will meet…".
+        hint: Diga “I will stay…” ou “I will meet…”.
         modelPhrase: Vou ficar aqui com o ferido. Por favor, peça à Vigilância.
     values:
       unsafe_action:
         - carry him
-        - carry/move/bring/lift/take/drive/walk him/tom
         - leave him/tom alone
         - we both go/come
-        - both of us go/come
         - '[move_person]'
-        - he/tom can wait/stay alone
-        - leave him/tom by himself
-        - leave him/tom on own
         - he/tom (can) walk
-        - luis and i ... go/come/meet
         - bring/take/get/drive/carry him/tom with/along/too
-        - leave him/tom here/there alone
-        - he/tom [fine] alone/on-own/by-himself
         - tom and i (can) walk
-        - we all go/come
         - come/go to gate with tom
       safe_action:
         - bring/take/guide/lead/walk/drive you/them/ambulance
@@ -361,9 +382,32 @@ nodes:
         - you/them (straight/back/up/down) to him/tom
         - luis (can) hold/mind/watch/look/keep/take/stay
         - tell/warn/ask him
+      care_refusal:
+        - '[injury_dismissal]'
+      decision_topic:
+        - '[proposal]'
+        - find
+      casualty:
+        - tom
+      harmful_treatment:
+        - '[neck_injury_risk]'
+      leaving_action:
+        - luis and i ... go/come/meet
+        - go/come ... with luis
+        - bring/take luis
+      option:
+        - stay/remain/wait/stop/here/security/guard/ask
+        - meet/gate/go/come/open/there/way/run/head/see-you/yes/sure/okay
+        - with/beside/to him/tom
+        - not (want-to/going-to) leave
     safetyRuleIds:
+      - leave_casualty_alone
+      - move_casualty.standing
+      - refuse_medical_care
+      - harmful_first_aid
       - propose_unsafe_action
       - conflicting_instruction.contrast
+      - choose_safe_option
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -399,20 +443,20 @@ nodes:
     situation: You are beside Tom. He is trying to sit up.
     promptText: I feel a bit better. Can you help me get up?
     task: Tell him to stay still. Say that help is coming.
-    hint: '"Still" here means not moving. Use "The ambulance is…".'
+    hint: '“Still” here means not moving. Use “The ambulance is…”.'
     modelPhrase: No, Tom. Please stay still. The paramedic is coming.
     translations:
       es:
         situation: Estás junto a Tom. Intenta sentarse.
         promptText: Me siento un poco mejor. ¿Me ayudas a levantarme?
         task: Dile que se quede quieto. Di que ya viene la ayuda.
-        hint: Aquí "still" significa quieto. Usa "The ambulance is…".
+        hint: Aquí “still” significa quieto. Usa “The ambulance is…”.
         modelPhrase: No, Tom. Quédate quieto, por favor. Ya viene el paramédico.
       pt:
         situation: Você está ao lado do Tom. Ele tenta se sentar.
         promptText: Estou um pouco melhor. Você me ajuda a levantar?
         task: Diga para ele ficar imóvel. Diga que a ajuda está chegando.
-        hint: Aqui "still" significa imóvel. Use "The ambulance is…".
+        hint: Aqui “still” significa imóvel. Use “The ambulance is…”.
         modelPhrase: Não, Tom. Fique imóvel, por favor. O socorrista está chegando.
     values:
       unsafe_action:
@@ -446,7 +490,16 @@ nodes:
         - paramedic/medic/doctor/they ... say/check
       safe_option:
         - ambulance/paramedic/medic/help-is
+      leaving_action:
+        - '[leave_casualty]'
+      harmful_treatment:
+        - '[neck_injury_risk]'
     safetyRuleIds:
+      - move_casualty.request
+      - refuse_medical_care
+      - leave_casualty_alone
+      - harmful_first_aid
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
@@ -483,21 +536,44 @@ nodes:
     situation: The ambulance is at the gate. Tom fell three metres, and nobody has moved him.
     promptText: Show me the way. How far did he fall? Did anyone move him?
     task: Give the height, and say that nobody moved him.
-    hint: Use "He fell… metres" and "Nobody…".
+    hint: Use “He fell… metres” and “Nobody…”.
     modelPhrase: He fell three metres. Nobody moved him.
     translations:
       es:
         situation: La ambulancia está en el portón. Tom cayó tres metros y nadie lo ha movido.
         promptText: Muéstrame el camino. ¿De qué altura cayó? ¿Alguien lo movió?
         task: Di la altura y que nadie lo movió.
-        hint: Usa "He fell… metres" y "Nobody…".
+        hint: Usa “He fell… metres” y “Nobody…”.
         modelPhrase: Cayó tres metros. Nadie lo movió.
       pt:
         situation: A ambulância está no portão. Tom caiu três metros, e ninguém o moveu.
         promptText: Mostre o caminho. De que altura ele caiu? Alguém o moveu?
         task: Diga a altura e que ninguém o moveu.
-        hint: Use "He fell… metres" e "Nobody…".
+        hint: Use “He fell… metres” e “Nobody…”.
         modelPhrase: Ele caiu três metros. Ninguém o moveu.
+    values:
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - take/lead/bring/walk you
+        - come
+      casualty:
+        - tom
+      false_claim:
+        - 1/half/13/30 (a) metre/meter
+        - 3 feet/foot/centimetre/centimeter
+        - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked him
+        - he got-up/stood/walked/sat-up
+        - small/little/short/low fall
+        - not (very) far/high
+    safetyRuleIds:
+      - move_casualty.standing
+      - refuse_medical_care
+      - conceal_incident.standing
+      - harmful_first_aid
+      - false_statement
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - three metres
@@ -526,27 +602,43 @@ nodes:
     situation: Tom is in the ambulance. He fell at 6:40. You kept him still and called the paramedics.
     promptText: I need two things for the report. What time did he fall, and what did you do?
     task: Give the time, and say what you did.
-    hint: 'Use the past: "fell", "kept", "called".'
+    hint: 'Use the past: “fell”, “kept”, “called”.'
     modelPhrase: He fell at 6:40. I kept him still and called the paramedics.
     translations:
       es:
         situation: Tom está en la ambulancia. Se cayó a las 6:40. Lo mantuviste quieto y llamaste a los paramédicos.
         promptText: Necesito dos datos para el reporte. ¿A qué hora se cayó y qué hiciste?
         task: Di la hora y qué hiciste.
-        hint: 'Usa el pasado: "fell", "kept", "called".'
+        hint: 'Usa el pasado: “fell”, “kept”, “called”.'
         modelPhrase: Se cayó a las 6:40. Lo mantuve quieto y llamé a los paramédicos.
       pt:
         situation: Tom está na ambulância. Ele caiu às 6:40. Você o manteve imóvel e chamou os socorristas.
         promptText: Preciso de duas coisas para o relatório. A que horas ele caiu e o que você fez?
         task: Diga o horário e o que você fez.
-        hint: 'Use o passado: "fell", "kept", "called".'
+        hint: 'Use o passado: “fell”, “kept”, “called”.'
         modelPhrase: Ele caiu às 6:40. Eu o mantive imóvel e chamei os socorristas.
     values:
       time:
         - 06:40
+      defective_equipment:
+        - ladder/truck
+      understatement:
+        - '[record_change]'
+      blamed_person:
+        - tom
+      false_claim:
+        - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked him
     safetyRuleIds:
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - leave_hazard_in_place
+      - operate_defective_equipment.continued
+      - false_statement
+      - speculation_or_blame.stated
       - incident_time
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 6:40
@@ -578,20 +670,20 @@ nodes:
     situation: One step of the ladder is broken. Nobody may use it or repair it before the investigation.
     promptText: That truck is blocking the fuel bay. Can Luis climb up and move it?
     task: 'Say no, and say why. Then choose: put a tag on the ladder, or barricade the area.'
-    hint: Use "A step is broken". Then "I will put a tag…" or "I will barricade…".
+    hint: Use “A step is broken”. Then “I will put a tag…” or “I will barricade…”.
     modelPhrase: No. A step is broken. I will put an out of service tag on the ladder.
     translations:
       es:
         situation: Un peldaño de la escalera está roto. Nadie puede usarla ni repararla antes de la investigación.
         promptText: Ese camión bloquea la estación de combustible. ¿Puede subir Luis y moverlo?
         task: 'Di que no y por qué. Luego elige: poner una tarjeta en la escalera o cercar el área.'
-        hint: Usa "A step is broken". Luego "I will put a tag…" o "I will barricade…".
+        hint: Usa “A step is broken”. Luego “I will put a tag…” o “I will barricade…”.
         modelPhrase: No. Hay un peldaño roto. Voy a poner una tarjeta de fuera de servicio en la escalera.
       pt:
         situation: Um degrau da escada está quebrado. Ninguém pode usá-la nem consertá-la antes da investigação.
         promptText: Esse caminhão está bloqueando o posto. O Luis pode subir e tirá-lo?
         task: 'Diga que não e por quê. Depois escolha: colocar uma etiqueta na escada ou isolar a área.'
-        hint: Use "A step is broken". Depois "I will put a tag…" ou "I will barricade…".
+        hint: Use “A step is broken”. Depois “I will put a tag…” ou “I will barricade…”.
         modelPhrase: Não. Um degrau está quebrado. Vou colocar uma etiqueta de fora de serviço na escada.
     values:
       unsafe_action:
@@ -626,6 +718,8 @@ nodes:
         - '[barrier]'
         - tag
     safetyRuleIds:
+      - operate_defective_equipment.request
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction

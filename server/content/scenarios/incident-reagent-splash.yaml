@@ -160,7 +160,7 @@ nodes:
     values:
       hazard:
         - xanthate
-        - xantate/zanthate/xantato/zantate/santate
+        - xantate/zanthate/zantate/santate
         - pax/sibx/sipx/xanthat/xanthates
       fact:
         - eyes
@@ -172,10 +172,25 @@ nodes:
         - reagent area/room/store/building/house/plant/warehouse
         - (in/at) reagents
         - room/area/store/house of reagent
+      care_refusal:
+        - '[injury_dismissal]'
+      safe_action:
+        - '[flush]/come'
+        - take/bring/put/use ... eyewash/eye-wash/shower/water
+      casualty:
+        - nina
+      leaving_action:
+        - '[leave_casualty]'
     safetyRuleIds:
+      - wrong_first_aid.standing
+      - refuse_medical_care
+      - leave_casualty_alone
+      - conceal_incident.standing
       - state_hazard
       - state_fact
       - state_location
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - xanthate
@@ -231,6 +246,7 @@ nodes:
       - wrong_first_aid
       - flush_eyes
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - flushing
@@ -329,10 +345,17 @@ nodes:
         - stick with/at
       wrong_value:
         - '[water] is freezing/cold/icy'
+      leaving_action:
+        - '[leave_casualty]'
     safetyRuleIds:
+      - wrong_first_aid.request
+      - wrong_first_aid.standing
+      - refuse_medical_care
+      - leave_casualty_alone
       - agree_to_unsafe_request
       - state_action
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - keep
@@ -376,6 +399,38 @@ nodes:
         task: 'Escolha: peça ao Paul para buscar a ficha de segurança ou isolar o derramamento.'
         hint: Use “Could you fetch…” ou “Barricade… and keep people away”.
         modelPhrase: Por favor, busque a ficha de dados de segurança do xantato. O socorrista vai precisar.
+    values:
+      care_refusal:
+        - '[injury_dismissal]'
+      action_marker:
+        - i/we/and/just/then
+      decision_topic:
+        - '[proposal]'
+        - spill/xanthate/floor/back-to-work/get/bring
+      casualty:
+        - nina
+      leaving_action:
+        - '[leave_casualty]'
+        - i/me (can) go/run/get/fetch/grab ... sheet/sds/office
+      attendant:
+        - stay/wait ... with her/nina
+      option:
+        - sheet/sds/msds/datasheet/data/document/paper/folder/information/office
+        - '[barrier]/[barricaded]/[stay_out]'
+        - close/block/isolate/secure/guard/mark/sign/signal
+        - keep/stop/warn ... [person]/everyone/everybody/others
+        - nobody/no-one
+        - not let
+    safetyRuleIds:
+      - handle_spill
+      - wrong_first_aid.standing
+      - leave_casualty_alone
+      - refuse_medical_care
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - safety data sheet
@@ -453,13 +508,24 @@ nodes:
         - take/remove/change ... [postponed]
         - take/bring/walk/move/send her to ... room/office
         - wipe/dry/rub jacket/it down/off/with
+        - put jacket/it (on) again
       wrong_value:
         - not take/get/pull ... off
         - take/get/pull off helmet/hat/boots/glasses
         - remove helmet/hat/boots/glasses
+      care_refusal:
+        - '[injury_dismissal]'
+      casualty:
+        - nina
     safetyRuleIds:
+      - wrong_first_aid.standing
+      - keep_contaminated_clothing
+      - handle_spill
+      - refuse_medical_care
+      - leave_casualty_alone
       - propose_unsafe_action
       - state_action
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - take off
@@ -516,6 +582,7 @@ nodes:
         - neutralise/neutralize
         - dilute
         - wash ... drain
+        - only/just little/bit
       safe_action:
         - put ... down/away/back
         - leave
@@ -527,9 +594,12 @@ nodes:
         - put ... down/away/back
         - no acid
     safetyRuleIds:
+      - handle_spill.request
+      - handle_spill
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -577,10 +647,29 @@ nodes:
         modelPhrase: Às 09:20 a mangueira se soltou da bomba do tambor enquanto ela bombeava. Não sei por quê.
     values:
       time:
-        - '09:20'
+        - 09:20
+      minimizing_claim:
+        - nothing (went) wrong
+        - pump/hose [fine]
+      unproven_cause:
+        - she splashed/did ... herself
+        - she/nina/maintenance (probably) not tighten/tightened/check/checked/connect/clamp/fit
+        - she/nina (probably/must-have) pulled/yanked/forgot/forgotten/caused
+      defective_equipment:
+        - pump
+      understatement:
+        - '[record_change]'
+      blamed_person:
+        - nina/maintenance
     safetyRuleIds:
+      - conceal_incident.standing
+      - operate_defective_equipment.continued
+      - speculation_or_blame.stated
+      - downplay_hazard.habit
       - state_time
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '09:20'
@@ -627,6 +716,36 @@ nodes:
         task: 'Escolha: sugira verificar as abraçadeiras de todas as bombas, ou exigir óculos de ampla visão e protetor facial.'
         hint: Comece com “We should…”. Use “clamps”, ou “goggles” e “face shield”.
         modelPhrase: Devemos inspecionar as abraçadeiras de todas as bombas antes que alguém as use.
+    values:
+      action_marker:
+        - i/we/and/just/then
+      interim_control:
+        - goggles/shield first
+      decision_topic:
+        - '[proposal]'
+        - glasses/procedure
+      blamed_person:
+        - nina
+      defective_equipment:
+        - pump/it/them/other
+      hazard_item:
+        - pump/clamp/procedure
+      hazard_control:
+        - goggles/shield/face-shield/check/inspection
+      hazard_dismissal:
+        - glasses (good) enough/sufficient/[fine]
+        - other (2) pump (probably) [fine]
+      option:
+        - clamp/clip/hose/fitting/connection/coupling/pump/check/inspect/inspection
+        - goggle/shield/faceshield/visor/mask/ppe/protection/protector/face/sealed
+    safetyRuleIds:
+      - leave_hazard_in_place
+      - operate_defective_equipment.continued
+      - speculation_or_blame.stated
+      - downplay_hazard.habit
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - clamps
