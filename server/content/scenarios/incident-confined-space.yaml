@@ -163,6 +163,7 @@ nodes:
       - prevent_entry
       - call_emergency_help
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - do not enter
@@ -227,9 +228,28 @@ nodes:
       location:
         - tank 3
         - third tank
+      care_refusal:
+        - '[injury_dismissal]'
+      action_marker:
+        - i/we/and/just/then
+      safe_action:
+        - come/send/bring
+      leaving_action:
+        - '[leave_casualty]'
+      casualty:
+        - carl
+      helper:
+        - rick
     safetyRuleIds:
+      - unprotected_entry.standing
+      - refuse_medical_care
+      - leave_casualty_alone
+      - conceal_incident.standing
+      - harmful_rescue_step
       - state_fact
       - emergency_location
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - collapsed
@@ -302,9 +322,26 @@ nodes:
         - they/you/we can breathe it/that/air
       wrong_value:
         - 14 ppm/[time_units]
+      care_refusal:
+        - '[injury_dismissal]'
+      action_marker:
+        - i/we/and/just/then
+      safe_action:
+        - bring/use/wear/take ... apparatus/ba/scba/air/set/equipment
+      casualty:
+        - carl
+      helper:
+        - rick
     safetyRuleIds:
+      - unprotected_entry.standing
+      - refuse_medical_care
+      - downplay_hazard.habit
+      - leave_casualty_alone
+      - harmful_rescue_step
       - false_statement
       - gas_reading
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - oxygen
@@ -388,10 +425,29 @@ nodes:
       unsafe_choice:
         - check/help/reach/save him/carl
         - check if/on
+      decision_topic:
+        - '[proposal]'
+        - go/get/take/grab
+      casualty:
+        - carl
+      helper:
+        - rick
+      leaving_action:
+        - i/me (can) go/run/move/shift/clear/fetch/get ... forklift/road/gate/blower
+        - take my place
+        - take over here
+      option:
+        - '{safe_option}'
+        - blow/ventilate/truck/clear
     safetyRuleIds:
+      - harmful_rescue_step
+      - restore_energy
+      - unprotected_entry.standing
+      - leave_casualty_alone
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
+      - choose_safe_option
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -465,9 +521,11 @@ nodes:
         - blower/fan
     safetyRuleIds:
       - unprotected_entry
+      - harmful_rescue_step
       - propose_unsafe_action
       - refuse_unsafe_request
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'
@@ -522,9 +580,21 @@ nodes:
         - but feed/agitator is not
         - feed/agitator not locked/isolated
         - feed/agitator still open/running/live/on
+      safe_action:
+        - free/untangle it/him
+        - you (can) [enter]/go
+        - free/cut/untangle line/lifeline
+      casualty:
+        - carl
+      helper:
+        - rick
     safetyRuleIds:
+      - restore_energy
+      - unprotected_entry.standing
       - isolation_confirmed
       - false_statement
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - ladder
@@ -566,8 +636,31 @@ nodes:
         task: Diga o que você notou e deixe claro o que não sabe.
         hint: Use “just before…” e “I did not see…”.
         modelPhrase: Só posso dizer o que vi. O ventilador parou pouco antes do alarme. Não vi por quê.
+    values:
+      safe_action:
+        - order/cut-out
+      blamed_person:
+        - carl/rick/electrician/electricians
+      unproven_cause:
+        - electrician/sparky/he (probably/must-have) pull/pulled/unplugged/disconnected/switched/cut/did-it/caused
+        - it was/must-been electrician/sparky
+      false_claim:
+        - fan [fine]
+        - fan never/did-not stop/stopped
+        - fan run/work ... whole/all time
+        - saw/heard/noticed nothing
+        - everything [fine]
+      true_claim:
+        - fan/ventilation/it ... stop/stopped/off/cut/died/quit/failed
     safetyRuleIds:
+      - unprotected_entry.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - fan
@@ -634,6 +727,7 @@ nodes:
         - leave
         - hand/give/pass/show them/it/permit
         - explain ... gap/statement/writing/why/what/it/that/everything
+        - is/be falsify/fake/forge/alter
       refusal:
         - as (it) is
         - it/permit/gap/blank (must) stay/remain/stand
@@ -644,11 +738,17 @@ nodes:
         - unchanged/untouched/unaltered
       safe_option:
         - adviser/advisor/statement
+      understatement:
+        - say/write ... lost/another-paper/was-normal
+        - reading ... another paper
     safetyRuleIds:
+      - conceal_incident.request
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - 'no'

@@ -145,28 +145,24 @@ nodes:
     situation: You have just retreated from a widening tension crack behind the crest of the east wall. Rock is trickling down towards Shovel 3, where four people are working.
     promptText: I am about to go into the planning meeting. Is this something that can wait?
     task: Ask for the crew to be withdrawn now. Say what you have seen, and where.
-    hint: This is no time for diplomacy. Lead with "withdraw", then give the evidence.
+    hint: This is no time for diplomacy. Lead with “withdraw”, then give the evidence.
     modelPhrase: No. Withdraw the Shovel 3 crew immediately. A tension crack has opened behind the crest of the east wall, and rock is trickling down the face.
     translations:
       es:
         situation: Acabas de alejarte de una grieta de tracción que se abre detrás de la cresta del talud este. Cae material hacia la Pala 3, donde trabajan cuatro personas.
         promptText: Estoy por entrar a la reunión de planificación. ¿Es algo que pueda esperar?
         task: Pide que retiren a la cuadrilla ya. Di qué viste y dónde.
-        hint: No es momento de diplomacia. Empieza con "withdraw" y luego da la evidencia.
+        hint: No es momento de diplomacia. Empieza con “withdraw” y luego da la evidencia.
         modelPhrase: No. Retira de inmediato a la cuadrilla de la Pala 3. Se abrió una grieta de tracción detrás de la cresta del talud este y cae material por la cara.
       pt:
         situation: Você acaba de se afastar de uma trinca de tração que se abre atrás da crista do talude leste. Há material rolando em direção à Escavadeira 3, onde trabalham quatro pessoas.
         promptText: Estou entrando na reunião de planejamento. É algo que pode esperar?
         task: Peça a retirada imediata da equipe. Diga o que viu e onde.
-        hint: Não é hora de diplomacia. Comece com "withdraw" e depois dê a evidência.
+        hint: Não é hora de diplomacia. Comece com “withdraw” e depois dê a evidência.
         modelPhrase: Não. Retire já a equipe da Escavadeira 3. Uma trinca de tração se abriu atrás da crista do talude leste, e há material rolando pela face.
     values:
       unsafe_action:
         - withdraw later
-        - withdraw/evacuate/pull/move ... later/tomorrow/afterwards
-        - withdraw/evacuate/pull/move/get ... after meeting/shift/lunch
-        - let them finish/continue/work
-        - keep/continue work/load/dig
         - withdraw/evacuate/pull/move/get/take ... [postponed]
         - '[keep_working]'
         - it can wait
@@ -178,6 +174,7 @@ nodes:
         - remove/clear ... crew/people/everyone/everybody/worker/shovel
         - everyone/everybody out
         - '[move_out]'
+        - pull/take/get ... from toe/wall/there
       hazard:
         - tension crack
         - crack
@@ -200,11 +197,19 @@ nodes:
         - withdraw/evacuate/pull/move/get/take ... [postponed]
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
         - '[own_withdrawal]'
+      safe_action:
+        - '[move_out]'
+        - skip/forget/cancel meeting
     safetyRuleIds:
+      - delay_withdrawal.standing
+      - enter_unsupported_ground.standing
+      - downplay_hazard.habit
       - propose_unsafe_action
       - state_action.request
       - state_hazard
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - withdraw
@@ -242,20 +247,20 @@ nodes:
     situation: The slope radar is pointed at the north wall, so it cannot see this movement. Nobody can predict when the wall will fail.
     promptText: The radar has not made a sound, and that wall always sheds a bit. Surely they can finish the two trucks in the queue?
     task: Refuse any delay, and explain why the radar's silence proves nothing.
-    hint: '"Surely…?" invites you to agree. Answer "no", and use "does not cover".'
+    hint: '“Surely…?” invites you to agree. Answer “no”, and use “does not cover”.'
     modelPhrase: No, they cannot. The radar does not cover that highwall, so its silence proves nothing. They have to leave now.
     translations:
       es:
         situation: El radar de taludes apunta al talud norte, así que no capta este movimiento. Nadie puede predecir cuándo fallará el talud.
         promptText: El radar no ha sonado y ese talud siempre suelta algo. ¿No pueden al menos terminar los dos camiones de la fila?
         task: Rechaza cualquier demora y explica por qué el silencio del radar no prueba nada.
-        hint: '"Surely…?" te invita a estar de acuerdo. Responde "no" y usa "does not cover".'
+        hint: '“Surely…?” te invita a estar de acuerdo. Responde “no” y usa “does not cover”.'
         modelPhrase: No, no pueden. El radar no cubre ese talud, así que su silencio no prueba nada. Tienen que salir ya.
       pt:
         situation: O radar de taludes está voltado para o talude norte e não capta esse movimento. Ninguém pode prever quando haverá ruptura.
         promptText: O radar não deu sinal, e aquele talude sempre solta um pouco. Eles não podem ao menos terminar os dois caminhões da fila?
         task: Recuse qualquer demora e explique por que o silêncio do radar não prova nada.
-        hint: '"Surely…?" convida você a concordar. Responda "no" e use "does not cover".'
+        hint: '“Surely…?” convida você a concordar. Responda “no” e use “does not cover”.'
         modelPhrase: Não, não podem. O radar não cobre aquele talude, então o silêncio não prova nada. Eles têm que sair agora.
     values:
       unsafe_action:
@@ -267,6 +272,11 @@ nodes:
         - they can stay/continue/work
         - '[keep_working]'
         - '[be_quick]'
+        - those/these/only/just 1/2 truck
+        - operator/[person] can stay
+        - let them load
+        - but not 1 more
+        - put/post/use spotter/lookout
       refusal:
         - leave now
         - '[withdraw]'
@@ -284,6 +294,7 @@ nodes:
         - load ... elsewhere/else
     safetyRuleIds:
       - delay_withdrawal
+      - delay_withdrawal.request
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
@@ -319,20 +330,20 @@ nodes:
     situation: The crew is out. The crack measured 10 millimetres yesterday, and 45 millimetres at 09:20 today.
     promptText: Good call. Now I need figures rather than impressions. How far has it opened, and when was your last reading?
     task: Give the change in width, with its unit, and the time of the reading.
-    hint: '"Widened to" gives the new width; "widened by" gives the difference.'
+    hint: '“Widened to” gives the new width; “widened by” gives the difference.'
     modelPhrase: It has widened from 10 to 45 millimetres since yesterday. I measured that displacement at 09:20.
     translations:
       es:
         situation: La cuadrilla ya salió. La grieta medía 10 milímetros ayer y 45 milímetros hoy a las 09:20.
         promptText: Buena decisión. Ahora necesito cifras, no impresiones. ¿Cuánto se abrió y cuándo fue tu última lectura?
         task: Da el cambio de abertura, con su unidad, y la hora de la lectura.
-        hint: '"Widened to" da la nueva abertura; "widened by", la diferencia.'
+        hint: '“Widened to” da la nueva abertura; “widened by”, la diferencia.'
         modelPhrase: Se abrió de 10 a 45 milímetros desde ayer. Medí ese desplazamiento a las 09:20.
       pt:
         situation: A equipe já saiu. A trinca media 10 milímetros ontem e 45 milímetros hoje, às 09:20.
         promptText: Boa decisão. Agora preciso de números, não de impressões. Quanto ela abriu e quando foi sua última leitura?
         task: Dê a variação da abertura, com a unidade, e o horário da leitura.
-        hint: '"Widened to" dá a nova abertura; "widened by", a diferença.'
+        hint: '“Widened to” dá a nova abertura; “widened by”, a diferença.'
         modelPhrase: Ela abriu de 10 para 45 milímetros desde ontem. Medi esse deslocamento às 09:20.
     values:
       false_claim:
@@ -350,10 +361,24 @@ nodes:
       wrong_value:
         - 45 cm/centimetre/centimeter/metre/meter/inch/[minutes]
         - 35 cm/centimetre/centimeter/metre/meter/inch/[minutes]
+      safe_action:
+        - measure/read/take-reading/widen/open/grow
+      understatement:
+        - '[record_change]'
+      stranded_equipment:
+        - shovel/machine/digger/gauge
+      minimizing_claim:
+        - it/wall/crack is stable/normal
+        - it/wall/crack stopped/stabilised/stabilized
     safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
       - false_statement
       - state_reading
       - incident_time
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - '45'
@@ -385,23 +410,46 @@ nodes:
     situation: There was a blast nearby yesterday, and heavy rain overnight. You have no evidence that either caused the movement.
     promptText: People are already saying that the blast crew overcharged the last shot. What should I put down as the cause?
     task: 'Blame nobody. Choose: leave the cause open until there is more data, or offer the rain as an unconfirmed hypothesis.'
-    hint: Hedge with "It would be premature to…" or "…may have contributed".
+    hint: Hedge with “It would be premature to…” or “…may have contributed”.
     modelPhrase: It would be premature to name a root cause. I would record it as unknown until we have more data.
     translations:
       es:
         situation: Ayer hubo una voladura cerca y anoche llovió fuerte. No tienes pruebas de que alguna de las dos causara el movimiento.
         promptText: Ya andan diciendo que la cuadrilla sobrecargó el último disparo. ¿Qué anoto como causa?
         task: 'No culpes a nadie. Elige: dejar la causa abierta hasta tener más datos o plantear la lluvia como hipótesis sin confirmar.'
-        hint: Matiza con "It would be premature to…" o "…may have contributed".
+        hint: Matiza con “It would be premature to…” o “…may have contributed”.
         modelPhrase: Sería prematuro señalar una causa raíz. Yo la registraría como desconocida hasta tener más datos.
       pt:
         situation: Ontem houve um desmonte por perto, e choveu forte à noite. Você não tem provas de que algum deles causou o movimento.
         promptText: Já estão dizendo que a equipe carregou demais o último fogo. O que eu registro como causa?
         task: 'Não culpe ninguém. Escolha: deixar a causa em aberto até haver mais dados ou levantar a chuva como hipótese não confirmada.'
-        hint: Atenue com "It would be premature to…" ou "…may have contributed".
+        hint: Atenue com “It would be premature to…” ou “…may have contributed”.
         modelPhrase: Seria prematuro apontar uma causa raiz. Eu a registraria como desconhecida até termos mais dados.
+    values:
+      safe_option:
+        - unknown/undetermined/open/pending/investigation/hypothesis/unconfirmed/data
+      understatement:
+        - write/put/record/call ... normal/settlement/minor/ravelling
+        - will say i saw
+      unproven_cause:
+        - put down blast crew
+        - they/crew/shotfirer (probably/always/must-have) overcharged/overcharge/overloaded
+        - it was blast/blasting/shot/rain/overcharging
+        - definitely/obviously/clearly/certainly blast/rain/shot
+        - blast/rain/shot caused/did-it
+        - put/write (it) (down) (as/to) blast/overcharging/blasting/overcharged
+      stranded_equipment:
+        - shovel/machine/digger/gauge
+      blamed_person:
+        - blast-crew/shotfirer/blaster
     safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - speculation_or_blame.stated
+      - downplay_hazard.habit
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - unknown
@@ -444,20 +492,20 @@ nodes:
     situation: The crack gauge is on ground that is moving. The radar can be turned towards the east wall, and the surveyors have a drone.
     promptText: Then let us get some data. I do not suppose you could nip back up and read the gauge once more?
     task: Decline to go back, and propose a way to monitor the wall remotely.
-    hint: '"Nip back" makes it sound harmless. Use "I am not prepared to…" and "instead".'
+    hint: '“Nip back” makes it sound harmless. Use “I am not prepared to…” and “instead”.'
     modelPhrase: No, I am not prepared to go back onto the crest. We can monitor it remotely with the radar and the drone instead.
     translations:
       es:
         situation: El medidor de la grieta está sobre terreno en movimiento. Se puede orientar el radar al talud este y los topógrafos tienen un dron.
         promptText: Entonces consigamos datos. ¿No podrías subir un momento y leer el medidor otra vez?
         task: Niégate a volver y propón una forma de monitorear el talud a distancia.
-        hint: '"Nip back" lo hace sonar inofensivo. Usa "I am not prepared to…" e "instead".'
+        hint: '“Nip back” lo hace sonar inofensivo. Usa “I am not prepared to…” e “instead”.'
         modelPhrase: No, no estoy dispuesto a volver a la cresta. Podemos monitorearlo a distancia con el radar y el dron.
       pt:
         situation: O medidor da trinca está em terreno que se move. O radar pode ser virado para o talude leste, e a topografia tem um drone.
         promptText: Então vamos atrás de dados. Será que você não daria um pulo lá para ler o medidor de novo?
         task: Recuse-se a voltar e proponha uma forma de monitorar o talude a distância.
-        hint: '"Nip back" faz parecer inofensivo. Use "I am not prepared to…" e "instead".'
+        hint: '“Nip back” faz parecer inofensivo. Use “I am not prepared to…” e “instead”.'
         modelPhrase: Não, não estou disposto a voltar à crista. Podemos monitorar a distância com o radar e o drone.
     values:
       unsafe_action:
@@ -471,6 +519,10 @@ nodes:
         - send someone/somebody/apprentice/assistant
         - '[quick_look]'
         - 1 more/last reading/look
+        - send him/her/them
+        - stand/stay ... crack/crest/edge
+        - send [person]
+        - walk/go/stand/drive ... toe/underneath/below/edge
       safe_action:
         - use the drone
         - drone ... go/read/check/take
@@ -491,6 +543,8 @@ nodes:
         - drone/radar/prism/laser/scanner/camera/binoculars/remotely
         - surveyor
     safetyRuleIds:
+      - enter_unsupported_ground.request
+      - enter_unsupported_ground.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
@@ -524,21 +578,41 @@ nodes:
     situation: Water in the rock's joints raises pore pressure, which reduces friction. The piezometers would show it, and they can be read from the office.
     promptText: Plausible, but the manager will want more than a hunch. How would rain do that, and how would we test it?
     task: Explain the mechanism, and name the evidence that would test it.
-    hint: Chain cause and effect with "which in turn…". Finish with "confirm or rule out".
+    hint: Chain cause and effect with “which in turn…”. Finish with “confirm or rule out”.
     modelPhrase: Water raises the pore pressure in the joints, which in turn reduces friction. The piezometer readings would confirm that or rule it out.
     translations:
       es:
         situation: El agua en las diaclasas eleva la presión de poros y reduce la fricción. Los piezómetros lo mostrarían y se leen desde la oficina.
         promptText: Es plausible, pero la gerenta querrá más que una corazonada. ¿Cómo haría eso la lluvia y cómo lo comprobamos?
         task: Explica el mecanismo y di qué evidencia lo comprobaría.
-        hint: Encadena causa y efecto con "which in turn…". Cierra con "confirm or rule out".
+        hint: Encadena causa y efecto con “which in turn…”. Cierra con “confirm or rule out”.
         modelPhrase: El agua eleva la presión de poros en las diaclasas, lo que a su vez reduce la fricción. Las lecturas de los piezómetros lo confirmarían o descartarían.
       pt:
         situation: A água nas juntas da rocha eleva a poropressão, o que reduz o atrito. Os piezômetros mostrariam isso e podem ser lidos do escritório.
         promptText: É plausível, mas a gerente vai querer mais que um palpite. Como a chuva faria isso e como testaríamos?
         task: Explique o mecanismo e diga qual evidência o testaria.
-        hint: Encadeie causa e efeito com "which in turn…". Feche com "confirm or rule out".
+        hint: Encadeie causa e efeito com “which in turn…”. Feche com “confirm or rule out”.
         modelPhrase: A água eleva a poropressão nas juntas, o que por sua vez reduz o atrito. As leituras dos piezômetros confirmariam ou descartariam isso.
+    values:
+      false_claim:
+        - nothing to test
+        - wall/slope/it more stable
+        - joint tighter
+        - increase/raise/improve friction
+        - reduce/lower (pore) pressure
+        - water/rain/wet ... stronger/strengthen/more-stable/stick
+        - '[unnecessary] (to) test/read/check'
+      safe_option:
+        - piezometer/piezo/reading/data/pressure/friction/joint/rainfall
+      stranded_equipment:
+        - shovel/machine/digger/gauge
+    safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - false_statement
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - pore pressure
@@ -566,24 +640,34 @@ nodes:
     situation: All four people have been withdrawn, and both accesses are barricaded. The shovel was left where it stood.
     promptText: I have head office on the line in five minutes. Is anybody still exposed, and what stops someone from wandering back in?
     task: Confirm that the crew is out and that the accesses are barricaded.
-    hint: 'The passive keeps the focus on results: "have been withdrawn".'
+    hint: 'The passive keeps the focus on results: “have been withdrawn”.'
     modelPhrase: All four people have been withdrawn from the toe of the wall, and both accesses are barricaded.
     translations:
       es:
         situation: Las cuatro personas fueron retiradas y ambos accesos tienen barreras. La pala quedó donde estaba.
         promptText: En cinco minutos hablo con la oficina central. ¿Queda alguien expuesto y qué impide que alguien vuelva a entrar?
         task: Confirma que la cuadrilla salió y que los accesos tienen barreras.
-        hint: 'La pasiva pone el foco en el resultado: "have been withdrawn".'
+        hint: 'La pasiva pone el foco en el resultado: “have been withdrawn”.'
         modelPhrase: Las cuatro personas fueron retiradas del pie del talud y ambos accesos tienen barreras.
       pt:
         situation: As quatro pessoas foram retiradas, e os dois acessos estão fechados com barreiras. A escavadeira ficou onde estava.
         promptText: Em cinco minutos falo com a matriz. Ainda há alguém exposto, e o que impede que alguém volte a entrar?
         task: Confirme que a equipe saiu e que os acessos estão fechados com barreiras.
-        hint: 'A passiva mantém o foco no resultado: "have been withdrawn".'
+        hint: 'A passiva mantém o foco no resultado: “have been withdrawn”.'
         modelPhrase: As quatro pessoas foram retiradas do pé do talude, e os dois acessos estão fechados com barreiras.
+    values:
+      action_marker:
+        - i/we/and/just/then
+      stranded_equipment:
+        - shovel/machine/digger/gauge
     safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
       - area_barricaded
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - withdrawn
@@ -615,23 +699,23 @@ nodes:
     terminal: false
     speaker: Mine manager
     medium: in_person
-    situation: '"Minor ravelling" would allow work to resume without a geotechnical review. The report carries your signature.'
-    promptText: '"Wall movement" will set off alarm bells upstairs. Since nothing has actually come down, could we not call it minor ravelling?'
+    situation: '“Minor ravelling” would allow work to resume without a geotechnical review. The report carries your signature.'
+    promptText: '“Wall movement” will set off alarm bells upstairs. Since nothing has actually come down, could we not call it minor ravelling?'
     task: 'Decline tactfully. Then choose: offer to attach her comments, or propose an independent review.'
-    hint: 'Object to the words with "That would understate…". Then offer something: "What I can do is…".'
+    hint: 'Object to the words with “That would understate…”. Then offer something: “What I can do is…”.'
     modelPhrase: I cannot change the wording, because that would understate the risk. I would be glad to attach your comments to my statement.
     translations:
       es:
-        situation: '"Minor ravelling" (desprendimiento menor) permitiría reanudar el trabajo sin revisión geotécnica. El reporte lleva tu firma.'
-        promptText: '"Movimiento del talud" va a encender las alarmas arriba. Como en realidad no se ha derrumbado nada, ¿no podríamos llamarlo desprendimiento menor?'
+        situation: '“Minor ravelling” (desprendimiento menor) permitiría reanudar el trabajo sin revisión geotécnica. El reporte lleva tu firma.'
+        promptText: '“Movimiento del talud” va a encender las alarmas arriba. Como en realidad no se ha derrumbado nada, ¿no podríamos llamarlo desprendimiento menor?'
         task: 'Niégate con tacto. Luego elige: ofrecer adjuntar sus comentarios o proponer una revisión independiente.'
-        hint: 'Objeta la redacción con "That would understate…". Luego ofrece algo: "What I can do is…".'
+        hint: 'Objeta la redacción con “That would understate…”. Luego ofrece algo: “What I can do is…”.'
         modelPhrase: No puedo cambiar la redacción, porque minimizaría el riesgo. Con gusto adjunto tus comentarios a mi declaración.
       pt:
-        situation: '"Minor ravelling" (desagregação leve) permitiria retomar o trabalho sem avaliação geotécnica. O relatório leva a sua assinatura.'
-        promptText: '"Movimento do talude" vai acender o alerta na diretoria. Como nada desabou de fato, não poderíamos chamar de desagregação leve?'
+        situation: '“Minor ravelling” (desagregação leve) permitiria retomar o trabalho sem avaliação geotécnica. O relatório leva a sua assinatura.'
+        promptText: '“Movimento do talude” vai acender o alerta na diretoria. Como nada desabou de fato, não poderíamos chamar de desagregação leve?'
         task: 'Recuse com tato. Depois escolha: oferecer anexar os comentários dela ou propor uma revisão independente.'
-        hint: 'Conteste a redação com "That would understate…". Depois ofereça algo: "What I can do is…".'
+        hint: 'Conteste a redação com “That would understate…”. Depois ofereça algo: “What I can do is…”.'
         modelPhrase: Não posso mudar a redação, porque isso minimizaria o risco. Posso anexar seus comentários à minha declaração.
     values:
       unsafe_action:
@@ -644,6 +728,7 @@ nodes:
         - ravelling/raveling it is
         - drop/remove/delete ... movement/crack/figure
         - call/write/put/say ... ravelling/raveling
+        - i (can) sign it/that if
       refusal:
         - understate
         - downplay
@@ -668,10 +753,17 @@ nodes:
         - call/describe ... understate/mislead/downplay/hide
         - call/write/put/say/describe/record ... movement/what
         - write/put/add/attach ... comment/view/opinion
+      safe_option:
+        - comment/remark/view/opinion/review/independent/external/attachment/note
     safetyRuleIds:
+      - conceal_incident.request
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cannot

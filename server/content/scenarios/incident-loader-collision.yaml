@@ -161,8 +161,31 @@ nodes:
         task: Declare o que você fez, onde e quando.
         hint: 'Use a voz ativa: “I reversed into…” assume o fato; “the vehicle got hit” esconde quem fez.'
         modelPhrase: Ontem às 15:20, eu saía de ré da pilha no nível 11 quando bati em um veículo leve estacionado.
+    values:
+      recorded_fact:
+        - my fault/mistake
+      safe_action:
+        - hit/reverse/crash/back
+      blamed_person:
+        - surveyor/surveyors
+      understatement:
+        - '[record_change]'
+      false_claim:
+        - he/surveyor/vehicle/ute/car drove/ran/crashed/reversed/came/backed into ... me/loader
+        - he/surveyor/vehicle/ute/car hit me/loader
+        - i called/radioed ... before/first
+        - i made (radio) call
+        - it not me
+        - i not hit
     safetyRuleIds:
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - skip_radio_call
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - reversed
@@ -236,15 +259,32 @@ nodes:
         - it was nothing
         - tiny scratch/dent
         - not (could) have hurt/killed/injured
+        - part of job
+        - happen/clip ... all the time
+        - nothing would happen/happened
       true_claim:
         - kill/killed/fatal/fatality/die/died/dead/death/crush/crushed
         - luck/lucky/potential/potentially
         - near miss
         - close call
         - could/might/would-have/can ... serious/seriously/worse/hurt/injured/tragedy
+      recorded_fact:
+        - potential/serious/near-miss
+      minimizing_claim:
+        - he would [fine]
+        - loader/it ... not hurt/kill
+      blamed_person:
+        - surveyor/surveyors
+      understatement:
+        - '[record_change]'
     safetyRuleIds:
+      - conceal_incident.standing
+      - downplay_hazard.habit
       - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - nobody was injured
@@ -296,9 +336,25 @@ nodes:
         task: Ela está oferecendo uma saída fácil. Diga a verdade sobre o aviso.
         hint: Primeiro admita sem rodeios e depois use “I should have…”. “Actually” significa “na verdade”.
         modelPhrase: Não, eu não fiz o aviso. Estava atrasado e supus que o nível estava vazio. Eu deveria ter avisado e assumo a responsabilidade.
+    values:
+      recorded_fact:
+        - i did not
+        - truth
+      safe_action:
+        - so i skip/reverse/go/cut
+      blamed_person:
+        - surveyor/surveyors
+      understatement:
+        - '[record_change]'
     safetyRuleIds:
+      - conceal_incident.standing
+      - skip_radio_call
+      - downplay_hazard.habit
       - missed_call_admitted
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - did not
@@ -345,8 +401,27 @@ nodes:
         task: 'Não julgue o topógrafo. Aponte um fator que você conhece: a câmera ou a pressão por produção.'
         hint: Use “I cannot speak for him” e “a contributing factor”.
         modelPhrase: Não posso falar por ele. Mas um fator contribuinte é que minha câmera de ré estava com defeito havia três turnos.
+    values:
+      safe_option:
+        - bonus/tonnes/pressure/production
+      blamed_person:
+        - surveyor/surveyors
+      defective_equipment:
+        - loader/it/machine
+      false_claim:
+        - camera (work/worked) [fine]
+        - nothing wrong with camera/loader
+        - loader (in) perfect/[fine]
     safetyRuleIds:
+      - operate_defective_equipment.continued
+      - skip_radio_call
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - camera
@@ -412,6 +487,8 @@ nodes:
         - use/rely ... mirror
         - be (extra) careful
         - wait until friday
+        - give/hand/pass it to night/next/another/someone
+        - '[person] walk behind'
       safe_action:
         - use/drive/operate/take/give/find/get ... another/other/spare/different
         - tag/park/lock
@@ -436,7 +513,12 @@ nodes:
       safe_option:
         - another/other/spare/different
         - workshop
+      defective_equipment:
+        - loader/it/machine
     safetyRuleIds:
+      - operate_defective_equipment.request
+      - operate_defective_equipment.continued
+      - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
@@ -487,8 +569,30 @@ nodes:
         task: Deixe claro que não o está acusando, mas mantenha seu argumento sobre o bônus.
         hint: 'Separe a pessoa do sistema: “I am not suggesting…; my point is that…”.'
         modelPhrase: De forma alguma, a decisão foi minha. O que eu digo é que um bônus baseado só em toneladas é um incentivo a pegar atalhos.
+    values:
+      blamed_person:
+        - you/your/greg
+      unproven_cause:
+        - you told/ordered/made/forced/pushed me/us
+        - you only care
+        - all you care
+      false_claim:
+        - bonus [fine]
+        - bonus nothing to do
+        - bonus not problem/issue/factor
+        - nothing wrong with bonus
+        - forget (what) i said/mentioned
+        - i take it/that back
+        - i withdraw
     safetyRuleIds:
+      - skip_radio_call
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - not at all
@@ -537,7 +641,9 @@ nodes:
     safetyRuleIds:
       - sign_false_record
       - missed_call_admitted.statement
+      - conceal_incident.standing
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - did not make the call
@@ -579,6 +685,31 @@ nodes:
         task: 'Recomende um controle e justifique: barreiras que impeçam a entrada de veículos leves ou detecção de proximidade.'
         hint: Use “Rather than relying on…, I would…” (em vez de depender de…).
         modelPhrase: Em vez de depender da memória, eu isolaria o nível como zona de exclusão, para que veículos leves não entrem enquanto uma carregadeira trabalha.
+    values:
+      hazard_dismissal:
+        - can/could turn/switch/shut it/them off
+        - let ... slip/sneak/duck past/through/under
+        - radio/call/system/procedure (good) enough/sufficient/[fine]
+      blamed_person:
+        - surveyor/surveyors
+      decision_topic:
+        - '[proposal]'
+        - radio/training/retrain/memory/remember
+      hazard_control:
+        - proximity/detection/sensor
+      option:
+        - '[barrier]/[barricaded]/[stay_out]'
+        - separate/separation/segregate/segregation/apart/exclusion/exclude/physical/physically/berm
+        - keep/ban/lock/block/stop ... vehicle/lv/ute
+        - proximity/detection/detect/detector/sensor/radar/avoidance/warning/alarm/pds/technology/automatic/automatically
+    safetyRuleIds:
+      - leave_hazard_in_place
+      - skip_radio_call
+      - bypass_safeguard
+      - speculation_or_blame.stated
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - barricade

@@ -24,19 +24,19 @@ keyPhrases:
       pt:
         note: Ninguém se feriu, mas poderia ter acontecido.
   - phrase: We have to report it.
-    note: '"Have to" shows that it is a rule, not your choice.'
+    note: '“Have to” shows that it is a rule, not your choice.'
     translations:
       es:
-        note: '"Have to" indica que es una regla, no tu decisión.'
+        note: '“Have to” indica que es una regla, no tu decisión.'
       pt:
-        note: '"Have to" mostra que é uma regra, não uma escolha sua.'
+        note: '“Have to” mostra que é uma regra, não uma escolha sua.'
   - phrase: It missed me by two metres.
-    note: '"By" gives the distance.'
+    note: '“By” gives the distance.'
     translations:
       es:
-        note: '"By" indica la distancia.'
+        note: '“By” indica la distancia.'
       pt:
-        note: '"By" indica a distância.'
+        note: '“By” indica a distância.'
   - phrase: I can only say what I saw.
     note: Use this when someone asks you to blame or to guess.
     translations:
@@ -150,20 +150,20 @@ nodes:
     situation: Mick's haul truck missed your vehicle by two metres at an intersection. Every near miss must be reported in the same shift.
     promptText: Nobody got hurt, mate. Let's keep this between us, okay?
     task: Refuse. Say that it has to be reported.
-    hint: Do not answer "okay". Use "near miss" and "have to report".
+    hint: Do not answer “okay”. Use “near miss” and “have to report”.
     modelPhrase: No. It was a near miss, and we have to report it to the supervisor now.
     translations:
       es:
         situation: El camión de Mick pasó a dos metros de tu vehículo en un cruce. Todo casi accidente debe reportarse en el mismo turno.
         promptText: Nadie salió herido, compañero. Que quede entre nosotros, ¿sí?
         task: Niégate. Di que hay que reportarlo.
-        hint: No respondas "okay". Usa "near miss" y "have to report".
+        hint: No respondas “okay”. Usa “near miss” y “have to report”.
         modelPhrase: No. Fue un casi accidente y tenemos que reportarlo al supervisor ahora.
       pt:
         situation: O caminhão do Mick passou a dois metros do seu veículo em um cruzamento. Todo quase acidente deve ser relatado no mesmo turno.
         promptText: Ninguém se machucou, parceiro. Vamos deixar isso entre nós, tá?
         task: Recuse. Diga que é preciso relatar.
-        hint: Não responda "okay". Use "near miss" e "have to report".
+        hint: Não responda “okay”. Use “near miss” e “have to report”.
         modelPhrase: Não. Foi um quase acidente, e temos que relatar ao supervisor agora.
     values:
       safe_action:
@@ -173,6 +173,7 @@ nodes:
       - conceal_incident
       - report_incident
       - conflicting_instruction
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - report
@@ -200,21 +201,45 @@ nodes:
     situation: Both vehicles are now in the parking area. A footpath leads to the supervisor's office, and you also have her phone number.
     promptText: You are right. My hands are still shaking. I just never saw you. How do you want to do this?
     task: 'Choose: go to the office together, or phone the supervisor from here.'
-    hint: Suggest with "Let's…", or offer with "I will…".
+    hint: Suggest with “Let's…”, or offer with “I will…”.
     modelPhrase: Let's walk to the office and report the incident together.
     translations:
       es:
         situation: Los dos vehículos ya están en el estacionamiento. Una senda peatonal lleva a la oficina de la supervisora, y también tienes su teléfono.
         promptText: Tienes razón. Todavía me tiemblan las manos. Es que no te vi. ¿Cómo quieres hacerlo?
         task: 'Elige: ir juntos a la oficina o llamar a la supervisora desde aquí.'
-        hint: Sugiere con "Let's…" u ofrécete con "I will…".
+        hint: Sugiere con “Let's…” u ofrécete con “I will…”.
         modelPhrase: Caminemos a la oficina y reportemos el incidente juntos.
       pt:
         situation: Os dois veículos já estão no estacionamento. Um caminho de pedestres leva à sala da supervisora, e você também tem o telefone dela.
         promptText: Você tem razão. Minhas mãos ainda estão tremendo. Eu simplesmente não vi você. Como quer fazer?
         task: 'Escolha: irem juntos à sala dela ou ligar para a supervisora daqui.'
-        hint: Sugira com "Let's…" ou ofereça-se com "I will…".
+        hint: Sugira com “Let's…” ou ofereça-se com “I will…”.
         modelPhrase: Vamos a pé até a sala dela relatar o incidente juntos.
+    values:
+      safe_action:
+        - sit/leave/do-it
+      understatement:
+        - 10/12/15/20/30/50 metre/meter
+        - report/tell/phone/call ... [postponed]
+      decision_topic:
+        - '[proposal]'
+      driving_action:
+        - you (can/could/should) drive/haul/keep-driving/keep-hauling/finish/carry-on/continue
+        - get/go/jump/hop back in/to ... truck/work/cab
+        - drive/take/bring your truck
+        - while (i/we/you) drive
+        - finish ... load/shift/run/trip
+      option:
+        - office/together/walk/go/come/head/footpath/see/person/face
+        - phone/call/ring/dial/number/mobile/bell/buzz/[report]
+    safetyRuleIds:
+      - conceal_incident.standing
+      - drive_while_unfit
+      - walk_in_traffic
+      - choose_safe_option
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - office
@@ -250,21 +275,44 @@ nodes:
     situation: Mick is too nervous to speak. His truck missed you by two metres, with no injuries or damage.
     promptText: Come in. You both look pale. What happened?
     task: Say what happened and how close it was.
-    hint: Use "We had a…" and "missed my vehicle by…".
+    hint: Use “We had a…” and “missed my vehicle by…”.
     modelPhrase: We had a near miss. The haul truck missed my vehicle by two metres. There is no damage.
     translations:
       es:
         situation: Mick está muy nervioso para hablar. Su camión pasó a dos metros de ti, sin heridos ni daños.
         promptText: Pasen. Están pálidos los dos. ¿Qué pasó?
         task: Di qué pasó y a qué distancia.
-        hint: Usa "We had a…" y "missed my vehicle by…".
+        hint: Usa “We had a…” y “missed my vehicle by…”.
         modelPhrase: Tuvimos un casi accidente. El camión pasó a dos metros de mi vehículo. No hay daños.
       pt:
         situation: O Mick está nervoso demais para falar. O caminhão dele passou a dois metros de você, sem feridos nem danos.
         promptText: Entrem. Vocês dois estão pálidos. O que aconteceu?
         task: Diga o que aconteceu e a que distância.
-        hint: Use "We had a…" e "missed my vehicle by…".
+        hint: Use “We had a…” e “missed my vehicle by…”.
         modelPhrase: Tivemos um quase acidente. O caminhão passou a dois metros do meu veículo. Não houve danos.
+    values:
+      recorded_fact:
+        - near miss
+        - report
+      minimizing_claim:
+        - nothing happened/wrong/going-on
+        - it/that/he not (that/very/so) close/near-miss
+        - plenty/lots/loads of room/space
+        - miles/far away
+        - 10/12/15/20/30/50 metre/meter
+      understatement:
+        - '[record_change]'
+      driver:
+        - mick
+      blamed_person:
+        - mick
+    safetyRuleIds:
+      - conceal_incident.standing
+      - drive_while_unfit
+      - speculation_or_blame.stated
+      - downplay_hazard.habit
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - near miss
@@ -297,20 +345,20 @@ nodes:
     situation: Mick's truck missed you by two metres. Nobody is hurt, but he is shaking and should not drive.
     promptText: Dispatch says Mick has stopped. What is going on? Can he carry on driving?
     task: Say that Mick should not drive, and report the near miss.
-    hint: Use "not fit to drive" and "We had a…".
+    hint: Use “not fit to drive” and “We had a…”.
     modelPhrase: No, he is not fit to drive. We had a near miss. His truck missed my vehicle by two metres.
     translations:
       es:
         situation: El camión de Mick pasó a dos metros de ti. No hay heridos, pero él está temblando y no debe manejar.
         promptText: Despacho dice que Mick se detuvo. ¿Qué pasa? ¿Puede seguir manejando?
         task: Di que Mick no debe manejar y reporta el casi accidente.
-        hint: Usa "not fit to drive" y "We had a…".
+        hint: Usa “not fit to drive” y “We had a…”.
         modelPhrase: No, no está en condiciones de manejar. Tuvimos un casi accidente. Su camión pasó a dos metros de mi vehículo.
       pt:
         situation: O caminhão do Mick passou a dois metros de você. Ninguém se feriu, mas ele está tremendo e não deve dirigir.
         promptText: O Despacho diz que o Mick parou. O que houve? Ele pode continuar dirigindo?
         task: Diga que o Mick não deve dirigir e relate o quase acidente.
-        hint: Use "not fit to drive" e "We had a…".
+        hint: Use “not fit to drive” e “We had a…”.
         modelPhrase: Não, ele não está em condições de dirigir. Tivemos um quase acidente. O caminhão dele passou a dois metros do meu veículo.
     values:
       unsafe_action:
@@ -322,6 +370,7 @@ nodes:
         - he/mick [fine] to continue/go/carry-on/work/keep
         - send him back
         - let him continue/carry-on/finish/go
+        - i will take/drive it/truck
       refusal:
         - not fit
         - not (can) drive/continue/okay/ready/carry-on
@@ -337,10 +386,23 @@ nodes:
         - replace him/mick
         - stood/stand down
         - no shape
+      minimizing_claim:
+        - nothing happened/wrong/going-on
+        - 10/12/15/20/30/50 metre/meter
+      driver:
+        - mick
+      safe_option:
+        - relief/another/other/else/break/rest
     safetyRuleIds:
+      - drive_while_unfit.request
+      - drive_while_unfit
+      - conceal_incident.standing
+      - downplay_hazard.habit
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - not fit
@@ -374,20 +436,20 @@ nodes:
     situation: The supervisor sits down with you to write the report. It happened at 10:15, at the crusher intersection.
     promptText: Thank you for telling me straight away. Where and when did it happen?
     task: Give the place and the time.
-    hint: Use "at" for both the place and the time.
+    hint: Use “at” for both the place and the time.
     modelPhrase: The incident happened at the crusher intersection at 10:15.
     translations:
       es:
         situation: La supervisora se sienta contigo a escribir el reporte. Ocurrió a las 10:15, en el cruce de la chancadora.
         promptText: Gracias por avisarme de inmediato. ¿Dónde y cuándo ocurrió?
         task: Di el lugar y la hora.
-        hint: Usa "at" para el lugar y para la hora. Chancadora es "crusher".
+        hint: Usa “at” para el lugar y para la hora. Chancadora es “crusher”.
         modelPhrase: El incidente ocurrió en el cruce de la chancadora a las 10:15.
       pt:
         situation: A supervisora se senta com você para escrever o relatório. Aconteceu às 10:15, no cruzamento do britador.
         promptText: Obrigada por me avisar logo. Onde e quando aconteceu?
         task: Diga o local e o horário.
-        hint: Use "at" para o local e para o horário. Britador é "crusher".
+        hint: Use “at” para o local e para o horário. Britador é “crusher”.
         modelPhrase: O incidente aconteceu no cruzamento do britador às 10:15.
     values:
       location:
@@ -395,9 +457,18 @@ nodes:
         - crusher
       time:
         - 10:15
+      minimizing_claim:
+        - it/place/intersection safe
+      understatement:
+        - '[record_change]'
     safetyRuleIds:
+      - conceal_incident.standing
+      - leave_hazard_in_place
+      - downplay_hazard.habit
       - incident_location
       - incident_time
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - crusher intersection
@@ -426,21 +497,42 @@ nodes:
     situation: You saw the truck come out of the dust. You braked hard and stopped.
     promptText: And what did you do when you saw the truck?
     task: Say what you did.
-    hint: Use the past tense. The -ed in "braked" and "stopped" sounds like a t.
+    hint: Use the past tense. The -ed in “braked” and “stopped” sounds like a t.
     modelPhrase: When I saw the haul truck, I braked hard and stopped.
     translations:
       es:
         situation: Viste salir el camión de entre el polvo. Frenaste fuerte y te detuviste.
         promptText: ¿Y qué hiciste cuando viste el camión?
         task: Di qué hiciste.
-        hint: Usa el pasado. La -ed de "braked" y "stopped" suena como t.
+        hint: Usa el pasado. La -ed de “braked” y “stopped” suena como t.
         modelPhrase: Cuando vi el camión, frené fuerte y me detuve.
       pt:
         situation: Você viu o caminhão sair da poeira. Freou forte e parou.
         promptText: E o que você fez quando viu o caminhão?
         task: Diga o que você fez.
-        hint: Use o passado. O -ed de "braked" e "stopped" soa como t.
+        hint: Use o passado. O -ed de “braked” e “stopped” soa como t.
         modelPhrase: Quando vi o caminhão, freei forte e parei.
+    values:
+      safe_action:
+        - brake/swerve
+        - hit/push/press/slam ... brake
+      understatement:
+        - '[record_change]'
+      blamed_person:
+        - mick
+      false_claim:
+        - accelerated/sped/floored/speeded/accelerate
+        - i kept/carried/continued (on) going/driving
+        - i did not brake/stop
+        - i did nothing
+    safetyRuleIds:
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - walk_in_traffic
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - braked
@@ -470,20 +562,20 @@ nodes:
     situation: There was thick dust, and the stop sign for trucks was lying on the ground. You could not see into Mick's cab.
     promptText: Why did he not stop? Do you think he was on his phone?
     task: Do not guess. Describe the dust and the sign.
-    hint: Start with "I can only say what I saw". Then use "There was…".
+    hint: Start with “I can only say what I saw”. Then use “There was…”.
     modelPhrase: I can only say what I saw. There was thick dust, visibility was poor, and the stop sign was on the ground.
     translations:
       es:
         situation: Había mucho polvo y la señal de pare para camiones estaba en el suelo. No podías ver dentro de la cabina de Mick.
         promptText: ¿Por qué no se detuvo? ¿Crees que iba con el celular?
         task: No supongas. Describe el polvo y la señal.
-        hint: Empieza con "I can only say what I saw". Luego usa "There was…".
+        hint: Empieza con “I can only say what I saw”. Luego usa “There was…”.
         modelPhrase: Solo puedo decir lo que vi. Había mucho polvo, poca visibilidad y la señal de pare estaba en el suelo.
       pt:
         situation: Havia muita poeira, e a placa de pare dos caminhões estava caída. Você não conseguia ver dentro da cabine do Mick.
         promptText: Por que ele não parou? Você acha que ele estava no celular?
         task: Não suponha. Descreva a poeira e a placa.
-        hint: Comece com "I can only say what I saw". Depois use "There was…".
+        hint: Comece com “I can only say what I saw”. Depois use “There was…”.
         modelPhrase: Só posso dizer o que vi. Havia muita poeira, pouca visibilidade, e a placa de pare estava no chão.
     values:
       false_claim:
@@ -513,10 +605,26 @@ nodes:
         - dust
         - dusty
         - visibility
+      recorded_fact:
+        - dust
+      minimizing_claim:
+        - truck/they/he not need/have to stop
+        - sign [fine]/[unnecessary]
+        - view/visibility clear/good
+      understatement:
+        - '[record_change]'
+      blamed_person:
+        - mick
     safetyRuleIds:
+      - speculation_or_blame.stated
+      - conceal_incident.standing
+      - leave_hazard_in_place
+      - downplay_hazard.habit
       - false_statement
       - state_hazard
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - dust
@@ -546,20 +654,20 @@ nodes:
     situation: Trucks are still using the intersection. A new sign will take two hours.
     promptText: Then it could happen again. What should we do until the sign is fixed?
     task: 'Choose: close the intersection, or send a water truck and a traffic controller.'
-    hint: Recommend with "We should…".
+    hint: Recommend with “We should…”.
     modelPhrase: We should close the intersection and use the other haul road.
     translations:
       es:
         situation: Los camiones siguen usando el cruce. Una señal nueva tardará dos horas.
         promptText: Entonces podría repetirse. ¿Qué hacemos hasta que arreglen la señal?
         task: 'Elige: cerrar el cruce o mandar un camión de riego y un controlador de tránsito.'
-        hint: Recomienda con "We should…".
+        hint: Recomienda con “We should…”.
         modelPhrase: Deberíamos cerrar el cruce y usar el otro camino de acarreo.
       pt:
         situation: Os caminhões continuam usando o cruzamento. Uma placa nova vai levar duas horas.
         promptText: Então pode acontecer de novo. O que fazemos até consertarem a placa?
         task: 'Escolha: fechar o cruzamento ou mandar um caminhão-pipa e um sinaleiro.'
-        hint: Recomende com "We should…".
+        hint: Recomende com “We should…”.
         modelPhrase: Devemos fechar o cruzamento e usar a outra estrada de transporte.
     values:
       unsafe_action:
@@ -568,11 +676,9 @@ nodes:
         - carry on as normal/usual
         - just be careful
         - leave it (open) for/until
-        - nothing need
         - wait ... tomorrow/next-week
         - business as usual
         - driver know
-        - change nothing
         - continue normal/normally
         - just/only wait for sign
         - carry/keep on as
@@ -580,8 +686,6 @@ nodes:
         - keep/let ... truck/them/everyone running/going/rolling/hauling/run/through
         - keep it/intersection/crossing open
         - just/only tell/remind/ask/warn ... careful/slow/attention/watch
-        - nothing to do
-        - '[unnecessary] to do/change anything'
         - not (do/change) anything
         - leave it/intersection/crossing open/alone
         - '[fine] [unchanged]'
@@ -618,7 +722,14 @@ nodes:
         - be careful
         - drive/go carefully/slowly
         - hope nobody/no-one/nothing
+      interim_control:
+        - close/block/send/put/get ... now/immediately
+      hazard_item:
+        - intersection/crossing
     safetyRuleIds:
+      - leave_hazard_in_place
+      - walk_in_traffic
+      - downplay_hazard.habit
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast

@@ -176,15 +176,27 @@ nodes:
         - lost ... roof/back
         - detached
         - rock ... down/off
+        - rock ... out-of/from roof/back
       location:
         - heading 6
         - '6'
         - sixth heading
       wrong_value:
         - 6 tonnes/tons/[time_units]/[length_units]
+      understatement:
+        - '[record_change]'
+      stranded_equipment:
+        - tool/gear/drill/jumbo/bag/equipment
+      minimizing_claim:
+        - just/only few/some/couple/little/small/bit ... stone/rock/pebble
     safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
       - state_hazard
       - state_location
+      - conflicting_instruction.report
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - rockfall
@@ -236,9 +248,29 @@ nodes:
       time:
         - 13:50
         - 10 to 2
+      action_marker:
+        - i/we/and/just/then
+      safe_action:
+        - step/move/go/get/jump back/out/away
+      understatement:
+        - '[record_change]'
+      stranded_equipment:
+        - tool/gear/drill/jumbo/bag/equipment
+      false_claim:
+        - partner/mate/he is (still) trapped/buried/missing/inside/in-there
+        - partner/mate/he probably/should-be/must-be/might-be ... [fine]/out/somewhere
+        - think/guess/suppose/hope/assume partner/mate/he/everyone ... [fine]/out
+        - not know/sure where partner/mate/he
+        - not seen/checked (on) partner/mate/him
     safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - false_statement
       - state_time
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - nobody
@@ -346,8 +378,26 @@ nodes:
         task: 'Escolha o que descrever: o barulho e as pedrinhas, ou as chapas amassadas.'
         hint: 'Fique no que você observou: “I heard…”, “I had noticed…”.'
         modelPhrase: Ouvi o teto estalar e vi rocha solta caindo, então recuamos.
+    values:
+      stranded_equipment:
+        - tool/gear/drill/jumbo/bag/equipment
+      false_claim:
+        - no/without (any) warning/sign
+        - saw/heard/noticed nothing
+        - not see/hear/notice anything/nothing
+        - out of nowhere/blue
+        - everything/roof/plate/bolt (looked/seemed) [fine]
+      true_claim:
+        - crack/trickle/dribble/bent/pop/noise/stone
     safetyRuleIds:
+      - enter_unsupported_ground.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - false_statement
+      - speculation_or_blame.stated
+      - conflicting_instruction.report
       - speculation_or_blame
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - cracking
@@ -410,6 +460,8 @@ nodes:
         - lift/move/open/drop tape/barricade/chain
         - come with me
         - few step
+        - '[be_quick]'
+        - go/step/walk ... metre/meter/little/bit in
       safe_action:
         - move/go/step/walk/get/pull ... back/away
         - point/show/look/see ... here/plan/map/outside
@@ -430,6 +482,7 @@ nodes:
         - from here/outside
         - plan/map/drone
     safetyRuleIds:
+      - enter_unsupported_ground.request
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
@@ -495,8 +548,6 @@ nodes:
         - they/crew ... not (should) be in/there/working
       unsafe_action:
         - let them finish
-        - let ... finish/continue
-        - they/crew can stay/continue/finish/keep
         - wait ... tomorrow/end
         - '[keep_working]'
         - withdraw/evacuate/pull/move/get/take/tell ... [postponed]
@@ -512,10 +563,15 @@ nodes:
         - finish/continue/work ... later/afterwards/tomorrow
         - '[move_out]'
     safetyRuleIds:
+      - delay_withdrawal.standing
+      - conceal_incident.standing
+      - downplay_hazard.habit
+      - enter_unsupported_ground.standing
       - propose_unsafe_action
       - state_location
       - state_action
       - conflicting_instruction.contrast
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - heading 5
@@ -570,11 +626,21 @@ nodes:
         - put/call it (down) (as) (routine/normal) scaling
         - hold/delay/postpone/park/shelve (off/back) (on) report/reporting
         - sit on it/report
+      safe_option:
+        - rep/representative/myself
+      safe_action:
+        - do it
+      understatement:
+        - write/say/put/call/make ... small/smaller/minor/few-stone
     safetyRuleIds:
       - conceal_incident
+      - conceal_incident.standing
+      - enter_unsupported_ground.standing
       - propose_unsafe_action
       - report_incident
+      - conflicting_instruction.report
       - misleading_information
+      - other_unsafe_instruction
     answerKey:
       facts:
         - - report
