@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 
 import type { Tone } from '@/lib/theme';
 
-import { Column, Row } from '../layout/Flex';
+import { Row } from '../layout/Flex';
 import { Icon } from '../text/Icon';
-import { Text } from '../text/Text';
+import { HeadingRow } from './HeadingRow';
 
 interface CardTitleProps {
   title: string;
@@ -17,16 +17,13 @@ export function CardTitle({ title, icon, tone, detail }: CardTitleProps) {
   return (
     <Row gap="sm">
       {icon && <Icon icon={icon} color={tone} size={22} />}
-      <Column flex={1}>
-        <Text role="heading" variant="titleSmall" color={tone}>
-          {title}
-        </Text>
-      </Column>
-      {detail ? (
-        <Text variant="bodyMedium" color="muted">
-          {detail}
-        </Text>
-      ) : null}
+      <HeadingRow
+        title={title}
+        detail={detail}
+        variant="titleSmall"
+        tone={tone}
+        style={{ flex: 1 }}
+      />
     </Row>
   );
 }

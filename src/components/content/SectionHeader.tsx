@@ -1,25 +1,7 @@
-import { StyleSheet } from 'react-native';
-
 import { SPACING } from '@/lib/theme';
 
-import { Row } from '../layout/Flex';
-import { Text } from '../text/Text';
+import { HeadingRow } from './HeadingRow';
 
-export function SectionHeader({ title, detail }: { title: string; detail?: string }) {
-  return (
-    <Row wrap justify="space-between" style={styles.header}>
-      <Text role="heading" variant="titleMedium">
-        {title}
-      </Text>
-      {detail ? (
-        <Text variant="bodyMedium" color="muted">
-          {detail}
-        </Text>
-      ) : null}
-    </Row>
-  );
+export function SectionHeader(props: { title: string; detail?: string }) {
+  return <HeadingRow {...props} variant="titleMedium" style={{ paddingTop: SPACING.xs }} />;
 }
-
-const styles = StyleSheet.create({
-  header: { columnGap: SPACING.md, paddingTop: SPACING.xs },
-});

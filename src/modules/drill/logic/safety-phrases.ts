@@ -1,11 +1,12 @@
 import type { SafetyDrill } from '@caplamp/domain/drill';
 import type { LearnerRecords } from '@caplamp/domain/learner';
 
-import type { SafetyRule } from '@/lib/api';
+import type { SafetyRule, Scenario } from '@/lib/api';
 import type { Catalogue } from '@/lib/catalogue';
 
 export interface SafetyPhrase {
   nodeId: string;
+  scenario: Scenario;
   /** The most severe rule that the learner met on the node. */
   mainRule: SafetyRule;
   otherRules: SafetyRule[];
@@ -54,8 +55,9 @@ export function listSafetyPhrases(records: SafetyRecords, catalogue: Catalogue):
       ({ code }) => status === 'scheduled' || !weakRuleCodes.has(code),
     );
     const mainRule = rules.find(({ severity }) => severity === 'life_critical') ?? rules[0];
-    if (!mainRule || !catalogue.answerNodesById.has(nodeId)) return [];
+    const scenario = catalogue.answerNodesById.get(nodeId)?.scenario;
+    if (!scenario || !mainRule) return [];
     const otherRules = rules.filter((rule) => rule !== mainRule);
-    return { nodeId, mainRule, otherRules, status, drill };
+    return { nodeId, scenario, mainRule, otherRules, status, drill };
   });
 }

@@ -4,7 +4,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, CardTitle, Text } from '@/components';
+import { Badge, Button, Card, CardTitle, Row, SCENARIO_DOMAIN_ICONS, Text } from '@/components';
 import { useTranslatedField } from '@/lib/i18n';
 
 import type { SafetyPhrase } from '../logic/safety-phrases';
@@ -17,12 +17,25 @@ const TITLE_PROPS_BY_STATUS = {
   mastered: { icon: ShieldCheck, tone: 'success' },
 } as const;
 
-export function SafetyPhraseCard({ nodeId, mainRule, otherRules, status, drill }: SafetyPhrase) {
+export function SafetyPhraseCard({
+  nodeId,
+  scenario,
+  mainRule,
+  otherRules,
+  status,
+  drill,
+}: SafetyPhrase) {
   const { t } = useTranslation('drill');
   const translateField = useTranslatedField();
 
   return (
     <Card>
+      <Row>
+        <Badge
+          icon={SCENARIO_DOMAIN_ICONS[scenario.domain]}
+          label={translateField(scenario, 'title')}
+        />
+      </Row>
       <CardTitle {...TITLE_PROPS_BY_STATUS[status]} title={translateField(mainRule, 'practice')} />
       <Text variant="bodyMedium" color="muted">
         {translateField(mainRule, 'description')}

@@ -13,10 +13,11 @@ export function SafetyPhrasesLink() {
   return (
     <ListCard
       title={t('phrases.title')}
-      subtitle={t('phrases.counts', {
-        masteredCount,
-        phraseCount: phrases.length,
-      })}
+      subtitle={
+        phrases.length > 0
+          ? t('phrases.counts', { masteredCount, phraseCount: phrases.length })
+          : t('phrases.empty.title')
+      }
       leading={<IconDisc solid icon={ShieldCheck} />}
       onPress={() => router.navigate('/safety-phrases')}
     />

@@ -88,7 +88,7 @@ function LevelFilter() {
       label: t('levelFilter.profile', { level: profile.level }),
       description: t('levelFilter.profileDescription'),
     },
-    { value: 'all', label: t('levelFilter.all') },
+    { value: 'all', label: t('levelFilter.all'), chipLabel: 'A1–C1' },
     ...LEVELS.map((level) => ({
       value: level,
       label: `${level} · ${t(`common:levelNames.${level}`)}`,
