@@ -59,7 +59,7 @@ test('unfinished placement test', async ({ page, uiLanguage, texts }) => {
 });
 
 test('retake date', async ({ page, uiLanguage, texts }) => {
-  await signInAsLearner(page, { level: 'B1', uiLanguage });
+  await signInAsLearner(page, { level: 'A1', uiLanguage });
   await page.goto('/progress');
   await page.getByText(texts.placement.title).waitFor();
   await captureScreen(page, 'placement-retake-date');

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@caplamp/domain/common';
 import { expect } from '@playwright/test';
 
-import { listTermIds, LOCKOUT_TERM_IDS } from '../support/cards';
+import { ADD_LOCKOUT_TERMS, listTermIds } from '../support/cards';
 import { scrollToEnd } from '../support/controls';
 import { blockServer } from '../support/failures';
 import { signInAsLearner, syncRecords, TIME_ZONE, type SeedOperation } from '../support/learner';
@@ -19,7 +19,7 @@ function createCompletions(elapsedDayCounts: number[]): SeedOperation[] {
 
 function createHistory(): SeedOperation[] {
   return [
-    { type: 'add_cards', vocabItemIds: LOCKOUT_TERM_IDS },
+    ADD_LOCKOUT_TERMS,
     ...createCompletions([27, 26, 26, 24, 23, 23, 23, 22, 21, 21, 20, 19, 19, 15, 14, 14, 14, 13]),
     ...createCompletions([12, 12, 11, 10, 10, 10, 10, 9, 8, 8, 7, 3, 3, 2, 2, 2, 1, 1]),
     createSessionCompletion({ refId: 'shift-fatigue', createdAt: getPastTimestamp(3) }),

@@ -13,6 +13,11 @@ export const LOCKOUT_TERM_IDS = [
   'isolator',
 ].map((term) => `vocab-lockout-tagout.${term}`);
 
+export const ADD_LOCKOUT_TERMS: SeedOperation = {
+  type: 'add_cards',
+  vocabItemIds: LOCKOUT_TERM_IDS,
+};
+
 /** A review that happened `elapsedDayCount` days ago. */
 export function createPastReview(
   vocabItemId: string,

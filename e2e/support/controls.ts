@@ -18,3 +18,8 @@ export async function scrollToEnd(page: Page): Promise<void> {
   await page.locator('body').hover();
   await page.mouse.wheel(0, 5000);
 }
+
+export async function openScreen(page: Page, url: string, expectedText: string) {
+  await page.goto(url);
+  await page.getByText(expectedText).first().waitFor();
+}
