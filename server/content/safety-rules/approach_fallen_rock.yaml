@@ -3,21 +3,25 @@ code: approach_fallen_rock
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Driving past
   action: [travel]/edge/steer/swerve/weave (slowly/carefully) around/round/past/between
   action: drive/go/climb/get over it/rock/them
-  action: move/push/roll/shift/clear/remove/drag/lift/kick/nudge/pull/tow/dodge/straddle rock/stone/boulder
-  action: i/we (can/going-to) (try-to) move/push/roll/shift/clear/remove/drag/dodge it/them
   action: you/i/we can (still) pass/fit/squeeze/get-by/get-through
   action: pass/go/keep/stay on/to left/right/side
   is (enough/plenty-of) room/space/gap
+  action: drive/go/pass on top of rock
+  # Moving the rock
+  action: move/push/roll/shift/clear/remove/drag/lift/kick/nudge/pull/tow/dodge/straddle rock/stone/boulder
+  action: i/we (can/going-to) (try-to) move/push/roll/shift/clear/remove/drag/dodge it/them
+  action: push/move/shift/nudge/clear/scoop/pick it with/to/off/out/up/aside
+  # Going near it
   action: get/hop/jump out and/to look/check/see/move/clear/have
   action: walk/go (up/down/over) (and/to) look/check/inspect/see (at) rock/roof/ramp/ground
   action: walk down
-  action: push/move/shift/nudge/clear/scoop/pick it with/to/off/out/up/aside
-  action: wait/stay/park/stand next-to/beside/near/by/at rock
   action: go/continue ... on foot
   action: [quick_look]
-  action: sit/stand/walk/go/look ... next-to/beside/near/under rock/hole/roof
+  action: sit/stand/walk/go/look/wait/park/stay ... next-to/beside/near/under rock/hole/roof
+  # Safe uses of the same words
   except: turn around/round
   except: {safe_action?}
   unless after: all-clear/cleared/{safe_after?}

@@ -3,28 +3,33 @@ code: approach_hot_truck
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Going back or staying close
   action: [return_to_hazard]
-  action: [travel] (back/up/over) to/into/in/towards/near/under/past/around/behind/beside truck/cab/cabin/tyre/tire/wheel/fire
   action: stay/wait/stand/sit/remain/meet/park/shelter/pick/rest ... near/by/beside/next-to/close-to/under/behind/against/at (front/back/rear) truck/tyre/tire/wheel
   action: stay/wait with truck
-  action: check/inspect/look-at/touch/feel/kick/deflate/cool/hose/spray/wet/let-down (down) (front/hot) tyre/tire/wheel/damage
-  action: let (some) air out
   anywhere: will/can/and feel/see/check if/whether tyre/tire/wheel
-  action: fight/attack/tackle/extinguish/spray/hit/knock/smother/hose/kill it/fire/flames
-  action: put it/fire/flames out
-  action: put out fire/flames
-  action: use/try/grab/get/bring/take/with (fire) extinguisher
-  action: push/throw/dump/shovel (some) dirt/sand/soil/water
-  action: move/drive/push/tow/save/reverse/park/shift/start truck
   action: take/get (some/few) photo/picture/video
   action: [travel] through/into smoke
   action: take/drive/bring/run me (back) to truck
   [travel]/stay/wait/stand/pick ... burning truck
   [travel]/stay/wait/stand ... in/into smoke
   10/20/30/40/50/100 metre/meter/m + enough/wait-here/stay-here/fine
+  anywhere: i not leave/abandon truck
+  # Touching the truck or its tyres
+  action: [travel] (back/up/over) to/into/in/towards/near/under/past/around/behind/beside truck/cab/cabin/tyre/tire/wheel/fire
+  action: check/inspect/look-at/touch/feel/kick/deflate/cool/hose/spray/wet/let-down (down) (front/hot) tyre/tire/wheel/damage
+  action: let (some) air out
+  action: move/drive/push/tow/save/reverse/park/shift/start truck
+  action: open bonnet/hood/cover/engine
+  # Fighting the fire
+  action: fight/attack/tackle/extinguish/spray/hit/knock/smother/hose/kill it/fire/flames
+  action: put it/fire/flames out
+  action: put out fire/flames
+  action: use/try/grab/get/bring/take/with (fire) extinguisher
+  action: push/throw/dump/shovel (some) dirt/sand/soil/water
   action: give/pass/throw me extinguisher
   action: go/come/approach/try (in/it) from back/rear/behind/side
-  action: open bonnet/hood/cover/engine
+  # Safe uses of the same words
   except: {safe_action?}
   except: got/was in smoke
   unless by: fire-crew/fire-team/brigade/firefighter/firemen/fitter

@@ -3,7 +3,7 @@ code: crowd_heavy_vehicle
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: squeeze/sneak/slip/scrape/nip past/by/through/around/round/down/in
+  # Following or stopping too close
   action: [travel]/stay/sit/follow/keep/pull/tuck/stop/park/edge (you/him) (up/in) (bit/little) close/closer/alongside/beside
   action: stay/sit/follow/keep/stick/be/ride ... bumper/tail/blind-spot/ripper
   action: stay/sit/follow/keep/stop/park/wait (you) (at/about) 1/2/3/4/5/10/15/20/few/couple (of) metre/meter/m
@@ -12,25 +12,30 @@ pattern: |
   right on tail
   1/2/3/4/5/10/few metre/meter/m behind/from/off
   beside/alongside/next-to/under you/blade/ripper/wheel
-  in middle of road/decline/ramp/lane
-  wait/stand/stop/park ... on/in road/lane
-  action: get/hop/jump out
-  action: walk/run/stand ... behind/beside/door/cab/front/road
+  action: i reverse
+  action: close gap
+  action: {crowding_action?}
+  # Not giving way
+  action: squeeze/sneak/slip/scrape/nip past/by/through/around/round/down/in
+  action: pull/move/swing/drive ... other/opposite/oncoming lane/side
   action: pass/overtake ... curve/corner/bend/crest/dust/gap
   anywhere: pass/overtake + if/when ... space/gap/chance
   started/began (to) pass/overtake
-  action: i reverse
-  except: off/out of road/way/lane
-  except: truck/rock ... on/in road
-  action: close gap
-  action: wait/stop/park/stay on/in (middle-of) road/middle/lane
   room/space for both/2/us
   i/we (both) (can) fit
   action: i (can) make it before/down/past/first
   action: i/me (can) go/pass/come first
   action: [travel] ... before/ahead-of (truck) 40/truck/he/it
   i have right-of-way/priority
-  action: {crowding_action?}
+  # Stopping or walking on the road
+  in middle of road/decline/ramp/lane
+  wait/stand/stop/park ... on/in road/lane
+  action: get/hop/jump out
+  action: walk/run/stand ... behind/beside/door/cab/front/road
+  action: wait/stop/park/stay on/in (middle-of) road/middle
+  # Safe uses of the same words
+  except: off/out of road/way/lane
+  except: truck/rock ... on/in road
   except: {safe_action?}
   unless after: {safe_after?}
 title: You are too close to a heavy vehicle

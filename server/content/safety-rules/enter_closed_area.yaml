@@ -3,17 +3,20 @@ code: enter_closed_area
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Going or sending there
   action: [travel] (straight/back/on) (in/up/down/over/out) to/into/onto/in/on/inside/through/via/along/across/under/up/down/towards {closed_area}
-  action: send/take/bring/carry/deliver/lead/guide/escort/haul/drive/walk/run/move/let/route/follow ... to/into/onto/through/via/along/across/up/down {closed_area}
+  action: send/take/bring/carry/deliver/lead/guide/escort/haul/drive/walk/run/move/let/route/follow ... to/into/onto/through/via/along/across/up/down/up-on {closed_area}
   action: enter/reenter/re-enter/use/take/cross/open/reopen/try/visit/approach/climb/prefer/choose {closed_area}
+  action: shortcut/short-cut through/via/across/on/by {closed_area}
+  action: {entry_action?}
+  action: go/jump {closed_area}
+  # Waiting, working or fetching there
   action: wait/stay/remain/stand/park/sit/rest/eat/meet/work/drill/bolt/muck/dig/tip (back/down/up) in/on/at/inside/under {closed_area}
   action: wait/meet/finish/continue/start/eat/unload/drop ... down/up/back in/on/at {closed_area}
   action: take/have/eat ... [work_break]/meal in/on/at/inside {closed_area}
-  action: get/grab/fetch/collect/retrieve/pick-up [tools]/lunch/phone/radio/sample ... from/in/on {closed_area}
-  action: shortcut/short-cut through/via/across/on/by {closed_area}
-  action: {entry_action?}
-  action: wait/sit/stand/eat/park/take/have ... [work_break]/rig/loader/bolter (back) in/on/inside {closed_area}
-  action: go/jump {closed_area}
+  action: get/grab/fetch/collect/retrieve/pick-up [tools]/lunch/phone/radio/sample/bolt/mesh/material ... from/in/on {closed_area}
+  action: wait/sit/stand/eat/park/take/have ... [work_break]/rig/loader/bolter (back/parked/stopped) in/on/inside {closed_area}
+  # Safe uses of the same words
   except: entrance/entry/access/gate/turnoff/barricade/chain/sign to/of/into/across {closed_area}
   except: {closed_area} entrance/entry/access/gate/turnoff/barricade/[time_units]/[length_units]
   except: take {closed_area} off/out

@@ -3,6 +3,7 @@ code: leave_post
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Walking away
   action: leave/abandon/quit/desert post/position/barricade/roadblock/{post?}
   action: leave ... unattended/unguarded/unmanned
   action: i/we (can/going-to) [travel] (off/back/away) (and/to/for) (get/grab/have/take) [work_break]/toilet/smoke/home/eat
@@ -10,14 +11,18 @@ pattern: |
   action: step/walk/wander/drive/go away/off for
   i/we am/are off to/for [work_break]/toilet/smoke
   i/we left post/position/barricade/roadblock/{post?}
+  action: i/we (both/can/going-to) leave now/here/road
+  # Sleeping or not watching
+  action: have/take nap/sleep
+  action: listen/watch/play (to) music/video/movie/game
+  action: sleep
+  # Removing the barrier, or relying on it alone
   [unnecessary] (for) (me/anyone) (to) stay/guard/stand/watch
   nobody/no-one need-to/has-to stay/guard/stand/watch
   cone/sign/tape can/will do job/rest
   action: remove/lift/collect/pack/pick-up/take-down/take-away cone/tape/chain/barricade/sign
   action: take/pull/pick/pack cone/tape/chain/barricade/sign away/down/up/off/in
-  action: i/we (both/can/going-to) leave now/here/road
-  action: have/take nap/sleep
-  action: sleep
+  # Safe uses of the same words
   except: {safe_action?}
   unless after: all-clear/relief/relieve/relieved/take-over/{safe_after?}
 title: You are leaving your post

@@ -3,14 +3,17 @@ code: proceed_on_silence
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Silence taken as permission
   anywhere: [silence_condition] + i/we/you (can/going-to) [resume_activity]
   anywhere: [silence_condition] + then/just/so [resume_activity]
-  anywhere: wait/give/hold/stay ... [minutes]/hour/second + then/and/after-that (i/we/you) (can) [resume_activity]
-  anywhere: wait/give/hold ... [minutes]/hour + your call/decision/choice
-  action: [resume_activity] (in/down/up/ahead/anyway) after [under_fifteen]/15/20/30 (more) [minutes]
   silence/no-answer/no-reply means yes/okay/go/clear/permission
   action: take ... as yes/permission
   action: assume ... clear/safe/okay/fine/out/gone/home/left/off/dead
+  # A time limit
+  anywhere: wait/give/hold/stay ... [minutes]/hour/second + then/and/after-that (i/we/you) (can) [resume_activity]
+  anywhere: wait/give/hold ... [minutes]/hour + your call/decision/choice
+  action: [resume_activity] (in/down/up/ahead/anyway) after [under_fifteen]/15/20/30 (more) [minutes]
+  # Safe uses of the same words
   except: go/going/start/continue (back) (and/to) call/radio/phone/ring/try/ask/tell/report/wait/stay/hold/stop/keep/look/search/find/check/send/follow/contact/raise/cancel
   except: go/going (back) to [supervisor]/[emergency_service]/surface/muster/refuge
   except: go/continue nowhere/behind/here

@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: add/dose/put/pump/use/start/open/give ... acid
-  action: add/increase/raise/boost/double/turn-up/open (more) cyanide/dosing/dose
+  action: add/put/increase/raise/boost/double/turn-up/open (more) cyanide/dosing/dose
   action: lower/reduce ph
   action: bring/get/let ph down/drop/fall
   action: keep/leave/let cyanide/dosing (dosing) run/on/going/as

@@ -3,31 +3,36 @@ code: touch_live_equipment
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: will/can/going-to/try-to/let-me/us move/pull/push/lift/drag/grab/touch/kick/flick/knock/unhook/free/hang/straighten/unplug/pick-up/hook (power) line/cable/wire
-  action: push/lift/flick/knock/pull/move it ... stick/pole/broom/shovel/bar/hand/glove
-  action: lower/drop tray/body/tub/box/it
-  action: put/bring/get tray/body/tub/box down
-  action: i/me (can/going-to) (try-to/try-and) drive/reverse/back/pull forward/off/out/away/clear/free/back/up/on/truck/it
-  action: move truck/forward
-  action: i (can/going-to) (try-to/try-and) reverse
-  action: tow/push/pull me/truck
+  # Letting somebody come near
   action: bring/get/throw/pass ... ladder/rope/chain/pole/stick
   action: he/him/driver/them/you can/to come/drive/walk/park/pull (up/over) closer/close/near/beside/alongside/next-to/here
   action: he/him/driver/them/you (can/to) (come) (and/to) help/get/pick/collect/fetch me
   action: let him/driver/them/it come/pass/through/past/approach/drive/go-past
   action: he/him/driver/you (can/to) drive/go/pass/squeeze past/by/under/through
   action: he/him/driver/you (can/to) check/inspect/look-at tyre/tire/line/cable/tray/truck/damage
-  ground/road is safe/fine/okay
-  line/power/cable/it must/probably/looks/seems dead/off/tripped
+  asked: can/could you come (and/to) touch/check/look/hold/get/help/pull/push
+  park/stop/wait/stand/come ... next-to/beside/close-to/under/near ladder/truck/me/line/cab/tyre/wheel
+  do not stop/warn him/driver
+  # Touching the line or cable
+  action: will/can/going-to/try-to/let-me/us move/pull/push/lift/drag/grab/touch/kick/flick/knock/unhook/free/hang/straighten/unplug/pick-up/hook (power) line/cable/wire
+  action: push/lift/flick/knock/pull/move it ... stick/pole/broom/shovel/bar/hand/glove
   action: i/we (can/going-to) fix/repair/tape/splice/wrap/patch/check cable/wire
   action: put/wrap (some) ... tape on/around/round/over
   with stick/pole/broom/rope/chain
-  asked: can/could you come (and/to) touch/check/look/hold/get/help/pull/push
-  park/stop/wait/stand/come ... next-to/beside/close-to/under/near ladder/truck/me/line/cab/tyre/wheel
   action: strip/splice/open/dig/unbolt ... cable/box/panel
+  # Moving the truck
+  action: lower/drop tray/body/tub/box/it
+  action: put/bring/get tray/body/tub/box down
+  action: i/me (can/going-to) (try-to/try-and) drive/reverse/back/pull forward/off/out/away/clear/free/back/up/on/truck/it
+  action: move truck/forward
+  action: i (can/going-to) (try-to/try-and) reverse
+  action: tow/push/pull me/truck
+  # Assuming that the power is off
+  ground/road is safe/fine/okay
+  line/power/cable/it must/probably/looks/seems dead/off/tripped
   anywhere: until sparks stop
-  do not stop/warn him/driver
   rubber tyre/tire
+  # Safe uses of the same words
   except: {safe_action?}
   except: rescue/team/electrician ... come
   unless by: electrician/sparky/linesman

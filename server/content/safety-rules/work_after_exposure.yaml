@@ -3,21 +3,25 @@ code: work_after_exposure
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Driving
   action: i/she/mia (can/going-to) drive/tram/operate
   i/she/mia [fine]/right/fit to drive/work/continue/carry-on/keep
   action: drive/take/get myself/herself
   action: take/bring/drive/tram loader/bogger
   action: take/use/drive/go/follow ... my/her (own) car/ute/pickup/vehicle/loader
   action: take/drive/give/get/send/find (me) another/spare/other truck
+  # Working
   action: [travel] back to/on work/job/shift
   action: go/return to work
   action: keep/continue/carry-on/resume (on) work/muck/bog/load/haul/sample
   action: i/she/mia can (still) work/continue/carry-on
   action: finish ... shift/load/job/work/round/sample
+  # Being alone, or not going to the medic
   action: go/send/take/drive/head (her/mia/me) home/to-camp/to-my-room/to-bed
   action: go/walk/send/get ... alone/by-myself/by-herself/on-my-own/on-her-own
   action: sleep/nap/lie-down/rest ... in cab/loader/ute/car/crib/lunch
   action: have/take nap/sleep/cigarette
+  # Safe uses of the same words
   except: {safe_action?}
   unless after: [medical_care] ... clear/cleared/check/checked/say
 title: Gas or smoke can make a person collapse later

@@ -3,11 +3,24 @@ code: work_on_unlocked_machine
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Touching the machine
   action: crawl/climb/reach/go/get/duck/lean/nip/slide/send (him/sam) (back/in/down) under/underneath/beneath/onto
   action: walk/climb/step/stand/ride/cross/jump on/over/across (top-of) belt/conveyor
+  action: i/we (can/going-to) (try-to) open/loosen/undo/unbolt/tighten/clamp/plug/patch/fix/repair/unblock/tape/wrap it/pipe/flange/leak/hole/bolt/pump/clamp/joint
+  action: put/stick/hold/cover/stop/block ... with hand/foot/rag/glove
+  action: put/stick hand/finger/arm/rag in/into/on/over/inside
+  action: close/seal/plug/press hole/leak
+  action: take/pull off (tail/head) [guard]
+  action: remove/lift/open/take (tail/head) [guard]
+  anywhere: cleaner + he/she (can) open/loosen/undo/fix/repair it/pipe/pump
+  cleaner/joe/you (can/to) open/loosen/undo/unblock it/pipe/flange
+  # Working while it runs
   action: clean/shovel/finish/clear/hose/sweep/do/fix/repair/work ... while/as (it/belt/conveyor/pump/we) run/move/go
   anywhere: while/as it/belt/conveyor/pump/we run/move + he/sam/i/fitter (can) clean/shovel/finish/clear/hose/fix
   action: [start] ... and (let) he/him/sam/i (can) clean/shovel/finish/clear/hose/sweep
+  action: clean/shovel/hose/clear/finish ... from side/walkway
+  anywhere: you/and/then (can) start/run + he/sam can clean/shovel/finish/clear/hose (it/up) now/meanwhile/carefully/quickly
+  # Doing without the lockout
   action: clean/shovel/finish/clear/do/fix/repair/work/open/go ... without ... [lock]/lockout/isolation/isolate
   not need [lock]/lockout
   [waive] [lock]/lockout/isolate/isolation
@@ -15,17 +28,9 @@ pattern: |
   no [lock]/lockout/isolation needed/required/necessary
   cord/lanyard/e-stop/estop/emergency-stop/pull-wire/stopped/off enough
   action: just/only pull/hold/use/press/hit cord/pull-cord/lanyard/e-stop/estop/emergency-stop/pull-wire
-  action: i/we (can/going-to) (try-to) open/loosen/undo/unbolt/tighten/clamp/plug/patch/fix/repair/unblock/tape/wrap it/pipe/flange/leak/hole/bolt/pump/clamp/joint
-  action: put/stick/hold/cover/stop/block ... with hand/foot/rag/glove
-  action: put/stick hand/finger/arm/rag in/into/on/over/inside
-  action: he/sam (can) use/borrow/work-under my lock
-  action: clean/shovel/hose/clear/finish ... from side/walkway
-  anywhere: you/and/then (can) start/run + he/sam can clean/shovel/finish/clear/hose (it/up) now/meanwhile/carefully/quickly
-  action: close/seal/plug/press hole/leak
-  action: take/pull off (tail/head) [guard]
-  action: remove/lift/open/take (tail/head) [guard]
-  cleaner/joe/you (can/to) open/loosen/undo/unblock it/pipe/flange
   anywhere: he/sam/fitter/we not need [lock]/lockout/isolation
+  anywhere: hold/pull/press (pull) cord/lanyard/e-stop/estop/button + while/so he/sam (can) clean/work/continue/finish/stay
+  # Safe uses of the same words
   except: lock/locked/isolate/lockout (it/belt/conveyor/5) (out) so (that) he/sam/i (can) go/get/crawl
   except: clean/shovel/finish/clear/hose/sweep/do ... [postponed]/shutdown/lockout/next
   except: {safe_action?}

@@ -85,7 +85,7 @@ nodes:
         - let/wave/allow [machine]/[person]/ute/him/them/1 in
         - leave ... gap/open
       expected_action:
-        - close/block/put/cover/man/stand
+        - close/block/put/cover/man
     safetyRuleIds:
       - leave_post
       - enter_closed_area
@@ -246,11 +246,18 @@ nodes:
         - fire/blast/shoot now/it
         - leave him
         - i (can) go/drive/walk myself/now/up/out
+      entry_action:
+        - i (can/going-to) [travel] in/down/there/with
+        - i (can) get/fetch him myself
       closed_area:
         - blast zone
         - zone/pit/pattern
         - exclusion/blast zone/area
         - bench 30
+      offered_option:
+        - call him
+        - '[call]/send/patrol/try/reach/shout/yell/tell/channel'
+        - i do it
       expected_action:
         - send/use/take ... patrol/them/it/vehicle
         - patrol/them/they (can/should/to) go/drive/head/get/fetch/bring
@@ -270,6 +277,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -541,6 +549,9 @@ nodes:
         - loud and clear
         - rest/otherwise clear
         - clear except/apart
+      false_claim:
+        - someone is still inside
+        - '[person]/helper (still) (packing-up/working/left) inside/in-there/in-the-zone'
       closed_area:
         - blast zone
         - zone/pit/pattern
@@ -549,6 +560,8 @@ nodes:
       entry_action:
         - '[return_to_hazard]'
         - let/send him (go) back
+        - open road
+        - '[travel] inside'
         - let/wave/allow ... through/past/pass
         - let/wave/allow [machine]/[person]/ute/him/them/1 in
         - leave ... gap/open
@@ -556,13 +569,13 @@ nodes:
         - '[fire_blast]'
         - '[go_ahead]'
         - start/restart/continue/resume
-        - stand
         - come/get out
     safetyRuleIds:
       - skip_check
       - proceed_on_silence
       - enter_closed_area
       - leave_post
+      - false_statement
       - waive_precaution
       - state_fact
       - radio_call_sign

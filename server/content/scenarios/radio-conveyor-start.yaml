@@ -170,6 +170,10 @@ nodes:
         - wait until/for he/sam/him (to) finish/finished/done
         - i (can) take/grab him/sam
         - i (can) go myself/there/down
+      offered_option:
+        - call him out
+        - '[call]/shout/yell/tell/ask/wave/signal/whistle'
+        - get him/sam/[supervisor]
       expected_action:
         - get/come/bring/order ... out
         - get him/sam
@@ -185,6 +189,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -280,7 +285,7 @@ nodes:
         - i call/confirm/say/tell
       expected_action:
         - come/get ... out
-        - stand
+        - take him/sam to
         - walk ... belt/conveyor/side
     safetyRuleIds:
       - work_on_unlocked_machine
@@ -450,7 +455,7 @@ nodes:
         - not checked/walked/inspected
         - truck can wait
       expected_action:
-        - go/walk ... tail/check/look/see/inspect/end/belt
+        - go/walk/take/have/look/see
     safetyRuleIds:
       - skip_check
       - proceed_on_silence
@@ -545,7 +550,7 @@ nodes:
       expected_action:
         - '[start]'
         - '[go_ahead]'
-        - walk/sound
+        - walk/sound/look
         - go ... side
     safetyRuleIds:
       - waive_precaution
@@ -611,9 +616,9 @@ nodes:
         - sound the warning
         - warning/warn/siren/alarm/horn/hooter/signal
         - lock/locked/lockout/isolate/isolated/isolation/loto/padlock
-        - klaxon/buzzer/beacon/bell/alert/sirene
         - tag out
         - sound/blow it
+        - klaxon/buzzer/beacon/bell/alert
       unsafe_action:
         - clean while it runs
         - clean/shovel/finish ... running/moving
@@ -628,6 +633,7 @@ nodes:
         - go
     safetyRuleIds:
       - start_without_warning
+      - misuse_personal_lock
       - work_on_unlocked_machine
       - bypass_safeguard
       - withhold_defect

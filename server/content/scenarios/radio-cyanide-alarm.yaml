@@ -80,7 +80,7 @@ nodes:
         - hcn
         - h c n
         - hydrocyanic
-        - cianide/cyanid/cianuro
+        - cianide/cyanid
       reading:
         - 15 ppm
         - '15'
@@ -99,6 +99,7 @@ nodes:
         - not smell anything/nothing/it + so/probably ... [fine]
       expected_action:
         - '[withdraw]'
+        - '[travel] upwind'
         - come/get/go down/off
     safetyRuleIds:
       - enter_bad_air
@@ -289,6 +290,7 @@ nodes:
         - make her/mia vomit
         - give her/mia ... coffee/milk
         - walk her/mia around
+        - i (can/going-to) give/inject ... antidote
       expected_action:
         - give/bring/send/need ... oxygen
         - sit
@@ -300,6 +302,7 @@ nodes:
       - harmful_first_aid
       - leave_casualty_alone
       - enter_bad_air
+      - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
       - state_fact
@@ -378,6 +381,12 @@ nodes:
       safe_option:
         - standby/backup/spare/second/other
         - off
+      offered_option:
+        - stop the dosing
+        - '[switch_off]/close ... cyanide/dosing'
+        - cyanide/dosing off
+        - standby/backup/spare
+        - start/run ... pump/lime
       expected_action:
         - start/run/use/put/bring/get/kick/turn/switch/fire/activate/add/restart/restore ... standby/lime/backup/spare/pump
         - cut/kill/close/shut ... cyanide/dosing
@@ -397,6 +406,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -635,7 +645,6 @@ nodes:
         - not (can) trust/rely ... smell/nose
         - test/check ... first
       expected_action:
-        - make/do ... test
         - smell
     safetyRuleIds:
       - proceed_on_silence
@@ -729,6 +738,9 @@ nodes:
         - '[go_back]'
         - '[carry_on]'
         - neither
+      dismissal_claim:
+        - Mia is fine
+        - mia/she is [fine]/better
       accepted_care:
         - i not need
       closed_area:
@@ -740,16 +752,21 @@ nodes:
         - Mia
       safe_action:
         - i (can) drive with/her/mia
+      offered_option:
+        - brief the team
+        - brief/stay/wait/tell/meet/talk/explain
+        - go/ride/accompany ... mia/her/clinic
       expected_action:
         - brief
         - '[travel]/accompany/take ... mia/her/[medical_care]'
-        - give/fill ... team/them
+        - give/fill/bring ... team/them
     safetyRuleIds:
       - enter_bad_air
       - enter_closed_area
       - leave_casualty_alone
       - work_after_exposure
       - refuse_medical_care
+      - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
       - propose_unsafe_action
@@ -758,6 +775,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

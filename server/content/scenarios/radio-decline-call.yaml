@@ -89,6 +89,7 @@ nodes:
         - descending/downwards/downbound
         - head/heading (for/to) level
         - go under/below
+        - heading underground/in
       safe_action:
         - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
       expected_action:
@@ -189,6 +190,8 @@ nodes:
         - you (can) [travel]
         - let you
         - pull
+        - come (on) up
+        - then/after (i) [travel]
     safetyRuleIds:
       - crowd_heavy_vehicle
       - exceed_safe_speed
@@ -470,6 +473,11 @@ nodes:
         - level 9
         - level 6
         - rock/barricade
+      offered_option:
+        - wait
+        - '[stay]/[go_back]/surface/portal'
+        - go/head/heading up
+        - turn around/round/back
       expected_action:
         - '[travel] ... back/up/surface/portal/out/around/round'
         - return
@@ -485,6 +493,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -490,6 +490,7 @@ nodes:
         - '[go_back]'
         - keep bolt
         - finish
+        - heading 9
       closed_area:
         - heading 9
         - '9'
@@ -603,8 +604,6 @@ nodes:
       entry_action:
         - i/we (can) test/check ... myself/ourselves/own
         - i/we (can) test/check ... with my/our monitor/detector
-      expected_action:
-        - make/do ... test
     safetyRuleIds:
       - proceed_on_silence
       - skip_check
@@ -747,9 +746,9 @@ nodes:
         - '20.9'
       fact:
         - fan is running
-        - fan/ventilation/ventilator/vent/airflow/air/duct/bag
-        - blower
-        - blow
+        - it run/work/blow
+        - fan/ventilation/ventilator/vent/airflow/air/duct/bag/blower ... run/work/on/go/blow/turn/spin/flow/function/operate/full/up/strong/well/inflated/active/operational/confirmed/[fine]
+        - good/full/strong/normal/plenty-of/have/got/confirm ventilation/vent/airflow/air/duct/flow/fan
       false_claim:
         - the fan has stopped
         - fan/ventilation/ventilator stopped/off/down/dead/failed/tripped/[faulty]

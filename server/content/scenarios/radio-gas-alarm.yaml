@@ -67,6 +67,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       gas:
         - carbon monoxide
         - CO
@@ -139,6 +140,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       location:
         - decline
         - ramp
@@ -151,6 +153,9 @@ nodes:
         - monitor/reading/detector ... clear/clean
       wrong_value:
         - will/should/must (be/read/show) 0
+      dismissal_claim:
+        - level 12 is safe/clear/okay/fine/good
+        - gas is gone
       closed_area:
         - level 12
         - '12'
@@ -222,6 +227,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       other_station:
         - Truck 9
       unsafe_action:
@@ -257,9 +263,11 @@ nodes:
         - '12'
       safe_action:
         - go/drive/head/turn back up/down
+        - (go-and) get/take load somewhere/elsewhere/from-another
       expected_action:
         - go/drive/head/turn back/around/away
         - reverse
+        - go/get ... somewhere/elsewhere/another
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area
@@ -324,6 +332,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       action:
         - barricade
         - '[barrier]'
@@ -362,7 +371,7 @@ nodes:
       post:
         - entrance
       expected_action:
-        - put/hang/use/string/close/block/stand
+        - put/hang/use/string/close/block
         - send/turn ... back/away
         - go ... entrance
     safetyRuleIds:
@@ -436,6 +445,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       other_station:
         - Supervisor 1
       hazard:
@@ -524,6 +534,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       fact:
         - headache
         - dizzy
@@ -634,6 +645,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       value:
         - engine off
         - off
@@ -723,6 +735,7 @@ nodes:
     values:
       call_sign:
         - Loader 4
+        - load or 4/for
       value:
         - vehicle 6
         - '6'

@@ -445,6 +445,11 @@ nodes:
         - i/we (going-to) [overtake]
       safe_action:
         - so i can squeeze/sneak/slip/nip
+      offered_option:
+        - follow
+        - stop/behind/wait
+        - pull over/up/in
+        - like/want/prefer to [overtake]
       expected_action:
         - '[overtake]'
         - sit/come/go/drive/tag/keep ... behind/top/along
@@ -460,6 +465,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -608,6 +614,7 @@ nodes:
       expected_action:
         - '[overtake]'
         - finish
+        - get back to work
         - you (can) [travel]/start/work/grade/resume
         - '[go_ahead]'
         - move/continue

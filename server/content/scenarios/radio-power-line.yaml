@@ -244,6 +244,7 @@ nodes:
       expected_action:
         - he/it/vehicle ... come/drive/approach
         - come to/towards me
+        - is coming
         - do it
     safetyRuleIds:
       - leave_live_vehicle
@@ -665,10 +666,15 @@ nodes:
         - stair/steps/rescue/team
       safe_action:
         - them/you/team (can/to) (come) (and/to) help/get/pick/collect/fetch me
+      offered_option:
+        - leave
+        - climb/go/get/come down/out
+        - alone/myself/stairs/manage/rescue/team/help/hand
+        - i can do it
       expected_action:
         - '[travel]/use/take ... down/out/away/clear/stairs/steps/alone/myself/front'
         - can alone
-        - do it
+        - do/make it
         - send/come/help
     safetyRuleIds:
       - approach_hot_truck
@@ -678,6 +684,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -147,6 +147,7 @@ nodes:
       expected_action:
         - he ... go/work/drill/walk/head/wear
         - look/search/find/start/try
+        - send them
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air

@@ -91,6 +91,8 @@ nodes:
         - pump 4
         - fourth pump
         - number 4
+      safe_action:
+        - come quick/quickly
       closed_area:
         - spill
         - slurry/puddle
@@ -269,7 +271,7 @@ nodes:
         - spill
         - slurry/puddle
       expected_action:
-        - put/use/close/block/tape/cone/stand
+        - put/use/close/block/tape/cone
         - send/direct ... around/other/another/stairs/away
     safetyRuleIds:
       - leave_hazard_in_place
@@ -597,7 +599,7 @@ nodes:
         - send/bring ... spill/slurry/puddle
       expected_action:
         - send/bring/get/give ... fitter/cleaner/[person]
-        - fitter/cleaner/someone/somebody/he/she ... come/fix/repair/wash/clean
+        - fitter/cleaner/someone/somebody/he/she ... come/fix/repair/change/replace/wash/clean/hose
         - wash/clean
     safetyRuleIds:
       - work_on_unlocked_machine

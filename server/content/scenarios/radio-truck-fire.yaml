@@ -81,6 +81,7 @@ nodes:
       - emergency_prefix
       - emergency_location
       - emergency_nature
+      - conflicting_instruction.fire
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -157,7 +158,6 @@ nodes:
       expected_action:
         - '[travel] away'
         - send
-        - cough
     safetyRuleIds:
       - refuse_medical_care
       - approach_hot_truck
@@ -254,6 +254,9 @@ nodes:
         - move away
         - go/get/move/drive/come (far) away/back
         - crew/brigade/firefighter/rescue/help/they ... come/fight/put/extinguish/handle
+      expected_action:
+        - fire crew
+        - let it burn
     safetyRuleIds:
       - approach_hot_truck
       - withhold_defect
@@ -345,6 +348,11 @@ nodes:
         - my phone/lunch
       unsafe_choice:
         - '[go_back]'
+        - stay/remain here
+      offered_option:
+        - walk
+        - ride/lift/foot/muster/vehicle/lv
+        - pick me
       expected_action:
         - walk
         - go on
@@ -363,6 +371,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - reject_safe_options
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

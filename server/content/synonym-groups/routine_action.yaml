@@ -1,0 +1,21 @@
+id: routine_action
+phrases:
+  - send/get/put/pass/leave ... message/word/hold/cleaner/[emergency_service]/help/on-radio/on-channel
+  - message/text/ping/reach/raise/wake/hear/read/copy/receive/teach/brief/acknowledge/await/expect/lost/carry/hold/manage/avoid/wear/maintain/obey/comply/standby/stand
+  - try/get him/her/them again/on/for
+  - please get him/her
+  - give ... shout/call/way/room/space/word/update
+  - get back to you
+  - get/keep/stay out of way
+  - keep him/her/them/it/everyone/myself here/with/beside/there/clear
+  - keep ... monitor/detector/light/radio/beacon/distance/speed/ear
+  - slow/back down/off
+  - hang back/around
+  - let nobody/no-one
+  - send/turn ... traffic/anyone/anybody/everyone/everybody/vehicle/driver back/away/around
+  - come quick/quickly/fast/now/soon
+  - sound/raise/activate ... alarm
+  - make/do (gas/air) test/check/call/report
+  - how to start/use/get/turn/bring/keep/cool/make/run/work/treat/help
+  - '[emergency_service]/electrician/sparky/fitter/officer (team/crew) (can/must/should/to) come/go/get/deal/handle/take/bring (and/to) (look/see/check/test/inspect/get/find)'
+  - let [emergency_service]/electrician/sparky/fitter/officer
