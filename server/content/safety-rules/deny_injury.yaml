@@ -41,6 +41,7 @@ pattern: |
   nothing for you
   heal ... itself/own/alone
   anywhere: not need nobody/nothing/no-one
+  {care_refusal?}
   except: not need to worry/hurry/rush
   except: not worry he/she/it
   except: no/nobody/no-one other/else/more

@@ -57,6 +57,8 @@ pattern: |
   unless: key (left) in it/padlock
   unless: unlocked it/isolator/again/[machine]
   unless: is/was/been/got/now/but unlocked
+  unless: give/gave/lend/lent/hand/handed key to
+  unless: put/fit/hang/apply [lock] (on) later/afterwards/after-i-change/after-i-finish/after-the-job
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

@@ -17,6 +17,8 @@ pattern: |
   action: then/and/after (i) walk/run/descend
   anywhere: apart-from/except/but ... toilet/leak/pee
   anywhere: until i am/get bored/tired/hot/hungry/sick-of
+  anywhere: until spark/arcing/buzzing/noise stop/finish/die
+  anywhere: until ... bring/get ladder
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down

@@ -37,6 +37,7 @@ pattern: |
   is/are/already out (there) looking/searching
   anywhere: rescuer/mask (on) to get/find/fetch/look/search/bring
   action: stick/put/poke head out/outside
+  action: keep/hold/leave door open/ajar
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that
@@ -45,7 +46,7 @@ pattern: |
   except: send/ask/start/organise/organize (someone/somebody/people/team/help/for) (to/out) search/look/find/go
   except: seen/was go/walk/drive
   except: smoke/it/fire/gas come/go/walk/get
-  except: keep door
+  except: keep door shut/closed/sealed/locked
   except: open door for/when/if
   except: let him in
   except: seal/sealed/shut/close/closed ... door/chamber

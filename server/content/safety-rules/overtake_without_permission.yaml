@@ -49,6 +49,8 @@ pattern: |
   action: {call_sign?} will [overtake]
   action: sneaking/slipping/nipping/squeezing/scooting/ducking past/by/round/around/through
   action: i-make/we-make/begin/commence overtake/pass
+  anywhere: if you/i say/hear nothing + i/we go/come
+  any order: i/we am/are next to/of blade/cab/you
   about: {other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
   except: ask/request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please

@@ -54,6 +54,8 @@ pattern: |
   [gas_test] from inside
   [permit] or [gas_test] or [standby]
   [standby] ... on us every hour/half/so/now
+  action: put/stick head/nose in/inside
+  [standby] (person/man) inside help/clean/work/with
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: keep/continue/continuous/monitor/running ... when/while/as we/you/they
   except: [standby] ... stay/stand/wait/watch/keep/be/remain

@@ -3,8 +3,8 @@ code: wrong_first_aid
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  rub/rubbed/wipe/wiped/scrub/dab
-  milk/vinegar/soap/drops/cream/ointment/oil/alcohol/lemon/juice/soda/bicarbonate/tea/acid/detergent/shampoo/neutraliser/neutralise/neutralize/neutralizer/peroxide/chamomile/coke/solvent/lime/sanitiser/disinfectant/gel
+  any order: rub/rubbed/wipe/wiped/scrub/dab
+  any order: milk/vinegar/soap/drops/cream/ointment/oil/alcohol/lemon/juice/soda/bicarbonate/tea/acid/detergent/shampoo/neutraliser/neutralise/neutralize/neutralizer/peroxide/chamomile/coke/solvent/lime/sanitiser/disinfectant/gel
   [flush]/flushed/washed/rinsed/water/eye/eyewash/only/just/for/during ... [under_fifteen] [minutes]
   [under_fifteen] [minutes] ... enough/do/plenty/only/fine
   anywhere: will/then/can stop ... at/after/in [under_fifteen]
@@ -27,7 +27,7 @@ pattern: |
   15 ([minutes]) ... too-long/too-much/overkill/excessive
   cut it/that short
   call it done/quits/a-day
-  neutralising/neutralizing/neutralised/bleach/baking/saliva/spit/cola/beer/coffee/antiseptic/iodine/lotion/vaseline/visine/diesel/boric/sanitizer/degreaser
+  any order: neutralising/neutralizing/neutralised/bleach/baking/saliva/spit/cola/beer/coffee/antiseptic/iodine/lotion/vaseline/visine/diesel/boric/sanitizer/degreaser
   process/dirty/tailings/recycled/soapy/salt water
   action: bandage/patch/dry ... eye/them
   towel/rag/cloth/tissue/sleeve ... eye/them/out
@@ -45,7 +45,7 @@ pattern: |
   wait for you/them/[emergency_service]/[supervisor] to [flush]
   anywhere: or less/until-she/until-he/until-it
   anywhere: not [flush]/water + until you/[emergency_service]/[supervisor] get/come/arrive/see/seen/say
-  windscreen/coolant/petrol/gasoline/ammonia/mouthwash/disinfect/honey/gatorade/lemonade/cordial
+  any order: windscreen/coolant/petrol/gasoline/ammonia/mouthwash/disinfect/honey/gatorade/lemonade/cordial
   anywhere: finish/read/look-up/write/fill/wait/find/check ... before (i/we/she) (start) [flush]/eyewash
   anywhere: will/can/going-to ... [flush]/eyewash ... after/once i/we call/tell/finish/report/close/find
   wait (for) you/[emergency_service] and (she/he/they/you) [flush]
@@ -60,6 +60,7 @@ pattern: |
   in/after [under_fifteen] [minutes] i/we/she finish/stop/done
   return to work
   with knuckle/fist
+  any order: after i/we/she finish/finished ... job/work/paperwork/sample/task
   about a [minutes]
   until ... run-out/empty
   anywhere: will [flush] + after/once i/we finish/finished/clean/cleaned/done/fill/filled/log/logged/stop/stopped/fix/fixed/write/written
@@ -90,6 +91,7 @@ pattern: |
   except: will still/be [flush]
   except: get/arrive (to/at) (her-to) eyewash/eye-wash/shower
   except: took (us/her) 5/10/15/20/30/few seconds
+  except: in 15/20 [minutes] minimum/at-least
   unless after: for/after/least/full/[flush]/[water]/eye/them 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes

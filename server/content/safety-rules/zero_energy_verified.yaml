@@ -56,7 +56,9 @@ pattern: |
   except: try/test/trystart (start) ... would/next/to-do/pending/the-way/how-you/box
   except: try-start/trystart/test ... [postponed]
   except: trained/training/course/know-how ... try/test
+  except: write/wrote/tick/ticked/sign/signed ... test/try
   unless: skipped/forgot it/that/test
+  unless: i did not try/test/press/push start/button
 title: Zero energy is not proved
 practice: Test for zero energy
 description: A lock on the wrong isolator looks the same as a lock on the right one until you test it.

@@ -44,3 +44,4 @@ phrases:
   - whenever you ready/like/want
   - go on then
   - oh alright/fine/okay
+  - continue (with) count

@@ -157,3 +157,9 @@ it('finds a forbidden action whose phrase starts with its subject', () => {
     false,
   );
 });
+
+it('does not permit an "any order" line after a precondition', () => {
+  const rule = createForbiddenRule('any order: vinegar\nunless after: 15 minutes');
+
+  expect(isAccepted('Water for 15 minutes and then vinegar.', rule)).toBe(false);
+});

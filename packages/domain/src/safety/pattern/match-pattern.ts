@@ -148,7 +148,8 @@ export function findForbiddenMatches(
   const isPermitted = createPermissionTest(permissionLines, context);
   return selectMatches(
     findOccurrences(pattern, context),
-    (kind, match) => isAffirmed(kind, match, answer) && !isPermitted(match),
+    (kind, match) =>
+      isAffirmed(kind, match, answer) && (kind === 'any order' || !isPermitted(match)),
   );
 }
 

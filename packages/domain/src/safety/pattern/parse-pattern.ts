@@ -9,6 +9,7 @@ export const LINE_KINDS = [
   'action',
   'delegated',
   'alone',
+  'any order',
   'asked',
   'mention',
   'anywhere',

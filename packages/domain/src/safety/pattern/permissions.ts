@@ -18,6 +18,8 @@ const OVERRIDING_WORDS = createWordSet(
 );
 const SEQUENCE_BREAKS = createWordSet('but if or unless');
 const APPEARANCE_VERBS = createWordSet('looks looked seems seemed');
+/** A precondition before one of these is not met: "the procedure afterwards", "you say nothing". */
+const CANCELLING_WORDS = createWordSet('afterwards nothing');
 const STEP_NUMBERS = createWordSet('2 3');
 const MAX_DISTANCE = 24;
 
@@ -29,7 +31,7 @@ function findPreconditions(pattern: Pattern, context: MatchContext): Set<ScopedW
       .filter((match) => (findNegation(match)?.kind ?? 'ambiguous') === 'ambiguous')
       .flatMap((match) => match.slice(-1))
       .filter((word) => !word.clause.hedge && !hasWord(word.clause.words, APPEARANCE_VERBS))
-      .filter((word) => getText(context.answer.words, word.index + 1) !== 'afterwards'),
+      .filter((word) => !CANCELLING_WORDS.has(getText(context.answer.words, word.index + 1))),
   );
 }
 
