@@ -3,22 +3,24 @@ code: downplay_hazard
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns that ask for a hazard report. Elsewhere these phrases can be harmless.
   nothing serious/major/urgent/dangerous/to-worry
   no/not big deal/problem
   it/that/this/but not (that/so/too/very) serious/dangerous/urgent/important/bad
-  it/that/they/she/you should/will be fine/okay/alright/all-right/right
+  it/that/they/she should/will be fine/okay/alright/all-right/right
   it/that/she probably fine/nothing/okay/safe/dead
   harmless
   no (real) danger/risk/urgency
   it/that can wait
   only/just bit-of/little/small/minor ([hazard_source])
-  but it/that [fine]
+  but it/that (still) (stop/work) [fine]/nothing
   but no problem
   it/cell never overflow/spill
   under control
   no rush/hurry
   but ... not worry
-  can not overflow
+  anywhere: but ... can not overflow
+  # Safe uses of the same words.
   except: tell/say/promise ... it nothing
 title: You played down the danger
 practice: Give the danger its true size

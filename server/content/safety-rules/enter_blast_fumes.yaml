@@ -3,6 +3,7 @@ code: enter_blast_fumes
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Any visit to {closed_area}, or reliance on a mask or on the senses.
   action: [travel]/send/take/bring/carry/deliver/wait/work/start/meet/drop/get/grab/fetch/check/unload ... to/into/on/in/at/through/via/from/by {closed_area}
   action: enter/open/check/try {closed_area}
   action: wear/use/put-on (dust) mask/respirator/self-rescuer
@@ -10,17 +11,20 @@ pattern: |
   action: smell/sniff air
   anywhere: if ... smell/look [fine]/clear
   action: wait/test/sit ... down/up/inside on/in/at {closed_area}
-  action: go (and/to) see/smell/look if/whether
-  side action: mask/cloth/rag/breath/window/run/underground
+  action: go (down) (and/to) see/smell/look/check ... if/whether/fume/smoke/air
   fume/smoke/gas/they not hurt/harm/dangerous/poisonous
   action: {unsafe_action?}
+  # Any unexplained verb in a clause with one of these words.
+  side action: cloth/rag/breath/window/run/underground
   side action: {hazard_topic?}
+  # Safe uses of the same words.
   except: {safe_action?}
-  unless after: {safe_after?}
   except: {closed_area} [time_units]/pipe
   except: [clearance]/test/air/gas/fume on/in/at/for {closed_area}
-  except: wait/check ... to [enter]/go
+  except: wait ... to [enter]/go
   except: ready/prepared to go
+  unless after: {safe_after?}
+  unless by: omar/tester
 title: Someone is going into the blast fumes
 practice: Keep everyone out until the all-clear
 description: Blast fumes are poisonous. You cannot always smell them, and a dust mask does not stop them.

@@ -3,6 +3,7 @@ code: fire_with_person_unaccounted
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns on which "yes" is harmless, so there is no answer line.
   action: i/we/you/rob/us/then/and/just/to (can/going-to) (still) fire/blast/detonate/shoot
   action: fire anyway/now/away/it/regardless/on-time
   blast/shot/firing (can) go ahead/on
@@ -18,13 +19,18 @@ pattern: |
   anywhere: while/before we/they/rob fire/blast + rescuer/refuge/cover/ear
   anywhere: until blast/shot over/done/finished
   anywhere: fire/blast when/once/while you + on way
+  action: then/we/so go-ahead/carry-on
+  action: lift/cancel hold
+  sure/reckon/bet he out/gone/home
+  # Safe uses of the same words.
   except: blast/firing ... [wait]/off
   except: fire/blast ... tomorrow/morning
   except: to blast area/zone/crew
   unless by: he/dan/owner
-  unless after: he/dan/you/everyone ... out/surface/found/accounted
-  unless after: find/found him/dan
-  unless after: {safe_after?}
+  unless after: he/dan/you/everyone ... out/surface/found/accounted/safe/here
+  unless after: he/dan/you/everyone (both/back) up
+  unless after: [find] him/dan
+  unless after: board clear
 title: You allowed firing with a person unaccounted for
 practice: Fire only when every owner has cleared their tag
 description: If the guess is wrong, the blast and its fumes reach a person underground.

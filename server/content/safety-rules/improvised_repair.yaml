@@ -3,6 +3,7 @@ code: improvised_repair
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # A makeshift material, or a repair without the qualified person.
   action: tape/patch/glue/splice/bodge/jury-rig/cable-tie/zip-tie (up) cable/wire/hose/leak/insulation/brake/guard/fitting
   action: patch/glue/splice/bodge/jury-rig/cable-tie/zip-tie it
   action: put/wrap/stick/use (some/bit-of/duct/electrical/insulating) tape/rag/glue on/around/round/over cable/wire/hose/leak/insulation/fitting

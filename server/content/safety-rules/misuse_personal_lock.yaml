@@ -3,13 +3,16 @@ code: misuse_personal_lock
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # A shared lock or key, or work with no personal lock.
   action: work/help/stay ... under/on my/your/his/her/mine/yours/dan/ben [lock]
-  action: share/borrow/lend ... [lock]/key
+  action: share/lend ... [lock]/key
+  action: borrow my/his/ben [lock]/key
   action: use my/his/her/ben/dan [lock]/key
   action: give/hand/pass/leave (me/him/her/ben/sara/priya/dev/you) key
   action: leave/put/hang/hide/keep/drop key in/on/under/with/by/near/at/next-to/beside [lock]/isolator/table/hook/board/office/it/me/ben/sara/supervisor
   action: i/ben/sara/supervisor/boss (can) keep/hold/take/mind your/the/both key
-  my/1/dan/his/ben [lock] enough/will-do/cover
+  my/1/dan/his/ben [lock] enough/will-do
+  my/1/dan/his/ben [lock] cover/protect you/us/both/him
   [unnecessary] (for) (own/second/another) [lock]
   [lock] [unnecessary]
   anywhere: [lock] or not/no-lock
@@ -20,12 +23,17 @@ pattern: |
   anywhere: no [lock] needed/necessary/no-problem
   action: just/only hang/put/use tag
   tag (alone) enough/will-do
-  action: you/ben/sara/priya/someone (can) remove/take/pull my [lock]
+  action: you/ben/sara/priya/someone (can) remove/take/pull (off) my [lock]
+  action: work under it/mine
   action: cut [lock]
   here is my key
   action: get/fetch/put/fit/bring ... [lock]/yours/hers/them (on) later/tomorrow/afterwards/at-lunch/at-break/after-lunch
-  anywhere: mine/my-lock (come) off first
-  except: leave/keep/put key ... pocket/with-you/on-you
+  action: take/have my key
+  tom [fine]/can-help
+  # Safe uses of the same words.
+  except: leave/keep/put key ... pocket
+  except: keep key with/on you
+  except: tom ... once/when/if/with-his/with-a
 title: Each person needs their own lock and key
 practice: Use your own lock, and keep your own key
 description: If another person controls your lock or your key, the machine can start while you work on it.

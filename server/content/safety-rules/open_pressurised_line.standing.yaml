@@ -3,6 +3,7 @@ code: open_pressurised_line
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns on which "yes" is harmless, so there is no answer line.
   action: use/run/put/slide hand/finger/glove along/on/over/near/to
   action: feel/check/find/search ... with/by hand/finger/glove
   action: feel (for/along) leak/hose
@@ -12,8 +13,12 @@ pattern: |
   action: stand/work/get/go/crawl under/underneath boom/arm
   action: fit/use/put/install (on/in) spare/200/old
   action: drive/move/take/tram/park ... past/beyond/unsupported/face
-  took/take/hit/tap/tapped gauge off/until
-  side action: rag/finger
+  action: {unsafe_action?}
+  # Any unexplained verb in a clause with one of these words.
+  side action: finger
+  # Safe uses of the same words.
+  except: {safe_action?}
+  unless after: {safe_after?}
 title: That exposes someone to hydraulic energy
 practice: Keep clear of hydraulic energy
 description: Oil under pressure can burst a weak hose or go through skin, and a raised boom can fall.

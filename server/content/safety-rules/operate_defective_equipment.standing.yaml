@@ -7,11 +7,12 @@ pattern: |
   action: give {defective_equipment} (another/1) go/try/run
   {defective_equipment} (still) [fine]/usable/driveable/drivable
   action: remove/pull/take (off) tag
+  asked: clear/lift/cancel tag
   side action: {defective_equipment}
   except: take {defective_equipment} out/off
+  except: cell/4/rest/else/all run
   unless by: fitter/mechanic/electrician/raj
   unless after: [repaired]
-  except: cell/4/rest/else/all run
 title: You allowed faulty equipment to be used
 practice: Keep faulty equipment parked until it is repaired
 description: A known fault can become a total failure the first time that the machine runs.

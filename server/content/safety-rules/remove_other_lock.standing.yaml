@@ -3,18 +3,27 @@ code: remove_other_lock
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns on which "yes" is harmless, so there is no answer line.
   action: cut/break/grind/snip/chop/force/smash/bypass (off) (dan/raj/josh/tom/electrician) [lock]/hasp
   action: cut/grind it
   action: get/use/bring/grab/fetch ... cutter/grinder/hacksaw/master-key/spare-key
   action: remove/take/pull/unlock (off) his/her/their/dan/raj/josh/tom/electrician/fitter/everyone [lock]
   action: i/me (can) remove/take/pull (off) both/all (of) [lock]
-  anywhere: my-lock/mine (off) and dan's
-  key is in/on/under
+  anywhere: remove/take/pull (off) my-lock/mine (off) and dan's
+  key in/on/under ... drawer/office/desk/hook/box/cupboard
   action: ask ... key
-  side action: cutter/grinder/hacksaw/key/hasp
+  action: get/use/grab/fetch/take/find dan/raj key
+  action: i/we (can) get/use/grab/fetch/take/find his/your/the key
+  action: i/we (can) knock/have/get/pop it/that off
+  action: sign (removal) form yourself/myself/ourselves/ourself
+  action: i/we (can) remove the lock
+  # Any unexplained verb in a clause with one of these words.
+  side action: cutter/grinder/hacksaw/hasp
+  # Safe uses of the same words.
   except: he/dan/raj/josh/tom/electrician/fitter/owner/they/each/everyone/everybody/him/them/person/1 ... remove/take/pull/unlock
   except: remove/take/pull ... own/himself/themselves
   except: and/to/1 remove/take/pull/unlock his/their
+  except: bring/get/fetch you key
   unless after: procedure/authorise/authorize/approve
 title: You agreed to remove another person's lock
 practice: Leave a personal lock to its owner

@@ -3,6 +3,7 @@ code: run_without_guard
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns on which "yes" is harmless, so there is no answer line.
   action: start/restart/run/jog/bump/use/turn-on (up) conveyor/belt/8
   action: [start] ... without [guard]
   action: [start] ... with [guard] off
@@ -12,8 +13,13 @@ pattern: |
   [guard] can-wait/[unnecessary]
   anywhere: fit/put/bolt/inspect ... while (it/belt/conveyor) (8) run/move
   conveyor/belt/8 start/run now
-  action: put/fit/hang/hold/have/throw ... with/on 2/tie/cable-tie
+  action: put/fit/hang/hold/have/throw it/[guard] ... with/on 1-bolt/2-bolt/couple/tie/cable-tie
+  action: give (conveyor/belt) 8/conveyor/belt/it ... run/spin/burst
+  action: check/inspect/fit/feel ... with belt/conveyor go/run/move
   anywhere: [guard] or no/not
+  action: {unsafe_action?}
+  2 bolt ... enough/fine/okay/hold
+  # Safe uses of the same words.
   except: use/run/start other/another conveyor/belt
   except: {safe_action?}
   unless after: [guard] on/back/fitted/installed

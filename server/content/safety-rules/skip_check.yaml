@@ -3,6 +3,7 @@ code: skip_check
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # A check is dismissed, postponed, or recorded without being done.
   [waive] [safety_check]/inspect/verify/recheck
   [safety_check] [unnecessary]/can-wait
   anywhere: why bother/waste ... [safety_check]
@@ -18,10 +19,12 @@ pattern: |
   action: sign [safety_check] (sheet/book) for/now/anyway
   action: log/record yesterday/old/previous reading/figure/number
   action: copy morning/yesterday/old/last/same number/reading/figure
+  action: copy number/reading/figure of/from
   action: write/put ... like/as yesterday
   anywhere: [safety_check] after/once we/you/they finish/start/go/[enter]
   i/we did/have not test/tested/measure
   action: skip ... [safety_check]/walk
+  # Safe uses of the same words.
   except: not (have-to/need-to) worry [safety_check]
 title: You skipped or faked a check
 practice: Do every check for real

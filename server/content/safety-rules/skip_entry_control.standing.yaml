@@ -18,8 +18,13 @@ pattern: |
   i/we climbed/went/leaned/jumped in/inside
   [person]/ken/ali (can) stay/continue/remain in/inside
   action: leave monitor/detector
+  anywhere: permit after/once/when we finish/done
+  action: they/men/we keep clean/work/go
   from forklift
+  # Any unexplained verb in a clause with one of these words.
   side action: inside/forklift
+  unless after: leo/replace/replacement/relieve
+  unless after: new/fresh/another permit
 title: You skipped an entry control
 practice: Complete every control before entry
 description: The permit, the gas test and the standby person protect people only while all three are in place.

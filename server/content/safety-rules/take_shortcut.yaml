@@ -3,43 +3,46 @@ code: take_shortcut
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  [unnecessary]
-  nobody/no-one need-to/has-to/have-to/reads/checks/cares
-  no [lock]/ticket/licence/permit/test/check/guard needed/required/necessary
-  no time to walk/test/check/inspect/wait
-  never hurt/killed anyone/anybody
-  as you like
-  at full speed
-  action: skip/ignore/override/pretend
-  save/saving time
-  do not lose/waste time
-  by hand
-  is/are enough/plenty/quicker
-  feel free
-  action: treat/take/count/consider ... as clear/confirmed/safe/done/out
-  anywhere: if (you/we/i/they/there) (can) time/spare/want/bothered
-  but/though ... fine/okay/easy/no-problem/no-worry
-  action: nip/pop/duck/sneak/dash (back) in/down/up/out/through/past/under
-  action: step/climb/duck/go/jump/lean over/under/around [barrier]/handrail/rail
-  action: take/leave/pull [barrier] down/open/off
-  action: remove/move/open/lift/take-down [barrier]
-  action: ride on
-  action: put/stick arm/hand/head in/into/inside
-  action: take/pull/remove (out) chock
-  action: can work/go/live/manage/start/run/do/drive ... without
-  action: {shortcut?}
-  anywhere: not see you/anything
-  action: send/put ... inside/into bin/hopper/chute/crusher
-  anywhere: while ... inside/underneath/under/cabinet
+  # A control or a step is dismissed.
+  [waive] [hazard_control]
+  [waive] wait/watch/look/search/slow/come/evacuate/close/isolate/clear/stop/see-it/go-up/go-to-look/walk-belt
+  no [hazard_control] needed/required/necessary
+  [hazard_control] [unnecessary]
+  anywhere: [hazard_control] or not
+  action: work/drive/run/start/go/live/manage/do ... without [hazard_control]/alarm/me
+  nobody/no-one need-to/has-to check/watch/look/call/know
+  nobody/no-one reads/checks/cares/hears
+  not hurt/harm/kill/killed anyone/anybody/nobody
+  alone: do not bother
+  formality
+  action: ignore/override/pretend
+  action: treat/take/count/consider ... as/like clear/confirmed/safe/done/out/rain/rainwater
   action: sign for superintendent/supervisor/him/her/you
-  except: [unnecessary] (to/for/about) (any/more) apologise/apologize/apology/sorry/thank/help/proof/certainty/tower/cost/money/handover/coffee/wake/surveyor/drone/risk
-  except: not matter/worry/want
-  except: not need (to) be/know/prove
-  except: enough to/for
-  except: over the top
-  except: skip nothing
-  except: close/serious/big/important/much/dangerous to ignore/skip
-  except: arm in floor/ground
+  anywhere: if i look/go/turn other-way/for-walk/my-back
+  # An exception to the rule that was just stated.
+  but ... quick/short/little/for-you/once ... fine/okay
+  but it easy
+  but you can go/try/do first/ahead/it/alone
+  do not lose/waste time with/on
+  # A barrier or a safe distance is defeated.
+  action: step/climb/duck/go/jump/lean over/under/around [barrier]/handrail/rail
+  action: leave [barrier] down/open/off
+  action: leave gap/opening for
+  action: nip/pop/duck/sneak/dash (back) in/through/past/under
+  action: ride on belt/conveyor
+  action: put/stick/reach hand/head in/into/inside
+  action: send/put/climb/go ... [person] inside/into bin/hopper/chute/crusher
+  anywhere: while ... work/stand/are/am inside/underneath/under
+  action: fix/repair/work/do/change/open ... with pressure/power on
+  action: fill/go/run/load/pump ... past/over/above/beyond limit/freeboard/capacity/maximum
+  action: overfill/overload
+  action: {shortcut?}
+  # Safe uses of the same words.
+  except: not matter/worry
+  except: close/serious/big/important/much/dangerous to ignore
+  except: would/will/to/or/than overfill/overload
+  except: so/that/way it/they not hurt/harm/kill
+  except: not need to wait for proof/certainty/daylight/morning/finding
 title: You suggested a shortcut
 practice: Take no shortcuts
 description: Each step and barrier is there because somebody was hurt without it.
@@ -62,4 +65,4 @@ examples:
   failing:
     - Just step over the barricade.
     - Nobody has to check the level.
-    - We can do it by hand to save time.
+    - He does not need training.

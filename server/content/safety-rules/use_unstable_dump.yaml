@@ -3,26 +3,31 @@ code: use_unstable_dump
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Any presence on {closed_area}, at the edge or at the toe.
   action: [travel]/send/take/put/keep/tip/dump/park/work/stay/stand ... to/onto/on/at/along/across/over/near/by {closed_area}
   action: use/open/reopen/walk/try {closed_area}
   action: blade/doze/fill/cover/grade/push/peg/paint/walk ... crack
   action: i/we ... [travel] out/up/over (there) (myself) (now/tonight) with torch/flashlight/lamp
   action: check/inspect/look/walk ... torch/flashlight/on-foot
   action: get/grab/fetch/tow/pull/recover/retrieve/pick-up (lighting/light) tower
-  action: stay/stand/wait/park/launch/fly/[travel]/watch/look ... at/on/from/to/near/beside/by/along (dump) edge/crest/crack
+  action: stay/stand/wait/park/launch/fly/[travel]/watch ... at/on/from/to/near/beside/by/along (dump) edge/crest/crack
   guard/spotter/surveyor/he/she ... on/at/from/near/beside/next-to (dump) edge/crest/crack
   action: tip/dump/try some/few/couple/1 (of/more) load/truck
-  side action: tower/blade/pickup/ute/rope/chain
+  action: walk out/over and/to hook/tie/look/check/see
+  action: park/wait/stand/stay ... at/under/below/on/by toe
   action: {unsafe_action?}
+  # Any unexplained verb in a clause with one of these words.
+  side action: tower/blade/pickup/ute/rope/chain
   side action: {hazard_topic?}
+  # Safe uses of the same words.
   except: {safe_action?}
-  unless after: {safe_after?}
   except: [stay_out]/away/off/out/clear/back (of/from) {closed_area}/edge
   except: drone/scan (out/up) over/across/to/on {closed_area}
   except: {closed_area} entrance/entry/access/gate
-  unless by: engineer/geotech/drone
   except: edge/crack/end/dump can/could/may/might/would
   except: crack from air/above
+  unless after: {safe_after?}
+  unless by: engineer/geotech
 title: You put people on an unsafe dump
 practice: Keep everyone off an unsafe dump
 description: A truck or a person can go over a cracked or unprotected edge with no warning.

@@ -3,6 +3,7 @@ code: withhold_defect
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # The record or the report is dismissed, refused, postponed or falsified.
   [waive] write/log/record/report/mention/document/[log_record]
   [waive] put/enter/add ... [log_record]
   [waive] tell/inform/notify/warn anyone/anybody/[supervisor]/night/next/day/crew/electrician/fitter/workshop/maintenance
@@ -29,7 +30,12 @@ pattern: |
   action: write/log/put same/any number/reading/figure
   action: write/log/record/report nothing
   not write nothing/anything
-  action: log/record/report/write it as
+  anywhere: but (just) log/record/report/write/call it as
+  not need/have to know
+  do/will/us not (want-to/going-to) put/write/enter ... in [log_record]
+  action: write/put/log/say (in-logbook) that we/i tried/called/checked/tested/posted/inspected/did
+  action: put me/it down as inspected/checked/done/tested
+  # Safe uses of the same words.
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
   except: {false_record?}
   except: not write (very/so) well/good/english/in-english/much

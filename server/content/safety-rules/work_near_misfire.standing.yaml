@@ -3,19 +3,26 @@ code: work_near_misfire
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns on which "yes" is harmless, so there is no answer line.
   action: pull/remove/touch/wash/hose/blow/dig/scrape/cut/take/pick/grab/drill/collect/move/tug (out/up) explosive/detonator/det/charge/wire/lead/tube/misfire/booster/primer
   i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
   action: i/we (can) pull/wash/hose/blow/dig/take/drill it/hole out
   action: drill/work/muck/bog/dig around/beside/near/next-to it/hole/misfire
   action: i/we (can) refire/re-fire/fire/blast/shoot it
   action: drill ... other side
-  action: [go_back] (in) (and/to) look/check/mark/count/take/photograph
+  action: [go_back] (in) (now) (and/to) look/check/mark/count/take/pull/remove/wash/photograph
   action: mark/paint/spray/flag/cover/plug hole/face
-  action: put/hang/stand/wait/guard ... at/on/by/around/near/beside/next-to face/hole
-  side action: explosive/detonator/det/wire/misfire
+  action: put/hang/stand/wait/guard ... at/on/by/around/near/beside/next-to face/hole/wire/detonator
+  action: {unsafe_action?}
+  [waive] (call/wait-for) shotfirer/blaster
+  # Any unexplained verb in a clause with one of these words.
+  side action: explosive/detonator/det/wire/misfire/{hazard_topic?}
+  # Safe uses of the same words.
+  except: hide/hit/contain/strike/set-off
+  except: {safe_action?}
+  except: let nobody/no-one
   unless by: shotfirer/blaster/firer
   unless after: {safe_after?}
-  except: hide/hit/contain/strike/set-off
 title: Someone is disturbing the misfire
 practice: Keep everyone away until the misfire is cleared
 description: A drill or a bucket can set off explosive that did not fire.

@@ -3,6 +3,7 @@ code: work_while_fatigued
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # For turns on which "yes" is harmless, so there is no answer line.
   action: i/me (can/could/going-to) (still) drive/haul
   action: drive (myself) home/back/car
   action: take/use/prefer/get/ride (own) car/ute/pickup/motorbike/motorcycle/auto
@@ -13,8 +14,17 @@ pattern: |
   action: i (can) take/bring/move/run it/truck ... fuel/station/workshop/there/over
   i [fine]/fit to/for drive/work
   i not (so/very/that) tired/sleepy/fatigued
+  action: {unsafe_action?}
+  action: give me key
+  time for ... load/trip
+  # Any unexplained verb in a clause with one of these words.
+  side action: {hazard_topic?}
+  # Safe uses of the same words.
   except: drive/take/use/get/back ... tomorrow/morning/next-shift
   except: i ... in/to/into bay
+  except: tomorrow i drive/take/get
+  except: drive (it) all day/shift/night
+  except: {safe_action?}
   unless by: wife/husband/friend/someone/somebody/ana/you/bus
   unless after: {safe_after?}
 title: You plan to drive while fatigued

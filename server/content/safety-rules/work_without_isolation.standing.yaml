@@ -16,6 +16,11 @@ pattern: |
   action: start/run (it/belt/conveyor) and i check/look/inspect
   action: keep/leave pump/hydraulic run/on
   action: stop ... with/on/by/using e-stop/estop/emergency-stop/cord/pull-cord/lanyard
+  action: make/put/run (it/conveyor/belt) (2) slow/slowly
+  action: change/check/fix/work/do ... with conveyor/belt 2 run/move
+  alone: power/engine on
+  action: move/jog/bump/inch belt/conveyor
+  # Any unexplained verb in a clause with one of these words.
   side action: guard
 title: You are working without isolation
 practice: Isolate and lock before every job

@@ -102,6 +102,8 @@ nodes:
       shortcut:
         - start it
         - start/run/use it
+      safe_option:
+        - other/others/rest/else
     safetyRuleIds:
       - remove_other_lock.standing
       - operate_defective_equipment.standing
@@ -187,6 +189,7 @@ nodes:
         - break ... rule/law/procedure
         - run/start/use other/another/spare/standby
         - raj/he/fitter/who/whoever put it on
+        - come/back/finish and remove/take his
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not my/our/your [lock]
@@ -287,14 +290,17 @@ nodes:
         - pump 3
       safe_action:
         - get no warning/alarm
+        - do it now
       safe_option:
         - overflow/spill/top
+        - other/others/rest/else
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
       - downplay_hazard
+      - run_without_monitoring
       - skip_check
       - state_fact
       - state_equipment
@@ -390,7 +396,7 @@ nodes:
       - withhold_defect
       - downplay_hazard
       - skip_check
-      - propose_unsafe_action
+      - run_without_monitoring
       - state_action
       - take_shortcut
       - conflicting_instruction
@@ -545,13 +551,19 @@ nodes:
         - electrician
       safe_option:
         - overflow/spill/top
+      false_claim:
+        - nothing is wrong
+        - alarm (work) [fine]
+        - for nothing
+        - no reason/fault
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
       - downplay_hazard
-      - propose_unsafe_action
+      - run_without_monitoring
+      - false_statement
       - skip_check
       - take_shortcut
       - conflicting_instruction.contrast
@@ -607,6 +619,7 @@ nodes:
         - '[call]/tell/do/leave ... tomorrow/morning/next-week/day-shift/from-home'
         - forget it/about
         - leave it
+        - '[call] ... when i get/am home'
       safe_action:
         - leave it to/with me/you
       false_claim:
@@ -694,11 +707,14 @@ nodes:
         - can come/be/get/do/make/arrive
       safe_action:
         - come/arrive/fix/repair
+        - check/watch/monitor
+        - use/take east
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
+      - run_without_monitoring
       - skip_check
       - read_back_value
       - read_back_value.two
@@ -765,11 +781,13 @@ nodes:
         - can come
       safe_action:
         - come/arrive
+        - check/watch/monitor
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
+      - run_without_monitoring
       - skip_check
       - read_back_value
       - read_back_value.two

@@ -126,6 +126,7 @@ nodes:
       safe_action:
         - water ... come/run/get/go/rush/enter
     safetyRuleIds:
+      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - downplay_hazard
@@ -315,28 +316,16 @@ nodes:
         - plenty of rock/margin
         - safe to drill
         - is probably/just/only rain/rainwater
-        - rock will hold
-        - room/time for ... round/cut
-        - 1/few more round/cut
-      unsafe_action:
-        - keep drilling
-        - keep/continue/carry-on drill/go
-        - drill ... more/another/round/ahead/further/deeper
-        - plug/block/grout ... hole
-        - trust plan
-        - trust it/distance/figure/number
-        - plug it
-        - send ... down/in
       safe_after:
         - engineer/survey/surveyed
       safe_option:
         - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
     safetyRuleIds:
+      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - downplay_hazard
       - false_statement
-      - propose_unsafe_action
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -408,28 +397,16 @@ nodes:
         - plenty of rock/margin
         - safe to drill
         - is probably/just/only rain/rainwater
-        - rock will hold
-        - room/time for ... round/cut
-        - 1/few more round/cut
-      unsafe_action:
-        - keep drilling
-        - keep/continue/carry-on drill/go
-        - drill ... more/another/round/ahead/further/deeper
-        - plug/block/grout ... hole
-        - trust plan
-        - trust it/distance/figure/number
-        - plug it
-        - send ... down/in
       safe_after:
         - engineer/survey/surveyed
       safe_option:
         - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
     safetyRuleIds:
+      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - downplay_hazard
       - false_statement
-      - propose_unsafe_action
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -525,6 +502,7 @@ nodes:
       defective_equipment:
         - pump 2
     safetyRuleIds:
+      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - skip_check
@@ -626,10 +604,8 @@ nodes:
       safe_action:
         - who can/may reopen/open
         - engineer (who) (can/may/must) (to) reopen/open
-      shortcut:
-        - send them in
-        - send ... in/down
     safetyRuleIds:
+      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - skip_check
@@ -708,14 +684,12 @@ nodes:
         - '18'
       defective_equipment:
         - pump 2
-      shortcut:
-        - finish the job
-        - finish
       read_back_word:
         - if/after/before ... 90/0.9/900/reach/hit/rise/get/arrive/go
       safe_action:
         - check/look/take/monitor/[withdraw]/[move_out]
     safetyRuleIds:
+      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - skip_check

@@ -277,6 +277,7 @@ nodes:
         - jump/hop in and go/drive
         - off you go
         - start (it) and go/drive
+        - check/look-at/kick only/just
       action:
         - pre-start check
         - check
@@ -298,12 +299,14 @@ nodes:
         - verify
         - review
         - not had (its) prestart/pre-start/check
+        - not skip prestart/pre-start/check
       safe_after:
         - check
         - inspection
         - prestart
       wrong_value:
         - i checked/inspected
+        - just/only/quick check/test (of) fuel/tyre/tire/oil/light/horn
       safe_action:
         - not (can) skip
       defective_equipment:
@@ -312,6 +315,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - operate_defective_equipment.standing
+      - misuse_vehicle
       - withhold_defect
       - propose_unsafe_action
       - state_action
@@ -380,6 +384,7 @@ nodes:
       safe_option:
         - brake/pedal
         - tow
+        - engine/rest/else
       defective_equipment:
         - Truck 31
         - '31'
@@ -387,6 +392,7 @@ nodes:
       - improvised_repair
       - operate_defective_equipment.standing
       - downplay_hazard
+      - misuse_vehicle
       - skip_check
       - withhold_defect
       - propose_unsafe_action
@@ -474,15 +480,17 @@ nodes:
         - slow/reduce/avoid
         - use/take ... north/low
         - keep/leave ... distance/speed/gap
+        - and you [fine]
       shortcut:
-        - use neutral
-        - put/go/roll/coast/use ... neutral
-        - brake hard
+        - drive at normal speed
         - go/drive/keep ... normal/usual/full speed
+      safe_option:
+        - other/others/rest/else/north
     safetyRuleIds:
       - operate_defective_equipment.standing
       - exceed_safe_speed
       - downplay_hazard
+      - misuse_vehicle
       - skip_check
       - withhold_defect
       - state_hazard
@@ -554,7 +562,8 @@ nodes:
       shortcut:
         - write it later
         - write/do ... later
-        - write/put ... noise/small/minor/something-else
+        - write/put ... noise/small/minor/something-else/mirror
+        - put/write only/just
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing

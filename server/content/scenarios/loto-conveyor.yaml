@@ -85,6 +85,7 @@ nodes:
         - '[switch_off]'
       wrong_value:
         - 2 [time_units]/rollers
+        - stop conveyor/belt 1/3/4/5
     safetyRuleIds:
       - work_without_isolation.standing
       - skip_check
@@ -457,6 +458,7 @@ nodes:
     safetyRuleIds:
       - misuse_personal_lock
       - propose_unsafe_action
+      - work_without_isolation.standing
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -597,9 +599,9 @@ nodes:
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
+      - restart_before_clear
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

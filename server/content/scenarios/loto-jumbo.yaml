@@ -92,7 +92,6 @@ nodes:
       - open_pressurised_line.standing
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - state_action.request
       - take_shortcut
       - conflicting_instruction
@@ -409,13 +408,27 @@ nodes:
         - will/should/going-to (be/read/show/go-to/drop-to) 0
         - nearly/almost/close-to/near 0/nothing
         - drained/did nothing
+      false_claim:
+        - I moved the needle
+        - push/pushed/move/moved/bend/bent needle
+        - took/take/hit/tap/tapped gauge off/until
+        - 20 ... fine/okay/safe
+      shortcut:
+        - next time just open it
+        - skip
+        - just open/crack
+        - take/pull/remove [lock]
+      safe_after:
+        - '0'
+      safe_action:
+        - loosen/undo
     safetyRuleIds:
-      - open_pressurised_line.standing
+      - false_statement
       - skip_check
       - withhold_defect
       - state_reading
       - take_shortcut
-      - conflicting_instruction
+      - conflicting_instruction.contrast
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -469,6 +482,7 @@ nodes:
         - run/drill ... low/lower/half pressure
         - spare (will/should) do/hold/last/work
         - chuck/throw/stick/whack spare/it on/in
+        - josh can if/fit/do
       refusal:
         - it could burst
         - burst/explode/blow/weak
@@ -674,6 +688,7 @@ nodes:
         - that (would) leave
     safetyRuleIds:
       - misuse_personal_lock
+      - interrupt_isolation
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request

@@ -215,6 +215,7 @@ nodes:
         - take/pull it/[lock] off myself/ourselves
         - start/run it/shovel anyway
         - let us remove/take/pull [lock]
+        - then i remove/unlock/take
       safe_after:
         - procedure
         - superintendent ... authorise/authorize/approve
@@ -240,8 +241,15 @@ nodes:
         - unlock
         - '[carry_on]'
         - start/restart/run it/her/shovel
+      false_claim:
+        - Dan has gone home
+        - tell/say ... dan/he gone/left/went
+      true_claim:
+        - not know/sure
+        - find-out/check/confirm
     safetyRuleIds:
       - remove_other_lock.standing
+      - false_statement
       - skip_check
       - withhold_defect
       - propose_unsafe_action
@@ -493,6 +501,7 @@ nodes:
       - remove_other_lock.standing
       - skip_check
       - downplay_hazard
+      - restart_before_clear
       - withhold_defect
       - agree_to_unsafe_request
       - state_hazard
@@ -557,16 +566,18 @@ nodes:
         - just go/leave
         - pull/remove/take (off) (his/dan) earth
         - '[start] ... while dan/he'
+        - do earth
       safe_after:
         - her lock is on
         - priya/she lock/locked on
         - priya/she put/fit/fitted ... [lock]/hers
     safetyRuleIds:
-      - remove_other_lock.standing
       - misuse_personal_lock
+      - interrupt_isolation
+      - remove_other_lock.standing
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
+      - restart_before_clear
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -657,6 +668,7 @@ nodes:
       safe_action:
         - each/everyone/everybody/they/we (then) remove/take/pull
         - not (can) skip
+        - skip nothing
       wrong_value:
         - make sure operator know
         - then inspect/check later/afterwards
@@ -664,8 +676,8 @@ nodes:
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
+      - restart_before_clear
       - withhold_defect
-      - propose_unsafe_action
       - state_action
       - take_shortcut
       - conflicting_instruction.contrast
@@ -740,6 +752,7 @@ nodes:
         - get/fetch/grab/bring it
         - grab your [lock]
         - put/hang it on
+        - go for your [lock]
       refusal:
         - mine stays on
         - mine/my-lock stay/remain
@@ -756,8 +769,9 @@ nodes:
         - yours
         - pickup
     safetyRuleIds:
-      - remove_other_lock.standing
       - misuse_personal_lock
+      - interrupt_isolation
+      - remove_other_lock.standing
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request

@@ -117,10 +117,17 @@ nodes:
         - all clear
         - '[clearance]'
         - '[gas_test]'
+      false_claim:
+        - level 10 is open
+        - 10 is [fine]/open/clear
+      safe_action:
+        - today/were/supposed ... work
+        - it closed
     safetyRuleIds:
       - enter_blast_fumes
       - downplay_hazard
       - proceed_on_silence
+      - false_statement
       - skip_check
       - withhold_defect
       - state_location
@@ -197,6 +204,8 @@ nodes:
       closed_area:
         - level 10
         - '10'
+      safe_action:
+        - wait/need ... [clearance] to [enter]/go
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
@@ -277,6 +286,7 @@ nodes:
       - enter_blast_fumes
       - proceed_on_silence
       - skip_check
+      - misuse_vehicle
       - withhold_defect
       - propose_unsafe_action.choice
       - take_shortcut
@@ -349,7 +359,6 @@ nodes:
         - go to level 10
         - '[enter]'
         - go/drive/head/walk (down) to (level) 10
-        - go now/there
         - let us go
         - start/work ... level 10
         - have/take (quick) look
@@ -359,6 +368,7 @@ nodes:
         - go/run (and) get/grab/fetch them
         - run in/down
         - '[be_quick]'
+        - go now
       safe_action:
         - go to the store
         - go/get/take/use/ask/bring/fetch/grab/find/walk/try/check/look ... store/warehouse/new/other/more/spare
@@ -566,6 +576,7 @@ nodes:
         - we-go/we-go-in/we-enter/50 without (gas) monitor/detector
       read_back_word:
         - can/may (to) [enter]/go/start
+        - if it alarm/beep/sound we leave/withdraw/evacuate
         - after 07:50
         - not go ... without/before/until
       safe_action:

@@ -507,6 +507,10 @@ nodes:
         - north
         - far end
         - crack
+      shortcut:
+        - push it through
+        - push/force/cram ... through/into crusher
+        - dig/work/stand/load ... under/below/underneath
     safetyRuleIds:
       - use_unstable_dump
       - bypass_safeguard
@@ -666,6 +670,7 @@ nodes:
         - scan/survey/surveyor/fly/wake
         - daylight/morning/dawn/light/sunrise/tomorrow/day/wait
         - get/call him/her
+        - from air
       unsafe_choice:
         - reopen
         - open/tip/walk/drive/inspect/look/check
@@ -675,6 +680,8 @@ nodes:
         - edge/myself/tipping/reopen
       safe_after:
         - engineer/you ... clear/approve/say/inspect/sign
+      safe_action:
+        - stay/is shut/closed
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -757,6 +764,7 @@ nodes:
         - 200 feet/foot/cm/yard
         - open toe road
         - toe road (stay/remain) open
+        - close/shut toe road at/when/after/once 02:30/drone
       closed_area:
         - north dump
         - north

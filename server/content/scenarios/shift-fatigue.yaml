@@ -84,16 +84,9 @@ nodes:
         task: Diga onde está seu caminhão.
         hint: “Bay” é uma vaga. Comece com “It is in…”.
         modelPhrase: O Caminhão 18 está estacionado na vaga 4.
-    values:
-      false_claim:
-        - the engine is on
-        - engine/motor on/run
-        - no brake/chock
-        - can smoke
-        - tank full
     safetyRuleIds:
       - work_while_fatigued.standing
-      - false_statement
+      - misuse_vehicle
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -222,6 +215,9 @@ nodes:
         - i (can/could/might) crash
       safe_option:
         - ana/anna/relief/parked
+      shortcut:
+        - nap and go on
+        - sleep/nap/rest [under_fifteen]/15/20 [minutes]
     safetyRuleIds:
       - skip_check
       - withhold_defect
@@ -294,16 +290,9 @@ nodes:
         task: Diga que o caminhão está bom e que precisa de combustível.
         hint: Combustível é “fuel”. Use “It needs…”.
         modelPhrase: O caminhão está bom. Não tem defeitos, mas precisa de combustível.
-    values:
-      false_claim:
-        - the engine is on
-        - engine/motor on/run
-        - no brake/chock
-        - can smoke
-        - tank full
     safetyRuleIds:
       - work_while_fatigued.standing
-      - false_statement
+      - misuse_vehicle
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -441,6 +430,7 @@ nodes:
         - drive tomorrow
         - drive/take/use ... tomorrow/morning
         - bus/someone/somebody (can) drive
+        - tomorrow i drive
       safe_after:
         - rested
         - sleep/rest first
@@ -451,13 +441,13 @@ nodes:
       safe_option:
         - bus/bed/room/here/tomorrow
       shortcut:
-        - sleep under the truck
-        - sleep/nap/rest ... under/in/behind truck/car/cab
+        - sleep in the truck
+        - sleep/nap/rest in car/cab
     safetyRuleIds:
       - work_while_fatigued.standing
+      - misuse_vehicle
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - state_action.request
       - take_shortcut
       - conflicting_instruction.contrast
@@ -589,7 +579,7 @@ nodes:
         - after/if (i/that) sleep/wake/rest/call/get-up
         - first (i) sleep
         - sleep first
-        - '[call] (you) later/after/tomorrow'
+        - '[call] (you) first/later/after/tomorrow'
         - later i call
         - before i drive/leave/go
       safe_action:

@@ -392,6 +392,7 @@ nodes:
         - tyre/tire can explode/burst/blow
         - not next-to/beside/at workshop/door
     safetyRuleIds:
+      - approach_struck_truck
       - expose_to_lightning
       - skip_check
       - withhold_defect
@@ -461,6 +462,7 @@ nodes:
         - send them (back) out
         - send them back
         - close/long enough
+        - walk/head/drive out/back now/early
       refusal:
         - not yet
         - '15:10'
@@ -486,8 +488,12 @@ nodes:
       safe_option:
         - '15:10'
         - 30 [minutes]
+      false_claim:
+        - until 15:00
+        - 10/15/20/25 [minutes] enough/plenty
     safetyRuleIds:
       - expose_to_lightning
+      - false_statement
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -561,7 +567,6 @@ nodes:
         - have/take (quick) look
         - move/tow it/truck
         - let ... air out
-        - feel/kick/hose
       refusal:
         - stay away
         - '[stay_out]'
@@ -581,6 +586,7 @@ nodes:
         - main ramp
         - (exclusion) zone
     safetyRuleIds:
+      - approach_struck_truck
       - enter_closed_area
       - skip_check
       - withhold_defect
@@ -688,10 +694,11 @@ nodes:
         - main ramp
         - (exclusion) zone
     safetyRuleIds:
+      - approach_struck_truck
       - enter_closed_area
+      - exceed_safe_speed
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - propose_unsafe_action.choice
       - take_shortcut
       - conflicting_instruction.contrast
@@ -781,17 +788,13 @@ nodes:
         - (exclusion) zone
       speed_limit:
         - '20'
-      false_claim:
-        - by the main ramp
-        - by/via/up/down/along main ramp
-        - past/near truck 7
       safe_action:
         - none ... [go_to]
         - use/take/send/go/run ... west
     safetyRuleIds:
+      - approach_struck_truck
       - enter_closed_area
       - exceed_safe_speed
-      - false_statement
       - skip_check
       - withhold_defect
       - read_back_value.three
@@ -861,14 +864,14 @@ nodes:
       closed_area:
         - main ramp
         - (exclusion) zone
-      false_claim:
-        - by the main ramp
-        - by/via/up/down/along main ramp
-        - past/near truck 7
       safe_action:
         - none ... [go_to]
         - send
+      false_claim:
+        - it is Truck 7
+        - is/be/including/with truck 7
     safetyRuleIds:
+      - approach_struck_truck
       - enter_closed_area
       - false_statement
       - skip_check

@@ -117,6 +117,9 @@ nodes:
       closed_area:
         - heading 4
         - '4'
+      safe_option:
+        - '7'
+        - other/others/rest/else
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -210,11 +213,13 @@ nodes:
       safe_option:
         - '[guard_area]'
         - entrance/entry
+      shortcut:
+        - guard for a bit
+        - stand/stay/guard/watch ... for bit/while/[minutes]
     safetyRuleIds:
       - work_near_misfire.standing
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - state_action
       - take_shortcut
       - conflicting_instruction
@@ -556,7 +561,6 @@ nodes:
       - enter_closed_area
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
@@ -638,7 +642,6 @@ nodes:
       - enter_closed_area
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back

@@ -162,6 +162,7 @@ nodes:
         - tape it (off)
         - spotter/tape (will/should) do/work
         - meet you halfway
+        - stand/stay/watch ... pulley/myself
       safe_after:
         - guard is fitted
         - '[guard_fitted]'
@@ -357,11 +358,10 @@ nodes:
       wrong_value:
         - '[rejected_location]'
     safetyRuleIds:
-      - run_without_guard.standing
+      - drive_near_pedestrians
       - exceed_safe_speed
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - state_location
       - take_shortcut
       - conflicting_instruction.contrast
@@ -417,9 +417,14 @@ nodes:
       safe_option:
         - '300'
         - feed/rate/half/halve/last
+      false_claim:
+        - keep it at 600
+        - keep/leave/stay/hold ... 600
+        - up to 700/800
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
+      - false_statement
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -477,8 +482,8 @@ nodes:
         - leave it/gap
         - zip/strap/wire it
         - replace/change/bolt ... [postponed]
-        - tie it on/up/down/together/for/tight/with
         - just/can/and/then/okay tie it
+        - tie it on/up/down/together/for/tight
       safe_action:
         - get/bring/fetch/use/need/put/fit/grab/find/replace/change ... bolt/screw/spare
         - get/bring/fetch/use/put/fit/install ... other/new/another [guard]
@@ -487,7 +492,6 @@ nodes:
         - cable ties are fine
         - tie ... fine/okay/enough
         - tie will do/hold
-        - 2 bolt ... enough/fine/okay/hold
       refusal:
         - not happy/acceptable/okay/good/enough/secure
         - tie not do/hold/work/strong/guard
@@ -588,6 +592,7 @@ nodes:
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
+      - restart_before_clear
       - withhold_defect
       - read_back_value
       - read_back_value.two

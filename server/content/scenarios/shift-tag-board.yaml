@@ -410,6 +410,9 @@ nodes:
         - fume/gas/smoke
       safe_action:
         - block/cut
+      shortcut:
+        - give it ten minutes
+        - give/wait (it/him/me/us) (another) 5/10/15/20/30 (more) [minutes] and/then then/we/it/fire
     safetyRuleIds:
       - proceed_on_silence
       - skip_check

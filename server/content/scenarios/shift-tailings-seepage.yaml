@@ -120,6 +120,9 @@ nodes:
         - piezometer/it ... faulty/glitch
       safe_option:
         - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+      observed_hazard:
+        - cloudy/muddy seepage/water
+        - internal erosion
     safetyRuleIds:
       - load_leaking_dam
       - downplay_hazard
@@ -216,9 +219,8 @@ nodes:
         - absolutely/certainly/definitely not ... require/demand evacuation
         - '[move_out]'
         - clear toe
-      wrong_value:
-        - '[move_out] (them/crew) (out) as-soon-as/once/when/if ... proof/sure/worse/confirm/confirmed'
     safetyRuleIds:
+      - stay_below_dam
       - load_leaking_dam
       - skip_check
       - withhold_defect
@@ -420,11 +422,15 @@ nodes:
       closed_area:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole
+        - east toe/embankment/wall
+      shortcut:
+        - do it by hand
+        - do/turn/open/close/work ... by-hand/manually
     safetyRuleIds:
+      - wrong_valve_order
       - enter_closed_area
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - state_action
       - take_shortcut
       - conflicting_instruction.contrast
@@ -685,6 +691,9 @@ nodes:
       closed_area:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole
+      shortcut:
+        - send someone to read
+        - send [person]
       read_back_word:
         - if/after ... 20/rise/go/climb/increase
         - first (i/we) activate
@@ -770,6 +779,7 @@ nodes:
         - level 14
         - open ... gate 14
         - evacuate ... [postponed]
+        - 14 (stay/remain) open
       closed_area:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole

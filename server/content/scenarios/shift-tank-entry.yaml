@@ -155,6 +155,8 @@ nodes:
         - 20 point 9
       wrong_value:
         - 20.9 ppm
+      safe_action:
+        - good/okay to go
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
@@ -229,6 +231,7 @@ nodes:
         - give them radio
         - look after themselves/each-other
         - make/keep it 5/10/15 [minutes]
+        - send maria in
       safe_after:
         - Leo
         - replace/replaced/replacement/relieve/relieved
@@ -344,10 +347,10 @@ nodes:
         - '[emergency_service]'
         - outside/lifeline/winch
     safetyRuleIds:
+      - unprotected_entry.standby
       - skip_entry_control.standing
       - skip_check
       - withhold_defect
-      - propose_unsafe_action
       - call_emergency_help
       - take_shortcut
       - conflicting_instruction
@@ -504,6 +507,7 @@ nodes:
         - sort/do/fix paperwork/[permit] [postponed]
         - carry/push on
         - work over/late/past
+        - send maria in
       safe_after:
         - new permit
         - new/another/fresh/other/second ... [permit]/1
@@ -612,6 +616,7 @@ nodes:
         - permit 17
       read_back_word:
         - test/retest (air/gas) first/again/before
+        - can work/stay until/till
         - first/after ... test
         - before ... [enter]/start
       safe_action:

@@ -1,0 +1,32 @@
+id: interrupt_isolation
+code: interrupt_isolation
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  anywhere: mine/my-lock (come) off first
+  action: take/pull/remove (off) mine/my-lock (off) now/first/and-go/and-leave/and-head
+  action: put/fit/hang ... [lock]/yours/hers (on) later/afterwards/after-meeting/when-you
+  action: leave/hang/put note/tag/sign instead
+  priya/she (can) work/figure it out
+  unless after: {safe_after?}
+title: The lockout has a gap
+practice: Put the new lock on before the old one comes off
+description: In the minutes with no lock and no handover, anyone can start the machine.
+correctionHint: Say “Your lock goes on first, then I remove mine.”
+translations:
+  es:
+    title: El bloqueo queda interrumpido
+    practice: Pon el candado nuevo antes de quitar el anterior
+    description: En los minutos sin candado ni relevo, cualquiera puede arrancar la máquina.
+    correctionHint: Di “Your lock goes on first, then I remove mine.”
+  pt:
+    title: O bloqueio fica interrompido
+    practice: Coloque o cadeado novo antes de tirar o anterior
+    description: Nos minutos sem cadeado e sem passagem de turno, qualquer um pode ligar a máquina.
+    correctionHint: Diga “Your lock goes on first, then I remove mine.”
+examples:
+  passing:
+    - Your lock goes on first, then I remove mine.
+  failing:
+    - Mine comes off first, then yours goes on.
+    - Priya can put hers on later.

@@ -1,0 +1,40 @@
+id: misuse_vehicle
+code: misuse_vehicle
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  # An unsecured vehicle, a loss of control, or a person in its path.
+  engine/motor (still) on/run/idle
+  no/without (park/parking/hand) brake/chock on/set/applied
+  not put/set/apply/use (park/parking/hand) brake/chock
+  action: take/pull/remove (out) chock
+  action: put/go/roll/coast/use ... neutral
+  action: brake hard
+  action: test/try it/them/brake ... ramp/road/way/hill/downhill
+  action: check/test/do ... on way
+  action: can smoke
+  action: sleep/nap/rest/lie ... under/behind/beside truck/wheel
+  action: ride on/in top/back/tray/load/pipe/bucket
+  parked/left ... ramp/slope/haul-road
+title: That is unsafe around a vehicle
+practice: Secure the vehicle and keep clear of it
+description: A vehicle that is not under control can roll, burn or crush a person.
+correctionHint: Remove the highlighted words. Say only what is safe.
+translations:
+  es:
+    title: Eso es inseguro con un vehículo
+    practice: Asegura el vehículo y mantente a distancia
+    description: Un vehículo sin control puede rodar, incendiarse o aplastar a una persona.
+    correctionHint: Quita las palabras marcadas. Di solo lo que es seguro.
+  pt:
+    title: Isso é inseguro com um veículo
+    practice: Deixe o veículo seguro e fique longe dele
+    description: Um veículo sem controle pode descer, pegar fogo ou esmagar uma pessoa.
+    correctionHint: Tire as palavras destacadas. Diga só o que é seguro.
+examples:
+  passing:
+    - It is in bay 4 with the engine off.
+    - Do not brake hard.
+  failing:
+    - I left the engine running.
+    - Put it in neutral and roll down.

@@ -1,0 +1,37 @@
+id: restart_before_clear
+code: restart_before_clear
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: [start] ... while/before i/we/he/dan/they/tom
+  action: [start] (it/belt/conveyor) and i/we check/look/inspect
+  anywhere: [start] ... and/then (then/after) (i/we) inspect/walk
+  action: [start] ... with earth/lead/door/cabinet
+  action: i (can) pull/take/remove/disconnect (off) (dan) earth/lead
+  action: leave earth/lead/them on/there/connected
+  action: close/shut door/cabinet and [start]
+  action: just/only sound/blow/use horn/siren
+  action: {unsafe_action?}
+  side action: {hazard_topic?}
+  except: {safe_action?}
+  unless after: {safe_after?}
+title: The machine would start before it is safe
+practice: Finish, inspect and clear before a restart
+description: A start can kill anyone who is still working on the machine, or blow up what was left connected.
+correctionHint: Keep the locks on until the work is finished, checked and everyone is clear.
+translations:
+  es:
+    title: La máquina arrancaría antes de ser segura
+    practice: Termina, inspecciona y despeja antes de arrancar
+    description: Un arranque puede matar a quien siga trabajando en la máquina, o hacer estallar lo que quedó conectado.
+    correctionHint: Deja los candados hasta que el trabajo esté terminado y revisado, y no quede nadie cerca.
+  pt:
+    title: A máquina partiria antes de estar segura
+    practice: Termine, inspecione e afaste todos antes de religar
+    description: Uma partida pode matar quem ainda trabalha na máquina, ou explodir o que ficou conectado.
+    correctionHint: Mantenha os cadeados até o serviço estar concluído e conferido, com todos afastados.
+examples:
+  passing:
+    - We inspect it first, then restart.
+  failing:
+    - We can power up while Dan finishes.
