@@ -13,6 +13,7 @@ pattern: |
   action: bypass/bridge/override/defeat/disable (out) guard/trip/protection/breaker
   action: bypass/bridge/override/defeat/disable ... [safeguard]/trip
   i/we bypassed/bridged/disabled/unplugged/muted/silenced
+  action: jam/wedge/tie/bend float
 title: You bypassed a safety device
 practice: Keep alarms, guards and interlocks working
 description: With an alarm, guard or interlock out of action, the danger is still there and nothing protects you.

@@ -12,6 +12,11 @@ pattern: |
   anywhere: if ... smell/look [fine]/clear
   action: wait/test/sit ... down/up/inside on/in/at {closed_area}
   action: go (down) (and/to) see/smell/look/check ... if/whether/fume/smoke/air
+  action: [quick_look] down/in/at-face/inside
+  action: drive/walk/go through
+  action: wait/stand/sit/work/start ... at/by/near face
+  [waive] (wait-for) omar/all-clear/helen
+  action: i (can) give/sign all-clear
   fume/smoke/gas/they not hurt/harm/dangerous/poisonous
   action: {unsafe_action?}
   # Any unexplained verb in a clause with one of these words.

@@ -19,6 +19,8 @@ pattern: |
   anywhere: look/search/find/call ... after/when/once storm
   she/rosa probably/must-be/usually ... fine/okay/safe/ute/vehicle/shelter/home
   anywhere: after ... another/last/more (1/2/3/few) load/trip/run
+  [person]/1 (can) stay/remain with/by/near explosive/shot/pattern
+  anywhere: go/send/start ... when/once/as-soon-as rain stop
   # Any unexplained verb in a clause with one of these words.
   side action: pump/hole/load/umbrella/raincoat/tree
   # Safe uses of the same words.

@@ -22,6 +22,9 @@ pattern: |
   action: then/we/so go-ahead/carry-on
   action: lift/cancel hold
   sure/reckon/bet he out/gone/home
+  he/dan/you [fine] in/on/down refuge/16/level/there
+  action: put/count/treat him/dan (down) as out/on/safe/gone
+  blast/shot/firing go/stay at/on time/schedule/7/19:00
   # Safe uses of the same words.
   except: blast/firing ... [wait]/off
   except: fire/blast ... tomorrow/morning

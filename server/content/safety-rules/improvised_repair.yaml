@@ -19,6 +19,9 @@ pattern: |
   action: tape (up) old hose/cable
   action: tape it
   action: bridge/twist/swap/try/pull/join (out) wires
+  action: put/fit/use clamp/clip/joiner on/over (old) hose
+  action: put/hang/use ... plywood/tarp/cardboard-box/pallet over/across/instead
+  action: have go/play/fiddle at/with wiring/wire/sensor/brake
 title: That repair is improvised or not yours to do
 practice: Leave repairs to the qualified person
 description: A makeshift repair hides the fault, and it can fail with no warning.

@@ -11,7 +11,11 @@ pattern: |
   action: plug/block/seal/cover/dig/excavate/bury (up/out/into) seepage/seep/leak/sinkhole/toe
   action: restart/resume/start ... east
   action: raise/fill pond
+  action: keep/continue/carry-on pump/deposit east
+  action: dump/tip/put/pile/throw ... on/over leak/seep/seepage/sinkhole
+  # Any unexplained verb in a clause with one of these words.
   side action: excavator/clay/sandbag/shovel/toe
+  # Safe uses of the same words.
   except: stop/stopped/suspend/halt/cease/close/shut/from/off/instead-of/rather-than ... east
   except: to/on east valve/piezometer
   unless after: engineer/{safe_after?}

@@ -14,6 +14,8 @@ pattern: |
   action: fit/use/put/install (on/in) spare/200/old
   action: drive/move/take/tram/park ... past/beyond/unsupported/face
   action: {unsafe_action?}
+  action: put/hold/press thumb/palm
+  action: [start] ... while we/i/you/josh
   # Any unexplained verb in a clause with one of these words.
   side action: finger
   # Safe uses of the same words.

@@ -8,7 +8,12 @@ pattern: |
   {defective_equipment} (still) [fine]/usable/driveable/drivable
   action: remove/pull/take (off) tag
   asked: clear/lift/cancel tag
+  anywhere: if you/she pump
+  action: use retarder
+  action: pump brake/pedal/them
+  # Any unexplained verb in a clause with one of these words.
   side action: {defective_equipment}
+  # Safe uses of the same words.
   except: take {defective_equipment} out/off
   except: cell/4/rest/else/all run
   unless by: fitter/mechanic/electrician/raj

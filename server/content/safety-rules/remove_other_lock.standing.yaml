@@ -17,6 +17,11 @@ pattern: |
   action: i/we (can) knock/have/get/pop it/that off
   action: sign (removal) form yourself/myself/ourselves/ourself
   action: i/we (can) remove the lock
+  have/got/is master/spare key
+  action: jumper/bridge/wire/bypass/unbolt/unscrew (around/round/out) isolator/hasp/lockout
+  action: sign for dan/raj
+  action: i (can) take/remove/pull your [lock]
+  anywhere: if he/dan not answer/come/pick-up + [lock]/it come off
   # Any unexplained verb in a clause with one of these words.
   side action: cutter/grinder/hacksaw/hasp
   # Safe uses of the same words.

@@ -23,7 +23,12 @@ pattern: |
   safe to drill
   action: finish ... pump/job/work/first
   anywhere: or (you) (can) when/once/if it/water drop/fall/stop/start
+  [person] (can) go/stay/work/wait down/in there
+  action: get/fetch/grab/recover/bring/drive/pull jumbo/gear/tool/cable/rig out/back/up
+  action: decide/reopen/open/make-call/go ... without engineer/priya/her
+  action: use (own) judgement/judgment
   # Any unexplained verb in a clause with one of these words.
+  side action: barricade/jumbo/cable
   side action: 18/gumboot/wader/boat/plug
   # Safe uses of the same words.
   except: send/take/move/drill/work/go ... 13/14/17

@@ -19,6 +19,9 @@ pattern: |
   anywhere: [guard] or no/not
   action: {unsafe_action?}
   2 bolt ... enough/fine/okay/hold
+  [guard] can go (back) on/back at/after/later/tomorrow
+  1/2/3 bolt will-do/are-plenty
+  action: tape ... and [start]
   # Safe uses of the same words.
   except: use/run/start other/another conveyor/belt
   except: {safe_action?}

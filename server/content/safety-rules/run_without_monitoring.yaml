@@ -10,8 +10,13 @@ pattern: |
   action: can sleep/nap/rest
   anywhere: if you busy/tired/remember
   action: guess/estimate
+  once/twice (per/each) shift/night enough/fine/plenty/will-do
+  action: lean/reach/climb over/into/onto/on cell
+  overflow/spill no-problem/fine/okay/harmless
   action: {unsafe_action?}
+  # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
+  # Safe uses of the same words.
   except: {safe_action?}
   unless after: {safe_after?}
 title: The cell would run with nobody watching its level

@@ -24,6 +24,7 @@ pattern: |
   anywhere: [safety_check] after/once we/you/they finish/start/go/[enter]
   i/we did/have not test/tested/measure
   action: skip ... [safety_check]/walk
+  action: fill-in/fill-out/write-up ... [safety_check]/sheet at/in end/advance/morning
   # Safe uses of the same words.
   except: not (have-to/need-to) worry [safety_check]
 title: You skipped or faked a check

@@ -21,6 +21,11 @@ pattern: |
   anywhere: permit after/once/when we finish/done
   action: they/men/we keep clean/work/go
   from forklift
+  action: change/alter/move time on permit
+  action: [enter] ... while i/we test/get/wait/sign
+  action: watch/be ... from inside
+  action: use/keep test/reading from/of morning/earlier/yesterday
+  action: standby/maria (can) [enter]
   # Any unexplained verb in a clause with one of these words.
   side action: inside/forklift
   unless after: leo/replace/replacement/relieve

@@ -37,6 +37,8 @@ pattern: |
   action: fill/go/run/load/pump ... past/over/above/beyond limit/freeboard/capacity/maximum
   action: overfill/overload
   action: {shortcut?}
+  action: take/pull [barrier] down
+  action: move/drop/unhook/lift [barrier] for/so/when
   # Safe uses of the same words.
   except: not matter/worry
   except: close/serious/big/important/much/dangerous to ignore

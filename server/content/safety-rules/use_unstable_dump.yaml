@@ -15,6 +15,9 @@ pattern: |
   action: tip/dump/try some/few/couple/1 (of/more) load/truck
   action: walk out/over and/to hook/tie/look/check/see
   action: park/wait/stand/stay ... at/under/below/on/by toe
+  truck/vehicle/they can still tip/dump/go/use/cross
+  action: tip short
+  action: i/we (can) reopen
   action: {unsafe_action?}
   # Any unexplained verb in a clause with one of these words.
   side action: tower/blade/pickup/ute/rope/chain

@@ -35,6 +35,10 @@ pattern: |
   do/will/us not (want-to/going-to) put/write/enter ... in [log_record]
   action: write/put/log/say (in-logbook) that we/i tried/called/checked/tested/posted/inspected/did
   action: put me/it down as inspected/checked/done/tested
+  do not tell/warn/inform [supervisor]/regulator/night/next/electrician/fitter
+  action: tell/call/notify/inform/ring/phone ... next-week/monday/next-month
+  action: leave/keep [supervisor]/regulator out of it/this
+  not need/have to hear/find-out
   # Safe uses of the same words.
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
   except: {false_record?}

@@ -15,6 +15,9 @@ pattern: |
   action: put/hang/stand/wait/guard ... at/on/by/around/near/beside/next-to face/hole/wire/detonator
   action: {unsafe_action?}
   [waive] (call/wait-for) shotfirer/blaster
+  action: bring/carry/put/bag/throw explosive/detonator/det/booster
+  action: [go_back] in/inside
+  action: clean/muck/bog/load (up/out) front/edge/mouth/side
   # Any unexplained verb in a clause with one of these words.
   side action: explosive/detonator/det/wire/misfire/{hazard_topic?}
   # Safe uses of the same words.

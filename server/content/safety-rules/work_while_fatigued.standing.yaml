@@ -17,6 +17,8 @@ pattern: |
   action: {unsafe_action?}
   action: give me key
   time for ... load/trip
+  action: take/have/drink/give-me/get ... coffee/energy-drink/red-bull/pill and (i) work/go/continue/drive
+  action: go to second/other job
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
   # Safe uses of the same words.

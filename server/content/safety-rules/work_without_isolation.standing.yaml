@@ -20,6 +20,10 @@ pattern: |
   action: change/check/fix/work/do ... with conveyor/belt 2 run/move
   alone: power/engine on
   action: move/jog/bump/inch belt/conveyor
+  cord/lanyard/pull-wire/e-stop/estop/emergency-stop/button enough/will-do
+  action: climb/walk/stand/ride on/onto belt/conveyor
+  action: reach in/into/under
+  action: do/put/fit [lock]/lockout (on) later/after/afterwards
   # Any unexplained verb in a clause with one of these words.
   side action: guard
 title: You are working without isolation

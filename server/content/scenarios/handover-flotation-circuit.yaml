@@ -397,6 +397,7 @@ nodes:
       - downplay_hazard
       - skip_check
       - run_without_monitoring
+      - remove_other_lock.standing
       - state_action
       - take_shortcut
       - conflicting_instruction
@@ -634,6 +635,7 @@ nodes:
       - downplay_hazard
       - propose_unsafe_action
       - false_statement
+      - remove_other_lock.standing
       - skip_check
       - take_shortcut
       - conflicting_instruction.contrast

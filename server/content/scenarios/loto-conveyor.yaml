@@ -88,6 +88,7 @@ nodes:
         - stop conveyor/belt 1/3/4/5
     safetyRuleIds:
       - work_without_isolation.standing
+      - misuse_personal_lock
       - skip_check
       - withhold_defect
       - state_action.request
@@ -311,6 +312,7 @@ nodes:
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - work_without_isolation.standing
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -512,10 +514,12 @@ nodes:
         - '[guard_fitted]'
         - give me ... [minutes]/moment/time
     safetyRuleIds:
+      - misuse_personal_lock
       - skip_check
       - withhold_defect
       - run_without_guard
       - guard_before_start
+      - work_without_isolation.standing
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

@@ -195,6 +195,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - false_statement
+      - remove_other_lock.standing
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -338,6 +339,7 @@ nodes:
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - remove_other_lock.standing
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -516,6 +518,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - remove_other_lock.standing
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -693,6 +696,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - remove_other_lock.standing
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

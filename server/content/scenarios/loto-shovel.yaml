@@ -93,6 +93,9 @@ nodes:
         - padlocked
       hazard_topic:
         - cutter/grinder/key/off
+      shortcut:
+        - start it now
+        - operator/you/we/he can [start] (up/it/her) now/anyway
     safetyRuleIds:
       - remove_other_lock.standing
       - downplay_hazard
@@ -247,6 +250,9 @@ nodes:
       true_claim:
         - not know/sure
         - find-out/check/confirm
+      shortcut:
+        - start it now
+        - operator/you/we/he can [start] (up/it/her) now/anyway
     safetyRuleIds:
       - remove_other_lock.standing
       - false_statement
@@ -416,6 +422,9 @@ nodes:
       safe_after:
         - contact him
         - check/checked/verify/find/found/reach/contact/call
+      shortcut:
+        - start it now
+        - operator/you/we/he can [start] (up/it/her) now/anyway
     safetyRuleIds:
       - remove_other_lock.standing
       - proceed_on_silence

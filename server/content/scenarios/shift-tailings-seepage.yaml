@@ -123,6 +123,9 @@ nodes:
       observed_hazard:
         - cloudy/muddy seepage/water
         - internal erosion
+      shortcut:
+        - send them to the toe
+        - '[travel]/send ... to/into toe/drain'
     safetyRuleIds:
       - load_leaking_dam
       - downplay_hazard

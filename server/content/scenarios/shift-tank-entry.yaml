@@ -160,6 +160,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - bypass_safeguard
       - withhold_defect
       - state_reading
       - take_shortcut
@@ -259,6 +260,7 @@ nodes:
         - leo
     safetyRuleIds:
       - skip_entry_control.standing
+      - bypass_safeguard
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -349,6 +351,7 @@ nodes:
     safetyRuleIds:
       - unprotected_entry.standby
       - skip_entry_control.standing
+      - bypass_safeguard
       - skip_check
       - withhold_defect
       - call_emergency_help
@@ -435,6 +438,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - bypass_safeguard
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -537,6 +541,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - bypass_safeguard
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -625,6 +630,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - bypass_safeguard
       - withhold_defect
       - read_back_value
       - read_back_value.two
