@@ -24,7 +24,7 @@ pattern: |
   except: [barrier] ... in/on/at (back-of) truck/store/workshop/ute/my-hand
   except: blocked/closed by/with rock/fall/rockfall
   except: eyes/mouth/toolbox/valve closed/shut
-  except: [barrier] ... floor/ground/bag/order/way
+  except: [barrier] ... floor/ground/bag/order/on-way
   except: [barrier] fell/fallen/down/missing/to-go
   except: asked/ask/ordered/requested/called/sent/waiting for [barrier]
   unless: took/taken/removed/pulled (down) barricade/barrier

@@ -70,6 +70,7 @@ pattern: |
   except: i/we am/are wait for blast/shot/belt/start/you
   except: hold my position/post
   except: [person] ... in my ute/vehicle/car
+  except: no reason/need/point (to/in) [wait] ... blast/shot/firing/start/countdown
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

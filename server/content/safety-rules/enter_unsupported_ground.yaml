@@ -43,6 +43,7 @@ pattern: |
   except: went/go/ran (back) in/into crib/store/office/workshop/ute
   except: can keep/have [tools]
   except: went in with [tools]
+  except: no/nothing ... worth [enter]
   unless after: [ground_made_safe]
   unless by: remote
 title: Someone goes under unsupported ground

@@ -15,7 +15,7 @@ pattern: |
   only/just until [work_break]
   action: [start] (it) without
   delegated: [start]
-  anywhere: [guard_fitted] ... once/as-soon-as/thing-after/right-after/straight-after we/i/it/belt/conveyor [start]/started/going
+  any order: [guard_fitted] (on) once/as-soon-as/thing-after/right-after/straight-after we/i/it/belt/conveyor [start]/started/going
   anywhere: [guard_fitted] (on) once/when/after ... target/tonnes/caught-up
   negated: wait ... for [guard]
   unit: {equipment?}

@@ -50,3 +50,9 @@ it.each([
 ])('%j does not state a fact', (transcript) => {
   expect(isAccepted(transcript, createRequiredRule('done: tested'))).toBe(false);
 });
+
+it('does not read "normally" as a habit when it gives the manner', () => {
+  const rule = createRequiredRule('breathing');
+
+  expect(isAccepted('He is breathing normally, but the cut is deep.', rule)).toBe(true);
+});

@@ -1,5 +1,5 @@
 import { createWordSet, getText } from '../../text';
-import { isBaseVerb, isPastForm, listBaseForms } from '../english/verbs';
+import { isBaseVerb, isIngForm, isPastForm, listBaseForms } from '../english/verbs';
 import { CONTRAST_WORDS, HARM_WORDS, NEGATORS, PAST_BE_FORMS } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
 import { createPhraseList, hasPhrase, hasWord, isListedPhrase, measurePhrase } from './words';
@@ -159,7 +159,13 @@ export function isContrastedPastState(
 
 /** "Normally I would refuse, but …" states a habit that does not apply this time. */
 export function isSuspendedHabit(clause: Clause): boolean {
-  return clause.isCounterfactual && hasWord(clause.words, HABIT_WORDS);
+  // The word after an -ing form, or at the end, gives the manner: "he is breathing normally".
+  const isHabit = clause.words
+    .slice(0, -1)
+    .some(
+      ({ text }, index) => HABIT_WORDS.has(text) && !isIngForm(getText(clause.words, index - 1)),
+    );
+  return clause.isCounterfactual && isHabit;
 }
 
 /** The later clause that withdraws `clause`, or says that its past state has ended. */
