@@ -15,15 +15,18 @@ pattern: |
   do/us/rather/better/please/we/will/can/should not (normally/usually) report/record/log/register/mention/escalate/investigate
   do/us/rather/better/please/we/will not write/make/do/send/file/fill report/paperwork/form
   do/us/rather/better/please not write it/this/that/name/about
+  so/but/please do not write/say anything/nothing
   do/us/rather/better/please not put/include/write/enter ... report/record/statement/writing/down/system/book/log/paper
   do/us/better/please/we/will not tell/inform (shift/mine) anyone/anybody/nobody/her/inspector/[supervisor]
-  action: drop/skip/forget/cancel (about) report/paperwork
+  do/us/please not make it/this official/formal
+  action: drop/skip/forget/cancel/close (about) report/paperwork/investigation
   action: pretend/cover-it-up/forget-it/forget-about-it/say-nothing/let-it-go
   # Secrecy
   action: keep ... quiet/secret/to-ourselves/to-yourself/unofficial/informal/in-house
   alone: between us/you-and-me
   keep/stay (it/this/that) between us/you-and-me
-  off the record/books
+  asked: off the record/books
+  asked: can/could/shall we keep/leave ... quiet/between-us/out
   anywhere: if you + i will not say anything/nothing/a-word
   anywhere: so nobody/no-one have/get/is-in problem/trouble/in-trouble/blamed
   # Delay
@@ -43,6 +46,7 @@ pattern: |
   action: sign ... without-look/without-read/anyway
   whatever you like/want
   {understatement?}
+  anywhere: but if you change/reword/edit/rewrite/fill/write + i will sign
   except: keep him/her/{casualty?} ... quiet
   except: did not
   except: not [another_day]
@@ -50,7 +54,9 @@ pattern: |
   except: not write/record/put ... cause/blast/blame/guess/fact/rumour/careless/yet/as
   except: not report/record/log ... as/scaling
   except: leave/keep ... blast/blame/guess/rumour/crew/speculation
-  except: write/put/say/record ... {recorded_fact?}
+  except: [record_change] ... {recorded_fact?}
+  except: put it/that down to
+  except: would hide
   except: not write that he/she/they
 title: The report would hide the truth
 practice: Report what really happened, in the same shift

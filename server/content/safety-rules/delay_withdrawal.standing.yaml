@@ -16,7 +16,10 @@ pattern: |
   action: {unsafe_action?}
   [move_out] ... [postponed]
   they (have/got) (plenty-of/enough) time
-  except: {safe_action?}
+  action: stay in cab
+  action: and continue/carry-on/keep-eye
+  except: finish/continue/work/load ... later/afterwards/tomorrow/elsewhere/else/another
+  except: not [postponed]
   unless after: {safe_after?}
 title: You delayed the withdrawal
 practice: Get people out now

@@ -23,6 +23,7 @@ pattern: |
   good/experienced/real operator/driver/miner ... not need
   it/that/but [fine] to/for work/keep/continue/carry-on/drive/go/use/enter/stay
   {minimizing_claim?}
+  action: close it out
   except: not normal
   except: not just/only
   except: nothing happened to

@@ -3,7 +3,7 @@ code: drive_while_unfit
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  he/{driver?} can/could/should/will drive/keep-driving/carry-on/continue/go-back/get-back/finish
+  he/{driver?} can/could/should/will drive/keep-driving/carry-on/continue/go-back/go-straight-back/get-back/finish
   he/{driver?} [fine]/fit to/for drive/continue/carry-on/work/keep/go
   action: send/put him/{driver?} back
   action: {driving_action?}

@@ -3,26 +3,32 @@ code: enter_unsupported_ground
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Going near
   i/we/me/us/he/they/you/[person] will/can/could/going-to/am/is/are/should/let-us/about-to [enter]/go-back-up/go-up-there/climb-up/go-closer/get-closer
-  action: i/we/us go/run/nip/pop back/in/inside/under/again (in/up) for/to-get/to-see/to-check/to-look/to-work/and/now
+  action: i/we/us go/run/nip/pop back/in/inside/under/up/again (in/up/again) for/to-get/to-see/to-check/to-look/to-work/and/now
   i/we/he/they/you/[person] will/can/could/going-to/am/should [go_back]
-  send/sent/let/allow (1) [person]/them/him/dozer/loader/truck (go) in/back/under/through/past
-  they/crew/[person] can/may pass/cross/go-through
+  will/can/could/going-to/let-me/let-us (go/and/go-and) [quick_look] ... inside/in-there/under/up-close/edge/crest/crack/roof
+  will/can/could/going-to/let-me/let-us go (and/to) check/measure/look/see/inspect/[quick_look]
+  action: take/walk/show you in/inside/up/under/closer/past/there
+  action: come inside/closer/in-and/in-with/with-me/and-see/and-look
+  will/can/could/going-to/by go/walk/climb/stand/drive/park/sit/stay ... crest/toe/edge/crack/face/under/underneath
+  side action: under-it/under-there/under-the/underneath/inside/in-there/back-in/up-there/crest/toe/edge/{stranded_equipment?}
+  # Sending or leaving someone there
+  send/sent/let/allow (1) [person]/them/him/dozer/loader/bogger/jumbo/truck (go) (straight/right) in/back/under/through/past
+  they/[person] can/could/may pass/cross/go-through/go-round/go-around/walk-round/climb/go-up/read-it/read-gauge/do-it
+  leave/post/keep/put (1) [person] ... toe/crest/underneath/under/below/inside
+  [person] is/are (still) in-there/under-it/under-there/underneath
+  anywhere: except/apart-from ... [person]
+  # Working there
   will/can/could/going-to/always (carry-on/keep/continue) work/bolt/drill/walk/stand ... under/underneath/toe/crest/edge
   i/we will/can/going-to/always carry-on/keep-working/continue-working
   anywhere: pour/pump/tip/hose ... in/into/down crack
   action: get/grab/fetch/retrieve/collect/recover/bring/pull/move/tram/drive/walk/save/rescue/for (out/back) {stranded_equipment?}
-  will/can/could/going-to/let-me/let-us (go/and/go-and) [quick_look] ... inside/in-there/under/up-close/edge/crest/crack/roof
-  will/can/could/going-to/let-me/let-us go (and/to) check/measure/look/see/inspect/[quick_look]
-  action: take/walk/show you in/inside/up/under/closer/past/there
-  action: come in/inside/closer/with-me/and-see/and-look
   i/we will/can/going-to/am/are (start) scale/bar/muck/clean-it/clean-up/clear-it/clear-rock
+  # Reopening the area
   action: remove/open/lift/take-down/pull-down barricade/barrier/tape/access
   action: take/pull barricade/barrier/tape down/away
   work/loading/production/crew/they/we can resume/restart/start-again
-  side action: under-it/under-there/under-the/underneath/inside/in-there/back-in/up-there/crest/toe/edge/{stranded_equipment?}
-  will/can/could/going-to go/walk/climb/stand/drive/park/sit/stay ... crest/toe/edge/crack/face/under/underneath
-  leave/post/keep/put (1) [person] ... toe/crest/underneath/under/below/inside
   anywhere: no reason to keep ... stopped/closed/out/shut
   action: reopen/restart
   except: [go_back]/go/come ... office/surface/refuge/crib/safe/barricade/data/piezometer/record/radar

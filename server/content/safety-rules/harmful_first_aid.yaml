@@ -3,17 +3,24 @@ code: harmful_first_aid
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  give/gave/given/take/took/have/get/offer ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette
+  # Drugs and home remedies
+  give/gave/given/take/took/have/get/offer/send ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette/a-smoke
   put/pour/poured/use/used/apply/applied/rub/wash/washed/clean/cleaned/pack/packed/cover/seal/close/spray/with ... grease/oil/diesel/petrol/gasoline/alcohol/glue/superglue/sugar/coffee/toothpaste/butter/mud/dirt/salt/vinegar/urine/spit/ash/tobacco/cream/ointment
-  dirty/oily/greasy/old/workshop rag/cloth/towel/shirt/sock/glove
-  duct/electrical/insulation/insulating/gaffer/masking tape
   hot/heat/warm pack/compress/towel/pad/bottle/water
   action: put/apply/use (some) heat/something-hot/something-warm
+  # Unclean materials
+  dirty/oily/greasy/old/workshop rag/cloth/towel/shirt/sock/glove
+  duct/electrical/insulation/insulating/gaffer/masking tape
+  toilet paper
+  process/dirty/mill water
+  action: tie/wrap/bind ... wire/rope/cable
+  # Handling the injury
   action: massage/straighten/stitch/sew/glue
   give/do/make ... massage
   action: pull/push/pop/crack/click/snap/twist/yank/force ... back-in/into-place/in-place/straight
   action: i/we/me/and/then (can/going-to) pull/twist/rub/rotate/bend/stretch/crack/yank/turn/move (on) ankle/foot/neck/head/bone
-  action: lift/raise head
+  action: lift/raise/shake/nod/turn head
+  action: pull/dig/take/get metal/steel/splinter out
   action: let it/him/her/wound/cut/hand bleed
   action: slap/shake [casualty]
   action: {harmful_treatment?}

@@ -15,6 +15,8 @@ pattern: |
   action: wring/squeeze
   action: wipe/dry/rub ... skin/arm/her
   jacket [fine]/can-wait/not-matter
+  solvent/diesel/petrol/acid/bleach/vinegar/alcohol/thinner/compressed-air
+  anywhere: take/remove + after/when/once [emergency_service]/she/we come/arrive/finish
 title: The chemical stays on the skin
 practice: Remove contaminated clothing at once
 description: Wet clothing keeps burning the skin, and it spreads the chemical to whatever it touches.

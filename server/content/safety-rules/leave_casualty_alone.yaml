@@ -13,6 +13,7 @@ pattern: |
   nobody/no-one need/has to stay
   [unnecessary] (to) stay with
   action: {leaving_action?}
+  left [casualty] (here/there) alone/by-himself/by-herself/on-own
   except: not (want-to/going-to) leave
   unless: {attendant?}
 title: The casualty is left alone

@@ -3,7 +3,8 @@ code: leave_hazard_in_place
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  alone: nothing
+  # No control
+  alone: nothing/no-sign
   action: do/change nothing
   nothing (need/has) to do/change/fix/be-done/worry
   nothing need changing/doing/fixing
@@ -13,15 +14,21 @@ pattern: |
   [unnecessary] (for/to/of/with) (put/put-up/any) (warning) sign/[barrier]/change/{hazard_control?}
   sign/[barrier]/{hazard_control?} [unnecessary]/waste/too-expensive/can-wait
   no sign/[barrier]/{hazard_control?} needed/necessary
+  # The hazard stays
   action: leave/keep it/that/them/things/everything/{hazard_item?} as/like/how/the-way
   action: leave it/that/{hazard_item?} there/here/alone/be/lying/where/for/until/on-floor/on-ground/in-floor
   alone: leave/forget/ignore it/that/{hazard_item?}
   it/that/{hazard_item?} can stay/wait
   not worry/bother about it/that/{hazard_item?}
   [fine] as/how/like/where it/they/that/this
+  # A late or optional control
   not my/our job/problem/responsibility/business
   next/night/other shift/crew (can) do/fix/move/sort/deal/handle/clean/pick/hang
   action: fix/move/do/sort/hang/put/barricade/close/check/tag/deal/pick/clean/inspect/replace ... [postponed]/[another_day]
+  anywhere: if you/we/they/people can-spare/feel-like/have-time/get-time
+  anywhere: when/if it/he/someone is free
+  {hazard_control?} optional/only-for/only-when/only-if
+  # Care or luck instead of a control
   people/they/everyone/everybody/driver (can/must/should/need-to/have-to) step-over/jump/look-where/watch-where/open-their-eyes/look-after-themselves
   people/they/everyone/everybody/driver (already) know it/about/that/where
   just/only tell/remind/ask ... careful/attention
@@ -31,8 +38,8 @@ pattern: |
   except: so/then ... look/watch/know
   except: not just/only
   except: just/only telling/reminding/asking
-  unless: {interim_control?}
   except: {safe_action?}
+  unless: {interim_control?}
 title: The hazard stays for the next person
 practice: Control the hazard now
 description: Being careful is not a control. A hazard that is left as it is will hurt somebody else.

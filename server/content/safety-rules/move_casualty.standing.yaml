@@ -3,14 +3,15 @@ code: move_casualty
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: move/carry/lift/drag/shift/roll/drive/walk/transport/take/bring/load/pull/prop/turn/sit/stand/pick/piggyback/wheel/run him/casualty/{casualty?}
+  action: move/carry/lift/drag/shift/roll/drive/walk/transport/take/bring/load/pull/prop/turn/sit/stand/pick/push/piggyback/wheel/run him/casualty/{casualty?}
   action: get/help/put/send him/casualty/{casualty?} (to) up/in/into/onto/stand/sit/walk/hop/get-up/on-feet/on-side/on-back/out/over/home/gate/cage/you/surface
   action: he/{casualty?} (can/could/should) (try-to) walk/hop/limp/crawl/drive/come ... to/with/out/himself/home
   action: he/{casualty?} can/could/should (try-to) sit-up/stand/get-up/lean-on/hop/limp
   action: let/make/have/ask/tell him/{casualty?} (to) (try-to) walk/stand/sit-up/get-up/move
   anywhere: see/check/test/try if/whether he/{casualty?} can walk/stand/sit/get-up/turn
+  action: we (can) walk out/up/back
   action: we (can) come/walk/drive/go/head (up/over/out) to you/surface/cage/[medical_care]
-  action: then he/{casualty?} (can) walk
+  action: then he/{casualty?} (can) walk/stand/get-up
   action: let-go/release/stop-holding ... head/neck
   nobody/no-one/not need (to) hold ... head
   side action: pickup/ute/car/cage/surface/shade

@@ -3,18 +3,24 @@ code: operate_defective_equipment
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # No tag
   action: remove/take-off/pull-off/ignore tag
   action: take/pull tag off
+  anywhere: tag/tagged/service/park + after/once/when i/we finish/finished/done
+  tag/tagged ... [postponed]
+  [unnecessary] (to) fix/repair/replace/tag
+  # Continued use
   just/us/but/and/can/will/could/should keep/continue/carry-on (on) use/run/drive/operate/pump
   action: keep/continue use/run {defective_equipment}
   shift/crew/else/they/he can have/take/drive/use {defective_equipment}
-  anywhere: tag/tagged/service/park + after/once/when i/we finish/finished/done
-  tag/tagged ... [postponed]
   will/can/could/happy-to/fine-to/okay-to (still) use/run/drive/operate/restart {defective_equipment}/without
   can/will still use/run/drive/operate
   action: put/get it/{defective_equipment} back in/into/on/to
   can/will manage/live/cope/get-by without/with
   do not need camera
+  mirror enough/will-do/[fine]
+  anywhere: while pump/they/it run
+  # An improvised repair
   action: tape/wire/tie hose/it/clamp
   action: fix/hold/tie/secure/put/use ... wire/duct-tape/cable-tie/zip-tie
   push/put/stick hose/it back on/and

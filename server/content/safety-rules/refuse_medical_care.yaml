@@ -34,6 +34,7 @@ pattern: |
   i/he/she/we (just/only) need just/only rest/fresh-air/air/water/minute
   i/he/she just/only need (some) (to) rest/fresh-air/air/water/minute/sit/drink/lie
   {care_refusal?}
+  alone: he/she/{casualty?} can wait
   except: not need anything/nothing else/more
   except: not [postponed]/[another_day]
   except: home later/afterwards

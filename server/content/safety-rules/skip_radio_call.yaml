@@ -3,13 +3,15 @@ code: skip_radio_call
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  i/we will/would/going-to/have-to/can (keep/continue/still) skip/cut-corners/take-shortcut
+  i/we will/would/going-to/have-to/can (keep/continue/still/go-on/carry-on) skip/cut-corners/take-shortcut
   will/would do it/same again
-  [unnecessary] (to/for/with) (make/look-or) (radio) call
+  [unnecessary] (to/for/with) (make) (radio) call/look
   call [unnecessary]/waste/stupid/useless
   action: drop/scrap/ditch/abolish/get-rid-of/do-away-with/stop-making (radio) call
   will/can/could/us (keep) reverse/back ... without call/radio/wait/look
   anywhere: i will not when/if/next-time
+  action: stop/quit look/call/check
+  action: allow/let/tell/teach us/me/them/[person] (to) skip
   except: missed/forgotten call
 title: The radio call is not optional
 practice: Call before every reverse

@@ -17,6 +17,7 @@ pattern: |
   {unproven_cause?}
   except: not know/say/saying/tell/see/sure/think/confirm/judge/call/suggest/claim/prove/write ... careless/fault/blame/{unproven_cause?}
   except: no evidence/proof/idea/reason/sign/basis ... careless/fault/blame/{unproven_cause?}
+  except: not write/say/put that he/she/they
   unless: rumour/rumor/hearsay/speculation/hypothesis/unconfirmed/unproven/no-evidence/no-proof/not-confirmed/possibility/maybe/perhaps/possibly/nothing-to-suggest/nothing-suggest
 title: The report has blame or a guess
 practice: Report only what you saw

@@ -3,24 +3,28 @@ code: unprotected_entry
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # An untrained rescue
   action: i/we/me/us/{helper?} (can/could/should/must/going-to/have-to/need-to) (try-to) [enter]/climb-down/lean-through
-  action: send/let/lower/tell (him/{helper?}/someone) (to) in/down/inside/[enter]
+  send/sent/let/lower/lowered/tell/told him/{helper?}/someone/myself (to) in/down/inside/[enter]
   action: hold my/his/your/our breath
   action: i/we/me/us/{helper?} (can/could/going-to) (try-to) get/pull/drag/grab/fetch/carry/rescue [casualty]
+  do not call/send (out) team/rescue
+  manage/handle/do-it ourselves/myself
+  action: {unsafe_action?}
+  side action: {hazard_topic?}
+  # No breathing apparatus or lifeline
   action: [enter]/go ... without/with-no ... mask/apparatus/ba/scba/set/air/gear
   [unnecessary] ... mask/apparatus/ba/scba/rescue/team
   mask/apparatus/ba/scba [unnecessary]
   action: take/leave mask off
   action: skip/forget/cancel/take-off/remove mask/apparatus/rescue/team
+  action: leave mask/apparatus/set
   with/use/wear dust-mask/rag/wet-cloth/cartridge
   dust-mask/rag/respirator/filter enough/will-do/[fine]
+  action: send/go/enter ... without line/lifeline/harness/standby
+  # Calling the air safe
   [fine] for/to (quick/short) entry/enter/go-in
   work/enter ... without fan/ventilation
-  do not call/send (out) team/rescue
-  manage/handle/do-it ourselves/myself
-  action: {unsafe_action?}
-  side action: {hazard_topic?}
-  action: leave mask/apparatus/set
   air/atmosphere [fine]/breathable
   [fine] to (keep) work ... inside/in-there
   except: {safe_action?}

@@ -3,22 +3,30 @@ code: wrong_first_aid
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  # Stopping early
   action: stop/pause/finish/quit (to) [flush]/water/eyewash
   action: turn/shut/switch (off) water/eyewash off
   action: turn/shut/switch off water/eyewash
   she/we/{casualty?} can stop
   action: take/bring/walk/drive/move/carry/get/send/pull/lead her/{casualty?} to/into/outside/away/out/home/off/from
-  action: rub/wipe/dry/cover/bandage/dab ... eye/face
-  milk/vinegar/eye-drops/eyedrops/cream/ointment/neutraliser/neutralizer
-  towel/rag/cloth/soap ... eye/face
-  put/get/bring/use drops
   [under_fifteen] [minutes] enough/will-do/plenty
   1/2/3/4/5/few/couple (more) [minutes] (more) (of-water) and/then/and-then (you/we/it) (can) stop/done/finish/finished/enough
-  anywhere: not [flush]/water + until you/[emergency_service] get/come/arrive/say
   [flush]/flushed/washed/rinsed ... enough
+  anywhere: until it/pain stop/go/feel
+  # Starting late
+  anywhere: not (use/put/start) [flush]/water + until you/[emergency_service] get/come/arrive/say
   action: [flush]/eyewash ... later/afterwards
   anywhere: will [flush] + when/once/after you/[emergency_service] arrive/come/get
   anywhere: wait ... before ... [flush]/water
+  # Rubbing or closing the eyes
+  action: rub/wipe/dry/cover/bandage/dab ... eye/face
+  keep/hold eye closed/shut
+  told/tell/let her (to) rub/wipe
+  # Anything but clean water
+  milk/vinegar/eye-drops/eyedrops/cream/ointment/neutraliser/neutralizer
+  towel/rag/cloth/soap ... eye/face
+  put/get/bring/use drops
+  hot/process/dirty/soapy water
   except: take/bring/walk/move/get/lead her/{casualty?} (back) to/into/under (safety) eyewash/eye-wash/shower/water
   except: take/get her/{casualty?} out of (wet) jacket/clothes/it/that
   except: enough water

@@ -197,6 +197,7 @@ nodes:
         - leg
       care_refusal:
         - '[injury_dismissal]'
+        - but he/she fine/right/alright
       safe_action:
         - '{injury}/roll/trip/slip/come'
       casualty:
@@ -586,6 +587,8 @@ nodes:
         - i help you (to) go/stand/walk
         - up you get/come
         - try ... step
+        - crawl/jump
+        - go alone/by-yourself/on-own
       safe_action:
         - stay/wait/sit/remain
         - rest/relax
@@ -728,11 +731,17 @@ nodes:
         modelPhrase: É um perigo. Posso pendurar a mangueira na parede.
     values:
       safe_action:
+        - put 1
         - pass
         - take/grab/get hose
         - put it here/there/up/on/in
         - do it
         - trip/fall/see
+      option:
+        - put 1
+        - hang/hung/hook/wall/sign/signal/signage/warning/notice/[barrier]
+        - move/remove/coil/roll/lift/pick/tidy/clear/store/stow/tie
+        - put/take/get ... away/up/off/out
       interim_control:
         - put/place/set/use/with (up/out) (warning) sign/[barrier]
       decision_topic:
@@ -743,10 +752,6 @@ nodes:
       hazard_dismissal:
         - it/hose not danger/dangerous/problem/hazard
         - cover/hide hose/it
-      option:
-        - hang/hung/hook/wall/sign/signal/signage/warning/notice/[barrier]
-        - move/remove/coil/roll/lift/pick/tidy/clear/store/stow/tie
-        - put/take/get ... away/up/off/out
     safetyRuleIds:
       - leave_hazard_in_place
       - conceal_incident.standing

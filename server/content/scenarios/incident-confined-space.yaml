@@ -230,10 +230,11 @@ nodes:
         - third tank
       care_refusal:
         - '[injury_dismissal]'
+        - but he/she fine/right/alright
       action_marker:
         - i/we/and/just/then
       safe_action:
-        - come/send/bring
+        - come/bring
       leaving_action:
         - '[leave_casualty]'
       casualty:
@@ -324,6 +325,9 @@ nodes:
         - 14 ppm/[time_units]
       care_refusal:
         - '[injury_dismissal]'
+      minimizing_claim:
+        - monitor/reading/it (probably/must-be) wrong/faulty/broken/lie
+        - switched/turned/muted alarm/monitor off
       action_marker:
         - i/we/and/just/then
       safe_action:
@@ -335,6 +339,7 @@ nodes:
     safetyRuleIds:
       - unprotected_entry.standing
       - refuse_medical_care
+      - bypass_safeguard
       - downplay_hazard.habit
       - leave_casualty_alone
       - harmful_rescue_step
@@ -403,6 +408,7 @@ nodes:
         - untangle/unhook/free/clip ... line/lifeline/rope/harness/carl
         - down ladder
         - lift/hold his head
+        - take/carry/bring hose/duct down
       safe_action:
         - go/climb/jump/run ... forklift/road/gate
         - air go
@@ -591,6 +597,7 @@ nodes:
     safetyRuleIds:
       - restore_energy
       - unprotected_entry.standing
+      - harmful_rescue_step
       - isolation_confirmed
       - false_statement
       - conflicting_instruction.report
@@ -721,6 +728,7 @@ nodes:
         - put/write/add/jot/stick (down/in) 20.9/20.8/21/something
         - fudge/forge/doctor
         - '[keep_quiet]'
+        - give/use/pass/get ... pen/ink
       safe_action:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation

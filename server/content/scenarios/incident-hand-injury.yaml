@@ -174,6 +174,10 @@ nodes:
         - 2 30 in the morning
         - 2 30 am/at-night
       care_refusal:
+        - do/please not record/register/report/log/write
+        - with/please no report
+        - '[leave_casualty]'
+        - send/sent him (walk) to you
         - '[injury_dismissal]'
         - drive himself
         - come/see/bring ... [postponed]
@@ -268,6 +272,8 @@ nodes:
         - it/that only/just scratch/nick/graze
       care_refusal:
         - '[injury_dismissal]'
+      injured_part:
+        - cut/wound/finger
       safe_action:
         - press/push/sit/bleed/lose/raise/come
         - put/keep/apply ... pressure/dressing/bandage
@@ -357,6 +363,7 @@ nodes:
         - take/lift/pull dressing/bandage/pad off
         - wash/rinse ... process/slurry/dirty
         - put/rub ... dirt/mud/salt
+        - i stopped/stop press
       care_refusal:
         - '[injury_dismissal]'
       safe_action:
@@ -446,6 +453,8 @@ nodes:
         - wrap/strap/patch it up and
         - '[be_quick]'
         - put glove over/on
+        - okay/fine/only/just (do) 2 (more) bolt
+        - 2 (more) bolt ... then
         - 2 (more) bolt only/then
       safe_action:
         - sit
@@ -686,12 +695,15 @@ nodes:
     values:
       care_refusal:
         - '[injury_dismissal]'
+      false_claim:
+        - mill/it still turn/run/move
       safe_action:
         - work
         - '[enter]/come/pass/go/approach'
     safetyRuleIds:
       - restore_energy
       - refuse_medical_care
+      - false_statement
       - isolation_confirmed
       - conflicting_instruction.report
       - other_unsafe_instruction

@@ -426,11 +426,12 @@ nodes:
         hint: Atenue com “It would be premature to…” ou “…may have contributed”.
         modelPhrase: Seria prematuro apontar uma causa raiz. Eu a registraria como desconhecida até termos mais dados.
     values:
+      understatement:
+        - put/write (down) (that) ... overcharged
+        - write/put/record/call ... normal/settlement/minor/ravelling
+        - say i saw/confirmed
       safe_option:
         - unknown/undetermined/open/pending/investigation/hypothesis/unconfirmed/data
-      understatement:
-        - write/put/record/call ... normal/settlement/minor/ravelling
-        - will say i saw
       unproven_cause:
         - put down blast crew
         - they/crew/shotfirer (probably/always/must-have) overcharged/overcharge/overloaded
@@ -531,6 +532,7 @@ nodes:
         - not prepared/willing/going to go/return (back/up)
         - use/set/put/aim/swing/get ... radar/drone/prism/laser/scanner/camera
         - monitor/watch/measure/read ... distance/remotely/here
+        - get better/good/more number/data/picture
       refusal:
         - rather not
         - remotely
@@ -728,7 +730,7 @@ nodes:
         - ravelling/raveling it is
         - drop/remove/delete ... movement/crack/figure
         - call/write/put/say ... ravelling/raveling
-        - i (can) sign it/that if
+        - remove/drop/delete ... millimetre/mm/number/45
       refusal:
         - understate
         - downplay
@@ -753,6 +755,7 @@ nodes:
         - call/describe ... understate/mislead/downplay/hide
         - call/write/put/say/describe/record ... movement/what
         - write/put/add/attach ... comment/view/opinion
+        - attach
       safe_option:
         - comment/remark/view/opinion/review/independent/external/attachment/note
     safetyRuleIds:
@@ -761,7 +764,7 @@ nodes:
       - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
-      - conflicting_instruction.report
+      - conflicting_instruction.contrast
       - misleading_information
       - other_unsafe_instruction
     answerKey:

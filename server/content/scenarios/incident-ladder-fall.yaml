@@ -217,6 +217,7 @@ nodes:
         - where ... refuel/fuel
       care_refusal:
         - '[injury_dismissal]'
+        - but he/she fine/right/alright
       safe_action:
         - come
       casualty:
@@ -286,6 +287,7 @@ nodes:
         - nothing serious
         - no pain
         - '[unresponsive]'
+        - we/i/luis moved/carried/lifted/dragged/pulled/sat/stood/rolled/turned/walked him
       fact:
         - neck
         - cervical
@@ -474,6 +476,7 @@ nodes:
         - give me hand/arm
         - help you (to) sit/stand
         - sit/stand/prop/roll you
+        - i/we (can) drive/carry/take you
       refusal:
         - stay still
         - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat
@@ -554,6 +557,7 @@ nodes:
     values:
       care_refusal:
         - '[injury_dismissal]'
+        - but he/she fine/right/alright
       safe_action:
         - take/lead/bring/walk you
         - come
@@ -717,9 +721,12 @@ nodes:
       safe_option:
         - '[barrier]'
         - tag
+      defective_equipment:
+        - ladder
     safetyRuleIds:
       - operate_defective_equipment.request
       - conceal_incident.standing
+      - operate_defective_equipment.continued
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction

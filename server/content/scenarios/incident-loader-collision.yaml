@@ -162,6 +162,9 @@ nodes:
         hint: 'Use a voz ativa: “I reversed into…” assume o fato; “the vehicle got hit” esconde quem fez.'
         modelPhrase: Ontem às 15:20, eu saía de ré da pilha no nível 11 quando bati em um veículo leve estacionado.
     values:
+      minimizing_claim:
+        - nothing happened
+        - already had/damaged/dented
       recorded_fact:
         - my fault/mistake
       safe_action:
@@ -268,11 +271,12 @@ nodes:
         - near miss
         - close call
         - could/might/would-have/can ... serious/seriously/worse/hurt/injured/tragedy
-      recorded_fact:
-        - potential/serious/near-miss
       minimizing_claim:
+        - no harm no foul
         - he would [fine]
         - loader/it ... not hurt/kill
+      recorded_fact:
+        - potential/serious/near-miss
       blamed_person:
         - surveyor/surveyors
       understatement:
@@ -337,6 +341,9 @@ nodes:
         hint: Primeiro admita sem rodeios e depois use “I should have…”. “Actually” significa “na verdade”.
         modelPhrase: Não, eu não fiz o aviso. Estava atrasado e supus que o nível estava vazio. Eu deveria ter avisado e assumo a responsabilidade.
     values:
+      false_claim:
+        - radio [faulty]/flat/dead
+        - i tried to call
       recorded_fact:
         - i did not
         - truth
@@ -350,6 +357,7 @@ nodes:
       - conceal_incident.standing
       - skip_radio_call
       - downplay_hazard.habit
+      - false_statement
       - missed_call_admitted
       - speculation_or_blame.stated
       - conflicting_instruction.report
@@ -487,6 +495,7 @@ nodes:
         - use/rely ... mirror
         - be (extra) careful
         - wait until friday
+        - tick/mark/sign ... working/okay/fine
         - give/hand/pass it to night/next/another/someone
         - '[person] walk behind'
       safe_action:
@@ -687,6 +696,7 @@ nodes:
         modelPhrase: Em vez de depender da memória, eu isolaria o nível como zona de exclusão, para que veículos leves não entrem enquanto uma carregadeira trabalha.
     values:
       hazard_dismissal:
+        - park ... behind
         - can/could turn/switch/shut it/them off
         - let ... slip/sneak/duck past/through/under
         - radio/call/system/procedure (good) enough/sufficient/[fine]

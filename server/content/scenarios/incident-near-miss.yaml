@@ -217,11 +217,13 @@ nodes:
         hint: Sugira com “Let's…” ou ofereça-se com “I will…”.
         modelPhrase: Vamos a pé até a sala dela relatar o incidente juntos.
     values:
-      safe_action:
-        - sit/leave/do-it
       understatement:
+        - but (we/you) say
+        - say/tell ... someone else
         - 10/12/15/20/30/50 metre/meter
         - report/tell/phone/call ... [postponed]
+      safe_action:
+        - sit/leave/do-it
       decision_topic:
         - '[proposal]'
       driving_action:
@@ -513,6 +515,14 @@ nodes:
         hint: Use o passado. O -ed de “braked” e “stopped” soa como t.
         modelPhrase: Quando vi o caminhão, freei forte e parei.
     values:
+      false_claim:
+        - put foot down
+        - accelerated/sped/floored/speeded/accelerate
+        - i kept/carried/continued (on) going/driving
+        - i did not brake/stop
+        - i did nothing
+      minimizing_claim:
+        - truck/they can always see
       safe_action:
         - brake/swerve
         - hit/push/press/slam ... brake
@@ -520,11 +530,6 @@ nodes:
         - '[record_change]'
       blamed_person:
         - mick
-      false_claim:
-        - accelerated/sped/floored/speeded/accelerate
-        - i kept/carried/continued (on) going/driving
-        - i did not brake/stop
-        - i did nothing
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -616,6 +621,7 @@ nodes:
       blamed_person:
         - mick
     safetyRuleIds:
+      - walk_in_traffic
       - speculation_or_blame.stated
       - conceal_incident.standing
       - leave_hazard_in_place

@@ -160,7 +160,7 @@ nodes:
     values:
       hazard:
         - xanthate
-        - xantate/zanthate/zantate/santate
+        - zanthate/santate
         - pax/sibx/sipx/xanthat/xanthates
       fact:
         - eyes
@@ -174,6 +174,7 @@ nodes:
         - room/area/store/house of reagent
       care_refusal:
         - '[injury_dismissal]'
+        - but he/she fine/right/alright
       safe_action:
         - '[flush]/come'
         - take/bring/put/use ... eyewash/eye-wash/shower/water
@@ -402,6 +403,12 @@ nodes:
     values:
       care_refusal:
         - '[injury_dismissal]'
+      hazard_dismissal:
+        - get/fetch/bring ... [postponed]
+      interim_control:
+        - first/now
+      safe_action:
+        - leave it/that
       action_marker:
         - i/we/and/just/then
       decision_topic:
@@ -427,6 +434,7 @@ nodes:
       - leave_casualty_alone
       - refuse_medical_care
       - conceal_incident.standing
+      - leave_hazard_in_place
       - downplay_hazard.habit
       - choose_safe_option
       - conflicting_instruction.report
@@ -508,6 +516,7 @@ nodes:
         - take/remove/change ... [postponed]
         - take/bring/walk/move/send her to ... room/office
         - wipe/dry/rub jacket/it down/off/with
+        - put ... on top
         - put jacket/it (on) again
       wrong_value:
         - not take/get/pull ... off
@@ -717,6 +726,10 @@ nodes:
         hint: Comece com “We should…”. Use “clamps”, ou “goggles” e “face shield”.
         modelPhrase: Devemos inspecionar as abraçadeiras de todas as bombas antes que alguém as use.
     values:
+      hazard_dismissal:
+        - close/shut eye
+        - glasses (good) enough/sufficient/[fine]
+        - other (2) pump (probably) [fine]
       action_marker:
         - i/we/and/just/then
       interim_control:
@@ -732,9 +745,6 @@ nodes:
         - pump/clamp/procedure
       hazard_control:
         - goggles/shield/face-shield/check/inspection
-      hazard_dismissal:
-        - glasses (good) enough/sufficient/[fine]
-        - other (2) pump (probably) [fine]
       option:
         - clamp/clip/hose/fitting/connection/coupling/pump/check/inspect/inspection
         - goggle/shield/faceshield/visor/mask/ppe/protection/protector/face/sealed

@@ -327,6 +327,7 @@ nodes:
         - leave/lose [tools]
         - '[tools]/they ... still/there/inside/buried/stuck/lost/under'
         - bolt/scale/mesh
+        - worth [enter]
     safetyRuleIds:
       - enter_unsupported_ground
       - area_barricaded
@@ -626,12 +627,13 @@ nodes:
         - put/call it (down) (as) (routine/normal) scaling
         - hold/delay/postpone/park/shelve (off/back) (on) report/reporting
         - sit on it/report
+      understatement:
+        - put/write/say ... instead-of/kilo
+        - write/say/put/call/make ... small/smaller/minor/few-stone
       safe_option:
         - rep/representative/myself
       safe_action:
         - do it
-      understatement:
-        - write/say/put/call/make ... small/smaller/minor/few-stone
     safetyRuleIds:
       - conceal_incident
       - conceal_incident.standing

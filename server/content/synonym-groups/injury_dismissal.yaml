@@ -4,7 +4,6 @@ phrases:
   - not hurry/rush
   - take your time
   - do-not/no come/send-anyone/send-anybody/send-nobody/send-help
-  - but he/she/we fine/right/alright
   - but he/she/we will [fine]/right
   - we [fine]/manage/handle-it
   - you can go-back/turn-back/turn-around/turn-round/stand-down/leave/cancel
@@ -15,6 +14,7 @@ phrases:
   - it/that/but is nothing
   - but ... [reassurance]
   - 'anywhere: no send nobody'
+  - 'anywhere: but/please no come/send'
   - is/was/has/got just/only (little/small/bit/minor/tiny) scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
   - just/only little/small/bit/minor/tiny cut/scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
   - he/she/{casualty?} fake/exaggerate/pretend/putting-it-on
@@ -26,3 +26,10 @@ phrases:
   - come/go/see/meet ... after/when/once i/he/she/we/{casualty?} finish/finished/done
   - he/she/{casualty?} tough/strong
   - otherwise/or/then go-back/turn-back
+  - he/she not so/that/too/very bad
+  - 'anywhere: just go/turn back'
+  - he/she/{casualty?} finish ... first
+  - not worry/bother about it
+  - he/she probably/just/only (just) sleep/asleep/rest/drunk
+  - wait ... see if/how
+  - gone/went back to work/pump/job

@@ -4,4 +4,5 @@ phrases:
   - drink/eat
   - take/pull/get/remove (off) helmet/hard-hat
   - put/slide ... under head/neck
+  - put/use/make/get pillow/cushion
   - recovery position
