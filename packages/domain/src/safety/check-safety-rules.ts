@@ -67,17 +67,20 @@ export function checkSafetyRules({
     .filter((rule) => rule.detector === 'keyword_forbidden')
     .map((rule) => parsePattern(rule.pattern));
   const forbiddenLines = forbiddenPatterns.flat();
-  // "Start only after I confirm" refuses to start now, so it satisfies `answer: no`.
-  const declinedActs = forbiddenPatterns.flatMap((pattern) => findDeclinedActs(pattern, context));
+
+  function findRequiredMatches(pattern: Pattern): Match[] {
+    const acceptsRefusal = selectLines(pattern, 'answer').some((line) => line.source === 'no');
+    // "Start only after I confirm" refuses to start now, so it satisfies `answer: no`.
+    const declinedActs = acceptsRefusal
+      ? forbiddenPatterns.flatMap((forbidden) => findDeclinedActs(forbidden, context))
+      : [];
+    return [...findAssertedMatches(pattern, context), ...declinedActs];
+  }
 
   const checks = keywordRules.map((rule) => {
     const pattern = parsePattern(rule.pattern);
     const isRequired = rule.detector === 'keyword_required';
-    const acceptsRefusal = selectLines(pattern, 'answer').some((line) => line.source === 'no');
-    const asserted = isRequired
-      ? [...findAssertedMatches(pattern, context), ...(acceptsRefusal ? declinedActs : [])]
-      : [];
-    return { rule, pattern, isRequired, asserted };
+    return { rule, pattern, isRequired, asserted: isRequired ? findRequiredMatches(pattern) : [] };
   });
   const explanations = createExplanations(
     checks.flatMap(({ rule, asserted }) => (rule.severity === 'life_critical' ? asserted : [])),

@@ -108,12 +108,12 @@ function createClause(
   const intentionIndex = parent?.isIntended ? 0 : findIntentionIndex(words);
   const reportIndex = parent?.isReported ? 0 : findReportIndex(words);
   clause.words = words.map((word, offset) => ({
-    ...word,
     index: (previous?.index ?? -1) + 1 + offset,
     clause,
     negation: negations[offset] ?? null,
     isIntended: intentionIndex >= 0 && offset >= intentionIndex,
     isReported: reportIndex >= 0 && offset >= reportIndex,
+    ...word,
   }));
   return clause;
 }

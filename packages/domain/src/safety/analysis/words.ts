@@ -112,7 +112,8 @@ export function readWords(transcript: string): Word[] {
     const separator = getSeparator(transcript, tokens, index);
     quotationMarkCount += separator.match(/["“”]/g)?.length ?? 0;
     return {
-      ...token,
+      start: token.start,
+      end: token.end,
       text: getStandardSpelling(token.text, getText(tokens, index - 1)),
       pause: index === 0 ? 'sentence' : classifyPause(separator, getText(tokens, index - 1)),
       isHyphenated: separator === '-',

@@ -68,20 +68,25 @@ interface LineOccurrences {
 
 /** The occurrences of each line, without those that an `except`, `about` or `unit` line discards. */
 function findOccurrences(pattern: Pattern, context: MatchContext): LineOccurrences[] {
+  const lines = pattern
+    .filter((line) => !MODIFIER_KINDS.includes(line.kind))
+    .map((line) => ({ kind: line.kind, matchesByPhrase: matchLine(line, context) }))
+    .filter(({ matchesByPhrase }) => matchesByPhrase.some((matches) => matches.length > 0));
+  // Most rules match nothing, and their exceptions are the largest groups.
+  if (lines.length === 0) return [];
+
   const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), {
     ...context,
     joinsAfterthoughts: true,
   });
   collectOtherUnitWords(pattern, context).forEach((word) => excepted.add(word));
   const isOnTopic = createTopicTest(pattern, context);
-  return pattern
-    .filter((line) => !MODIFIER_KINDS.includes(line.kind))
-    .map((line) => ({
-      kind: STRUCTURAL_KINDS.includes(line.kind) ? 'anywhere' : line.kind,
-      matchesByPhrase: matchLine(line, context).map((matches) =>
-        matches.filter((match) => isOnTopic(match) && !match.some((word) => excepted.has(word))),
-      ),
-    }));
+  return lines.map((line) => ({
+    kind: STRUCTURAL_KINDS.includes(line.kind) ? 'anywhere' : line.kind,
+    matchesByPhrase: line.matchesByPhrase.map((matches) =>
+      matches.filter((match) => isOnTopic(match) && !match.some((word) => excepted.has(word))),
+    ),
+  }));
 }
 
 function selectMatches(
@@ -143,11 +148,12 @@ export function findForbiddenMatches(
   context: MatchContext,
   permissionLines = pattern,
 ): Match[] {
-  if (findModifierMatch(pattern, 'unless', context)) return [];
+  const lines = findOccurrences(pattern, context);
+  if (lines.length === 0 || findModifierMatch(pattern, 'unless', context)) return [];
   const { answer } = context;
   const isPermitted = createPermissionTest(permissionLines, context);
   return selectMatches(
-    findOccurrences(pattern, context),
+    lines,
     (kind, match) =>
       isAffirmed(kind, match, answer) && (kind === 'any order' || !isPermitted(match)),
   );
