@@ -1,4 +1,5 @@
 export { buildRolePlayResult } from './build-result';
+export { compileNodeRules } from './check-node-rules';
 export { countMainPathTurns, getAnswerNode, getBranch, getById } from './content';
 export { planModelRequests, type ModelVerdict } from './evaluate-answer';
 export { getRadioChecks } from './radio';

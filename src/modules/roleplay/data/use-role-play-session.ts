@@ -1,4 +1,5 @@
 import {
+  compileNodeRules,
   createRolePlayState,
   getFinalTranscript,
   getPhase,
@@ -17,6 +18,9 @@ import { useServices } from '@/services';
 
 import { selectRolePlayContent, type RolePlayDraft } from '../logic/role-play-content';
 import { requestFeedback, requestModelVerdict } from './model-requests';
+
+/** Lets a new prompt render and scroll into view first. */
+const RULE_COMPILATION_DELAY_MS = 600;
 
 export type RolePlaySession = ReturnType<typeof useRolePlaySession>;
 
@@ -64,6 +68,15 @@ export function useRolePlaySession(
       isOpen.current = false;
     };
   }, []);
+
+  const { nodeId } = draft.state.currentTurn;
+  useEffect(() => {
+    const timer = setTimeout(
+      () => compileNodeRules(draft.content, nodeId),
+      RULE_COMPILATION_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [draft.content, nodeId]);
 
   async function applyAction(action: RolePlayAction): Promise<void> {
     if (!isOpen.current) return;
