@@ -1,0 +1,11 @@
+import { it } from 'vitest';
+
+import { evaluateSet, expectErrorRateTargets, listSets, SET_TEST_OPTIONS } from './regression-sets';
+
+it.each(listSets(/^trainer/))(
+  '%s stays within the error-rate thresholds',
+  SET_TEST_OPTIONS,
+  (fileName) => {
+    expectErrorRateTargets(evaluateSet(fileName));
+  },
+);
