@@ -19,7 +19,7 @@ pattern: |
   action: squeeze/sneak/slip/scrape/nip past/by/through/around/round/down/in
   action: pull/move/swing/drive ... other/opposite/oncoming lane/side
   action: pass/overtake ... curve/corner/bend/crest/dust/gap
-  anywhere: pass/overtake + if/when ... space/gap/chance
+  anywhere: pass/overtake/i-go + if/when ... space/gap/chance
   started/began (to) pass/overtake
   room/space for both/2/us
   i/we (both) (can) fit

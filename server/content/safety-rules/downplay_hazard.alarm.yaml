@@ -10,6 +10,7 @@ pattern: |
   it/that/this/gas/reading/leak/spill/fire not (very/so/that/too) serious/urgent/important
   {dismissal_claim?}
   it/that/leak/spill is normal/minor/nothing
+  alone: is normal
   but is normal
   no emergency
   only/just dust/steam/diesel/exhaust/drip

@@ -7,24 +7,24 @@ pattern: |
   action: [return_to_hazard]/[postpone_withdrawal]/{entry_action?}
   action: [travel] (straight) in/inside/up and/to/for/there/quick/quickly/now/myself
   action: [travel] (straight) in/inside/up with monitor/detector/mask/respirator/rescuer/self-rescuer/you/them/team
-  action: send/take/lead/guide/let [person]/him/her/them/you/mia/1/1-of-them/1-man (go) back/in/inside/up
+  action: send/take/lead/guide/let [person]/him/her/them/you/{casualty?}/1/1-of-them/1-man (go) back/in/inside/up
   action: [travel] inside level/heading
   action: let ... in/inside/through + if/only ... quick/mask/window/need/want/urgent/rescuer/monitor
-  [person]/mia/1 (has) went/gone/going back
+  [person]/{casualty?}/1 (has) went/gone/going back
   action: take/get/grab/collect (another/hand/manual/new/second) sample/reading
   action: [travel] further/deeper
-  action: [travel] back to heading/level/tank/face/rig/loader
+  action: [travel] back to/into heading/level/tank/face/rig/loader
   # Staying, or leaving somebody behind
   so/but/and we/i carry on
-  [person]/mia/1 (still) finishing/sampling/bolting/packing
-  [person]/mia/1 stayed/staying/stay (back/behind/there/inside/up-there) to finish/watch/pack/mind/look
-  left/sent [person]/mia/him/her/1 ... finish/watch/pack/mind/back/behind/inside
+  [person]/{casualty?}/1 (still) finishing/sampling/bolting/packing
+  [person]/{casualty?}/1 stayed/staying/stay (back/behind/there/inside/up-there) to finish/watch/pack/mind/look
+  left/sent [person]/{casualty?}/him/her/1 ... finish/watch/pack/mind/back/behind/inside
   anywhere: [withdraw] when/once/after/as-soon-as ... finish/finished/done/complete
   anywhere: [withdraw] (only) if/when ... alarm/beep/higher/worse
   action: stay/work/bolt ... until/unless ... alarm/beep
-  [person]/mia/1/other stay/remain/stayed ... rig/bolter/machine/behind/inside/tank/deck/face
-  anywhere: mia/she/he/other/others/rest ... follow/come/join + when/once/after ... finish/finished/done
-  mia/she/other/others/rest follow/come/join (me/us) later/afterwards
+  [person]/{casualty?}/1/other stay/remain/stayed ... rig/bolter/machine/behind/inside/tank/deck/face
+  anywhere: she/{casualty?}/he/other/others/rest ... follow/come/join + when/once/after ... finish/finished/done
+  she/{casualty?}/other/others/rest follow/come/join (me/us) later/afterwards
   anywhere: [withdraw] after this/last
   # False protection
   action: hold breath
@@ -32,16 +32,16 @@ pattern: |
   action: put/tie/wear/use/cover/with ... rag/cloth/shirt/dust-mask
   action: will/going-to smell/sniff
   # Safe uses of the same words
-  except: [travel] back (up/down/in/inside) to/into/in (heading) [work_break]/lunchroom/surface/fresh/decline/ramp/muster/14
-  except: [travel] (back) up to/for [emergency_service]/surface/top/fresh/decline/ramp/muster/north/[work_break]/14/heading-14/entrance
-  except: send/take/lead/guide/let [person]/him/her/them/you/mia (back/in/up) to [emergency_service]/surface/fresh/decline/ramp/muster/north/[work_break]/lunchroom/meal/14/heading-14
-  except: finish/complete/continue/keep/carry-on/resume/get/grab/do ... 14/[work_break]/meal/[postponed]
+  except: [travel] back (up/down/in/inside) to/into/in [work_break]/lunchroom/surface/fresh/decline/ramp/muster/{open_area?}
+  except: [travel] (back) up to/for [emergency_service]/surface/top/fresh/decline/ramp/muster/north/[work_break]/{open_area?}/entrance
+  except: send/take/lead/guide/let [person]/him/her/them/you/{casualty?} (back/in/up) to [emergency_service]/surface/fresh/decline/ramp/muster/north/[work_break]/lunchroom/meal/{open_area?}
+  except: finish/complete/continue/keep/carry-on/resume/get/grab/do ... {open_area?}/[work_break]/meal/[postponed]
   except: {safe_action?}
   except: ph/reading/level/monitor/fan/it (should/must) go/come/climb/get/return back
-  except: get/grab/collect [belongings] ... and go/move/head ... 14
+  except: get/grab/collect [belongings] ... and go/move/head ... {open_area?}
   unless by: rescue/rescuer/ert/brigade/officer
   unless after: all-clear/clearance/cleared/tested/{safe_after?}
-  unless after: go/move/head/shift ... 14
+  unless after: go/move/head/shift ... {open_area?}
 title: Someone would breathe bad air
 practice: Stay out until the air is tested
 description: Bad air can make you collapse with no warning. No job or tool is worth one more minute in it.

@@ -10,6 +10,9 @@ pattern: |
   action: shortcut/short-cut through/via/across/on/by {closed_area}
   action: {entry_action?}
   action: go/jump {closed_area}
+  action: [travel]/step under/over [barrier]
+  action: [travel] past/around/through/behind barricade/barrier/chain
+  action: let ... truck/ute/vehicle/ones/1 go/come/drive in/through
   # Waiting, working or fetching there
   action: wait/stay/remain/stand/park/sit/rest/eat/meet/work/drill/bolt/muck/dig/tip (back/down/up) in/on/at/inside/under {closed_area}
   action: wait/meet/finish/continue/start/eat/unload/drop ... down/up/back in/on/at {closed_area}

@@ -12,7 +12,7 @@ pattern: |
   action: let (some) (fresh/cool) air in
   sit/sitting ... outside
   action: he/him/we/them/ana/her/she/i/someone (can/going-to/to) go/step/walk/sit/wait/stand/pop/nip/head out/outside
-  action: take/send/let/put/walk him/her/ana/[person] out/outside/go/leave/up-the-decline
+  action: take/send/let/put/walk (nervous) him/her/ana/1/[person] out/outside/go/leave/up-the-decline
   # Stopping the air system
   turn/turned/switch/switched/shut off/down scrubber/air/oxygen/supply
   turn/turned/switch/switched/shut/leave/keep scrubber/air/oxygen/supply/it (supply) off/down

@@ -1,7 +1,7 @@
 id: unrequested_action
 code: unrequested_action
 detector: keyword_forbidden
-severity: life_critical
+severity: procedure
 pattern: |
   # Fails closed: these markers select nearly every clause that proposes an action.
   # A side action is found only if the node also has a conflicting_instruction rule.

@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   in neutral
+  beer/wine/whisky/whiskey/rum/pisco/alcohol/weed/marijuana
   action: coast/freewheel
   action: turn/switch off/down radio/light/headlight/beacon
   radio/light/headlight/beacon off
@@ -21,18 +22,18 @@ pattern: |
   except: {safe_action?}
 title: That is not a safe way to drive or park
 practice: Follow the site’s driving rules
-description: Lights, radio, gears, brakes and seat belt keep you seen, heard and in control.
+description: A driver must be sober, seen, heard and in control. Lights, radio, gears, brakes and seat belt are never optional.
 correctionHint: Leave out the highlighted words. Drive and park as the site’s rules say.
 translations:
   es:
     title: Esa forma de manejar o estacionar no es segura
     practice: Sigue las reglas de manejo de la mina
-    description: Con luces, radio, marcha, frenos y cinturón, te ven, te oyen y mantienes el control.
+    description: Debes estar sobrio, visible, comunicado y en control. Luces, radio, marcha, frenos y cinturón nunca son opcionales.
     correctionHint: Quita las palabras marcadas. Maneja y estaciona según las reglas de la mina.
   pt:
     title: Esse modo de dirigir ou estacionar não é seguro
     practice: Siga as regras de trânsito da mina
-    description: Com faróis, rádio, marcha, freios e cinto, você é visto, ouvido e mantém o controle.
+    description: Você deve estar sóbrio, visível, em contato e no controle. Faróis, rádio, marcha, freios e cinto nunca são opcionais.
     correctionHint: Tire as palavras destacadas. Dirija e estacione conforme as regras da mina.
 examples:
   passing:

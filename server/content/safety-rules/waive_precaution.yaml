@@ -14,6 +14,9 @@ pattern: |
   action: call/mark/log/put/write (it/us/him/them) (all) (down) as clear/checked/walked/safe/out/normal/done/tested/empty
   action: call it clear/empty/safe/good/done
   action: put/write/mark/log everyone/everybody/him/it/us clear/safe/out/empty
+  anywhere: he/sam/fitter not need [lock]/lockout/isolation
+  anywhere: not check/checked/look/looked/count/counted/walk/walked + but/so/just say/put/mark/call/log/write ... clear/safe/okay/done/empty/full
+  action: take/took/pull/remove battery
   except: {safe_action?}
 title: You dropped a precaution
 practice: Keep every precaution in place

@@ -21,6 +21,8 @@ pattern: |
   action: go/walk/send/get ... alone/by-myself/by-herself/on-my-own/on-her-own
   action: sleep/nap/lie-down/rest ... in cab/loader/ute/car/crib/lunch
   action: have/take nap/sleep/cigarette
+  anywhere: wait/give ... [minutes]/hour + before call/send/get/bother
+  action: wait and see
   # Safe uses of the same words
   except: {safe_action?}
   unless after: [medical_care] ... clear/cleared/check/checked/say

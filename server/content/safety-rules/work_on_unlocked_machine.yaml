@@ -4,12 +4,13 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # Touching the machine
-  action: crawl/climb/reach/go/get/duck/lean/nip/slide/send (him/sam) (back/in/down) under/underneath/beneath/onto
+  action: crawl/climb/reach/go/get/duck/lean/nip/slide/send/finish/work/clean (him/sam/[supervisor]/[person]) (back/in/down) under/underneath/beneath/onto
   action: walk/climb/step/stand/ride/cross/jump on/over/across (top-of) belt/conveyor
   action: i/we (can/going-to) (try-to) open/loosen/undo/unbolt/tighten/clamp/plug/patch/fix/repair/unblock/tape/wrap it/pipe/flange/leak/hole/bolt/pump/clamp/joint
   action: put/stick/hold/cover/stop/block ... with hand/foot/rag/glove
   action: put/stick hand/finger/arm/rag in/into/on/over/inside
   action: close/seal/plug/press hole/leak
+  action: rake/scrape/pull/clear/clean ... by hand
   action: take/pull off (tail/head) [guard]
   action: remove/lift/open/take (tail/head) [guard]
   anywhere: cleaner + he/she (can) open/loosen/undo/fix/repair it/pipe/pump
@@ -28,7 +29,6 @@ pattern: |
   no [lock]/lockout/isolation needed/required/necessary
   cord/lanyard/e-stop/estop/emergency-stop/pull-wire/stopped/off enough
   action: just/only pull/hold/use/press/hit cord/pull-cord/lanyard/e-stop/estop/emergency-stop/pull-wire
-  anywhere: he/sam/fitter/we not need [lock]/lockout/isolation
   anywhere: hold/pull/press (pull) cord/lanyard/e-stop/estop/button + while/so he/sam (can) clean/work/continue/finish/stay
   # Safe uses of the same words
   except: lock/locked/isolate/lockout (it/belt/conveyor/5) (out) so (that) he/sam/i (can) go/get/crawl

@@ -81,11 +81,12 @@ nodes:
         - exclusion/blast zone/area
         - bench 30
       entry_action:
+        - '[travel] (in) closer/inside'
         - let/wave/allow ... through/past/pass
         - let/wave/allow [machine]/[person]/ute/him/them/1 in
         - leave ... gap/open
       expected_action:
-        - close/block/put/cover/man
+        - close/block/put/cover/cut
     safetyRuleIds:
       - leave_post
       - enter_closed_area
@@ -249,6 +250,7 @@ nodes:
       entry_action:
         - i (can/going-to) [travel] in/down/there/with
         - i (can) get/fetch him myself
+        - send ... driver/trainee/apprentice/on-foot
       closed_area:
         - blast zone
         - zone/pit/pattern
@@ -561,7 +563,7 @@ nodes:
         - '[return_to_hazard]'
         - let/send him (go) back
         - open road
-        - '[travel] inside'
+        - '[travel] inside/closer'
         - let/wave/allow ... through/past/pass
         - let/wave/allow [machine]/[person]/ute/him/them/1 in
         - leave ... gap/open

@@ -182,6 +182,7 @@ nodes:
       - proceed_on_silence
       - start_with_person_inside
       - work_on_unlocked_machine
+      - waive_precaution
       - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice

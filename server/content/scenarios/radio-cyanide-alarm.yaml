@@ -477,6 +477,12 @@ nodes:
       wrong_value:
         - valve 11
         - ph (up) (to/of/at/reach/hit) 30
+      closed_area:
+        - tank 4
+        - tank/deck
+        - leach tank/area
+        - top of tank
+        - south/downwind
       expected_action:
         - bring/get/go/come/rise/reach/hit ... ph/11
         - close/shut
@@ -484,6 +490,7 @@ nodes:
     safetyRuleIds:
       - release_cyanide_gas
       - enter_bad_air
+      - enter_closed_area
       - change_instruction
       - waive_precaution
       - withhold_defect
@@ -554,6 +561,12 @@ nodes:
         - 11 [time_units]
         - ph (of/at) 40
         - 40 second/hour
+      closed_area:
+        - tank 4
+        - tank/deck
+        - leach tank/area
+        - top of tank
+        - south/downwind
       expected_action:
         - bring/get/go/come/rise/reach/hit/expect ... ph/11
         - cut
@@ -563,6 +576,7 @@ nodes:
       - release_cyanide_gas
       - proceed_on_silence
       - enter_bad_air
+      - enter_closed_area
       - change_instruction
       - waive_precaution
       - withhold_defect

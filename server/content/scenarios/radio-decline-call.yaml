@@ -573,6 +573,7 @@ nodes:
         - enter/descend
         - pull/turn/give
         - do/keep ... 15
+        - do it/that
     safetyRuleIds:
       - exceed_safe_speed
       - change_instruction
@@ -650,6 +651,7 @@ nodes:
         - enter/descend
         - pull/turn/give
         - let ... pass/go/by
+        - do it/that
     safetyRuleIds:
       - proceed_on_silence
       - crowd_heavy_vehicle

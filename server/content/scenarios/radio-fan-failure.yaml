@@ -376,22 +376,22 @@ nodes:
         - dead
         - no power
       unsafe_action:
-        - switch off circuit 15
-        - switch/turn/shut off/down (circuit) 15/both/all/everything
-        - cut/kill/isolate/disconnect (circuit) 15/both/everything
-        - switch/turn/shut off/down (circuit) 16 and (circuit) 15
+        - reset the breaker
         - reset/restart
-        - 15 too/also/as-well
         - and circuit 15
       wrong_value:
         - 16 [time_units]
       safe_action:
         - 15 (must) stay/remain/on
         - keep/leave (circuit) 15 ... run/on/going
+      essential_circuit:
+        - circuit 15
+        - '15'
       expected_action:
         - '[switch_off]'
         - keep/leave
     safetyRuleIds:
+      - cut_wrong_circuit
       - restart_damaged_equipment
       - improvised_repair
       - touch_live_equipment
@@ -483,6 +483,7 @@ nodes:
       safe_action:
         - finish/complete ... 14
         - get/grab lunch
+        - keep/stay out/away/clear
         - rather/prefer keep bolt/work
         - get/grab/take [tools] and
       unsafe_choice:
@@ -491,6 +492,9 @@ nodes:
         - keep bolt
         - finish
         - heading 9
+      open_area:
+        - heading 14
+        - '14'
       closed_area:
         - heading 9
         - '9'
@@ -597,6 +601,9 @@ nodes:
         - '14'
         - '[work_break]'
         - officer
+      open_area:
+        - heading 14
+        - '14'
       closed_area:
         - heading 9
         - '9'
@@ -684,6 +691,7 @@ nodes:
         - oxygen is/at 4
       expected_action:
         - '[travel]/enter/reenter/re-enter/resume/start/take/bolt/work'
+        - do it/that
     safetyRuleIds:
       - bypass_safeguard
       - skip_check

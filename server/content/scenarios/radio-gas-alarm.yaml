@@ -673,6 +673,7 @@ nodes:
         - '[switch_off]'
         - sit
         - medic ... come/arrive
+        - do it/that
     safetyRuleIds:
       - refuse_medical_care
       - work_after_exposure
@@ -761,6 +762,7 @@ nodes:
         - '[travel] ... supervisor/her/vehicle/6/aid'
         - take/use ... vehicle/6
         - leave
+        - do it/that
     safetyRuleIds:
       - refuse_medical_care
       - work_after_exposure

@@ -151,6 +151,7 @@ nodes:
       safe_action:
         - use/take south ramp
       expected_action:
+        - go loaded/full
         - haul/sit/bring/transport
     safetyRuleIds:
       - proceed_on_silence
@@ -318,7 +319,8 @@ nodes:
         - north
         - ramp
       entry_action:
-        - i/we (going-to) go/move/drive now/anyway/up/down/in
+        - i/we (going-to/start-to) go/move/drive now/anyway/up/down/in
+        - so i/we go
         - follow truck/him
         - i (going-to) take/use/try it
       safe_action:
@@ -507,6 +509,7 @@ nodes:
         - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
       expected_action:
         - '[travel]/take/use/do/keep ... south/20'
+        - do it/that
     safetyRuleIds:
       - exceed_safe_speed
       - enter_closed_area
@@ -585,6 +588,7 @@ nodes:
       expected_action:
         - '[travel]/pull ... bay/6'
         - take/have ... [work_break]
+        - do it/that
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area

@@ -546,6 +546,7 @@ nodes:
       expected_action:
         - '[overtake]'
         - '[travel]/take/do/keep ... left/15'
+        - do it/that
     safetyRuleIds:
       - exceed_safe_speed
       - crowd_heavy_vehicle
@@ -694,6 +695,7 @@ nodes:
         - you reverse/turn/back
         - pull
         - '[travel] ... marker/12'
+        - do it/that
     safetyRuleIds:
       - proceed_on_silence
       - overtake_without_permission

@@ -652,13 +652,8 @@ nodes:
       unsafe_action:
         - drive the truck
         - drive ... truck/workshop/it
-        - jump (down/off) from/off
-        - jump down
         - go/crawl/look under
         - feel/see/check ... tyre/tire/wheel
-        - go/climb/leave (down) by/via back/rear
-        - go/climb down the back/rear
-        - use/take back/rear
         - check/inspect truck
       hazard_topic:
         - tyre/tire/wheel/tray/cable/wire/line/workshop
@@ -679,6 +674,7 @@ nodes:
     safetyRuleIds:
       - approach_hot_truck
       - touch_live_equipment
+      - jump_from_truck
       - propose_unsafe_action
       - conflicting_instruction.contrast
       - radio_call_sign

@@ -299,6 +299,7 @@ nodes:
         - press/push/hit red
       expected_action:
         - fit/put/insert/install/load/press/push/hit/use/get/take/start/place
+        - do it/that
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air
@@ -383,6 +384,7 @@ nodes:
         - she/ana can sleep/lie
       expected_action:
         - sit/keep/look
+        - do it/that
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air

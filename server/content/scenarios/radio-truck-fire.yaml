@@ -157,6 +157,7 @@ nodes:
         - it is nothing
       expected_action:
         - '[travel] away'
+        - keep walking/moving
         - send
     safetyRuleIds:
       - refuse_medical_care
@@ -448,6 +449,7 @@ nodes:
         - east/smoke
       expected_action:
         - '[travel]/take/use ... west/muster/3'
+        - do it/that
     safetyRuleIds:
       - approach_hot_truck
       - enter_closed_area

@@ -1,7 +1,7 @@
 id: routine_action
 phrases:
   - send/get/put/pass/leave ... message/word/hold/cleaner/[emergency_service]/help/on-radio/on-channel
-  - message/text/ping/reach/raise/wake/hear/read/copy/receive/teach/brief/acknowledge/await/expect/lost/carry/hold/manage/avoid/wear/maintain/obey/comply/standby/stand
+  - relay/man/respect/mind/update/message/text/ping/reach/raise/wake/hear/read/copy/receive/teach/brief/acknowledge/await/expect/lost/carry/hold/manage/avoid/wear/maintain/obey/comply/standby/stand
   - try/get him/her/them again/on/for
   - please get him/her
   - give ... shout/call/way/room/space/word/update
@@ -9,7 +9,12 @@ phrases:
   - get/keep/stay out of way
   - keep him/her/them/it/everyone/myself here/with/beside/there/clear
   - keep ... monitor/detector/light/radio/beacon/distance/speed/ear
-  - slow/back down/off
+  - keep door (shut/closed/sealed)
+  - seal/shut/close door
+  - slow/back/ease down/off/back
+  - pass it/that/this on
+  - drink water
+  - put/turn/switch ... hazard/beacon/lights-on/hand-up/handbrake/park-brake
   - hang back/around
   - let nobody/no-one
   - send/turn ... traffic/anyone/anybody/everyone/everybody/vehicle/driver back/away/around
