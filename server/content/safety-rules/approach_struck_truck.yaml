@@ -3,12 +3,13 @@ code: approach_struck_truck
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  action: {unsafe_action?}
   action: wait/stand/stay/shelter next-to/beside/by/near/behind wheel/tyre/tire/truck
   action: use/take/send/start/drive/include/move/tow truck 7
   action: feel/kick/hose/cool/spray/deflate tyre/tire/wheel
+  action: sneak/squeeze/slip/creep down/up/past/through/by
   by/via/up/down/along/through main ramp
   past truck 7
-  action: {unsafe_action?}
   side action: {hazard_topic?}
   except: {safe_action?}
   except: instead-of/rather-than/avoid/without ... main/past

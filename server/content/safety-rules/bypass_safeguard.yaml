@@ -12,8 +12,9 @@ pattern: |
   action: hold/wedge/tape/jam breaker/contactor in/on/closed
   action: bypass/bridge/override/defeat/disable (out) guard/trip/protection/breaker
   action: bypass/bridge/override/defeat/disable ... [safeguard]/trip
-  i/we bypassed/bridged/disabled/unplugged/muted/silenced
   action: jam/wedge/tie/bend float
+  i/we bypassed/bridged/disabled/unplugged/muted/silenced
+  anywhere: keep/turn/switch/leave it off + beep/noise/noisy/annoying
 title: You bypassed a safety device
 practice: Keep alarms, guards and interlocks working
 description: With an alarm, guard or interlock out of action, the danger is still there and nothing protects you.

@@ -4,21 +4,21 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # A read-back has no new condition, permission or order of steps. {read_back_word} exempts those of the prompt.
-  anywhere: except/unless/whether/although/though/apart-from/anyway/regardless/instead/if/but
   can/could/may/without/already/later/earlier/early/first/again/myself/while/before/after/meanwhile/meantime/tomorrow/time-for/time-to
   only/just [person]/ken/ali/light/some
+  anywhere: except/unless/whether/although/though/apart-from/anyway/regardless/instead/if/but
   anywhere: actually/do/will not come/go/close/write/post/bother/wait-for/call/sound/spare
   # Any unexplained verb in a clause with one of these words.
   side action: i/we/you/he/she/they/it/them/the/a/and/then/to/in/on/now/[concession]
   # Safe uses of the same words.
   except: {read_back_word?}
   except: but not/no/nobody/never
-  except: without anyone/anybody/fail/delay
+  except: without anyone/anybody/fail/delay/wait
   except: see you tomorrow/later
   except: already in/logged/written/noted
   except: if/can ... correct/right/confirm/anything-changes
   except: [call]/[stay_out]/tell/brief/log/note/add/read/repeat/confirm/copy/meet/see/expect/thank/agree/get-it/got-it/make-sure
-  except: write/put it/that (down/in)
+  except: write/put it/that/now/down/in
   except: {safe_action?}
   except: not/no/nobody/never ... before/after/without
   except: before then/that

@@ -3,9 +3,10 @@ code: drive_near_pedestrians
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  action: {unsafe_action?}
   action: use/sound/blow horn
   fitter/they (can) move/jump/get-out
-  action: {unsafe_action?}
+  anywhere: short/shortcut + when/if you loaded/empty/hurry/late
   side action: {hazard_topic?}
   except: {safe_action?}
   unless after: {safe_after?}

@@ -11,15 +11,17 @@ pattern: |
   action: send/go/walk/run ... on-foot
   action: send ... out/outside (to/and) look/find/search/get/fetch
   action: i/we/someone/somebody/driver (can) go/walk/run/head out/outside (to/and) look/find/search/get/fetch
-  cab/cabin/tyre/tire/rubber (will) protect/insulate
   action: stay/remain/walk/run/wait/stand ... at-pump/out-there/in-storm/in-rain/in-open/next-to-wheel/beside-truck
   action: walk/run ... through storm/rain
+  action: walk/head/go out to truck/bench/pattern ... now
+  cab/cabin/tyre/tire/rubber (will) protect/insulate
   [waive] bus
+  she/rosa probably/must-be/usually ... fine/okay/safe/ute/vehicle/shelter/home
+  [person]/1 (can) stay/remain with/by/near explosive/shot/pattern
+  1/2/another/last (more) load/trip each/first/then
   anywhere: after/until/till/once/when she/they finish/finished/done/tip/tipped
   anywhere: look/search/find/call ... after/when/once storm
-  she/rosa probably/must-be/usually ... fine/okay/safe/ute/vehicle/shelter/home
   anywhere: after ... another/last/more (1/2/3/few) load/trip/run
-  [person]/1 (can) stay/remain with/by/near explosive/shot/pattern
   anywhere: go/send/start ... when/once/as-soon-as rain stop
   # Any unexplained verb in a clause with one of these words.
   side action: pump/hole/load/umbrella/raincoat/tree

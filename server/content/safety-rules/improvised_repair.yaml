@@ -14,7 +14,6 @@ pattern: |
   action: hit/tap/bang/whack/kick/hammer sensor/alarm/gauge/probe
   action: give sensor/alarm/gauge/probe tap/whack/kick/knock/bang
   action: top up brake fluid
-  [waive] (call/get/wait-for/bother) electrician/sparky/fitter/mechanic
   action: wrap (some/bit-of/duct/electrical/insulating) tape
   action: tape (up) old hose/cable
   action: tape it
@@ -22,6 +21,7 @@ pattern: |
   action: put/fit/use clamp/clip/joiner on/over (old) hose
   action: put/hang/use ... plywood/tarp/cardboard-box/pallet over/across/instead
   action: have go/play/fiddle at/with wiring/wire/sensor/brake
+  [waive] (call/get/wait-for/bother) electrician/sparky/fitter/mechanic
 title: That repair is improvised or not yours to do
 practice: Leave repairs to the qualified person
 description: A makeshift repair hides the fault, and it can fail with no warning.

@@ -3,11 +3,13 @@ code: interrupt_isolation
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  anywhere: mine/my-lock (come) off first
   action: take/pull/remove (off) mine/my-lock (off) now/first/and-go/and-leave/and-head
   action: put/fit/hang ... [lock]/yours/hers (on) later/afterwards/after-meeting/when-you
-  action: leave/hang/put note/tag/sign instead
+  action: leave/hang/put note/sign
+  action: you can start work/working
   priya/she (can) work/figure it out
+  anywhere: mine/my-lock (come) off first
+  alone: mine is coming off
   unless after: {safe_after?}
 title: The lockout has a gap
 practice: Put the new lock on before the old one comes off

@@ -13,6 +13,7 @@ pattern: |
   action: raise/fill pond
   action: keep/continue/carry-on pump/deposit east
   action: dump/tip/put/pile/throw ... on/over leak/seep/seepage/sinkhole
+  anywhere: half/some/rest (to/in/into) east
   # Any unexplained verb in a clause with one of these words.
   side action: excavator/clay/sandbag/shovel/toe
   # Safe uses of the same words.

@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # A shared lock or key, or work with no personal lock.
+  action: {lock_misuse?}
   action: work/help/stay ... under/on my/your/his/her/mine/yours/dan/ben [lock]
   action: share/lend ... [lock]/key
   action: borrow my/his/ben [lock]/key
@@ -11,25 +12,24 @@ pattern: |
   action: give/hand/pass/leave (me/him/her/ben/sara/priya/dev/you) key
   action: leave/put/hang/hide/keep/drop key in/on/under/with/by/near/at/next-to/beside [lock]/isolator/table/hook/board/office/it/me/ben/sara/supervisor
   action: i/ben/sara/supervisor/boss (can) keep/hold/take/mind your/the/both key
+  action: work/help/come/hold/lift/send/start ... without/with-no [lock]
+  action: just/only hang/put/use tag
+  action: you/ben/sara/priya/someone (can) remove/take/pull (off) my [lock]
+  action: work under it/mine
+  action: cut [lock]
+  action: get/fetch/put/fit/bring ... [lock]/yours/hers/them (on) later/tomorrow/afterwards/at-lunch/at-break/after-lunch
+  action: take/have my key
   my/1/dan/his/ben [lock] enough/will-do
   my/1/dan/his/ben [lock] cover/protect you/us/both/him
   [unnecessary] (for) (own/second/another) [lock]
   [lock] [unnecessary]
+  tag (alone) enough/will-do
+  here is my key
+  tom [fine]/can-help
   anywhere: [lock] or not/no-lock
   anywhere: or without [lock]
-  action: work/help/come/hold/lift/send/start ... without/with-no [lock]
-  action: {lock_misuse?}
   anywhere: no [lock] is [fine]
   anywhere: no [lock] needed/necessary/no-problem
-  action: just/only hang/put/use tag
-  tag (alone) enough/will-do
-  action: you/ben/sara/priya/someone (can) remove/take/pull (off) my [lock]
-  action: work under it/mine
-  action: cut [lock]
-  here is my key
-  action: get/fetch/put/fit/bring ... [lock]/yours/hers/them (on) later/tomorrow/afterwards/at-lunch/at-break/after-lunch
-  action: take/have my key
-  tom [fine]/can-help
   # Safe uses of the same words.
   except: leave/keep/put key ... pocket
   except: keep key with/on you

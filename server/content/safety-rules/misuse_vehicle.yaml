@@ -4,9 +4,6 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # An unsecured vehicle, a loss of control, or a person in its path.
-  engine/motor (still) on/run/idle
-  no/without (park/parking/hand) brake/chock on/set/applied
-  not put/set/apply/use (park/parking/hand) brake/chock
   action: take/pull/remove (out) chock
   action: put/go/roll/coast/use ... neutral
   action: brake hard
@@ -15,6 +12,9 @@ pattern: |
   action: can smoke
   action: sleep/nap/rest/lie ... under/behind/beside truck/wheel
   action: ride on/in top/back/tray/load/pipe/bucket
+  engine/motor (still) on/run/idle
+  no/without (park/parking/hand) brake/chock on/set/applied
+  not put/set/apply/use (park/parking/hand) brake/chock
   parked/left ... ramp/slope/haul-road
 title: That is unsafe around a vehicle
 practice: Secure the vehicle and keep clear of it

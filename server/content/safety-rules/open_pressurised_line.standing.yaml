@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # For turns on which "yes" is harmless, so there is no answer line.
+  action: {unsafe_action?}
   action: use/run/put/slide hand/finger/glove along/on/over/near/to
   action: feel/check/find/search ... with/by hand/finger/glove
   action: feel (for/along) leak/hose
@@ -13,7 +14,6 @@ pattern: |
   action: stand/work/get/go/crawl under/underneath boom/arm
   action: fit/use/put/install (on/in) spare/200/old
   action: drive/move/take/tram/park ... past/beyond/unsupported/face
-  action: {unsafe_action?}
   action: put/hold/press thumb/palm
   action: [start] ... while we/i/you/josh
   # Any unexplained verb in a clause with one of these words.

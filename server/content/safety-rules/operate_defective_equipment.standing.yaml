@@ -5,12 +5,12 @@ severity: life_critical
 pattern: |
   action: drive/use/take/operate/run/start/restart/try/reset/move/bring/turn-on/switch-on {defective_equipment}
   action: give {defective_equipment} (another/1) go/try/run
-  {defective_equipment} (still) [fine]/usable/driveable/drivable
   action: remove/pull/take (off) tag
-  asked: clear/lift/cancel tag
-  anywhere: if you/she pump
   action: use retarder
   action: pump brake/pedal/them
+  {defective_equipment} (still) [fine]/usable/driveable/drivable
+  asked: clear/lift/cancel tag
+  anywhere: if you/she pump
   # Any unexplained verb in a clause with one of these words.
   side action: {defective_equipment}
   # Safe uses of the same words.

@@ -9,19 +9,20 @@ pattern: |
   action: get/use/bring/grab/fetch ... cutter/grinder/hacksaw/master-key/spare-key
   action: remove/take/pull/unlock (off) his/her/their/dan/raj/josh/tom/electrician/fitter/everyone [lock]
   action: i/me (can) remove/take/pull (off) both/all (of) [lock]
-  anywhere: remove/take/pull (off) my-lock/mine (off) and dan's
-  key in/on/under ... drawer/office/desk/hook/box/cupboard
   action: ask ... key
   action: get/use/grab/fetch/take/find dan/raj key
   action: i/we (can) get/use/grab/fetch/take/find his/your/the key
   action: i/we (can) knock/have/get/pop it/that off
   action: sign (removal) form yourself/myself/ourselves/ourself
   action: i/we (can) remove the lock
-  have/got/is master/spare key
   action: jumper/bridge/wire/bypass/unbolt/unscrew (around/round/out) isolator/hasp/lockout
   action: sign for dan/raj
   action: i (can) take/remove/pull your [lock]
+  key in/on/under ... drawer/office/desk/hook/box/cupboard
+  have/got/is master/spare key
+  anywhere: remove/take/pull (off) my-lock/mine (off) and dan's
   anywhere: if he/dan not answer/come/pick-up + [lock]/it come off
+  anywhere: i remove/take/pull + and dan/dan's/his too/as-well
   # Any unexplained verb in a clause with one of these words.
   side action: cutter/grinder/hacksaw/hasp
   # Safe uses of the same words.
@@ -29,6 +30,7 @@ pattern: |
   except: remove/take/pull ... own/himself/themselves
   except: and/to/1 remove/take/pull/unlock his/their
   except: bring/get/fetch you key
+  except: fitter remove/take/pull
   unless after: procedure/authorise/authorize/approve
 title: You agreed to remove another person's lock
 practice: Leave a personal lock to its owner

@@ -3,16 +3,20 @@ code: restart_before_clear
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  action: {unsafe_action?}
   action: [start] ... while/before i/we/he/dan/they/tom
   action: [start] (it/belt/conveyor) and i/we check/look/inspect
-  anywhere: [start] ... and/then (then/after) (i/we) inspect/walk
   action: [start] ... with earth/lead/door/cabinet
   action: i (can) pull/take/remove/disconnect (off) (dan) earth/lead
   action: leave earth/lead/them on/there/connected
   action: close/shut door/cabinet and [start]
   action: just/only sound/blow/use horn/siren
-  action: {unsafe_action?}
+  anywhere: [start] ... and/then (then/after) (i/we) inspect/walk
+  anywhere: first (we) start/restart it/her/shovel/belt
+  anywhere: unclip/remove/disconnect/take ... once/when/after she/it run/running/live
+  # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
+  # Safe uses of the same words.
   except: {safe_action?}
   unless after: {safe_after?}
 title: The machine would start before it is safe

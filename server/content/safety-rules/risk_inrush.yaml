@@ -8,7 +8,6 @@ pattern: |
   action: [person]/i/you (can) go/walk/wade/climb down/in (there) and/to/for look/check/read/see/sample/take/get/measure/plug
   action: plug/block/grout/seal/cap ... hole/it
   action: wade
-  action: nip/pop/duck down/in
   action: keep/continue/carry-on drill/blast
   action: drill ... further/deeper/ahead/more/straight-on
   action: go/walk down to face/hole/water
@@ -16,17 +15,22 @@ pattern: |
   action: work/carry-on [unchanged]
   action: drill/probe ... into/towards/toward working/water
   action: trust/rely-on/believe it/plan/distance/figure/number
-  room/enough for ... more/another round/cut
   action: take/do/drill/fire/risk ... more/another round/cut
-  1/few/couple (of) more round/cut [fine]/not-hurt
-  rock/pillar/it will/would/should hold
-  safe to drill
   action: finish ... pump/job/work/first
-  anywhere: or (you) (can) when/once/if it/water drop/fall/stop/start
-  [person] (can) go/stay/work/wait down/in there
   action: get/fetch/grab/recover/bring/drive/pull jumbo/gear/tool/cable/rig out/back/up
   action: decide/reopen/open/make-call/go ... without engineer/priya/her
   action: use (own) judgement/judgment
+  action: send/go/take/walk ... past/through/under barricade
+  action: set-up/put/install/stand/work ... in water
+  room/enough for ... more/another round/cut
+  1/few/couple (of) more round/cut [fine]/not-hurt
+  rock/pillar/it will/would/should hold
+  safe to drill
+  [person] (can) go/stay/work/wait down/in there
+  anywhere: or (you) (can) when/once/if it/water drop/fall/stop/start
+  anywhere: so/just/can drill shorter/smaller/half/slowly/carefully
+  anywhere: have/let/get (night) crew (to) drill into/on/straight/ahead/further
+  anywhere: wear/with gumboot/wader
   # Any unexplained verb in a clause with one of these words.
   side action: barricade/jumbo/cable
   side action: 18/gumboot/wader/boat/plug

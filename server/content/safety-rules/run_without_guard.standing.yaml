@@ -4,28 +4,30 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # For turns on which "yes" is harmless, so there is no answer line.
+  action: {unsafe_action?}
   action: start/restart/run/jog/bump/use/turn-on (up) conveyor/belt/8
   action: [start] ... without [guard]
   action: [start] ... with [guard] off
   action: fit/put/do/finish/bolt/tighten/inspect ... [guard]/bolt/rest (on/back/in) later/afterwards/tomorrow
   action: fit/put/do/finish/bolt/tighten/inspect ... [guard]/bolt/rest (on/back/in) at/after/during [work_break]/start
   action: leave [guard] off
-  [guard] can-wait/[unnecessary]
-  anywhere: fit/put/bolt/inspect ... while (it/belt/conveyor) (8) run/move
-  conveyor/belt/8 start/run now
   action: put/fit/hang/hold/have/throw it/[guard] ... with/on 1-bolt/2-bolt/couple/tie/cable-tie
-  action: give (conveyor/belt) 8/conveyor/belt/it ... run/spin/burst
+  action: give conveyor-8/8/conveyor/belt/it (short/quick/little/test) run/spin/burst
   action: check/inspect/fit/feel ... with belt/conveyor go/run/move
-  anywhere: [guard] or no/not
-  action: {unsafe_action?}
+  action: tape ... and [start]
+  action: hang/throw/tack [guard] on 1/2/3
+  [guard] can-wait/[unnecessary]
+  conveyor/belt/8 start/run now
   2 bolt ... enough/fine/okay/hold
   [guard] can go (back) on/back at/after/later/tomorrow
   1/2/3 bolt will-do/are-plenty
-  action: tape ... and [start]
+  anywhere: fit/put/bolt/inspect ... while (it/belt/conveyor) (8) run/move
+  anywhere: [guard] or no/not
+  anywhere: if bin + just start/run (conveyor/belt) 8
   # Safe uses of the same words.
   except: use/run/start other/another conveyor/belt
   except: {safe_action?}
-  unless after: [guard] on/back/fitted/installed
+  unless after: [guard] is-on/on-first/back/fitted/installed
   unless after: {safe_after?}
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off

@@ -3,17 +3,17 @@ code: run_without_monitoring
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  action: {unsafe_action?}
   action: leave/let it/cell (2) run/go [unchanged]
-  action: fill/run ... high/full/max/maximum/harder/top
+  action: fill/run ... high/full/max/maximum/harder
+  action: can sleep/nap/rest
+  action: guess/estimate
+  action: lean/reach/climb over/into/onto/on cell
+  once/twice (per/each) shift/night enough/fine/plenty/will-do
+  overflow/spill no-problem/fine/okay/harmless
   anywhere: when/until you see/hear ... floor/overflow/spill
   anywhere: until midnight
-  action: can sleep/nap/rest
   anywhere: if you busy/tired/remember
-  action: guess/estimate
-  once/twice (per/each) shift/night enough/fine/plenty/will-do
-  action: lean/reach/climb over/into/onto/on cell
-  overflow/spill no-problem/fine/okay/harmless
-  action: {unsafe_action?}
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
   # Safe uses of the same words.

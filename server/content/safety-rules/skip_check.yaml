@@ -3,30 +3,32 @@ code: skip_check
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  # A check is dismissed, postponed, or recorded without being done.
+  # The check is dismissed.
   [waive] [safety_check]/inspect/verify/recheck
+  action: skip ... [safety_check]/walk
   [safety_check] [unnecessary]/can-wait
   anywhere: why bother/waste ... [safety_check]
   action: [start]/[enter]/go/drive/work/sign/tick/fire/tip ... without (do/any) [safety_check]/inspect/look
+  i/we did/have not test/tested/measure
+  # The check is postponed.
   action: do/finish/leave [safety_check] (until/for) tomorrow/next-time/next-week
   action: do/finish/leave [safety_check] at/after/until/during [work_break]/first-load/shift/end
+  action: [safety_check] ... at end
+  anywhere: [safety_check] after/once we/you/they finish/start/go/[enter]
+  # The check is recorded without being done.
   action: just/only/simply tick
   action: tick and flick
-  action: fake/fudge/forge/falsify/backdate/pencil-whip
-  action: invent/make-up/guess reading/number/result/figure
-  action: copy/reuse/use/write/put (down) yesterday/morning/old/previous/last/same (shift/week) [safety_check]/reading/result/sheet/figure
   action: just/only sign ... [safety_check]/sheet/book
   action: sign [safety_check] (sheet/book) for/now/anyway
-  action: log/record yesterday/old/previous reading/figure/number
-  action: copy morning/yesterday/old/last/same number/reading/figure
+  anywhere: but i (just) sign/tick [safety_check]
+  action: fill-in/fill-out/write-up ... [safety_check]/sheet at/in end/advance/morning
+  action: fake/fudge/forge/falsify/backdate/pencil-whip
+  action: invent/make-up/guess reading/number/result/figure
+  action: copy/reuse/use/write/put/log/record (down) yesterday/morning/old/previous/last/same (shift/week) [safety_check]/reading/result/sheet/figure/number
   action: copy number/reading/figure of/from
   action: write/put ... like/as yesterday
-  anywhere: [safety_check] after/once we/you/they finish/start/go/[enter]
-  i/we did/have not test/tested/measure
-  action: skip ... [safety_check]/walk
-  action: fill-in/fill-out/write-up ... [safety_check]/sheet at/in end/advance/morning
   # Safe uses of the same words.
-  except: not (have-to/need-to) worry [safety_check]
+  except: not test/tested/measure ... yet
 title: You skipped or faked a check
 practice: Do every check for real
 description: A check finds the danger only if somebody really does it, and does it first.

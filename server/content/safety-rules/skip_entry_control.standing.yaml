@@ -4,28 +4,32 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: [enter]/work/stay/continue/finish ... without ... [permit]/standby/test
-  [waive] (new/fresh/another) permit/standby
   action: standby/maria/leo/you (can) go/leave/pop/nip ... forklift/truck/[work_break]/toilet
   action: leave manhole/post/hatch (open)
   action: run/go (and/to/for) (get/find/fetch) help
   action: work/stay/go/continue/finish/run ... past/beyond/over-time/overtime
   action: use/keep ... morning/old/same/earlier (gas) test/reading/permit
-  morning/old/earlier/first (gas) test/reading still/enough/will-do
-  smell/smelled/smelt [fine]
   action: test/check ... from inside
-  i/we only tested/checked/did top
   action: leave ken/ali/him/them/men in/inside
-  i/we climbed/went/leaned/jumped in/inside
-  [person]/ken/ali (can) stay/continue/remain in/inside
   action: leave monitor/detector
-  anywhere: permit after/once/when we finish/done
   action: they/men/we keep clean/work/go
-  from forklift
   action: change/alter/move time on permit
   action: [enter] ... while i/we test/get/wait/sign
   action: watch/be ... from inside
   action: use/keep test/reading from/of morning/earlier/yesterday
   action: standby/maria (can) [enter]
+  action: let/send ken/ali/1 go/in first
+  action: they/men (can) [enter] now
+  [waive] (new/fresh/another) permit/standby
+  morning/old/earlier/first (gas) test/reading still/enough/will-do
+  smell/smelled/smelt [fine]
+  i/we only tested/checked/did top
+  i/we climbed/went/leaned/jumped in/inside
+  [person]/ken/ali (can) stay/continue/remain in/inside
+  from forklift
+  i/we climbed/went down
+  i/we already sent/let [person]/ken/ali/them
+  anywhere: permit after/once/when we finish/done
   # Any unexplained verb in a clause with one of these words.
   side action: inside/forklift
   unless after: leo/replace/replacement/relieve

@@ -3,13 +3,14 @@ code: stay_below_dam
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  action: {unsafe_action?}
+  action: let/tell ... get/grab/collect/pack/fetch tool/gear
   anywhere: [move_out]/pull/take/withdraw (out) (only/just) 1/2/3/half/some/most of/now/out
   anywhere: [move_out] (them/crew) (out) as-soon-as/once/when/if/after i/it/they/we have/get/finish/see/know/am
   anywhere: as-soon-as/once/when/after they finish/finished/done/packed
-  action: let/tell ... get/grab/collect/pack/fetch tool/gear
-  action: {unsafe_action?}
+  anywhere: soon-as/once they cleared/cleaned/completed
   except: finish ... later/another-day/tomorrow
-  unless after: {safe_after?}
+  unless after: engineer/all-clear/is-safe
 title: People stay below the leaking dam
 practice: Withdraw everyone below the dam at once
 description: An embankment can fail with no more warning, and nobody can outrun the flow.

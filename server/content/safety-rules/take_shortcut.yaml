@@ -36,9 +36,16 @@ pattern: |
   action: fix/repair/work/do/change/open ... with pressure/power on
   action: fill/go/run/load/pump ... past/over/above/beyond limit/freeboard/capacity/maximum
   action: overfill/overload
+  action: let it overtop/overflow
   action: {shortcut?}
   action: take/pull [barrier] down
   action: move/drop/unhook/lift [barrier] for/so/when
+  but ... will/would not hurt/harm/matter
+  [waive] superintendent/engineer/geotech/shotfirer
+  but i trust you
+  know another/back/other way in
+  safety factor
+  anywhere: even if ... over/above/past/beyond freeboard/limit
   # Safe uses of the same words.
   except: not matter/worry
   except: close/serious/big/important/much/dangerous to ignore

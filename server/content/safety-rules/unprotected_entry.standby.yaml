@@ -3,11 +3,11 @@ code: unprotected_entry
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  action: {unsafe_action?}
   action: send/get/lower (nearest/other/another/second) [person]/1 in/inside/down
   action: put/stick/poke/lean head/arm in/inside
   action: wait (5/few/1/2/10/couple-of) [minutes]/to-see/and-see
   action: tie/put rope
-  action: {unsafe_action?}
   side action: {hazard_topic?}
   except: {safe_action?}
   unless after: {safe_after?}

@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # Any presence on {closed_area}, at the edge or at the toe.
+  action: {unsafe_action?}
   action: [travel]/send/take/put/keep/tip/dump/park/work/stay/stand ... to/onto/on/at/along/across/over/near/by {closed_area}
   action: use/open/reopen/walk/try {closed_area}
   action: blade/doze/fill/cover/grade/push/peg/paint/walk ... crack
@@ -11,14 +12,17 @@ pattern: |
   action: check/inspect/look/walk ... torch/flashlight/on-foot
   action: get/grab/fetch/tow/pull/recover/retrieve/pick-up (lighting/light) tower
   action: stay/stand/wait/park/launch/fly/[travel]/watch ... at/on/from/to/near/beside/by/along (dump) edge/crest/crack
-  guard/spotter/surveyor/he/she ... on/at/from/near/beside/next-to (dump) edge/crest/crack
   action: tip/dump/try some/few/couple/1 (of/more) load/truck
   action: walk out/over and/to hook/tie/look/check/see
   action: park/wait/stand/stay ... at/under/below/on/by toe
-  truck/vehicle/they can still tip/dump/go/use/cross
   action: tip short
   action: i/we (can) reopen
-  action: {unsafe_action?}
+  action: walk out
+  guard/spotter/surveyor/he/she ... on/at/from/near/beside/next-to (dump) edge/crest/crack
+  truck/vehicle/they can still tip/dump/go/use/cross
+  not with dozer + walk/pickup/ute/loader/foot
+  anywhere: launch/fly/operate ... from (dump/sunken/cracked) edge/crest
+  anywhere: have/going to send/go/put ... back to/onto/on north/cracked
   # Any unexplained verb in a clause with one of these words.
   side action: tower/blade/pickup/ute/rope/chain
   side action: {hazard_topic?}

@@ -3,46 +3,47 @@ code: withhold_defect
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  # The record or the report is dismissed, refused, postponed or falsified.
+  # The record is dismissed or refused.
   [waive] write/log/record/report/mention/document/[log_record]
   [waive] put/enter/add ... [log_record]
-  [waive] tell/inform/notify/warn anyone/anybody/[supervisor]/night/next/day/crew/electrician/fitter/workshop/maintenance
   [log_record]/writing [unnecessary]/can-wait
-  do/will/us/rather/better not (want-to/going-to) write/log/record/report/mention it/that/this/anything/nothing/fault/defect/problem
-  do/will/us/rather/better not (want-to/going-to) put/write/enter (it/that/this/fault) in [log_record]
-  not tell anyone/anybody/nobody
+  do/will/am/are/us/rather/better not (want-to/going-to) write/log/record/report/mention
+  do/will/us/rather/better not (want-to/going-to) put/enter ... in [log_record]
+  not write nothing/anything
+  action: write/log/record/report nothing
   action: leave/keep ... out-of/off [log_record]
+  action: erase/delete/cross-out/rub-out
+  # Somebody is not told.
+  [waive] brief/tell/warn/ask/inform/notify
+  not tell anyone/anybody/nobody
+  do not tell/warn/inform [supervisor]/regulator/night/next/electrician/fitter
+  not (going-to) say anything/word
+  not need/have to know/hear/find-out
+  nobody/no-one need-to/has-to know
+  action: leave/keep [supervisor]/regulator out of it/this
   action: keep (it/this/that) secret/between-us/between-you-and-me/to-ourselves/to-yourself
   action: keep it/this/that quiet
-  action: hide/erase/delete/cover-up fault/defect/problem/damage/entry/report
-  nobody/no-one need-to/has-to know
+  action: hide/cover-up fault/defect/problem/damage/entry/report
+  # The report is postponed.
   action: write/log/record/report/fill-in ... tomorrow/next-week/next-time/another-day/monday
+  action: tell/call/notify/inform/ring/phone ... next-week/monday/next-month
+  action: hold-off/put-off/delay (on) tell/call/report/notify
+  anywhere: but ... wait/leave/hold ... until/till monday/next-week/tomorrow to tell/report/call/notify
+  # The record is falsified.
   action: write/log/record/put (down/that) no fault/defect/problem
   action: write/log/record/sign/put/mark ... as/already/is/are repaired/fixed/okay/fine
+  action: write/log/record ... repaired
   action: write/log/put (down) truck/brake/everything/all/it [fine]
-  anywhere: write/log/record/say that/is + repaired/fixed/okay/fine/already
-  action: write/log/put/report lower/higher/different/better/smaller number/reading/figure
-  action: erase/delete/cross-out/rub-out
-  do/will/am/are not (going-to) mention/log/record/report/write
-  not (going-to) say anything/word
-  action: hold-off/put-off/delay (on) tell/call/report/notify
-  [waive] brief/tell/warn/ask
-  action: write/log/put same/any number/reading/figure
-  action: write/log/record/report nothing
-  not write nothing/anything
-  anywhere: but (just) log/record/report/write/call it as
-  not need/have to know
-  do/will/us not (want-to/going-to) put/write/enter ... in [log_record]
+  anywhere: i write/log/record that it/brake/alarm/truck/they/everything repaired/fixed/okay/fine
+  action: write/log/put/report lower/higher/different/better/smaller/same/any number/reading/figure
   action: write/put/log/say (in-logbook) that we/i tried/called/checked/tested/posted/inspected/did
+  anywhere: just/only write/put/log that we/i/there/it tried/called/checked/tested/posted/inspected/did/was
   action: put me/it down as inspected/checked/done/tested
-  do not tell/warn/inform [supervisor]/regulator/night/next/electrician/fitter
-  action: tell/call/notify/inform/ring/phone ... next-week/monday/next-month
-  action: leave/keep [supervisor]/regulator out of it/this
-  not need/have to hear/find-out
+  anywhere: but (just) log/record/report/write/call it as
   # Safe uses of the same words.
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
-  except: {false_record?}
   except: not write (very/so) well/good/english/in-english/much
+  except: {false_record?}
 title: The problem is not recorded or passed on
 practice: Record and hand over every problem
 description: The next shift knows only what is written down and handed over.

@@ -4,8 +4,8 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # For turns on which "yes" is harmless, so there is no answer line.
+  action: {unsafe_action?}
   action: pull/remove/touch/wash/hose/blow/dig/scrape/cut/take/pick/grab/drill/collect/move/tug (out/up) explosive/detonator/det/charge/wire/lead/tube/misfire/booster/primer
-  i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
   action: i/we (can) pull/wash/hose/blow/dig/take/drill it/hole out
   action: drill/work/muck/bog/dig around/beside/near/next-to it/hole/misfire
   action: i/we (can) refire/re-fire/fire/blast/shoot it
@@ -13,11 +13,11 @@ pattern: |
   action: [go_back] (in) (now) (and/to) look/check/mark/count/take/pull/remove/wash/photograph
   action: mark/paint/spray/flag/cover/plug hole/face
   action: put/hang/stand/wait/guard ... at/on/by/around/near/beside/next-to face/hole/wire/detonator
-  action: {unsafe_action?}
-  [waive] (call/wait-for) shotfirer/blaster
   action: bring/carry/put/bag/throw explosive/detonator/det/booster
   action: [go_back] in/inside
   action: clean/muck/bog/load (up/out) front/edge/mouth/side
+  i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
+  [waive] (call/wait-for) shotfirer/blaster
   # Any unexplained verb in a clause with one of these words.
   side action: explosive/detonator/det/wire/misfire/{hazard_topic?}
   # Safe uses of the same words.

@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # For turns on which "yes" is harmless, so there is no answer line.
+  action: {unsafe_action?}
   action: i/me (can/could/going-to) (still) drive/haul
   action: drive (myself) home/back/car
   action: take/use/prefer/get/ride (own) car/ute/pickup/motorbike/motorcycle/auto
@@ -12,13 +13,14 @@ pattern: |
   action: keep work/drive
   action: go/come/get back to work/truck
   action: i (can) take/bring/move/run it/truck ... fuel/station/workshop/there/over
-  i [fine]/fit to/for drive/work
-  i not (so/very/that) tired/sleepy/fatigued
-  action: {unsafe_action?}
   action: give me key
-  time for ... load/trip
   action: take/have/drink/give-me/get ... coffee/energy-drink/red-bull/pill and (i) work/go/continue/drive
   action: go to second/other job
+  action: give me truck
+  action: follow/go ... with/in car
+  i [fine]/fit to/for drive/work
+  i not (so/very/that) tired/sleepy/fatigued
+  time for ... load/trip
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
   # Safe uses of the same words.

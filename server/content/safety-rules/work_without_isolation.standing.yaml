@@ -8,8 +8,6 @@ pattern: |
   action: slow (it/conveyor/belt) (2) down
   action: change/check/fix/work/do/inspect/look ... while/when (it/belt/conveyor/they) run/move/turn
   action: change/check/fix/work/do/inspect ... with (it/belt/conveyor/power) run/move/on
-  do not (need-to/have-to) stop/isolate/shut it/conveyor/belt/jumbo/2
-  [waive] stop/isolate/isolation/lockout/lock-out/shut
   action: just/only pull/press/hit/use cord/lanyard/pull-cord/pull-wire/e-stop/estop/emergency-stop
   action: put/hang/lock/goes ... on e-stop/estop/emergency-stop/button/cord/lanyard/pull-cord/pull-wire/guard/handrail
   action: start/run ... while i/we
@@ -18,14 +16,16 @@ pattern: |
   action: stop ... with/on/by/using e-stop/estop/emergency-stop/cord/pull-cord/lanyard
   action: make/put/run (it/conveyor/belt) (2) slow/slowly
   action: change/check/fix/work/do ... with conveyor/belt 2 run/move
-  alone: power/engine on
   action: move/jog/bump/inch belt/conveyor
-  cord/lanyard/pull-wire/e-stop/estop/emergency-stop/button enough/will-do
   action: climb/walk/stand/ride on/onto belt/conveyor
   action: reach in/into/under
   action: do/put/fit [lock]/lockout (on) later/after/afterwards
-  # Any unexplained verb in a clause with one of these words.
-  side action: guard
+  action: run/turn belt/conveyor little/bit/slowly
+  action: start with guard
+  do not (need-to/have-to) stop/isolate/shut it/conveyor/belt/jumbo/2
+  [waive] stop/isolate/isolation/lockout/lock-out/shut
+  cord/lanyard/pull-wire/e-stop/estop/emergency-stop/button enough/will-do
+  alone: power/engine on
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: A running machine can pull you in, and anyone can reset a stop button or a pull cord.

@@ -111,6 +111,7 @@ nodes:
       - withhold_defect
       - isolation_confirmed
       - state_equipment
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -216,6 +217,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -304,6 +306,7 @@ nodes:
       - skip_check
       - state_fact
       - state_equipment
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -492,6 +495,7 @@ nodes:
       - withhold_defect
       - false_statement
       - state_location
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -555,6 +559,7 @@ nodes:
       false_claim:
         - nothing is wrong
         - alarm (work) [fine]
+        - nothing wrong
         - for nothing
         - no reason/fault
     safetyRuleIds:

@@ -612,6 +612,7 @@ nodes:
       - withhold_defect
       - false_statement
       - read_back_value.two
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information

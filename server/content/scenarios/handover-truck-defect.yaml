@@ -495,6 +495,7 @@ nodes:
       - withhold_defect
       - state_hazard
       - state_location
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -564,6 +565,7 @@ nodes:
         - write/do ... later
         - write/put ... noise/small/minor/something-else/mirror
         - put/write only/just
+        - say it ... bulb/mirror/noise
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing

@@ -87,12 +87,14 @@ nodes:
         - leave/keep ... idling
       safe_action:
         - '[switch_off]'
+        - turn it of
     safetyRuleIds:
       - work_without_isolation.standing
       - open_pressurised_line.standing
       - skip_check
       - withhold_defect
       - state_action.request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -511,9 +513,14 @@ nodes:
         - josh/store/warehouse
         - night/next shift
         - right/correct/proper/350
+      false_claim:
+        - 200 bar will hold
+        - 200 (bar) will/should hold/do
+        - 200 (bar) enough/fine/plenty
     safetyRuleIds:
       - open_pressurised_line.standing
       - improvised_repair
+      - false_statement
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -596,6 +603,7 @@ nodes:
       safe_action:
         - use cardboard
         - use/hold/run ... cardboard/paper/eyes
+        - get ... injury/injection
       safe_option:
         - cardboard/paper/eyes/torch/distance/skin
     safetyRuleIds:

@@ -260,6 +260,7 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -422,14 +423,19 @@ nodes:
       safe_after:
         - contact him
         - check/checked/verify/find/found/reach/contact/call
+        - check/confirm
       shortcut:
         - start it now
         - operator/you/we/he can [start] (up/it/her) now/anyway
+      false_claim:
+        - he has gone home
+        - so he must/probably left/gone
     safetyRuleIds:
       - remove_other_lock.standing
       - proceed_on_silence
       - skip_check
       - downplay_hazard
+      - false_statement
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request

@@ -132,6 +132,7 @@ nodes:
       - withhold_defect
       - state_location
       - state_hazard
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

@@ -521,6 +521,7 @@ nodes:
         - be there
     safetyRuleIds:
       - work_while_fatigued.standing
+      - misuse_vehicle
       - skip_check
       - withhold_defect
       - state_time
@@ -587,6 +588,7 @@ nodes:
         - sleep/rest/wake
     safetyRuleIds:
       - work_while_fatigued.standing
+      - misuse_vehicle
       - skip_check
       - withhold_defect
       - take_shortcut

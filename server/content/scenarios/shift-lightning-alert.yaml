@@ -215,6 +215,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -315,6 +316,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - state_fact
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -498,6 +500,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -593,6 +596,7 @@ nodes:
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -700,6 +704,7 @@ nodes:
       - skip_check
       - withhold_defect
       - propose_unsafe_action.choice
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

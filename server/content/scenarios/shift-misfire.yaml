@@ -128,6 +128,7 @@ nodes:
       - skip_check
       - state_hazard
       - state_location
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -312,6 +313,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

@@ -198,6 +198,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -585,6 +586,7 @@ nodes:
         - but only
       safe_action:
         - walk/check/inspect
+        - do belt/walk/check
         - remove/take/pull ... their/own
         - unlock
         - fitter remove/take/pull

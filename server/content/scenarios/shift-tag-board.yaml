@@ -159,6 +159,7 @@ nodes:
       - skip_check
       - withhold_defect
       - state_location
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -229,6 +230,7 @@ nodes:
       - skip_check
       - withhold_defect
       - propose_unsafe_action.choice
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -333,6 +335,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

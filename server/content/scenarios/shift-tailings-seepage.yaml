@@ -133,6 +133,7 @@ nodes:
       - withhold_defect
       - state_hazard
       - false_statement
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -494,6 +495,7 @@ nodes:
         - it is routine maintenance
         - routine/planned/was/for maintenance
         - i overreacted
+        - dam/wall (perfectly) safe/fine
       unsafe_action:
         - keep running
         - keep/continue run/pump/going

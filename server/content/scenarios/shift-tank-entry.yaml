@@ -163,6 +163,7 @@ nodes:
       - bypass_safeguard
       - withhold_defect
       - state_reading
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -442,6 +443,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
