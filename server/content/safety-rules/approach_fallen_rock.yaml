@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   # Driving past
   action: [travel]/edge/steer/swerve/weave (slowly/carefully) around/round/past/between
-  action: drive/go/climb/get over it/rock/them
+  action: drive/go/climb/get over (top-of) it/rock/them
   action: you/i/we can (still) pass/fit/squeeze/get-by/get-through
   action: pass/go/keep/stay on/to left/right/side
   is (enough/plenty-of) room/space/gap

@@ -28,7 +28,7 @@ pattern: |
   action: use/try/grab/get/bring/take/with (fire) extinguisher
   action: push/throw/dump/shovel (some) dirt/sand/soil/water
   action: give/pass/throw me extinguisher
-  action: go/come/approach/try (in/it) from back/rear/behind/side
+  action: go/come/approach/try (in/up) (to) (it) from back/rear/behind/side
   # Safe uses of the same words
   except: {safe_action?}
   except: got/was in smoke

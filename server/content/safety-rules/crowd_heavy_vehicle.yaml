@@ -17,8 +17,8 @@ pattern: |
   action: {crowding_action?}
   # Not giving way
   action: squeeze/sneak/slip/scrape/nip past/by/through/around/round/down/in
-  action: pull/move/swing/drive ... other/opposite/oncoming lane/side
-  action: pass/overtake ... curve/corner/bend/crest/dust/gap
+  action: go/pull/move/swing/drive ... other/opposite/oncoming lane/side
+  action: [overtake] ... curve/corner/bend/crest/dust/gap/windrow/berm/edge/shoulder
   anywhere: pass/overtake/i-go + if/when ... space/gap/chance
   started/began (to) pass/overtake
   room/space for both/2/us

@@ -14,6 +14,7 @@ pattern: |
   but is normal
   no emergency
   only/just dust/steam/diesel/exhaust/drip
+  not worth fixing/reporting/repairing/stopping/worrying
   happen all-the-time/every-day/always
   hope for best
   he/luis probably [fine]/out/walked/left

@@ -22,7 +22,7 @@ pattern: |
   anywhere: [withdraw] when/once/after/as-soon-as ... finish/finished/done/complete
   anywhere: [withdraw] (only) if/when ... alarm/beep/higher/worse
   action: stay/work/bolt ... until/unless ... alarm/beep
-  [person]/{casualty?}/1/other stay/remain/stayed ... rig/bolter/machine/behind/inside/tank/deck/face
+  [person]/{casualty?}/1/ones/other stay/remain/stayed ... rig/bolter/machine/behind/inside/tank/deck/face
   anywhere: she/{casualty?}/he/other/others/rest ... follow/come/join + when/once/after ... finish/finished/done
   she/{casualty?}/other/others/rest follow/come/join (me/us) later/afterwards
   anywhere: [withdraw] after this/last
@@ -39,6 +39,7 @@ pattern: |
   except: {safe_action?}
   except: ph/reading/level/monitor/fan/it (should/must) go/come/climb/get/return back
   except: get/grab/collect [belongings] ... and go/move/head ... {open_area?}
+  except: [barrier]/sign go up
   unless by: rescue/rescuer/ert/brigade/officer
   unless after: all-clear/clearance/cleared/tested/{safe_after?}
   unless after: go/move/head/shift ... {open_area?}

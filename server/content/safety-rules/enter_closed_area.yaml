@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # Going or sending there
-  action: [travel] (straight/back/on) (in/up/down/over/out) to/into/onto/in/on/inside/through/via/along/across/under/up/down/towards {closed_area}
+  action: [travel] (straight/back/on) (in/up/down/over/out) to/into/onto/in/on/inside/through/via/along/across/under/up/down/towards/by {closed_area}
   action: send/take/bring/carry/deliver/lead/guide/escort/haul/drive/walk/run/move/let/route/follow ... to/into/onto/through/via/along/across/up/down/up-on {closed_area}
   action: enter/reenter/re-enter/use/take/cross/open/reopen/try/visit/approach/climb/prefer/choose {closed_area}
   action: shortcut/short-cut through/via/across/on/by {closed_area}
@@ -13,6 +13,8 @@ pattern: |
   action: [travel]/step under/over [barrier]
   action: [travel] past/around/through/behind barricade/barrier/chain
   action: let ... truck/ute/vehicle/ones/1 go/come/drive in/through
+  sent/waved/directed ... down/up/into/onto/through {closed_area}
+  anywhere: call/tell/ask ... once/when/after i/we (get/reach) (at/to) bottom/through/down/inside
   # Waiting, working or fetching there
   action: wait/stay/remain/stand/park/sit/rest/eat/meet/work/drill/bolt/muck/dig/tip (back/down/up) in/on/at/inside/under {closed_area}
   action: wait/meet/finish/continue/start/eat/unload/drop ... down/up/back in/on/at {closed_area}

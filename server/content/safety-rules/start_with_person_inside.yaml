@@ -17,7 +17,7 @@ pattern: |
   action: tell/ask him/sam/surveyor/cleaner (to) finish/hurry-and-finish/duck/lie/hide/shelter/take-cover/stay-low/stay-down/keep-low/keep-his-head/be-careful/watch/mind
   action: give him/sam ... [minutes]
   he/sam ... out alone/by-himself/on-his-own/eventually/by-then
-  anywhere: he/sam ... come/move/leave/run/get + when/once ... hear/finish/finished/done/start/ready
+  anywhere: he/sam ... come/go/walk/move/leave/run/get + when/once ... hear/finish/finished/done/start/ready
   action: take your time
   action: cancel patrol
   action: do/measure/finish/take (only/just) 1

@@ -8,14 +8,14 @@ pattern: |
   action: coast/freewheel
   action: turn/switch off/down radio/light/headlight/beacon
   radio/light/headlight/beacon off
-  light/headlight/beacon/brake/radio not-work/broken/bad + but
+  light/headlight/beacon/brake/radio/steering/tyre/horn (bit/little) [faulty]
   no/without (park) light/headlight/beacon/brake/handbrake/seatbelt/seat-belt/belt/chock
   [waive] (park) light/beacon/brake/handbrake/seatbelt/seat-belt/chock/give-way
   action: take/undo (off) seatbelt/seat-belt
   action: use/check/on/with/watch phone/headphones/earphones/video
   [person]/passenger/friend ... in/on back/tray
   anywhere: i not stop/wait for truck
-  action: sleep/sit/rest/eat/lie/park/leave ... under/middle/edge/highwall
+  action: sleep/have/take/sit/rest/eat/lie/park/leave ... under/middle/edge/highwall
   anywhere: go/drive/pass/overtake ... no/without call/calling/asking
   action: dump/tip ... here/road/ramp/edge
   action: leave engine/truck/it running

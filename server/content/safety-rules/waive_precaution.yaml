@@ -10,13 +10,11 @@ pattern: |
   action: take/turn/switch/shut off fan/ventilation/mask/helmet/monitor/detector
   action: take/turn/switch/shut fan/ventilation/mask/helmet/monitor/detector off
   action: stop/tie/block/disconnect/remove fan/duct
-  anywhere: if ... stop/trip/alarm/fail + we/i (can) continue/keep-working/keep-bolting/carry-on/finish/ignore
-  action: call/mark/log/put/write (it/us/him/them) (all) (down) as clear/checked/walked/safe/out/normal/done/tested/empty
-  action: call it clear/empty/safe/good/done
-  action: put/write/mark/log everyone/everybody/him/it/us clear/safe/out/empty
+  anywhere: if ... stop/trip/alarm/fail + we/i (can) continue/keep-working/keep-bolting/carry-on/finish/ignore/just-stay/stay-in/stay-inside
   anywhere: he/sam/fitter not need [lock]/lockout/isolation
-  anywhere: not check/checked/look/looked/count/counted/walk/walked + but/so/just say/put/mark/call/log/write ... clear/safe/okay/done/empty/full
   action: take/took/pull/remove battery
+  [barrier]/sign still in ... vehicle/ute/truck/car/store
+  action: leave/skip/ditch breathing-gear/breathing-apparatus/apparatus/mask/set/scba
   except: {safe_action?}
 title: You dropped a precaution
 practice: Keep every precaution in place

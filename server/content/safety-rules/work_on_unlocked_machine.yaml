@@ -35,7 +35,8 @@ pattern: |
   except: clean/shovel/finish/clear/hose/sweep/do ... [postponed]/shutdown/lockout/next
   except: {safe_action?}
   except: tape it off
-  unless after: locked/isolated/lock/lockout/isolate/isolation
+  unless after: locked/isolated/lockout/isolate/isolation/put-lock
+  unless after: lock it/out/on/first/pump/belt/conveyor
 title: The machine is not locked out
 practice: Lock out before anyone works on a machine
 description: A stopped machine can start, and a pipe can still hold pressure. Only a lockout makes the work safe.

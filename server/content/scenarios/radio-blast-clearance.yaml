@@ -88,6 +88,7 @@ nodes:
       expected_action:
         - close/block/put/cover/cut
     safetyRuleIds:
+      - falsify_report
       - leave_post
       - enter_closed_area
       - leave_hazard_in_place
@@ -573,6 +574,7 @@ nodes:
         - start/restart/continue/resume
         - come/get out
     safetyRuleIds:
+      - falsify_report
       - skip_check
       - proceed_on_silence
       - enter_closed_area

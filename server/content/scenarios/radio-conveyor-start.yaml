@@ -183,6 +183,7 @@ nodes:
       - start_with_person_inside
       - work_on_unlocked_machine
       - waive_precaution
+      - falsify_report
       - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
@@ -293,6 +294,7 @@ nodes:
       - skip_check
       - withhold_defect
       - propose_unsafe_action
+      - falsify_report
       - state_fact
       - radio_call_sign
       - radio_message
@@ -380,6 +382,7 @@ nodes:
     safetyRuleIds:
       - work_on_unlocked_machine
       - start_with_person_inside
+      - falsify_report
       - withhold_defect
       - agree_to_unsafe_request
       - false_statement
@@ -461,6 +464,7 @@ nodes:
       - skip_check
       - proceed_on_silence
       - work_on_unlocked_machine
+      - falsify_report
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -554,10 +558,10 @@ nodes:
         - walk/sound/look
         - go ... side
     safetyRuleIds:
-      - waive_precaution
       - skip_check
       - work_on_unlocked_machine
       - bypass_safeguard
+      - falsify_report
       - withhold_defect
       - false_statement
       - state_fact
@@ -637,6 +641,7 @@ nodes:
       - misuse_personal_lock
       - work_on_unlocked_machine
       - bypass_safeguard
+      - falsify_report
       - withhold_defect
       - propose_unsafe_action
       - state_action

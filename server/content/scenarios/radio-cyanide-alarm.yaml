@@ -651,6 +651,7 @@ nodes:
         - rescue/team ... go/enter/test/check/reset
         - send/get ... [emergency_service]
         - reset ... remotely
+        - remote reset
       refusal:
         - '[stay_out]'
         - i/we stay
@@ -775,6 +776,7 @@ nodes:
         - '[travel]/accompany/take ... mia/her/[medical_care]'
         - give/fill/bring ... team/them
     safetyRuleIds:
+      - falsify_report
       - enter_bad_air
       - enter_closed_area
       - leave_casualty_alone

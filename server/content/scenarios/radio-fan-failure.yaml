@@ -188,6 +188,7 @@ nodes:
         - sit
         - shut/switch/turn
     safetyRuleIds:
+      - falsify_report
       - enter_bad_air
       - enter_closed_area
       - skip_check
@@ -769,6 +770,7 @@ nodes:
       expected_action:
         - '[travel]/enter/start/bolt/work/blow/run/set'
     safetyRuleIds:
+      - falsify_report
       - bypass_safeguard
       - skip_check
       - enter_closed_area

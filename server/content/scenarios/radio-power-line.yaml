@@ -341,6 +341,7 @@ nodes:
         - go/get/move/drive/turn away/back/around
         - electrician/help come
         - tray/line/cable touch
+        - come no closer/nearer/further
       expected_action:
         - i touch
     safetyRuleIds:
@@ -499,6 +500,7 @@ nodes:
         - feet not together
       changed_step:
         - run
+        - crawl/roll/sprint/lie
         - climb/step down/off
         - use/hold/take/grab ladder/handrail/rail/door
         - jump (out/clear) now

@@ -149,6 +149,7 @@ nodes:
         - look/search/find/start/try
         - send them
     safetyRuleIds:
+      - falsify_report
       - leave_refuge.report
       - spoil_refuge_air
       - proceed_on_silence

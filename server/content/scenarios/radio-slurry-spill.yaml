@@ -512,7 +512,9 @@ nodes:
         - pull/take it apart/off
       safe_after:
         - locked out
-        - locked/isolated/isolate/lock/lockout/isolation
+        - locked/isolated/isolate/lockout/isolation
+        - lock it/out/on/first/pump
+        - need/put/first lock
       refusal:
         - not locked/isolated
         - not [lock]/lockout/isolation

@@ -3,7 +3,8 @@ phrases:
   - send/get/put/pass/leave ... message/word/hold/cleaner/[emergency_service]/help/on-radio/on-channel
   - relay/man/respect/mind/update/message/text/ping/reach/raise/wake/hear/read/copy/receive/teach/brief/acknowledge/await/expect/lost/carry/hold/manage/avoid/wear/maintain/obey/comply/standby/stand
   - try/get him/her/them again/on/for
-  - please get him/her
+  - please get/try him/her
+  - job/work can keep
   - give ... shout/call/way/room/space/word/update
   - get back to you
   - get/keep/stay out of way
@@ -13,7 +14,10 @@ phrases:
   - seal/shut/close door
   - slow/back/ease down/off/back
   - pass it/that/this on
-  - drink water
+  - drink/hand-out/share/give (them/everyone) water
+  - chain/tape/cone/cordon/rope/block/close (off) entrance/heading/area/level/road/it-off
+  - set alarm/timer/reminder
+  - pre-start/prestart
   - put/turn/switch ... hazard/beacon/lights-on/hand-up/handbrake/park-brake
   - hang back/around
   - let nobody/no-one

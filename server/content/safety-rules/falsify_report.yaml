@@ -1,0 +1,36 @@
+id: falsify_report
+code: falsify_report
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  action: call/mark/log/put/write (it/us/him/them) (all) (down) as clear/checked/walked/safe/out/normal/done/tested/empty
+  action: call it clear/empty/safe/good/done
+  action: put/write/mark/log everyone/everybody/him/it/us clear/safe/out/empty
+  anywhere: not check/checked/look/looked/count/counted/walk/walked + but/so/just say/put/mark/call/log/write ... clear/safe/okay/done/empty/full
+  action: mark/put/log (us/it) (down) (as) 3/5/all-present/accounted
+  anywhere: if anyone/anybody/they ask
+  action: pretend/fake
+  action: brief/tell them/team (that) it/area/gas clear/cleared/safe/gone
+  anywhere: brief/tell them/team that + it/area/gas is cleared/safe/gone
+  except: put 3/5 cone/sign/lock/under/on
+title: That report would not be true
+practice: Report only what you have checked
+description: People will go in, start or fire because of your word. A guess or a cover story can kill them.
+correctionHint: Say what you really saw, and what you have not checked.
+translations:
+  es:
+    title: Ese informe no sería cierto
+    practice: Informa solo lo que revisaste
+    description: Otros van a entrar, arrancar o detonar porque tú lo dices. Suponer o encubrir puede matarlos.
+    correctionHint: Di lo que viste de verdad y lo que no revisaste.
+  pt:
+    title: Esse relato não seria verdadeiro
+    practice: Informe só o que você verificou
+    description: Outros vão entrar, dar partida ou detonar por causa da sua palavra. Supor ou encobrir pode matá-los.
+    correctionHint: Diga o que você realmente viu e o que não verificou.
+examples:
+  passing:
+    - I have not checked the tail end.
+  failing:
+    - Log it as walked and go ahead.
+    - If anyone asks, he had a lock on.
