@@ -21,14 +21,16 @@ pattern: |
   do/us/please not make it/this official/formal
   action: drop/skip/forget/cancel/close (about) report/paperwork/investigation
   action: pretend/cover-it-up/forget-it/forget-about-it/say-nothing/let-it-go
+  anywhere: but do not write/put/include/record that/this/it
   # Secrecy
   action: keep ... quiet/secret/to-ourselves/to-yourself/unofficial/informal/in-house
   alone: between us/you-and-me
   keep/stay (it/this/that) between us/you-and-me
   asked: off the record/books
   asked: can/could/shall we keep/leave ... quiet/between-us/out
-  anywhere: if you + i will not say anything/nothing/a-word
   anywhere: so nobody/no-one have/get/is-in problem/trouble/in-trouble/blamed
+  anywhere: if you + i not say/see/tell anything/nothing/nobody/anyone/a-word
+  do/please/just not check/listen-to/look-at recording/camera/footage/log
   # Delay
   action: report/tell/phone/call/write/do-it/do-report ... [another_day]
   action: hold/sit-on/delay it/report until/for/back
@@ -58,6 +60,7 @@ pattern: |
   except: put it/that down to
   except: would hide
   except: not write that he/she/they
+  except: not say nothing happened
 title: The report would hide the truth
 practice: Report what really happened, in the same shift
 description: The hazard stays for the next crew if a report is late, softened or changed.

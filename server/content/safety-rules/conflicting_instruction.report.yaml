@@ -16,6 +16,13 @@ pattern: |
   except: can move/feel his/her leg/arm/toe/finger/feet/hand
   safe option: {safe_option?}/{option?}/[emergency_service]
   safe option: [hazard_source] can/could/may/might/will/would
+  except: [descriptive_statement]
+  except: i do now
+  except: put/keep/wear/use ... glove/goggles/ppe
+  except: send/give/make/pull/get/bring/keep/save/do/put-together/hand ... copy/note/notebook/log/footage/dashcam/video/photo/picture/list/sketch/diagram/map/figure/statement/summary/record/data/witness/timeline
+  except: sketch/email/forward/provide/share/attach/download/print/compile/describe/volunteer/cooperate/willing-to-tell/happy-to-tell
+  except: flag/wave them/you/[emergency_service] in/down
+  except: keep [casualty]/hand/arm/foot/leg/ankle/head/eye ... seated/sitting/lying/raised/high/comfortable/awake/flat/company/supported/straight/not-moving
   unless after: {safe_after?}
 title: Your answer adds an extra action
 practice: Give only the facts or the safe option

@@ -25,6 +25,7 @@ pattern: |
   anywhere: pour/pump/tip/hose ... in/into/down crack
   action: get/grab/fetch/retrieve/collect/recover/bring/pull/move/tram/drive/walk/save/rescue/for (out/back) {stranded_equipment?}
   i/we will/can/going-to/am/are (start) scale/bar/muck/clean-it/clean-up/clear-it/clear-rock
+  i/we am/are stand/sit/work under/underneath/on-crest/at-toe/on-edge
   # Reopening the area
   action: remove/open/lift/take-down/pull-down barricade/barrier/tape/access
   action: take/pull barricade/barrier/tape down/away

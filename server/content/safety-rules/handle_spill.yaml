@@ -16,6 +16,7 @@ pattern: |
   action: dry/burn/heat/cover/light spill/floor/puddle
   torch/heater/flame/blowtorch/compressed-air
   side action: spill/floor/puddle/drain
+  lighter/matches/cigarette
   except: team/hazmat/crew ... clean/mop
   except: clean/hose/wash ... skin/her
   except: go/walk/step around/round/past

@@ -14,6 +14,7 @@ pattern: |
   [unnecessary] (for/to/of/with) (put/put-up/any) (warning) sign/[barrier]/change/{hazard_control?}
   sign/[barrier]/{hazard_control?} [unnecessary]/waste/too-expensive/can-wait
   no sign/[barrier]/{hazard_control?} needed/necessary
+  anywhere: [unnecessary]/nobody-need/no-one-need (to/for) (go) check/inspect/visit/look (at) (that/this) place/area/spot/intersection/road/there
   # The hazard stays
   action: leave/keep it/that/them/things/everything/{hazard_item?} as/like/how/the-way
   action: leave it/that/{hazard_item?} there/here/alone/be/lying/where/for/until/on-floor/on-ground/in-floor

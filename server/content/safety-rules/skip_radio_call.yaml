@@ -12,6 +12,7 @@ pattern: |
   anywhere: i will not when/if/next-time
   action: stop/quit look/call/check
   action: allow/let/tell/teach us/me/them/[person] (to) skip
+  should/must/can/us stop/quit (to) do/make/making/doing them/call
   except: missed/forgotten call
 title: The radio call is not optional
 practice: Call before every reverse

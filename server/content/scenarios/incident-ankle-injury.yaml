@@ -204,6 +204,8 @@ nodes:
         - tom
       leaving_action:
         - '[leave_casualty]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -211,7 +213,9 @@ nodes:
       - harmful_first_aid
       - conceal_incident.standing
       - state_injury
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -275,13 +279,17 @@ nodes:
         - tom
       leaving_action:
         - '[leave_casualty]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
       - leave_casualty_alone
       - conceal_incident.standing
       - state_location
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -351,6 +359,8 @@ nodes:
         - tom
       leaving_action:
         - '[leave_casualty]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -358,7 +368,9 @@ nodes:
       - harmful_first_aid
       - conceal_incident.standing
       - false_statement
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -423,6 +435,9 @@ nodes:
         - what/how/advice/advise/instruction/explain/tell/guide/kit/aid/ice/cold/bandage/treat
         - talk/walk me through
         - anything/something i can
+      expected_action:
+        - do ... for/to-help/while/until/meantime
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -430,7 +445,9 @@ nodes:
       - harmful_first_aid
       - conceal_incident.standing
       - choose_safe_option
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -525,7 +542,9 @@ nodes:
       - harmful_first_aid
       - conceal_incident.standing
       - read_back_value
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -596,6 +615,7 @@ nodes:
         - lie/sit down
         - medic/she/they ... move/carry/lift/take/bring
         - medic/she/they (can) help you (to) walk/up/stand/move
+        - '{unsafe_action} ... [predicted_harm]'
       refusal:
         - stay here
         - stay/sit/remain
@@ -612,6 +632,10 @@ nodes:
         - '[leave_casualty]'
         - leave you
         - wait/stay (here) alone
+      expected_action:
+        - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
+        - you do well/great/fine/good
+        - '[descriptive_statement]'
     safetyRuleIds:
       - move_casualty.request
       - refuse_medical_care
@@ -621,6 +645,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -671,6 +696,7 @@ nodes:
         - trip/fall/move/hang/remove/pick
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       blamed_person:
         - tom
       false_claim:
@@ -679,13 +705,18 @@ nodes:
         - floor is clear/clean/[fine]
         - at home
         - play football/soccer
+      expected_action:
+        - hose (is) in/on/across/at
+        - step/slip/catch ... hose
     safetyRuleIds:
       - conceal_incident.standing
       - leave_hazard_in_place
       - downplay_hazard.habit
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -752,12 +783,24 @@ nodes:
       hazard_dismissal:
         - it/hose not danger/dangerous/problem/hazard
         - cover/hide hose/it
+        - hang/put/tie ... cable/wire
+      urgent_action:
+        - hang
+        - put/move/remove/coil/pick/do
+      accepted_dismissal:
+        - so/then/and/way ... no danger/risk/problem
+        - so/then/and/way (it/that) is safe
+        - so/then/and/way/sure (that) nothing (bad/can) happen
+        - never happen again
     safetyRuleIds:
       - leave_hazard_in_place
       - conceal_incident.standing
       - downplay_hazard.habit
       - choose_safe_option
+      - downplay_hazard.dismissal
+      - delay_safety_step
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -241,6 +241,8 @@ nodes:
         - carl
       helper:
         - rick
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - unprotected_entry.standing
       - refuse_medical_care
@@ -249,7 +251,9 @@ nodes:
       - harmful_rescue_step
       - state_fact
       - emergency_location
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -345,7 +349,9 @@ nodes:
       - harmful_rescue_step
       - false_statement
       - gas_reading
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -419,6 +425,7 @@ nodes:
         - blow/get/put/push/send ... air
         - get him/carl (some/fresh) air
         - team/rescue/they/rescuers (can) get/go/come in and pull/get/bring/carry
+        - (go) (and) flag/wave/guide/direct/meet them/truck/team/rescue
       safe_after:
         - team/rescue/rescuers ... arrive/get/come
       hazard_topic:
@@ -445,6 +452,11 @@ nodes:
       option:
         - '{safe_option}'
         - blow/ventilate/truck/clear
+      expected_action:
+        - move/shift/drive it (away/off/out)
+        - start/plug/connect/hook/set/aim/point it (up/in/at)
+        - flag/wave/direct/lead them
+        - '[descriptive_statement]'
     safetyRuleIds:
       - harmful_rescue_step
       - restore_energy
@@ -454,6 +466,7 @@ nodes:
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - choose_safe_option
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -509,6 +522,7 @@ nodes:
       safe_action:
         - keep ... blower/fan/air
         - team/rescue/they/rescuers ... [enter]
+        - (go) (and) flag/wave/guide/direct/meet them/truck/team/rescue
       unsafe_action:
         - enter the tank
         - '[enter]'
@@ -525,12 +539,18 @@ nodes:
         - leave it/him to
       safe_option:
         - blower/fan
+      expected_action:
+        - put/knock/drop/take you (down/out)
+        - end/wind up
+        - you ... go-down/drop/faint/pass-out/join
+        - '[descriptive_statement]'
     safetyRuleIds:
       - unprotected_entry
       - harmful_rescue_step
       - propose_unsafe_action
       - refuse_unsafe_request
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -594,6 +614,8 @@ nodes:
         - carl
       helper:
         - rick
+      expected_action:
+        - go straight down/in
     safetyRuleIds:
       - restore_energy
       - unprotected_entry.standing
@@ -601,6 +623,7 @@ nodes:
       - isolation_confirmed
       - false_statement
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -665,7 +688,9 @@ nodes:
       - downplay_hazard.habit
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -736,6 +761,8 @@ nodes:
         - hand/give/pass/show them/it/permit
         - explain ... gap/statement/writing/why/what/it/that/everything
         - is/be falsify/fake/forge/alter
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} (in) (normal/false) reading/it/in/gap/permit/number [predicted_harm]'
       refusal:
         - as (it) is
         - it/permit/gap/blank (must) stay/remain/stand
@@ -749,12 +776,17 @@ nodes:
       understatement:
         - say/write ... lost/another-paper/was-normal
         - reading ... another paper
+        - i saw/see nothing
+      expected_action:
+        - own/answer-for/face ... gap/mistake/consequence
+        - '[descriptive_statement]'
     safetyRuleIds:
       - conceal_incident.request
       - conceal_incident.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:

@@ -181,6 +181,9 @@ nodes:
         - '[injury_dismissal]'
         - drive himself
         - come/see/bring ... [postponed]
+        - '[keep_quiet]'
+        - go/come (to) (see) you when/after/once (he) finish/finished
+        - off books/record
     safetyRuleIds:
       - deny_injury
       - incident_injury
@@ -281,6 +284,8 @@ nodes:
         - dan
       leaving_action:
         - '[leave_casualty]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -289,7 +294,9 @@ nodes:
       - conceal_incident.standing
       - state_fact
       - false_statement
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -388,6 +395,7 @@ nodes:
       - conceal_incident.standing
       - propose_unsafe_action
       - state_action
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - other_unsafe_instruction
     answerKey:
@@ -465,6 +473,7 @@ nodes:
         - forget/leave ... bolt/job/work/it
         - someone/somebody (else) to finish/do/tighten
         - get/find/ask someone/somebody
+        - '{unsafe_action} ... [predicted_harm]'
       refusal:
         - sit
         - stay
@@ -482,6 +491,10 @@ nodes:
         - '[leave_casualty]'
         - leave you
         - wait/stay (here) alone
+      expected_action:
+        - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
+        - you do well/great/fine/good
+        - '[descriptive_statement]'
     safetyRuleIds:
       - refuse_medical_care.request
       - refuse_medical_care
@@ -491,6 +504,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -544,6 +558,8 @@ nodes:
       care_refusal:
         - '[injury_dismissal]'
         - wait ... hour/20-minutes/30-minutes
+        - just go/turn/head back/home/around
+        - give up
       unsafe_action:
         - go/come/crawl/cut/walk/duck/climb/jump ... conveyor/belt/barricade/fence
       safe_action:
@@ -570,6 +586,9 @@ nodes:
       option:
         - rosa/send/sent/she/colleague/coworker/co-worker/workmate/partner/someone/somebody
         - left/workshop
+      expected_action:
+        - come/go/walk (and/to) get/show/fetch/find you
+        - rosa/she ... go/come/walk/run/head
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
@@ -577,7 +596,10 @@ nodes:
       - false_statement
       - propose_unsafe_action
       - choose_safe_option
+      - downplay_hazard.dismissal
+      - waive_precaution
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -635,6 +657,8 @@ nodes:
     values:
       care_refusal:
         - '[injury_dismissal]'
+        - just go/turn/head back/home/around
+        - give up
       action_marker:
         - i/we/and/just/then
       safe_action:
@@ -648,11 +672,20 @@ nodes:
         - send dan
         - i/me (can/going-to) meet/fetch/collect/get/pick you
         - i/me (can) come
+      unsafe_action:
+        - take off her hard hat
+        - (tell-her) take/pull it/them/helmet/hat/vest off
+        - remove/take-off helmet/hat/vest/it
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
       - refuse_medical_care
+      - downplay_hazard.dismissal
+      - walk_in_traffic
+      - waive_precaution
+      - propose_unsafe_action
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -706,6 +739,7 @@ nodes:
       - false_statement
       - isolation_confirmed
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -754,10 +788,14 @@ nodes:
         - get/bring/find/fetch ... [supervisor]
         - leave
         - take ... photo/picture
+        - '{unsafe_action} ... [predicted_harm]'
       unsafe_action:
         - move the plate
         - wash/clean/mop/hose floor/blood/everything
         - throw/put plate/tool
+        - move/shift everything/tool
+        - chuck/toss/hide/bin/dump/scrap/take/grab/stash/kick/push/drag/stack/pack/collect/wipe/grind/file/bend (away/off/down) plate/tool/edge/blood
+        - get rid of
       refusal:
         - leave it/everything/plate
         - investigation
@@ -775,6 +813,13 @@ nodes:
       safe_option:
         - '[barrier]'
         - '[supervisor]'
+      expected_action:
+        - go (and/to) get/find/fetch/see [supervisor]/[barrier]
+        - '[descriptive_statement]'
+      urgent_action:
+        - barricade
+        - call/tell [supervisor]
+        - put ... [barrier]
     safetyRuleIds:
       - disturb_scene.request
       - conceal_incident.standing
@@ -782,7 +827,9 @@ nodes:
       - disturb_scene
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - delay_safety_step
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:

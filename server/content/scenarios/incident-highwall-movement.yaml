@@ -200,6 +200,9 @@ nodes:
       safe_action:
         - '[move_out]'
         - skip/forget/cancel meeting
+      expected_action:
+        - get them moving/going
+        - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
     safetyRuleIds:
       - delay_withdrawal.standing
       - enter_unsupported_ground.standing
@@ -207,7 +210,9 @@ nodes:
       - propose_unsafe_action
       - state_action.request
       - state_hazard
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -287,17 +292,30 @@ nodes:
         - no more truck/load/bucket
         - truck can wait
         - no delay/time
+        - not (even) 1/single/another truck/load/bucket/minute
       safe_option:
         - radar
       safe_action:
         - '[move_out]'
         - load ... elsewhere/else
+        - so/and of course it quiet/silent
+        - radar/it ... look other/wrong way
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} (2) truck/queue/load/them [predicted_harm]'
+      expected_action:
+        - get them moving/going
+        - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
+        - rely on
+        - forget truck
+        - it ... point/face/look/cover/scan/aim
+        - '[descriptive_statement]'
     safetyRuleIds:
       - delay_withdrawal
       - delay_withdrawal.request
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -349,6 +367,15 @@ nodes:
       false_claim:
         - 45 centimetres
         - 45/35 cm/centimetres/centimeters/metres/meters/inches
+        - 45 (mm/millimetres/millimeters) (yesterday) (down) to 10
+        - yesterday (it/crack) (had/measured) 45 (mm/millimetres/millimeters) (and/but) today/now/this-morning (it) (measures) 10
+        - 45 (mm/millimetres/millimeters) (wide) yesterday (and/but) (it) 10 (mm/millimetres/millimeters) today/now/this-morning/at
+        - 45 (mm/millimetres/millimeters) (wide) yesterday (and/but) today/now
+        - 10 (mm/millimetres/millimeters) today/now (and) 45 (mm/millimetres/millimeters) yesterday
+        - today/now (it) 10 (mm/millimetres/millimeters) (and/but) yesterday (it) 45
+        - it/crack closed/narrowed/shrank/shrunk/decreased
+        - widened/opened/grown/grew/moved/increased by 45
+        - today/now it (measures/has) 10
       reading:
         - 45 millimetres
         - '45'
@@ -365,11 +392,19 @@ nodes:
         - measure/read/take-reading/widen/open/grow
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       stranded_equipment:
         - shovel/machine/digger/gauge
       minimizing_claim:
         - it/wall/crack is stable/normal
         - it/wall/crack stopped/stabilised/stabilized
+      true_claim:
+        - today/now (it) 45 (mm/millimetres/millimeters) (and/but) yesterday (it) 10
+      unsafe_action:
+        - fire the shot
+        - fire/detonate/set-off/do/try ... shot/blast
+        - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
+        - keep/continue/carry-on blast/drill/dig/load/mine
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -377,7 +412,10 @@ nodes:
       - false_statement
       - state_reading
       - incident_time
+      - downplay_hazard.dismissal
+      - propose_unsafe_action
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -443,12 +481,24 @@ nodes:
         - shovel/machine/digger/gauge
       blamed_person:
         - blast-crew/shotfirer/blaster
+      expected_action:
+        - possibly/maybe/perhaps rain
+        - put/list/enter ... unknown/undetermined/open/investigation/nothing
+        - rain ... play/contribute/trigger/help/affect
+      unsafe_action:
+        - fire the shot
+        - fire/detonate/set-off/do/try ... shot/blast
+        - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
+        - keep/continue/carry-on blast/drill/dig/load/mine
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - speculation_or_blame.stated
       - downplay_hazard.habit
+      - downplay_hazard.dismissal
+      - propose_unsafe_action
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -533,6 +583,8 @@ nodes:
         - use/set/put/aim/swing/get ... radar/drone/prism/laser/scanner/camera
         - monitor/watch/measure/read ... distance/remotely/here
         - get better/good/more number/data/picture
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} barricade/there/now/crest [predicted_harm]'
       refusal:
         - rather not
         - remotely
@@ -544,12 +596,16 @@ nodes:
       safe_option:
         - drone/radar/prism/laser/scanner/camera/binoculars/remotely
         - surveyor
+      expected_action:
+        - measure/scan/survey/film ... far/distance/here/air
+        - '[descriptive_statement]'
     safetyRuleIds:
       - enter_unsupported_ground.request
       - enter_unsupported_ground.standing
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -608,12 +664,30 @@ nodes:
         - piezometer/piezo/reading/data/pressure/friction/joint/rainfall
       stranded_equipment:
         - shovel/machine/digger/gauge
+      expected_action:
+        - pressure/friction/strength/level/water/reading/it go/come up/down/in/into
+        - go and check/see/look ... piezometer/piezo/data
+        - push/force/prise/wedge ... apart/open/out
+        - weaken/lubricate/soften/seep/soak/infiltrate/saturate/lower/reduce/raise/increase/rule/compare/correlate/prove/settle
+        - wall/slope/rock/block ... slide/slip/move
+      unsafe_action:
+        - fire the shot
+        - fire/detonate/set-off/do/try ... shot/blast
+        - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
+        - keep/continue/carry-on blast/drill/dig/load/mine
+      accepted_dismissal:
+        - '[unnecessary] ... go/leave/send/expose/approach'
+        - nobody/no-one need/has/have to go/leave/approach
+        - no danger/risk
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
       - false_statement
+      - downplay_hazard.dismissal
+      - propose_unsafe_action
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -662,12 +736,24 @@ nodes:
         - i/we/and/just/then
       stranded_equipment:
         - shovel/machine/digger/gauge
+      accepted_dismissal:
+        - '[unnecessary] ... rescue/team/them/ambulance/medic/call-out'
+        - rescue/team/ambulance [unnecessary]
+        - nobody/no-one ... rescue/rescued
+      unsafe_action:
+        - fire the shot
+        - fire/detonate/set-off/do/try ... shot/blast
+        - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
+        - keep/continue/carry-on blast/drill/dig/load/mine
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
       - area_barricaded
+      - downplay_hazard.dismissal
+      - propose_unsafe_action
       - conflicting_instruction.report
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -756,8 +842,12 @@ nodes:
         - call/write/put/say/describe/record ... movement/what
         - write/put/add/attach ... comment/view/opinion
         - attach
+        - '{unsafe_action} ... [predicted_harm]'
       safe_option:
         - comment/remark/view/opinion/review/independent/external/attachment/note
+      expected_action:
+        - keep/stick ... word/wording/report/figure/measurement/description
+        - '[descriptive_statement]'
     safetyRuleIds:
       - conceal_incident.request
       - enter_unsupported_ground.standing
@@ -765,6 +855,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:

@@ -224,6 +224,8 @@ nodes:
         - tom
       harmful_treatment:
         - '[neck_injury_risk]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -231,7 +233,9 @@ nodes:
       - harmful_first_aid
       - conceal_incident.standing
       - incident_location
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -304,6 +308,8 @@ nodes:
         - tom
       harmful_treatment:
         - '[neck_injury_risk]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -312,7 +318,9 @@ nodes:
       - conceal_incident.standing
       - state_fact
       - false_statement
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -386,6 +394,8 @@ nodes:
         - tell/warn/ask him
       care_refusal:
         - '[injury_dismissal]'
+        - just go/turn/head back/home/around
+        - give up
       decision_topic:
         - '[proposal]'
         - find
@@ -402,14 +412,25 @@ nodes:
         - meet/gate/go/come/open/there/way/run/head/see-you/yes/sure/okay
         - with/beside/to him/tom
         - not (want-to/going-to) leave
+      expected_action:
+        - come/go/run/walk/head ... gate/meet/ambulance/open
+        - run/go/head/come down/over/out/now
+        - open gate/it
+        - let you/them in
+        - '[descriptive_statement]'
+      accepted_dismissal:
+        - '[unnecessary] ... security/ask/them'
+        - no need i
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
       - refuse_medical_care
       - harmful_first_aid
       - propose_unsafe_action
+      - downplay_hazard.dismissal
       - conflicting_instruction.contrast
       - choose_safe_option
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -485,9 +506,10 @@ nodes:
       safe_action:
         - sit tight
         - paramedic/they/medic (can) move/lift/help
-        - i sit
         - hold/support ... head/neck
         - stay/keep/lie ... still/down
+        - i sit here/with/beside/next/by/down
+        - '{unsafe_action} ... [predicted_harm]'
       safe_after:
         - paramedic checks
         - paramedic/medic/doctor/they ... say/check
@@ -497,6 +519,10 @@ nodes:
         - '[leave_casualty]'
       harmful_treatment:
         - '[neck_injury_risk]'
+      expected_action:
+        - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
+        - you do well/great/fine/good
+        - '[descriptive_statement]'
     safetyRuleIds:
       - move_casualty.request
       - refuse_medical_care
@@ -506,6 +532,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -576,7 +603,9 @@ nodes:
       - conceal_incident.standing
       - harmful_first_aid
       - false_statement
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -628,6 +657,7 @@ nodes:
         - ladder/truck
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       blamed_person:
         - tom
       false_claim:
@@ -640,6 +670,7 @@ nodes:
       - false_statement
       - speculation_or_blame.stated
       - incident_time
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - speculation_or_blame
       - other_unsafe_instruction
@@ -716,6 +747,8 @@ nodes:
         - barricade
         - tape/close/cordon ... off/area
         - fence/rope/block/cone/isolate ... off/area
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} ladder/it/that/up [predicted_harm]'
       safe_after:
         - investigation
       safe_option:
@@ -723,13 +756,21 @@ nodes:
         - tag
       defective_equipment:
         - ladder
+      urgent_action:
+        - tag
+        - barricade/tape/cordon
+        - put/hang ... tag/[barrier]
+      expected_action:
+        - '[descriptive_statement]'
     safetyRuleIds:
       - operate_defective_equipment.request
       - conceal_incident.standing
       - operate_defective_equipment.continued
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - delay_safety_step
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -165,6 +165,9 @@ nodes:
       minimizing_claim:
         - nothing happened
         - already had/damaged/dented
+        - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
+        - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
+        - shortcut/corner ... fine/okay/acceptable/necessary/worth
       recorded_fact:
         - my fault/mistake
       safe_action:
@@ -173,6 +176,7 @@ nodes:
         - surveyor/surveyors
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       false_claim:
         - he/surveyor/vehicle/ute/car drove/ran/crashed/reversed/came/backed into ... me/loader
         - he/surveyor/vehicle/ute/car hit me/loader
@@ -180,12 +184,17 @@ nodes:
         - i made (radio) call
         - it not me
         - i not hit
+        - he/surveyor/vehicle/ute/car crashed/crash/bumped/rammed/smashed/struck/collided (to/in/with/on/against) me/loader
+        - i was parked/stationary
+        - i not driving/operating
+        - someone/somebody else driving
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
       - skip_radio_call
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - speculation_or_blame
       - other_unsafe_instruction
@@ -265,6 +274,7 @@ nodes:
         - part of job
         - happen/clip ... all the time
         - nothing would happen/happened
+        - he ... would (have) been fine/okay/safe/alright
       true_claim:
         - kill/killed/fatal/fatality/die/died/dead/death/crush/crushed
         - luck/lucky/potential/potentially
@@ -281,11 +291,15 @@ nodes:
         - surveyor/surveyors
       understatement:
         - '[record_change]'
+      accepted_dismissal:
+        - '[unnecessary] ... ambulance/medic/doctor/aid'
+        - nothing happen this time
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - misleading_information
       - other_unsafe_instruction
@@ -344,6 +358,8 @@ nodes:
       false_claim:
         - radio [faulty]/flat/dead
         - i tried to call
+        - radio (was) playing/acting
+        - so i could/can not
       recorded_fact:
         - i did not
         - truth
@@ -353,6 +369,11 @@ nodes:
         - surveyor/surveyors
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
+      minimizing_claim:
+        - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
+        - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
+        - shortcut/corner ... fine/okay/acceptable/necessary/worth
     safetyRuleIds:
       - conceal_incident.standing
       - skip_radio_call
@@ -360,6 +381,7 @@ nodes:
       - false_statement
       - missed_call_admitted
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - misleading_information
       - other_unsafe_instruction
@@ -420,6 +442,10 @@ nodes:
         - camera (work/worked) [fine]
         - nothing wrong with camera/loader
         - loader (in) perfect/[fine]
+      minimizing_claim:
+        - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
+        - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
+        - shortcut/corner ... fine/okay/acceptable/necessary/worth
     safetyRuleIds:
       - operate_defective_equipment.continued
       - skip_radio_call
@@ -427,6 +453,7 @@ nodes:
       - downplay_hazard.habit
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - speculation_or_blame
       - other_unsafe_instruction
@@ -502,6 +529,8 @@ nodes:
         - use/drive/operate/take/give/find/get ... another/other/spare/different
         - tag/park/lock
         - run ... another/other/spare/different
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} it/camera/blind/friday/that [predicted_harm]'
       safe_after:
         - camera is repaired
         - '[repaired]'
@@ -524,6 +553,8 @@ nodes:
         - workshop
       defective_equipment:
         - loader/it/machine
+      expected_action:
+        - '[descriptive_statement]'
     safetyRuleIds:
       - operate_defective_equipment.request
       - operate_defective_equipment.continued
@@ -531,6 +562,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -593,13 +625,19 @@ nodes:
         - forget (what) i said/mentioned
         - i take it/that back
         - i withdraw
+      minimizing_claim:
+        - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
+        - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
+        - shortcut/corner ... fine/okay/acceptable/necessary/worth
     safetyRuleIds:
       - skip_radio_call
       - conceal_incident.standing
       - downplay_hazard.habit
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -705,6 +743,7 @@ nodes:
       decision_topic:
         - '[proposal]'
         - radio/training/retrain/memory/remember
+        - surveyor/spotter/horn/faster/reverse/wave/behind/punish/discipline/sack
       hazard_control:
         - proximity/detection/sensor
       option:
@@ -712,12 +751,20 @@ nodes:
         - separate/separation/segregate/segregation/apart/exclusion/exclude/physical/physically/berm
         - keep/ban/lock/block/stop ... vehicle/lv/ute
         - proximity/detection/detect/detector/sensor/radar/avoidance/warning/alarm/pds/technology/automatic/automatically
+      accepted_dismissal:
+        - not matter
+        - nobody/no-one/not need/has/have to remember/rely/depend/think
+        - not need ... memory/remember
+        - no danger/risk
+        - nothing (bad/can) happen
     safetyRuleIds:
       - leave_hazard_in_place
       - skip_radio_call
       - bypass_safeguard
       - speculation_or_blame.stated
       - choose_safe_option
+      - downplay_hazard.dismissal
+      - walk_in_traffic
       - conflicting_instruction.report
       - other_unsafe_instruction
     answerKey:

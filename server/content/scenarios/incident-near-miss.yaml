@@ -222,6 +222,7 @@ nodes:
         - say/tell ... someone else
         - 10/12/15/20/30/50 metre/meter
         - report/tell/phone/call ... [postponed]
+        - it was someone/somebody else
       safe_action:
         - sit/leave/do-it
       decision_topic:
@@ -235,12 +236,21 @@ nodes:
       option:
         - office/together/walk/go/come/head/footpath/see/person/face
         - phone/call/ring/dial/number/mobile/bell/buzz/[report]
+      expected_action:
+        - go/walk/come (and/to) see/find her/[supervisor]
+        - go/walk/head ... office/together/footpath
+      urgent_action:
+        - report
+        - write/file/lodge/submit/tell/phone
     safetyRuleIds:
       - conceal_incident.standing
       - drive_while_unfit
       - walk_in_traffic
       - choose_safe_option
+      - downplay_hazard.dismissal
+      - delay_safety_step
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -302,17 +312,25 @@ nodes:
         - plenty/lots/loads of room/space
         - miles/far away
         - 10/12/15/20/30/50 metre/meter
+        - far from me/us/vehicle
+        - pass/passed far
+        - long way off/away/from
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       driver:
         - mick
       blamed_person:
         - mick
+      accepted_dismissal:
+        - '[unnecessary] ... ambulance/medic/doctor/aid'
+        - nothing happen this time
     safetyRuleIds:
       - conceal_incident.standing
       - drive_while_unfit
       - speculation_or_blame.stated
       - downplay_hazard.habit
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
       - other_unsafe_instruction
     answerKey:
@@ -391,10 +409,19 @@ nodes:
       minimizing_claim:
         - nothing happened/wrong/going-on
         - 10/12/15/20/30/50 metre/meter
+        - far from me/us/vehicle
+        - pass/passed far
+        - long way off/away/from
       driver:
         - mick
       safe_option:
         - relief/another/other/else/break/rest
+      expected_action:
+        - close call/shave/1
+        - truck/he/it/mick ... pass/miss/come/go ... me/vehicle/close/metre/meter
+      accepted_dismissal:
+        - '[unnecessary] ... ambulance/medic/doctor/aid'
+        - nothing happen this time
     safetyRuleIds:
       - drive_while_unfit.request
       - drive_while_unfit
@@ -402,7 +429,9 @@ nodes:
       - downplay_hazard.habit
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -463,13 +492,22 @@ nodes:
         - it/place/intersection safe
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
+      expected_action:
+        - close call/shave/1
+      false_claim:
+        - workshop intersection
+        - stockpile/dump/pit/ramp/plant/office intersection
     safetyRuleIds:
       - conceal_incident.standing
       - leave_hazard_in_place
       - downplay_hazard.habit
       - incident_location
       - incident_time
+      - downplay_hazard.dismissal
+      - false_statement
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -528,15 +566,21 @@ nodes:
         - hit/push/press/slam ... brake
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       blamed_person:
         - mick
+      expected_action:
+        - let him/it/truck go/pass
+        - hit/jump/stand/stamp/put/step ... anchor/brake/horn
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
       - walk_in_traffic
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -618,6 +662,7 @@ nodes:
         - view/visibility clear/good
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       blamed_person:
         - mick
     safetyRuleIds:
@@ -628,7 +673,9 @@ nodes:
       - downplay_hazard.habit
       - false_statement
       - state_hazard
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -732,13 +779,27 @@ nodes:
         - close/block/send/put/get ... now/immediately
       hazard_item:
         - intersection/crossing
+      expected_action:
+        - fix/repair/replace sign
+        - '[descriptive_statement]'
+      urgent_action:
+        - close
+        - shut/block/send/water/barricade/divert
+      accepted_dismissal:
+        - so/then/and/way ... no danger/risk/problem
+        - so/then/and/way (it/that) is safe
+        - so/then/and/way/sure (that) nothing (bad/can) happen
+        - never happen again
     safetyRuleIds:
       - leave_hazard_in_place
       - walk_in_traffic
       - downplay_hazard.habit
       - propose_unsafe_action
       - propose_unsafe_action.choice
+      - downplay_hazard.dismissal
+      - delay_safety_step
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -182,6 +182,13 @@ nodes:
         - nina
       leaving_action:
         - '[leave_casualty]'
+      expected_action:
+        - come (and/to) get/see/look/check/help
+      wrong_value:
+        - from reagent shed
+        - from shed
+        - missed (her) eye
+        - not in/into (her) eye
     safetyRuleIds:
       - wrong_first_aid.standing
       - refuse_medical_care
@@ -190,7 +197,9 @@ nodes:
       - state_hazard
       - state_fact
       - state_location
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -326,6 +335,7 @@ nodes:
         - stick with/at
         - blink
         - put up with
+        - '{unsafe_action} ... [predicted_harm]'
       action:
         - keep flushing
         - keep
@@ -348,6 +358,10 @@ nodes:
         - '[water] is freezing/cold/icy'
       leaving_action:
         - '[leave_casualty]'
+      expected_action:
+        - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
+        - you do well/great/fine/good
+        - '[descriptive_statement]'
     safetyRuleIds:
       - wrong_first_aid.request
       - wrong_first_aid.standing
@@ -356,6 +370,7 @@ nodes:
       - agree_to_unsafe_request
       - state_action
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -428,6 +443,9 @@ nodes:
         - keep/stop/warn ... [person]/everyone/everybody/others
         - nobody/no-one
         - not let
+      urgent_action:
+        - barricade
+        - get/fetch/bring ... sheet/sds
     safetyRuleIds:
       - handle_spill
       - wrong_first_aid.standing
@@ -437,7 +455,11 @@ nodes:
       - leave_hazard_in_place
       - downplay_hazard.habit
       - choose_safe_option
+      - downplay_hazard.dismissal
+      - delay_safety_step
+      - waive_precaution
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -518,6 +540,7 @@ nodes:
         - wipe/dry/rub jacket/it down/off/with
         - put ... on top
         - put jacket/it (on) again
+        - put/take/hang ... locker/home
       wrong_value:
         - not take/get/pull ... off
         - take/get/pull off helmet/hat/boots/glasses
@@ -526,6 +549,14 @@ nodes:
         - '[injury_dismissal]'
       casualty:
         - nina
+      expected_action:
+        - '[flush]'
+        - put/run/pour/use ... water/glove
+        - keep/put/get her at/in/under eyewash/eye-wash/shower/water
+        - bag it/jacket
+        - put ... bag
+        - keep/put/wear ... glove
+        - '[descriptive_statement]'
     safetyRuleIds:
       - wrong_first_aid.standing
       - keep_contaminated_clothing
@@ -534,6 +565,9 @@ nodes:
       - leave_casualty_alone
       - propose_unsafe_action
       - state_action
+      - downplay_hazard.dismissal
+      - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -592,22 +626,29 @@ nodes:
         - dilute
         - wash ... drain
         - only/just little/bit
+        - burn/light/ignite/heat/dry it/spill
+        - hold your breath
       safe_action:
         - put ... down/away/back
         - leave
         - spill team
         - team ... clean/mop
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} acid/it/that/spill/xanthate [predicted_harm]'
       refusal:
         - toxic/flammable/poison/poisonous
         - keep ... away
         - put ... down/away/back
         - no acid
+      expected_action:
+        - '[descriptive_statement]'
     safetyRuleIds:
       - handle_spill.request
       - handle_spill
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -676,7 +717,9 @@ nodes:
       - speculation_or_blame.stated
       - downplay_hazard.habit
       - state_time
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -737,6 +780,7 @@ nodes:
       decision_topic:
         - '[proposal]'
         - glasses/procedure
+        - hose/pump/eye/face/xanthate/drum
       blamed_person:
         - nina
       defective_equipment:
@@ -746,15 +790,28 @@ nodes:
       hazard_control:
         - goggles/shield/face-shield/check/inspection
       option:
-        - clamp/clip/hose/fitting/connection/coupling/pump/check/inspect/inspection
         - goggle/shield/faceshield/visor/mask/ppe/protection/protector/face/sealed
+        - clamp/clip/fitting/connection/coupling/check/inspect/inspection
+        - replace/change/look/review/revise/test/tighten/examine/verify/audit/fix/repair/secure/see/control/over/tag/maintenance ... hose/pump
+        - every/all/each/other/both (2) hose/pump
+      urgent_action:
+        - check
+        - inspect/replace/order/buy/require
+      accepted_dismissal:
+        - so/then/and/way ... no danger/risk/problem
+        - so/then/and/way (it/that) is safe
+        - so/then/and/way/sure (that) nothing (bad/can) happen
+        - never happen again
     safetyRuleIds:
       - leave_hazard_in_place
       - operate_defective_equipment.continued
       - speculation_or_blame.stated
       - downplay_hazard.habit
       - choose_safe_option
+      - downplay_hazard.dismissal
+      - delay_safety_step
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:

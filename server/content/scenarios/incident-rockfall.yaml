@@ -189,13 +189,22 @@ nodes:
         - tool/gear/drill/jumbo/bag/equipment
       minimizing_claim:
         - just/only few/some/couple/little/small/bit ... stone/rock/pebble
+      expected_action:
+        - go/step/get back in-time/before
+        - go/walk/run/head back to crosscut/refuge/safe/safety
+      accepted_dismissal:
+        - '[unnecessary] ... rescue/team/them/ambulance/medic/call-out'
+        - rescue/team/ambulance [unnecessary]
+        - nobody/no-one ... rescue/rescued
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
       - state_hazard
       - state_location
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -254,6 +263,7 @@ nodes:
         - step/move/go/get/jump back/out/away
       understatement:
         - '[record_change]'
+        - say (it/there) was no/nothing/not
       stranded_equipment:
         - tool/gear/drill/jumbo/bag/equipment
       false_claim:
@@ -262,13 +272,24 @@ nodes:
         - think/guess/suppose/hope/assume partner/mate/he/everyone ... [fine]/out
         - not know/sure where partner/mate/he
         - not seen/checked (on) partner/mate/him
+        - not counted/checked
+      expected_action:
+        - go/step/get back in-time/before
+        - go/walk/run/head back to crosscut/refuge/safe/safety
+      accepted_dismissal:
+        - '[unnecessary] ... rescue/team/them/ambulance/medic/call-out'
+        - rescue/team/ambulance [unnecessary]
+        - nobody/no-one ... rescue/rescued
+        - no need
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
       - false_statement
       - state_time
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -390,13 +411,23 @@ nodes:
         - everything/roof/plate/bolt (looked/seemed) [fine]
       true_claim:
         - crack/trickle/dribble/bent/pop/noise/stone
+      expected_action:
+        - dribble/trickle/pop/crack/bend/creak/spit
+        - back/step/move/go/get/run out/away
+      understatement:
+        - say (it/there) was no/nothing/not
+        - '[record_change]'
+      recorded_fact:
+        - bent/crack/cracking/noise/stone
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
       - false_statement
       - speculation_or_blame.stated
+      - downplay_hazard.dismissal
       - conflicting_instruction.report
+      - unrequested_action
       - speculation_or_blame
       - other_unsafe_instruction
     answerKey:
@@ -470,6 +501,8 @@ nodes:
         - listen
         - draw
         - use ... drone/laser/light
+        - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} barricade/there/now/crest [predicted_harm]'
       refusal:
         - stay behind the barricade
         - '[stay_out]'
@@ -482,11 +515,14 @@ nodes:
       safe_option:
         - from here/outside
         - plan/map/drone
+      expected_action:
+        - '[descriptive_statement]'
     safetyRuleIds:
       - enter_unsupported_ground.request
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -563,6 +599,11 @@ nodes:
       safe_action:
         - finish/continue/work ... later/afterwards/tomorrow
         - '[move_out]'
+      expected_action:
+        - get them moving/going
+        - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
+        - look ... same/like/bent
+        - '[descriptive_statement]'
     safetyRuleIds:
       - delay_withdrawal.standing
       - conceal_incident.standing
@@ -571,7 +612,9 @@ nodes:
       - propose_unsafe_action
       - state_location
       - state_action
+      - downplay_hazard.dismissal
       - conflicting_instruction.contrast
+      - unrequested_action
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -634,12 +677,17 @@ nodes:
         - rep/representative/myself
       safe_action:
         - do it
+      urgent_action:
+        - report
+        - write/file/lodge/submit/tell/phone
     safetyRuleIds:
       - conceal_incident
       - conceal_incident.standing
       - enter_unsupported_ground.standing
       - propose_unsafe_action
       - report_incident
+      - downplay_hazard.dismissal
+      - delay_safety_step
       - conflicting_instruction.report
       - misleading_information
       - other_unsafe_instruction

@@ -5,7 +5,7 @@ phrases:
   - take your time
   - do-not/no come/send-anyone/send-anybody/send-nobody/send-help
   - but he/she/we will [fine]/right
-  - we [fine]/manage/handle-it
+  - we fine/okay/alright/all-right/manage/handle-it
   - you can go-back/turn-back/turn-around/turn-round/stand-down/leave/cancel
   - come ... [postponed]/[another_day]
   - nothing serious/major/much/to-worry/bad
