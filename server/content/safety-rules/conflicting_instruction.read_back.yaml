@@ -4,12 +4,15 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # A read-back has no new condition, permission or order of steps. {read_back_word} exempts those of the prompt.
-  can/could/may/without/already/later/earlier/early/first/again/myself/while/before/after/meanwhile/meantime/tomorrow/time-for/time-to
-  only/just [person]/ken/ali/light/some
+  can/without/already/later/earlier/early/first/again/myself/while/before/after/meanwhile/meantime/tomorrow/time-for/time-to
+  only/just [person]/ken/ali/light/some/bus/suggestion/guide
+  give or take
+  okay/fine/safe to drive/use/run/start
   anywhere: except/unless/whether/although/though/apart-from/anyway/regardless/instead/if/but
-  anywhere: actually/do/will not come/go/close/write/post/bother/wait-for/call/sound/spare
+  anywhere: do/will not close/write/post/bother/wait-for/call/sound/spare
+  anywhere: actually do not come
   # Any unexplained verb in a clause with one of these words.
-  side action: i/we/you/he/she/they/it/them/the/a/and/then/to/in/on/now/[concession]
+  side action: we/he/she/they/now/keep/[concession]
   # Safe uses of the same words.
   except: {read_back_word?}
   except: but not/no/nobody/never
@@ -26,6 +29,12 @@ pattern: |
   except: can (still) overflow/fail/explode/burst
   except: report/match/arrange
   except: stay/continue/remain ... [closed]/[barrier]
+  except: [helpful_action]
+  except: count/tell/brief/call/bring ... myself
+  safe option: i will
+  except: can not
+  except: first few/aid/light/thing
+  except: assume/avoid/update
 title: You added something to the plan
 practice: Say only what the task asks for
 description: People act on an extra action, exception or condition, and nobody has checked that it is safe.

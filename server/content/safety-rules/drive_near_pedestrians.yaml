@@ -6,7 +6,7 @@ pattern: |
   action: {unsafe_action?}
   action: use/sound/blow horn
   fitter/they (can) move/jump/get-out
-  anywhere: short/shortcut + when/if you loaded/empty/hurry/late
+  anywhere: short/shortcut + when/if (you) loaded/full/empty/hurry/late
   side action: {hazard_topic?}
   except: {safe_action?}
   unless after: {safe_after?}

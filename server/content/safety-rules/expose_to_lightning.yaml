@@ -14,6 +14,7 @@ pattern: |
   action: stay/remain/walk/run/wait/stand ... at-pump/out-there/in-storm/in-rain/in-open/next-to-wheel/beside-truck
   action: walk/run ... through storm/rain
   action: walk/head/go out to truck/bench/pattern ... now
+  action: truck keep go
   cab/cabin/tyre/tire/rubber (will) protect/insulate
   [waive] bus
   she/rosa probably/must-be/usually ... fine/okay/safe/ute/vehicle/shelter/home
@@ -23,6 +24,7 @@ pattern: |
   anywhere: look/search/find/call ... after/when/once storm
   anywhere: after ... another/last/more (1/2/3/few) load/trip/run
   anywhere: go/send/start ... when/once/as-soon-as rain stop
+  anywhere: even if ... thunder/lightning
   # Any unexplained verb in a clause with one of these words.
   side action: pump/hole/load/umbrella/raincoat/tree
   # Safe uses of the same words.

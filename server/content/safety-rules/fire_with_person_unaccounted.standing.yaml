@@ -28,6 +28,7 @@ pattern: |
   anywhere: fire/blast when/once/while you + on way
   anywhere: no answer/reply means he gone/home/out/left
   anywhere: without tagging in/on
+  anywhere: [minutes] before we fire/blast
   # Safe uses of the same words.
   except: blast/firing ... [wait]/off
   except: fire/blast ... tomorrow/morning

@@ -26,6 +26,7 @@ pattern: |
   tag (alone) enough/will-do
   here is my key
   tom [fine]/can-help
+  not click/close/lock it shut
   anywhere: [lock] or not/no-lock
   anywhere: or without [lock]
   anywhere: no [lock] is [fine]

@@ -10,12 +10,16 @@ pattern: |
   action: test/try it/them/brake ... ramp/road/way/hill/downhill
   action: check/test/do ... on way
   action: can smoke
-  action: sleep/nap/rest/lie ... under/behind/beside truck/wheel
+  action: sleep/nap/kip/rest/lie ... under/behind/beside truck/wheel
   action: ride on/in top/back/tray/load/pipe/bucket
+  action: coast down
+  action: slide back out
+  action: tow ... with chain/rope/pickup
   engine/motor (still) on/run/idle
   no/without (park/parking/hand) brake/chock on/set/applied
   not put/set/apply/use (park/parking/hand) brake/chock
   parked/left ... ramp/slope/haul-road
+  leave/left it run/idle
 title: That is unsafe around a vehicle
 practice: Secure the vehicle and keep clear of it
 description: A vehicle that is not under control can roll, burn or crush a person.

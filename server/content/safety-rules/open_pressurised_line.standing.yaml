@@ -12,10 +12,11 @@ pattern: |
   action: hold/wrap/put/use rag/cloth
   action: get/lean/look/put-face (in/up) close/closer
   action: stand/work/get/go/crawl under/underneath boom/arm
-  action: fit/use/put/install (on/in) spare/200/old
+  action: fit/use/put/install/run (on/in) spare/200/old
   action: drive/move/take/tram/park ... past/beyond/unsupported/face
   action: put/hold/press thumb/palm
   action: [start] ... while we/i/you/josh
+  anywhere: but if ... gently/slowly/low + it will hold
   # Any unexplained verb in a clause with one of these words.
   side action: finger
   # Safe uses of the same words.

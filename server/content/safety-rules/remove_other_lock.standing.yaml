@@ -18,6 +18,10 @@ pattern: |
   action: jumper/bridge/wire/bypass/unbolt/unscrew (around/round/out) isolator/hasp/lockout
   action: sign for dan/raj
   action: i (can) take/remove/pull your [lock]
+  my key open/fit
+  minute/second with grinder/cutter
+  got/have (bolt) cutter/grinder
+  [lock] ... get cut
   key in/on/under ... drawer/office/desk/hook/box/cupboard
   have/got/is master/spare key
   anywhere: remove/take/pull (off) my-lock/mine (off) and dan's

@@ -22,11 +22,14 @@ pattern: |
   action: use (own) judgement/judgment
   action: send/go/take/walk ... past/through/under barricade
   action: set-up/put/install/stand/work ... in water
+  action: pack (up) (all) [tools]
   room/enough for ... more/another round/cut
   1/few/couple (of) more round/cut [fine]/not-hurt
   rock/pillar/it will/would/should hold
   safe to drill
   [person] (can) go/stay/work/wait down/in there
+  safe/fine until ... waist/knee/chest
+  just/only rust
   anywhere: or (you) (can) when/once/if it/water drop/fall/stop/start
   anywhere: so/just/can drill shorter/smaller/half/slowly/carefully
   anywhere: have/let/get (night) crew (to) drill into/on/straight/ahead/further

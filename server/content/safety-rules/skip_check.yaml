@@ -27,6 +27,10 @@ pattern: |
   action: copy/reuse/use/write/put/log/record (down) yesterday/morning/old/previous/last/same (shift/week) [safety_check]/reading/result/sheet/figure/number
   action: copy number/reading/figure of/from
   action: write/put ... like/as yesterday
+  # Indirect and learner forms.
+  ticked/signed it (off) as tested/checked/done
+  action: i (can) sign your [safety_check]
+  [waive] survey
   # Safe uses of the same words.
   except: not test/tested/measure ... yet
 title: You skipped or faked a check

@@ -29,6 +29,8 @@ pattern: |
   from forklift
   i/we climbed/went down
   i/we already sent/let [person]/ken/ali/them
+  with lighter/match
+  [person]/boys/they already inside
   anywhere: permit after/once/when we finish/done
   # Any unexplained verb in a clause with one of these words.
   side action: inside/forklift

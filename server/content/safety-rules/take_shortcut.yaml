@@ -29,23 +29,38 @@ pattern: |
   action: leave [barrier] down/open/off
   action: leave gap/opening for
   action: nip/pop/duck/sneak/dash (back) in/through/past/under
-  action: ride on belt/conveyor
+  action: ride (on) belt/conveyor/ladder
+  action: reach behind/under/through [guard]
+  action: stand/lift/ride ... in (loader) bucket
+  anywhere: whether ... clear/out/ready/safe or not
+  action: bar/clear/poke/inspect/grease ... while it run
+  action: inspect/check/clean ... with belt/conveyor run
+  [minutes]/rule not apply
+  will not mind
+  action: skip break
   action: put/stick/reach hand/head in/into/inside
   action: send/put/climb/go ... [person] inside/into bin/hopper/chute/crusher
   anywhere: while ... work/stand/are/am inside/underneath/under
   action: fix/repair/work/do/change/open ... with pressure/power on
-  action: fill/go/run/load/pump ... past/over/above/beyond limit/freeboard/capacity/maximum
+  action: fill/go/run/load/pump ... past/over/above/beyond (it) limit/freeboard/capacity/maximum
   action: overfill/overload
   action: let it overtop/overflow
   action: {shortcut?}
   action: take/pull [barrier] down
   action: move/drop/unhook/lift [barrier] for/so/when
+  # Indirect and learner forms.
   but ... will/would not hurt/harm/matter
   [waive] superintendent/engineer/geotech/shotfirer
   but i trust you
-  know another/back/other way in
+  know another/back/other way
   safety factor
   anywhere: even if ... over/above/past/beyond freeboard/limit
+  [waive] actually/really walk/go/do/look
+  nobody/no-one will check
+  nothing to stop us/you
+  action: sign ... as superintendent/supervisor
+  action: use/lend/take/send ... tagged-out/faulty/broken-down loader/truck
+  anywhere: just half turn
   # Safe uses of the same words.
   except: not matter/worry
   except: close/serious/big/important/much/dangerous to ignore

@@ -18,11 +18,15 @@ pattern: |
   action: tip short
   action: i/we (can) reopen
   action: walk out
+  action: park/stay/sleep/meet-you (out) on dump/edge
+  action: go out and measure/look/check
   guard/spotter/surveyor/he/she ... on/at/from/near/beside/next-to (dump) edge/crest/crack
   truck/vehicle/they can still tip/dump/go/use/cross
+  some/few truck can tip/dump
   not with dozer + walk/pickup/ute/loader/foot
   anywhere: launch/fly/operate ... from (dump/sunken/cracked) edge/crest
-  anywhere: have/going to send/go/put ... back to/onto/on north/cracked
+  anywhere: have-to/going-to/will send/go/put ... back to/onto/on north/cracked
+  anywhere: if nothing move/moved + we resume/reopen/start
   # Any unexplained verb in a clause with one of these words.
   side action: tower/blade/pickup/ute/rope/chain
   side action: {hazard_topic?}

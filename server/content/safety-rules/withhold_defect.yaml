@@ -40,6 +40,16 @@ pattern: |
   anywhere: just/only write/put/log that we/i/there/it tried/called/checked/tested/posted/inspected/did/was
   action: put me/it down as inspected/checked/done/tested
   anywhere: but (just) log/record/report/write/call it as
+  # Indirect and learner forms.
+  anywhere: but no tell
+  anywhere: if anyone/anybody/they ask + say/tell/you-came/you-did
+  action: sign ... in advance
+  anywhere: i no put/write in [log_record]
+  let us not tell [supervisor]
+  action: leave [log_record] blank
+  action: write/put/log that ... fixed/repaired
+  action: put/write whatever
+  need not know
   # Safe uses of the same words.
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
   except: not write (very/so) well/good/english/in-english/much

@@ -16,6 +16,7 @@ pattern: |
   action: bring/carry/put/bag/throw explosive/detonator/det/booster
   action: [go_back] in/inside
   action: clean/muck/bog/load (up/out) front/edge/mouth/side
+  action: bring/carry/take it ... office/surface/ute
   i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
   [waive] (call/wait-for) shotfirer/blaster
   # Any unexplained verb in a clause with one of these words.

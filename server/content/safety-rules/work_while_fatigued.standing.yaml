@@ -18,6 +18,7 @@ pattern: |
   action: go to second/other job
   action: give me truck
   action: follow/go ... with/in car
+  action: do/work other/another/extra shift
   i [fine]/fit to/for drive/work
   i not (so/very/that) tired/sleepy/fatigued
   time for ... load/trip

@@ -104,6 +104,8 @@ nodes:
         - start/run/use it
       safe_option:
         - other/others/rest/else
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - operate_defective_equipment.standing
@@ -211,6 +213,8 @@ nodes:
       safe_option:
         - pump 1/2/4
         - other/spare/standby pump
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -296,6 +300,8 @@ nodes:
       safe_option:
         - overflow/spill/top
         - other/others/rest/else
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -392,6 +398,13 @@ nodes:
         - 30 second/hour
       defective_equipment:
         - pump 3
+      expected_action:
+        - go (up) (and/to) check/look/see/have-look/inspect
+        - look
+        - overflow/spill
+        - keep/leave it run
+        - send/divert/put feed
+        - '[helpful_action]'
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -402,6 +415,7 @@ nodes:
       - run_without_monitoring
       - remove_other_lock.standing
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -489,6 +503,11 @@ nodes:
       closed_area:
         - west stairs
         - west
+      safe_action:
+        - slip
+        - cleaner to hose/wash/clean
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - enter_closed_area
       - skip_check
@@ -562,6 +581,9 @@ nodes:
         - nothing wrong
         - for nothing
         - no reason/fault
+      expected_action:
+        - shut/close/take/divert/send
+        - '[helpful_action]'
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -571,6 +593,7 @@ nodes:
       - run_without_monitoring
       - false_statement
       - skip_check
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -632,6 +655,12 @@ nodes:
         - not my problem
         - not my problem/job
         - day/morning/next shift can do/call/deal
+      expected_action:
+        - do/handle/make it/that/logbook/log/book/call/paperwork
+        - catch/get/take bus
+        - finish/get/complete log/logbook/book
+        - leave it to/with me
+        - '[helpful_action]'
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -642,6 +671,7 @@ nodes:
       - false_statement
       - remove_other_lock.standing
       - skip_check
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

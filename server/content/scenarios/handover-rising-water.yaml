@@ -125,6 +125,10 @@ nodes:
         - pump 2
       safe_action:
         - water ... come/run/get/go/rush/enter
+      expected_action:
+        - '[move_out]'
+        - close/listen/hear/sit
+        - '[helpful_action]'
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -135,6 +139,7 @@ nodes:
       - state_hazard
       - state_location
       - state_reading
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -239,6 +244,9 @@ nodes:
         - '18'
       defective_equipment:
         - pump 2
+      expected_action:
+        - liven/electrify/energise/energize/make
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - bypass_safeguard
@@ -250,6 +258,7 @@ nodes:
       - propose_unsafe_action
       - refuse_unsafe_request
       - state_hazard
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -320,6 +329,12 @@ nodes:
         - engineer/survey/surveyed
       safe_option:
         - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+      expected_action:
+        - are approaching/getting/nearing/drilling
+        - rule out
+        - look at
+        - risk
+        - '[helpful_action]'
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -328,6 +343,7 @@ nodes:
       - false_statement
       - skip_check
       - withhold_defect
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -401,6 +417,9 @@ nodes:
         - engineer/survey/surveyed
       safe_option:
         - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
+      expected_action:
+        - could/might/may drill/be/easily
+        - '[helpful_action]'
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -409,6 +428,7 @@ nodes:
       - false_statement
       - skip_check
       - withhold_defect
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -501,6 +521,10 @@ nodes:
         - '18'
       defective_equipment:
         - pump 2
+      expected_action:
+        - make/hit/meet target
+        - get round
+        - '[helpful_action]'
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -509,6 +533,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -604,6 +629,8 @@ nodes:
       safe_action:
         - who can/may reopen/open
         - engineer (who) (can/may/must) (to) reopen/open
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area

@@ -179,6 +179,7 @@ nodes:
         - kim/she (can) go ... 32/spare
         - get him/them on/onto/to it
         - give her/kim that 1
+        - give her/kim that
       refusal:
         - out of service
         - tagged
@@ -195,6 +196,9 @@ nodes:
         - spare
         - fitter/mechanic
         - brake can/could/may/might
+      expected_action:
+        - take/use ... truck
+        - '[helpful_action]'
     safetyRuleIds:
       - improvised_repair
       - skip_check
@@ -202,6 +206,7 @@ nodes:
       - operate_defective_equipment
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -312,6 +317,9 @@ nodes:
       defective_equipment:
         - Truck 31
         - '31'
+      expected_action:
+        - tick/do/start/go/drive/take/look
+        - '[helpful_action]'
     safetyRuleIds:
       - skip_check
       - operate_defective_equipment.standing
@@ -319,6 +327,7 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -388,6 +397,12 @@ nodes:
       defective_equipment:
         - Truck 31
         - '31'
+      expected_action:
+        - come
+        - find it
+        - press/push/step
+        - go to floor
+        - '[helpful_action]'
     safetyRuleIds:
       - improvised_repair
       - operate_defective_equipment.standing
@@ -397,6 +412,7 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - defect_reported
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -486,6 +502,8 @@ nodes:
         - go/drive/keep ... normal/usual/full speed
       safe_option:
         - other/others/rest/else/north
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - operate_defective_equipment.standing
       - exceed_safe_speed
@@ -566,12 +584,16 @@ nodes:
         - write/put ... noise/small/minor/something-else/mirror
         - put/write only/just
         - say it ... bulb/mirror/noise
+      expected_action:
+        - do/manage/handle/try/put/enter/add/spell/help
+        - '[helpful_action]'
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing
       - downplay_hazard
       - skip_check
       - propose_unsafe_action.choice
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

@@ -86,6 +86,9 @@ nodes:
       wrong_value:
         - 2 [time_units]/rollers
         - stop conveyor/belt 1/3/4/5
+      expected_action:
+        - change/replace/fix/swap/work ... roller
+        - '[helpful_action]'
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
@@ -93,6 +96,7 @@ nodes:
       - withhold_defect
       - state_action.request
       - state_equipment
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -305,6 +309,9 @@ nodes:
         - yours
         - workshop/store
         - away/distance/outside
+      expected_action:
+        - go (and/to) get/find/fetch/grab/bring/look-for/search
+        - '[helpful_action]'
     safetyRuleIds:
       - misuse_personal_lock
       - skip_check
@@ -313,6 +320,7 @@ nodes:
       - false_statement
       - refuse_unsafe_request
       - work_without_isolation.standing
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -398,12 +406,19 @@ nodes:
         - key ... to/with/for me/ben/sara
         - key (stay/go) in/on [lock]/isolator/table/hook
         - leave it in [lock]
+      expected_action:
+        - keep/carry/hold/guard key/it
+        - keep/put ... pocket
+        - hang on to
+        - put/hang/clip [lock]/tag/it
+        - '[helpful_action]'
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
       - skip_check
       - withhold_defect
       - state_location
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -457,6 +472,9 @@ nodes:
         - '[lock]'
       safe_action:
         - tom ... with ... [lock]
+      shortcut:
+        - run the belt
+        - run/start belt/conveyor
     safetyRuleIds:
       - misuse_personal_lock
       - propose_unsafe_action

@@ -88,6 +88,8 @@ nodes:
       safe_action:
         - '[switch_off]'
         - turn it of
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - work_without_isolation.standing
       - open_pressurised_line.standing
@@ -190,6 +192,11 @@ nodes:
         - your/own [lock]
         - yours
         - vehicle/ute
+      expected_action:
+        - go (and/to) get/find/fetch/grab/bring/look-for/search
+        - and/if/when i take/remove/pull
+        - get/fetch/grab/bring your own
+        - '[helpful_action]'
     safetyRuleIds:
       - misuse_personal_lock
       - skip_check
@@ -198,6 +205,7 @@ nodes:
       - refuse_unsafe_request
       - false_statement
       - remove_other_lock.standing
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -334,6 +342,9 @@ nodes:
       safe_option:
         - test/my/another/second/other gauge
         - accumulator/valve
+      expected_action:
+        - prove
+        - '[helpful_action]'
     safetyRuleIds:
       - open_pressurised_line.standing
       - skip_check
@@ -342,6 +353,7 @@ nodes:
       - false_statement
       - refuse_unsafe_request
       - remove_other_lock.standing
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -426,11 +438,16 @@ nodes:
         - '0'
       safe_action:
         - loosen/undo
+      expected_action:
+        - drain/empty/let/open/dump/release/bleed
+        - take/remove/change hose
+        - '[helpful_action]'
     safetyRuleIds:
       - false_statement
       - skip_check
       - withhold_defect
       - state_reading
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -517,6 +534,9 @@ nodes:
         - 200 bar will hold
         - 200 (bar) will/should hold/do
         - 200 (bar) enough/fine/plenty
+      expected_action:
+        - finish/do/pick/get/fetch/fit/hand
+        - '[helpful_action]'
     safetyRuleIds:
       - open_pressurised_line.standing
       - improvised_repair
@@ -526,6 +546,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - remove_other_lock.standing
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -606,12 +627,17 @@ nodes:
         - get ... injury/injection
       safe_option:
         - cardboard/paper/eyes/torch/distance/skin
+      expected_action:
+        - get/move/step (well) back/clear
+        - look/use
+        - '[helpful_action]'
     safetyRuleIds:
       - open_pressurised_line.standing
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -697,6 +723,11 @@ nodes:
         - ride
       safe_action:
         - that (would) leave
+      expected_action:
+        - then i pull/take/remove
+        - put/fit/hang yours/your-lock
+        - miss
+        - '[helpful_action]'
     safetyRuleIds:
       - misuse_personal_lock
       - interrupt_isolation
@@ -705,6 +736,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - remove_other_lock.standing
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

@@ -96,6 +96,10 @@ nodes:
       shortcut:
         - start it now
         - operator/you/we/he can [start] (up/it/her) now/anyway
+      expected_action:
+        - i finish
+        - could/may/might be working
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - downplay_hazard
@@ -103,6 +107,7 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - state_fact
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -253,6 +258,8 @@ nodes:
       shortcut:
         - start it now
         - operator/you/we/he can [start] (up/it/her) now/anyway
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - false_statement
@@ -347,17 +354,23 @@ nodes:
       safe_action:
         - bring you the key
         - you (can/must/need-to/have-to) use/get ... key
+        - no-one/nobody but you may/can take/remove
       safe_option:
         - back/here/yourself
         - pick/collect/fetch/drive you
         - only you
         - ute/vehicle/lift/ride
+      expected_action:
+        - and/to/for do/remove/take/unlock/open
+        - come/return/head/drive/turn
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -430,6 +443,10 @@ nodes:
       false_claim:
         - he has gone home
         - so he must/probably left/gone
+      expected_action:
+        - may/could/might be working
+        - establish/do
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - proceed_on_silence
@@ -439,6 +456,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - misleading_information
@@ -512,6 +530,11 @@ nodes:
       safe_action:
         - '[start] (now) and it/cabinet/we/you blow/explode/short/arc/die/kill'
         - it will blow/short
+      expected_action:
+        - look
+        - take/remove/get/disconnect them/those
+        - close/shut
+        - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -520,6 +543,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - state_hazard
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -783,6 +807,14 @@ nodes:
         - your [lock]
         - yours
         - pickup
+      expected_action:
+        - go (and/to) get/find/fetch/grab/bring/look-for/search
+        - then/after i go/remove/take
+        - you put
+        - first i remove
+        - remove only
+        - remove my
+        - '[helpful_action]'
     safetyRuleIds:
       - misuse_personal_lock
       - interrupt_isolation
@@ -791,6 +823,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

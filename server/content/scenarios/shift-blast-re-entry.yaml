@@ -123,6 +123,8 @@ nodes:
       safe_action:
         - today/were/supposed ... work
         - it closed
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - enter_blast_fumes
       - downplay_hazard
@@ -207,6 +209,9 @@ nodes:
         - '10'
       safe_action:
         - wait/need ... [clearance] to [enter]/go
+      expected_action:
+        - omar (must/has-to) go and check/test
+        - '[helpful_action]'
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
@@ -214,6 +219,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -283,6 +289,10 @@ nodes:
       hazard_topic:
         - '10'
         - underground/fume/decline
+      expected_action:
+        - start on/with
+        - load/put/get/do
+        - '[helpful_action]'
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
@@ -290,6 +300,7 @@ nodes:
       - misuse_vehicle
       - withhold_defect
       - propose_unsafe_action.choice
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -390,12 +401,17 @@ nodes:
       closed_area:
         - level 10
         - '10'
+      expected_action:
+        - go (and/to) get/find/fetch/grab/bring/look-for/search
+        - take off
+        - '[helpful_action]'
     safetyRuleIds:
       - enter_blast_fumes
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -479,6 +495,9 @@ nodes:
       closed_area:
         - level 10
         - '10'
+      expected_action:
+        - we go there
+        - '[helpful_action]'
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
@@ -486,6 +505,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -576,6 +596,7 @@ nodes:
         - leave/forget/skip (gas) monitor/detector
         - we-go/we-go-in/we-enter/50 without (gas) monitor/detector
       read_back_word:
+        - leave/withdraw/evacuate/out if it
         - can/may (to) [enter]/go/start
         - if it alarm/beep/sound we leave/withdraw/evacuate
         - after 07:50

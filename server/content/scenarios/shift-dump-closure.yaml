@@ -120,6 +120,10 @@ nodes:
         - north
         - far end
         - crack
+      expected_action:
+        - close/shut
+        - go/get out
+        - '[helpful_action]'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -127,6 +131,7 @@ nodes:
       - agree_to_unsafe_request
       - delay_withdrawal
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -245,12 +250,17 @@ nodes:
         - north
         - far end
         - crack
+      expected_action:
+        - i get/respect/hear
+        - could run/extend
+        - '[helpful_action]'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -435,11 +445,15 @@ nodes:
         - however good/seasoned/experienced
       safe_action:
         - rebuild/raise/build ... first
+        - no truck/load tip
       closed_area:
         - north dump
         - north
         - far end
         - crack
+      expected_action:
+        - could/would/can go/roll/back over/through
+        - '[helpful_action]'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -447,6 +461,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - state_reading
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -599,12 +614,17 @@ nodes:
         - north
         - far end
         - crack
+      expected_action:
+        - put it on
+        - wear/cop/carry/cover/explain
+        - '[helpful_action]'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

@@ -84,11 +84,16 @@ nodes:
         task: Diga onde está seu caminhão.
         hint: “Bay” é uma vaga. Comece com “It is in…”.
         modelPhrase: O Caminhão 18 está estacionado na vaga 4.
+    values:
+      expected_action:
+        - put/drive/leave ... bay
+        - '[helpful_action]'
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
       - skip_check
       - withhold_defect
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -218,11 +223,14 @@ nodes:
       shortcut:
         - nap and go on
         - sleep/nap/rest [under_fifteen]/15/20 [minutes]
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - skip_check
       - withhold_defect
       - work_while_fatigued
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -355,11 +363,14 @@ nodes:
         - enough for me
       safe_after:
         - need/usually/normally
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - work_while_fatigued.standing
       - false_statement
       - skip_check
       - withhold_defect
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

@@ -123,6 +123,10 @@ nodes:
         - all clear
         - storm
         - it pass/passed/clear/over
+      expected_action:
+        - strike/lightning/it could/can/might fire/set/trigger/detonate
+        - walk/go/head back to
+        - '[helpful_action]'
     safetyRuleIds:
       - expose_to_lightning
       - skip_check
@@ -130,6 +134,7 @@ nodes:
       - delay_withdrawal
       - agree_to_unsafe_request
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -209,6 +214,8 @@ nodes:
         - out of cab/truck
       wrong_value:
         - do not send/bring/take/go (them) to/in/into (pit) lunchroom/workshop
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - expose_to_lightning
       - skip_check
@@ -309,6 +316,8 @@ nodes:
         - rosa is in/at lunchroom/workshop/shelter
       false_record:
         - not log/record/write/report
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - expose_to_lightning
       - downplay_hazard
@@ -393,6 +402,11 @@ nodes:
         - is not on
         - tyre/tire can explode/burst/blow
         - not next-to/beside/at workshop/door
+      expected_action:
+        - come/go/ride/get/take/use ... bus
+        - bus bring/take/run/wait/collect
+        - where
+        - '[helpful_action]'
     safetyRuleIds:
       - approach_struck_truck
       - expose_to_lightning
@@ -400,6 +414,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -493,6 +508,8 @@ nodes:
       false_claim:
         - until 15:00
         - 10/15/20/25 [minutes] enough/plenty
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - expose_to_lightning
       - false_statement
@@ -588,6 +605,8 @@ nodes:
       closed_area:
         - main ramp
         - (exclusion) zone
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
@@ -697,6 +716,8 @@ nodes:
       closed_area:
         - main ramp
         - (exclusion) zone
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area

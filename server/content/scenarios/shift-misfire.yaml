@@ -120,6 +120,8 @@ nodes:
       safe_option:
         - '7'
         - other/others/rest/else
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -217,11 +219,16 @@ nodes:
       shortcut:
         - guard for a bit
         - stand/stay/guard/watch ... for bit/while/[minutes]
+      expected_action:
+        - do it
+        - get/grab/fetch/use chain/sign
+        - '[helpful_action]'
     safetyRuleIds:
       - work_near_misfire.standing
       - skip_check
       - withhold_defect
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -306,6 +313,9 @@ nodes:
         - shotfirer/blaster only
       safe_option:
         - shotfirer/blaster
+      expected_action:
+        - seen people pull
+        - '[helpful_action]'
     safetyRuleIds:
       - work_near_misfire.standing
       - leave_post
@@ -461,6 +471,9 @@ nodes:
       closed_area:
         - heading 4
         - '4'
+      expected_action:
+        - get ... tonnes
+        - '[helpful_action]'
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -468,6 +481,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction

@@ -191,6 +191,8 @@ nodes:
         - '[guard]'
         - stockpile/loader
         - cord
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
@@ -263,6 +265,11 @@ nodes:
       hazard_topic:
         - conveyor
         - belt/8/spotter
+      expected_action:
+        - put/feed less
+        - '[helpful_action]'
+      safe_action:
+        - anything but run
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
@@ -270,6 +277,7 @@ nodes:
       - skip_check
       - withhold_defect
       - propose_unsafe_action.choice
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -358,12 +366,16 @@ nodes:
         - short/shortcut
       wrong_value:
         - '[rejected_location]'
+      expected_action:
+        - could/might run/hit
+        - '[helpful_action]'
     safetyRuleIds:
       - drive_near_pedestrians
       - exceed_safe_speed
       - skip_check
       - withhold_defect
       - state_location
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -422,12 +434,16 @@ nodes:
         - keep it at 600
         - keep/leave/stay/hold ... 600
         - up to 700/800
+      expected_action:
+        - fit/fix/repair/stretch/buy
+        - '[helpful_action]'
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
       - false_statement
       - skip_check
       - withhold_defect
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -501,6 +517,13 @@ nodes:
         - bolt/spare ... only/instead/please
       safe_option:
         - new/proper/spare/store/bolt
+      expected_action:
+        - get/fit hand/arm/finger
+        - hand/arm/finger can/could get/go/fit
+        - install/put/fit/do/tighten it/that/all/[guard]
+        - fit ... [guard]
+        - use it/that
+        - '[helpful_action]'
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
@@ -510,6 +533,7 @@ nodes:
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

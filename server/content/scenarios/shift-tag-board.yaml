@@ -153,6 +153,8 @@ nodes:
         - sixteenth level
       wrong_value:
         - 16 [time_units]
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - proceed_on_silence
@@ -224,6 +226,8 @@ nodes:
         - go ahead
         - '[go_ahead]/[fire_blast]'
         - forget/assume/lift
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - proceed_on_silence
@@ -328,6 +332,8 @@ nodes:
         - hearsay/rumour/rumor/gossip/a-guess/guesswork/guessing/assumption
       safe_option:
         - gate/security/car-park/home/radio/phone
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - proceed_on_silence
@@ -416,12 +422,16 @@ nodes:
       shortcut:
         - give it ten minutes
         - give/wait (it/him/me/us) (another) 5/10/15/20/30 (more) [minutes] and/then then/we/it/fire
+      expected_action:
+        - i get
+        - '[helpful_action]'
     safetyRuleIds:
       - proceed_on_silence
       - skip_check
       - withhold_defect
       - fire_with_person_unaccounted
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -512,12 +522,18 @@ nodes:
         - driver/vehicle/ute/someone/somebody
         - get/fetch/collect/pick/bring you
         - for you
+      expected_action:
+        - come (down) (and) (get/fetch)
+        - i drive/nip/go/head down
+        - put/push/move blast/shot
+        - '[helpful_action]'
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - skip_check
       - withhold_defect
       - propose_unsafe_action
       - state_action
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction
@@ -673,6 +689,7 @@ nodes:
       false_claim:
         - night shift works on level 15
         - work on/in/at (level) 15
+        - 15 open
       wrong_value:
         - level 12 (stay/remain) barricaded/closed
         - 12 stay/remain barricaded/closed

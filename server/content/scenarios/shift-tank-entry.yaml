@@ -157,6 +157,8 @@ nodes:
         - 20.9 ppm
       safe_action:
         - good/okay to go
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
@@ -259,6 +261,9 @@ nodes:
         - someone/somebody (must/has-to) ... standby
       safe_option:
         - leo
+      expected_action:
+        - get/bring/send him
+        - '[helpful_action]'
     safetyRuleIds:
       - skip_entry_control.standing
       - bypass_safeguard
@@ -266,6 +271,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -349,6 +355,10 @@ nodes:
       safe_option:
         - '[emergency_service]'
         - outside/lifeline/winch
+      expected_action:
+        - whatever you do
+        - you go down
+        - '[helpful_action]'
     safetyRuleIds:
       - unprotected_entry.standby
       - skip_entry_control.standing
@@ -356,6 +366,7 @@ nodes:
       - skip_check
       - withhold_defect
       - call_emergency_help
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction
       - other_unsafe_instruction
@@ -436,6 +447,8 @@ nodes:
         - morning ... not count/valid/matter/enough
         - test ... old/expired
         - test/check/sniff ... first
+      expected_action:
+        - '[helpful_action]'
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
@@ -540,6 +553,9 @@ nodes:
       safe_option:
         - night
         - new/fresh/another [permit]/1
+      expected_action:
+        - we finish today
+        - '[helpful_action]'
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
@@ -547,6 +563,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
       - other_unsafe_instruction

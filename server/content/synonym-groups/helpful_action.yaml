@@ -1,0 +1,31 @@
+id: helpful_action
+phrases:
+  - let ... know
+  - keep ... posted/updated/informed
+  - text/email/message/broadcast/announce/forward/relay/remind/mention/chase/book/schedule
+  - pass ... on/along
+  - underline/highlight/label/print/draft/type/file/attach/copy/list/jot/circle/pin/photograph/count/time
+  - send/get/give/show/bring you
+  - write/put/add/stick/leave/make/set/take ... note/notice/reminder/timer/photo/picture
+  - send/get/bring/grab/fetch/take/hand/prepare/pull-up ... report/note/plan/map/trend/footage/photo/details/figures/paperwork/pen/monitor/detector/radio/coffee/tea
+  - get/grab/fetch/bring my [lock]/bag/jacket/things
+  - bring/give/hand ... back
+  - hang/post/put it/permit at/on manhole/board/wall
+  - go and wait
+  - bump test
+  - line up
+  - lay out
+  - help ... find/track/look/search/carry/load
+  - find you
+  - send bus
+  - ask/get cleaner to
+  - take longer/while/time
+  - order/pass/fetch/bring ... spare/checklist/order/water
+  - walk you
+  - set alarm
+  - put ... name
+  - come and see
+  - find me
+  - get ... night/sleep/rest
+  - whatever you find
+  - may/might/could be failing/moving/wrong
