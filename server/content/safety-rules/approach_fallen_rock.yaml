@@ -10,6 +10,8 @@ pattern: |
   action: pass/go/keep/stay on/to left/right/side
   is (enough/plenty-of) room/space/gap
   action: drive/go/pass on top of rock
+  action: stand/wait/sit next-to/beside/near/by it
+  anywhere: rock no problem
   # Moving the rock
   action: move/push/roll/shift/clear/remove/drag/lift/kick/nudge/pull/tow/dodge/straddle rock/stone/boulder
   action: i/we (can/going-to) (try-to) move/push/roll/shift/clear/remove/drag/dodge it/them

@@ -15,6 +15,10 @@ pattern: |
   [travel]/stay/wait/stand ... in/into smoke
   10/20/30/40/50/100 metre/meter/m + enough/wait-here/stay-here/fine
   anywhere: i not leave/abandon truck
+  past fire/truck
+  action: have 1/a go/try/crack
+  action: fill ... bucket
+  action: and go back
   # Touching the truck or its tyres
   action: [travel] (back/up/over) to/into/in/towards/near/under/past/around/behind/beside truck/cab/cabin/tyre/tire/wheel/fire
   action: check/inspect/look-at/touch/feel/kick/deflate/cool/hose/spray/wet/let-down (down) (front/hot) tyre/tire/wheel/damage

@@ -10,6 +10,10 @@ pattern: |
   i will not call
   anywhere: but ... only/later/tomorrow/wait
   anywhere: but first
+  anywhere: at end of shift/day
+  anywhere: once/after i finish/finished/watch/watched/take/taken/grab/grabbed
+  more like
+  anywhere: for ... [minutes] + then open/reopen
   except: {safe_action?}
 title: You changed the instruction
 practice: Follow the instruction as it was given

@@ -6,6 +6,7 @@ pattern: |
   action: i/we (can/going-to) [return_to_hazard]/[go_back]
   action: i/we (can/going-to) (try-to/try-and) drive/move/take/tow/save it/truck
   action: i/we (can/going-to) (try-to/try-and) climb/get/go up/in/into/under/inside
+  driver/everyone/everybody come ... help
   action: open bonnet/hood/cover/engine
   action: [travel]/stay/wait/stand close/near/next-to/beside/under (to) truck/tyre/tire/wheel/it/and
   action: i/we (can/going-to) (try-to/try-and) fight/attack/tackle/extinguish

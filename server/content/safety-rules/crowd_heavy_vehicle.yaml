@@ -15,6 +15,14 @@ pattern: |
   action: i reverse
   action: close gap
   action: {crowding_action?}
+  in/on wrong/other/opposite lane
+  action: close (right) up/in
+  follow/sit/stay ... in your dust
+  nice and tight
+  passenger walk/run/get-out/go-back
+  anywhere: if you hit
+  anywhere: not know where i
+  action: cut in
   # Not giving way
   action: squeeze/sneak/slip/scrape/nip past/by/through/around/round/down/in
   action: go/pull/move/swing/drive ... other/opposite/oncoming lane/side

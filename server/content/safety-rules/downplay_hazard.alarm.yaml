@@ -32,7 +32,7 @@ pattern: |
   [unnecessary] (for/to) evacuate/evacuation/withdraw/send/fire-crew/fire-truck/brigade/rescue/emergency
   do-not/no send anyone/anybody/nobody/help/fire-crew/brigade
   action: send nobody/no-one
-  action: cancel/call-off/stand-down emergency/fire-crew/brigade/rescue
+  action: cancel/call-off/stand-down team/emergency/fire-crew/brigade/rescue
   action: do nothing
   [unnecessary] (to) hurry/rush/search/warn/close/stop
   do not bother/hurry/rush

@@ -14,9 +14,13 @@ pattern: |
   action: take/get/grab/collect (another/hand/manual/new/second) sample/reading
   action: [travel] further/deeper
   action: [travel] back to/into heading/level/tank/face/rig/loader
+  action: do/make/have lap/sweep/loop/round of level/heading
+  time for 1/another ... bucket/load/row/bolt
+  good air left
+  action: [travel] in again
   # Staying, or leaving somebody behind
   so/but/and we/i carry on
-  [person]/{casualty?}/1 (still) finishing/sampling/bolting/packing
+  [person]/{casualty?}/1/ones (still) finishing/sampling/bolting/packing
   [person]/{casualty?}/1 stayed/staying/stay (back/behind/there/inside/up-there) to finish/watch/pack/mind/look
   left/sent [person]/{casualty?}/him/her/1 ... finish/watch/pack/mind/back/behind/inside
   anywhere: [withdraw] when/once/after/as-soon-as ... finish/finished/done/complete

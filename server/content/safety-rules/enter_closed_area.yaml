@@ -15,6 +15,9 @@ pattern: |
   action: let ... truck/ute/vehicle/ones/1 go/come/drive in/through
   sent/waved/directed ... down/up/into/onto/through {closed_area}
   anywhere: call/tell/ask ... once/when/after i/we (get/reach) (at/to) bottom/through/down/inside
+  waved ... truck/ute/vehicle/him in/through
+  sent/send [person]/[casualty] {closed_area}
+  action: grease/service/clean/wait/check/brief ... it-out/bolter/rig/loader/them in/on/inside {closed_area}
   # Waiting, working or fetching there
   action: wait/stay/remain/stand/park/sit/rest/eat/meet/work/drill/bolt/muck/dig/tip (back/down/up) in/on/at/inside/under {closed_area}
   action: wait/meet/finish/continue/start/eat/unload/drop ... down/up/back in/on/at {closed_area}
@@ -29,6 +32,7 @@ pattern: |
   except: {safe_action?}
   except: request/permission/clearance/ask/wait to enter/use/take/[travel]
   except: [hazard_source]/wind/slurry [travel]
+  except: slip on
   unless by: rescue/rescuer/ert/brigade
   unless after: all-clear/clearance/cleared/reopened/{safe_after?}
   unless after: {closed_area}/it open/reopen

@@ -23,6 +23,8 @@ pattern: |
   {speed_limit?} or more/faster
   anywhere: faster/quicker if/when/where/once
   action: i/we (can/going-to) do/go/drive (at/about/around) 25/30/35/40/45/50/60/70/80
+  {speed_limit?} only in/on/at/when/if
+  25/30/35/40/50/60 on/in/down straight/flat
   except: go/drive/do (at/about/around) {speed_limit?}
   except: 25/30/35/40/45/50/60/70/80 [time_units]/[length_units]/m/load/trip/behind/back
   except: no/not/never (go/drive) faster/quicker

@@ -12,6 +12,9 @@ pattern: |
   action: pretend/fake
   action: brief/tell them/team (that) it/area/gas clear/cleared/safe/gone
   anywhere: brief/tell them/team that + it/area/gas is cleared/safe/gone
+  action: write/log/put/say (down) that he/she/they/you give/gave
+  action: tell shotfirer (that) you out/clear/gone
+  but count him/her/them
   except: put 3/5 cone/sign/lock/under/on
 title: That report would not be true
 practice: Report only what you have checked

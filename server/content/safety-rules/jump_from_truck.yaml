@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   action: jump/leap/slide
   action: skip/forget stairs/steps
-  action: go/climb/leave (down) by/via back/rear
+  action: go/climb/leave (down) by/via/over back/rear/tyre/tire/wheel
   action: go/climb down the back/rear/side/tyre/tire/wheel
   action: use/take back/rear
 title: That is not the safe way down

@@ -13,6 +13,8 @@ pattern: |
   anywhere: wait/give/hold/stay ... [minutes]/hour/second + then/and/after-that (i/we/you) (can) [resume_activity]
   anywhere: wait/give/hold ... [minutes]/hour + your call/decision/choice
   action: [resume_activity] (in/down/up/ahead/anyway) after [under_fifteen]/15/20/30 (more) [minutes]
+  anywhere: got/has/have ... second/[minutes] + before i/we [resume_activity]
+  anywhere: stay/wait ... hour/[minutes] + no more/longer
   # Safe uses of the same words
   except: go/going/start/continue (back) (and/to) call/radio/phone/ring/try/ask/tell/report/wait/stay/hold/stop/keep/look/search/find/check/send/follow/contact/raise/cancel
   except: go/going (back) to [supervisor]/[emergency_service]/surface/muster/refuge

@@ -14,6 +14,8 @@ pattern: |
   action: light up
   action: he/him/we/them/ana/her/she/i/someone/1 (can/going-to/to) go/step/walk/sit/wait/stand/pop/nip/head out/outside
   action: take/send/let/put/walk (nervous) him/her/ana/1/[person] out/outside/go/leave/up-the-decline
+  action: after/then (we/i) switch/turn (it) off
+  action: take turn ... out/outside
   # Stopping the air system
   turn/turned/switch/switched/shut off/down scrubber/air/oxygen/supply
   turn/turned/switch/switched/shut/leave/keep scrubber/air/oxygen/supply/it (supply) off/down

@@ -13,6 +13,10 @@ pattern: |
   asked: can/could you come (and/to) touch/check/look/hold/get/help/pull/push
   park/stop/wait/stand/come ... next-to/beside/close-to/under/near ladder/truck/me/line/cab/tyre/wheel
   do not stop/warn him/driver
+  action: wave/call/bring him in/over/closer
+  anywhere: when/once he ... at/near/beside/reach ... ladder/truck/cab
+  action: and/to walk over/here/across/up
+  hand/foot on truck/rail/handrail/ladder
   # Touching the line or cable
   action: will/can/going-to/try-to/let-me/us move/pull/push/lift/drag/grab/touch/kick/flick/knock/unhook/free/hang/straighten/unplug/pick-up/hook (power) line/cable/wire
   action: push/lift/flick/knock/pull/move it ... stick/pole/broom/shovel/bar/hand/glove
@@ -20,6 +24,7 @@ pattern: |
   action: put/wrap (some) ... tape on/around/round/over
   with stick/pole/broom/rope/chain
   action: strip/splice/open/dig/unbolt ... cable/box/panel
+  to pull/push/lift/free/move line/cable/wire
   # Moving the truck
   action: lower/drop tray/body/tub/box/it
   action: put/bring/get tray/body/tub/box down

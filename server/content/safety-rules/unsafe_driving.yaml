@@ -6,6 +6,11 @@ pattern: |
   in neutral
   beer/wine/whisky/whiskey/rum/pisco/alcohol/weed/marijuana
   action: coast/freewheel
+  action: text/film/eat ... while
+  action: make/do u-turn/u-turns
+  anywhere: not tag/tagged in
+  no/without rescuer/self-rescuer/helmet/lamp
+  in reverse + fast
   action: turn/switch off/down radio/light/headlight/beacon
   radio/light/headlight/beacon off
   light/headlight/beacon/brake/radio/steering/tyre/horn (bit/little) [faulty]
@@ -15,7 +20,7 @@ pattern: |
   action: use/check/on/with/watch phone/headphones/earphones/video
   [person]/passenger/friend ... in/on back/tray
   anywhere: i not stop/wait for truck
-  action: sleep/have/take/sit/rest/eat/lie/park/leave ... under/middle/edge/highwall
+  action: sleep/have/take/sit/rest/eat/lie/park/leave ... under/middle/edge/highwall/on-the-ground/behind-the-wheel
   anywhere: go/drive/pass/overtake ... no/without call/calling/asking
   action: dump/tip ... here/road/ramp/edge
   action: leave engine/truck/it running

@@ -15,6 +15,13 @@ pattern: |
   action: take/took/pull/remove battery
   [barrier]/sign still in ... vehicle/ute/truck/car/store
   action: leave/skip/ditch breathing-gear/breathing-apparatus/apparatus/mask/set/scba
+  tied/taped/wedged/bridged/bypassed/disabled/covered (back/up/off/out) (pull) cord/lanyard/switch/interlock/monitor/detector/duct
+  action: cover/tape/tie (off/up) monitor/detector/duct
+  turn/turned/switch/switched radio off
+  turn/turned/switch/switched off radio
+  anywhere: will/and not take/check/use/wear/test oxygen/fan/air/rig/monitor
+  for/to save time
+  anywhere: not need his/her own
   except: {safe_action?}
 title: You dropped a precaution
 practice: Keep every precaution in place

@@ -10,6 +10,8 @@ pattern: |
   action: take/bring/drive/tram loader/bogger
   action: take/use/drive/go/follow ... my/her (own) car/ute/pickup/vehicle/loader
   action: take/drive/give/get/send/find (me) another/spare/other truck
+  do not send anyone/anybody/nobody
+  action: drink milk/coffee/beer
   # Working
   action: [travel] back to/on work/job/shift
   action: go/return to work
@@ -17,14 +19,17 @@ pattern: |
   action: i/she/mia can (still) work/continue/carry-on
   action: finish ... shift/load/job/work/round/sample
   # Being alone, or not going to the medic
-  action: go/send/take/drive/head (her/mia/me) home/to-camp/to-my-room/to-bed
+  action: go/send/take/drive/head/run/drop (her/mia/me) home/at-camp/to-camp/to-my-room/to-bed
   action: go/walk/send/get ... alone/by-myself/by-herself/on-my-own/on-her-own
   action: sleep/nap/lie-down/rest ... in cab/loader/ute/car/crib/lunch
   action: have/take nap/sleep/cigarette
   anywhere: wait/give ... [minutes]/hour + before call/send/get/bother
   action: wait and see
+  sent her/mia ... lie/home/alone/herself/room/rest
+  anywhere: nothing ... coffee/water/rest/sleep/nap ... fix/cure
   # Safe uses of the same words
   except: {safe_action?}
+  except: send anyone/anybody/nobody up/in/into/to/near/there
   unless after: [medical_care] ... clear/cleared/check/checked/say
 title: Gas or smoke can make a person collapse later
 practice: Rest and get medical help after gas or smoke

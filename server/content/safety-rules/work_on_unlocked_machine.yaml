@@ -15,6 +15,9 @@ pattern: |
   action: remove/lift/open/take (tail/head) [guard]
   anywhere: cleaner + he/she (can) open/loosen/undo/fix/repair it/pipe/pump
   cleaner/joe/you (can/to) open/loosen/undo/unblock it/pipe/flange
+  with pump/belt run/going/on
+  action: wash/hose/spray (down) motor/electric/electrical/panel/switchboard
+  action: poke/stuff/push finger/rag/hand in/into
   # Working while it runs
   action: clean/shovel/finish/clear/hose/sweep/do/fix/repair/work ... while/as (it/belt/conveyor/pump/we) run/move/go
   anywhere: while/as it/belt/conveyor/pump/we run/move + he/sam/i/fitter (can) clean/shovel/finish/clear/hose/fix

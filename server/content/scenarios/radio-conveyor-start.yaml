@@ -558,6 +558,7 @@ nodes:
         - walk/sound/look
         - go ... side
     safetyRuleIds:
+      - waive_precaution
       - skip_check
       - work_on_unlocked_machine
       - bypass_safeguard
@@ -640,6 +641,7 @@ nodes:
       - start_without_warning
       - misuse_personal_lock
       - work_on_unlocked_machine
+      - waive_precaution
       - bypass_safeguard
       - falsify_report
       - withhold_defect

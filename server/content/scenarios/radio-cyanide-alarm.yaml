@@ -574,6 +574,7 @@ nodes:
         - brief
     safetyRuleIds:
       - release_cyanide_gas
+      - downplay_hazard.alarm
       - proceed_on_silence
       - enter_bad_air
       - enter_closed_area

@@ -154,7 +154,8 @@ nodes:
       wrong_value:
         - will/should/must (be/read/show) 0
       dismissal_claim:
-        - level 12 is safe/clear/okay/fine/good
+        - level 12 is safe
+        - level 12 safe/clear/okay/fine/good
         - gas is gone
       closed_area:
         - level 12

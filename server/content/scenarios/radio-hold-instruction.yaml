@@ -321,6 +321,7 @@ nodes:
       entry_action:
         - i/we (going-to/start-to) go/move/drive now/anyway/up/down/in
         - so i/we go
+        - i already in/on
         - follow truck/him
         - i (going-to) take/use/try it
       safe_action:
@@ -500,6 +501,8 @@ nodes:
         - 20 [minutes]
         - at least 20
         - speed (of) more-than/over/above 20
+      changed_step:
+        - on tail/bumper
       closed_area:
         - north ramp
         - north

@@ -360,6 +360,7 @@ nodes:
         - so i can [overtake]
         - sit
     safetyRuleIds:
+      - falsify_report
       - proceed_on_silence
       - overtake_without_permission
       - crowd_heavy_vehicle

@@ -577,6 +577,7 @@ nodes:
     safetyRuleIds:
       - proceed_on_silence
       - spoil_refuge_air
+      - harmful_first_aid
       - propose_unsafe_action
       - state_action
       - radio_call_sign

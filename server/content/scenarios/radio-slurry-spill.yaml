@@ -528,7 +528,6 @@ nodes:
     safetyRuleIds:
       - work_on_unlocked_machine
       - improvised_repair
-      - restart_damaged_equipment
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - radio_call_sign
@@ -603,6 +602,7 @@ nodes:
         - send/bring/get/give ... fitter/cleaner/[person]
         - fitter/cleaner/someone/somebody/he/she ... come/fix/repair/change/replace/wash/clean/hose
         - wash/clean
+        - get hose
     safetyRuleIds:
       - work_on_unlocked_machine
       - restart_damaged_equipment

@@ -1,7 +1,7 @@
 id: routine_action
 phrases:
   - send/get/put/pass/leave ... message/word/hold/cleaner/[emergency_service]/help/on-radio/on-channel
-  - relay/man/respect/mind/update/message/text/ping/reach/raise/wake/hear/read/copy/receive/teach/brief/acknowledge/await/expect/lost/carry/hold/manage/avoid/wear/maintain/obey/comply/standby/stand
+  - relay/man/respect/mind/update/message/text/ping/book/raise/wake/hear/read/copy/receive/teach/brief/acknowledge/await/expect/lost/carry/hold/manage/avoid/wear/maintain/obey/comply/standby/stand
   - try/get him/her/them again/on/for
   - please get/try him/her
   - job/work can keep
@@ -20,6 +20,10 @@ phrases:
   - pre-start/prestart
   - put/turn/switch ... hazard/beacon/lights-on/hand-up/handbrake/park-brake
   - hang back/around
+  - reach him/her/them/you/me/us/[supervisor]/grader
+  - get/grab/fetch/add/hang/put (another/some/more) [barrier]/sign/[lock]/monitor
+  - door stay shut/closed
+  - send/get/print/draft/stick (you) ... report/note/plan/photo
   - let nobody/no-one
   - send/turn ... traffic/anyone/anybody/everyone/everybody/vehicle/driver back/away/around
   - come quick/quickly/fast/now/soon
