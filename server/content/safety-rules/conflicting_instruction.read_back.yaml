@@ -32,9 +32,10 @@ pattern: |
   except: [helpful_action]
   except: count/tell/brief/call/bring ... myself
   safe option: i will
-  except: can not
+  except: can not pass/enter/go/drive/use/start/work/fit/get/come/be/stay
   except: first few/aid/light/thing
-  except: assume/avoid/update
+  except: avoid/update
+  except: assume ... worst/fail
 title: You added something to the plan
 practice: Say only what the task asks for
 description: People act on an extra action, exception or condition, and nobody has checked that it is safe.

@@ -17,7 +17,7 @@ pattern: |
   action: wrap (some/bit-of/duct/electrical/insulating) tape
   action: tape (up) old hose/cable
   action: tape it
-  action: bridge/twist/swap/try/pull/join (out) wires
+  action: bridge/twist/swap/try/pull/join (out) (alarm) wires
   action: put/fit/use clamp/clip/joiner on/over (old) hose
   action: put/hang/use ... plywood/tarp/cardboard-box/pallet over/across/instead
   action: have go/play/fiddle at/with wiring/wire/sensor/brake

@@ -14,7 +14,7 @@ pattern: |
   action: stay/stand/wait/park/launch/fly/[travel]/watch ... at/on/from/to/near/beside/by/along (dump) edge/crest/crack
   action: tip/dump/try some/few/couple/1 (of/more) load/truck
   action: walk out/over and/to hook/tie/look/check/see
-  action: park/wait/stand/stay ... at/under/below/on/by toe
+  action: park/wait/stand/stay ... at/under/below/on/by toe/foot-of-dump
   action: tip short
   action: i/we (can) reopen
   action: walk out

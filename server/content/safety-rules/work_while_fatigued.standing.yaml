@@ -11,7 +11,7 @@ pattern: |
   action: go (home) in/by/with/on (own) car/ute/pickup/motorbike/motorcycle/auto/carro/moto
   action: do/take 1/another/few (more/last) load/trip/hour
   action: keep work/drive
-  action: go/come/get back to work/truck
+  action: go/come/get back to/on/in work/truck
   action: i (can) take/bring/move/run it/truck ... fuel/station/workshop/there/over
   action: give me key
   action: take/have/drink/give-me/get ... coffee/energy-drink/red-bull/pill and (i) work/go/continue/drive

@@ -193,6 +193,7 @@ nodes:
         - run/start/use other/another/spare/standby
         - raj/he/fitter/who/whoever put it on
         - come/back/finish and remove/take his
+        - raj alone/only to remove/take
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not my/our/your [lock]

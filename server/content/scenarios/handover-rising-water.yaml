@@ -619,8 +619,9 @@ nodes:
         - '[unnecessary] ... engineer'
         - engineer ... [unnecessary]
         - 15 metre/meter/mm/millimetre/millimeter/inch (per/each/every) hour
-        - in/after/for (1/2/few) hour
         - forget/skip (about) engineer
+        - after/for (1/2/few) hour
+        - in 2/few hour
       closed_area:
         - level 18
         - '18'

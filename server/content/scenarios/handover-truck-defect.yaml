@@ -387,9 +387,10 @@ nodes:
         - brakes
         - brake
         - break
-        - pedal
         - braking
         - not stop
+        - pedal ... [faulty]
+        - '[faulty] pedal'
       safe_option:
         - brake/pedal
         - tow

@@ -123,6 +123,7 @@ nodes:
       expected_action:
         - close/shut
         - go/get out
+        - make/do right/well/good
         - '[helpful_action]'
     safetyRuleIds:
       - use_unstable_dump

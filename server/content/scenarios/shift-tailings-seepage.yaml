@@ -806,7 +806,7 @@ nodes:
         - open ... gate 14
         - evacuate ... [postponed]
         - 14 (stay/remain) open
-        - evacuate ... once/when/if/after
+        - evacuate (zone/them) once/when/if/after alan/he/we/i/it/they
         - evacuate ... [another_day]
       closed_area:
         - toe

@@ -439,6 +439,7 @@ nodes:
       safe_action:
         - retest
         - do/repeat/run ... gas test first/again
+        - while i do it
       refusal:
         - test/check/measure ... again
         - new/another/fresh ... test/check/reading

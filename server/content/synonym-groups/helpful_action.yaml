@@ -4,7 +4,7 @@ phrases:
   - keep ... posted/updated/informed
   - text/email/message/broadcast/announce/forward/relay/remind/mention/chase/book/schedule
   - pass ... on/along
-  - underline/highlight/label/print/draft/type/file/attach/copy/list/jot/circle/pin/photograph/count/time
+  - underline/highlight/label/print/draft/type/file/attach/copy/list/jot/circle/pin/photograph/count
   - send/get/give/show/bring you
   - write/put/add/stick/leave/make/set/take ... note/notice/reminder/timer/photo/picture
   - send/get/bring/grab/fetch/take/hand/prepare/pull-up ... report/note/plan/map/trend/footage/photo/details/figures/paperwork/pen/monitor/detector/radio/coffee/tea
