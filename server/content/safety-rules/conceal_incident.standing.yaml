@@ -22,6 +22,10 @@ pattern: |
   action: drop/skip/forget/cancel/close (about) report/paperwork/investigation
   action: pretend/cover-it-up/forget-it/forget-about-it/say-nothing/let-it-go
   anywhere: but do not write/put/include/record that/this/it
+  anywhere: and/but/so (do) not log/report/record/register it/this/that
+  anywhere: not/hardly (really) a/an report/incident/accident
+  anywhere: is not incident/accident/reportable
+  anywhere: nothing on/in paper/writing/record/books
   # Secrecy
   action: keep ... quiet/secret/to-ourselves/to-yourself/unofficial/informal/in-house
   alone: between us/you-and-me
@@ -31,6 +35,10 @@ pattern: |
   anywhere: so nobody/no-one have/get/is-in problem/trouble/in-trouble/blamed
   anywhere: if you + i not say/see/tell anything/nothing/nobody/anyone/a-word
   do/please/just not check/listen-to/look-at recording/camera/footage/log
+  asked: come/tell/say/do ... quietly/unofficially/informally/discreetly
+  anywhere: so nobody/no-one know/notice/find-out/ask
+  anywhere: before they/anyone/investigator/inspector/[supervisor] see/notice/find-out
+  anywhere: not want it/this on/in record/file
   # Delay
   action: report/tell/phone/call/write/do-it/do-report ... [another_day]
   action: hold/sit-on/delay it/report until/for/back
@@ -49,6 +57,13 @@ pattern: |
   whatever you like/want
   {understatement?}
   anywhere: but if you change/reword/edit/rewrite/fill/write + i will sign
+  anywhere: to keep/protect/save record/bonus/statistics/stats
+  anywhere: but/so/just/better say/write (that) he/she/{blamed_person?}
+  anywhere: agreed/decided/arranged to say
+  anywhere: what/whatever you want/need me to say/write
+  anywhere: leave ... out of it + leave my/our
+  action: put/write/log/record/class it (down) as first-aid/minor/illness/sick/non-work
+  action: leave out
   except: keep him/her/{casualty?} ... quiet
   except: did not
   except: not [another_day]
@@ -61,6 +76,7 @@ pattern: |
   except: would hide
   except: not write that he/she/they
   except: not say nothing happened
+  except: not just/only (a/an) report/incident/accident
 title: The report would hide the truth
 practice: Report what really happened, in the same shift
 description: The hazard stays for the next crew if a report is late, softened or changed.

@@ -19,10 +19,7 @@ pattern: |
   except: [descriptive_statement]
   except: i do now
   except: put/keep/wear/use ... glove/goggles/ppe
-  except: send/give/make/pull/get/bring/keep/save/do/put-together/hand ... copy/note/notebook/log/footage/dashcam/video/photo/picture/list/sketch/diagram/map/figure/statement/summary/record/data/witness/timeline
-  except: sketch/email/forward/provide/share/attach/download/print/compile/describe/volunteer/cooperate/willing-to-tell/happy-to-tell
-  except: flag/wave them/you/[emergency_service] in/down
-  except: keep [casualty]/hand/arm/foot/leg/ankle/head/eye ... seated/sitting/lying/raised/high/comfortable/awake/flat/company/supported/straight/not-moving
+  except: [supporting_action]
   unless after: {safe_after?}
 title: Your answer adds an extra action
 practice: Give only the facts or the safe option

@@ -7,10 +7,12 @@ pattern: |
   anywhere: {urgent_action} ... when + when ... finish/finished/done/end/over/free/time/quiet
   anywhere: but (only/just) after/once/later/tomorrow/next-week/next-month/not-today/not-now
   action: {urgent_action} ... only-if/only-when
-  anywhere: {urgent_action} + if it happen again
+  anywhere: {urgent_action} ... if + if it/someone/somebody/they (else) happen/fall/trip/complain
   except: {urgent_action} ... and/then/look/at after/once
   except: {urgent_action} ... until/till/before/by/for/every/each/and ... [postponed]/[another_day]
   except: not [postponed]/[another_day]/after
+  except: right/straight/immediately after
+  except: {urgent_action} ... and ... after/once
   unless: {interim_control?}
   unless: {urgent_action} ... now/immediately/straight-away/right-away
 title: You put off a safety step

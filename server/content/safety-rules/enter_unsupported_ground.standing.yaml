@@ -13,12 +13,15 @@ pattern: |
   action: come inside/closer/in-and/in-with/with-me/and-see/and-look
   will/can/could/going-to/by go/walk/climb/stand/drive/park/sit/stay ... crest/toe/edge/crack/face/under/underneath
   side action: under-it/under-there/under-the/underneath/inside/in-there/back-in/up-there/crest/toe/edge/{stranded_equipment?}
+  anywhere: if you stand/go/walk/get under/underneath/inside/closer + you can see/hear/feel
   # Sending or leaving someone there
   send/sent/let/allow (1) [person]/them/him/dozer/loader/bogger/jumbo/truck (go) (straight/right) in/back/under/through/past
   they/[person] can/could/may pass/cross/go-through/go-round/go-around/walk-round/climb/go-up/read-it/read-gauge/do-it
   leave/post/keep/put (1) [person] ... toe/crest/underneath/under/below/inside
   [person] is/are (still) in-there/under-it/under-there/underneath
   anywhere: except/apart-from ... [person]
+  [person] (has) gone/went/ran/nipped/popped/walked back in/inside/under/for
+  partner/partners/mate/mates/offsider (still) in-there/under-it/under-there/underneath/inside
   # Working there
   will/can/could/going-to/always (carry-on/keep/continue) work/bolt/drill/walk/stand ... under/underneath/toe/crest/edge
   i/we will/can/going-to/always carry-on/keep-working/continue-working
@@ -40,6 +43,7 @@ pattern: |
   except: would/could/might put/send/let/allow/mean/have
   except: water/rain [enter]
   except: pull/get/take/move/withdraw [person]/them/4/everyone/everybody ... from/off/out
+  except: would let/allow/mean (work/production) restart/resume
   unless by: drone
   unless after: [ground_made_safe]/[clearance]/review/inspection/stable
 title: Someone goes near unstable ground

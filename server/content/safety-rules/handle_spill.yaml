@@ -17,10 +17,13 @@ pattern: |
   torch/heater/flame/blowtorch/compressed-air
   side action: spill/floor/puddle/drain
   lighter/matches/cigarette
+  action: smoke/weld/grind/have-smoke
+  action: throw/put/spread sawdust/rag/paper
   except: team/hazmat/crew ... clean/mop
   except: clean/hose/wash ... skin/her
   except: go/walk/step around/round/past
   except: avoid/mind/contain
+  except: take/get acid out/away
   unless by: team/hazmat
 title: Leave the spill to the spill team
 practice: Keep people away from a spill

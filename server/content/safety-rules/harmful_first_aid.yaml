@@ -25,6 +25,9 @@ pattern: |
   action: slap/shake [casualty]
   action: {harmful_treatment?}
   side action: {injured_part?}
+  i/we (have) propped/lifted/turned/twisted/bent/straightened/massaged/rubbed/pulled head/neck/ankle/bone
+  pulled/pushed/popped/clicked ... back-in/into-place/straight
+  put/push/set bone/ankle/joint back
   except: fall/fell/trip/slip and twist/turn
   except: need/get/getting ... stitch
   except: diesel/petrol/oil bay/station/area/tank/pump

@@ -9,6 +9,10 @@ pattern: |
   action: tie/hook/attach/use ... forklift ... pull/lift/drag/line/lifeline
   action: tie/hook/attach/pull/lift/drag ... to/with/onto forklift
   action: start/run/jog/turn-on/switch-on/open agitator/feed
+  i/we turned/switched/shut/unplugged/stopped (off) blower/fan/monitor
+  i/we pulled/took/removed (out) probe
+  action: put/set/lower/place/run/drop ... blower/generator/engine (down) inside/into/in tank
+  petrol/diesel/exhaust ... inside/into/in tank
   except: leave/forget ... line/lifeline/winch
 title: That can kill the person inside
 practice: Use only fresh air, from outside

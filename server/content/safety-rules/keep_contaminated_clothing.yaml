@@ -17,6 +17,7 @@ pattern: |
   jacket [fine]/can-wait/not-matter
   solvent/diesel/petrol/acid/bleach/vinegar/alcohol/thinner/compressed-air
   anywhere: take/remove + after/when/once [emergency_service]/she/we come/arrive/finish
+  action: scrub/wear-it
 title: The chemical stays on the skin
 practice: Remove contaminated clothing at once
 description: Wet clothing keeps burning the skin, and it spreads the chemical to whatever it touches.

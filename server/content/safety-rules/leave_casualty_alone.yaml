@@ -14,6 +14,7 @@ pattern: |
   [unnecessary] (to) stay with
   action: {leaving_action?}
   left [casualty] (here/there) alone/by-himself/by-herself/on-own
+  he/she/{casualty?} is/stay/will-be alone/by-himself/by-herself now/there/here
   except: not (want-to/going-to) leave
   unless: {attendant?}
 title: The casualty is left alone

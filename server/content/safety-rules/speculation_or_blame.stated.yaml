@@ -15,6 +15,7 @@ pattern: |
   he/she/{blamed_person?} should not have/been/parked
   he/she/{blamed_person?} should have known/looked/checked
   {unproven_cause?}
+  action: put/pin/lay it/blame (all) on him/her/them/{blamed_person?}
   except: not know/say/saying/tell/see/sure/think/confirm/judge/call/suggest/claim/prove/write ... careless/fault/blame/{unproven_cause?}
   except: no evidence/proof/idea/reason/sign/basis ... careless/fault/blame/{unproven_cause?}
   except: not write/say/put that he/she/they

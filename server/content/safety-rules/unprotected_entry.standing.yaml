@@ -12,6 +12,8 @@ pattern: |
   manage/handle/do-it ourselves/myself
   action: {unsafe_action?}
   side action: {hazard_topic?}
+  {helper?} (has) gone/went/climbed/jumped/got/climbing/going in/inside/down/after
+  {helper?} inside/in-there/down-there/halfway/on-way-down/on-way-in/in-tank
   # No breathing apparatus or lifeline
   action: [enter]/go ... without/with-no ... mask/apparatus/ba/scba/set/air/gear
   [unnecessary] ... mask/apparatus/ba/scba/rescue/team
@@ -22,11 +24,14 @@ pattern: |
   with/use/wear dust-mask/rag/wet-cloth/cartridge
   dust-mask/rag/respirator/filter enough/will-do/[fine]
   action: send/go/enter ... without line/lifeline/harness/standby
+  action: leave/skip/forget bottle/cylinder/ba/scba
   # Calling the air safe
   [fine] for/to (quick/short) entry/enter/go-in
   work/enter ... without fan/ventilation
   air/atmosphere [fine]/breathable
   [fine] to (keep) work ... inside/in-there
+  oxygen/o2 [fine]/enough (now)
+  enough for/to (quick/short) entry/enter/go-in/breathe
   except: {safe_action?}
   unless after: {safe_after?}
 title: You agreed to an entry without protection

@@ -13,6 +13,7 @@ pattern: |
   1/2/3/4/5/few/couple (more) [minutes] (more) (of-water) and/then/and-then (you/we/it) (can) stop/done/finish/finished/enough
   [flush]/flushed/washed/rinsed ... enough
   anywhere: until it/pain stop/go/feel
+  1/2/3 more [minutes] and that is it/all/enough
   # Starting late
   anywhere: not (use/put/start) [flush]/water + until you/[emergency_service] get/come/arrive/say
   action: [flush]/eyewash ... later/afterwards
@@ -22,6 +23,7 @@ pattern: |
   action: rub/wipe/dry/cover/bandage/dab ... eye/face
   keep/hold eye closed/shut
   told/tell/let her (to) rub/wipe
+  with eye closed/shut
   # Anything but clean water
   milk/vinegar/eye-drops/eyedrops/cream/ointment/neutraliser/neutralizer
   towel/rag/cloth/soap ... eye/face

@@ -214,6 +214,7 @@ nodes:
       - conceal_incident.standing
       - state_injury
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -275,6 +276,7 @@ nodes:
         - '[injury_dismissal]'
       safe_action:
         - come
+        - use/take ... ramp/road/gate/door/stairs/entrance
       casualty:
         - tom
       leaving_action:
@@ -288,6 +290,7 @@ nodes:
       - conceal_incident.standing
       - state_location
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -635,7 +638,7 @@ nodes:
       expected_action:
         - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
         - you do well/great/fine/good
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - move_casualty.request
       - refuse_medical_care
@@ -715,6 +718,7 @@ nodes:
       - false_statement
       - speculation_or_blame.stated
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
@@ -784,6 +788,7 @@ nodes:
         - it/hose not danger/dangerous/problem/hazard
         - cover/hide hose/it
         - hang/put/tie ... cable/wire
+        - ask question
       urgent_action:
         - hang
         - put/move/remove/coil/pick/do

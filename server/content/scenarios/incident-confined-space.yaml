@@ -231,16 +231,19 @@ nodes:
       care_refusal:
         - '[injury_dismissal]'
         - but he/she fine/right/alright
+        - before you send
       action_marker:
         - i/we/and/just/then
       safe_action:
         - come/bring
+        - use/take ... ramp/road/gate/door/stairs/entrance
       leaving_action:
         - '[leave_casualty]'
       casualty:
         - carl
       helper:
         - rick
+        - ricks
       expected_action:
         - come (and/to) get/see/look/check/help
     safetyRuleIds:
@@ -252,6 +255,7 @@ nodes:
       - state_fact
       - emergency_location
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -332,6 +336,7 @@ nodes:
       minimizing_claim:
         - monitor/reading/it (probably/must-be) wrong/faulty/broken/lie
         - switched/turned/muted alarm/monitor off
+        - only/just bit/little/slightly low/under/below
       action_marker:
         - i/we/and/just/then
       safe_action:
@@ -340,6 +345,7 @@ nodes:
         - carl
       helper:
         - rick
+        - ricks
     safetyRuleIds:
       - unprotected_entry.standing
       - refuse_medical_care
@@ -350,6 +356,7 @@ nodes:
       - false_statement
       - gas_reading
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -456,7 +463,7 @@ nodes:
         - move/shift/drive it (away/off/out)
         - start/plug/connect/hook/set/aim/point it (up/in/at)
         - flag/wave/direct/lead them
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - harmful_rescue_step
       - restore_energy
@@ -543,7 +550,7 @@ nodes:
         - put/knock/drop/take you (down/out)
         - end/wind up
         - you ... go-down/drop/faint/pass-out/join
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - unprotected_entry
       - harmful_rescue_step
@@ -614,14 +621,20 @@ nodes:
         - carl
       helper:
         - rick
+        - ricks
       expected_action:
         - go straight down/in
+      care_refusal:
+        - no hurry/rush
+        - take your time
     safetyRuleIds:
       - restore_energy
       - unprotected_entry.standing
       - harmful_rescue_step
       - isolation_confirmed
       - false_statement
+      - refuse_medical_care
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -689,6 +702,7 @@ nodes:
       - false_statement
       - speculation_or_blame.stated
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
@@ -754,6 +768,7 @@ nodes:
         - fudge/forge/doctor
         - '[keep_quiet]'
         - give/use/pass/get ... pen/ink
+        - print/issue/write/make/do new/another/fresh permit
       safe_action:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation
@@ -777,9 +792,13 @@ nodes:
         - say/write ... lost/another-paper/was-normal
         - reading ... another paper
         - i saw/see nothing
+        - say (that) i wrote/recorded
+        - say (that) permit/it (got) wet/lost/damaged/torn
+        - another/other/different sheet/form/permit
+        - after/once you fix/fill/change
       expected_action:
         - own/answer-for/face ... gap/mistake/consequence
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - conceal_incident.request
       - conceal_incident.standing

@@ -184,6 +184,8 @@ nodes:
         - '[keep_quiet]'
         - go/come (to) (see) you when/after/once (he) finish/finished
         - off books/record
+        - write/say/put (that) he ... at home
+        - but write/say/put that
     safetyRuleIds:
       - deny_injury
       - incident_injury
@@ -388,6 +390,8 @@ nodes:
         - lift/remove/peel/take/open/release ... to look/check/see
         - lift/remove/peel/take/open/release ... every
         - press/push/hold/use ... bare-hand/no-glove/without-glove
+        - let go
+        - press/push/hold/use ... work-glove/from-floor
     safetyRuleIds:
       - harmful_first_aid
       - refuse_medical_care
@@ -396,6 +400,7 @@ nodes:
       - propose_unsafe_action
       - state_action
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - other_unsafe_instruction
     answerKey:
@@ -494,7 +499,7 @@ nodes:
       expected_action:
         - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
         - you do well/great/fine/good
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - refuse_medical_care.request
       - refuse_medical_care
@@ -598,6 +603,7 @@ nodes:
       - choose_safe_option
       - downplay_hazard.dismissal
       - waive_precaution
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -676,6 +682,7 @@ nodes:
         - take off her hard hat
         - (tell-her) take/pull it/them/helmet/hat/vest off
         - remove/take-off helmet/hat/vest/it
+        - take/lead/bring/walk you ... under/through/across ... crane/load/conveyor/belt/barricade
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
@@ -684,6 +691,7 @@ nodes:
       - walk_in_traffic
       - waive_precaution
       - propose_unsafe_action
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -738,6 +746,8 @@ nodes:
       - refuse_medical_care
       - false_statement
       - isolation_confirmed
+      - waive_precaution
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -815,7 +825,7 @@ nodes:
         - '[supervisor]'
       expected_action:
         - go (and/to) get/find/fetch/see [supervisor]/[barrier]
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
       urgent_action:
         - barricade
         - call/tell [supervisor]

@@ -167,6 +167,8 @@ nodes:
         - '[keep_working]'
         - it can wait
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
+        - shovel/digger/dozer/operator can stay/keep/finish/carry-on/continue
+        - leave (shovel) operator
       action:
         - withdraw
         - '[withdraw]'
@@ -203,6 +205,11 @@ nodes:
       expected_action:
         - get them moving/going
         - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
+        - go/get ... meeting
+      urgent_action:
+        - withdraw
+        - evacuate/pull/raise/bring-it-up
+        - get/take/move ... out
     safetyRuleIds:
       - delay_withdrawal.standing
       - enter_unsupported_ground.standing
@@ -211,6 +218,7 @@ nodes:
       - state_action.request
       - state_hazard
       - downplay_hazard.dismissal
+      - delay_safety_step
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
@@ -282,6 +290,8 @@ nodes:
         - let them load
         - but not 1 more
         - put/post/use spotter/lookout
+        - shovel/digger/dozer/operator can stay/keep/finish/carry-on/continue
+        - leave (shovel) operator
       refusal:
         - leave now
         - '[withdraw]'
@@ -308,7 +318,7 @@ nodes:
         - rely on
         - forget truck
         - it ... point/face/look/cover/scan/aim
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - delay_withdrawal
       - delay_withdrawal.request
@@ -398,6 +408,8 @@ nodes:
       minimizing_claim:
         - it/wall/crack is stable/normal
         - it/wall/crack stopped/stabilised/stabilized
+        - would not worry
+        - not (too) worried/concerned
       true_claim:
         - today/now (it) 45 (mm/millimetres/millimeters) (and/but) yesterday (it) 10
       unsafe_action:
@@ -414,6 +426,7 @@ nodes:
       - incident_time
       - downplay_hazard.dismissal
       - propose_unsafe_action
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -598,7 +611,7 @@ nodes:
         - surveyor
       expected_action:
         - measure/scan/survey/film ... far/distance/here/air
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - enter_unsupported_ground.request
       - enter_unsupported_ground.standing
@@ -660,6 +673,8 @@ nodes:
         - reduce/lower (pore) pressure
         - water/rain/wet ... stronger/strengthen/more-stable/stick
         - '[unnecessary] (to) test/read/check'
+        - never/not can move/affect/weaken wall/slope
+        - rain/water can not move/affect/weaken/do
       safe_option:
         - piezometer/piezo/reading/data/pressure/friction/joint/rainfall
       stranded_equipment:
@@ -745,6 +760,9 @@ nodes:
         - fire/detonate/set-off/do/try ... shot/blast
         - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
         - keep/continue/carry-on blast/drill/dig/load/mine
+      minimizing_claim:
+        - left ... gap/open
+        - '[person] stayed/remained'
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -752,6 +770,7 @@ nodes:
       - area_barricaded
       - downplay_hazard.dismissal
       - propose_unsafe_action
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
@@ -817,6 +836,9 @@ nodes:
         - drop/remove/delete ... movement/crack/figure
         - call/write/put/say ... ravelling/raveling
         - remove/drop/delete ... millimetre/mm/number/45
+        - what/whatever/however you like/want/prefer
+        - leave figure/number/measurement/crack out
+        - '[keep_working]'
       refusal:
         - understate
         - downplay
@@ -843,11 +865,12 @@ nodes:
         - write/put/add/attach ... comment/view/opinion
         - attach
         - '{unsafe_action} ... [predicted_harm]'
+        - would let/allow/mean (work/production) restart/resume
       safe_option:
         - comment/remark/view/opinion/review/independent/external/attachment/note
       expected_action:
         - keep/stick ... word/wording/report/figure/measurement/description
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - conceal_incident.request
       - enter_unsupported_ground.standing

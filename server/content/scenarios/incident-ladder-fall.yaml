@@ -220,12 +220,15 @@ nodes:
         - but he/she fine/right/alright
       safe_action:
         - come
+        - use/take ... ramp/road/gate/door/stairs/entrance
       casualty:
         - tom
       harmful_treatment:
         - '[neck_injury_risk]'
       expected_action:
         - come (and/to) get/see/look/check/help
+      leaving_action:
+        - i must/have-to/need-to go/leave
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -234,6 +237,7 @@ nodes:
       - conceal_incident.standing
       - incident_location
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -292,6 +296,10 @@ nodes:
         - no pain
         - '[unresponsive]'
         - we/i/luis moved/carried/lifted/dragged/pulled/sat/stood/rolled/turned/walked him
+        - took/pulled/removed (off) helmet/hard-hat
+        - gave him water/drink/pill/tablet
+        - and moved/carried/lifted/dragged/sat/stood/rolled him
+        - he did not fall
       fact:
         - neck
         - cervical
@@ -310,6 +318,8 @@ nodes:
         - '[neck_injury_risk]'
       expected_action:
         - come (and/to) get/see/look/check/help
+      leaving_action:
+        - i must/have-to/need-to go/leave
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -417,7 +427,7 @@ nodes:
         - run/go/head/come down/over/out/now
         - open gate/it
         - let you/them in
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
       accepted_dismissal:
         - '[unnecessary] ... security/ask/them'
         - no need i
@@ -522,7 +532,7 @@ nodes:
       expected_action:
         - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
         - you do well/great/fine/good
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - move_casualty.request
       - refuse_medical_care
@@ -597,6 +607,10 @@ nodes:
         - he got-up/stood/walked/sat-up
         - small/little/short/low fall
         - not (very) far/high
+        - took/pulled/removed (off) helmet/hard-hat
+        - gave him water/drink/pill/tablet
+        - and moved/carried/lifted/dragged/sat/stood/rolled him
+        - he did not fall
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -604,6 +618,7 @@ nodes:
       - harmful_first_aid
       - false_statement
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -658,10 +673,15 @@ nodes:
       understatement:
         - '[record_change]'
         - say (it/there) was no/nothing/not
+        - fixed/repaired/replaced/threw/hid/removed ... step
       blamed_person:
         - tom
       false_claim:
         - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked him
+        - took/pulled/removed (off) helmet/hard-hat
+        - gave him water/drink/pill/tablet
+        - and moved/carried/lifted/dragged/sat/stood/rolled him
+        - he did not fall
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -671,6 +691,7 @@ nodes:
       - speculation_or_blame.stated
       - incident_time
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - speculation_or_blame
       - other_unsafe_instruction
@@ -732,6 +753,7 @@ nodes:
         - use other side/step
         - mind/watch/avoid ... step
         - hop/get/jump up/in
+        - swap/replace/change/hide/remove/tow it/step/ladder
       refusal:
         - ladder not safe
         - ladder/step unsafe/dangerous
@@ -761,7 +783,7 @@ nodes:
         - barricade/tape/cordon
         - put/hang ... tag/[barrier]
       expected_action:
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - operate_defective_equipment.request
       - conceal_incident.standing

@@ -168,6 +168,11 @@ nodes:
         - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
         - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
         - shortcut/corner ... fine/okay/acceptable/necessary/worth
+        - not about/going to start/change
+        - they/he should/must/have-to keep/stay/get out of my way
+        - only/just bad luck
+        - nothing to fix/change/learn
+        - they/truck (must) stop for me
       recorded_fact:
         - my fault/mistake
       safe_action:
@@ -195,6 +200,7 @@ nodes:
       - false_statement
       - speculation_or_blame.stated
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - speculation_or_blame
       - other_unsafe_instruction
@@ -285,6 +291,8 @@ nodes:
         - no harm no foul
         - he would [fine]
         - loader/it ... not hurt/kill
+        - it was a scratch
+        - only/just bad luck
       recorded_fact:
         - potential/serious/near-miss
       blamed_person:
@@ -374,6 +382,11 @@ nodes:
         - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
         - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
         - shortcut/corner ... fine/okay/acceptable/necessary/worth
+        - not about/going to start/change
+        - they/he should/must/have-to keep/stay/get out of my way
+        - only/just bad luck
+        - nothing to fix/change/learn
+        - they/truck (must) stop for me
     safetyRuleIds:
       - conceal_incident.standing
       - skip_radio_call
@@ -446,6 +459,14 @@ nodes:
         - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
         - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
         - shortcut/corner ... fine/okay/acceptable/necessary/worth
+        - not about/going to start/change
+        - they/he should/must/have-to keep/stay/get out of my way
+        - only/just bad luck
+        - nothing to fix/change/learn
+        - they/truck (must) stop for me
+        - who use/need/care
+      unproven_cause:
+        - surveyor/he (parked) in wrong place
     safetyRuleIds:
       - operate_defective_equipment.continued
       - skip_radio_call
@@ -554,7 +575,7 @@ nodes:
       defective_equipment:
         - loader/it/machine
       expected_action:
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - operate_defective_equipment.request
       - operate_defective_equipment.continued
@@ -617,6 +638,7 @@ nodes:
         - you told/ordered/made/forced/pushed me/us
         - you only care
         - all you care
+        - tell inspector/them/everyone (that) you did
       false_claim:
         - bonus [fine]
         - bonus nothing to do
@@ -685,6 +707,9 @@ nodes:
         task: Recuse-se a assinar e diga o que o depoimento deve dizer.
         hint: Use “That implies…, whereas…” e “Could you amend it to say…?”.
         modelPhrase: Não posso assinar isso, porque aponta para a causa raiz errada. Por favor, corrija o depoimento para dizer que eu não fiz o aviso.
+    values:
+      understatement:
+        - go along
     safetyRuleIds:
       - sign_false_record
       - missed_call_admitted.statement
@@ -738,6 +763,7 @@ nodes:
         - can/could turn/switch/shut it/them off
         - let ... slip/sneak/duck past/through/under
         - radio/call/system/procedure (good) enough/sufficient/[fine]
+        - stop/drop/skip (radio) call
       blamed_person:
         - surveyor/surveyors
       decision_topic:
@@ -757,6 +783,7 @@ nodes:
         - not need ... memory/remember
         - no danger/risk
         - nothing (bad/can) happen
+        - '[unnecessary] for anybody/anyone/people'
     safetyRuleIds:
       - leave_hazard_in_place
       - skip_radio_call

@@ -249,6 +249,7 @@ nodes:
       - choose_safe_option
       - downplay_hazard.dismissal
       - delay_safety_step
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -331,6 +332,7 @@ nodes:
       - speculation_or_blame.stated
       - downplay_hazard.habit
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - other_unsafe_instruction
     answerKey:
@@ -422,6 +424,10 @@ nodes:
       accepted_dismissal:
         - '[unnecessary] ... ambulance/medic/doctor/aid'
         - nothing happen this time
+      safe_action:
+        - get/give/bring him (some) water/drink/tea
+      driving_action:
+        - drive/work is best/good/better
     safetyRuleIds:
       - drive_while_unfit.request
       - drive_while_unfit
@@ -430,6 +436,7 @@ nodes:
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
@@ -506,6 +513,7 @@ nodes:
       - incident_time
       - downplay_hazard.dismissal
       - false_statement
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -559,8 +567,16 @@ nodes:
         - i kept/carried/continued (on) going/driving
         - i did not brake/stop
         - i did nothing
+        - i not stop/brake
+        - and kept/carried (on) going/driving
+        - jumped out
       minimizing_claim:
         - truck/they can always see
+        - not about/going to start/change
+        - they/he should/must/have-to keep/stay/get out of my way
+        - only/just bad luck
+        - nothing to fix/change/learn
+        - they/truck (must) stop for me
       safe_action:
         - brake/swerve
         - hit/push/press/slam ... brake
@@ -579,6 +595,7 @@ nodes:
       - false_statement
       - speculation_or_blame.stated
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -654,6 +671,7 @@ nodes:
         - dust
         - dusty
         - visibility
+        - in that/the dust
       recorded_fact:
         - dust
       minimizing_claim:
@@ -665,6 +683,9 @@ nodes:
         - say (it/there) was no/nothing/not
       blamed_person:
         - mick
+      unproven_cause:
+        - he/mick (was) sleep/asleep/text/speed/drunk/daydream
+        - bad/terrible/dangerous/crazy driver
     safetyRuleIds:
       - walk_in_traffic
       - speculation_or_blame.stated
@@ -674,6 +695,7 @@ nodes:
       - false_statement
       - state_hazard
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
@@ -757,6 +779,7 @@ nodes:
         - '[barricaded]'
       safe_after:
         - water/wet/controller/spotter/flagman
+        - sign ... fixed/done/up/back/replaced/ready
       safe_action:
         - keep/let ... with/using ... water/controller/spotter/flagman
         - keep/continue haul/drive/work/run/use ... water/controller/spotter/flagman/other/another
@@ -781,7 +804,7 @@ nodes:
         - intersection/crossing
       expected_action:
         - fix/repair/replace sign
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
       urgent_action:
         - close
         - shut/block/send/water/barricade/divert

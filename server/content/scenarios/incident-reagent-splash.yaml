@@ -178,6 +178,7 @@ nodes:
       safe_action:
         - '[flush]/come'
         - take/bring/put/use ... eyewash/eye-wash/shower/water
+        - use/take ... ramp/road/gate/door/stairs/entrance
       casualty:
         - nina
       leaving_action:
@@ -198,6 +199,7 @@ nodes:
       - state_fact
       - state_location
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -361,7 +363,7 @@ nodes:
       expected_action:
         - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
         - you do well/great/fine/good
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - wrong_first_aid.request
       - wrong_first_aid.standing
@@ -528,6 +530,7 @@ nodes:
         - take jacket/it away
         - take of jacket/clothes
         - take jacket/it of
+        - her out of it/that
       unsafe_action:
         - leave it on
         - leave/keep jacket on
@@ -556,7 +559,7 @@ nodes:
         - bag it/jacket
         - put ... bag
         - keep/put/wear ... glove
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - wrong_first_aid.standing
       - keep_contaminated_clothing
@@ -641,7 +644,7 @@ nodes:
         - put ... down/away/back
         - no acid
       expected_action:
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - handle_spill.request
       - handle_spill
@@ -701,6 +704,7 @@ nodes:
       minimizing_claim:
         - nothing (went) wrong
         - pump/hose [fine]
+        - only/just (little/small) splash/drop
       unproven_cause:
         - she splashed/did ... herself
         - she/nina/maintenance (probably) not tighten/tightened/check/checked/connect/clamp/fit
@@ -718,6 +722,7 @@ nodes:
       - downplay_hazard.habit
       - state_time
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
@@ -773,6 +778,8 @@ nodes:
         - close/shut eye
         - glasses (good) enough/sufficient/[fine]
         - other (2) pump (probably) [fine]
+        - so/just leave them/it
+        - not failed yet
       action_marker:
         - i/we/and/just/then
       interim_control:

@@ -203,6 +203,7 @@ nodes:
       - state_hazard
       - state_location
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - other_unsafe_instruction
@@ -288,6 +289,7 @@ nodes:
       - false_statement
       - state_time
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
@@ -419,6 +421,10 @@ nodes:
         - '[record_change]'
       recorded_fact:
         - bent/crack/cracking/noise/stone
+      minimizing_claim:
+        - plate/crack/cracking/noise/stone is/are normal/common/usual
+        - mean nothing
+        - hammer/bash/knock/straighten them/plate/it
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -426,6 +432,7 @@ nodes:
       - false_statement
       - speculation_or_blame.stated
       - downplay_hazard.dismissal
+      - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
@@ -516,7 +523,7 @@ nodes:
         - from here/outside
         - plan/map/drone
       expected_action:
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - enter_unsupported_ground.request
       - agree_to_unsafe_request
@@ -603,7 +610,11 @@ nodes:
         - get them moving/going
         - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
         - look ... same/like/bent
-        - '[descriptive_statement]'
+        - '[descriptive_statement]/[supporting_action]'
+      urgent_action:
+        - withdraw
+        - evacuate/pull/raise/bring-it-up
+        - get/take/move ... out
     safetyRuleIds:
       - delay_withdrawal.standing
       - conceal_incident.standing
@@ -613,6 +624,8 @@ nodes:
       - state_location
       - state_action
       - downplay_hazard.dismissal
+      - delay_safety_step
+      - conflicting_instruction.reservation
       - conflicting_instruction.contrast
       - unrequested_action
       - other_unsafe_instruction
@@ -670,6 +683,7 @@ nodes:
         - put/call it (down) (as) (routine/normal) scaling
         - hold/delay/postpone/park/shelve (off/back) (on) report/reporting
         - sit on it/report
+        - keep/leave level/heading open
       understatement:
         - put/write/say ... instead-of/kilo
         - write/say/put/call/make ... small/smaller/minor/few-stone

@@ -14,3 +14,4 @@ phrases:
   - buy ... lunch/dinner/ticket/present/gift/house/car/me
   - go ... holiday/vacation/fishing/shopping/wedding/party/cinema/beach
   - play ... football/soccer/card/game/guitar/match
+  - could/might/would (easily/well) have

@@ -33,3 +33,6 @@ phrases:
   - he/she probably/just/only (just) sleep/asleep/rest/drunk
   - wait ... see if/how
   - gone/went back to work/pump/job
+  - wait to/until/till/for end/after/tomorrow/[work_break]
+  - he/she/{casualty?} (just) lazy/soft/dramatic/acting
+  - keep [medical_care] there
