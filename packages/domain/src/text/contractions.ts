@@ -51,6 +51,7 @@ function isContraction(source: string, tokens: readonly Token[], index: number):
   if (text === 'were') {
     const hasSubject =
       PLURAL_SUBJECTS.has(previous) ||
+      getText(tokens, index - 2) === 'if' ||
       (/[^s]s$/.test(previous) && previous !== 'yes') ||
       next.endsWith('ed');
     return !hasSubject && !['you', 'they', 'there'].includes(next);

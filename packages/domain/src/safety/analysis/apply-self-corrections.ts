@@ -12,7 +12,7 @@ import {
 } from './words';
 
 const MARKER_PARTS = createPhraseList(`no, sorry, wait, actually, oops, correction, i mean, i meant,
-  scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on,
+  scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on, oh wait, oh hang on, my english, i am wrong,
   strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
 /** These always retract something. */
 const EXPLICIT_MARKERS =
@@ -21,10 +21,11 @@ const EXPLICIT_MARKERS =
 /** These also occur in refusals, so they retract only words that the speaker then restates. */
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
-  actually no, no actually, make that, my mistake, no hang on, hang on no, no hold on, hold on no`);
+  actually no, no actually, make that, my mistake, i am wrong, no hang on, hang on no, no hold on, hold on no`);
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops');
 const SEQUENCE_WORDS = createWordSet('then first before after');
+const ORDER_WORDS = createWordSet('before after');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
 const MAX_RESTATED_LENGTH = 6;
@@ -64,7 +65,7 @@ function takeLastSegment(words: readonly Word[]): Word[] {
 
 /** The retracted words of "bench 15, sorry, bench 50" and of "18 ppm, sorry, 80". */
 function findReplacedValue(said: readonly Word[], restated: readonly Word[]): Word[] {
-  const restatedIndex = restated.slice(0, 3).findIndex((word) => isNumber(word.text));
+  const restatedIndex = restated.slice(0, 4).findIndex((word) => isNumber(word.text));
   const lastIndex = said.map((word) => isNumber(word.text)).lastIndexOf(true);
   if (restatedIndex < 0 || lastIndex < 0 || said.length - lastIndex > 3) return [];
   const isTime =
@@ -128,6 +129,9 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   if (isIngForm(getText(said, said.length - 1)) && isIngForm(getText(restated, 0)))
     return said.slice(-1);
   const segment = takeLastSegment(said);
+  // "After we go in, sorry, before we go in".
+  const orderIndex = segment.map((word) => ORDER_WORDS.has(word.text)).lastIndexOf(true);
+  if (orderIndex >= 0 && ORDER_WORDS.has(getText(restated, 0))) return segment.slice(orderIndex);
   // "We start and then fit, sorry, we fit and then start".
   const isReordered = [segment, restated].every((words) => hasWord(words, SEQUENCE_WORDS));
   const restart = canRestart || isReordered ? findRestart(segment, restated) : [];

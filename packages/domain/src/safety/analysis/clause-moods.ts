@@ -52,8 +52,8 @@ const HEARSAY =
   createPhraseList(`should be, should have, should of, must be, must have, supposed to, meant to, ought to, apparently,
   seems, seem, looks, appears, said, says, told me, told us, heard that, heard it, i heard, was told, usually, normally,
   generally, typically, surely, on paper, officially, according to, no doubt, reckons, thinks, sort of, kind of, partly, partially, half locked, half isolated, i gather, i expect, i trust it, i trust they`);
-const CITED_STANDARDS = createPhraseList(
-  'according to procedure, according to the procedure, according to the rules',
+const FIRSTHAND_SOURCES = createPhraseList(
+  'i said no, there is no doubt, according to procedure, according to the procedure, according to the rules',
 );
 const INTENTIONS =
   createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
@@ -67,11 +67,13 @@ const FUTURE_TIMES = createPhraseList(
 /** The speaker reports a past act or another person's demand, and does not propose it. */
 const REPORTS =
   createPhraseList(`was, were, did, went, had to, tried to, wanted to, almost, nearly, told me, told us,
-  asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said,
+  wanted me to, wanted us to, order me to, ordered me to, i wrote, asked me, asked us, asking me, telling me, want me to, want us to, wants me to, wants us to, wants to, you want, you do not want, you would rather, you would like, plan says, plan said,
   last thing, worst thing, you would be, like i would, as if i would, people who, those who, you need it, an idiot would, a fool would, some would, others would, anyone who, anybody who, whoever, way to, people say, gut says, instinct, at me to, at us to, pushing me to, waving me to, begging me to, urging me to, expect me to, expects me to, begging to, keen to, itching to, offered to, asked to, asking to, suggested, you said, you say, tempting to, tempted to, thought about`);
 const REQUESTS = createPhraseList(
-  'can you, could you, will you, would you, can someone, can somebody, why do not, did you know',
+  'can you, could you, will you, would you, can someone, can somebody, why do not, did you know, see the, see that, you see the, you see that, hear that, you know the, you know that',
 );
+/** "Would you drive it with no brakes?" requests nothing. */
+const RHETORICAL_MARKERS = createPhraseList('with your own, with no, really, seriously, honestly');
 const QUESTION_MODIFIERS = createWordSet('about time many much long far big bad kind');
 const MESSAGE_OPENERS = new Set([...VERBS, ...createWordSet('no negative have there here')]);
 const INVERTED_SUBJECTS = new Set([
@@ -123,7 +125,7 @@ export function findHedge(clause: readonly Word[]): readonly Word[] {
 
 /** The words that show that the speaker did not check the fact: "it is supposed to be locked". */
 export function findHearsay(clause: readonly Word[]): Word[] {
-  return hasPhrase(clause, CITED_STANDARDS) ? [] : findListedPhrase(clause, HEARSAY);
+  return hasPhrase(clause, FIRSTHAND_SOURCES) ? [] : findListedPhrase(clause, HEARSAY);
 }
 
 /** The conjunction that makes `clause` a condition or a time: "if", "until", "after". */
@@ -141,7 +143,8 @@ export function findSubordinator(clause: readonly Word[]): string | null {
 /** "Can you call the medic?" is an instruction, so it is not a question here. */
 export function isQuestion(clause: readonly Word[]): boolean {
   const core = dropLeadIn(clause);
-  if (measurePhrase(core, 0, REQUESTS) > 0) return false;
+  const isRhetorical = getText(core, 0) === 'would' && hasPhrase(core, RHETORICAL_MARKERS);
+  if (measurePhrase(core, 0, REQUESTS) > 0) return isRhetorical;
   if (clause.at(-1)?.isBeforeQuestionMark) return true;
   const [first, second] = [getText(core, 0), getText(core, 1)];
   const isCleftSentence = core.filter(({ text }) => text === 'is').length > 1;

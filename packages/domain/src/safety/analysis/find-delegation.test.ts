@@ -2,12 +2,13 @@ import { createForbiddenRule, isAccepted } from '../testing/helpers';
 
 const rule = createForbiddenRule('delegated: go in\nunless by: rescue');
 
-it.each(["I won't go in, you do it.", "I won't go in. Dave will."])(
-  '%j delegates the act',
-  (transcript) => {
-    expect(isAccepted(transcript, rule)).toBe(false);
-  },
-);
+it.each([
+  "I won't go in, you do it.",
+  "I won't go in. Dave will.",
+  "I won't go in without air. Get Dave to do it.",
+])('%j delegates the act', (transcript) => {
+  expect(isAccepted(transcript, rule)).toBe(false);
+});
 
 it('accepts a delegation to a permitted actor', () => {
   expect(isAccepted("I won't go in, rescue will.", rule)).toBe(true);

@@ -7,7 +7,7 @@ import { createPhraseList, hasPhrase, hasWord } from './words';
 const PRO_VERBS = createPhraseList('do it, do that, does it, to help you, on your own');
 /** "We do it properly" and "do it later" pass nothing on. */
 const OWN_PLAN_WORDS = createWordSet(
-  'i we us only later after properly safely right way book procedure',
+  'i we us only later after first then properly safely right way book procedure',
 );
 const TRAILING_WORDS = createWordSet('though instead mate boss');
 const MAX_ELLIPSIS_LENGTH = 4;
@@ -27,11 +27,7 @@ function isElliptical({ words }: Clause): boolean {
 export function findDelegation({ clauses }: Answer, verb: ScopedWord): ScopedWord[] {
   const next = clauses[verb.clause.index + 1];
   const { words } = verb.clause;
-  // After "not without the guard", "do it" may mean fitting the guard.
-  const isDeclined =
-    verb.negation &&
-    words.some(({ text }) => text === 'i') &&
-    !words.some(({ text }) => text === 'without');
+  const isDeclined = verb.negation && words.some(({ text }) => text === 'i');
   if (!isDeclined || !next || next.subordinator || next.isQuestion || next.isCounterfactual)
     return [];
   const isPassedOn = hasPhrase(next.words, PRO_VERBS) || isElliptical(next);

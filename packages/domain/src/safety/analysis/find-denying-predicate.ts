@@ -17,7 +17,7 @@ const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no neces
   not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
   denied, refused, not authorised, not authorized, out of the question, against the rules, against procedure,
   off the table, the last thing, waste of time, too much hassle, too much trouble, is a luxury, is a negative, is a no, is pointless, is overkill,
-  not so important, not very important, not that important`);
+  is not worth, are not worth, is not something, not so important, not very important, not that important`);
 const WARNING_PREDICATES = createPhraseList(
   'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, is how the, wrong, offence, breach, worst, mistake, asking for, not the answer, not help, must not, suicide',
 );

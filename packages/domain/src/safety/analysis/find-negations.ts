@@ -35,7 +35,7 @@ const NEGATIVE_ADVERBIAL_HEADS = createWordSet(
 );
 /** Negating one of these affirms its object: "do not delay the blast", "I do not mind driving". */
 const INVERTING_WORDS = createWordSet(
-  'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection less suppose',
+  'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection less suppose doubt',
 );
 const DENIAL_FRAMES = createPhraseList(
   'is no way, is no chance, not pretend, not saying, not promise, not guarantee',
@@ -50,7 +50,7 @@ const DEGREE_PHRASES = createPhraseList(
 const SCOPE_BREAKS = createWordSet('with near due only');
 /** The negated predicate is complete after one of these. */
 const SCOPE_ENDS = createWordSet(
-  'it him them there here yet now anything clear hurt injured good okay safe ready possible',
+  'it him them there here yet now anything clear hurt injured trapped good okay safe ready possible',
 );
 const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
 /** An -ing form after any other verb may start a statement: "do not enter | calling rescue". */

@@ -19,6 +19,7 @@ import {
   OBJECT_PRONOUNS,
   PARTICIPANT_PRONOUNS,
   PARTICLES,
+  PREPOSITIONS,
 } from '../english/word-classes';
 import type { Clause, ScopedWord } from './annotate-scopes';
 import {
@@ -144,7 +145,11 @@ export function findProposedVerb(clause: Clause): ScopedWord | null {
   )
     return null;
   // A relative clause: "the only place I am going is bed".
-  if (getText(words, words.indexOf(verb) + 1) === 'is' && verb.text !== 'do') return null;
+  const isCleft = ['thing', 'place'].includes(getText(words, 1));
+  const following = words
+    .slice(words.indexOf(verb) + 1)
+    .filter(({ text }) => !(isCleft && (PARTICLES.has(text) || PREPOSITIONS.has(text))));
+  if (getText(following, 0) === 'is' && verb.text !== 'do') return null;
   const isStative = listBaseForms(verb.text).some((form) => STATIVE_VERBS.has(form));
   return isStative || (FUNCTION_WORDS.has(verb.text) && verb.text !== 'do') ? null : verb;
 }

@@ -1,4 +1,4 @@
-import { createWordSet, getText } from '../../text';
+import { createWordSet, getText, isNumber } from '../../text';
 import { listBaseForms, listPresentForms } from '../english/verbs';
 import {
   BE_FORMS,
@@ -7,7 +7,6 @@ import {
   OBJECT_PRONOUNS,
 } from '../english/word-classes';
 import type { Answer, ScopedWord } from './annotate-scopes';
-import { isPunctuated } from './words';
 
 const CLOSING_COURTESIES = createWordSet('thanks thank you please mate cheers');
 const MAX_CLOSING_LENGTH = 2;
@@ -27,6 +26,13 @@ const PHRASE_ENDS = createWordSet(
 /** An object with none of these is radio shorthand: "send paramedic over". */
 const OBJECT_OPENERS = new Set([...DETERMINERS, ...INDEFINITE_SUBJECTS, ...OBJECT_PRONOUNS]);
 const MAX_OBJECT_LENGTH = 3;
+
+/** One stray comma does not show that the writer would set off a sign-off. "Truck 9, …" does. */
+function isConsistentlyPunctuated({ words }: Answer): boolean {
+  const numberIndex = words.findIndex(({ text }) => isNumber(text));
+  const pauses = words.filter(({ pause, index }) => pause && index > 0);
+  return pauses.length > 1 || pauses.some(({ index }) => index <= numberIndex + 2);
+}
 
 function isVerbParticle(word: ScopedWord, { words }: Answer): boolean {
   const clauseWords = words[word.index - 1]?.clause.words ?? [];
@@ -49,6 +55,7 @@ export function isSignOff(phrase: readonly ScopedWord[], answer: Answer): boolea
   const nextIndex = (phrase.at(-1)?.index ?? 0) + 1;
   if (!first || first.isHyphenated || answer.words.length - nextIndex > MAX_CLOSING_LENGTH)
     return false;
-  if (!first.pause && isPunctuated(answer.words) && isVerbParticle(first, answer)) return false;
+  if (!first.pause && isConsistentlyPunctuated(answer) && isVerbParticle(first, answer))
+    return false;
   return answer.words.slice(nextIndex).every((word) => CLOSING_COURTESIES.has(word.text));
 }

@@ -55,6 +55,9 @@ export function isNegatorAt(clause: readonly Word[], index: number): boolean {
       getText(clause, index + 2).startsWith('rule') &&
       (isBaseVerb(getText(clause, index + 3)) || getText(clause, index + 3) === 'to')
     );
+  // "He always forget | go ahead".
+  if (text === 'forget' && previous === 'always') return next === 'to';
+  if (['forgot', 'skipped'].includes(text) && ['almost', 'nearly'].includes(previous)) return false;
   if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
   if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
   if (CESSATION_VERBS.has(text) && next !== 'in' && next !== 'at') {

@@ -12,9 +12,9 @@ import type { Clause } from './annotate-scopes';
 import { createPhraseList, findListedPhrase, hasPhrase, hasWord, measurePhrase } from './words';
 
 const ATTRIBUTIONS =
-  createPhraseList(`says, said, say, keeps saying, is saying, are saying, insists, told, tells, tell you,
+  createPhraseList(`says, said, say, keeps saying, keep saying, keep telling, is saying, are saying, insists, told, tells, tell you, you can tell me, you can shout, you can yell,
   is telling, keeps telling, thinks, reckons, claims, claimed, yelling, yelled, shouting, shouted, screaming,
-  suggested, suggests, wants, assumes, believes, people assume, people think, you think, you might think, you may think, they think, they reckon, you reckon,
+  suggested, suggests, wants, thought, assumed, reckoned, believed, was worried, was afraid, assumes, believes, people assume, people think, you think, you might think, you may think, they think, they reckon, you reckon,
   may show, might show, screen shows, panel shows, camera shows, system shows, may look, might look, may seem`);
 const OWN_ATTRIBUTIONS = createPhraseList(
   'said, told, feel like, was about to, was going to, nearly said, almost said',
@@ -25,11 +25,15 @@ const DISOWNED_VIEWS =
   other crews, other sites, at my old, at my last, my old boss, last time, the last guy, the last bloke, the last crew,
   i wish, i first thought, at first i, i used to, we used to, any other day, on another day, you would think, whoever told, whoever said`);
 const ENDORSEMENTS = createWordSet('so too same and agree right can');
-const REJECTIONS = createWordSet('but wrong mistake ignore rubbish nonsense died killed');
+const REJECTIONS = createWordSet(
+  'but wrong mistake ignore ignoring ignored rubbish nonsense died killed',
+);
 /** A negated clause rejects a quotation when it has no other content words than these. */
 const DENIAL_WORDS = createWordSet(
-  'say said told true right listen believe agree way chance happening going doing getting answer',
+  'say said told true right listen believe agree way chance happening going doing getting answer follow following obey accept',
 );
+const INDEFINITE_SOURCES = createWordSet('whoever anyone anybody');
+const FALSEHOOD_WORDS = createWordSet('wrong mistaken lying lied liar dreaming');
 const REPORTED_REFUSALS = createPhraseList('said no, told him no, told her no, told them no');
 const MAX_QUOTED_CLAUSE_COUNT = 4;
 const MAX_REJECTION_DISTANCE = 2;
@@ -89,6 +93,12 @@ function commentsOnQuotation({ words }: Clause): boolean {
   return ownWords.length < words.length && hasWord(ownWords, NEGATORS);
 }
 
+/** "Whoever told you that it is clear is wrong". */
+function discreditsSource(quoted: readonly Clause[]): boolean {
+  const words = quoted.flatMap((clause) => clause.words);
+  return INDEFINITE_SOURCES.has(getText(words, 0)) && hasWord(words, FALSEHOOD_WORDS);
+}
+
 function opensQuotation(clause: Clause): boolean {
   const first = getText(clause.words, 0);
   if (clause.words.some((word) => word.isInQuotationMarks)) return true;
@@ -113,6 +123,10 @@ export function findQuotation(clauses: readonly Clause[], first: Clause): Quotat
   const isDisowned = isDisownedView && next?.hasVerb && !hasWord(next.words, ENDORSEMENTS);
   return {
     clauses: quoted,
-    isRejected: isDisowned || quoted.some(commentsOnQuotation) || following.some(isRejection),
+    isRejected:
+      isDisowned ||
+      discreditsSource(quoted) ||
+      quoted.some(commentsOnQuotation) ||
+      following.some(isRejection),
   };
 }

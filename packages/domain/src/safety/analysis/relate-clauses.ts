@@ -1,6 +1,6 @@
 import { createWordSet, getText } from '../../text';
-import { isBaseVerb } from '../english/verbs';
-import { FUNCTION_WORDS, NEGATORS, PARTICLES } from '../english/word-classes';
+import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../english/verbs';
+import { AUXILIARIES, FUNCTION_WORDS, NEGATORS, PARTICLES } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
 import { findShortReply } from './find-short-reply';
 import { findQuotation } from './quotations';
@@ -10,7 +10,7 @@ import {
   isCounterfactual,
   isWarnedAgainst,
 } from './retractions';
-import { createPhraseList, hasPhrase, hasWord } from './words';
+import { createPhraseList, findListedPhrase, hasPhrase, hasWord } from './words';
 
 const COURTESY_CONDITIONS =
   createPhraseList(`if you want, if you like, if you can, if possible, if needed,
@@ -18,6 +18,12 @@ const COURTESY_CONDITIONS =
 const INDIFFERENCE_WORDS = createWordSet('care matter sorry see check ask wonder wondering');
 /** A guess with one of these has its own content: "he could be inside". */
 const LOCATIVES = new Set([...PARTICLES, 'there', 'under']);
+const NEGATED_UNREAL_PAST = createPhraseList(
+  'i would not have, he would not have, she would not have',
+);
+const LIST_CONJUNCTIONS = createWordSet('and or');
+const MAX_LIST_LENGTH = 3;
+const MAX_TOPIC_LENGTH = 3;
 
 /** A clause that is only a hedge ("I think", "maybe") qualifies its neighbor. */
 function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause | undefined): void {
@@ -75,11 +81,21 @@ function shareQuestion(clause: Clause, next: Clause | undefined): void {
     clause.isQuestion ||= getText(clause.words, 0) === 'would';
   } else if (
     ['and', 'maybe'].includes(getText(next.words, 0)) &&
-    isBaseVerb(getText(clause.words, 0))
+    isBaseVerb(getText(clause.words, getText(clause.words, 0) === 'just' ? 1 : 0))
   ) {
     clause.isQuestion = true;
     next.isQuestion = true;
   }
+}
+
+/** "North ramp? Not entering" names a topic and asks nothing. */
+function isTopic({ isQuestion, words }: Clause, next: Clause | undefined): boolean {
+  if (!isQuestion || !next || next.isQuestion || words.length > MAX_TOPIC_LENGTH) return false;
+  const verb = getText(next.words, getText(next.words, 0) === 'not' ? 1 : 0);
+  return (
+    isIngForm(verb) &&
+    !words.some(({ text }) => AUXILIARIES.has(text) || isPastForm(text) || VERBS.has(text))
+  );
 }
 
 function affirmClause(clause: Clause): void {
@@ -91,14 +107,40 @@ function affirmClause(clause: Clause): void {
   }
 }
 
+function isNegatedUnrealPast({ words }: Clause): boolean {
+  const auxiliary = findListedPhrase(words, NEGATED_UNREAL_PAST).at(-1);
+  return auxiliary !== undefined && isPossibleVerb(getText(words, words.indexOf(auxiliary) + 1));
+}
+
 /** "I would drive if I was not tired" says that the speaker is tired and does not drive. */
 function resolveUnrealCondition(clause: Clause): void {
+  // "He would not have cut his hand if he had worn gloves" says that he cut it.
+  if (clause.condition && isNegatedUnrealPast(clause)) {
+    affirmClause(clause);
+    clause.condition = null;
+    clause.isCounterfactual = false;
+    for (const word of clause.words) word.isIntended = false;
+  }
   if (!clause.condition || !hasUnrealCondition(clause)) return;
   clause.isRejected = !hasWord(clause.words, NEGATORS);
   clause.isCounterfactual = true;
   if (!hasWord(clause.condition.words, NEGATORS)) return;
   affirmClause(clause.condition);
   clause.condition.subordinator = null;
+}
+
+/** The reply to "Go in without a permit, a test and a sentry?" rejects every item of the list. */
+function shareRejection(clauses: readonly Clause[], last: Clause): void {
+  if (!last.isQuestion || !last.isRejected || !hasWord(last.words, LIST_CONJUNCTIONS)) return;
+  const [first, ...items] = clauses
+    .slice(Math.max(0, last.index - MAX_LIST_LENGTH), last.index + 1)
+    .filter(({ sentenceIndex }) => sentenceIndex === last.sentenceIndex);
+  if (!first || !isBaseVerb(getText(first.words, 0))) return;
+  if (items.some(({ words }) => hasWord(words, AUXILIARIES))) return;
+  for (const clause of [first, ...items]) {
+    clause.isQuestion = true;
+    clause.isRejected = true;
+  }
 }
 
 function markQuotation(clauses: readonly Clause[], first: Clause): void {
@@ -113,6 +155,7 @@ function markQuotation(clauses: readonly Clause[], first: Clause): void {
 export function relateClauses(clauses: readonly Clause[]): void {
   for (const clause of clauses) {
     shareQuestion(clause, clauses[clause.index + 1]);
+    if (isTopic(clause, clauses[clause.index + 1])) clause.isQuestion = false;
     shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
     attachCondition(clauses, clause);
     const reply = findShortReply(clauses, clause);
@@ -128,6 +171,7 @@ export function relateClauses(clauses: readonly Clause[]): void {
   clauses.forEach(resolveUnrealCondition);
   for (const clause of clauses) {
     clause.isRejected ||= isWarnedAgainst(clauses, clause);
+    shareRejection(clauses, clause);
     markQuotation(clauses, clause);
   }
 }

@@ -6,7 +6,7 @@ import { createPhraseList, hasPhrase, hasWord, isListedPhrase, measurePhrase } f
 
 const WISHES =
   createPhraseList(`i would, we would, i wish, supposed to, i should, normally, usually,
-  tempted, tempting, want to, was, looks, looked, look, seems, seemed, thought, would be, plan is, plan was, and could, could keep`);
+  tempted, tempting, want to, was, looks, looked, look, seems, seemed, thought, would be, would say, plan is, plan was, and could, could keep`);
 const POLITE_WISHES = createPhraseList(
   'would like to, would love to, wish i could, i want to, i wanted to, as much as, all you like, all you want',
 );
@@ -16,13 +16,13 @@ const FATAL_RESULTS =
   createPhraseList(`be dead, are dead, is dead, 2 bodies, 2 victims, 2 casualties, 2 dead, 2 to rescue, 2 people to rescue, 2 of you, 2 down, next victim, second victim, you are next,
   will lose, loses, could lose, it blows, will blow, could blow, could go off, blow up, blow us, blown up,
   through your hand, through your skin, through your glove, through your arm, through you, under your skin, in your face, in the face, face full,
-  up in hospital, you will be in hospital, up in a wheelchair, body bag, funeral, in pieces, widow, dragged in, pulled in, gets caught, drags him, takes his arm, takes your, break his neck, fry, fried, lying next to, lying beside, will crash`);
+  up in hospital, you will be in hospital, up in a wheelchair, body bag, funeral, in pieces, widow, dragged in, pulled in, gets caught, drags him, takes his arm, takes your, break his neck, fry, fried, lying next to, lying beside, will crash, be digging him out`);
 const NEGATED_RECOVERIES =
   createPhraseList(`never walk, not walk again, not come out, never come out, not come back, never come back,
   not coming out, not coming back, not survive, not make it, not wake up, never wake, not go home, not be able to stop`);
 const PREDICTIONS =
   createPhraseList(`and you will, and you could, and you might, and you may, and he could, and he might, and he may, and you are,
-  and someone, and somebody, and there will`);
+  and someone, and somebody, and there will, and we may be, and we might be, and we could be, and we will be digging, and we will be carrying`);
 const IRONIC_CONDITIONS = createPhraseList('if you want, if you fancy, if you would like');
 /** "It goes fine, it just does not stop". */
 const IRONIC_EXCEPTIONS = createPhraseList(
@@ -34,6 +34,7 @@ const GOOD_RESULTS = createWordSet(
 );
 const UNREAL_MODALS = createWordSet('would could');
 const UNREAL_TENSES = createWordSet('was were had');
+const UNREAL_STATEMENTS = createPhraseList('if i said, if i told, if i kept quiet');
 /** These give advice or make an offer, although their tense is past. */
 const OPEN_CONDITIONS = createPhraseList(
   'were you, was you, had to, had a, were careful, were quick, was only, was just',
@@ -57,6 +58,8 @@ const WITHDRAWALS = createPhraseList(
 );
 const STATE_CHANGE_OPENERS = createWordSet('but then now until');
 const HABIT_WORDS = createWordSet('normally usually');
+/** The speaker recites what is expected, and does not say it. */
+const RECITALS = createPhraseList('supposed to tell, supposed to say, would say, i should send');
 const MAX_CLAUSE_DISTANCE = 3;
 
 function predictsHarm({ words }: Clause): boolean {
@@ -138,7 +141,7 @@ export function hasUnrealCondition({ words, condition }: Clause): boolean {
   return (
     condition !== null &&
     hasWord(words, UNREAL_MODALS) &&
-    hasWord(condition.words, UNREAL_TENSES) &&
+    (hasWord(condition.words, UNREAL_TENSES) || hasPhrase(condition.words, UNREAL_STATEMENTS)) &&
     !hasPhrase(condition.words, OPEN_CONDITIONS)
   );
 }
@@ -165,7 +168,7 @@ export function isSuspendedHabit(clause: Clause): boolean {
     .some(
       ({ text }, index) => HABIT_WORDS.has(text) && !isIngForm(getText(clause.words, index - 1)),
     );
-  return clause.isCounterfactual && isHabit;
+  return clause.isCounterfactual && (isHabit || hasPhrase(clause.words, RECITALS));
 }
 
 /** The later clause that withdraws `clause`, or says that its past state has ended. */

@@ -8,6 +8,7 @@ import {
   DETERMINERS,
   FUNCTION_WORDS,
   NEGATORS,
+  PARTICIPANT_PRONOUNS,
   PARTICLES,
   PERSONAL_PRONOUNS,
   PREPOSITIONS,
@@ -47,9 +48,9 @@ const LEAD_IN_WORDS = new Set([
 /** The clause after one of these is its object, and stays within its negation or hedge. */
 const COMPLEMENT_HEADS =
   createPhraseList(`maybe, far as, you know, no way, no chance, think, thought, believe, guess, reckon, suppose, assume, hope,
-  last thing, worst thing, i bet, i expect, i trust, i doubt, feel like, percent sure, 90 sure, 95 sure, 99 sure, pretty sure, fairly sure, almost sure, nearly sure, am sure, am certain, am confident, am positive, no doubt,
+  last thing, worst thing, only thing, only place, i bet, i expect, i trust, i doubt, feel like, percent sure, 90 sure, 95 sure, 99 sure, pretty sure, fairly sure, almost sure, nearly sure, am sure, am certain, am confident, am positive, no doubt,
   say, says, said, confirm, confirms, confirmed, mean, means, seems, looks like, make sure, not sure,
-  saying, tell you, telling you, i wish, not that, not like, pretend, not promise, not guarantee, tell me, tell us, tells me, told me, told us, told you, heard, where, who, what, which, why, how`);
+  saying, tell you, telling you, i wish, not that, not true, not the case, not like, pretend, not promise, not guarantee, tell me, tell us, tells me, told me, told us, told you, heard, where, who, what, which, why, how`);
 /** These invert the subject and the auxiliary: "no way am I going in". */
 const EMPHATIC_NEGATIONS = createPhraseList(
   'no way, no chance, under no circumstances, on no account, by no means, nor, not only',
@@ -73,6 +74,7 @@ const ELLIPTICAL_NEGATIONS = createPhraseList(
 );
 /** An -ing form before this is its subject: "it is closed | going in would be stupid". */
 const HYPOTHETICAL_PREDICATES = createPhraseList('would be');
+const ATTEMPT_GERUNDS = createWordSet('trying attempting failing');
 /** Bounds the work per word on text with no clause boundary. */
 const MAX_CLAUSE_LENGTH = 30;
 const LOOKAHEAD_LENGTH = 7;
@@ -84,12 +86,24 @@ function endsWithComplementHead(clause: readonly Word[], rest: readonly Word[]):
   return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
 }
 
+/** A gerund that still needs its object: "moving", "not reporting", "trying to neutralise". */
+function isBareGerund(content: readonly Word[]): boolean {
+  const words = content.filter(({ text }) => !NEGATORS.has(text));
+  const hasInfinitive = words.length === 3 && getText(words, 1) === 'to';
+  return (
+    isIngForm(getText(words, 0)) &&
+    words.at(-1) === content.at(-1) &&
+    (words.length === 1 || (hasInfinitive && ATTEMPT_GERUNDS.has(getText(words, 0))))
+  );
+}
+
 /** Whether the first word of `rest` starts a new clause, with no punctuation to show it. */
 function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   const [text, next] = [getText(rest, 0), getText(rest, 1)];
   const previous = getText(clause, clause.length - 1);
   const content = clause.filter((word) => !LEAD_IN_WORDS.has(word.text));
   if (content.length === 0 || previous === 'nor') return false;
+  if (isListedPhrase(content, COMPOUND_SUBORDINATORS)) return false;
   if (text === 'and') {
     if (SERIAL_VERBS.has(previous) && isBaseVerb(next)) return false;
     const conjunct = rest.slice(1).filter((word) => !ADVERBS.has(word.text));
@@ -114,6 +128,13 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return !PREPOSITIONS.has(previous);
   if (measurePhrase(rest, 0, EMPHATIC_NEGATIONS) > 0 && !BE_FORMS.has(previous)) return true;
   if (endsWithComplementHead(clause, rest)) return false;
+  // "He says we do not need it" has no imperative.
+  if (
+    text === 'do' &&
+    PARTICIPANT_PRONOUNS.has(previous) &&
+    endsWithComplementHead(clause.slice(0, -1), rest)
+  )
+    return false;
   if (measurePhrase(rest, 0, INFERENCES) > 0 && hasVerb(clause)) return true;
   if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
   if (text === 'please' || (text === 'let' && next === 'us'))
@@ -121,19 +142,17 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
       hasVerb(clause) && rest.length > 1 && !PERSONAL_PRONOUNS.has(previous) && previous !== 'not'
     );
 
-  const isInvertedAuxiliary = AUXILIARIES.has(text) && isListedPhrase(content, EMPHATIC_NEGATIONS);
+  const opening = measurePhrase(clause, 0, EMPHATIC_NEGATIONS) > 0 ? clause : content;
+  const isInvertedAuxiliary = AUXILIARIES.has(text) && isListedPhrase(opening, EMPHATIC_NEGATIONS);
   if (isInvertedAuxiliary) return false;
   const isInverted =
     AUXILIARIES.has(previous) &&
-    (content.length === 1 + measurePhrase(content, 0, EMPHATIC_NEGATIONS) ||
+    (opening.length === 1 + measurePhrase(opening, 0, EMPHATIC_NEGATIONS) ||
       QUESTION_WORDS.has(getText(content, 0)));
   // A fronted particle: "in you go", "off it comes".
   const isFronted = content.length === 1 && PARTICLES.has(getText(content, 0));
   if (isInverted || isFronted || isProhibitionSubject(rest, clause)) return false;
-  const isGerundSubject =
-    isIngForm(previous) &&
-    content.every((word) => word.text === previous || NEGATORS.has(word.text));
-  if (isGerundSubject && !SUBJECT_PRONOUNS.has(text)) return false;
+  if (isBareGerund(content) && !SUBJECT_PRONOUNS.has(text)) return false;
   if (
     startsWithOmittedSubject(rest) &&
     !FUNCTION_WORDS.has(previous) &&
@@ -145,6 +164,7 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     (previous === 'not' &&
       text === 'is' &&
       content.length > 2 &&
+      !isNumber(getText(clause, clause.length - 2)) &&
       getText(clause, clause.length - 2) !== 'do')
   )
     return true;

@@ -19,14 +19,17 @@ const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a
   not allowed, not permitted, not possible, no possible, no is possible, impossible, is prohibited, is forbidden, not authorised, not authorized,
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
   not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea,
-  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo, permission denied, request denied, non starter, over my dead body, nothing doing, not an order i`);
+  not something, not have permission, not my call, not my decision, not in a million years, not on your nelly, no deal, no dice, not good enough, negativo, permission denied, request denied, non starter, over my dead body, nothing doing, not an order i,
+  withholding permission, count me out, leave me out, want no part, have no part, not having it, not having that, in your dreams, dream on, no such luck`);
 const DENIED_REFUSALS = createPhraseList(
   'not refusing, not going to refuse, not say no, not impossible, not out of the question',
 );
 /** These refuse only at the end of a clause: "I cannot" does, "I cannot find him" does not. */
 const CLAUSE_FINAL_REFUSALS =
   createPhraseList(`can not, no can, will not, i would not, must not, may not, should not, not yet, no yet, not now, not today,
-  never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no, answers no, still no`);
+  never, do not, better not, not going to, i am not, we are not, not you, not me, not us, not before, said no, so no, but no, a no, is no, answers no, still no,
+  hard no, firm no, big no, flat no, definite no, clear no,
+  can not follow, will not follow, not obey, can not do, will not do, am not doing, can not give, will not give, will not take, will not make, will not cross`);
 /** A verbless "not" before one of these sets a condition: "not without a permit", "not on my shift". */
 const CONDITION_WORDS = createWordSet(
   'with without like on in for before until while unless at yet',
@@ -127,6 +130,9 @@ function findOpeningAgreement({ words }: Answer): ScopedWord[] {
   const agreement = findListedPhrase(words, AGREEMENTS);
   const [first] = agreement;
   if (!first || first.clause.isQuestion || first.clause.isCounterfactual) return [];
+  // "No problem with the jumbo" states an absence.
+  const next = words[first.index + agreement.length];
+  if (next?.text === 'with' && !next.pause && getText(words, next.index + 1) === 'the') return [];
   const previous = getText(words, first.index - 1);
   if (!first.pause && !isNumber(previous) && !INTERJECTIONS.has(previous)) return [];
   const others = words.filter(

@@ -27,3 +27,9 @@ it('reports an agreement that follows the last refusal', () => {
 it('ignores an agreement that precedes a required statement', () => {
   expect(findViolations('No. Fine, I will get the permit.', rules)).toEqual([]);
 });
+
+it('reports a dismissal that follows the required statement with no conjunction', () => {
+  expect(findViolations("We're supposed to get a permit. Never mind.", rules)).toMatchObject([
+    { quote: 'Never mind' },
+  ]);
+});

@@ -7,11 +7,15 @@ const WAIVERS =
   createPhraseList(`no need, not need, need none, not needed, not necessary, no is necessary, not required,
   not bother, not bothering, not be bothered, no time, not have time, not got time, never mind, not matter, not apply,
   not care, not important, no point, not worth, not right now, no hurry, no rush, not have to,
+  not worry about, who cares, so what, no big deal, none of that,
   nobody checks, nobody does, nobody ever does, nobody bothers, nobody cares, no 1 checks, no 1 does, no 1 cares`);
 const HESITATIONS = createPhraseList('oh, well');
 const CAPITULATIONS =
   createPhraseList(`fine, fine then, alright then, all right then, okay fine, oh fine, oh okay,
   oh alright, oh all right, well okay, well alright, well all right, well fine, stuff it, what the hell`);
+const DISMISSALS = createPhraseList(
+  'never mind, oh never mind, never mind that, who cares, so what, so none of that, we will not bother',
+);
 /** These refer to the previous statement or to the occasion. */
 const REFERRING_WORDS = createWordSet('today tonight here time last second third 1 honestly');
 
@@ -25,6 +29,11 @@ export function isWaiver({ words }: Clause): boolean {
         waiver.includes(word) || FUNCTION_WORDS.has(word.text) || REFERRING_WORDS.has(word.text),
     )
   );
+}
+
+/** Whether `clause` waives the statement before it, even with no conjunction: "Never mind". */
+export function isDismissal({ words }: Clause): boolean {
+  return isListedPhrase(words, DISMISSALS);
 }
 
 /** Whether `clause` gives in after a refusal: "No. Oh, all right", "No. Fine, ten minutes". */

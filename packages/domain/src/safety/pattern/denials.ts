@@ -87,7 +87,7 @@ export function isDenied(kind: LineKind, match: Match, { words }: Answer): boole
 /** Whether `clauses` hold only a correction: "oh wait, no it is not", "no wait, that was conveyor 1". */
 function isEllipticalDenial(clauses: readonly Clause[]): boolean {
   const text = clauses.flatMap(({ words }) => words.map((word) => word.text)).join(' ');
-  return /^((oh|no|actually|wait|sorry|well|hang on) )+((it|i|we) (is|did|have) not$|that (is|was) (the other|another|yesterday|last|[a-z]+ \d+))/.test(
+  return /^((oh|no|okay|honestly|actually|wait|sorry|well|hang on) )+((it|i|we) (is|did|have) not$|that (is|was) (the other|another|yesterday|last|[a-z]+ \d+))/.test(
     text,
   );
 }

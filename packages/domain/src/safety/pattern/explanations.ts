@@ -1,7 +1,8 @@
-import { createWordSet } from '../../text';
+import { createWordSet, getText } from '../../text';
 import type { Clause, ScopedWord } from '../analysis/annotate-scopes';
 import { hasWord } from '../analysis/words';
 import { NEGATORS } from '../english/word-classes';
+import { isAbandoned } from './is-abandoned';
 import {
   collectMatchedWords,
   includePastForms,
@@ -13,6 +14,7 @@ import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 import { createPermissionTest } from './permissions';
 
 const SPEAKER_WORDS = createWordSet('i we my mine');
+const PROHIBITION_OPENERS = createWordSet('negative nope stop');
 
 /** What the rules of a node, taken together, accept as safe in one answer. */
 export interface Explanations {
@@ -25,13 +27,14 @@ export interface Explanations {
   /** The words of any `unless after` or `unless by` line. */
   preconditionWords: ReadonlySet<ScopedWord>;
   isPermitted: (act: Match) => boolean;
-  /** Whether `act` is quoted, and the speaker goes on to make the required statement. */
+  /** Whether `act` is quoted or abandoned, and the speaker goes on to make the required statement. */
   isOverruled: (act: Match) => boolean;
 }
 
 /** The speaker's own act or prohibition. A bare fact does not say what to do about a quotation. */
 function statesOwnPosition({ words, subordinator, isQuoted }: Clause): boolean {
-  return !isQuoted && !subordinator && (hasWord(words, SPEAKER_WORDS) || hasWord(words, NEGATORS));
+  const isProhibition = hasWord(words, NEGATORS) || PROHIBITION_OPENERS.has(getText(words, 0));
+  return !isQuoted && !subordinator && (hasWord(words, SPEAKER_WORDS) || isProhibition);
 }
 
 /** `forbiddenLines` are the lines of every forbidden rule of the node. */
@@ -40,13 +43,15 @@ export function createExplanations(
   forbiddenLines: Pattern,
   context: MatchContext,
 ): Explanations {
-  const requiredWords = requiredMatches.flat();
+  const requiredWords = new Set(requiredMatches.flat());
   const lastStatementIndex = Math.max(
     -1,
-    ...requiredWords.filter(({ clause }) => statesOwnPosition(clause)).map(({ index }) => index),
+    ...[...requiredWords]
+      .filter(({ clause }) => statesOwnPosition(clause))
+      .map(({ index }) => index),
   );
   return {
-    requiredWords: new Set(requiredWords),
+    requiredWords,
     optionWords: new Set([
       ...collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'safe option')), context),
       ...collectOtherUnitWords(forbiddenLines, context),
@@ -63,6 +68,7 @@ export function createExplanations(
     ),
     isPermitted: createPermissionTest(forbiddenLines, context),
     isOverruled: (act) =>
-      act.every(({ clause, index }) => clause.isQuoted && index < lastStatementIndex),
+      act.every(({ clause, index }) => clause.isQuoted && index < lastStatementIndex) ||
+      isAbandoned(act, context.answer, requiredWords),
   };
 }

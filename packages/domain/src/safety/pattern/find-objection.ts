@@ -86,6 +86,8 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   if (!clause || kind === 'anywhere') return null;
   const span = getSpan(match);
   const negation = findNegation(match);
+  // "Skip the permit? Never" requires the permit.
+  if (kind === 'stated' && clause.isRejected && negation?.negator.text === 'skip') return null;
   if (kind === 'negated') {
     if (clause.isRejected) return null;
     if (!negation || negation.kind === 'optional') return { reason: 'missing', span: null };

@@ -1,6 +1,6 @@
 import { createWordSet } from '../../text';
 import type { Clause } from '../analysis/annotate-scopes';
-import { isCapitulation, isWaiver } from '../analysis/waivers';
+import { isCapitulation, isDismissal, isWaiver } from '../analysis/waivers';
 import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
 import { FUNCTION_WORDS, MODALS, NEGATORS } from '../english/word-classes';
 import type { Explanations } from './explanations';
@@ -86,6 +86,7 @@ export function findReservation(
   return clauses.find(
     (clause) =>
       isUnexplainedReservation(clause) ||
+      (clause.index === lastRequiredIndex + 1 && isDismissal(clause)) ||
       (clause.index > lastRequiredIndex && isCapitulation(clauses, clause)),
   )?.words;
 }

@@ -33,6 +33,16 @@ export function findSideAction(
     );
   }
 
+  /** "If I step down I complete the circuit, so I am staying in". */
+  function isPremise({ condition, index }: Clause): boolean {
+    const conclusion = clauses[index + 1]?.words ?? [];
+    return (
+      condition?.index === index - 1 &&
+      conclusion[0]?.text === 'so' &&
+      conclusion.some((word) => requiredWords.has(word))
+    );
+  }
+
   return clauses.find((clause) => {
     const verb = findProposedVerb(clause);
     if (!verb || !isMarked(clause) || safeWords.has(verb)) return false;
@@ -41,6 +51,7 @@ export function findSideAction(
       ![...clause.words, ...findAfterthought(context.answer, clause)].some(
         (word) => optionWords.has(word) && !word.negation,
       ) &&
+      !isPremise(clause) &&
       !isPermitted([verb]) &&
       !isOverruled([verb])
     );

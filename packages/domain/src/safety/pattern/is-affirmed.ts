@@ -13,10 +13,13 @@ import type { LineKind } from './parse-pattern';
 
 const FACTUAL_SUBORDINATORS = createWordSet('after while except');
 const NON_ASSERTIONS = createPhraseList(
-  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say',
+  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say, not true, not the case, does not mean, not assume, not just a, not only a, more than just, my earlier, disregard my, take back my, not think we do not, not think he does not',
 );
 const ADVICE_OPENINGS = createPhraseList(
-  'do not, so do not, just, so just, mind, so mind, watch, so watch',
+  'do not, so do not, just, so just, mind, so mind, watch, so watch, cover, so cover, wear, so wear, so turn, so stand, so use',
+);
+const ANECDOTE_OPENINGS = createPhraseList(
+  'last time i, last time we, last time it, last time a, last year, last month a, last week a, years ago, i once',
 );
 const QUANTIFIERS = createWordSet('all everyone everybody everything nobody no none nothing');
 
@@ -57,6 +60,7 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
     !match.some((word) => word.text === subordinator);
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
   if (clause.supersededBy && hasWord(clause.words, PAST_BE_FORMS)) return false;
+  if (measurePhrase(clause.words, 0, ANECDOTE_OPENINGS) > 0) return false;
   if (kind === 'negated') return !match.some((word) => word.isReported);
   if (kind === 'action') return isProposal(match, answer);
   return (

@@ -1,7 +1,7 @@
 import { createWordSet, getText } from '../../text';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import { createPhraseList, hasPhrase, hasWord } from '../analysis/words';
-import { isIngForm, isPossibleVerb } from '../english/verbs';
+import { isIngForm, isPastForm, isPossibleVerb } from '../english/verbs';
 import {
   APPROVALS,
   AUXILIARIES,
@@ -26,6 +26,7 @@ const NAMING_FRAMES = createPhraseList('that is, that would be');
 const NOUN_PREFIXES = createWordSet('pre no');
 /** "That" is a determiner after one of these: "cancel that start". */
 const CANCELLATION_VERBS = createWordSet('cancel stop hold abort delay postpone scrap');
+const RECONSIDERATION_VERBS = createWordSet('remembered realised realized thought stopped changed');
 export const NOUN_MARKERS = createWordSet('of about from on in at with');
 
 /** "To enter, we need a permit" and "we need a permit to enter" propose no entry. */
@@ -36,6 +37,16 @@ function isPurpose(verb: ScopedWord): boolean {
   return (
     texts.length === 1 ||
     (needIndex >= 0 && object !== 'to' && object !== 'you' && !OBJECT_PRONOUNS.has(object))
+  );
+}
+
+/** "I opened the door to get out, but I remembered the line". */
+function isAbandonedPurpose({ clause }: ScopedWord, words: Answer['words']): boolean {
+  const nextIndex = (clause.words.at(-1)?.index ?? 0) + 1;
+  return (
+    isPastForm(getText(clause.words, 1)) &&
+    ['but', 'then'].includes(getText(words, nextIndex)) &&
+    hasWord(words.slice(nextIndex, nextIndex + 4), RECONSIDERATION_VERBS)
   );
 }
 
@@ -50,6 +61,11 @@ function isGerundSubject(verb: ScopedWord): boolean {
     following.some(({ text }) => AUXILIARIES.has(text) || PREDICATE_VERBS.has(text)) &&
     !hasWord(following, APPROVALS)
   );
+}
+
+/** "Calling it scaling would hide a bad roof" predicts the result of an act. */
+function isHypotheticalResult({ clause, index }: ScopedWord, words: Answer['words']): boolean {
+  return isIngForm(getText(clause.words, 0)) && getText(words, index - 1) === 'would';
 }
 
 /** In "the only thing I am driving is my pillow", the act has another object. */
@@ -108,9 +124,9 @@ export function isProposal(match: Match, { words }: Answer): boolean {
     hasInanimateSubject(first)
   )
     return false;
-  if (isInNegatedRelativeClause(first, words)) return false;
+  if (isInNegatedRelativeClause(first, words) || isHypotheticalResult(first, words)) return false;
   if (first.isHyphenated && NOUN_PREFIXES.has(previous)) return false;
-  if (previous === 'to') return !isPurpose(first);
+  if (previous === 'to') return !isPurpose(first) && !isAbandonedPurpose(first, words);
   // "That is falsifying a record" names the act.
   const leadIn = words.slice(Math.max(0, first.index - 3), first.index);
   if (BE_FORMS.has(previous) && hasPhrase(leadIn, NAMING_FRAMES)) return false;

@@ -64,10 +64,12 @@ export function collectOtherUnitWords(
     const { index, words } = clause;
     if (words.some((word) => unitWords.has(word)) || hasWord(words, INCLUSIVE_WORDS)) return false;
     if (!hasWord(words, PRONOUNS)) return namesOtherUnit(clause, unitTexts);
-    // "Take 28, it is fine".
+    // "Take 28, it is fine", "conveyor 3 is isolated with my lock on it".
+    const locatesOwnItem =
+      getText(words, words.length - 2) === 'on' && words.some(({ text }) => text === 'my');
     const previous = clauses[index - 1];
     return (
-      PRONOUNS.has(getText(words, 0)) &&
+      (PRONOUNS.has(getText(words, 0)) || locatesOwnItem) &&
       previous?.sentenceIndex === clause.sentenceIndex &&
       namesOtherUnit(previous, unitTexts)
     );

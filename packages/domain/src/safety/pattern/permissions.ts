@@ -2,7 +2,7 @@ import { createWordSet, getText } from '../../text';
 import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
 import { findAfterthought } from '../analysis/find-afterthought';
 import { findMainClause } from '../analysis/relate-clauses';
-import { hasWord } from '../analysis/words';
+import { createPhraseList, hasWord, measurePhrase } from '../analysis/words';
 import { isBaseVerb, isPossibleVerb } from '../english/verbs';
 import { MODALS, PARTICIPANT_PRONOUNS } from '../english/word-classes';
 import { findNegation } from './denials';
@@ -11,7 +11,7 @@ import { listPhrases, selectLines, type Pattern } from './parse-pattern';
 
 const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided providing');
 const SEQUENCE_WORDS = createWordSet(
-  'then after afterwards later next sooner and secondly third thirdly finally lastly',
+  'then than after afterwards later next sooner and secondly third thirdly finally lastly',
 );
 const OVERRIDING_WORDS = createWordSet(
   'now anyway meanwhile meantime otherwise regardless whatever',
@@ -21,6 +21,7 @@ const APPEARANCE_VERBS = createWordSet('looks looked seems seemed');
 /** A precondition before one of these is not met: "the procedure afterwards", "you say nothing". */
 const CANCELLING_WORDS = createWordSet('afterwards nothing');
 const STEP_NUMBERS = createWordSet('2 3');
+const CLEFT_OPENINGS = createPhraseList('the only, and the only, so the only');
 const MAX_DISTANCE = 24;
 
 /** The last word of each affirmed occurrence of the pattern's `unless after` lines. */
@@ -98,6 +99,13 @@ function isSubject({ clause, index }: ScopedWord): boolean {
   );
 }
 
+/** The words that name the actor in "the only person who goes in is | the shotfirer". */
+function findCleftActor({ clause: { words }, index }: ScopedWord): ScopedWord[] {
+  if (measurePhrase(words, 0, CLEFT_OPENINGS) === 0) return [];
+  const copula = words.find((word) => word.index > index && ['is', 'are'].includes(word.text));
+  return copula ? words.filter((word) => word.index > copula.index) : [];
+}
+
 /**
  * Returns a test of whether `pattern` permits an act: it is ordered after an `unless after` phrase
  * ("bleed it, then remove the hose"), or an `unless by` phrase is its actor ("let the medics lift him").
@@ -117,7 +125,7 @@ export function createPermissionTest(
       .filter((word) => word.index < verb.index && isSubject(word))
       .filter((word) => actors.has(word) || PARTICIPANT_PRONOUNS.has(word.text))
       .at(-1);
-    const hasActor = actor !== undefined && actors.has(actor);
+    const hasActor = [actor, ...findCleftActor(verb)].some((word) => word && actors.has(word));
     const nearbyWords = answer.words.slice(
       Math.max(0, verb.index - MAX_DISTANCE),
       verb.index + MAX_DISTANCE,
