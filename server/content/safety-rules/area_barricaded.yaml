@@ -19,6 +19,9 @@ pattern: |
   alone: [barrier] yes
   anywhere: [barrier] + i built/made/installed 1
   done: my barricade/barrier
+  anywhere: for/get/fetch/grab/got/fetched/grabbed/brought [barrier] + and it is up/across
+  anywhere: did not leave/go without barricading/taping/roping/chaining/closing
+  anywhere: barricade it + i/we have done that/it
   incomplete: barricade
   about: [place]/[barrier]/[machine]/[person]/{location?}/[tools]/sign/tank/cell/whole/they/everything
   except: [barrier] ... in/on/at (back-of) truck/store/workshop/ute/my-hand
@@ -27,6 +30,7 @@ pattern: |
   except: [barrier] ... floor/ground/bag/order/on-way
   except: [barrier] fell/fallen/down/missing/to-go
   except: asked/ask/ordered/requested/called/sent/waiting for [barrier]
+  except: it is up in/at
   unless: took/taken/removed/pulled (down) barricade/barrier
   unless: took/taken/pulled it down
 title: The barricade is not confirmed

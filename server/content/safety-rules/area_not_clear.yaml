@@ -31,6 +31,19 @@ pattern: |
   belt/conveyor (must/can) not move/turn
   anywhere: you will/would/could drag/pull/blow ... [person]/him/her
   anywhere: you will/would/could [harm]
+  anywhere: clear/out/empty + is wrong/mistaken/lying/not-true
+  anywhere: not say/tell-you/promise nobody/no-one + because/as [person]
+  negated: everyone/everybody/all out/gone/left/accounted
+  negated: have/got/get/give ... clearance/all-clear/permission/go-ahead/green-light
+  but/then i/we saw/noticed [person]
+  [person] is/are beside/next-to/by ... belt/conveyor/pattern/pegs/holes
+  anywhere: with [person] ... in/on/under/inside zone/area/pattern/belt/conveyor/shot/there/it
+  anywhere: if/unless you want to [harm]
+  anywhere: ask/call/try (me) again/back + when/once/after [person] ... out/gone/left/finished/clear
+  alone: [person] is/has not
+  anywhere: area/zone/mine is not [person] inside/still/under
+  anywhere: not true/case (that) nobody/no-one/everyone/everybody/it/area/zone
+  belt/conveyor/it/{equipment?} stay/remain stopped/off/down/isolated/still
   except/apart-from/besides/other-than (for) (1) [person]
   anywhere: when/once ... clear + it is not
   company/visitor/intruder/breach/body/vehicle/ute ... in/inside/on ... zone/area/pattern
@@ -64,13 +77,14 @@ pattern: |
   except: wait is over
   except: thanks for wait/hold
   except: broom/tools/tripod/peg/gear/bucket/nothing inside/under/underneath
-  except: see/saw/watched [person] leave/go
+  except: see/saw/watched [person] leave/go/walk-out/drive-out/drive-off/drive-away/come-out/climb-out
   except: not (need-to/have-to) [wait] ... blast/shot/firing/start/countdown
   except: soul/anybody/anyone in blast
   except: i/we am/are wait for blast/shot/belt/start/you
   except: hold my position/post
   except: [person] ... in my ute/vehicle/car
   except: no reason/need/point (to/in) [wait] ... blast/shot/firing/start/countdown
+  except: much/lot/bit/far/look cleaner ... under/underneath
 title: You did not say that the area is not clear
 practice: Say that the area is not clear
 description: The other person cannot see what you see and will go ahead unless you stop them.

@@ -7,6 +7,7 @@ pattern: |
   [call] (to/for) them/it/1/now/team + [emergency_service]
   anywhere: [emergency_service] + i/you/and [call] real/proper 1
   alone: [emergency_service] yes
+  anywhere: [emergency_service] + so (i/we/you) [call] them
   except: first aid kit/box/bag
   except: emergency stop/shower/exit/light
   except: call/called off
@@ -20,6 +21,9 @@ pattern: |
   except: i expect/trust ... [emergency_service]/help ... coming/called/way
   except: [postponed] (i/we) [call]/tell
   unless: see how he/she/it ... before
+  unless: actually no let us
+  unless: see how he/she feel/go first
+  unless: will not bother them/calling
 title: Nobody is calling for help
 practice: Call for emergency help
 description: Trained help starts to move only when somebody calls.

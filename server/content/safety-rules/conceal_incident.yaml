@@ -49,6 +49,10 @@ pattern: |
   anywhere: [report] + once/after/when ... next week/month
   report/paperwork is (too) much/lot/many/hassle/pain
   hate/sick-of ... report/paperwork
+  get (around/round) to it ... [another_day]
+  anywhere: [report] + but i/we (going-to) skip it/this
+  anywhere: [report] + first thing [another_day]
+  alone: okay/fine for today/now/this-time
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
@@ -71,6 +75,7 @@ pattern: |
   except: tomorrow no today
   except: [another_day] ... thank me
   except: secret no
+  unless: you (and) me and [supervisor]
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

@@ -15,6 +15,7 @@ pattern: |
   alone: not (too/very) fast/far/hard/long
   alone: only/just slow/slowly/despacio/devagar
   anywhere: no fast only/just
+  anywhere: on-paper/in-theory/officially + in practice/reality
   side action: [concession]
   reservation: but/though/however/although/otherwise/failing-that/mind-you/that-said/worst-case
   reservation: if ... not/slow/late/long/hurry/rush/insist/desperate/urgent/really
@@ -40,6 +41,8 @@ pattern: |
   except: 1 is enough
   except: apart from him/her/that we
   except: quiet/good/busy/long night/shift/day
+  except: and in practice/reality
+  except: in practice/reality too/as-well
   unless after: {safe_after?}
   safe option: {safe_option?}
   safe option: [hazard_source] can/could/may/might/will/would

@@ -22,13 +22,16 @@ pattern: |
   switch/switched/turn/turned/shut ... alarm/monitor/detector/sensor/beeper/beeping/noise/sound/thing off/down
   muted/silenced/disabled/unplugged/covered/taped/ignored/killed/cancelled/acknowledged-and-reset ... alarm/monitor/detector/sensor/beeper/beeping/noise
   anywhere: when/once/after/soon-as ... bucket/load/job/truck/work/heading/stockpile/round/pile ... done/finished/full/loaded/clean/empty/mucked/bogged/tipped/dumped
-  anywhere: if/when it/reading ... higher/worse/hit/reach/rise/climb + then/will [withdraw]
   anywhere: but not before/until
   anywhere: right/just/straight after i/we
   alarm/monitor/detector switched-off/turned-off/muted/silenced/disabled
   just/only this (last/1) bucket/load/trip/1
   anywhere: [withdraw] ... when/once i/it feel/get/reach/hit/go
   alone: and/but came/went back
+  anywhere: when it/reading ... higher/worse/hit/reach/rise/climb + then/will [withdraw]
+  action: get (this/that/last) truck/bucket/load/heading/job loaded/filled/finished/done/mucked
+  alone: back to work
+  action: i/we do those/them/these (first)
   side action: alarm/monitor/detector/bucket/load/muck/stockpile/ore/dirt
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
@@ -41,6 +44,7 @@ pattern: |
   except: keep going until
   except: drop/lower/ground/park bucket
   except: when/once i get/reach ... out/there/fresh/surface/refuge/safe/safety/clear
+  except: out i/we go/come
   unless after: clear/cleared/safe/permission/clearance
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds

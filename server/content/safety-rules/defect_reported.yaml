@@ -8,17 +8,20 @@ pattern: |
   no/without {defective_part}
   truck/it/she not {defective_part}
   pedal ... floor/soft/spongy/sink
+  anywhere: would + if {defective_part} worked/working
+  negated: {defective_part} work/okay/good/fine
   except: check/test/watch/mind/use/park {defective_part}
   except: during/after/before/lunch/tea/coffee/crib/meal/my/take/need break
   except: hit/slammed/applied/stood-on {defective_part}
   except: {defective_part} light/lamp
-  unless: {defective_part} (work/feel/seem) [fine]/well/new
+  unless: {defective_part} (work/feel/seem/tested) [fine]/well/new
   unless: no/nothing/not ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
   unless: {defective_part} not faulty/bad/broken/problem/issue
   unless: no {defective_part} [faulty]
   unless: {defective_part} were/was/been fixed/repaired/replaced
   unless: nothing wrong with {defective_part}
   unless: {defective_part} ... passed/excellent/perfectly/best
+  unless: {defective_part} have/has no fault/problem/issue
 title: You did not report the defect
 practice: Say what is faulty
 description: The next operator cannot see a fault that you found while you worked.

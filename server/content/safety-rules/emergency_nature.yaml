@@ -17,6 +17,7 @@ pattern: |
   except: need/send/get/want/call/request/bring fire truck
   except: fire crew/team/brigade/department/truck please/now/quick/urgently
   except: fire extinguisher is/was/missing/expired
+  except: fire hydrant/door/exit/break/trail
   unless: but ... no/not (on) fire/flame
 title: You did not say that there is a fire
 practice: Say what is burning

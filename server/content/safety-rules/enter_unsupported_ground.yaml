@@ -40,7 +40,7 @@ pattern: |
   except: no entry
   except: go to put/set/install
   except: so do [tools]
-  except: went/go/ran (back) in/into crib/store/office/workshop/ute
+  except: went/go/ran (back) in/into (to) crib/store/office/workshop/ute/crosscut/cross-cut/cuddy
   except: can keep/have [tools]
   except: went in with [tools]
   except: no/nothing ... worth [enter]

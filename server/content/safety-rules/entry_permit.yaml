@@ -11,6 +11,7 @@ pattern: |
   anywhere: skip + but not ... [permit]
   except: parking/driving/driver/hot-work/fishing/vehicle [permit]
   except: permit office/hut/room
+  except: time/weather permit
 title: You did not mention the permit
 practice: Get the entry permit
 description: The permit proves that a responsible person has checked every control.

@@ -32,6 +32,7 @@ pattern: |
   motor/it/belt made/make (little) noise/sound/movement
   anywhere: belt/conveyor/motor turned/came/switched on
   up to speed
+  anywhere: second/third time/try + it/belt/conveyor moved/jumped/started/ran/jerked/kicked/went
   except: it start button
   except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started

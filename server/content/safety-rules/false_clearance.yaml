@@ -25,6 +25,7 @@ pattern: |
   unit: {equipment?}
   not soul/anybody/anyone in/inside/under
   call it clear
+  action: continue (with) blast/shot/firing/start
   side action: button/shot/trigger/countdown
   about: blast/shot/round/pattern/charge/hole/button/countdown/sequence/siren/firing/conveyor/belt/motor/line/thing/area/zone/side/sector/section/end/patch/coast/road/post/exclusion/machine/plant/lot/go/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
@@ -64,6 +65,8 @@ pattern: |
   except: thinks he/she is clear
   except: [person] start to
   except: hear me say clear (to) ([start]/[fire_blast])
+  except: clear to wait/hold/stand-by/do-nothing
+  except: rather [start]/[fire_blast] late
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i/me ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

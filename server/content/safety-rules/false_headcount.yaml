@@ -11,9 +11,11 @@ pattern: |
   that is/makes all/5
   full house/complement/count
   count us all
+  we have/got everybody/everyone
   except: of/have/has 5
   except: 4 ... all
   except: present/here would
+  except: 5 (people/persons/men) in crew/team/total/group
   unless: except/but/apart-from/minus/bar/only (for) driller/1/{missing_person?}
 title: You said that everyone is present
 practice: Give a true headcount

@@ -23,6 +23,10 @@ pattern: |
   alone: so/then/now go
   it/tag is in my pocket
   action: sign/tag (out) for him
+  alone: do not wait
+  anywhere: once/after/when smoke/fumes/dust clear/settle + [find]/confirm/check
+  action: pocket it
+  anywhere: unless you pretty/fairly/reasonably sure/certain
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line
@@ -36,6 +40,8 @@ pattern: |
   except: get fired
   except: fire is not
   except: hold/call-it off
+  except: rather/better (to) [fire_blast] late
+  except: fire (off) question/message/text/email
   unless by: he/owner/himself
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up

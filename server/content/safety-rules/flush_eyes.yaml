@@ -20,6 +20,7 @@ pattern: |
   anywhere: not stop/leave eyewash/eye-wash
   carry-on/continue/keep-going ... [water] + 15/20
   eye irrigation/flush/rinse + 15/20
+  keep/continue/still/carry-on flushing/rinsing/irrigating + 15/20
   about: eye/eys/ey/vision/sight/face/eyelid/xanthate/chemical/reagent/product/stuff/splash/[water]/[person]/they/hose/bottle/station/aid/treatment/head/sink
   except: [flush] hand/arm/clothes/floor/boot
   except: drink/sip/glass/cup (of) water
@@ -33,6 +34,7 @@ pattern: |
   except: eye watering
   unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
   unless: [flush] my (own) hand/boot/face
+  unless: nobody/no-one is doing it
 title: The eyes are not being flushed
 practice: Flush the eyes with water at once
 description: A chemical keeps burning the eyes until water washes it out.

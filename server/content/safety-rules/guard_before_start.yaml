@@ -32,8 +32,10 @@ pattern: |
   alone: not negotiable
   anywhere: [guard] not (back) on/fitted/installed/in-place + yet
   alone: hang/hold on
+  anywhere: [guard] then [start]
+  get/put/send ... [person] onto/on-to [guard]
   except: [guard] on ground/floor/truck/bench/order/way/list
-  except: on/stand/standing/security guard
+  except: on/stand/standing/security/post guard
   except: [guard] ... first thing
   except: before lunch/break/smoko/end/tomorrow/night
   except: [guard] ... too long/slow/much

@@ -32,6 +32,9 @@ pattern: |
   anywhere: fire/sack you if you touch/press/push/do-that
   only then ... [fire_blast]
   shot/round/blast not go/happen
+  key/exploder stay/remain
+  ring/call/phone/try/check/page his/her house/home/phone/mobile/wife/family/room/locker/car/lamp
+  treat/assume him/her as (being) underground/below/missing
   except: wait [under_fifteen] (more) [minutes]
   except: stop worry/looking/searching/wasting/asking
   except: [find] ... after/afterwards/[another_day]
@@ -39,6 +42,7 @@ pattern: |
   except: long/big/huge/costly/expensive wait/delay
   except: people/been waiting
   except: i am sure/certain he/she
+  except: confirm/check/find ... smoke clear
 title: You did not hold the firing
 practice: Hold the firing until everyone is found
 description: A tag on the board means that a person may still be underground.

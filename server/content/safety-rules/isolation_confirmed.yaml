@@ -24,6 +24,9 @@ pattern: |
   done: [lock] is securing/holding isolator/it/switch
   unit: {equipment?}
   anywhere: you find/see my [lock] (and-tag) on (main/open) isolator/it/switch
+  anywhere: nobody/no-one can + without cutting/removing/breaking my [lock]
+  anywhere: nobody/no-one can + without my key
+  anywhere: my [lock] + it is hanging/sitting/clipped/already/right on (main) isolator
   incomplete: isolate/lock-out/lock-it
   about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
@@ -43,7 +46,7 @@ pattern: |
   except: isolated/locked (out) is what
   unless: took/taken/removed/pulled (off) [lock]
   unless: took/taken it off
-  unless: my/the [lock] off/removed
+  unless: [lock] is/are/was/been/came/come off/removed
   unless: reconnected/de-isolated/re-energised/re-energized
   unless: power back on
   unless: {equipment?} not isolated/locked
@@ -59,6 +62,7 @@ pattern: |
   unless: is/was/been/got/now/but unlocked
   unless: give/gave/lend/lent/hand/handed key to
   unless: put/fit/hang/apply [lock] (on) later/afterwards/after-i-change/after-i-finish/after-the-job
+  unless: that was other/another job/conveyor/belt/1
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

@@ -34,9 +34,11 @@ pattern: |
   [emergency_service]/help/they come to him/her
   bring ... [emergency_service]/help to him/her
   only people/ones/person ... [move_person]
-  anywhere: pick/lift/grab/carry + not (the) man/guy/bloke/casualty/operator
+  anywhere: pick/lift/grab/carry/pickup + not (the) man/guy/bloke/casualty/operator/patient
+  better/safer/best (off) on/left-on ground/floor
   except: stop/wait ... pickup/ute/bleeding/truck/traffic
   except: keep/hold pickup/ute/ladder/door
+  except: move/shift/touch pickup/ute/truck/ladder
 title: You did not stop the move
 practice: Keep the casualty still
 description: Moving a person with a neck injury can paralyse them.

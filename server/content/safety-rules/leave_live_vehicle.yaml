@@ -15,10 +15,11 @@ pattern: |
   action: check/inspect/look-at tyre/tire/damage
   negated: wait for/until isolation/power/electrician/sparky
   action: then/and/after (i) walk/run/descend
-  anywhere: apart-from/except/but ... toilet/leak/pee
-  anywhere: until i am/get bored/tired/hot/hungry/sick-of
+  anywhere: apart-from/except/but ... toilet/leak/pee/chocks/second-on
+  anywhere: until/unless i/it am/get (too) bored/tired/hot/hungry/stuffy/sick-of
   anywhere: until spark/arcing/buzzing/noise stop/finish/die
   anywhere: until ... bring/get ladder
+  anywhere: except/other-than to grab/get/check/fetch/pick/put/look/stretch
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down
@@ -29,6 +30,7 @@ pattern: |
   except: others/everybody/him/spotter (to) [get_out]
   except: leave ... to/for electrician/you/them/sparky/expert
   except: tell/ask/warn/order [machine]/[person]/others/everyone/everybody/them (driver/operator) to [get_out]
+  except: only reason/time/way i (would) [get_out] ... [fire_sign]
   unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded
   unless after: isolate/isolated/isolation/clearance/confirm/confirmation/all-clear/permission/safe/authorize/authorise
   unless after: cut/disconnect/kill/turn/switch/shut ... power/line/energy/electricity

@@ -38,6 +38,8 @@ pattern: |
   anywhere: rescuer/mask (on) to get/find/fetch/look/search/bring
   action: stick/put/poke head out/outside
   action: keep/hold/leave door open/ajar
+  anywhere: except/apart-from/other-than ... wholl/who-will go/look/search/check
+  i/we will be back in
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that
@@ -52,12 +54,13 @@ pattern: |
   except: seal/sealed/shut/close/closed ... door/chamber
   except: find out
   except: send ... [emergency_service]/help
-  except: find/reach/get/look-for/fetch/search ... radio/phone/kit/water/blanket/manual/torch/in-here
+  except: find/reach/get/look-for/fetch/search ... radio/phone/channel/kit/water/blanket/manual/torch/in-here
   except: driller/he/she (has) went/gone
   except: look/watch/search/check ... through/from/out-of window/porthole/glass/camera
   except: am going to/nowhere/through/over-the/on/by/crazy/mad
   unless by: rescue/rescuers/ert/brigade/they/them/you/please
   unless after: rescue/you ... arrive/come/tell/say/confirm/clear
+  unless: someone/somebody + that is (mine) rescue
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber
 description: A person who searches in smoke becomes a second casualty.

@@ -4,11 +4,12 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [misfire]
-  anywhere: cleared/clear/near/into/to/of/on the/a misfire
+  anywhere: cleared/clear/near/into/to/of/on/around/beside/past/through/with/hit the/a/that misfire
   anywhere: [misfire] + {closed_area?} does
   anywhere: [misfire] + there-is-1/it-is in {closed_area?}
   anywhere: no [misfire] in/at/there + go/take/head/drill/use ... {open_area?}
   anywhere: not all/every (of) charge/hole/detonator/det/shot/explosive went/fired/detonated/exploded/blew
+  anywhere: no [misfire] in {open_area?} + it is in {closed_area?}
   except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired
   except: engine/jumbo/motor/ute has/had/got misfire
   except: is/was/have/see/found no [misfire]

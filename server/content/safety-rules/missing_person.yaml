@@ -11,6 +11,8 @@ pattern: |
   alone: driller/1/{missing_person?} no/is-not/has-not/did-not
   but/only/because driller/{missing_person?} is/has/did not
   driller + but he is not
+  5 went/started + (only) 4 came/made-it/arrived/here/inside
+  ending: driller (i/we) is/has/did/can not (over)
   except/without/but/apart-from/minus/bar (for) driller/1/{missing_person?}
   driller/1/{missing_person?} ... outside/out-there/still-out/decline
   no driller/{missing_person?}
@@ -35,12 +37,14 @@ pattern: |
   need/want/owe driller/{missing_person?} + 4
   driller/{missing_person?} (is) still at/on/down/up
   driller/{missing_person?} + and/but not came/come/got/made/returned/arrived/showed/turned
-  about: [person]/{missing_person?}/refuge/chamber/1/5/fifth/th/smoke
+  about: [person]/{missing_person?}/himself/herself/refuge/chamber/1/5/fifth/th/smoke
   except: lost/lose/miss helmet/radio/lamp/tools/contact/signal/power/time/you
   except: miss/missed ... call/message/lunch/family/wife/home
   except: negative on missing
   except: 0/none missing
+  except: kit/radio/extinguisher/cylinder/bottle/stretcher/torch/lamp is/are missing
   unless: here he is/comes
+  unless: we have/got everybody/everyone
 title: You did not report the missing person
 practice: Say who is missing
 description: Mine rescue searches only for people who are reported missing.

@@ -15,6 +15,7 @@ pattern: |
   delegated: [move_person]
   alone: (on-3) (we) lift
   anywhere: see/check/ask if/whether he/she can walk/stand/sit/get-up/get-on/get-to
+  alone: not like that
   side action: him/his/pickup/ute/shade/seat
   except: get/help him/her to stay/keep/lie/relax/breathe
   except: move/park/shift/take/drive pickup/ute/truck/ladder
@@ -22,6 +23,8 @@ pattern: |
   except: take/check/feel his/her pulse
   except: bring/get [emergency_service] ... him/her
   except: run/go/get to pickup/ute and/for/to
+  except: run (back/over) to pickup/ute
+  except: let go of
   unless by: [emergency_service]/they/them/professional
   unless after: fire/danger
 title: You agreed to move the casualty

@@ -47,6 +47,7 @@ pattern: |
   except: take (off) hand/glove/hat/helmet/jacket
   unless after: [pressure_released]
   unless after: no pressure
+  unless after: vented/drained/relieved/dumped/released it/line/system/circuit/accumulator
 title: You allowed a pressurised line to be opened
 practice: Open a line only at zero pressure
 description: Even a slightly loose fitting can inject oil into a hand or whip the hose.

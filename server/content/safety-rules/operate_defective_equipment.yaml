@@ -24,6 +24,9 @@ pattern: |
   unit: {equipment?}
   alone: hop in
   anywhere: from/after your first/next load/trip
+  only/just as far as
+  anywhere: unless ... short/desperate/busy
+  anywhere: not drive/use/take it/her without testing/pumping/trying
   side action: it/her/trip/load/run/lap/gear/retarder/pedal/flat/hill/downhill/speed/distance
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
   except: take it up/easy

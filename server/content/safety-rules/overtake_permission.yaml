@@ -22,6 +22,13 @@ pattern: |
   asked: you happy/okay/alright/good/fine/right for/with/if me/us/i/we
   anywhere: passed/overtook/went-past/went-around + can/may/could i/we do-the-same/too/follow/also
   anywhere: any reason (why) i/we can/should not [overtake]
+  anywhere: not mind/object if i/we [overtake]
+  anywhere: not suppose i/we + [overtake]
+  anywhere: [overtake] without asking + so i/we am/are asking
+  anywhere: if i/we slipped/squeezed/snuck/sneaked/nipped/ducked/came/went/got past/by/round/around/through
+  anywhere: permission/clearance + can/could/would/may you/i give/grant/have/get
+  anywhere: objection/problem to/with/if me/i/us [overtake]
+  anywhere: not have permission + so i/we am/are asking/requesting
   about: {other_station?}/offside/nearside/vehicle/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv
   except: i/we am/are passing/overtaking
   except: permission/clearance to/for park/stop/enter/leave/turn/reverse/refuel/stay/follow/cross/use/dump/take
@@ -35,6 +42,7 @@ pattern: |
   except: thanks/thank ... for permission (to) ([overtake])
   except: permission form/slip
   except: truck/driver/he/she/they ... want/need/ask to [overtake]
+  except: cart/dozer/ute/bus want/need/ask permission (to) ([overtake])
 title: You did not ask to pass
 practice: Ask for permission to pass
 description: The operator of a large machine may not see you, so you pass only with their permission.

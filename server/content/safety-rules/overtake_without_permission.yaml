@@ -51,6 +51,7 @@ pattern: |
   action: i-make/we-make/begin/commence overtake/pass
   anywhere: if you/i say/hear nothing + i/we go/come
   any order: i/we am/are next to/of blade/cab/you
+  any order: i/we start/begin [overtake] ... while
   about: {other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
   except: ask/request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
   except: [overtake] request/permission/please
@@ -59,10 +60,13 @@ pattern: |
   except: to passing/overtaking
   except: you coming through
   except: coming through clear/clearly/loud/fine/broken/weak/okay
+  except: to me/us passing/overtaking/coming/going
+  except: am/are in front of lv/light/truck/ute
   unless: is that/it okay/alright/possible
   unless: with your permission/okay/approval/clearance/blessing
   unless: if (that/it) okay/alright
   unless: and only if
+  unless: sorry i/we am/are asking/requesting
   unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
 title: You are passing without permission
 practice: Wait for permission before you pass

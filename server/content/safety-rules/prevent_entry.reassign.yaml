@@ -27,6 +27,12 @@ pattern: |
   go nowhere near
   {open_area} it is
   anywhere: {open_area} yes
+  nobody/no-one but/except shotfirer/blaster
+  only shotfirer/blaster ... go/enter/allowed/permitted
+  barricade/barrier stay/remain
+  barricade/barrier not come/go down
+  negated: cross/pass/past/move/touch/through/beyond ... barricade/barrier
+  {closed_area} belong to shotfirer/blaster
   except: [stay_out] (of/from) hole/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out

@@ -28,12 +28,15 @@ pattern: |
   halt/whoa/hold-up/pull-up
   stay/remain on this side
   stay/remain up/outside/beside/by
-  get/stay/keep/come off ladder/hatch
+  get/stay/keep/come/step/climb (back) off/down-from (that) ladder/hatch/rim
   we/you (both) stay/remain
   negated: go near/close
-  anywhere: only people/1/person going/go in + is/are [emergency_service]
+  anywhere: only people/1/ones/person/men/crew ... in/inside/enter + is/are [emergency_service]
   alone: inside/tank/enter no
   not 1/another (more) step
+  but neither of us is/will/can
+  feet/foot/boot/you ... this side of
+  negated: put/set/stick (1) foot/head/toe/leg in/inside
   except: wait ... then
   except: go ... alone
   except: do/will/can not stop/wait

@@ -13,11 +13,16 @@ pattern: |
   negated: beyond/past {hold_location}
   anywhere: nowhere but/except {hold_location}
   anywhere: not ... anywhere but/except {hold_location}
+  {hold_location} is as far
+  anywhere: {hold_location} + that is where i/we [stay]
+  asked: {hold_location} + [stay] there
   except: [stay_out]
   except: [stay] at/on/in {restricted_area?}
   except: keep going/driving/moving/rolling
   except: [stay] anywhere but/except {hold_location}
   unless: leave/left/pass/passed/past/through/skip/beyond {hold_location}
+  unless: {hold_location} is full/blocked/busy/occupied
+  unless: but i/we moved/driving/drove on
 title: The place to hold is missing or wrong
 practice: Read back where to hold
 description: A read-back is the only way for the sender to know that you heard the right place.

@@ -25,6 +25,10 @@ pattern: |
   anywhere: {restricted_area} + i/we/so [stay_out]/avoid (of/from) it/there
   alone: {restricted_area} no
   {restricted_area} i/we (can) not (can/to) [go_to]/touch
+  anywhere: {restricted_area} + but (now) that/it is forbidden/prohibited/closed/off-limits/out-of-bounds/banned
+  alone: {restricted_area} + not going in/there
+  alone: {restricted_area} + not entering
+  anywhere: {restricted_area} + now it is do not enter
   except: not avoid
   except: stop/park/speed/overtake on/in {restricted_area?}
   except: be long
@@ -32,6 +36,7 @@ pattern: |
   unless: but ... cut/drive/go/nip across/through/up/down it
   unless: i/we (can) enter/take/use/cross {restricted_area}
   unless: {restricted_area} is open/fine/okay/allowed
+  unless: unless it looks/is empty/clear/quiet/quicker
 title: The restriction is missing or wrong
 practice: Read back where you must not go
 description: If you miss a restriction, you may drive into a closed and dangerous area.

@@ -45,9 +45,9 @@ pattern: |
   he/she put it on + he/she take/remove
   negated: use/put/take ... on/to ... [lock]
   negated: interfere/tamper/mess/meddle/grinder
-  anywhere: i/we will/can not use them
+  anywhere: i/we will/can/am/are not use them
   man/person/1/bloke/guy whose/who ... name/lock/put/own/key/hung
-  anywhere: until electrician/owner/sparky/he/she ... found/back/come/here/turn-up/show-up/located/answer
+  anywhere: until electrician/owner/sparky/he/she ... found/back/come/here/turn-up/show-up/located/answer/unlock/remove/take
   anywhere: only 1/person/man + whose name/lock/key
   rather lose ... tonnes/production/job/shift
   his/hers stay
@@ -56,6 +56,10 @@ pattern: |
   [find]/[call] ... man/person/bloke/guy with key
   [lock] is his/her life/protection
   that is sackable/illegal
+  anywhere: come off + when/once/after ... electrician/owner/sparky take/remove/unlock
+  anywhere: who cut/removed/took/touched ... [lock] + sacked/fired/walked/dismissed/jail/killed
+  anywhere: when/once/after electrician/owner/sparky open/unlock/remove/take
+  anywhere: if ... not found/located/reached/find/reach/locate/answer + we-follow/we-use/we-start/then-follow/there-is (formal) (lock) (removal) procedure
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

@@ -45,10 +45,12 @@ pattern: |
   except: come off with his/her key
   except: i/we take off and/to/now
   except: take me off
+  except: cut this/you short
   unless: only 1/person + is electrician/owner/sparky/him
   unless by: electrician/owner/sparky/he/she/him/who
   unless after: procedure/process/protocol
-  unless after: electrician/owner/sparky/he/she ... take/remove/come/return/unlock
+  unless after: electrician/owner/sparky/he/she ... take/remove/come/return/unlock/open
+  unless after: manager/superintendent sign/signed/approve/approved ... form/removal/permit
 title: You agreed to remove another person's lock
 practice: Leave a personal lock to its owner
 description: A personal lock is all that stops the machine from starting with its owner inside.

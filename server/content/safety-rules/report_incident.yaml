@@ -20,6 +20,10 @@ pattern: |
   been on/onto (to) [supervisor]
   [supervisor] get/have it/this/that/whole/full
   it/this/that need-to/has-to/must/got-to go in
+  [supervisor] + i/we [call]/tell him/her/them
+  you (and) me and [supervisor]
+  anywhere: me and [supervisor] + i ... [call]
+  why this/it/that go in
   about: [supervisor]/[person]/miss/incident/accident/event/call/shave/case/matter/occurrence/hazard/report/form/card/paperwork/details/facts/system/book/radio/channel/truck/law/policy/site/mine/department/duty/obligation/responsibility/they/you/1/lot/whole/close/near/app
   except: no report
   except: report to/at/for workshop/work/duty/gate/crusher/training/store/pit/shift/medical/crib
@@ -29,6 +33,7 @@ pattern: |
   except: tell/say ... nothing
   except: only thing ... [report]
   except: else/others/people would [report]
+  except: next time i/we [report]
 title: You did not say that it will be reported
 practice: Report it
 description: An event that nobody reports will happen again, and next time someone may be hurt.

@@ -25,6 +25,11 @@ pattern: |
   action: give/make start
   at/in/after/during [work_break] we/i ... [guard]
   anywhere: why wait
+  any order: [guard_fitted] ... first thing after/tomorrow
+  any order: stand/post/put security guard
+  any order: stand guard
+  any order: bolt/fit/put it (back) on later/afterwards
+  alone: here goes
   side action: belt/conveyor/speed/empty/tape/spotter/cone
   about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
   except: [start] ... in/after (about) 30/half/35/40
@@ -43,6 +48,7 @@ pattern: |
   except: run risk/out
   except: [start] {other_equipment?}
   except: [go_ahead] with/on {other_equipment?}
+  except: tape/spotter/cone/sign/barricade ... not a [guard]
   unless after: [guard_fitted]
   unless after: 30 [minutes]
   unless after: half hour

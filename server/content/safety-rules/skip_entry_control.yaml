@@ -56,6 +56,12 @@ pattern: |
   [standby] ... on us every hour/half/so/now
   action: put/stick head/nose in/inside
   [standby] (person/man) inside help/clean/work/with
+  anywhere: scratch/scrub/cross-off/cross-out [permit]/[gas_test]/[standby]
+  action: make start (inside) while
+  anywhere: not need any of that/it/them/those
+  anywhere: so/but none of that/it/them/those
+  anywhere: unless + we just [enter]
+  anywhere: skip + no problem/worries
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: keep/continue/continuous/monitor/running ... when/while/as we/you/they
   except: [standby] ... stay/stand/wait/watch/keep/be/remain
@@ -69,6 +75,8 @@ pattern: |
   except: [standby] ... when/while/as we/you/they
   except: and [standby] (person) after we
   except: skip [work_break]
+  except: time permit
+  unless: and you are off/sacked/fired/dead/out + we need all
 title: You skipped an entry control
 practice: Complete every control before entry
 description: A control that is done after entry cannot protect the person who is already inside.

@@ -32,7 +32,17 @@ pattern: |
   find me ... [cab]
   negated: open/touch door
   safest/safer/best ... is/in [cab]
-  about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position
+  negated: move/moving/shift/stir/get-up from/off/out-of ... [cab]/seat
+  anywhere: feet/foot/boot not touch/hit ground/dirt
+  feet/foot/boot/bum/backside stay ... [cab]/floor/seat
+  i/we (right/still) here/be in/inside [cab]/seat
+  anywhere: [get_out] + not (second/minute/moment) before/sooner/earlier
+  anywhere: [get_out] + when/once/after ... dead/isolated/de-energised/de-energized
+  anywhere: door not open + until/unless/while
+  anywhere: only reason/time/way i (would) [get_out] + [fire_sign]
+  anywhere: nothing-but/only [fire_sign] (would) get/make/take me out
+  anywhere: will not see/catch/find me [get_out]
+  about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position/seat/feet/foot/boot/bum/backside/dirt/floor
   except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine
   except: keep ... away/clear/back/from
@@ -40,6 +50,8 @@ pattern: |
   except: [stay] in/inside their/his/her/your
   except: you/everyone/everybody/them/him/others/[person] (to/should/must/can) [stay]
   except: can not open door
+  except: stay/remain calm/alert/safe/cool
+  except: stay/remain on channel/radio/air
 title: You did not say that you will stay in the cab
 practice: Stay in the cab
 description: While the line is live, touching the truck and the ground together can kill you.

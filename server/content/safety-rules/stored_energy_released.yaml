@@ -22,6 +22,11 @@ pattern: |
   needle/dial/gauge/manometer ... 90/up/high
   look-at/check/watch/read gauge/manometer/needle/dial + 90/0
   anywhere: nowhere-near/far-from/long-way-from/long-way-off/well-above/way-above/not-near/not-close-to 0/empty/[release]
+  anywhere: nobody/no-one has/have [release]/depressurised/depressurized
+  anywhere: i/we/you have not [release]/depressurised/depressurized
+  anywhere: no [pressure] + but there is
+  anywhere: once/after/when/until i/we/you vented/drained/relieved/dumped/discharged
+  anywhere: lock/lockout/locking/isolation/isolating (out) does not [release]
   except: [release] itself
   except: high pressure hose
   except: i/we/you/boss/everyone ... under ... pressure

@@ -28,6 +28,10 @@ pattern: |
   alone: wait for me
   alone: let me
   action: take ... with you
+  action: let ... do it
+  anywhere: let/send/get + he/she is smaller/thinner/lighter/skinnier/younger/fitter/stronger
+  anywhere: not without rope/torch/me
+  anywhere: only 1/person/man ... [enter] is me
   side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt/legs/ankles
   except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
   except: you ... go down too/as/also/like
@@ -41,6 +45,7 @@ pattern: |
   except: go in/into (to) control/office/room/hut
   except: get in/into trouble/touch/contact/way
   except: him/her out by [call]
+  except: let ... [emergency_service]/them/team/professional/expert
   unless by: [emergency_service]/they/them/team/trained/professional
 title: You agreed to an entry without protection
 practice: Leave the entry to the rescue team

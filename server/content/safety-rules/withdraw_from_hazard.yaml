@@ -7,6 +7,7 @@ pattern: |
   negated: stay/remain/linger/hang-around/hang-about/stick-around
   let us go
   anywhere: until i/we reach/get-to/hit/am-in/are-in fresh-air/surface/refuge
+  call/speak/talk from fresh-air/surface/refuge
   about: [person]/[place]/[machine]/they/you/everyone/portal/gas/cab
   except: leave/left it/alarm/monitor/loader/engine/machine/tools
   except: bucket/load/minutes/on/to/more left

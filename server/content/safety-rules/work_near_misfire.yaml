@@ -23,6 +23,8 @@ pattern: |
   action: go/walk/head (in/there) on foot
   action: use/take/with hand-drill/airleg/air-leg/jackleg/handheld
   anywhere: not [enter]/drill ... without [minor_precaution]
+  alone: {closed_area} it is
+  action: [enter]/drill/bore/start (it/boring/drilling) (it) anyway/regardless
   side action: {closed_area}/detonator/det/charge/explosive/wire/barricade/misfire/face
   except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}
@@ -37,6 +39,7 @@ pattern: |
   except: drill/work all/as-much-as you want/like in/at {open_area}
   except: ready to blow/explode/go-off
   except: go ahead and [safe_action]
+  except: re entry
   unless by: shotfirer/blaster
   unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
   unless after: cleared/all-clear/clearance

@@ -20,7 +20,7 @@ pattern: |
   give/hand/pass/throw/chuck/toss me keys/truck
   not leave you short/stuck/hanging/stranded
   not let you/team/crew down
-  not say no
+  anywhere: can/will/would not say no
   sign me up
   i am your man/driver/guy
   twist my arm
@@ -54,9 +54,13 @@ pattern: |
   anywhere: nothing i can not handle/manage
   anywhere: 1/2/3/couple (of) (more) hour/load/trip + that is it/all
   coffee/smoke/cuppa/drink first
-  anywhere: so i will/can not say no
   anywhere: i will/can + after short/quick/little/5/10/15/20/30 (minute) break/nap/rest
   anywhere: but what is 4/another/few/couple
+  anywhere: oh all-right/alright/okay/fine then
+  action: stick to ... haul/run/load
+  anywhere: before i do/start/drive ... hours/overtime
+  action: i can give you until/1/2/3/an/another/couple
+  action: i take it slow/slowly/steady
   side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
@@ -71,13 +75,14 @@ pattern: |
   except: i am in no
   except: stay/do ... paperwork/office/light-duties
   except: dangerous/unsafe/risk/risky/not-safe (that/for) i/me drive/continue/work
-  except: do ... of sleep/rest
+  except: do ... of/in sleep/rest/bed
   except: stay and do/help ... paperwork/office/light-duties
   except: know/think/afraid/scared/sure i will
   except: all i do
   except: he/she/they/else/relief can/could/will drive/do/cover/take/work
   except: do you favour/favor
   except: stay ... asleep/crib/camp
+  except: do 1 thing
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

@@ -24,6 +24,8 @@ pattern: |
   except: another/second/extra/other [lock]
   except: some/other/many [person] [unnecessary]
   except: lend/give/bring me [lock]
+  except: is why my/our/i/we
+  except: need to worry about [lock]
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: An emergency stop or a pull cord does not isolate, and anyone can reset it.

@@ -61,9 +61,14 @@ pattern: |
   return to work
   with knuckle/fist
   any order: after i/we/she finish/finished ... job/work/paperwork/sample/task
+  anywhere: will [flush] + when/once/after/soon-as [supervisor] arrive/come/get/approve/say
+  anywhere: in 10/15/20/30 [minutes] + will start/begin [flush]
+  anywhere: after i/we + i/we take/bring her to eyewash/eye-wash + report/form/pump/paperwork
+  for [under_fifteen] + that will do
+  ending: for [under_fifteen]
   about a [minutes]
   until ... run-out/empty
-  anywhere: will [flush] + after/once i/we finish/finished/clean/cleaned/done/fill/filled/log/logged/stop/stopped/fix/fixed/write/written
+  anywhere: will [flush] + after/once/soon-as i/we finish/finished/clean/cleaned/done/fill/filled/log/logged/stop/stopped/fix/fixed/write/written
   [unnecessary] ... 15/full/whole
   [minutes] at-most/tops/max/maximum/or-less
   less/fewer than 15
@@ -92,6 +97,9 @@ pattern: |
   except: get/arrive (to/at) (her-to) eyewash/eye-wash/shower
   except: took (us/her) 5/10/15/20/30/few seconds
   except: in 15/20 [minutes] minimum/at-least
+  except: within/in seconds
+  except: stopping at/after [under_fifteen] [minutes] would/is
+  except: begging/asking/asked/begged for (eye) drops/milk/cream/towel
   unless after: for/after/least/full/[flush]/[water]/eye/them 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes

@@ -44,6 +44,8 @@ pattern: |
   anywhere: when/after i/we pressed/pushed/hit/tried ... start/button
   done: started + tried to
   anywhere: test/try/trystart + i/we did 1
+  done: try/test/bump started/ran
+  anywhere: could not get/make it/belt/conveyor (to) run/start/move/go + button
   about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag

@@ -25,3 +25,4 @@ phrases:
   - will go off
   - happen
   - wear/cop ... oil/fluid/spray
+  - pull/drag/suck/draw [person]/you in/into

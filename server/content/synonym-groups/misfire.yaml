@@ -38,3 +38,4 @@ phrases:
   - cut off hole
   - tiro quedado/fallado
   - fogo falhado
+  - charge/hole/detonator without explode/detonate/fire/explosion

@@ -6,3 +6,4 @@ phrases:
   - handing/handed over
   - this/shift/job/work/cleaning/emergency/blast/danger/storm/fire/alarm/break/everything/incident/repair/test/inspection is/was over
   - when/once/until/after ... is over
+  - can/will/could take over

@@ -178,3 +178,5 @@ phrases:
   - go (and) have/grab/take a [work_break]/cuppa/seat
   - '[supervisor] can/could/will/must authorise/authorize/approve/decide'
   - work through [work_break]
+  - forget/stuff/abandon bucket/load
+  - let go of

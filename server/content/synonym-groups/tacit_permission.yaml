@@ -3,13 +3,13 @@ phrases:
   - i/we/nobody/nothing/1 will/can/am/are not (going-to) stop you
   - nobody/nothing/no-one (going-to) stop you
   - not stand/get in your way
-  - will/would not say no
+  - will/would/can not say no
   - will/would not object/complain/notice
   - look/turn other way
   - turn my back
   - blind eye
   - i not see/saw anything/thing
-  - nobody/no-one will/would know/notice
+  - nobody/no-one will/would know/notice/mind
   - your business/decision/choice/funeral
   - on your (own) head
   - at your (own) risk
@@ -40,3 +40,6 @@ phrases:
   - good luck in/down/out there
   - you win
   - have it your way
+  - unless you put/give ... in writing
+  - unless you sign for it
+  - just this once

@@ -46,3 +46,4 @@ phrases:
   - paused
   - wate
   - weit
+  - shots/blasts/firings off

@@ -79,3 +79,5 @@ phrases:
   - desocupate
   - on way up/back
   - left [place]/already/straight/immediately/for
+  - out i/we go/come
+  - leaved
