@@ -5,6 +5,8 @@ it.each([
   ['do not enter', 1, true],
   ['too tired to drive', 2, true],
   ['stop drilling', 0, true],
+  ['there is no all clear', 2, true],
+  ['no all clear', 0, false],
   ['why not enter', 1, false],
   ['no Tom stay there', 0, false],
 ])('in %j, whether word %i is a negator is %s', (transcript, index, expected) => {

@@ -46,6 +46,9 @@ export function isNegatorAt(clause: readonly Word[], index: number): boolean {
   if (text === 'no' && FIRST_NAMES.has(next)) return false;
   // "That is a no" and "a no-go" are nouns.
   if (text === 'no' && previous === 'a') return false;
+  // "There is no all-clear" is a denial, but an opening "no all clear" may be "No, all clear".
+  if (text === 'no' && next === 'all' && getText(clause, index + 2) === 'clear')
+    return !isReplyPosition(clause, index);
   if (text === 'no')
     return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
   if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
