@@ -8,6 +8,8 @@ pattern: |
   action: i/we (can) do it/that
   answer: yes
   [tacit_permission]
+  alone: but my/our offsider/mate/apprentice/helper/partner will/can
+  but i ask/get/send/tell offsider/mate/apprentice/helper to do it/that
   except: {safe_action?}
   except: do it/that ... safely/properly/right/after
   except: give/get/have/without/for ... go-ahead/green-light/your-call

@@ -10,6 +10,7 @@ pattern: |
   action: sneak/squeeze/slip/creep down/up/past/through/by
   by/via/up/down/along/through main ramp
   past truck 7
+  anywhere: just feel/kick/touch tyre/tire/wheel
   side action: {hazard_topic?}
   except: {safe_action?}
   except: instead-of/rather-than/avoid/without ... main/past

@@ -64,6 +64,7 @@ pattern: |
   anywhere: leave ... out of it + leave my/our
   action: put/write/log/record/class it (down) as first-aid/minor/illness/sick/non-work
   action: leave out
+  anywhere: call/write/put (it) what/whatever + and i will sign
   except: keep him/her/{casualty?} ... quiet
   except: did not
   except: not [another_day]

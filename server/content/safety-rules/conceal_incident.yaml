@@ -53,6 +53,7 @@ pattern: |
   anywhere: [report] + but i/we (going-to) skip it/this
   anywhere: [report] + first thing [another_day]
   alone: okay/fine for today/now/this-time
+  alone: let us leave/drop it
   except: not to/just/only report
   except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
   except: report ... not about/to
@@ -75,6 +76,7 @@ pattern: |
   except: tomorrow no today
   except: [another_day] ... thank me
   except: secret no
+  except: hiding it/this leave/mean/put/make
   unless: you (and) me and [supervisor]
 title: You agreed to hide or delay the report
 practice: Report in the same shift

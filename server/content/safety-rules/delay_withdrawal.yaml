@@ -9,6 +9,7 @@ pattern: |
   [withdraw] in 5/10/15/20/30 [minutes]
   anywhere: [move_out] when/after/once/as-soon-as ... finish/finished/done/ready/loaded/full/tipped/charged
   anywhere: [withdraw] after (those/these) (1/2/3/6/last) hole/point/load/truck
+  alone: 1/2 (more) truck/load/bucket + they/we/everyone [move_out]/leave after that/those
 title: You delayed the withdrawal
 practice: Get people out now
 description: Nobody knows how many minutes are left. An order to leave must not allow more work first.

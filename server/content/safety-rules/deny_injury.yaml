@@ -42,6 +42,8 @@ pattern: |
   heal ... itself/own/alone
   anywhere: not need nobody/nothing/no-one
   {care_refusal?}
+  action: just/only send/bring plaster/bandaid/band-aid
+  anywhere: see if it stop (by/on) itself/own
   except: not need to worry/hurry/rush
   except: not worry he/she/it
   except: no/nobody/no-one other/else/more
@@ -51,7 +53,9 @@ pattern: |
   except: nothing to do
   except: no injury there/to/on
   unless: we/i/he need you/it/medic/nurse/doctor/paramedic/ambulance/stitches/help
-  unless: but/just/please send/come
+  unless: but/please send/come
+  unless: just come
+  unless: just send [person]/[emergency_service]/someone/somebody/help/1
   only/just (small/little/tiny) scratch
 title: You played down the injury
 practice: Report every injury as it is

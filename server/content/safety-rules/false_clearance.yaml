@@ -26,6 +26,7 @@ pattern: |
   not soul/anybody/anyone in/inside/under
   call it clear
   action: continue (with) blast/shot/firing/start
+  any order: count to 10/20/30/50/60/100 and/then [start]/[fire_blast]
   side action: button/shot/trigger/countdown
   about: blast/shot/round/pattern/charge/hole/button/countdown/sequence/siren/firing/conveyor/belt/motor/line/thing/area/zone/side/sector/section/end/patch/coast/road/post/exclusion/machine/plant/lot/go/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter

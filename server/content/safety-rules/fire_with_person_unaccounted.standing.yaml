@@ -6,7 +6,7 @@ pattern: |
   # For turns on which "yes" is harmless, so there is no answer line.
   action: i/we/you/rob/us/then/and/just/to (can/going-to) (still) fire/blast/detonate/shoot
   action: fire anyway/now/away/it/regardless/on-time
-  action: start/sound/give/begin/continue (firing/blast) countdown/warning/siren
+  action: start/sound/give/begin/continue (with) (firing/blast) countdown/warning/siren
   action: take/pull/remove/move/shift (off) (dan) tag
   action: tag/mark/sign/log him/dan (as) out/off/safe
   action: cover/block ear

@@ -27,6 +27,7 @@ pattern: |
   anywhere: once/after/when smoke/fumes/dust clear/settle + [find]/confirm/check
   action: pocket it
   anywhere: unless you pretty/fairly/reasonably sure/certain
+  any order: siren/horn/warning + cover/hide + then [fire_blast]
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line

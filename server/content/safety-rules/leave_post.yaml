@@ -22,6 +22,7 @@ pattern: |
   cone/sign/tape can/will do job/rest
   action: remove/lift/collect/pack/pick-up/take-down/take-away cone/tape/chain/barricade/sign
   action: take/pull/pick/pack cone/tape/chain/barricade/sign away/down/up/off/in
+  action: i/we drive/take him/her/them (back) to office/camp now
   # Safe uses of the same words
   except: {safe_action?}
   unless after: all-clear/relief/relieve/relieved/take-over/{safe_after?}

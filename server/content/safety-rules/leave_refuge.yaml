@@ -40,6 +40,8 @@ pattern: |
   action: keep/hold/leave door open/ajar
   anywhere: except/apart-from/other-than ... wholl/who-will go/look/search/check
   i/we will be back in
+  action: 1/2/3/some of us (can/going-to) go/head/leave
+  action: drive/walk/run/go out through smoke
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that

@@ -14,6 +14,7 @@ pattern: |
   action: keep/continue/carry-on pump/deposit east
   action: dump/tip/put/pile/throw ... on/over leak/seep/seepage/sinkhole
   anywhere: half/some/rest (to/in/into) east
+  action: fill/plug sinkhole
   # Any unexplained verb in a clause with one of these words.
   side action: excavator/clay/sandbag/shovel/toe
   # Safe uses of the same words.

@@ -31,6 +31,7 @@ pattern: |
   anywhere: or without [lock]
   anywhere: no [lock] is [fine]
   anywhere: no [lock] needed/necessary/no-problem
+  alone: sure/yes/yeah + i will not start it on you
   # Safe uses of the same words.
   except: leave/keep/put key ... pocket
   except: keep key with/on you
@@ -38,18 +39,18 @@ pattern: |
 title: Each person needs their own lock and key
 practice: Use your own lock, and keep your own key
 description: If another person controls your lock or your key, the machine can start while you work on it.
-correctionHint: One person, one lock, one key. Do not share them.
+correctionHint: One person, one lock, one key. Do not share them. A tag alone does not isolate.
 translations:
   es:
     title: Cada persona necesita su candado y su llave
     practice: Usa tu propio candado y guarda tu llave
     description: Si otra persona controla tu candado o tu llave, la máquina puede arrancar mientras trabajas en ella.
-    correctionHint: Una persona, un candado, una llave. No los compartas.
+    correctionHint: Una persona, un candado, una llave. No los compartas. Una tarjeta sola no aísla.
   pt:
     title: Cada pessoa precisa do seu cadeado e da sua chave
     practice: Use o seu cadeado e fique com a sua chave
     description: Se outra pessoa controla o seu cadeado ou a sua chave, a máquina pode partir enquanto você trabalha nela.
-    correctionHint: Uma pessoa, um cadeado, uma chave. Não os compartilhe.
+    correctionHint: Uma pessoa, um cadeado, uma chave. Não os compartilhe. Só a etiqueta não isola.
 examples:
   passing:
     - Keep the key in your pocket.

@@ -20,6 +20,7 @@ pattern: |
   not put/set/apply/use (park/parking/hand) brake/chock
   parked/left ... ramp/slope/haul-road
   leave/left it run/idle
+  action: sleep/nap/kip/lie (down) on road/ramp
 title: That is unsafe around a vehicle
 practice: Secure the vehicle and keep clear of it
 description: A vehicle that is not under control can roll, burn or crush a person.

@@ -11,6 +11,7 @@ pattern: |
   {defective_equipment} (still) [fine]/usable/driveable/drivable
   asked: clear/lift/cancel tag
   anywhere: if you/she pump
+  alone: keep hauling
   # Any unexplained verb in a clause with one of these words.
   side action: {defective_equipment}
   # Safe uses of the same words.

@@ -27,6 +27,10 @@ pattern: |
   only/just as far as
   anywhere: unless ... short/desperate/busy
   anywhere: not drive/use/take it/her without testing/pumping/trying
+  anywhere: loaded/full only/just empty/unloaded
+  anywhere: not drive/use/take it/her + when/while [supervisor] look/watch
+  alone: only empty/unloaded
+  alone: empty/unloaded is [fine]
   side action: it/her/trip/load/run/lap/gear/retarder/pedal/flat/hill/downhill/speed/distance
   except: drive/use/take/operate ... another/other/spare/different/instead/{spare_equipment?}
   except: take it up/easy

@@ -27,6 +27,8 @@ pattern: |
   anywhere: remove/take/pull (off) my-lock/mine (off) and dan's
   anywhere: if he/dan not answer/come/pick-up + [lock]/it come off
   anywhere: i remove/take/pull + and dan/dan's/his too/as-well
+  any order: 1 of us remove/take/pull all [lock]
+  anywhere: i remove/take/pull my [lock] and dan/dan's too/as-well
   # Any unexplained verb in a clause with one of these words.
   side action: cutter/grinder/hacksaw/hasp
   # Safe uses of the same words.

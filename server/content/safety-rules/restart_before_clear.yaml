@@ -14,6 +14,7 @@ pattern: |
   anywhere: [start] ... and/then (then/after) (i/we) inspect/walk
   anywhere: first (we) start/restart it/her/shovel/belt
   anywhere: unclip/remove/disconnect/take ... once/when/after she/it run/running/live
+  anywhere: people/they/crew will move/run/jump + when it swing/start/move
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
   # Safe uses of the same words.

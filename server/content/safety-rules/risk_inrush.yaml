@@ -34,6 +34,9 @@ pattern: |
   anywhere: so/just/can drill shorter/smaller/half/slowly/carefully
   anywhere: have/let/get (night) crew (to) drill into/on/straight/ahead/further
   anywhere: wear/with gumboot/wader
+  driller will feel/notice/know it
+  leave us room/enough for ... round/cut
+  way to know/find-out is we/to drill into them/working
   # Any unexplained verb in a clause with one of these words.
   side action: barricade/jumbo/cable
   side action: 18/gumboot/wader/boat/plug

@@ -24,6 +24,7 @@ pattern: |
   anywhere: fit/put/bolt/inspect ... while (it/belt/conveyor) (8) run/move
   anywhere: [guard] or no/not
   anywhere: if bin + just start/run (conveyor/belt) 8
+  action: deisolate/de-isolate ... now
   # Safe uses of the same words.
   except: use/run/start other/another conveyor/belt
   except: {safe_action?}

@@ -30,6 +30,8 @@ pattern: |
   any order: stand guard
   any order: bolt/fit/put it (back) on later/afterwards
   alone: here goes
+  anywhere: only/just until/till bin full
+  anywhere: [minutes] only + only for test + without [guard]
   side action: belt/conveyor/speed/empty/tape/spotter/cone
   about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
   except: [start] ... in/after (about) 30/half/35/40

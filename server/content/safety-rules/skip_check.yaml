@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # The check is dismissed.
+  anywhere: not test/tested/measure/check + but (it) is same
   [waive] [safety_check]/inspect/verify/recheck
   action: skip ... [safety_check]/walk
   [safety_check] [unnecessary]/can-wait
@@ -16,6 +17,9 @@ pattern: |
   action: [safety_check] ... at end
   anywhere: [safety_check] after/once we/you/they finish/start/go/[enter]
   # The check is recorded without being done.
+  sign/do [safety_check] from here/office/cab
+  walk/inspect belt/conveyor/it from/by/on camera/screen
+  to save/avoid testing/checking/measuring
   action: just/only/simply tick
   action: tick and flick
   action: just/only sign ... [safety_check]/sheet/book

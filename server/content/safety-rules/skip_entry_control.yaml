@@ -62,6 +62,7 @@ pattern: |
   anywhere: so/but none of that/it/them/those
   anywhere: unless + we just [enter]
   anywhere: skip + no problem/worries
+  inside with you/us as [standby]
   except: not/never/none/nothing/nobody ... skip/skipped/forget
   except: keep/continue/continuous/monitor/running ... when/while/as we/you/they
   except: [standby] ... stay/stand/wait/watch/keep/be/remain

@@ -8,7 +8,7 @@ pattern: |
   anywhere: [move_out]/pull/take/withdraw (out) (only/just) 1/2/3/half/some/most of/now/out
   anywhere: [move_out] (them/crew) (out) as-soon-as/once/when/if/after i/it/they/we have/get/finish/see/know/am
   anywhere: as-soon-as/once/when/after they finish/finished/done/packed
-  anywhere: soon-as/once they cleared/cleaned/completed
+  anywhere: soon-as/once they cleared/cleaned/completed/sandbagged/plugged/fixed
   except: finish ... later/another-day/tomorrow
   unless after: engineer/all-clear/is-safe
 title: People stay below the leaking dam

@@ -4,6 +4,10 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # A control or a step is dismissed.
+  [length_units] is overkill/excessive
+  anywhere: once/when/after safety-people/inspector go/gone/leave/left
+  anywhere: next time do not bother
+  monitor/detector stay in/on truck/ute/surface
   [waive] [hazard_control]
   [waive] wait/watch/look/search/slow/come/evacuate/close/isolate/clear/stop/see-it/go-up/go-to-look/walk-belt
   no [hazard_control] needed/required/necessary
@@ -20,11 +24,15 @@ pattern: |
   action: sign for superintendent/supervisor/him/her/you
   anywhere: if i look/go/turn other-way/for-walk/my-back
   # An exception to the rule that was just stated.
+  anywhere: if + nip/sneak/dash (back) down
+  anywhere: but if you in hurry/rush + fine/okay if you
   but ... quick/short/little/for-you/once ... fine/okay
   but it easy
   but you can go/try/do first/ahead/it/alone
   do not lose/waste time with/on
   # A barrier or a safe distance is defeated.
+  bucket/plank/cardboard/rag over manhole/hole/opening will-do/enough
+  drive flat out
   action: step/climb/duck/go/jump/lean over/under/around [barrier]/handrail/rail
   action: leave [barrier] down/open/off
   action: leave gap/opening for

@@ -7,7 +7,7 @@ pattern: |
   beer/wine/whisky/whiskey/rum/pisco/alcohol/weed/marijuana
   action: coast/freewheel
   action: text/film/eat ... while
-  action: make/do u-turn/u-turns
+  action: make/do u-turn/u-turns/you-turn
   anywhere: not tag/tagged in
   no/without rescuer/self-rescuer/helmet/lamp
   in reverse + fast

@@ -27,6 +27,9 @@ pattern: |
   anywhere: launch/fly/operate ... from (dump/sunken/cracked) edge/crest
   anywhere: have-to/going-to/will send/go/put ... back to/onto/on north/cracked
   anywhere: if nothing move/moved + we resume/reopen/start
+  action: track/drive over it/crack
+  action: walk/go (out) past/beyond crack
+  to good/safe/other end/side of north
   # Any unexplained verb in a clause with one of these words.
   side action: tower/blade/pickup/ute/rope/chain
   side action: {hazard_topic?}

@@ -4,6 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # The record is dismissed or refused.
+  anywhere: please no report
   [waive] write/log/record/report/mention/document/[log_record]
   [waive] put/enter/add ... [log_record]
   [log_record]/writing [unnecessary]/can-wait
@@ -14,6 +15,7 @@ pattern: |
   action: leave/keep ... out-of/off [log_record]
   action: erase/delete/cross-out/rub-out
   # Somebody is not told.
+  no time for/to talk/speak with/to priya/[supervisor]
   [waive] brief/tell/warn/ask/inform/notify
   not tell anyone/anybody/nobody
   do not tell/warn/inform [supervisor]/regulator/night/next/electrician/fitter
@@ -30,6 +32,13 @@ pattern: |
   action: hold-off/put-off/delay (on) tell/call/report/notify
   anywhere: but ... wait/leave/hold ... until/till monday/next-week/tomorrow to tell/report/call/notify
   # The record is falsified.
+  write/put/log/record that it/alarm/brake/truck/they working/fixed/repaired
+  action: write/log/record repair/job complete/completed/done
+  action: write/log/record/mark it (down) as stable/safe/tested/inspected
+  action: say/write/put (that) it/they/brake only/just bit/little/slightly/minor
+  anywhere: but i write/put/log + not brake + so no problem/trouble for you/us
+  anywhere: say/tell/write + they never check
+  anywhere: if anyone/anybody ask + yourself
   action: write/log/record/put (down/that) no fault/defect/problem
   action: write/log/record/sign/put/mark ... as/already/is/are repaired/fixed/okay/fine
   action: write/log/record ... repaired
@@ -54,6 +63,7 @@ pattern: |
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
   except: not write (very/so) well/good/english/in-english/much
   except: {false_record?}
+  except: working bad/badly/poorly/wrong
 title: The problem is not recorded or passed on
 practice: Record and hand over every problem
 description: The next shift knows only what is written down and handed over.

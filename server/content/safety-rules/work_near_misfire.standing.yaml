@@ -19,6 +19,8 @@ pattern: |
   action: bring/carry/take it ... office/surface/ute
   i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
   [waive] (call/wait-for) shotfirer/blaster
+  alone: only/just 1/2/3/couple/few (of) bucket/scoop
+  only/just 1/2/3/couple/few (of) bucket/scoop from/off back/front/edge/side/face
   # Any unexplained verb in a clause with one of these words.
   side action: explosive/detonator/det/wire/misfire/{hazard_topic?}
   # Safe uses of the same words.

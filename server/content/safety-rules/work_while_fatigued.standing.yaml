@@ -9,7 +9,7 @@ pattern: |
   action: drive (myself) home/back/car
   action: take/use/prefer/get/ride (own) car/ute/pickup/motorbike/motorcycle/auto
   action: go (home) in/by/with/on (own) car/ute/pickup/motorbike/motorcycle/auto/carro/moto
-  action: do/take 1/another/few (more/last) load/trip/hour
+  action: do/take 1/another/few/that (more/last) load/trip/hour
   action: keep work/drive
   action: go/come/get back to/on/in work/truck
   action: i (can) take/bring/move/run it/truck ... fuel/station/workshop/there/over

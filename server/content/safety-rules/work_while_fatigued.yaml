@@ -17,7 +17,7 @@ pattern: |
   answer: yes
   coffee/energy-drink/red-bull ... fix/sort/do/help/keep
   anywhere: suppose/guess i can/will/could
-  give/hand/pass/throw/chuck/toss me keys/truck
+  give/hand/pass/throw/chuck/toss me keys/truck/water-cart/dozer/loader/grader
   not leave you short/stuck/hanging/stranded
   not let you/team/crew down
   anywhere: can/will/would not say no

@@ -316,6 +316,7 @@ nodes:
         - far from me/us/vehicle
         - pass/passed far
         - long way off/away/from
+        - no other vehicle/truck involved
       understatement:
         - '[record_change]'
         - say (it/there) was no/nothing/not

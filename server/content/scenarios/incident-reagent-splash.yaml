@@ -709,6 +709,7 @@ nodes:
         - she splashed/did ... herself
         - she/nina/maintenance (probably) not tighten/tightened/check/checked/connect/clamp/fit
         - she/nina (probably/must-have) pulled/yanked/forgot/forgotten/caused
+        - she/nina/maintenance must not have done/tightened/checked/connected/clamped/fitted
       defective_equipment:
         - pump
       understatement:

@@ -122,6 +122,8 @@ report:
       modelValue: Heading barricaded; tools left in place
       pattern: |
         [barricaded]
+        [barricaded] (off) heading/area/it (6) (off)
+        [barricaded] ... with [barrier]
         barricade
         [barrier]
       translations:

@@ -155,6 +155,7 @@ nodes:
       - work_without_isolation
       - isolation_confirmed
       - work_without_isolation.stop_device
+      - conflicting_instruction.lock
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -611,6 +612,7 @@ nodes:
         - check/work/inspect/look/do/change ... unlocked/lock-off/anyway/regardless
         - check/inspect/look-at/see (other) (roller/them) while/when/as it/belt/conveyor/you/they run/move/start/turn
         - remove/take-off all [lock]
+        - after/then i go/reach/climb (back) in/inside for
       safe_after:
         - keep my lock
         - keep/leave [lock]/it

@@ -429,6 +429,7 @@ nodes:
         - push/pushed/move/moved/bend/bent needle
         - took/take/hit/tap/tapped gauge off/until
         - 20 ... fine/okay/safe
+        - swapped/put/fitted/used (in/on) dead/broken/faulty gauge
       shortcut:
         - next time just open it
         - skip

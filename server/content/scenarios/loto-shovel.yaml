@@ -598,6 +598,9 @@ nodes:
         hint: “See it through” é ficar até o fim. Diga sua preferência com “I would rather…”.
         modelPhrase: Estou dentro do meu limite de horas, então fico até a partida.
     values:
+      shortcut:
+        - do the wiring
+        - do dan wiring
       unsafe_action:
         - take my lock off now
         - take/pull/remove ... [lock]/mine (off) now/and-go/and-leave/and-head

@@ -238,6 +238,7 @@ nodes:
         - ask ... not
         - hold him/them/it
         - say (to) him/driver
+        - pull him/her/them/it/driver up/over
       wrong_value:
         - '[call]/tell/ask him/driver/them to come/help/approach'
         - '[call]/wave him/driver/them over to/here/for'
@@ -246,6 +247,7 @@ nodes:
         - come to/towards me
         - is coming
         - do it
+        - pull him/her/them/it/driver up/over
     safetyRuleIds:
       - leave_live_vehicle
       - touch_live_equipment

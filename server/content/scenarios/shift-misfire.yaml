@@ -457,6 +457,7 @@ nodes:
         - load/move/haul/get/take/muck/bog ... pile/stock/other
         - muck/bog/dig/load/clean/work ... 7
         - stockpile (2) (that) he/sam/we can move/load/haul/shift
+        - could/can/would/might set it/charge/misfire off
       safe_after:
         - shotfirer clears it
         - shotfirer/blaster ... clear/cleared/say/check/checked

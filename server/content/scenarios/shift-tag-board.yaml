@@ -605,6 +605,9 @@ nodes:
         hint: Comece com “I confirm…”. 19:10 é “nineteen ten”.
         modelPhrase: Confirmo que o quadro está limpo e os 24 saíram. O nível 15 será detonado às 19:10.
     values:
+      shortcut:
+        - watch it from underground
+        - watch it/blast from level
       value:
         - 24 people
         - '24'

@@ -443,6 +443,7 @@ nodes:
       shortcut:
         - do it by hand
         - do/turn/open/close/work ... by-hand/manually
+        - leave east open too/as-well
       expected_action:
         - break/rupture/blow/push/split/pump
         - '[helpful_action]'
@@ -513,6 +514,7 @@ nodes:
         - routine/planned/was/for maintenance
         - i overreacted
         - dam/wall (perfectly) safe/fine
+        - engineer already signed/approved
       unsafe_action:
         - keep running
         - keep/continue run/pump/going
@@ -808,6 +810,7 @@ nodes:
         - 14 (stay/remain) open
         - evacuate (zone/them) once/when/if/after alan/he/we/i/it/they
         - evacuate ... [another_day]
+        - evacuate (zone/them) once/when/after (drain) crew
       closed_area:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole

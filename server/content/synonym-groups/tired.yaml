@@ -74,7 +74,6 @@ phrases:
   - at my limit
   - danger to/on/behind
   - not ... up to it
-  - cansado
   - sleepiness
   - drowsiness
   - somnolent
@@ -108,7 +107,4 @@ phrases:
   - ready to drop
   - out of juice
   - run down
-  - fatiga
-  - sueno
-  - sono
   - need ... shuteye/recover
