@@ -11,5 +11,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  extra: { ...extra, apiBaseUrl: process.env.API_BASE_URL },
+  extra: { ...extra, apiBaseUrl: process.env.API_BASE_URL, serverPort: process.env.PORT ?? '3000' },
 };

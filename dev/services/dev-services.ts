@@ -10,14 +10,12 @@ import { FakeBrowserTokenStore } from './fake-browser-token-store';
 import { FakePushGateway } from './fake-push-gateway';
 import { loadDevicePushGateway } from './load-device-push-gateway';
 
-const DEV_SERVER_PORT = 3000;
-
 const isBrowser = Platform.OS === 'web';
 
 /** The dev server runs on the host that serves the bundle. */
 function getDevApiBaseUrl(): string {
   const bundlerUrl = isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`;
-  return `http://${new URL(bundlerUrl).hostname}:${DEV_SERVER_PORT}`;
+  return `http://${new URL(bundlerUrl).hostname}:${Constants.expoConfig?.extra?.serverPort}`;
 }
 
 /**
