@@ -11,7 +11,7 @@ export class FakeBrowserAudioPlayer implements AudioPlayer {
   }
 
   play({ text, rate }: PlaybackRequest, stopSignal: AbortSignal): Promise<PlaybackOutcome> {
-    return runWithAudioSession('playback', async (preemptSignal) => {
+    return runWithAudioSession<PlaybackOutcome>('playback', async (preemptSignal) => {
       const voices = speechSynthesis.getVoices();
       const voice = voices.find(({ lang }) => lang.startsWith('en'));
       if (voices.length > 0 && !voice) return 'no_english_voice';
@@ -24,7 +24,7 @@ export class FakeBrowserAudioPlayer implements AudioPlayer {
         await new Promise((resolve) => setTimeout(resolve, SILENT_PLAYBACK_MS));
       }
       return 'ended';
-    });
+    }).catch(() => 'failed');
   }
 
   async clearCache() {}

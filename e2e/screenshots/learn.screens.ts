@@ -1,3 +1,5 @@
+import { es } from '@/lib/i18n/locales/es';
+
 import { ADD_LOCKOUT_TERMS, listTermIds } from '../support/cards';
 import { openScreen } from '../support/controls';
 import { failStorageWrites, omitCatalogueItems } from '../support/failures';
@@ -74,6 +76,13 @@ test('vocabulary set', async ({ page, uiLanguage, texts }) => {
   await page.getByRole('button', { name: texts.vocabulary.openReview }).click();
   await page.getByText(texts.review.recallPrompt).waitFor();
   await captureScreen(page, 'review-front');
+});
+
+test('translated definition', async ({ page }) => {
+  await signInAsLearner(page, { uiLanguage: 'es' });
+  await page.goto('/vocabulary/vocab-lockout-tagout');
+  await page.getByText(es.vocabulary.translate).first().click();
+  await captureText(page, es.vocabulary.hideTranslation, 'vocabulary-translated');
 });
 
 test('vocabulary set with a full disk', async ({ page, uiLanguage, texts }) => {

@@ -38,3 +38,15 @@ test('onboarding', async ({ page, texts }) => {
   await clickButton(page, onboarding.level.skip);
   await captureText(page, errors.saveFailed, 'onboarding-save-error');
 });
+
+test('onboarding with inexact reminders', async ({ page, texts }) => {
+  const { common, onboarding, profile, reminders } = texts;
+  await setNotificationMode(page, 'inexact');
+  await page.goto(await requestSignInLink(createEmailAddress()));
+  await fillField(page, profile.name.label, 'Ana');
+  await clickButton(page, common.actions.continue);
+  await page.getByRole('checkbox', { name: common.workSettings.open_pit }).click();
+  await clickButton(page, common.actions.continue);
+  await page.getByRole('radio', { name: onboarding.reminder.morning }).click();
+  await captureText(page, reminders.exactAlarm.message, 'onboarding-reminder-inexact');
+});

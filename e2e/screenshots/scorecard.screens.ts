@@ -76,6 +76,12 @@ test('scorecard with a corrected turn', async ({ page, uiLanguage, texts }) => {
   await page.getByRole('button', { name: texts.scorecard.share }).waitFor();
   await captureScreen(page, 'scorecard-corrected');
 
+  await page.evaluate(() => {
+    navigator.share = () => Promise.reject(new Error('No share target'));
+  });
+  await clickButton(page, texts.scorecard.share);
+  await captureText(page, texts.errors.unexpected, 'scorecard-share-failed');
+
   await page.goto('/scorecards');
   await captureText(page, texts.progress.scorecards.title, 'scorecard-list-corrected');
 });

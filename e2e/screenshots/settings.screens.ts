@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
 import { clickButton, clickRow, fillField } from '../support/controls';
-import { blockServer, failStorageWrites } from '../support/failures';
+import { blockServer, failStorageWrites, stallRequests } from '../support/failures';
 import { createOperation, readSignInMail, signInAsLearner } from '../support/learner';
 import { captureScreen, captureText, test } from '../support/screenshots';
 import { denyMicrophone } from '../support/voice';
@@ -38,6 +38,21 @@ test('unsynced change', async ({
 
   await clickButton(page, settings.signOut.action);
   await captureText(page, settings.signOut.discard, 'settings-sign-out-unsynced');
+});
+
+test('sign-out during a sync', async ({
+  page,
+  uiLanguage,
+  texts: { common, profile, settings },
+}) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.goto('/settings');
+  await clickRow(page, settings.name);
+  await fillField(page, profile.name.label, 'Ana María');
+  await stallRequests(page, '/sync');
+  await clickButton(page, common.actions.save);
+  await clickButton(page, settings.signOut.action);
+  await captureScreen(page, 'settings-sign-out-syncing');
 });
 
 test('result that the server refused', async ({ page, uiLanguage, texts: { settings } }) => {

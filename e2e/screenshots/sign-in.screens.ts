@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { clickButton, fillField } from '../support/controls';
 import { blockServer, stallRequests } from '../support/failures';
 import {
@@ -45,6 +46,15 @@ test('sign-in by password and code', async ({ page, texts: { auth, errors } }) =
   await page.clock.setSystemTime(Date.now() + 60_000);
   await clickButton(page, auth.code.resend);
   await captureText(page, auth.code.resent, 'sign-in-code-resent');
+});
+
+test('too many attempts', async ({ page, texts: { auth, errors } }) => {
+  const json = { error: { code: 'rate_limited', message: '' } };
+  await page.route(`${API_URL}/auth/email-link`, (route) => route.fulfill({ status: 429, json }));
+  await page.goto('/welcome');
+  await fillField(page, auth.email.label, createEmailAddress());
+  await clickButton(page, auth.welcome.sendLink);
+  await captureText(page, errors.rateLimited, 'welcome-rate-limited');
 });
 
 test('link being checked', async ({ page, texts: { auth } }) => {

@@ -58,6 +58,46 @@ test('failed transcription', async ({ page, texts: { voice }, openRadioCall }) =
   await captureScreen(page, 'composer-transcription-failed');
 });
 
+test('short and interrupted recordings', async ({ page, texts: { voice }, openRadioCall }) => {
+  await installFakeMicrophone(page);
+  await openRadioCall();
+  await page.getByRole('button', { name: voice.composer.hold.start }).click({ delay: 120 });
+  await captureText(page, voice.statuses.too_short, 'composer-too-short');
+
+  await holdMicrophone(page, voice.composer.hold.start);
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.getByText(voice.statuses.interrupted).waitFor();
+  await page.mouse.up();
+  await captureScreen(page, 'composer-interrupted');
+});
+
+test('failed recording', async ({ page, context, texts: { voice }, openRadioCall }) => {
+  await context.grantPermissions(['microphone']);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The device is in use'));
+  });
+  await openRadioCall();
+  await page.getByRole('button', { name: voice.composer.hold.start }).hover();
+  await page.mouse.down();
+  await page.getByText(voice.statuses.recording_failed).waitFor();
+  await page.mouse.up();
+  await captureScreen(page, 'composer-recording-failed');
+});
+
+test('failed playback', async ({ page, texts: { voice }, openRadioCall }) => {
+  const { rolePlay } = await openRadioCall();
+  await page.evaluate(() => {
+    speechSynthesis.getVoices = () => {
+      throw new Error('The speech engine is unavailable');
+    };
+  });
+  await rolePlay.clickButton(voice.playback.rates.slow);
+  await captureText(page, voice.playback.failures.failed, 'playback-failed');
+});
+
 test('silence and offline', async ({ page, context, texts: { voice }, openRadioCall }) => {
   await installFakeMicrophone(page, 0);
   await openRadioCall();
