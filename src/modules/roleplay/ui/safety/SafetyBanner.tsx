@@ -21,6 +21,7 @@ import { AudioButton } from '@/modules/voice';
 
 import { usePromptAudio } from '../../data/use-prompt-audio';
 import type { Answer, Prompt } from '../../logic/conversation-items';
+import { listDistinctViolations } from '../../logic/distinct-violations';
 import type { RolePlayContent } from '../../logic/role-play-content';
 import { getViolationMessage } from '../../logic/violation-message';
 import { ModelPhraseCard } from './ModelPhraseCard';
@@ -47,7 +48,8 @@ export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBanner
   const { node, turn, attempt } = answer;
   const retryNumber = filterAttempts(turn, 'blocked').length;
   const isRecorded = retryNumber > MAX_RETRY_COUNT;
-  const [leadingError, ...otherErrors] = attempt.violations.map((violation) => {
+  const violations = listDistinctViolations(attempt.violations);
+  const [leadingError, ...otherErrors] = violations.map((violation) => {
     const rule = getById(content.safetyRules, violation.ruleId);
     const { key, values } = getViolationMessage(violation, {
       transcript: attempt.transcript,
