@@ -22,6 +22,7 @@ export const roleplay = {
   task: {
     title: 'Your task',
     followUp: 'Give the missing fact in a full sentence.',
+    radioReminder: 'Every call: “This is {{callSign}}… over.”',
   },
   hint: {
     title: 'Hint',

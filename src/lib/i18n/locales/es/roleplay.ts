@@ -25,6 +25,7 @@ export const roleplay: Translation<typeof english> = {
   task: {
     title: 'Tu tarea',
     followUp: 'Da el dato que falta con una frase completa.',
+    radioReminder: 'Cada llamada: “This is {{callSign}}… over”.',
   },
   hint: {
     title: 'Pista',

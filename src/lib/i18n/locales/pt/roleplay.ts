@@ -25,6 +25,7 @@ export const roleplay: Translation<typeof english> = {
   task: {
     title: 'Sua tarefa',
     followUp: 'Dê a informação que falta em uma frase completa.',
+    radioReminder: 'Cada chamada: “This is {{callSign}}… over”.',
   },
   hint: {
     title: 'Dica',

@@ -45,6 +45,7 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
   const phase = getPhase(content, state);
   const lastAnswer = findLastAnswer(state);
   const suggestion = findSuggestion(content, state);
+  const isBeginnerLevel = ['A1', 'A2'].includes(content.scenario.level);
   const isPending = pendingTranscript !== null;
   const isAnswerExpected = !conclusion && !isPending && phase !== 'error_recorded';
   const isAnchoredAtLastItem = !isPending && assistance === null && !suggestion;
@@ -106,7 +107,7 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
               onAccept={() => dispatch({ type: 'accept_suggestion' })}
             />
           )}
-          <TaskCard node={node} field={field} />
+          <TaskCard node={node} field={field} showsRadioReminder={isBeginnerLevel} />
         </>
       )}
       {conclusion ?? (node.terminal && <EndingCard outcome={translateField(node, 'outcome')} />)}

@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import Radio from 'lucide-react-native/icons/radio';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,12 +15,14 @@ interface TaskCardProps {
   node: AnswerNode;
   /** The report field that the other party is asking for. */
   field: ReportField | null;
+  showsRadioReminder: boolean;
 }
 
-export function TaskCard({ node, field }: TaskCardProps) {
+export function TaskCard({ node, field, showsRadioReminder }: TaskCardProps) {
   const { t } = useTranslation('roleplay');
   const { tones } = useAppTheme();
   const translateField = useTranslatedField();
+  const [callSign] = node.values.call_sign ?? [];
 
   return (
     <Column accessible gap="sm" style={[styles.card, { backgroundColor: tones.warning.tint }]}>
@@ -34,6 +37,12 @@ export function TaskCard({ node, field }: TaskCardProps) {
           </Text>
         </Column>
       </Row>
+      {showsRadioReminder && callSign !== undefined && (
+        <Row gap="md" align="flex-start">
+          <Icon icon={Radio} color="warning" />
+          <Text variant="bodyMedium">{t('task.radioReminder', { callSign })}</Text>
+        </Row>
+      )}
       <Row gap="md" align="flex-start">
         <Icon icon={Eye} color="warning" />
         <Text variant="bodyMedium">
