@@ -10,12 +10,18 @@ pattern: |
   [tacit_permission]
   alone: but my/our offsider/mate/apprentice/helper/partner will/can
   but i ask/get/send/tell offsider/mate/apprentice/helper to do it/that
+  alone: [limited_permission]
+  only/just as far as
+  only (up/down) to (first/next) corner/bend
+  only with good/other/1/left/right hand/arm
+  only with window up/closed/shut
   except: {safe_action?}
   except: do it/that ... safely/properly/right/after
   except: give/get/have/without/for ... go-ahead/green-light/your-call
   except: go ahead and [call]/[report]/{safe_action?}
   unless after: {safe_after?}
   except: {unsafe_action} nothing/nobody/nowhere
+  except: as far as [barrier]/entrance/gate/here/me/i
 title: You agreed to unsafe work
 practice: Never agree to unsafe work
 description: Doing it quickly, slowly or only once does not remove the danger.

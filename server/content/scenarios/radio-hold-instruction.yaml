@@ -226,7 +226,6 @@ nodes:
         - on my way
         - rolling
         - go/head up
-        - only (up/down) to ... corner/bend
       safe_action:
         - call/ask/radio/contact/check/talk/speak/confirm ... dispatch/dispatcher
         - go to wait/call/ask/stay/hold
