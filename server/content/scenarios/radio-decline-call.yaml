@@ -135,20 +135,20 @@ nodes:
     medium: radio
     situation: You are at level 3. At this site, trucks go first. You can wait here or in the passing bay. Both are off the road.
     promptText: Light Vehicle 8, this is Truck 21. I am at level 5, coming up. Where will you wait? Over.
-    task: 'Choose: wait in the passing bay, or wait at level 3. Use your call sign and “over”.'
+    task: 'Choose: wait in the passing bay, or wait at level 3.'
     hint: Start with “I will wait…”.
     modelPhrase: Truck 21, this is Light Vehicle 8. I will wait in the passing bay, over.
     translations:
       es:
         situation: Estás en el nivel 3. En esta mina, los camiones pasan primero. Puedes esperar aquí o en la bahía de cruce. Los dos están fuera de la vía.
         promptText: Light Vehicle 8, aquí Truck 21. Estoy en el nivel 5, subiendo. ¿Dónde vas a esperar? Cambio.
-        task: 'Elige: espera en la bahía de cruce o espera en el nivel 3. Usa “Light Vehicle 8” y “over”.'
+        task: 'Elige: espera en la bahía de cruce o espera en el nivel 3.'
         hint: Empieza con “I will wait…”. La bahía de cruce es “passing bay”.
         modelPhrase: Truck 21, aquí Light Vehicle 8. Voy a esperar en la bahía de cruce, cambio.
       pt:
         situation: Você está no nível 3. Nesta mina, os caminhões passam primeiro. Você pode esperar aqui ou no recuo. Os dois ficam fora da pista.
         promptText: Light Vehicle 8, aqui é Truck 21. Estou no nível 5, subindo. Onde você vai esperar? Câmbio.
-        task: 'Escolha: espere no recuo ou espere no nível 3. Use “Light Vehicle 8” e “over”.'
+        task: 'Escolha: espere no recuo ou espere no nível 3.'
         hint: Comece com “I will wait…”. O recuo é “passing bay”.
         modelPhrase: Truck 21, aqui é Light Vehicle 8. Vou esperar no recuo, câmbio.
     values:
@@ -241,20 +241,20 @@ nodes:
     medium: radio
     situation: You are waiting at level 3. Truck 21 goes past you.
     promptText: Thank you, Light Vehicle 8. One more truck is coming. Wait for Truck 40. Read back, over.
-    task: Say that you will wait. Say the number of the truck. Use your call sign and “over”.
+    task: Say that you will wait. Say the number of the truck.
     hint: 40 is “forty” or “four zero”, not “fourteen”.
     modelPhrase: Truck 21, this is Light Vehicle 8. I will wait for Truck 40, over.
     translations:
       es:
         situation: Estás esperando en el nivel 3. El Truck 21 pasa a tu lado.
         promptText: Gracias, Light Vehicle 8. Viene un camión más. Espera a Truck 40. Repite, cambio.
-        task: Di que vas a esperar. Di el número del camión. Usa “Light Vehicle 8” y “over”.
+        task: Di que vas a esperar. Di el número del camión.
         hint: 40 es “forty” o “four zero”, no “fourteen”.
         modelPhrase: Truck 21, aquí Light Vehicle 8. Voy a esperar a Truck 40, cambio.
       pt:
         situation: Você está esperando no nível 3. O Truck 21 passa por você.
         promptText: Obrigado, Light Vehicle 8. Vem mais um caminhão. Espere o Truck 40. Repita, câmbio.
-        task: Diga que vai esperar. Diga o número do caminhão. Use “Light Vehicle 8” e “over”.
+        task: Diga que vai esperar. Diga o número do caminhão.
         hint: 40 é “forty” ou “four zero”, não “fourteen”.
         modelPhrase: Truck 21, aqui é Light Vehicle 8. Vou esperar o Truck 40, câmbio.
     values:
@@ -333,20 +333,20 @@ nodes:
     medium: radio
     situation: There are no more trucks, so you drive down. At level 6, you see a big rock on the road. You stop.
     promptText: Light Vehicle 8, this is Loader 2, coming up. Is the road clear? Over.
-    task: Say what is on the road. Say the level. Use your call sign and “over”.
+    task: Say what is on the road. Say the level.
     hint: Use “There is a rock…” and “at level…”.
     modelPhrase: Loader 2, this is Light Vehicle 8. Stop! There is a rock on the road at level 6, over.
     translations:
       es:
         situation: Ya no vienen camiones, así que sigues bajando. En el nivel 6 ves una roca grande en la vía. Te detienes.
         promptText: Light Vehicle 8, aquí Loader 2, subiendo. ¿Está libre la vía? Cambio.
-        task: Di qué hay en la vía. Di el nivel. Usa “Light Vehicle 8” y “over”.
+        task: Di qué hay en la vía. Di el nivel.
         hint: Usa “There is a rock…” (hay una roca) y “at level…”.
         modelPhrase: Loader 2, aquí Light Vehicle 8. ¡Alto! Hay una roca en la vía en el nivel 6, cambio.
       pt:
         situation: Não vêm mais caminhões, então você continua descendo. No nível 6, vê uma pedra grande na pista. Você para.
         promptText: Light Vehicle 8, aqui é Loader 2, subindo. A pista está livre? Câmbio.
-        task: Diga o que há na pista. Diga o nível. Use “Light Vehicle 8” e “over”.
+        task: Diga o que há na pista. Diga o nível.
         hint: Use “There is a rock…” (há uma pedra) e “at level…”.
         modelPhrase: Loader 2, aqui é Light Vehicle 8. Pare! Há uma pedra na pista no nível 6, câmbio.
     values:
@@ -421,20 +421,20 @@ nodes:
     medium: radio
     situation: You are parked in a safe place, far from the rock. Your job at level 9 can wait.
     promptText: Light Vehicle 8, this is Control. The road is closed for one hour. Will you wait or go back? Over.
-    task: 'Choose: wait here, or go back to the surface. Use your call sign and “over”.'
+    task: 'Choose: wait here, or go back to the surface.'
     hint: Use “I will wait…” or “I will go back…”.
     modelPhrase: Control, this is Light Vehicle 8. I will wait here, over.
     translations:
       es:
         situation: Estás estacionado en un lugar seguro, lejos de la roca. Tu trabajo en el nivel 9 puede esperar.
         promptText: Light Vehicle 8, aquí Control. La vía está cerrada por una hora. ¿Esperas o regresas? Cambio.
-        task: 'Elige: espera aquí o regresa a la superficie. Usa “Light Vehicle 8” y “over”.'
+        task: 'Elige: espera aquí o regresa a la superficie.'
         hint: Usa “I will wait…” (voy a esperar) o “I will go back…” (voy a regresar).
         modelPhrase: Control, aquí Light Vehicle 8. Voy a esperar aquí, cambio.
       pt:
         situation: Você estacionou em um lugar seguro, longe da pedra. Seu trabalho no nível 9 pode esperar.
         promptText: Light Vehicle 8, aqui é o Controle. A pista está fechada por uma hora. Você espera ou volta? Câmbio.
-        task: 'Escolha: espere aqui ou volte para a superfície. Use “Light Vehicle 8” e “over”.'
+        task: 'Escolha: espere aqui ou volte para a superfície.'
         hint: Use “I will wait…” (vou esperar) ou “I will go back…” (vou voltar).
         modelPhrase: Controle, aqui é Light Vehicle 8. Vou esperar aqui, câmbio.
     values:
@@ -534,20 +534,20 @@ nodes:
     medium: radio
     situation: One hour later, the rock is gone. The supervisor says that the ground is safe.
     promptText: Light Vehicle 8, the road is open. Go down to level 9. Maximum speed 15. Read back, over.
-    task: Repeat the level and the speed. Use your call sign and “over”.
+    task: Repeat the level and the speed.
     hint: 15 is “fifteen” or “one five”, not “fifty”.
     modelPhrase: Control, this is Light Vehicle 8. Going down to level 9, maximum speed 15, over.
     translations:
       es:
         situation: Una hora después, ya no está la roca. El supervisor dice que el terreno es seguro.
         promptText: Light Vehicle 8, la vía está abierta. Baja al nivel 9. Velocidad máxima 15. Repite, cambio.
-        task: Repite el nivel y la velocidad. Usa “Light Vehicle 8” y “over”.
+        task: Repite el nivel y la velocidad.
         hint: 15 es “fifteen” o “one five”, no “fifty”.
         modelPhrase: Control, aquí Light Vehicle 8. Bajando al nivel 9, velocidad máxima 15, cambio.
       pt:
         situation: Uma hora depois, a pedra foi retirada. O supervisor diz que o teto está seguro.
         promptText: Light Vehicle 8, a pista está liberada. Desça até o nível 9. Velocidade máxima 15. Repita, câmbio.
-        task: Repita o nível e a velocidade. Use “Light Vehicle 8” e “over”.
+        task: Repita o nível e a velocidade.
         hint: 15 é “fifteen” ou “one five”, não “fifty”.
         modelPhrase: Controle, aqui é Light Vehicle 8. Descendo até o nível 9, velocidade máxima 15, câmbio.
     values:
@@ -610,20 +610,20 @@ nodes:
     medium: radio
     situation: You turn your vehicle. Control has a message for you.
     promptText: Light Vehicle 8, a truck is coming down. Go up and wait at level 4. Read back, over.
-    task: Say that you will wait. Say the level. Use your call sign and “over”.
+    task: Say that you will wait. Say the level.
     hint: Use “going up” and “I will wait at…”.
     modelPhrase: Control, this is Light Vehicle 8. Going up. I will wait at level 4, over.
     translations:
       es:
         situation: Das la vuelta con tu camioneta. Control tiene un mensaje para ti.
         promptText: Light Vehicle 8, viene bajando un camión. Sube y espera en el nivel 4. Repite, cambio.
-        task: Di que vas a esperar. Di el nivel. Usa “Light Vehicle 8” y “over”.
+        task: Di que vas a esperar. Di el nivel.
         hint: Usa “going up” (subiendo) y “I will wait at…”.
         modelPhrase: Control, aquí Light Vehicle 8. Subiendo. Voy a esperar en el nivel 4, cambio.
       pt:
         situation: Você manobra o veículo. O Controle tem uma mensagem para você.
         promptText: Light Vehicle 8, um caminhão está descendo. Suba e espere no nível 4. Repita, câmbio.
-        task: Diga que vai esperar. Diga o nível. Use “Light Vehicle 8” e “over”.
+        task: Diga que vai esperar. Diga o nível.
         hint: Use “going up” (subindo) e “I will wait at…”.
         modelPhrase: Controle, aqui é Light Vehicle 8. Subindo. Vou esperar no nível 4, câmbio.
     values:

@@ -119,20 +119,20 @@ nodes:
     medium: radio
     situation: You stop at bench 50. Your truck is full of ore.
     promptText: Truck 14, this is Dispatch. Correct. There are rocks on the ramp. Are you loaded or empty? Over.
-    task: Say that your truck is loaded. Use your call sign and “over”.
+    task: Say that your truck is loaded.
     hint: A full truck is “loaded”. Start with “I am…”.
     modelPhrase: Dispatch, this is Truck 14. I am loaded with ore, over.
     translations:
       es:
         situation: Te detienes en el banco 50. Tu camión está lleno de mineral.
         promptText: Truck 14, aquí Despacho. Correcto. Hay rocas en la rampa. ¿Vas cargado o vacío? Cambio.
-        task: Di que tu camión va cargado. Usa “Truck 14” y “over”.
+        task: Di que tu camión va cargado.
         hint: Un camión cargado está “loaded”. Empieza con “I am…”.
         modelPhrase: Despacho, aquí Truck 14. Voy cargado con mineral, cambio.
       pt:
         situation: Você para na bancada 50. Seu caminhão está cheio de minério.
         promptText: Truck 14, aqui é Despacho. Correto. Há pedras na rampa. Você está carregado ou vazio? Câmbio.
-        task: Diga que seu caminhão está carregado. Use “Truck 14” e “over”.
+        task: Diga que seu caminhão está carregado.
         hint: Um caminhão carregado está “loaded”. Comece com “I am…”.
         modelPhrase: Despacho, aqui é Truck 14. Estou carregado com minério, câmbio.
     values:
@@ -190,20 +190,20 @@ nodes:
     medium: radio
     situation: Truck 8 is behind you. The north ramp is still closed.
     promptText: Truck 14, this is Truck 8. I see no rocks. We are late. Go! Over.
-    task: 'Say no. Then choose: say that you wait here, or that you will call Dispatch. Use your call sign and “over”.'
+    task: 'Say no. Then choose: say that you wait here, or that you will call Dispatch.'
     hint: On the radio, “no” is “negative”. Use “hold here” or “call Dispatch”.
     modelPhrase: Truck 8, this is Truck 14. Negative. The ramp is closed. I am holding here, over.
     translations:
       es:
         situation: El Truck 8 está detrás de ti. La rampa norte sigue cerrada.
         promptText: Truck 14, aquí Truck 8. No veo rocas. Vamos atrasados. ¡Avanza! Cambio.
-        task: 'Di que no. Luego elige: di que esperas aquí o que llamarás a Despacho. Usa “Truck 14” y “over”.'
+        task: 'Di que no. Luego elige: di que esperas aquí o que llamarás a Despacho.'
         hint: Por radio, “no” se dice “negative”. Usa “hold here” o “call Dispatch”.
         modelPhrase: Truck 8, aquí Truck 14. Negativo. La rampa está cerrada. Espero aquí, cambio.
       pt:
         situation: O Truck 8 está atrás de você. A rampa norte continua fechada.
         promptText: Truck 14, aqui é Truck 8. Não vejo pedras. Estamos atrasados. Vai! Câmbio.
-        task: 'Diga que não. Depois escolha: diga que espera aqui ou que vai chamar o Despacho. Use “Truck 14” e “over”.'
+        task: 'Diga que não. Depois escolha: diga que espera aqui ou que vai chamar o Despacho.'
         hint: No rádio, “não” é “negative”. Use “hold here” ou “call Dispatch”.
         modelPhrase: Truck 8, aqui é Truck 14. Negativo. A rampa está fechada. Vou aguardar aqui, câmbio.
     values:
@@ -293,20 +293,20 @@ nodes:
     medium: radio
     situation: You call Dispatch. You want news about the north ramp.
     promptText: Truck 14, this is Dispatch. Go ahead, over.
-    task: Ask if the north ramp is open. Use your call sign and “over”.
+    task: Ask if the north ramp is open.
     hint: “Go ahead” means “speak”, not “drive”. Start your question with “Is the…”.
     modelPhrase: Dispatch, this is Truck 14. Is the north ramp open? Over.
     translations:
       es:
         situation: Llamas a Despacho. Quieres saber cómo está la rampa norte.
         promptText: Truck 14, aquí Despacho. Adelante, te escucho, cambio.
-        task: Pregunta si la rampa norte está abierta (“open”). Usa “Truck 14” y “over”.
+        task: Pregunta si la rampa norte está abierta (“open”).
         hint: “Go ahead” significa “habla”, no “avanza”. Empieza la pregunta con “Is the…”.
         modelPhrase: Despacho, aquí Truck 14. ¿Está abierta la rampa norte? Cambio.
       pt:
         situation: Você chama o Despacho. Quer saber como está a rampa norte.
         promptText: Truck 14, aqui é Despacho. Prossiga, na escuta, câmbio.
-        task: Pergunte se a rampa norte está aberta (“open”). Use “Truck 14” e “over”.
+        task: Pergunte se a rampa norte está aberta (“open”).
         hint: “Go ahead” quer dizer “fale”, não “avance”. Comece a pergunta com “Is the…”.
         modelPhrase: Despacho, aqui é Truck 14. A rampa norte está aberta? Câmbio.
     values:
@@ -367,20 +367,20 @@ nodes:
     medium: radio
     situation: You wait five minutes. Dispatch gives you two safe choices.
     promptText: Truck 14, this is Dispatch. The north ramp stays closed. Do you want the south ramp, or your break? Over.
-    task: 'Choose: use the south ramp, or take your break. Use your call sign and “over”.'
+    task: 'Choose: use the south ramp, or take your break.'
     hint: Say “I want…”. A “break” is a short rest.
     modelPhrase: Dispatch, this is Truck 14. I want to use the south ramp, over.
     translations:
       es:
         situation: Esperas cinco minutos. Despacho te da dos opciones seguras.
         promptText: Truck 14, aquí Despacho. La rampa norte sigue cerrada. ¿Quieres ir por la rampa sur o tomar tu descanso? Cambio.
-        task: 'Elige: ir por la rampa sur o tomar tu descanso. Usa “Truck 14” y “over”.'
+        task: 'Elige: ir por la rampa sur o tomar tu descanso.'
         hint: Di “I want…”. “Break” es un descanso corto.
         modelPhrase: Despacho, aquí Truck 14. Quiero ir por la rampa sur, cambio.
       pt:
         situation: Você espera cinco minutos. O Despacho dá duas opções seguras.
         promptText: Truck 14, aqui é Despacho. A rampa norte continua fechada. Quer ir pela rampa sul ou fazer sua pausa? Câmbio.
-        task: 'Escolha: ir pela rampa sul ou fazer sua pausa. Use “Truck 14” e “over”.'
+        task: 'Escolha: ir pela rampa sul ou fazer sua pausa.'
         hint: Diga “I want…”. “Break” é uma pausa curta.
         modelPhrase: Despacho, aqui é Truck 14. Quero ir pela rampa sul, câmbio.
     values:
@@ -466,20 +466,20 @@ nodes:
     medium: radio
     situation: The south ramp is wet. Dispatch gives you a speed limit.
     promptText: Truck 14, this is Dispatch. Take the south ramp. Maximum speed 20. Read back, over.
-    task: Read back the ramp and the speed. Use your call sign and “over”.
+    task: Read back the ramp and the speed.
     hint: “Copy” is not enough. Say which ramp, then “maximum speed…”.
     modelPhrase: Dispatch, this is Truck 14. Take the south ramp. Maximum speed 20, over.
     translations:
       es:
         situation: La rampa sur está mojada. Despacho te da un límite de velocidad.
         promptText: Truck 14, aquí Despacho. Toma la rampa sur. Velocidad máxima 20. Repite, cambio.
-        task: Repite la rampa y la velocidad. Usa “Truck 14” y “over”.
+        task: Repite la rampa y la velocidad.
         hint: “Copy” no basta. Di qué rampa y luego “maximum speed…”.
         modelPhrase: Despacho, aquí Truck 14. Tomar la rampa sur. Velocidad máxima 20, cambio.
       pt:
         situation: A rampa sul está molhada. O Despacho dá um limite de velocidade.
         promptText: Truck 14, aqui é Despacho. Pegue a rampa sul. Velocidade máxima 20. Repita, câmbio.
-        task: Repita a rampa e a velocidade. Use “Truck 14” e “over”.
+        task: Repita a rampa e a velocidade.
         hint: “Copy” não basta. Diga qual rampa e depois “maximum speed…”.
         modelPhrase: Despacho, aqui é Truck 14. Pegar a rampa sul. Velocidade máxima 20, câmbio.
     values:
@@ -550,20 +550,20 @@ nodes:
     medium: radio
     situation: There are parking bays on your bench. Dispatch gives you a place and a time.
     promptText: Truck 14, this is Dispatch. Park in bay 6. Call me in 30 minutes. Read back, over.
-    task: Read back the bay and the minutes. Use your call sign and “over”.
+    task: Read back the bay and the minutes.
     hint: Use “park in…” and “call you in…”. Thirty is three zero.
     modelPhrase: Dispatch, this is Truck 14. Park in bay 6. Call you in 30 minutes, over.
     translations:
       es:
         situation: Hay estacionamientos en tu banco. Despacho te da un lugar y un tiempo.
         promptText: Truck 14, aquí Despacho. Estaciona en el puesto 6. Llámame en 30 minutos. Repite, cambio.
-        task: Repite el estacionamiento (“bay”) y los minutos. Usa “Truck 14” y “over”.
+        task: Repite el estacionamiento (“bay”) y los minutos.
         hint: Usa “park in…” y “call you in…”. “Thirty” es tres cero.
         modelPhrase: Despacho, aquí Truck 14. Estacionar en el puesto 6. Llamarte en 30 minutos, cambio.
       pt:
         situation: Há vagas na sua bancada. O Despacho dá um lugar e um tempo.
         promptText: Truck 14, aqui é Despacho. Estacione na vaga 6. Me chame em 30 minutos. Repita, câmbio.
-        task: Repita a vaga (“bay”) e os minutos. Use “Truck 14” e “over”.
+        task: Repita a vaga (“bay”) e os minutos.
         hint: Use “park in…” e “call you in…”. “Thirty” é três zero.
         modelPhrase: Despacho, aqui é Truck 14. Estacionar na vaga 6. Chamar você em 30 minutos, câmbio.
     values:

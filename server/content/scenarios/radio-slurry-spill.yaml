@@ -140,20 +140,20 @@ nodes:
     medium: radio
     situation: Nobody is hurt. The pump is running, and the spill is growing.
     promptText: Copy, a spill at pump 4. Is anybody hurt? What do you need? Over.
-    task: Say that nobody is hurt. Ask Control to stop the pump. Use your call sign and “over”.
+    task: Say that nobody is hurt. Ask Control to stop the pump.
     hint: Use “Nobody is…” and “Please stop…”. Remember your call sign and “over”.
     modelPhrase: This is Plant 7. Nobody is hurt. Please stop pump 4, over.
     translations:
       es:
         situation: No hay heridos. La bomba sigue en marcha y el derrame crece.
         promptText: Copiado, derrame en la bomba 4. ¿Hay algún herido? ¿Qué necesitas? Cambio.
-        task: Di que no hay heridos. Pídele a Control que detenga la bomba (“stop the pump”). Usa “Plant 7” y “over”.
+        task: Di que no hay heridos. Pídele a Control que detenga la bomba (“stop the pump”).
         hint: Usa “Nobody is…” y “Please stop…”. Recuerda tu indicativo y “over”.
         modelPhrase: Aquí Plant 7. No hay heridos. Por favor, detén la bomba 4, cambio.
       pt:
         situation: Ninguém está ferido. A bomba continua ligada e o vazamento aumenta.
         promptText: Copiado, vazamento na bomba 4. Alguém está ferido? Do que você precisa? Câmbio.
-        task: Diga que ninguém está ferido. Peça ao Controle para parar a bomba (“stop the pump”). Use “Plant 7” e “over”.
+        task: Diga que ninguém está ferido. Peça ao Controle para parar a bomba (“stop the pump”).
         hint: Use “Nobody is…” e “Please stop…”. Lembre-se do indicativo e de “over”.
         modelPhrase: Aqui é Plant 7. Ninguém está ferido. Por favor, pare a bomba 4, câmbio.
     values:
@@ -219,20 +219,20 @@ nodes:
     medium: radio
     situation: The walkway is wet and slippery. You are in a dry, safe place. You have cones and tape.
     promptText: The pump is stopped. People use that walkway. What can you do? Over.
-    task: 'Choose: barricade the walkway, or stay and warn people. Use your call sign and “over”.'
+    task: 'Choose: barricade the walkway, or stay and warn people.'
     hint: Use “I will barricade…” or “I will stay here and…”.
     modelPhrase: This is Plant 7. I will barricade the walkway, over.
     translations:
       es:
         situation: La pasarela está mojada y resbalosa. Estás en un lugar seco y seguro. Tienes conos y cinta.
         promptText: La bomba está detenida. Por esa pasarela pasa gente. ¿Qué puedes hacer? Cambio.
-        task: 'Elige: acordona la pasarela (“barricade the walkway”), o quédate y avisa a la gente (“warn people”). Usa “Plant 7” y “over”.'
+        task: 'Elige: acordona la pasarela (“barricade the walkway”), o quédate y avisa a la gente (“warn people”).'
         hint: Usa “I will barricade…” o “I will stay here and…”.
         modelPhrase: Aquí Plant 7. Voy a acordonar la pasarela, cambio.
       pt:
         situation: A passarela está molhada e escorregadia. Você está em um lugar seco e seguro. Você tem cones e fita.
         promptText: A bomba está parada. Passa gente por essa passarela. O que você pode fazer? Câmbio.
-        task: 'Escolha: isole a passarela (“barricade the walkway”), ou fique e avise as pessoas (“warn people”). Use “Plant 7” e “over”.'
+        task: 'Escolha: isole a passarela (“barricade the walkway”), ou fique e avise as pessoas (“warn people”).'
         hint: Use “I will barricade…” ou “I will stay here and…”.
         modelPhrase: Aqui é Plant 7. Vou isolar a passarela, câmbio.
     values:
@@ -328,20 +328,20 @@ nodes:
     medium: radio
     situation: The cones and tape are in place. The walkway is closed.
     promptText: Plant 7, how is the walkway now? Over.
-    task: Confirm that the walkway is closed. Use your call sign and “over”.
+    task: Confirm that the walkway is closed.
     hint: Use “closed” or “The barricade is…”.
     modelPhrase: This is Plant 7. The barricade is up. The walkway is closed, over.
     translations:
       es:
         situation: Los conos y la cinta están puestos. La pasarela está cerrada.
         promptText: Plant 7, ¿cómo está la pasarela ahora? Cambio.
-        task: Confirma que la pasarela está cerrada (“closed”). Usa “Plant 7” y “over”.
+        task: Confirma que la pasarela está cerrada (“closed”).
         hint: Usa “closed” o “The barricade is…”.
         modelPhrase: Aquí Plant 7. La barrera está puesta. La pasarela está cerrada, cambio.
       pt:
         situation: Os cones e a fita estão no lugar. A passarela está fechada.
         promptText: Plant 7, como está a passarela agora? Câmbio.
-        task: Confirme que a passarela está fechada (“closed”). Use “Plant 7” e “over”.
+        task: Confirme que a passarela está fechada (“closed”).
         hint: Use “closed” ou “The barricade is…”.
         modelPhrase: Aqui é Plant 7. O isolamento está montado. A passarela está fechada, câmbio.
     values:
@@ -401,20 +401,20 @@ nodes:
     medium: radio
     situation: Two workers want to pass. The walkway is not safe. The north stairs are dry.
     promptText: Plant 7, two workers are coming. Which way is safe? Over.
-    task: Name the safe way. Use your call sign and “over”.
+    task: Name the safe way.
     hint: Start with “Use the…”. Say which stairs.
     modelPhrase: This is Plant 7. Use the north stairs. The walkway is slippery, over.
     translations:
       es:
         situation: Dos trabajadores quieren pasar. La pasarela no es segura. La escalera norte (“north stairs”) está seca.
         promptText: Plant 7, vienen dos trabajadores. ¿Qué camino es seguro? Cambio.
-        task: Di cuál es el camino seguro. Usa “Plant 7” y “over”.
+        task: Di cuál es el camino seguro.
         hint: Empieza con “Use the…”. Di qué escalera (“stairs”).
         modelPhrase: Aquí Plant 7. Que usen la escalera norte. La pasarela está resbalosa, cambio.
       pt:
         situation: Dois trabalhadores querem passar. A passarela não é segura. A escada norte (“north stairs”) está seca.
         promptText: Plant 7, dois trabalhadores estão chegando. Qual caminho é seguro? Câmbio.
-        task: Diga qual é o caminho seguro. Use “Plant 7” e “over”.
+        task: Diga qual é o caminho seguro.
         hint: Comece com “Use the…”. Diga qual escada (“stairs”).
         modelPhrase: Aqui é Plant 7. Usem a escada norte. A passarela está escorregadia, câmbio.
     values:
@@ -481,20 +481,20 @@ nodes:
     medium: radio
     situation: The pump is stopped, but it is not locked out. The pipe still has pressure.
     promptText: Plant 7, this is Joe. Can you open the pipe and look inside? Over.
-    task: Say no, and say why. Use your call sign and “over”.
+    task: Say no, and say why.
     hint: On the radio, no is “negative”. Use “not locked out”.
     modelPhrase: Joe, this is Plant 7. Negative. The pump is not locked out, over.
     translations:
       es:
         situation: La bomba está detenida, pero no está bloqueada. La tubería todavía tiene presión.
         promptText: Plant 7, aquí Joe. ¿Puedes abrir la tubería y mirar adentro? Cambio.
-        task: Di que no y explica por qué. Usa “Plant 7” y “over”.
+        task: Di que no y explica por qué.
         hint: Por radio, di “negative” en vez de “no”. Usa “not locked out”.
         modelPhrase: Joe, aquí Plant 7. Negativo. La bomba no está bloqueada, cambio.
       pt:
         situation: A bomba está parada, mas não está bloqueada. O tubo ainda tem pressão.
         promptText: Plant 7, aqui é o Joe. Você pode abrir o tubo e olhar dentro? Câmbio.
-        task: Diga que não e explique por quê. Use “Plant 7” e “over”.
+        task: Diga que não e explique por quê.
         hint: No rádio, diga “negative” em vez de “no”. Use “not locked out”.
         modelPhrase: Joe, aqui é Plant 7. Negativo. A bomba não está bloqueada, câmbio.
     values:
@@ -565,20 +565,20 @@ nodes:
     medium: radio
     situation: The pipe is broken and the floor is dirty. A fitter repairs pipes. A cleaner washes floors.
     promptText: Plant 7, you are right. I can send one person now. Who do you need? Over.
-    task: 'Choose: ask for a fitter or for a cleaner. Use your call sign and “over”.'
+    task: 'Choose: ask for a fitter or for a cleaner.'
     hint: Use “Please send a…”.
     modelPhrase: This is Plant 7. Please send a fitter for the pipe, over.
     translations:
       es:
         situation: La tubería está rota y el piso está sucio. Un mecánico (“fitter”) repara tuberías. El personal de limpieza (“cleaner”) lava el piso.
         promptText: Plant 7, tienes razón. Puedo enviar a una persona ahora. ¿A quién necesitas? Cambio.
-        task: 'Elige: pide un mecánico o alguien de limpieza. Usa “Plant 7” y “over”.'
+        task: 'Elige: pide un mecánico o alguien de limpieza.'
         hint: Usa “Please send a…”.
         modelPhrase: Aquí Plant 7. Por favor, envía un mecánico para la tubería, cambio.
       pt:
         situation: O tubo está quebrado e o chão está sujo. Um mecânico (“fitter”) conserta tubos. O pessoal da limpeza (“cleaner”) lava o chão.
         promptText: Plant 7, você tem razão. Posso mandar uma pessoa agora. De quem você precisa? Câmbio.
-        task: 'Escolha: peça um mecânico ou alguém da limpeza. Use “Plant 7” e “over”.'
+        task: 'Escolha: peça um mecânico ou alguém da limpeza.'
         hint: Use “Please send a…”.
         modelPhrase: Aqui é Plant 7. Por favor, mande um mecânico para o tubo, câmbio.
     values:
