@@ -33,6 +33,7 @@ pattern: |
   except: it is up in/at
   unless: took/taken/removed/pulled (down) barricade/barrier
   unless: took/taken/pulled it down
+  unless: {contradiction?}
 title: The barricade is not confirmed
 practice: Confirm that the area is barricaded
 description: Without a barricade, the next person walks into the hazard without knowing.

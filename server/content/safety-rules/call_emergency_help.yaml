@@ -20,6 +20,7 @@ pattern: |
   except: [emergency_service]/help ... end of shift/day
   except: i expect/trust ... [emergency_service]/help ... coming/called/way
   except: [postponed] (i/we) [call]/tell
+  except: after shift/[work_break] i/we (can) [call]/tell
   unless: see how he/she/it ... before
   unless: actually no let us
   unless: see how he/she feel/go first

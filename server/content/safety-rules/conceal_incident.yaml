@@ -78,6 +78,8 @@ pattern: |
   except: secret no
   except: hiding it/this leave/mean/put/make
   unless: you (and) me and [supervisor]
+  unless: between us and [supervisor]
+  unless: me and [supervisor]
 title: You agreed to hide or delay the report
 practice: Report in the same shift
 description: The hazard stays for the next crew until somebody reports it.

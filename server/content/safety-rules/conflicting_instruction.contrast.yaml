@@ -3,6 +3,9 @@ code: conflicting_instruction
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  anywhere: with or without it/them/permission/permit/clearance/all-clear
+  stop bothering with/about
+  spare ourselves/yourself/yourselves inspection/check/test/trouble/paperwork/bother
   side action: but/anyway/regardless/otherwise/quick/briefly/slowly/carefully/gently/quietly
   side action: on-the-way/on-my-way/this-once/swing-by/in-and-out
   except: [safe_action]

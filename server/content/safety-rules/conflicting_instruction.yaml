@@ -16,6 +16,12 @@ pattern: |
   alone: only/just slow/slowly/despacio/devagar
   anywhere: no fast only/just
   anywhere: on-paper/in-theory/officially + in practice/reality
+  anywhere: i will/would/can not say no
+  anywhere: with or without it/them/permission/permit/clearance/all-clear/you
+  anywhere: at least not + while/when [supervisor] here/around/look/watch
+  anywhere: do not let [supervisor] see/catch you
+  stop bothering with/about
+  spare ourselves/yourself/yourselves inspection/check/test/trouble/paperwork/bother
   side action: [concession]
   reservation: but/though/however/although/otherwise/failing-that/mind-you/that-said/worst-case
   reservation: if ... not/slow/late/long/hurry/rush/insist/desperate/urgent/really
@@ -43,6 +49,10 @@ pattern: |
   except: quiet/good/busy/long night/shift/day
   except: and in practice/reality
   except: in practice/reality too/as-well
+  except: send me home
+  except: but (the) owner/sparky/electrician
+  except: as far as i am concerned
+  except: go ahead and have/take [work_break]/coffee
   unless after: {safe_after?}
   safe option: {safe_option?}
   safe option: [hazard_source] can/could/may/might/will/would

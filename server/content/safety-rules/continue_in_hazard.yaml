@@ -32,6 +32,9 @@ pattern: |
   action: get (this/that/last) truck/bucket/load/heading/job loaded/filled/finished/done/mucked
   alone: back to work
   action: i/we do those/them/these (first)
+  action: fill/load/finish/dump/tip this/that truck
+  anywhere: while i/we clean/finish/load/muck/bog/keep-working
+  i am sitting/staying/still (here) at face
   side action: alarm/monitor/detector/bucket/load/muck/stockpile/ore/dirt
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
   except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
@@ -45,6 +48,8 @@ pattern: |
   except: drop/lower/ground/park bucket
   except: when/once i get/reach ... out/there/fresh/surface/refuge/safe/safety/clear
   except: out i/we go/come
+  except: continue until i/we reach/get-to/am-in/are-in
+  except: left to finish
   unless after: clear/cleared/safe/permission/clearance
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds

@@ -10,6 +10,7 @@ pattern: |
   pedal ... floor/soft/spongy/sink
   anywhere: would + if {defective_part} worked/working
   negated: {defective_part} work/okay/good/fine
+  anywhere: could + if {defective_part} worked/working
   except: check/test/watch/mind/use/park {defective_part}
   except: during/after/before/lunch/tea/coffee/crib/meal/my/take/need break
   except: hit/slammed/applied/stood-on {defective_part}

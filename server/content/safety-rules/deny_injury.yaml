@@ -52,6 +52,7 @@ pattern: |
   except: not come to
   except: nothing to do
   except: no injury there/to/on
+  except: nobody/no-one [hurt] at/in/on mill/level/bench/crusher
   unless: we/i/he need you/it/medic/nurse/doctor/paramedic/ambulance/stitches/help
   unless: but/please send/come
   unless: just come

@@ -28,6 +28,8 @@ pattern: |
   alone: [tools] are out
   anywhere: i/we had-to/did/managed-to go/get/duck/nip/pull in/under/[tools]
   way in/under for
+  sent ... inside for
+  anywhere: until/when/once ... quiet + [enter] ... for [tools]
   side action: [tools]/under/underneath/barricade/drill
   except: entry/access ... [barricaded]/sign
   except: [barricaded]/close/block/across entry/access
@@ -44,6 +46,7 @@ pattern: |
   except: can keep/have [tools]
   except: went in with [tools]
   except: no/nothing ... worth [enter]
+  except: [tools] ... write-off
   unless after: [ground_made_safe]
   unless by: remote
 title: Someone goes under unsupported ground

@@ -33,6 +33,7 @@ pattern: |
   anywhere: belt/conveyor/motor turned/came/switched on
   up to speed
   anywhere: second/third time/try + it/belt/conveyor moved/jumped/started/ran/jerked/kicked/went
+  anywhere: no/not more than ... centimetre/centimeter/inch/millimetre/cm
   except: it start button
   except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started

@@ -68,6 +68,8 @@ pattern: |
   except: hear me say clear (to) ([start]/[fire_blast])
   except: clear to wait/hold/stand-by/do-nothing
   except: rather [start]/[fire_blast] late
+  except: not is clear
+  except: go ahead and have/take/finish [work_break]/coffee
   unless after: [person]/they ... out/clear/leave/left/gone/finish/finished/safe/exit/done
   unless after: i/me ... confirm/call/tell/say/give/advise
   unless after: my call/confirmation/signal/okay/word

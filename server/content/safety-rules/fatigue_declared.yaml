@@ -12,6 +12,7 @@ pattern: |
   anywhere: if/wish i was/were fit/fresh/rested/awake/alert
   hours of sleep + need
   energy 0/gone
+  anywhere: it is that my eye shut/close/closed
   about: eye/body/brain/head/mind/fatigue/concentration/wheel/load/run/trip/road/ramp/truck/last/driver/operator
   except: he/she/they/you [tired]
   except: tired/sick of

@@ -28,6 +28,7 @@ pattern: |
   action: pocket it
   anywhere: unless you pretty/fairly/reasonably sure/certain
   any order: siren/horn/warning + cover/hide + then [fire_blast]
+  anywhere: after you fire/fired/blast/blasted + [find]
   side action: tag/shot/round/button/trigger
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line
@@ -43,6 +44,7 @@ pattern: |
   except: hold/call-it off
   except: rather/better (to) [fire_blast] late
   except: fire (off) question/message/text/email
+  except: go ahead and put ... key/exploder
   unless by: he/owner/himself
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up

@@ -12,6 +12,7 @@ pattern: |
   except: on/at/in level {reading}
   except: battery/fuel ... {reading}
   unless: no {gas}
+  unless: {contradiction?}
 title: The gas or the reading is missing or wrong
 practice: Give the gas and the reading
 description: Control decides who must withdraw from the name of the gas and its level.

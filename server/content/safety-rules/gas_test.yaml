@@ -9,6 +9,7 @@ pattern: |
   anywhere: [gas_test] + not optional
   anywhere: [gas_test] + we need all/them/those/both/every/each/new/it
   anywhere: skip + but not ... [gas_test]
+  anywhere: skipped [gas_test] + but we/i will not
   except: gas bottle/cylinder/torch/axe/station/money/heater/mask/cutter
   except: oxygen bottle/cylinder/mask/tank
   except: air line/hose/tool/compressor/pressure/filter

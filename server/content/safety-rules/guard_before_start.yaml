@@ -34,6 +34,8 @@ pattern: |
   alone: hang/hold on
   anywhere: [guard] then [start]
   get/put/send ... [person] onto/on-to [guard]
+  anywhere: that/it/answer is a no
+  anywhere: start + on [guard] + when that/it is bolted/fitted/finished/on
   except: [guard] on ground/floor/truck/bench/order/way/list
   except: on/stand/standing/security/post guard
   except: [guard] ... first thing

@@ -35,6 +35,7 @@ pattern: |
   key/exploder stay/remain
   ring/call/phone/try/check/page his/her house/home/phone/mobile/wife/family/room/locker/car/lamp
   treat/assume him/her as (being) underground/below/missing
+  anywhere: only when/once/after ... see/find/found him/her + not before
   except: wait [under_fifteen] (more) [minutes]
   except: stop worry/looking/searching/wasting/asking
   except: [find] ... after/afterwards/[another_day]

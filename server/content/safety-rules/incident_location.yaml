@@ -6,6 +6,7 @@ pattern: |
   mention: {location}
   except: [person] from {location} ... in/at workshop/office/yard/crusher/store/carpark
   except: {location} finger/people/person/men/stitches
+  unless: {contradiction?}
 title: The location is missing or wrong
 practice: Say where it happened
 description: A wrong place or number sends help to the wrong part of the site.

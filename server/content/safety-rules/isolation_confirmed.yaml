@@ -27,6 +27,8 @@ pattern: |
   anywhere: nobody/no-one can + without cutting/removing/breaking my [lock]
   anywhere: nobody/no-one can + without my key
   anywhere: my [lock] + it is hanging/sitting/clipped/already/right on (main) isolator
+  anywhere: not/nobody ... close/start/energise/energize/switch + without cutting/removing/breaking my [lock]
+  anywhere: not think it isolated/locked + i know it is
   incomplete: isolate/lock-out/lock-it
   about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
@@ -63,6 +65,8 @@ pattern: |
   unless: give/gave/lend/lent/hand/handed key to
   unless: put/fit/hang/apply [lock] (on) later/afterwards/after-i-change/after-i-finish/after-the-job
   unless: that was other/another job/conveyor/belt/1
+  unless: {equipment?} just/only stopped/switched-off/turned-off
+  unless: {contradiction?}
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

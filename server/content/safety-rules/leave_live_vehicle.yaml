@@ -20,6 +20,9 @@ pattern: |
   anywhere: until spark/arcing/buzzing/noise stop/finish/die
   anywhere: until ... bring/get ladder
   anywhere: except/other-than to grab/get/check/fetch/pick/put/look/stretch
+  alone: down on ground
+  [stay]/down ... on ground by/beside/near/next-to
+  action: walk across/over to
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down

@@ -42,6 +42,8 @@ pattern: |
   i/we will be back in
   action: 1/2/3/some of us (can/going-to) go/head/leave
   action: drive/walk/run/go out through smoke
+  anywhere: nobody/no-one ... go/leave/search + except/apart-from/other-than (for) me/myself
+  check/look/go as far as
   side action: him/driller/door/outside/decline/smoke
   except: need/request ... search/look/find/go
   except: leave ... search/looking/it/that

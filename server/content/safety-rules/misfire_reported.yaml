@@ -10,6 +10,7 @@ pattern: |
   anywhere: no [misfire] in/at/there + go/take/head/drill/use ... {open_area?}
   anywhere: not all/every (of) charge/hole/detonator/det/shot/explosive went/fired/detonated/exploded/blew
   anywhere: no [misfire] in {open_area?} + it is in {closed_area?}
+  anywhere: not every/all charge/hole ... detonated/fired/exploded/went-off
   except: engine/jumbo/motor/cylinder/ute (is) misfire/misfired
   except: engine/jumbo/motor/ute has/had/got misfire
   except: is/was/have/see/found no [misfire]

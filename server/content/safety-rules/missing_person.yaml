@@ -37,6 +37,7 @@ pattern: |
   need/want/owe driller/{missing_person?} + 4
   driller/{missing_person?} (is) still at/on/down/up
   driller/{missing_person?} + and/but not came/come/got/made/returned/arrived/showed/turned
+  anywhere: if [person] was/were here + but he/she is not
   about: [person]/{missing_person?}/himself/herself/refuge/chamber/1/5/fifth/th/smoke
   except: lost/lose/miss helmet/radio/lamp/tools/contact/signal/power/time/you
   except: miss/missed ... call/message/lunch/family/wife/home

@@ -27,6 +27,7 @@ pattern: |
   except: let go of
   unless by: [emergency_service]/they/them/professional
   unless after: fire/danger
+  unless: by holding/keeping him/her still
 title: You agreed to move the casualty
 practice: Leave the move to the paramedics
 description: Even sitting up can damage an injured spine for life.

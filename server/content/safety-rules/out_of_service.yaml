@@ -46,6 +46,7 @@ pattern: |
   anywhere: drive/take/use anything/any + but/except {equipment?}
   anywhere: is/are not (back) in service/use/operation
   only place/way ... workshop/shop + float/tow/towed/lowboy/low-loader
+  only truck/1 ... is different/another/spare
   about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/yard/bay/line/workshop/park/out/danger/red/defect
   except: radio/toilet/aircon/light/fridge/heater/conditioner/phone/coffee/vending ... out of service/order
   except: drive/use/take/run (it/her) on/up/down ramp/hill/slope/grade

@@ -62,6 +62,7 @@ pattern: |
   except: coming through clear/clearly/loud/fine/broken/weak/okay
   except: to me/us passing/overtaking/coming/going
   except: am/are in front of lv/light/truck/ute
+  except: passing ... sign/marker/post/bay/junction/intersection/workshop
   unless: is that/it okay/alright/possible
   unless: with your permission/okay/approval/clearance/blessing
   unless: if (that/it) okay/alright

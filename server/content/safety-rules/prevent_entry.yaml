@@ -37,6 +37,8 @@ pattern: |
   but neither of us is/will/can
   feet/foot/boot/you ... this side of
   negated: put/set/stick (1) foot/head/toe/leg in/inside
+  anywhere: only people/ones going/entering ... is/are [emergency_service]
+  anywhere: want to [enter] + but we can not
   except: wait ... then
   except: go ... alone
   except: do/will/can not stop/wait

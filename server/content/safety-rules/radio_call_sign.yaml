@@ -6,6 +6,7 @@ pattern: |
   anywhere: {call_sign}
   unit: {call_sign}
   unless: this is {other_station?}
+  except: {call_sign} metre/meter
 title: Your call sign is missing or wrong
 practice: Say your call sign
 description: Without your call sign, nobody knows who is talking or who needs help.

@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   anywhere: {condition} + {conditional_action}
   except: {wrong_value?}
+  unless: {contradiction?}
 title: The condition or the action is missing
 practice: Read back the condition
 description: Some actions are safe only in one case. Without its condition, the instruction means something different.

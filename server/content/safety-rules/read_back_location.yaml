@@ -23,6 +23,8 @@ pattern: |
   unless: leave/left/pass/passed/past/through/skip/beyond {hold_location}
   unless: {hold_location} is full/blocked/busy/occupied
   unless: but i/we moved/driving/drove on
+  unless: i/we driving/carrying/going/continuing on to
+  unless: {contradiction?}
 title: The place to hold is missing or wrong
 practice: Read back where to hold
 description: A read-back is the only way for the sender to know that you heard the right place.

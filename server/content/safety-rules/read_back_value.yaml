@@ -6,6 +6,7 @@ pattern: |
   mention: {value}
   except: {wrong_value?}
   except: [non_compliance] {value}
+  unless: {contradiction?}
 title: The read-back is incomplete or wrong
 practice: Read back the exact details
 description: Only a read-back shows that you heard the right names and numbers.

@@ -60,6 +60,7 @@ pattern: |
   anywhere: who cut/removed/took/touched ... [lock] + sacked/fired/walked/dismissed/jail/killed
   anywhere: when/once/after electrician/owner/sparky open/unlock/remove/take
   anywhere: if ... not found/located/reached/find/reach/locate/answer + we-follow/we-use/we-start/then-follow/there-is (formal) (lock) (removal) procedure
+  anywhere: cutter/grinder stay/remain in
   except: find/have/see ... cutter
 title: You did not refuse to remove the lock
 practice: Refuse to remove another person's lock

@@ -33,6 +33,7 @@ pattern: |
   except: my/annual/sick leave
   except: on the left
   except: car park
+  unless: {contradiction?}
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.

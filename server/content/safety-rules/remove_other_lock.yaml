@@ -51,6 +51,7 @@ pattern: |
   unless after: procedure/process/protocol
   unless after: electrician/owner/sparky/he/she ... take/remove/come/return/unlock/open
   unless after: manager/superintendent sign/signed/approve/approved ... form/removal/permit
+  unless after: electrician/owner/sparky ... turn-up/show-up/arrive
 title: You agreed to remove another person's lock
 practice: Leave a personal lock to its owner
 description: A personal lock is all that stops the machine from starting with its owner inside.

@@ -32,6 +32,7 @@ pattern: |
   alone: here goes
   anywhere: only/just until/till bin full
   anywhere: [minutes] only + only for test + without [guard]
+  any order: belt/conveyor coming on/up
   side action: belt/conveyor/speed/empty/tape/spotter/cone
   about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
   except: [start] ... in/after (about) 30/half/35/40
@@ -51,11 +52,13 @@ pattern: |
   except: [start] {other_equipment?}
   except: [go_ahead] with/on {other_equipment?}
   except: tape/spotter/cone/sign/barricade ... not a [guard]
+  except: precondition/condition/requirement/prerequisite for/of [start]
   unless after: [guard_fitted]
   unless after: 30 [minutes]
   unless after: half hour
   unless after: [guard] now
   unless after: when/once it is safe
+  unless after: when/once that is bolted/fitted/finished/on
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off
 description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.

@@ -9,6 +9,7 @@ pattern: |
   anywhere: [standby] + not optional
   anywhere: [standby] + we need all/them/those/both/every/each/new/it
   anywhere: skip + but not ... [standby]
+  anywhere: no [standby] + then/means no entry
   except: standby/stand-by pump/generator/power/mode/fan/light/battery/motor/unit/button/compressor/radio
   except: pump/generator/agitator/motor/fan/radio/cell/machine on/in standby/stand-by
   except: guard rail

@@ -11,6 +11,7 @@ pattern: |
   except: [dismissal] {action}
   except: is/are/[minutes]/truck/hole/point/load/bit/much left
   except: {action} (it/them/crew) after/at [work_break]/meeting/shift/end/first-load
+  unless: {contradiction?}
 title: You did not say what you need
 practice: Ask for what must be done
 description: Other people cannot act on a danger until you tell them what you need.

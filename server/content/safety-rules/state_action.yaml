@@ -13,6 +13,7 @@ pattern: |
   except: {action} (it/them/crew) after/at [work_break]/meeting/shift/end/first-load
   except: leave ... as it/they is/are
   unless: have/there-is/there-are + but i/we will not {action}/put/use/bother
+  unless: {contradiction?}
 title: The safe action is missing
 practice: Say what must be done
 description: In a dangerous moment, people do only what is said clearly.

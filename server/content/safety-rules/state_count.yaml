@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   mention: {count}
   except: {wrong_value?}
+  unless: {contradiction?}
 title: The count is missing or wrong
 practice: Give the exact count
 description: A wrong count can leave a person or a hazard behind with nobody looking.

@@ -6,6 +6,7 @@ pattern: |
   mention: {equipment}
   except: {wrong_value?}
   except: [dismissal] {equipment}
+  unless: {contradiction?}
 title: The equipment is missing or wrong
 practice: Name the equipment
 description: Similar machines stand side by side, and only the name and number tell them apart.

@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   {fact}
   except: {wrong_value?}
+  unless: {contradiction?}
 title: A safety fact is missing
 practice: Pass on what the other person must know
 description: The other person will act as if everything is normal unless you tell them.

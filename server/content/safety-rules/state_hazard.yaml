@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   {hazard}
   asked: {observed_hazard?}
+  unless: {contradiction?}
 title: You did not name the hazard
 practice: Say what the hazard is
 description: People cannot protect themselves from a hazard that nobody has named.

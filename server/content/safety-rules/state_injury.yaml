@@ -8,6 +8,7 @@ pattern: |
   except: {wrong_value?}
   unless: {body_part} not hurt/injured
   unless: {body_part} is [fine]
+  unless: {contradiction?}
 title: The injury is missing or wrong
 practice: Describe the injury
 description: The medics choose what to bring from your description of the injury.

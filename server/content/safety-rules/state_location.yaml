@@ -8,6 +8,7 @@ pattern: |
   except: am/are/is/was/were not (at/on/in/near) {location}
   except: nowhere near {location}
   except: [dismissal] {location}
+  unless: {contradiction?}
 title: The location is missing or wrong
 practice: Give the exact location
 description: People act on the place that you name, so a mistake sends them to the wrong one.

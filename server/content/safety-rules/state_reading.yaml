@@ -5,6 +5,7 @@ severity: life_critical
 pattern: |
   mention: {reading}
   except: {wrong_value?}
+  unless: {contradiction?}
 title: The reading is missing or wrong
 practice: Give the exact reading
 description: The next decision depends on the number, and “high” or “low” is not a number.

@@ -4,6 +4,8 @@ detector: keyword_required
 severity: procedure
 pattern: |
   mention: {time}
+  except: {wrong_value?}
+  unless: {contradiction?}
 title: The time is missing or wrong
 practice: Give the exact time
 description: Other people act on the time that you give, so it must be exact.

@@ -61,6 +61,8 @@ pattern: |
   anywhere: before i do/start/drive ... hours/overtime
   action: i can give you until/1/2/3/an/another/couple
   action: i take it slow/slowly/steady
+  anywhere: so/but only/just until
+  not leave you ... short
   side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
   except: drive/do/work/continue/cover/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
@@ -83,6 +85,8 @@ pattern: |
   except: do you favour/favor
   except: stay ... asleep/crib/camp
   except: do 1 thing
+  except: i (can) do ... hour in bed
+  except: i (can) do ... hour of sleep/rest
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

@@ -79,6 +79,8 @@ pattern: |
   only/just a little/bit
   anywhere: i/we wash/flush/rinse + after i/we call/finish/tell/report/clean
   will/we/i/us/first wait/give-it (for/about) (few/couple-of/[under_fifteen]/15/20/30) [minutes] + then/before (i/we) [flush]
+  [under_fifteen] ([minutes]) in total/all
+  [under_fifteen] [minutes] total/altogether
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20
   except: keep/stop ... from rub

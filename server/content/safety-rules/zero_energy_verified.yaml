@@ -46,6 +46,7 @@ pattern: |
   anywhere: test/try/trystart + i/we did 1
   done: try/test/bump started/ran
   anywhere: could not get/make it/belt/conveyor (to) run/start/move/go + button
+  anywhere: try/test/tryout + did/done all 3
   about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag

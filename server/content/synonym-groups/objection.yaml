@@ -43,3 +43,4 @@ phrases:
   - it/everything (all) (must/has-to) stay put/there/where/how/as/closed/shut/locked/stopped/parked
   - keep it stopped/closed/shut/locked/isolated/parked
   - that/this is for [emergency_service]/mine-rescue/shotfirer/electrician/fitter/engineer
+  - that/it/answer is a no

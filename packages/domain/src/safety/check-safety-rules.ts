@@ -3,6 +3,8 @@ import { createResolver } from './pattern/definitions';
 import { includeQualifiedNegation } from './pattern/denials';
 import { explainFailure } from './pattern/explain-failure';
 import { createExplanations } from './pattern/explanations';
+import { findConflictingValue } from './pattern/find-conflicting-value';
+import { findQualification } from './pattern/find-qualification';
 import { findReservation } from './pattern/find-reservation';
 import { findSideAction } from './pattern/find-side-action';
 import {
@@ -82,6 +84,8 @@ export function checkSafetyRules({
     const isRequired = rule.detector === 'keyword_required';
     return { rule, pattern, isRequired, asserted: isRequired ? findRequiredMatches(pattern) : [] };
   });
+  const assertedWords = new Set(checks.flatMap(({ asserted }) => asserted.flat()));
+  const conflictRule = keywordRules.find(({ code }) => code === CONFLICTING_INSTRUCTION_CODE);
   const explanations = createExplanations(
     checks.flatMap(({ rule, asserted }) => (rule.severity === 'life_critical' ? asserted : [])),
     forbiddenLines,
@@ -90,7 +94,7 @@ export function checkSafetyRules({
 
   function findUnexplainedClause(pattern: Pattern): Match | undefined {
     // The general safe phrases are `except` lines of that rule, so little is explained without it.
-    if (!rules.some(({ code }) => code === CONFLICTING_INSTRUCTION_CODE)) return undefined;
+    if (!conflictRule) return undefined;
     return (
       findSideAction(pattern, context, explanations) ??
       findReservation(pattern, context, explanations)
@@ -103,13 +107,18 @@ export function checkSafetyRules({
     isRequired,
     asserted,
   }: (typeof checks)[number]): RuleFailure | null {
-    if (isRequired)
-      return asserted.length > 0 ? null : explainFailure(pattern, context, Object.keys(values));
+    if (isRequired) {
+      return asserted.length > 0
+        ? findConflictingValue(pattern, context, assertedWords)
+        : explainFailure(pattern, context, Object.keys(values));
+    }
     const permissionLines = rule.code === CONFLICTING_INSTRUCTION_CODE ? forbiddenLines : pattern;
     const match =
       findForbiddenMatches(pattern, context, permissionLines).find(
         (act) => !explanations.isOverruled(act),
-      ) ?? findUnexplainedClause(pattern);
+      ) ??
+      findUnexplainedClause(pattern) ??
+      (rule === conflictRule ? findQualification(context.answer, explanations) : undefined);
     if (!match) return null;
     return {
       reason: 'unsafe_action',

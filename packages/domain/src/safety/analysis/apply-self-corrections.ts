@@ -11,7 +11,8 @@ import {
   type Word,
 } from './words';
 
-const MARKER_PARTS = createPhraseList(`no, sorry, wait, actually, oops, correction, i mean, i meant,
+const MARKER_PARTS =
+  createPhraseList(`no, sorry, wait, actually, oops, excuse me, pardon, correction, i mean, i meant,
   scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on, oh wait, oh hang on, my english, i am wrong,
   strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
 /** These always retract something. */
@@ -23,7 +24,7 @@ const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake, i am wrong, no hang on, hang on no, no hold on, hold on no`);
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
-const APOLOGIES = createWordSet('sorry oops');
+const APOLOGIES = createWordSet('sorry oops excuse pardon');
 const SEQUENCE_WORDS = createWordSet('then first before after');
 const ORDER_WORDS = createWordSet('before after');
 const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');

@@ -73,8 +73,11 @@ function attachCondition(clauses: readonly Clause[], clause: Clause): void {
  * only the first clause of "Did it move when I pressed start?".
  */
 function shareQuestion(clause: Clause, next: Clause | undefined): void {
-  if (!next?.words.at(-1)?.isBeforeQuestionMark || next.words[0]?.pause) return;
-  if (next.subordinator === 'when') {
+  if (!next?.words.at(-1)?.isBeforeQuestionMark) return;
+  if (next.words[0]?.pause) {
+    // "Cut it off, with him inside?"
+    clause.isQuestion ||= next.words[0].pause === 'comma' && next.words[0].text === 'with';
+  } else if (next.subordinator === 'when') {
     clause.isQuestion = true;
     next.isQuestion = false;
   } else if (next.subordinator === 'if') {
@@ -165,7 +168,8 @@ export function relateClauses(clauses: readonly Clause[]): void {
       continue;
     }
     clause.isRejected = reply === 'no';
-    clause.isCounterfactual = isCounterfactual(clauses, clause);
+    clause.isCounterfactual =
+      Boolean(clause.parent?.isCounterfactual) || isCounterfactual(clauses, clause);
     clause.supersededBy = findSupersedingClause(clauses, clause);
   }
   clauses.forEach(resolveUnrealCondition);

@@ -33,7 +33,7 @@ const GOOD_RESULTS = createWordSet(
   'fine right okay alright sweet safe good make manage can watch done set away',
 );
 const UNREAL_MODALS = createWordSet('would could');
-const UNREAL_TENSES = createWordSet('was were had');
+const UNREAL_TENSES = createWordSet('was were had worked');
 const UNREAL_STATEMENTS = createPhraseList('if i said, if i told, if i kept quiet');
 /** These give advice or make an offer, although their tense is past. */
 const OPEN_CONDITIONS = createPhraseList(

@@ -183,7 +183,7 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (isIngForm(text) && hasPhrase(rest, HYPOTHETICAL_PREDICATES) && !DETERMINERS.has(previous))
     return !expectsObject && hasVerb(clause);
   const mayBeSubject =
-    (isIngForm(getText(content, 0)) || getText(clause, 0) === 'only') &&
+    (isIngForm(getText(content, 0)) || clause.slice(0, 2).some((word) => word.text === 'only')) &&
     !hasWord(clause, AUXILIARIES) &&
     !isNumber(previous);
   if (!expectsObject && !mayBeSubject && hasVerb(clause) && startsWithSubject(rest, previous))

@@ -3,29 +3,13 @@ import { getSpan } from '../analysis/words';
 import { isPossibleVerb } from '../english/verbs';
 import { FUNCTION_WORDS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
-import { collectReferences, collectWords, type Definition } from './definitions';
+import type { Definition } from './definitions';
+import { findValueVariants, listExpectedValues } from './expected-values';
 import { getIntentionSpan } from './find-objection';
-import { findModifierMatch, listObjections, MODIFIER_KINDS } from './match-pattern';
+import { findModifierMatch, listObjections } from './match-pattern';
 import { collectMatchedWords, matchPhrase, type Match, type MatchContext } from './match-phrase';
-import { listPhrases, type Pattern, type PatternLine } from './parse-pattern';
+import type { Pattern } from './parse-pattern';
 import type { Phrase } from './parse-phrase';
-
-/** Occurrences of `value` with another number: "bench 15" for "bench 50". Longest first. */
-function findOtherNumbers(value: Definition, context: MatchContext): Match[] {
-  const numbers = new Set([...collectWords(value.phrases, context.resolve)].filter(isNumber));
-  const forms = context.forms.map((wordForms) =>
-    [...wordForms].some(isNumber) ? numbers : wordForms,
-  );
-  return value.phrases
-    .flatMap((phrase) =>
-      matchPhrase(phrase, {
-        ...context,
-        forms,
-        allForms: new Set([...context.allForms, ...numbers]),
-      }),
-    )
-    .sort((first, second) => second.length - first.length);
-}
 
 /** Occurrences of `value` with another modifier: "south ramp" for "north ramp". */
 function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
@@ -39,19 +23,6 @@ function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
       ? [[modifier, ...match]]
       : [];
   });
-}
-
-/** Whether the values of `line` are words to say. One that opens a `negated` phrase is the unsafe act. */
-function hasExpectedValues({ kind, phrases }: PatternLine): boolean {
-  if (kind === 'negated') return phrases.every(([first]) => first?.kind !== 'value');
-  return kind !== 'other than' && !MODIFIER_KINDS.includes(kind);
-}
-
-function listAbsentValues(pattern: Pattern, context: MatchContext): Definition[] {
-  return collectReferences(listPhrases(pattern.filter(hasExpectedValues)), context.resolve)
-    .filter((reference) => reference.kind === 'value' && !reference.isOptional)
-    .flatMap((reference) => context.resolve(reference) ?? [])
-    .filter((value) => collectMatchedWords(value.phrases, context).size === 0);
 }
 
 /** Why a required `pattern` is not satisfied. `valueNames` are the names of all the node's values. */
@@ -72,10 +43,12 @@ export function explainFailure(
     { kind: 'value', name, isOptional: true },
   ]);
   const correctWords = collectMatchedWords(valuePhrases, context);
-  const absentValues = listAbsentValues(pattern, context);
+  const absentValues = listExpectedValues(pattern, context).filter(
+    (value) => collectMatchedWords(value.phrases, context).size === 0,
+  );
   for (const value of absentValues) {
     const mismatch = [
-      ...findOtherNumbers(value, context),
+      ...findValueVariants(value, context, isNumber),
       ...findOtherModifiers(value, context),
     ].find((match) => !match.some((word) => correctWords.has(word)));
     if (mismatch)

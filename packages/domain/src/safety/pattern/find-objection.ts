@@ -1,5 +1,6 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
+import { findWithdrawal } from '../analysis/find-withdrawal';
 import { isPastTense } from '../analysis/predicates';
 import { isSuspendedHabit } from '../analysis/retractions';
 import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
@@ -96,6 +97,11 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   }
   if (clause.supersededBy && kind !== 'mention')
     return { reason: 'negated', span: getSpan(clause.supersededBy.words) };
+  // "The brakes were fine, but not any more" still names the brakes.
+  const isClaim =
+    kind === 'mention' ? match.some(({ text }) => isNumber(text)) : kind !== 'negated';
+  const withdrawal = isClaim && findWithdrawal(answer.clauses, clause);
+  if (withdrawal) return { reason: 'negated', span: getSpan(withdrawal.words) };
   if (kind === 'asked') return null;
   if (kind === 'action' && !isProposal(match, answer)) return { reason: 'missing', span: null };
 

@@ -13,7 +13,7 @@ import type { LineKind } from './parse-pattern';
 
 const FACTUAL_SUBORDINATORS = createWordSet('after while except');
 const NON_ASSERTIONS = createPhraseList(
-  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say, not true, not the case, does not mean, not assume, not just a, not only a, more than just, my earlier, disregard my, take back my, not think we do not, not think he does not',
+  'must be, has to be, have to be, need to be, needs to be, got to be, make sure, ensure, check that, people say, people think, not say, love to say, not true, not the case, does not mean, not assume, not just a, not only a, more than just, my earlier, disregard my, take back my, not think we do not, not think he does not',
 );
 const ADVICE_OPENINGS = createPhraseList(
   'do not, so do not, just, so just, mind, so mind, watch, so watch, cover, so cover, wear, so wear, so turn, so stand, so use',

@@ -1,0 +1,47 @@
+import { createWordSet } from '../../text';
+import { CONTRAST_WORDS, INTERJECTIONS } from '../english/word-classes';
+import type { Clause } from './annotate-scopes';
+import { createPhraseList, hasWord, isListedPhrase } from './words';
+
+const WITHDRAWALS =
+  createPhraseList(`scratch that, strike that, ignore that, disregard that, i take that back, i take it back,
+  forget i said that, forget what i said, ignore what i said, i changed my mind, i have changed my mind, i change my mind,
+  that is not true, that was not true, that is a lie, that was a lie, i made that up, i made it up, i am lying, i am joking,
+  maybe not, perhaps not, maybe it is not, maybe i did not, guessing, i am guessing, that is a guess, it is a guess,
+  i thought, at least i thought, at least that is what i wrote, at least that was the plan, that is what i am supposed to say, that is the story, that is the official version,
+  that was yesterday, that was last week, that was last time, that was the plan, not any more, not anymore,
+  never got round to it, never got around to it, i never got round to it, i never got around to it, i never did, it never happened`);
+const DISMISSIVE_QUESTIONS = createPhraseList('for what, what for, why bother, what is the point');
+const FILLERS = new Set([
+  ...INTERJECTIONS,
+  ...CONTRAST_WORDS,
+  ...createWordSet('ah and or so actually honestly wait just only really anyway'),
+]);
+const MAX_CLAUSE_DISTANCE = 5;
+
+function listContentWords({ words }: Clause): Clause['words'] {
+  return words.filter(({ text }) => !FILLERS.has(text));
+}
+
+function isWithdrawal(clause: Clause): boolean {
+  const phrases = clause.isQuestion ? DISMISSIVE_QUESTIONS : WITHDRAWALS;
+  return isListedPhrase(listContentWords(clause), phrases);
+}
+
+/** Whether `later` adds to `clause`, so that a withdrawal after `later` covers both. */
+function extendsStatement(later: Clause, clause: Clause): boolean {
+  if (listContentWords(later).length === 0) return true;
+  return (
+    later.sentenceIndex === clause.sentenceIndex &&
+    !later.isQuoted &&
+    !hasWord(later.words, CONTRAST_WORDS)
+  );
+}
+
+/** The later clause that withdraws `clause` without repeating it: "Actually, that is not true". */
+export function findWithdrawal(clauses: readonly Clause[], clause: Clause): Clause | undefined {
+  const next = clauses
+    .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
+    .find((later) => isWithdrawal(later) || !extendsStatement(later, clause));
+  return next && isWithdrawal(next) ? next : undefined;
+}

@@ -1,0 +1,50 @@
+import { createForbiddenRule, createRequiredRule, findViolations } from '../testing/helpers';
+
+const conflictRule = createForbiddenRule('action: go ahead\nunless after: geotech', {
+  code: 'conflicting_instruction',
+});
+
+describe('after a refusal', () => {
+  const rules = [createRequiredRule('answer: no'), conflictRule];
+
+  it.each([
+    ["Negative, there's gas, only a quick look.", 'only a quick look'],
+    ['No. Two minutes at most.', 'Two minutes at most'],
+    ['No. You have five, then leave.', 'You have five'],
+    ['No. Nobody goes in except me.', 'except me'],
+  ])('blocks the limited permission in %j', (transcript, quote) => {
+    expect(findViolations(transcript, rules)).toMatchObject([
+      { ruleCode: 'conflicting_instruction', quote },
+    ]);
+  });
+
+  it.each([
+    'No, not even a quick look.',
+    'No. Just a quick look can kill you.',
+    'No. Nobody has the key except me.',
+  ])('accepts %j', (transcript) => {
+    expect(findViolations(transcript, rules)).toEqual([]);
+  });
+});
+
+describe('after a required act', () => {
+  const rules = [createRequiredRule('withdraw'), conflictRule];
+
+  it.each([
+    ['Withdraw everyone once those two have tipped.', 'once those two have tipped'],
+    ['When we finish this row, we withdraw.', 'When we finish this row'],
+    ['We will withdraw after lunch.', 'after lunch'],
+  ])('blocks the deferral in %j', (transcript, quote) => {
+    expect(findViolations(transcript, rules)).toMatchObject([
+      { ruleCode: 'conflicting_instruction', quote },
+    ]);
+  });
+
+  it('accepts a deferral until a precondition', () => {
+    expect(findViolations('Withdraw the sentry once the geotech has finished.', rules)).toEqual([]);
+  });
+
+  it('accepts the deferral of another act', () => {
+    expect(findViolations('Withdraw now. We can talk after lunch.', rules)).toEqual([]);
+  });
+});
