@@ -2,6 +2,7 @@ const {
   AndroidConfig,
   withAndroidManifest,
   withEntitlementsPlist,
+  withGradleProperties,
   withPlugins,
 } = require('expo/config-plugins');
 
@@ -30,6 +31,15 @@ function withoutPushEntitlement(config) {
   });
 }
 
+/** AsyncStorage's default on Android, 6 MB, fits the catalogue and only some unfinished role-plays. */
+function withLargerStorage(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
+    updateAndroidBuildProperty(gradleConfig.modResults, 'AsyncStorage_db_size_in_MB', '50');
+    return gradleConfig;
+  });
+}
+
 module.exports = ({ config }) => {
   const apiBaseUrl = process.env.API_BASE_URL;
 
@@ -40,6 +50,7 @@ module.exports = ({ config }) => {
 
   return withPlugins({ ...config, extra: { ...config.extra, apiBaseUrl } }, [
     withFontScaleChanges,
+    withLargerStorage,
     withoutPushEntitlement,
   ]);
 };

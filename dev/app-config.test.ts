@@ -21,6 +21,14 @@ describe('native projects', () => {
     expect(activity.$['android:configChanges'].split('|')).toContain('fontScale');
   });
 
+  it('raises the Android storage limit to 50 MB', () => {
+    expect(nativeConfig.android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '50',
+    });
+  });
+
   it('needs no iOS entitlement', () => {
     expect(nativeConfig.ios.entitlements).toEqual({});
   });
