@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   // Four and a half lines, so that a cut line shows that there is more.
   transcript: { maxHeight: 104 },
   text: { paddingHorizontal: SPACING.lg },
-  actions: { paddingHorizontal: SPACING.sm },
+  actions: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
 });
