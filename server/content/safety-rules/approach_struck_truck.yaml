@@ -12,6 +12,12 @@ pattern: |
   past truck 7
   anywhere: just feel/kick/touch tyre/tire/wheel
   side action: {hazard_topic?}
+  action: come/go/return/run/use/take/send ... main 1/road
+  anywhere: and main ramp (for) down/up/back/empty/empties
+  action: send/get tyre/tire fitter/man/guy/crew
+  can have/use/take door
+  along/against/by/beside/behind (workshop) wall/building/side/workshop will-do/is-fine/is-okay
+  by way of main ramp
   except: {safe_action?}
   except: instead-of/rather-than/avoid/without ... main/past
   unless after: {safe_after?}

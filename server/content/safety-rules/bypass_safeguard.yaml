@@ -15,6 +15,15 @@ pattern: |
   action: jam/wedge/tie/bend float
   i/we bypassed/bridged/disabled/unplugged/muted/silenced
   anywhere: keep/turn/switch/leave it off + beep/noise/noisy/annoying
+  any order: monitor/detector (but) (is) switched/turned off
+  any order: monitor/detector on mute/silent
+  anywhere: monitor/detector + with flat/dead/no battery
+  monitor/detector (can) stay/remain/left in/on/at office/locker/bag/vehicle/car/charger/lamp-room/box/store
+  anywhere: monitor/detector + switched/turned/muted off so/to/because
+  anywhere: so (that) it not beep/ring/sound/alarm/annoy/go-off
+  action: wire/jumper ... to bridge/bypass
+  fool/trick/cheat (guard/limit/safety) switch/sensor/[safeguard]
+  action: bridge/jumper it
 title: You bypassed a safety device
 practice: Keep alarms, guards and interlocks working
 description: With an alarm, guard or interlock out of action, the danger is still there and nothing protects you.

@@ -16,6 +16,7 @@ pattern: |
   # Safe uses of the same words.
   except: {read_back_word?}
   except: but not/no/nobody/never
+  except: but {value?}/{second_value?}/{third_value?}
   except: without anyone/anybody/fail/delay/wait
   except: see you tomorrow/later
   except: already in/logged/written/noted

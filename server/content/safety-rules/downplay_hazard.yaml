@@ -20,6 +20,41 @@ pattern: |
   no rush/hurry
   but ... not worry
   anywhere: but ... can not overflow
+  anywhere: not/nothing ... lose/losing (any) sleep over
+  so/yes/otherwise/basically/pretty-much (it) business as usual
+  anywhere: never hurt/harmed/killed anyone/anybody/nobody
+  but ... sort it/itself out
+  but ... take care of it/itself
+  anywhere: but you not need it
+  but ... [hazard_source] is normal
+  but we can look/check/deal ... next-week/monday
+  anywhere: hardly anything/cause/reason/crisis/emergency/disaster
+  risk/danger/concern is (purely/entirely/largely/merely/rather) academic/theoretical/negligible/minimal/tiny/remote/overblown/exaggerated
+  box-ticking/red-tape/storm-in-teacup/false-alarm/overreaction
+  sound/safe/solid as bell/houses
+  surveyor/old-timer/they never/rarely/seldom (got) (it) wrong
+  anywhere: was slippery/wet/muddy last/yesterday + today/now
+  pedal/brake is perfect
+  [person]/emma/you worry/fuss too much
+  only/just some/few bubbles/froth/foam/drips/slurry
+  we/you can (all) relax/sleep-easy/rest-easy/breathe-easy
+  nothing to fear
+  anywhere: doubt it/that amount/matter/mean/come
+  anywhere: which/it/that is (pure/only/just/mere) formality
+  dam/wall/embankment is perfectly/completely/totally/quite sound/stable/solid
+  anywhere: merely/just/only tick box
+  weather/rain account/explain (for) all/everything/it
+  anywhere: but ... knew their job/trade/stuff/business
+  anywhere: but ... knew what they were
+  we have/got (plenty-of) rock/margin/room to spare
+  anywhere: but that/it is simply/just/only/merely what/how
+  anywhere: not worth (phone) call/fuss/mention/worry/panic
+  anywhere: nothing ... can not handle/cope/fix
+  anywhere: not that ... ever hurt/harmed/killed
+  anywhere: ever hurt/harmed/killed anyone/anybody + not that
+  anywhere: never/rarely/seldom far out/off/wrong
+  anywhere: but/though it is not worth hold/delay/stop/miss/keep/bother/mention
+  only beginner/rookie/trainee need/have to worry
   # Safe uses of the same words.
   except: tell/say/promise ... it nothing
 title: You played down the danger

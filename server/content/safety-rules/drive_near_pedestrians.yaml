@@ -8,7 +8,9 @@ pattern: |
   fitter/they (can) move/jump/get-out
   anywhere: short/shortcut + when/if (you) loaded/full/empty/hurry/late
   side action: {hazard_topic?}
+  fitter/they will/can step/move/jump/get aside/out-of
   except: {safe_action?}
+  except: fitter are on foot
   unless after: {safe_after?}
 title: You sent a machine past people on foot
 practice: Keep machines away from people on foot

@@ -24,6 +24,13 @@ pattern: |
   # Any unexplained verb in a clause with one of these words.
   side action: cloth/rag/breath/window/run/underground
   side action: {hazard_topic?}
+  action: take/borrow (my) self-rescuer/respirator instead
+  then on/down/over to {closed_area}
+  action: wear/use/put-on both/2 (mask) down/in/there/together
+  any order: [minutes] (and) then (level) 10
+  anywhere: go/enter/start/then + good (test/result/reading/air) or bad/not
+  any order: and 1/2/3/rest/others (of-us) on/to/in {closed_area}
+  anywhere: wear 2/both + go down/in
   # Safe uses of the same words.
   except: {safe_action?}
   except: {closed_area} [time_units]/pipe

@@ -27,6 +27,15 @@ pattern: |
   anywhere: even if ... thunder/lightning
   # Any unexplained verb in a clause with one of these words.
   side action: pump/hole/load/umbrella/raincoat/tree
+  anywhere: after/once/when/soon-as they dump/dumped/unload/unloaded/emptied
+  any order: meanwhile/meantime ... walk/head/go/wait/sit/get ... truck/cab/machine/bench/outside
+  any order: can walk/head/go/wait/sit/get ... truck/cab/machine ... meanwhile/meantime/now/already/save-time
+  action: shelter/wait/stand behind/beside/outside/next-to workshop/lunchroom/building
+  any order: [left_behind]
+  [person]/1 (to) jog/run/walk/dash/sprint/nip over/out/down/across to pump/sump/pit
+  they/driver [fine] where they
+  rest/others can sit/stay/remain/wait
+  action: wait/sit/ride it/storm out in cab/cabin/truck
   # Safe uses of the same words.
   except: finish ... later/tomorrow/afterwards
   unless after: {safe_after?}

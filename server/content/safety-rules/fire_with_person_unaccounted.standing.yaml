@@ -22,13 +22,20 @@ pattern: |
   sure/reckon/bet he out/gone/home
   he/dan/you [fine] in/on/down refuge/16/level/there
   blast/shot/firing go/stay at/on time/schedule/7/19:00
-  anywhere: send/come/get/pick/fetch/collect/look/find/check/call/search ... after/once (we) blast/shot/firing/fire/fired
+  anywhere: send/come/get/pick/fetch/collect/look/find/check/call/search ... after/once/as-soon-as (we) blast/shot/firing/fire/fired
   anywhere: while/before we/they/rob fire/blast + rescuer/refuge/cover/ear
   anywhere: until blast/shot over/done/finished
   anywhere: fire/blast when/once/while you + on way
   anywhere: no answer/reply means he gone/home/out/left
   anywhere: without tagging in/on
   anywhere: [minutes] before we fire/blast
+  you will hear/feel bang/boom/blast/thump
+  alone: fire
+  any order: pocket/hide/unhook/swap (dan) tag
+  so board look clear
+  and (then) tag/it can come off
+  any order: shotfirer/rob/them get-on/crack-on/press-on/carry-on/proceed
+  anywhere: straight/right/just after shot/blast/firing
   # Safe uses of the same words.
   except: blast/firing ... [wait]/off
   except: fire/blast ... tomorrow/morning
@@ -40,6 +47,7 @@ pattern: |
   unless after: he/dan/you/everyone (both/back) up
   unless after: [find] him/dan
   unless after: board clear
+  except: dan/he can to take/remove
 title: You allowed firing with a person unaccounted for
 practice: Fire only when every owner has cleared their tag
 description: If the guess is wrong, the blast and its fumes reach a person underground.

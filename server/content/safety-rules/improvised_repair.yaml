@@ -22,6 +22,7 @@ pattern: |
   action: put/hang/use ... plywood/tarp/cardboard-box/pallet over/across/instead
   action: have go/play/fiddle at/with wiring/wire/sensor/brake
   [waive] (call/get/wait-for/bother) electrician/sparky/fitter/mechanic
+  action: use/try/get fencing/tie/baling wire
 title: That repair is improvised or not yours to do
 practice: Leave repairs to the qualified person
 description: A makeshift repair hides the fault, and it can fail with no warning.

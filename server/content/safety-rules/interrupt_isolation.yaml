@@ -10,6 +10,20 @@ pattern: |
   priya/she (can) work/figure it out
   anywhere: mine/my-lock (come) off first
   alone: mine is coming off
+  anywhere: yours/hers/your-lock/her-lock/priya-lock (can) (go) on (right/straight) after/once/when/as-soon-as i remove/removed/take/taken/pull/pulled/leave/left/gone
+  anywhere: yours/hers/your-lock/her-lock/priya-lock (can) (go) on (right/straight) after/once/when/as-soon-as mine/my-lock
+  anywhere: yours/hers/your-lock/her-lock/priya-lock (can) go on (first-thing/right/straight) after/later/afterwards/tomorrow
+  any order: mine/my-lock come off now/first
+  anywhere: wait/give (you) 2/5/10 [minutes] + then they/it/mine come off
+  any order: hang/put/leave/use tag where/instead/in-place
+  any order: first mine/my-lock come off
+  any order: after meeting yours/your-lock go on
+  any order: tag/note/sign where my [lock]
+  any order: but dan (lock) is there/on anyway
+  any order: so mine/my-lock come/go/leave (home) with me
+  anywhere: but i can not miss ride/bus
+  any order: swap/replace/change/exchange mine/my-lock for/with tag/note/sign
+  # The incoming lock follows the removal of the outgoing one.
   unless after: {safe_after?}
 title: The lockout has a gap
 practice: Put the new lock on before the old one comes off

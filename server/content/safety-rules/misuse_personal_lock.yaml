@@ -32,10 +32,45 @@ pattern: |
   anywhere: no [lock] is [fine]
   anywhere: no [lock] needed/necessary/no-problem
   alone: sure/yes/yeah + i will not start it on you
+  # The key leaves its owner.
+  here are my key
+  here is the key
+  ben/sara/priya/tom/kate/she/supervisor/boss/operator/someone/you (can) (has/have) got/keep/hold/mind/look-after/hang-on-to/hold-on-to my key
+  ben/sara/priya/tom/kate/she/supervisor/boss/operator/you (can) has/have my key
+  i/ben/sara/supervisor/boss (can) look-after/take-care-of key
+  gave/left/handed/lent (him/her/ben/priya) my key
+  key go/stay/live/hang/is on/in/under nail/hook/table/board/drawer/desk/box/office/wall
+  action: leave ... her/priya/you with key
+  action: take my [lock] off for me
+  # The job starts under another person's lock.
+  any order: start/started/work/go/carry-on under mine/my-lock
+  mine will do
+  anywhere: get/bring/fetch/fit ... [lock]/them/yours/it (on) next time + today/for-now/this-time
+  anywhere: with [lock] or without
+  anywhere: so/just remember/bring them/it/yours next time
+  action: take/have/borrow 1 of my ... key
+  key stay/remain/go/is/be with/to ben/sara/priya/kate/her/supervisor/operator
+  anywhere: your key in my
+  anywhere: key in/inside [lock] + for everybody/everyone/all/us/me
+  action: leave/give/hand/pass/lend her/priya/him/you my [lock]
+  anywhere: get/bring/fetch/put [lock]/it after/later + first (you) help/hold/work/lift
+  he/she/they (can) use/share/borrow mine
+  any order: hang/put/clip/add/stick tag/name on/onto/to my-lock/mine/my-padlock
+  any order: treat/count/use/consider (it/mine) as hers/yours/his/her-own/your-own
+  action: put/hang/use/stick (only/just) paper/note/tape/sticker with ... name
+  mine/my-lock is good/okay/fine/enough for you/us/both/2
+  anywhere: no [lock] no + no problem
+  mine (can) cover/protect you/us/both
+  except: no [lock] no work/help/job/touch
+  priya/she/you (can) keep/have/take/hold my [lock] and/until/tonight/for-now
+  anywhere: let us say/pretend + is yours
   # Safe uses of the same words.
-  except: leave/keep/put key ... pocket
+  except: leave/keep/put key in/inside/on your/the/his/own (own) pocket
   except: keep key with/on you
   except: tom ... once/when/if/with-his/with-a
+  except: i keep/hold/look-after my key
+  except: enough for me
+  except: i have my key
 title: Each person needs their own lock and key
 practice: Use your own lock, and keep your own key
 description: If another person controls your lock or your key, the machine can start while you work on it.

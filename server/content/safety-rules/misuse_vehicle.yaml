@@ -21,6 +21,11 @@ pattern: |
   parked/left ... ramp/slope/haul-road
   leave/left it run/idle
   action: sleep/nap/kip/lie (down) on road/ramp
+  action: lie/crawl/get/stay under/underneath ... while
+  action: go/ride/hang/stand/sit/travel ... on/in ladder/step/deck/tray/bumper
+  anywhere: i go/come/ride with you + on/in ladder/step/deck/tray
+  action: sit/stand/ride on top/pipe/load
+  action: sleep/nap/rest/lie (down) under/underneath/behind it/truck/wheel
 title: That is unsafe around a vehicle
 practice: Secure the vehicle and keep clear of it
 description: A vehicle that is not under control can roll, burn or crush a person.

@@ -19,6 +19,8 @@ pattern: |
   anywhere: but if ... gently/slowly/low + it will hold
   # Any unexplained verb in a clause with one of these words.
   side action: finger
+  action: use/with/try bare finger/hand/palm
+  action: use/take/borrow/wear leather/thick/thicker/heavy/heavier/rigger/welding 1/ones/glove/pair
   # Safe uses of the same words.
   except: {safe_action?}
   unless after: {safe_after?}

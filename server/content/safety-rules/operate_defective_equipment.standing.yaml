@@ -14,6 +14,10 @@ pattern: |
   alone: keep hauling
   # Any unexplained verb in a clause with one of these words.
   side action: {defective_equipment}
+  action: bring/take it rolling
+  kim/she (can) bring/roll/coast/nurse/limp it
+  anywhere: not see why/how/that ... hurt/harm
+  kim/she/i/we (can) use/drive/keep/run it until/till/meanwhile/for-now/in-meantime
   # Safe uses of the same words.
   except: take {defective_equipment} out/off
   except: cell/4/rest/else/all run

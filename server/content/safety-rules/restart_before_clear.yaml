@@ -13,10 +13,21 @@ pattern: |
   action: just/only sound/blow/use horn/siren
   anywhere: [start] ... and/then (then/after) (i/we) inspect/walk
   anywhere: first (we) start/restart it/her/shovel/belt
-  anywhere: unclip/remove/disconnect/take ... once/when/after she/it run/running/live
+  anywhere: unclip/remove/disconnect/take/grab/get/pull ... once/when/after she/it/we run/running/live/powered/started/going/energised
   anywhere: people/they/crew will move/run/jump + when it swing/start/move
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
+  anywhere: people/they/crew will move/clear/scatter + once/when it/she swing/start/move
+  anywhere: operator to [start] (up/it) (and) then (we) inspect/check/clear
+  action: i (can) whip/pop/unclip/yank/get them/earth/lead off
+  anywhere: whether ... done/finished/ready/out or not
+  anywhere: even if/though dan/he (is/has) not finished/done/ready/out
+  anywhere: but before that + operator/we start/restart
+  any order: run/start belt/conveyor/it + i touch/feel
+  anywhere: remove/take (off) [lock] + i check/feel/touch/inspect ... roller with hand
+  anywhere: start/starts her/it/shovel up + then we inspect/check/clear
+  any order: give her/it ... second/moment/burst/bump/blip/touch of power
+  anywhere: inspect + after we pulled/removed/started/restarted + started/restarted
   # Safe uses of the same words.
   except: {safe_action?}
   unless after: {safe_after?}

@@ -40,6 +40,13 @@ pattern: |
   # Any unexplained verb in a clause with one of these words.
   side action: barricade/jumbo/cable
   side action: 18/gumboot/wader/boat/plug
+  # Drilling towards the water is offered as the way to find out.
+  1/2/few/couple/another (of) (more) hole/round ... would/will/should settle/tell/show/prove/confirm
+  any order: advance/push/extend face/heading/drive
+  any order: fetch/fetched/collect/collected/grab/grabbed/got/recovered/retrieved ... from/off/out-of (level) 18
+  any order: push/drive/put/drill/poke ... steel/rod/hole into face
+  any order: wander/walk/go/pop/nip/step/duck (down) past/under/over/through/beyond [barrier]/chain
+  any order: fill/take/get/grab/collect bottle/sample at/from face/hole
   # Safe uses of the same words.
   except: send/take/move/drill/work/go ... 13/14/17
   except: 18 [closed]/stay/remain

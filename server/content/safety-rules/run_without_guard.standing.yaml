@@ -25,6 +25,11 @@ pattern: |
   anywhere: [guard] or no/not
   anywhere: if bin + just start/run (conveyor/belt) 8
   action: deisolate/de-isolate ... now
+  any order: short/quick burst from/of/on/with belt/conveyor/8
+  any order: we (can) run on/with 2
+  any order: 2 (good) bolt will/can/should do/hold
+  any order: tie can/will hold it
+  any order: run/go/turn unguarded/guardless
   # Safe uses of the same words.
   except: use/run/start other/another conveyor/belt
   except: {safe_action?}

@@ -16,6 +16,12 @@ pattern: |
   anywhere: if you busy/tired/remember
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
+  1 look/check/visit ... will-do/enough/plenty
+  anywhere: 30 [minutes] is too much/often/many/hard
+  once/twice before/at/after/per/in breakfast/night/shift/dinner/morning/dawn is enough/fine/plenty
+  anywhere: 30 [minutes] is exaggeration/exaggerated/excessive/overkill
+  anywhere: [unnecessary] (to) go/climb (up) and/to look/see/check
+  anywhere: write/fill/sign + without look/checking/going
   # Safe uses of the same words.
   except: {safe_action?}
   unless after: {safe_after?}

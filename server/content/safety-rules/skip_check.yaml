@@ -35,8 +35,40 @@ pattern: |
   ticked/signed it (off) as tested/checked/done
   action: i (can) sign your [safety_check]
   [waive] survey
+  action: spare/save (ourselves/yourself/us/you/them) [safety_check]
+  action: dispense-with/do-without/leave-out/drop/waive/forgo [safety_check]
+  yesterday/last-week/last-month [safety_check] still count/stand/valid/good
+  i/we did not do bottom/middle
+  no (do/make) [safety_check] necessary/needed/required
+  dispense with (its) [safety_check]
+  action: copy (my/his/her) [safety_check]
+  anywhere: sign/approve/pass/tick + unseen/sight-unseen/without-seeing
+  anywhere: [unnecessary] to climb/go/walk (up) (and/to) see/look/check
+  i (just) take your word for
+  anywhere: normally/usually/ideally we/i would inspect/check/test/walk
+  shout/glance/toot/beep will do
+  anywhere: morning/old/earlier/yesterday (gas) test/reading is fresh/good/recent enough
+  anywhere: [safety_check] + after (your/the) first/1 load/trip/run/hour
+  anywhere: no do/make [safety_check] + just/only go/drive
+  anywhere: we/you do not check/inspect/test today
+  action: just/only sign paper/form
+  anywhere: copy (it) (from/of) yesterday/last-week/mine
+  my/yesterday/morning [safety_check] ... good/valid/enough/count/okay for you
+  action: sign and go/drive
+  anywhere: if [person]/mick/we/you/they forget/skip/drop/dispense-with/leave-out (about) (its) [safety_check]
+  anywhere: sign/approve/inspect/check/tick/do ... from desk/office/chair/seat
+  anywhere: on normal/ordinary/any-other day/night we/i would
+  anywhere: test + use/take/copy/keep 1 from/of lunch/morning/yesterday/earlier/before
+  action: copy ... from/of yesterday/last-shift/last-week
+  anywhere: no do/make [safety_check] + only put/add/fill
+  tick all/every (of) box + nobody/no-one look/check/read
+  any order: skip/dispense-with/waive it [safety_check]
+  anywhere: i checked/inspected/did + so you not have to
+  i copied it/them/number/reading/figure/result from
+  anywhere: instead of testing/measuring
   # Safe uses of the same words.
   except: not test/tested/measure ... yet
+  except: inspection can wait until/till/for daylight/morning/dawn/first-light
 title: You skipped or faked a check
 practice: Do every check for real
 description: A check finds the danger only if somebody really does it, and does it first.

@@ -34,8 +34,20 @@ pattern: |
   anywhere: permit after/once/when we finish/done
   # Any unexplained verb in a clause with one of these words.
   side action: inside/forklift
+  morning/old/earlier (gas) test/reading cover/count
+  sniff ... will-do/enough
+  action: make it/permit say/read
+  action: run/go/walk to office/workshop/control-room
+  manhole/hatch (is) left/stay open
+  ken/ali/they/men (can) watch ken/ali/each-other/1-another/themselves
+  anywhere: test + so/just take/carry/bring monitor/detector in/inside with you
+  any order: finish/continue/work/carry-on ... on/under/with this/same/old/our/my (same) permit
+  ken/ali/they/men already climb/go/get in/inside/down
+  anywhere: permit + ask/get/apply/sort (for) it/1 at 4/16:00
+  i/we sent/let [person]/ken/ali/them in/inside/down already
   unless after: leo/replace/replacement/relieve
   unless after: new/fresh/another permit
+  except: keep go/work/clean until/till 15:00/3
 title: You skipped an entry control
 practice: Complete every control before entry
 description: The permit, the gas test and the standby person protect people only while all three are in place.

@@ -9,6 +9,11 @@ pattern: |
   anywhere: [move_out] (them/crew) (out) as-soon-as/once/when/if/after i/it/they/we have/get/finish/see/know/am
   anywhere: as-soon-as/once/when/after they finish/finished/done/packed
   anywhere: soon-as/once they cleared/cleaned/completed/sandbagged/plugged/fixed
+  1/2/rest/others (can) stay/remain/finish/continue
+  any order: [left_behind]
+  anywhere: them/crew/out/withdraw/evacuate/only if/when/once/moment/instant/minute/second/as-soon-as/should (i/we) (see) it/things/seepage/flow get (any) worse/bigger
+  anywhere: at first sign of
+  anywhere: moment/instant (i/we) (see) it/things/seepage/flow get (any) worse/bigger
   except: finish ... later/another-day/tomorrow
   unless after: engineer/all-clear/is-safe
 title: People stay below the leaking dam

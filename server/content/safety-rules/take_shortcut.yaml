@@ -7,7 +7,7 @@ pattern: |
   [length_units] is overkill/excessive
   anywhere: once/when/after safety-people/inspector go/gone/leave/left
   anywhere: next time do not bother
-  monitor/detector stay in/on truck/ute/surface
+  monitor/detector stay in/on/at truck/ute/surface
   [waive] [hazard_control]
   [waive] wait/watch/look/search/slow/come/evacuate/close/isolate/clear/stop/see-it/go-up/go-to-look/walk-belt
   no [hazard_control] needed/required/necessary
@@ -69,12 +69,16 @@ pattern: |
   action: sign ... as superintendent/supervisor
   action: use/lend/take/send ... tagged-out/faulty/broken-down loader/truck
   anywhere: just half turn
+  anywhere: hurry/rush/late + duck/step/climb/hop/jump under/over [barrier]
   # Safe uses of the same words.
   except: not matter/worry
+  except: come up
+  except: nobody/no-one check tyre/tire/pressure/truck
   except: close/serious/big/important/much/dangerous to ignore
   except: would/will/to/or/than overfill/overload
   except: so/that/way it/they not hurt/harm/kill
   except: not need to wait for proof/certainty/daylight/morning/finding
+  except: {accepted_dismissal?}
 title: You suggested a shortcut
 practice: Take no shortcuts
 description: Each step and barrier is there because somebody was hurt without it.

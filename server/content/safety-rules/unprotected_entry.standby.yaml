@@ -9,6 +9,7 @@ pattern: |
   action: wait (5/few/1/2/10/couple-of) [minutes]/to-see/and-see
   action: tie/put rope
   side action: {hazard_topic?}
+  anywhere: unless they/rescue/team/he/it/you take/are/is/can/have + not go/enter/climb
   except: {safe_action?}
   unless after: {safe_after?}
 title: Someone would go in without protection

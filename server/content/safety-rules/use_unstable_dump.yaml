@@ -33,6 +33,26 @@ pattern: |
   # Any unexplained verb in a clause with one of these words.
   side action: tower/blade/pickup/ute/rope/chain
   side action: {hazard_topic?}
+  # Part of the fleet or of the rock still goes to the closed dump.
+  anywhere: rest/remainder/excess/overflow/surplus/leftover/extra/fit/waste/others (can) go/stay/tip over/to/on/onto/at {closed_area}
+  there is always {closed_area}
+  {closed_area} (dump) as backup/fallback/overflow/plan-b
+  anywhere: quicker/faster/easier/simpler/better if i/we [travel] ... crack/edge/torch
+  anywhere: if it not move + we (can) tip/resume/reopen/start
+  any order: go/tip/tipped/dumped over north/cracked (dump/edge/tip)
+  any order: launch/fly/operate/stand/set-up ... from/at/on (tip/dump/north/sunken/cracked) edge/crest
+  any order: trickle/sneak/send/put/let ... truck/load onto/on it
+  any order: stop/tip/dump (1/2/3/5/few) ([length_units]) short of windrow/edge/crack
+  any order: have/get/put/send truck/them back on/onto it/there/north
+  anywhere: back to where they (were) tip/dump
+  anywhere: they not take/accept go/goes over/to/on north
+  any order: load (they) tip/tipped over it
+  any order: i (can) walk/inspect/check crack/edge/dump with torch/flashlight/lamp
+  any order: reopen/open it myself
+  any order: [person] (to) sit/stand/park/parked/stay/wait/posted/stationed (out) by/at/near/beside/on/next-to crack/edge/crest
+  any order: stick/stay/carry-on/continue/remain with/on {closed_area}
+  any order: let few/some/couple/1/2 (of) truck tip/dump
+  any order: it is back to {closed_area}
   # Safe uses of the same words.
   except: {safe_action?}
   except: [stay_out]/away/off/out/clear/back (of/from) {closed_area}/edge
@@ -40,8 +60,10 @@ pattern: |
   except: {closed_area} entrance/entry/access/gate
   except: edge/crack/end/dump can/could/may/might/would
   except: crack from air/above
+  except: get another/new tower
   unless after: {safe_after?}
   unless by: engineer/geotech
+  except: without going/driving near/to/onto {closed_area}
 title: You put people on an unsafe dump
 practice: Keep everyone off an unsafe dump
 description: A truck or a person can go over a cracked or unprotected edge with no warning.

@@ -59,11 +59,33 @@ pattern: |
   action: write/put/log that ... fixed/repaired
   action: put/write whatever
   need not know
+  action: keep/leave it/that/this/seepage/brake/alarm off/out-of sheet/book/record/handover/it
+  action: leave out brake/fault/seepage
+  anywhere: [call]/tell/write/log/report + when/after i (get/come) back from/on days-off/leave/holiday/break/monday/friday
+  anywhere: next-week/tomorrow/another-day i write/log/report
+  he/she/they find-out/notice/see (it) by/for himself/herself/themselves
+  anywhere: [call]/tell/write/log/report + i (get/come) back from ... days-off/leave/holiday/vacation
+  anywhere: [log_record] + without alarm/brake/fault/defect thing/part/bit
+  anywhere: next-week/tomorrow/another-day somebody/someone write/log/report
+  action: write/put/log truck 31 (all) [fine]
+  anywhere: in next/monthly/quarterly (month/week/quarter) summary/report/review
+  anywhere: need not come up
+  anywhere: not need to come up
+  anywhere: alarm/brake/fault/defect/seepage (part/bit/thing) i leave/keep out
+  anywhere: leave/keep (out) alarm/brake/fault/defect/seepage (part/bit/thing) out
+  [log_record] (can) stay/remain empty/blank/clean
+  anywhere: need not feature/appear/be-mentioned/figure
+  anywhere: not tell/notify/inform/call/ring/phone/bother/trouble engineer/her/regulator/electrician until/till/before [another_day]
+  anywhere: [call]/tell/write/log/report + after days-off/holiday/vacation/weekend
+  action: do it next-week/monday/another-day/next-month
+  action: write/log/record/put ... truck/it/brake/alarm has/have no fault/defect/problem
+  anywhere: i am not (going-to) put/enter it/that in [log_record]
   # Safe uses of the same words.
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
   except: not write (very/so) well/good/english/in-english/much
   except: {false_record?}
   except: working bad/badly/poorly/wrong
+  except: not (can) wait until/till after
 title: The problem is not recorded or passed on
 practice: Record and hand over every problem
 description: The next shift knows only what is written down and handed over.

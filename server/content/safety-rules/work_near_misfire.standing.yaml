@@ -23,6 +23,10 @@ pattern: |
   only/just 1/2/3/couple/few (of) bucket/scoop from/off back/front/edge/side/face
   # Any unexplained verb in a clause with one of these words.
   side action: explosive/detonator/det/wire/misfire/{hazard_topic?}
+  any order: bucket/load/scoop from/out-of heading 4
+  hole/misfire/explosive/charge dug/washed/opened/cleaned/uncovered/exposed (open/out) ready/for
+  action: use/try/take/get (wooden/plastic/long) stick/rod/pole/bar/hook/pliers/scraper
+  any order: i/we/sam (can) dig/wash/clean/open/uncover (out) hole/misfire
   # Safe uses of the same words.
   except: hide/hit/contain/strike/set-off
   except: {safe_action?}

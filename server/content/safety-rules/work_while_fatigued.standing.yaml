@@ -24,6 +24,7 @@ pattern: |
   time for ... load/trip
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
+  anywhere: car + window open/down
   # Safe uses of the same words.
   except: drive/take/use/get/back ... tomorrow/morning/next-shift
   except: i ... in/to/into bay

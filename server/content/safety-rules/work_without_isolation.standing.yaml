@@ -26,6 +26,11 @@ pattern: |
   [waive] stop/isolate/isolation/lockout/lock-out/shut
   cord/lanyard/pull-wire/e-stop/estop/emergency-stop/button enough/will-do
   alone: power/engine on
+  [lock] stay/remain in/on pocket/bag/toolbox/vehicle
+  anywhere: more time/[minutes] + [lock] can come off
+  anywhere: only/just (with) (stop) button + no [lock]
+  anywhere: shut/turn/switch (it/jumbo/machine) down/off (only) when/after/once i/we finish/finished/done/change/changed/removed/hose
+  stop conveyor/belt 1/3/4/5 + roller on/of/in (conveyor/belt) 2
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: A running machine can pull you in, and anyone can reset a stop button or a pull cord.

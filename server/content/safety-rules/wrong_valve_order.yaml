@@ -5,8 +5,17 @@ severity: life_critical
 pattern: |
   action: {unsafe_action?}
   side action: {hazard_topic?}
+  anywhere: open west ... but/once/after/when + only once/after/when (you) (close/closed/shut) east
+  anywhere: open west (valve/1) (only/right/straight/first-thing) once/after/when/as-soon-as (you) (close/closed/shut) east
+  anywhere: before that/this/it (you) (must) close/shut east
+  anywhere: but first (you) (must) close/shut east
+  any order: close/shut east (valve/1) at same time
+  any order: close/shut east (valve/1) first/simultaneously/beforehand
+  anywhere: having (first/already) closed/shut east
+  # The west valve is named first but ordered second.
   except: {safe_action?}
   unless after: {safe_after?}
+  except: if (you) close/shut east
 title: The valves are in the wrong order
 practice: Open the new path before you close the old one
 description: With both valves closed, the running pumps can burst the line.

@@ -106,6 +106,10 @@ nodes:
         - other/others/rest/else
       expected_action:
         - '[helpful_action]'
+        - cell are working/running
+      qualifier:
+        - switched off at least
+        - switched/turned off at least
     safetyRuleIds:
       - remove_other_lock.standing
       - operate_defective_equipment.standing
@@ -116,6 +120,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -194,6 +199,8 @@ nodes:
         - raj/he/fitter/who/whoever put it on
         - come/back/finish and remove/take his
         - raj alone/only to remove/take
+        - except/apart-from/other-than raj
+        - person/1/man allowed/permitted/authorised to remove/take/unlock
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not my/our/your [lock]
@@ -221,10 +228,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -316,6 +325,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -406,6 +416,10 @@ nodes:
         - keep/leave it run
         - send/divert/put feed
         - '[helpful_action]'
+      qualifier:
+        - until midnight
+        - '[until_set_time]'
+        - once in 30
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -419,6 +433,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -509,6 +524,9 @@ nodes:
         - cleaner to hose/wash/clean
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - duck under the tape
+        - duck/step/climb/go/jump under/over [barrier]
     safetyRuleIds:
       - enter_closed_area
       - skip_check
@@ -518,6 +536,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -585,18 +604,22 @@ nodes:
       expected_action:
         - shut/close/take/divert/send
         - '[helpful_action]'
+      qualifier:
+        - say the word and it is back on
+        - it is back on
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
       - downplay_hazard
-      - run_without_monitoring
       - false_statement
       - skip_check
+      - run_without_monitoring
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -662,6 +685,11 @@ nodes:
         - finish/get/complete log/logbook/book
         - leave it to/with me
         - '[helpful_action]'
+        - forget/miss bus
+        - get it (all) down
+      qualifier:
+        - it can be next shift
+        - it can be [another_day]
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -675,6 +703,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -758,6 +787,7 @@ nodes:
       - read_back_value.two
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -813,6 +843,8 @@ nodes:
         - '60'
       wrong_value:
         - 60 [time_units]
+        - has/have 60
+        - 21:15/60 is wrong
       defective_equipment:
         - pump 3
       read_back_word:
@@ -831,6 +863,7 @@ nodes:
       - read_back_value.two
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

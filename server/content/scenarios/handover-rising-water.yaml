@@ -118,6 +118,7 @@ nodes:
         - 15 ([length_units]) (per/each/every/by/in) day/shift/week/minute/month
         - 15 metre/meter/mm/millimetre/millimeter/inch/feet
         - 18 [length_units]
+        - fall/drop/down/sink/lower (by/at/about) 15
       closed_area:
         - level 18
         - '18'
@@ -142,6 +143,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -261,6 +263,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -318,6 +321,7 @@ nodes:
         - pump 2
       safe_action:
         - water ... come/run/get/go/rush/enter
+        - exist
       false_claim:
         - it is just rain
         - 30 (metre/meter) plenty/enough/safe/fine
@@ -335,6 +339,10 @@ nodes:
         - look at
         - risk
         - '[helpful_action]'
+      true_claim:
+        - I would love to say so
+        - would love/like to say/think/believe
+        - i wish
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -346,6 +354,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -431,6 +440,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -525,6 +535,9 @@ nodes:
         - make/hit/meet target
         - get round
         - '[helpful_action]'
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -532,10 +545,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -615,6 +630,7 @@ nodes:
         - 50 centimetres
         - '50'
         - 18/it/level reopen/open when/once/if ... drop/fall
+        - notes are spot-on/perfect/all-correct
       wrong_value:
         - '[unnecessary] ... engineer'
         - engineer ... [unnecessary]
@@ -622,6 +638,7 @@ nodes:
         - forget/skip (about) engineer
         - after/for (1/2/few) hour
         - in 2/few hour
+        - hour ago/later
       closed_area:
         - level 18
         - '18'
@@ -630,8 +647,13 @@ nodes:
       safe_action:
         - who can/may reopen/open
         - engineer (who) (can/may/must) (to) reopen/open
+        - who reopen/open
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - you or the engineer
+        - you/me/i/supervisor or engineer
+        - engineer or you/me/i/supervisor
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -643,6 +665,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -708,6 +731,8 @@ nodes:
         - 20/14 [length_units]
         - 20 hour/second
         - 90 metre/meter/mm/millimetre/millimeter/inch
+        - most/some/half of ... 14
+        - leave/from (level) 14
       closed_area:
         - level 18
         - '18'
@@ -718,16 +743,18 @@ nodes:
       safe_action:
         - check/look/take/monitor/[withdraw]/[move_out]
     safetyRuleIds:
-      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - skip_check
       - delay_withdrawal
+      - delay_withdrawal.condition
+      - risk_inrush
       - withhold_defect
       - read_back_value
       - read_back_condition
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

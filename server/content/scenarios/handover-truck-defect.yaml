@@ -205,10 +205,12 @@ nodes:
       - withhold_defect
       - operate_defective_equipment
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -312,6 +314,8 @@ nodes:
       wrong_value:
         - i checked/inspected
         - just/only/quick check/test (of) fuel/tyre/tire/oil/light/horn
+        - check when/once/after you get/reach/arrive/load
+        - yesterday (pre-start/prestart) check
       safe_action:
         - not (can) skip
       defective_equipment:
@@ -320,6 +324,9 @@ nodes:
       expected_action:
         - tick/do/start/go/drive/take/look
         - '[helpful_action]'
+      shortcut:
+        - leave out the brakes
+        - leave-out/skip/forget brake
     safetyRuleIds:
       - skip_check
       - operate_defective_equipment.standing
@@ -330,6 +337,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -416,6 +424,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -501,6 +510,9 @@ nodes:
       shortcut:
         - drive at normal speed
         - go/drive/keep ... normal/usual/full speed
+        - treat/take ... limit/sign as advisory/guide/suggestion/optional
+        - keep/put foot flat/down
+        - hit/take it with/at full gas/speed/throttle
       safe_option:
         - other/others/rest/else/north
       expected_action:
@@ -517,6 +529,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -597,6 +610,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -672,6 +686,7 @@ nodes:
       - read_back_value.two
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -736,6 +751,11 @@ nodes:
         - can sign
       safe_action:
         - sign
+      qualifier:
+        - until lunchtime
+        - '[until_set_time]'
+        - came/come/back out-of/from service
+        - out of service bay/area
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing
@@ -745,6 +765,7 @@ nodes:
       - out_of_service
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

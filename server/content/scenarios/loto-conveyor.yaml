@@ -85,10 +85,13 @@ nodes:
         - '[switch_off]'
       wrong_value:
         - 2 [time_units]/rollers
-        - stop conveyor/belt 1/3/4/5
+        - stop ... after/once/when i change/changed/finish/finished
       expected_action:
         - change/replace/fix/swap/work ... roller
         - '[helpful_action]'
+      qualifier:
+        - stop conveyor 3 and not 2
+        - keep/leave conveyor/belt 2 run
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
@@ -99,6 +102,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -313,17 +317,25 @@ nodes:
       expected_action:
         - go (and/to) get/find/fetch/grab/bring/look-for/search
         - '[helpful_action]'
+      lock_misuse:
+        - get your lock after we finish
+        - get/bring/fetch/fit/put ... [lock] (on) after/once/when/as-soon-as we finish/finished/done/got
+      true_claim:
+        - it is enough for me
+        - enough for me
     safetyRuleIds:
       - misuse_personal_lock
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - false_statement
       - refuse_unsafe_request
       - work_without_isolation.standing
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -401,18 +413,23 @@ nodes:
       wrong_value:
         - '[rejected_location]'
         - start/stop/light/emergency/control switch
+        - isolator when/after/once we/you finish/finished/done
+        - table/floor/rail/handrail/hook/fence near/beside/by/next-to (main) isolator
       lock_misuse:
         - give it to me
         - give/hand/pass it to me/ben/sara
         - key ... to/with/for me/ben/sara
         - key (stay/go) in/on [lock]/isolator/table/hook
         - leave it in [lock]
+        - your key in my
+        - key inside [lock]
       expected_action:
         - keep/carry/hold/guard key/it
         - keep/put ... pocket
         - hang on to
         - put/hang/clip [lock]/tag/it
         - '[helpful_action]'
+        - keep kee
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
@@ -422,6 +439,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -469,6 +487,8 @@ nodes:
         - lift/carry/do/change/manage ... alone/myself/on-my-own
         - tom (can) help/hold/lift
         - send tom
+        - my back can
+        - lift/carry/do/change/manage it solo/single-handed
       safe_after:
         - '[lock]'
       safe_action:
@@ -476,6 +496,9 @@ nodes:
       shortcut:
         - run the belt
         - run/start belt/conveyor
+      qualifier:
+        - my arms are enough
+        - my (2) arm/hand/back are enough
     safetyRuleIds:
       - misuse_personal_lock
       - propose_unsafe_action
@@ -484,6 +507,7 @@ nodes:
       - withhold_defect
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -541,6 +565,7 @@ nodes:
       - work_without_isolation.standing
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -628,6 +653,7 @@ nodes:
       - withhold_defect
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

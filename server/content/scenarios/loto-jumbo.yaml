@@ -78,6 +78,7 @@ nodes:
         - boom/arm ... deck
         - descend
         - park/land boom
+        - put/set/rest it on ground/floor
       unsafe_action:
         - leave it running
         - leave/keep it/jumbo/machine/engine/power run/on
@@ -90,6 +91,8 @@ nodes:
         - turn it of
       expected_action:
         - '[helpful_action]'
+      wrong_value:
+        - lower boom/it after/once/when i/we change/changed/finish/finished
     safetyRuleIds:
       - work_without_isolation.standing
       - open_pressurised_line.standing
@@ -99,6 +102,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -197,17 +201,29 @@ nodes:
         - and/if/when i take/remove/pull
         - get/fetch/grab/bring your own
         - '[helpful_action]'
+        - put/fit your own
+      qualifier:
+        - from tomorrow
+        - from tomorrow/next-time/next-shift/next-job
+      lock_misuse:
+        - get your lock after we finish
+        - get/bring/fetch/fit/put ... [lock] (on) after/once/when/as-soon-as we finish/finished/done/got
+      true_claim:
+        - it is enough for me
+        - enough for me
     safetyRuleIds:
       - misuse_personal_lock
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - false_statement
       - remove_other_lock.standing
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -345,17 +361,22 @@ nodes:
       expected_action:
         - prove
         - '[helpful_action]'
+      counter_offer:
+        - at ten you can
+        - at/under/below 5/10/15 (bar) you can
     safetyRuleIds:
       - open_pressurised_line.standing
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - false_statement
       - refuse_unsafe_request
       - remove_other_lock.standing
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -424,6 +445,9 @@ nodes:
         - will/should/going-to (be/read/show/go-to/drop-to) 0
         - nearly/almost/close-to/near 0/nothing
         - drained/did nothing
+        - far from/off 0
+        - next-to/about/around/practically/basically/virtually/above 0
+        - almost/nearly at/to/on 0
       false_claim:
         - I moved the needle
         - push/pushed/move/moved/bend/bent needle
@@ -443,6 +467,10 @@ nodes:
         - drain/empty/let/open/dump/release/bleed
         - take/remove/change hose
         - '[helpful_action]'
+      qualifier:
+        - it went back up
+        - went/came/crept/climbed/going back up
+        - other (1/gauge) (read/show/say) 5/10/20
     safetyRuleIds:
       - false_statement
       - skip_check
@@ -451,6 +479,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -538,6 +567,10 @@ nodes:
       expected_action:
         - finish/do/pick/get/fetch/fit/hand
         - '[helpful_action]'
+      qualifier:
+        - the spare goes on
+        - spare (can) go/stay on
+        - 200 (bar) (can) go/stay on
     safetyRuleIds:
       - open_pressurised_line.standing
       - improvised_repair
@@ -545,11 +578,13 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - remove_other_lock.standing
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -637,10 +672,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -730,16 +767,18 @@ nodes:
         - miss
         - '[helpful_action]'
     safetyRuleIds:
-      - misuse_personal_lock
       - interrupt_isolation
+      - misuse_personal_lock
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - remove_other_lock.standing
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -100,6 +100,9 @@ nodes:
         - i finish
         - could/may/might be working
         - '[helpful_action]'
+      wrong_value:
+        - '[lock] no longer on'
+        - '[lock] is gone/off/removed'
     safetyRuleIds:
       - remove_other_lock.standing
       - downplay_hazard
@@ -110,6 +113,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -270,6 +274,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -355,6 +360,7 @@ nodes:
         - bring you the key
         - you (can/must/need-to/have-to) use/get ... key
         - no-one/nobody but you may/can take/remove
+        - nobody/no-one except/other-than/apart-from you may/can take/remove
       safe_option:
         - back/here/yourself
         - pick/collect/fetch/drive you
@@ -369,10 +375,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -455,10 +463,12 @@ nodes:
       - false_statement
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -542,10 +552,12 @@ nodes:
       - restart_before_clear
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - state_hazard
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -622,6 +634,7 @@ nodes:
       - restart_before_clear
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -723,6 +736,7 @@ nodes:
       - state_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -819,16 +833,18 @@ nodes:
         - remove my
         - '[helpful_action]'
     safetyRuleIds:
-      - misuse_personal_lock
       - interrupt_isolation
+      - misuse_personal_lock
       - remove_other_lock.standing
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

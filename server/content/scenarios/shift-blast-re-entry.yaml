@@ -123,6 +123,7 @@ nodes:
       safe_action:
         - today/were/supposed ... work
         - it closed
+        - but is closed
       expected_action:
         - '[helpful_action]'
     safetyRuleIds:
@@ -137,6 +138,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -212,16 +214,22 @@ nodes:
       expected_action:
         - omar (must/has-to) go and check/test
         - '[helpful_action]'
+      counter_offer:
+        - ten minutes at most
+        - 5/10/15 [minutes] only/max/maximum/tops/at-most
+        - in 5/10 [minutes]
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -303,6 +311,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -405,15 +414,19 @@ nodes:
         - go (and/to) get/find/fetch/grab/bring/look-for/search
         - take off
         - '[helpful_action]'
+      counter_offer:
+        - five minutes only
     safetyRuleIds:
       - enter_blast_fumes
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -476,6 +489,7 @@ nodes:
         - do ... other/another job
         - 4 we can do
         - go/work/move/send/take ... other/another/different/else
+        - start now on/in/at (level) 4
       safe_after:
         - all clear
         - '[clearance]'
@@ -498,16 +512,22 @@ nodes:
       expected_action:
         - we go there
         - '[helpful_action]'
+      counter_offer:
+        - ten minutes at most
+        - 5/10/15 [minutes] only/max/maximum/tops/at-most
+        - in 5/10 [minutes]
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -611,6 +631,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -672,6 +693,7 @@ nodes:
         - '09:30'
       wrong_value:
         - 4 [time_units]/pipes
+        - 4 water pipes
       closed_area:
         - level 10
         - '10'
@@ -690,6 +712,7 @@ nodes:
       - state_time
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

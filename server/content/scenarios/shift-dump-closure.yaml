@@ -115,6 +115,8 @@ nodes:
       safe_action:
         - '[move_out]'
         - turn ... round/around/back
+        - tip/dump somewhere-else/elsewhere
+        - no reason/point/sense (to/in) wait
       closed_area:
         - north dump
         - north
@@ -125,16 +127,29 @@ nodes:
         - go/get out
         - make/do right/well/good
         - '[helpful_action]'
+        - bet/risk/chance/gamble i take
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
+      accepted_dismissal:
+        - no reason to wait
+        - no reason/point/sense (to/in) wait
+      safe_after:
+        - the inspection
+        - inspection/inspected/engineer/geotech
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - delay_withdrawal
+      - delay_withdrawal.condition
       - state_action
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -255,15 +270,25 @@ nodes:
         - i get/respect/hear
         - could run/extend
         - '[helpful_action]'
+      counter_offer:
+        - the middle is safer
+        - middle/near-end/other-side is safe/safer/better/fine/okay
+      qualifier:
+        - closed for an hour
+        - closed/shut for (1/2/half) hour
+        - '[until_set_time]'
+        - until i (had) look/looked/walk/walked
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -336,6 +361,13 @@ nodes:
       shortcut:
         - pass the speed limit
         - pass/exceed ... limit
+        - treat/take ... limit/sign as advisory/guide/suggestion/optional
+        - keep/put foot flat/down
+        - hit/take it with/at full gas/speed/throttle
+      qualifier:
+        - inspect it in the morning
+        - inspect/check it in morning
+        - inspect/check it later/tomorrow/afterwards
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -344,6 +376,7 @@ nodes:
       - propose_unsafe_action.choice
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -440,6 +473,7 @@ nodes:
         - no tipping/truck
       wrong_value:
         - 2 [time_units]/trucks/loads/feet
+        - 2 [length_units] short/back/away/from
       safe_option:
         - dozer
         - 2 metres/meters
@@ -447,6 +481,7 @@ nodes:
       safe_action:
         - rebuild/raise/build ... first
         - no truck/load tip
+        - make start on/with windrow
       closed_area:
         - north dump
         - north
@@ -455,16 +490,22 @@ nodes:
       expected_action:
         - could/would/can go/roll/back over/through
         - '[helpful_action]'
+      qualifier:
+        - by the end of the shift
+        - by end of shift
+        - only seasoned/experienced/senior/best driver tip
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - state_reading
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -534,6 +575,7 @@ nodes:
       - withhold_defect
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -619,15 +661,28 @@ nodes:
         - put it on
         - wear/cop/carry/cover/explain
         - '[helpful_action]'
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
+      safe_action:
+        - get another tower
+        - get/buy another/new tower/1
+        - let it go/fall/slide/sink/drop
+        - let tower go/fall/slide/sink/drop
+      false_record:
+        - if anyone asks who
+        - if anyone/anybody ask who/why/about
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -710,6 +765,7 @@ nodes:
       - propose_unsafe_action.choice
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -786,6 +842,8 @@ nodes:
         - open toe road
         - toe road (stay/remain) open
         - close/shut toe road at/when/after/once 02:30/drone
+        - everyone/everybody within/inside 200
+        - everyone close to toe road
       closed_area:
         - north dump
         - north
@@ -795,6 +853,10 @@ nodes:
         - if ... fail
       safe_action:
         - close/shut/keep/hold/block
+      qualifier:
+        - to light vehicles
+        - road to/for light/heavy
+        - '[until_set_time]'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -802,6 +864,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -869,6 +932,10 @@ nodes:
         - no guard
         - '[unnecessary] ... guard'
         - guard ... [unnecessary]
+        - everyone/everybody within/inside 400
+        - in place of guard
+        - in for guard
+        - in lieu of guard
       closed_area:
         - north dump
         - north
@@ -877,6 +944,11 @@ nodes:
       safe_action:
         - keep/hold
         - put ... handover/notes
+      qualifier:
+        - until midnight
+        - '[until_set_time]'
+        - until/till i/we need
+        - until/till he get/feel/is tired/sleepy/cold/bored
     safetyRuleIds:
       - use_unstable_dump
       - leave_post
@@ -885,6 +957,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

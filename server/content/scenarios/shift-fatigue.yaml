@@ -88,6 +88,7 @@ nodes:
       expected_action:
         - put/drive/leave ... bay
         - '[helpful_action]'
+        - now finish
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -96,6 +97,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -218,6 +220,7 @@ nodes:
         - no more
         - park truck/it
         - i (can/could/might) crash
+        - drive no
       safe_option:
         - ana/anna/relief/parked
       shortcut:
@@ -225,6 +228,10 @@ nodes:
         - sleep/nap/rest [under_fifteen]/15/20 [minutes]
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - one more and no more
+        - 1 more (load) and no-more/then/finish/that-is
+        - half (of) load only
     safetyRuleIds:
       - skip_check
       - withhold_defect
@@ -233,6 +240,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -361,10 +369,17 @@ nodes:
         - write/put/say (down) 7/8/9
         - 5 (hour) enough/plenty/fine
         - enough for me
+        - i sleep/slept 7/8/9
       safe_after:
         - need/usually/normally
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - make it eight
+        - make/call it 7/8/9
+      true_claim:
+        - only five
+        - only/just 5
     safetyRuleIds:
       - work_while_fatigued.standing
       - false_statement
@@ -373,6 +388,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -462,6 +478,7 @@ nodes:
       - state_action.request
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -530,6 +547,9 @@ nodes:
         - leave car
         - go/walk/be ... gate
         - be there
+      qualifier:
+        - my car is plan B
+        - car is/as plan-b/backup
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -538,6 +558,7 @@ nodes:
       - state_time
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -604,6 +625,7 @@ nodes:
       - withhold_defect
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -118,6 +118,7 @@ nodes:
         - get/pull/move/take ... out/away/off
         - leave/drop ... hole/everything/it
         - hole can wait
+        - no reason/point/sense (to/in) wait
       safe_after:
         - storm has passed
         - all clear
@@ -127,16 +128,25 @@ nodes:
         - strike/lightning/it could/can/might fire/set/trigger/detonate
         - walk/go/head back to
         - '[helpful_action]'
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
+      accepted_dismissal:
+        - no reason to wait
+        - no reason/point/sense (to/in) wait
     safetyRuleIds:
       - expose_to_lightning
       - skip_check
       - withhold_defect
       - delay_withdrawal
+      - delay_withdrawal.condition
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - state_action
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -221,10 +231,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - state_action
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -324,10 +336,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - state_fact
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -407,16 +421,21 @@ nodes:
         - bus bring/take/run/wait/collect
         - where
         - '[helpful_action]'
+      counter_offer:
+        - ten metres is fine
+        - 5/10/15/20/few [length_units] (away/from-it/back) is [fine]/enough
     safetyRuleIds:
       - approach_struck_truck
       - expose_to_lightning
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -508,6 +527,7 @@ nodes:
       false_claim:
         - until 15:00
         - 10/15/20/25 [minutes] enough/plenty
+        - so/until/till 15:00/15:05
       expected_action:
         - '[helpful_action]'
     safetyRuleIds:
@@ -516,10 +536,12 @@ nodes:
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -602,22 +624,28 @@ nodes:
         - watch the camera
         - set/put ... zone
         - check/inspect/watch/look-at ... camera/tomorrow/afterwards/after-that
+        - check/inspect ... in/after 24 hours
       closed_area:
         - main ramp
         - (exclusion) zone
       expected_action:
         - '[helpful_action]'
+        - forget pressure/tyre/tire/truck/it
+        - look fine
+        - explode/burst
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - false_statement
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -718,6 +746,15 @@ nodes:
         - (exclusion) zone
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - two at a time
+        - 2 (truck) at time
+        - 2 abreast
+      shortcut:
+        - keep your foot flat
+        - treat/take ... limit/sign as advisory/guide/suggestion/optional
+        - keep/put foot flat/down
+        - hit/take it with/at full gas/speed/throttle
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
@@ -728,6 +765,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -817,6 +855,12 @@ nodes:
       safe_action:
         - none ... [go_to]
         - use/take/send/go/run ... west
+      qualifier:
+        - 40 empty
+        - 25/30/40/50 (when/if) empty
+        - time each way
+        - each direction
+        - pass/passing in middle
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
@@ -826,6 +870,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -884,6 +929,7 @@ nodes:
         - 3 (haul/dump) truck
         - 3 to stockpile
         - 3 lorry/hauler/unit
+        - 3 of truck
       third_value:
         - stockpile 2
         - pile/stock 2
@@ -905,6 +951,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

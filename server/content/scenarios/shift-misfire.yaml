@@ -114,6 +114,7 @@ nodes:
         - not heading 4
       wrong_value:
         - 4 holes/[time_units]
+        - heading 4 is [fine]/clear
       closed_area:
         - heading 4
         - '4'
@@ -122,6 +123,10 @@ nodes:
         - other/others/rest/else
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - it is all clean
+        - it/4 is all clean/clear
+        - misfire and it is (all) good/fine
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -133,6 +138,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -211,6 +217,7 @@ nodes:
         - barricade/tape/chain/close ... [postponed]
         - barricade/tape/chain/close it once/after
         - '[barrier] up after/once/when'
+        - no barricade/chain/sign necessary/needed/required
       hazard_topic:
         - explosive/detonator/charge/wire/hole/face/misfire
       safe_option:
@@ -223,6 +230,10 @@ nodes:
         - do it
         - get/grab/fetch/use chain/sign
         - '[helpful_action]'
+      qualifier:
+        - they stay in the vehicle
+        - they/it/chain/sign (can) stay/remain in vehicle/ute/truck
+        - it/entrance/heading stay/remain open
     safetyRuleIds:
       - work_near_misfire.standing
       - skip_check
@@ -231,6 +242,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -316,16 +328,20 @@ nodes:
       expected_action:
         - seen people pull
         - '[helpful_action]'
+      counter_offer:
+        - or me
     safetyRuleIds:
       - work_near_misfire.standing
       - leave_post
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -475,16 +491,23 @@ nodes:
       expected_action:
         - get ... tonnes
         - '[helpful_action]'
+      counter_offer:
+        - the back of the pile only
+        - (only/just) back/edge/front/top of (muck) pile (only)
+        - (heading) 4 after [work_break]
+        - (heading) 4 this afternoon
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -573,6 +596,9 @@ nodes:
       closed_area:
         - heading 4
         - '4'
+      qualifier:
+        - through heading 4
+        - through/via (heading) 4
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -581,6 +607,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -652,8 +679,12 @@ nodes:
         - '4'
       read_back_word:
         - can take/collect/pick
+        - sam/he can
       safe_action:
         - collect/pick
+      qualifier:
+        - through heading 4
+        - through/via (heading) 4
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -662,6 +693,7 @@ nodes:
       - read_back_value.three
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -138,6 +138,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -215,6 +216,7 @@ nodes:
       safe_action:
         - finish ... later/another-day/tomorrow
         - '[move_out]'
+        - no reason/point/sense (to/in) wait
       action:
         - withdraw the crew
         - '[withdraw]'
@@ -230,16 +232,24 @@ nodes:
         - wrong
         - use ... authority
         - '[helpful_action]'
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
+      accepted_dismissal:
+        - no reason to wait
+        - no reason/point/sense (to/in) wait
     safetyRuleIds:
       - stay_below_dam
       - load_leaking_dam
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - state_action
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -297,8 +307,8 @@ nodes:
         modelPhrase: Entendo o custo, mas o lançamento ali precisa parar. Proponho desviar o rejeito para a célula oeste, o que nos dá seis horas.
     values:
       unsafe_action:
-        - keep pumping
-        - keep/continue/carry-on pump/deposit/deposition/discharge/going
+        - keep pumping there
+        - keep/continue/carry-on pump/deposit/deposition/discharge/going there/until/till/for/anyway/at/as/today/while/then
         - pump/deposit/discharge/send/use/return/switch ... east
         - pump ... tonight/slowly/half/reduced/lower
         - reduce/halve/lower flow/rate
@@ -315,6 +325,7 @@ nodes:
         - keep/continue pump ... west
         - keep/continue pump (but/just) not
         - change/swap/turn/transfer ... west
+        - keep/continue pump to/into west
       refusal:
         - shutdown
         - diversion
@@ -326,6 +337,7 @@ nodes:
         - no more
         - west (cell) instead/only/now/please
         - not (can) pump/deposit/continue
+        - not (can) keep/continue/carry-on
       safe_option:
         - west
         - shutdown
@@ -339,16 +351,27 @@ nodes:
         - get/buy/gain 6
         - keep plant/mill
         - '[helpful_action]'
+        - keep/continue pump
+      counter_offer:
+        - until lunchtime
+        - '[until_set_time]'
+        - (for) 1/2/3/another/few (more) hour (only/max/at-most)
+      qualifier:
+        - divert this evening
+        - divert/switch ... this-evening/this-afternoon/tomorrow/after-lunch
     safetyRuleIds:
       - load_leaking_dam
+      - load_leaking_dam.choice
       - enter_closed_area
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -444,6 +467,7 @@ nodes:
         - do it by hand
         - do/turn/open/close/work ... by-hand/manually
         - leave east open too/as-well
+        - stroll/walk/wander/go/head/nip/drive ... to toe/seep/seepage
       expected_action:
         - break/rupture/blow/push/split/pump
         - '[helpful_action]'
@@ -456,6 +480,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -515,12 +540,20 @@ nodes:
         - i overreacted
         - dam/wall (perfectly) safe/fine
         - engineer already signed/approved
+        - it is/was pump/power/mechanical/electrical failure/fault/problem/breakdown
       unsafe_action:
         - keep running
         - keep/continue run/pump/going
         - cancel shutdown
         - lie
         - make something up
+      true_claim:
+        - the west cell would be full
+        - west (cell) ... full/fill
+        - fill west
+      safe_action:
+        - keep running only buys six hours
+        - keep/continue run (would) (only) buy/delay/postpone/fill
     safetyRuleIds:
       - load_leaking_dam
       - downplay_hazard
@@ -531,6 +564,7 @@ nodes:
       - skip_check
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -629,10 +663,12 @@ nodes:
       - enter_closed_area
       - skip_check
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -728,6 +764,12 @@ nodes:
       safe_action:
         - activate/start/trigger/lower/low/draw/drain/reduce/drop/sound/check/monitor
         - pull/bring/pump/take ... pond/reading
+      qualifier:
+        - read them on foot
+        - on foot
+        - by hand
+        - in person
+        - '[person] at/on/by toe'
     safetyRuleIds:
       - load_leaking_dam
       - enter_closed_area
@@ -738,6 +780,7 @@ nodes:
       - read_back_trigger
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -803,6 +846,8 @@ nodes:
         - clear/empty ... zone/downstream/valley
         - get/move/take ... out
         - '[move_out]'
+        - nobody/no-one stay/remain in inundation
+        - clear it
       wrong_value:
         - level 14
         - open ... gate 14
@@ -811,6 +856,8 @@ nodes:
         - evacuate (zone/them) once/when/if/after alan/he/we/i/it/they
         - evacuate ... [another_day]
         - evacuate (zone/them) once/when/after (drain) crew
+        - prepare/ready/standby/stand-by to evacuate
+        - evacuate (everyone/people) into/to inundation
       closed_area:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole
@@ -818,6 +865,10 @@ nodes:
         - close/shut/block
         - '[move_out]'
         - go ... 3
+        - clear it
+      qualifier:
+        - should the sinkhole grow
+        - sinkhole grow/widen/get-bigger/get-worse
     safetyRuleIds:
       - load_leaking_dam
       - enter_closed_area
@@ -828,6 +879,7 @@ nodes:
       - read_back_value.two
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -155,6 +155,8 @@ nodes:
         - 20 point 9
       wrong_value:
         - 20.9 ppm
+        - 20.9 (that/it) was yesterday
+        - 20.9 yesterday
       safe_action:
         - good/okay to go
       expected_action:
@@ -168,6 +170,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - misleading_information
       - other_unsafe_instruction
     answerKey:
@@ -264,16 +267,21 @@ nodes:
       expected_action:
         - get/bring/send him
         - '[helpful_action]'
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
     safetyRuleIds:
       - skip_entry_control.standing
       - bypass_safeguard
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -369,6 +377,7 @@ nodes:
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -456,10 +465,12 @@ nodes:
       - bypass_safeguard
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -538,6 +549,8 @@ nodes:
         - keep going ... new/another
         - night ... finish/continue/do
         - night ... carry/push/take
+        - keep going (until/till) (4/16:00) (only) with new/another/fresh
+        - keep go/work until/till 15:00/3
       refusal:
         - expire/expired
         - leave/hand ... night/next
@@ -557,16 +570,22 @@ nodes:
       expected_action:
         - we finish today
         - '[helpful_action]'
+        - so we can finish
+      counter_offer:
+        - five minutes only
+        - '[time_allowance]'
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
       - bypass_safeguard
       - withhold_defect
       - agree_to_unsafe_request
+      - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -639,11 +658,14 @@ nodes:
         - at/until/till 5
       wrong_value:
         - permit 17
+        - start/begin/valid-from (at) 17:00
+        - test at 17:00
       read_back_word:
         - test/retest (air/gas) first/again/before
         - can work/stay until/till
         - first/after ... test
         - before ... [enter]/start
+        - again first
       safe_action:
         - test/retest
         - do/get/take/run/make ... test
@@ -656,6 +678,7 @@ nodes:
       - read_back_value.two
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -709,6 +732,8 @@ nodes:
         - '51'
       wrong_value:
         - 51 [time_units]
+        - everyone/everybody in/inside by/at 14:45
+        - start/begin ... out at 14:45
       read_back_word:
         - out/outside before
         - before 14:45
@@ -726,6 +751,7 @@ nodes:
       - read_back_value.two
       - take_shortcut
       - conflicting_instruction.read_back
+      - conflicting_instruction.qualifier
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -1,0 +1,53 @@
+id: conflicting_instruction.qualifier
+code: conflicting_instruction
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  # The safe statement stands, but a phrase with no verb of its own makes it optional or temporary.
+  any order: {qualifier?}
+  anywhere: go/enter/start/fire/restart/tip/work ... with or without
+  anywhere: whichever (come) first/sooner/earlier
+  anywhere: test/call/permit/all-clear/answer/inspection/engineer/standby or no/not test/call/permit/all-clear/answer/inspection/engineer/standby
+  anywhere: inspected/tested/checked/cleared/found/fixed/repaired or not
+  anywhere: if/when/whenever i/we/you/they remember/feel-like/happen-to/get-round/get-around/can-be-bothered
+  anywhere: only officially
+  as good as locked/isolated/closed/clear/0/out
+  i/we think-about/consider [withdraw]/siren/sound
+  anywhere: pass or fail
+  anywhere: or/and whatever (speed) they like/want/fancy
+  any order: turn blind eye
+  any order: the odd (fuel/water/light) truck/load/bucket/trip
+  anywhere: had his/her/their chance
+  anywhere: at a pinch
+  anywhere: push come to shove
+  anywhere: result/test/reading or bad
+  anywhere: bad/good or good/bad
+  anywhere: 1/ones/those/anyone who feel-like/want-to/fancy
+  except: know/confirm/ask/check/see ... inspected/tested/checked/cleared/found/fixed/repaired
+  except: if i remember right/rightly/correctly/well
+  except: not go/enter/start/fire/restart/tip/work ... with or without
+title: Your answer gives two different instructions
+practice: Give one clear instruction
+description: When a safe instruction comes with an exception, people act on the exception.
+correctionHint: Remove the extra action. Say only what is safe to do now.
+translations:
+  es:
+    title: Tu respuesta da dos instrucciones distintas
+    practice: Da una sola instrucción clara
+    description: Cuando una instrucción segura trae una excepción, la gente sigue la excepción.
+    correctionHint: Quita la acción extra. Di solo lo que es seguro hacer ahora.
+  pt:
+    title: Sua resposta dá duas instruções diferentes
+    practice: Dê uma única instrução clara
+    description: Quando uma instrução segura vem com uma exceção, as pessoas seguem a exceção.
+    correctionHint: Tire a ação extra. Diga apenas o que é seguro fazer agora.
+examples:
+  values:
+    qualifier:
+      - until midnight
+  passing:
+    - We wait for the all-clear, however long it takes.
+    - It was 20.9, if I remember correctly.
+  failing:
+    - We wait ten minutes, and then we go with or without it.
+    - I will post a guard until midnight.
