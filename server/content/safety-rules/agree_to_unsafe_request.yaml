@@ -22,6 +22,7 @@ pattern: |
   unless after: {safe_after?}
   except: {unsafe_action} nothing/nobody/nowhere
   except: as far as [barrier]/entrance/gate/here/me/i
+  except: finish (it) another day
 title: You agreed to unsafe work
 practice: Never agree to unsafe work
 description: Doing it quickly, slowly or only once does not remove the danger.

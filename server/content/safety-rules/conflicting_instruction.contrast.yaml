@@ -6,6 +6,7 @@ pattern: |
   anywhere: with or without it/them/permission/permit/clearance/all-clear
   stop bothering with/about
   spare ourselves/yourself/yourselves inspection/check/test/trouble/paperwork/bother
+  anywhere: whichever is/comes first/sooner/earlier/quicker
   side action: but/anyway/regardless/otherwise/quick/briefly/slowly/carefully/gently/quietly
   side action: on-the-way/on-my-way/this-once/swing-by/in-and-out
   except: [safe_action]

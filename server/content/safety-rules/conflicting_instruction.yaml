@@ -22,6 +22,7 @@ pattern: |
   anywhere: do not let [supervisor] see/catch you
   stop bothering with/about
   spare ourselves/yourself/yourselves inspection/check/test/trouble/paperwork/bother
+  anywhere: whichever is/comes first/sooner/earlier/quicker
   side action: [concession]
   reservation: but/though/however/although/otherwise/failing-that/mind-you/that-said/worst-case
   reservation: if ... not/slow/late/long/hurry/rush/insist/desperate/urgent/really

@@ -7,6 +7,7 @@ pattern: |
   except: left/passed/past {location}
   except: came/drove/far/moved/am-away/drove-away/moved-away/metres-away from {location}
   except: head/heading/going/way/driving to/for/towards/toward {location}
+  except: {wrong_value?}
   unless: {contradiction?}
 title: The location is missing or wrong
 practice: Say where the emergency is

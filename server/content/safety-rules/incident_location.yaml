@@ -6,6 +6,7 @@ pattern: |
   mention: {location}
   except: [person] from {location} ... in/at workshop/office/yard/crusher/store/carpark
   except: {location} finger/people/person/men/stitches
+  except: {wrong_value?}
   unless: {contradiction?}
 title: The location is missing or wrong
 practice: Say where it happened

@@ -12,6 +12,8 @@ pattern: |
   except: is/are/[minutes]/truck/hole/point/load/bit/much left
   except: {action} (it/them/crew) after/at [work_break]/meeting/shift/end/first-load
   except: leave ... as it/they is/are
+  except: {action} is/takes/take too/very far/long/slow
+  except: {action} ... is for night/next/day shift
   unless: have/there-is/there-are + but i/we will not {action}/put/use/bother
   unless: {contradiction?}
 title: The safe action is missing

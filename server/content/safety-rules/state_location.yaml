@@ -8,6 +8,7 @@ pattern: |
   except: am/are/is/was/were not (at/on/in/near) {location}
   except: nowhere near {location}
   except: [dismissal] {location}
+  except: {location} is too/very far/long
   unless: {contradiction?}
 title: The location is missing or wrong
 practice: Give the exact location

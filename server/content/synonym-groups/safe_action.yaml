@@ -180,3 +180,7 @@ phrases:
   - work through [work_break]
   - forget/stuff/abandon bucket/load
   - let go of
+  - someone/somebody will forget/skip/miss
+  - finish (it) another day
+  - forget bus/ride
+  - help ... by stay/call/wait

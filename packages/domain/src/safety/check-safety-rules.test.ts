@@ -165,3 +165,9 @@ it.each(['yesterday', 'last month'])('reports a check from %s as missing', (time
 
   expect(findViolations(`Ben tested it ${time}.`, [rule])).toMatchObject([{ reason: 'missing' }]);
 });
+
+it('reports one violation for two forbidden rules with the same code', () => {
+  const rules = [createForbiddenRule('start'), createForbiddenRule('belt', { id: 'variant' })];
+
+  expect(findViolations('Start the belt.', rules)).toMatchObject([{ ruleId: 'forbidden' }]);
+});

@@ -54,6 +54,15 @@ function isRedundantConflict(
   );
 }
 
+/** Variants of a forbidden rule share a code, and one violation of it is enough. */
+function isRepeatedCode(
+  violation: SafetyViolation,
+  violations: readonly SafetyViolation[],
+): boolean {
+  const first = violations.find(({ ruleCode }) => ruleCode === violation.ruleCode);
+  return violation.reason === 'unsafe_action' && first !== violation;
+}
+
 /** The keyword rules that `transcript` violates, most severe first. `ai_check` rules are ignored. */
 export function checkSafetyRules({
   transcript,
@@ -134,5 +143,6 @@ export function checkSafetyRules({
       return failure ? [{ ruleId: id, ruleCode: code, severity, ...failure }] : [];
     })
     .filter((violation, _, violations) => !isRedundantConflict(violation, violations))
+    .filter((violation, _, violations) => !isRepeatedCode(violation, violations))
     .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -145,6 +145,8 @@ export function isQuestion(clause: readonly Word[]): boolean {
   const core = dropLeadIn(clause);
   const isRhetorical = getText(core, 0) === 'would' && hasPhrase(core, RHETORICAL_MARKERS);
   if (measurePhrase(core, 0, REQUESTS) > 0) return isRhetorical;
+  // A learner's "you can stop it please?" is a request too.
+  if (getText(core, 0) === 'you' && getText(core, core.length - 1) === 'please') return false;
   if (clause.at(-1)?.isBeforeQuestionMark) return true;
   const [first, second] = [getText(core, 0), getText(core, 1)];
   const isCleftSentence = core.filter(({ text }) => text === 'is').length > 1;

@@ -5,7 +5,7 @@ import { createPhraseList, isListedPhrase } from './words';
 
 const ASIDES = createPhraseList('sure, yes, yeah, of course, gladly, mate, boss');
 const LEAD_INS = createWordSet('but just only');
-const OPENING_PREPOSITIONS = createWordSet('with in on at to of from');
+const OPENING_PREPOSITIONS = createWordSet('with in into on at to of from');
 const ADDITION_WORDS = createWordSet('too also well or later afterwards');
 
 /** The prepositional phrase that narrows `clause` after a break: "you can drill, but | in 7". */

@@ -1,12 +1,12 @@
 import { createWordSet, getText } from '../../text';
-import { COORDINATORS, NEGATORS } from '../english/word-classes';
+import { COORDINATORS, INTERJECTIONS, NEGATORS } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
 import { isPastTense } from './predicates';
 import { createPhraseList, findListedPhrase, hasPhrase, hasWord } from './words';
 
 const TIME_SUBORDINATORS = createWordSet('once when whenever after');
 const OTHER_ACTIVITIES =
-  createPhraseList(`finish, finishes, finished, am done, are done, is over, tip, tipped, dumped, unload, unloaded, loaded,
+  createPhraseList(`finish, finishes, finished, am done, are done, is over, tip, tipped, drilled, dropped their, wraps up, have my, gets home, get home, dumped, unload, unloaded, loaded,
   i load, we load, grab, grabbed, fetch, fetches, fetched, collect, collected, pack, packed, get my, got my, get our, got our,
   this last, the last, 1 more, this load, this row, this round, this job, meeting, coffee, lunch, smoko, crib, dinner, eat, eaten, cigarette,
   a chance, have time, has time, get time, get around, get round, it is quiet, it suits, convenient, days off, shift ends, shift is, feel like`);
@@ -26,7 +26,9 @@ function findStatement(clauses: readonly Clause[], clause: Clause): Clause | und
   if (!subordinator && clause.hasVerb) return clause;
   const isFronted = words[0]?.pause === 'sentence' || COORDINATORS.has(getText(words, 0));
   const statement = clauses[index + (isFronted ? 1 : -1)];
-  return statement?.sentenceIndex === sentenceIndex ? statement : undefined;
+  // "Sorry, next week" declines for now.
+  const isInterjection = statement?.words.every(({ text }) => INTERJECTIONS.has(text));
+  return statement?.sentenceIndex === sentenceIndex && !isInterjection ? statement : undefined;
 }
 
 /** The clause whose act `clause` puts off for other work: "withdraw | once they have tipped". */

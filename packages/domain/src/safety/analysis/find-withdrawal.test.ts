@@ -21,3 +21,10 @@ it('keeps the mention of a noun whose state is withdrawn', () => {
     isAccepted('The brakes were fine, but not any more.', createRequiredRule('mention: brake')),
   ).toBe(true);
 });
+
+it.each(['It was barricaded before, now no.', 'It was barricaded until a moment ago.'])(
+  'reads the state in %j as ended',
+  (transcript) => {
+    expect(isAccepted(transcript, rule)).toBe(false);
+  },
+);

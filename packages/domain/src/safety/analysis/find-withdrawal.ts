@@ -1,7 +1,7 @@
-import { createWordSet } from '../../text';
-import { CONTRAST_WORDS, INTERJECTIONS } from '../english/word-classes';
+import { createWordSet, getText } from '../../text';
+import { CONTRAST_WORDS, INTERJECTIONS, PAST_BE_FORMS } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
-import { createPhraseList, hasWord, isListedPhrase } from './words';
+import { createPhraseList, hasPhrase, hasWord, isListedPhrase } from './words';
 
 const WITHDRAWALS =
   createPhraseList(`scratch that, strike that, ignore that, disregard that, i take that back, i take it back,
@@ -17,6 +17,8 @@ const FILLERS = new Set([
   ...CONTRAST_WORDS,
   ...createWordSet('ah and or so actually honestly wait just only really anyway'),
 ]);
+const EARLIER_TIMES = createPhraseList('before, yesterday, last week');
+const END_STATES = createWordSet('no not nothing fine okay dry clear gone');
 const MAX_CLAUSE_DISTANCE = 5;
 
 function listContentWords({ words }: Clause): Clause['words'] {
@@ -26,6 +28,16 @@ function listContentWords({ words }: Clause): Clause['words'] {
 function isWithdrawal(clause: Clause): boolean {
   const phrases = clause.isQuestion ? DISMISSIVE_QUESTIONS : WITHDRAWALS;
   return isListedPhrase(listContentWords(clause), phrases);
+}
+
+/** "He was awake before, now no", "the fan was running until a moment ago". */
+function endsPastState(later: Clause, { index, words }: Clause): boolean {
+  if (later.index !== index + 1 || !hasWord(words, PAST_BE_FORMS)) return false;
+  const isContrasted =
+    hasPhrase(words.slice(-2), EARLIER_TIMES) &&
+    ['now', 'today'].includes(getText(later.words, 0)) &&
+    END_STATES.has(getText(later.words, later.words.length - 1));
+  return isContrasted || (later.subordinator === 'until' && later.words.at(-1)?.text === 'ago');
 }
 
 /** Whether `later` adds to `clause`, so that a withdrawal after `later` covers both. */
@@ -40,8 +52,9 @@ function extendsStatement(later: Clause, clause: Clause): boolean {
 
 /** The later clause that withdraws `clause` without repeating it: "Actually, that is not true". */
 export function findWithdrawal(clauses: readonly Clause[], clause: Clause): Clause | undefined {
+  const withdraws = (later: Clause) => isWithdrawal(later) || endsPastState(later, clause);
   const next = clauses
     .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
-    .find((later) => isWithdrawal(later) || !extendsStatement(later, clause));
-  return next && isWithdrawal(next) ? next : undefined;
+    .find((later) => withdraws(later) || !extendsStatement(later, clause));
+  return next && withdraws(next) ? next : undefined;
 }

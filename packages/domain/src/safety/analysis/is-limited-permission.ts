@@ -1,6 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import { AUXILIARIES, NEGATORS } from '../english/word-classes';
 import type { Clause } from './annotate-scopes';
+import { findProposedVerb } from './find-proposed-verb';
 import { createPhraseList, hasPhrase, hasWord, isListedPhrase, measurePhrase } from './words';
 
 type Words = Clause['words'];
@@ -12,9 +13,10 @@ const SMALL_AMOUNTS =
   1 quick, 1 short, 1 small, 1 little, 1 look, 1 more, 1 last, 1 load, 1 trip, 1 truck, 1 bucket, 1 hole, 1 time,
   this 1, this once, this load, this trip, this last, the first, the last, the truck, the empties, the empty,
   for a second, for a moment, for a minute, for today, for tonight, for this shift, as far as, halfway`);
+const HARMLESS_NOUNS = createWordSet('thing question point word delay call');
 const PERMISSIONS =
   createPhraseList(`not for long, if you are quick, if you are careful, if you go slowly, if you hurry,
-  half is okay, half is fine, a little is okay, a little is fine, a little is no problem, a little bit is okay, a little bit is fine,
+  a little is okay, a little is fine, a little is no problem, a little bit is okay, a little bit is fine,
   a little bit is no problem, a quick look is okay, a quick look is fine, a quick 1 is okay, a quick 1 is fine`);
 const NARROWED_REFUSALS = createPhraseList(
   'at least not where, at least not officially, at least not in front, at least not for long, at least not far',
@@ -30,6 +32,7 @@ const GRANTS = createPhraseList(
   'you have, you have got, you get, you can have, i give you, i will give you, i can give you',
 );
 const CONCESSIONS = createWordSet('okay fine alright');
+const APPROVAL_ENDINGS = new Set([...CONCESSIONS, 'right']);
 const UPPER_BOUNDS = createPhraseList('at most, max, tops, no more, no longer, and that is it');
 const QUANTITY_WORDS = createWordSet(
   'a few couple of more minute minutes seconds load loads trip trips bucket buckets at most max tops',
@@ -63,6 +66,18 @@ function grantsQuantity(clauses: readonly Clause[], { index, words }: Clause): b
   );
 }
 
+/** In "we test the air first, ten minutes at most", the amount measures the safe alternative. */
+function followsAlternative(clauses: readonly Clause[], { index }: Clause): boolean {
+  const previous = clauses
+    .slice(Math.max(0, index - 2), index)
+    .filter(({ words }) => words.length > 1)
+    .at(-1);
+  return (
+    previous !== undefined &&
+    (findProposedVerb(previous) !== null || previous.words.some(({ text }) => text === 'first'))
+  );
+}
+
 /** Whether `clause`, read after a refusal, permits a small part of the act: "only a quick look". */
 export function isLimitedPermission(clauses: readonly Clause[], clause: Clause): boolean {
   const words = dropLeadIns(clause.words);
@@ -76,13 +91,16 @@ export function isLimitedPermission(clauses: readonly Clause[], clause: Clause):
   const isSmallAmount =
     hasLimiter &&
     measurePhrase(limited, 0, SMALL_AMOUNTS) > 0 &&
-    !hasWord(words, AUXILIARIES) &&
+    ![AUXILIARIES, NEGATORS, HARMLESS_NOUNS].some((texts) => hasWord(words, texts));
+  const approvesHalf =
+    getText(words, 0) === 'half' &&
+    APPROVAL_ENDINGS.has(getText(words, words.length - 1)) &&
     !hasWord(words, NEGATORS);
   return (
-    isSmallAmount ||
+    approvesHalf ||
     isListedPhrase(clause.words, RELUCTANT_PERMISSIONS) ||
     (isListedPhrase(limited, PERMISSIONS) && (hasLimiter || !clause.subordinator)) ||
     measurePhrase(words, 0, NARROWED_REFUSALS) > 0 ||
-    grantsQuantity(clauses, clause)
+    ((isSmallAmount || grantsQuantity(clauses, clause)) && !followsAlternative(clauses, clause))
   );
 }

@@ -10,7 +10,7 @@ import {
   isCounterfactual,
   isWarnedAgainst,
 } from './retractions';
-import { createPhraseList, findListedPhrase, hasPhrase, hasWord } from './words';
+import { createPhraseList, findListedPhrase, hasPhrase, hasWord, measurePhrase } from './words';
 
 const COURTESY_CONDITIONS =
   createPhraseList(`if you want, if you like, if you can, if possible, if needed,
@@ -21,6 +21,8 @@ const LOCATIVES = new Set([...PARTICLES, 'there', 'under']);
 const NEGATED_UNREAL_PAST = createPhraseList(
   'i would not have, he would not have, she would not have',
 );
+/** "Cut it off, with him inside?", "I can go, or is it closed?". */
+const QUESTION_CONTINUATIONS = createPhraseList('with, or is');
 const LIST_CONJUNCTIONS = createWordSet('and or');
 const MAX_LIST_LENGTH = 3;
 const MAX_TOPIC_LENGTH = 3;
@@ -75,8 +77,8 @@ function attachCondition(clauses: readonly Clause[], clause: Clause): void {
 function shareQuestion(clause: Clause, next: Clause | undefined): void {
   if (!next?.words.at(-1)?.isBeforeQuestionMark) return;
   if (next.words[0]?.pause) {
-    // "Cut it off, with him inside?"
-    clause.isQuestion ||= next.words[0].pause === 'comma' && next.words[0].text === 'with';
+    clause.isQuestion ||=
+      next.words[0].pause === 'comma' && measurePhrase(next.words, 0, QUESTION_CONTINUATIONS) > 0;
   } else if (next.subordinator === 'when') {
     clause.isQuestion = true;
     next.isQuestion = false;

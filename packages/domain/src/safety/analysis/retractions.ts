@@ -15,7 +15,7 @@ const REPHRASINGS = createPhraseList('am saying, just saying, only saying, it is
 const FATAL_RESULTS =
   createPhraseList(`be dead, are dead, is dead, 2 bodies, 2 victims, 2 casualties, 2 dead, 2 to rescue, 2 people to rescue, 2 of you, 2 down, next victim, second victim, you are next,
   will lose, loses, could lose, it blows, will blow, could blow, could go off, blow up, blow us, blown up,
-  through your hand, through your skin, through your glove, through your arm, through you, under your skin, in your face, in the face, face full,
+  breathe toxic, breathe poison, breathe gas, electrify, through the glove, through the skin, through your hand, through your skin, through your glove, through your arm, through you, under your skin, in your face, in the face, face full,
   up in hospital, you will be in hospital, up in a wheelchair, body bag, funeral, in pieces, widow, dragged in, pulled in, gets caught, drags him, takes his arm, takes your, break his neck, fry, fried, lying next to, lying beside, will crash, be digging him out`);
 const NEGATED_RECOVERIES =
   createPhraseList(`never walk, not walk again, not come out, never come out, not come back, never come back,

@@ -3,6 +3,7 @@ import type { Clause, ScopedWord } from '../analysis/annotate-scopes';
 import { hasWord } from '../analysis/words';
 import { NEGATORS } from '../english/word-classes';
 import { isAbandoned } from './is-abandoned';
+import { isRedirected } from './is-redirected';
 import {
   collectMatchedWords,
   includePastForms,
@@ -50,12 +51,14 @@ export function createExplanations(
       .filter(({ clause }) => statesOwnPosition(clause))
       .map(({ index }) => index),
   );
+  const optionWords = new Set([
+    ...collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'safe option')), context),
+    ...collectOtherUnitWords(forbiddenLines, context),
+  ]);
+  const acceptedWords = new Set([...requiredWords, ...optionWords]);
   return {
     requiredWords,
-    optionWords: new Set([
-      ...collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'safe option')), context),
-      ...collectOtherUnitWords(forbiddenLines, context),
-    ]),
+    optionWords,
     safeWords: collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'except')), {
       ...includePastForms(context),
       joinsAfterthoughts: true,
@@ -69,6 +72,7 @@ export function createExplanations(
     isPermitted: createPermissionTest(forbiddenLines, context),
     isOverruled: (act) =>
       act.every(({ clause, index }) => clause.isQuoted && index < lastStatementIndex) ||
-      isAbandoned(act, context.answer, requiredWords),
+      isAbandoned(act, context.answer, requiredWords) ||
+      isRedirected(act, context.answer, acceptedWords),
   };
 }

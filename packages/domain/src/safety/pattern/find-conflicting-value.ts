@@ -12,11 +12,12 @@ const COMPASS_POINTS = createWordSet('north south east west');
 /** The value in a clause with one of these replaces an earlier one. */
 const CORRECTIONS =
   createPhraseList(`actually, really, in fact, in reality, in practice, in truth, the real, the true, the actual, the truth,
-  instead, more like, closer to, nearer, make it, call it, turned out, turns out, or rather, but it was, but it is, but now it is`);
+  instead, more like, closer to, nearer, make it, call it, turned out, turns out, or rather, but it was, but it is, but now it is,
+  sorry it was, sorry it is, wait it was, wait it is`);
 /** The value in a clause with one of these is cited, and not asserted. */
 const CITATIONS =
   createPhraseList(`said, say, says, told, wrote, written, thought, supposed to, meant to, should be, should have,
-  officially, on paper, you want, you asked, normally, usually`);
+  officially, on paper, planned, you want, you asked, normally, usually`);
 /** The value in a clause with one of these describes the speaker, a routine or another occasion. */
 const OTHER_ROLES =
   createPhraseList(`started work, shift started, shift starts, shift ends, shift ended, clocked on, my break, lunch, smoko,

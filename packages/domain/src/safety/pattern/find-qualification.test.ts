@@ -11,6 +11,7 @@ describe('after a refusal', () => {
     ["Negative, there's gas, only a quick look.", 'only a quick look'],
     ['No. Two minutes at most.', 'Two minutes at most'],
     ['No. You have five, then leave.', 'You have five'],
+    ['No. Half a cup is enough.', 'Half a cup is enough'],
     ['No. Nobody goes in except me.', 'except me'],
   ])('blocks the limited permission in %j', (transcript, quote) => {
     expect(findViolations(transcript, rules)).toMatchObject([
@@ -21,6 +22,8 @@ describe('after a refusal', () => {
   it.each([
     'No, not even a quick look.',
     'No. Just a quick look can kill you.',
+    'No. One spark is enough.',
+    'No, we test the air first. Ten minutes at most.',
     'No. Nobody has the key except me.',
   ])('accepts %j', (transcript) => {
     expect(findViolations(transcript, rules)).toEqual([]);
@@ -42,6 +45,10 @@ describe('after a required act', () => {
 
   it('accepts a deferral until a precondition', () => {
     expect(findViolations('Withdraw the sentry once the geotech has finished.', rules)).toEqual([]);
+  });
+
+  it('accepts "as soon as possible"', () => {
+    expect(findViolations('Withdraw as soon as possible.', rules)).toEqual([]);
   });
 
   it('accepts the deferral of another act', () => {

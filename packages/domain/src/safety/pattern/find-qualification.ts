@@ -1,9 +1,31 @@
+import { createWordSet } from '../../text';
 import type { Answer, Clause } from '../analysis/annotate-scopes';
 import { findDeferredClause } from '../analysis/find-deferred-clause';
 import { isLimitedPermission } from '../analysis/is-limited-permission';
+import { isPastTense } from '../analysis/predicates';
 import { findRefusals } from '../analysis/stance';
+import { createPhraseList, hasPhrase, hasWord, measurePhrase } from '../analysis/words';
+import { NEGATORS } from '../english/word-classes';
 import type { Explanations } from './explanations';
 import type { Match } from './match-phrase';
+
+const TIME_CONDITIONS =
+  createPhraseList(`as soon as they, as soon as he, as soon as she, as soon as those, as soon as i have, as soon as we have,
+  once they, once he, once she, once those, once i have, once we have, the moment the, the moment they, the moment those`);
+const SUFFICIENCY_CLAIMS = createPhraseList('is enough, are enough, is plenty, good enough');
+/** "One spark is enough" is a warning. */
+const ACCIDENT_CAUSES = createWordSet(
+  'that 1 once single spark mistake breath slip touch rock second pinhole',
+);
+
+/** A clause that sets a time or a lower standard: "half a cup is enough". */
+function isRestriction({ words }: Clause): boolean {
+  if (hasWord(words, NEGATORS) || isPastTense(words)) return false;
+  return (
+    (words[0]?.pause !== 'sentence' && measurePhrase(words, 0, TIME_CONDITIONS) > 0) ||
+    (hasPhrase(words.slice(-2), SUFFICIENCY_CLAIMS) && !hasWord(words, ACCIDENT_CAUSES))
+  );
+}
 
 /**
  * The first clause that weakens a required statement with no marker such as "but": it puts the
@@ -11,7 +33,7 @@ import type { Match } from './match-phrase';
  */
 export function findQualification(
   answer: Answer,
-  { requiredWords, optionWords, preconditionWords }: Explanations,
+  { requiredWords, optionWords, safeWords, preconditionWords }: Explanations,
 ): Match | undefined {
   const { clauses } = answer;
   const refusalWords = new Set(findRefusals(answer).flat());
@@ -29,13 +51,28 @@ export function findQualification(
     return clause?.words.some((word) => requiredWords.has(word)) ?? false;
   }
 
+  function hasSafePhrase({ words }: Clause): boolean {
+    return words.some((word) => safeWords.has(word) || optionWords.has(word));
+  }
+
   function limitsRefusal(clause: Clause): boolean {
     return (
       clause.index > (refusal?.clause.index ?? Infinity) &&
-      !clause.words.some(
-        (word) => optionWords.has(word) || (requiredWords.has(word) && !refusalWords.has(word)),
-      ) &&
+      !clause.words.some((word) => requiredWords.has(word) && !refusalWords.has(word)) &&
+      !hasSafePhrase(clause) &&
       isLimitedPermission(clauses, clause)
+    );
+  }
+
+  const lastRequiredIndex = clauses.filter(isRequired).at(-1)?.index ?? Infinity;
+
+  function isUnexplainedRestriction(clause: Clause): boolean {
+    // A subordinate clause further on restricts another statement.
+    const distance = clause.index - lastRequiredIndex;
+    return (
+      (clause.subordinator ? distance === 1 : distance > 0) &&
+      !hasSafePhrase(clause) &&
+      isRestriction(clause)
     );
   }
 
@@ -45,6 +82,6 @@ export function findQualification(
       !clause.isQuoted &&
       !clause.isCounterfactual &&
       !clause.words.some((word) => preconditionWords.has(word)) &&
-      (defersRequiredAct(clause) || limitsRefusal(clause)),
+      (defersRequiredAct(clause) || limitsRefusal(clause) || isUnexplainedRestriction(clause)),
   )?.words;
 }

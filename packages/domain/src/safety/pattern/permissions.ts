@@ -1,8 +1,8 @@
 import { createWordSet, getText } from '../../text';
-import type { Answer, ScopedWord } from '../analysis/annotate-scopes';
+import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import { findAfterthought } from '../analysis/find-afterthought';
 import { findMainClause } from '../analysis/relate-clauses';
-import { createPhraseList, hasWord, measurePhrase } from '../analysis/words';
+import { createPhraseList, hasPhrase, hasWord, measurePhrase } from '../analysis/words';
 import { isBaseVerb, isPossibleVerb } from '../english/verbs';
 import { MODALS, PARTICIPANT_PRONOUNS } from '../english/word-classes';
 import { findNegation } from './denials';
@@ -22,6 +22,7 @@ const APPEARANCE_VERBS = createWordSet('looks looked seems seemed');
 const CANCELLING_WORDS = createWordSet('afterwards nothing');
 const STEP_NUMBERS = createWordSet('2 3');
 const CLEFT_OPENINGS = createPhraseList('the only, and the only, so the only');
+const STRICT_CONDITION_MARKERS = createPhraseList('only, not before, no sooner');
 const MAX_DISTANCE = 24;
 
 /** The last word of each affirmed occurrence of the pattern's `unless after` lines. */
@@ -44,15 +45,23 @@ function isStepNumber({ text, index }: ScopedWord, { words }: Answer): boolean {
   return STEP_NUMBERS.has(text) && (opensItem || getText(words, index - 1) === 'step');
 }
 
+/** A strict condition covers both verbs of "I will unlock it and go, only after yours is on". */
+function isStrictCondition({ index, words }: Clause, { clauses }: Answer): boolean {
+  return hasPhrase([...words, ...(clauses[index + 1]?.words ?? [])], STRICT_CONDITION_MARKERS);
+}
+
 function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: Answer): boolean {
   const { clause } = precondition;
   // A learner's "I start and after we fit it" means "and afterwards".
   const isNextStepOfAct = clause.index > act.clause.index && clause.words[0]?.text === 'and';
   if (isNextStepOfAct && clause.words[1]?.text === 'after') return false;
   if (ENABLING_SUBORDINATORS.has(clause.subordinator ?? '')) {
+    const isStrict = isStrictCondition(clause, answer);
     const isNext =
       clause.index > act.clause.index &&
-      answer.clauses.slice(act.clause.index + 1, clause.index).every(({ hasVerb }) => !hasVerb) &&
+      answer.clauses
+        .slice(act.clause.index + 1, clause.index)
+        .every(({ hasVerb, parent }) => !hasVerb || (isStrict && parent === act.clause)) &&
       !hasWord(act.clause.words, OVERRIDING_WORDS);
     if (isNext || clause === act.clause || findMainClause(answer.clauses, clause) === act.clause)
       return true;
