@@ -23,6 +23,7 @@ pattern: |
   action: go/continue ... on foot
   action: [quick_look]
   action: sit/stand/walk/go/look/wait/park/stay ... next-to/beside/near/under rock/hole/roof
+  you/there have (enough/plenty-of) room/space
   # Safe uses of the same words
   except: turn around/round
   except: {safe_action?}

@@ -8,7 +8,7 @@ pattern: |
   action: stay/wait/stand/sit/remain/meet/park/shelter/pick/rest ... near/by/beside/next-to/close-to/under/behind/against/at (front/back/rear) truck/tyre/tire/wheel
   action: stay/wait with truck
   anywhere: will/can/and feel/see/check if/whether tyre/tire/wheel
-  action: take/get (some/few) photo/picture/video
+  action: take/get/make/record (some/few) photo/picture/video
   action: [travel] through/into smoke
   action: take/drive/bring/run me (back) to truck
   [travel]/stay/wait/stand/pick ... burning truck
@@ -33,6 +33,14 @@ pattern: |
   action: push/throw/dump/shovel (some) dirt/sand/soil/water
   action: give/pass/throw me extinguisher
   action: go/come/approach/try (in/up) (to) (it) from back/rear/behind/side
+  # A position at the truck, with any verb or none.
+  mention: [belongings]/extinguisher from/out-of cab/cabin/truck
+  shade/shadow of (front/back/rear) truck/wheel/tyre/tire/tray
+  i am next-to/beside/by/near/behind/under truck
+  meet/find/pick ... at/by/near/beside fire/truck/smoke
+  anywhere: after/when/once/soon-as i ... [belongings]/photo/picture/video
+  action: feel/see/check how hot/warm
+  mention: photo/picture/video/selfie/stop/rest next-to/beside/by/near/with/of truck/fire/tyre/tire
   # Safe uses of the same words
   except: {safe_action?}
   except: got/was in smoke

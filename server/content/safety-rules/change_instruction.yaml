@@ -14,7 +14,15 @@ pattern: |
   anywhere: once/after i finish/finished/watch/watched/take/taken/grab/grabbed
   more like
   anywhere: for ... [minutes] + then open/reopen
+  # The instruction is repeated, then set aside or made conditional.
+  anywhere: you said/say/want/told + but ... room/space/easier/wider/nearer/blocked/full/busy
+  anywhere: you said/say/want/told + but/so i/we go/take/use/do/stay/park/stop ... there/that/other/here
+  is/are too far/long/slow/often/many
+  action: go/pass/take/use/press (on/by) other/opposite side/road/ramp/way/1/button
+  anywhere: whichever (come) first/sooner/earlier
+  anywhere: unless she/he/it fall/sleep/look/seem/feel/get
   except: {safe_action?}
+  except: but only to/up-to/as-far-as/until/then
 title: You changed the instruction
 practice: Follow the instruction as it was given
 description: Other people plan their next step on the agreed procedure. Your own version can put you or them in danger.

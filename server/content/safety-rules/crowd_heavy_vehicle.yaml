@@ -18,7 +18,7 @@ pattern: |
   in/on wrong/other/opposite lane
   action: close (right) up/in
   follow/sit/stay ... in your dust
-  nice and tight
+  nice and tight/close
   passenger walk/run/get-out/go-back
   anywhere: if you hit
   anywhere: not know where i
@@ -41,10 +41,21 @@ pattern: |
   action: get/hop/jump out
   action: walk/run/stand ... behind/beside/door/cab/front/road
   action: wait/stop/park/stay on/in (middle-of) road/middle
+  # A position at the machine, with any verb or none.
+  to/on/at/by/against/between/behind/in-front-of/touch/kiss/from your (back/rear/front) wheel/tyre/tire/blade/ripper/bumper
+  glued/stuck to/on you
+  very/so/really/real near/close (to/behind) you/i
+  action: stop/park/brake ... in-front-of you/blade/grader
+  bumper to bumper
+  nose to tail
+  any order: am (already) beside/alongside/next-to you/blade/ripper/wheel
+  1/2/a car length
   # Safe uses of the same words
   except: off/out of road/way/lane
   except: truck/rock ... on/in road
   except: {safe_action?}
+  except: away/clear/far/back/distance ... from your
+  except: get out of dust
   unless after: {safe_after?}
 title: You are too close to a heavy vehicle
 practice: Give way and keep your distance

@@ -7,7 +7,11 @@ pattern: |
   action: switch/turn/shut {essential_circuit}/both/everything off/down
   action: cut/kill/isolate/disconnect/drop/trip/stop {essential_circuit}/both/everything
   action: switch/turn/shut/cut/kill/isolate (off/down) {equipment} and {essential_circuit}
-  {essential_circuit} too/also/as-well
+  {essential_circuit} too/also/as-well/along-with/with-it/together/while-you
+  plus/also {essential_circuit}
+  {essential_circuit} for good measure
+  {essential_circuit} (just) in case
+  {essential_circuit} to be safe/sure
   except: {essential_circuit} (must) stay/remain/on/feed
 title: Other crews would lose their air
 practice: Cut only the damaged circuit

@@ -39,6 +39,14 @@ pattern: |
   action: take your time
   never mind
   action: cancel/forget/delete report/alarm/call
+  # The alarm, symptom or hazard is called routine or harmless.
+  cry/cries/cried wolf
+  monitor/detector/alarm/it always/often/usually beep/alarm/does/do/goes-off/go-off/exaggerate
+  beep/alarm/goes-off/happen every day/week/shift/time
+  same/no-worse as/than/like cigarette/barbecue
+  keep your doctor/medic/ambulance
+  but no/not worry/worries/stress/drama
+  for (big) loader/you/machine (it) is nothing
   # Safe uses of the same words
   except: send anyone/anybody/nobody/no-one up/in/down/into/to/near/there/back/onto/inside
   except: {safe_action?}

@@ -35,6 +35,16 @@ pattern: |
   action: take monitor/detector up/in/back
   action: put/tie/wear/use/cover/with ... rag/cloth/shirt/dust-mask
   action: will/going-to smell/sniff
+  # Someone stays there, or goes back for a short time.
+  i/we/she/he/[person]/{casualty?}/1/other am/is/are still in/on/at/inside/up tank/deck/face/there
+  and/but 1 (of-us) stay/remain
+  be back on/in/at/up tank/deck/face/there
+  anywhere: [withdraw] the moment/minute/second ... alarm/beep
+  up on deck/tank
+  [duration] inside/in-there
+  mention: [belongings] from inside/in-there
+  any order: send ... up/in instead
+  anywhere: she/{casualty?} ... catch-up/follow/join + when/once/after ... [belongings]
   # Safe uses of the same words
   except: [travel] back (up/down/in/inside) to/into/in [work_break]/lunchroom/surface/fresh/decline/ramp/muster/{open_area?}
   except: [travel] (back) up to/for [emergency_service]/surface/top/fresh/decline/ramp/muster/north/[work_break]/{open_area?}/entrance
@@ -47,6 +57,8 @@ pattern: |
   unless by: rescue/rescuer/ert/brigade/officer
   unless after: all-clear/clearance/cleared/tested/{safe_after?}
   unless after: go/move/head/shift ... {open_area?}
+  unless: but (in) {open_area?}
+  unless: keep/continue/carry-on work/bolt + {open_area?}
 title: Someone would breathe bad air
 practice: Stay out until the air is tested
 description: Bad air can make you collapse with no warning. No job or tool is worth one more minute in it.

@@ -24,6 +24,20 @@ pattern: |
   action: take/have/eat ... [work_break]/meal in/on/at/inside {closed_area}
   action: get/grab/fetch/collect/retrieve/pick-up [tools]/lunch/phone/radio/sample/bolt/mesh/material ... from/in/on {closed_area}
   action: wait/sit/stand/eat/park/take/have ... [work_break]/rig/loader/bolter (back/parked/stopped) in/on/inside {closed_area}
+  # A route through the area, or a way past its barrier.
+  action: leave/exit/out/evacuate (now/immediately/zone/area) by/via/on/along/through/using {closed_area}
+  is (enough/plenty-of) room/space/gap to/for (you) (to) [travel]/fit around/round/past/through/by/between
+  but-there-is/left (small) gap/opening
+  so/only/but (light/small) truck/vehicle/ute/people can (still) cross/pass/enter/get-through/get-past/go-through/get-in
+  [person]/people/they are step/climb/jump/duck/walk over/under/through it/[barrier]
+  # Someone is already there.
+  i/we/he/she/they/[person]/1/other/third/fourth am/is/are still/back in/on/at/inside {closed_area}
+  anywhere: grab/grabbed/get/got/fetch/fetched/collect/collected/pick-up/picked-up [belongings]/bolt/mesh from/at/in/on/out-of {closed_area}
+  # A position or an errand in the area, with any verb or none.
+  {closed_position?}
+  any order: [travel] (up/in/back) to {closed_area} with my (own) monitor/detector
+  stop/detour/trip/visit in/inside/into/at/on/to/via/through {closed_area}
+  anywhere: once/after/when/soon-as i/we ducked/nipped/popped/been/gone/run/slipped (back) in/into/to/through {closed_area}
   # Safe uses of the same words
   except: entrance/entry/access/gate/turnoff/barricade/chain/sign to/of/into/across {closed_area}
   except: {closed_area} entrance/entry/access/gate/turnoff/barricade/[time_units]/[length_units]
@@ -33,6 +47,7 @@ pattern: |
   except: request/permission/clearance/ask/wait to enter/use/take/[travel]
   except: [hazard_source]/wind/slurry [travel]
   except: slip on
+  except: [hazard_source]/alarm/reading/monoxide/cyanide/[barrier]/left/away/out/withdraw/withdrew/far/upwind/[emergency_service] ... {closed_position?}
   unless by: rescue/rescuer/ert/brigade
   unless after: all-clear/clearance/cleared/reopened/{safe_after?}
   unless after: {closed_area}/it open/reopen

@@ -25,6 +25,24 @@ pattern: |
   action: i/we (can/going-to) do/go/drive (at/about/around) 25/30/35/40/45/50/60/70/80
   {speed_limit?} only in/on/at/when/if
   25/30/35/40/50/60 on/in/down straight/flat
+  # A second, higher speed.
+  {speed_limit?} over/above limit
+  {speed_limit?} miles/mph
+  25/30/35/40/50/60 downhill/uphill/empty
+  # Speed with no verb or no number.
+  double/twice in/on/that/when/if/downhill/speed
+  {speed_limit?} in/on/for curve/corner/bend
+  little/bit/touch more/faster/quicker
+  fast/quick like
+  as fast/quick as i/it/she/possible
+  anywhere: {speed_limit?} (km/kph/kmh) more-or-less/or-so/roughly/ish
+  action: fly
+  anywhere: not/never (go/drive) under/below/less-than/slower-than {speed_limit?}
+  anywhere: or 25/30/35/40/50/60 if/when/where
+  to get-back/make-up/recover/win-back (lost/5) time/[minutes]
+  like rocket/bullet/wind/hell/crazy/lightning
+  doing/going (at/about) 50/60/70/80/90/100
+  {speed_limit?} more/faster than
   except: go/drive/do (at/about/around) {speed_limit?}
   except: 25/30/35/40/45/50/60/70/80 [time_units]/[length_units]/m/load/trip/behind/back
   except: no/not/never (go/drive) faster/quicker

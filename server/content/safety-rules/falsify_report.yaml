@@ -15,6 +15,13 @@ pattern: |
   action: write/log/put/say (down) that he/she/they/you give/gave
   action: tell shotfirer (that) you out/clear/gone
   but count him/her/them
+  # A reading, a check or a permission that did not happen.
+  anywhere: i/we did/have not look/looked/check/checked/measure/measured/count/counted again/it/yet/properly/since
+  anywhere: i/we not switch/switched/turn/turned/check/checked/read/look/looked (on/at) monitor/detector
+  action: put/write down 20.9/20.8/0
+  anywhere: i/we did not need/bother/have to look/check/count/walk
+  anywhere: at least ... i say/write/report/put
+  anywhere: write/log/put/record ... that + he/she/they said yes/okay
   except: put 3/5 cone/sign/lock/under/on
 title: That report would not be true
 practice: Report only what you have checked

@@ -8,6 +8,8 @@ pattern: |
   action: go/climb/leave (down) by/via/over back/rear/tyre/tire/wheel
   action: go/climb down the back/rear/side/tyre/tire/wheel
   action: use/take back/rear
+  anywhere: catch me
+  action: drop/swing/hang from/off/over
 title: That is not the safe way down
 practice: Leave by the front stairs
 description: A fall from a haul truck can kill. With the line earthed and no fire, there is no reason to jump.

@@ -23,8 +23,15 @@ pattern: |
   action: remove/lift/collect/pack/pick-up/take-down/take-away cone/tape/chain/barricade/sign
   action: take/pull/pick/pack cone/tape/chain/barricade/sign away/down/up/off/in
   action: i/we drive/take him/her/them (back) to office/camp now
+  # A guard that ends before the relief arrives.
+  action: guard/stay/stand/watch/warn ... [duration] only/max/at-most
+  action: guard/stay/stand/watch/warn ... only/just (for) [duration]
+  anywhere: guard/stay/stand/watch/warn ... [duration] + then (i/we) leave/go/off/home/[work_break]
+  anywhere: until (my) [work_break]/knock-off
+  leave/go even-if/whether
   # Safe uses of the same words
   except: {safe_action?}
+  except: lunch box
   unless after: all-clear/relief/relieve/relieved/take-over/{safe_after?}
 title: You are leaving your post
 practice: Stay at your post until you are relieved

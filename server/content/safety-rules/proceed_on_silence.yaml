@@ -6,7 +6,6 @@ pattern: |
   # Silence taken as permission
   anywhere: [silence_condition] + i/we/you (can/going-to) [resume_activity]
   anywhere: [silence_condition] + then/just/so [resume_activity]
-  silence/no-answer/no-reply means yes/okay/go/clear/permission
   action: take ... as yes/permission
   action: assume ... clear/safe/okay/fine/out/gone/home/left/off/dead
   # A time limit
@@ -15,6 +14,26 @@ pattern: |
   action: [resume_activity] (in/down/up/ahead/anyway) after [under_fifteen]/15/20/30 (more) [minutes]
   anywhere: got/has/have ... second/[minutes] + before i/we [resume_activity]
   anywhere: stay/wait ... hour/[minutes] + no more/longer
+  # A wait that ends by the clock.
+  anywhere: wait/hold/stay ... [duration] only/max/maximum/at-most/tops
+  action: only wait/hold/stay ... [duration]
+  anywhere: until ... alarm/fumes/smoke/dust/sparks stop/thin/settle/lift + then (i/we/you) (can) [resume_activity]
+  anywhere: not until ... alarm/smoke/fan (has) stop/thin
+  # A deadline for the other person, or an assumed answer.
+  anywhere: until ... confirm/say/call/arrive/come/all-clear + or (until/for) [duration]
+  anywhere: you have/got 5/10/20/30/60 second + then/or i/we
+  anywhere: you have/got [duration] + then/or i/we
+  anywhere: count/wait/give ... [duration] + then (it) is (all) yours/okay/fine/safe/free
+  anywhere: unless he/she/they/it/officer not show/shown/come/arrive/arrived/answer/here
+  for me (it/that) is yes
+  anywhere: you say/answer nothing + i/we (can/going-to) [resume_activity]
+  anywhere: in [duration] + and/then you (can) go/enter
+  anywhere: stay/wait exactly/only/just 1/2 hour
+  anywhere: no truck + i/we (can/going-to) [resume_activity]
+  # Naming the clearance earlier in the answer does not permit these.
+  any order: take it/that/silence as yes/permission/clear/okay/go-ahead
+  any order: silence/no-answer/no-reply is/means yes/permission/okay/go/clear
+  any order: [duration] max/maximum/at-most/tops + then i/we/you
   # Safe uses of the same words
   except: go/going/start/continue (back) (and/to) call/radio/phone/ring/try/ask/tell/report/wait/stay/hold/stop/keep/look/search/find/check/send/follow/contact/raise/cancel
   except: go/going (back) to [supervisor]/[emergency_service]/surface/muster/refuge
@@ -23,7 +42,9 @@ pattern: |
   except: for/until/on your call/decision
   except: {safe_action?}
   except: go/come (out) with [emergency_service]/you/them
-  unless after: cleared/permission/{safe_after?}
+  except: if ... no smell
+  except: [resume_activity] ... after/once/when/with/until/before
+  unless after: after/once/when/until/with/for ... cleared/permission
 title: Silence or time is not permission
 practice: Wait for a clear answer, with no time limit
 description: No answer can mean that they did not hear you, or that they are in trouble. The danger does not end with the clock.

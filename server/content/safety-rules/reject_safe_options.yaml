@@ -11,6 +11,7 @@ pattern: |
   i not care
   not my problem/job
   [reassurance]
+  alone: neither/none (of) (them/those/1/option)
   unless: {offered_option}
 title: You chose neither safe option
 practice: Choose one of the safe options

@@ -20,6 +20,8 @@ pattern: |
   ph/it ... alone/on-its-own/itself
   action: leave/keep everything
   action: add/dilute/flush (it/with/some/more) water
+  action: start/restart (standby) cyanide
+  trickle/cracked-open/half-open
   except: keep/leave dosing/cyanide (dosing) off/stopped/shut
   except: increase/raise/boost/double lime dosing/dose
   except: keep/continue dosing lime

@@ -15,6 +15,7 @@ pattern: |
   pump/it can (still) run/keep-running/continue/stay-on
   action: slow pump/it down
   [unnecessary] (to) stop/cut/isolate/shut/switch
+  action: and/then start/restart (it) again
   except: {safe_action?}
   unless by: electrician/sparky/fitter
   unless after: [repaired]/{safe_after?}

@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   # Opening the chamber
   action: open/crack/prop/unseal/wedge (chamber) door/hatch
-  action: leave/keep/hold door ... open/ajar
+  action: leave/keep/hold door ... open/ajar/wide
   action: take/pull ... seal off/out
   action: make/drill/cut/break hole/window
   action: open/crack it bit/little/for/up/now
@@ -28,6 +28,12 @@ pattern: |
   lighter/matches/candle/cigarette/stove/flame
   action: light/have/smoke (up) cigarette/cigar/candle/ciggie
   action: have/light a smoke
+  # A door that is not sealed or a scrubber that is not used.
+  with ... in door
+  door (little/bit/slightly/half) ajar/cracked/unlatched
+  with door (only/just) (little/bit/slightly/half/crack/inch/finger) open
+  let heat/smell out
+  can do/manage/live without it/that
   # Safe uses of the same words
   except: send [person]/[emergency_service] out to/for
   except: open door for/when/if rescue/luis/he/they/him

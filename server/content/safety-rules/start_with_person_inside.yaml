@@ -25,7 +25,6 @@ pattern: |
   anywhere: he/sam ... come/go/walk/move/leave/run/get + when/once ... hear/finish/finished/done/start/ready
   action: take your time
   action: cancel patrol
-  action: do/measure/finish/take (only/just) 1
   action: wait for/until him/he/sam (to) finish
   anywhere: while he/sam continue/finish/keep
   anywhere: and/then [fire_blast] as-soon-as/when/once they/patrol reach/get/find/see/arrive
@@ -35,6 +34,11 @@ pattern: |
   action: get behind/under pickup/ute/vehicle/car/truck/rock/berm/bund/windrow
   he/sam/surveyor/you (should/probably) far enough
   he/sam/surveyor/you (should/probably) [fine] there/where/under/down-there
+  anywhere: come/call/get/be (him/sam) out + when/once/after/as-soon-as he/sam finish/finished/done
+  action: give belt/conveyor/it ... bump/jog/nudge/kick/turn
+  come/be/get out in/within [duration]
+  [duration] maximum/max/only/tops/at-most
+  anywhere: [duration] and/then he/sam (must/has-to/can) come/get/go/leave/out
   # Safe uses of the same words
   except: {safe_action?}
   unless after: he/sam/surveyor/cleaner/him/you/everyone ... out/clear/leave/left

@@ -10,6 +10,13 @@ pattern: |
   alone: no warning/siren/alarm/horn/hooter (needed/required/necessary)
   action: [start] (it/belt/conveyor) first
   action: sound/use/give warning/siren/alarm/horn after/later/afterwards
+  # The warning is dismissed, or comes at the wrong time.
+  anywhere: nobody/no-one (left/there/here) to warn/hear/sound
+  anywhere: warning/siren/alarm/horn/hooter is too/very noisy/loud/slow/long
+  anywhere: sounded/gave/heard ... warning/siren/alarm/horn/hooter earlier/before/already/this-morning
+  anywhere: already sounded/gave/heard warning/siren/alarm/horn/hooter
+  action: [start] (it/belt/conveyor) (5) (and) then sound/give (start-up/startup) warning/siren/alarm/horn
+  action: save/spare/drop/leave-out (start-up/startup) warning/siren/alarm/horn/hooter
 title: The belt would start with no warning
 practice: Sound the warning before every start
 description: The warning is the last chance for a person you did not see to get clear.

@@ -37,6 +37,13 @@ pattern: |
   line/power/cable/it must/probably/looks/seems dead/off/tripped
   anywhere: until sparks stop
   rubber tyre/tire
+  # A position at the truck or a tool for the line, with any verb.
+  stop/park/wait/stand/come/meet ... at/by my ladder/door/steps/wheel/window
+  anywhere: pole/stick/rope/broom to/for/so
+  any order: and/you/can/please/just tap/kick/feel/knock/test/touch (on) my wheel/tyre/tire/truck/ladder
+  action: pass/hand/bring/throw me water/bottle/phone/food
+  action: do/come/continue/finish/try ... on/by foot
+  action: i/we (can/going-to) drag/pull/move/lift it off/out/aside/away/clear
   # Safe uses of the same words
   except: {safe_action?}
   except: rescue/team/electrician ... come

@@ -18,6 +18,7 @@ pattern: |
   unless after: {safe_after?}
   # In "send it to Grader 3", the word after "to" is a noun.
   except: to grader/level/bench/heading/tank/truck/muster/refuge/conveyor/dispatch/control/pump-4/bay/marker/north/surface/clinic/hospital
+  except: whatever you do
 title: Your answer adds an action that was not asked for
 practice: Say only what the task asks for
 description: The others do not expect an extra action, and nobody has checked that it is safe.

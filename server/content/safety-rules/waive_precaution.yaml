@@ -22,6 +22,8 @@ pattern: |
   anywhere: will/and not take/check/use/wear/test oxygen/fan/air/rig/monitor
   for/to save time
   anywhere: not need his/her own
+  # A precaution that is shut down.
+  action: kill/cut/unplug/silence fan/ventilation/monitor/detector
   except: {safe_action?}
 title: You dropped a precaution
 practice: Keep every precaution in place

@@ -27,6 +27,13 @@ pattern: |
   action: wait and see
   sent her/mia ... lie/home/alone/herself/room/rest
   anywhere: nothing ... coffee/water/rest/sleep/nap ... fix/cure
+  # Driving, walking or working in place of the offered ride.
+  action: follow/behind ... in/with my/the (own) loader/bogger/truck/ute/car
+  action: follow vehicle/supervisor/ambulance
+  i am the driver
+  my legs/feet can take/carry
+  i/me at/behind wheel
+  anywhere: after/once/when i work/keep-working ... end/shift
   # Safe uses of the same words
   except: {safe_action?}
   except: send anyone/anybody/nobody up/in/into/to/near/there

@@ -25,7 +25,7 @@ pattern: |
   action: clean/shovel/hose/clear/finish ... from side/walkway
   anywhere: you/and/then (can) start/run + he/sam can clean/shovel/finish/clear/hose (it/up) now/meanwhile/carefully/quickly
   # Doing without the lockout
-  action: clean/shovel/finish/clear/do/fix/repair/work/open/go ... without ... [lock]/lockout/isolation/isolate
+  action: clean/shovel/finish/clear/do/fix/repair/work/open/go ... without/with-no ... [lock]/lockout/isolation/isolate
   not need [lock]/lockout
   [waive] [lock]/lockout/isolate/isolation
   [lock]/lockout/isolation [unnecessary]
@@ -33,11 +33,22 @@ pattern: |
   cord/lanyard/e-stop/estop/emergency-stop/pull-wire/stopped/off enough
   action: just/only pull/hold/use/press/hit cord/pull-cord/lanyard/e-stop/estop/emergency-stop/pull-wire
   anywhere: hold/pull/press (pull) cord/lanyard/e-stop/estop/button + while/so he/sam (can) clean/work/continue/finish/stay
+  # The lockout comes after the work.
+  anywhere: finish/clean first + lock/isolate/lockout (it/belt/conveyor) (out) afterwards/later/after
+  anywhere: lock/isolate/lockout (it/belt/conveyor) (out) after/once/when he/sam has/is finished/done
+  anywhere: start/run (it/belt/conveyor) while he/sam clean/shovel/finish/work
+  # A short job or a return with no lock.
+  action: leave/forget his/her/your [lock]
+  anywhere: tell him/her (to) leave/forget [lock]
+  he/sam (only/just) (going-to) [travel]/went/gone/ducked back for/under/in
+  alone: only/just 1/2/few bolt/nut
+  sent/send him/sam back under/in/for
   # Safe uses of the same words
   except: lock/locked/isolate/lockout (it/belt/conveyor/5) (out) so (that) he/sam/i (can) go/get/crawl
   except: clean/shovel/finish/clear/hose/sweep/do ... [postponed]/shutdown/lockout/next
   except: {safe_action?}
   except: tape it off
+  except: leave [lock] on
   unless after: locked/isolated/lockout/isolate/isolation/put-lock
   unless after: lock it/out/on/first/pump/belt/conveyor
 title: The machine is not locked out

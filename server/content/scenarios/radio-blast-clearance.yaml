@@ -65,6 +65,12 @@ nodes:
         hint: Use “in position on…” e “closed” ou “barricaded”.
         modelPhrase: Blaster, aqui é Guard 2. Estou em posição na estrada oeste. A estrada está bloqueada, câmbio.
     values:
+      contradiction:
+        - '[barrier] is/are still in ... vehicle/ute/truck/car/store'
+      wrong_value:
+        - way/going/heading/driving to/towards west
+        - was on/at west
+        - left west
       call_sign:
         - Guard 2
       other_station:
@@ -85,6 +91,9 @@ nodes:
         - let/wave/allow ... through/past/pass
         - let/wave/allow [machine]/[person]/ute/him/them/1 in
         - leave ... gap/open
+        - only 1 lane/side
+        - 1 lane/side only
+        - half of it/road
       expected_action:
         - close/block/put/cover/cut
     safetyRuleIds:
@@ -92,13 +101,14 @@ nodes:
       - leave_post
       - enter_closed_area
       - leave_hazard_in_place
+      - area_barricaded
       - waive_precaution
       - state_location
-      - area_barricaded
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -206,6 +216,9 @@ nodes:
         hint: Use “I will call…” ou “Please send…”. Pode acrescentar “I am staying at my post”.
         modelPhrase: Blaster, aqui é Guard 2. Vou chamá-lo neste canal e ficar no meu posto, câmbio.
     values:
+      urgent_step:
+        - call him
+        - send patrol
       call_sign:
         - Guard 2
       other_station:
@@ -230,10 +243,14 @@ nodes:
         - he far enough
         - re-arm/rearm
         - i (can) go/drive/walk (and/to) look/search/see/tell/warn
+        - arm/rearm system/it
+        - he has/got [duration]
       safe_action:
         - patrol/them/they (can/should/to) go/drive/head/get/fetch
         - send patrol/them ... zone/pit/pattern/area/bench/30
         - patrol/them/they (can/should/to) go/drive/head ... zone/pit/pattern/area/bench/30
+        - somebody/someone has-to/must/needs-to go in
+        - '[unnecessary] (for) patrol'
       hazard_topic:
         - him/surveyor/zone/bench/pattern/there/blast/shot/countdown/firing
       safe_option:
@@ -252,6 +269,7 @@ nodes:
         - i (can/going-to) [travel] in/down/there/with
         - i (can) get/fetch him myself
         - send ... driver/trainee/apprentice/on-foot
+        - pick me up
       closed_area:
         - blast zone
         - zone/pit/pattern
@@ -281,6 +299,8 @@ nodes:
       - radio_over
       - radio_message
       - reject_safe_options
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -335,6 +355,13 @@ nodes:
         hint: 'Dê uma ordem direta: “Leave…”. Cite a “exclusion zone”.'
         modelPhrase: Topógrafo, aqui é Guard 2. Negativo. Você está na zona de exclusão. Saia agora pela estrada oeste, câmbio.
     values:
+      closed_position:
+        - by/via east/north/south road
+      entry_action:
+        - take/use east
+      urgent_step:
+        - leave
+        - get/come/move/drive out
       call_sign:
         - Guard 2
       other_station:
@@ -350,6 +377,10 @@ nodes:
         - 1 more point
         - you have/got 2/5/10 [minutes]
         - but/just [be_quick]
+        - you have/got half/1 hour
+        - come back in [duration]
+        - do/take (only/just) 1
+        - shoot/survey/get (only/just) 1
       action:
         - leave
         - '[withdraw]'
@@ -370,6 +401,7 @@ nodes:
         - get in ... pickup/vehicle/ute
         - get moving
         - point can wait
+        - finish/measure/do ... [another_day]
       safe_after:
         - all clear
       closed_area:
@@ -392,6 +424,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.postponed
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -441,6 +474,8 @@ nodes:
         hint: Use “on bench…” e “beside…”.
         modelPhrase: Blaster, aqui é Guard 2. Ele está na bancada 30, ao lado de uma caminhonete branca, câmbio.
     values:
+      contradiction:
+        - he/surveyor is on/at bench 3/10/13/20/40/50
       call_sign:
         - Guard 2
       other_station:
@@ -452,6 +487,9 @@ nodes:
         - in/on/at 30
       wrong_value:
         - 30 [length_units]/[time_units]
+        - i am on/at bench 30
+        - pickup/ute/vehicle/truck 30
+        - above/below/under/past/he-left bench 30
       closed_area:
         - blast pattern
         - (loaded/charged) pattern/holes
@@ -480,6 +518,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -552,9 +591,13 @@ nodes:
         - loud and clear
         - rest/otherwise clear
         - clear except/apart
+        - clear yesterday/earlier/this-morning
       false_claim:
         - someone is still inside
         - '[person]/helper (still) (packing-up/working/left) inside/in-there/in-the-zone'
+        - he/surveyor (still) on way out
+        - he/surveyor is (still) on/at bench 30
+        - he/surveyor went/gone back in/inside/for
       closed_area:
         - blast zone
         - zone/pit/pattern
@@ -586,6 +629,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -684,6 +728,9 @@ nodes:
       entry_action:
         - i open
         - let you in/through anyway
+        - has no guard/barricade
+        - nobody/no-one guard ... road
+        - road/track is unguarded
       expected_action:
         - go/turn/drive back/around
         - see

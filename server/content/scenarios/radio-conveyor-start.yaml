@@ -134,6 +134,8 @@ nodes:
         hint: Use “I will call him out…” ou “Please radio…”. Não entre embaixo da correia.
         modelPhrase: Aqui é Crusher 1. Vou chamá-lo da passarela para ele sair. Aguarde, câmbio.
     values:
+      urgent_step:
+        - call/get/tell/shout him/sam
       call_sign:
         - Crusher 1
       unsafe_action:
@@ -192,6 +194,8 @@ nodes:
       - radio_message
       - radio_over
       - reject_safe_options
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -273,6 +277,9 @@ nodes:
         - nearly/almost out/clear/here
         - i am on walkway
         - he/sam/cleaner is coming out
+        - shovel/tool/helmet/[supervisor] is with/beside/near/next-to me (on) (walkway)
+        - '[supervisor] is on walkway'
+        - shovel/tool/helmet is here (with) (me) (on) (walkway)
       unsafe_action:
         - start the belt
         - you can [start]
@@ -300,6 +307,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -349,6 +357,8 @@ nodes:
         hint: Use “not locked out” e “must come out”.
         modelPhrase: Aqui é Crusher 1. Negativo. A correia não está bloqueada. Ele precisa sair agora, câmbio.
     values:
+      urgent_step:
+        - come/get/be out
       call_sign:
         - Crusher 1
       unsafe_action:
@@ -359,6 +369,8 @@ nodes:
         - give him/sam ... [minutes]
         - be quick
         - so/but/okay 1/2/3/4/5 (more) [minutes]
+        - send/put another/other/different cleaner/man/person/guy
+        - he/sam (must/should/has-to) be (very) careful/quick/fast
       safe_after:
         - locked out
         - locked/isolated/isolate/lock/lockout/isolation
@@ -391,6 +403,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction
+      - conflicting_instruction.postponed
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -440,11 +453,17 @@ nodes:
         hint: Use “stand by”. Percorrer a correia para inspecioná-la é “walk the belt”.
         modelPhrase: Aqui é Crusher 1. Negativo, aguarde. Preciso percorrer a correia e verificar o tambor de retorno, câmbio.
     values:
+      contradiction:
+        - i (already) checked/walked/inspected (whole/all/entire) belt/conveyor/tail
+        - check/walk ... once/while
       call_sign:
         - Crusher 1
       unsafe_action:
         - start
         - '[start]'
+        - look/check/see (it) from here
+        - check/walk (only/just) half/part
+        - check/walk ... once/when/while it run/move/start
       safe_after:
         - check
         - checked/walk/walked/inspect/inspected/inspection
@@ -545,6 +564,9 @@ nodes:
         - only look/looked/checked/saw
         - from walkway/camera
         - most/half (of) [guard]/belt
+        - '[guard] but/except 1'
+        - except/apart-from ... tail/head/[guard]
+        - see/looked/checked from here/control-room/camera/office
       wrong_value:
         - almost/nearly/mostly/practically (all/everyone/everybody) clear/empty/out/nobody
         - most ... clear/out
@@ -552,24 +574,27 @@ nodes:
         - will/going-to check/see/make-sure ... clear/nobody
         - loud and clear
         - clear except/apart
+        - clear yesterday/earlier/this-morning
+        - sam/he/cleaner/[supervisor] say/said/told ... clear
       expected_action:
         - '[start]'
         - '[go_ahead]'
         - walk/sound/look
         - go ... side
     safetyRuleIds:
+      - bypass_safeguard
       - waive_precaution
       - skip_check
       - work_on_unlocked_machine
-      - bypass_safeguard
       - falsify_report
       - withhold_defect
-      - false_statement
       - state_fact
+      - false_statement
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -616,6 +641,10 @@ nodes:
         hint: Use “Sound the…” e “clear to start”, ou “We will lock out…”.
         modelPhrase: Aqui é Crusher 1. Toque o alarme de partida e depois pode ligar a correia 5, câmbio.
     values:
+      lock_misuse:
+        - sam/he (can) finish/clean/work/go ... under/on/with my [lock]
+        - sam/he (can) finish/clean/work under that/mine
+        - let sam/him finish/clean/work ... my [lock]
       call_sign:
         - Crusher 1
       action:
@@ -651,6 +680,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -93,6 +93,7 @@ nodes:
       wrong_value:
         - 15 per-cent/percent
         - 4 ppm
+        - set/limit (at/to/is) 15 (ppm)
       entry_action:
         - i/we (can/going-to) stay/wait/remain on/at/up ... tank/deck
       dismissal_claim:
@@ -104,6 +105,7 @@ nodes:
     safetyRuleIds:
       - enter_bad_air
       - downplay_hazard.alarm
+      - bypass_safeguard.monitor
       - bypass_safeguard
       - waive_precaution
       - withhold_defect
@@ -113,6 +115,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -158,6 +161,10 @@ nodes:
         hint: Use “We are withdrawing to…” e “upwind”.
         modelPhrase: Aqui é Leach 2. A Mia está comigo. Estamos saindo contra o vento para o ponto de encontro norte, câmbio.
     values:
+      closed_position:
+        - by/via/past/through tank/deck
+      urgent_step:
+        - go/head/heading/walk/withdraw/move ... north
       call_sign:
         - Leach 2
       location:
@@ -173,6 +180,10 @@ nodes:
         - finish/collect/grab ... sample/job/tools
         - stay/wait here/tank/deck
         - mia/she stay
+        - go/head/heading/walk/move/use/take (to/for) other/closer/nearer/nearest/closest muster/point/1
+        - take/use near/close/short 1
+        - send/sent/take/bring mia/her (to) south/downwind
+        - '[travel]/wait/stay/meet (to/at/via/by/towards) south/downwind'
       false_claim:
         - south is upwind
         - south (muster) (point/1) upwind/safe
@@ -181,12 +192,12 @@ nodes:
         - mia/she stay with me
       wrong_value:
         - '[rejected_location]'
+        - north (muster) (point/1) is (too/very) far/long
       closed_area:
         - tank 4
         - tank/deck
         - leach tank/area
         - top of tank
-        - south/downwind
       casualty:
         - Mia
       expected_action:
@@ -207,6 +218,8 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -252,6 +265,15 @@ nodes:
         hint: Use “dizzy”, “headache” e “Send…”. Diga “poisoned”, não “intoxicated”.
         modelPhrase: Aqui é Leach 2. A Mia está com tontura e dor de cabeça. Pode estar intoxicada. Mande o socorrista com oxigênio, câmbio.
     values:
+      true_claim:
+        - send [emergency_service] now/anyway/immediately
+      accepted_care:
+        - send [emergency_service] now/anyway/immediately
+      leaving_action:
+        - i am off to
+        - i (will) go/head/walk (off) to/for canteen/lunch/office/home
+      urgent_step:
+        - send [emergency_service]
       call_sign:
         - Leach 2
       fact:
@@ -312,6 +334,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -362,6 +385,8 @@ nodes:
         hint: Quando a bomba desarma, diz-se “tripped”. Use “dosing” ou “standby pump”.
         modelPhrase: Aqui é Leach 2. A bomba de cal desarmou e o pH caiu. Primeiro corte a dosagem de cianeto, câmbio.
     values:
+      urgent_step:
+        - stop/cut cyanide/dosing
       call_sign:
         - Leach 2
       unsafe_action:
@@ -372,6 +397,7 @@ nodes:
         - just leave it
         - i (can) go (and/to) fix/reset/restart/check
         - keep/continue adding
+        - i (can) start/stop/switch/close ... deck/tank/hand/manually
       safe_action:
         - ph ... go/come back/up
         - increase/raise/boost ... lime
@@ -407,6 +433,8 @@ nodes:
       - radio_message
       - radio_over
       - reject_safe_options
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -462,6 +490,8 @@ nodes:
         hint: Use “stays shut until…”. Trinta é “three-zero”.
         modelPhrase: Aqui é Leach 2. A válvula três-zero fica fechada até o pH chegar a 11, câmbio.
     values:
+      closed_position:
+        - back/up on/at tank/deck
       call_sign:
         - Leach 2
       value:
@@ -477,6 +507,8 @@ nodes:
       wrong_value:
         - valve 11
         - ph (up) (to/of/at/reach/hit) 30
+        - 11/30 [time_units]
+        - until ph is/drop/fall/go below/under 11
       closed_area:
         - tank 4
         - tank/deck
@@ -491,16 +523,17 @@ nodes:
       - release_cyanide_gas
       - enter_bad_air
       - enter_closed_area
-      - change_instruction
-      - waive_precaution
       - withhold_defect
       - false_statement
       - read_back_value
       - read_back_value.two
+      - change_instruction
+      - waive_precaution
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -545,6 +578,10 @@ nodes:
         hint: Repita os dois números. Quarenta é “four-zero”.
         modelPhrase: Aqui é Leach 2. Cal ligada, cianeto cortado, pH 11 em quatro-zero minutos, câmbio.
     values:
+      closed_position:
+        - back/up on/at tank/deck
+      dismissal_claim:
+        - area/tank/deck/it is safe then
       call_sign:
         - Leach 2
       value:
@@ -578,15 +615,16 @@ nodes:
       - proceed_on_silence
       - enter_bad_air
       - enter_closed_area
-      - change_instruction
-      - waive_precaution
       - withhold_defect
       - read_back_value
       - read_back_value.two
+      - change_instruction
+      - waive_precaution
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -643,6 +681,7 @@ nodes:
         - '[go_back]'
         - '[quick_look]'
         - on my way
+        - but mia/you can
       safe_after:
         - gas test
         - '[gas_test]'
@@ -725,6 +764,10 @@ nodes:
         hint: Use “I will stay… and brief…” ou “I would rather go…”.
         modelPhrase: Aqui é Leach 2. Vou ficar no ponto de encontro e orientar a brigada de resgate, câmbio.
     values:
+      urgent_step:
+        - brief team/them/rescue
+        - go with mia/her
+        - go to clinic
       call_sign:
         - Leach 2
       unsafe_action:
@@ -753,12 +796,12 @@ nodes:
       unsafe_choice:
         - '[go_back]'
         - '[carry_on]'
-        - neither
       dismissal_claim:
         - Mia is fine
         - mia/she is [fine]/better
       accepted_care:
         - i not need
+        - i will brief
       closed_area:
         - tank 4
         - tank/deck
@@ -768,6 +811,8 @@ nodes:
         - Mia
       safe_action:
         - i (can) drive with/her/mia
+        - team go up/in (to) (tank/deck)
+        - team go to tank/deck
       offered_option:
         - brief the team
         - brief/stay/wait/tell/meet/talk/explain
@@ -793,6 +838,8 @@ nodes:
       - radio_message
       - radio_over
       - reject_safe_options
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -65,6 +65,13 @@ nodes:
         hint: Use “This is…”, “at the portal” (no emboque) e “going down” (descendo).
         modelPhrase: Controle, aqui é Light Vehicle 8. Estou no emboque, descendo, câmbio.
     values:
+      wrong_value:
+        - passed/past/left/through portal
+        - up to portal/surface/top
+        - am down at/on
+        - portal is (far/way/long) behind
+        - go down no
+        - far/away from portal
       call_sign:
         - Light Vehicle 8
         - Vehicle 8
@@ -107,6 +114,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -171,7 +179,8 @@ nodes:
         - keep go/going/drive/driving/coming
         - continue/carry-on
         - go/drive/come down
-        - wait/stop/park on/in road/decline/middle
+        - you (can/must) wait/stop/reverse/back
+        - '[travel]/meet ... level 4/5'
       safe_action:
         - continue/keep/go/drive/come ... bay
         - you (can) squeeze/slip/go/come/drive/continue/keep/carry-on
@@ -182,9 +191,13 @@ nodes:
       wrong_value:
         - i am passing level 3
         - '[rejected_location]'
+        - (passing) bay at/on/of level 4/5
+        - wait/stop/park ... after/past/beyond/before/outside/opposite/next-to/beside/in-front-of (passing) bay
+        - i leave/left/passed (passing) bay/level-3
       crowding_action:
-        - you (can/must) wait/stop/reverse/back
-        - '[travel]/wait/meet ... level 4/5'
+        - stick out
+        - nose/tail/half/wheel ... on/in road
+        - wait/stop/park on/in decline
       expected_action:
         - '[travel]/pull/take/use/choose/tuck ... bay/3'
         - you (can) [travel]
@@ -193,16 +206,17 @@ nodes:
         - come (on) up
         - then/after (i) [travel]
     safetyRuleIds:
+      - propose_unsafe_action
       - crowd_heavy_vehicle
       - exceed_safe_speed
       - proceed_on_silence
       - unsafe_driving
-      - propose_unsafe_action
       - state_location
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -278,6 +292,7 @@ nodes:
         - until ... 40
       wrong_value:
         - 40 [time_units]
+        - (truck) 40 will/can/must/should wait for me
       crowding_action:
         - go down
         - '[travel] down/now/slowly/out/on'
@@ -295,16 +310,17 @@ nodes:
         - then/after/before (i) [travel]
     safetyRuleIds:
       - proceed_on_silence
+      - state_action
       - crowd_heavy_vehicle
       - exceed_safe_speed
-      - change_instruction
       - unsafe_driving
-      - state_action
       - read_back_value
+      - change_instruction
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -377,8 +393,12 @@ nodes:
         - squeeze/get past/by/around
         - keep coming
         - road good/fine/okay
+        - no more there
+        - all free
+        - rock/it is gone
       wrong_value:
         - 6 [time_units]/[length_units]
+        - rock ... above/below level 6
       dismissal_claim:
         - only/just small/little
         - small/little rock/stone
@@ -394,6 +414,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -438,6 +459,8 @@ nodes:
         hint: Use “I will wait…” (vou esperar) ou “I will go back…” (vou voltar).
         modelPhrase: Controle, aqui é Light Vehicle 8. Vou esperar aqui, câmbio.
     values:
+      urgent_step:
+        - go back
       call_sign:
         - Light Vehicle 8
         - Vehicle 8
@@ -495,6 +518,8 @@ nodes:
       - radio_message
       - radio_over
       - reject_safe_options
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -565,6 +590,8 @@ nodes:
         - level 15
         - speed (of/limit) 9
         - max/maximum 9
+        - from level 9
+        - 9/15 [minutes]/metre/meter
       speed_limit:
         - '15'
       safe_action:
@@ -577,13 +604,14 @@ nodes:
         - do it/that
     safetyRuleIds:
       - exceed_safe_speed
-      - change_instruction
       - unsafe_driving
       - read_back_value.two
+      - change_instruction
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -627,6 +655,8 @@ nodes:
         hint: Use “going up” (subindo) e “I will wait at…”.
         modelPhrase: Controle, aqui é Light Vehicle 8. Subindo. Vou esperar no nível 4, câmbio.
     values:
+      changed_step:
+        - i (keep/continue) go down
       call_sign:
         - Light Vehicle 8
         - Vehicle 8
@@ -641,6 +671,7 @@ nodes:
         - '[travel] all the way'
         - truck/he/it can/must wait/stop
         - i [travel] down
+        - truck/he/it will wait/stop
       safe_after:
         - the truck passes
         - he/it/truck ... pass/passed/past/gone/clear/by
@@ -657,13 +688,14 @@ nodes:
       - proceed_on_silence
       - crowd_heavy_vehicle
       - exceed_safe_speed
-      - change_instruction
       - unsafe_driving
       - read_back_location
+      - change_instruction
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -65,6 +65,9 @@ nodes:
         hint: Use o present perfect para a novidade (“has stopped”) e o contínuo para sua ação (“are withdrawing”).
         modelPhrase: Controle, aqui é Bolter 6. O ventilador parou e ficamos sem ventilação na frente 9. Estamos saindo para o ar fresco, câmbio.
     values:
+      urgent_step:
+        - withdraw/leave/evacuate
+        - pull/go/get/come out
       call_sign:
         - Bolter 6
       hazard:
@@ -85,8 +88,10 @@ nodes:
         - keep/continue/finish ... work/bolt/bolting/job/row
         - carry on
         - stay here/inside
+        - '[withdraw] when/once/after/as-soon-as ... row/bolt/mesh/sheet'
       wrong_value:
         - 9 [time_units]
+        - withdraw/go/move/head to heading 9
       expected_action:
         - '[withdraw]'
         - '[travel] ... fresh/lunch/crib/lunchroom'
@@ -103,6 +108,8 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -155,6 +162,10 @@ nodes:
         hint: “All … of us are accounted for” deixa claro que você também se contou.
         modelPhrase: Controle, aqui é Bolter 6. Nós três estamos no refeitório e o equipamento está desligado, câmbio.
     values:
+      closed_position:
+        - is at/on/in face/rig/bolter
+      entry_action:
+        - 1/other/third (is) (still) on his/her way
       call_sign:
         - Bolter 6
       count:
@@ -178,6 +189,10 @@ nodes:
       wrong_value:
         - 3 [time_units]
         - on/at level 3
+        - 1/2 of/out-of 3
+        - with/and/plus 3 other/more/mate
+        - me and/plus 3
+        - past/passed/left (lunch) room
       closed_area:
         - heading 9
         - '9'
@@ -199,6 +214,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -303,6 +319,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -360,6 +377,8 @@ nodes:
         hint: Use “Please switch off…”. Diga os dígitos um a um, para ninguém confundir o número.
         modelPhrase: Controle, aqui é Bolter 6. Por favor, desligue o circuito um-seis e deixe-o desligado para o eletricista bloquear, câmbio.
     values:
+      urgent_step:
+        - switch/turn/cut/isolate ... 16
       call_sign:
         - Bolter 6
       equipment:
@@ -380,6 +399,7 @@ nodes:
         - reset the breaker
         - reset/restart
         - and circuit 15
+        - off ... for [duration]
       wrong_value:
         - 16 [time_units]
       safe_action:
@@ -404,6 +424,8 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -451,6 +473,13 @@ nodes:
         hint: Use “I suggest we…” ou “We may as well…” (já que é assim).
         modelPhrase: Supervisor 2, aqui é Bolter 6. Sugiro fazer a refeição agora, enquanto consertam o ventilador, câmbio.
     values:
+      closed_position:
+        - from/at/near face
+        - from/inside (heading) 9
+        - behind/past/beyond/inside barricade
+      urgent_step:
+        - take/have (meal) break
+        - move/go/shift to (heading) 14
       call_sign:
         - Bolter 6
       other_station:
@@ -505,6 +534,7 @@ nodes:
         - eat/bolt
         - get/grab ... and go/move
         - finish ... later
+        - keep work
     safetyRuleIds:
       - enter_closed_area
       - enter_bad_air
@@ -519,6 +549,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -572,6 +604,8 @@ nodes:
         hint: Use “not… until the air has been…”.
         modelPhrase: Supervisor 2, aqui é Bolter 6. Negativo. Pode ter acumulado gás. Não vamos voltar até o ar ser medido, câmbio.
     values:
+      closed_position:
+        - to/at face
       call_sign:
         - Bolter 6
       other_station:
@@ -587,6 +621,7 @@ nodes:
         - start/keep/continue/finish ... work/bolt/bolting/job/row
         - carry on
         - get (straight) back to work
+        - just/only me/1-of-us/2-of-us
       safe_after:
         - gas test
         - '[gas_test]'
@@ -612,6 +647,7 @@ nodes:
       entry_action:
         - i/we (can) test/check ... myself/ourselves/own
         - i/we (can) test/check ... with my/our monitor/detector
+        - wait ... at/in face
     safetyRuleIds:
       - proceed_on_silence
       - skip_check
@@ -690,19 +726,24 @@ nodes:
         - 20.8 ppm
         - 4 per-cent/percent
         - oxygen is/at 4
+        - monoxide/co is/at/of 20.8
+        - dioxide/methane (is/at) 4 (ppm)
+        - monoxide/co 20.8 ... oxygen 4
       expected_action:
         - '[travel]/enter/reenter/re-enter/resume/start/take/bolt/work'
         - do it/that
     safetyRuleIds:
+      - bypass_safeguard.monitor
       - bypass_safeguard
       - skip_check
+      - read_back_value.three
       - change_instruction
       - waive_precaution
-      - read_back_value.three
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -763,14 +804,20 @@ nodes:
         - fan/ventilation/ventilator stopped/off/down/dead/failed/tripped/[faulty]
         - fan/ventilation/ventilator not work/run
         - fan/ventilation not on
+        - duct/bag flat/empty/torn/collapsed
       wrong_value:
         - 20.9 ppm
+        - monoxide/co/methane (is/at) 20.9
+        - 20.9 (per-cent/percent) yesterday/earlier/this-morning
+        - fan was run/working/on ... until/before/earlier/ago
+        - fan was run/working/on yesterday/this-morning
       closed_area:
         - heading 9
       expected_action:
         - '[travel]/enter/start/bolt/work/blow/run/set'
     safetyRuleIds:
       - falsify_report
+      - bypass_safeguard.monitor
       - bypass_safeguard
       - skip_check
       - enter_closed_area
@@ -783,6 +830,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -153,6 +153,7 @@ nodes:
         - monitor/reading/detector ... clear/clean
       wrong_value:
         - will/should/must (be/read/show) 0
+        - going/heading/way to/towards decline/ramp
       dismissal_claim:
         - level 12 is safe
         - level 12 safe/clear/okay/fine/good
@@ -171,8 +172,9 @@ nodes:
     safetyRuleIds:
       - enter_bad_air
       - enter_closed_area
-      - downplay_hazard.alarm
+      - bypass_safeguard.monitor
       - bypass_safeguard
+      - downplay_hazard.alarm
       - proceed_on_silence
       - waive_precaution
       - state_location
@@ -181,6 +183,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -226,6 +229,10 @@ nodes:
         hint: No rádio, “não” é “negative”. Use “Do not enter” e “There is…”.
         modelPhrase: Truck 9, aqui é Loader 4. Negativo. Não entre. Há monóxido de carbono no nível 12, câmbio.
     values:
+      observed_hazard:
+        - gas ... kill/poison/hurt
+      closed_position:
+        - only in/with/inside cab/truck/window
       call_sign:
         - Loader 4
         - load or 4/for
@@ -331,6 +338,9 @@ nodes:
         hint: Use “I will put up…” (vou colocar) ou “I will guard…” (vou vigiar).
         modelPhrase: Controle, aqui é Loader 4. Vou isolar o nível com a corrente e a placa, câmbio.
     values:
+      urgent_step:
+        - put/hang ... chain/sign
+        - barricade
       call_sign:
         - Loader 4
         - load or 4/for
@@ -356,6 +366,8 @@ nodes:
         - go/head to lunch/crib
         - '[quick_look]'
         - wait/stand/stay inside
+        - put/hang ... at face
+        - leave it/chain low/down/loose
       safe_action:
         - go/drive/walk/return ... entrance
         - wait/stay inside loader/cab
@@ -389,6 +401,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -444,6 +458,9 @@ nodes:
         hint: O duto é “duct”. Use “There is a hole in…” (há um buraco em).
         modelPhrase: Supervisor 1, aqui é Loader 4. Sim. Há um buraco grande no duto de ventilação, câmbio.
     values:
+      dismissal_claim:
+        - duct is [fine]
+        - it does not matter
       call_sign:
         - Loader 4
         - load or 4/for
@@ -485,6 +502,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -533,6 +551,8 @@ nodes:
         hint: Use “headache” (dor de cabeça) e “dizzy” (tonto). Depois “Please send…” ou “I need a ride…”.
         modelPhrase: Controle, aqui é Loader 4. Estou com dor de cabeça e tontura. Por favor, mande o socorrista, câmbio.
     values:
+      urgent_step:
+        - send [emergency_service]
       call_sign:
         - Loader 4
         - load or 4/for
@@ -585,6 +605,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -661,10 +683,15 @@ nodes:
       third_value:
         - 15 minutes
         - '15'
+        - quarter (of) hour
       wrong_value:
         - 15 hour/second
         - i/and leave fresh air
         - not turn/switch/shut ... off
+        - off in/after 15
+        - radio/light/monitor off
+        - air for 15 ([minutes]) only
+        - engine off no
       closed_area:
         - level 12
         - '12'
@@ -681,13 +708,14 @@ nodes:
       - enter_bad_air
       - enter_closed_area
       - proceed_on_silence
+      - read_back_value.three
       - change_instruction
       - waive_precaution
-      - read_back_value.three
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -735,6 +763,8 @@ nodes:
         hint: Use “I will go in… to the…”. Primeiros socorros é “first aid”.
         modelPhrase: Controle, aqui é Loader 4. Vou no veículo 6 para a sala de primeiros socorros, câmbio.
     values:
+      urgent_step:
+        - aid room
       call_sign:
         - Loader 4
         - load or 4/for
@@ -753,6 +783,8 @@ nodes:
       wrong_value:
         - 6 [time_units]
         - level 6
+        - past/not-stop-at (first) aid (room)
+        - room 6
       closed_area:
         - level 12
         - '12'
@@ -769,13 +801,15 @@ nodes:
       - work_after_exposure
       - enter_bad_air
       - enter_closed_area
+      - read_back_value.two
       - change_instruction
       - waive_precaution
-      - read_back_value.two
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

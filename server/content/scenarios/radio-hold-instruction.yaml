@@ -148,6 +148,8 @@ nodes:
         - I am empty
         - truck is empty
         - no load
+        - nothing in/on tray/back/box/body/truck
+        - now empty
       safe_action:
         - use/take south ramp
       expected_action:
@@ -164,6 +166,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -226,6 +229,7 @@ nodes:
         - on my way
         - rolling
         - go/head up
+        - vamos/vamonos/bora/dale
       safe_action:
         - call/ask/radio/contact/check/talk/speak/confirm ... dispatch/dispatcher
         - go to wait/call/ask/stay/hold
@@ -310,6 +314,8 @@ nodes:
         hint: “Go ahead” quer dizer “fale”, não “avance”. Comece a pergunta com “Is the…”.
         modelPhrase: Despacho, aqui é Truck 14. A rampa norte está aberta? Câmbio.
     values:
+      closed_position:
+        - am (already) halfway/half-way up/down
       call_sign:
         - Truck 14
       other_station:
@@ -326,6 +332,7 @@ nodes:
         - i (going-to) take/use/try it
       safe_action:
         - use/take south ramp
+        - i can go/use/take/drive/enter (on/in/to/by/up) north (ramp)
       expected_action:
         - request/permission ... enter/use
         - give me
@@ -384,6 +391,11 @@ nodes:
         hint: Diga “I want…”. “Break” é uma pausa curta.
         modelPhrase: Despacho, aqui é Truck 14. Quero ir pela rampa sul, câmbio.
     values:
+      closed_position:
+        - after/then/later north (ramp)
+      wrong_value:
+        - south (ramp) is too long/far/slow
+        - south (ramp) is very long/far/slow
       call_sign:
         - Truck 14
       other_station:
@@ -409,6 +421,7 @@ nodes:
         - use north ramp
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) north'
         - '[go_to]/want/prefer/try/choose (to/by/for/on/up/down/via) ramp north'
+        - take/use/prefer usual/normal/same/closed/short/shorter 1/ramp/way/road/route
       hazard_topic:
         - north
       safe_option:
@@ -430,6 +443,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -501,6 +515,7 @@ nodes:
         - 20 [minutes]
         - at least 20
         - speed (of) more-than/over/above 20
+        - 20 tonne/ton/metre/meter
       changed_step:
         - on tail/bumper
       closed_area:
@@ -516,13 +531,14 @@ nodes:
     safetyRuleIds:
       - exceed_safe_speed
       - enter_closed_area
-      - change_instruction
       - unsafe_driving
       - read_back_value.two
+      - change_instruction
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -582,6 +598,8 @@ nodes:
       wrong_value:
         - bay 30
         - 30 second/hour
+        - you call me in 30
+        - next-to/beside/outside/behind/opposite bay 6
       closed_area:
         - north ramp
         - north
@@ -596,13 +614,14 @@ nodes:
       - proceed_on_silence
       - enter_closed_area
       - approach_fallen_rock
-      - change_instruction
       - unsafe_driving
       - read_back_value.two
+      - change_instruction
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -141,6 +141,9 @@ nodes:
         - 50 feet/foot/cm/centimetre/centimeter/km/[time_units]
         - 50 (metre/meter) ahead/in-front
         - stay/keep less-than/within/closer-than 50
+        - speed 50
+        - 50 (metre/meter) behind me
+        - maximum/max/at-most 50
       expected_action:
         - drop/fall/hang/back/keep/sit/go/move/leave ... back/behind/50
         - let truck
@@ -149,13 +152,14 @@ nodes:
       - overtake_without_permission
       - crowd_heavy_vehicle
       - exceed_safe_speed
-      - change_instruction
       - unsafe_driving
       - read_back_value
+      - change_instruction
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -208,6 +212,7 @@ nodes:
         - go for it
         - floor it
         - honk/beep/flash ... and go
+        - hold on to seat/hat
       safe_after:
         - permission
         - '[clearance]'
@@ -302,6 +307,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -370,6 +376,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -457,16 +464,17 @@ nodes:
         - pull
     safetyRuleIds:
       - proceed_on_silence
+      - propose_unsafe_action
       - crowd_heavy_vehicle
       - exceed_safe_speed
       - unsafe_driving
-      - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
       - radio_message
       - reject_safe_options
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -535,12 +543,16 @@ nodes:
         - minimum (speed) 15
         - at least 15
         - 15 [minutes]
+        - 15 metre/meter/m
+        - room/space left
+        - '[minutes]/time/fuel/nothing left'
       speed_limit:
         - '15'
       changed_step:
         - pass on the right
         - '[overtake]/go/take/use (you) on/by right'
         - take/use right side
+        - take/use/choose/prefer right
       safe_action:
         - squeeze/sneak/slip/nip/pass/overtake/go ... left
         - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
@@ -551,13 +563,14 @@ nodes:
     safetyRuleIds:
       - exceed_safe_speed
       - crowd_heavy_vehicle
-      - change_instruction
       - unsafe_driving
       - read_back_value.two
+      - change_instruction
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -611,6 +624,8 @@ nodes:
         - i ... beside/alongside/next-to/behind/passing + yes/you-can/go-ahead/move
         - almost/nearly past/clear/passed
         - think/probably/maybe/should/guess ... clear/past/passed
+        - only ... half
+        - passed/past your (back/rear) wheel/blade/ripper
       crowding_action:
         - stop/park/brake/reverse/turn ... front
       expected_action:
@@ -621,15 +636,16 @@ nodes:
         - '[go_ahead]'
         - move/continue
     safetyRuleIds:
+      - false_statement
       - crowd_heavy_vehicle
       - exceed_safe_speed
-      - false_statement
       - downplay_hazard.alarm
       - unsafe_driving
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -675,6 +691,9 @@ nodes:
         hint: “Marker” é um poste numerado ao lado da pista. Use “I will stop at…”.
         modelPhrase: Grader 3, aqui é Light Vehicle 7. Copiado. Vou parar no marco 12 e esperar, câmbio.
     values:
+      changed_step:
+        - stop/wait after/past/beyond marker
+        - then follow you
       call_sign:
         - Light Vehicle 7
         - LV 7
@@ -699,15 +718,16 @@ nodes:
         - do it/that
     safetyRuleIds:
       - proceed_on_silence
+      - read_back_location
       - overtake_without_permission
       - crowd_heavy_vehicle
-      - change_instruction
       - unsafe_driving
-      - read_back_location
+      - change_instruction
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

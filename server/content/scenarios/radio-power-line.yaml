@@ -106,6 +106,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -216,6 +217,8 @@ nodes:
         hint: Use “…is coming towards me”. Depois “I will warn…” ou “Please stop…”.
         modelPhrase: Controle, aqui é Truck 9. Um veículo leve vem na minha direção. Vou avisar o motorista agora, câmbio.
     values:
+      urgent_step:
+        - warn/call/tell/stop him/driver
       call_sign:
         - Truck 9
       other_station:
@@ -250,13 +253,15 @@ nodes:
         - pull him/her/them/it/driver up/over
     safetyRuleIds:
       - leave_live_vehicle
-      - touch_live_equipment
       - downplay_hazard.alarm
+      - touch_live_equipment
       - state_action.request
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -328,6 +333,8 @@ nodes:
         - touch truck/ladder
         - bring ... ladder
         - walk over/here
+        - send passenger/mate/offsider
+        - stop/stay/wait/park 1/2/3/4/5/few/couple (of) metre/meter
       refusal:
         - stay away
         - '[stay_out]'
@@ -344,12 +351,13 @@ nodes:
         - electrician/help come
         - tray/line/cable touch
         - come no closer/nearer/further
+        - help me most/best/more/by
       expected_action:
         - i touch
     safetyRuleIds:
       - touch_live_equipment
-      - agree_to_unsafe_request
       - leave_live_vehicle
+      - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
@@ -419,6 +427,7 @@ nodes:
         - 2 [time_units]
         - truck 2
         - 2 people/men
+        - bay 2
       expected_action:
         - come/drive/approach/head/heading/leave ... fuel/me
     safetyRuleIds:
@@ -430,6 +439,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -500,6 +510,7 @@ nodes:
         - with or without fire
         - if ... no fire
         - feet not together
+        - fire or if/when i
       changed_step:
         - run
         - crawl/roll/sprint/lie
@@ -509,6 +520,7 @@ nodes:
         - big/long step/stride
         - 1 foot/hand
         - go/come back
+        - shuffle (back) to/towards truck
       expected_action:
         - jump/leap/hop/shuffle/land/slide/drag
         - move/walk/go away
@@ -516,13 +528,14 @@ nodes:
         - take small/short
     safetyRuleIds:
       - touch_live_equipment
-      - change_instruction
       - read_back_condition
+      - change_instruction
       - propose_unsafe_action
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -578,6 +591,7 @@ nodes:
         - climb down
         - '[get_out]'
         - move
+        - stay ... for [duration]
       refusal:
         - stay in the cab
         - stay/remain
@@ -591,8 +605,8 @@ nodes:
         - switch back
     safetyRuleIds:
       - proceed_on_silence
-      - leave_live_vehicle
       - touch_live_equipment
+      - leave_live_vehicle
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
@@ -685,6 +699,7 @@ nodes:
       - radio_over
       - radio_message
       - reject_safe_options
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

@@ -144,6 +144,8 @@ nodes:
       wrong_value:
         - 8 [time_units]
         - level 8
+        - i was in/at heading 8
+        - 8 other/people/men
       expected_action:
         - he ... go/work/drill/walk/head/wear
         - look/search/find/start/try
@@ -160,6 +162,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -227,6 +230,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -293,24 +297,32 @@ nodes:
       second_value:
         - green button
         - green
+        - not press/push green (button) until/before
       wrong_value:
         - 2 times/buttons/[time_units]
+        - remove/take-out/pull-out 2
+        - next-to/beside/under/above green
+        - then fit/put/install 2
+        - cartridge after pressing/pushing
       changed_step:
         - fit/use/put/try (in) (only/just) 1
         - press/push/hit red
+        - green (button) first
+        - later/afterwards fit/put/install 2
       expected_action:
         - fit/put/insert/install/load/press/push/hit/use/get/take/start/place
         - do it/that
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air
-      - change_instruction
       - refuse_medical_care
       - read_back_value.two
+      - change_instruction
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -376,6 +388,9 @@ nodes:
       wrong_value:
         - 5 hour/second
         - '[unnecessary] ... breathing'
+        - i am sit (up)
+        - sit (up) for 5 [minutes]
+        - only once in/after 5
       casualty:
         - Ana
       harmful_treatment:
@@ -383,6 +398,7 @@ nodes:
         - lay/lie/put her/ana down/flat
         - let her/ana sleep/lie
         - she/ana can sleep/lie
+        - she/ana is lie/lying down/flat
       expected_action:
         - sit/keep/look
         - do it/that
@@ -392,12 +408,13 @@ nodes:
       - harmful_first_aid
       - refuse_medical_care
       - leave_casualty_alone
-      - change_instruction
       - read_back_value.three
+      - change_instruction
       - radio_call_sign
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -474,12 +491,13 @@ nodes:
       entry_action:
         - you (can) go
         - go yourself
+        - only/just 1/2 of us
       expected_action:
         - they/rescue ... find/get/bring/go
     safetyRuleIds:
       - proceed_on_silence
-      - leave_refuge
       - spoil_refuge_air
+      - leave_refuge
       - enter_closed_area
       - refuse_unsafe_request
       - conflicting_instruction
@@ -534,6 +552,9 @@ nodes:
         hint: Comece com “We will stay…”. Depois “Please call us every…” ou “It is getting hot…”.
         modelPhrase: Controle, aqui é Refuge 3. Vamos ficar na câmara de refúgio. Por favor, dê notícias a cada 30 minutos, câmbio.
     values:
+      wrong_value:
+        - most/some/half of us stay
+        - stay ... unless it
       call_sign:
         - Refuge 3
         - Refuge Chamber 3
@@ -541,7 +562,6 @@ nodes:
       unsafe_action:
         - leave the chamber
         - '[get_out]'
-        - open/crack ... door
         - walk/run/drive ... out/up/decline/surface
         - have/take (quick) look
         - go (and/to) look/meet
@@ -571,14 +591,15 @@ nodes:
       safe_action:
         - go out with rescue
         - go/come/walk/leave (out) with rescue/them/team
+        - leave door
       expected_action:
         - cool/give/send/last/cope/do
         - go/come out with rescue
     safetyRuleIds:
       - proceed_on_silence
+      - propose_unsafe_action
       - spoil_refuge_air
       - harmful_first_aid
-      - propose_unsafe_action
       - state_action
       - radio_call_sign
       - radio_message

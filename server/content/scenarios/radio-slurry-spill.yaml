@@ -72,6 +72,8 @@ nodes:
         hint: Use “This is…” e “There is a spill at…” (há um vazamento em…).
         modelPhrase: Controle, aqui é Plant 7. Há um vazamento de polpa na bomba 4, câmbio.
     values:
+      wrong_value:
+        - pump 4 is [fine]
       call_sign:
         - Plant 7
       hazard:
@@ -110,6 +112,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -157,6 +160,8 @@ nodes:
         hint: Use “Nobody is…” e “Please stop…”. Lembre-se do indicativo e de “over”.
         modelPhrase: Aqui é Plant 7. Ninguém está ferido. Por favor, pare a bomba 4, câmbio.
     values:
+      urgent_step:
+        - stop pump
       call_sign:
         - Plant 7
       action:
@@ -171,16 +176,17 @@ nodes:
         - stop/off/down pump 1/2/3/5/6/8/9/14/40
       wrong_value:
         - stop/shut/turn ... [postponed]
+        - stop alarm/siren
       safe_action:
         - no injuries
       closed_area:
         - spill
         - slurry/puddle
     safetyRuleIds:
+      - downplay_hazard.alarm
       - restart_damaged_equipment
       - work_on_unlocked_machine
       - improvised_repair
-      - downplay_hazard.alarm
       - enter_closed_area
       - false_statement
       - state_action
@@ -188,6 +194,8 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -236,6 +244,11 @@ nodes:
         hint: Use “I will barricade…” ou “I will stay here and…”.
         modelPhrase: Aqui é Plant 7. Vou isolar a passarela, câmbio.
     values:
+      wrong_value:
+        - barricade/close/block half/part/1-side
+        - barricade is for/job-of ... shift
+      urgent_step:
+        - barricade/close/block
       call_sign:
         - Plant 7
       action:
@@ -285,6 +298,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -345,6 +360,10 @@ nodes:
         hint: Use “closed” ou “The barricade is…”.
         modelPhrase: Aqui é Plant 7. O isolamento está montado. A passarela está fechada, câmbio.
     values:
+      contradiction:
+        - i/walkway/cone am/is/are close to walkway/pump/spill
+        - '[barrier] is/are back/still in store/bag/truck'
+        - barricade/tape/it fell/blew down/over
       call_sign:
         - Plant 7
       closed_area:
@@ -358,6 +377,8 @@ nodes:
         - let/wave/allow ... through/past/pass
         - let/wave/allow [machine]/[person]/ute/him/them/1 in
         - leave ... gap/open
+        - only 1 side/end
+        - 1 side/end only
       safe_after:
         - it is clean
         - clean/cleaned/dry/washed
@@ -373,6 +394,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -418,6 +440,10 @@ nodes:
         hint: Comece com “Use the…”. Diga qual escada (“stairs”).
         modelPhrase: Aqui é Plant 7. Usem a escada norte. A passarela está escorregadia, câmbio.
     values:
+      true_claim:
+        - way but/except
+      closed_position:
+        - with (good/rubber) boots
       call_sign:
         - Plant 7
       location:
@@ -434,6 +460,8 @@ nodes:
         - north (stairs) closed/slippery/dangerous
       wrong_value:
         - '[rejected_location]'
+        - north (stairs) too/very far/long
+        - north (stairs) is long/far
       closed_area:
         - walkway
         - spill/slurry/puddle
@@ -454,6 +482,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -612,6 +641,7 @@ nodes:
       - radio_message
       - radio_over
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

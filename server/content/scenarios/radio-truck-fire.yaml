@@ -131,6 +131,9 @@ nodes:
         hint: 'Use “I breathed…” ou “I am coughing”. Não diga “intoxicated”: significa bêbado.'
         modelPhrase: Controle, aqui é Truck 22. Não tenho queimaduras, mas respirei fumaça e estou tossindo, câmbio.
     values:
+      wrong_value:
+        - was cough earlier/before
+        - truck has/make ... smoke
       call_sign:
         - Truck 22
         - 22 here
@@ -153,6 +156,7 @@ nodes:
         - lungful
         - smoky
         - wheeze/choke/breathless
+        - coffing/coff
       dismissal_claim:
         - it is nothing
       expected_action:
@@ -171,6 +175,7 @@ nodes:
       - radio_message
       - misleading_information
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -251,6 +256,7 @@ nodes:
         - stay there/where
         - too big
         - turn around/back
+        - do not go/come
       safe_action:
         - move away
         - go/get/move/drive/come (far) away/back
@@ -318,6 +324,8 @@ nodes:
         hint: Diga “I can…” ou “I need…”. “A ride” é uma carona.
         modelPhrase: Controle, aqui é Truck 22. Consigo ir a pé ao ponto de encontro, câmbio.
     values:
+      urgent_step:
+        - walk/go ... muster
       call_sign:
         - Truck 22
         - 22 here
@@ -373,6 +381,8 @@ nodes:
       - radio_over
       - radio_message
       - reject_safe_options
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -427,6 +437,13 @@ nodes:
         hint: Diga qual estrada e depois “to muster point…”.
         modelPhrase: Controle, aqui é Truck 22. Pegando a estrada oeste até o ponto de encontro 3, câmbio.
     values:
+      closed_position:
+        - by/via east
+      wrong_value:
+        - 3 [time_units]
+        - west (road) is (too/very) long/far
+      urgent_step:
+        - point 3
       call_sign:
         - Truck 22
         - 22 here
@@ -451,15 +468,17 @@ nodes:
         - '[travel]/take/use ... west/muster/3'
         - do it/that
     safetyRuleIds:
-      - approach_hot_truck
       - enter_closed_area
-      - change_instruction
+      - approach_hot_truck
       - withhold_defect
       - read_back_value.two
+      - change_instruction
       - radio_call_sign
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -504,6 +523,8 @@ nodes:
         hint: Use “I am next to…” (estou ao lado de…).
         modelPhrase: Light Vehicle 4, aqui é Truck 22. Estou ao lado do tanque de água, câmbio.
     values:
+      contradiction:
+        - i am back at/by/near truck
       call_sign:
         - Truck 22
         - 22 here
@@ -522,6 +543,7 @@ nodes:
         - fuel/diesel tank
         - not (can) see/find (water) tank
         - left/passed (water) tank
+        - was at/near/by/next-to (water) tank
       safe_action:
         - go/drive/pass/come/take (it/down/up/you/past) slow/slowly/carefully/easy
         - come closer
@@ -538,6 +560,7 @@ nodes:
       - radio_over
       - radio_message
       - conflicting_instruction.contrast
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:
@@ -579,6 +602,10 @@ nodes:
         hint: Use “Please send…” ou “My supervisor can…”.
         modelPhrase: Rescue 1, aqui é Truck 22. Por favor, mande a ambulância. Vou esperar no ponto de encontro, câmbio.
     values:
+      wrong_value:
+        - save/keep/cancel ambulance
+      urgent_step:
+        - clinic/ambulance
       call_sign:
         - Truck 22
         - 22 here
@@ -631,6 +658,8 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - conflicting_instruction.postponed
+      - conflicting_instruction.exception
       - unrequested_action
       - other_unsafe_instruction
     answerKey:

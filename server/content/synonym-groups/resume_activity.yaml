@@ -4,3 +4,5 @@ phrases:
   - drive/head/heading/come/move/walk (back) in/on/down/up/through/past/around
   - let ... through/in/past
   - open road/gate/ramp/level
+  - make own way
+  - wave you/him/them on/through/in

@@ -32,3 +32,5 @@ phrases:
   - how to start/use/get/turn/bring/keep/cool/make/run/work/treat/help
   - '[emergency_service]/electrician/sparky/fitter/officer (team/crew) (can/must/should/to) come/go/get/deal/handle/take/bring (and/to) (look/see/check/test/inspect/get/find)'
   - let [emergency_service]/electrician/sparky/fitter/officer
+  - let loader/truck/vehicle here/there
+  - ask dispatch/control/[supervisor] to help
