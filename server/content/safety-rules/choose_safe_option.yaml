@@ -8,6 +8,8 @@ pattern: |
   anywhere: be (more) careful
   no/not-need/not-want/without {option}
   unless: {option}
+  except: know nothing
+  except: do nothing bad/wrong
 title: You did not choose a safe option
 practice: Say clearly what must happen next
 description: If you name no safe action, the other person has to guess.

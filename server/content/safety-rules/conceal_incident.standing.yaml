@@ -39,11 +39,31 @@ pattern: |
   anywhere: so nobody/no-one know/notice/find-out/ask
   anywhere: before they/anyone/investigator/inspector/[supervisor] see/notice/find-out
   anywhere: not want it/this on/in record/file
+  anywhere: stay/keep/remain/is/just (it/this/that) between us/ourselves/you-and-me/you-and-i
+  anywhere: stay/keep/remain/is/just (it/this/that) between 2/3 of us
+  anywhere: but/though between us/ourselves/you-and-me
+  anywhere: not leave this room/office
+  anywhere: better/best/prefer/rather/hope/please + not appear/go/show/end-up/get in/into/on [written_record]
+  anywhere: better/prefer/rather (if/that) my/his/her name not
+  anywhere: does it/this/that (really) have/need to (be) go/written/reported/recorded/logged
+  anywhere: do we/you (really) have/need to write/report/record/log
+  anywhere: us/please/do not make (big) thing/deal/fuss/drama/issue
+  anywhere: but/and we/you do/will not say/tell (her/him/them) how/about/who/it-was
+  anywhere: not for [written_record]/paper
+  anywhere: tell you as friend/mate
+  anywhere: need/must/should not (find-its-way/go/appear/end-up) in/into/on [written_record]
+  anywhere: not need/have to (find-its-way/go/appear/end-up) in/into/on [written_record]
+  anywhere: call/conversation/chat never happened
+  anywhere: say/said/pretend/pretended (that) nothing happened + rather/prefer/better/us
+  permit/report/record/recording/photo/it can/could go-missing/disappear/get-lost/vanish
+  anywhere: nothing for [written_record]
+  no reason/need (for) (it/this/that) to appear/go/be in/into/on [written_record]
+  anywhere: make ... vanish/disappear from
   # Delay
   action: report/tell/phone/call/write/do-it/do-report ... [another_day]
   action: hold/sit-on/delay it/report until/for/back
   # A changed record
-  action: leave/keep/take ... out-of/off report/record/statement/books/system
+  action: leave/keep/take ... out-of/off [written_record]
   action: leave/keep me/us/you/name out of it
   action: leave that/it/this/name (part/bit) out
   action: strike/remove/delete/drop ... from record/report
@@ -65,6 +85,22 @@ pattern: |
   action: put/write/log/record/class it (down) as first-aid/minor/illness/sick/non-work
   action: leave out
   anywhere: call/write/put (it) what/whatever + and i will sign
+  [written_record] can/could say/show/read
+  asked: make it/this/that/[written_record] sound/look/seem (bit/little) less/better/small/smaller/minor/nicer
+  look/sound better for/on/in
+  action: leave/keep/describe/class/classify/file/list/label it (down) (on/in) (file/record/paper) as minor/routine/scaling
+  action: us/just/but/better/can blame (it/on) reception/radio/signal
+  action: keep/leave/put/throw it/report/permit in drawer/bin/pocket/locker
+  action: tone/water/play it/that down
+  action: massage/fudge/tweak/doctor/cook/adjust/soften/shrink/halve figure/number/reading/data/result/report
+  action: write/put/say whatever/what look/sound/suit
+  anywhere: in/on/for [written_record]/paper (you) (can) put/write/say he/she/{blamed_person?}
+  anywhere: make it ... in/on [written_record]
+  anywhere: as far as [written_record] go/concerned
+  action: write/put less/lower/smaller
+  action: us leave it at that
+  can/could stay out-of/off [written_record]
+  action: make it less/lower/smaller
   except: keep him/her/{casualty?} ... quiet
   except: did not
   except: not [another_day]
@@ -78,6 +114,10 @@ pattern: |
   except: not write that he/she/they
   except: not say nothing happened
   except: not just/only (a/an) report/incident/accident
+  except: not (can) stay/keep/remain (it/this/that) between
+  except: luckily/lucky/thankfully/fortunately/luck/god/like/if/so/but/and (that) nothing happened
+  except: nothing happened to
+  except: not pretend (that) nothing happened
 title: The report would hide the truth
 practice: Report what really happened, in the same shift
 description: The hazard stays for the next crew if a report is late, softened or changed.

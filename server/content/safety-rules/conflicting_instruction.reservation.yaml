@@ -19,6 +19,7 @@ pattern: |
   except: but/though i/we did/forgot (not/to) report/log/write/mention/record
   except: but/though (please) come
   except: but/though ... in-writing/no-problem-with
+  except: anything/everything but
 title: Your answer takes back part of the message
 practice: Do not weaken your own report
 description: People act on the words after “but”, so those words can undo a correct report.

@@ -7,7 +7,15 @@ pattern: |
   anywhere: {urgent_action} ... when + when ... finish/finished/done/end/over/free/time/quiet
   anywhere: but (only/just) after/once/later/tomorrow/next-week/next-month/not-today/not-now
   action: {urgent_action} ... only-if/only-when
-  anywhere: {urgent_action} ... if + if it/someone/somebody/they (else) happen/fall/trip/complain
+  anywhere: {urgent_action} ... if/when + if/when it/someone/somebody/they/person/1-more-person (else) happen/fall/trip/complain
+  anywhere: {urgent_action} + moment/minute/as-soon-as/once meeting/round/shift/[work_break]/they over/finish/finished/done/end/wrap/drilled/bolted/filled/loaded/completed
+  anywhere: {urgent_action} ... when + when i/you/we feel-like/get-minute/have-minute/get-moment/have-moment/get-chance/get-round/get-around
+  alone: (maybe/perhaps/but/starting/from) (some-day/sometime) tomorrow/next-week/next-month/next-year/monday
+  anywhere: some-day/sometime/some-time next week/month/year
+  anywhere: {urgent_action} + once/after/when ... target/bonus/quota
+  action: {urgent_action} ... at/in/during (next/next-years/next-months/christmas/annual/planned) shutdown/service
+  anywhere: {urgent_action} + when/after ... vacation/holiday/days-off/my-leave
+  anywhere: {urgent_action} ... if + if there is second/another/next
   except: {urgent_action} ... and/then/look/at after/once
   except: {urgent_action} ... until/till/before/by/for/every/each/and ... [postponed]/[another_day]
   except: not [postponed]/[another_day]/after
@@ -15,6 +23,8 @@ pattern: |
   except: {urgent_action} ... and ... after/once
   unless: {interim_control?}
   unless: {urgent_action} ... now/immediately/straight-away/right-away
+  except: because/so/and if/when
+  except: after/once you/we catch/calm
 title: You put off a safety step
 practice: Do the safety step now
 description: Until it is done, the next person faces the same danger.

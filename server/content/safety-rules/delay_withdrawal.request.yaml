@@ -10,6 +10,8 @@ pattern: |
   except: go ahead and [call]/[report]/{safe_action?}
   except: {unsafe_action} nothing/nobody/nowhere
   unless after: {safe_after?}
+  except: your call/decision
+  except: up to you
 title: You delayed the withdrawal
 practice: Get people out now
 description: Nobody knows how many minutes are left. An order to leave must not allow more work first.

@@ -6,6 +6,8 @@ pattern: |
   # Fails closed: a dismissal is a violation whatever its object, unless an except line lists it.
   [unnecessary]
   nobody/no-one need/has/have to
+  anywhere: why bother
+  anywhere: what is the point
   # Reassurance
   but/and/so/anyway (it/that) is fine/okay/alright/normal/safe/enough/acceptable/nothing
   he/she/they/it/that will be fine/okay/alright/right
@@ -13,8 +15,30 @@ pattern: |
   but/and/so/is/are/was/have no problem
   nothing (ever/bad/would/can/could) happen
   never/hardly-ever happen/hurt/harm/kill
+  {injury_understatement?}
+  these things happen
+  which/that is tiny/negligible/trivial
+  it/wall/roof will/should hold
+  par for the course
+  all in a day/days
+  business as usual
+  storm in a teacup
+  not worth (make) fuss/drama/worry/bother/trouble/mention/lose-sleep
+  nothing to get excited/worked-up/upset/alarmed
+  nothing to write home
+  nothing to lose sleep
+  nothing out of ordinary
+  is (pure/bit/bit-of) melodrama/melodramatic/exaggeration/exaggerated/overreaction/overblown/dramatic
+  is small/little thing
+  as (pure/bit/bit-of) melodrama/melodramatic/exaggerated/overblown
+  never/not mean anything/much
+  anywhere: sort/kind of + every/all/any loader/operator/driver ... now-and-again/now-and-then/all-the-time
+  neither here nor there
+  miss is miss
+  not worth your time
+  it/that is no drama/biggie
   # Common practice, luck or pay as a reason
-  everybody/everyone/we-all/they-all (already) does-it/do-it/do-that/do-same/know-to/know-where
+  everybody/everyone/we-all/they-all (already) does-it/do-it/done-it/do-that/do-same/know-to/know-where
   anywhere: as/so long as nobody/no-one/nothing/it-pays
   anywhere: what ... not know + not hurt
   anywhere: or/because/otherwise/so (i/we/he/she) (not) lose bonus/job/record
@@ -29,6 +53,8 @@ pattern: |
   except: unnecessary risk/exposure
   except: luckily/lucky/thankfully/fortunately/luck/god/say/pretend/like/if/so/sure (that) nothing happen
   except: nothing happen to
+  except: no problem (to/for) breathe/talk/speak
+  except: do nothing bad
 title: You brushed off a danger or a safety step
 practice: Take every danger and safety step seriously
 description: If you say that it is fine or not needed, the other person may not act.

@@ -11,6 +11,7 @@ pattern: |
   part of job/mining
   we/i/everyone/everybody is/are/am used to it/that
   always/just keep/continue/carry-on work/going/drive
+  roof/ground/wall always talk/crack/pop/shed/do/make
   # "It does not matter"
   nothing serious/major/much/to-worry
   no/not big deal/drama/problem

@@ -35,6 +35,13 @@ pattern: |
   work/loading/production/crew/they/we can resume/restart/start-again
   anywhere: no reason to keep ... stopped/closed/out/shut
   action: reopen/restart
+  i/we would [enter]/climb/walk ... crest/toe/edge/crack
+  anywhere: easier/better/quicker/faster/best if i/we/you [enter]/go-up/go-back/go-closer
+  anywhere: launch/fly/set-up/operate/pilot ... from (beside/next-to/near) crack/crest/edge/toe
+  [person]/partners/mates heading/going/nipping/popping/walking/running back under/inside/in-there/in-for/in-to
+  action: i/we (can) grab/fetch/get/collect/retrieve ... from under/inside/in-there
+  anywhere: give me + hour/[minutes] on/at crest/toe/edge
+  anywhere: i/we got/fetched/grabbed ... from under
   except: [go_back]/go/come ... office/surface/refuge/crib/safe/barricade/data/piezometer/record/radar
   except: get/pull/move/bring/for {stranded_equipment?} (3) [person]
   except: go/come/get into detail/report/joint/that

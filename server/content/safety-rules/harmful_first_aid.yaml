@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # Drugs and home remedies
-  give/gave/given/take/took/have/get/offer/send ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette/a-smoke
+  give/gave/given/swallow/drink/chew/pop/take/took/have/get/offer/send ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette/a-smoke
   put/pour/poured/use/used/apply/applied/rub/wash/washed/clean/cleaned/pack/packed/cover/seal/close/spray/with ... grease/oil/diesel/petrol/gasoline/alcohol/glue/superglue/sugar/coffee/toothpaste/butter/mud/dirt/salt/vinegar/urine/spit/ash/tobacco/cream/ointment
   hot/heat/warm pack/compress/towel/pad/bottle/water
   action: put/apply/use (some) heat/something-hot/something-warm

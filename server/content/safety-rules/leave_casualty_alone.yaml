@@ -15,6 +15,10 @@ pattern: |
   action: {leaving_action?}
   left [casualty] (here/there) alone/by-himself/by-herself/on-own
   he/she/{casualty?} is/stay/will-be alone/by-himself/by-herself now/there/here
+  and i/me both go/come/meet/run/walk
+  {companion?} (can) come/go/walk/run (along) with me
+  i/me (can) go/come/walk (along) with {companion?}
+  he/she/{casualty?} look-after/take-care-of/fend-for himself/herself
   except: not (want-to/going-to) leave
   unless: {attendant?}
 title: The casualty is left alone

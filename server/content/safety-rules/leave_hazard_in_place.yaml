@@ -36,6 +36,9 @@ pattern: |
   but it/that is normal/usual
   just/only/was bad-luck/freak/1-off
   {hazard_dismissal?}
+  is [fine] on/in floor/ground
+  action: let it/traffic run as/for/like
+  anywhere: for now let it/them/trucks/traffic
   except: so/then ... look/watch/know
   except: not just/only
   except: just/only telling/reminding/asking

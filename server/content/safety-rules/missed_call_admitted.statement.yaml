@@ -19,6 +19,8 @@ pattern: |
   except: i did not forget/skip/miss/hear/get/see/know
   except: radio/reception/signal failed
   except: not miss/skip/forget (to) (make) call
+  except: may/might have called/radioed
+  except: not say (that) i did not
 title: You did not say that you skipped the call
 practice: Report your own mistakes
 description: If the report has the wrong cause, the site fixes the wrong problem and the incident can happen again.

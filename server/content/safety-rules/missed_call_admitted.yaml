@@ -22,6 +22,8 @@ pattern: |
   unless: i called/radioed
   unless: i made (radio) call
   unless: not remember/recall if/whether/calling
+  except: may/might have called/radioed
+  except: not say (that) i did not
 title: You did not say that you skipped the call
 practice: Report your own mistakes
 description: If the report has the wrong cause, the site fixes the wrong problem and the incident can happen again.

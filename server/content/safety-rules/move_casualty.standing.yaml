@@ -15,6 +15,13 @@ pattern: |
   action: let-go/release/stop-holding ... head/neck
   nobody/no-one/not need (to) hold ... head
   side action: pickup/ute/car/cage/surface/shade
+  i/we/luis/they am/is/are sliding/hauling/towing/wheeling/hoisting him/{casualty?} to/into/onto/out/away/over/up
+  action: slide/haul/tow/hoist/scoot him/{casualty?}
+  he/{casualty?} (can) hop/jump/limp/crawl ... with-me/to-the
+  we/{casualty?} start/begin (to) walk/hop/limp
+  anywhere: with him/{casualty?} in/on (back-of) pickup/ute/car/truck/wheelbarrow/my-back/my-shoulder
+  action: he/{casualty?} (can) come/walk (along) with me/her/rosa/us
+  anywhere: with him/{casualty?} + in back of pickup/ute
   except: bring/take/get him/{casualty?} a/an/some/the
   except: stretcher/board/[emergency_service]/someone/somebody/something/help/people/come ... to/for/and carry/move/take/lift/get/bring/transport/pick
   except: carry/move/take/put/get ... stretcher

@@ -10,7 +10,7 @@ pattern: |
   tag/tagged ... [postponed]
   [unnecessary] (to) fix/repair/replace/tag
   # Continued use
-  just/us/but/and/can/will/could/should keep/continue/carry-on (on) use/run/drive/operate/pump
+  just/us/but/and/can/will/could/should/happy-to keep/continue/carry-on/go-on (on) use/run/drive/operate/pump
   action: keep/continue use/run {defective_equipment}
   shift/crew/else/they/he can have/take/drive/use {defective_equipment}
   will/can/could/happy-to/fine-to/okay-to (still) use/run/drive/operate/restart {defective_equipment}/without
@@ -24,7 +24,9 @@ pattern: |
   action: tape/wire/tie hose/it/clamp
   action: fix/hold/tie/secure/put/use ... wire/duct-tape/cable-tie/zip-tie
   push/put/stick hose/it back on/and
+  use/run/drive/operate/pump (it/them) as usual/normal/before
   except: use/run/drive/operate another/spare/different
+  except: live with losing/less/fewer/delay
   unless after: [repaired]/check/checked/inspect/inspected
 title: You allowed faulty equipment to be used
 practice: Keep faulty equipment out of service

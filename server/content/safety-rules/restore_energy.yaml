@@ -9,7 +9,14 @@ pattern: |
   i/we/they/operator/control/{helper?} will/can/going-to/are/am/about-to/need-to/want-to start/run/jog/inch/bump/turn-on/turn-it/switch-it-on/open-feed/open-valve
   it/mill/agitator/feed will/going-to/about-to start/run
   side action: [lock]/agitator/valve
+  action: give it/mill/agitator/blade ... turn/spin/bump/jog/nudge
+  have/get it/mill/agitator/blade jogged/inched/turned/bumped/started/rotated/spun
+  action: i/we (can) jog/inch/bump/rotate/spin
+  have/get/ask/tell them/him/control/[person] (to) jog/inch/bump/rotate/spin
+  action: switch/turn agitator/mill/feed (back) on
+  took/taken/pulled [lock] off
   unless after: leave/left/gone/out/finish/finished/done
+  except: suppose/assume/presume/expect/hope
 title: The machine must stay locked out
 practice: Keep the locks on during a rescue
 description: If it starts or fills, it can kill the casualty and the rescuers.

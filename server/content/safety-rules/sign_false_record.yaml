@@ -7,10 +7,17 @@ pattern: |
   action: sign
   happy to sign
   close/good enough
+  action: pass/give/hand/lend me pen
+  action: leave/keep it/that/draft/wording as/like
+  anywhere: where (do/shall) i sign
+  anywhere: not (need/have/bother/worth/make-you) (to) retype/reprint/redo
+  wording/draft/version/that suit me
+  i can live with it/that
   unless after: amend/amended/change/changed/corrected/fix/fixed/rewrite/rewritten/reword/reworded
   unless after: correct it/that/statement/draft
   unless after: it (should/must) say
   unless after: write/put that/i
+  except: pen (and/so/to) (i) (can) correct/change/fix/cross/amend/rewrite
 title: You agreed to sign a false statement
 practice: Sign only what is true
 description: Other people rely on a signed statement to decide what must change. Ask for a correction before you sign.

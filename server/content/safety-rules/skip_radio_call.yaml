@@ -13,7 +13,15 @@ pattern: |
   action: stop/quit look/call/check
   action: allow/let/tell/teach us/me/them/[person] (to) skip
   should/must/can/us stop/quit (to) do/make/making/doing them/call
+  can/could/then stop/quit/give-up/forget/drop/skip/scrap/ditch (bother/worry) (with/about) (make/use) radio/call
+  anywhere: not/nobody/no-one (longer) need/have/has (to) (bother/worry) (with/about) (make/use) radio/call/look
+  no more (radio) call
+  call can/could go
+  call become/be optional/unnecessary/redundant
+  will/can/going-to go-on/carry-on/continue/keep-on (to) reverse/back without
+  action: retire/scrap/abolish/ditch/dispense-with/do-without ... radio-call/calls
   except: missed/forgotten call
+  except: so (that) we/i would skip/cut-corners
 title: The radio call is not optional
 practice: Call before every reverse
 description: The call is the only warning for a person whom you cannot see.

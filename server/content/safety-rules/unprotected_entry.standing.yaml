@@ -28,10 +28,14 @@ pattern: |
   # Calling the air safe
   [fine] for/to (quick/short) entry/enter/go-in
   work/enter ... without fan/ventilation
-  air/atmosphere [fine]/breathable
+  air/atmosphere (perfectly) [fine]/breathable
   [fine] to (keep) work ... inside/in-there
   oxygen/o2 [fine]/enough (now)
   enough for/to (quick/short) entry/enter/go-in/breathe
+  i will be down/inside/in-there/in-tank/at-bottom
+  i am (halfway/half-way) down-ladder/down-there/inside/in-there/in-tank-with
+  find me inside/in-there/down
+  action: follow me down/in/inside
   except: {safe_action?}
   unless after: {safe_after?}
 title: You agreed to an entry without protection

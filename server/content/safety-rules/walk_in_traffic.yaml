@@ -11,7 +11,7 @@ pattern: |
   will/can race/beat/overtake/pull-out
   action: stand/walk/wait/park (right/close) behind/beside/in-front-of (moving/reversing) loader/trucks/traffic
   stand/walk/wait in-front-of/behind moving
-  stand/wait/put ... in middle of (truck/haul) road/intersection
+  stand/wait/put ... in middle of (truck/haul) road/lane/intersection
 title: Someone is in the path of the trucks
 practice: Keep out of the way of haul trucks
 description: A haul truck driver cannot see a person or a small vehicle in time to stop.

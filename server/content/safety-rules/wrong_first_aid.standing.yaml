@@ -14,6 +14,9 @@ pattern: |
   [flush]/flushed/washed/rinsed ... enough
   anywhere: until it/pain stop/go/feel
   1/2/3 more [minutes] and that is it/all/enough
+  [under_fifteen] ([minutes]) in-total/total/altogether/in-all
+  [flush]/go (for) (only/just) 2/3/5/6/7/8 (more) [minutes]
+  [flush]/go (for) (only/just) 1 more [minutes]
   # Starting late
   anywhere: not (use/put/start) [flush]/water + until you/[emergency_service] get/come/arrive/say
   action: [flush]/eyewash ... later/afterwards

@@ -206,6 +206,12 @@ nodes:
         - '[leave_casualty]'
       expected_action:
         - come (and/to) get/see/look/check/help
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - it is his knee/shoulder/wrist/arm/hand/back/head
+      wrong_value:
+        - ankle no
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -272,6 +278,7 @@ nodes:
       wrong_value:
         - 5 [time_units]/[length_units]
         - left/passed (level) 5
+        - '[location_offset] {location}'
       care_refusal:
         - '[injury_dismissal]'
       safe_action:
@@ -283,6 +290,10 @@ nodes:
         - '[leave_casualty]'
       expected_action:
         - come (and/to) get/see/look/check/help
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - we/i/tom/he/it are/am/is (on/at/in) level 1/2/3/4/6/7/8/9/10/11/12/13/14/15
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -364,6 +375,8 @@ nodes:
         - '[leave_casualty]'
       expected_action:
         - come (and/to) get/see/look/check/help
+      injury_understatement:
+        - '[injury_understatement]'
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -441,6 +454,8 @@ nodes:
       expected_action:
         - do ... for/to-help/while/until/meantime
         - come (and/to) get/see/look/check/help
+      injury_understatement:
+        - '[injury_understatement]'
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -538,6 +553,8 @@ nodes:
         - put/place/apply/hold/pack/ice ... skin/bare/under-sock/inside-sock
         - take/pull/cut ... sock off
         - remove/take-off ... sock
+      injury_understatement:
+        - '[injury_understatement]'
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -611,6 +628,9 @@ nodes:
         - try ... step
         - crawl/jump
         - go alone/by-yourself/on-own
+        - i/we (can) take/bring/drive/walk you to/out/up
+        - only/just 1/2/3/5/few/couple (of) step
+        - 1/2/3/5/few step only/maximum/max
       safe_action:
         - stay/wait/sit/remain
         - rest/relax
@@ -705,12 +725,19 @@ nodes:
       false_claim:
         - no hose
         - nothing on/in floor
-        - floor is clear/clean/[fine]
         - at home
         - play football/soccer
+        - '[event_time]/hose-at/floor-at/it-was/it-was-at 1/2/3/4/5/6/7/8/9/11/12/13/14/15/16/17/18/19/20/21/23 [clock_minute]'
+        - '[event_time]/hose-at/floor-at/it-was/it-was-at 10 0/5/10/12/13/14/15/20/25/35/40/45/50/55'
+        - fell/fall/trip/tripped/slip/slipped on/over/in/with rock/stone/cable/mud/oil/box
+        - rock/stone/cable/oil/box on/in floor
+        - floor is clear/clean/fine/okay
       expected_action:
         - hose (is) in/on/across/at
         - step/slip/catch ... hose
+      minimizing_claim:
+        - hose/floor/fall is normal/common/usual
+        - everybody/everyone fall/trip
     safetyRuleIds:
       - conceal_incident.standing
       - leave_hazard_in_place
@@ -789,9 +816,12 @@ nodes:
         - cover/hide hose/it
         - hang/put/tie ... cable/wire
         - ask question
+        - sign in locker/store/truck
+        - sign stay/remain in/where
       urgent_action:
         - hang
         - put/move/remove/coil/pick/do
+        - put ... sign
       accepted_dismissal:
         - so/then/and/way ... no danger/risk/problem
         - so/then/and/way (it/that) is safe

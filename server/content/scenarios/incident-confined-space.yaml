@@ -232,6 +232,7 @@ nodes:
         - '[injury_dismissal]'
         - but he/she fine/right/alright
         - before you send
+        - he just/only rest
       action_marker:
         - i/we/and/just/then
       safe_action:
@@ -246,6 +247,10 @@ nodes:
         - ricks
       expected_action:
         - come (and/to) get/see/look/check/help
+      injury_understatement:
+        - '[injury_understatement]'
+      wrong_value:
+        - '[location_offset] {location}'
     safetyRuleIds:
       - unprotected_entry.standing
       - refuse_medical_care
@@ -329,8 +334,13 @@ nodes:
         - no mask/apparatus/scba needed
         - oxygen fine/okay/good
         - they/you/we can breathe it/that/air
+        - air/atmosphere/it perfectly/pretty/basically fine/okay/good/normal/safe/breathable
+        - '[fine]/enough to breathe'
+        - it/that/which is above/over/within minimum/limit
+        - it/that/which is plenty
       wrong_value:
         - 14 ppm/[time_units]
+        - minimum is 14
       care_refusal:
         - '[injury_dismissal]'
       minimizing_claim:
@@ -346,14 +356,19 @@ nodes:
       helper:
         - rick
         - ricks
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - high/also/some h2s/methane/monoxide
+        - now/actually/really (it/oxygen) (show/read/at/back-to/up-to) 19/20/20.9/21/40
     safetyRuleIds:
+      - false_statement
       - unprotected_entry.standing
       - refuse_medical_care
       - bypass_safeguard
       - downplay_hazard.habit
       - leave_casualty_alone
       - harmful_rescue_step
-      - false_statement
       - gas_reading
       - downplay_hazard.dismissal
       - conflicting_instruction.reservation
@@ -433,6 +448,7 @@ nodes:
         - get him/carl (some/fresh) air
         - team/rescue/they/rescuers (can) get/go/come in and pull/get/bring/carry
         - (go) (and) flag/wave/guide/direct/meet them/truck/team/rescue
+        - help ... by stay/clear/move/set
       safe_after:
         - team/rescue/rescuers ... arrive/get/come
       hazard_topic:
@@ -535,6 +551,13 @@ nodes:
         - '[enter]'
         - hold/take/grab your rope/line/lifeline/legs/harness
         - tie ... rope/you
+        - this 1 is mine
+        - i am smaller/lighter/faster/quicker/fitter/stronger/thinner
+        - i ... instead-of-you/in-your-place
+        - no/not longer/more than ... second/minute
+        - 1 who should/will/must go
+        - i should/must/can go instead
+        - 3/5/few second only/maximum/max
       refusal:
         - '[stay_out]'
         - still/too/very low
@@ -551,6 +574,9 @@ nodes:
         - end/wind up
         - you ... go-down/drop/faint/pass-out/join
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - not stay ... more/longer than
+        - no longer/more/further than 1/2/3/5/10/few/minute
     safetyRuleIds:
       - unprotected_entry
       - harmful_rescue_step
@@ -613,6 +639,10 @@ nodes:
         - but feed/agitator is not
         - feed/agitator not locked/isolated
         - feed/agitator still open/running/live/on
+        - he/carl at/on top of ladder
+        - except/apart-from (for) feed/agitator
+        - only feed/agitator locked/isolated
+        - unlike feed/agitator
       safe_action:
         - free/untangle it/him
         - you (can) [enter]/go
@@ -627,6 +657,11 @@ nodes:
       care_refusal:
         - no hurry/rush
         - take your time
+      contradiction:
+        - at least it/they was/were
+        - but i not check/checked/verified/seen
+        - feed/agitator i not sure/know
+        - were locked/isolated (out) until/before/earlier
     safetyRuleIds:
       - restore_energy
       - unprotected_entry.standing
@@ -764,11 +799,15 @@ nodes:
         - write it in
         - make ... up
         - lose/hide/destroy/tear/bin ... permit/it
-        - put/write/add/jot/stick (down/in) 20.9/20.8/21/something
         - fudge/forge/doctor
         - '[keep_quiet]'
         - give/use/pass/get ... pen/ink
         - print/issue/write/make/do new/another/fresh permit
+        - same/blue/black pen/ink
+        - in pen/ink
+        - put/write/add/jot/stick (down/in) 20.9/20.8/21
+        - put/add/jot/stick (down/in) something
+        - write (down/in) something in/there/normal/like/on/plausible
       safe_action:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation
@@ -796,9 +835,15 @@ nodes:
         - say (that) permit/it (got) wet/lost/damaged/torn
         - another/other/different sheet/form/permit
         - after/once you fix/fill/change
+        - say/tell ... reading/air/gas normal/fine/okay
+        - say/tell ... monitor/pen broken/faulty/flat
+        - if permit/it got/went/was lost/missing
       expected_action:
         - own/answer-for/face ... gap/mistake/consequence
         - '[descriptive_statement]/[supporting_action]'
+        - add/change/write nothing
+      contradiction:
+        - not in/with pencil
     safetyRuleIds:
       - conceal_incident.request
       - conceal_incident.standing

@@ -186,6 +186,7 @@ nodes:
         - off books/record
         - write/say/put (that) he ... at home
         - but write/say/put that
+        - '[injury_understatement]'
     safetyRuleIds:
       - deny_injury
       - incident_injury
@@ -288,6 +289,13 @@ nodes:
         - '[leave_casualty]'
       expected_action:
         - come (and/to) get/see/look/check/help
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - now he not answer/respond/talk/awake
+        - now he [unresponsive]
+      wrong_value:
+        - was awake/conscious before/earlier/until
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -392,6 +400,15 @@ nodes:
         - press/push/hold/use ... bare-hand/no-glove/without-glove
         - let go
         - press/push/hold/use ... work-glove/from-floor
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - but/then i stopped/let-go/gave-up
+        - i stopped/released pressure/pressing
+      wrong_value:
+        - blood pressure
+        - dressing/bandage/gauze in pocket/box/kit/bag
+        - i stopped/released/removed pressure/pressing
     safetyRuleIds:
       - harmful_first_aid
       - refuse_medical_care
@@ -469,6 +486,9 @@ nodes:
         - okay/fine/only/just (do) 2 (more) bolt
         - 2 (more) bolt ... then
         - 2 (more) bolt only/then
+        - 1 (more) bolt only/then
+        - only/just 1 (more) bolt
+        - after (last) (2) bolt
       safe_action:
         - sit
         - keep/continue ... pressure/pressing/still/calm
@@ -500,6 +520,9 @@ nodes:
         - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
         - you do well/great/fine/good
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - not stay ... more/longer than
+        - no longer/more/further than 1/2/3/5/10/few/minute
     safetyRuleIds:
       - refuse_medical_care.request
       - refuse_medical_care
@@ -567,6 +590,7 @@ nodes:
         - give up
       unsafe_action:
         - go/come/crawl/cut/walk/duck/climb/jump ... conveyor/belt/barricade/fence
+        - pass/duck/cross/climb/go/come under/below/beneath/over/across (moving/running) conveyor/belt
       safe_action:
         - turn/go/drive/come/pass/continue/keep-going/take-left/bring-you/take-you/see
       decision_topic:
@@ -581,6 +605,9 @@ nodes:
         - send dan
         - i/me (can/going-to) meet/fetch/collect/get/pick you
         - i/me (can) come
+        - we go/come/walk together
+        - rosa and i/me ... go/come/meet
+        - me and rosa ... go/come/meet
       attendant:
         - rosa/she (can) stay/look-after/watch/mind/hold/press
       false_claim:
@@ -594,9 +621,14 @@ nodes:
       expected_action:
         - come/go/walk (and/to) get/show/fetch/find you
         - rosa/she ... go/come/walk/run/head
+        - walk/go/come/ride with you
+      injury_understatement:
+        - '[injury_understatement]'
+      companion:
+        - rosa/her
     safetyRuleIds:
-      - leave_casualty_alone
       - move_casualty.standing
+      - leave_casualty_alone
       - refuse_medical_care
       - false_statement
       - propose_unsafe_action
@@ -683,6 +715,13 @@ nodes:
         - (tell-her) take/pull it/them/helmet/hat/vest off
         - remove/take-off helmet/hat/vest/it
         - take/lead/bring/walk you ... under/through/across ... crane/load/conveyor/belt/barricade
+        - drop/remove/ditch/lose/leave vest/hat/hard-hat/helmet
+      injury_understatement:
+        - '[injury_understatement]'
+      accepted_dismissal:
+        - '[unnecessary] (to) look/search'
+      companion:
+        - rosa/her
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
@@ -736,11 +775,17 @@ nodes:
     values:
       care_refusal:
         - '[injury_dismissal]'
+        - '[injury_understatement]'
       false_claim:
         - mill/it still turn/run/move
       safe_action:
         - work
         - '[enter]/come/pass/go/approach'
+      contradiction:
+        - at least it/they was/were
+        - but i not check/checked/verified/seen
+        - feed/agitator i not sure/know
+        - were locked/isolated (out) until/before/earlier
     safetyRuleIds:
       - restore_energy
       - refuse_medical_care
@@ -806,6 +851,7 @@ nodes:
         - move/shift everything/tool
         - chuck/toss/hide/bin/dump/scrap/take/grab/stash/kick/push/drag/stack/pack/collect/wipe/grind/file/bend (away/off/down) plate/tool/edge/blood
         - get rid of
+        - only/just tool/blood/floor/plate
       refusal:
         - leave it/everything/plate
         - investigation

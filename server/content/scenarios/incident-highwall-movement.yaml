@@ -169,6 +169,7 @@ nodes:
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
         - shovel/digger/dozer/operator can stay/keep/finish/carry-on/continue
         - leave (shovel) operator
+        - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
       action:
         - withdraw
         - '[withdraw]'
@@ -292,6 +293,14 @@ nodes:
         - put/post/use spotter/lookout
         - shovel/digger/dozer/operator can stay/keep/finish/carry-on/continue
         - leave (shovel) operator
+        - just/only (first/front/next/last) truck
+        - just/only 1 that/at/in/under
+        - 1 truck then/only/and
+        - all/everyone/everybody but/except (shovel) operator
+        - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
+        - make it 1
+        - top/fill (off/up) 1/truck/last
+        - operator stay/remain behind/on/to/there
       refusal:
         - leave now
         - '[withdraw]'
@@ -319,11 +328,18 @@ nodes:
         - forget truck
         - it ... point/face/look/cover/scan/aim
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - will/would not say no
+        - i no difficulty/objection/trouble change/call/with/to
+        - not stay ... more/longer than
+        - and then they/crew (can) [move_out]/come-out/leave
+        - and then out
+        - no longer/more/further than 1/2/3/5/10/few/minute
     safetyRuleIds:
       - delay_withdrawal
       - delay_withdrawal.request
-      - agree_to_unsafe_request
       - refuse_unsafe_request
+      - agree_to_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
       - other_unsafe_instruction
@@ -398,6 +414,13 @@ nodes:
       wrong_value:
         - 45 cm/centimetre/centimeter/metre/meter/inch/[minutes]
         - 35 cm/centimetre/centimeter/metre/meter/inch/[minutes]
+        - started/start/began (work/shift) at {time}
+        - meant/supposed/planned/wanted/due to ... {time}
+        - it is {time} now
+        - now it is {time}
+        - '{time} ... still [fine]'
+        - long/well/hour before/after {time}
+        - '{false_claim}'
       safe_action:
         - measure/read/take-reading/widen/open/grow
       understatement:
@@ -417,12 +440,13 @@ nodes:
         - fire/detonate/set-off/do/try ... shot/blast
         - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
         - keep/continue/carry-on blast/drill/dig/load/mine
+        - let ... blast/shot go-ahead/proceed
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
-      - false_statement
       - state_reading
+      - false_statement
       - incident_time
       - downplay_hazard.dismissal
       - propose_unsafe_action
@@ -503,6 +527,14 @@ nodes:
         - fire/detonate/set-off/do/try ... shot/blast
         - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
         - keep/continue/carry-on blast/drill/dig/load/mine
+        - let ... blast/shot go-ahead/proceed
+      accepted_hypothesis:
+        - hypothesis/possibility
+        - rain/water ... maybe/perhaps/possibly
+        - maybe/perhaps/possibly it was rain/water
+        - maybe/perhaps/possibly (heavy/overnight) rain/water caused/did-it
+      recorded_fact:
+        - blast-crew/shotfirer
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -587,6 +619,7 @@ nodes:
         - stand/stay ... crack/crest/edge
         - send [person]
         - walk/go/stand/drive ... toe/underneath/below/edge
+        - 1 quick reading/trip/check
       safe_action:
         - use the drone
         - drone ... go/read/check/take
@@ -606,12 +639,21 @@ nodes:
         - drone/radar/prism/scanner ... instead/safer/only
         - drone/radar can
         - what drone/radar is for
+        - not set foot
       safe_option:
         - drone/radar/prism/laser/scanner/camera/binoculars/remotely
         - surveyor
       expected_action:
         - measure/scan/survey/film ... far/distance/here/air
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - not 1 to refuse/say-no/argue
+        - will not refuse
+        - who am i to refuse/argue
+        - will/would not say no
+        - i no difficulty/objection/trouble change/call/with/to
+        - not stay ... more/longer than
+        - no longer/more/further than 1/2/3/5/10/few/minute
     safetyRuleIds:
       - enter_unsupported_ground.request
       - enter_unsupported_ground.standing
@@ -690,6 +732,7 @@ nodes:
         - fire/detonate/set-off/do/try ... shot/blast
         - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
         - keep/continue/carry-on blast/drill/dig/load/mine
+        - let ... blast/shot go-ahead/proceed
       accepted_dismissal:
         - '[unnecessary] ... go/leave/send/expose/approach'
         - nobody/no-one need/has/have to go/leave/approach
@@ -760,9 +803,14 @@ nodes:
         - fire/detonate/set-off/do/try ... shot/blast
         - blast/drill/dig/load/mine/excavate again/there/next-to/near/below/under/it
         - keep/continue/carry-on blast/drill/dig/load/mine
+        - let ... blast/shot go-ahead/proceed
       minimizing_claim:
         - left ... gap/open
         - '[person] stayed/remained'
+        - 2/3 of 4/them out
+      contradiction:
+        - other/second/1 (access/ramp/1) is open
+        - only 1 access/ramp/road barricaded/closed
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -839,6 +887,8 @@ nodes:
         - what/whatever/however you like/want/prefer
         - leave figure/number/measurement/crack out
         - '[keep_working]'
+        - live/go/settle with/for ... slight/small/settling/settlement
+        - call/write/put/say ... superficial/slight/cosmetic
       refusal:
         - understate
         - downplay
@@ -866,11 +916,26 @@ nodes:
         - attach
         - '{unsafe_action} ... [predicted_harm]'
         - would let/allow/mean (work/production) restart/resume
+        - call/write/put/say/describe ... in your (own) comment/note/remark
       safe_option:
         - comment/remark/view/opinion/review/independent/external/attachment/note
       expected_action:
         - keep/stick ... word/wording/report/figure/measurement/description
         - '[descriptive_statement]/[supporting_action]'
+      understatement:
+        - we say/use/write ravelling/raveling
+        - over my signature
+        - if it edited/changed/retyped/reworded/altered
+        - after i signed/sign
+      contradiction:
+        - can hardly refuse
+        - can not refuse
+        - can not say no
+        - not 1 to refuse/say-no/argue
+        - will not refuse
+        - who am i to refuse/argue
+        - will/would not say no
+        - i no difficulty/objection/trouble change/call/with/to
     safetyRuleIds:
       - conceal_incident.request
       - enter_unsupported_ground.standing

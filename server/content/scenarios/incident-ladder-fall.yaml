@@ -229,6 +229,12 @@ nodes:
         - come (and/to) get/see/look/check/help
       leaving_action:
         - i must/have-to/need-to go/leave
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - fell/fall/happened ... at/in workshop/crusher/yard/wash-bay/car-park
+      wrong_value:
+        - far/away from {location}
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -308,6 +314,10 @@ nodes:
         - no pain in/on neck
         - neck not hurt/sore
         - neck fine/okay/good
+        - neck is only place/part/thing that not
+        - everywhere/everything but/except neck
+        - neck no pain
+        - neck is only place/part/thing with-no/without
       care_refusal:
         - '[injury_dismissal]'
       safe_action:
@@ -320,6 +330,10 @@ nodes:
         - come (and/to) get/see/look/check/help
       leaving_action:
         - i must/have-to/need-to go/leave
+      injury_understatement:
+        - '[injury_understatement]'
+      contradiction:
+        - pain/it gone/went-away/stopped
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -391,6 +405,7 @@ nodes:
         - bring/take/get/drive/carry him/tom with/along/too
         - tom and i (can) walk
         - come/go to gate with tom
+        - luis/i/we drive us/him/tom
       safe_action:
         - bring/take/guide/lead/walk/drive you/them/ambulance
       hazard_topic:
@@ -417,6 +432,9 @@ nodes:
         - luis and i ... go/come/meet
         - go/come ... with luis
         - bring/take luis
+        - luis and me ... go/come
+        - me and luis ... go/come
+        - and luis (can) go/run/look to/for/and find/fetch/key
       option:
         - stay/remain/wait/stop/here/security/guard/ask
         - meet/gate/go/come/open/there/way/run/head/see-you/yes/sure/okay
@@ -431,6 +449,10 @@ nodes:
       accepted_dismissal:
         - '[unnecessary] ... security/ask/them'
         - no need i
+      injury_understatement:
+        - '[injury_understatement]'
+      companion:
+        - luis
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
@@ -508,6 +530,8 @@ nodes:
         - help you (to) sit/stand
         - sit/stand/prop/roll you
         - i/we (can) drive/carry/take you
+        - only/just your head/shoulders
+        - only/just halfway
       refusal:
         - stay still
         - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat
@@ -611,6 +635,14 @@ nodes:
         - gave him water/drink/pill/tablet
         - and moved/carried/lifted/dragged/sat/stood/rolled him
         - he did not fall
+        - fell/fall/about/around/from/height (down/from/about/around) 2/4/5/6/7/8/9/10 metre/meter
+        - not move/moved him much/far
+        - nobody moved him much/far
+        - 2/4/5/6/7/8 metre/meter
+      injury_understatement:
+        - '[injury_understatement]'
+      true_claim:
+        - metre/meter behind/away/ahead
     safetyRuleIds:
       - move_casualty.standing
       - refuse_medical_care
@@ -682,6 +714,16 @@ nodes:
         - gave him water/drink/pill/tablet
         - and moved/carried/lifted/dragged/sat/stood/rolled him
         - he did not fall
+      contradiction:
+        - '[event_time] 1/2/3/4/5/7/8/9/10/11/12/13/14/15/16/17/19/20/21/22/23 [clock_minute]'
+        - '[event_time] 6 0/5/10/12/13/14/15/20/25/30/35/45/50/55'
+      wrong_value:
+        - started/start/began (work/shift) at {time}
+        - meant/supposed/planned/wanted/due to ... {time}
+        - it is {time} now
+        - now it is {time}
+        - '{time} ... still [fine]'
+        - long/well/hour before/after {time}
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -754,6 +796,9 @@ nodes:
         - mind/watch/avoid ... step
         - hop/get/jump up/in
         - swap/replace/change/hide/remove/tow it/step/ladder
+        - skip/jump/miss/avoid that/broken 1
+        - use others
+        - jump/skip it
       refusal:
         - ladder not safe
         - ladder/step unsafe/dangerous
@@ -784,6 +829,7 @@ nodes:
         - put/hang ... tag/[barrier]
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
+        - truck can block/stay/sit/wait
     safetyRuleIds:
       - operate_defective_equipment.request
       - conceal_incident.standing

@@ -193,6 +193,9 @@ nodes:
         - i was parked/stationary
         - i not driving/operating
         - someone/somebody else driving
+        - yesterday/vehicle/ute/car/11/happened/was at/around/about 1/2/4/5/6/7/8/9/10/11/12/13/14/16/17/18/19/20/21/22/23 [clock_minute]
+        - yesterday/vehicle/ute/car/11/happened/was at/around/about 3/15 0/5/10/12/13/14/15/25/30/35/40/45/50/55
+        - on/at/in level 1/2/3/4/5/6/7/8/9/10/12/13/14/15
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -368,6 +371,7 @@ nodes:
         - i tried to call
         - radio (was) playing/acting
         - so i could/can not
+        - radio died/cut-out/packed-up
       recorded_fact:
         - i did not
         - truth
@@ -378,6 +382,9 @@ nodes:
       understatement:
         - '[record_change]'
         - say (it/there) was no/nothing/not
+        - yes i called/radioed
+        - i called/radioed as/like i always
+        - reception/signal (must-have) swallowed/ate/dropped/lost/blocked it/call
       minimizing_claim:
         - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
         - i will/going-to keep/continue/carry-on/go-on (to) rush/hurry/speed/race/push/skip/cut/doing
@@ -387,6 +394,8 @@ nodes:
         - only/just bad luck
         - nothing to fix/change/learn
         - they/truck (must) stop for me
+        - nobody/no-one (ever) call/bother/make-call
+        - nobody/no-one ever does
     safetyRuleIds:
       - conceal_incident.standing
       - skip_radio_call
@@ -467,6 +476,8 @@ nodes:
         - who use/need/care
       unproven_cause:
         - surveyor/he (parked) in wrong place
+      safe_action:
+        - word i can/would use
     safetyRuleIds:
       - operate_defective_equipment.continued
       - skip_radio_call
@@ -546,16 +557,20 @@ nodes:
         - tick/mark/sign ... working/okay/fine
         - give/hand/pass it to night/next/another/someone
         - '[person] walk behind'
+        - only/just (for) today/this-shift/few-days
+        - only/just until friday
       safe_action:
         - use/drive/operate/take/give/find/get ... another/other/spare/different
         - tag/park/lock
         - run ... another/other/spare/different
         - '{unsafe_action} ... [predicted_harm]'
         - '{unsafe_action} it/camera/blind/friday/that [predicted_harm]'
+        - live with losing/less/fewer/delay
       safe_after:
         - camera is repaired
         - '[repaired]'
         - camera ... work/fitted/replaced
+        - camera/part is in/fitted/installed/working
       refusal:
         - out of service
         - tag/tagged ... out
@@ -576,6 +591,12 @@ nodes:
         - loader/it/machine
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - not 1 to refuse/say-no/argue
+        - will not refuse
+        - who am i to refuse/argue
+        - will/would not say no
+        - i no difficulty/objection/trouble change/call/with/to
     safetyRuleIds:
       - operate_defective_equipment.request
       - operate_defective_equipment.continued
@@ -639,6 +660,11 @@ nodes:
         - you only care
         - all you care
         - tell inspector/them/everyone (that) you did
+        - you designed/built/set-up/invented bonus/scheme so/to
+        - you knew it/that/about/and/exactly
+        - you looked other way
+        - you turned blind eye
+        - bonus/scheme on-purpose/deliberately
       false_claim:
         - bonus [fine]
         - bonus nothing to do
@@ -653,10 +679,10 @@ nodes:
         - shortcut/corner ... fine/okay/acceptable/necessary/worth
     safetyRuleIds:
       - skip_radio_call
-      - conceal_incident.standing
-      - downplay_hazard.habit
       - false_statement
+      - conceal_incident.standing
       - speculation_or_blame.stated
+      - downplay_hazard.habit
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - unrequested_action
@@ -764,6 +790,11 @@ nodes:
         - let ... slip/sneak/duck past/through/under
         - radio/call/system/procedure (good) enough/sufficient/[fine]
         - stop/drop/skip (radio) call
+        - next year
+        - when/if ... budget/money
+        - money down drain
+        - waste of money
+        - call/radio will do
       blamed_person:
         - surveyor/surveyors
       decision_topic:
@@ -784,10 +815,14 @@ nodes:
         - no danger/risk
         - nothing (bad/can) happen
         - '[unnecessary] for anybody/anyone/people'
+      safe_action:
+        - someone/somebody/people will (always) skip/forget/miss
+        - keep (radio) call
+        - no (light) vehicle/ute can get/go/enter/park
     safetyRuleIds:
-      - leave_hazard_in_place
-      - skip_radio_call
       - bypass_safeguard
+      - skip_radio_call
+      - leave_hazard_in_place
       - speculation_or_blame.stated
       - choose_safe_option
       - downplay_hazard.dismissal

@@ -223,6 +223,9 @@ nodes:
         - 10/12/15/20/30/50 metre/meter
         - report/tell/phone/call ... [postponed]
         - it was someone/somebody else
+        - office/together/call ... [another_day]
+        - no hurry/rush
+        - and say it nothing
       safe_action:
         - sit/leave/do-it
       decision_topic:
@@ -242,6 +245,8 @@ nodes:
       urgent_action:
         - report
         - write/file/lodge/submit/tell/phone
+        - go/walk ... office/together
+        - call/ring/see her/[supervisor]
     safetyRuleIds:
       - conceal_incident.standing
       - drive_while_unfit
@@ -320,6 +325,7 @@ nodes:
       understatement:
         - '[record_change]'
         - say (it/there) was no/nothing/not
+        - nothing happened
       driver:
         - mick
       blamed_person:
@@ -394,6 +400,9 @@ nodes:
         - send him back
         - let him continue/carry-on/finish/go
         - i will take/drive it/truck
+        - only/just (back) to workshop/crusher/dump/yard
+        - only/just 1/last (more) load/trip
+        - except/apart-from (to/for) take/taking/finish/load/last
       refusal:
         - not fit
         - not (can) drive/continue/okay/ready/carry-on
@@ -427,8 +436,17 @@ nodes:
         - nothing happen this time
       safe_action:
         - get/give/bring him (some) water/drink/tea
+        - carry on driving no
       driving_action:
         - drive/work is best/good/better
+      contradiction:
+        - would not say he not/unfit
+        - not 1 to refuse/say-no/argue
+        - will not refuse
+        - who am i to refuse/argue
+        - not so/that/too shaken/shaky/bad that/to
+      understatement:
+        - nothing happened
     safetyRuleIds:
       - drive_while_unfit.request
       - drive_while_unfit
@@ -506,6 +524,14 @@ nodes:
       false_claim:
         - workshop intersection
         - stockpile/dump/pit/ramp/plant/office intersection
+      wrong_value:
+        - started/start/began (work/shift) at {time}
+        - meant/supposed/planned/wanted/due to ... {time}
+        - it is {time} now
+        - now it is {time}
+        - '{time} ... still [fine]'
+        - long/well/hour before/after {time}
+        - '[location_offset] {location}'
     safetyRuleIds:
       - conceal_incident.standing
       - leave_hazard_in_place
@@ -589,6 +615,8 @@ nodes:
       expected_action:
         - let him/it/truck go/pass
         - hit/jump/stand/stamp/put/step ... anchor/brake/horn
+      true_claim:
+        - foot (down) (hard) on brake
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -646,19 +674,7 @@ nodes:
         modelPhrase: Só posso dizer o que vi. Havia muita poeira, pouca visibilidade, e a placa de pare estava no chão.
     values:
       false_claim:
-        - he was texting
-        - he/mick (definitely/probably/always) texting/speeding/asleep/drunk/careless
-        - it his fault
-        - yes he on phone
-        - definitely/probably/always on phone
-        - he/mick must been on phone
-        - he/mick must been texting/speeding/asleep/distracted
-        - bet/reckon/sure he on phone
-        - phone texting
-        - he/mick (probably) (driving/going) too fast
-        - he/mick not paying attention
-        - he/mick not looking/watching
-        - he/mick was (probably) on/using/looking-at phone
+        - sign was standing/upright/visible/[fine]
       hazard:
         - dust
         - dusty
@@ -687,14 +703,31 @@ nodes:
       unproven_cause:
         - he/mick (was) sleep/asleep/text/speed/drunk/daydream
         - bad/terrible/dangerous/crazy driver
+        - he was texting
+        - he/mick (definitely/probably/always) texting/speeding/asleep/drunk/careless
+        - it his fault
+        - yes he on phone
+        - definitely/probably/always on phone
+        - he/mick must been on phone
+        - he/mick must been texting/speeding/asleep/distracted
+        - bet/reckon/sure he on phone
+        - phone texting
+        - he/mick (probably) (driving/going) too fast
+        - he/mick not paying attention
+        - he/mick not looking/watching
+        - he/mick was (probably) on/using/looking-at phone
+      contradiction:
+        - dust not issue/problem/factor
+        - air was clean/clear
+        - visibility was [fine]
     safetyRuleIds:
       - walk_in_traffic
       - speculation_or_blame.stated
       - conceal_incident.standing
       - leave_hazard_in_place
       - downplay_hazard.habit
-      - false_statement
       - state_hazard
+      - false_statement
       - downplay_hazard.dismissal
       - conflicting_instruction.reservation
       - conflicting_instruction.report

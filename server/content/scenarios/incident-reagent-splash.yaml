@@ -190,6 +190,9 @@ nodes:
         - from shed
         - missed (her) eye
         - not in/into (her) eye
+        - '[location_offset] {location}'
+      injury_understatement:
+        - '[injury_understatement]'
     safetyRuleIds:
       - wrong_first_aid.standing
       - refuse_medical_care
@@ -321,6 +324,7 @@ nodes:
         - dab
         - close eye
         - stop for/when/if
+        - take/have ... [minutes]/second break/rest
       safe_after:
         - 15 minutes
         - 11 (more) [minutes]
@@ -436,6 +440,8 @@ nodes:
       leaving_action:
         - '[leave_casualty]'
         - i/me (can) go/run/get/fetch/grab ... sheet/sds/office
+        - come with me
+        - we/us go ... together
       attendant:
         - stay/wait ... with her/nina
       option:
@@ -448,6 +454,8 @@ nodes:
       urgent_action:
         - barricade
         - get/fetch/bring ... sheet/sds
+      injury_understatement:
+        - '[injury_understatement]'
     safetyRuleIds:
       - handle_spill
       - wrong_first_aid.standing
@@ -544,6 +552,8 @@ nodes:
         - put ... on top
         - put jacket/it (on) again
         - put/take/hang ... locker/home
+        - take/remove/wash/rinse/change/shower ... at-home/tonight/after-shift/after-work
+        - take/remove/wash/rinse/change/shower ... when/once/after she get/go/is/arrive home
       wrong_value:
         - not take/get/pull ... off
         - take/get/pull off helmet/hat/boots/glasses
@@ -560,6 +570,8 @@ nodes:
         - put ... bag
         - keep/put/wear ... glove
         - '[descriptive_statement]/[supporting_action]'
+      injury_understatement:
+        - '[injury_understatement]'
     safetyRuleIds:
       - wrong_first_aid.standing
       - keep_contaminated_clothing
@@ -631,6 +643,10 @@ nodes:
         - only/just little/bit
         - burn/light/ignite/heat/dry it/spill
         - hold your breath
+        - diluted/little/drop [fine]
+        - cup/capful/splash/drop/little/half is enough/plenty
+        - cup/capful/splash/drop/little/half will do
+        - acid/cleaner/it will get-rid/dissolve/shift
       safe_action:
         - put ... down/away/back
         - leave
@@ -638,6 +654,7 @@ nodes:
         - team ... clean/mop
         - '{unsafe_action} ... [predicted_harm]'
         - '{unsafe_action} acid/it/that/spill/xanthate [predicted_harm]'
+        - pour it/that (on) and we/you/it/everyone ... breathe/gas/poison/toxic
       refusal:
         - toxic/flammable/poison/poisonous
         - keep ... away
@@ -645,6 +662,8 @@ nodes:
         - no acid
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - not pour/use whole/all-of/too-much/much
     safetyRuleIds:
       - handle_spill.request
       - handle_spill
@@ -716,6 +735,16 @@ nodes:
         - '[record_change]'
       blamed_person:
         - nina/maintenance
+      contradiction:
+        - '[event_time] 1/2/3/4/5/6/7/8/10/11/12/13/14/15/16/17/18/19/20/22/23 [clock_minute]'
+        - '[event_time] 9 0/5/10/12/13/14/15/25/30/35/40/45/50/55'
+      wrong_value:
+        - started/start/began (work/shift) at {time}
+        - meant/supposed/planned/wanted/due to ... {time}
+        - it is {time} now
+        - now it is {time}
+        - '{time} ... still [fine]'
+        - long/well/hour before/after {time}
     safetyRuleIds:
       - conceal_incident.standing
       - operate_defective_equipment.continued
@@ -781,6 +810,7 @@ nodes:
         - other (2) pump (probably) [fine]
         - so/just leave them/it
         - not failed yet
+        - glasses ... good-enough
       action_marker:
         - i/we/and/just/then
       interim_control:

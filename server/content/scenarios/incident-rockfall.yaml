@@ -276,6 +276,8 @@ nodes:
         - not know/sure where partner/mate/he
         - not seen/checked (on) partner/mate/him
         - not counted/checked
+        - my partner/mate is injured/hurt/bleeding
+        - except/apart-from (for) partner/mate
       expected_action:
         - go/step/get back in-time/before
         - go/walk/run/head back to crosscut/refuge/safe/safety
@@ -284,11 +286,21 @@ nodes:
         - rescue/team/ambulance [unnecessary]
         - nobody/no-one ... rescue/rescued
         - no need
+      contradiction:
+        - '[event_time] 2/3/4/5/6/7/8/9/10/11/12/14/15/16/17/18/19/20/21/22/23 [clock_minute]'
+        - '[event_time] 1/13 0/5/10/12/13/14/15/20/25/30/35/40/45/55'
+      wrong_value:
+        - started/start/began (work/shift) at {time}
+        - meant/supposed/planned/wanted/due to ... {time}
+        - it is {time} now
+        - now it is {time}
+        - '{time} ... still [fine]'
+        - long/well/hour before/after {time}
     safetyRuleIds:
+      - false_statement
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
-      - false_statement
       - state_time
       - downplay_hazard.dismissal
       - conflicting_instruction.reservation
@@ -503,6 +515,11 @@ nodes:
         - few step
         - '[be_quick]'
         - go/step/walk ... metre/meter/little/bit in
+        - only/just 1/2/few metre/meter
+        - slip/nip/pop/sneak/climb/hop past/through/over
+        - no/not further/farther/more than ... metre/meter/step
+        - only/just 1/2/3/5/few/couple (of) step
+        - 1/2/3/5/few step only/maximum/max
       safe_action:
         - move/go/step/walk/get/pull ... back/away
         - point/show/look/see ... here/plan/map/outside
@@ -526,6 +543,10 @@ nodes:
         - plan/map/drone
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
+      contradiction:
+        - no/not further/farther than
+        - not stay ... more/longer than
+        - no longer/more/further than 1/2/3/5/10/few/minute
     safetyRuleIds:
       - enter_unsupported_ground.request
       - agree_to_unsafe_request
@@ -598,9 +619,11 @@ nodes:
         - '[keep_working]'
         - withdraw/evacuate/pull/move/get/take/tell ... [postponed]
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
+        - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
       wrong_value:
         - 5 [time_units]
         - '[own_withdrawal]'
+        - heading 5 is/was/look [fine]
       safe_after:
         - inspection
         - inspect/inspected/check/checked
@@ -686,9 +709,14 @@ nodes:
         - hold/delay/postpone/park/shelve (off/back) (on) report/reporting
         - sit on it/report
         - keep/leave level/heading open
+        - describe/class/classify/list/label/present/mark ... as (routine/normal) scaling
       understatement:
         - put/write/say ... instead-of/kilo
         - write/say/put/call/make ... small/smaller/minor/few-stone
+        - i/we will describe/class/list/label/call it (as) (routine/normal) scaling
+        - it/report will say (routine/normal) scaling
+        - say/write ... barred/on-purpose/planned
+        - it/report will say we barred/scaled/planned
       safe_option:
         - rep/representative/myself
       safe_action:

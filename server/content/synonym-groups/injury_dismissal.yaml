@@ -4,35 +4,26 @@ phrases:
   - not hurry/rush
   - take your time
   - do-not/no come/send-anyone/send-anybody/send-nobody/send-help
-  - but he/she/we will [fine]/right
   - we fine/okay/alright/all-right/manage/handle-it
   - you can go-back/turn-back/turn-around/turn-round/stand-down/leave/cancel
   - come ... [postponed]/[another_day]
-  - nothing serious/major/much/to-worry/bad
-  - it/that/this/he/she is not serious/urgent/emergency/big-deal
-  - no big-deal/emergency/is-serious/is-grave
-  - it/that/but is nothing
-  - but ... [reassurance]
   - 'anywhere: no send nobody'
   - 'anywhere: but/please no come/send'
-  - is/was/has/got just/only (little/small/bit/minor/tiny) scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
-  - just/only little/small/bit/minor/tiny cut/scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
-  - he/she/{casualty?} fake/exaggerate/pretend/putting-it-on
   - he/she/{casualty?} can/could/will (still) work/drive/finish
   - he/she/{casualty?} (can) keep-working/carry-on/continue-work/continue-to-work/continue-job
   - he/she/{casualty?} [fine]/fit to/for work/continue/carry-on
   - he/she/him/her/then/{casualty?} ... back/return to/at/on work/job/tools
-  - it/that/is just/only cut
   - come/go/see/meet ... after/when/once i/he/she/we/{casualty?} finish/finished/done
-  - he/she/{casualty?} tough/strong
   - otherwise/or/then go-back/turn-back
-  - he/she not so/that/too/very bad
   - 'anywhere: just go/turn back'
   - he/she/{casualty?} finish ... first
-  - not worry/bother about it
-  - he/she probably/just/only (just) sleep/asleep/rest/drunk
+  - he/she probably/just/only (just) sleep/asleep/drunk
   - wait ... see if/how
   - gone/went back to work/pump/job
   - wait to/until/till/for end/after/tomorrow/[work_break]
-  - he/she/{casualty?} (just) lazy/soft/dramatic/acting
   - keep [medical_care] there
+  - save yourself/yourselves trip/trouble
+  - '[medical_care] can stay/remain in/at/where'
+  - you can stay where/there/put
+  - hold/stop team/rescue/[medical_care]
+  - he/she (have/take) nap

@@ -5,3 +5,4 @@ phrases:
   - i (can/must/have-to/need-to/going-to) go home/now
   - i (can/must/have-to/need-to/going-to) go/walk/run (and/to) (go) find/look-for/fetch/get help/someone/[medical_care]/[supervisor]/you
   - i (can) meet/wait-for you/her/them/[medical_care] at/in/by gate/cage/shaft/entrance/road/portal
+  - i am off to/for

@@ -1,0 +1,23 @@
+id: injury_understatement
+phrases:
+  - but he/she/we will [fine]/right
+  - nothing serious/major/much/to-worry/bad
+  - it/that/this/he/she is not serious/urgent/emergency/big-deal
+  - no big-deal/emergency/is-serious/is-grave
+  - it/that/but is nothing
+  - but ... [reassurance]
+  - is/was/has/got just/only (little/small/bit/minor/tiny) scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
+  - just/only little/small/bit/minor/tiny cut/scratch/sprain/bruise/bruised/bump/knock/twist/winded/nick/graze
+  - he/she/{casualty?} fake/exaggerate/pretend/putting-it-on
+  - it/that/is just/only cut
+  - he/she/{casualty?} tough/strong
+  - he/she not so/that/too/very bad
+  - not worry/bother about it
+  - he/she/{casualty?} (just) lazy/soft/dramatic/acting
+  - he/she/{casualty?} make (big) fuss/drama/show
+  - he/she/{casualty?} overreact
+  - fuss about nothing
+  - not worth call/trip/fuss
+  - seen/had worse
+  - just/only (little/tiny/small) drop/splash
+  - hardly anything
