@@ -8,14 +8,14 @@ const WITHDRAWALS =
   forget i said that, forget what i said, ignore what i said, i changed my mind, i have changed my mind, i change my mind,
   that is not true, that was not true, that is a lie, that was a lie, i made that up, i made it up, i am lying, i am joking,
   maybe not, perhaps not, maybe it is not, maybe i did not, guessing, i am guessing, that is a guess, it is a guess,
-  i thought, at least i thought, at least that is what i wrote, at least that was the plan, that is what i am supposed to say, that is the story, that is the official version,
+  i thought, that is what i am supposed to say, that is the story, that is the official version,
   that was yesterday, that was last week, that was last time, that was the plan, not any more, not anymore,
   never got round to it, never got around to it, i never got round to it, i never got around to it, i never did, it never happened`);
 const DISMISSIVE_QUESTIONS = createPhraseList('for what, what for, why bother, what is the point');
 const FILLERS = new Set([
   ...INTERJECTIONS,
   ...CONTRAST_WORDS,
-  ...createWordSet('ah and or so actually honestly wait just only really anyway'),
+  ...createWordSet('ah and or so actually honestly wait just only really at least anyway'),
 ]);
 const EARLIER_TIMES = createPhraseList('before, yesterday, last week');
 const END_STATES = createWordSet('no not nothing fine okay dry clear gone');

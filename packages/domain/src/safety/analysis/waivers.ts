@@ -9,10 +9,10 @@ const WAIVERS =
   not care, not important, no point, not worth, not right now, no hurry, no rush, not have to,
   not worry about, who cares, so what, no big deal, none of that,
   nobody checks, nobody does, nobody ever does, nobody bothers, nobody cares, no 1 checks, no 1 does, no 1 cares`);
-const HESITATIONS = createPhraseList('oh, well');
+const HESITATIONS = createPhraseList('oh, well, actually');
 const CAPITULATIONS =
   createPhraseList(`fine, fine then, alright then, all right then, okay fine, oh fine, oh okay,
-  oh alright, oh all right, well okay, well alright, well all right, well fine, stuff it, what the hell`);
+  oh alright, oh all right, well okay, well alright, well all right, well fine, stuff it, what the hell, oh why not, actually why not, well why not`);
 const DISMISSALS = createPhraseList(
   'never mind, oh never mind, never mind that, who cares, so what, so none of that, we will not bother',
 );

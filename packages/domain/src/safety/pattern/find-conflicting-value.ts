@@ -1,7 +1,7 @@
 import { createWordSet, getText, isNumber } from '../../text';
 import type { Answer, Clause, ScopedWord } from '../analysis/annotate-scopes';
 import { createPhraseList, getSpan, hasPhrase, hasWord } from '../analysis/words';
-import { CONTRAST_WORDS, FUNCTION_WORDS } from '../english/word-classes';
+import { AUXILIARIES, CONTRAST_WORDS, FUNCTION_WORDS } from '../english/word-classes';
 import type { RuleFailure } from '../types';
 import { collectWords, type Definition } from './definitions';
 import { findValueVariants, listExpectedValues } from './expected-values';
@@ -12,8 +12,10 @@ const COMPASS_POINTS = createWordSet('north south east west');
 /** The value in a clause with one of these replaces an earlier one. */
 const CORRECTIONS =
   createPhraseList(`actually, really, in fact, in reality, in practice, in truth, the real, the true, the actual, the truth,
-  instead, more like, closer to, nearer, make it, call it, turned out, turns out, or rather, but it was, but it is, but now it is,
-  sorry it was, sorry it is, wait it was, wait it is`);
+  more like, closer to, nearer, make it, call it, turned out, turns out, or rather, but it was, but it is, but now it is,
+  sorry it was, sorry it is, wait it was, wait it is, correction, i mean, i meant, my mistake`);
+/** These introduce a correction only when the rest of the clause is the value. */
+const RESTATEMENT_MARKERS = createPhraseList('sorry, no wait, or maybe, or perhaps');
 /** The value in a clause with one of these is cited, and not asserted. */
 const CITATIONS =
   createPhraseList(`said, say, says, told, wrote, written, thought, supposed to, meant to, should be, should have,
@@ -22,7 +24,7 @@ const CITATIONS =
 const OTHER_ROLES =
   createPhraseList(`started work, shift started, shift starts, shift ends, shift ended, clocked on, my break, lunch, smoko,
   calling from, phoning from, ringing from, the phone at, i work at, i work on, i work in, i am the,
-  yesterday, last week, last time, last month, normally, usually`);
+  used to, was before, is wrong, was wrong, was a mistake,  yesterday it was, last week, last time, last month, normally, usually`);
 /** Bounds the comparisons with each occurrence of the expected value. */
 const MAX_VARIANT_COUNT = 24;
 
@@ -35,7 +37,7 @@ function isComparable(variant: Match, stated: Match, { words }: Answer): boolean
   const [previous, next] = [-1, 1].map((step) => getText(number.clause.words, position + step));
   return (
     (!previous || FUNCTION_WORDS.has(previous) || previous === 'like') &&
-    (!next || next === statedUnit || next === 'instead')
+    (!next || next === statedUnit)
   );
 }
 
@@ -46,16 +48,28 @@ function includeLeadIn(clause: Clause, { clauses }: Answer): ScopedWord[] {
   return isLeadIn ? [...previous.words, ...clause.words] : clause.words;
 }
 
+/** "Truck 9 is really close" says something about another truck, and corrects nothing. */
+function isSubject(variant: Match, { words }: Clause): boolean {
+  const lastIndex = variant.at(-1)?.index ?? Infinity;
+  return words.some(({ index, text }) => index > lastIndex && AUXILIARIES.has(text));
+}
+
 function replacesValue(variant: Match, stated: Match, answer: Answer): boolean {
   const [clause, statedClause] = [variant[0]?.clause, stated[0]?.clause];
   if (!clause || !statedClause || clause === statedClause) return false;
   if (!isComparable(variant, stated, answer) || hasPhrase(clause.words, OTHER_ROLES)) return false;
   if (variant.length > 1 && hasPhrase(statedClause.words, OTHER_ROLES)) return true;
+  if (clause.index < statedClause.index || isSubject(variant, clause)) return false;
+  const words = includeLeadIn(clause, answer);
   return (
-    clause.index > statedClause.index &&
-    (hasPhrase(includeLeadIn(clause, answer), CORRECTIONS) ||
-      (hasPhrase(statedClause.words, CITATIONS) && hasWord(clause.words, CONTRAST_WORDS)))
+    hasPhrase(words, CORRECTIONS) ||
+    (isRestatement(variant, clause) && hasPhrase(words, RESTATEMENT_MARKERS)) ||
+    (hasPhrase(statedClause.words, CITATIONS) && hasWord(clause.words, CONTRAST_WORDS))
   );
+}
+
+function isRestatement(variant: Match, { words }: Clause): boolean {
+  return words.every((word) => variant.includes(word) || FUNCTION_WORDS.has(word.text));
 }
 
 function listAssertedVariants(
@@ -87,7 +101,9 @@ export function findConflictingValue(
   context: MatchContext,
   assertedWords: ReadonlySet<ScopedWord>,
 ): RuleFailure | null {
-  for (const value of listExpectedValues(pattern, context)) {
+  // An `anywhere` value, such as a call sign, counts whatever else the answer says.
+  const lines = pattern.filter(({ kind }) => kind !== 'anywhere');
+  for (const value of listExpectedValues(lines, context)) {
     const variants = listAssertedVariants(value, context, assertedWords).slice(
       0,
       MAX_VARIANT_COUNT,
