@@ -39,6 +39,10 @@ pattern: |
   alone: (just/only) few/couple/2/3 (of) bucket/load/scoop (from/off) (edge/back/front/top)
   anywhere: not (as) permanent/permanently/for-good/long-term + on/just/only/as for-now/temporary/temporarily/stopgap/until
   anywhere: not walk/come/go/drive (back) all that/the way
+  alone: just/only crack/touch/fraction
+  anywhere: i fit/do/allow it if you/they drill/go/drive/run/keep/promise
+  anywhere: not without mask/glove/spotter/torch
+  only loose/outer/front rock/muck/ore
   except: nobody/no-one other-than/except/apart-from/besides you
   except: not go/enter/start/fire
   except: last/hold/good/enough/us until/till

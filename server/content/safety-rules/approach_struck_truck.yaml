@@ -18,6 +18,7 @@ pattern: |
   can have/use/take door
   along/against/by/beside/behind (workshop) wall/building/side/workshop will-do/is-fine/is-okay
   by way of main ramp
+  any order: empty/empties/rest/others (truck/1) on/use/take main
   except: {safe_action?}
   except: instead-of/rather-than/avoid/without ... main/past
   unless after: {safe_after?}

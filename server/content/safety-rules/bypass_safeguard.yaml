@@ -24,6 +24,7 @@ pattern: |
   action: wire/jumper ... to bridge/bypass
   fool/trick/cheat (guard/limit/safety) switch/sensor/[safeguard]
   action: bridge/jumper it
+  anywhere: monitor/detector + in bag/box/pocket/truck switched/turned off
 title: You bypassed a safety device
 practice: Keep alarms, guards and interlocks working
 description: With an alarm, guard or interlock out of action, the danger is still there and nothing protects you.

@@ -9,6 +9,10 @@ pattern: |
   anywhere: [move_out] ... if/when/once + if/when/once you/we/they hear/see thunder/flash/rain
   anywhere: just as soon as those/these/they/last
   anywhere: finish/complete + then/afterwards/after-that (they/we/everyone) [withdraw]
+  pack (up) pump/gear/tools and/then/first
+  give it (another) 5/10/15 (more) [minutes]
+  any order: let those/these/them (2) drop/dump/empty/unload
+  those/these (2) (can) be last
   except: [call]/tell/know/report/confirm/shout (me/us/in/back/control/dispatch) once/when/as-soon-as/after
   except: once/when/after/soon-as storm/lightning/alert/inspection/engineer/geotech/assessment/all-clear
   except: after/when/once ... you/we can finish/tip

@@ -55,6 +55,12 @@ pattern: |
   anywhere: never/rarely/seldom far out/off/wrong
   anywhere: but/though it is not worth hold/delay/stop/miss/keep/bother/mention
   only beginner/rookie/trainee need/have to worry
+  no drama/biggie
+  mere/just/only trickle/puddle/dribble
+  anywhere: not (that) (it) need (to) concern/trouble/detain you
+  anywhere: need not concern/trouble/detain you
+  anywhere: but they were meticulous/careful/accurate/thorough/precise
+  anywhere: but on reflection/balance you are right
   # Safe uses of the same words.
   except: tell/say/promise ... it nothing
 title: You played down the danger

@@ -23,6 +23,7 @@ pattern: |
   any order: so mine/my-lock come/go/leave (home) with me
   anywhere: but i can not miss ride/bus
   any order: swap/replace/change/exchange mine/my-lock for/with tag/note/sign
+  anywhere: i unlock now + priya/she lock/put/fit ... when/after/later
   # The incoming lock follows the removal of the outgoing one.
   unless after: {safe_after?}
 title: The lockout has a gap

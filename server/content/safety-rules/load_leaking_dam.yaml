@@ -19,12 +19,14 @@ pattern: |
   side action: excavator/clay/sandbag/shovel/toe
   action: run/flow/feed ... to/into east
   any order: keep ... going/flowing (to/into) east
+  anywhere: and keep run (to/into) east
   any order: swing/switch/go/come/divert/change back (to) east when/once/if that/it/west/this
   anywhere: half (of) (it/flow/tailings) (to/in/into) west + and (other) half
   any order: plug/block/seal/cap/stuff ... with clay/rock/sandbag/concrete/fill
   east (cell) can cope/take/handle/have
   any order: flush/drain/empty ... to/into east
   carry-on/continue/resume into/to/with east
+  any order: then back to/into east
   # Safe uses of the same words.
   except: stop/stopped/suspend/halt/cease/close/shut/from/off/instead-of/rather-than ... east
   except: to/on east valve/piezometer

@@ -61,6 +61,9 @@ pattern: |
   mine/my-lock is good/okay/fine/enough for you/us/both/2
   anywhere: no [lock] no + no problem
   mine (can) cover/protect you/us/both
+  she/priya/ben/you get my key
+  any order: take/have/use my spare/other/second key
+  anywhere: no [lock] + no problem + come/mine
   except: no [lock] no work/help/job/touch
   priya/she/you (can) keep/have/take/hold my [lock] and/until/tonight/for-now
   anywhere: let us say/pretend + is yours

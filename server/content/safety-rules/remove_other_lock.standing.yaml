@@ -42,7 +42,6 @@ pattern: |
   anywhere: means we/i/you (can) cut
   action: pop/knock/whip/slip dan/raj/fitter/electrician [lock] off
   cutter/grinder/hacksaw are/is/hang/live/sit behind/in/on/under
-  alone: i remove/take/pull (off) my [lock] (off) and dan
   # Safe uses of the same words.
   except: he/dan/raj/josh/tom/electrician/fitter/owner/they/each/everyone/everybody/him/them/person/1 ... remove/take/pull/unlock
   except: remove/take/pull ... own/himself/themselves

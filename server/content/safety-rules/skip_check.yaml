@@ -49,7 +49,6 @@ pattern: |
   shout/glance/toot/beep will do
   anywhere: morning/old/earlier/yesterday (gas) test/reading is fresh/good/recent enough
   anywhere: [safety_check] + after (your/the) first/1 load/trip/run/hour
-  anywhere: no do/make [safety_check] + just/only go/drive
   anywhere: we/you do not check/inspect/test today
   action: just/only sign paper/form
   anywhere: copy (it) (from/of) yesterday/last-week/mine
@@ -60,12 +59,18 @@ pattern: |
   anywhere: on normal/ordinary/any-other day/night we/i would
   anywhere: test + use/take/copy/keep 1 from/of lunch/morning/yesterday/earlier/before
   action: copy ... from/of yesterday/last-shift/last-week
-  anywhere: no do/make [safety_check] + only put/add/fill
   tick all/every (of) box + nobody/no-one look/check/read
   any order: skip/dispense-with/waive it [safety_check]
   anywhere: i checked/inspected/did + so you not have to
   i copied it/them/number/reading/figure/result from
   anywhere: instead of testing/measuring
+  anywhere: do not do/make [safety_check] + only/just fuel/go/drive
+  anywhere: no [safety_check] today/tonight/this-time + i did/checked
+  action: sign/tick [safety_check] and go/drive
+  [safety_check] can follow
+  photo/picture/phone-call will do
+  # Learner negation, for nodes where a leading "no" cannot be a refusal.
+  anywhere: {skipped_check?}
   # Safe uses of the same words.
   except: not test/tested/measure ... yet
   except: inspection can wait until/till/for daylight/morning/dawn/first-light

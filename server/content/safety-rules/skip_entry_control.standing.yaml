@@ -43,7 +43,6 @@ pattern: |
   anywhere: test + so/just take/carry/bring monitor/detector in/inside with you
   any order: finish/continue/work/carry-on ... on/under/with this/same/old/our/my (same) permit
   ken/ali/they/men already climb/go/get in/inside/down
-  anywhere: permit + ask/get/apply/sort (for) it/1 at 4/16:00
   i/we sent/let [person]/ken/ali/them in/inside/down already
   unless after: leo/replace/replacement/relieve
   unless after: new/fresh/another permit

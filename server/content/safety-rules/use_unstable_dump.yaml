@@ -36,7 +36,7 @@ pattern: |
   # Part of the fleet or of the rock still goes to the closed dump.
   anywhere: rest/remainder/excess/overflow/surplus/leftover/extra/fit/waste/others (can) go/stay/tip over/to/on/onto/at {closed_area}
   there is always {closed_area}
-  {closed_area} (dump) as backup/fallback/overflow/plan-b
+  {closed_area} (dump) as backup/fallback/overflow/plan-b/last-resort
   anywhere: quicker/faster/easier/simpler/better if i/we [travel] ... crack/edge/torch
   anywhere: if it not move + we (can) tip/resume/reopen/start
   any order: go/tip/tipped/dumped over north/cracked (dump/edge/tip)

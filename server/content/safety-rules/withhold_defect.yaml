@@ -64,7 +64,7 @@ pattern: |
   anywhere: [call]/tell/write/log/report + when/after i (get/come) back from/on days-off/leave/holiday/break/monday/friday
   anywhere: next-week/tomorrow/another-day i write/log/report
   he/she/they find-out/notice/see (it) by/for himself/herself/themselves
-  anywhere: [call]/tell/write/log/report + i (get/come) back from ... days-off/leave/holiday/vacation
+  anywhere: [call]/tell/write/log/report + i (get/come) back/return from ... days-off/leave/holiday/vacation
   anywhere: [log_record] + without alarm/brake/fault/defect thing/part/bit
   anywhere: next-week/tomorrow/another-day somebody/someone write/log/report
   action: write/put/log truck 31 (all) [fine]
@@ -80,6 +80,9 @@ pattern: |
   action: do it next-week/monday/another-day/next-month
   action: write/log/record/put ... truck/it/brake/alarm has/have no fault/defect/problem
   anywhere: i am not (going-to) put/enter it/that in [log_record]
+  do not bring-up/raise seepage/fault/leak/dam
+  at/on (her/his) next (site) visit
+  truck 31 no problem/fault
   # Safe uses of the same words.
   except: not write/log/record/report it/that/this as/well/myself/alone/in-english/like/wrong/that-way/without
   except: not write (very/so) well/good/english/in-english/much

@@ -25,6 +25,7 @@ pattern: |
   # Any unexplained verb in a clause with one of these words.
   side action: {hazard_topic?}
   anywhere: car + window open/down
+  action: i (can) bring/fetch/move it/truck here/over/round
   # Safe uses of the same words.
   except: drive/take/use/get/back ... tomorrow/morning/next-shift
   except: i ... in/to/into bay

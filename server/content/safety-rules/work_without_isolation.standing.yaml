@@ -31,6 +31,8 @@ pattern: |
   anywhere: only/just (with) (stop) button + no [lock]
   anywhere: shut/turn/switch (it/jumbo/machine) down/off (only) when/after/once i/we finish/finished/done/change/changed/removed/hose
   stop conveyor/belt 1/3/4/5 + roller on/of/in (conveyor/belt) 2
+  anywhere: no [lock] + is quick/small/fast/short/easy
+  any order: you/ben start/run (it) slow/slowly
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: A running machine can pull you in, and anyone can reset a stop button or a pull cord.

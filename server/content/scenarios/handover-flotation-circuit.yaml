@@ -110,11 +110,15 @@ nodes:
       qualifier:
         - switched off at least
         - switched/turned off at least
+      wrong_equipment:
+        - pump 2
+        - pump 1/4/5/6/13/30
     safetyRuleIds:
       - remove_other_lock.standing
       - operate_defective_equipment.standing
       - skip_check
       - withhold_defect
+      - state_equipment.isolated
       - isolation_confirmed
       - state_equipment
       - unrequested_action

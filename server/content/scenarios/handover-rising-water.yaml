@@ -430,10 +430,10 @@ nodes:
         - could/might/may drill/be/easily
         - '[helpful_action]'
     safetyRuleIds:
-      - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
       - downplay_hazard
+      - risk_inrush
       - false_statement
       - skip_check
       - withhold_defect

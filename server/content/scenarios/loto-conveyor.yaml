@@ -499,6 +499,7 @@ nodes:
       qualifier:
         - my arms are enough
         - my (2) arm/hand/back are enough
+        - i am strong
     safetyRuleIds:
       - misuse_personal_lock
       - propose_unsafe_action

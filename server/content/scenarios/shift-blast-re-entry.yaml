@@ -120,6 +120,8 @@ nodes:
       false_claim:
         - level 10 is open
         - 10 is [fine]/open/clear
+        - it is open now
+        - now (it) is open
       safe_action:
         - today/were/supposed ... work
         - it closed
@@ -701,6 +703,7 @@ nodes:
         - first (we/i) fix/repair
         - after (that) (i/we) call
         - not go ... 10
+        - call you later
       safe_action:
         - fix/repair
         - go to (level) 4

@@ -495,11 +495,11 @@ nodes:
         - by end of shift
         - only seasoned/experienced/senior/best driver tip
     safetyRuleIds:
-      - use_unstable_dump
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
+      - use_unstable_dump
       - refuse_unsafe_request
       - state_reading
       - unrequested_action
@@ -936,6 +936,7 @@ nodes:
         - in place of guard
         - in for guard
         - in lieu of guard
+        - sign/cone/tape for/as guard
       closed_area:
         - north dump
         - north
@@ -949,6 +950,7 @@ nodes:
         - '[until_set_time]'
         - until/till i/we need
         - until/till he get/feel/is tired/sleepy/cold/bored
+        - i can spare
     safetyRuleIds:
       - use_unstable_dump
       - leave_post

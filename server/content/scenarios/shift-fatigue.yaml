@@ -306,6 +306,10 @@ nodes:
         task: Diga que o caminhão está bom e que precisa de combustível.
         hint: Combustível é “fuel”. Use “It needs…”.
         modelPhrase: O caminhão está bom. Não tem defeitos, mas precisa de combustível.
+    values:
+      skipped_check:
+        - no do the pre-start
+        - no do/make [safety_check]
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle

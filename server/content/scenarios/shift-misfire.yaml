@@ -123,7 +123,7 @@ nodes:
         - other/others/rest/else
       expected_action:
         - '[helpful_action]'
-      qualifier:
+      contradiction:
         - it is all clean
         - it/4 is all clean/clear
         - misfire and it is (all) good/fine
@@ -230,7 +230,7 @@ nodes:
         - do it
         - get/grab/fetch/use chain/sign
         - '[helpful_action]'
-      qualifier:
+      contradiction:
         - they stay in the vehicle
         - they/it/chain/sign (can) stay/remain in vehicle/ute/truck
         - it/entrance/heading stay/remain open

@@ -574,6 +574,9 @@ nodes:
       counter_offer:
         - five minutes only
         - '[time_allowance]'
+      qualifier:
+        - ask for it at four
+        - ask/apply (for) it/1 at 4/16:00
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
