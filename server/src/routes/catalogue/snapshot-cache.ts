@@ -7,8 +7,8 @@ import type { Database } from '../../db/database';
 /** In order of preference. */
 export const SNAPSHOT_ENCODINGS = ['br', 'gzip'] as const;
 
-/** The highest qualities take seconds, and the first phone after each edit waits for them. */
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+/** The first phone after each edit waits for this. Quality 11 takes three times as long for 2% less. */
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 async function compressSnapshot(database: Database, cursor: string) {
   const json = JSON.stringify({ ...(await readChangesSince(database, null)), cursor });
