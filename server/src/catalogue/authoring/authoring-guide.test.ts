@@ -83,9 +83,9 @@ describe('the author role', () => {
 describe('the authoring tables', () => {
   it('have a comment on every column', async () => {
     const { rows } = await runSql(`
-      SELECT table_name, column_name FROM information_schema.columns
-      WHERE table_schema = 'authoring'
-        AND col_description(('authoring.' || table_name)::regclass, ordinal_position) IS NULL`);
+      SELECT relname, attname FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+      WHERE relnamespace = 'authoring'::regnamespace AND relkind IN ('r', 'v')
+        AND attnum > 0 AND NOT attisdropped AND col_description(attrelid, attnum) IS NULL`);
 
     expect(rows).toEqual([]);
   });
