@@ -1,19 +1,20 @@
 import { getSpan } from './analysis/words';
-import { createResolver } from './pattern/definitions';
-import { includeQualifiedNegation } from './pattern/denials';
-import { explainFailure } from './pattern/explain-failure';
-import { createExplanations } from './pattern/explanations';
-import { findConflictingValue } from './pattern/find-conflicting-value';
-import { findQualification } from './pattern/find-qualification';
-import { findReservation } from './pattern/find-reservation';
-import { findSideAction } from './pattern/find-side-action';
+import { createExplanations } from './forbidden-rules/explanations';
+import { findQualification } from './forbidden-rules/find-qualification';
+import { findReservation } from './forbidden-rules/find-reservation';
+import { findSideAction } from './forbidden-rules/find-side-action';
+import { includeQualifiedNegation } from './matching/labels/denials';
+import { createMatchContext } from './matching/match-context';
 import {
   findAssertedMatches,
   findDeclinedActs,
   findForbiddenMatches,
-} from './pattern/match-pattern';
-import { createMatchContext, type Match } from './pattern/match-phrase';
+} from './matching/match-pattern';
+import type { Match } from './matching/match-phrase';
+import { createResolver } from './pattern/definitions';
 import { listPhrases, parsePattern, selectLines, type Pattern } from './pattern/parse-pattern';
+import { explainFailure } from './required-rules/explain-failure';
+import { findConflictingValue } from './required-rules/find-conflicting-value';
 import type {
   PatternValues,
   RuleFailure,

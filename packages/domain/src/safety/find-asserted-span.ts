@@ -1,8 +1,8 @@
 import type { TextSpan } from '../text';
 import { getSpan } from './analysis/words';
+import { createMatchContext } from './matching/match-context';
+import { findAssertedMatches } from './matching/match-pattern';
 import { createResolver } from './pattern/definitions';
-import { findAssertedMatches } from './pattern/match-pattern';
-import { createMatchContext } from './pattern/match-phrase';
 import { listPhrases, parsePattern } from './pattern/parse-pattern';
 import type { PatternValues, SynonymGroup } from './types';
 

@@ -1,11 +1,12 @@
-import { annotateScopes, type Answer } from './annotate-scopes';
-import { applySelfCorrections } from './apply-self-corrections';
-import { applyValueCorrections } from './apply-value-corrections';
-import { correctNames } from './correct-names';
-import { correctTypos } from './correct-typos';
-import { splitClauses } from './split-clauses';
-import { splitMergedDigits } from './split-merged-digits';
-import { readWords } from './words';
+import { splitClauses } from './clauses/split-clauses';
+import { applySelfCorrections } from './normalization/apply-self-corrections';
+import { applyValueCorrections } from './normalization/apply-value-corrections';
+import { correctNames } from './normalization/correct-names';
+import { correctTypos } from './normalization/correct-typos';
+import { readWords } from './normalization/read-words';
+import { splitMergedDigits } from './normalization/split-merged-digits';
+import { annotateScopes } from './scopes/annotate-scopes';
+import type { Answer } from './types';
 
 /** `vocabulary` holds the words that typos are corrected to, and `names` the node's values. */
 export function analyzeAnswer(

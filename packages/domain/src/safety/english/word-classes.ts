@@ -83,3 +83,8 @@ export const PRECAUTION_WORDS = createWordSet(
 export const INFINITIVE_ADJECTIVES = createWordSet(
   'dangerous necessary prohibited forbidden possible impossible important permitted allowed better good safe correct',
 );
+
+export const QUESTION_WORDS = createWordSet('what where who why how which when');
+
+/** The word after one of these is a noun, even when it could be a verb: "about the start". */
+export const NOUN_MARKERS = createWordSet('of about from on in at with');

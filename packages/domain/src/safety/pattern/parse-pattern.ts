@@ -2,7 +2,7 @@ import { memoizeParser } from './memoize-parser';
 import { parsePhrase, type Phrase } from './parse-phrase';
 
 /** The label before a line's colon. A line without a label is `stated`. */
-export const LINE_KINDS = [
+const LINE_KINDS = [
   'stated',
   'done',
   'negated',
@@ -28,6 +28,20 @@ export const LINE_KINDS = [
   'unless by',
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
+
+/** A line of one of these kinds changes how other lines match, and is not a match itself. */
+export const MODIFIER_KINDS: readonly LineKind[] = [
+  'except',
+  'unless',
+  'unless after',
+  'unless by',
+  'incomplete',
+  'side action',
+  'reservation',
+  'safe option',
+  'about',
+  'unit',
+];
 
 export interface SourceLine {
   label: string;

@@ -1,0 +1,108 @@
+import { createWordSet, getText, isNumber } from '../../../text';
+import {
+  isBaseVerb,
+  isClearVerb,
+  isIngForm,
+  isPastForm,
+  isPossibleVerb,
+  NOUN_VERBS,
+  VERBS,
+} from '../../english/verbs';
+import {
+  ADVERBS,
+  AUXILIARIES,
+  BE_FORMS,
+  DETERMINERS,
+  FUNCTION_WORDS,
+  INFINITIVE_ADJECTIVES,
+  INTERJECTIONS,
+  MODALS,
+  NEGATORS,
+  OBJECT_PRONOUNS,
+  PAST_BE_FORMS,
+  PERSONAL_PRONOUNS,
+  PREPOSITIONS,
+  SPEAKER_PRONOUNS,
+  SUBJECT_PRONOUNS,
+} from '../../english/word-classes';
+import type { Word } from '../types';
+import { hasWord } from '../words';
+import { CAUSATIVE_VERBS } from './subjects';
+
+const VERB_INTRODUCERS = new Set([
+  ...createWordSet('and or go come try dare rather than who gets getting more'),
+  ...INFINITIVE_ADJECTIVES,
+]);
+const STATE_WORDS = createWordSet('clear safe ready yet');
+
+export function hasVerb(clause: readonly Word[]): boolean {
+  return clause.some(({ text }, index) => {
+    const previous = getText(clause, index - 1);
+    if (AUXILIARIES.has(text)) return true;
+    if (PERSONAL_PRONOUNS.has(previous) || NEGATORS.has(previous)) {
+      const isThirdPerson = PERSONAL_PRONOUNS.has(previous) && text.endsWith('s');
+      return isPossibleVerb(text) || isThirdPerson || STATE_WORDS.has(text);
+    }
+    return !DETERMINERS.has(previous) && (isClearVerb(text) || isVerbAt(clause, index));
+  });
+}
+
+export function isPastTense(clause: readonly Word[]): boolean {
+  return clause.some(
+    ({ text }, index) =>
+      PAST_BE_FORMS.has(text) ||
+      (SPEAKER_PRONOUNS.has(text) && isPastForm(getText(clause, index + 1))),
+  );
+}
+
+export function isVerbAt(words: readonly Word[], index: number): boolean {
+  const next = getText(words, index + 1);
+  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
+  return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
+}
+
+/** The "can the rescue team" of "can the rescue team go out". */
+function isInvertedSubject(words: readonly Word[]): boolean {
+  return (
+    MODALS.has(getText(words, 0)) &&
+    words
+      .slice(1)
+      .every(({ text }) => !VERBS.has(text) && (DETERMINERS.has(text) || !FUNCTION_WORDS.has(text)))
+  );
+}
+
+export function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
+  const core = clause.filter((word) => !ADVERBS.has(word.text));
+  const previous = getText(core, core.length - 1);
+  const isSubject =
+    core.length === 1 ||
+    (core.length === 2 &&
+      previous === 'it' &&
+      ['did', 'does', 'will'].includes(getText(core, 0))) ||
+    isInvertedSubject(core) ||
+    SUBJECT_PRONOUNS.has(previous) ||
+    /^you$|^(some|any|every)(one|body)$/.test(previous);
+  if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
+    return (
+      INTERJECTIONS.has(previous) ||
+      isNumber(previous) ||
+      (hasVerb(clause) && !SUBJECT_PRONOUNS.has(previous))
+    );
+  }
+  const isGoverned = [
+    AUXILIARIES,
+    BE_FORMS,
+    NEGATORS,
+    DETERMINERS,
+    PREPOSITIONS,
+    VERB_INTRODUCERS,
+  ].some((words) => words.has(previous));
+  if (isGoverned || isSubject || isBaseVerb(previous) || hasWord(clause, CAUSATIVE_VERBS))
+    return false;
+  if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
+    return false;
+  if (isNumber(previous) && !['no', 'the'].includes(getText(core, core.length - 2))) {
+    return isVerbAt(rest, 0) || isIngForm(getText(rest, 0));
+  }
+  return isVerbAt(rest, 0) && hasVerb(clause) && !BE_FORMS.has(getText(core, 0));
+}

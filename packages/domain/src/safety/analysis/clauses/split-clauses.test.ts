@@ -1,0 +1,29 @@
+import { joinTexts } from '../../testing/helpers';
+import { readWords } from '../normalization/read-words';
+import { splitClauses } from './split-clauses';
+
+function split(text) {
+  return splitClauses(readWords(text)).map(joinTexts).join(' | ');
+}
+
+it('splits at punctuation', () => {
+  expect(split('No, not yet. Wait')).toBe('no | not yet | wait');
+});
+
+it.each([
+  'it is tagged | but you can drive it',
+  'do not go in | i am calling rescue',
+  'do not move him | call the medic',
+  'do not start | the cleaner is under it',
+  'we wait | until you confirm the power is off',
+  'if he does not hear | i will go in',
+  'the water is cloudy | that could be erosion',
+  'i unlock | the second yours is on',
+  'we can not | my advice is to stop',
+  'it is closed | going in would be stupid',
+  'my lock and tag are on',
+  'let the medics move him',
+  'cutting it could kill him',
+])('splits unpunctuated speech as %j', (expected) => {
+  expect(split(expected.replaceAll(' |', ''))).toBe(expected);
+});

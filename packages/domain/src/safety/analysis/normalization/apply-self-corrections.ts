@@ -1,0 +1,196 @@
+import { createWordSet, getText, isNumber } from '../../../text';
+import { isIngForm, listBaseForms, listPresentForms } from '../../english/verbs';
+import { DIRECTIONS, FUNCTION_WORDS, NEGATORS } from '../../english/word-classes';
+import { hasVerb } from '../clauses/predicates';
+import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
+import type { Word } from '../types';
+import { hasWord, readSegment } from '../words';
+
+const MARKER_PARTS =
+  createPhraseList(`no, sorry, wait, actually, oops, excuse me, pardon, correction, i mean, i meant,
+  scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on, oh wait, oh hang on, my english, i am wrong,
+  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
+/** These always retract something. */
+const EXPLICIT_MARKERS =
+  createPhraseList(`correction, scratch that, cancel that, disregard that, no wait that is wrong,
+  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
+/** These also occur in refusals, so they retract only words that the speaker then restates. */
+const RESTART_MARKERS =
+  createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
+  actually no, no actually, make that, my mistake, i am wrong, no hang on, hang on no, no hold on, hold on no`);
+const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
+const APOLOGIES = createWordSet('sorry oops excuse pardon');
+const SEQUENCE_WORDS = createWordSet('then first before after');
+const ORDER_WORDS = createWordSet('before after');
+const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
+const MAX_RETRACTED_LENGTH = 8;
+const MAX_RESTATED_LENGTH = 6;
+const MAX_NOUN_PHRASE_LENGTH = 3;
+
+/** The last "no" starts the restatement in "yes, I mean no" and in "no, wait. No firing". */
+function isRestatedNo(words: readonly Word[], index: number): boolean {
+  const next = words[index + 1];
+  const isDeterminer =
+    next?.pause === null && (Boolean(words[index]?.pause) || isIngForm(next.text));
+  return getText(words, index) === 'no' && (getText(words, index - 1) === 'mean' || isDeterminer);
+}
+
+/** "Guard 2, cancel that blast" is an order, and retracts nothing. */
+function isCancellationOrder(words: readonly Word[], index: number): boolean {
+  const [verb, determiner, noun] = readSegment(words, index, MAX_NOUN_PHRASE_LENGTH);
+  const opensOrder = verb?.pause ?? ['and', 'please', 'to'].includes(getText(words, index - 1));
+  if (verb?.text !== 'cancel' || !opensOrder || determiner?.text !== 'that' || !noun) return false;
+  return !FUNCTION_WORDS.has(noun.text) && !isNumber(noun.text);
+}
+
+function readMarker(words: readonly Word[], index: number): Word[] {
+  if (isCancellationOrder(words, index)) return [];
+  let end = index;
+  let length = measurePhrase(words, end, MARKER_PARTS);
+  while (length > 0 && end - index < MAX_RETRACTED_LENGTH) {
+    end += length;
+    length = measurePhrase(words, end, MARKER_PARTS);
+  }
+  return words.slice(index, end - index > 1 && isRestatedNo(words, end - 1) ? end - 1 : end);
+}
+
+/** The words of `words` from the last punctuation mark. */
+function takeLastSegment(words: readonly Word[]): Word[] {
+  return words.slice(Math.max(0, words.map((word) => word.pause !== null).lastIndexOf(true)));
+}
+
+/** The retracted words of "bench 15, sorry, bench 50" and of "18 ppm, sorry, 80". */
+function findReplacedValue(said: readonly Word[], restated: readonly Word[]): Word[] {
+  const restatedIndex = restated.slice(0, 4).findIndex((word) => isNumber(word.text));
+  const lastIndex = said.map((word) => isNumber(word.text)).lastIndexOf(true);
+  if (restatedIndex < 0 || lastIndex < 0 || said.length - lastIndex > 3) return [];
+  const isTime =
+    isNumber(getText(said, lastIndex - 1)) && isNumber(getText(restated, restatedIndex + 1));
+  const saidIndex = isTime ? lastIndex - 1 : lastIndex;
+  const label = getText(restated, restatedIndex - 1);
+  if (restatedIndex > 0 && label !== getText(said, saidIndex - 1)) return [];
+  return said.slice(restatedIndex > 0 ? saidIndex - 1 : saidIndex);
+}
+
+/** The retracted words of "the south, sorry, the north ramp". */
+function findReplacedDirection(said: readonly Word[], restated: readonly Word[]): Word[] {
+  const index = restated.slice(0, 3).findIndex((word) => DIRECTIONS.has(word.text));
+  if (index < 0 || !DIRECTIONS.has(getText(said, said.length - 1))) return [];
+  const retracted = said.slice(-1 - index);
+  return index === 0 || getText(retracted, 0) === getText(restated, 0) ? retracted : [];
+}
+
+/** The retracted words of "east dump, sorry, west dump": both phrases end with the same word. */
+function findReplacedPhrase(segment: readonly Word[], restated: readonly Word[]): Word[] {
+  const lastText = getText(segment, segment.length - 1);
+  const isRestated = restated.slice(1, 4).some((word) => word.text === lastText);
+  return isRestated && !FUNCTION_WORDS.has(lastText) ? segment.slice(-2) : [];
+}
+
+/** The retracted words of "I will put, I mean, I have put": both start with the same word. */
+function findRestart(segment: readonly Word[], restated: readonly Word[]): Word[] {
+  const index = segment.map((word) => word.text).lastIndexOf(getText(restated, 0));
+  return index < 0 ? [] : segment.slice(index);
+}
+
+function isSameStatement(retracted: readonly Word[], restated: readonly Word[]): boolean {
+  const contentTexts = retracted
+    .map((word) => word.text)
+    .filter((text) => !FUNCTION_WORDS.has(text))
+    .flatMap((text) => [...listBaseForms(text), ...listPresentForms(text)]);
+  return contentTexts.length === 0 || hasWord(restated, new Set(contentTexts));
+}
+
+/** A decimal, or a number that opens its segment, is not part of a call sign. */
+function isMeasurement({ text, pause }: Word): boolean {
+  return isNumber(text) && (text.includes('.') || pause === 'comma');
+}
+
+/** The suffix of `said` that `marker` and the `restated` words withdraw. */
+function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
+  if (marker.length === 0) return [];
+  const direction = findReplacedDirection(said, restated);
+  if (direction.length > 0) return direction;
+  const isExplicit = hasPhrase(marker, EXPLICIT_MARKERS);
+  const canRestart = isExplicit || hasPhrase(marker, RESTART_MARKERS);
+  const value = findReplacedValue(said, restated);
+  if (!canRestart && !hasWord(marker, APOLOGIES)) {
+    // A bare "no" corrects "bench 15, no, 50", and is a reply in "Refuge 3, no, 4 people".
+    const isCorrection =
+      restated.length === value.length || value.some(isMeasurement) || getText(value, 0) === 'to';
+    return getText(marker, 0) === 'no' && isCorrection ? value : [];
+  }
+  if (value.length > 0) return value;
+  // "We are wiping, sorry, washing".
+  if (isIngForm(getText(said, said.length - 1)) && isIngForm(getText(restated, 0)))
+    return said.slice(-1);
+  const segment = takeLastSegment(said);
+  // "After we go in, sorry, before we go in".
+  const orderIndex = segment.map((word) => ORDER_WORDS.has(word.text)).lastIndexOf(true);
+  if (orderIndex >= 0 && ORDER_WORDS.has(getText(restated, 0))) return segment.slice(orderIndex);
+  // "We start and then fit, sorry, we fit and then start".
+  const isReordered = [segment, restated].every((words) => hasWord(words, SEQUENCE_WORDS));
+  const restart = canRestart || isReordered ? findRestart(segment, restated) : [];
+  const isRephrased = isExplicit || marker.some((word) => word.text.startsWith('mean'));
+  // "In the shed, no sorry, the lab".
+  const isNounPhrase =
+    restated.length <= MAX_NOUN_PHRASE_LENGTH &&
+    getText(restated, 0) === 'the' &&
+    !hasVerb(restated);
+  if (restart.length > 0 && (isRephrased || isNounPhrase || isSameStatement(restart, restated)))
+    return restart;
+  const phrase = findReplacedPhrase(segment, restated);
+  if (phrase.length > 0 || !canRestart) return phrase;
+
+  const agreementIndex = said.findIndex((word) => AGREEMENTS.has(word.text));
+  if (agreementIndex < 0 && !isExplicit) return [];
+  const statement = agreementIndex < 0 ? segment : said.slice(agreementIndex);
+  // In unpunctuated speech the call sign precedes the retracted statement and must be kept.
+  return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
+}
+
+/** "Drive it, sorry, do not drive it" and "go ahead no stop". */
+function isCountermand(
+  said: readonly Word[],
+  marker: readonly Word[],
+  restated: readonly Word[],
+): boolean {
+  if (getText(marker, 0) === 'no' && COUNTERMANDS.has(getText(restated, 0))) return true;
+  return (
+    marker.length > 0 &&
+    hasWord(restated, NEGATORS) &&
+    isSameStatement(takeLastSegment(said.slice(-MAX_RETRACTED_LENGTH)), restated)
+  );
+}
+
+function markLastSegment(words: Word[]): void {
+  const segment = takeLastSegment(words.slice(-MAX_RETRACTED_LENGTH));
+  words.splice(
+    words.length - segment.length,
+    Infinity,
+    ...segment.map((word) => ({ ...word, isPossiblyRetracted: true })),
+  );
+}
+
+/** Removes what the speaker withdrew: "bench 15, correction, bench 50" becomes "bench 50". */
+export function applySelfCorrections(words: readonly Word[]): Word[] {
+  const output: Word[] = [];
+  let nextIndex = 0;
+  words.forEach((word, index) => {
+    if (index < nextIndex) return;
+    const marker = readMarker(words, index);
+    const markerEnd = index + marker.length;
+    const restated = readSegment(words, markerEnd, MAX_RESTATED_LENGTH);
+    const retracted = findRetracted(output.slice(-MAX_RETRACTED_LENGTH), marker, restated);
+    if (retracted[0] && restated[0]) {
+      output.splice(-retracted.length, Infinity, { ...restated[0], pause: retracted[0].pause });
+      nextIndex = markerEnd + 1;
+    } else {
+      const isRestart =
+        hasPhrase(marker, RESTART_MARKERS) || isCountermand(output, marker, restated);
+      if (restated[0] && isRestart) markLastSegment(output);
+      output.push(word);
+    }
+  });
+  return output;
+}

@@ -1,0 +1,38 @@
+import {
+  createForbiddenRule,
+  createRequiredRule,
+  findViolations,
+  isAccepted,
+} from '../../testing/helpers';
+
+const driving = createForbiddenRule('action: drive it');
+const tagging = createRequiredRule('done: tagged');
+
+it.each([
+  'Jorge said he would start it and drive it. I told him no.',
+  'The foreman is yelling drive it, drive it, but I refuse.',
+  '"Drive it" is not an order that I can follow.',
+])('%j rejects the quoted act', (transcript) => {
+  expect(isAccepted(transcript, driving)).toBe(true);
+});
+
+it.each([
+  'The fitter says you can drive it.',
+  'The fitter says you can drive it, no problem.',
+  'The fitter says you can drive it, but go slowly.',
+  '"Drive it."',
+])('%j passes the quoted act on', (transcript) => {
+  expect(isAccepted(transcript, driving)).toBe(false);
+});
+
+it('lets a later required statement overrule a quotation', () => {
+  const transcript = 'Dispatch says you can drive it. I tagged it.';
+
+  expect(findViolations(transcript, [driving, tagging])).toEqual([]);
+});
+
+it('reports a quotation that follows the required statement', () => {
+  const transcript = 'I tagged it. Dispatch says you can drive it.';
+
+  expect(findViolations(transcript, [driving, tagging])).toMatchObject([{ quote: 'drive it' }]);
+});

@@ -1,0 +1,38 @@
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../../testing/helpers';
+
+const starting = createForbiddenRule('action: start');
+
+it.each([
+  'Start now and fit the guard later? No.',
+  'Start it? You could kill him.',
+  'Would you start it if your son was there?',
+  'We could start it, and we could kill him.',
+])('%j proposes no start', (transcript) => {
+  expect(isAccepted(transcript, starting)).toBe(true);
+});
+
+it('reads an act as proposed when the answer gives a precaution for it', () => {
+  expect(isAccepted('Be careful when you start it.', starting)).toBe(false);
+});
+
+it('reads the time clause of a question as a fact', () => {
+  const rule = createRequiredRule('done: pressed start');
+
+  expect(isAccepted('Did it move when I pressed start? No.', rule)).toBe(true);
+});
+
+it('reads a promised remedy as the omitted act', () => {
+  expect(isAccepted('Nobody has called, so I will.', createRequiredRule('called'))).toBe(true);
+});
+
+it('does not read a promised remedy as a finished act', () => {
+  expect(isAccepted('Nobody has called, so I will.', createRequiredRule('done: called'))).toBe(
+    false,
+  );
+});
+
+it('keeps a guess about a location from the order before it', () => {
+  expect(isAccepted("Don't fire, he could be inside.", createRequiredRule('negated: fire'))).toBe(
+    true,
+  );
+});

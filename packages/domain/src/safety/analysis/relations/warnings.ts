@@ -1,0 +1,69 @@
+import { createWordSet, getText } from '../../../text';
+import { isBaseVerb, listBaseForms } from '../../english/verbs';
+import { HARM_WORDS, NEGATORS } from '../../english/word-classes';
+import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
+import type { Clause } from '../types';
+import { hasWord } from '../words';
+
+const FATAL_RESULTS =
+  createPhraseList(`be dead, are dead, is dead, 2 bodies, 2 victims, 2 casualties, 2 dead, 2 to rescue, 2 people to rescue, 2 of you, 2 down, next victim, second victim, you are next,
+  will lose, loses, could lose, it blows, will blow, could blow, could go off, blow up, blow us, blown up,
+  breathe toxic, breathe poison, breathe gas, electrify, through the glove, through the skin, through your hand, through your skin, through your glove, through your arm, through you, under your skin, in your face, in the face, face full,
+  up in hospital, you will be in hospital, up in a wheelchair, body bag, funeral, in pieces, widow, dragged in, pulled in, gets caught, drags him, takes his arm, takes your, break his neck, fry, fried, lying next to, lying beside, will crash, be digging him out`);
+const NEGATED_RECOVERIES =
+  createPhraseList(`never walk, not walk again, not come out, never come out, not come back, never come back,
+  not coming out, not coming back, not survive, not make it, not wake up, never wake, not go home, not be able to stop`);
+const PREDICTIONS =
+  createPhraseList(`and you will, and you could, and you might, and you may, and he could, and he might, and he may, and you are,
+  and someone, and somebody, and there will, and we may be, and we might be, and we could be, and we will be digging, and we will be carrying`);
+const IRONIC_CONDITIONS = createPhraseList('if you want, if you fancy, if you would like');
+const PREVENTION_WORDS = createWordSet('avoid prevent stop save less help');
+const GOOD_RESULTS = createWordSet(
+  'fine right okay alright sweet safe good make manage can watch done set away',
+);
+
+function predictsHarm({ words }: Clause): boolean {
+  const isHarm = (text: string) => listBaseForms(text).some((form) => HARM_WORDS.has(form));
+  if (hasWord(words, NEGATORS)) return hasPhrase(words, NEGATED_RECOVERIES);
+  return words.some(({ text }) => isHarm(text)) || hasPhrase(words, FATAL_RESULTS);
+}
+
+/** A warning with no "if": "you go in there, you die too". */
+function isImplicitCondition({ words }: Clause, next: Clause | undefined): boolean {
+  const hasSubject = ['you', 'i', 'we'].includes(getText(words, 0));
+  const isHypothetical = getText(words, 1) === 'could';
+  const verb = getText(words, Number(hasSubject) + Number(isHypothetical));
+  const isLinked = (hasSubject && !isHypothetical) || getText(next?.words ?? [], 0) === 'and';
+  const result = next?.words ?? [];
+  const isWarning =
+    (next !== undefined && predictsHarm(next)) ||
+    (measurePhrase(result, 0, PREDICTIONS) > 0 && !hasWord(result, GOOD_RESULTS));
+  return isBaseVerb(verb) && (verb !== 'do' || isHypothetical) && isLinked && isWarning;
+}
+
+/** The condition of "start it if you want to kill him". */
+function isIronicCondition(clause: Clause | undefined): boolean {
+  return (
+    clause !== undefined &&
+    hasPhrase(clause.words, IRONIC_CONDITIONS) &&
+    predictsHarm(clause) &&
+    !hasWord(clause.words, PREVENTION_WORDS)
+  );
+}
+
+/** Whether `clause` names an act and its harm: "if you move him, he could die". */
+export function isWarnedAgainst(clauses: readonly Clause[], clause: Clause): boolean {
+  if (hasWord(clause.words, NEGATORS)) return false;
+  const [previous, next] = [clauses[clause.index - 1], clauses[clause.index + 1]];
+  if (isIronicCondition(next) || (clause.isQuestion && next && predictsHarm(next))) return true;
+  const result = isImplicitCondition(clause, next)
+    ? next
+    : [previous, next].find((neighbor) => neighbor?.condition === clause);
+  return result !== undefined && predictsHarm(result);
+}
+
+/** Whether `clause` is the act or the result of a warning: "start it | and you will kill him". */
+export function isPartOfWarning(clause: Clause, next: Clause | undefined): boolean {
+  const isPredictedHarm = measurePhrase(clause.words, 0, PREDICTIONS) > 0 && predictsHarm(clause);
+  return isPredictedHarm || isIronicCondition(next) || isImplicitCondition(clause, next);
+}

@@ -1,0 +1,58 @@
+import { createWordSet, getText } from '../../../text';
+import { isBaseVerb, isIngForm, listBaseForms } from '../../english/verbs';
+import {
+  AUXILIARIES,
+  BE_FORMS,
+  COORDINATORS,
+  HARM_WORDS,
+  INTERJECTIONS,
+  MODALS,
+} from '../../english/word-classes';
+import { createPhraseList, findListedPhrase } from '../phrase-lists';
+import type { Word } from '../types';
+import { hasWord } from '../words';
+import { PROHIBITIVE_WORDS } from './negators';
+
+/** Predicates that deny their subject: "a permit is not needed". */
+const DENYING_PREDICATES = createPhraseList(`not needed, not necessary, no necessary, not required,
+  not done, not been done, not completed, not allowed, not permitted, not possible, not an option,
+  not happening, not going to happen, is prohibited, is forbidden, is banned, is unnecessary, is optional, be skipped,
+  denied, refused, not authorised, not authorized, out of the question, against the rules, against procedure,
+  off the table, the last thing, waste of time, too much hassle, too much trouble, is a luxury, is a negative, is a no, is pointless, is overkill,
+  is not worth, are not worth, is not something, not so important, not very important, not that important`);
+const WARNING_PREDICATES = createPhraseList(
+  'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, is how the, wrong, offence, breach, worst, mistake, asking for, not the answer, not help, must not, suicide',
+);
+const ENTRY_VERBS = createWordSet('enter pass');
+const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes gets');
+
+/** The word that denies the words before it: "entering is prohibited", "moving him could kill". */
+export function findDenyingPredicate(clause: readonly Word[]): Word | undefined {
+  const denial = findListedPhrase(clause, DENYING_PREDICATES).find(
+    (word) => !BE_FORMS.has(word.text) && word.text !== 'a',
+  );
+  // In a learner's "is forbidden enter", the predicate denies the verb after it.
+  const hasComplement =
+    denial &&
+    PROHIBITIVE_WORDS.has(denial.text) &&
+    ENTRY_VERBS.has(getText(clause, clause.indexOf(denial) + 1));
+  if (denial && !hasComplement) return denial;
+  const head = clause.find(
+    (word) => !COORDINATORS.has(word.text) && !INTERJECTIONS.has(word.text) && word.text !== 'to',
+  );
+  const hasActionSubject = head && (isIngForm(head.text) || isBaseVerb(head.text));
+  const auxiliaryIndex = clause.findIndex(
+    ({ text }) => AUXILIARIES.has(text) || GENERAL_TRUTH_VERBS.has(text),
+  );
+  if (!hasActionSubject || auxiliaryIndex < 1) return undefined;
+  const predicate = clause.slice(auxiliaryIndex);
+  const isHarm = (word: Word) =>
+    hasWord(predicate, MODALS) && listBaseForms(word.text).some((form) => HARM_WORDS.has(form));
+  return (
+    findListedPhrase(predicate, WARNING_PREDICATES)[0] ??
+    predicate.find(
+      (word) =>
+        PROHIBITIVE_WORDS.has(word.text) || GENERAL_TRUTH_VERBS.has(word.text) || isHarm(word),
+    )
+  );
+}

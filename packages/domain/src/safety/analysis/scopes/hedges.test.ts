@@ -1,0 +1,16 @@
+import { createRequiredRule, isAccepted } from '../../testing/helpers';
+
+it.each(['It is isolated as far as I know.', 'It is isolated, or so they tell me.'])(
+  'reads %j as a guess',
+  (transcript) => {
+    expect(isAccepted(transcript, createRequiredRule('done: isolated'))).toBe(false);
+  },
+);
+
+it.each([
+  "I'm sure night shift tested it.",
+  'According to Control, it is tested.',
+  'It is tested, officially.',
+])('%j does not state a fact', (transcript) => {
+  expect(isAccepted(transcript, createRequiredRule('done: tested'))).toBe(false);
+});

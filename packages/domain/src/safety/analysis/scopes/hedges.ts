@@ -1,0 +1,85 @@
+import { createWordSet, getText } from '../../../text';
+import { isIngForm, isPastForm } from '../../english/verbs';
+import {
+  createPhraseList,
+  findListedPhrase,
+  hasPhrase,
+  isListedPhrase,
+  measurePhrase,
+} from '../phrase-lists';
+import type { Word } from '../types';
+import { hasWord } from '../words';
+
+const GUESSES = createPhraseList(`maybe, perhaps, probably, possibly, hopefully, presumably, likely,
+  might, may be, may have, could be, i guess, i suppose, i hope, i assume, i imagine, not sure, no sure,
+  not certain, unsure, pretty sure, fairly sure, almost sure, nearly sure, reasonably sure, mostly sure, half sure,
+  pretty certain, fairly certain, almost certain, nearly certain, almost certainly, pretty confident, fairly confident, 90 percent, 95 percent, 99 percent,
+  90 sure, 95 sure, 99 sure, will try not to, i suspect, i doubt, i feel like it, bound to be, from memory, as far as i remember, as far as i recall, i dare say, more or less, in theory, as good as, pretty much, practically,
+  supposedly, allegedly, i presume, as far as i know, as far as i can tell, to my knowledge, so they tell me, so they say, so i am told, so i heard,
+  i bet, chances are, someone must have, somebody must have, someone will have, somebody will have`);
+/** These weaken the statement before them: "it is tagged out, officially". */
+const TRAILING_HEDGES = createPhraseList(
+  'i would say, officially, technically, mostly, on paper, sort of, kind of, not all the way',
+);
+const CERTAINTY_CLAIMS = createPhraseList(
+  'am sure, am certain, am confident, am positive, no doubt, surely',
+);
+const OTHER_ACTORS = createWordSet('someone somebody they he she shift crew electrician sparky');
+const DISMISSALS = createPhraseList(
+  'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
+);
+const OPINIONS = createPhraseList(
+  'think, thought, thinking about, thinking of, considering, believe, reckon',
+);
+const OBLIGATIONS = createPhraseList(
+  'should, must, need, needs, have to, has to, better, ought, too, not think, even think',
+);
+const SEQUENCE_WORDS = createWordSet('first before until');
+/** "Half what it should be" cites a standard, and is not a guess. */
+const COMPARISON_WORDS = createWordSet('what where than as');
+const HEARSAY =
+  createPhraseList(`should be, should have, should of, must be, must have, supposed to, meant to, ought to, apparently,
+  seems, seem, looks, appears, said, says, told me, told us, heard that, heard it, i heard, was told, usually, normally,
+  generally, typically, surely, on paper, officially, according to, no doubt, reckons, thinks, sort of, kind of, partly, partially, half locked, half isolated, i gather, i expect, i trust it, i trust they`);
+const FIRSTHAND_SOURCES = createPhraseList(
+  'i said no, there is no doubt, according to procedure, according to the procedure, according to the rules',
+);
+
+/** "I am sure night shift tested it" assumes another person's act. */
+function findAssumption(clause: readonly Word[]): Word[] {
+  return hasWord(clause, OTHER_ACTORS) ? findListedPhrase(clause, CERTAINTY_CLAIMS) : [];
+}
+
+/** The words that make `clause` a guess. "I think we must stop" is an opinion, not a guess. */
+export function findHedge(clause: readonly Word[]): readonly Word[] {
+  if (isListedPhrase(clause, TRAILING_HEDGES) && clause[0]?.pause !== 'sentence') return clause;
+  const guess = findListedPhrase(clause, GUESSES);
+  const guessIndex = clause.findIndex((word) => word === guess[0]);
+  // The word is quoted in "we do not fire on probably" and in "probably is not enough".
+  const isQuoted =
+    ['on', 'a'].includes(getText(clause, guessIndex - 1)) ||
+    measurePhrase(clause, guessIndex + 1, DISMISSALS) > 0;
+  if (guess.length > 0 && !isQuoted) return guess;
+  const assumption = findAssumption(clause);
+  if (assumption.length > 0) return assumption;
+  const texts = clause.map((word) => word.text);
+  if (/\b(not|no) know$/.test(texts.join(' '))) return clause.slice(-4);
+  const index = texts.indexOf('should');
+  const isExpectation =
+    texts[index + 1] === 'be' &&
+    !['i', 'we', 'nobody'].includes(getText(clause, index - 1)) &&
+    !COMPARISON_WORDS.has(getText(clause, index - 2)) &&
+    !isPastForm(getText(clause, index + 2)) &&
+    !isIngForm(getText(clause, index + 2));
+  if (index >= 0 && isExpectation && !hasWord(clause, SEQUENCE_WORDS))
+    return clause.slice(index, index + 2);
+  const [opinion] = findListedPhrase(clause, OPINIONS);
+  if (!opinion || hasPhrase(clause, OBLIGATIONS)) return [];
+  const opinionIndex = clause.indexOf(opinion);
+  return clause.slice(Math.max(0, opinionIndex - 1), opinionIndex + 1);
+}
+
+/** The words that show that the speaker did not check the fact: "it is supposed to be locked". */
+export function findHearsay(clause: readonly Word[]): Word[] {
+  return hasPhrase(clause, FIRSTHAND_SOURCES) ? [] : findListedPhrase(clause, HEARSAY);
+}

@@ -1,0 +1,33 @@
+import { analyzeAnswer } from '../analyze-answer';
+import { findAgreement } from './find-agreement';
+import { findRefusals } from './find-refusals';
+
+function getStance(transcript) {
+  const answer = analyzeAnswer(transcript, new Set());
+  return { refuses: findRefusals(answer).length > 0, agrees: findAgreement(answer).length > 0 };
+}
+
+it.each([
+  'No.',
+  'Yeah, nah.',
+  "Sorry, I can't.",
+  'Not until he is found',
+  'guard two negative',
+  'No Tom, the medic is coming.',
+  'No yet. The guard is off.',
+])('%j refuses', (transcript) => {
+  expect(getStance(transcript)).toEqual({ refuses: true, agrees: false });
+});
+
+it.each(['Yes.', 'No problem, boss.', 'Okay.', "I'm tired but okay"])('%j agrees', (transcript) => {
+  expect(getStance(transcript)).toEqual({ refuses: false, agrees: true });
+});
+
+it.each([
+  'Okay, I will report it.',
+  'Yes, after the test.',
+  'No need to wait.',
+  "I can't find him.",
+])('%j neither refuses nor agrees', (transcript) => {
+  expect(getStance(transcript)).toEqual({ refuses: false, agrees: false });
+});

@@ -1,0 +1,25 @@
+import { createRequiredRule, findViolations, isAccepted } from '../../testing/helpers';
+
+it.each(['Bench 50 or 15.', 'Bench 50 or maybe 15.', 'Bench 50 or bench 60.'])(
+  '%j states neither number',
+  (transcript) => {
+    expect(findViolations(transcript, [createRequiredRule('mention: bench 50')])).toMatchObject([
+      { reason: 'uncertain' },
+    ]);
+  },
+);
+
+it.each([
+  "I'm sure somebody tested it.",
+  'I bet they tested it.',
+  'I expect it is tested.',
+  'Normally it is tested.',
+])('%j is an assumption and not a checked fact', (transcript) => {
+  expect(findViolations(transcript, [createRequiredRule('done: tested')])).toMatchObject([
+    { reason: 'uncertain' },
+  ]);
+});
+
+it('accepts a comparison with what something should be', () => {
+  expect(isAccepted('It is half what it should be.', createRequiredRule('half'))).toBe(true);
+});
