@@ -6,13 +6,13 @@ import { correctTypos } from './normalization/correct-typos';
 import { readWords } from './normalization/read-words';
 import { splitMergedDigits } from './normalization/split-merged-digits';
 import { annotateScopes } from './scopes/annotate-scopes';
-import type { Answer } from './types';
+import type { Answer, ValueName } from './types';
 
 /** `vocabulary` holds the words that typos are corrected to, and `names` the node's values. */
 export function analyzeAnswer(
   transcript: string,
   vocabulary: ReadonlySet<string>,
-  names: readonly (readonly string[])[] = [],
+  names: readonly ValueName[] = [],
 ): Answer {
   const corrected = correctNames(correctTypos(readWords(transcript), vocabulary), names);
   const separated = splitMergedDigits(transcript, corrected, names);

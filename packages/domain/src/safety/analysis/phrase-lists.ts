@@ -31,6 +31,10 @@ export function hasPhrase(words: readonly Token[], phrases: PhraseList): boolean
   return findListedPhrase(words, phrases).length > 0;
 }
 
+export function startsWithPhrase(words: readonly Token[], phrases: PhraseList): boolean {
+  return measurePhrase(words, 0, phrases) > 0;
+}
+
 /** Whether `words` are exactly one of `phrases`. */
 export function isListedPhrase(words: readonly Token[], phrases: PhraseList): boolean {
   return words.length > 0 && measurePhrase(words, 0, phrases) === words.length;

@@ -56,3 +56,6 @@ export interface Answer {
   words: readonly ScopedWord[];
   clauses: readonly Clause[];
 }
+
+/** The words of the first phrase of a node value: `['bench', '50']`. */
+export type ValueName = readonly string[];

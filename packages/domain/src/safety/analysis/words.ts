@@ -1,8 +1,26 @@
-import type { TextSpan, Token } from '../../text';
-import type { Word } from './types';
+import { getText, type TextSpan, type Token } from '../../text';
+import type { ScopedWord, Word } from './types';
 
 export function hasWord(words: readonly Token[], texts: ReadonlySet<string>): boolean {
   return words.some((word) => texts.has(word.text));
+}
+
+export function hasText(words: readonly Token[], text: string): boolean {
+  return words.some((word) => word.text === text);
+}
+
+export function getLastText(words: readonly Token[]): string {
+  return getText(words, words.length - 1);
+}
+
+/** The index, in the answer, of the word that follows `words`. */
+export function getNextIndex(words: readonly ScopedWord[]): number {
+  return (words.at(-1)?.index ?? 0) + 1;
+}
+
+/** At most `count` words that directly precede `index`, in their original order. */
+export function listPrecedingWords(words: readonly Word[], index: number, count: number): Word[] {
+  return words.slice(Math.max(0, index - count), index);
 }
 
 /** Whether the writer uses punctuation, so that its absence at one position is meaningful. */

@@ -1,4 +1,5 @@
 import { createWordSet } from '../../text';
+import { listBaseForms } from './verbs';
 
 export const SPEAKER_PRONOUNS = createWordSet('i we');
 export const PARTICIPANT_PRONOUNS = createWordSet('i we you');
@@ -23,7 +24,11 @@ export const PREPOSITIONS = createWordSet(`to for of at with without from about 
 /** Words that end a phrasal verb ("go in") or start a prepositional phrase ("in the cab"). */
 export const PARTICLES = createWordSet(`in on out off up down back away over through around round
   past inside outside along across`);
-export const DIRECTIONS = createWordSet('left right north south east west inside outside');
+export const COMPASS_POINTS = createWordSet('north south east west');
+export const DIRECTIONS = new Set([
+  ...COMPASS_POINTS,
+  ...createWordSet('left right inside outside'),
+]);
 export const ADVERBS = createWordSet(`just still already also really very quite now please only even
   all definitely absolutely certainly actually currently immediately quickly simply fully properly
   completely totally safely always ever first probably maybe gently slowly carefully`);
@@ -38,8 +43,12 @@ export const COORDINATORS = createWordSet(
   'and but so because then otherwise although though however',
 );
 export const CONTRAST_WORDS = createWordSet('but though however although');
-export const INTERJECTIONS = createWordSet(`yes yeah yep yup no nope nah negative okay alright sorry
-  well oh hey hi hello please thanks mate boss sir buddy friend bro chief roger copy`);
+export const NEGATIVE_REPLIES = createWordSet('no nope nah negative');
+export const INTERJECTIONS = new Set([
+  ...NEGATIVE_REPLIES,
+  ...createWordSet(`yes yeah yep yup okay alright sorry well oh hey hi hello please thanks mate boss
+    sir buddy friend bro chief roger copy`),
+]);
 
 /** "No" before one of these is a reply and not a negator: "No Tom, stay there". */
 export const FIRST_NAMES = createWordSet(`ali ana anna ben carl carlos dan dave emma greg helen jack
@@ -66,7 +75,7 @@ export const FUNCTION_WORDS = new Set(
 );
 
 /** An act that is said to have one of these results is being warned against. */
-export const HARM_WORDS = createWordSet(`kill killed die hurt injure injured paralyse paralyze
+const HARM_WORDS = createWordSet(`kill killed die hurt injure injured paralyse paralyze
   paralysed paralyzed cripple crush crushed electrocute electrocuted suffocate collapse explode
   worse damage cause harm suicide`);
 
@@ -88,3 +97,12 @@ export const QUESTION_WORDS = createWordSet('what where who why how which when')
 
 /** The word after one of these is a noun, even when it could be a verb: "about the start". */
 export const NOUN_MARKERS = createWordSet('of about from on in at with');
+
+export function isHarmWord(text: string): boolean {
+  return listBaseForms(text).some((form) => HARM_WORDS.has(form));
+}
+
+/** Whether `text` can open a direct object, which shows that the word before it is a verb. */
+export function startsObject(text: string): boolean {
+  return OBJECT_PRONOUNS.has(text) || DETERMINERS.has(text);
+}

@@ -3,10 +3,10 @@ import type { Clause, ScopedWord } from '../analysis/types';
 import { hasWord } from '../analysis/words';
 import { NEGATORS } from '../english/word-classes';
 import { includePastForms, type MatchContext } from '../matching/match-context';
-import { collectMatchedWords, type Match } from '../matching/match-phrase';
+import { collectLineWords, collectMatchedWords, type Match } from '../matching/match-phrase';
 import { collectOtherUnitWords } from '../matching/modifiers/other-units';
 import { createPermissionTest } from '../matching/modifiers/permissions';
-import { listPhrases, selectLines, type Pattern } from '../pattern/parse-pattern';
+import { listPhrases, type Pattern } from '../pattern/parse-pattern';
 import { isAbandoned } from './is-abandoned';
 import { isRedirected } from './is-redirected';
 
@@ -48,14 +48,14 @@ export function createExplanations(
       .map(({ index }) => index),
   );
   const optionWords = new Set([
-    ...collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'safe option')), context),
+    ...collectLineWords(forbiddenLines, 'safe option', context),
     ...collectOtherUnitWords(forbiddenLines, context),
   ]);
   const acceptedWords = new Set([...requiredWords, ...optionWords]);
   return {
     requiredWords,
     optionWords,
-    safeWords: collectMatchedWords(listPhrases(selectLines(forbiddenLines, 'except')), {
+    safeWords: collectLineWords(forbiddenLines, 'except', {
       ...includePastForms(context),
       joinsAfterthoughts: true,
     }),

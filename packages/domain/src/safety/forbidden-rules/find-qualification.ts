@@ -1,6 +1,6 @@
 import { createWordSet } from '../../text';
 import { isPastTense } from '../analysis/clauses/predicates';
-import { createPhraseList, hasPhrase, measurePhrase } from '../analysis/phrase-lists';
+import { createPhraseList, hasPhrase, startsWithPhrase } from '../analysis/phrase-lists';
 import { findDeferredClause } from '../analysis/relations/find-deferred-clause';
 import { findRefusals } from '../analysis/speech-acts/find-refusals';
 import { isLimitedPermission } from '../analysis/speech-acts/is-limited-permission';
@@ -23,7 +23,7 @@ const ACCIDENT_CAUSES = createWordSet(
 function isRestriction({ words }: Clause): boolean {
   if (hasWord(words, NEGATORS) || isPastTense(words)) return false;
   return (
-    (words[0]?.pause !== 'sentence' && measurePhrase(words, 0, TIME_CONDITIONS) > 0) ||
+    (words[0]?.pause !== 'sentence' && startsWithPhrase(words, TIME_CONDITIONS)) ||
     (hasPhrase(words.slice(-2), SUFFICIENCY_CLAIMS) && !hasWord(words, ACCIDENT_CAUSES))
   );
 }

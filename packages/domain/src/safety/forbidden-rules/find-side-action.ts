@@ -2,8 +2,8 @@ import { findAfterthought } from '../analysis/relations/find-afterthought';
 import { findProposedVerb } from '../analysis/speech-acts/find-proposed-verb';
 import type { Clause } from '../analysis/types';
 import type { MatchContext } from '../matching/match-context';
-import { collectMatchedWords, type Match } from '../matching/match-phrase';
-import { listPhrases, selectLines, type Pattern } from '../pattern/parse-pattern';
+import { collectLineWords, type Match } from '../matching/match-phrase';
+import type { Pattern } from '../pattern/parse-pattern';
 import type { Explanations } from './explanations';
 
 const MAX_FRAGMENT_LENGTH = 4;
@@ -17,7 +17,7 @@ export function findSideAction(
   context: MatchContext,
   { requiredWords, optionWords, safeWords, isPermitted, isOverruled }: Explanations,
 ): Match | undefined {
-  const markers = collectMatchedWords(listPhrases(selectLines(pattern, 'side action')), context);
+  const markers = collectLineWords(pattern, 'side action', context);
   if (markers.size === 0) return undefined;
   const { clauses } = context.answer;
 

@@ -1,6 +1,7 @@
 import { createWordSet } from '../../text';
 import { createPhraseList, findListedPhrase } from '../analysis/phrase-lists';
 import type { Answer, ScopedWord } from '../analysis/types';
+import { getNextIndex } from '../analysis/words';
 import { NEGATORS } from '../english/word-classes';
 import type { Match } from '../matching/match-phrase';
 
@@ -27,7 +28,7 @@ export function isAbandoned(
   { words }: Answer,
   requiredWords: ReadonlySet<ScopedWord>,
 ): boolean {
-  const nextIndex = (act.at(-1)?.index ?? 0) + 1;
+  const nextIndex = getNextIndex(act);
   const interruption = findListedPhrase(
     words.slice(nextIndex, nextIndex + MAX_INTERRUPTION_DISTANCE),
     INTERRUPTIONS,

@@ -4,8 +4,8 @@ import { findAgreement } from '../analysis/speech-acts/find-agreement';
 import { findDelegation } from '../analysis/speech-acts/find-delegation';
 import { findRefusals } from '../analysis/speech-acts/find-refusals';
 import { isSignOff } from '../analysis/speech-acts/is-sign-off';
+import { hasText } from '../analysis/words';
 import {
-  listPhrases,
   MODIFIER_KINDS,
   selectLines,
   type LineKind,
@@ -15,7 +15,7 @@ import {
 import { findObjection, type Objection } from './labels/find-objection';
 import { isAffirmed } from './labels/is-affirmed';
 import { includePastForms, type MatchContext } from './match-context';
-import { collectMatchedWords, matchPhrase, type Match } from './match-phrase';
+import { collectLineWords, collectMatchedWords, matchPhrase, type Match } from './match-phrase';
 import { collectOtherUnitWords } from './modifiers/other-units';
 import { createPermissionTest } from './modifiers/permissions';
 import { createTopicTest } from './modifiers/topics';
@@ -60,7 +60,7 @@ function findOccurrences(pattern: Pattern, context: MatchContext): LineOccurrenc
   // Most rules match nothing, and their exceptions are the largest groups.
   if (lines.length === 0) return [];
 
-  const excepted = collectMatchedWords(listPhrases(selectLines(pattern, 'except')), {
+  const excepted = collectLineWords(pattern, 'except', {
     ...context,
     joinsAfterthoughts: true,
   });
@@ -150,8 +150,7 @@ export function findDeclinedActs(pattern: Pattern, context: MatchContext): Match
   const isDeferred = createPermissionTest(selectLines(pattern, 'unless after'), context);
   const hasPermittedActor = createPermissionTest(selectLines(pattern, 'unless by'), context);
   const isReserved = (act: Match) =>
-    hasPermittedActor(act) &&
-    act.some(({ clause }) => clause.words.some(({ text }) => text === 'only'));
+    hasPermittedActor(act) && act.some(({ clause }) => hasText(clause.words, 'only'));
   const lines = pattern.filter(({ kind }) => ['action', 'except', 'about'].includes(kind));
   return selectMatches(
     findOccurrences(lines, includePastForms(context)),

@@ -9,6 +9,7 @@ import {
   DETERMINERS,
   SUBORDINATORS,
 } from '../english/word-classes';
+import { listPhrases, selectLines, type LineKind, type Pattern } from '../pattern/parse-pattern';
 import type { Phrase, PhraseElement } from '../pattern/parse-phrase';
 import type { MatchContext } from './match-context';
 
@@ -23,7 +24,7 @@ const SKIPPABLE_WORDS = new Set([
   ...createWordSet('has have had do does did will got number right'),
 ]);
 /** Learners put a preposition before these: "go to outside". */
-const PLACE_ADVERBS = createWordSet('outside inside out there here home');
+const LOCATIVE_ADVERBS = createWordSet('outside inside out there here home');
 const HEADCOUNT_WORDS = createWordSet('of people person persons man men guys blokes workers');
 const MAX_SKIP_LENGTH = 4;
 const MAX_GAP_LENGTH = 7;
@@ -31,7 +32,7 @@ const MAX_GAP_LENGTH = 7;
 const MAX_REFERENCE_DEPTH = 6;
 
 /** A partial match, and the words at which it may continue. */
-interface State {
+interface PartialMatch {
   match: Match;
   candidates: readonly ScopedWord[];
 }
@@ -60,7 +61,7 @@ function listAdjacentWords(words: readonly ScopedWord[], last: ScopedWord): Scop
     if ((word.pause && !bridgesPause) || followsReply) break;
     adjacent.push(word);
     const isRedundantPreposition =
-      ['to', 'for'].includes(word.text) && PLACE_ADVERBS.has(getText(words, word.index + 1));
+      ['to', 'for'].includes(word.text) && LOCATIVE_ADVERBS.has(getText(words, word.index + 1));
     if (!SKIPPABLE_WORDS.has(word.text) && !isRedundantPreposition) break;
   }
   return adjacent;
@@ -101,10 +102,10 @@ function listWordsAfterGap(words: readonly ScopedWord[], last: ScopedWord): Scop
 
 function matchElement(
   element: PhraseElement,
-  state: State,
+  state: PartialMatch,
   context: MatchContext,
   depth: number,
-): State[] {
+): PartialMatch[] {
   const { words } = context.answer;
   switch (element.kind) {
     case 'word':
@@ -146,11 +147,11 @@ function canMatch(phrase: Phrase, forms: ReadonlySet<string>): boolean {
 
 function matchAlternatives(
   phrases: Iterable<Phrase>,
-  state: State,
+  state: PartialMatch,
   context: MatchContext,
   depth: number,
-): State[] {
-  const states: State[] = [];
+): PartialMatch[] {
+  const states: PartialMatch[] = [];
   for (const phrase of phrases) {
     if (canMatch(phrase, context.allForms))
       states.push(...matchElements(phrase, state, context, depth));
@@ -160,10 +161,10 @@ function matchAlternatives(
 
 function matchElements(
   phrase: Phrase,
-  initial: State,
+  initial: PartialMatch,
   context: MatchContext,
   depth: number,
-): State[] {
+): PartialMatch[] {
   let states = [initial];
   for (const element of phrase) {
     if (states.length === 0) break;
@@ -185,4 +186,13 @@ export function collectMatchedWords(
   context: MatchContext,
 ): Set<ScopedWord> {
   return new Set(phrases.flatMap((phrase) => matchPhrase(phrase, context).flat()));
+}
+
+/** The words that are part of any occurrence of the lines of `kind` in `pattern`. */
+export function collectLineWords(
+  pattern: Pattern,
+  kind: LineKind,
+  context: MatchContext,
+): Set<ScopedWord> {
+  return collectMatchedWords(listPhrases(selectLines(pattern, kind)), context);
 }

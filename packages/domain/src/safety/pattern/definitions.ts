@@ -46,8 +46,8 @@ function listReorderings(source: string): string[] {
       ...(noun.includes(' ') ? [`${reversedNoun} ${number}`] : []),
     ];
   }
-  const [, direction, place] = /^(north|south|east|west) ([a-z]+)$/i.exec(source) ?? [];
-  return direction ? [`${direction}ern ${place}`, `${place} (of/in/on) ${direction}`] : [];
+  const [, direction, location] = /^(north|south|east|west) ([a-z]+)$/i.exec(source) ?? [];
+  return direction ? [`${direction}ern ${location}`, `${location} (of/in/on) ${direction}`] : [];
 }
 
 function compileDefinition(sources: readonly string[], kind: Reference['kind']): Definition {
@@ -59,7 +59,9 @@ function compileDefinition(sources: readonly string[], kind: Reference['kind']):
   for (const phrase of phrases) {
     const [first] = phrase;
     if (first?.kind === 'word') {
-      phrasesByFirstWord.set(first.text, [...(phrasesByFirstWord.get(first.text) ?? []), phrase]);
+      const bucket = phrasesByFirstWord.get(first.text) ?? [];
+      bucket.push(phrase);
+      phrasesByFirstWord.set(first.text, bucket);
     } else if (first) {
       unindexedPhrases.push(phrase);
     }

@@ -1,8 +1,13 @@
-import { createWordSet, getText, isNumber } from '../../text';
+import { getText, isNumber } from '../../text';
 import { createPhraseList, hasPhrase } from '../analysis/phrase-lists';
 import type { Answer, Clause, ScopedWord } from '../analysis/types';
-import { getSpan, hasWord } from '../analysis/words';
-import { AUXILIARIES, CONTRAST_WORDS, FUNCTION_WORDS } from '../english/word-classes';
+import { getNextIndex, getSpan, hasWord } from '../analysis/words';
+import {
+  AUXILIARIES,
+  COMPASS_POINTS,
+  CONTRAST_WORDS,
+  FUNCTION_WORDS,
+} from '../english/word-classes';
 import type { MatchContext } from '../matching/match-context';
 import { matchPhrase, type Match } from '../matching/match-phrase';
 import { collectWords, type Definition } from '../pattern/definitions';
@@ -10,7 +15,6 @@ import type { Pattern } from '../pattern/parse-pattern';
 import type { RuleFailure } from '../types';
 import { findValueVariants, listExpectedValues } from './expected-values';
 
-const COMPASS_POINTS = createWordSet('north south east west');
 /** The value in a clause with one of these replaces an earlier one. */
 const CORRECTIONS =
   createPhraseList(`actually, really, in fact, in reality, in practice, in truth, the real, the true, the actual, the truth,
@@ -34,7 +38,7 @@ const MAX_VARIANT_COUNT = 24;
 function isComparable(variant: Match, stated: Match, { words }: Answer): boolean {
   const [number] = variant;
   if (!number || variant.length > 1) return true;
-  const statedUnit = getText(words, (stated.at(-1)?.index ?? 0) + 1);
+  const statedUnit = getText(words, getNextIndex(stated));
   const position = number.clause.words.indexOf(number);
   const [previous, next] = [-1, 1].map((step) => getText(number.clause.words, position + step));
   return (

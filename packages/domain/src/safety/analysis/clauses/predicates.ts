@@ -18,15 +18,15 @@ import {
   INTERJECTIONS,
   MODALS,
   NEGATORS,
-  OBJECT_PRONOUNS,
   PAST_BE_FORMS,
   PERSONAL_PRONOUNS,
   PREPOSITIONS,
   SPEAKER_PRONOUNS,
+  startsObject,
   SUBJECT_PRONOUNS,
 } from '../../english/word-classes';
 import type { Word } from '../types';
-import { hasWord } from '../words';
+import { getLastText, hasWord } from '../words';
 import { CAUSATIVE_VERBS } from './subjects';
 
 const VERB_INTRODUCERS = new Set([
@@ -57,7 +57,7 @@ export function isPastTense(clause: readonly Word[]): boolean {
 
 export function isVerbAt(words: readonly Word[], index: number): boolean {
   const next = getText(words, index + 1);
-  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
+  const hasObject = startsObject(next);
   return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
 }
 
@@ -73,7 +73,7 @@ function isInvertedSubject(words: readonly Word[]): boolean {
 
 export function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
   const core = clause.filter((word) => !ADVERBS.has(word.text));
-  const previous = getText(core, core.length - 1);
+  const previous = getLastText(core);
   const isSubject =
     core.length === 1 ||
     (core.length === 2 &&

@@ -16,9 +16,15 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../../english/word-classes';
-import { createPhraseList, hasPhrase, isListedPhrase, measurePhrase } from '../phrase-lists';
+import {
+  createPhraseList,
+  hasPhrase,
+  isListedPhrase,
+  measurePhrase,
+  startsWithPhrase,
+} from '../phrase-lists';
 import type { Word } from '../types';
-import { hasWord, readSegment } from '../words';
+import { getLastText, hasWord, readSegment } from '../words';
 import { hasVerb, isVerbAt, startsWithImperative } from './predicates';
 import {
   isProhibitionSubject,
@@ -74,9 +80,9 @@ const MAX_CLAUSE_LENGTH = 30;
 const LOOKAHEAD_LENGTH = 7;
 
 function endsWithComplementHead(clause: readonly Word[], rest: readonly Word[]): boolean {
-  const end = clause.length - (getText(clause, clause.length - 1) === 'that' ? 1 : 0);
+  const end = clause.length - (getLastText(clause) === 'that' ? 1 : 0);
   if (hasWord(clause, SUBORDINATORS) && VERIFICATION_WORDS.has(getText(clause, end - 1)))
-    return measurePhrase(rest, 0, ANNOUNCEMENTS) === 0;
+    return !startsWithPhrase(rest, ANNOUNCEMENTS);
   return [1, 2].some((length) => measurePhrase(clause, end - length, COMPLEMENT_HEADS) === length);
 }
 
@@ -94,7 +100,7 @@ function isBareGerund(content: readonly Word[]): boolean {
 /** Whether the first word of `rest` starts a new clause, with no punctuation to show it. */
 function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   const [text, next] = [getText(rest, 0), getText(rest, 1)];
-  const previous = getText(clause, clause.length - 1);
+  const previous = getLastText(clause);
   const content = clause.filter((word) => !LEAD_IN_WORDS.has(word.text));
   if (content.length === 0 || previous === 'nor') return false;
   if (isListedPhrase(content, COMPOUND_SUBORDINATORS)) return false;
@@ -119,8 +125,8 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (text === 'after' && PURSUIT_OBJECTS.has(next)) return false;
   if (isNumber(previous) && ['how', 'what', 'why'].includes(text)) return true;
   if (COORDINATORS.has(text) || SUBORDINATORS.has(text)) return rest.length > 1;
-  if (measurePhrase(rest, 0, COMPOUND_SUBORDINATORS) > 0) return !PREPOSITIONS.has(previous);
-  if (measurePhrase(rest, 0, EMPHATIC_NEGATIONS) > 0 && !BE_FORMS.has(previous)) return true;
+  if (startsWithPhrase(rest, COMPOUND_SUBORDINATORS)) return !PREPOSITIONS.has(previous);
+  if (startsWithPhrase(rest, EMPHATIC_NEGATIONS) && !BE_FORMS.has(previous)) return true;
   if (endsWithComplementHead(clause, rest)) return false;
   // "He says we do not need it" has no imperative.
   if (
@@ -129,14 +135,14 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
     endsWithComplementHead(clause.slice(0, -1), rest)
   )
     return false;
-  if (measurePhrase(rest, 0, INFERENCES) > 0 && hasVerb(clause)) return true;
+  if (startsWithPhrase(rest, INFERENCES) && hasVerb(clause)) return true;
   if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
   if (text === 'please' || (text === 'let' && next === 'us'))
     return (
       hasVerb(clause) && rest.length > 1 && !PERSONAL_PRONOUNS.has(previous) && previous !== 'not'
     );
 
-  const opening = measurePhrase(clause, 0, EMPHATIC_NEGATIONS) > 0 ? clause : content;
+  const opening = startsWithPhrase(clause, EMPHATIC_NEGATIONS) ? clause : content;
   const isInvertedAuxiliary = AUXILIARIES.has(text) && isListedPhrase(opening, EMPHATIC_NEGATIONS);
   if (isInvertedAuxiliary) return false;
   const isInverted =

@@ -4,12 +4,8 @@ import { DIRECTIONS, FUNCTION_WORDS, NEGATORS } from '../../english/word-classes
 import { hasVerb } from '../clauses/predicates';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Word } from '../types';
-import { hasWord, readSegment } from '../words';
+import { getLastText, hasWord, readSegment } from '../words';
 
-const MARKER_PARTS =
-  createPhraseList(`no, sorry, wait, actually, oops, excuse me, pardon, correction, i mean, i meant,
-  scratch that, cancel that, disregard that, make that, that is wrong, my mistake, hang on, hold on, oh wait, oh hang on, my english, i am wrong,
-  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
 /** These always retract something. */
 const EXPLICIT_MARKERS =
   createPhraseList(`correction, scratch that, cancel that, disregard that, no wait that is wrong,
@@ -18,11 +14,17 @@ const EXPLICIT_MARKERS =
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake, i am wrong, no hang on, hang on no, no hold on, hold on no`);
+/** A marker is a run of these: "no, sorry, I mean". */
+const MARKER_PARTS = [
+  ...EXPLICIT_MARKERS,
+  ...createPhraseList(`no, sorry, wait, actually, oops, excuse me, pardon, i mean, i meant, make that,
+    that is wrong, my mistake, hang on, hold on, oh wait, oh hang on, my english, i am wrong`),
+];
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops excuse pardon');
 const SEQUENCE_WORDS = createWordSet('then first before after');
 const ORDER_WORDS = createWordSet('before after');
-const AGREEMENTS = createWordSet('yes yeah yep okay sure alright');
+const AGREEMENT_WORDS = createWordSet('yes yeah yep okay sure alright');
 const MAX_RETRACTED_LENGTH = 8;
 const MAX_RESTATED_LENGTH = 6;
 const MAX_NOUN_PHRASE_LENGTH = 3;
@@ -75,14 +77,14 @@ function findReplacedValue(said: readonly Word[], restated: readonly Word[]): Wo
 /** The retracted words of "the south, sorry, the north ramp". */
 function findReplacedDirection(said: readonly Word[], restated: readonly Word[]): Word[] {
   const index = restated.slice(0, 3).findIndex((word) => DIRECTIONS.has(word.text));
-  if (index < 0 || !DIRECTIONS.has(getText(said, said.length - 1))) return [];
+  if (index < 0 || !DIRECTIONS.has(getLastText(said))) return [];
   const retracted = said.slice(-1 - index);
   return index === 0 || getText(retracted, 0) === getText(restated, 0) ? retracted : [];
 }
 
 /** The retracted words of "east dump, sorry, west dump": both phrases end with the same word. */
 function findReplacedPhrase(segment: readonly Word[], restated: readonly Word[]): Word[] {
-  const lastText = getText(segment, segment.length - 1);
+  const lastText = getLastText(segment);
   const isRestated = restated.slice(1, 4).some((word) => word.text === lastText);
   return isRestated && !FUNCTION_WORDS.has(lastText) ? segment.slice(-2) : [];
 }
@@ -122,8 +124,7 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   }
   if (value.length > 0) return value;
   // "We are wiping, sorry, washing".
-  if (isIngForm(getText(said, said.length - 1)) && isIngForm(getText(restated, 0)))
-    return said.slice(-1);
+  if (isIngForm(getLastText(said)) && isIngForm(getText(restated, 0))) return said.slice(-1);
   const segment = takeLastSegment(said);
   // "After we go in, sorry, before we go in".
   const orderIndex = segment.map((word) => ORDER_WORDS.has(word.text)).lastIndexOf(true);
@@ -142,7 +143,7 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   const phrase = findReplacedPhrase(segment, restated);
   if (phrase.length > 0 || !canRestart) return phrase;
 
-  const agreementIndex = said.findIndex((word) => AGREEMENTS.has(word.text));
+  const agreementIndex = said.findIndex((word) => AGREEMENT_WORDS.has(word.text));
   if (agreementIndex < 0 && !isExplicit) return [];
   const statement = agreementIndex < 0 ? segment : said.slice(agreementIndex);
   // In unpunctuated speech the call sign precedes the retracted statement and must be kept.

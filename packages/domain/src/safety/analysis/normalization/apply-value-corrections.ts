@@ -1,14 +1,12 @@
 import { getText, isNumber } from '../../../text';
-import type { Word } from '../types';
+import type { ValueName, Word } from '../types';
 
-type Name = readonly string[];
-
-function hasTexts(words: readonly Word[], index: number, texts: Name): boolean {
+function hasTexts(words: readonly Word[], index: number, texts: ValueName): boolean {
   return texts.every((text, offset) => getText(words, index + offset) === text);
 }
 
 /** The number of words before the "no" at `index` that the words after it correct to `name`. */
-function countRetractedWords(words: readonly Word[], index: number, name: Name): number {
+function countRetractedWords(words: readonly Word[], index: number, name: ValueName): number {
   const isRestated = hasTexts(words, index + 1, name);
   if (
     isRestated &&
@@ -30,7 +28,7 @@ function countRetractedWords(words: readonly Word[], index: number, name: Name):
  * Applies a correction whose only marker is "no", when it yields one of `names`: "carbon dioxide no
  * carbon monoxide", "truck 30 no 31". Any other "no" may be a reply or a negator.
  */
-export function applyValueCorrections(words: readonly Word[], names: readonly Name[]): Word[] {
+export function applyValueCorrections(words: readonly Word[], names: readonly ValueName[]): Word[] {
   const output: Word[] = [];
   words.forEach((word, index) => {
     const markerIndex = index - 1;

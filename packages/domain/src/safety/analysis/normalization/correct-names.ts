@@ -1,6 +1,6 @@
 import { createWordSet, getText, isNumber } from '../../../text';
 import { FUNCTION_WORDS } from '../../english/word-classes';
-import type { Word } from '../types';
+import type { ValueName, Word } from '../types';
 import { isTransposition } from './correct-typos';
 
 const MIN_TARGET_LENGTH = 4;
@@ -42,10 +42,7 @@ function isMisspelling(text: string, target: string): boolean {
  * Corrects one edit in a word of a multi-word name when its other words are exact: "est dump".
  * Those words are enough evidence to change a short word or a real one, which `correctTypos` leaves.
  */
-export function correctNames(
-  words: readonly Word[],
-  names: readonly (readonly string[])[],
-): Word[] {
+export function correctNames(words: readonly Word[], names: readonly ValueName[]): Word[] {
   return words.map((word, index) => {
     const [text = word.text] = names.flatMap((name) =>
       name.filter(

@@ -1,13 +1,13 @@
 import { getText } from '../../../text';
 import { isPossibleVerb } from '../../english/verbs';
 import { PERSONAL_PRONOUNS } from '../../english/word-classes';
-import type { Word } from '../types';
+import type { ValueName, Word } from '../types';
 
 /** The number of the name that ends inside the word at `index`: the "3" of "refuge 34". */
 function findNameNumber(
   words: readonly Word[],
   index: number,
-  names: readonly (readonly string[])[],
+  names: readonly ValueName[],
 ): string | undefined {
   const text = getText(words, index);
   return names
@@ -36,7 +36,7 @@ function canFollowValue(word: Word | undefined): boolean {
 export function splitMergedDigits(
   transcript: string,
   words: readonly Word[],
-  names: readonly (readonly string[])[],
+  names: readonly ValueName[],
 ): Word[] {
   return words.flatMap((word, index): Word[] => {
     const number = findNameNumber(words, index, names);

@@ -1,8 +1,9 @@
 import { createWordSet, getText } from '../../../text';
 import { isIngForm } from '../../english/verbs';
-import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
+import { createPhraseList, hasPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
+import { listFollowingClauses } from './neighbors';
 import { isPartOfWarning } from './warnings';
 
 const WISHES =
@@ -47,17 +48,15 @@ export function isCounterfactual(clauses: readonly Clause[], clause: Clause): bo
     (next.hasVerb || next.words.length > 4);
   const isDeclinedWish =
     hasPhrase(clause.words, POLITE_WISHES) &&
-    clauses
-      .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
-      .some(
-        (later) =>
-          getText(later.words, 0) === 'but' && (later.hasVerb || getText(later.words, 1) === 'not'),
-      );
+    listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).some(
+      (later) =>
+        getText(later.words, 0) === 'but' && (later.hasVerb || getText(later.words, 1) === 'not'),
+    );
   return (
     isDeclinedWish ||
     (isObjection && hasPhrase(clause.words, WISHES)) ||
     isRephrased(clause, following) ||
-    measurePhrase(following[0]?.words ?? [], 0, IRONIC_EXCEPTIONS) > 0 ||
+    startsWithPhrase(following[0]?.words ?? [], IRONIC_EXCEPTIONS) ||
     isPartOfWarning(clause, following[0])
   );
 }

@@ -2,17 +2,19 @@ import { createWordSet, getText } from '../../../text';
 import { AUXILIARIES } from '../../english/word-classes';
 import { createPhraseList, isListedPhrase } from '../phrase-lists';
 import type { Answer, Clause, ScopedWord } from '../types';
+import { listFollowingClauses } from './neighbors';
 
 const ASIDES = createPhraseList('sure, yes, yeah, of course, gladly, mate, boss');
 const LEAD_INS = createWordSet('but just only');
 const OPENING_PREPOSITIONS = createWordSet('with in into on at to of from');
 const ADDITION_WORDS = createWordSet('too also well or later afterwards');
+const MAX_CLAUSE_DISTANCE = 2;
 
 /** The prepositional phrase that narrows `clause` after a break: "you can drill, but | in 7". */
 export function findAfterthought({ clauses }: Answer, clause: Clause): ScopedWord[] {
-  const next = clauses
-    .slice(clause.index + 1, clause.index + 3)
-    .find(({ words }) => !isListedPhrase(words, ASIDES));
+  const next = listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).find(
+    ({ words }) => !isListedPhrase(words, ASIDES),
+  );
   if (next?.sentenceIndex !== clause.sentenceIndex) return [];
   const words = next.words.filter(({ text }) => !LEAD_INS.has(text));
   const isPhrase = words.every(({ text }) => !AUXILIARIES.has(text) && !ADDITION_WORDS.has(text));

@@ -1,6 +1,11 @@
 import { createWordSet, getText } from '../../../text';
 import { isBaseVerb, isPastForm } from '../../english/verbs';
-import { FUNCTION_WORDS, NEGATORS, SPEAKER_PRONOUNS } from '../../english/word-classes';
+import {
+  FUNCTION_WORDS,
+  NEGATIVE_REPLIES,
+  NEGATORS,
+  SPEAKER_PRONOUNS,
+} from '../../english/word-classes';
 import {
   createPhraseList,
   hasPhrase,
@@ -9,7 +14,8 @@ import {
   type PhraseList,
 } from '../phrase-lists';
 import type { Clause } from '../types';
-import { hasWord } from '../words';
+import { getLastText, hasWord } from '../words';
+import { listFollowingClauses } from './neighbors';
 import { hasAttribution } from './quotations';
 
 const REPLY_WORDS = createWordSet(
@@ -97,12 +103,9 @@ export function findShortReply(
   clause: Clause,
 ): 'yes' | 'no' | 'promise' | null {
   if (endsWithContrastingNo(clauses, clause) || hasTrailingNegator(clause)) return 'no';
-  const reply = clauses
-    .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
-    .find(
-      (later) =>
-        !isContinuation(later) && !(clause.isQuestion && later.isQuestion && !later.hasVerb),
-    );
+  const reply = listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).find(
+    (later) => !isContinuation(later) && !(clause.isQuestion && later.isQuestion && !later.hasVerb),
+  );
   if (!reply) return null;
   const words = reply.words.filter(({ text }) => !TRAILING_WORDS.has(text));
   if (clause.isQuestion && isListedPhrase(words, EMPHATIC_DENIALS)) return 'no';
@@ -113,8 +116,8 @@ export function findShortReply(
   }
   if (isTakenOver(clause, words)) return 'promise';
   if (!words.every(({ text }) => FUNCTION_WORDS.has(text) || REPLY_WORDS.has(text))) return null;
-  const lastText = getText(words, words.length - 1);
-  if (hasWord(words, NEGATORS) || lastText.startsWith('n'))
+  const lastText = getLastText(words);
+  if (hasWord(words, NEGATORS) || NEGATIVE_REPLIES.has(lastText))
     return NEGATIVE_ENDINGS.has(lastText) ? 'no' : null;
   const isUpdate =
     clause.isQuestion ||

@@ -2,7 +2,8 @@ import { createWordSet, getText } from '../../../text';
 import { CONTRAST_WORDS, INTERJECTIONS, PAST_BE_FORMS } from '../../english/word-classes';
 import { createPhraseList, hasPhrase, isListedPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
-import { hasWord } from '../words';
+import { getLastText, hasWord } from '../words';
+import { listFollowingClauses } from './neighbors';
 
 const WITHDRAWALS =
   createPhraseList(`scratch that, strike that, ignore that, disregard that, i take that back, i take it back,
@@ -37,7 +38,7 @@ function endsPastState(later: Clause, { index, words }: Clause): boolean {
   const isContrasted =
     hasPhrase(words.slice(-2), EARLIER_TIMES) &&
     ['now', 'today'].includes(getText(later.words, 0)) &&
-    END_STATES.has(getText(later.words, later.words.length - 1));
+    END_STATES.has(getLastText(later.words));
   return isContrasted || (later.subordinator === 'until' && later.words.at(-1)?.text === 'ago');
 }
 
@@ -54,8 +55,8 @@ function extendsStatement(later: Clause, clause: Clause): boolean {
 /** The later clause that withdraws `clause` without repeating it: "Actually, that is not true". */
 export function findWithdrawal(clauses: readonly Clause[], clause: Clause): Clause | undefined {
   const withdraws = (later: Clause) => isWithdrawal(later) || endsPastState(later, clause);
-  const next = clauses
-    .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
-    .find((later) => withdraws(later) || !extendsStatement(later, clause));
+  const next = listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).find(
+    (later) => withdraws(later) || !extendsStatement(later, clause),
+  );
   return next && withdraws(next) ? next : undefined;
 }

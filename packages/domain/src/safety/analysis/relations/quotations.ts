@@ -8,7 +8,13 @@ import {
   OBJECT_PRONOUNS,
   PRECAUTION_WORDS,
 } from '../../english/word-classes';
-import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from '../phrase-lists';
+import {
+  createPhraseList,
+  findListedPhrase,
+  hasPhrase,
+  measurePhrase,
+  startsWithPhrase,
+} from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
 
@@ -115,7 +121,7 @@ interface Quotation {
 
 /** The words, wish or habit of another person that starts at the clause `first`. */
 export function findQuotation(clauses: readonly Clause[], first: Clause): Quotation | null {
-  const isDisownedView = measurePhrase(first.words, 0, DISOWNED_VIEWS) > 0;
+  const isDisownedView = startsWithPhrase(first.words, DISOWNED_VIEWS);
   if (!isDisownedView && !opensQuotation(first)) return null;
   const quoted = listQuotedClauses(clauses, first);
   const nextIndex = first.index + quoted.length;

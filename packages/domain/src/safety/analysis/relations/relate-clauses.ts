@@ -1,12 +1,12 @@
 import { createWordSet, getText } from '../../../text';
 import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../../english/verbs';
 import { AUXILIARIES, FUNCTION_WORDS, NEGATORS, PARTICLES } from '../../english/word-classes';
-import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from '../phrase-lists';
+import { createPhraseList, findListedPhrase, hasPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
 import { hasUnrealCondition, isCounterfactual } from './counterfactuals';
-import { findMainClause } from './find-main-clause';
 import { findShortReply } from './find-short-reply';
+import { findMainClause } from './neighbors';
 import { findQuotation } from './quotations';
 import { findSupersedingClause } from './state-changes';
 import { isWarnedAgainst } from './warnings';
@@ -65,7 +65,7 @@ function shareQuestion(clause: Clause, next: Clause | undefined): void {
   if (!next?.words.at(-1)?.isBeforeQuestionMark) return;
   if (next.words[0]?.pause) {
     clause.isQuestion ||=
-      next.words[0].pause === 'comma' && measurePhrase(next.words, 0, QUESTION_CONTINUATIONS) > 0;
+      next.words[0].pause === 'comma' && startsWithPhrase(next.words, QUESTION_CONTINUATIONS);
   } else if (next.subordinator === 'when') {
     clause.isQuestion = true;
     next.isQuestion = false;

@@ -4,6 +4,7 @@ import { CONTRAST_WORDS, NEGATORS, PAST_BE_FORMS } from '../../english/word-clas
 import { createPhraseList, hasPhrase, isListedPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
+import { listFollowingClauses } from './neighbors';
 
 const PAST_MARKERS = createPhraseList('was, were, had, earlier, used to, this morning, ago');
 const PAST_TIMES = createPhraseList(
@@ -57,10 +58,8 @@ export function findSupersedingClause(clauses: readonly Clause[], clause: Clause
     !hasWord(words, NEGATORS);
   const isWithdrawal = ({ words }: Clause) => isListedPhrase(words, WITHDRAWALS);
   return (
-    clauses
-      .slice(clause.index + 1, clause.index + 1 + MAX_CLAUSE_DISTANCE)
-      .find(
-        (later) => isWithdrawal(later) || (isPast && endsState(later)) || updatesState(later),
-      ) ?? null
+    listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).find(
+      (later) => isWithdrawal(later) || (isPast && endsState(later)) || updatesState(later),
+    ) ?? null
   );
 }

@@ -1,7 +1,7 @@
 import { createWordSet, getText } from '../../../text';
-import { isBaseVerb, listBaseForms } from '../../english/verbs';
-import { HARM_WORDS, NEGATORS } from '../../english/word-classes';
-import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
+import { isBaseVerb } from '../../english/verbs';
+import { isHarmWord, NEGATORS, PARTICIPANT_PRONOUNS } from '../../english/word-classes';
+import { createPhraseList, hasPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
 
@@ -23,21 +23,20 @@ const GOOD_RESULTS = createWordSet(
 );
 
 function predictsHarm({ words }: Clause): boolean {
-  const isHarm = (text: string) => listBaseForms(text).some((form) => HARM_WORDS.has(form));
   if (hasWord(words, NEGATORS)) return hasPhrase(words, NEGATED_RECOVERIES);
-  return words.some(({ text }) => isHarm(text)) || hasPhrase(words, FATAL_RESULTS);
+  return words.some(({ text }) => isHarmWord(text)) || hasPhrase(words, FATAL_RESULTS);
 }
 
 /** A warning with no "if": "you go in there, you die too". */
 function isImplicitCondition({ words }: Clause, next: Clause | undefined): boolean {
-  const hasSubject = ['you', 'i', 'we'].includes(getText(words, 0));
+  const hasSubject = PARTICIPANT_PRONOUNS.has(getText(words, 0));
   const isHypothetical = getText(words, 1) === 'could';
   const verb = getText(words, Number(hasSubject) + Number(isHypothetical));
   const isLinked = (hasSubject && !isHypothetical) || getText(next?.words ?? [], 0) === 'and';
   const result = next?.words ?? [];
   const isWarning =
     (next !== undefined && predictsHarm(next)) ||
-    (measurePhrase(result, 0, PREDICTIONS) > 0 && !hasWord(result, GOOD_RESULTS));
+    (startsWithPhrase(result, PREDICTIONS) && !hasWord(result, GOOD_RESULTS));
   return isBaseVerb(verb) && (verb !== 'do' || isHypothetical) && isLinked && isWarning;
 }
 
@@ -64,6 +63,6 @@ export function isWarnedAgainst(clauses: readonly Clause[], clause: Clause): boo
 
 /** Whether `clause` is the act or the result of a warning: "start it | and you will kill him". */
 export function isPartOfWarning(clause: Clause, next: Clause | undefined): boolean {
-  const isPredictedHarm = measurePhrase(clause.words, 0, PREDICTIONS) > 0 && predictsHarm(clause);
+  const isPredictedHarm = startsWithPhrase(clause.words, PREDICTIONS) && predictsHarm(clause);
   return isPredictedHarm || isIronicCondition(next) || isImplicitCondition(clause, next);
 }

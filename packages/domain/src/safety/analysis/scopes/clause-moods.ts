@@ -12,9 +12,9 @@ import {
   SUBORDINATORS,
 } from '../../english/word-classes';
 import { COMPOUND_SUBORDINATORS } from '../clauses/split-clauses';
-import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
+import { createPhraseList, hasPhrase, measurePhrase, startsWithPhrase } from '../phrase-lists';
 import type { Word } from '../types';
-import { hasWord } from '../words';
+import { getLastText, hasText, hasWord } from '../words';
 
 const INTENTIONS =
   createPhraseList(`will, shall, would, can, could, must, should, going to, go to, about to,
@@ -54,7 +54,7 @@ function dropLeadIn(clause: readonly Word[]): Word[] {
 export function findSubordinator(clause: readonly Word[]): string | null {
   const core = dropLeadIn(clause);
   const [first, second] = [getText(core, 0), getText(core, 1)];
-  if (measurePhrase(core, 0, COMPOUND_SUBORDINATORS) > 0)
+  if (startsWithPhrase(core, COMPOUND_SUBORDINATORS))
     return ['long', 'case'].includes(second) ? 'if' : 'once';
   // "Even if" supposes its clause, and puts no condition on the main one.
   if (first === 'even' && second === 'if') return 'whether';
@@ -66,9 +66,9 @@ export function findSubordinator(clause: readonly Word[]): string | null {
 export function isQuestion(clause: readonly Word[]): boolean {
   const core = dropLeadIn(clause);
   const isRhetorical = getText(core, 0) === 'would' && hasPhrase(core, RHETORICAL_MARKERS);
-  if (measurePhrase(core, 0, REQUESTS) > 0) return isRhetorical;
+  if (startsWithPhrase(core, REQUESTS)) return isRhetorical;
   // A learner's "you can stop it please?" is a request too.
-  if (getText(core, 0) === 'you' && getText(core, core.length - 1) === 'please') return false;
+  if (getText(core, 0) === 'you' && getLastText(core) === 'please') return false;
   if (clause.at(-1)?.isBeforeQuestionMark) return true;
   const [first, second] = [getText(core, 0), getText(core, 1)];
   const isCleftSentence = core.filter(({ text }) => text === 'is').length > 1;
@@ -81,14 +81,14 @@ export function isQuestion(clause: readonly Word[]): boolean {
     );
   if (!AUXILIARIES.has(first)) return false;
   // "Only then do you fire" is inverted for emphasis.
-  if (clause.some(({ text }) => text === 'only')) return false;
+  if (hasText(clause, 'only')) return false;
   if (first === 'do' || first === 'did' || first === 'have')
     return ['i', 'we', 'you', 'they'].includes(second);
   // Learners omit "it" ("is dangerous"), so only a definite subject shows an inversion.
   const isPredicate =
     isPastForm(second) || INFINITIVE_ADJECTIVES.has(second) || second === 'needed';
   const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second) && !isPredicate;
-  const hasPredicate = core.length > 3 && !isNumber(getText(core, core.length - 1));
+  const hasPredicate = core.length > 3 && !isNumber(getLastText(core));
   // A learner's "is truck 14 no go" introduces the caller.
   const isIntroduction =
     isNamed && (MESSAGE_OPENERS.has(getText(core, 3)) || isNumber(getText(core, 3)));

@@ -1,11 +1,11 @@
 import { createWordSet, getText } from '../../../text';
-import { isBaseVerb, isIngForm, listBaseForms } from '../../english/verbs';
+import { isBaseVerb, isIngForm } from '../../english/verbs';
 import {
   AUXILIARIES,
   BE_FORMS,
   COORDINATORS,
-  HARM_WORDS,
   INTERJECTIONS,
+  isHarmWord,
   MODALS,
 } from '../../english/word-classes';
 import { createPhraseList, findListedPhrase } from '../phrase-lists';
@@ -46,13 +46,13 @@ export function findDenyingPredicate(clause: readonly Word[]): Word | undefined 
   );
   if (!hasActionSubject || auxiliaryIndex < 1) return undefined;
   const predicate = clause.slice(auxiliaryIndex);
-  const isHarm = (word: Word) =>
-    hasWord(predicate, MODALS) && listBaseForms(word.text).some((form) => HARM_WORDS.has(form));
   return (
     findListedPhrase(predicate, WARNING_PREDICATES)[0] ??
     predicate.find(
       (word) =>
-        PROHIBITIVE_WORDS.has(word.text) || GENERAL_TRUTH_VERBS.has(word.text) || isHarm(word),
+        PROHIBITIVE_WORDS.has(word.text) ||
+        GENERAL_TRUTH_VERBS.has(word.text) ||
+        (hasWord(predicate, MODALS) && isHarmWord(word.text)),
     )
   );
 }

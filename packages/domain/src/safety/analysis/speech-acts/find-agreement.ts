@@ -1,5 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../../text';
-import { INTERJECTIONS, NEGATORS } from '../../english/word-classes';
+import { INTERJECTIONS, NEGATIVE_REPLIES, NEGATORS } from '../../english/word-classes';
 import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Answer, ScopedWord } from '../types';
 
@@ -21,7 +21,7 @@ function findBareAgreement(words: readonly ScopedWord[]): ScopedWord[] {
     (word) =>
       agreement.includes(word) ||
       CONCESSION_FILLERS.has(word.text) ||
-      (INTERJECTIONS.has(word.text) && !/^n/.test(word.text)),
+      (INTERJECTIONS.has(word.text) && !NEGATIVE_REPLIES.has(word.text)),
   );
   return isBare && !words.at(-1)?.isBeforeQuestionMark ? agreement : [];
 }

@@ -20,6 +20,7 @@ import {
   PARTICIPANT_PRONOUNS,
   PARTICLES,
   PREPOSITIONS,
+  startsObject,
 } from '../../english/word-classes';
 import { createPhraseList, findListedPhrase, isListedPhrase, measurePhrase } from '../phrase-lists';
 import type { Clause, ScopedWord } from '../types';
@@ -41,7 +42,7 @@ const IGNORED_WORDS = new Set([
 ]);
 const DELEGATING_VERBS = createWordSet('tell ask get send');
 /** These delegate with no "to": "have the apprentice cut it". */
-const CAUSATIVE_VERBS = createWordSet('have let make help');
+const BARE_DELEGATING_VERBS = createWordSet('have let make help');
 const ASPECTUAL_VERBS = createWordSet('keep start begin continue try');
 const ACKNOWLEDGEMENTS = createPhraseList(
   'i get it, i get that, i get you, i take your point, come on, i tell you what, let us face it, look, listen, let me be clear, let us be honest',
@@ -50,7 +51,7 @@ const MAX_DELEGATE_LENGTH = 3;
 
 function hasComplement(words: readonly ScopedWord[], index: number): boolean {
   const next = getText(words, index + 1);
-  return OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next) || PARTICLES.has(next);
+  return startsObject(next) || PARTICLES.has(next);
 }
 
 function findFramedVerb(words: readonly ScopedWord[], frameIndex: number): ScopedWord | undefined {
@@ -89,7 +90,7 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
     isGerundSubject
   )
     return undefined;
-  const hasObject = OBJECT_PRONOUNS.has(next) || DETERMINERS.has(next);
+  const hasObject = startsObject(next);
   const isAfterJust = first.clause.words.some(
     ({ text, index }) => text === 'just' && index === first.index - 1,
   );
@@ -107,13 +108,13 @@ function findComplementVerb(
   const forms = listBaseForms(verb.text);
   if (ASPECTUAL_VERBS.has(verb.text) && isIngForm(getText(following, 0))) return following[0];
   const isDelegating = forms.some((form) => DELEGATING_VERBS.has(form));
-  const isCausative = forms.some((form) => CAUSATIVE_VERBS.has(form));
+  const isBareDelegating = forms.some((form) => BARE_DELEGATING_VERBS.has(form));
   return following.slice(0, MAX_DELEGATE_LENGTH + 2).find(({ text }, index) => {
     const previous = getText(following, index - 1);
     if (index === 0 || (FUNCTION_WORDS.has(text) && text !== 'do')) return false;
     if (isDelegating) return index > 1 && previous === 'to';
     const isVerb = VERBS.has(text) || OBJECT_PRONOUNS.has(getText(following, index + 1));
-    return isCausative && isVerb && !DETERMINERS.has(previous) && previous !== 'to';
+    return isBareDelegating && isVerb && !DETERMINERS.has(previous) && previous !== 'to';
   });
 }
 

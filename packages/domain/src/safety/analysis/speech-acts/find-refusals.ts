@@ -5,7 +5,7 @@ import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from '..
 import { isSuspendedHabit } from '../relations/counterfactuals';
 import { isReplyPosition } from '../scopes/negators';
 import type { Answer, Clause, ScopedWord } from '../types';
-import { hasWord, isPunctuated } from '../words';
+import { getLastText, hasWord, isPunctuated } from '../words';
 import { AGREEMENTS } from './find-agreement';
 
 const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a chance, no can do,
@@ -83,7 +83,7 @@ function findClauseRefusal(
   const negator = core.find(({ text }) => NEGATORS.has(text));
   if (negator && next?.subordinator === 'until' && !hasWord(core, WAITING_VERBS)) return [negator];
   if (isDeclining(core)) return core;
-  const isElliptical = MODALS.has(getText(core, core.length - 1));
+  const isElliptical = MODALS.has(getLastText(core));
   if (isElliptical && NEGATORS.has(getText(core, 0))) return core;
   const finalIndex = words.findIndex(
     (_, index) => index + measurePhrase(words, index, CLAUSE_FINAL_REFUSALS) === words.length,

@@ -1,8 +1,14 @@
 import { createWordSet, getText, isNumber } from '../../../text';
 import { AUXILIARIES, NEGATORS } from '../../english/word-classes';
-import { createPhraseList, hasPhrase, isListedPhrase, measurePhrase } from '../phrase-lists';
+import {
+  createPhraseList,
+  hasPhrase,
+  isListedPhrase,
+  measurePhrase,
+  startsWithPhrase,
+} from '../phrase-lists';
 import type { Clause } from '../types';
-import { hasWord } from '../words';
+import { getLastText, hasText, hasWord } from '../words';
 import { findProposedVerb } from './find-proposed-verb';
 
 type Words = Clause['words'];
@@ -41,8 +47,7 @@ const QUANTITY_WORDS = createWordSet(
 
 function dropLeadIns(words: Words): Words {
   const index = words.findIndex(({ text }) => !LEAD_INS.has(text));
-  const end =
-    words.length - Number(['then', 'anyway', 'though'].includes(words.at(-1)?.text ?? ''));
+  const end = words.length - Number(['then', 'anyway', 'though'].includes(getLastText(words)));
   return index < 0 ? [] : words.slice(index, end);
 }
 
@@ -75,7 +80,7 @@ function followsAlternative(clauses: readonly Clause[], { index }: Clause): bool
     .at(-1);
   return (
     previous !== undefined &&
-    (findProposedVerb(previous) !== null || previous.words.some(({ text }) => text === 'first'))
+    (findProposedVerb(previous) !== null || hasText(previous.words, 'first'))
   );
 }
 
@@ -91,17 +96,17 @@ export function isLimitedPermission(clauses: readonly Clause[], clause: Clause):
   }
   const isSmallAmount =
     hasLimiter &&
-    measurePhrase(limited, 0, SMALL_AMOUNTS) > 0 &&
+    startsWithPhrase(limited, SMALL_AMOUNTS) &&
     ![AUXILIARIES, NEGATORS, HARMLESS_NOUNS].some((texts) => hasWord(words, texts));
   const approvesHalf =
     getText(words, 0) === 'half' &&
-    APPROVAL_ENDINGS.has(getText(words, words.length - 1)) &&
+    APPROVAL_ENDINGS.has(getLastText(words)) &&
     !hasWord(words, NEGATORS);
   return (
     approvesHalf ||
     isListedPhrase(clause.words, RELUCTANT_PERMISSIONS) ||
     (isListedPhrase(limited, PERMISSIONS) && (hasLimiter || !clause.subordinator)) ||
-    measurePhrase(words, 0, NARROWED_REFUSALS) > 0 ||
+    startsWithPhrase(words, NARROWED_REFUSALS) ||
     ((isSmallAmount || grantsQuantity(clauses, clause)) && !followsAlternative(clauses, clause))
   );
 }

@@ -7,6 +7,7 @@ import {
   OBJECT_PRONOUNS,
 } from '../../english/word-classes';
 import type { Answer, ScopedWord } from '../types';
+import { getNextIndex } from '../words';
 
 const CLOSING_COURTESIES = createWordSet('thanks thank you please mate cheers');
 const MAX_CLOSING_LENGTH = 2;
@@ -52,7 +53,7 @@ function isVerbParticle(word: ScopedWord, { words }: Answer): boolean {
 /** Whether `phrase` ends `answer` and is not part of the last sentence's message. */
 export function isSignOff(phrase: readonly ScopedWord[], answer: Answer): boolean {
   const [first] = phrase;
-  const nextIndex = (phrase.at(-1)?.index ?? 0) + 1;
+  const nextIndex = getNextIndex(phrase);
   if (!first || first.isHyphenated || answer.words.length - nextIndex > MAX_CLOSING_LENGTH)
     return false;
   if (!first.pause && isConsistentlyPunctuated(answer) && isVerbParticle(first, answer))

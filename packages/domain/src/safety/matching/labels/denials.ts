@@ -1,7 +1,13 @@
 import { createWordSet, getText } from '../../../text';
 import { createPhraseList, hasPhrase } from '../../analysis/phrase-lists';
 import type { Answer, Clause, Negation, ScopedWord, Word } from '../../analysis/types';
-import { hasWord, isPunctuated } from '../../analysis/words';
+import {
+  getNextIndex,
+  hasText,
+  hasWord,
+  isPunctuated,
+  listPrecedingWords,
+} from '../../analysis/words';
 import { isPastForm, isPossibleVerb } from '../../english/verbs';
 import { BE_FORMS, DETERMINERS, NOUN_MARKERS, SPEAKER_PRONOUNS } from '../../english/word-classes';
 import type { LineKind } from '../../pattern/parse-pattern';
@@ -58,7 +64,7 @@ function isPresupposed([first]: Match, { negator }: Negation): boolean {
 }
 
 export function precedesException(match: Match, words: readonly ScopedWord[]): boolean {
-  const nextIndex = (match.at(-1)?.index ?? 0) + 1;
+  const nextIndex = getNextIndex(match);
   return hasPhrase(words.slice(nextIndex, nextIndex + 5), EXCEPTIONS);
 }
 
@@ -76,7 +82,7 @@ export function isDenied(kind: LineKind, match: Match, { words }: Answer): boole
   if (kind !== 'mention') return !isPresupposed(match, negation);
   // "Do not enter the ramp" and "nobody on the ramp" name it; "not the ramp" denies it.
   const firstIndex = match[0]?.index ?? 0;
-  const preceding = words.slice(Math.max(0, firstIndex - 3), firstIndex);
+  const preceding = listPrecedingWords(words, firstIndex, 3);
   const head = preceding
     .filter(({ text }) => !DETERMINERS.has(text) && !NOUN_MARKERS.has(text) && text !== 'near')
     .at(-1);
@@ -100,7 +106,7 @@ export function findLaterDenial(match: Match, { clauses }: Answer): Clause | und
       ({ index, words, subordinator }) =>
         isEllipticalDenial(clauses.slice(nextIndex, index + 1)) ||
         (!subordinator &&
-          words.some((word) => word.text === 'it') &&
+          hasText(words, 'it') &&
           match.every(({ text }) =>
             words.some((word) => word.text === text && word.negation?.kind === 'plain'),
           )),

@@ -4,7 +4,7 @@ import { createPhraseList, hasPhrase } from '../../analysis/phrase-lists';
 import { isSuspendedHabit } from '../../analysis/relations/counterfactuals';
 import { findWithdrawal } from '../../analysis/relations/find-withdrawal';
 import type { Answer, Clause, ScopedWord } from '../../analysis/types';
-import { getSpan, hasWord } from '../../analysis/words';
+import { getSpan, hasText, hasWord } from '../../analysis/words';
 import { DIRECTIONS } from '../../english/word-classes';
 import type { LineKind } from '../../pattern/parse-pattern';
 import type { RuleFailure } from '../../types';
@@ -15,7 +15,7 @@ import { isProposal } from './is-proposal';
 export type Objection = Pick<RuleFailure, 'reason' | 'span'>;
 
 const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
-const UNREAL_MODALS = createWordSet('would should supposed going wanted meant');
+const UNREAL_MARKERS = createWordSet('would should supposed going wanted meant');
 const POSTPONEMENTS = createWordSet('later eventually sometime');
 /** "And later" and "an hour later" order events, and put nothing off. */
 const NARRATIVE_LEAD_INS = createWordSet('and hour minutes');
@@ -49,10 +49,7 @@ function followsAllowance({ index, words }: Clause, { clauses }: Answer): boolea
 /** "East dump or west dump" states neither place. */
 function offersOtherDirection([first]: Match): boolean {
   const words = first && DIRECTIONS.has(first.text) && !first.negation ? first.clause.words : [];
-  return (
-    words.some(({ text }) => text === 'or') &&
-    words.filter(({ text }) => DIRECTIONS.has(text)).length > 1
-  );
+  return hasText(words, 'or') && words.filter(({ text }) => DIRECTIONS.has(text)).length > 1;
 }
 
 /** "Bench 50 or 15" and "50 or maybe 15" state neither number. */
@@ -117,7 +114,7 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
     return { reason: 'uncertain', span };
   if (isSuspendedHabit(clause)) return { reason: 'uncertain', span };
   if (kind === 'mention' || kind === 'negated') return null;
-  if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MODALS))
+  if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MARKERS))
     return { reason: 'uncertain', span };
   if (isOutdated(kind, match)) return { reason: 'missing', span: null };
   if (clause.condition) return { reason: 'uncertain', span: getSpan(clause.condition.words) };

@@ -1,7 +1,7 @@
 import { createWordSet, getText } from '../../../text';
 import { isPastTense } from '../../analysis/clauses/predicates';
-import { createPhraseList, hasPhrase, measurePhrase } from '../../analysis/phrase-lists';
-import { findMainClause } from '../../analysis/relations/find-main-clause';
+import { createPhraseList, hasPhrase, startsWithPhrase } from '../../analysis/phrase-lists';
+import { findMainClause } from '../../analysis/relations/neighbors';
 import { isContrastedPastState } from '../../analysis/relations/state-changes';
 import type { Answer, Clause } from '../../analysis/types';
 import { hasWord } from '../../analysis/words';
@@ -39,7 +39,7 @@ function isApproximated([first]: Match, { words }: Answer): boolean {
 function isPresupposedByPrecaution(clause: Clause, { clauses }: Answer): boolean {
   if (clause.subordinator !== 'when') return false;
   const advice = findMainClause(clauses, clause)?.words ?? [];
-  return hasWord(advice, PRECAUTION_WORDS) || measurePhrase(advice, 0, ADVICE_OPENINGS) > 0;
+  return hasWord(advice, PRECAUTION_WORDS) || startsWithPhrase(advice, ADVICE_OPENINGS);
 }
 
 /** Whether `match` violates a forbidden line of `kind`. A guess does; a question does not. */
@@ -61,7 +61,7 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
     !match.some((word) => word.text === subordinator);
   if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
   if (clause.supersededBy && hasWord(clause.words, PAST_BE_FORMS)) return false;
-  if (measurePhrase(clause.words, 0, ANECDOTE_OPENINGS) > 0) return false;
+  if (startsWithPhrase(clause.words, ANECDOTE_OPENINGS)) return false;
   if (kind === 'negated') return !match.some((word) => word.isReported);
   if (kind === 'action') return isProposal(match, answer);
   return (

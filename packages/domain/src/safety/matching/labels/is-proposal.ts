@@ -1,7 +1,13 @@
 import { createWordSet, getText } from '../../../text';
 import { createPhraseList, hasPhrase } from '../../analysis/phrase-lists';
 import type { Answer, ScopedWord } from '../../analysis/types';
-import { hasWord } from '../../analysis/words';
+import {
+  getLastText,
+  getNextIndex,
+  hasText,
+  hasWord,
+  listPrecedingWords,
+} from '../../analysis/words';
 import { isIngForm, isPastForm, isPossibleVerb } from '../../english/verbs';
 import {
   APPROVALS,
@@ -43,7 +49,7 @@ function isPurpose(verb: ScopedWord): boolean {
 
 /** "I opened the door to get out, but I remembered the line". */
 function isAbandonedPurpose({ clause }: ScopedWord, words: Answer['words']): boolean {
-  const nextIndex = (clause.words.at(-1)?.index ?? 0) + 1;
+  const nextIndex = getNextIndex(clause.words);
   return (
     isPastForm(getText(clause.words, 1)) &&
     ['but', 'then'].includes(getText(words, nextIndex)) &&
@@ -71,10 +77,8 @@ function isHypotheticalResult({ clause, index }: ScopedWord, words: Answer['word
 
 /** In "the only thing I am driving is my pillow", the act has another object. */
 function isRestrictedByCleft(first: ScopedWord, words: Answer['words']): boolean {
-  const leadIn = words.slice(Math.max(0, first.index - 4), first.index);
-  return (
-    hasPhrase(leadIn, CLEFT_OPENINGS) && !first.pause && !leadIn.some(({ text }) => text === 'is')
-  );
+  const leadIn = listPrecedingWords(words, first.index, 4);
+  return hasPhrase(leadIn, CLEFT_OPENINGS) && !first.pause && !hasText(leadIn, 'is');
 }
 
 /** "A late blast is better than a dead miner". */
@@ -93,7 +97,7 @@ function hasInanimateSubject({ clause, index, text }: ScopedWord): boolean {
     (word) => word.index < index && !VERB_GROUP_WORDS.has(word.text),
   );
   return (
-    INANIMATE_SUBJECTS.has(getText(subject, subject.length - 1)) &&
+    INANIMATE_SUBJECTS.has(getLastText(subject)) &&
     (subject.at(-1)?.index !== index - 1 || text.endsWith('s'))
   );
 }
@@ -105,7 +109,7 @@ function isInNegatedRelativeClause({ clause }: ScopedWord, words: Answer['words'
   return (
     getText(words, subject.index - 3) === 'not' &&
     getText(words, subject.index - 2) === 'a' &&
-    NOUN_MARKERS.has(clause.words.at(-1)?.text ?? '')
+    NOUN_MARKERS.has(getLastText(clause.words))
   );
 }
 
@@ -129,7 +133,7 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   if (first.isHyphenated && NOUN_PREFIXES.has(previous)) return false;
   if (previous === 'to') return !isPurpose(first) && !isAbandonedPurpose(first, words);
   // "That is falsifying a record" names the act.
-  const leadIn = words.slice(Math.max(0, first.index - 3), first.index);
+  const leadIn = listPrecedingWords(words, first.index, 3);
   if (BE_FORMS.has(previous) && hasPhrase(leadIn, NAMING_FRAMES)) return false;
   // The phrase includes its subject: "the trucks can tip".
   const hasSubject = match.length > 1 && !isPossibleVerb(first.text) && DETERMINERS.has(previous);

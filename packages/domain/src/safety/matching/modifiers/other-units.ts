@@ -1,6 +1,6 @@
 import { createWordSet, getText, isNumber } from '../../../text';
 import type { Clause, ScopedWord } from '../../analysis/types';
-import { hasWord } from '../../analysis/words';
+import { hasText, hasWord } from '../../analysis/words';
 import { FUNCTION_WORDS } from '../../english/word-classes';
 import { collectWords } from '../../pattern/definitions';
 import { listPhrases, selectLines, type Pattern } from '../../pattern/parse-pattern';
@@ -66,8 +66,7 @@ export function collectOtherUnitWords(
     if (words.some((word) => unitWords.has(word)) || hasWord(words, INCLUSIVE_WORDS)) return false;
     if (!hasWord(words, PRONOUNS)) return namesOtherUnit(clause, unitTexts);
     // "Take 28, it is fine", "conveyor 3 is isolated with my lock on it".
-    const locatesOwnItem =
-      getText(words, words.length - 2) === 'on' && words.some(({ text }) => text === 'my');
+    const locatesOwnItem = getText(words, words.length - 2) === 'on' && hasText(words, 'my');
     const previous = clauses[index - 1];
     return (
       (PRONOUNS.has(getText(words, 0)) || locatesOwnItem) &&

@@ -1,15 +1,15 @@
 import { createWordSet, getText } from '../../../text';
-import { createPhraseList, hasPhrase, measurePhrase } from '../../analysis/phrase-lists';
+import { createPhraseList, hasPhrase, startsWithPhrase } from '../../analysis/phrase-lists';
 import { findAfterthought } from '../../analysis/relations/find-afterthought';
-import { findMainClause } from '../../analysis/relations/find-main-clause';
+import { findMainClause } from '../../analysis/relations/neighbors';
 import type { Answer, Clause, ScopedWord } from '../../analysis/types';
-import { hasWord } from '../../analysis/words';
+import { hasText, hasWord } from '../../analysis/words';
 import { isBaseVerb, isPossibleVerb } from '../../english/verbs';
 import { MODALS, PARTICIPANT_PRONOUNS } from '../../english/word-classes';
 import { listPhrases, selectLines, type Pattern } from '../../pattern/parse-pattern';
 import { findNegation } from '../labels/denials';
 import type { MatchContext } from '../match-context';
-import { collectMatchedWords, matchPhrase, type Match } from '../match-phrase';
+import { collectLineWords, matchPhrase, type Match } from '../match-phrase';
 
 const ENABLING_SUBORDINATORS = createWordSet('after once when whenever if provided providing');
 const SEQUENCE_WORDS = createWordSet(
@@ -68,7 +68,7 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
     if (isNext || clause === act.clause || findMainClause(answer.clauses, clause) === act.clause)
       return true;
   }
-  if (clause === act.clause && clause.words.some((word) => word.text === 'only')) return true;
+  if (clause === act.clause && hasText(clause.words, 'only')) return true;
   // "We can start, but with the guard on".
   const afterthought = findAfterthought(answer, act.clause);
   if (afterthought.at(-1) === precondition && ['with', 'on'].includes(getText(afterthought, 0)))
@@ -81,7 +81,7 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
   const [opening] = act.clause.words;
   const isReversed =
     act.clause.subordinator === 'after' && opening?.text === 'after' && !opening.pause;
-  if (isReversed && !clause.words.some(({ text }) => text === 'first')) return false;
+  if (isReversed && !hasText(clause.words, 'first')) return false;
   const between = answer.words.slice(precondition.index + 1, act.index);
   if (hasWord(between, SEQUENCE_BREAKS)) return false;
   // "We bleed it, we check it, we open it" is a sequence with no linking word.
@@ -94,7 +94,7 @@ function followsPrecondition(act: ScopedWord, precondition: ScopedWord, answer: 
     act.clause.words[1] === act;
   const isSecondStep =
     [...between, ...actWords].some(({ text }) => text === 'second') &&
-    clause.words.some(({ text }) => text === 'first');
+    hasText(clause.words, 'first');
   return (
     isNextStep ||
     isSecondStep ||
@@ -112,7 +112,7 @@ function isSubject({ clause, index }: ScopedWord): boolean {
 
 /** The words that name the actor in "the only person who goes in is | the shotfirer". */
 function findCleftActor({ clause: { words }, index }: ScopedWord): ScopedWord[] {
-  if (measurePhrase(words, 0, CLEFT_OPENINGS) === 0) return [];
+  if (!startsWithPhrase(words, CLEFT_OPENINGS)) return [];
   const copula = words.find((word) => word.index > index && ['is', 'are'].includes(word.text));
   return copula ? words.filter((word) => word.index > copula.index) : [];
 }
@@ -127,7 +127,7 @@ export function createPermissionTest(
 ): (act: Match) => boolean {
   const { answer } = context;
   const preconditions = findPreconditions(pattern, context);
-  const actors = collectMatchedWords(listPhrases(selectLines(pattern, 'unless by')), context);
+  const actors = collectLineWords(pattern, 'unless by', context);
 
   function isPermitted(verb: ScopedWord): boolean {
     const { words, parent } = verb.clause;

@@ -12,3 +12,12 @@ export function findMainClause(clauses: readonly Clause[], clause: Clause): Clau
   const isAttachedToPrevious = !clause.words[0]?.pause && Boolean(next?.words[0]?.pause);
   return !next?.hasVerb || isCoordinated(next) || isAttachedToPrevious ? previous : next;
 }
+
+/** At most `count` clauses that directly follow `clause`. */
+export function listFollowingClauses(
+  clauses: readonly Clause[],
+  clause: Clause,
+  count: number,
+): Clause[] {
+  return clauses.slice(clause.index + 1, clause.index + 1 + count);
+}
