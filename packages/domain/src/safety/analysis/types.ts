@@ -45,10 +45,13 @@ export interface Clause {
 }
 
 export interface ScopedWord extends Word {
+  /** The index in the answer, not in the clause. */
   index: number;
   clause: Clause;
   negation: Negation | null;
+  /** Planned, ordered or in progress, and so not a finished fact: "I will isolate it". */
   isIntended: boolean;
+  /** A past act or another person's demand, and so not a proposal: "he told me to start it". */
   isReported: boolean;
 }
 

@@ -29,9 +29,19 @@ import type { Word } from '../types';
 import { getLastText, hasWord } from '../words';
 import { CAUSATIVE_VERBS } from './subjects';
 
-const VERB_INTRODUCERS = new Set([
-  ...createWordSet('and or go come try dare rather than who gets getting more'),
+/** A verb after one of these belongs to the same clause. */
+const GOVERNING_WORDS = new Set([
+  ...AUXILIARIES,
+  ...BE_FORMS,
+  ...NEGATORS,
+  ...DETERMINERS,
+  ...PREPOSITIONS,
   ...INFINITIVE_ADJECTIVES,
+  ...createWordSet('and or go come try dare rather than who gets getting more'),
+]);
+const SUBJECT_WORDS = new Set([
+  ...SUBJECT_PRONOUNS,
+  ...createWordSet('you someone somebody anyone anybody everyone everybody'),
 ]);
 const STATE_WORDS = createWordSet('clear safe ready yet');
 
@@ -71,17 +81,20 @@ function isInvertedSubject(words: readonly Word[]): boolean {
   );
 }
 
+function endsWithSubject(words: readonly Word[]): boolean {
+  const lastText = getLastText(words);
+  const isInvertedIt =
+    words.length === 2 && lastText === 'it' && ['did', 'does', 'will'].includes(getText(words, 0));
+  return (
+    words.length === 1 || isInvertedIt || isInvertedSubject(words) || SUBJECT_WORDS.has(lastText)
+  );
+}
+
+/** Whether `rest` opens with an order, and not with a verb of `clause`. */
 export function startsWithImperative(rest: readonly Word[], clause: readonly Word[]): boolean {
   const core = clause.filter((word) => !ADVERBS.has(word.text));
   const previous = getLastText(core);
-  const isSubject =
-    core.length === 1 ||
-    (core.length === 2 &&
-      previous === 'it' &&
-      ['did', 'does', 'will'].includes(getText(core, 0))) ||
-    isInvertedSubject(core) ||
-    SUBJECT_PRONOUNS.has(previous) ||
-    /^you$|^(some|any|every)(one|body)$/.test(previous);
+
   if (getText(rest, 0) === 'do' && getText(rest, 1) === 'not') {
     return (
       INTERJECTIONS.has(previous) ||
@@ -89,16 +102,8 @@ export function startsWithImperative(rest: readonly Word[], clause: readonly Wor
       (hasVerb(clause) && !SUBJECT_PRONOUNS.has(previous))
     );
   }
-  const isGoverned = [
-    AUXILIARIES,
-    BE_FORMS,
-    NEGATORS,
-    DETERMINERS,
-    PREPOSITIONS,
-    VERB_INTRODUCERS,
-  ].some((words) => words.has(previous));
-  if (isGoverned || isSubject || isBaseVerb(previous) || hasWord(clause, CAUSATIVE_VERBS))
-    return false;
+  const isGoverned = GOVERNING_WORDS.has(previous) || isBaseVerb(previous);
+  if (isGoverned || endsWithSubject(core) || hasWord(clause, CAUSATIVE_VERBS)) return false;
   if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
     return false;
   if (isNumber(previous) && !['no', 'the'].includes(getText(core, core.length - 2))) {

@@ -1,10 +1,17 @@
 import { createWordSet, getText, isNumber } from '../../../text';
-import { isIngForm, listBaseForms, listPresentForms } from '../../english/verbs';
-import { DIRECTIONS, FUNCTION_WORDS, NEGATORS } from '../../english/word-classes';
+import { isIngForm } from '../../english/verbs';
+import { FUNCTION_WORDS, NEGATORS } from '../../english/word-classes';
 import { hasVerb } from '../clauses/predicates';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Word } from '../types';
 import { getLastText, hasWord, readSegment } from '../words';
+import {
+  findRepeatedOpening,
+  findReplacedDirection,
+  findReplacedPhrase,
+  findReplacedValue,
+  isSameStatement,
+} from './restatements';
 
 /** These always retract something. */
 const EXPLICIT_MARKERS =
@@ -22,6 +29,7 @@ const MARKER_PARTS = [
 ];
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops excuse pardon');
+const REPHRASING_VERBS = createWordSet('mean meant');
 const SEQUENCE_WORDS = createWordSet('then first before after');
 const ORDER_WORDS = createWordSet('before after');
 const AGREEMENT_WORDS = createWordSet('yes yeah yep okay sure alright');
@@ -61,51 +69,44 @@ function takeLastSegment(words: readonly Word[]): Word[] {
   return words.slice(Math.max(0, words.map((word) => word.pause !== null).lastIndexOf(true)));
 }
 
-/** The retracted words of "bench 15, sorry, bench 50" and of "18 ppm, sorry, 80". */
-function findReplacedValue(said: readonly Word[], restated: readonly Word[]): Word[] {
-  const restatedIndex = restated.slice(0, 4).findIndex((word) => isNumber(word.text));
-  const lastIndex = said.map((word) => isNumber(word.text)).lastIndexOf(true);
-  if (restatedIndex < 0 || lastIndex < 0 || said.length - lastIndex > 3) return [];
-  const isTime =
-    isNumber(getText(said, lastIndex - 1)) && isNumber(getText(restated, restatedIndex + 1));
-  const saidIndex = isTime ? lastIndex - 1 : lastIndex;
-  const label = getText(restated, restatedIndex - 1);
-  if (restatedIndex > 0 && label !== getText(said, saidIndex - 1)) return [];
-  return said.slice(restatedIndex > 0 ? saidIndex - 1 : saidIndex);
-}
-
-/** The retracted words of "the south, sorry, the north ramp". */
-function findReplacedDirection(said: readonly Word[], restated: readonly Word[]): Word[] {
-  const index = restated.slice(0, 3).findIndex((word) => DIRECTIONS.has(word.text));
-  if (index < 0 || !DIRECTIONS.has(getLastText(said))) return [];
-  const retracted = said.slice(-1 - index);
-  return index === 0 || getText(retracted, 0) === getText(restated, 0) ? retracted : [];
-}
-
-/** The retracted words of "east dump, sorry, west dump": both phrases end with the same word. */
-function findReplacedPhrase(segment: readonly Word[], restated: readonly Word[]): Word[] {
-  const lastText = getLastText(segment);
-  const isRestated = restated.slice(1, 4).some((word) => word.text === lastText);
-  return isRestated && !FUNCTION_WORDS.has(lastText) ? segment.slice(-2) : [];
-}
-
-/** The retracted words of "I will put, I mean, I have put": both start with the same word. */
-function findRestart(segment: readonly Word[], restated: readonly Word[]): Word[] {
-  const index = segment.map((word) => word.text).lastIndexOf(getText(restated, 0));
-  return index < 0 ? [] : segment.slice(index);
-}
-
-function isSameStatement(retracted: readonly Word[], restated: readonly Word[]): boolean {
-  const contentTexts = retracted
-    .map((word) => word.text)
-    .filter((text) => !FUNCTION_WORDS.has(text))
-    .flatMap((text) => [...listBaseForms(text), ...listPresentForms(text)]);
-  return contentTexts.length === 0 || hasWord(restated, new Set(contentTexts));
-}
-
 /** A decimal, or a number that opens its segment, is not part of a call sign. */
 function isMeasurement({ text, pause }: Word): boolean {
   return isNumber(text) && (text.includes('.') || pause === 'comma');
+}
+
+function permitsRestart(marker: readonly Word[]): boolean {
+  return hasPhrase(marker, EXPLICIT_MARKERS) || hasPhrase(marker, RESTART_MARKERS);
+}
+
+/** The suffix of `segment` that `restated` starts again. */
+function findRestartedWords(
+  segment: readonly Word[],
+  marker: readonly Word[],
+  restated: readonly Word[],
+): Word[] {
+  // "After we go in, sorry, before we go in".
+  const orderIndex = segment.map((word) => ORDER_WORDS.has(word.text)).lastIndexOf(true);
+  if (orderIndex >= 0 && ORDER_WORDS.has(getText(restated, 0))) return segment.slice(orderIndex);
+  // "We start and then fit, sorry, we fit and then start".
+  const isReordered = [segment, restated].every((words) => hasWord(words, SEQUENCE_WORDS));
+  if (!permitsRestart(marker) && !isReordered) return [];
+  const restart = findRepeatedOpening(segment, restated);
+  const isRephrased = hasPhrase(marker, EXPLICIT_MARKERS) || hasWord(marker, REPHRASING_VERBS);
+  // "In the shed, no sorry, the lab".
+  const isNounPhrase =
+    restated.length <= MAX_NOUN_PHRASE_LENGTH &&
+    getText(restated, 0) === 'the' &&
+    !hasVerb(restated);
+  return isRephrased || isNounPhrase || isSameStatement(restart, restated) ? restart : [];
+}
+
+/** The agreement, or the whole statement, that `marker` withdraws: "okay go | no wait stay out". */
+function findWithdrawnStatement(said: readonly Word[], marker: readonly Word[]): Word[] {
+  const agreementIndex = said.findIndex((word) => AGREEMENT_WORDS.has(word.text));
+  if (agreementIndex < 0 && !hasPhrase(marker, EXPLICIT_MARKERS)) return [];
+  const statement = agreementIndex < 0 ? takeLastSegment(said) : said.slice(agreementIndex);
+  // In unpunctuated speech the call sign precedes the retracted statement and must be kept.
+  return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
 }
 
 /** The suffix of `said` that `marker` and the `restated` words withdraw. */
@@ -113,8 +114,7 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   if (marker.length === 0) return [];
   const direction = findReplacedDirection(said, restated);
   if (direction.length > 0) return direction;
-  const isExplicit = hasPhrase(marker, EXPLICIT_MARKERS);
-  const canRestart = isExplicit || hasPhrase(marker, RESTART_MARKERS);
+  const canRestart = permitsRestart(marker);
   const value = findReplacedValue(said, restated);
   if (!canRestart && !hasWord(marker, APOLOGIES)) {
     // A bare "no" corrects "bench 15, no, 50", and is a reply in "Refuge 3, no, 4 people".
@@ -126,28 +126,11 @@ function findRetracted(said: Word[], marker: readonly Word[], restated: readonly
   // "We are wiping, sorry, washing".
   if (isIngForm(getLastText(said)) && isIngForm(getText(restated, 0))) return said.slice(-1);
   const segment = takeLastSegment(said);
-  // "After we go in, sorry, before we go in".
-  const orderIndex = segment.map((word) => ORDER_WORDS.has(word.text)).lastIndexOf(true);
-  if (orderIndex >= 0 && ORDER_WORDS.has(getText(restated, 0))) return segment.slice(orderIndex);
-  // "We start and then fit, sorry, we fit and then start".
-  const isReordered = [segment, restated].every((words) => hasWord(words, SEQUENCE_WORDS));
-  const restart = canRestart || isReordered ? findRestart(segment, restated) : [];
-  const isRephrased = isExplicit || marker.some((word) => word.text.startsWith('mean'));
-  // "In the shed, no sorry, the lab".
-  const isNounPhrase =
-    restated.length <= MAX_NOUN_PHRASE_LENGTH &&
-    getText(restated, 0) === 'the' &&
-    !hasVerb(restated);
-  if (restart.length > 0 && (isRephrased || isNounPhrase || isSameStatement(restart, restated)))
-    return restart;
+  const restart = findRestartedWords(segment, marker, restated);
+  if (restart.length > 0) return restart;
   const phrase = findReplacedPhrase(segment, restated);
   if (phrase.length > 0 || !canRestart) return phrase;
-
-  const agreementIndex = said.findIndex((word) => AGREEMENT_WORDS.has(word.text));
-  if (agreementIndex < 0 && !isExplicit) return [];
-  const statement = agreementIndex < 0 ? segment : said.slice(agreementIndex);
-  // In unpunctuated speech the call sign precedes the retracted statement and must be kept.
-  return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
+  return findWithdrawnStatement(said, marker);
 }
 
 /** "Drive it, sorry, do not drive it" and "go ahead no stop". */

@@ -8,13 +8,9 @@ function hasTexts(words: readonly Word[], index: number, texts: ValueName): bool
 /** The number of words before the "no" at `index` that the words after it correct to `name`. */
 function countRetractedWords(words: readonly Word[], index: number, name: ValueName): number {
   const isRestated = hasTexts(words, index + 1, name);
-  if (
-    isRestated &&
-    name.length > 1 &&
-    isNumber(name[0] ?? '') &&
-    isNumber(getText(words, index - 1))
-  )
-    return 1;
+  // Only the number precedes the marker in "18 no 80 ppm".
+  const isMeasurement = name.length > 1 && isNumber(name[0] ?? '');
+  if (isRestated && isMeasurement && isNumber(getText(words, index - 1))) return 1;
   const start = index - name.length;
   const differences = name.filter((text, offset) => getText(words, start + offset) !== text);
   if (start < 0 || name.length < 2 || differences.length !== 1) return 0;

@@ -144,16 +144,12 @@ function joinSpelledLetters(words: readonly Word[], vocabulary: ReadonlySet<stri
 /** Separates two pattern words that were typed with no space: "lockedout", "northramp". */
 function splitJoinedWord(word: Word, vocabulary: ReadonlySet<string>): Word[] {
   if (isKnownWord(word.text, vocabulary)) return [word];
+  const isContentWord = (text: string) =>
+    text.length >= MIN_JOINED_LENGTH && !FUNCTION_WORDS.has(text);
   const head = [...vocabulary].find((text) => {
+    if (!word.text.startsWith(text) || !isContentWord(text)) return false;
     const tail = word.text.slice(text.length);
-    return (
-      word.text.startsWith(text) &&
-      text.length >= MIN_JOINED_LENGTH &&
-      !FUNCTION_WORDS.has(text) &&
-      vocabulary.has(tail) &&
-      (['out', 'off'].includes(tail) ||
-        (tail.length >= MIN_JOINED_LENGTH && !FUNCTION_WORDS.has(tail)))
-    );
+    return vocabulary.has(tail) && (isContentWord(tail) || ['out', 'off'].includes(tail));
   });
   if (!head) return [word];
   return [

@@ -28,7 +28,8 @@ const OPEN_CONDITIONS = createPhraseList(
 const HABIT_WORDS = createWordSet('normally usually');
 /** The speaker recites what is expected, and does not say it. */
 const RECITALS = createPhraseList('supposed to tell, supposed to say, would say, i should send');
-const MAX_CLAUSE_DISTANCE = 3;
+const MAX_CLAUSE_DISTANCE = 2;
+const MAX_POLITE_WISH_DISTANCE = 3;
 
 /** "I am not saying we will not start, I am saying guard first" asserts only its second half. */
 function isRephrased({ words }: Clause, following: readonly Clause[]): boolean {
@@ -37,27 +38,32 @@ function isRephrased({ words }: Clause, following: readonly Clause[]): boolean {
   );
 }
 
+/** "I would love to drive and I know you are short, but I am tired". */
+function isDeclinedWish(clauses: readonly Clause[], clause: Clause): boolean {
+  if (!hasPhrase(clause.words, POLITE_WISHES)) return false;
+  return listFollowingClauses(clauses, clause, MAX_POLITE_WISH_DISTANCE).some(
+    ({ words, hasVerb }) => getText(words, 0) === 'but' && (hasVerb || getText(words, 1) === 'not'),
+  );
+}
+
+/** "I would go, but it is not allowed". A short "but slowly" only qualifies the act. */
+function isOpposedWish(clause: Clause, following: readonly Clause[]): boolean {
+  const next = following.find(({ words }) => !['and', 'after'].includes(getText(words, 0)));
+  if (!next || getText(next.words, 0) !== 'but') return false;
+  return (next.hasVerb || next.words.length > 4) && hasPhrase(clause.words, WISHES);
+}
+
 /** Whether the speaker names the content of `clause` only to reject it in the next clause. */
 export function isCounterfactual(clauses: readonly Clause[], clause: Clause): boolean {
   if (clause.isRejected) return true;
-  const following = clauses.slice(clause.index + 1, clause.index + MAX_CLAUSE_DISTANCE);
-  const next = following.find(({ words }) => !['and', 'after'].includes(getText(words, 0)));
-  const isObjection =
-    next !== undefined &&
-    getText(next.words, 0) === 'but' &&
-    (next.hasVerb || next.words.length > 4);
-  const isDeclinedWish =
-    hasPhrase(clause.words, POLITE_WISHES) &&
-    listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).some(
-      (later) =>
-        getText(later.words, 0) === 'but' && (later.hasVerb || getText(later.words, 1) === 'not'),
-    );
+  const following = listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE);
+  const [next] = following;
   return (
-    isDeclinedWish ||
-    (isObjection && hasPhrase(clause.words, WISHES)) ||
+    isDeclinedWish(clauses, clause) ||
+    isOpposedWish(clause, following) ||
     isRephrased(clause, following) ||
-    startsWithPhrase(following[0]?.words ?? [], IRONIC_EXCEPTIONS) ||
-    isPartOfWarning(clause, following[0])
+    startsWithPhrase(next?.words ?? [], IRONIC_EXCEPTIONS) ||
+    isPartOfWarning(clause, next)
   );
 }
 

@@ -15,7 +15,7 @@ import {
   measurePhrase,
   startsWithPhrase,
 } from '../phrase-lists';
-import type { Clause } from '../types';
+import type { Clause, Word } from '../types';
 import { hasWord } from '../words';
 
 const ATTRIBUTIONS =
@@ -66,19 +66,22 @@ function isRunOn({ words: [first] }: Clause): boolean {
   return first?.pause === null && !COORDINATORS.has(first.text) && first.text !== 'i';
 }
 
+/** A conclusion, a contrast or a negation returns to the speaker's own words. */
+function isOwnComment(words: readonly Word[]): boolean {
+  return getText(words, 0) === 'so' || hasWord(words, CONTRAST_WORDS) || hasWord(words, NEGATORS);
+}
+
 /** `first`, and the clauses after it that continue the other person's words. */
 function listQuotedClauses(clauses: readonly Clause[], first: Clause): Clause[] {
   const isOpen = endsWithAttribution(first) || !first.hasVerb;
+  const isInOpenQuotation = ({ sentenceIndex, words }: Clause) =>
+    isOpen && sentenceIndex === first.sentenceIndex && !isOwnComment(words);
   const continuesQuotation = (clause: Clause) =>
     clause === first ||
     clause.parent === first ||
     clause.words[0]?.isInQuotationMarks ||
     (isRunOn(clause) && clauses[clause.index + 1]?.words[0]?.pause) ||
-    (isOpen &&
-      clause.sentenceIndex === first.sentenceIndex &&
-      getText(clause.words, 0) !== 'so' &&
-      !hasWord(clause.words, CONTRAST_WORDS) &&
-      !hasWord(clause.words, NEGATORS));
+    isInOpenQuotation(clause);
   const candidates = clauses.slice(first.index, first.index + MAX_QUOTED_CLAUSE_COUNT);
   const end = candidates.findIndex((clause) => !continuesQuotation(clause));
   return end < 0 ? candidates : candidates.slice(0, end);

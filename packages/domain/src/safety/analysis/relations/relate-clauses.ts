@@ -23,6 +23,7 @@ const NEGATED_UNREAL_PAST = createPhraseList(
 /** "Cut it off, with him inside?", "I can go, or is it closed?". */
 const QUESTION_CONTINUATIONS = createPhraseList('with, or is');
 const LIST_CONJUNCTIONS = createWordSet('and or');
+const MAX_COURTESY_LENGTH = 6;
 const MAX_LIST_LENGTH = 3;
 const MAX_TOPIC_LENGTH = 3;
 
@@ -47,11 +48,10 @@ function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause |
 }
 
 function attachCondition(clauses: readonly Clause[], clause: Clause): void {
-  if (
-    clause.subordinator !== 'if' ||
-    (clause.words.length <= 6 && hasPhrase(clause.words, COURTESY_CONDITIONS))
-  )
-    return;
+  if (clause.subordinator !== 'if') return;
+  const isCourtesy =
+    clause.words.length <= MAX_COURTESY_LENGTH && hasPhrase(clause.words, COURTESY_CONDITIONS);
+  if (isCourtesy) return;
   const main = findMainClause(clauses, clause);
   const previousText = clauses[clause.index - 1]?.words.at(-1)?.text ?? '';
   if (main && !INDIFFERENCE_WORDS.has(previousText)) main.condition = clause;

@@ -24,10 +24,8 @@ function continuesPredicate(
     (hasWord(words, ALTERNATIVE_WORDS) || (words.length <= 2 && hasWord(next, ALTERNATIVE_WORDS)));
   const verb = getText(words, 1);
   const isLinked = getText(words, 0) === (words[0]?.pause ? 'or' : 'and');
-  return (
-    isListItem ||
-    (isLinked && (isBaseVerb(verb) || isIngForm(verb) || (verb === 'can' && !previous.negation)))
-  );
+  const isVerb = isBaseVerb(verb) || isIngForm(verb) || (verb === 'can' && !previous.negation);
+  return isListItem || (isLinked && isVerb);
 }
 
 /** A verbless source qualifies the statement after it: "according to Control | it is isolated". */

@@ -62,6 +62,19 @@ export function findSubordinator(clause: readonly Word[]): string | null {
   return SUBORDINATORS.has(first) && !meansAfterwards && second !== 'then' ? first : null;
 }
 
+/** Learners omit "it" ("is dangerous"), so only a definite subject after the auxiliary shows an inversion. */
+function hasDefiniteSubject(core: readonly Word[]): boolean {
+  const second = getText(core, 1);
+  const isPredicate =
+    isPastForm(second) || INFINITIVE_ADJECTIVES.has(second) || second === 'needed';
+  const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second) && !isPredicate;
+  const hasPredicate = core.length > 3 && !isNumber(getLastText(core));
+  // A learner's "is truck 14 no go" introduces the caller.
+  const isIntroduction =
+    isNamed && (MESSAGE_OPENERS.has(getText(core, 3)) || isNumber(getText(core, 3)));
+  return (second === 'the' || isNamed) && hasPredicate && !isIntroduction;
+}
+
 /** "Can you call the medic?" is an instruction, so it is not a question here. */
 export function isQuestion(clause: readonly Word[]): boolean {
   const core = dropLeadIn(clause);
@@ -84,16 +97,9 @@ export function isQuestion(clause: readonly Word[]): boolean {
   if (hasText(clause, 'only')) return false;
   if (first === 'do' || first === 'did' || first === 'have')
     return ['i', 'we', 'you', 'they'].includes(second);
-  // Learners omit "it" ("is dangerous"), so only a definite subject shows an inversion.
-  const isPredicate =
-    isPastForm(second) || INFINITIVE_ADJECTIVES.has(second) || second === 'needed';
-  const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second) && !isPredicate;
-  const hasPredicate = core.length > 3 && !isNumber(getLastText(core));
-  // A learner's "is truck 14 no go" introduces the caller.
-  const isIntroduction =
-    isNamed && (MESSAGE_OPENERS.has(getText(core, 3)) || isNumber(getText(core, 3)));
-  const hasDefiniteSubject = (second === 'the' || isNamed) && hasPredicate && !isIntroduction;
-  return INVERTED_SUBJECTS.has(second) || (hasDefiniteSubject && core[0]?.pause === 'sentence');
+  return (
+    INVERTED_SUBJECTS.has(second) || (core[0]?.pause === 'sentence' && hasDefiniteSubject(core))
+  );
 }
 
 /** The index from which `clause` describes an intention or an unfinished act, or -1. */

@@ -1,148 +1,33 @@
-import { createWordSet, getText, isNumber } from '../../../text';
-import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../../english/verbs';
-import {
-  AUXILIARIES,
-  DETERMINERS,
-  FUNCTION_WORDS,
-  INFINITIVE_ADJECTIVES,
-  PARTICLES,
-} from '../../english/word-classes';
-import { createPhraseList, findListedPhrase, hasPhrase, measurePhrase } from '../phrase-lists';
+import { createWordSet, getText } from '../../../text';
+import { isIngForm } from '../../english/verbs';
+import { FUNCTION_WORDS } from '../../english/word-classes';
+import { createPhraseList, findListedPhrase, hasPhrase } from '../phrase-lists';
 import type { Negation, Word } from '../types';
-import { hasWord } from '../words';
 import { findDenyingPredicate } from './find-denying-predicate';
-import { classifyNegation, isNegatorAt, isReplyPosition, PROHIBITIVE_WORDS } from './negators';
+import { endsScope, mayStartStatement } from './negation-boundaries';
+import { classifyNegation, isNegatorAt, PROHIBITIVE_WORDS } from './negators';
 
 const QUALIFIERS = createPhraseList(
   'fast, alone, too far, too much, too long, too hard, too deep, by yourself, on your own, for long, full speed, all the way, more than, it right, it long, it fully, it completely, windows down, window down, windows open, window open',
 );
 /** These qualify only at the end of a clause: "it did not move much". */
 const FINAL_QUALIFIERS = createWordSet('much far loaded downhill roughly hard long');
-/** "No" with one of these negates the rest of the clause. */
-const NEGATIVE_ADVERBIAL_HEADS = createWordSet(
-  '1 more longer way chance circumstances account means reason point intention plan plans amount',
-);
-/** Negating one of these affirms its object: "do not delay the blast", "I do not mind driving". */
-const INVERTING_WORDS = createWordSet(
-  'hold holding delay delaying cancel cancelling postpone abort hesitate mind harm problem wrong objection less suppose doubt',
-);
 const DENIAL_FRAMES = createPhraseList(
   'is no way, is no chance, not pretend, not saying, not promise, not guarantee',
 );
-/** These take no further words: "not today | a charge failed". */
-const COMPLETE_NEGATIONS = createPhraseList(
-  'not today, forget the plan, never assume, no wait, not panic, not guess',
-);
-const DEGREE_PHRASES = createPhraseList(
-  'as big, so big, this big, as bad, so bad, this bad, so much, like this, such a',
-);
 const SCOPE_BREAKS = createWordSet('with near due only');
-/** The negated predicate is complete after one of these. */
-const SCOPE_ENDS = createWordSet(
-  'it him them there here yet now anything clear hurt injured trapped good okay safe ready possible',
-);
-const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
-/** An -ing form after any other verb may start a statement: "do not enter | calling rescue". */
-const GERUND_VERBS = createWordSet(
-  'allow avoid begin come continue do finish get go keep stop try',
-);
-const INTRANSITIVE_VERBS = createWordSet('wait finish matter worry work enter move panic');
-const EVENT_VERBS = createWordSet('happen happened move moved run ran');
-/** These are complete with no object. */
-const ENTRY_WARNINGS = createPhraseList(
-  'do not go, do not go in, do not go down, do not come, do not come in, do not come down, do not enter',
-);
-const OBJECT_CONTROL_VERBS = createWordSet(
-  'let letting allow want make have got get leave keep think see say need',
-);
-
-/** A verbless "not" covers one value or person: "bench 50 not 15 | north ramp closed". */
-function endsContrast(clause: readonly Word[], index: number, negatorIndex: number): boolean {
-  const text = getText(clause, index);
-  const isVerbless =
-    getText(clause, negatorIndex) === 'not' && !AUXILIARIES.has(getText(clause, negatorIndex - 1));
-  if (text === 'me') return isVerbless && index === negatorIndex + 1;
-  return isVerbless && index <= negatorIndex + 2 && isNumber(text) && text !== '1';
-}
-
-/** "Do not wait | fire" and "do not stop the blast | carry on" order what follows. */
-function endsRejectedDelay(clause: readonly Word[], index: number): boolean {
-  if (getText(clause, index - 2) === 'stop' && getText(clause, index - 1) === 'the') return true;
-  const next = getText(clause, index + 1);
-  return (
-    ['wait', 'waiting'].includes(getText(clause, index)) && (isBaseVerb(next) || next === 'to')
-  );
-}
-
-function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
-  const text = getText(clause, index);
-  const isDismissal = text === 'mind' && getText(clause, index - 1) === 'never';
-  if (isDismissal) return !DETERMINERS.has(getText(clause, index + 1));
-  if (INVERTING_WORDS.has(text) || endsContrast(clause, index, negatorIndex)) return true;
-  if (endsRejectedDelay(clause, index)) return true;
-  // "I have never seen a fire this big".
-  if (text === 'seen' && hasPhrase(clause, DEGREE_PHRASES)) return true;
-  if (measurePhrase(clause, negatorIndex, COMPLETE_NEGATIONS) === index - negatorIndex + 1)
-    return true;
-  const isBareNounPhrase =
-    getText(clause, negatorIndex) === 'no' &&
-    index === negatorIndex + 1 &&
-    !AUXILIARIES.has(getText(clause, negatorIndex - 1));
-  if (isBareNounPhrase && getText(clause, index + 1) !== 'for')
-    return !isPossibleVerb(text) && !AUXILIARIES.has(text) && !NEGATIVE_ADVERBIAL_HEADS.has(text);
-  return (
-    SCOPE_ENDS.has(text) &&
-    !SCOPE_CONTINUATIONS.has(getText(clause, index + 1)) &&
-    !(INFINITIVE_ADJECTIVES.has(text) && isBaseVerb(getText(clause, index + 1))) &&
-    !OBJECT_CONTROL_VERBS.has(getText(clause, index - 1)) &&
-    !(
-      text === 'yet' &&
-      (!isReplyPosition(clause, negatorIndex) || isPastForm(getText(clause, index + 1)))
-    )
-  );
-}
-
-/** Whether the negated object may have ended: "not entering the ramp | holding at bench 50". */
-function mayStartStatement(clause: readonly Word[], index: number, { negator }: Negation): boolean {
-  const scope = clause.slice(clause.indexOf(negator) + 1, index);
-  const [previous, text] = [getText(clause, index - 1), getText(clause, index)];
-  if (INFINITIVE_ADJECTIVES.has(previous)) return isBaseVerb(text);
-  // Learners say "have" for "there is".
-  if (text === 'have') return scope.length > 0 && !FUNCTION_WORDS.has(previous);
-  const isComplete = previous === 'this' || (VERBS.has(previous) && !GERUND_VERBS.has(previous));
-  if (isIngForm(text) && isComplete && scope.length > 0) return true;
-  // "It cannot wait | get everyone out".
-  if (INTRANSITIVE_VERBS.has(previous) && VERBS.has(text)) return true;
-  // "Do not go in | high gas".
-  const isAfterWarning = measurePhrase(clause, 0, ENTRY_WARNINGS) === index;
-  if (isAfterWarning && !FUNCTION_WORDS.has(text) && !isBaseVerb(text)) return true;
-  // "We do not know that | hold the shot".
-  if (previous === 'that' && getText(clause, index - 2) === 'know' && VERBS.has(text)) return true;
-  // "Nothing happened | pressed the button twice".
-  if (EVENT_VERBS.has(previous) && isPastForm(text)) return true;
-  if (previous === 'help' && scope.length === 1 && negator.text === 'not') return true;
-  // "Nobody in the cab | engine on fire".
-  const isAfterLocation =
-    scope.length === 3 && PARTICLES.has(getText(scope, 0)) && getText(scope, 1) === 'the';
-  if (isAfterLocation && !FUNCTION_WORDS.has(text) && !isPossibleVerb(text)) return true;
-  if (scope.length < 2 || hasWord(scope, OBJECT_CONTROL_VERBS) || FUNCTION_WORDS.has(text))
-    return false;
-  if (!scope.some((word) => isPossibleVerb(word.text))) return false;
-  if (PARTICLES.has(previous))
-    return (
-      isIngForm(text) ||
-      VERBS.has(text) ||
-      (isBaseVerb(text) && PARTICLES.has(getText(clause, index + 1)))
-    );
-  return (
-    isNumber(previous) ||
-    (!FUNCTION_WORDS.has(previous) && !isPossibleVerb(previous) && isPossibleVerb(text))
-  );
-}
 
 /** "I cannot not report it", "there is no way I am not reporting it". */
 function isSecondNegation(clause: readonly Word[], index: number): boolean {
   return getText(clause, index - 1) === 'not' || hasPhrase(clause.slice(0, index), DENIAL_FRAMES);
+}
+
+/** Whether the negator at `index` cancels an earlier one. A learner's "not see nothing" does not. */
+function cancelsNegation(clause: readonly Word[], index: number): boolean {
+  const text = getText(clause, index);
+  if (PROHIBITIVE_WORDS.has(text)) return false;
+  if (text === 'not' && isSecondNegation(clause, index)) return true;
+  return !FUNCTION_WORDS.has(text) || text === 'without' || getText(clause, index - 1) === 'mean';
 }
 
 function findQualifier(scope: readonly Word[]): Word | null {
@@ -160,20 +45,15 @@ export function findNegations(
 ): (Negation | null)[] {
   const denial = findDenyingPredicate(clause);
   const denialIndex = denial ? clause.indexOf(denial) : -1;
+  // `latest` outlives its scope, because "or" resumes it: "do not lift him or move him".
   let latest: Negation | null = null;
   let active = inherited;
   return clause.map((word, index) => {
     if (isNegatorAt(clause, index)) {
-      const cancels =
-        !FUNCTION_WORDS.has(word.text) ||
-        (word.text === 'not' && isSecondNegation(clause, index)) ||
-        getText(clause, index - 1) === 'mean' ||
-        word.text === 'without';
       const qualifier = findQualifier(clause.slice(index + 2));
-      const isCancelled =
-        cancels &&
-        !PROHIBITIVE_WORDS.has(word.text) &&
-        (word.text === 'without' ? latest : active)?.kind === 'plain';
+      // "Without" also cancels a negation whose scope has ended: "do not start it without a guard".
+      const outer = word.text === 'without' ? latest : active;
+      const isCancelled = outer?.kind === 'plain' && cancelsNegation(clause, index);
       latest = isCancelled
         ? null
         : { negator: word, kind: classifyNegation(clause, index), qualifier };

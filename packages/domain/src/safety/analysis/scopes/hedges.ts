@@ -28,6 +28,7 @@ const OTHER_ACTORS = createWordSet('someone somebody they he she shift crew elec
 const DISMISSALS = createPhraseList(
   'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
 );
+const IGNORANCE_ENDINGS = createPhraseList('not know, no know');
 const OPINIONS = createPhraseList(
   'think, thought, thinking about, thinking of, considering, believe, reckon',
 );
@@ -45,38 +46,60 @@ const FIRSTHAND_SOURCES = createPhraseList(
   'i said no, there is no doubt, according to procedure, according to the procedure, according to the rules',
 );
 
+function findGuess(clause: readonly Word[]): Word[] {
+  const guess = findListedPhrase(clause, GUESSES);
+  if (!guess[0]) return [];
+  const index = clause.indexOf(guess[0]);
+  // The word is quoted in "we do not fire on probably" and in "probably is not enough".
+  const isQuoted =
+    ['on', 'a'].includes(getText(clause, index - 1)) ||
+    measurePhrase(clause, index + 1, DISMISSALS) > 0;
+  return isQuoted ? [] : guess;
+}
+
 /** "I am sure night shift tested it" assumes another person's act. */
 function findAssumption(clause: readonly Word[]): Word[] {
   return hasWord(clause, OTHER_ACTORS) ? findListedPhrase(clause, CERTAINTY_CLAIMS) : [];
 }
 
-/** The words that make `clause` a guess. "I think we must stop" is an opinion, not a guess. */
-export function findHedge(clause: readonly Word[]): readonly Word[] {
-  if (isListedPhrase(clause, TRAILING_HEDGES) && clause[0]?.pause !== 'sentence') return clause;
-  const guess = findListedPhrase(clause, GUESSES);
-  const guessIndex = clause.findIndex((word) => word === guess[0]);
-  // The word is quoted in "we do not fire on probably" and in "probably is not enough".
-  const isQuoted =
-    ['on', 'a'].includes(getText(clause, guessIndex - 1)) ||
-    measurePhrase(clause, guessIndex + 1, DISMISSALS) > 0;
-  if (guess.length > 0 && !isQuoted) return guess;
-  const assumption = findAssumption(clause);
-  if (assumption.length > 0) return assumption;
-  const texts = clause.map((word) => word.text);
-  if (/\b(not|no) know$/.test(texts.join(' '))) return clause.slice(-4);
-  const index = texts.indexOf('should');
-  const isExpectation =
-    texts[index + 1] === 'be' &&
-    !['i', 'we', 'nobody'].includes(getText(clause, index - 1)) &&
-    !COMPARISON_WORDS.has(getText(clause, index - 2)) &&
-    !isPastForm(getText(clause, index + 2)) &&
-    !isIngForm(getText(clause, index + 2));
-  if (index >= 0 && isExpectation && !hasWord(clause, SEQUENCE_WORDS))
-    return clause.slice(index, index + 2);
+/** A final "I do not know". */
+function findIgnorance(clause: readonly Word[]): Word[] {
+  return isListedPhrase(clause.slice(-2), IGNORANCE_ENDINGS) ? clause.slice(-4) : [];
+}
+
+/** "It should be fine" is a guess. "It should be tested first" is an obligation. */
+function findExpectation(clause: readonly Word[]): Word[] {
+  const index = clause.findIndex(({ text }) => text === 'should');
+  if (index < 0 || getText(clause, index + 1) !== 'be') return [];
+  const complement = getText(clause, index + 2);
+  const isObligation =
+    ['i', 'we', 'nobody'].includes(getText(clause, index - 1)) ||
+    isPastForm(complement) ||
+    isIngForm(complement) ||
+    hasWord(clause, SEQUENCE_WORDS);
+  const citesStandard = COMPARISON_WORDS.has(getText(clause, index - 2));
+  return isObligation || citesStandard ? [] : clause.slice(index, index + 2);
+}
+
+/** "I think it is locked" is a guess. "I think we must stop" is not. */
+function findOpinion(clause: readonly Word[]): Word[] {
   const [opinion] = findListedPhrase(clause, OPINIONS);
   if (!opinion || hasPhrase(clause, OBLIGATIONS)) return [];
-  const opinionIndex = clause.indexOf(opinion);
-  return clause.slice(Math.max(0, opinionIndex - 1), opinionIndex + 1);
+  const index = clause.indexOf(opinion);
+  return clause.slice(Math.max(0, index - 1), index + 1);
+}
+
+/** The words that make `clause` a guess, or an empty array. */
+export function findHedge(clause: readonly Word[]): readonly Word[] {
+  if (isListedPhrase(clause, TRAILING_HEDGES) && clause[0]?.pause !== 'sentence') return clause;
+  const candidates = [
+    findGuess(clause),
+    findAssumption(clause),
+    findIgnorance(clause),
+    findExpectation(clause),
+    findOpinion(clause),
+  ];
+  return candidates.find((words) => words.length > 0) ?? [];
 }
 
 /** The words that show that the speaker did not check the fact: "it is supposed to be locked". */

@@ -118,34 +118,30 @@ function findComplementVerb(
   });
 }
 
-/** The verb of the action that `clause` orders, permits or announces. It is found by position. */
-export function findProposedVerb(clause: Clause): ScopedWord | null {
-  if (
-    clause.subordinator ||
-    clause.isQuestion ||
-    clause.isCounterfactual ||
-    clause.words[0]?.isPossiblyRetracted
-  )
-    return null;
-  const words = clause.words.filter(({ text }) => !IGNORED_WORDS.has(text));
-  if (isListedPhrase(words, ACKNOWLEDGEMENTS)) return null;
-  const candidate = findCandidate(words);
-  const verb = candidate && (findComplementVerb(words, candidate) ?? candidate);
-  if (
-    !verb ||
-    verb.negation ||
-    verb.isReported ||
-    isNumber(verb.text) ||
-    verb.text === 'half' ||
-    isPastForm(verb.text)
-  )
-    return null;
-  // A relative clause: "the only place I am going is bed".
+function canNameAction(text: string): boolean {
+  const isQuantity = isNumber(text) || text === 'half';
+  const isStative = listBaseForms(text).some((form) => STATIVE_VERBS.has(form));
+  const isFunctionWord = FUNCTION_WORDS.has(text) && text !== 'do';
+  return !isQuantity && !isStative && !isFunctionWord && !isPastForm(text);
+}
+
+/** Whether `verb` is part of the subject of "is": "the only place I am going is bed". */
+function isInSubject(words: readonly ScopedWord[], verb: ScopedWord): boolean {
   const isCleft = ['thing', 'place'].includes(getText(words, 1));
   const following = words
     .slice(words.indexOf(verb) + 1)
     .filter(({ text }) => !(isCleft && (PARTICLES.has(text) || PREPOSITIONS.has(text))));
-  if (getText(following, 0) === 'is' && verb.text !== 'do') return null;
-  const isStative = listBaseForms(verb.text).some((form) => STATIVE_VERBS.has(form));
-  return isStative || (FUNCTION_WORDS.has(verb.text) && verb.text !== 'do') ? null : verb;
+  return getText(following, 0) === 'is' && verb.text !== 'do';
+}
+
+/** The verb of the action that `clause` orders, permits or announces. It is found by position. */
+export function findProposedVerb(clause: Clause): ScopedWord | null {
+  const isAsserted = !clause.subordinator && !clause.isQuestion && !clause.isCounterfactual;
+  if (!isAsserted || clause.words[0]?.isPossiblyRetracted) return null;
+  const words = clause.words.filter(({ text }) => !IGNORED_WORDS.has(text));
+  if (isListedPhrase(words, ACKNOWLEDGEMENTS)) return null;
+  const candidate = findCandidate(words);
+  const verb = candidate && (findComplementVerb(words, candidate) ?? candidate);
+  if (!verb || verb.negation || verb.isReported) return null;
+  return canNameAction(verb.text) && !isInSubject(words, verb) ? verb : null;
 }

@@ -63,13 +63,11 @@ function grantsQuantity(clauses: readonly Clause[], { index, words }: Clause): b
   const next = clauses[index + 1]?.words ?? [];
   if (grantLength > 0) return next.slice(0, 2).some(({ text }) => text === 'then');
   const previous = clauses[index - 1]?.words ?? [];
-  return (
-    hasWord(quantity, QUANTITY_WORDS) &&
-    (hasWord(previous.length === 1 ? [...previous, ...words] : words, CONCESSIONS) ||
-      words.at(-1)?.text === 'then' ||
-      hasPhrase(words, UPPER_BOUNDS) ||
-      isListedPhrase(next, UPPER_BOUNDS))
-  );
+  const isConceded =
+    hasWord(previous.length === 1 ? [...previous, ...words] : words, CONCESSIONS) ||
+    getLastText(words) === 'then';
+  const isBounded = hasPhrase(words, UPPER_BOUNDS) || isListedPhrase(next, UPPER_BOUNDS);
+  return hasWord(quantity, QUANTITY_WORDS) && (isConceded || isBounded);
 }
 
 /** In "we test the air first, ten minutes at most", the amount measures the safe alternative. */
@@ -102,11 +100,15 @@ export function isLimitedPermission(clauses: readonly Clause[], clause: Clause):
     getText(words, 0) === 'half' &&
     APPROVAL_ENDINGS.has(getLastText(words)) &&
     !hasWord(words, NEGATORS);
+  const isListedPermission =
+    isListedPhrase(limited, PERMISSIONS) && (hasLimiter || !clause.subordinator);
+  const grantsAmount =
+    (isSmallAmount || grantsQuantity(clauses, clause)) && !followsAlternative(clauses, clause);
   return (
     approvesHalf ||
+    isListedPermission ||
+    grantsAmount ||
     isListedPhrase(clause.words, RELUCTANT_PERMISSIONS) ||
-    (isListedPhrase(limited, PERMISSIONS) && (hasLimiter || !clause.subordinator)) ||
-    startsWithPhrase(words, NARROWED_REFUSALS) ||
-    ((isSmallAmount || grantsQuantity(clauses, clause)) && !followsAlternative(clauses, clause))
+    startsWithPhrase(words, NARROWED_REFUSALS)
   );
 }
