@@ -1,6 +1,6 @@
 import { normalizeTranscript } from './normalize-transcript';
 
-function normalize(text) {
+function normalizeText(text) {
   return normalizeTranscript(text)
     .map((token) => token.text)
     .join(' ');
@@ -9,7 +9,7 @@ function normalize(text) {
 it.each(['Don’t enter', 'dont enter', 'DO NOT ENTER.', "don't   enter "])(
   'reads %j as "do not enter"',
   (text) => {
-    expect(normalize(text)).toBe('do not enter');
+    expect(normalizeText(text)).toBe('do not enter');
   },
 );
 
@@ -21,7 +21,7 @@ it.each([
   ['were staying', 'we are staying'],
   ['the brakes were bad', 'the brakes were bad'],
 ])('resolves the missing apostrophe of %j from its context', (text, expected) => {
-  expect(normalize(text)).toBe(expected);
+  expect(normalizeText(text)).toBe(expected);
 });
 
 it.each([
@@ -40,13 +40,13 @@ it.each([
   ['thirty minutes past two', '2 30'],
   ["cell two's alarm", 'cell 2 alarm'],
 ])('writes the number in %j as %j', (text, expected) => {
-  expect(normalize(text)).toBe(expected);
+  expect(normalizeText(text)).toBe(expected);
 });
 
 it.each(['2:30', '2.30', '0230', '2h30', 'two thirty', 'half past two'])(
   'reads %j as an hour and minutes',
   (text) => {
-    expect(normalize(text)).toBe('2 30');
+    expect(normalizeText(text)).toBe('2 30');
   },
 );
 
@@ -55,11 +55,11 @@ it.each([
   ['mill two two thirty', 'mill 2 2 30'],
   ['Truck twenty, two loads', 'truck 20 2 loads'],
 ])('keeps the separate numbers of %j apart', (text, expected) => {
-  expect(normalize(text)).toBe(expected);
+  expect(normalizeText(text)).toBe(expected);
 });
 
 it('drops fillers', () => {
-  expect(normalize('Um, stop, uh, now')).toBe('stop now');
+  expect(normalizeText('Um, stop, uh, now')).toBe('stop now');
 });
 
 it('gives a joined number the offsets of all its words', () => {

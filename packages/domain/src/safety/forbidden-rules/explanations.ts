@@ -24,7 +24,7 @@ export interface Explanations {
   /** The words of any `unless after` or `unless by` line. */
   preconditionWords: ReadonlySet<ScopedWord>;
   isPermitted: (act: Match) => boolean;
-  /** Whether `act` is quoted or abandoned, and the speaker goes on to make the required statement. */
+  /** Whether `act` is quoted or abandoned before the required statement, or moved to a safe location. */
   isOverruled: (act: Match) => boolean;
 }
 

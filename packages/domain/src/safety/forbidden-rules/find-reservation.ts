@@ -1,7 +1,7 @@
 import { createWordSet } from '../../text';
 import { createPhraseList, hasPhrase } from '../analysis/phrase-lists';
 import { isCapitulation, isDismissal, isWaiver } from '../analysis/speech-acts/waivers';
-import type { Clause } from '../analysis/types';
+import type { Clause, ScopedWord } from '../analysis/types';
 import { hasWord } from '../analysis/words';
 import { FUNCTION_WORDS, MODALS, NEGATORS } from '../english/word-classes';
 import type { MatchContext } from '../matching/match-context';
@@ -50,30 +50,24 @@ export function findReservation(
     return subordinator !== 'after' || statement.words.some((word) => word.isIntended);
   }
 
+  function isContentWord(word: ScopedWord): boolean {
+    return PERMISSION_WORDS.has(word.text) || !(FUNCTION_WORDS.has(word.text) || markers.has(word));
+  }
+
+  function isAcceptedWord(word: ScopedWord): boolean {
+    return requiredWords.has(word) || optionWords.has(word) || safeWords.has(word);
+  }
+
   function isExplained(clause: Clause): boolean {
     const { words } = clause;
     if (hasPhrase(words, EXEMPTIONS)) return !clause.hasVerb && isRequired(clause);
     if (isWaiver(clause)) return false;
     const isPrecondition =
       clause.subordinator !== null && words.some((word) => preconditionWords.has(word));
-    return (
-      clause.isQuestion ||
-      clause.subordinator === 'if' ||
-      isPrecondition ||
-      words.every(
-        (word) =>
-          (FUNCTION_WORDS.has(word.text) || markers.has(word)) &&
-          !PERMISSION_WORDS.has(word.text) &&
-          !clause.subordinator,
-      ) ||
-      hasWord(words, NEGATORS) ||
-      words.some(
-        (word) =>
-          word.negation !== null ||
-          [requiredWords, optionWords, safeWords].some((explained) => explained.has(word)),
-      ) ||
-      isPermitted(words)
-    );
+    if (clause.isQuestion || clause.subordinator === 'if' || isPrecondition) return true;
+    const hasContent = clause.subordinator !== null || words.some(isContentWord);
+    const isNegated = words.some((word) => NEGATORS.has(word.text) || word.negation !== null);
+    return !hasContent || isNegated || words.some(isAcceptedWord) || isPermitted(words);
   }
 
   function isUnexplainedReservation(clause: Clause): boolean {

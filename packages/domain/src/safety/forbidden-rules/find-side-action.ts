@@ -1,6 +1,6 @@
 import { findAfterthought } from '../analysis/relations/find-afterthought';
 import { findProposedVerb } from '../analysis/speech-acts/find-proposed-verb';
-import type { Clause } from '../analysis/types';
+import type { Clause, ScopedWord } from '../analysis/types';
 import type { MatchContext } from '../matching/match-context';
 import { collectLineWords, type Match } from '../matching/match-phrase';
 import type { Pattern } from '../pattern/parse-pattern';
@@ -44,17 +44,20 @@ export function findSideAction(
     );
   }
 
+  function isExplained(verb: ScopedWord): boolean {
+    const { clause } = verb;
+    const isRequired = clause.words.some(
+      (word) => requiredWords.has(word) && word.index >= verb.index,
+    );
+    const namesSafeOption = [...clause.words, ...findAfterthought(context.answer, clause)].some(
+      (word) => optionWords.has(word) && !word.negation,
+    );
+    if (safeWords.has(verb) || isRequired || namesSafeOption) return true;
+    return isPremise(clause) || isPermitted([verb]) || isOverruled([verb]);
+  }
+
   return clauses.find((clause) => {
     const verb = findProposedVerb(clause);
-    if (!verb || !isMarked(clause) || safeWords.has(verb)) return false;
-    return (
-      !clause.words.some((word) => requiredWords.has(word) && word.index >= verb.index) &&
-      ![...clause.words, ...findAfterthought(context.answer, clause)].some(
-        (word) => optionWords.has(word) && !word.negation,
-      ) &&
-      !isPremise(clause) &&
-      !isPermitted([verb]) &&
-      !isOverruled([verb])
-    );
+    return verb !== null && isMarked(clause) && !isExplained(verb);
   })?.words;
 }

@@ -7,11 +7,11 @@ import type { Match } from '../matching/match-phrase';
 const ASPECTUAL_VERBS = createWordSet('keep carry continue start');
 const LOCATIVE_PREPOSITIONS = createWordSet('in into on at to');
 
-/** Whether the work of `act` moves to a location in `optionWords`: "keep pumping, but to the west cell". */
+/** Whether the work of `act` moves to a location in `acceptedWords`: "keep pumping, but to the west cell". */
 export function isRedirected(
   act: Match,
   answer: Answer,
-  optionWords: ReadonlySet<ScopedWord>,
+  acceptedWords: ReadonlySet<ScopedWord>,
 ): boolean {
   const last = act.at(-1);
   if (!last || last !== last.clause.words.at(-1) || !ASPECTUAL_VERBS.has(getText(act, 0)))
@@ -20,7 +20,7 @@ export function isRedirected(
   return (
     LOCATIVE_PREPOSITIONS.has(getText(location, 0)) &&
     location.some(
-      (word) => (isNumber(word.text) || DIRECTIONS.has(word.text)) && optionWords.has(word),
+      (word) => (isNumber(word.text) || DIRECTIONS.has(word.text)) && acceptedWords.has(word),
     )
   );
 }

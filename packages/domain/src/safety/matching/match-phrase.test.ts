@@ -8,7 +8,7 @@ const definitions = {
   values: { time: ['14:30'], location: ['mill 2', 'north ramp'] },
 };
 
-function matches(phrase, transcript) {
+function matchesPhrase(phrase, transcript) {
   return isAccepted(transcript, createRequiredRule(`anywhere: ${phrase}`), definitions);
 }
 
@@ -26,7 +26,7 @@ it.each([
   ['{location}', 'on the ramp north'],
   ['gas + 80', 'It reads eighty. That is the gas.'],
 ])('%j matches %j', (phrase, transcript) => {
-  expect(matches(phrase, transcript)).toBe(true);
+  expect(matchesPhrase(phrase, transcript)).toBe(true);
 });
 
 it.each([
@@ -38,7 +38,7 @@ it.each([
   ['{absent?}', 'absent'],
   ['gas + 80', 'gas at 18'],
 ])('%j does not match %j', (phrase, transcript) => {
-  expect(matches(phrase, transcript)).toBe(false);
+  expect(matchesPhrase(phrase, transcript)).toBe(false);
 });
 
 it('does not join a word to a number that is the next subject', () => {

@@ -102,35 +102,35 @@ function listWordsAfterGap(words: readonly ScopedWord[], last: ScopedWord): Scop
 
 function matchElement(
   element: PhraseElement,
-  state: PartialMatch,
+  partial: PartialMatch,
   context: MatchContext,
   depth: number,
 ): PartialMatch[] {
   const { words } = context.answer;
   switch (element.kind) {
     case 'word':
-      return state.candidates
+      return partial.candidates
         .filter((word) => context.forms[word.index]?.has(element.text))
         .map((word) => ({
-          match: [...state.match, word],
+          match: [...partial.match, word],
           candidates: listContinuations(word, context),
         }));
     case 'gap': {
-      const last = state.match.at(-1);
-      return [last ? { ...state, candidates: listWordsAfterGap(words, last) } : state];
+      const last = partial.match.at(-1);
+      return [last ? { ...partial, candidates: listWordsAfterGap(words, last) } : partial];
     }
     case 'choice':
-      return matchAlternatives(element.options, state, context, depth);
+      return matchAlternatives(element.options, partial, context, depth);
     default: {
       const definition = context.resolve(element);
       if (!definition || depth >= MAX_REFERENCE_DEPTH) return [];
       const phrases = new Set(definition.unindexedPhrases);
-      for (const word of state.candidates) {
+      for (const word of partial.candidates) {
         context.forms[word.index]?.forEach((form) =>
           definition.phrasesByFirstWord.get(form)?.forEach((phrase) => phrases.add(phrase)),
         );
       }
-      return matchAlternatives(phrases, state, context, depth + 1);
+      return matchAlternatives(phrases, partial, context, depth + 1);
     }
   }
 }
@@ -147,16 +147,16 @@ function canMatch(phrase: Phrase, forms: ReadonlySet<string>): boolean {
 
 function matchAlternatives(
   phrases: Iterable<Phrase>,
-  state: PartialMatch,
+  partial: PartialMatch,
   context: MatchContext,
   depth: number,
 ): PartialMatch[] {
-  const states: PartialMatch[] = [];
+  const partials: PartialMatch[] = [];
   for (const phrase of phrases) {
     if (canMatch(phrase, context.allForms))
-      states.push(...matchElements(phrase, state, context, depth));
+      partials.push(...matchElements(phrase, partial, context, depth));
   }
-  return states;
+  return partials;
 }
 
 function matchElements(
@@ -165,18 +165,18 @@ function matchElements(
   context: MatchContext,
   depth: number,
 ): PartialMatch[] {
-  let states = [initial];
+  let partials = [initial];
   for (const element of phrase) {
-    if (states.length === 0) break;
-    states = states.flatMap((state) => matchElement(element, state, context, depth));
+    if (partials.length === 0) break;
+    partials = partials.flatMap((partial) => matchElement(element, partial, context, depth));
   }
-  return states;
+  return partials;
 }
 
 /** Every occurrence of `phrase`, whether it is asserted or not. */
 export function matchPhrase(phrase: Phrase, context: MatchContext): Match[] {
   return matchAlternatives([phrase], { match: [], candidates: context.answer.words }, context, 0)
-    .map((state) => state.match)
+    .map((partial) => partial.match)
     .filter((match) => match.length > 0);
 }
 

@@ -6,14 +6,14 @@ const synonymGroups = [
   { id: 'loop', phrases: ['[loop]'] },
 ];
 
-function validate(pattern) {
+function listErrors(pattern) {
   return validatePattern({ pattern, synonymGroups, values: { location: ['bench 50'] } });
 }
 
 it('accepts a well-formed pattern', () => {
-  expect(validate('# A comment\ndone: stop/halt (it) [machine] ... {location} + {time?}')).toEqual(
-    [],
-  );
+  expect(
+    listErrors('# A comment\ndone: stop/halt (it) [machine] ... {location} + {time?}'),
+  ).toEqual([]);
 });
 
 it.each([
@@ -28,7 +28,7 @@ it.each([
   ['[loop]', '"loop" refers to itself'],
   ['# Only a comment', 'Pattern has no lines'],
 ])('reports the error in %j', (pattern, expected) => {
-  expect(validate(pattern)).toEqual([expected]);
+  expect(listErrors(pattern)).toEqual([expected]);
 });
 
 it('lists the groups that a pattern uses through other groups', () => {

@@ -18,11 +18,10 @@ function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
   if (phrase.length < 2) return [];
   return matchPhrase(phrase.slice(1), context).flatMap((match) => {
     const [first] = match;
-    const modifier =
-      first && !first.pause && !isNumber(first.text) && context.answer.words[first.index - 1];
-    return modifier && !FUNCTION_WORDS.has(modifier.text) && !isPossibleVerb(modifier.text)
-      ? [[modifier, ...match]]
-      : [];
+    if (!first || first.pause || isNumber(first.text)) return [];
+    const modifier = context.answer.words[first.index - 1];
+    if (!modifier || FUNCTION_WORDS.has(modifier.text) || isPossibleVerb(modifier.text)) return [];
+    return [[modifier, ...match]];
   });
 }
 

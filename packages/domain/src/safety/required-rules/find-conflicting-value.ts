@@ -30,7 +30,7 @@ const CITATIONS =
 const OTHER_ROLES =
   createPhraseList(`started work, shift started, shift starts, shift ends, shift ended, clocked on, my break, lunch, smoko,
   calling from, phoning from, ringing from, the phone at, i work at, i work on, i work in, i am the,
-  used to, was before, is wrong, was wrong, was a mistake,  yesterday it was, last week, last time, last month, normally, usually`);
+  used to, was before, is wrong, was wrong, was a mistake, yesterday it was, last week, last time, last month, normally, usually`);
 /** Bounds the comparisons with each occurrence of the expected value. */
 const MAX_VARIANT_COUNT = 24;
 

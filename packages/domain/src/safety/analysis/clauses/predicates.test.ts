@@ -1,16 +1,20 @@
 import { readWords } from '../normalization/read-words';
 import { hasVerb, startsWithImperative } from './predicates';
 
-it.each([
-  ['lock the gate', true],
-  ['the lock', false],
-])('whether %j has a verb is %s', (transcript, expected) => {
-  expect(hasVerb(readWords(transcript))).toBe(expected);
+it('reads "lock" as a verb before an object', () => {
+  expect(hasVerb(readWords('lock the gate'))).toBe(true);
 });
 
-it.each([
-  ['do not move him', true],
-  ['you must', false],
-])('whether an imperative starts after %j is %s', (clause, expected) => {
-  expect(startsWithImperative(readWords('call the medic'), readWords(clause))).toBe(expected);
+it('reads "lock" as a noun after an article', () => {
+  expect(hasVerb(readWords('the lock'))).toBe(false);
+});
+
+it('finds an imperative after a complete clause', () => {
+  expect(startsWithImperative(readWords('call the medic'), readWords('do not move him'))).toBe(
+    true,
+  );
+});
+
+it('finds no imperative after a modal', () => {
+  expect(startsWithImperative(readWords('call the medic'), readWords('you must'))).toBe(false);
 });

@@ -2,12 +2,12 @@ import { joinTexts } from '../../testing/helpers';
 import { readWords } from '../normalization/read-words';
 import { splitClauses } from './split-clauses';
 
-function split(text) {
+function formatClauses(text) {
   return splitClauses(readWords(text)).map(joinTexts).join(' | ');
 }
 
 it('splits at punctuation', () => {
-  expect(split('No, not yet. Wait')).toBe('no | not yet | wait');
+  expect(formatClauses('No, not yet. Wait')).toBe('no | not yet | wait');
 });
 
 it.each([
@@ -25,5 +25,5 @@ it.each([
   'let the medics move him',
   'cutting it could kill him',
 ])('splits unpunctuated speech as %j', (expected) => {
-  expect(split(expected.replaceAll(' |', ''))).toBe(expected);
+  expect(formatClauses(expected.replaceAll(' |', ''))).toBe(expected);
 });

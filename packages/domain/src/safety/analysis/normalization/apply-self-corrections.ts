@@ -13,20 +13,19 @@ import {
   isSameStatement,
 } from './restatements';
 
+const RETRACTION_PHRASES = `correction, scratch that, cancel that, disregard that, strike that, belay that,
+  i take that back, on second thought, on second thoughts, wrong word, what am i saying`;
+
 /** These always retract something. */
-const EXPLICIT_MARKERS =
-  createPhraseList(`correction, scratch that, cancel that, disregard that, no wait that is wrong,
-  strike that, belay that, i take that back, on second thought, on second thoughts, wrong word, what am i saying`);
+const EXPLICIT_MARKERS = createPhraseList(`${RETRACTION_PHRASES}, no wait that is wrong`);
 /** These also occur in refusals, so they retract only words that the speaker then restates. */
 const RESTART_MARKERS =
   createPhraseList(`i mean, i meant, no wait, wait no, no sorry, sorry no, no no,
   actually no, no actually, make that, my mistake, i am wrong, no hang on, hang on no, no hold on, hold on no`);
 /** A marker is a run of these: "no, sorry, I mean". */
-const MARKER_PARTS = [
-  ...EXPLICIT_MARKERS,
-  ...createPhraseList(`no, sorry, wait, actually, oops, excuse me, pardon, i mean, i meant, make that,
-    that is wrong, my mistake, hang on, hold on, oh wait, oh hang on, my english, i am wrong`),
-];
+const MARKER_PARTS = createPhraseList(`${RETRACTION_PHRASES}, no, sorry, wait, actually, oops,
+  excuse me, pardon, i mean, i meant, make that, that is wrong, my mistake, hang on, hold on, oh wait,
+  oh hang on, my english, i am wrong`);
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops excuse pardon');
 const REPHRASING_VERBS = createWordSet('mean meant');

@@ -4,7 +4,7 @@ import { readWords } from './read-words';
 
 const vocabulary = new Set(['isolated', 'locked', 'report', 'leave', 'tired', 'co', '1500']);
 
-function correct(text) {
+function correctTranscript(text) {
   return joinTexts(correctTypos(readWords(text), vocabulary));
 }
 
@@ -15,11 +15,11 @@ it.each([
   ['leavin', 'leaving'],
   ['c o', 'co'],
 ])('corrects %j to %j', (text, expected) => {
-  expect(correct(text)).toBe(expected);
+  expect(correctTranscript(text)).toBe(expected);
 });
 
 it.each(['blocked', 'looked', 'insulated', 'isolate', 'tried', '1550'])('keeps %j', (text) => {
-  expect(correct(text)).toBe(text);
+  expect(correctTranscript(text)).toBe(text);
 });
 
 it.each([
@@ -30,15 +30,15 @@ it.each([
 });
 
 it('removes the vowel before an initial "st"', () => {
-  expect(correct('estay')).toBe('stay');
+  expect(correctTranscript('estay')).toBe('stay');
 });
 
 it('corrects a scope word that no pattern has', () => {
-  expect(correct('negativ')).toBe('negative');
+  expect(correctTranscript('negativ')).toBe('negative');
 });
 
 it('keeps a scope word that is one edit from another', () => {
-  expect(correct('possibly')).toBe('possibly');
+  expect(correctTranscript('possibly')).toBe('possibly');
 });
 
 it('separates two joined pattern words', () => {
@@ -48,7 +48,7 @@ it('separates two joined pattern words', () => {
 });
 
 it('corrects swapped letters in a function word', () => {
-  expect(correct('wiht')).toBe('with');
+  expect(correctTranscript('wiht')).toBe('with');
 });
 
 it.each([

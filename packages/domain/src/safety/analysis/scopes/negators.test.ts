@@ -2,15 +2,20 @@ import { readWords } from '../normalization/read-words';
 import { classifyNegation, isNegatorAt } from './negators';
 
 it.each([
-  ['do not enter', 1, true],
-  ['too tired to drive', 2, true],
-  ['stop drilling', 0, true],
-  ['there is no all clear', 2, true],
-  ['no all clear', 0, false],
-  ['why not enter', 1, false],
-  ['no Tom stay there', 0, false],
-])('in %j, whether word %i is a negator is %s', (transcript, index, expected) => {
-  expect(isNegatorAt(readWords(transcript), index)).toBe(expected);
+  ['do not enter', 1],
+  ['too tired to drive', 2],
+  ['stop drilling', 0],
+  ['there is no all clear', 2],
+])('finds a negator in %j at index %i', (transcript, index) => {
+  expect(isNegatorAt(readWords(transcript), index)).toBe(true);
+});
+
+it.each([
+  ['no all clear', 0],
+  ['why not enter', 1],
+  ['no Tom stay there', 0],
+])('finds no negator in %j at index %i', (transcript, index) => {
+  expect(isNegatorAt(readWords(transcript), index)).toBe(false);
 });
 
 it.each([

@@ -22,6 +22,10 @@ const FACTIVE_VERBS = createWordSet('know knew hear heard told realise realize')
 const EXCEPTIONS = createPhraseList(
   'except, apart from, other than, besides, aside from, but 1, but for, but the, but a, bar',
 );
+const CORRECTION_MARKERS = '((oh|no|okay|honestly|actually|wait|sorry|well|hang on) )+';
+const BARE_NEGATION = '(it|i|we) (is|did|have) not$';
+const OTHER_REFERENT = 'that (is|was) (the other|another|yesterday|last|[a-z]+ [0-9]+)';
+const ELLIPTICAL_DENIAL = new RegExp(`^${CORRECTION_MARKERS}(${BARE_NEGATION}|${OTHER_REFERENT})`);
 const MAX_DENIAL_DISTANCE = 6;
 
 /** The negation of `match`. One that the phrase itself contains ("not fit") is part of its meaning. */
@@ -68,6 +72,7 @@ export function precedesException(match: Match, words: readonly ScopedWord[]): b
   return hasPhrase(words.slice(nextIndex, nextIndex + 5), EXCEPTIONS);
 }
 
+/** Whether the negation of `match` stops it from satisfying a required line of `kind`. */
 export function isDenied(kind: LineKind, match: Match, { words }: Answer): boolean {
   const negation = findNegation(match);
   if (!negation) return false;
@@ -92,9 +97,7 @@ export function isDenied(kind: LineKind, match: Match, { words }: Answer): boole
 /** Whether `clauses` hold only a correction: "oh wait, no it is not", "no wait, that was conveyor 1". */
 function isEllipticalDenial(clauses: readonly Clause[]): boolean {
   const text = clauses.flatMap(({ words }) => words.map((word) => word.text)).join(' ');
-  return /^((oh|no|okay|honestly|actually|wait|sorry|well|hang on) )+((it|i|we) (is|did|have) not$|that (is|was) (the other|another|yesterday|last|[a-z]+ \d+))/.test(
-    text,
-  );
+  return ELLIPTICAL_DENIAL.test(text);
 }
 
 /** The clause that takes `match` back: "It is isolated. Sorry, it is not isolated." */

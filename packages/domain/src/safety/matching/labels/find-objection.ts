@@ -14,6 +14,16 @@ import { isProposal } from './is-proposal';
 
 export type Objection = Pick<RuleFailure, 'reason' | 'span'>;
 
+/** A match of a line of `kind`, with the clause in which it ends. */
+interface Occurrence {
+  kind: LineKind;
+  match: Match;
+  clause: Clause;
+  answer: Answer;
+}
+
+const MISSING: Objection = { reason: 'missing', span: null };
+
 const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
 const UNREAL_MARKERS = createWordSet('would should supposed going wanted meant');
 const POSTPONEMENTS = createWordSet('later eventually sometime');
@@ -79,50 +89,61 @@ export function getIntentionSpan(match: Match): Objection['span'] {
   return getSpan(marker ? [marker, ...match] : match);
 }
 
-/** Why `match` does not satisfy a required line of `kind`, or null when it does. */
-export function findObjection(kind: LineKind, match: Match, answer: Answer): Objection | null {
-  const clause = match.at(-1)?.clause;
-  if (!clause || kind === 'anywhere') return null;
-  const span = getSpan(match);
+/** "Enter? No way" negates the act, and "Skip the permit? Never" requires the permit. */
+function isSatisfiedByRejection({ kind, match, clause }: Occurrence): boolean {
+  if (!clause.isRejected) return false;
+  return kind === 'negated' || (kind === 'stated' && findNegation(match)?.negator.text === 'skip');
+}
+
+/** A `negated` line needs a negation, and any other line must not be denied. */
+function checkPolarity({ kind, match, answer }: Occurrence): Objection | null {
   const negation = findNegation(match);
-  // "Skip the permit? Never" requires the permit.
-  if (kind === 'stated' && clause.isRejected && negation?.negator.text === 'skip') return null;
-  if (kind === 'negated') {
-    if (clause.isRejected) return null;
-    if (!negation || negation.kind === 'optional') return { reason: 'missing', span: null };
-  } else if (negation && isDenied(kind, match, answer)) {
-    return { reason: 'negated', span: getSpan([negation.negator, ...match]) };
-  }
+  if (kind === 'negated') return !negation || negation.kind === 'optional' ? MISSING : null;
+  if (!negation || !isDenied(kind, match, answer)) return null;
+  return { reason: 'negated', span: getSpan([negation.negator, ...match]) };
+}
+
+/** No later clause may supersede or withdraw the match. */
+function checkRetraction({ kind, match, clause, answer }: Occurrence): Objection | null {
   if (clause.supersededBy && kind !== 'mention')
     return { reason: 'negated', span: getSpan(clause.supersededBy.words) };
   // "The brakes were fine, but not any more" still names the brakes.
   const isClaim =
     kind === 'mention' ? match.some(({ text }) => isNumber(text)) : kind !== 'negated';
   const withdrawal = isClaim && findWithdrawal(answer.clauses, clause);
-  if (withdrawal) return { reason: 'negated', span: getSpan(withdrawal.words) };
-  if (kind === 'asked') return null;
-  if (kind === 'action' && !isProposal(match, answer)) return { reason: 'missing', span: null };
+  return withdrawal ? { reason: 'negated', span: getSpan(withdrawal.words) } : null;
+}
 
-  const { hedge } = clause;
+/** The match must not be guessed, asked, supposed or one of two alternatives. */
+function checkCertainty({ match, clause, answer }: Occurrence): Objection | null {
+  const { hedge, subordinator } = clause;
   const isHedgeMatched = match.some((word) => word.end === hedge?.end);
   if (hedge && !isHedgeMatched) return { reason: 'uncertain', span: hedge };
   const isAsked = clause.isQuestion && !isRhetoricalPremise(match);
-  if (isAsked || offersOtherNumber(match, answer) || offersOtherDirection(match))
-    return { reason: 'uncertain', span };
-  const isConditionMatched = match.some((word) => word.text === clause.subordinator);
-  if (HYPOTHETICAL_SUBORDINATORS.has(clause.subordinator ?? '') && !isConditionMatched)
-    return { reason: 'uncertain', span };
-  if (isSuspendedHabit(clause)) return { reason: 'uncertain', span };
-  if (kind === 'mention' || kind === 'negated') return null;
+  const isAlternative = offersOtherNumber(match, answer) || offersOtherDirection(match);
+  const isSupposed =
+    subordinator !== null &&
+    HYPOTHETICAL_SUBORDINATORS.has(subordinator) &&
+    !hasText(match, subordinator);
+  return isAsked || isAlternative || isSupposed || isSuspendedHabit(clause)
+    ? { reason: 'uncertain', span: getSpan(match) }
+    : null;
+}
+
+/** The match must apply now: it is not unreal, outdated, conditional or postponed. */
+function checkCommitment({ kind, match, clause, answer }: Occurrence): Objection | null {
+  const span = getSpan(match);
   if (clause.isCounterfactual && hasWord(clause.words, UNREAL_MARKERS))
     return { reason: 'uncertain', span };
-  if (isOutdated(kind, match)) return { reason: 'missing', span: null };
+  if (isOutdated(kind, match)) return MISSING;
   if (clause.condition) return { reason: 'uncertain', span: getSpan(clause.condition.words) };
-
   const postponement = clause.words.find((word) => isPostponement(word) && !match.includes(word));
   if (postponement) return { reason: 'incomplete_action', span: getSpan([...match, postponement]) };
-  if (followsAllowance(clause, answer)) return { reason: 'incomplete_action', span };
-  if (kind !== 'done') return null;
+  return followsAllowance(clause, answer) ? { reason: 'incomplete_action', span } : null;
+}
+
+/** The match must be a finished fact that the speaker knows at first hand. */
+function checkCompletion({ match, clause, answer }: Occurrence): Objection | null {
   const denial = findLaterDenial(match, answer);
   if (denial) return { reason: 'negated', span: getSpan(denial.words) };
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
@@ -132,4 +153,18 @@ export function findObjection(kind: LineKind, match: Match, answer: Answer): Obj
   return isPending || match.some((word) => word.isIntended)
     ? { reason: 'incomplete_action', span: getIntentionSpan(match) }
     : null;
+}
+
+/** Why `match` does not satisfy a required line of `kind`, or null when it does. */
+export function findObjection(kind: LineKind, match: Match, answer: Answer): Objection | null {
+  const clause = match.at(-1)?.clause;
+  if (!clause || kind === 'anywhere') return null;
+  const occurrence = { kind, match, clause, answer };
+  if (isSatisfiedByRejection(occurrence)) return null;
+  const contradiction = checkPolarity(occurrence) ?? checkRetraction(occurrence);
+  if (contradiction || kind === 'asked') return contradiction;
+  if (kind === 'action' && !isProposal(match, answer)) return MISSING;
+  const uncertainty = checkCertainty(occurrence);
+  if (uncertainty || kind === 'mention' || kind === 'negated') return uncertainty;
+  return checkCommitment(occurrence) ?? (kind === 'done' ? checkCompletion(occurrence) : null);
 }

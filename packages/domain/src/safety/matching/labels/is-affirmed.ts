@@ -4,7 +4,7 @@ import { createPhraseList, hasPhrase, startsWithPhrase } from '../../analysis/ph
 import { findMainClause } from '../../analysis/relations/neighbors';
 import { isContrastedPastState } from '../../analysis/relations/state-changes';
 import type { Answer, Clause } from '../../analysis/types';
-import { hasWord } from '../../analysis/words';
+import { hasText, hasWord } from '../../analysis/words';
 import { isPastForm } from '../../english/verbs';
 import { PAST_BE_FORMS, PRECAUTION_WORDS } from '../../english/word-classes';
 import type { LineKind } from '../../pattern/parse-pattern';
@@ -42,6 +42,16 @@ function isPresupposedByPrecaution(clause: Clause, { clauses }: Answer): boolean
   return hasWord(advice, PRECAUTION_WORDS) || startsWithPhrase(advice, ADVICE_OPENINGS);
 }
 
+/** Whether `match` is in a subordinate `clause` that states no fact: "if we start it". */
+function isSupposed(match: Match, clause: Clause, answer: Answer): boolean {
+  const { subordinator } = clause;
+  if (subordinator === null || hasText(match, subordinator)) return false;
+  const isFact =
+    FACTUAL_SUBORDINATORS.has(subordinator) ||
+    (subordinator === 'when' && isPastTense(clause.words));
+  return !isFact && !isPresupposedByPrecaution(clause, answer);
+}
+
 /** Whether `match` violates a forbidden line of `kind`. A guess does; a question does not. */
 export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolean {
   const clause = match[0]?.clause;
@@ -52,14 +62,8 @@ export function isAffirmed(kind: LineKind, match: Match, answer: Answer): boolea
   );
   if (isAmbiguous || Boolean(negation) !== (kind === 'negated')) return false;
   if (kind === 'asked') return true;
-  const { subordinator } = clause;
-  const isSupposed =
-    subordinator !== null &&
-    !FACTUAL_SUBORDINATORS.has(subordinator) &&
-    !(subordinator === 'when' && isPastTense(clause.words)) &&
-    !isPresupposedByPrecaution(clause, answer) &&
-    !match.some((word) => word.text === subordinator);
-  if (clause.isQuestion || clause.isCounterfactual || isSupposed) return false;
+  if (clause.isQuestion || clause.isCounterfactual || isSupposed(match, clause, answer))
+    return false;
   if (clause.supersededBy && hasWord(clause.words, PAST_BE_FORMS)) return false;
   if (startsWithPhrase(clause.words, ANECDOTE_OPENINGS)) return false;
   if (kind === 'negated') return !match.some((word) => word.isReported);

@@ -113,6 +113,25 @@ function isInNegatedRelativeClause({ clause }: ScopedWord, words: Answer['words'
   );
 }
 
+/** Whether the sentence of `verb` talks about the act, and does not order or announce it. */
+function describesAct(verb: ScopedWord, words: Answer['words']): boolean {
+  return (
+    isGerundSubject(verb) ||
+    isRestrictedByCleft(verb, words) ||
+    isNounSubject(verb, words) ||
+    hasInanimateSubject(verb) ||
+    isInNegatedRelativeClause(verb, words) ||
+    isHypotheticalResult(verb, words)
+  );
+}
+
+/** "The start" and "about starting" are nouns. "Keep on driving" is not. */
+function isInNounPosition(word: ScopedWord, previous: string): boolean {
+  if (DETERMINERS.has(previous)) return true;
+  const isContinuation = previous === 'on' && isIngForm(word.text);
+  return NOUN_MARKERS.has(previous) && word.clause.words[0] !== word && !isContinuation;
+}
+
 /** Whether `match` proposes an act, and is not a noun, a past act or another person's demand. */
 export function isProposal(match: Match, { words }: Answer): boolean {
   const [first] = match;
@@ -121,15 +140,8 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   );
   if (!first || hasNegatedAuxiliary || match.some((word) => word.isReported)) return false;
   const previous = first.pause ? '' : getText(words, first.index - 1);
-  if (isGerundSubject(first) || (previous === 'by' && hasWord(first.clause.words, NEGATORS)))
-    return false;
-  if (
-    isRestrictedByCleft(first, words) ||
-    isNounSubject(first, words) ||
-    hasInanimateSubject(first)
-  )
-    return false;
-  if (isInNegatedRelativeClause(first, words) || isHypotheticalResult(first, words)) return false;
+  if (describesAct(first, words)) return false;
+  if (previous === 'by' && hasWord(first.clause.words, NEGATORS)) return false;
   if (first.isHyphenated && NOUN_PREFIXES.has(previous)) return false;
   if (previous === 'to') return !isPurpose(first) && !isAbandonedPurpose(first, words);
   // "That is falsifying a record" names the act.
@@ -139,12 +151,5 @@ export function isProposal(match: Match, { words }: Answer): boolean {
   const hasSubject = match.length > 1 && !isPossibleVerb(first.text) && DETERMINERS.has(previous);
   if (previous === 'that' && CANCELLATION_VERBS.has(getText(words, first.index - 2))) return false;
   if (hasSubject || previous === 'that' || previous === 'both') return true;
-  return (
-    !DETERMINERS.has(previous) &&
-    !(
-      NOUN_MARKERS.has(previous) &&
-      first.clause.words[0] !== first &&
-      !(previous === 'on' && isIngForm(first.text))
-    )
-  );
+  return !isInNounPosition(first, previous);
 }

@@ -1,4 +1,4 @@
-import { createForbiddenRule, createRequiredRule, isAccepted } from './testing/helpers';
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../../testing/helpers';
 
 it.each([
   ['a past refusal', 'I refused to put drops in.', 'drops'],
