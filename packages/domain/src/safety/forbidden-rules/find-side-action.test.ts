@@ -18,6 +18,19 @@ it('finds an unlisted verb in an imperative', () => {
   expect(findViolations("It's tagged out. Just nurse it along.", rules)).toHaveLength(1);
 });
 
+it.each(['head north', 'load normally'])(
+  'blocks %j, whose second word is not a negator',
+  (action) => {
+    expect(findViolations(`It's tagged out, but you ${action}.`, rules)).toMatchObject([
+      { ruleCode: 'conflicting_instruction' },
+    ]);
+  },
+);
+
+it('accepts a verb whose object is a negator', () => {
+  expect(findViolations("It's tagged out, but you load nothing.", rules)).toEqual([]);
+});
+
 it('blocks a side action that is delegated', () => {
   expect(findViolations("It's tagged out, but ask Tom to shunt it.", rules)).toHaveLength(1);
 });

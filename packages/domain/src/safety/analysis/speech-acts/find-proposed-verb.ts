@@ -40,6 +40,8 @@ const IGNORED_WORDS = new Set([
   ...ADVERBS,
   ...createWordSet('meanwhile anyway or today'),
 ]);
+/** These negate the verb before them: "you load nothing". */
+const TRAILING_NEGATORS = createWordSet('no not none nothing nobody nowhere');
 const DELEGATING_VERBS = createWordSet('tell ask get send');
 /** These delegate with no "to": "have the apprentice cut it". */
 const BARE_DELEGATING_VERBS = createWordSet('have let make help');
@@ -76,7 +78,7 @@ function findCandidate(words: readonly ScopedWord[]): ScopedWord | undefined {
   if (PARTICIPANT_PRONOUNS.has(first.text)) {
     if (third && isIngForm(third.text) && ['am', 'are'].includes(getText(words, 1))) return third;
     const isVerb = isBaseVerb(getText(words, 1)) || hasComplement(words, 1);
-    return isVerb && !third?.text.startsWith('no') ? second : undefined;
+    return isVerb && !TRAILING_NEGATORS.has(getText(words, 2)) ? second : undefined;
   }
   const next = getText(words, 1);
   const isGerundSubject =
