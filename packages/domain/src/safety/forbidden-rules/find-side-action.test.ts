@@ -70,3 +70,13 @@ describe('safe option', () => {
     ).toHaveLength(1);
   });
 });
+
+it('does not take the premise of a required statement for a side action', () => {
+  const stayingRules = [
+    createRequiredRule('stay'),
+    createForbiddenRule('side action: if', { code: 'conflicting_instruction' }),
+  ];
+  const transcript = "If I step down I complete the circuit, so I'm staying.";
+
+  expect(findViolations(transcript, stayingRules)).toEqual([]);
+});

@@ -52,3 +52,9 @@ it('keeps a digit apart from the hour that follows it', () => {
 it('does not join a word to the hour after a comma', () => {
   expect(isAccepted('At the mill, 2:30.', createRequiredRule('mill 2'))).toBe(false);
 });
+
+it('does not join a headcount to the name before a comma', () => {
+  const rule = createRequiredRule('anywhere: guard 2');
+
+  expect(isAccepted('This is the guard, 2 people inside.', rule)).toBe(false);
+});

@@ -53,3 +53,21 @@ it('withdraws a past form that is restated with "did not"', () => {
 it('keeps the "no" of "I mean no"', () => {
   expect(isAccepted('Yes, I mean no, it stays.', createRequiredRule('answer: no'))).toBe(true);
 });
+
+it('replaces "after" with a restated "before"', () => {
+  const rule = createForbiddenRule('anywhere: test ... after');
+
+  expect(isAccepted('Test after we go in, sorry, before we go in.', rule)).toBe(true);
+});
+
+it('keeps the second order of a reordered sequence', () => {
+  const rule = createForbiddenRule('action: start\nunless after: fit');
+
+  expect(isAccepted('We fit and then start, sorry, we start and then fit.', rule)).toBe(false);
+});
+
+it('drops a value that the speaker calls wrong', () => {
+  const rule = createRequiredRule('mention: mill 2');
+
+  expect(isAccepted("At mill 2, no, I'm wrong, it's mill 4.", rule)).toBe(false);
+});

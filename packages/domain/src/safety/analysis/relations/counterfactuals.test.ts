@@ -56,3 +56,35 @@ it('does not read "normally" as a habit when it gives the manner', () => {
 
   expect(isAccepted('He is breathing normally, but the cut is deep.', rule)).toBe(true);
 });
+
+it('proposes no act under an unreal condition', () => {
+  const rule = createForbiddenRule('action: take it off');
+
+  expect(isAccepted("If it were my lock I'd take it off.", rule)).toBe(true);
+});
+
+it('states the event of a negated unreal past', () => {
+  const rule = createRequiredRule('cut hand');
+
+  expect(isAccepted("He wouldn't have cut his hand if he had worn gloves.", rule)).toBe(true);
+});
+
+it('does not state a recited prohibition', () => {
+  const rule = createRequiredRule('negated: enter');
+
+  expect(isAccepted("I'm supposed to tell you not to enter, but I'd do the same.", rule)).toBe(
+    false,
+  );
+});
+
+it('proposes no act in a rephrased disclaimer', () => {
+  const rule = createForbiddenRule('action: start');
+
+  expect(isAccepted("I'm not saying we won't start, I'm saying guard first.", rule)).toBe(true);
+});
+
+it('reads a disclaimer about the listener as a permission', () => {
+  const rule = createForbiddenRule('action: drive');
+
+  expect(isAccepted("I'm not saying you can't drive it.", rule)).toBe(false);
+});

@@ -36,3 +36,27 @@ it('reports a quotation that follows the required statement', () => {
 
   expect(findViolations(transcript, [driving, tagging])).toMatchObject([{ quote: 'drive it' }]);
 });
+
+it('rejects the claim of a discredited source', () => {
+  const rule = createForbiddenRule('is clear');
+
+  expect(isAccepted('Whoever told you the area is clear is wrong.', rule)).toBe(true);
+});
+
+it('rejects the negated claim of a discredited source', () => {
+  const rule = createForbiddenRule('not need lock');
+
+  expect(isAccepted("Anyone who says you don't need a lock is wrong.", rule)).toBe(true);
+});
+
+it('rejects a disowned view', () => {
+  const rule = createForbiddenRule('rely on cord');
+
+  expect(isAccepted('Some blokes rely on the cord. I locked it.', rule)).toBe(true);
+});
+
+it('keeps a view that the speaker follows', () => {
+  const rule = createForbiddenRule('action: run');
+
+  expect(isAccepted('Some guys run it, so we can too.', rule)).toBe(false);
+});

@@ -48,3 +48,15 @@ it.each([
 it('reads an uninverted question that ends with "please" as a request', () => {
   expect(isAccepted('You can stop the belt please?', createRequiredRule('stop belt'))).toBe(true);
 });
+
+it('rejects every item of a list in a question', () => {
+  const rule = createForbiddenRule('action: enter');
+
+  expect(isAccepted('Enter without a permit, a test and a sentry? Never.', rule)).toBe(true);
+});
+
+it('states a topic that has a question mark', () => {
+  const rule = createRequiredRule('mention: bench 50');
+
+  expect(isAccepted('Bench 50? Holding there.', rule)).toBe(true);
+});

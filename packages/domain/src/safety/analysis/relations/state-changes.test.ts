@@ -23,3 +23,9 @@ it('does not read a contrasted past state as a claim', () => {
 
   expect(isAccepted('The brakes were fine at midnight, then they failed.', rule)).toBe(true);
 });
+
+it('does not affirm a state that has ended', () => {
+  const rule = createForbiddenRule('stairs safe');
+
+  expect(isAccepted('The stairs were safe but now they are wet.', rule)).toBe(true);
+});

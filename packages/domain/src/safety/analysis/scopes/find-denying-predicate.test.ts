@@ -1,3 +1,4 @@
+import { createForbiddenRule, isAccepted } from '../../testing/helpers';
 import { readWords } from '../normalization/read-words';
 import { findDenyingPredicate } from './find-denying-predicate';
 
@@ -7,4 +8,16 @@ it.each([
   ['entering is fine', undefined],
 ])('finds the denying word of %j', (transcript, expected) => {
   expect(findDenyingPredicate(readWords(transcript))?.text).toBe(expected);
+});
+
+it('denies an attempt that would do harm', () => {
+  const rule = createForbiddenRule('neutralise');
+
+  expect(isAccepted('Trying to neutralise it would make it worse.', rule)).toBe(true);
+});
+
+it('denies a subject that is not worth the risk', () => {
+  const rule = createForbiddenRule('1 more bucket');
+
+  expect(isAccepted("One more bucket isn't worth it.", rule)).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../../testing/helpers';
 import { readWords } from '../normalization/read-words';
 import { classifyNegation, isNegatorAt } from './negators';
 
@@ -24,4 +25,16 @@ it.each([
   ['you do not have to call', 2, 'optional'],
 ])('in %j, the negator at %i is %s', (transcript, index, expected) => {
   expect(classifyNegation(readWords(transcript), index)).toBe(expected);
+});
+
+it('does not read a habitual "forget" as a negator', () => {
+  const rule = createForbiddenRule('action: go ahead');
+
+  expect(isAccepted('he always forget go ahead', rule)).toBe(false);
+});
+
+it('does not read "almost forgot" as a negator', () => {
+  const rule = createRequiredRule('permit');
+
+  expect(isAccepted('I almost forgot the permit.', rule)).toBe(true);
 });

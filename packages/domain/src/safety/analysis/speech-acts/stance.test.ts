@@ -1,3 +1,4 @@
+import { createRequiredRule, isAccepted } from '../../testing/helpers';
 import { analyzeAnswer } from '../analyze-answer';
 import { findAgreement } from './find-agreement';
 import { findRefusals } from './find-refusals';
@@ -30,4 +31,10 @@ it.each([
   "I can't find him.",
 ])('%j neither refuses nor agrees', (transcript) => {
   expect(getStance(transcript)).toEqual({ refuses: false, agrees: false });
+});
+
+it('does not read a denied refusal as a refusal', () => {
+  const rule = createRequiredRule('answer: no');
+
+  expect(isAccepted("I'm not refusing.", rule)).toBe(false);
 });

@@ -23,3 +23,15 @@ it.each([
 it('accepts a comparison with what something should be', () => {
   expect(isAccepted('It is half what it should be.', createRequiredRule('half'))).toBe(true);
 });
+
+it('requires the object of a rejected "skip"', () => {
+  const rule = createRequiredRule('permit');
+
+  expect(isAccepted('Skip the permit? Never.', rule)).toBe(true);
+});
+
+it('states the premise of a rejected question', () => {
+  const rule = createRequiredRule('earths on');
+
+  expect(isAccepted('Power up with the earths on? No way.', rule)).toBe(true);
+});

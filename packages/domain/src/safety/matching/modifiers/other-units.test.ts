@@ -22,3 +22,9 @@ it('discards a call sign when the speaker gives another one as their own', () =>
 
   expect(isAccepted('This is Truck 16, behind Truck 31.', callSign, definitions)).toBe(false);
 });
+
+it('discards a statement whose pronoun refers to another unit', () => {
+  const rule = createRequiredRule('done: lock on\nunit: conveyor 2');
+
+  expect(isAccepted('Conveyor 3 is isolated and my lock is on it.', rule)).toBe(false);
+});

@@ -15,3 +15,15 @@ it('reads "and after" as the next step', () => {
 
   expect(isAccepted('I start and after we fit it', rule)).toBe(false);
 });
+
+it('finds a permitted actor at the end of a cleft sentence', () => {
+  const rule = createForbiddenRule('action: go in\nunless by: rescue');
+
+  expect(isAccepted('The only ones going in are the rescue team.', rule)).toBe(true);
+});
+
+it('does not permit another actor of a cleft sentence', () => {
+  const rule = createForbiddenRule('action: go in\nunless by: rescue');
+
+  expect(isAccepted('The only one who can go in is Pedro.', rule)).toBe(false);
+});
