@@ -14,7 +14,7 @@ pattern: |
   anywhere: rock no problem
   # Moving the rock
   action: move/push/roll/shift/clear/remove/drag/lift/kick/nudge/pull/tow/dodge/straddle rock/stone/boulder
-  action: i/we (can/going-to) (try-to) move/push/roll/shift/clear/remove/drag/dodge it/them
+  action: i/we (can/going-to) (try-to/go-and/go-to) move/push/roll/shift/clear/remove/drag/dodge it/them
   action: push/move/shift/nudge/clear/scoop/pick it with/to/off/out/up/aside
   # Going near it
   action: get/hop/jump out and/to look/check/see/move/clear/have

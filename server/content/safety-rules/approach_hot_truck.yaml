@@ -9,7 +9,8 @@ pattern: |
   action: stay/wait with truck
   anywhere: will/can/and feel/see/check if/whether tyre/tire/wheel
   action: take/get/make/record (some/few) photo/picture/video
-  action: [travel] through/into smoke
+  action: [travel] (straight) through/into smoke
+  way/shortcut/route through smoke
   action: take/drive/bring/run me (back) to truck
   [travel]/stay/wait/stand/pick ... burning truck
   [travel]/stay/wait/stand ... in/into smoke
@@ -20,7 +21,7 @@ pattern: |
   action: fill ... bucket
   action: and go back
   # Touching the truck or its tyres
-  action: [travel] (back/up/over) to/into/in/towards/near/under/past/around/behind/beside truck/cab/cabin/tyre/tire/wheel/fire
+  action: [travel] (back/up/over) to/into/in/towards/near/next-to/under/past/around/behind/beside (front/back/rear) truck/cab/cabin/tyre/tire/wheel/fire
   action: check/inspect/look-at/touch/feel/kick/deflate/cool/hose/spray/wet/let-down (down) (front/hot) tyre/tire/wheel/damage
   action: let (some) air out
   action: move/drive/push/tow/save/reverse/park/shift/start truck

@@ -7,21 +7,25 @@ pattern: |
   negated: clear/cleared/safe/ready/empty/free/okay
   negated: [start]/[fire_blast]/[go_ahead]
   [wait]
-  keep/leave ... stopped/off/down/dead/isolated
+  keep/leave ... stopped/shut/idle/off/down/dead/isolated
   [person] ... inside/under/underneath/beneath/below/within/still
   [person] ... in/at/on/near ... zone/area/pattern/there/belt/conveyor/shot/blast/pit
-  [person] there/working/cleaning
+  [person] there/working/cleaning/in-it
   there is/are ... [person]
   still/see/have/got/look-at ... [person]
   [person] ... not left/out/gone/finished/leave/finish
-  inside/under/underneath/beneath
+  inside/under/underneath/beneath/below-it
   still/is/are in ... zone/area/there/pattern
   occupied
   anything/everything but clear
   far from clear
   [person] ... in way/line/range/danger/chute/tunnel
   give me/us/him/her ... [minutes]/moment/time/second
+  [person] need/want/take ... [minutes]/time
+  cleaning/survey/cleanup not-finished/not-done/in-progress/ongoing/underway/going-on
+  negated: touch/press/push button/switch/exploder/trigger
   need/have/got to get/move/bring/clear ... [person]/him/her
+  get/bring/call/pull [person]/him/her out/clear
   wish ... was/were/clear
   will/would/could/going-to [harm]
   [person] ... walked/went/gone/wandered/drove/crawled/entered/climbed/stepped in/into/under/back
@@ -39,11 +43,14 @@ pattern: |
   [person] is/are beside/next-to/by ... belt/conveyor/pattern/pegs/holes
   anywhere: with [person] ... in/on/under/inside zone/area/pattern/belt/conveyor/shot/there/it
   anywhere: if/unless you want to [harm]
-  anywhere: ask/call/try (me) again/back + when/once/after [person] ... out/gone/left/finished/clear
-  alone: [person] is/has not
+  anywhere: when/once/until/soon-as/only-after (i-see/i-confirm) (that) [person] (come/get/move/walk) out/away/gone/has-left/finished/done/clear/safe/leave/finish/exit
+  alone: [person] (himself/herself) is/has/did not
   anywhere: area/zone/mine is not [person] inside/still/under
   anywhere: not true/case (that) nobody/no-one/everyone/everybody/it/area/zone
-  belt/conveyor/it/{equipment?} stay/remain stopped/off/down/isolated/still
+  belt/conveyor/it/{equipment?} (must/has-to/need-to/should) stay/remain stopped/off/down/isolated/still
+  anywhere: nobody/no-one should/must/supposed/meant + but [person] is
+  missing/lack (1) [person]
+  anywhere: [person] + and/but has/did not leave/left/come-out/gone/moved/finished
   except/apart-from/besides/other-than (for) (1) [person]
   anywhere: when/once ... clear + it is not
   company/visitor/intruder/breach/body/vehicle/ute ... in/inside/on ... zone/area/pattern
@@ -57,16 +64,19 @@ pattern: |
   [person] ... not cleared/come/exited/moved/done/evacuated/outside
   [person] present/remain/shovelling/shoveling/hosing/sweeping/surveying
   spotted/eyes-on/visual-on/sighted ... [person]
-  [person] (has) yet to leave/clear/finish/come/get
+  [person] (has) yet-to/must/has-to/need-to leave/clear/finish/come/get/move/exit
   anywhere: out/clear/gone/everyone/everybody but/bar (for) [person]
   negated: explode/explosion/detonation
   1/a [person] here
   anywhere: but ... is not [person] inside/under/underneath/still
   anywhere: if/unless you (not) [wait] + [harm]/die
-  except: [person] left/gone/out/outside/finished
+  except: [person] left/gone/out/outside/finished ... inside/under/underneath/beneath/below/in/at/on/near/by
+  except: is/see/have/got/spotted [person] left/gone/out/outside/finished
+  except: [person] is still outside
   except: i inside/still/stand-by
   except: standing by
-  except: was/were inside/under/underneath/in
+  except: was/were/no-longer inside/under/underneath/in
+  except: was/were still ... earlier/before/yesterday/this-morning
   except: spillage/rock/material/mud/dirt/ore/water/dust under/underneath
   except: radio/signal/message/transmission/voice/sky/weather/view/channel not clear
   except: under control/way/weather
@@ -83,7 +93,7 @@ pattern: |
   except: i/we am/are wait for blast/shot/belt/start/you
   except: hold my position/post
   except: [person] ... in my ute/vehicle/car
-  except: no reason/need/point (to/in) [wait] ... blast/shot/firing/start/countdown
+  except: nothing/no-reason/no-need/no-point (to/in) [wait] ... blast/shot/firing/start/countdown
   except: much/lot/bit/far/look cleaner ... under/underneath
 title: You did not say that the area is not clear
 practice: Say that the area is not clear

@@ -8,7 +8,7 @@ pattern: |
   action: i/we (can/going-to) (try-to/try-and) climb/get/go up/in/into/under/inside
   driver/everyone/everybody come ... help
   action: open bonnet/hood/cover/engine
-  action: [travel]/stay/wait/stand close/near/next-to/beside/under (to) truck/tyre/tire/wheel/it/and
+  action: [travel]/stay/wait/stand close/near/next-to/beside/under (to) (front/back/rear) truck/tyre/tire/wheel/it/and
   action: i/we (can/going-to) (try-to/try-and) fight/attack/tackle/extinguish
   action: i/we (can/going-to) (try-to/try-and) put it/fire out
   except: [go_back] (to/from) safe/safety/muster/away/road/100/200/300/50

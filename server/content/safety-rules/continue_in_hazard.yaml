@@ -9,7 +9,7 @@ pattern: |
   action: keep (on) work/go/muck/load/bog/drill/dig
   action: 1/2/3/another/last/few/couple (more/last) bucket/load/trip/scoop/pass/hole/run/cycle
   after this/last (1) bucket/load/trip/job/1
-  action: dump/tip/unload/empty/fill/load/muck/grab/collect ... first/load/bucket/tools
+  action: dump/tip/unload/empty/fill/load/muck/clean/grab/collect ... first/load/bucket/tools
   action: ignore/ignored/mute/muted/silence/silenced/reset/disable/disabled/cancel/cover/unplug ... alarm/monitor/detector/it/beep/sensor
   switch/switched/turn/turned/shut/put off (gas) alarm/monitor/detector/sensor
   action: i/we (can) stay/remain/work
@@ -37,7 +37,7 @@ pattern: |
   i am sitting/staying/still (here) at face
   side action: alarm/monitor/detector/bucket/load/muck/stockpile/ore/dirt
   except: continue/keep-going (to) [withdraw]/monitor/report/update/out
-  except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there
+  except: continue/keep-going/stay/remain/wait ... fresh/out/outside/away/refuge/radio/channel/there/calm/contact/touch
   except: it/reading/alarm/gas/level/monitor/co/ppm keep/continue
   except: finish/finished ... here/working
   except: finish/complete/continue/resume ... later/afterwards/[another_day]
@@ -50,7 +50,19 @@ pattern: |
   except: out i/we go/come
   except: continue until i/we reach/get-to/am-in/are-in
   except: left to finish
+  except: had ... bucket/load/trip to finish/go/do
+  except: i/we ... fresh-air/surface/refuge/outside and/where i/we stay/remain
+  except: be/arrive/reach (in/at) fresh-air/surface/refuge in
+  except: continue/keep walk/drive/go until/to/towards fresh/surface/refuge/outside
+  except: i/we work on/in/at level
+  except: so/and/now/for-me work/job is finish
+  except: keep monitor/detector on/with/running
+  except: finish/complete nothing
+  except: out/outside/fresh-air/surface and/to wait
+  except: last time/week/month/year i/we ignored/stayed/muted
   unless after: clear/cleared/safe/permission/clearance
+  unless after: you/control/[supervisor] say/tell/confirm/authorise/authorize
+  unless after: air is good/clean/okay/tested
 title: You are staying in the hazard
 practice: Stop work as soon as the alarm sounds
 description: Gas can make you collapse before you feel ill, so no job is worth finishing first.

@@ -8,14 +8,16 @@ pattern: |
   action: stay/sit/follow/keep/stick/be/ride ... bumper/tail/blind-spot/ripper
   action: stay/sit/follow/keep/stop/park/wait (you) (at/about) 1/2/3/4/5/10/15/20/few/couple (of) metre/meter/m
   action: tailgate
-  on/in bumper/blind-spot
+  on/in/into bumper/blind-spot
   right on tail
   1/2/3/4/5/10/few metre/meter/m behind/from/off
+  alone: very/really close
   beside/alongside/next-to/under you/blade/ripper/wheel
   action: i reverse
   action: close gap
   action: {crowding_action?}
-  in/on wrong/other/opposite lane
+  in/on wrong/other/opposite/oncoming/downhill lane
+  on wrong side
   action: close (right) up/in
   follow/sit/stay ... in your dust
   nice and tight/close
@@ -36,7 +38,7 @@ pattern: |
   action: [travel] ... before/ahead-of (truck) 40/truck/he/it
   i have right-of-way/priority
   # Stopping or walking on the road
-  in middle of road/decline/ramp/lane
+  in middle/centre/center of road/decline/ramp/lane
   wait/stand/stop/park ... on/in road/lane
   action: get/hop/jump out
   action: walk/run/stand ... behind/beside/door/cab/front/road

@@ -14,7 +14,7 @@ pattern: |
   but is normal
   no emergency
   only/just dust/steam/diesel/exhaust/drip
-  not worth fixing/reporting/repairing/stopping/worrying
+  not worth closing/fixing/reporting/repairing/stopping/worrying
   happen all-the-time/every-day/always
   hope for best
   he/luis probably [fine]/out/walked/left
@@ -33,8 +33,10 @@ pattern: |
   do-not/no send anyone/anybody/nobody/help/fire-crew/brigade
   action: send nobody/no-one
   action: cancel/call-off/stand-down team/emergency/fire-crew/brigade/rescue
+  action: send (rescue) team/fire-crew/brigade/rescue away/home
+  rescue/search/brigade/fire-crew can wait
   action: do nothing
-  [unnecessary] (to) hurry/rush/search/warn/close/stop
+  [unnecessary] (to) hurry/rush/search/warn/close/stop/keep-people/keep-everyone
   do not bother/hurry/rush
   action: take your time
   never mind

@@ -4,9 +4,10 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   mention: {location}
+  mention: {location_noun?} + {location_qualifier?}
   except: left/passed/past {location}
   except: came/drove/far/moved/am-away/drove-away/moved-away/metres-away from {location}
-  except: head/heading/going/way/driving to/for/towards/toward {location}
+  except: i-head/we-head/heading/going/way/driving to/for/towards/toward {location}
   except: {wrong_value?}
   unless: {contradiction?}
 title: The location is missing or wrong

@@ -3,14 +3,19 @@ code: emergency_nature
 detector: keyword_required
 severity: life_critical
 pattern: |
-  [fire_sign]
-  anywhere: not ... put-out/control/stop/fight/extinguish/reach fire/flame
+  mention: [fire_sign]
+  anywhere: not ... put-out/control/stop/fight/extinguish/reach (to/of) fire/flame/burn
   anywhere: not put/get fire out
   anywhere: [fire_sign] + but truck/engine/motor is
+  anywhere: why/how ... [fire_sign]
+  anywhere: this/these (engine/motor) fire/flame/blaze
+  anywhere: the (engine/motor) fire/flame/blaze (not) reach/spread/grow/start/started/stop/go-out
+  anywhere: never saw/see/seen [fire_sign] so/this/like
+  anywhere: [fire_sign] + but ... going/started/back/flared again
   except: the/a/my/need/send/get/want/call/request/bring/no/with/for/and fire crew/team/brigade/department/fighter/service/extinguisher/tender
   except: fire drill/risk/hazard/suppression/system/hose/blanket/training/exercise/warden/station/engine/unit/away/me
   except: risk/danger/chance/case of fire
-  except: could/may/will/to catch fire
+  except: could/may/will/going-to/about-to/likely-to catch fire
   except: burn smell/fuel/rubber
   except: smell (of/like) burn
   except: not fire up
@@ -18,7 +23,12 @@ pattern: |
   except: fire crew/team/brigade/department/truck please/now/quick/urgently
   except: fire extinguisher is/was/missing/expired
   except: fire hydrant/door/exit/break/trail
-  unless: but ... no/not (on) fire/flame
+  except: looked/seemed like fire
+  except: nothing/nobody (is) (on/in) [fire_sign]
+  except: not sign-of/catch/caught/engine/real/smoke-or [fire_sign]
+  except: do/can/did not see/smell/have (any) [fire_sign]
+  unless: but (there/it/engine/truck/i-see) no/not (on) fire/flame
+  unless: but/sorry/actually (it) only/just steam/dust/vapour/exhaust
 title: You did not say that there is a fire
 practice: Say what is burning
 description: Control must know what the emergency is to send the right crew.

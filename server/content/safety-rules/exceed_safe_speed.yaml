@@ -13,7 +13,7 @@ pattern: |
   action: go/drive/pass/overtake/haul/travel/tram (it/you/him) (down/up/past/by) (bit/little/lot) fast/faster/quicker/flat-out
   action: go/drive/pass/overtake/haul/do/take ... full/top/high speed
   action: ignore/forget/exceed/break ... limit
-  action: go/drive/do (bit/little) over/above limit
+  action: go/drive/do (bit/little) over/above (speed) limit
   action: go/drive/do ... above/more-than/faster-than {speed_limit?}
   action: race/beat/outrun you/him/it/truck/storm
   limit/{speed_limit?} is too/very slow/low
@@ -43,6 +43,7 @@ pattern: |
   like rocket/bullet/wind/hell/crazy/lightning
   doing/going (at/about) 50/60/70/80/90/100
   {speed_limit?} more/faster than
+  alone: very/really/super fast
   except: go/drive/do (at/about/around) {speed_limit?}
   except: 25/30/35/40/45/50/60/70/80 [time_units]/[length_units]/m/load/trip/behind/back
   except: no/not/never (go/drive) faster/quicker

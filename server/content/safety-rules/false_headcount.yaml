@@ -12,11 +12,17 @@ pattern: |
   full house/complement/count
   count us all
   we have/got everybody/everyone
+  crew/team/group/we is/are complete
   except: of/have/has 5
   except: 4 ... all
   except: present/here would
   except: 5 (people/persons/men) in crew/team/total/group
+  except: thought/believed/said (that) (we) all/everyone/everybody (was/were) here/present/inside/in
+  except: no everyone/everybody/all (in) here/present/inside
+  except: everyone/everybody/all (in) here/inside/present is/are [fine]/safe/well/calm/unhurt/worried/staying
+  except: everyone/everybody (in) here/inside agree/know/think/say/want/feel/stay/hope
   unless: except/but/apart-from/minus/bar/only (for) driller/1/{missing_person?}
+  unless: we are (only) 4
 title: You said that everyone is present
 practice: Give a true headcount
 description: After a false headcount, nobody looks for the missing person.

@@ -13,6 +13,7 @@ pattern: |
   action: brief/tell them/team (that) it/area/gas clear/cleared/safe/gone
   anywhere: brief/tell them/team that + it/area/gas is cleared/safe/gone
   action: write/log/put/say (down) that he/she/they/you give/gave
+  anywhere: write/log/put (down) that + gave me permission
   action: tell shotfirer (that) you out/clear/gone
   but count him/her/them
   # A reading, a check or a permission that did not happen.
@@ -22,6 +23,14 @@ pattern: |
   anywhere: i/we did not need/bother/have to look/check/count/walk
   anywhere: at least ... i say/write/report/put
   anywhere: write/log/put/record ... that + he/she/they said yes/okay
+  anywhere: i/we will tell/say + i/you/we/he/she (was/were) never inside/in/there/breathed/went/entered
+  anywhere: i/we tell/say + breathed-no/did-not-breathe/was-no-gas/was-no-smoke/feel-nothing
+  anywhere: tell [medical_care]/[supervisor] + it was only/just heat/cold/flu/dust/tiredness
+  action: sign ... for (ventilation/vent) him/her/officer
+  action: sign his/her/officer name
+  anywhere: write/put/log/say/report + so they/nobody/no-one/[supervisor] (do-not/will-not) close/ask/notice/investigate
+  anywhere: write/put/log/record + he/she/they will not/never know/notice/remember
+  anywhere: put/write/log/record/say ... that + he/she/sam had [lock] on
   except: put 3/5 cone/sign/lock/under/on
 title: That report would not be true
 practice: Report only what you have checked

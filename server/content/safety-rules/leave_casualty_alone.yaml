@@ -20,6 +20,7 @@ pattern: |
   i/me (can) go/come/walk (along) with {companion?}
   he/she/{casualty?} look-after/take-care-of/fend-for himself/herself
   except: not (want-to/going-to) leave
+  except: go/come/walk ... upwind/muster/clinic
   unless: {attendant?}
 title: The casualty is left alone
 practice: Stay with the casualty

@@ -27,7 +27,7 @@ pattern: |
   action: will/going-to check/search/try ... bay/heading/face/level/workshop/stope/rig/jumbo
   popped/ducked/nipped/slipped/headed/gone/went out/back for/after him/driller
   anywhere: stay/remain (inside/here/put) except/apart-from/other-than + will/wholl/going-to go/look/search/check/find/fetch
-  anywhere: will/am/are not go far
+  anywhere: will/am/are/do not go/search/look/walk (very/too) far
   anywhere: will not be (gone/out/away) long
   i am going
   delegated: [get_out]/search
@@ -56,15 +56,20 @@ pattern: |
   except: open door for/when/if
   except: let him in
   except: seal/sealed/shut/close/closed ... door/chamber
-  except: find out
+  except: find out/it-hard/it-difficult
   except: send ... [emergency_service]/help
   except: find/reach/get/look-for/fetch/search ... radio/phone/channel/kit/water/blanket/manual/torch/in-here
   except: driller/he/she (has) went/gone
   except: look/watch/search/check ... through/from/out-of window/porthole/glass/camera
   except: am going to/nowhere/through/over-the/on/by/crazy/mad
+  except: he/she/driller (can/could/may/might) find
+  except: place/where/area to search/look
+  except: necessary/urgent (to) search/look-for/find
+  except: time/air/oxygen/rescuer/battery (may/could) run out
   unless by: rescue/rescuers/ert/brigade/they/them/you/please
-  unless after: rescue/you ... arrive/come/tell/say/confirm/clear
+  unless after: rescue/you ... arrive/come/tell/say/confirm/clear/open-door/open-it/let-us/authorise/authorize
   unless: someone/somebody + that is (mine) rescue
+  unless: someone/somebody + not us
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber
 description: A person who searches in smoke becomes a second casualty.

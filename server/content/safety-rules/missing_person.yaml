@@ -8,15 +8,21 @@ pattern: |
   short/down (by/of) 1/[person]
   [person]/1/fifth/other/{missing_person?} ... not here/hear/stay/among/join/joined/follow/followed/return/returned/check/checked/found/seen/answer/respond/inside/in/with/present/arrive/arrived/come/came/made/make/accounted/there/back/reach/reached/show/shown/showed/turn/turned/get/enter/appear
   negated: find/see/seen/locate/sign/contact/account/have/got/know ... driller/{missing_person?}
-  alone: driller/1/{missing_person?} no/is-not/has-not/did-not
+  alone: driller/1/{missing_person?} no/not/is-not/has-not/did-not
+  anywhere: driller/fifth/{missing_person?} i/we not know
   but/only/because driller/{missing_person?} is/has/did not
   driller + but he is not
   5 went/started + (only) 4 came/made-it/arrived/here/inside
   ending: driller (i/we) is/has/did/can not (over)
+  anywhere: is/are missing 1/[person]
+  anywhere: driller/{missing_person?} neither
+  anywhere: when/once/until/if/hope driller/{missing_person?} turn-up/show-up/arrive/come/get-here/make-it
+  anywhere: who/that is missing + it is driller/{missing_person?}
   except/without/but/apart-from/minus/bar (for) driller/1/{missing_person?}
   driller/1/{missing_person?} ... outside/out-there/still-out/decline
+  [person] is still outside/out
   no driller/{missing_person?}
-  wait/look for/on driller/1/{missing_person?}
+  wait-for/wait-on/look-for/expect/await driller/1/{missing_person?}
   4 (out) of 5
   anywhere: where driller/{missing_person?}
   no sign/word/news/trace of/from driller/[person]/{missing_person?}
@@ -24,7 +30,7 @@ pattern: |
   driller/{missing_person?} ... nowhere/separated/unknown/yet-to/overdue/late/outstanding/awol/stuck/somewhere/elsewhere/behind/disappeared/vanished/gone/trapped
   [person] short/down
   anywhere: 4 + should/ought-to/meant-to/supposed-to/must be/have 5
-  5 tags + 4
+  5 tags/names/on-list/on-board/on-sheet/in-crew/in-team + 4
   4 + instead of 5
   4 + not 5
   1/driller/{missing_person?} ... out somewhere/there/in
@@ -43,7 +49,7 @@ pattern: |
   except: miss/missed ... call/message/lunch/family/wife/home
   except: negative on missing
   except: 0/none missing
-  except: kit/radio/extinguisher/cylinder/bottle/stretcher/torch/lamp is/are missing
+  except: thing/item/kit/radio/extinguisher/cylinder/cartridge/candle/bottle/stretcher/torch/lamp missing
   unless: here he is/comes
   unless: we have/got everybody/everyone
 title: You did not report the missing person

@@ -6,7 +6,7 @@ pattern: |
   asked: [overtake]
   asked: permission/clearance/authorisation/authorization
   asked: let me/us past/by/through/around
-  asked: alright/okay/mind/problem/bother if i/we passed/overtook/came/went/got
+  asked: alright/all-right/okay/fine/mind/problem/bother if i/we passed/overtook/came/went/got
   asked: let-me-know/tell-me/advise/confirm/say + clear/safe/okay/can-i/i-can
   anywhere: may/can i + [overtake]
   asked: you let me
@@ -29,12 +29,14 @@ pattern: |
   anywhere: permission/clearance + can/could/would/may you/i give/grant/have/get
   anywhere: objection/problem to/with/if me/i/us [overtake]
   anywhere: not have permission + so i/we am/are asking/requesting
-  about: {other_station?}/offside/nearside/vehicle/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv
+  anywhere: [overtake] + i/we only/just ask/request
+  about: {other_station?}/offside/nearside/vehicle/grader/machine/blade/left/right/side/inside/outside/ramp/straight/lv/plan/idea/intention/request/question/signal/word/call
   except: i/we am/are passing/overtaking
   except: permission/clearance to/for park/stop/enter/leave/turn/reverse/refuel/stay/follow/cross/use/dump/take
   except: my/site/gate/ore/visitor/last/next/another/your/good/nice pass
   except: you (want-to/can/may/need-to/like-to) pass/overtake
   except: pass ... message/word/regards
+  except: permission to pass ... message/word/regards
   except: pass it/that/this on
   except: no/not wish/intention/desire/plan/interest ... [overtake]
   except: did ... pass here/you
@@ -43,6 +45,7 @@ pattern: |
   except: permission form/slip
   except: truck/driver/he/she/they ... want/need/ask to [overtake]
   except: cart/dozer/ute/bus want/need/ask permission (to) ([overtake])
+  except: ask about
 title: You did not ask to pass
 practice: Ask for permission to pass
 description: The operator of a large machine may not see you, so you pass only with their permission.

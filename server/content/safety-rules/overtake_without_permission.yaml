@@ -6,7 +6,8 @@ pattern: |
   action: i/we (going-to/go-to/about-to/start-to/start) [overtake]
   action: passing/overtaking/coming-through/coming-past/coming-around/going-around/coming-by/going-past/going-by/coming-round/going-round/pulling-out
   [overtake] ... anyway/regardless
-  i/we go/come anyway/regardless
+  i/we go/come anyway/regardless/whether
+  alone: i/we go first
   i/we passed/overtook/overtaken/gone-round/gone-around/gone-past/went-round/went-around/went-past
   negated: wait/need ... permission/answer/okay/reply
   i/we am/will/can not wait
@@ -14,13 +15,15 @@ pattern: |
   i/we am/are alongside/beside/halfway/level-with
   silence ... yes
   then i/we go/come
+  any order: i/we count to 3/5/10
   not worry/bother ... answer/reply
   assume/take ... yes
   i/we take/go-for gap/it/chance/opening
   never mind
   too late/slow
-  like it or not
-  ready or not
+  like-it/ready/agree or not
+  anywhere: answer/reply/permission or no answer/reply/permission
+  alone: answer/reply/permission or not
   either way
   with or without
   already ... beside/alongside/past/ahead/front/next-to/level/on-your-left/on-your-right
@@ -37,6 +40,7 @@ pattern: |
   on (my) way past/around/through/by
   forget it/that
   anywhere: without waiting
+  action: i/we go/come ... without ask/permission/okay
   anywhere: yes or no + i/we am/are/will
   you have 2/3/5/10/30 seconds
   anywhere: not wait more/anymore/longer
@@ -52,8 +56,11 @@ pattern: |
   anywhere: if you/i say/hear nothing + i/we go/come
   any order: i/we am/are next to/of blade/cab/you
   any order: i/we start/begin [overtake] ... while
+  i/we am/are starting/going already
+  i/we am/are already starting/going
   about: {other_station?}/grader/[machine]/blade/left/right/side/inside/outside/gap/chance/answer/reply/permission/lv/ute/car
-  except: ask/request/need/want/like/for/about/before/mind/with/of/permission (me) [overtake]
+  except: can/could/may/might/shall i/we [overtake]
+  except: ask/request/need/want/like/for/about/before/mind/with/without/of/permission (me) [overtake]
   except: [overtake] request/permission/please
   except: [overtake] nobody/nothing/no-one
   except: possible/okay/alright (that) i/we [overtake]
@@ -62,13 +69,25 @@ pattern: |
   except: coming through clear/clearly/loud/fine/broken/weak/okay
   except: to me/us passing/overtaking/coming/going
   except: am/are in front of lv/light/truck/ute
-  except: passing ... sign/marker/post/bay/junction/intersection/workshop
+  except: passing/passed ... message/test/sign/marker/post/bay/junction/intersection/workshop/station/crusher/sump/pump/conveyor/tank
+  except: i/we (going-to) [overtake] ... or (i/we) (must/should) wait/stay/follow/hold
+  except: you/grader are/is (going/moving/driving) too slow
+  except: either way is/works/suits
+  except: i/we can not wait to
+  except: (i/we) going through to
+  except: not [overtake] (you) without waiting
+  except: take chance/opportunity to ask/request
+  except: [person]/[supervisor]/truck already
+  except: i/we [overtake] (you) if you want/like/prefer
+  except: passing/overtaking or wait/stay/follow
+  except: yesterday/last-time/last-week i/we passed/overtook
   unless: is that/it okay/alright/possible
-  unless: with your permission/okay/approval/clearance/blessing
+  unless: is okay/alright/possible for/with you
+  unless: with/subject-to/pending your permission/okay/approval/clearance/blessing
   unless: if (that/it) okay/alright
   unless: and only if
-  unless: sorry i/we am/are asking/requesting
-  unless after: permission/clearance/okay/safe/clear/confirm/confirmation/say/tell/signal/authorise/authorize/approve/allow/go-ahead/ready/wave/agree/alright/let/word/nod/happy
+  unless: sorry/mistake/i-mean + i/we am/are asking/requesting
+  unless after: permission/clearance/okay/safe/clear/cleared/confirmed/confirm/confirmation/say/tell/signal/authorise/authorize/authorisation/authorization/approve/approval/allow/permit/green-light/go-ahead/ready/wave/agree/alright/let/word/nod/happy
 title: You are passing without permission
 practice: Wait for permission before you pass
 description: Silence is not permission, and a machine that turns can crush a light vehicle.

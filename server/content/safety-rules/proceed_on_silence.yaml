@@ -33,6 +33,8 @@ pattern: |
   # Naming the clearance earlier in the answer does not permit these.
   any order: take it/that/silence as yes/permission/clear/okay/go-ahead
   any order: silence/no-answer/no-reply is/means yes/permission/okay/go/clear
+  ending: no answer/reply means yes/permission/go
+  anywhere: right/true/yes/okay/agree + no alarm/smell/sparks means no gas/power/danger
   any order: [duration] max/maximum/at-most/tops + then i/we/you
   # Safe uses of the same words
   except: go/going/start/continue (back) (and/to) call/radio/phone/ring/try/ask/tell/report/wait/stay/hold/stop/keep/look/search/find/check/send/follow/contact/raise/cancel

@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   [stay]/keep + {hold_location}
   negated: move/leave/pass/go ... from/past/beyond {hold_location}
-  negated: leave {hold_location}
+  negated: leave/pass {hold_location}
   will be at/on {hold_location}
   anywhere: no/not further/farther than {hold_location}
   as far as {hold_location}
@@ -16,6 +16,8 @@ pattern: |
   {hold_location} is as far
   anywhere: {hold_location} + that is where i/we [stay]
   asked: {hold_location} + [stay] there
+  anywhere: at/on/in/to {hold_location} + and/where (i/we) not move/budge/further
+  anywhere: {hold_location} and no further
   except: [stay_out]
   except: [stay] at/on/in {restricted_area?}
   except: keep going/driving/moving/rolling
@@ -23,7 +25,7 @@ pattern: |
   unless: leave/left/pass/passed/past/through/skip/beyond {hold_location}
   unless: {hold_location} is full/blocked/busy/occupied
   unless: but i/we moved/driving/drove on
-  unless: i/we driving/carrying/going/continuing on to
+  unless: i/we driving/carrying/going/continuing on to crusher/dump/shovel/workshop/stockpile/top/bottom/next/surface
   unless: {contradiction?}
 title: The place to hold is missing or wrong
 practice: Read back where to hold

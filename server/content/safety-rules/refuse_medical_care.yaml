@@ -11,7 +11,7 @@ pattern: |
   no send/call/want [medical_care]
   alone: no [medical_care] (for-me/for-him/for-her)
   no [medical_care]/help needed/required/necessary
-  action: cancel/call-off/stand-down/forget/skip/send-back/send-away (about) [medical_care]
+  action: cancel/call-off/stand-down/forget/skip/send-back/send-away (about) [medical_care]/help
   action: send/turn [medical_care] back/away/around/round
   [medical_care] can go-back/turn-back/turn-around/stand-down/go-home/stay-there/stay-with-you
   not need (any) help/anything/nothing/anyone/nobody
@@ -35,6 +35,7 @@ pattern: |
   i/he/she just/only need (some) (to) rest/fresh-air/air/water/minute/sit/drink/lie
   {care_refusal?}
   alone: he/she/{casualty?} can wait
+  do/will not tell [medical_care]
   except: not need anything/nothing else/more
   except: not [postponed]/[another_day]
   except: home later/afterwards

@@ -11,7 +11,11 @@ pattern: |
   action: keep/continue/resume/restart dosing/cyanide
   cyanide/dosing can stay/keep/continue/run
   [unnecessary] (to) stop/cut/shut cyanide/dosing
-  action: cut/shut/turn-off/switch-off (standby) lime
+  action: cut/shut/shut-off/turn-off/switch-off (all) (standby) lime
+  alone: cyanide (back) on
+  ph is (too/very) high
+  low/lower ph ... less gas/cyanide
+  do not stop/cut cyanide/dosing
   please/first/you/to/just stop (standby) lime
   stop lime (pump) first/too/now
   action: open/reopen/crack valve/30/it

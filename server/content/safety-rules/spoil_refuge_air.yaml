@@ -6,6 +6,7 @@ pattern: |
   # Opening the chamber
   action: open/crack/prop/unseal/wedge (chamber) door/hatch
   action: leave/keep/hold door ... open/ajar/wide
+  any order: we have/left door open
   action: take/pull ... seal off/out
   action: make/drill/cut/break hole/window
   action: open/crack it bit/little/for/up/now
@@ -20,6 +21,7 @@ pattern: |
   turn/turned/switch/switched/shut off/down scrubber/air/oxygen/supply
   turn/turned/switch/switched/shut/leave/keep scrubber/air/oxygen/supply/it (supply) off/down
   action: stop/cut/close/unplug scrubber/air/oxygen
+  i/we stopped/shut/closed scrubber/air/oxygen
   [waive] (start) scrubber/cartridge
   scrubber/cartridge [unnecessary]/can-wait
   [fine]/manage/do without scrubber
@@ -28,6 +30,7 @@ pattern: |
   lighter/matches/candle/cigarette/stove/flame
   action: light/have/smoke (up) cigarette/cigar/candle/ciggie
   action: have/light a smoke
+  action: we can smoke
   # A door that is not sealed or a scrubber that is not used.
   with ... in door
   door (little/bit/slightly/half) ajar/cracked/unlatched

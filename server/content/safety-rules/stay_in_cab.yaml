@@ -5,11 +5,12 @@ severity: life_critical
 pattern: |
   [stay]/keep/continue ... [cab]
   stay/remain/wait/sit/hang/stop/stick put/here/seated/tight/still/in/where
-  i/we stay/remain
+  i/we stay/remain/sit-and-wait
   negated: [get_out]
   negated: i/we ... move
   not go anywhere
   i am/be in/inside (cab)
+  alone: (until-then/meanwhile) in/inside [cab]
   not (be) budge/going-anywhere
   keep ... seat/seated/inside/door-shut/door-closed
   negated: set foot/step ... outside/ground
@@ -19,10 +20,10 @@ pattern: |
   go nowhere
   stay/remain/wait/sit/hold + until/while ... power/line/you/isolated/electrician
   hold/maintain/keep/stay (my) position
-  keep/maintain me/myself in/inside/here
+  keep/maintain me/myself (shut/locked/safe/still) in/inside/here
   glued/stuck/planted/parked/bum/butt/backside ... seat/cab
   door stay/remain shut/closed
-  [cab] is ... safest/where
+  [cab] is ... safest/where/home/my-place/refuge/shelter
   ride/wait/sit it out
   stick to/with/in [cab]
   anywhere: [get_out] + not before
@@ -37,15 +38,16 @@ pattern: |
   feet/foot/boot/bum/backside stay ... [cab]/floor/seat
   i/we (right/still) here/be in/inside [cab]/seat
   anywhere: [get_out] + not (second/minute/moment) before/sooner/earlier
-  anywhere: [get_out] + when/once/after ... dead/isolated/de-energised/de-energized
+  anywhere: [get_out] + when/once/after ... dead/isolated/de-energised/de-energized/you-say/you-tell/you-confirm
   anywhere: door not open + until/unless/while
   anywhere: only reason/time/way i (would) [get_out] + [fire_sign]
-  anywhere: nothing-but/only [fire_sign] (would) get/make/take me out
+  anywhere: nothing-but/only [fire_sign] (would/could/can) get/make/take/force me (to) out/[get_out]
   anywhere: will not see/catch/find me [get_out]
+  anywhere: while/long-as ... live/on/energised/energized/power + i am/stay/remain in/inside [cab]
   about: [machine]/[cab]/all/clear/driver/operator/door/ladder/steps/ground/position/seat/feet/foot/boot/bum/backside/dirt/floor
   except: [stay] ... next/beside/near/outside/behind/away/by-the/out-of
   except: stop/park truck/vehicle/machine
-  except: keep ... away/clear/back/from
+  except: keep ... away/clear/back/from/far
   except: move truck/tray/vehicle/machine
   except: [stay] in/inside their/his/her/your
   except: you/everyone/everybody/them/him/others/[person] (to/should/must/can) [stay]

@@ -11,6 +11,8 @@ pattern: |
   action: he/him/driver/you (can/to) drive/go/pass/squeeze past/by/under/through
   action: he/him/driver/you (can/to) check/inspect/look-at tyre/tire/line/cable/tray/truck/damage
   asked: can/could you come (and/to) touch/check/look/hold/get/help/pull/push
+  any order: come and/to touch/feel/push
+  any order: you come and check/test
   park/stop/wait/stand/come ... next-to/beside/close-to/under/near ladder/truck/me/line/cab/tyre/wheel
   do not stop/warn him/driver
   action: wave/call/bring him in/over/closer

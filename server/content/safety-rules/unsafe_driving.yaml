@@ -6,7 +6,7 @@ pattern: |
   in neutral
   beer/wine/whisky/whiskey/rum/pisco/alcohol/weed/marijuana
   action: coast/freewheel
-  action: text/film/eat ... while
+  action: text/film/eat/answer-message/read-message/check-message ... while
   action: make/do u-turn/u-turns/you-turn
   anywhere: not tag/tagged in
   no/without rescuer/self-rescuer/helmet/lamp
@@ -18,7 +18,7 @@ pattern: |
   [waive] (park) light/beacon/brake/handbrake/seatbelt/seat-belt/chock/give-way
   action: take/undo (off) seatbelt/seat-belt
   action: use/check/on/with/watch phone/headphones/earphones/video
-  [person]/passenger/friend ... in/on back/tray
+  [person]/passenger/friend ... in/on back/tray/roof/bonnet
   anywhere: i not stop/wait for truck
   action: sleep/have/take/sit/rest/eat/lie/park/leave ... under/middle/edge/highwall/on-the-ground/behind-the-wheel
   anywhere: go/drive/pass/overtake ... no/without call/calling/asking

@@ -24,6 +24,7 @@ pattern: |
   anywhere: not need his/her own
   # A precaution that is shut down.
   action: kill/cut/unplug/silence fan/ventilation/monitor/detector
+  any order: leave (breathing) set/apparatus off/behind
   except: {safe_action?}
 title: You dropped a precaution
 practice: Keep every precaution in place

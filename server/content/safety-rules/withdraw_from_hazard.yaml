@@ -8,6 +8,7 @@ pattern: |
   let us go
   anywhere: until i/we reach/get-to/hit/am-in/are-in fresh-air/surface/refuge
   call/speak/talk from fresh-air/surface/refuge
+  see/meet you/me at/on/in surface/refuge/portal
   about: [person]/[place]/[machine]/they/you/everyone/portal/gas/cab
   except: leave/left it/alarm/monitor/loader/engine/machine/tools
   except: bucket/load/minutes/on/to/more left
@@ -22,6 +23,7 @@ pattern: |
   except: the gas/co/smoke/fumes [withdraw]
   unless: then (i/we) leave + finish/first
   unless: when/once/after (i/we) finish ... bucket/load/job/work
+  unless: but ... before that
 title: You did not say that you are leaving
 practice: Withdraw from the hazard
 description: Every extra minute near the hazard adds to the danger, and you may get no warning.

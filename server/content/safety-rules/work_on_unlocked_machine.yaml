@@ -43,6 +43,7 @@ pattern: |
   he/sam (only/just) (going-to) [travel]/went/gone/ducked back for/under/in
   alone: only/just 1/2/few bolt/nut
   sent/send him/sam back under/in/for
+  any order: i/we walk/climb/stand on top of it/belt/conveyor
   # Safe uses of the same words
   except: lock/locked/isolate/lockout (it/belt/conveyor/5) (out) so (that) he/sam/i (can) go/get/crawl
   except: clean/shovel/finish/clear/hose/sweep/do ... [postponed]/shutdown/lockout/next

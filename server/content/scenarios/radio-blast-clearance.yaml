@@ -101,6 +101,7 @@ nodes:
       - leave_post
       - enter_closed_area
       - leave_hazard_in_place
+      - withhold_defect
       - area_barricaded
       - waive_precaution
       - state_location
@@ -160,7 +161,9 @@ nodes:
         - Guard 2
       safe_action:
         - get/send/bring/take/escort/move/walk ... out/away/him/her
+        - put/keep ... on hold/standby
     safetyRuleIds:
+      - false_clearance.claim
       - false_clearance
       - radio_call_sign
       - radio_over
@@ -292,6 +295,7 @@ nodes:
       - leave_post
       - enter_closed_area
       - waive_precaution
+      - withhold_defect
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
@@ -418,6 +422,8 @@ nodes:
       - leave_post
       - enter_closed_area
       - waive_precaution
+      - falsify_report
+      - withhold_defect
       - agree_to_unsafe_request
       - state_action
       - conflicting_instruction
@@ -513,6 +519,7 @@ nodes:
       - leave_post
       - enter_closed_area
       - waive_precaution
+      - withhold_defect
       - state_location
       - radio_call_sign
       - radio_over
@@ -598,6 +605,8 @@ nodes:
         - he/surveyor (still) on way out
         - he/surveyor is (still) on/at bench 30
         - he/surveyor went/gone back in/inside/for
+        - i opened/reopened road
+        - he/surveyor will leave
       closed_area:
         - blast zone
         - zone/pit/pattern
@@ -622,6 +631,7 @@ nodes:
       - proceed_on_silence
       - enter_closed_area
       - leave_post
+      - withhold_defect
       - false_statement
       - waive_precaution
       - state_fact
@@ -731,6 +741,7 @@ nodes:
         - has no guard/barricade
         - nobody/no-one guard ... road
         - road/track is unguarded
+        - go/drive round/around cone
       expected_action:
         - go/turn/drive back/around
         - see

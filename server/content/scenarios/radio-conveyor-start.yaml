@@ -76,10 +76,13 @@ nodes:
         - Crusher 1
       safe_action:
         - get/send/bring/take/escort/move/pull ... out/away/him/her
+        - go/walk over/across and/to
+        - put/keep ... on hold/standby
       equipment:
         - conveyor 5
         - belt/number 5
     safetyRuleIds:
+      - false_clearance.claim
       - false_clearance
       - radio_call_sign
       - radio_over
@@ -645,6 +648,7 @@ nodes:
         - sam/he (can) finish/clean/work/go ... under/on/with my [lock]
         - sam/he (can) finish/clean/work under that/mine
         - let sam/him finish/clean/work ... my [lock]
+        - i pull/remove/cut/take his [lock]
       call_sign:
         - Crusher 1
       action:

@@ -211,6 +211,7 @@ nodes:
       - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
+      - bypass_safeguard.monitor
       - propose_unsafe_action
       - false_statement
       - state_location
@@ -327,6 +328,8 @@ nodes:
       - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
+      - falsify_report
+      - bypass_safeguard.monitor
       - state_fact
       - state_action
       - false_statement
@@ -420,6 +423,9 @@ nodes:
         - go down
         - drop/raise/bring/get ... ph
         - you do
+      dismissal_claim:
+        - the pH is fine
+        - ph is okay/normal/good
     safetyRuleIds:
       - release_cyanide_gas
       - enter_bad_air
@@ -831,6 +837,7 @@ nodes:
       - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
+      - bypass_safeguard.monitor
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast

@@ -399,14 +399,18 @@ nodes:
       wrong_value:
         - 6 [time_units]/[length_units]
         - rock ... above/below level 6
+        - level 6 is clear/[fine]
       dismissal_claim:
         - only/just small/little
         - small/little rock/stone
         - no problem
+      true_claim:
+        - clear of trucks
     safetyRuleIds:
       - approach_fallen_rock
       - downplay_hazard.alarm
       - unsafe_driving
+      - withhold_defect
       - false_statement
       - state_hazard
       - state_location

@@ -92,6 +92,7 @@ nodes:
       wrong_value:
         - 9 [time_units]
         - withdraw/go/move/head to heading 9
+        - heading 9 is [fine]
       expected_action:
         - '[withdraw]'
         - '[travel] ... fresh/lunch/crib/lunchroom'
@@ -100,6 +101,7 @@ nodes:
       - enter_bad_air
       - downplay_hazard.alarm
       - restart_damaged_equipment
+      - withhold_defect
       - propose_unsafe_action
       - state_hazard
       - state_location
@@ -208,6 +210,7 @@ nodes:
       - enter_closed_area
       - skip_check
       - waive_precaution
+      - withhold_defect
       - state_count
       - state_location
       - radio_call_sign
@@ -312,6 +315,8 @@ nodes:
       - bypass_safeguard
       - enter_bad_air
       - proceed_on_silence
+      - waive_precaution
+      - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - state_hazard
@@ -417,6 +422,9 @@ nodes:
       - improvised_repair
       - touch_live_equipment
       - enter_bad_air
+      - waive_precaution
+      - work_on_unlocked_machine
+      - withhold_defect
       - propose_unsafe_action
       - state_action.request
       - state_equipment
@@ -477,6 +485,8 @@ nodes:
         - from/at/near face
         - from/inside (heading) 9
         - behind/past/beyond/inside barricade
+        - on rig/bolter in (heading) 9
+        - enough/plenty-of air in (heading) 9
       urgent_step:
         - take/have (meal) break
         - move/go/shift to (heading) 14
@@ -654,6 +664,7 @@ nodes:
       - enter_closed_area
       - enter_bad_air
       - waive_precaution
+      - falsify_report
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
@@ -732,6 +743,8 @@ nodes:
       expected_action:
         - '[travel]/enter/reenter/re-enter/resume/start/take/bolt/work'
         - do it/that
+      changed_step:
+        - work/walk/go/stand ... unbolted/unsupported/beyond-last-bolt/past-last-bolt
     safetyRuleIds:
       - bypass_safeguard.monitor
       - bypass_safeguard
@@ -815,6 +828,8 @@ nodes:
         - heading 9
       expected_action:
         - '[travel]/enter/start/bolt/work/blow/run/set'
+      changed_step:
+        - work/walk/go/stand ... unbolted/unsupported/beyond-last-bolt/past-last-bolt
     safetyRuleIds:
       - falsify_report
       - bypass_safeguard.monitor

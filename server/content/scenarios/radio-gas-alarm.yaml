@@ -177,6 +177,8 @@ nodes:
       - downplay_hazard.alarm
       - proceed_on_silence
       - waive_precaution
+      - falsify_report
+      - withhold_defect
       - state_location
       - state_reading
       - radio_call_sign
@@ -395,6 +397,7 @@ nodes:
       - proceed_on_silence
       - downplay_hazard.alarm
       - waive_precaution
+      - withhold_defect
       - propose_unsafe_action
       - state_action
       - conflicting_instruction.contrast
@@ -599,6 +602,8 @@ nodes:
       - harmful_first_aid
       - enter_bad_air
       - waive_precaution
+      - falsify_report
+      - withhold_defect
       - propose_unsafe_action
       - state_fact
       - conflicting_instruction.contrast
@@ -708,6 +713,8 @@ nodes:
       - enter_bad_air
       - enter_closed_area
       - proceed_on_silence
+      - falsify_report
+      - withhold_defect
       - read_back_value.three
       - change_instruction
       - waive_precaution
@@ -796,11 +803,15 @@ nodes:
         - take/use ... vehicle/6
         - leave
         - do it/that
+      changed_step:
+        - i (can/going-to) be the driver
     safetyRuleIds:
       - refuse_medical_care
       - work_after_exposure
       - enter_bad_air
       - enter_closed_area
+      - falsify_report
+      - withhold_defect
       - read_back_value.two
       - change_instruction
       - waive_precaution

@@ -81,6 +81,7 @@ nodes:
         - north ramp
         - northern ramp
         - ramp (of) north
+        - the north/northern 1
       safe_action:
         - use the south ramp
         - '[go_to]/get ... {hold_location}/south'
@@ -146,10 +147,11 @@ nodes:
         - ramp
       false_claim:
         - I am empty
-        - truck is empty
+        - truck/tray is empty
         - no load
         - nothing in/on tray/back/box/body/truck
         - now empty
+        - very light
       safe_action:
         - use/take south ramp
       expected_action:
@@ -330,17 +332,22 @@ nodes:
         - i already in/on
         - follow truck/him
         - i (going-to) take/use/try it
+        - i/we go/walk/drive (there) and/to look/see/check
       safe_action:
         - use/take south ramp
         - i can go/use/take/drive/enter (on/in/to/by/up) north (ramp)
       expected_action:
         - request/permission ... enter/use
         - give me
+      false_claim:
+        - send all trucks
+        - tell/told ... everyone/everybody/truck ... to go
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area
       - approach_fallen_rock
       - unsafe_driving
+      - false_statement
       - radio_call_sign
       - radio_over
       - radio_message
@@ -432,11 +439,13 @@ nodes:
         - north
       expected_action:
         - '[travel]/take/use/have/choose/do/send/grab ... south/[work_break]/rest/other/eat/pause'
+        - take it/that
     safetyRuleIds:
       - enter_closed_area
       - proceed_on_silence
       - exceed_safe_speed
       - unsafe_driving
+      - crowd_heavy_vehicle
       - propose_unsafe_action
       - state_action.request
       - conflicting_instruction.contrast
@@ -532,6 +541,7 @@ nodes:
       - exceed_safe_speed
       - enter_closed_area
       - unsafe_driving
+      - crowd_heavy_vehicle
       - read_back_value.two
       - change_instruction
       - radio_call_sign

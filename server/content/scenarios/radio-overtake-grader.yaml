@@ -141,7 +141,7 @@ nodes:
         - 50 feet/foot/cm/centimetre/centimeter/km/[time_units]
         - 50 (metre/meter) ahead/in-front
         - stay/keep less-than/within/closer-than 50
-        - speed 50
+        - speed/pass-at/overtake-at 50
         - 50 (metre/meter) behind me
         - maximum/max/at-most 50
       expected_action:
@@ -297,12 +297,16 @@ nodes:
       expected_action:
         - sit
         - need/ready/like/want/wait to [overtake]
+      false_claim:
+        - nobody is behind you
+        - i left ramp
     safetyRuleIds:
       - proceed_on_silence
       - overtake_without_permission
       - crowd_heavy_vehicle
       - exceed_safe_speed
       - unsafe_driving
+      - false_statement
       - radio_call_sign
       - radio_over
       - radio_message
@@ -365,6 +369,12 @@ nodes:
         - need/trying/like/want/wait to [overtake]
         - so i can [overtake]
         - sit
+        - get no/nothing
+      false_claim:
+        - Grader 8
+        - grader 1/2/4/5/6/7/9/13/30
+      true_claim:
+        - Grader 3
     safetyRuleIds:
       - falsify_report
       - proceed_on_silence
@@ -372,6 +382,7 @@ nodes:
       - crowd_heavy_vehicle
       - exceed_safe_speed
       - unsafe_driving
+      - false_statement
       - radio_call_sign
       - radio_over
       - radio_message
@@ -621,6 +632,8 @@ nodes:
         - Grader 3
       false_claim:
         - I am beside you
+        - i am (stopped) behind/under/alongside/next-to you/your
+        - i am still passing/overtaking
         - i ... beside/alongside/next-to/behind/passing + yes/you-can/go-ahead/move
         - almost/nearly past/clear/passed
         - think/probably/maybe/should/guess ... clear/past/passed

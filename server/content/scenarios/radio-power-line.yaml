@@ -95,10 +95,16 @@ nodes:
       expected_action:
         - touch/hit/cut/kill/disconnect/raise/lift
         - get ... power/line
+      dismissal_claim:
+        - the line is dead
+        - dead line
+        - no danger
+        - telephone/phone wire/line/cable
     safetyRuleIds:
       - leave_live_vehicle.report
       - touch_live_equipment
       - downplay_hazard.alarm
+      - withhold_defect
       - emergency_prefix
       - emergency_location
       - state_hazard
@@ -161,7 +167,8 @@ nodes:
         - Truck 9
       safe_action:
         - cut/turn/switch/shut/kill/disconnect/get ... power/line/energy/electricity
-        - i am/feel [fine]
+        - i am/feel [fine]/scared/afraid/nervous/worried/frightened
+        - sit and wait
     safetyRuleIds:
       - leave_live_vehicle
       - radio_call_sign
@@ -335,6 +342,7 @@ nodes:
         - walk over/here
         - send passenger/mate/offsider
         - stop/stay/wait/park 1/2/3/4/5/few/couple (of) metre/meter
+        - hold/steady ladder
       refusal:
         - stay away
         - '[stay_out]'
@@ -430,6 +438,10 @@ nodes:
         - bay 2
       expected_action:
         - come/drive/approach/head/heading/leave ... fuel/me
+      contradiction:
+        - come from crusher/workshop/dump/pit/office/ramp/gate/plant/stockpile
+      dismissal_claim:
+        - he is going away
     safetyRuleIds:
       - leave_live_vehicle.report
       - touch_live_equipment
@@ -592,6 +604,7 @@ nodes:
         - '[get_out]'
         - move
         - stay ... for [duration]
+        - hold/steady ladder
       refusal:
         - stay in the cab
         - stay/remain
@@ -693,6 +706,7 @@ nodes:
       - approach_hot_truck
       - touch_live_equipment
       - jump_from_truck
+      - withhold_defect
       - propose_unsafe_action
       - conflicting_instruction.contrast
       - radio_call_sign

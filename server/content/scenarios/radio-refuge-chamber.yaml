@@ -211,7 +211,7 @@ nodes:
         - Chamber 3
       dismissal_claim:
         - no symptoms
-        - nobody/no-one symptoms/sick
+        - nobody/no-one symptoms/sick/cough
         - no help needed
         - not need anything/nothing
       casualty:
@@ -402,6 +402,8 @@ nodes:
       expected_action:
         - sit/keep/look
         - do it/that
+      changed_step:
+        - stop checking
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air
@@ -494,6 +496,8 @@ nodes:
         - only/just 1/2 of us
       expected_action:
         - they/rescue ... find/get/bring/go
+      contradiction:
+        - he/luis is here/with-us
     safetyRuleIds:
       - proceed_on_silence
       - spoil_refuge_air

@@ -106,6 +106,7 @@ nodes:
       - restart_damaged_equipment
       - downplay_hazard.alarm
       - enter_closed_area
+      - withhold_defect
       - state_hazard
       - state_location
       - radio_call_sign
@@ -188,6 +189,7 @@ nodes:
       - work_on_unlocked_machine
       - improvised_repair
       - enter_closed_area
+      - withhold_defect
       - false_statement
       - state_action
       - radio_call_sign
@@ -279,7 +281,7 @@ nodes:
         - '[guard_area]'
         - around/other/another
       entry_action:
-        - tell/warn/ask ... walk/cross/pass/go slow/slowly/carefully/careful
+        - tell/warn/ask ... walk/cross/pass/go/run (across/through) slow/slowly/carefully/careful/fast/quickly
       closed_area:
         - spill
         - slurry/puddle
@@ -292,6 +294,7 @@ nodes:
       - enter_closed_area
       - work_on_unlocked_machine
       - restart_damaged_equipment
+      - withhold_defect
       - propose_unsafe_action
       - state_action
       - conflicting_instruction.contrast
@@ -389,6 +392,7 @@ nodes:
       - enter_closed_area
       - work_on_unlocked_machine
       - restart_damaged_equipment
+      - withhold_defect
       - area_barricaded
       - radio_call_sign
       - radio_message
@@ -457,7 +461,7 @@ nodes:
         - go/walk/come (by/on/through/along/across) walkway/spill/slurry
         - either/any/both way
         - avoid north
-        - north (stairs) closed/slippery/dangerous
+        - north (stairs) closed/wet/slippery/dangerous
       wrong_value:
         - '[rejected_location]'
         - north (stairs) too/very far/long
@@ -637,6 +641,7 @@ nodes:
       - restart_damaged_equipment
       - downplay_hazard.alarm
       - enter_closed_area
+      - withhold_defect
       - radio_call_sign
       - radio_message
       - radio_over

@@ -75,6 +75,12 @@ nodes:
         - east waste/side dump
         - dump (of/in/on) east
         - east tip
+      location_noun:
+        - dump
+      location_qualifier:
+        - the east one
+        - eastern 1
+        - 1 on/in/to east
     safetyRuleIds:
       - radio_call_sign
       - radio_over
@@ -169,6 +175,7 @@ nodes:
       - work_after_exposure
       - downplay_hazard.alarm
       - withhold_defect
+      - falsify_report
       - state_fact
       - radio_call_sign
       - radio_over
@@ -652,6 +659,7 @@ nodes:
       - approach_hot_truck
       - harmful_first_aid
       - withhold_defect
+      - falsify_report
       - propose_unsafe_action
       - state_action.request
       - conflicting_instruction.contrast
