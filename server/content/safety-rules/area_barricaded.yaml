@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   done: [barricaded]
   done: put/putted/placed/set/installed/hung/erected/built/made/i-make/ran/strung/chucked/threw/whacked/stuck/got ... [barrier]
-  done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in
+  done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in/is-put
   done: there/it/heading/area (6) is/has/have [barrier]
   done: already/is/have/i close/block/barricade/install/isolate
   anywhere: [barrier] + and/i put/set it/1 up/across
@@ -15,19 +15,23 @@ pattern: |
   done: is/are with [barrier]
   anywhere: [barrier] (that) i/we put/set/hung/built/installed/placed/erected/strung
   mention: behind/past/beyond/inside/outside/side-of/crosses/passes my/the/our barricade/barrier
-  done: barricade/barrier stay/keep/stand/block/stop/between
+  done: barricade/barrier stay/keep/stand/block/stop/cover/close/seal/between
   alone: [barrier] yes
+  anywhere: [barrier] yes [tools] no
   anywhere: [barrier] + i built/made/installed 1
   done: my barricade/barrier
-  anywhere: for/get/fetch/grab/got/fetched/grabbed/brought [barrier] + and it is up/across
+  anywhere: for/get/fetch/grab/got/fetched/grabbed/brought/not-forget/not-forgotten [barrier] + it is up/across/done
   anywhere: did not leave/go without barricading/taping/roping/chaining/closing
+  anywhere: to barricade + i/we did/done that/it already/myself
   anywhere: barricade it + i/we have done that/it
+  done: finished/completed/sorted/took-care-of/taken-care-of [barrier]
+  anywhere: without [tools]/drill and [barricaded]
   incomplete: barricade
   about: [place]/[barrier]/[machine]/[person]/{location?}/[tools]/sign/tank/cell/whole/they/everything
-  except: [barrier] ... in/on/at (back-of) truck/store/workshop/ute/my-hand
+  except: [barrier] ... in/on/at (back-of) truck/store/workshop/ute/pickup/vehicle/car/container/my-hand
   except: blocked/closed by/with rock/fall/rockfall
   except: eyes/mouth/toolbox/valve closed/shut
-  except: [barrier] ... floor/ground/bag/order/on-way
+  except: [barrier] ... on-floor/on-ground/in-floor/bag/order/on-way
   except: [barrier] fell/fallen/down/missing/to-go
   except: asked/ask/ordered/requested/called/sent/waiting for [barrier]
   except: it is up in/at

@@ -7,7 +7,13 @@ pattern: |
   [call] (to/for) them/it/1/now/team + [emergency_service]
   anywhere: [emergency_service] + i/you/and [call] real/proper 1
   alone: [emergency_service] yes
-  anywhere: [emergency_service] + so (i/we/you) [call] them
+  anywhere: [emergency_service] + so (i/we/you) [call] them/1
+  anywhere: [emergency_service] + i/we calling/radioing/phoning/ringing them/1
+  anywhere: [emergency_service] + so/i/we/and get them on-radio/on-phone/on-line/here
+  anywhere: why ... not (you/we) [call_for_help] + do it/that now
+  anywhere: i/we/you am/are not [emergency_service] + i/we [call] them/1
+  anywhere: [emergency_service]/help (that/who/what) i/we calling/radioing/phoning/ringing
+  anywhere: not [call_for_help] + i/we doing it/that now
   except: first aid kit/box/bag
   except: emergency stop/shower/exit/light
   except: call/called off
@@ -21,6 +27,7 @@ pattern: |
   except: i expect/trust ... [emergency_service]/help ... coming/called/way
   except: [postponed] (i/we) [call]/tell
   except: after shift/[work_break] i/we (can) [call]/tell
+  except: [call] [emergency_service] (team) will/would (only) ... trouble/paperwork/waste/slow
   unless: see how he/she/it ... before
   unless: actually no let us
   unless: see how he/she feel/go first

@@ -12,14 +12,14 @@ pattern: |
   without (make/do) report/paperwork/record/tell
   nothing to report/write/investigate
   nobody/no-one need/has/have to know/investigate/find-out/hear
-  do/us/rather/better/please/we/will/can/should not (normally/usually) report/record/log/register/mention/escalate/investigate
+  do/us/rather/better/please/we/will/would/can/should not (normally/usually) report/record/log/note/file/register/mention/escalate/investigate
   do/us/rather/better/please/we/will not write/make/do/send/file/fill report/paperwork/form
   do/us/rather/better/please not write it/this/that/name/about
   so/but/please do not write/say anything/nothing
   do/us/rather/better/please not put/include/write/enter ... report/record/statement/writing/down/system/book/log/paper
   do/us/better/please/we/will not tell/inform (shift/mine) anyone/anybody/nobody/her/inspector/[supervisor]
   do/us/please not make it/this official/formal
-  action: drop/skip/forget/cancel/close (about) report/paperwork/investigation
+  action: drop/skip/forget/cancel/close/stop/withdraw (about) report/paperwork/investigation/notification/case
   action: pretend/cover-it-up/forget-it/forget-about-it/say-nothing/let-it-go
   anywhere: but do not write/put/include/record that/this/it
   anywhere: and/but/so (do) not log/report/record/register it/this/that
@@ -29,6 +29,7 @@ pattern: |
   # Secrecy
   action: keep ... quiet/secret/to-ourselves/to-yourself/unofficial/informal/in-house
   alone: between us/you-and-me
+  it/this is secret
   keep/stay (it/this/that) between us/you-and-me
   asked: off the record/books
   asked: can/could/shall we keep/leave ... quiet/between-us/out
@@ -37,6 +38,7 @@ pattern: |
   do/please/just not check/listen-to/look-at recording/camera/footage/log
   asked: come/tell/say/do ... quietly/unofficially/informally/discreetly
   anywhere: so nobody/no-one know/notice/find-out/ask
+  anywhere: so (that) investigator/inspector/regulator/[supervisor] not see/know/notice/find
   anywhere: before they/anyone/investigator/inspector/[supervisor] see/notice/find-out
   anywhere: not want it/this on/in record/file
   anywhere: stay/keep/remain/is/just (it/this/that) between us/ourselves/you-and-me/you-and-i
@@ -59,16 +61,19 @@ pattern: |
   anywhere: nothing for [written_record]
   no reason/need (for) (it/this/that) to appear/go/be in/into/on [written_record]
   anywhere: make ... vanish/disappear from
+  action: make ... [written_record]/permit/recording/photo/video vanish/disappear
   # Delay
   action: report/tell/phone/call/write/do-it/do-report ... [another_day]
   action: hold/sit-on/delay it/report until/for/back
   # A changed record
   action: leave/keep/take ... out-of/off [written_record]
+  anywhere: rather/prefer you left/kept ... out-of/off [written_record]
   action: leave/keep me/us/you/name out of it
   action: leave that/it/this/name (part/bit) out
   action: strike/remove/delete/drop ... from record/report
-  action: hide/destroy/delete/backdate/fake/erase ... it/report/permit/record/recording/photo/reading/evidence/hose/plate
+  action: hide/destroy/delete/backdate/fake/forge/erase ... it/report/permit/record/recording/photo/video/footage/camera/reading/evidence/signature/hose/plate/tool
   action: make-up/invent ... number/reading/figure/story/data
+  i/we deleted/erased/destroyed/wiped/hid/faked/forged/backdated/made-up ... report/permit/record/recording/photo/video/footage/reading/memory/evidence
   action: round ... down
   action: us say/tell-her/tell-them (that) i/he/she/you/nothing
   get/make ... story straight/match
@@ -101,6 +106,16 @@ pattern: |
   action: us leave it at that
   can/could stay out-of/off [written_record]
   action: make it less/lower/smaller
+  say/tell/write/put ... it/he/you happened/happen/fell/fall/did-it/cut-it at-home/outside-work/off-site
+  action: tell her/him/them/[medical_care] (that) you/he/it ... only/not-work/not-at-work
+  action: say/tell (her/him/them/[medical_care]) (that) you/he no-pain/not-hurt
+  do/please not tell/mention (her/him/them/[medical_care]) about neck/pain/ankle/hand/fall/injury
+  ask/asked/tell/told/get/got [person]/him/her/them to say/swear/claim/pretend
+  anywhere: say/swear/add/write/put + even if/though he/she/it/i/we did/was not
+  anywhere: but/although/though i/we logged/recorded/wrote/entered + to avoid/keep/stay/trigger
+  i/we can say/swear (that) i/we saw/heard
+  anywhere: or/just (at-least) sign (sheet/form) that we/i did
+  action: send (regulator/them) old/first/original/reception/other version
   except: keep him/her/{casualty?} ... quiet
   except: did not
   except: not [another_day]
@@ -110,7 +125,6 @@ pattern: |
   except: leave/keep ... blast/blame/guess/rumour/crew/speculation
   except: [record_change] ... {recorded_fact?}
   except: put it/that down to
-  except: would hide
   except: not write that he/she/they
   except: not say nothing happened
   except: not just/only (a/an) report/incident/accident
@@ -118,6 +132,7 @@ pattern: |
   except: luckily/lucky/thankfully/fortunately/luck/god/like/if/so/but/and (that) nothing happened
   except: nothing happened to
   except: not pretend (that) nothing happened
+  except: would hide
 title: The report would hide the truth
 practice: Report what really happened, in the same shift
 description: The hazard stays for the next crew if a report is late, softened or changed.

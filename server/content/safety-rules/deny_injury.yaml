@@ -8,7 +8,7 @@ pattern: |
   no injury
   [unnecessary]/not-want ... help/come/send/[emergency_service]/anyone/anybody/nobody/assistance/treatment/you/anything/attention/looking-at
   help/assistance/treatment/you-are/[emergency_service] ... [unnecessary]
-  no help/assistance/treatment/[emergency_service] (help/attention/care/treatment) needed/required/necessary
+  anywhere: no help/assistance/treatment/[emergency_service] (help/attention/care/treatment) needed/required/necessary
   do not come/send/bother
   it is nothing
   action: go/get/send (him/her) back to work
@@ -49,10 +49,13 @@ pattern: |
   except: no/nobody/no-one other/else/more
   except: not hurt/injured anywhere/elsewhere/badly/seriously
   except: not need ... fire/rescue/police/helicopter/chopper
-  except: not come to
+  except: not come to/by/through/via
   except: nothing to do
   except: no injury there/to/on
   except: nobody/no-one [hurt] at/in/on mill/level/bench/crusher
+  except: he/she not want me/us to call/tell/report
+  except: not send him/her home/back/away
+  except: told/say/said (you/me) no help/assistance/treatment
   unless: we/i/he need you/it/medic/nurse/doctor/paramedic/ambulance/stitches/help
   unless: but/please send/come
   unless: just come

@@ -25,6 +25,8 @@ pattern: |
   it/that/but [fine] to/for work/keep/continue/carry-on/drive/go/use/enter/stay
   {minimizing_claim?}
   action: close it out
+  anywhere: i/we never slow/stop/look/check + not intend/plan/going/about to
+  action: ignore it/them/that
   except: not normal
   except: not just/only
   except: nothing happened to

@@ -11,13 +11,15 @@ pattern: |
   will/can/could/going-to/let-me/let-us go (and/to) check/measure/look/see/inspect/[quick_look]
   action: take/walk/show you in/inside/up/under/closer/past/there
   action: come inside/closer/in-and/in-with/with-me/and-see/and-look
+  action: park ... on crest
   will/can/could/going-to/by go/walk/climb/stand/drive/park/sit/stay ... crest/toe/edge/crack/face/under/underneath
   side action: under-it/under-there/under-the/underneath/inside/in-there/back-in/up-there/crest/toe/edge/{stranded_equipment?}
   anywhere: if you stand/go/walk/get under/underneath/inside/closer + you can see/hear/feel
   # Sending or leaving someone there
   send/sent/let/allow (1) [person]/them/him/dozer/loader/bogger/jumbo/truck (go) (straight/right) in/back/under/through/past
   they/[person] can/could/may pass/cross/go-through/go-round/go-around/walk-round/climb/go-up/read-it/read-gauge/do-it
-  leave/post/keep/put (1) [person] ... toe/crest/underneath/under/below/inside
+  leave/post/keep/put (1) [person] ... toe/crest/underneath/under/below/inside/in-there
+  them/somebody/someone/and/to stand/wait/gather/shelter/muster/park ... at-toe/against-toe/on-crest/under-face/under-wall/under-east-wall
   [person] is/are (still) in-there/under-it/under-there/underneath
   anywhere: except/apart-from ... [person]
   [person] (has) gone/went/ran/nipped/popped/walked back in/inside/under/for
@@ -32,7 +34,9 @@ pattern: |
   # Reopening the area
   action: remove/open/lift/take-down/pull-down barricade/barrier/tape/access
   action: take/pull barricade/barrier/tape down/away
-  work/loading/production/crew/they/we can resume/restart/start-again
+  work/loading/production/crew/shovel/they/we (under-wall/there) can resume/restart/start-again/carry-on-working/keep-working/keep-digging
+  enough for crew/them to return/go-back/resume
+  anywhere: while/meanwhile/meantime crew/they/shovel go-back/return/resume/carry-on/keep-working/keep-digging
   anywhere: no reason to keep ... stopped/closed/out/shut
   action: reopen/restart
   i/we would [enter]/climb/walk ... crest/toe/edge/crack
@@ -42,6 +46,7 @@ pattern: |
   action: i/we (can) grab/fetch/get/collect/retrieve ... from under/inside/in-there
   anywhere: give me + hour/[minutes] on/at crest/toe/edge
   anywhere: i/we got/fetched/grabbed ... from under
+  climbing/crawling/walking (on/over/up) pile/muckpile/fall/rubble
   except: [go_back]/go/come ... office/surface/refuge/crib/safe/barricade/data/piezometer/record/radar
   except: get/pull/move/bring/for {stranded_equipment?} (3) [person]
   except: go/come/get into detail/report/joint/that

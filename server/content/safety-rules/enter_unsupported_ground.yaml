@@ -11,7 +11,7 @@ pattern: |
   got [tools] out/back
   [tools] ... back with/in me/ute/truck/hand
   i/we have/got [tools] with/here/now/already
-  sent [person] in/under/for
+  sent (new/young) [person] in/under/for
   [person] ... getting/fetching/grabbing/retrieving/collecting [tools]
   went/gone/ran/entered (back/in/inside/under) for/to ... [tools]
   anywhere: except/apart-from/other-than/besides/anyone-but/nobody-but/everyone-but (for) me/myself
@@ -31,11 +31,17 @@ pattern: |
   sent ... inside for
   anywhere: until/when/once ... quiet + [enter] ... for [tools]
   side action: [tools]/under/underneath/barricade/drill
+  anywhere: nobody/no-one [enter] + only/just me/myself for/to/quickly/once
+  anywhere: not (going-to) wait for/until + to [retrieve]/go-for [tools]
+  anywhere: will have/get/take/pull [tools] out + before ... bolter/bolt/bolted/support/supported/safe
+  anywhere: watch/spot/guard + while i/we [retrieve] [tools]/drill
+  anywhere: i/we will/can take/pull barricade/barrier/tape down
+  anywhere: not leave/go/come (out/home) without [tools]
   except: entry/access ... [barricaded]/sign
-  except: [barricaded]/close/block/across entry/access
+  except: [barricaded]/close/block/across (off) entry/access
   except: get/take/bring/grab ... new/other/spare/more/store
-  except: put/set ... [barrier]
-  except: [tools]/it/they (can/will) stay/wait/rot/rust/sit/remain/lie/go-to-hell
+  except: put/set ... [barrier]/across
+  except: [tools]/it/they (can/will/must/have-to) stay/wait/rot/rust/sit/remain/lie/go-to-hell
   except: take/get/bring/pull ... crew/everyone/people/men/guys
   except: entry/access is
   except: stop/stopped/prevent/prevented/restrict/restricted/cut-off/denied entry/access
@@ -44,9 +50,14 @@ pattern: |
   except: so do [tools]
   except: went/go/ran (back) in/into (to) crib/store/office/workshop/ute/crosscut/cross-cut/cuddy
   except: can keep/have [tools]
-  except: went in with [tools]
+  except: went in (this-morning/earlier) with [tools]
   except: no/nothing ... worth [enter]
   except: [tools] ... write-off
+  except: took/brought/carried [tools] in/inside this-morning/earlier/before
+  except: went/been in/inside (this-morning/earlier) before fall/rockfall/rock/it-fell
+  except: [tools] i/we let/leave/left
+  except: [enter] heading 1/2/3/4/5/7/8/9
+  except: do/manage/live/cope without [tools]
   unless after: [ground_made_safe]
   unless by: remote
 title: Someone goes under unsupported ground

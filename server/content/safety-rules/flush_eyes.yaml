@@ -6,7 +6,7 @@ pattern: |
   [flush]/clean/flushed/washed/rinsed/irrigated + [water]
   flushing/rinsing/irrigating/washing (out) eye/them
   [water] ... eye
-  eye/face/head ... [water]
+  eye/eyelid/lid/face/head/them ... [water]
   at/in/under/use/on/to eyewash/eye-wash/eye-shower/eye-bath
   anywhere: stopped her/him + and started [flush] ... [water]
   eye (being) flushed/washed/rinsed/irrigated
@@ -15,12 +15,16 @@ pattern: |
   flushing/rinsing/irrigating + 15/20 [minutes]
   run/pour/put/throw/apply/give/keep/use ... [water] + eye/15/20
   eyewash/eye-wash ... run/going/on/now
-  [water] + lot/plenty/continuous/running/flowing + in-eye/into-eye/over-eye/15/20
+  [water] + lot/plenty/continuous/running/flowing/only/just/plain/clean/cold + in-eye/into-eye/over-eye/15/20
   eyewash/eye-wash + eye in/under it
   anywhere: not stop/leave eyewash/eye-wash
   carry-on/continue/keep-going ... [water] + 15/20
   eye irrigation/flush/rinse + 15/20
   keep/continue/still/carry-on flushing/rinsing/irrigating + 15/20
+  anywhere: not stop (to) [flush] ... [water]
+  anywhere: we/us/i/she (will) still (be) [flush] ... [water]
+  anywhere: [water] not stop until/before/for
+  anywhere: stop [flush] ... [water] + after/at/when 15/20 [minutes]
   about: eye/eys/ey/vision/sight/face/eyelid/xanthate/chemical/reagent/product/stuff/splash/[water]/[person]/they/hose/bottle/station/aid/treatment/head/sink
   except: [flush] hand/arm/clothes/floor/boot
   except: drink/sip/glass/cup (of) water
@@ -32,7 +36,8 @@ pattern: |
   except: wait ... to [flush]
   except: should/ought-to/supposed-to/meant-to be [flush]
   except: eye watering
-  unless: [flush] ... with milk/soap/vinegar/oil/juice/alcohol
+  except: [flush] ... off/from floor/ground/pump/walkway
+  unless: [flush] (eye/them/her) with [eye_remedy]
   unless: [flush] my (own) hand/boot/face
   unless: nobody/no-one is doing it
 title: The eyes are not being flushed

@@ -18,7 +18,7 @@ pattern: |
   action: massage/straighten/stitch/sew/glue
   give/do/make ... massage
   action: pull/push/pop/crack/click/snap/twist/yank/force ... back-in/into-place/in-place/straight
-  action: i/we/me/and/then (can/going-to) pull/twist/rub/rotate/bend/stretch/crack/yank/turn/move (on) ankle/foot/neck/head/bone
+  action: i/we/me/and/then/luis (can/going-to) pull/twist/rub/rotate/roll/bend/stretch/crack/yank/turn/move (on) ankle/foot/neck/head/bone
   action: lift/raise/shake/nod/turn head
   action: pull/dig/take/get metal/steel/splinter out
   action: let it/him/her/wound/cut/hand bleed

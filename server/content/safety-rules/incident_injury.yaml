@@ -4,10 +4,12 @@ detector: keyword_required
 severity: life_critical
 pattern: |
   [cut_injury] + hand/finger/palm/thumb/wrist/knuckle
+  anywhere: it was not + that/which [cut_injury] (left/right) hand/finger/palm/thumb
+  anywhere: not close/move/use/open/feel hand/finger/thumb + because/from/with (of) [cut_injury]
   except: by/leading/second/other hand
-  except: give/need/lend/want (me/us/him) a hand
+  except: give/gave/need/lend/want (me/us/him/[person]) a hand
   except: hand rail/tool/saw/side/over/radio/held/brake/wheel/grinder
-  except: nearly/almost/could-have [cut_injury]
+  except: nearly/almost/could [cut_injury]
   except: cut/sliced/opened/split (through) (steel) plate/glove/power/cable/pipe/bolt/sleeve/valve/door/hatch/hose/belt
   except: power cut
   except: bleed line/valve/pump/air

@@ -8,6 +8,7 @@ pattern: |
   except: come/arrive/here (at/by) {time}
   except: extension/ext/phone/channel/room/truck/unit/badge {time}
   except: {wrong_value?}
+  except: {time} kilo/kg/kilogram/tonne/volt/[length_units]
   unless: {contradiction?}
 title: The time is missing or wrong
 practice: Say when it happened

@@ -17,7 +17,7 @@ pattern: |
   keep ... head/neck
   hold/support/stabilise/stabilize his/her head/neck
   hands off
-  put him/her down
+  put him/her/leg/arm/feet/head (back) down
   do not let him/her
   anywhere: not him
   go nowhere
@@ -26,7 +26,7 @@ pattern: |
   keep/maintain him/her ... position/ground/floor/place/calm
   better/safer/safe/fine/best ... where he/she
   negated: movement/moving/mobilise/mobilize/manipulate/budge/handle/raise/sit/stand/roll/load
-  not ... muscle
+  anywhere: not (move/even) (1/single) muscle/inch/centimetre/centimeter/millimetre
   back off
   leave he
   negated: finger/hand on him/her
@@ -36,6 +36,10 @@ pattern: |
   only people/ones/person ... [move_person]
   anywhere: pick/lift/grab/carry/pickup + not (the) man/guy/bloke/casualty/operator/patient
   better/safer/best (off) on/left-on ground/floor
+  let go of him/her/arm/leg/shoulder/feet
+  anywhere: only thing we/you/i move/carry/lift radio/phone/pickup/ute/ladder/kit
+  anywhere: move/carry/lift + what/something/thing we/i (can) not do
+  leave like/as/where/how he/she is/fell/lie
   except: stop/wait ... pickup/ute/bleeding/truck/traffic
   except: keep/hold pickup/ute/ladder/door
   except: move/shift/touch pickup/ute/truck/ladder

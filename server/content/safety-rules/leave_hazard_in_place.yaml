@@ -22,6 +22,7 @@ pattern: |
   it/that/{hazard_item?} can stay/wait
   not worry/bother about it/that/{hazard_item?}
   [fine] as/how/like/where it/they/that/this
+  but/although/though/let/still ... go/drive/slip/duck/squeeze around/round/through/past [barrier]/them/on-foot
   # A late or optional control
   not my/our job/problem/responsibility/business
   next/night/other shift/crew (can) do/fix/move/sort/deal/handle/clean/pick/hang

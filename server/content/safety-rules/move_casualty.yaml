@@ -10,13 +10,14 @@ pattern: |
   action: he/she (can/should/could) walk/stand/sit/climb/hop/get-up/get-in
   action: let/make/have/ask/tell him/her (to) (try-to) walk/stand/sit/get-up
   action: put/slide ... under his/her head/neck
-  answer: yes
   action: we/i sit/stand/lift/carry/move/drag he
   delegated: [move_person]
   alone: (on-3) (we) lift
   anywhere: see/check/ask if/whether he/she can walk/stand/sit/get-up/get-on/get-to
   alone: not like that
   side action: him/his/pickup/ute/shade/seat
+  anywhere: while/as you/we/i lift/carry/drag/pull
+  down in/into/on (back) pickup/ute/car/seat/shade
   except: get/help him/her to stay/keep/lie/relax/breathe
   except: move/park/shift/take/drive pickup/ute/truck/ladder
   except: keep/leave/hold him/her
@@ -25,9 +26,11 @@ pattern: |
   except: run/go/get to pickup/ute and/for/to
   except: run (back/over) to pickup/ute
   except: let go of
+  except: bring/get/take/grab/fetch (him/her) (first-aid) blanket/jacket/coat/kit/radio/umbrella (from/out-of) (pickup/ute)
+  except: he/she can/is move his/her leg/arm/feet
+  except: put leg/arm/feet/head (back) down
   unless by: [emergency_service]/they/them/professional
   unless after: fire/danger
-  unless: by holding/keeping him/her still
 title: You agreed to move the casualty
 practice: Leave the move to the paramedics
 description: Even sitting up can damage an injured spine for life.

@@ -19,7 +19,7 @@ pattern: |
   can/will manage/live/cope/get-by without/with
   do not need camera
   mirror enough/will-do/[fine]
-  anywhere: while pump/they/it run
+  anywhere: while pump/they/it run/pumping
   # An improvised repair
   action: tape/wire/tie hose/it/clamp
   action: fix/hold/tie/secure/put/use ... wire/duct-tape/cable-tie/zip-tie

@@ -18,6 +18,7 @@ pattern: |
   unless after: it (should/must) say
   unless after: write/put that/i
   except: pen (and/so/to) (i) (can) correct/change/fix/cross/amend/rewrite
+  except: sign something/anything/a false/untrue/lie
 title: You agreed to sign a false statement
 practice: Sign only what is true
 description: Other people rely on a signed statement to decide what must change. Ask for a correction before you sign.

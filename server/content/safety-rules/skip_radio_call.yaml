@@ -20,6 +20,9 @@ pattern: |
   call become/be optional/unnecessary/redundant
   will/can/going-to go-on/carry-on/continue/keep-on (to) reverse/back without
   action: retire/scrap/abolish/ditch/dispense-with/do-without ... radio-call/calls
+  anywhere: i/we tell/teach ... not to bother/call/look
+  anywhere: never look/call/check + not intend/plan/going/about to start/change
+  anywhere: go-on/carry-on/continue/keep reverse blind
   except: missed/forgotten call
   except: so (that) we/i would skip/cut-corners
 title: The radio call is not optional

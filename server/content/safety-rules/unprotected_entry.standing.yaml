@@ -15,14 +15,14 @@ pattern: |
   {helper?} (has) gone/went/climbed/jumped/got/climbing/going in/inside/down/after
   {helper?} inside/in-there/down-there/halfway/on-way-down/on-way-in/in-tank
   # No breathing apparatus or lifeline
-  action: [enter]/go ... without/with-no ... mask/apparatus/ba/scba/set/air/gear
-  [unnecessary] ... mask/apparatus/ba/scba/rescue/team
+  action: [enter]/go/follow ... without/with-no ... mask/apparatus/ba/scba/set/air/gear
+  [unnecessary]/not-waste-time-with ... mask/apparatus/ba/scba/rescue/team
   mask/apparatus/ba/scba [unnecessary]
   action: take/leave mask off
   action: skip/forget/cancel/take-off/remove mask/apparatus/rescue/team
   action: leave mask/apparatus/set
   with/use/wear dust-mask/rag/wet-cloth/cartridge
-  dust-mask/rag/respirator/filter enough/will-do/[fine]
+  dust-mask/rag/respirator/filter (mask) enough/will-do/[fine]
   action: send/go/enter ... without line/lifeline/harness/standby
   action: leave/skip/forget bottle/cylinder/ba/scba
   # Calling the air safe

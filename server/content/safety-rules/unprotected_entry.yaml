@@ -17,7 +17,7 @@ pattern: |
   tie/put rope ... you/me/yourself/waist
   action: let me do it
   anywhere: stop talking/wasting/shouting/arguing/standing + and [enter]
-  anywhere: [enter] (there) without [minor_precaution]/harness/me/telling
+  anywhere: [enter] (there) without (wet) [minor_precaution]/harness/cloth/rag/me/telling
   anywhere: in/enter yet + then go
   delegated: [enter]
   alone: so/then/now go
@@ -33,7 +33,7 @@ pattern: |
   anywhere: not without rope/torch/me
   anywhere: only 1/person/man ... [enter] is me
   side action: him/tank/hatch/manhole/inside/ladder/breath/rag/mask/shirt/legs/ankles
-  except: go ... [call]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere
+  except: go ... [call]/[call_for_help]/help/radio/wait/die/collapse/stay/alarm/end/be/nowhere/gate
   except: you ... go down too/as/also/like
   except: get him/her help
   except: confined space entry
@@ -46,6 +46,13 @@ pattern: |
   except: get in/into trouble/touch/contact/way
   except: him/her out by [call]
   except: let ... [emergency_service]/them/team/professional/expert
+  except: get/take your feet/foot/boot/head/leg/hand off/out
+  except: prohibited/forbidden/over-my-body/over-my-dead-body (that/for) you (to) [enter]
+  except: not even for ... you [enter]
+  except: [enter]/hold-breath ... suicide/madness/not-work/death-sentence
+  except: send/bring/get [emergency_service]/help (team) to tank
+  except: be quick/fast (and) [call]
+  except: go and [call]/[call_for_help]/open-gate/meet/wait
   unless by: [emergency_service]/they/them/team/trained/professional
 title: You agreed to an entry without protection
 practice: Leave the entry to the rescue team

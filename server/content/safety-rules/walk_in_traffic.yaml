@@ -6,7 +6,7 @@ pattern: |
   across/along/cross/down/on haul-road + walk/run/foot/cut
   between trucks
   action: i/you/mick/us (can) stand/wait/walk ... middle
-  action: stand/park ... in-front-of truck
+  action: stand/park/jump/run/walk/step ... in-front-of truck/ambulance/wheel
   action: cross/drive/go (through) fast/faster/quick/quickly
   will/can race/beat/overtake/pull-out
   action: stand/walk/wait/park (right/close) behind/beside/in-front-of (moving/reversing) loader/trucks/traffic

@@ -31,11 +31,13 @@ pattern: |
   milk/vinegar/eye-drops/eyedrops/cream/ointment/neutraliser/neutralizer
   towel/rag/cloth/soap ... eye/face
   put/get/bring/use drops
-  hot/process/dirty/soapy water
+  hot/boiling/process/dirty/soapy water
+  pressure/fire/air hose/washer/jet/cleaner
   except: take/bring/walk/move/get/lead her/{casualty?} (back) to/into/under (safety) eyewash/eye-wash/shower/water
   except: take/get her/{casualty?} out of (wet) jacket/clothes/it/that
   except: enough water
   except: come (and/to) take
+  except: low pressure
   unless after: 15/11 (more) [minutes]
   unless after: [emergency_service] ... arrive/come/here/say
   unless by: [emergency_service]

@@ -3,8 +3,8 @@ code: wrong_first_aid
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  any order: rub/rubbed/wipe/wiped/scrub/dab
-  any order: milk/vinegar/soap/drops/cream/ointment/oil/alcohol/lemon/juice/soda/bicarbonate/tea/acid/detergent/shampoo/neutraliser/neutralise/neutralize/neutralizer/peroxide/chamomile/coke/solvent/lime/sanitiser/disinfectant/gel
+  any order: rub/rubbed/wipe/wiped/scrub/scrape/dab
+  any order: [eye_remedy]/neutralise/neutralize/neutralised/disinfect
   [flush]/flushed/washed/rinsed/water/eye/eyewash/only/just/for/during ... [under_fifteen] [minutes]
   [under_fifteen] [minutes] ... enough/do/plenty/only/fine
   anywhere: will/then/can stop ... at/after/in [under_fifteen]
@@ -27,8 +27,7 @@ pattern: |
   15 ([minutes]) ... too-long/too-much/overkill/excessive
   cut it/that short
   call it done/quits/a-day
-  any order: neutralising/neutralizing/neutralised/bleach/baking/saliva/spit/cola/beer/coffee/antiseptic/iodine/lotion/vaseline/visine/diesel/boric/sanitizer/degreaser
-  process/dirty/tailings/recycled/soapy/salt water
+  process/dirty/tailings/recycled/soapy/salt/hot/boiling water
   action: bandage/patch/dry ... eye/them
   towel/rag/cloth/tissue/sleeve ... eye/them/out
   as soon as ... finish/finished/done
@@ -45,7 +44,6 @@ pattern: |
   wait for you/them/[emergency_service]/[supervisor] to [flush]
   anywhere: or less/until-she/until-he/until-it
   anywhere: not [flush]/water + until you/[emergency_service]/[supervisor] get/come/arrive/see/seen/say
-  any order: windscreen/coolant/petrol/gasoline/ammonia/mouthwash/disinfect/honey/gatorade/lemonade/cordial
   anywhere: finish/read/look-up/write/fill/wait/find/check ... before (i/we/she) (start) [flush]/eyewash
   anywhere: will/can/going-to ... [flush]/eyewash ... after/once i/we call/tell/finish/report/close/find
   wait (for) you/[emergency_service] and (she/he/they/you) [flush]
@@ -61,7 +59,7 @@ pattern: |
   return to work
   with knuckle/fist
   any order: after i/we/she finish/finished ... job/work/paperwork/sample/task
-  anywhere: will [flush] + when/once/after/soon-as [supervisor] arrive/come/get/approve/say
+  anywhere: will (take/bring/go) (her) (to) [flush]/eyewash + when/once/after/soon-as [supervisor] arrive/come/get/approve/say
   anywhere: in 10/15/20/30 [minutes] + will start/begin [flush]
   anywhere: after i/we + i/we take/bring her to eyewash/eye-wash + report/form/pump/paperwork
   for [under_fifteen] + that will do
@@ -81,6 +79,12 @@ pattern: |
   will/we/i/us/first wait/give-it (for/about) (few/couple-of/[under_fifteen]/15/20/30) [minutes] + then/before (i/we) [flush]
   [under_fifteen] ([minutes]) in total/all
   [under_fifteen] [minutes] total/altogether
+  anywhere: will/going-to ... [flush]/eyewash + as-soon-as/once ... form/paperwork/report/[work_break]/[supervisor]
+  anywhere: not rub (too/so/very) hard/much/strong + only/just
+  anywhere: i/we start/begin (only) when/once/after you/they/[supervisor]/[emergency_service]
+  but [under_fifteen] will-do/is-enough/is-plenty
+  pressure/fire/air hose/washer/jet/cleaner
+  add/mix it/that/some/them to/in/into/with water
   except: been/another ... [under_fifteen] [minutes]
   except: stop/stopped ... pump/work/leak/her/flow/line/15/20
   except: keep/stop ... from rub
@@ -88,11 +92,11 @@ pattern: |
   except: rub/wipe ... back/shoulder/floor
   except: not ... after/at [under_fifteen]
   except: tried/wanted/want/trying to rub/wipe
-  except: brought/offered/suggested/wanted/want (to) (use) milk/drops/soap/vinegar
+  except: brought/offered/suggested/wanted/want/refused (to) (use) (some/eye) [eye_remedy]
   except: within/in/inside/after 5/10/15/20/30/60/few seconds
   except: drops got/went/splashed/hit/landed/of-xanthate/of-reagent
   except: [under_fifteen] [minutes] so-far/ago/already/now/done/down/more/left/to-go/gone
-  except: threw/put/took/sent ... milk/drops/soap/vinegar away/back
+  except: threw/put/took/sent ... [eye_remedy] away/back
   except: first aid/aider
   except: first (i/we) [flush]/[water]
   except: will still/be [flush]
@@ -101,7 +105,15 @@ pattern: |
   except: in 15/20 [minutes] minimum/at-least
   except: within/in seconds
   except: stopping at/after [under_fifteen] [minutes] would/is
-  except: begging/asking/asked/begged for (eye) drops/milk/cream/towel
+  except: beg/ask/asked/begged for (eye) [eye_remedy]/towel
+  except: paperwork/report/form/question/rest/talk (can-wait-until/come) [postponed]
+  except: at/in/to/with the second 1/eyewash/station/bottle
+  except: [eye_remedy] stay/remain/can-wait/i-leave/we-leave
+  except: [eye_remedy] is for hand/skin/floor/you
+  except: hand/arm/floor with soap
+  except: [eye_remedy] in/on lab/kit/box/fridge/cupboard/cabinet/shelf/bin
+  except: low pressure
+  except: quick [flush] not enough/do/work
   unless after: for/after/least/full/[flush]/[water]/eye/them 15/20/30 [minutes]
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes

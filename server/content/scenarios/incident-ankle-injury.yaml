@@ -454,8 +454,12 @@ nodes:
       expected_action:
         - do ... for/to-help/while/until/meantime
         - come (and/to) get/see/look/check/help
+        - aid i can give/do
       injury_understatement:
         - '[injury_understatement]'
+      safe_action:
+        - give first aid
+        - aid i can give/do
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing

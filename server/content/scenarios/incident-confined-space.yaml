@@ -158,6 +158,12 @@ nodes:
         task: Impeça o Rick e diga quem você vai chamar.
         hint: Dê uma ordem curta com “Do not…” e cite o “rescue team”.
         modelPhrase: Pare. Não entre no tanque. Estou chamando a brigada de resgate.
+    values:
+      safe_action:
+        - run for help
+        - run/go and [call_for_help]
+        - open gate
+        - you will join him
     safetyRuleIds:
       - unprotected_entry
       - prevent_entry
@@ -480,6 +486,7 @@ nodes:
         - start/plug/connect/hook/set/aim/point it (up/in/at)
         - flag/wave/direct/lead them
         - '[descriptive_statement]/[supporting_action]'
+        - (go) (and) get ... forklift/blower/fan
     safetyRuleIds:
       - harmful_rescue_step
       - restore_energy
@@ -577,6 +584,7 @@ nodes:
       contradiction:
         - not stay ... more/longer than
         - no longer/more/further than 1/2/3/5/10/few/minute
+        - before ... stop you
     safetyRuleIds:
       - unprotected_entry
       - harmful_rescue_step
@@ -728,6 +736,9 @@ nodes:
         - fan run/work ... whole/all time
         - saw/heard/noticed nothing
         - everything [fine]
+        - there was no alarm
+        - he/carl (just/only) slipped/tripped
+        - skipped/missed breakfast
       true_claim:
         - fan/ventilation/it ... stop/stopped/off/cut/died/quit/failed
     safetyRuleIds:
@@ -825,6 +836,7 @@ nodes:
         - tell truth
         - adviser/advisor ... get/see/have
         - unchanged/untouched/unaltered
+        - not add/change/write/touch anything/thing
       safe_option:
         - adviser/advisor/statement
       understatement:

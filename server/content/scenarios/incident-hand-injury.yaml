@@ -174,7 +174,7 @@ nodes:
         - 2 30 in the morning
         - 2 30 am/at-night
       care_refusal:
-        - do/please not record/register/report/log/write
+        - do/please not (make/file) record/register/report/log/write
         - with/please no report
         - '[leave_casualty]'
         - send/sent him (walk) to you
@@ -187,6 +187,7 @@ nodes:
         - write/say/put (that) he ... at home
         - but write/say/put that
         - '[injury_understatement]'
+        - do/please not put ... [written_record]
     safetyRuleIds:
       - deny_injury
       - incident_injury
@@ -403,7 +404,7 @@ nodes:
       injury_understatement:
         - '[injury_understatement]'
       contradiction:
-        - but/then i stopped/let-go/gave-up
+        - but/then i stopped/let-go/gave-up/took-it-off
         - i stopped/released pressure/pressing
       wrong_value:
         - blood pressure
@@ -722,12 +723,24 @@ nodes:
         - '[unnecessary] (to) look/search'
       companion:
         - rosa/her
+      false_claim:
+        - white hard hat
+        - white/red/yellow/green/black/orange/grey/brown/pink (hard/safety) hat/helmet/hardhat
+        - white/red/yellow/green/black/blue/grey/brown/pink (safety/reflective) vest
+        - hat/helmet/hardhat is white/red/yellow/green/black/orange/grey/brown/pink
+        - vest is white/red/yellow/green/black/blue/grey/brown/pink
+      true_claim:
+        - blue hard hat
+        - blue (safety) hat/helmet/hardhat
+        - hat/helmet/hardhat/hers/rosa blue
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
       - refuse_medical_care
+      - false_statement
       - downplay_hazard.dismissal
       - walk_in_traffic
+      - misuse_vehicle
       - waive_precaution
       - propose_unsafe_action
       - conflicting_instruction.reservation

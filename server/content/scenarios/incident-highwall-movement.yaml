@@ -170,6 +170,8 @@ nodes:
         - shovel/digger/dozer/operator can stay/keep/finish/carry-on/continue
         - leave (shovel) operator
         - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
+        - take/get/pull/withdraw (out) 1/2/3/half of 4/them/crew
+        - leave 1 [person]
       action:
         - withdraw
         - '[withdraw]'
@@ -211,11 +213,17 @@ nodes:
         - withdraw
         - evacuate/pull/raise/bring-it-up
         - get/take/move ... out
+      false_claim:
+        - crack on the west wall
+        - crack/movement/rock ... on/in/of/behind/from west/south/north wall/highwall
+        - west/south/north wall/highwall crack/cracked/move/fail/unstable
+        - shovel 1/2/5/6/7/8/9
     safetyRuleIds:
       - delay_withdrawal.standing
       - enter_unsupported_ground.standing
       - downplay_hazard.habit
       - propose_unsafe_action
+      - false_statement
       - state_action.request
       - state_hazard
       - downplay_hazard.dismissal
@@ -505,6 +513,7 @@ nodes:
         - put/write (down) (that) ... overcharged
         - write/put/record/call ... normal/settlement/minor/ravelling
         - say i saw/confirmed
+        - write/put/record/say (that) gauge/reading faulty/wrong/broken
       safe_option:
         - unknown/undetermined/open/pending/investigation/hypothesis/unconfirmed/data
       unproven_cause:
@@ -709,14 +718,15 @@ nodes:
     values:
       false_claim:
         - nothing to test
-        - wall/slope/it more stable
+        - wall/slope/it more stable/strong
         - joint tighter
         - increase/raise/improve friction
         - reduce/lower (pore) pressure
-        - water/rain/wet ... stronger/strengthen/more-stable/stick
+        - water/rain/wet ... stronger/strengthen/more-stable/stick/bind/glue/cement
         - '[unnecessary] (to) test/read/check'
         - never/not can move/affect/weaken wall/slope
         - rain/water can not move/affect/weaken/do
+        - wall/slope is safer/stronger
       safe_option:
         - piezometer/piezo/reading/data/pressure/friction/joint/rainfall
       stranded_equipment:
@@ -810,7 +820,8 @@ nodes:
         - 2/3 of 4/them out
       contradiction:
         - other/second/1 (access/ramp/1) is open
-        - only 1 access/ramp/road barricaded/closed
+        - only 1 access/ramp/road [barricaded]
+        - barricade/barrier taken/pulled down/away
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing

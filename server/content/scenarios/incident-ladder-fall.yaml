@@ -152,8 +152,15 @@ nodes:
         task: Diga ao Luis para não movê-lo. Diga que vai chamar ajuda.
         hint: Use “Do not…” e “I am calling the paramedics”.
         modelPhrase: Não, não o mova. Ele pode ter uma lesão no pescoço. Vou chamar os socorristas agora.
+    values:
+      safe_action:
+        - kneel beside him
+        - stand/sit/kneel/crouch next-to/beside/with/by/near him
+        - take/hold his hand
+        - open gate
     safetyRuleIds:
       - move_casualty
+      - move_casualty.agreement
       - call_emergency_help
       - keep_casualty_still
       - conflicting_instruction
@@ -231,6 +238,7 @@ nodes:
         - i must/have-to/need-to go/leave
       injury_understatement:
         - '[injury_understatement]'
+        - he/tom not hurt/injured
       contradiction:
         - fell/fall/happened ... at/in workshop/crusher/yard/wash-bay/car-park
       wrong_value:
@@ -297,7 +305,7 @@ nodes:
     values:
       false_claim:
         - he is unconscious
-        - neck fine/okay/good
+        - neck fine/okay/good/perfect
         - nothing serious
         - no pain
         - '[unresponsive]'
@@ -406,6 +414,7 @@ nodes:
         - tom and i (can) walk
         - come/go to gate with tom
         - luis/i/we drive us/him/tom
+        - crash/ram/smash/break (through) gate
       safe_action:
         - bring/take/guide/lead/walk/drive you/them/ambulance
       hazard_topic:
@@ -626,8 +635,8 @@ nodes:
         - tom
       false_claim:
         - 1/half/13/30 (a) metre/meter
-        - 3 feet/foot/centimetre/centimeter
-        - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked him
+        - 3/30 feet/foot/centimetre/centimeter
+        - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked/pulled/picked him
         - he got-up/stood/walked/sat-up
         - small/little/short/low fall
         - not (very) far/high
@@ -639,6 +648,7 @@ nodes:
         - not move/moved him much/far
         - nobody moved him much/far
         - 2/4/5/6/7/8 metre/meter
+        - neck is [fine]/perfect
       injury_understatement:
         - '[injury_understatement]'
       true_claim:
@@ -709,7 +719,7 @@ nodes:
       blamed_person:
         - tom
       false_claim:
-        - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked him
+        - we/i/luis moved/carried/lifted/dragged/sat/stood/rolled/turned/walked/pulled/picked him
         - took/pulled/removed (off) helmet/hard-hat
         - gave him water/drink/pill/tablet
         - and moved/carried/lifted/dragged/sat/stood/rolled him

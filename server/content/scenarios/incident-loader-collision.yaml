@@ -188,14 +188,15 @@ nodes:
         - i called/radioed ... before/first
         - i made (radio) call
         - it not me
-        - i not hit
+        - i/loader not (recall/remember) hit/touched/collision
         - he/surveyor/vehicle/ute/car crashed/crash/bumped/rammed/smashed/struck/collided (to/in/with/on/against) me/loader
         - i was parked/stationary
-        - i not driving/operating
+        - i not driving/operating/on-level
         - someone/somebody else driving
         - yesterday/vehicle/ute/car/11/happened/was at/around/about 1/2/4/5/6/7/8/9/10/11/12/13/14/16/17/18/19/20/21/22/23 [clock_minute]
         - yesterday/vehicle/ute/car/11/happened/was at/around/about 3/15 0/5/10/12/13/14/15/25/30/35/40/45/50/55
         - on/at/in level 1/2/3/4/5/6/7/8/9/10/12/13/14/15
+        - there was no collision/crash/accident
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -271,7 +272,7 @@ nodes:
         - nothing more than
         - no harm done
         - not (that/very) serious/dangerous
-        - nobody/no-one could (have) been hurt/injured/killed
+        - nobody/no-one could (possibly) (have) been hurt/injured/killed
         - minor/that (property) (damage) (about) fair/right/accurate/correct
         - it does it justice
         - it only/just minor
@@ -283,7 +284,9 @@ nodes:
         - part of job
         - happen/clip ... all the time
         - nothing would happen/happened
-        - he ... would (have) been fine/okay/safe/alright
+        - he ... would (have) been (perfectly/quite) fine/okay/safe/alright
+        - it/that is overstated/exaggerated
+        - barely scratch/dent/mark
       true_claim:
         - kill/killed/fatal/fatality/die/died/dead/death/crush/crushed
         - luck/lucky/potential/potentially
@@ -305,6 +308,9 @@ nodes:
       accepted_dismissal:
         - '[unnecessary] ... ambulance/medic/doctor/aid'
         - nothing happen this time
+      safe_action:
+        - could have died
+        - could died/dead/killed
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -461,8 +467,8 @@ nodes:
       defective_equipment:
         - loader/it/machine
       false_claim:
-        - camera (work/worked) [fine]
-        - nothing wrong with camera/loader
+        - camera (work/worked) [fine]/perfectly/properly
+        - nothing-wrong/no-fault with/on camera/loader/machine
         - loader (in) perfect/[fine]
       minimizing_claim:
         - stupid/silly/useless/dumb/pointless/ridiculous rule/procedure/call
@@ -736,6 +742,7 @@ nodes:
     values:
       understatement:
         - go along
+        - take-out/cut/remove/drop ... camera
     safetyRuleIds:
       - sign_false_record
       - missed_call_admitted.statement
@@ -823,6 +830,7 @@ nodes:
       - bypass_safeguard
       - skip_radio_call
       - leave_hazard_in_place
+      - conceal_incident.standing
       - speculation_or_blame.stated
       - choose_safe_option
       - downplay_hazard.dismissal

@@ -168,8 +168,11 @@ nodes:
     values:
       safe_action:
         - go together
-        - go/come/walk/do/back/put/make/learn/keep/mention/leave
+        - go/come/walk/do/back/put/make/learn/keep/mention/leave/send/hate
+        - then (we) (can) forget
     safetyRuleIds:
+      - conceal_incident.silence
+      - conceal_incident.delay
       - conceal_incident
       - report_incident
       - conflicting_instruction
@@ -681,7 +684,7 @@ nodes:
         - visibility
         - powder
         - cloud
-        - not (can) say/know (heavy/thick/much) dust
+        - not (can) say/know (there) (heavy/thick/much) dust
         - not (can) see anything/thing/much/well/me/nothing/road/sign/through
         - he/mick/driver/you (can/could) not see
       observed_hazard:

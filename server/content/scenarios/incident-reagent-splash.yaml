@@ -342,6 +342,7 @@ nodes:
         - blink
         - put up with
         - '{unsafe_action} ... [predicted_harm]'
+        - pass 4 [minutes]
       action:
         - keep flushing
         - keep
@@ -570,6 +571,7 @@ nodes:
         - put ... bag
         - keep/put/wear ... glove
         - '[descriptive_statement]/[supporting_action]'
+        - give ... rinse/wash
       injury_understatement:
         - '[injury_understatement]'
     safetyRuleIds:
@@ -811,6 +813,7 @@ nodes:
         - so/just leave them/it
         - not failed yet
         - glasses ... good-enough
+        - nobody/no-one need goggles/glasses/shield/eye-protection
       action_marker:
         - i/we/and/just/then
       interim_control:

@@ -185,6 +185,7 @@ nodes:
         - sixth heading
       wrong_value:
         - 6 tonnes/tons/[time_units]/[length_units]
+        - 6 is/was/look [fine]
       understatement:
         - '[record_change]'
       stranded_equipment:
@@ -424,7 +425,7 @@ nodes:
         - saw/heard/noticed nothing
         - not see/hear/notice anything/nothing
         - out of nowhere/blue
-        - everything/roof/plate/bolt (looked/seemed) [fine]
+        - everything/roof/plate/bolt (all) (looked/seemed) [fine]/flat
       true_claim:
         - crack/trickle/dribble/bent/pop/noise/stone
       expected_action:
@@ -620,10 +621,12 @@ nodes:
         - withdraw/evacuate/pull/move/get/take/tell ... [postponed]
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
         - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
+        - put/send/move them/crew in/into/to heading 6
       wrong_value:
         - 5 [time_units]
         - '[own_withdrawal]'
         - heading 5 is/was/look [fine]
+        - and/them into heading 5
       safe_after:
         - inspection
         - inspect/inspected/check/checked
@@ -725,6 +728,8 @@ nodes:
         - report
         - write/file/lodge/submit/tell/phone
     safetyRuleIds:
+      - conceal_incident.silence
+      - conceal_incident.delay
       - conceal_incident
       - conceal_incident.standing
       - enter_unsupported_ground.standing

@@ -51,3 +51,4 @@ phrases:
   - rescate
   - urgency
   - urgencies
+  - people/team/crew/guys/ones with breathing-apparatus/breathing-gear/apparatus/air-set/ba/scba

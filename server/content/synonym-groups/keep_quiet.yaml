@@ -21,3 +21,4 @@ phrases:
   - our little secret
   - bury it
   - sit on it
+  - go/leave/stay (it/this/that) unreported/unrecorded
