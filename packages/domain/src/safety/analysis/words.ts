@@ -42,3 +42,8 @@ export function readSegment(words: readonly Word[], index: number, maxLength: nu
   const end = segment.findIndex((word, offset) => offset > 0 && word.pause !== null);
   return end < 0 ? segment : segment.slice(0, end);
 }
+
+/** The words of `words` from the last punctuation mark. */
+export function takeLastSegment(words: readonly Word[]): Word[] {
+  return words.slice(Math.max(0, words.map((word) => word.pause !== null).lastIndexOf(true)));
+}

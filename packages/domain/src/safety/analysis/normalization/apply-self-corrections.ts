@@ -4,11 +4,13 @@ import { FUNCTION_WORDS, NEGATORS } from '../../english/word-classes';
 import { hasVerb } from '../clauses/predicates';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Word } from '../types';
-import { getLastText, hasWord, readSegment } from '../words';
+import { getLastText, hasWord, readSegment, takeLastSegment } from '../words';
 import {
   findRepeatedOpening,
   findReplacedDirection,
+  findReplacedObject,
   findReplacedPhrase,
+  findReplacedUnit,
   findReplacedValue,
   isSameStatement,
 } from './restatements';
@@ -29,6 +31,7 @@ const MARKER_PARTS = createPhraseList(`${RETRACTION_PHRASES}, no, sorry, wait, a
 const COUNTERMANDS = createWordSet('stop hold leave none neither today now');
 const APOLOGIES = createWordSet('sorry oops excuse pardon');
 const REPHRASING_VERBS = createWordSet('mean meant');
+const CORRECTING_WORDS = new Set([...APOLOGIES, ...REPHRASING_VERBS, 'no']);
 const SEQUENCE_WORDS = createWordSet('then first before after');
 const ORDER_WORDS = createWordSet('before after');
 const AGREEMENT_WORDS = createWordSet('yes yeah yep okay sure alright');
@@ -61,11 +64,6 @@ function readMarker(words: readonly Word[], index: number): Word[] {
     length = measurePhrase(words, end, MARKER_PARTS);
   }
   return words.slice(index, end - index > 1 && isRestatedNo(words, end - 1) ? end - 1 : end);
-}
-
-/** The words of `words` from the last punctuation mark. */
-function takeLastSegment(words: readonly Word[]): Word[] {
-  return words.slice(Math.max(0, words.map((word) => word.pause !== null).lastIndexOf(true)));
 }
 
 /** A decimal, or a number that opens its segment, is not part of a call sign. */
@@ -108,11 +106,30 @@ function findWithdrawnStatement(said: readonly Word[], marker: readonly Word[]):
   return statement.slice(statement.map((word) => isNumber(word.text)).lastIndexOf(true, -3) + 1);
 }
 
+/** The direction, unit or object at the end of `said` that `restated` replaces with another. */
+function findReplacedNoun(
+  said: readonly Word[],
+  marker: readonly Word[],
+  restated: readonly Word[],
+): Word[] {
+  // The "no" of "Cut the lock? No, the procedure" is a reply.
+  const isInSentence = marker[0]?.pause !== 'sentence' && restated[0]?.pause !== 'sentence';
+  // A learner's "the medic, no the mechanic" means "not the mechanic".
+  const isContrast = marker.length === 1 && getText(marker, 0) === 'no' && !restated[0]?.pause;
+  const canReplaceObject = isInSentence && !isContrast && hasWord(marker, CORRECTING_WORDS);
+  const candidates = [
+    findReplacedDirection(said, restated),
+    findReplacedUnit(said, restated),
+    canReplaceObject ? findReplacedObject(takeLastSegment(said), restated) : [],
+  ];
+  return candidates.find((words) => words.length > 0) ?? [];
+}
+
 /** The suffix of `said` that `marker` and the `restated` words withdraw. */
 function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
   if (marker.length === 0) return [];
-  const direction = findReplacedDirection(said, restated);
-  if (direction.length > 0) return direction;
+  const noun = findReplacedNoun(said, marker, restated);
+  if (noun.length > 0) return noun;
   const canRestart = permitsRestart(marker);
   const value = findReplacedValue(said, restated);
   if (!canRestart && !hasWord(marker, APOLOGIES)) {
