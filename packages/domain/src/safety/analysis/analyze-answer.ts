@@ -3,6 +3,8 @@ import { applySelfCorrections } from './normalization/apply-self-corrections';
 import { applyValueCorrections } from './normalization/apply-value-corrections';
 import { correctNames } from './normalization/correct-names';
 import { correctTypos } from './normalization/correct-typos';
+import { insertImpliedFirst } from './normalization/insert-implied-first';
+import { moveFrontedObjects } from './normalization/move-fronted-objects';
 import { readWords } from './normalization/read-words';
 import { splitMergedDigits } from './normalization/split-merged-digits';
 import { annotateScopes } from './scopes/annotate-scopes';
@@ -17,5 +19,5 @@ export function analyzeAnswer(
   const corrected = correctNames(correctTypos(readWords(transcript), vocabulary), names);
   const separated = splitMergedDigits(transcript, corrected, names);
   const words = applySelfCorrections(applyValueCorrections(separated, names));
-  return annotateScopes(splitClauses(words));
+  return annotateScopes(splitClauses(insertImpliedFirst(moveFrontedObjects(words))));
 }
