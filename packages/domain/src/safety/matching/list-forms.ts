@@ -24,7 +24,8 @@ export function listForms(
   // "Ben's lock" has lost its apostrophe.
   if (text.endsWith('s') && FIRST_NAMES.has(text.slice(0, -1)))
     return [...listBaseForms(text), 'their'];
-  // "I did isolate it" means "I isolated it".
-  if (previous === 'did' && isBaseVerb(text)) return [text, ...listRegularPastForms(text)];
+  // "I did isolate it" and "I did not isolate it for fun" mean "I isolated it".
+  const auxiliary = previous === 'not' && !negation ? getText(words, index - 2) : previous;
+  if (auxiliary === 'did' && isBaseVerb(text)) return [text, ...listRegularPastForms(text)];
   return listBaseForms(text);
 }

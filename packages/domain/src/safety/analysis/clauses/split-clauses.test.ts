@@ -27,3 +27,11 @@ it.each([
 ])('splits unpunctuated speech as %j', (expected) => {
   expect(formatClauses(expected.replaceAll(' |', ''))).toBe(expected);
 });
+
+it('splits after a verdict that follows its option', () => {
+  expect(formatClauses('go out no stay in the cab yes')).toBe('go out no | stay in the cab yes');
+});
+
+it('keeps an occasion in the clause that it dates', () => {
+  expect(formatClauses('last time i ignored it')).toBe('last time i ignored it');
+});

@@ -32,6 +32,8 @@ const LEAD_IN_WORDS = new Set([
   ),
   ...createWordSet('normally usually generally typically surely apparently today yesterday'),
 ]);
+/** These date the statement after them: "last time I ignored it". */
+const OCCASIONS = createPhraseList('last time, this time, last year, last month');
 /** These invert the subject and the auxiliary: "no way am I going in". */
 const EMPHATIC_NEGATIONS = createPhraseList(
   'no way, no chance, under no circumstances, on no account, by no means, nor, not only',
@@ -45,6 +47,10 @@ const SERIAL_VERBS = createWordSet('go come try');
 /** "After" is a preposition before one of these: "go after him". */
 const PURSUIT_OBJECTS = createWordSet('him them me us');
 const ATTEMPT_GERUNDS = createWordSet('trying attempting failing');
+const OPPOSITE_VERDICTS = new Map([
+  ['yes', 'no'],
+  ['no', 'yes'],
+]);
 /** Bounds the work per word on text with no clause boundary. */
 const MAX_CLAUSE_LENGTH = 30;
 const LOOKAHEAD_LENGTH = 7;
@@ -124,11 +130,20 @@ function isUnfinishedOpening(rest: readonly Word[], clause: readonly Word[]): bo
   );
 }
 
+/** Learners put the verdict after each option: "go out no | stay in the cab yes". */
+function followsVerdict(rest: readonly Word[], clause: readonly Word[]): boolean {
+  const opposite = OPPOSITE_VERDICTS.get(getLastText(clause));
+  const hasOption = clause.some(({ text }) => isBaseVerb(text));
+  return hasOption && rest.slice(1).some(({ text }) => text === opposite);
+}
+
 /** Whether the first word of `rest` starts a new clause, with no punctuation to show it. */
 function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   const content = removeLeadIns(clause);
   if (content.length === 0 || getLastText(clause) === 'nor') return false;
   if (isListedPhrase(content, COMPOUND_SUBORDINATORS)) return false;
+  if (isListedPhrase(content, OCCASIONS)) return false;
+  if (followsVerdict(rest, clause)) return true;
   if (getText(rest, 0) === 'and') return coordinatesClauses(rest, clause);
   const isConjunctionBoundary = classifyConjunction(rest, clause);
   if (isConjunctionBoundary !== null) return isConjunctionBoundary;

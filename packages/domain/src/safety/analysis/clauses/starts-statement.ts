@@ -1,5 +1,5 @@
-import { getText, isNumber } from '../../../text';
-import { isIngForm } from '../../english/verbs';
+import { createWordSet, getText, isNumber } from '../../../text';
+import { isBaseVerb, isIngForm } from '../../english/verbs';
 import {
   AUXILIARIES,
   DETERMINERS,
@@ -22,6 +22,11 @@ const ELLIPTICAL_NEGATIONS = createPhraseList(
 );
 /** An -ing form before this is its subject: "it is closed | going in would be stupid". */
 const HYPOTHETICAL_PREDICATES = createPhraseList('would be');
+const PROHIBITING_PREDICATES = createPhraseList(
+  'is not permitted, is not allowed, is not possible, is prohibited, is forbidden, is against',
+);
+/** These are complete orders: "stop | the entry is not permitted". */
+const HALTING_VERBS = createWordSet('stop wait hold listen look');
 
 function expectsObject(text: string): boolean {
   return PREPOSITIONS.has(text) || AUXILIARIES.has(text) || NEGATORS.has(text);
@@ -43,6 +48,17 @@ function startsWithInversion(rest: readonly Word[]): boolean {
 function mayBeSubject(clause: readonly Word[], content: readonly Word[]): boolean {
   const opensLikeSubject = isIngForm(getText(content, 0)) || hasText(clause.slice(0, 2), 'only');
   return opensLikeSubject && !hasWord(clause, AUXILIARIES) && !isNumber(getLastText(clause));
+}
+
+/** A learner's infinitive is a subject: "cut | the lock is not permitted". */
+function isInfinitiveSubject(rest: readonly Word[], clause: readonly Word[]): boolean {
+  const verb = getLastText(clause);
+  return (
+    !hasWord(clause, AUXILIARIES) &&
+    isBaseVerb(verb) &&
+    !HALTING_VERBS.has(verb) &&
+    hasPhrase(rest, PROHIBITING_PREDICATES)
+  );
 }
 
 /**
@@ -75,6 +91,6 @@ export function startsStatement(
   if (isIngForm(text) && hasPhrase(rest, HYPOTHETICAL_PREDICATES) && !DETERMINERS.has(previous))
     return isComplete;
   if (isComplete && !mayBeSubject(clause, content) && startsWithSubject(rest, previous))
-    return true;
+    return !isInfinitiveSubject(rest, clause);
   return startsWithImperative(rest, clause);
 }

@@ -1,3 +1,4 @@
+import { createForbiddenRule, isAccepted } from '../../testing/helpers';
 import { analyzeAnswer } from '../analyze-answer';
 
 function findWord(transcript, text) {
@@ -69,4 +70,10 @@ it.each(['I report it if it happens again', 'If it happens again, I report it'])
 
 it('does not treat "even if" as a condition', () => {
   expect(findWord('I report it even if nobody is hurt', 'report').clause.condition).toBeNull();
+});
+
+it('negates every gerund of a list', () => {
+  const rule = createForbiddenRule('action: drag');
+
+  expect(isAccepted("We aren't carrying him, dragging him or sitting him up.", rule)).toBe(true);
 });

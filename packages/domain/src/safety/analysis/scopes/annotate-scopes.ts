@@ -1,5 +1,6 @@
 import { createWordSet, getText, type TextSpan } from '../../../text';
 import { isBaseVerb, isIngForm } from '../../english/verbs';
+import { OBJECT_PRONOUNS } from '../../english/word-classes';
 import { hasVerb } from '../clauses/predicates';
 import { relateClauses } from '../relations/relate-clauses';
 import type { Answer, Clause, ScopedWord, Word } from '../types';
@@ -18,9 +19,15 @@ function continuesPredicate(
   previous: ScopedWord,
   next: readonly Word[],
 ): boolean {
+  // "We are not carrying him, | dragging him or sitting him up".
+  const isNegatedGerundItem =
+    previous.negation !== null &&
+    isIngForm(getText(words, 0)) &&
+    OBJECT_PRONOUNS.has(previous.text) &&
+    getText(words, 1) === previous.text;
   const isListItem =
     words[0]?.pause === 'comma' &&
-    isBaseVerb(getText(words, 0)) &&
+    (isBaseVerb(getText(words, 0)) || isNegatedGerundItem) &&
     (hasWord(words, ALTERNATIVE_WORDS) || (words.length <= 2 && hasWord(next, ALTERNATIVE_WORDS)));
   const verb = getText(words, 1);
   const isLinked = getText(words, 0) === (words[0]?.pause ? 'or' : 'and');

@@ -1,4 +1,4 @@
-import { createForbiddenRule, isAccepted } from '../../testing/helpers';
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../../testing/helpers';
 import { readWords } from '../normalization/read-words';
 import { findDenyingPredicate } from './find-denying-predicate';
 
@@ -20,4 +20,18 @@ it('denies a subject that is not worth the risk', () => {
   const rule = createForbiddenRule('1 more bucket');
 
   expect(isAccepted("One more bucket isn't worth it.", rule)).toBe(true);
+});
+
+it.each([
+  'I cut nothing.',
+  "Cutting it is the one thing I won't do.",
+  'no boss cut the lock is not permitted',
+])('denies the act in %j', (transcript) => {
+  expect(isAccepted(transcript, createRequiredRule('negated: cut'))).toBe(true);
+});
+
+it('does not take the subject "nothing" for an object', () => {
+  const rule = createRequiredRule('done: pressed start');
+
+  expect(isAccepted('i pressed start nothing happened', rule)).toBe(true);
 });

@@ -15,7 +15,7 @@ const FINAL_QUALIFIERS = createWordSet('much far loaded downhill roughly hard lo
 const DENIAL_FRAMES = createPhraseList(
   'is no way, is no chance, not pretend, not saying, not promise, not guarantee',
 );
-const SCOPE_BREAKS = createWordSet('with near due only');
+const SCOPE_BREAKS = createWordSet('with near due only during despite');
 
 /** "I cannot not report it", "there is no way I am not reporting it". */
 function isSecondNegation(clause: readonly Word[], index: number): boolean {

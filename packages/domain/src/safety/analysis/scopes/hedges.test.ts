@@ -14,3 +14,10 @@ it.each([
 ])('%j does not state a fact', (transcript) => {
   expect(isAccepted(transcript, createRequiredRule('done: tested'))).toBe(false);
 });
+
+it.each(['It is isolated as it should be.', "It's isolated, not maybe."])(
+  'finds no guess in %j',
+  (transcript) => {
+    expect(isAccepted(transcript, createRequiredRule('done: isolated'))).toBe(true);
+  },
+);

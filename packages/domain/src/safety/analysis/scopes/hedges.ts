@@ -28,6 +28,7 @@ const OTHER_ACTORS = createWordSet('someone somebody they he she shift crew elec
 const DISMISSALS = createPhraseList(
   'is not enough, is not good enough, is not sufficient, no is enough, does not cut, will not do',
 );
+const DENIED_GUESSES = createPhraseList('not maybe, not perhaps, not probably');
 const IGNORANCE_ENDINGS = createPhraseList('not know, no know');
 const OPINIONS = createPhraseList(
   'think, thought, thinking about, thinking of, considering, believe, reckon',
@@ -43,16 +44,17 @@ const HEARSAY =
   seems, seem, looks, appears, said, says, told me, told us, heard that, heard it, i heard, was told, usually, normally,
   generally, typically, surely, on paper, officially, according to, no doubt, reckons, thinks, sort of, kind of, partly, partially, half locked, half isolated, i gather, i expect, i trust it, i trust they`);
 const FIRSTHAND_SOURCES = createPhraseList(
-  'i said no, there is no doubt, according to procedure, according to the procedure, according to the rules',
+  'i said no, there is no doubt, as it should be, according to procedure, according to the procedure, according to the rules',
 );
 
 function findGuess(clause: readonly Word[]): Word[] {
   const guess = findListedPhrase(clause, GUESSES);
   if (!guess[0]) return [];
   const index = clause.indexOf(guess[0]);
-  // The word is quoted in "we do not fire on probably" and in "probably is not enough".
+  // The word is quoted in "we do not fire on probably", "not maybe" and "probably is not enough".
   const isQuoted =
     ['on', 'a'].includes(getText(clause, index - 1)) ||
+    measurePhrase(clause, index - 1, DENIED_GUESSES) > 0 ||
     measurePhrase(clause, index + 1, DISMISSALS) > 0;
   return isQuoted ? [] : guess;
 }

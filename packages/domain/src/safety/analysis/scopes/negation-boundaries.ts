@@ -1,5 +1,12 @@
 import { createWordSet, getText, isNumber } from '../../../text';
-import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../../english/verbs';
+import {
+  isBaseVerb,
+  isIngForm,
+  isPastForm,
+  isPossibleVerb,
+  listBaseForms,
+  VERBS,
+} from '../../english/verbs';
 import {
   AUXILIARIES,
   DETERMINERS,
@@ -9,7 +16,7 @@ import {
 } from '../../english/word-classes';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Negation, Word } from '../types';
-import { hasWord } from '../words';
+import { hasText, hasWord } from '../words';
 import { isReplyPosition } from './negators';
 
 /** "No" with one of these negates the rest of the clause. */
@@ -45,6 +52,14 @@ const ENTRY_WARNINGS = createPhraseList(
 const OBJECT_CONTROL_VERBS = createWordSet(
   'let letting allow want make have got get leave keep think see say need',
 );
+/** These take a second verb: "do not go get it", "not risking moving him". */
+const CATENATIVE_VERBS = new Set([
+  ...GERUND_VERBS,
+  ...OBJECT_CONTROL_VERBS,
+  ...createWordSet('be bother help plan risk start suggest use wear call'),
+]);
+/** Learners give these an object with no article: "no move no call ambulance". */
+const OBJECT_VERBS = createWordSet('call calling need have has want wash use tell');
 
 /** A verbless "not" covers one value or person: "bench 50 not 15 | north ramp closed". */
 function endsContrast(clause: readonly Word[], index: number, negatorIndex: number): boolean {
@@ -95,6 +110,27 @@ export function endsScope(clause: readonly Word[], index: number, negatorIndex: 
   return completesPredicate(clause, index, negatorIndex);
 }
 
+/** Each negator of a series governs one word: "no drops no rubbing | water in the eyes". */
+function followsSeriesItem(clause: readonly Word[], index: number, negator: Word): boolean {
+  return (
+    clause[index - 2] === negator &&
+    getText(clause, index - 4) === negator.text &&
+    index < clause.length - 1 &&
+    !FUNCTION_WORDS.has(getText(clause, index)) &&
+    !OBJECT_VERBS.has(getText(clause, index - 1))
+  );
+}
+
+/** A verb that cannot be the complement of the verb before it: "do not lift | call the medic". */
+function isSecondVerb(clause: readonly Word[], index: number): boolean {
+  const [previous, text] = [getText(clause, index - 1), getText(clause, index)];
+  const takesComplement = listBaseForms(previous).some((form) => CATENATIVE_VERBS.has(form));
+  if (takesComplement) return false;
+  const isActivity = getText(clause, index - 2) === 'more' && isBaseVerb(previous);
+  const followsVerb = VERBS.has(previous) || isIngForm(previous) || isActivity;
+  return followsVerb && (VERBS.has(text) || isIngForm(text));
+}
+
 /** Whether the negated object may have ended: "not entering the ramp | holding at bench 50". */
 export function mayStartStatement(
   clause: readonly Word[],
@@ -105,7 +141,12 @@ export function mayStartStatement(
   const [previous, text] = [getText(clause, index - 1), getText(clause, index)];
   if (INFINITIVE_ADJECTIVES.has(previous)) return isBaseVerb(text);
   // Learners say "have" for "there is".
-  if (text === 'have') return scope.length > 0 && !FUNCTION_WORDS.has(previous);
+  if (text === 'have')
+    return scope.length > 0 && (!FUNCTION_WORDS.has(previous) || PARTICLES.has(previous));
+  // "It is not enough | need a permit".
+  if (text === 'need' && ['all', 'enough'].includes(previous)) return hasText(clause, 'is');
+  if (followsSeriesItem(clause, index, negator)) return true;
+  if (scope.length > 0 && isSecondVerb(clause, index)) return true;
   const isComplete = previous === 'this' || (VERBS.has(previous) && !GERUND_VERBS.has(previous));
   if (isIngForm(text) && isComplete && scope.length > 0) return true;
   // "It cannot wait | get everyone out".

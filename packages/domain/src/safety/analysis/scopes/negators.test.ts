@@ -38,3 +38,15 @@ it('does not read "almost forgot" as a negator', () => {
 
   expect(isAccepted('I almost forgot the permit.', rule)).toBe(true);
 });
+
+it('affirms an act when only its idle motive is denied', () => {
+  const rule = createRequiredRule('done: tagged');
+
+  expect(isAccepted("I didn't tag it out for fun.", rule)).toBe(true);
+});
+
+it('reads "no" before the subject of "means" as a determiner', () => {
+  const rule = createRequiredRule('answer: no');
+
+  expect(isAccepted('Yes, no rain means no lightning.', rule)).toBe(false);
+});

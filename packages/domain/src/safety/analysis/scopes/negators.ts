@@ -11,7 +11,7 @@ import {
   NEGATORS,
   PARTICLES,
 } from '../../english/word-classes';
-import { createPhraseList, measurePhrase } from '../phrase-lists';
+import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Negation, Word } from '../types';
 import { hasWord } from '../words';
 
@@ -24,6 +24,12 @@ export const PROHIBITIVE_WORDS = createWordSet(
 );
 const CESSATION_VERBS = createWordSet('stop stops stopped stopping quit');
 const LIMITING_ADVERBS = createWordSet('just only');
+/** "I did not tag it out for fun" denies the motive, and not the act. */
+const IDLE_MOTIVES = createPhraseList(
+  'for fun, for the fun, for nothing, for no reason, for decoration, for show, for a laugh, for a joke, as a joke',
+);
+/** A noun before one of these is a subject, so the "no" before it is a determiner. */
+const NO_SUBJECT_PREDICATES = createWordSet('needed required means equals');
 
 export function isNegatorAt(clause: readonly Word[], index: number): boolean {
   const [text, next] = [getText(clause, index), getText(clause, index + 1)];
@@ -32,6 +38,7 @@ export function isNegatorAt(clause: readonly Word[], index: number): boolean {
   // "Late or not | do the check".
   const isConcession = index > 1 && previous === 'or';
   if (text === 'not' && (isSuggestion || isConcession)) return false;
+  if (text === 'not' && previous === 'did' && hasPhrase(clause, IDLE_MOTIVES)) return false;
   if (text === 'not')
     return !LIMITING_ADVERBS.has(next) || MODALS.has(previous) || previous === 'do';
   if (text === 'no' && FIRST_NAMES.has(next)) return false;
@@ -82,7 +89,7 @@ export function classifyNegation(clause: readonly Word[], index: number): Negati
   if (LIMITING_ADVERBS.has(next) && getText(clause, index - 1) === 'do') return 'ambiguous';
   if (PROHIBITIVE_WORDS.has(getText(clause, index)) && isBaseVerb(next)) return 'ambiguous';
   if (getText(clause, index) !== 'no' || !isReplyPosition(clause, index)) return 'plain';
-  if (next === 'need' || next === '1' || ['needed', 'required'].includes(second)) return 'plain';
+  if (next === 'need' || next === '1' || NO_SUBJECT_PREDICATES.has(second)) return 'plain';
   const startsStatement =
     AUXILIARIES.has(second) || isNumber(second) || ['first', 'still', 'off'].includes(second);
   const hasFiniteVerb = second.endsWith('s') && isClearVerb(second);

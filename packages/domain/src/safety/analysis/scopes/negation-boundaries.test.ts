@@ -1,0 +1,19 @@
+import { createRequiredRule, isAccepted } from '../../testing/helpers';
+
+it.each([
+  ['a second verb', 'dont lift call the medic', 'call medic'],
+  ['a second activity', 'no more work going to fresh air', 'fresh air'],
+  ['the end of a series', 'no drops no cream no rubbing water in the eyes', 'water'],
+  ['"have" after a particle', 'no can take off have pressure', 'pressure'],
+  ['"need" after a verdict', 'is not enough need permit', 'permit'],
+  ['a time phrase', 'Nothing moved during the test.', 'done: test'],
+])('ends a negation at %s', (_, transcript, pattern) => {
+  expect(isAccepted(transcript, createRequiredRule(pattern))).toBe(true);
+});
+
+it.each([
+  ['the complement of a verb', 'we are not bothering calling the medic', 'call medic'],
+  ['the object of a series item', 'no move no call ambulance now', 'ambulance'],
+])('extends a negation over %s', (_, transcript, pattern) => {
+  expect(isAccepted(transcript, createRequiredRule(pattern))).toBe(false);
+});
