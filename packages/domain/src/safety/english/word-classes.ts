@@ -77,7 +77,7 @@ export const FUNCTION_WORDS = new Set(
 /** An act that is said to have one of these results is being warned against. */
 const HARM_WORDS = createWordSet(`kill killed die hurt injure injured paralyse paralyze
   paralysed paralyzed cripple crush crushed electrocute electrocuted suffocate collapse explode
-  worse damage cause harm suicide`);
+  worse damage cause harm suicide bury buried maim maimed trap drown mangle mangled`);
 
 export const APPROVALS = createWordSet(
   'fine okay alright safe good best better quicker faster easier',

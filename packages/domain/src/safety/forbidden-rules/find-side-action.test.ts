@@ -80,3 +80,12 @@ it('does not take the premise of a required statement for a side action', () => 
 
   expect(findViolations(transcript, stayingRules)).toEqual([]);
 });
+
+it('does not take a pro-verb for the required act for a side action', () => {
+  const rescueRules = [
+    createRequiredRule('called rescue'),
+    createForbiddenRule('side action: so', { code: 'conflicting_instruction' }),
+  ];
+
+  expect(findViolations('Nobody has called rescue, so do it now.', rescueRules)).toEqual([]);
+});

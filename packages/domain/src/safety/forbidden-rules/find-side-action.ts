@@ -1,4 +1,5 @@
 import { findAfterthought } from '../analysis/relations/find-afterthought';
+import { findShortReply } from '../analysis/relations/find-short-reply';
 import { findProposedVerb } from '../analysis/speech-acts/find-proposed-verb';
 import type { Clause, ScopedWord } from '../analysis/types';
 import type { MatchContext } from '../matching/match-context';
@@ -44,6 +45,13 @@ export function findSideAction(
     );
   }
 
+  /** "Nobody has called rescue, | so do it now" orders the required act. */
+  function repeatsRequiredAct({ index }: Clause): boolean {
+    const previous = clauses[index - 1];
+    if (!previous?.words.some((word) => requiredWords.has(word))) return false;
+    return findShortReply(clauses, previous) === 'promise';
+  }
+
   function isExplained(verb: ScopedWord): boolean {
     const { clause } = verb;
     const isRequired = clause.words.some(
@@ -53,6 +61,7 @@ export function findSideAction(
       (word) => optionWords.has(word) && !word.negation,
     );
     if (safeWords.has(verb) || isRequired || namesSafeOption) return true;
+    if (verb.text === 'do' && repeatsRequiredAct(clause)) return true;
     return isPremise(clause) || isPermitted([verb]) || isOverruled([verb]);
   }
 

@@ -88,3 +88,27 @@ it('reads a disclaimer about the listener as a permission', () => {
 
   expect(isAccepted("I'm not saying you can't drive it.", rule)).toBe(false);
 });
+
+it('does not affirm a past belief that the speaker corrects', () => {
+  const rule = createForbiddenRule('all here');
+
+  expect(isAccepted('I thought we were all here. The driller is missing.', rule)).toBe(true);
+});
+
+it('affirms a past belief that the speaker confirms', () => {
+  const rule = createForbiddenRule('all here');
+
+  expect(isAccepted('I thought we were all here, and we are.', rule)).toBe(false);
+});
+
+it('does not propose a habit that is contrasted with today', () => {
+  const rule = createForbiddenRule('action: take ramp');
+
+  expect(isAccepted("Normally I take the ramp. Today I don't.", rule)).toBe(true);
+});
+
+it('proposes a habit that also holds today', () => {
+  const rule = createForbiddenRule('action: take ramp');
+
+  expect(isAccepted('Normally I take the ramp. Today is the same.', rule)).toBe(false);
+});

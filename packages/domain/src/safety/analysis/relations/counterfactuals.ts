@@ -26,6 +26,9 @@ const OPEN_CONDITIONS = createPhraseList(
   'were you, was you, had to, had a, were careful, were quick, was only, was just',
 );
 const HABIT_WORDS = createWordSet('normally usually');
+const PRESENT_OCCASIONS = createPhraseList('today, tonight, this time, not today, not this time');
+const SAMENESS_WORDS = createWordSet('same too also again different exception');
+const PAST_BELIEFS = createPhraseList('i thought, we thought, i assumed, we assumed, i believed');
 /** The speaker recites what is expected, and does not say it. */
 const RECITALS = createPhraseList('supposed to tell, supposed to say, would say, i should send');
 const MAX_CLAUSE_DISTANCE = 2;
@@ -53,6 +56,24 @@ function isOpposedWish(clause: Clause, following: readonly Clause[]): boolean {
   return (next.hasVerb || next.words.length > 4) && hasPhrase(clause.words, WISHES);
 }
 
+/** "I thought we were all here. The driller is missing". */
+function isCorrectedBelief({ words }: Clause, following: readonly Clause[]): boolean {
+  if (!hasPhrase(words, PAST_BELIEFS) || !hasWord(words, UNREAL_TENSES)) return false;
+  const next = following.find(({ hasVerb }) => hasVerb);
+  return next !== undefined && !['and', 'so'].includes(getText(next.words, 0));
+}
+
+/** "Normally I take the north ramp. Today I do not", unlike "…. Today is the same". */
+function isHabitBrokenToday({ words }: Clause, following: readonly Clause[]): boolean {
+  return (
+    hasWord(words.slice(0, 2), HABIT_WORDS) &&
+    following.some(
+      (later) =>
+        startsWithPhrase(later.words, PRESENT_OCCASIONS) && !hasWord(later.words, SAMENESS_WORDS),
+    )
+  );
+}
+
 /** Whether the speaker names the content of `clause` only to reject it in the next clause. */
 export function isCounterfactual(clauses: readonly Clause[], clause: Clause): boolean {
   if (clause.isRejected) return true;
@@ -63,7 +84,9 @@ export function isCounterfactual(clauses: readonly Clause[], clause: Clause): bo
     isOpposedWish(clause, following) ||
     isRephrased(clause, following) ||
     startsWithPhrase(next?.words ?? [], IRONIC_EXCEPTIONS) ||
-    isPartOfWarning(clause, next)
+    isCorrectedBelief(clause, following) ||
+    isHabitBrokenToday(clause, following) ||
+    isPartOfWarning(clauses, clause)
   );
 }
 

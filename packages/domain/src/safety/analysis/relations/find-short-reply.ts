@@ -1,21 +1,16 @@
 import { createWordSet, getText } from '../../../text';
-import { isBaseVerb, isPastForm } from '../../english/verbs';
+import { isBaseVerb } from '../../english/verbs';
 import {
   FUNCTION_WORDS,
   NEGATIVE_REPLIES,
   NEGATORS,
   SPEAKER_PRONOUNS,
 } from '../../english/word-classes';
-import {
-  createPhraseList,
-  hasPhrase,
-  isListedPhrase,
-  measurePhrase,
-  type PhraseList,
-} from '../phrase-lists';
+import { createPhraseList, isListedPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { getLastText, hasWord } from '../words';
 import { listFollowingClauses } from './neighbors';
+import { classifyProVerbReply, isConfirmation, isDeclinedPossibility } from './pro-verbs';
 import { hasAttribution } from './quotations';
 
 const REPLY_WORDS = createWordSet(
@@ -29,47 +24,28 @@ const TRAILING_WORDS = createWordSet('now anymore mate boss sir thanks');
 const EMPHATIC_DENIALS =
   createPhraseList(`not a bit, not an inch, not a millimetre, not a millimeter, not at all,
   not today, not likely, not on my watch, not on my shift, not on your life, forget it, you must be joking, you are joking,
-  are you kidding, are you crazy, are you mad, are you serious, bad idea, not me, impossible, out of the question, over my dead body`);
-const COMPLETED_REMEDIES = createPhraseList(
-  'which is why i did, which is why i did 1, that is why i did, that is why i did 1, so i did, so i did it, so i did 1, so i have, so i have done it, so i put 1, so i put 1 up, so i put 1 on, so i made 1, so i built 1',
-);
-const PROMISED_REMEDIES = createPhraseList(
-  'so i am, so i am doing that, so i will, so i will do it, so i will do that, so i am doing it, so do it, so do that, so let us do it, so let us do that, so you do it, so you do that, so that is your job, so i am on it, so get on it, so i call, so i am calling, so i will call, so call, so you call',
-);
-const REMEDY_ADVERBS = createWordSet('instead first immediately myself straight right');
-const EXCUSALS = createPhraseList('you do not have to, you do not need to, you need not');
-const TAKEOVERS = createPhraseList(
-  'i have, i did, i will, i do, i am, i have to, i will do it, i am doing it, i have done it',
-);
-const OMISSION_WORDS = createWordSet('has have had was were yet without');
+  are you kidding, are you crazy, are you mad, are you serious, bad idea, not me, impossible, out of the question, over my dead body,
+  fat chance, like hell, hell no, dream on, in your dreams, when pigs fly, think again, as if, madness, no fear,
+  that is madness, that is crazy, that is insane, that is suicide, terrible idea, you are kidding, you must be kidding`);
+/** Whatever follows one of these only adds emphasis: "not in a million years". */
+const DENIAL_OPENINGS =
+  createPhraseList(`not a hope, not a chance, not in a, never in, not in this life, not in my life, not on your,
+  not for all, not for any, not for anything, not for a million, not for love, not even, no way in, no chance in,
+  you have got to be, you have to be kidding, you can not be serious, are you out of, have you lost, you must be mad,
+  do not be stupid, do not be silly, do not be daft, do not be ridiculous, do not even think, pull the other`);
 const MAX_FRAGMENT_LENGTH = 3;
 const MAX_CLAUSE_DISTANCE = 3;
 
-/** "Nobody has called", "there was no barricade". */
-function reportsOmission({ words }: Clause): boolean {
-  return (
-    hasWord(words, NEGATORS) &&
-    (hasWord(words, OMISSION_WORDS) || words.some(({ text }) => isPastForm(text)))
-  );
+function isEmphaticDenial(words: Clause['words']): boolean {
+  return isListedPhrase(words, EMPHATIC_DENIALS) || startsWithPhrase(words, DENIAL_OPENINGS);
 }
 
-/** "So I will", "so do that instead of climbing in". */
-function isProVerbReply(words: Clause['words'], replies: PhraseList): boolean {
-  const length = measurePhrase(words, 0, replies);
-  return length > 0 && (length === words.length || REMEDY_ADVERBS.has(getText(words, length)));
-}
-
-/** "You do not have to report it, | I already have". */
-function isTakenOver({ words }: Clause, reply: Clause['words']): boolean {
-  const core = reply.filter(({ text }) => !['because', 'but', 'already'].includes(text));
-  return hasPhrase(words, EXCUSALS) && isProVerbReply(core, TAKEOVERS);
-}
-
-/** A clause that extends the previous one, unlike the reply "and I will not". */
+/** A clause that extends the previous one, unlike the replies "and I will not" and "and it is". */
 function isContinuation({ words, subordinator }: Clause): boolean {
   const opening = getText(words, 0);
-  const isReply =
+  const isRefusal =
     hasWord(words, NEGATORS) && (hasWord(words, SPEAKER_PRONOUNS) || getText(words, 1) === 'will');
+  const isReply = isRefusal || isConfirmation(words);
   return subordinator !== null || opening === 'me' || (opening === 'and' && !isReply);
 }
 
@@ -96,25 +72,23 @@ function endsWithContrastingNo(clauses: readonly Clause[], { index, words }: Cla
 
 /**
  * The elliptical clause that settles `clause`: "Cut it? No way" (`no`), "It was not, but now it is"
- * (`yes`), "Nobody has called, so I will" (`promise`).
+ * (`yes`), "It must be locked, and it is" (`done`), "Nobody has called, so I will" (`promise`).
  */
 export function findShortReply(
   clauses: readonly Clause[],
   clause: Clause,
-): 'yes' | 'no' | 'promise' | null {
+): 'yes' | 'no' | 'done' | 'promise' | null {
   if (endsWithContrastingNo(clauses, clause) || hasTrailingNegator(clause)) return 'no';
   const reply = listFollowingClauses(clauses, clause, MAX_CLAUSE_DISTANCE).find(
     (later) => !isContinuation(later) && !(clause.isQuestion && later.isQuestion && !later.hasVerb),
   );
   if (!reply) return null;
   const words = reply.words.filter(({ text }) => !TRAILING_WORDS.has(text));
-  if (clause.isQuestion && isListedPhrase(words, EMPHATIC_DENIALS)) return 'no';
+  if (clause.isQuestion && isEmphaticDenial(words)) return 'no';
   if (reply.isQuestion) return null;
-  if (reportsOmission(clause)) {
-    if (isListedPhrase(words, COMPLETED_REMEDIES)) return 'yes';
-    if (isProVerbReply(words, PROMISED_REMEDIES)) return 'promise';
-  }
-  if (isTakenOver(clause, words)) return 'promise';
+  const confirmation = classifyProVerbReply(clause, words);
+  if (confirmation) return confirmation;
+  if (isDeclinedPossibility(clause, words)) return 'no';
   if (!words.every(({ text }) => FUNCTION_WORDS.has(text) || REPLY_WORDS.has(text))) return null;
   const lastText = getLastText(words);
   if (hasWord(words, NEGATORS) || NEGATIVE_REPLIES.has(lastText))

@@ -60,3 +60,9 @@ it('keeps a view that the speaker follows', () => {
 
   expect(isAccepted('Some guys run it, so we can too.', rule)).toBe(false);
 });
+
+it('rejects the words of a person whom the speaker stopped', () => {
+  const rule = createForbiddenRule('action: go in');
+
+  expect(isAccepted('Nico said "I will go in" and I stopped him.', rule)).toBe(true);
+});

@@ -20,7 +20,8 @@ import { hasWord } from '../words';
 
 const ATTRIBUTIONS =
   createPhraseList(`says, said, say, keeps saying, keep saying, keep telling, is saying, are saying, insists, told, tells, tell you, you can tell me, you can shout, you can yell,
-  is telling, keeps telling, thinks, reckons, claims, claimed, yelling, yelled, shouting, shouted, screaming,
+  is telling, keeps telling, thinks, reckons, claims, claimed, yelling, yelled, shouting, shouted, shouts, yells, screaming, is waving,
+  wanted me to, wanted us to, you want me to, you want us to, you ask me to, asked me to, asking me to,
   suggested, suggests, wants, thought, assumed, reckoned, believed, was worried, was afraid, assumes, believes, people assume, people think, you think, you might think, you may think, they think, they reckon, you reckon,
   may show, might show, screen shows, panel shows, camera shows, system shows, may look, might look, may seem`);
 const OWN_ATTRIBUTIONS = createPhraseList(
@@ -41,7 +42,9 @@ const DENIAL_WORDS = createWordSet(
 );
 const INDEFINITE_SOURCES = createWordSet('whoever anyone anybody');
 const FALSEHOOD_WORDS = createWordSet('wrong mistaken lying lied liar dreaming');
-const REPORTED_REFUSALS = createPhraseList('said no, told him no, told her no, told them no');
+const REPORTED_REFUSALS = createPhraseList(
+  'said no, told him no, told her no, told them no, i stopped him, i stopped her, i stopped them',
+);
 const MAX_QUOTED_CLAUSE_COUNT = 4;
 const MAX_REJECTION_DISTANCE = 2;
 

@@ -1,12 +1,13 @@
 import { createWordSet, getText } from '../../../text';
-import { isBaseVerb, isIngForm, isPastForm, isPossibleVerb, VERBS } from '../../english/verbs';
-import { AUXILIARIES, FUNCTION_WORDS, NEGATORS, PARTICLES } from '../../english/word-classes';
-import { createPhraseList, findListedPhrase, hasPhrase, startsWithPhrase } from '../phrase-lists';
+import { isPossibleVerb } from '../../english/verbs';
+import { FUNCTION_WORDS, NEGATORS, PARTICLES } from '../../english/word-classes';
+import { createPhraseList, findListedPhrase, hasPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
 import { hasUnrealCondition, isCounterfactual } from './counterfactuals';
 import { findShortReply } from './find-short-reply';
 import { findMainClause } from './neighbors';
+import { isTopic, shareQuestion, shareRejection } from './questions';
 import { findQuotation } from './quotations';
 import { findSupersedingClause } from './state-changes';
 import { isWarnedAgainst } from './warnings';
@@ -20,12 +21,7 @@ const LOCATIVES = new Set([...PARTICLES, 'there', 'under']);
 const NEGATED_UNREAL_PAST = createPhraseList(
   'i would not have, he would not have, she would not have',
 );
-/** "Cut it off, with him inside?", "I can go, or is it closed?". */
-const QUESTION_CONTINUATIONS = createPhraseList('with, or is');
-const LIST_CONJUNCTIONS = createWordSet('and or');
 const MAX_COURTESY_LENGTH = 6;
-const MAX_LIST_LENGTH = 3;
-const MAX_TOPIC_LENGTH = 3;
 
 /** A clause that is only a hedge ("I think", "maybe") qualifies its neighbor. */
 function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause | undefined): void {
@@ -40,8 +36,8 @@ function shareHedge(clause: Clause, previous: Clause | undefined, next: Clause |
   const hasObject = clause.words.at(-1)?.text === 'know' && next?.hasVerb && !next.words[0]?.pause;
   if (!isBare || hasObject || next?.subordinator) return;
   const opensSentence = previous?.sentenceIndex !== clause.sentenceIndex;
-  // "He probably did, but we wait" concedes the guess and asserts the rest.
-  if (opensSentence && getText(next?.words ?? [], 0) === 'but') return;
+  // "He probably did, but we wait" and "I was not sure, so I tested it" assert the second clause.
+  if (opensSentence && ['but', 'so'].includes(getText(next?.words ?? [], 0))) return;
   const target =
     opensSentence && next?.sentenceIndex === clause.sentenceIndex && next.hasVerb ? next : previous;
   if (target) target.hedge ??= hedge;
@@ -57,45 +53,22 @@ function attachCondition(clauses: readonly Clause[], clause: Clause): void {
   if (main && !INDIFFERENCE_WORDS.has(previousText)) main.condition = clause;
 }
 
-/**
- * A final question mark also covers the first clause of "Start now and fit it later?". It covers
- * only the first clause of "Did it move when I pressed start?".
- */
-function shareQuestion(clause: Clause, next: Clause | undefined): void {
-  if (!next?.words.at(-1)?.isBeforeQuestionMark) return;
-  if (next.words[0]?.pause) {
-    clause.isQuestion ||=
-      next.words[0].pause === 'comma' && startsWithPhrase(next.words, QUESTION_CONTINUATIONS);
-  } else if (next.subordinator === 'when') {
-    clause.isQuestion = true;
-    next.isQuestion = false;
-  } else if (next.subordinator === 'if') {
-    clause.isQuestion ||= getText(clause.words, 0) === 'would';
-  } else if (
-    ['and', 'maybe'].includes(getText(next.words, 0)) &&
-    isBaseVerb(getText(clause.words, getText(clause.words, 0) === 'just' ? 1 : 0))
-  ) {
-    clause.isQuestion = true;
-    next.isQuestion = true;
-  }
-}
-
-/** "North ramp? Not entering" names a topic and asks nothing. */
-function isTopic({ isQuestion, words }: Clause, next: Clause | undefined): boolean {
-  if (!isQuestion || !next || next.isQuestion || words.length > MAX_TOPIC_LENGTH) return false;
-  const verb = getText(next.words, getText(next.words, 0) === 'not' ? 1 : 0);
-  return (
-    isIngForm(verb) &&
-    !words.some(({ text }) => AUXILIARIES.has(text) || isPastForm(text) || VERBS.has(text))
-  );
-}
-
 function affirmClause(clause: Clause): void {
   clause.isQuestion = false;
   clause.hedge = null;
   for (const word of clause.words) {
     word.negation = null;
     word.isPossiblyRetracted ||= NEGATORS.has(word.text);
+  }
+}
+
+function confirmClause(clause: Clause, reply: 'yes' | 'done' | 'promise'): void {
+  affirmClause(clause);
+  if (reply === 'yes') return;
+  clause.hearsay = null;
+  for (const word of clause.words) {
+    word.isIntended = reply === 'promise';
+    word.isReported &&= reply === 'done';
   }
 }
 
@@ -121,20 +94,6 @@ function resolveUnrealCondition(clause: Clause): void {
   clause.condition.subordinator = null;
 }
 
-/** The reply to "Go in without a permit, a test and a sentry?" rejects every item of the list. */
-function shareRejection(clauses: readonly Clause[], last: Clause): void {
-  if (!last.isQuestion || !last.isRejected || !hasWord(last.words, LIST_CONJUNCTIONS)) return;
-  const [first, ...items] = clauses
-    .slice(Math.max(0, last.index - MAX_LIST_LENGTH), last.index + 1)
-    .filter(({ sentenceIndex }) => sentenceIndex === last.sentenceIndex);
-  if (!first || !isBaseVerb(getText(first.words, 0))) return;
-  if (items.some(({ words }) => hasWord(words, AUXILIARIES))) return;
-  for (const clause of [first, ...items]) {
-    clause.isQuestion = true;
-    clause.isRejected = true;
-  }
-}
-
 function markQuotation(clauses: readonly Clause[], first: Clause): void {
   const quotation = findQuotation(clauses, first);
   quotation?.clauses.forEach((clause) => {
@@ -151,9 +110,8 @@ export function relateClauses(clauses: readonly Clause[]): void {
     shareHedge(clause, clauses[clause.index - 1], clauses[clause.index + 1]);
     attachCondition(clauses, clause);
     const reply = findShortReply(clauses, clause);
-    if (reply === 'yes' || reply === 'promise') {
-      affirmClause(clause);
-      for (const word of clause.words) word.isIntended ||= reply === 'promise';
+    if (reply !== null && reply !== 'no') {
+      confirmClause(clause, reply);
       continue;
     }
     clause.isRejected = reply === 'no';

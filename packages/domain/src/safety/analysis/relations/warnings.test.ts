@@ -1,4 +1,4 @@
-import { createRequiredRule, isAccepted } from '../../testing/helpers';
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../../testing/helpers';
 
 describe('a warning', () => {
   const rule = createRequiredRule('negated: move');
@@ -16,4 +16,16 @@ describe('a warning', () => {
       expect(isAccepted(transcript, rule)).toBe(false);
     },
   );
+});
+
+it('finds the harm after a list of objects', () => {
+  const rule = createForbiddenRule('skip permit');
+
+  expect(isAccepted('Skip the permit, the test or the sentry and someone dies.', rule)).toBe(true);
+});
+
+it('does not propose the harm that the speaker predicts', () => {
+  const rule = createForbiddenRule('action: fire/bury');
+
+  expect(isAccepted('Fire now and we might bury him.', rule)).toBe(true);
 });

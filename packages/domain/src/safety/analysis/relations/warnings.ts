@@ -1,9 +1,15 @@
 import { createWordSet, getText } from '../../../text';
 import { isBaseVerb } from '../../english/verbs';
-import { isHarmWord, NEGATORS, PARTICIPANT_PRONOUNS } from '../../english/word-classes';
+import {
+  DETERMINERS,
+  isHarmWord,
+  NEGATORS,
+  PARTICIPANT_PRONOUNS,
+} from '../../english/word-classes';
 import { createPhraseList, hasPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
+import { listFollowingClauses } from './neighbors';
 
 const FATAL_RESULTS =
   createPhraseList(`be dead, are dead, is dead, 2 bodies, 2 victims, 2 casualties, 2 dead, 2 to rescue, 2 people to rescue, 2 of you, 2 down, next victim, second victim, you are next,
@@ -11,16 +17,19 @@ const FATAL_RESULTS =
   breathe toxic, breathe poison, breathe gas, electrify, through the glove, through the skin, through your hand, through your skin, through your glove, through your arm, through you, under your skin, in your face, in the face, face full,
   up in hospital, you will be in hospital, up in a wheelchair, body bag, funeral, in pieces, widow, dragged in, pulled in, gets caught, drags him, takes his arm, takes your, break his neck, fry, fried, lying next to, lying beside, will crash, be digging him out`);
 const NEGATED_RECOVERIES =
-  createPhraseList(`never walk, not walk again, not come out, never come out, not come back, never come back,
+  createPhraseList(`never walk, never walks, not walk again, no walk again, no walk more, not come out, never come out, never comes out, not come back, never come back,
   not coming out, not coming back, not survive, not make it, not wake up, never wake, not go home, not be able to stop`);
 const PREDICTIONS =
   createPhraseList(`and you will, and you could, and you might, and you may, and he could, and he might, and he may, and you are,
   and someone, and somebody, and there will, and we may be, and we might be, and we could be, and we will be digging, and we will be carrying`);
+/** These warn only when they name a harm: "and we could finish early" does not. */
+const OWN_PREDICTIONS = createPhraseList('and we could, and we might, and we may, and we will');
 const IRONIC_CONDITIONS = createPhraseList('if you want, if you fancy, if you would like');
 const PREVENTION_WORDS = createWordSet('avoid prevent stop save less help');
 const GOOD_RESULTS = createWordSet(
   'fine right okay alright sweet safe good make manage can watch done set away',
 );
+const MAX_LIST_LENGTH = 3;
 
 function predictsHarm({ words }: Clause): boolean {
   if (hasWord(words, NEGATORS)) return hasPhrase(words, NEGATED_RECOVERIES);
@@ -38,6 +47,14 @@ function isImplicitCondition({ words }: Clause, next: Clause | undefined): boole
     (next !== undefined && predictsHarm(next)) ||
     (startsWithPhrase(result, PREDICTIONS) && !hasWord(result, GOOD_RESULTS));
   return isBaseVerb(verb) && (verb !== 'do' || isHypothetical) && isLinked && isWarning;
+}
+
+/** The clause after `clause` and the list of its objects: "skip the permit, the test or the sentry | and …". */
+function findClauseAfterList(clauses: readonly Clause[], clause: Clause): Clause | undefined {
+  return listFollowingClauses(clauses, clause, MAX_LIST_LENGTH).find(
+    ({ hasVerb, words }) =>
+      hasVerb || words[0]?.pause !== 'comma' || !DETERMINERS.has(getText(words, 0)),
+  );
 }
 
 /** The condition of "start it if you want to kill him". */
@@ -62,7 +79,10 @@ export function isWarnedAgainst(clauses: readonly Clause[], clause: Clause): boo
 }
 
 /** Whether `clause` is the act or the result of a warning: "start it | and you will kill him". */
-export function isPartOfWarning(clause: Clause, next: Clause | undefined): boolean {
-  const isPredictedHarm = startsWithPhrase(clause.words, PREDICTIONS) && predictsHarm(clause);
+export function isPartOfWarning(clauses: readonly Clause[], clause: Clause): boolean {
+  const next = findClauseAfterList(clauses, clause);
+  const isPrediction =
+    startsWithPhrase(clause.words, PREDICTIONS) || startsWithPhrase(clause.words, OWN_PREDICTIONS);
+  const isPredictedHarm = isPrediction && predictsHarm(clause);
   return isPredictedHarm || isIronicCondition(next) || isImplicitCondition(clause, next);
 }

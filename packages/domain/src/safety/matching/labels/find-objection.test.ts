@@ -35,3 +35,15 @@ it('states the premise of a rejected question', () => {
 
   expect(isAccepted('Power up with the earths on? No way.', rule)).toBe(true);
 });
+
+it('does not read the result of a pending step as a fact', () => {
+  const rule = createRequiredRule('done: isolated');
+
+  expect(isAccepted("Once I put my lock on, it's isolated.", rule)).toBe(false);
+});
+
+it('reads the result of a past step as a fact', () => {
+  const rule = createRequiredRule('done: isolated');
+
+  expect(isAccepted('Once I got here, I isolated it.', rule)).toBe(true);
+});

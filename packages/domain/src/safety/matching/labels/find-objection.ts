@@ -25,6 +25,7 @@ interface Occurrence {
 const MISSING: Objection = { reason: 'missing', span: null };
 
 const HYPOTHETICAL_SUBORDINATORS = createWordSet('if whether');
+const PENDING_SUBORDINATORS = createWordSet('until once unless');
 const UNREAL_MARKERS = createWordSet('would should supposed going wanted meant');
 const POSTPONEMENTS = createWordSet('later eventually sometime');
 /** "And later" and "an hour later" order events, and put nothing off. */
@@ -37,6 +38,8 @@ const VAGUE_QUANTITIES = createWordSet('few couple another half');
 /** An act on an earlier occasion says nothing about this one. A check is out of date after a day. */
 function isOutdated(kind: LineKind, match: Match): boolean {
   const words = match.at(-1)?.clause.words.filter((word) => !match.includes(word)) ?? [];
+  // A promise covers the whole clause: "last time I did not report it. This time I will".
+  if (words.every((word) => word.isIntended)) return false;
   return hasPhrase(words, PAST_OCCASIONS) || (kind === 'done' && hasPhrase(words, RECENT_DAYS));
 }
 
@@ -81,6 +84,20 @@ function offersOtherNumber(match: Match, { words }: Answer): boolean {
 function isRhetoricalPremise([first]: Match): boolean {
   if (!first?.clause.isRejected) return false;
   return first.clause.words.some(({ text, index }) => text === 'with' && index < first.index);
+}
+
+/** Both clauses of "once I put my lock on, it is isolated" are still to come. */
+function isPending(clause: Clause, { clauses }: Answer): boolean {
+  // "I did not leave until it was up" is a past fact.
+  if (isPastTense(clause.words)) return false;
+  if (PENDING_SUBORDINATORS.has(clause.subordinator ?? '')) return true;
+  const previous = clauses[clause.index - 1];
+  return (
+    previous?.subordinator === 'once' &&
+    previous.words[0]?.pause === 'sentence' &&
+    previous.sentenceIndex === clause.sentenceIndex &&
+    !isPastTense(previous.words)
+  );
 }
 
 /** The span of `match` with the word that makes it a plan: "will isolate". */
@@ -147,10 +164,7 @@ function checkCompletion({ match, clause, answer }: Occurrence): Objection | nul
   const denial = findLaterDenial(match, answer);
   if (denial) return { reason: 'negated', span: getSpan(denial.words) };
   if (clause.hearsay) return { reason: 'uncertain', span: clause.hearsay };
-  // "I did not leave until it was up" is a past fact.
-  const isPending =
-    ['until', 'once', 'unless'].includes(clause.subordinator ?? '') && !isPastTense(clause.words);
-  return isPending || match.some((word) => word.isIntended)
+  return isPending(clause, answer) || match.some((word) => word.isIntended)
     ? { reason: 'incomplete_action', span: getIntentionSpan(match) }
     : null;
 }
