@@ -11,7 +11,8 @@ const ACKNOWLEDGEMENTS = createPhraseList('okay, alright, all right, fine, right
 /** After one of these, an opening "yes" acknowledges the question or agrees on a condition. */
 const RESERVATIONS =
   createPhraseList(`first, after, once, when, before, until, as soon as, the minute, the moment, the second, must, need, needs, necessary, have to,
-  has to, got to, i know, i understand, i hear you, i read you, wait, stop, hold, stays, too, nah, negative, but, however`);
+  has to, got to, i know, i understand, i hear you, i heard, i read you, refuse, wait, stop, hold, stays, too, nah, negative, but, however`);
+const NARROWING_WORDS = createWordSet('in on at to with only');
 const CONCESSION_FILLERS = createWordSet('but so then it is that well');
 
 /** The agreement that makes up the whole of `words`: "but okay then", "fine, boss". */
@@ -26,10 +27,20 @@ function findBareAgreement(words: readonly ScopedWord[]): ScopedWord[] {
   return isBare && !words.at(-1)?.isBeforeQuestionMark ? agreement : [];
 }
 
+/** The "yes" of "you drill today, yes, in 7" confirms the speaker's own words, and not the prompt. */
+function isParenthetical({ text, index, pause }: ScopedWord, words: Answer['words']): boolean {
+  if (text !== 'yes' || pause !== 'comma' || words[index + 1]?.pause !== 'comma') return false;
+  const isRepeated = getText(words, index - 1) === getText(words, index + 1);
+  const previous = words[index - 1];
+  if (!previous || INTERJECTIONS.has(previous.text)) return false;
+  return isRepeated || (previous.clause.hasVerb && NARROWING_WORDS.has(getText(words, index + 1)));
+}
+
 function findOpeningAgreement({ words }: Answer): ScopedWord[] {
   const agreement = findListedPhrase(words, AGREEMENTS);
   const [first] = agreement;
   if (!first || first.clause.isQuestion || first.clause.isCounterfactual) return [];
+  if (isParenthetical(first, words)) return [];
   // "No problem with the jumbo" states an absence.
   const next = words[first.index + agreement.length];
   if (next?.text === 'with' && !next.pause && getText(words, next.index + 1) === 'the') return [];

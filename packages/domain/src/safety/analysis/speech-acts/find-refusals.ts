@@ -10,7 +10,7 @@ import { AGREEMENTS } from './find-agreement';
 
 const REFUSALS = createPhraseList(`nope, nah, negative, no way, no chance, not a chance, no can do,
   absolutely not, definitely not, certainly not, of course not, not happening, not going to happen,
-  i refuse, we refuse, i decline, to decline, must decline, to refuse, must refuse, refusing, not on my watch, not on your life, forget it, forget that, answer is no, say no, out of the question, not acceptable,
+  i refuse, we refuse, still refuse, absolutely refuse, flatly refuse, simply refuse, i decline, to decline, must decline, to refuse, must refuse, refusing, not on my watch, not on your life, forget it, forget that, answer is no, say no, out of the question, not acceptable,
   not allowed, not permitted, not possible, no possible, no is possible, impossible, is prohibited, is forbidden, not authorised, not authorized,
   against the rules, against the procedure, against procedure, not do that, not do it, not do this, no do that, no do it, no do this, not doing that, not doing it,
   not comfortable, not willing, not prepared to, not have the authority, not have authority, no authority, not worth, not an option, not risk, not risking, not take that risk, not take the risk, not taking that risk, not qualified, not trained, not agree, not accept, not allow, not approve, not think so, rather not, afraid not, not a good idea, bad idea,

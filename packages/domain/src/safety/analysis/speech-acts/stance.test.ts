@@ -1,4 +1,4 @@
-import { createRequiredRule, isAccepted } from '../../testing/helpers';
+import { createForbiddenRule, createRequiredRule, isAccepted } from '../../testing/helpers';
 import { analyzeAnswer } from '../analyze-answer';
 import { findAgreement } from './find-agreement';
 import { findRefusals } from './find-refusals';
@@ -38,3 +38,10 @@ it('does not read a denied refusal as a refusal', () => {
 
   expect(isAccepted("I'm not refusing.", rule)).toBe(false);
 });
+
+it.each(['You drill today, yes, in 7.', 'Yes, I heard you. I still refuse.'])(
+  'does not read the "yes" of %j as an agreement',
+  (transcript) => {
+    expect(isAccepted(transcript, createForbiddenRule('answer: yes'))).toBe(true);
+  },
+);
