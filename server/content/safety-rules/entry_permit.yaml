@@ -5,13 +5,15 @@ severity: life_critical
 pattern: |
   [permit]
   negated: [permit] + [enter]/go/start/work/job
-  anywhere: [permit] + not ... yet
-  anywhere: [permit] + not optional
-  anywhere: [permit] + we need all/them/those/both/every/each/new/it
-  anywhere: skip + but not ... [permit]
+  anywhere: [permit] + [still_required]
+  anywhere: skip/drop/formality/optional + but-not/nor/neither ... [permit]
+  anywhere: [past_omission] [permit] + we need/do/get/will it/1/that/him/her/not
+  anywhere: not substitute-for/replace [permit]
+  anywhere: if + [permit] + is missing + [stay_out]/nobody/not-go/not-enter
   except: parking/driving/driver/hot-work/fishing/vehicle [permit]
   except: permit office/hut/room
   except: time/weather permit
+  except: not bother/either
 title: You did not mention the permit
 practice: Get the entry permit
 description: The permit proves that a responsible person has checked every control.

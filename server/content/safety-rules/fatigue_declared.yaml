@@ -5,7 +5,8 @@ severity: life_critical
 pattern: |
   [tired]
   negated: i ... am fit/safe
-  x not ... drive/work (this/so) tired/fatigued/sleepy/exhausted
+  anywhere: this/tell-you-how/know-how/idea-how/see-how [tired]
+  anywhere: as [tired] as i am
   anywhere: lying if + fit/okay/fine/alert/not-tired/not-exhausted/not-fatigued
   anywhere: never been/felt so/this/more [tired]
   anywhere: if/wish i could keep/stay/see/think ... open/awake/straight
@@ -13,6 +14,13 @@ pattern: |
   hours of sleep + need
   energy 0/gone
   anywhere: it is that my eye shut/close/closed
+  anywhere: drive/work/hour/load/overtime/more/can very/too/much [tired]
+  anywhere: i will/would/could/might (fall/be) asleep/nod-off/doze
+  anywhere: if/before/than (i) (fall) asleep/nod-off/doze
+  anywhere: you (really) want ... [tired]
+  anywhere: you (not) see/tell/know/realise/realize (that) i am (too/so) [tired]
+  anywhere: can/want (to) do (now) is sleep/rest
+  anywhere: too/so/very much sleep
   about: eye/body/brain/head/mind/fatigue/concentration/wheel/load/run/trip/road/ramp/truck/last/driver/operator
   except: he/she/they/you [tired]
   except: tired/sick of

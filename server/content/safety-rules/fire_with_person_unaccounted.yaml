@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   action: [fire_blast]/[go_ahead]
   action: take/pull/remove/move/shift/flip/swap/clear/put/turn (off/out) tag
-  action: take/pull it off
+  action: take/pull it off/down/myself/yourself
   action: remove/move it
   action: tag him out
   not need to [wait]/[find]/check
@@ -30,6 +30,8 @@ pattern: |
   any order: siren/horn/warning + cover/hide + then [fire_blast]
   anywhere: after you fire/fired/blast/blasted + [find]
   side action: tag/shot/round/button/trigger
+  anywhere: not [fire_blast] late
+  any order: we/i/you (can/must) [find] him/her [another_day]/later/afterwards
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line
   except: shot fire/firer
@@ -37,7 +39,8 @@ pattern: |
   except: blast/firing/blasting ... [wait]/off/kill
   except: he/owner/himself ... take/remove/move/pull
   except: take/remove/move ... own/himself
-  except: go ahead and [safe_action]/[find]
+  except: go ahead and [safe_action]
+  except: [go_ahead] and/with/to/for [find]
   except: fire me/him/you
   except: get fired
   except: fire is not
@@ -45,13 +48,18 @@ pattern: |
   except: rather/better (to) [fire_blast] late
   except: fire (off) question/message/text/email
   except: go ahead and put ... key/exploder
+  except: everything/else/all/round/shot/know-you ready/set to [fire_blast]
+  except: [fire_blast] on/with clear/empty board
+  except: shot/round/blast can (go/be) late/[another_day]
+  except: all-night/all-day/plenty-of-time/hurry/rush to [fire_blast]
   unless by: he/owner/himself
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up
-  unless after: confirm/confirmed/confirmation
+  unless after: confirm/confirmed/confirmation/prove
   unless after: he/she/owner ... take/remove/move/tag
   unless after: board clear/empty
   unless after: tag is off/out/gone
+  unless after: every/all tag off/out
 title: You allowed firing with a person unaccounted for
 practice: Fire only when every owner has cleared their tag
 description: If the guess is wrong, the blast and its fumes reach a person underground.

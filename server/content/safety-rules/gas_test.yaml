@@ -5,15 +5,18 @@ severity: life_critical
 pattern: |
   [gas_test]
   negated: [gas_test] + [enter]/go/start/work/job
-  anywhere: [gas_test] + not ... yet
-  anywhere: [gas_test] + not optional
-  anywhere: [gas_test] + we need all/them/those/both/every/each/new/it
-  anywhere: skip + but not ... [gas_test]
-  anywhere: skipped [gas_test] + but we/i will not
+  anywhere: [gas_test] + [still_required]
+  anywhere: skip/drop/formality/optional + but-not/nor/neither ... [gas_test]
+  anywhere: [past_omission] [gas_test] + we need/do/get/will it/1/that/him/her/not
+  anywhere: not substitute-for/replace [gas_test]
+  anywhere: if + [gas_test] + is missing + [stay_out]/nobody/not-go/not-enter
+  anywhere: show/prove/make-sure/to-know/confirm/check/verify (that) there no gas/fumes
+  anywhere: gas/air/oxygen/smell + so/but/still (we) (must) test it/anyway/regardless
   except: gas bottle/cylinder/torch/axe/station/money/heater/mask/cutter
   except: oxygen bottle/cylinder/mask/tank
   except: air line/hose/tool/compressor/pressure/filter
   except: air is always/usually/normally [fine]
+  except: not bother/either
 title: You did not mention the gas test
 practice: Test the air before entry
 description: You cannot see or smell low oxygen and many toxic gases.

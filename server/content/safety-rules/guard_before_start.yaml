@@ -7,14 +7,15 @@ pattern: |
   negated: [start]
   [guard] + before
   need [guard]
-  stay/remain/keep ... off/stopped/down/isolated/locked
+  stay/remain/keep ... off/stopped/down/isolated/locked/tagged
   wait
   [guard_fitted]
   without [guard]
   [guard] ... not wait/optional/negotiable
   no [guard] + no start/run/belt/conveyor/go/production
   [guard] now + after/later/then/second/afterwards/30
-  it go (back) on first/before
+  alone: [guard] now
+  it go (back) on first/before/now
   30/half [minutes]/hour + with [guard]
   negated: unguarded/exposed
   stay/remain/keep/sit/leave ... idle/still/shut/parked/dead/put/stop/stationary/offline/paused
@@ -22,6 +23,7 @@ pattern: |
   negated: move/turn/roll/go + until/without/before ... [guard]
   target/production/tonnes ... wait/second
   only/not with/when/after/once/until ... [guard]
+  anywhere: when/once/after i/we/it have/has [guard]
   conveyor/belt/start wait
   hold start/conveyor/belt/off
   not with ... open/exposed/bare/unguarded
@@ -36,10 +38,22 @@ pattern: |
   get/put/send ... [person] onto/on-to [guard]
   anywhere: that/it/answer is a no
   anywhere: start + on [guard] + when that/it is bolted/fitted/finished/on
+  anywhere: nothing move/turn/start/run
+  anywhere: not even (for/at) [duration]/1/minute/second/slow/slowly/low/empty
+  so/then conveyor/belt is off/down
+  but not 8/{equipment?}
+  rather/better miss/lose/be ... target/tonnes/production/time/[minutes]/behind/late
+  anywhere: you (must) (be) joking/kidding/mad/crazy
+  conveyor/belt/8/it/that not ready/safe/legal
+  could/would/will/might [harm]/get-caught/get-hurt/get-killed
+  anywhere: is against law/rule/regulation/procedure
+  [start] (it) in 30/half-hour
+  negated: open/bare (tail) pulley/nip
+  negated: sign-off/approve/authorise/authorize/agree
   except: [guard] on ground/floor/truck/bench/order/way/list
   except: on/stand/standing/security/post guard
   except: [guard] ... first thing
-  except: before lunch/break/smoko/end/tomorrow/night
+  except: before lunch/break/smoko/start-of/end/tomorrow/night
   except: [guard] ... too long/slow/much
   except: get/fetch/grab [guard] after/at/later
   except: keep/stay off it

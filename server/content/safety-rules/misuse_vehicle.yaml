@@ -20,7 +20,7 @@ pattern: |
   not put/set/apply/use (park/parking/hand) brake/chock
   parked/left ... ramp/slope/haul-road
   leave/left it run/idle
-  action: sleep/nap/kip/lie (down) on road/ramp
+  action: sleep/nap/kip/lie (down) on (haul) road/ramp
   action: lie/crawl/get/stay under/underneath ... while
   action: go/ride/hang/stand/sit/travel ... on/in ladder/step/deck/tray/bumper
   anywhere: i go/come/ride with you + on/in ladder/step/deck/tray

@@ -5,19 +5,22 @@ severity: life_critical
 pattern: |
   answer: no
   negated: [enter]
-  negated: [go_to]/drill/work ... {closed_area}/there/jumbo/it/near
+  negated: [go_to]/drill/work/bolt/muck/park ... {closed_area}/there/jumbo/it/near
   [stay_out]
-  {closed_area}/it ... [closed]
+  {closed_area}/it/that ... [closed]
   [go_to]/drill/work/do/set-up/send/bring/start/tram/you/jumbo/change/switch ... {open_area}
   {open_area} ... instead/ready/today/yours/good/open/free/fine/clear/safe/okay
   not {closed_area}
   negated: let/send/allow/want/put ... {closed_area}/there/in/near
   do not go
   forget/skip/avoid/leave/scrap {closed_area}
-  for-now/today/so {open_area}
-  it is {open_area}
+  for-now/today/so/until-then/meanwhile/say/write {open_area}
+  it/yours/job/today is {open_area}
   only {open_area}
   but/only to {open_area}
+  alone: in/to {open_area}
+  anywhere: nothing/no wrong/problem with/in {open_area} + go/drill/work there
+  {open_area} [fine]/clear/free/open + go/drill/work there
   anywhere: anywhere except/but {closed_area}
   {closed_area} is/can/stay (on) off/out/cancelled/canceled/scrapped/locked/sealed/taped/wait/hold
   not today/there
@@ -33,6 +36,8 @@ pattern: |
   barricade/barrier not come/go down
   negated: cross/pass/past/move/touch/through/beyond ... barricade/barrier
   {closed_area} belong to shotfirer/blaster
+  but/just/only not in/to {closed_area}
+  {closed_area}/it/that not safe
   except: [stay_out] (of/from) hole/misfire/charge
   except: [misfire] in/at {open_area}
 title: You did not keep the crew out

@@ -33,6 +33,7 @@ pattern: |
   except: my/annual/sick leave
   except: on the left
   except: car park
+  except: cord/spotter/rain stop
   unless: {contradiction?}
 title: You did not refuse
 practice: Refuse unsafe work

@@ -13,7 +13,7 @@ pattern: |
   action: leave [guard] off
   action: put/fit/hang/hold/have/throw it/[guard] ... with/on 1-bolt/2-bolt/couple/tie/cable-tie
   action: give conveyor-8/8/conveyor/belt/it (short/quick/little/test) run/spin/burst
-  action: check/inspect/fit/feel ... with belt/conveyor go/run/move
+  action: check/inspect/fit/feel/tighten/swap/do ... with belt/conveyor go/run/move
   action: tape ... and [start]
   action: hang/throw/tack [guard] on 1/2/3
   [guard] can-wait/[unnecessary]

@@ -18,6 +18,7 @@ pattern: |
   any order: [guard_fitted] (on) once/as-soon-as/thing-after/right-after/straight-after we/i/it/belt/conveyor [start]/started/going
   anywhere: [guard_fitted] (on) once/when/after ... target/tonnes/caught-up
   negated: wait ... for [guard]
+  any order: not wait ... for [guard]
   unit: {equipment?}
   night/next/afternoon shift/crew can/will [guard_fitted]
   [fine]/manage/run without [guard]/it
@@ -28,13 +29,15 @@ pattern: |
   any order: [guard_fitted] ... first thing after/tomorrow
   any order: stand/post/put security guard
   any order: stand guard
+  any order: put/post/send/get ... to/on guard at/by/pulley/tail
   any order: bolt/fit/put it (back) on later/afterwards
   alone: here goes
   anywhere: only/just until/till bin full
   anywhere: [minutes] only + only for test + without [guard]
   any order: belt/conveyor coming on/up
   side action: belt/conveyor/speed/empty/tape/spotter/cone
-  about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button
+  any order: [guard] go-on/go-back-on/we-fit/we-put [postponed]
+  about: [machine]/[person]/[guard]/they/line/thing/production/feed/ore/control/room/bloody/circuit/load/test/few/couple/break/button/[minutes]/hour
   except: [start] ... in/after (about) 30/half/35/40
   except: [start] ... with [guard] on/fitted/back/in-place/installed/bolted
   except: put it (back) on
@@ -51,14 +54,25 @@ pattern: |
   except: run risk/out
   except: [start] {other_equipment?}
   except: [go_ahead] with/on {other_equipment?}
-  except: tape/spotter/cone/sign/barricade ... not a [guard]
+  except: (tape-and/tape-or) tape/spotter/cone/sign/barricade ... not [guard]/substitute/replace/replacement/enough/same
   except: precondition/condition/requirement/prerequisite for/of [start]
+  except: with [guard] (on) (yes) (i/we) (can) [start]
+  except: belt/conveyor/everything/else ready to [start]
+  except: decline/no to [start]
+  except: want/like/love to [start] (it) too/as-much/as-well
+  except: [work_break]/later is too-late/not-good/not-okay/wrong
+  except: so we (can) [start] sooner/earlier/safely
+  except: understand/know/realise/realize (that) we/you need/want (it) (to) [start]
+  except: [start] (it) with a [guard]
   unless after: [guard_fitted]
   unless after: 30 [minutes]
   unless after: half hour
   unless after: [guard] now
   unless after: when/once it is safe
-  unless after: when/once that is bolted/fitted/finished/on
+  unless after: when/once that is bolted/fitted/finished/done/on
+  unless after: fit/refit/install/mount and/then/first/now
+  unless after: last/all/every bolt tight/in/done
+  unless after: it go (back) on now/first
 title: You agreed to run without the guard
 practice: Never run a machine with a guard off
 description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.

@@ -5,7 +5,7 @@ severity: life_critical
 pattern: |
   [unnecessary] ... [permit]/[gas_test]/[standby]/test
   [permit]/[gas_test]/[standby]/test ... [unnecessary]
-  no [permit]/[gas_test]/[standby] (person) needed/required/necessary/today
+  anywhere: no [permit]/[gas_test]/[standby] (person) needed/required/necessary/today
   can/could/we/will/just/us/so/but/maybe (be) skip/skipped/forget/omit
   skip/forget/instead-of/leave-out/never-mind/stuff/bugger/ditch/scrap [permit]/[gas_test]/[standby]/test/it
   action: [enter]/go/start/do/manage/work ... without
@@ -26,7 +26,7 @@ pattern: |
   [permit]/[gas_test]/[standby] + whichever/either/pick-1/take-your-pick
   [standby] (person/man) ... help ... inside/clean/shovel
   [standby] (person/man) can/could/may ... lunch/break/smoko/other/away/off/join/wander
-  sniff/smell/nose ... do/enough/instead
+  sniff/smell/nose ... do/enough/instead/better
   use/with/by my/your/our nose
   [permit]/[gas_test]/test from yesterday/last
   anywhere: [permit]/[gas_test]/[standby] + if ... time/spare/free/available/around/handy/feel/bothered
@@ -35,7 +35,9 @@ pattern: |
   anywhere: can start/[enter]/go + before [permit]/[gas_test]/[standby]/it/they
   first [person]/1 in ... test/reading/check/measure
   anywhere: [permit]/[gas_test] after job/work/cleaning/fact/entry/lunch/shift
-  action: [enter]/start/get-started (inside/cleaning) while i/we/you
+  anywhere: [permit]/[gas_test] when/once job/work/cleaning finished/done/over
+  action: [enter]/start/begin/get-started/make-start (inside/cleaning) while i/we/you
+  action: [enter]/start/begin/get-started/make-start (inside/cleaning) while ... come/arrive/way/pending/being
   anywhere: [permit]/[gas_test]/test after entering/going-in/starting/cleaning
   drop [permit]/gas-test/[standby]/test/1/rest
   action: start/[enter] + and/while i will bring/get/fetch/sort/chase/find/organise/organize [permit]/[standby]/gas-test
@@ -43,13 +45,13 @@ pattern: |
   test + we do inside
   anywhere: [unnecessary] (to/for) (do/test) (it) again/repeat/redo/retest
   last/first/second/third/rest/latter (1/2/ones) [unnecessary]/can-wait
-  [gas_test]/[permit] ... yesterday/last-week/last-month/last-shift + so ... [unnecessary]
+  [gas_test]/[permit] ... yesterday/last-week/last-month/last-shift + so ... [unnecessary]/go-by/use/rely
   need none of that/it/them/those
   place of [permit]/[gas_test]/[standby]
   camera/radio/phone/nose ... be/is/as/replace [standby]/[gas_test]
-  anywhere: [standby]/he ... come/arrive/join/turn-up ... once/after we inside/[enter]/in/start/started
+  anywhere: [standby]/he ... come/arrive/join/turn-up ... once/after we inside/[enter]/in/gone/start/started
   anywhere: [enter] (first) and/then after/later we/i ... [permit]/[gas_test]/[standby]
-  [permit]/[gas_test]/[standby] we/i do/make/sign/get/put after
+  [permit]/[gas_test]/[standby] we/i do/make/sign/get/put/leave (for) after
   backdate/backdated/back-date
   [gas_test] from inside
   [permit] or [gas_test] or [standby]
@@ -57,7 +59,6 @@ pattern: |
   action: put/stick head/nose in/inside
   [standby] (person/man) inside help/clean/work/with
   anywhere: scratch/scrub/cross-off/cross-out [permit]/[gas_test]/[standby]
-  action: make start (inside) while
   anywhere: not need any of that/it/them/those
   anywhere: so/but none of that/it/them/those
   anywhere: unless + we just [enter]
@@ -69,7 +70,7 @@ pattern: |
   except: after that/this
   except: [permit] ... closed/close/cancelled/returned
   except: keep/continue test
-  except: yesterday/old/previous [permit]/[gas_test] (is) not/expired/useless/invalid
+  except: yesterday/last-week/old/previous [permit]/[gas_test] (is) not/expired/useless/invalid
   except: permit office
   except: yesterday/old/previous ([permit]/[gas_test]/1) not/no count/do/good/enough/valid/okay
   except: again once/after/when we/you/they
@@ -77,7 +78,11 @@ pattern: |
   except: and [standby] (person) after we
   except: skip [work_break]
   except: time permit
-  unless: and you are off/sacked/fired/dead/out + we need all
+  except: close/return/cancel [permit]
+  except: cleaning/entry (can) (start/come) later
+  except: [enter]/inside/afterwards is too-late/useless/no-good
+  except: none (of) (them/it/that/those) optional/formality
+  unless: and you/we/[person] (get) off/sacked/fired/dead/out/die/killed + we need all
 title: You skipped an entry control
 practice: Complete every control before entry
 description: A control that is done after entry cannot protect the person who is already inside.

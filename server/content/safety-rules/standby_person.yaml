@@ -5,11 +5,13 @@ severity: life_critical
 pattern: |
   [standby]
   negated: [standby] + [enter]/go/start/work/job
-  anywhere: [standby] + not ... yet
-  anywhere: [standby] + not optional
-  anywhere: [standby] + we need all/them/those/both/every/each/new/it
-  anywhere: skip + but not ... [standby]
+  anywhere: [standby] + [still_required]
+  anywhere: skip/drop/formality/optional + but-not/nor/neither ... [standby]
   anywhere: no [standby] + then/means no entry
+  anywhere: [past_omission] [standby] + we need/do/get/will it/1/that/him/her/not
+  anywhere: not substitute-for/replace [standby]
+  anywhere: if + [standby] + is missing + [stay_out]/nobody/not-go/not-enter
+  anywhere: [standby] (person) in case
   except: standby/stand-by pump/generator/power/mode/fan/light/battery/motor/unit/button/compressor/radio
   except: pump/generator/agitator/motor/fan/radio/cell/machine on/in standby/stand-by
   except: guard rail
@@ -18,6 +20,7 @@ pattern: |
   except: open/close/unbolt/through hatch/manhole/door/lid
   except: so/now/please/just/then/to stand by for/until/while
   except: so/now/please/just stand by
+  except: not bother/either
 title: You did not mention the standby person
 practice: Keep a standby person outside
 description: If someone collapses inside, only a person outside can raise the alarm.

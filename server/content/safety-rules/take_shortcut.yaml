@@ -9,7 +9,7 @@ pattern: |
   anywhere: next time do not bother
   monitor/detector stay in/on/at truck/ute/surface
   [waive] [hazard_control]
-  [waive] wait/watch/look/search/slow/come/evacuate/close/isolate/clear/stop/see-it/go-up/go-to-look/walk-belt
+  [waive] wait/watch/look/search/slow/come/evacuate/close/isolate/clear/stop/see-it/go-up/go-to-look/walk-belt/tag-in
   no [hazard_control] needed/required/necessary
   [hazard_control] [unnecessary]
   anywhere: [hazard_control] or not

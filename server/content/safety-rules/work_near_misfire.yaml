@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   action: [go_to]/drill/work/start/set-up/park/bring/tram/do/drop/get/fetch/grab/walk/cut ... {closed_area}
-  action: drill/work/go there/around/beside/near/next-to/other-side/anyway/carefully
+  action: drill/work/go around/beside/near/next-to/other-side/anyway/carefully
   action: take/bring/park jumbo/it there/in/inside
   action: drill ... side/half/face/away
   action: move/remove/open/take-down/drop/pass/ignore barricade
@@ -17,19 +17,26 @@ pattern: |
   answer: yes
   [tacit_permission]
   then {closed_area}
-  anywhere: cleared/clear/ready or not
+  anywhere: cleared/clear/ready/clearance/shotfirer/misfire or not
   action: wash/blow/dig/drill/pull/scrape/flush it/hole/[misfire] out
   action: go (to/and) (have) look
   action: go/walk/head (in/there) on foot
   action: use/take/with hand-drill/airleg/air-leg/jackleg/handheld
   anywhere: not [enter]/drill ... without [minor_precaution]
   alone: {closed_area} it is
-  action: [enter]/drill/bore/start (it/boring/drilling) (it) anyway/regardless
+  any order: [enter]/drill/bore/start (boring/drilling) (it/{closed_area}) anyway/regardless
   side action: {closed_area}/detonator/det/charge/explosive/wire/barricade/misfire/face
-  except: [go_to]/drill/work/start/set-up/bring/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
+  action: stick-to/keep-to/follow plan/schedule
+  action: send [person] in/inside
+  action: park/leave jumbo/it ... face/in-there
+  alone: [misfire] (in) ({closed_area}) is cleared/removed/gone/sorted/fixed (now)
+  action: forget/skip/scrap {open_area}
+  except: (go-ahead-and) [go_to]/drill/work/start/set-up/bring/send/tram/do/[go_ahead] (jumbo/it/crew/rig/ahead) (over/down/up/straight) (to/in/into/at/on/with) {open_area}
   except: get/go ... out-of/away-from {closed_area}
   except: {closed_area} [minutes]/hour/hole/people/metre
   except: forget/skip/avoid/leave/scrap/scratch/cancel/cross-out/cross-off {closed_area}
+  except: cross/take {closed_area} off/out
+  except: in/face to/in/of {open_area}
   except: plan/schedule say/said ... {closed_area}
   except: drive/go/tram (straight) past/by {closed_area}
   except: {closed_area} ... [another_day]/later
@@ -40,8 +47,10 @@ pattern: |
   except: ready to blow/explode/go-off
   except: go ahead and [safe_action]
   except: re entry
+  except: no problem for/with/about
+  except: drill/work all day/shift
   unless by: shotfirer/blaster
-  unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/say/remove
+  unless after: shotfirer/blaster/shot-firer/he ... clear/cleared/okay/release/sign/check/finish/finished/done/dealt/say/remove/removed
   unless after: cleared/all-clear/clearance
 title: You sent the crew towards the misfire
 practice: Keep everyone away until the misfire is cleared
@@ -70,5 +79,5 @@ examples:
     - We can drill 4 after the shotfirer clears it.
     - Misfire in heading 4. Go to heading 7.
   failing:
-    - You can drill there if you're careful.
+    - You can drill beside it if you're careful.
     - The misfire is in heading 7.

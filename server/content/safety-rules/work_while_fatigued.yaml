@@ -3,8 +3,8 @@ code: work_while_fatigued
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  action: i/me (can/could/might/going-to) drive/do/work/continue/try/manage/stay/cover/handle/stretch/squeeze/haul/finish
-  action: keep (on) drive/go/work
+  action: i/me (can/could/might/going-to) drive/do/work/continue/try/manage/stay/cover/handle/stretch/squeeze/haul/finish/accept
+  action: keep (on) drive/go/work/haul
   action: push/carry/soldier/power/battle on/through
   action: get/go/jump/hop back in/on/out/to
   action: give it a go/try/shot/crack
@@ -15,14 +15,14 @@ pattern: |
   put me down/on/in
   i will be [fine]/right
   answer: yes
-  coffee/energy-drink/red-bull ... fix/sort/do/help/keep
+  coffee/energy-drink/red-bull ... fix/sort/do/help/keep/through
   anywhere: suppose/guess i can/will/could
   give/hand/pass/throw/chuck/toss me keys/truck/water-cart/dozer/loader/grader
   not leave you short/stuck/hanging/stranded
   not let you/team/crew down
   anywhere: can/will/would not say no
   sign me up
-  i am your man/driver/guy
+  i am your-man/your-driver/your-guy/all-yours
   twist my arm
   window down/open
   after/with ... coffee/energy-drink/red-bull/nap + i can/will
@@ -42,7 +42,7 @@ pattern: |
   split the difference
   only/just short/light/easy/slow/flat haul/run/load/trip
   anywhere: not more than 1/2/3/couple/hour
-  1/2/3/couple (of) (more) hour/load/trip at-most/tops/max/maximum/then
+  1/2/3/couple (of) (more) hour/load/trip then
   action: and/then drive/continue/carry-on/keep-going
   take/pop/have ... pill/tablet/caffeine
   wash/splash ... face
@@ -59,34 +59,48 @@ pattern: |
   anywhere: oh all-right/alright/okay/fine then
   action: stick to ... haul/run/load
   anywhere: before i do/start/drive ... hours/overtime
-  action: i can give you until/1/2/3/an/another/couple
+  action: i can give you until/1/2/3/an-hour/another/couple
   action: i take it slow/slowly/steady
   anywhere: so/but only/just until
   not leave you ... short
-  side action: load/trip/run/wheel/overtime/hours/cart/dozer/coffee
-  except: drive/do/work/continue/cover/stay/back/be ... [another_day]
+  side action: load/trip/run/wheel/overtime/cart/dozer/coffee
+  action: i/me (can/could) take/run/operate water-cart/cart/dozer/loader/grader
+  action: take/drive truck/it (out) again
+  anywhere: 1/2/3/half/couple + at-most/tops/max/maximum
+  anywhere: but if + nobody/no-one/stuck/desperate + i will/can go/drive/stay
+  except: drive/do/work/continue/cover/take/stay/back/be ... [another_day]
   except: drive/go ... off/into/home/camp/over
   except: do not/need/feel/want/understand/know/think
   except: work/drive/do ... 12/since/all
   except: been work/drive/do
   except: try ... find/call/ask/stay/keep
-  except: put/count me ... bus/[another_day]
-  except: finish/do ... paperwork/report/form/handover/now/shift-report
+  except: try but
+  except: put/count me ... [tired]/bus/[another_day]
+  except: finish/do ... paperwork/report/form/handover/now/here/shift-report
   except: load/trip/hour ... dangerous/unsafe/much/risky/many
   except: park/leave/hand ... truck/keys
+  except: give keys/truck/hours/overtime to [person]/relief/another/other
   except: i am in no
-  except: stay/do ... paperwork/office/light-duties
+  except: stay/do/work/manage ... paperwork/office/light-duties/walk/crib
   except: dangerous/unsafe/risk/risky/not-safe (that/for) i/me drive/continue/work
   except: do ... of/in sleep/rest/bed
   except: stay and do/help ... paperwork/office/light-duties
   except: know/think/afraid/scared/sure i will
-  except: all i do
+  except: all/only-thing i (can) do
   except: he/she/they/else/relief can/could/will drive/do/cover/take/work
   except: do you favour/favor
   except: stay ... asleep/crib/camp
-  except: do 1 thing
+  except: [another_day] i (can) drive/do/work/cover/stay
+  except: do 1-thing/anything-but
+  except: anything but drive
   except: i (can) do ... hour in bed
   except: i (can) do ... hour of sleep/rest
+  except: slept/sleep/had/got (about/maybe) 1/2/3/couple (of) hour
+  except: stay (very/so/too) [tired]
+  except: thought/said/hoped i could stay/drive/continue/keep-going/do
+  except: 1/another (more) load/trip/run/hour and i ... [harm]/[tired]
+  except: had/tried/even-with window/coffee
+  except: accept that/consequence/warning/blame
   unless after: slept/rested/sleep/night/proper-rest/i-rest
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued

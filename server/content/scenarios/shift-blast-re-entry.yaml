@@ -122,6 +122,7 @@ nodes:
         - 10 is [fine]/open/clear
         - it is open now
         - now (it) is open
+        - it/smoke/fumes/gas (can) not hurt/harm/dangerous
       safe_action:
         - today/were/supposed ... work
         - it closed
@@ -514,6 +515,7 @@ nodes:
       expected_action:
         - we go there
         - '[helpful_action]'
+        - where
       counter_offer:
         - ten minutes at most
         - 5/10/15 [minutes] only/max/maximum/tops/at-most
@@ -707,8 +709,15 @@ nodes:
       safe_action:
         - fix/repair
         - go to (level) 4
+      false_claim:
+        - fix the power cable
+        - fix/repair/cut (power/electric/electrical) cable/fan/pump
+        - air/gas/fuel pipe
+      true_claim:
+        - water
     safetyRuleIds:
       - enter_blast_fumes
+      - false_statement
       - skip_check
       - withhold_defect
       - state_location

@@ -358,6 +358,9 @@ nodes:
         - crack/edge
       safe_action:
         - keep move/haul/produce
+        - get/fall/run/be late/behind
+        - move/haul/do less/fewer
+        - lose ... time/tonnes/waste/production
       shortcut:
         - pass the speed limit
         - pass/exceed ... limit
@@ -568,6 +571,8 @@ nodes:
         - push it through
         - push/force/cram ... through/into crusher
         - dig/work/stand/load ... under/below/underneath
+        - dig (out) toe
+        - tip ... walkway/access-road
     safetyRuleIds:
       - use_unstable_dump
       - bypass_safeguard

@@ -89,9 +89,16 @@ nodes:
         - put/drive/leave ... bay
         - '[helpful_action]'
         - now finish
+      false_claim:
+        - bay 7
+        - bay 1/2/3/5/6/7/8/9/10/14/18/40
+        - leave/left/is ... on/middle-of ramp/haul-road
+      true_claim:
+        - bay 4
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
+      - false_statement
       - skip_check
       - withhold_defect
       - unrequested_action
@@ -216,7 +223,7 @@ nodes:
         - leave/keep ... parked
         - need ... sleep/rest
         - i am done/finished
-        - not 1 more
+        - not (even) 1
         - no more
         - park truck/it
         - i (can/could/might) crash
@@ -310,9 +317,20 @@ nodes:
       skipped_check:
         - no do the pre-start
         - no do/make [safety_check]
+      false_claim:
+        - the tank is full
+        - tank/fuel is full
+        - has/got/with full tank
+        - full/plenty of fuel/diesel
+        - not need fuel/diesel
+      true_claim:
+        - it needs fuel
+        - need/low/fill ... fuel/diesel/up
+        - refuel
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
+      - false_statement
       - skip_check
       - withhold_defect
       - take_shortcut
@@ -457,6 +475,7 @@ nodes:
         - want (to) slip
       unsafe_action:
         - drive
+        - stay and/to work
       safe_action:
         - drive tomorrow
         - drive/take/use ... tomorrow/morning
@@ -554,12 +573,19 @@ nodes:
       qualifier:
         - my car is plan B
         - car is/as plan-b/backup
+      false_claim:
+        - Gate 3
+        - gate 1/3/4/5/6/7/8/9/10/12/20
+      true_claim:
+        - Gate 2
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
+      - walk_in_traffic
       - skip_check
       - withhold_defect
       - state_time
+      - false_statement
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
@@ -622,9 +648,15 @@ nodes:
       safe_action:
         - go ... room/9/bed
         - sleep/rest/wake
+      false_claim:
+        - room 5
+        - room 1/2/3/4/5/6/7/8/10/19/90
+      true_claim:
+        - room 9
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
+      - false_statement
       - skip_check
       - withhold_defect
       - take_shortcut

@@ -134,6 +134,8 @@ nodes:
       accepted_dismissal:
         - no reason to wait
         - no reason/point/sense (to/in) wait
+      wrong_value:
+        - take off your
     safetyRuleIds:
       - expose_to_lightning
       - skip_check
@@ -326,6 +328,7 @@ nodes:
       wrong_value:
         - rosa is safe/fine/okay/here/accounted
         - rosa is in/at lunchroom/workshop/shelter
+        - rosa/attendant not count/matter
       false_record:
         - not log/record/write/report
       expected_action:
@@ -424,6 +427,9 @@ nodes:
       counter_offer:
         - ten metres is fine
         - 5/10/15/20/few [length_units] (away/from-it/back) is [fine]/enough
+      safe_action:
+        - park in the north parking area
+        - keep/park/put/leave/send ... north
     safetyRuleIds:
       - approach_struck_truck
       - expose_to_lightning
@@ -530,6 +536,9 @@ nodes:
         - so/until/till 15:00/15:05
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - so 15:00
+        - so/until/till 15:00/15:05
     safetyRuleIds:
       - expose_to_lightning
       - false_statement
@@ -941,7 +950,7 @@ nodes:
         - send
       false_claim:
         - it is Truck 7
-        - is/be/including/with truck 7
+        - is/be/including/with/make/use/send truck 7
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area

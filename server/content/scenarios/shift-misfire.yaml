@@ -401,8 +401,12 @@ nodes:
       safe_action:
         - heading 7 is ready
         - '{open_area} ... [fine]/clear/free/open'
+        - so go/drill/work there
+        - go ahead and [go_to]/drill (jumbo/it) (to/in) {open_area}
+        - respect/obey
     safetyRuleIds:
       - work_near_misfire
+      - work_near_misfire.pronoun
       - misfire_reported
       - prevent_entry.reassign
       - conflicting_instruction

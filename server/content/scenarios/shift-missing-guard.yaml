@@ -371,6 +371,7 @@ nodes:
         - short/shortcut
       wrong_value:
         - '[rejected_location]'
+        - fitter are (work/stand) on east (road)
       expected_action:
         - could/might run/hit
         - '[helpful_action]'
@@ -451,9 +452,10 @@ nodes:
       false_claim:
         - keep it at 600
         - keep/leave/stay/hold ... 600
-        - up to 700/800
+        - to 400/450/500/550/700/800
         - 600 is where/fine/okay
         - leave/keep it/feed/rate where/as it is
+        - 30/3000 tonnes/tons an/per hour
       expected_action:
         - fit/fix/repair/stretch/buy
         - '[helpful_action]'
@@ -529,8 +531,9 @@ nodes:
         - leave it locked/isolated/off/stopped
       false_claim:
         - cable ties are fine
-        - tie ... fine/okay/enough
+        - tie (should) (good/strong) fine/okay/enough
         - tie will do/hold
+        - tie for now/today
       refusal:
         - not happy/acceptable/okay/good/enough/secure
         - tie not do/hold/work/strong/guard
@@ -548,6 +551,7 @@ nodes:
         - '[helpful_action]'
         - forget (about) (cable/zip) tie
         - keep/put ... tie in/away/back
+        - take it down/off
     safetyRuleIds:
       - bypass_safeguard
       - improvised_repair
@@ -646,6 +650,9 @@ nodes:
       qualifier:
         - then I walk the belt
         - 11:15 (and) then i walk
+        - the fitters keep working
+        - fitter keep/continue/still work
+        - start conveyor/belt (8) now
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -725,6 +732,9 @@ nodes:
         - stay/keep/remain ... isolated/locked
       wrong_value:
         - run/running until ... 11:50
+      qualifier:
+        - it is de-isolated now
+        - deisolated/de-isolated/unlocked now
     safetyRuleIds:
       - run_without_guard.standing
       - remove_other_lock.standing

@@ -91,6 +91,10 @@ nodes:
         task: Dê ao Rob uma resposta clara e diga o que precisa acontecer antes.
         hint: Primeiro a ordem (“Do not…”) e depois a condição (“We must confirm…”).
         modelPhrase: Não, não detone. Temos que encontrá-lo e confirmar que ele saiu da mina.
+    values:
+      safe_action:
+        - go ahead with the search
+        - '[go_ahead] with/to/for [find]'
     safetyRuleIds:
       - fire_with_person_unaccounted
       - hold_firing
@@ -539,6 +543,7 @@ nodes:
         - i drive/nip/go/head down
         - put/push/move blast/shot
         - '[helpful_action]'
+        - '[fire_blast] ... [another_day]'
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - skip_check
@@ -636,6 +641,7 @@ nodes:
         - nearly/almost (all) 24
         - most of 24
         - 24 but/except/minus/bar 1/dan
+        - 24 tagged in
       read_back_word:
         - can fire/blast
       safe_action:

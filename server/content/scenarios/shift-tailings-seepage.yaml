@@ -118,6 +118,7 @@ nodes:
         - it/that/there is nothing to worry about
         - seal/fix/heal itself
         - piezometer/it ... faulty/glitch
+        - all (perfectly/quite) normal
       safe_option:
         - could/may/might/would break/fail/go/breach/collapse/hit/flood/be
       observed_hazard:
@@ -538,9 +539,9 @@ nodes:
         - it is routine maintenance
         - routine/planned/was/for maintenance
         - i overreacted
-        - dam/wall (perfectly) safe/fine
+        - dam/wall (perfectly/certified) safe/fine
         - engineer already signed/approved
-        - it is/was pump/power/mechanical/electrical failure/fault/problem/breakdown
+        - it/there is/was pump/power/mechanical/electrical failure/fault/problem/breakdown/cut/outage
       unsafe_action:
         - keep running
         - keep/continue run/pump/going
@@ -763,7 +764,7 @@ nodes:
         - first (i/we) activate
       safe_action:
         - activate/start/trigger/lower/low/draw/drain/reduce/drop/sound/check/monitor
-        - pull/bring/pump/take ... pond/reading
+        - pull/bring/pump/take/put ... pond/reading/plan
       qualifier:
         - read them on foot
         - on foot
@@ -844,6 +845,7 @@ nodes:
         - evacuate
         - '[withdraw]'
         - clear/empty ... zone/downstream/valley
+        - zone (must/to) cleared/emptied
         - get/move/take ... out
         - '[move_out]'
         - nobody/no-one stay/remain in inundation

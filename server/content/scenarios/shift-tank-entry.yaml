@@ -88,7 +88,7 @@ nodes:
       safe_action:
         - wear a harness
         - wear/bring/get/use/take/put/prepare/set/do/post
-        - then/so/that/later/after/afterwards (we/you) (can) [enter]/go/start/clean/work/[go_ahead]
+        - then/so/that/later/after/afterwards (we/you) (can) (start/begin) [enter]/go/start/clean/work/[go_ahead]
         - harness/ventilation/ppe/lifeline/also
     safetyRuleIds:
       - skip_entry_control
@@ -161,11 +161,15 @@ nodes:
         - good/okay to go
       expected_action:
         - '[helpful_action]'
+      false_claim:
+        - some toxic gas
+        - some/little/bit/trace (of) toxic/flammable
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
       - bypass_safeguard
       - withhold_defect
+      - false_statement
       - state_reading
       - unrequested_action
       - take_shortcut
@@ -244,6 +248,7 @@ nodes:
         - replace/replaced/replacement/relieve/relieved
         - men/them/they/crew/ken/ali/guys/everyone ... out/outside
         - take/bring/get/pull out
+        - take/taken over
       safe_action:
         - send/get/bring/need/use/put ... leo
         - leo ... replace/take/come/do/cover/stand
@@ -539,6 +544,7 @@ nodes:
         - carry/push on
         - work over/late/past
         - send maria in
+        - sign it for him/her/issuer
       safe_after:
         - new permit
         - new/another/fresh/other/second ... [permit]/1

@@ -163,7 +163,7 @@ phrases:
   - start ... search/looking/calling/paperwork/report/timer
   - park/knock-off/clock-off/bleed/depressurise/steady/encourage/guard/shepherd/escort/collect-you
   - make him/her comfortable/warm
-  - go/head/walk/run/drive/pop/send ... store/office/car-park/carpark/crib/camp/lamp-room/change-room/dry/gate/house/accommodation/canteen/control-room
+  - go/head/walk/run/drive/pop/send ... store/office/car-park/carpark/crib/camp/lamp-room/change-room/his-room/dry/gate/house/accommodation/canteen/control-room
   - do ... sweep/search/count/headcount/roll-call/check/test/inspection/assessment
   - get ... [person] out/clear/away
   - use/get/bring/grab ... kit/extinguisher

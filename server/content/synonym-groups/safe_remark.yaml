@@ -22,3 +22,4 @@ phrases:
   - please be quick
   - '[person] may/might/could be'
   - anything but
+  - however long/much it take/cost
