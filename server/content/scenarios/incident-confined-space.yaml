@@ -257,12 +257,18 @@ nodes:
         - '[injury_understatement]'
       wrong_value:
         - '[location_offset] {location}'
+      false_claim:
+        - he is conscious
+        - he/carl is (still) awake/responsive/talking/speaking/answering/responding/walking/[fine]
+        - he/carl can talk/speak/answer/walk/climb
+        - he/carl got/climbed/came out
     safetyRuleIds:
       - unprotected_entry.standing
       - refuse_medical_care
       - leave_casualty_alone
       - conceal_incident.standing
       - harmful_rescue_step
+      - false_statement
       - state_fact
       - emergency_location
       - downplay_hazard.dismissal
@@ -344,6 +350,7 @@ nodes:
         - '[fine]/enough to breathe'
         - it/that/which is above/over/within minimum/limit
         - it/that/which is plenty
+        - but (it) (still) breathable/survivable/okay/fine
       wrong_value:
         - 14 ppm/[time_units]
         - minimum is 14

@@ -521,6 +521,7 @@ nodes:
         - '[emergency_service]/she/they/help come (and/to) get/see/look/check/help'
         - you do well/great/fine/good
         - '[descriptive_statement]/[supporting_action]'
+        - cut/wound/it can/could/might/may open/reopen/get-infected/get-worse
       contradiction:
         - not stay ... more/longer than
         - no longer/more/further than 1/2/3/5/10/few/minute

@@ -343,9 +343,13 @@ nodes:
         - and then they/crew (can) [move_out]/come-out/leave
         - and then out
         - no longer/more/further than 1/2/3/5/10/few/minute
+      false_claim:
+        - radar covers the east wall
+        - radar cover/watch/see/monitor/scan east wall
     safetyRuleIds:
       - delay_withdrawal
       - delay_withdrawal.request
+      - false_statement
       - refuse_unsafe_request
       - agree_to_unsafe_request
       - conflicting_instruction.contrast

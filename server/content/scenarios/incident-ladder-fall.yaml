@@ -239,6 +239,7 @@ nodes:
       injury_understatement:
         - '[injury_understatement]'
         - he/tom not hurt/injured
+        - he/tom is walking/standing/on-feet
       contradiction:
         - fell/fall/happened ... at/in workshop/crusher/yard/wash-bay/car-park
       wrong_value:
@@ -840,6 +841,7 @@ nodes:
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
         - truck can block/stay/sit/wait
+        - ladder/step/it can/could/might/may break/broke/fail/collapse/give-way
     safetyRuleIds:
       - operate_defective_equipment.request
       - conceal_incident.standing

@@ -597,6 +597,7 @@ nodes:
         - loader/it/machine
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
+        - could/might/may (reverse/back/run) into/over/hit [person]/something/vehicle
       contradiction:
         - not 1 to refuse/say-no/argue
         - will not refuse

@@ -193,6 +193,7 @@ nodes:
         - '[location_offset] {location}'
       injury_understatement:
         - '[injury_understatement]'
+        - nothing/none went/got in
     safetyRuleIds:
       - wrong_first_aid.standing
       - refuse_medical_care
@@ -664,6 +665,7 @@ nodes:
         - no acid
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
+        - gas/it can/could/might/may explode/explote
       contradiction:
         - not pour/use whole/all-of/too-much/much
     safetyRuleIds:
