@@ -10,7 +10,8 @@ import { loadHistoryIds, createSignedInUser } from '../server/test/stored-histor
 import { useTestServer } from '../server/test/test-server';
 import { FaultyNetwork } from './support/faulty-network';
 import { InjectedWriteError } from './support/faulty-store';
-import { ACTIONS, scheduleArbitrary } from './support/schedule';
+import { LEARNER_ACTIONS } from './support/learner-actions';
+import { scheduleArbitrary } from './support/schedule';
 import { SimulatedPhone } from './support/simulated-phone';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 40);
@@ -38,7 +39,7 @@ const calculateSum = (values) => values.reduce((sum, value) => sum + value, 0);
 async function runStep(step, phone, network) {
   switch (step.type) {
     case 'record':
-      return phone.recordOperations(ACTIONS[step.action](phone, step));
+      return phone.recordOperations(LEARNER_ACTIONS[step.action](phone, step));
     case 'sync':
       network.faults = [...step.faults];
       return phone.syncOutbox();

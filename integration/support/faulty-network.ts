@@ -48,6 +48,7 @@ export class FaultyNetwork {
 
   /** `index` wraps around the count of delayed messages. */
   releaseMessage(index: number): void {
+    if (this.delayedMessages.length === 0) return;
     const [release] = this.delayedMessages.splice(index % this.delayedMessages.length, 1);
     release?.();
   }
