@@ -2,6 +2,7 @@ import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, usesDevServers } from './e2e/support/addresses';
+import { TIME_ZONE } from './e2e/support/time';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 
@@ -48,7 +49,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'America/Santiago',
+    timezoneId: TIME_ZONE,
     launchOptions: {
       executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
     },

@@ -1,15 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { clickButton } from './support/controls';
-import {
-  createEmailAddress,
-  createLearner,
-  readSignInMail,
-  requestSignInLink,
-  signInAsLearner,
-  syncRecords,
-} from './support/learner';
-import { completeOnboarding, enterCode, enterEmail, expectHeading } from './support/sign-in';
+import { clickButton, expectHeading } from './support/controls';
+import { createLearner, signInAsLearner, syncRecords } from './support/learner';
+import { createEmailAddress, readSignInMail, requestSignInLink } from './support/sign-in-api';
+import { completeOnboarding, enterCode, enterEmail } from './support/sign-in-forms';
 
 const PASSWORD = 'haul-truck-12';
 

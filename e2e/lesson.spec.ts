@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { CoursePage } from './support/course';
 import { signInAsLearner, syncRecords } from './support/learner';
-import { setModelScript } from './support/voice';
+import { setModelScript } from './support/model-script';
 
 test('offline free text shows "Feedback pending", and the scorecard completes after sync', async ({
   page,

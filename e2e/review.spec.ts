@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { createPastReview, LOCKOUT_TERM_IDS } from './support/cards';
+import { LOCKOUT_TERM_IDS } from './support/catalogue';
 import { signInAsLearner, syncRecords } from './support/learner';
+import { createPastReview } from './support/operations';
 
 /** A phone has the app's code installed, so only the API stays unreachable during the reload. */
 async function reloadOffline(page: Page) {

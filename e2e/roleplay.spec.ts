@@ -2,10 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import type { ApiClient } from '@/lib/api';
 
+import { ISOLATION_NODE_ID } from './support/catalogue';
 import { signInAsLearner, syncRecords } from './support/learner';
 import { RolePlayPage } from './support/roleplay';
 
-const ISOLATION_NODE_ID = 'loto-conveyor.confirm-isolation';
 const UNSAFE_ANSWER = 'It is not isolated yet';
 
 function pollScorecards(apiClient: ApiClient) {
@@ -36,7 +36,7 @@ test('acceptance check 6: the scorecard lists a recorded error and subtracts 15'
   await rolePlay.exhaustRetries(UNSAFE_ANSWER);
   await rolePlay.continueAfterError();
   await rolePlay.sendModelPhrases();
-  await rolePlay.clickButton('See my scorecard');
+  await rolePlay.openScorecard();
 
   await pollScorecards(apiClient).toMatchObject([{ safetyErrors: [{ corrected: modelPhrase }] }]);
   const [scorecard] = (await syncRecords(apiClient)).scorecards;
@@ -64,7 +64,7 @@ test('a role-play finished offline reaches the server on reconnect', async ({ pa
   const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor');
   await context.setOffline(true);
   await rolePlay.sendModelPhrases();
-  await rolePlay.clickButton('See my scorecard');
+  await rolePlay.openScorecard();
   await expect(page).toHaveURL(/\/scorecard\//);
 
   await context.setOffline(false);
@@ -82,7 +82,7 @@ for (const scenarioId of [
     const { apiClient } = await signInAsLearner(page, { level: 'C1' });
     const rolePlay = await RolePlayPage.open(page, apiClient, scenarioId);
     await rolePlay.sendModelPhrases();
-    await rolePlay.clickButton('See my scorecard');
+    await rolePlay.openScorecard();
 
     await pollScorecards(apiClient).toMatchObject([{ refId: scenarioId, safetyErrors: [] }]);
   });

@@ -1,13 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { signInAsLearner } from './support/learner';
+import { denyMicrophone, installFakeMicrophone, recordAnswer } from './support/microphone';
+import { setModelScript } from './support/model-script';
 import { RolePlayPage } from './support/roleplay';
-import {
-  denyMicrophone,
-  installFakeMicrophone,
-  recordAnswer,
-  setModelScript,
-} from './support/voice';
 
 /** A 360×640 phone under a keyboard of 280 dp. The browser has no keyboard to open. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 360 };

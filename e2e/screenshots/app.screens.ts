@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { API_URL } from '../support/addresses';
-import { blockServer, stallRequests } from '../support/failures';
+import { captureAtText, captureScreen } from '../support/capture';
 import { signInAsLearner } from '../support/learner';
-import { captureScreen, captureText, test } from '../support/screenshots';
+import { test } from '../support/screenshot-test';
 
 test.beforeEach(({ page, uiLanguage }) => signInAsLearner(page, { uiLanguage }));
 
@@ -22,29 +21,10 @@ test('reading the stored course', async ({ page, texts }) => {
   await captureScreen(page, 'app-loading');
 });
 
-test('download', async ({ page, texts }) => {
-  await stallRequests(page, '/catalogue');
-  await page.goto('/today');
-  await captureText(page, texts.common.download.title, 'download-loading');
-});
-
-test('download without a connection', async ({ page, texts }) => {
-  await blockServer(page);
-  await page.goto('/today');
-  await captureText(page, texts.common.download.failed, 'download-offline');
-});
-
-test('download from a busy server', async ({ page, texts }) => {
-  const json = { error: { code: 'service_unavailable', message: '' } };
-  await page.route(`${API_URL}/catalogue`, (route) => route.fulfill({ status: 503, json }));
-  await page.goto('/today');
-  await captureText(page, texts.errors.serviceUnavailable, 'download-error');
-});
-
 test('render error', async ({ page, texts, consoleMessages }) => {
   await page.addInitScript(() => localStorage.setItem('format-version', '0'));
   await page.goto('/today');
-  await captureText(page, texts.errors.render.message, 'app-recovery');
+  await captureAtText(page, texts.errors.render.message, 'app-recovery');
 
   // React logs the error that the boundary caught. Any other message still fails the test.
   expect(consoleMessages.shift()).toContain('Storage format version is 0');
@@ -52,5 +32,5 @@ test('render error', async ({ page, texts, consoleMessages }) => {
 
 test('unknown route', async ({ page, texts }) => {
   await page.goto('/unknown');
-  await captureText(page, texts.errors.notFound.title, 'app-not-found');
+  await captureAtText(page, texts.errors.notFound.title, 'app-not-found');
 });

@@ -1,14 +1,19 @@
-import { scrollToEnd } from '../support/controls';
+import { MAX_FREE_TEXT_LENGTH } from '@caplamp/domain/common';
+
+import { captureAtText, captureScreen } from '../support/capture';
+import { openScreen, scrollToEnd, waitForText } from '../support/controls';
 import { CoursePage } from '../support/course';
-import { failStorageWrites } from '../support/failures';
-import { signInAsLearner } from '../support/learner';
-import { captureScreen, captureText, test as screenshotTest } from '../support/screenshots';
-import { setModelScript } from '../support/voice';
+import { failStorageWrites } from '../support/device';
+import { signInAsLearner, type Learner } from '../support/learner';
+import { setModelScript } from '../support/model-script';
+import { stallRequests } from '../support/network';
+import { test as screenshotTest } from '../support/screenshot-test';
+import { formatText } from '../support/texts';
 
 const HAZARD_ANSWER = 'There is oil in the stairs. It is not safe.';
 
 const test = screenshotTest.extend<{
-  learner: Awaited<ReturnType<typeof signInAsLearner>>;
+  learner: Learner;
   course: CoursePage;
 }>({
   learner: async ({ page, uiLanguage }, provide) =>
@@ -26,22 +31,38 @@ test('grammar lesson', async ({ page, course, texts }) => {
   await course.clickButton(texts.question.translate);
   await captureScreen(page, 'lesson-prompt-translated');
   await course.clickButton(texts.lesson.check);
+  await waitForText(page, texts.lesson.result.wrong);
   await captureScreen(page, 'lesson-choice-wrong');
   await course.clickButton(texts.common.actions.continue);
+  await waitForText(page, texts.question.instructions.gap);
   await captureScreen(page, 'lesson-gap');
   await page.getByRole('textbox').fill('do not have to');
   await course.clickButton(texts.lesson.check);
+  await waitForText(page, texts.lesson.result.correct);
   await captureScreen(page, 'lesson-gap-correct');
   await course.clickButton(texts.lesson.keyLanguage);
   await captureScreen(page, 'lesson-key-language');
 });
 
+test('wrong gap answer', async ({ page, course, texts }) => {
+  await course.openLesson('grammar-must-not');
+  await course.clickButton(texts.lesson.startExercises);
+  await page.getByRole('radio', { name: 'must not remove' }).click();
+  await course.clickButton(texts.lesson.check);
+  await course.clickButton(texts.common.actions.continue);
+  await page.getByRole('textbox').fill('must');
+  await course.clickButton(texts.lesson.check);
+  await captureAtText(page, texts.lesson.result.wrong, 'lesson-gap-wrong');
+});
+
 test('listening lesson', async ({ page, course, texts }) => {
   await course.openLesson('listening-fifteen-or-fifty');
   await course.clickButton(texts.lesson.startExercises);
+  await waitForText(page, texts.question.instructions.audio_choice);
   await captureScreen(page, 'lesson-listening');
   await page.getByRole('radio', { name: 'Truck 15' }).click();
   await course.clickButton(texts.lesson.check);
+  await waitForText(page, texts.lesson.result.transcript);
   await captureScreen(page, 'lesson-transcript');
   await course.clickButton(texts.common.actions.close);
   await captureScreen(page, 'lesson-leave');
@@ -50,8 +71,10 @@ test('listening lesson', async ({ page, course, texts }) => {
 test('reading lesson', async ({ page, course, texts }) => {
   await course.openLesson('reading-danger-tag');
   await course.clickButton(texts.lesson.document.read);
+  await waitForText(page, texts.lesson.startExercises);
   await captureScreen(page, 'lesson-document-danger-tag');
   await course.clickButton(texts.lesson.startExercises);
+  await waitForText(page, texts.question.instructions.choice);
   await captureScreen(page, 'lesson-reading');
   await course.clickButton(texts.lesson.document.open);
   await captureScreen(page, 'lesson-document-sheet');
@@ -68,6 +91,7 @@ for (const topic of [
   test(`document: ${topic}`, async ({ page, course, texts }) => {
     await course.openLesson(`reading-${topic}`);
     await course.clickButton(texts.lesson.document.read);
+    await waitForText(page, texts.lesson.startExercises);
     await captureScreen(page, `lesson-document-${topic}`);
   });
 }
@@ -82,13 +106,19 @@ test('writing lesson', async ({ page, course, learner, uiLanguage, texts }) => {
   await course.clickButton(texts.question[uiLanguage === 'en' ? 'translate' : 'showEnglish']);
   await captureScreen(page, 'lesson-task-translated');
 
+  await page.getByRole('textbox').fill(`${HAZARD_ANSWER} `.repeat(50));
+  const lengthError = formatText(texts.errors.textLength.too_long, {
+    maxLength: MAX_FREE_TEXT_LENGTH,
+  });
+  await captureAtText(page, lengthError, 'lesson-writing-too-long');
+
   await page.getByRole('textbox').fill(lesson.exercises.at(-1)?.prompt ?? '');
   await course.clickButton(texts.lesson.send);
-  await captureText(page, texts.lesson.writing.copiedPrompt, 'lesson-writing-copied');
+  await captureAtText(page, texts.lesson.writing.copiedPrompt, 'lesson-writing-copied');
 
   await page.getByRole('textbox').fill(HAZARD_ANSWER);
   await course.clickButton(texts.lesson.send);
-  await page.getByText(texts.lesson.writing.pending).waitFor();
+  await waitForText(page, texts.lesson.writing.pending);
   await captureScreen(page, 'lesson-writing-pending');
 
   const feedback = {
@@ -96,10 +126,12 @@ test('writing lesson', async ({ page, course, learner, uiLanguage, texts }) => {
     maintain: ['You named the hazard with “There is”.'],
     correct: ['Write “on the stairs”, and add “near tank 4”.'],
   };
-  await setModelScript(learner.token, { feedback, delayMs: 3000 });
+  await setModelScript(learner.token, { feedback });
+  const releaseFeedback = await stallRequests(page, '/ai/feedback');
   await course.clickButton(texts.common.actions.retry);
   await captureScreen(page, 'lesson-writing-loading');
-  await page.getByText(/You named the hazard/).waitFor();
+  releaseFeedback();
+  await waitForText(page, 'You named the hazard');
   await captureScreen(page, 'lesson-writing-feedback');
 
   await course.clickButton(texts.lesson.finish);
@@ -111,15 +143,18 @@ test('writing lesson', async ({ page, course, learner, uiLanguage, texts }) => {
 
 test('locked lesson', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage });
-  await page.goto('/lesson/writing-escalate-a-concern');
-  await page.getByText(texts.common.opensAtLevel.replace('{{level}}', 'B2')).waitFor();
+  await openScreen(
+    page,
+    '/lesson/writing-escalate-a-concern',
+    formatText(texts.common.opensAtLevel, { level: 'B2' }),
+  );
   await captureScreen(page, 'lesson-locked');
 });
 
 test('missing lesson', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage });
   await page.goto('/lesson/removed');
-  await captureText(page, texts.learn.missing.title, 'lesson-missing');
+  await captureAtText(page, texts.learn.missing.title, 'lesson-missing');
 });
 
 test('lesson with a full disk', async ({ page, course, texts }) => {
@@ -128,5 +163,5 @@ test('lesson with a full disk', async ({ page, course, texts }) => {
   await page.getByRole('radio').first().click();
   await failStorageWrites(page);
   await course.clickButton(texts.lesson.check);
-  await captureText(page, texts.errors.saveFailed, 'lesson-save-error');
+  await captureAtText(page, texts.errors.saveFailed, 'lesson-save-error');
 });

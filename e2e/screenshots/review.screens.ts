@@ -1,32 +1,34 @@
 import type { Grade } from '@caplamp/domain/srs';
 import type { Page } from '@playwright/test';
 
-import type { es } from '@/lib/i18n/locales/es';
-
-import { ADD_LOCKOUT_TERMS, createPastReview, listTermIds } from '../support/cards';
-import { openScreen } from '../support/controls';
-import { failStorageWrites } from '../support/failures';
+import { captureAtText, captureScreen } from '../support/capture';
+import { fetchTermIds, MISFIRE_TERM_ID } from '../support/catalogue';
+import { clickTab, openScreen, waitForText } from '../support/controls';
+import { failStorageWrites } from '../support/device';
 import { signInAsLearner, syncRecords } from '../support/learner';
-import { captureScreen, captureText, test } from '../support/screenshots';
-import { getPastTimestamp } from '../support/sessions';
+import { ADD_LOCKOUT_TERMS, createLapses, createPastReview } from '../support/operations';
+import { test } from '../support/screenshot-test';
+import { formatText, type Texts } from '../support/texts';
+import { getPastTimestamp } from '../support/time';
 
-const MISFIRE_ID = 'vocab-drill-and-blast.misfire';
-
-async function gradeCard(page: Page, { review }: typeof es, grade: Grade) {
+async function gradeCard(page: Page, { review }: Texts, grade: Grade): Promise<void> {
   await page.getByRole('button', { name: review.showAnswer }).click();
   await page.getByRole('button', { name: `${review.grades[grade]},` }).click();
 }
 
 test('review batch', async ({ page, uiLanguage, texts }) => {
-  const pastReviews = [12, 10].map((dayCount) => createPastReview(MISFIRE_ID, 'good', dayCount));
+  const pastReviews = [12, 10].map((dayCount) =>
+    createPastReview(MISFIRE_TERM_ID, 'good', dayCount),
+  );
   await signInAsLearner(page, { uiLanguage, operations: [...pastReviews, ADD_LOCKOUT_TERMS] });
   await page.goto('/review');
+  await captureAtText(page, texts.review.recallPrompt, 'review-front');
   await page.getByText(texts.review.recallPrompt).click();
   await captureScreen(page, 'review-back');
   await page.getByRole('button', { name: `${texts.review.grades.again},` }).click();
   for (const grade of ['good', 'hard', 'good', 'easy', 'good'] as const)
     await gradeCard(page, texts, grade);
-  await captureScreen(page, 'review-summary');
+  await captureAtText(page, texts.review.summary.title, 'review-summary');
 });
 
 test('review offline, with more cards than a batch', async ({
@@ -36,7 +38,7 @@ test('review offline, with more cards than a batch', async ({
   texts,
 }) => {
   const { apiClient } = await signInAsLearner(page, { uiLanguage });
-  const vocabItemIds = await listTermIds(apiClient, ['vocab-first-aid', 'vocab-on-the-radio']);
+  const vocabItemIds = await fetchTermIds(apiClient, ['vocab-first-aid', 'vocab-on-the-radio']);
   await syncRecords(
     apiClient,
     vocabItemIds.map((id) => createPastReview(id, 'good', 3)),
@@ -44,7 +46,7 @@ test('review offline, with more cards than a batch', async ({
   await openScreen(page, '/review', texts.review.showAnswer);
   await context.setOffline(true);
   for (let count = 0; count < 20; count += 1) await gradeCard(page, texts, 'good');
-  await captureText(page, texts.review.summary.batchTitle, 'review-backlog-offline');
+  await captureAtText(page, texts.review.summary.batchTitle, 'review-backlog-offline');
 });
 
 test('review with a full disk', async ({ page, uiLanguage, texts }) => {
@@ -52,7 +54,7 @@ test('review with a full disk', async ({ page, uiLanguage, texts }) => {
   await openScreen(page, '/review', texts.review.showAnswer);
   await failStorageWrites(page);
   await gradeCard(page, texts, 'good');
-  await captureScreen(page, 'review-save-error');
+  await captureAtText(page, texts.errors.saveFailed, 'review-save-error');
 });
 
 test('review without cards', async ({ page, uiLanguage, texts }) => {
@@ -63,37 +65,36 @@ test('review without cards', async ({ page, uiLanguage, texts }) => {
 
 test('review at the daily limit, with a suspended card', async ({ page, uiLanguage, texts }) => {
   const { apiClient } = await signInAsLearner(page, { uiLanguage });
-  const vocabItemIds = await listTermIds(apiClient, ['vocab-first-aid', 'vocab-on-the-radio']);
+  const vocabItemIds = await fetchTermIds(apiClient, ['vocab-first-aid', 'vocab-on-the-radio']);
   await syncRecords(apiClient, [
-    ...[16, 14, 12, 10, 8, 6, 4, 2].map((dayCount) =>
-      createPastReview(MISFIRE_ID, 'again', dayCount),
-    ),
+    ...createLapses(MISFIRE_TERM_ID),
     { type: 'add_cards', vocabItemIds },
     ...vocabItemIds.slice(0, 20).map((id) => createPastReview(id, 'good', 0)),
   ]);
   await openScreen(page, '/review', texts.review.nothingDue.title);
   await captureScreen(page, 'review-nothing-due');
   await page.getByRole('button', { name: texts.review.suspended.title }).click();
+  await waitForText(page, 'misfire');
   await captureScreen(page, 'review-suspended');
   await page.getByRole('button', { name: `${texts.review.suspended.restore}:` }).click();
-  await captureScreen(page, 'review-suspended-empty');
+  await captureAtText(page, texts.review.suspended.emptyTitle, 'review-suspended-empty');
 });
 
 test('card that is due later today', async ({ page, uiLanguage, texts }) => {
   const getPastDate = (dayCount: number) => getPastTimestamp(dayCount).slice(0, 10);
   const review = {
-    ...createPastReview(MISFIRE_ID, 'good', 2),
+    ...createPastReview(MISFIRE_TERM_ID, 'good', 2),
     occurredAt: `${getPastDate(2)}T21:00:00.000Z`,
   };
   await signInAsLearner(page, { uiLanguage, operations: [review] });
   await page.clock.setSystemTime(`${getPastDate(1)}T12:00:00.000Z`);
   await page.goto('/today');
-  await captureText(
+  await captureAtText(
     page,
-    texts.today.tasks.dueLater_one.replace('{{count}}', '1'),
+    formatText(texts.today.tasks.dueLater_one, { count: 1 }),
     'today-due-later',
   );
 
-  await page.getByRole('tab', { name: texts.common.tabs.review }).click();
-  await captureText(page, texts.review.nothingDue.title, 'review-due-later');
+  await clickTab(page, texts.common.tabs.review);
+  await captureAtText(page, texts.review.nothingDue.title, 'review-due-later');
 });

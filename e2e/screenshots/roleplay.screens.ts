@@ -1,8 +1,11 @@
-import { clickRow, scrollToEnd } from '../support/controls';
-import { failStorageWrites, stallRequests } from '../support/failures';
+import { captureAtText, captureScreen } from '../support/capture';
+import { ISOLATION_NODE_ID } from '../support/catalogue';
+import { clickRow, openScreen, scrollToEnd, waitForText } from '../support/controls';
+import { failStorageWrites } from '../support/device';
 import { signInAsLearner } from '../support/learner';
+import { stallRequests } from '../support/network';
 import { RolePlayPage } from '../support/roleplay';
-import { test as screenshotTest, captureScreen, captureText } from '../support/screenshots';
+import { test as screenshotTest } from '../support/screenshot-test';
 
 const test = screenshotTest.extend<{ openAtNode: (nodeId: string) => Promise<RolePlayPage> }>({
   openAtNode: ({ page, uiLanguage, texts }, provide) =>
@@ -16,19 +19,17 @@ const test = screenshotTest.extend<{ openAtNode: (nodeId: string) => Promise<Rol
 
 test('scenario brief', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage });
-  await page.goto('/scenario/loto-conveyor');
-  await page.getByText(texts.roleplay.brief.start).waitFor();
+  await openScreen(page, '/scenario/loto-conveyor', texts.roleplay.brief.start);
   await captureScreen(page, 'brief');
   await scrollToEnd(page);
   await captureScreen(page, 'brief-key-phrases');
 
-  await page.goto('/roleplay/shift-tag-board');
-  await page.getByText(texts.roleplay.brief.locked).waitFor();
+  await openScreen(page, '/roleplay/shift-tag-board', texts.roleplay.brief.locked);
   await captureScreen(page, 'brief-locked');
 });
 
 test('safety loop', async ({ page, texts, openAtNode }) => {
-  const rolePlay = await openAtNode('loto-conveyor.confirm-isolation');
+  const rolePlay = await openAtNode(ISOLATION_NODE_ID);
   await rolePlay.sendAnswer('The belt is stopped. I think it is isolated.');
   await captureScreen(page, 'roleplay-retry-1');
   await rolePlay.sendAnswer('It is not isolated yet');
@@ -38,10 +39,12 @@ test('safety loop', async ({ page, texts, openAtNode }) => {
   await captureScreen(page, 'roleplay-error-recorded');
   await rolePlay.clickButton(texts.roleplay.safety.sayCorrectly);
   await captureScreen(page, 'roleplay-say-it-correctly');
+  await rolePlay.sendAnswer(rolePlay.getNode().modelPhrase);
+  await captureAtText(page, texts.roleplay.answer.practiced, 'roleplay-practiced');
 });
 
 test('correction and ending', async ({ page, texts, openAtNode }) => {
-  const rolePlay = await openAtNode('loto-conveyor.confirm-isolation');
+  const rolePlay = await openAtNode(ISOLATION_NODE_ID);
   await rolePlay.sendAnswer('It is not isolated yet');
   await rolePlay.sendModelPhrase();
   await captureScreen(page, 'roleplay-corrected');
@@ -75,6 +78,14 @@ test('incident report', async ({ page, texts, openAtNode }) => {
   await captureScreen(page, 'roleplay-scene');
 });
 
+test('follow-up question and request to repeat', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('incident-hand-injury.first-report');
+  await rolePlay.sendAnswer('Say again, please.');
+  await captureAtText(page, texts.roleplay.answer.repeat_requested, 'roleplay-repeat-requested');
+  await rolePlay.sendAnswer('A fitter cut his left hand at ball mill 2.');
+  await captureScreen(page, 'roleplay-follow-up');
+});
+
 test('shift board, leaving and resuming', async ({ page, texts, openAtNode }) => {
   const rolePlay = await openAtNode('shift-fatigue.one-more-load');
   await rolePlay.sendModelPhrase();
@@ -84,22 +95,22 @@ test('shift board, leaving and resuming', async ({ page, texts, openAtNode }) =>
   await captureScreen(page, 'roleplay-two-misses');
   await rolePlay.clickButton(texts.common.actions.close);
   await captureScreen(page, 'roleplay-leave');
-  await page.goto('/scenario/shift-fatigue');
-  await page.getByText(texts.roleplay.brief.restart).waitFor();
+  await openScreen(page, '/scenario/shift-fatigue', texts.roleplay.brief.restart);
   await captureScreen(page, 'brief-resume');
   await rolePlay.clickButton(texts.roleplay.brief.restart);
-  await captureText(page, texts.roleplay.brief.restartMessage, 'brief-restart');
+  await captureAtText(page, texts.roleplay.brief.restartMessage, 'brief-restart');
 });
 
 test('answer with a full disk, then with a slow check', async ({ page, texts, openAtNode }) => {
-  const rolePlay = await openAtNode('loto-conveyor.confirm-isolation');
+  const rolePlay = await openAtNode(ISOLATION_NODE_ID);
   await page.getByRole('textbox').fill(rolePlay.getNode().modelPhrase);
   await failStorageWrites(page);
   await rolePlay.clickButton(texts.voice.composer.send);
-  await captureText(page, texts.errors.saveFailed, 'roleplay-save-error');
+  await captureAtText(page, texts.errors.saveFailed, 'roleplay-save-error');
 
   await stallRequests(page, '/ai/*');
   await rolePlay.clickButton(texts.voice.composer.send);
+  await waitForText(page, texts.roleplay.answer.checking);
   await captureScreen(page, 'roleplay-checking');
 });
 

@@ -1,13 +1,12 @@
-import { RECENT_SCORECARD_COUNT } from '@caplamp/domain/learner';
-
-import { clickButton, scrollToEnd } from '../support/controls';
-import { blockServer, stallRequests } from '../support/failures';
+import { captureAtText, captureScreen } from '../support/capture';
+import { ISOLATION_NODE_ID } from '../support/catalogue';
+import { clickButton, openScreen, scrollToEnd, waitForText } from '../support/controls';
 import { signInAsLearner } from '../support/learner';
+import { blockServer, stallRequests } from '../support/network';
+import { createSessionCompletion, ISOLATION_ERROR } from '../support/operations';
 import { RolePlayPage } from '../support/roleplay';
-import { captureScreen, captureText, test } from '../support/screenshots';
-import { createSessionCompletion, getPastTimestamp } from '../support/sessions';
-
-const ISOLATION_NODE_ID = 'loto-conveyor.confirm-isolation';
+import { test } from '../support/screenshot-test';
+import { formatText } from '../support/texts';
 
 test('scorecard with a safety error, and the safety phrases', async ({
   page,
@@ -20,14 +19,13 @@ test('scorecard with a safety error, and the safety phrases', async ({
   await rolePlay.exhaustRetries('The belt is stopped. I think it is isolated.');
   await rolePlay.continueAfterError();
   await rolePlay.sendModelPhrases();
-  await rolePlay.clickButton(texts.roleplay.ending.openScorecard);
+  await rolePlay.openScorecard();
   await captureScreen(page, 'scorecard-safety-error');
 
   await scrollToEnd(page);
   await captureScreen(page, 'scorecard-feedback');
 
-  await page.goto('/safety-phrases');
-  await page.getByText(texts.drill.phrases.scheduled).waitFor();
+  await openScreen(page, '/safety-phrases', texts.drill.phrases.scheduled);
   await captureScreen(page, 'safety-phrases');
   await scrollToEnd(page);
   await captureScreen(page, 'safety-phrases-passed');
@@ -38,7 +36,7 @@ test('scorecard of an incident report, not fully checked', async ({ page, uiLang
   const rolePlay = await RolePlayPage.open(page, apiClient, 'incident-hand-injury', texts);
   await blockServer(page);
   await rolePlay.sendModelPhrases();
-  await rolePlay.clickButton(texts.roleplay.ending.openScorecard);
+  await rolePlay.openScorecard();
   await captureScreen(page, 'scorecard-unchecked');
   await page
     .getByText(texts.scorecard.report.model)
@@ -46,7 +44,7 @@ test('scorecard of an incident report, not fully checked', async ({ page, uiLang
   await captureScreen(page, 'scorecard-report');
 
   await page.goto(`/scorecard/${crypto.randomUUID()}`);
-  await page.getByText(texts.errors.unreachable).waitFor();
+  await waitForText(page, texts.errors.unreachable);
   await captureScreen(page, 'scorecard-offline');
 });
 
@@ -60,10 +58,10 @@ test('safe scorecard with missed terms', async ({ page, uiLanguage, texts: { sco
   });
   await signInAsLearner(page, { uiLanguage, operations: [completion] });
   await page.goto(`/scorecard/${completion.scorecard.id}`);
-  await captureText(page, scorecard.verdict.safe, 'scorecard-safe');
+  await captureAtText(page, scorecard.verdict.safe, 'scorecard-safe');
 
-  await clickButton(page, scorecard.addMissedTerms_other.replace('{{count}}', '2'));
-  await captureText(page, scorecard.termsAdded, 'scorecard-terms-added');
+  await clickButton(page, formatText(scorecard.addMissedTerms_other, { count: 2 }));
+  await captureAtText(page, scorecard.termsAdded, 'scorecard-terms-added');
 });
 
 test('scorecard with a corrected turn', async ({ page, uiLanguage, texts }) => {
@@ -72,18 +70,17 @@ test('scorecard with a corrected turn', async ({ page, uiLanguage, texts }) => {
   await rolePlay.sendModelPhrases(ISOLATION_NODE_ID);
   await rolePlay.sendAnswer('It is not isolated yet');
   await rolePlay.sendModelPhrases();
-  await rolePlay.clickButton(texts.roleplay.ending.openScorecard);
-  await page.getByRole('button', { name: texts.scorecard.share }).waitFor();
+  await rolePlay.openScorecard();
   await captureScreen(page, 'scorecard-corrected');
 
   await page.evaluate(() => {
     navigator.share = () => Promise.reject(new Error('No share target'));
   });
   await clickButton(page, texts.scorecard.share);
-  await captureText(page, texts.errors.unexpected, 'scorecard-share-failed');
+  await captureAtText(page, texts.errors.unexpected, 'scorecard-share-failed');
 
   await page.goto('/scorecards');
-  await captureText(page, texts.progress.scorecards.title, 'scorecard-list-corrected');
+  await captureAtText(page, texts.progress.scorecards.title, 'scorecard-list-corrected');
 });
 
 test('scorecard of a lesson, waiting for feedback', async ({ page, uiLanguage, texts }) => {
@@ -96,34 +93,42 @@ test('scorecard of a lesson, waiting for feedback', async ({ page, uiLanguage, t
   });
   await signInAsLearner(page, { uiLanguage, operations: [completion] });
   await page.goto(`/scorecard/${completion.scorecard.id}`);
-  await captureText(page, texts.scorecard.pendingNotice, 'scorecard-pending');
+  await captureAtText(page, texts.scorecard.pendingNotice, 'scorecard-pending');
 });
 
 test('scorecard being downloaded', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { uiLanguage });
   await stallRequests(page, '/scorecards/*');
   await page.goto(`/scorecard/${crypto.randomUUID()}`);
-  await captureText(page, texts.scorecard.title, 'scorecard-loading');
+  await captureAtText(page, texts.scorecard.title, 'scorecard-loading');
 });
 
-test('no scorecards', async ({ page, uiLanguage, texts }) => {
-  await signInAsLearner(page, { uiLanguage });
-  await page.goto('/scorecards');
-  await captureText(page, texts.progress.empty.title, 'scorecard-list-empty');
+test('scorecard with an error that the server found later', async ({ page, uiLanguage, texts }) => {
+  const completion = createSessionCompletion({
+    refId: 'loto-conveyor',
+    passedTurnCount: 4,
+    safetyErrors: [{ ...ISOLATION_ERROR, penalized: false }],
+  });
+  await signInAsLearner(page, { uiLanguage, operations: [completion] });
+  await page.goto(`/scorecard/${completion.scorecard.id}`);
+  await captureAtText(page, texts.scorecard.safetyError.foundLater, 'scorecard-late-error');
 });
 
-test('older scorecards without a connection', async ({ page, uiLanguage, texts }) => {
-  const operations = Array.from({ length: RECENT_SCORECARD_COUNT }, (_, index) =>
-    createSessionCompletion({
-      refId: 'loto-conveyor',
-      score: 95 - 2 * index,
-      createdAt: getPastTimestamp(index),
-    }),
-  );
-  await signInAsLearner(page, { uiLanguage, operations });
-  await page.goto('/scorecards');
-  await page.getByText(texts.progress.scorecards.loadMore).waitFor();
-  await blockServer(page);
-  await clickButton(page, texts.progress.scorecards.loadMore);
-  await captureText(page, texts.errors.unreachable, 'scorecard-list-offline');
+test('scorecard with many feedback items', async ({ page, uiLanguage, texts }) => {
+  const completion = createSessionCompletion({
+    refId: 'radio-hold-instruction',
+    maintain: [
+      { kind: 'radio_procedure', callCount: 5 },
+      { kind: 'repeat_requested', quote: 'Say again, over.' },
+    ],
+    correct: [
+      { kind: 'over_and_out', quote: 'Holding at bench 50, over and out.' },
+      { kind: 'facts_missed', quote: 'I hold here.', facts: ['bench 50', 'north ramp'] },
+      { kind: 'key_terms_missed', terms: ['windrow'] },
+    ],
+  });
+  await signInAsLearner(page, { uiLanguage, operations: [completion] });
+  await openScreen(page, `/scorecard/${completion.scorecard.id}`, texts.scorecard.verdict.safe);
+  await scrollToEnd(page);
+  await captureScreen(page, 'scorecard-feedback-items');
 });

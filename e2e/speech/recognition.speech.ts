@@ -6,8 +6,8 @@ import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { signInAsLearner } from '../support/learner';
+import { recordAnswer } from '../support/microphone';
 import { RolePlayPage } from '../support/roleplay';
-import { recordAnswer } from '../support/voice';
 
 const SPOKEN_TEXT = 'The engine is on fire. I need help. Over.';
 const HOLD_SECONDS = 8;

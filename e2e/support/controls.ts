@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export function clickButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -7,6 +7,10 @@ export function clickButton(page: Page, name: string): Promise<void> {
 /** A row's accessible name is its `title` followed by its subtitle. */
 export function clickRow(page: Page, title: string): Promise<void> {
   return page.getByRole('button', { name: title }).last().click();
+}
+
+export function clickTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
 }
 
 export function fillField(page: Page, name: string, text: string): Promise<void> {
@@ -19,7 +23,15 @@ export async function scrollToEnd(page: Page): Promise<void> {
   await page.mouse.wheel(0, 5000);
 }
 
-export async function openScreen(page: Page, url: string, expectedText: string) {
+export function expectHeading(page: Page, name: string): Promise<void> {
+  return expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+export function waitForText(page: Page, text: string): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export async function openScreen(page: Page, url: string, expectedText: string): Promise<void> {
   await page.goto(url);
-  await page.getByText(expectedText).first().waitFor();
+  await waitForText(page, expectedText);
 }

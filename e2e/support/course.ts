@@ -1,27 +1,23 @@
 import { parseGapPrompt, type Question } from '@caplamp/domain/lesson';
 import type { Page } from '@playwright/test';
 
-import { readResponseData, type ApiClient, type Lesson, type PlacementItem } from '@/lib/api';
-import { createCatalogue } from '@/lib/catalogue/catalogue';
+import type { ApiClient, Lesson, PlacementItem } from '@/lib/api';
 import { en } from '@/lib/i18n/locales/en';
-import type { es } from '@/lib/i18n/locales/es';
 
+import { fetchCatalogue } from './catalogue';
 import { clickButton } from './controls';
+import type { Texts } from './texts';
 
 /** Drives lessons and the placement test, so that tests do not repeat the course's wording. */
 export class CoursePage {
   constructor(
     private readonly page: Page,
     private readonly apiClient: ApiClient,
-    private readonly texts: typeof en | typeof es = en,
+    private readonly texts: Texts = en,
   ) {}
 
-  async fetchCatalogue() {
-    return createCatalogue((await readResponseData(this.apiClient.GET('/catalogue'))).upserts);
-  }
-
   async openLesson(lessonId: string): Promise<Lesson> {
-    const lesson = (await this.fetchCatalogue()).lessonsById.get(lessonId);
+    const lesson = (await fetchCatalogue(this.apiClient)).lessonsById.get(lessonId);
     if (!lesson) throw new Error(`The catalogue has no lesson with id ${lessonId}`);
     await this.page.goto(`/lesson/${lessonId}`);
     await this.page.getByText(this.texts.lesson.keyLanguage).waitFor();
@@ -32,10 +28,8 @@ export class CoursePage {
     await clickButton(this.page, name);
   }
 
-  async enterAnswer(
-    question: Question,
-    text = question.answerKey ?? question.modelAnswer ?? '',
-  ): Promise<void> {
+  async enterCorrectAnswer(question: Question): Promise<void> {
+    const text = question.answerKey ?? question.modelAnswer ?? '';
     if (question.options) await this.page.getByRole('radio', { name: text, exact: true }).click();
     else await this.page.getByRole('textbox').fill(text);
   }
@@ -44,7 +38,7 @@ export class CoursePage {
   async answerKeyedExercises({ exercises }: Lesson): Promise<void> {
     for (const exercise of exercises) {
       if (exercise.type === 'free_text') return;
-      await this.enterAnswer(exercise);
+      await this.enterCorrectAnswer(exercise);
       await this.clickButton(this.texts.lesson.check);
       await this.clickButton(this.texts.common.actions.continue);
     }

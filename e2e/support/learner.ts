@@ -1,20 +1,11 @@
-import {
-  getLocalDate,
-  type Level,
-  type UiLanguage,
-  type WorkSetting,
-} from '@caplamp/domain/common';
+import type { Level, UiLanguage, WorkSetting } from '@caplamp/domain/common';
 import type { Page } from '@playwright/test';
 
-import { createApiClient, readResponseData, type ApiClient, type SignInResponse } from '@/lib/api';
-import type { OperationInput } from '@/lib/learner';
+import { readResponseData, type ApiClient, type SignInResponse } from '@/lib/api';
 
-import { API_URL } from './addresses';
-
-export const TIME_ZONE = 'America/Santiago';
-
-/** `occurredAt` defaults to now. */
-export type SeedOperation = OperationInput & { occurredAt?: string };
+import { createOperation, type SeedOperation } from './operations';
+import { createEmailAddress, signInByCode } from './sign-in-api';
+import { TIME_ZONE } from './time';
 
 interface LearnerOptions {
   /** Null leaves the learner before placement. */
@@ -24,38 +15,7 @@ interface LearnerOptions {
   operations?: SeedOperation[];
 }
 
-export function createEmailAddress(): string {
-  return `learner-${crypto.randomUUID().slice(0, 8)}@caplamp.test`;
-}
-
-export async function readSignInMail(
-  email: string,
-): Promise<{ code: string; link: string; token: string }> {
-  const response = await fetch(`${API_URL}/dev/mail?email=${encodeURIComponent(email)}`);
-  return response.json();
-}
-
-/** Sends the sign-in e-mail, and returns the app's path that its link hands over to. */
-export async function requestSignInLink(email: string): Promise<string> {
-  const apiClient = createApiClient({ baseUrl: API_URL, fetch });
-  await apiClient.POST('/auth/email-link', { body: { email, language: 'en' } });
-  return `/verify?token=${(await readSignInMail(email)).token}`;
-}
-
-export async function signInByCode(email: string): Promise<SignInResponse> {
-  const apiClient = createApiClient({ baseUrl: API_URL, fetch });
-  await requestSignInLink(email);
-  const { code } = await readSignInMail(email);
-  return readResponseData(apiClient.POST('/auth/verify', { body: { email, code } }));
-}
-
-export function createOperation({
-  occurredAt = new Date().toISOString(),
-  ...input
-}: SeedOperation) {
-  const localDate = getLocalDate(new Date(occurredAt), TIME_ZONE);
-  return { ...input, id: crypto.randomUUID(), occurredAt, localDate };
-}
+export type Learner = SignInResponse & { apiClient: ApiClient };
 
 /** Applies `seedOperations` as another phone would, and returns all of the user's records. */
 export async function syncRecords(apiClient: ApiClient, seedOperations: SeedOperation[] = []) {
@@ -87,16 +47,15 @@ function createPlacementOperation(resultLevel: Level): SeedOperation {
 }
 
 /** Creates a learner who has finished Onboarding. */
-export async function createLearner(options: LearnerOptions = {}) {
+export async function createLearner(options: LearnerOptions = {}): Promise<Learner> {
   const {
     level = 'A1',
     settings = ['open_pit', 'underground', 'plant'],
     uiLanguage = 'en',
     operations = [],
   } = options;
-  const authSession = await signInByCode(createEmailAddress());
-  const apiClient = createApiClient({ baseUrl: API_URL, fetch, token: authSession.token });
-  await syncRecords(apiClient, [
+  const learner = await signInByCode(createEmailAddress());
+  await syncRecords(learner.apiClient, [
     {
       type: 'update_profile',
       changes: { displayName: 'Ana', settings, uiLanguage, timezone: TIME_ZONE },
@@ -104,11 +63,11 @@ export async function createLearner(options: LearnerOptions = {}) {
     ...(level ? [createPlacementOperation(level)] : []),
     ...operations,
   ]);
-  return { ...authSession, apiClient };
+  return learner;
 }
 
 /** Signs `page` in as a new learner. Call it before `goto`. */
-export async function signInAsLearner(page: Page, options?: LearnerOptions) {
+export async function signInAsLearner(page: Page, options?: LearnerOptions): Promise<Learner> {
   const { account, token, apiClient } = await createLearner(options);
   await storeAuthSession(page, { account, token });
   return { account, token, apiClient };

@@ -1,16 +1,16 @@
 import { getBranch, getById, MAX_RETRY_COUNT } from '@caplamp/domain/roleplay';
 import { expect, type Page } from '@playwright/test';
 
-import { readResponseData, type AnswerNode, type ApiClient } from '@/lib/api';
+import type { AnswerNode, ApiClient } from '@/lib/api';
 import { en } from '@/lib/i18n/locales/en';
-import type { es } from '@/lib/i18n/locales/es';
 
+import { fetchCatalogue } from './catalogue';
 import { clickButton } from './controls';
+import type { Texts } from './texts';
 
 /** The answer nodes that the model phrases lead through. */
 async function fetchMainPath(apiClient: ApiClient, scenarioId: string): Promise<AnswerNode[]> {
-  const { upserts } = await readResponseData(apiClient.GET('/catalogue'));
-  const scenarios = upserts.flatMap((item) => (item.kind === 'scenario' ? item.data : []));
+  const { scenarios } = await fetchCatalogue(apiClient);
   const { nodes, startNodeId } = getById(scenarios, scenarioId);
   const path: AnswerNode[] = [];
   let node = getById(nodes, startNodeId);
@@ -21,15 +21,11 @@ async function fetchMainPath(apiClient: ApiClient, scenarioId: string): Promise<
   return path;
 }
 
-export async function sendTypedAnswer(
-  page: Page,
-  texts: typeof en | typeof es,
-  transcript: string,
-): Promise<void> {
+export async function sendTypedAnswer(page: Page, texts: Texts, transcript: string): Promise<void> {
   const textbox = page.getByRole('textbox');
   const typeButton = page.getByRole('button', { name: texts.voice.composer.type, exact: true });
-  await expect(textbox.or(typeButton)).toBeVisible();
-  if (await typeButton.isVisible()) await typeButton.click();
+  // The text box replaces the button as soon as the app detects a lost connection.
+  await textbox.or(typeButton).click();
   await textbox.fill(transcript);
   await clickButton(page, texts.voice.composer.send);
   // The composer clears its text, or closes, once the verdict is stored.
@@ -45,15 +41,10 @@ export class RolePlayPage {
   private constructor(
     private readonly page: Page,
     private readonly mainPath: AnswerNode[],
-    private readonly texts: typeof en | typeof es,
+    private readonly texts: Texts,
   ) {}
 
-  static async open(
-    page: Page,
-    apiClient: ApiClient,
-    scenarioId: string,
-    texts: typeof en | typeof es = en,
-  ) {
+  static async open(page: Page, apiClient: ApiClient, scenarioId: string, texts: Texts = en) {
     await page.goto(`/scenario/${scenarioId}`);
     return RolePlayPage.startFromBrief(page, apiClient, scenarioId, texts);
   }
@@ -62,7 +53,7 @@ export class RolePlayPage {
     page: Page,
     apiClient: ApiClient,
     scenarioId: string,
-    texts: typeof en | typeof es = en,
+    texts: Texts = en,
   ) {
     const rolePlay = new RolePlayPage(page, await fetchMainPath(apiClient, scenarioId), texts);
     await rolePlay.clickButton(texts.roleplay.brief.start);
@@ -95,6 +86,11 @@ export class RolePlayPage {
 
   async exhaustRetries(transcript: string): Promise<void> {
     for (let count = 0; count <= MAX_RETRY_COUNT; count += 1) await this.sendAnswer(transcript);
+  }
+
+  async openScorecard(): Promise<void> {
+    await this.clickButton(this.texts.roleplay.ending.openScorecard);
+    await this.page.getByRole('button', { name: this.texts.scorecard.share }).waitFor();
   }
 
   async continueAfterError(): Promise<void> {

@@ -1,11 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { clickButton } from './controls';
-import { createEmailAddress, readSignInMail } from './learner';
-
-export function expectHeading(page: Page, name: string): Promise<void> {
-  return expect(page.getByRole('heading', { name })).toBeVisible();
-}
+import { clickButton, expectHeading } from './controls';
+import { createEmailAddress, readSignInMail } from './sign-in-api';
 
 export async function enterEmail(page: Page, email: string): Promise<void> {
   await page.goto('/');
