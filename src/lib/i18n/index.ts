@@ -1,3 +1,4 @@
+export { capitalizeText } from './capitalize-text';
 export { i18n } from './i18n';
 export { LANGUAGE_NAMES } from './languages';
 export { setUiLanguage, useTranslationLanguages, useUiLanguage } from './ui-language';

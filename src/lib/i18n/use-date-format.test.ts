@@ -35,7 +35,7 @@ it('dates a timestamp in the time zone of the clock, not of the runtime', () => 
 it.each([
   ['2027-01-12', 'Hoy'],
   ['2027-01-11', 'Ayer'],
-  ['2027-01-10', '10 ene 2027'],
+  ['2027-01-10', '10\u00a0ene\u00a02027'],
 ])('formats the local date %s as "%s"', (localDate, expected) => {
   expect(renderDateFormat('es').formatRelativeDate(localDate)).toBe(expected);
 });

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services';
 
+import { capitalizeText } from './capitalize-text';
 import { useUiLanguage } from './ui-language';
 
 const DATE_LOCALES = { en: enGB, es, pt: ptBR };
@@ -45,8 +46,9 @@ export function useDateFormat() {
     }).format(new Date(isoDate));
   }
 
+  /** No-break spaces keep the date on one line. */
   function formatDate(isoDate: Timestamp | LocalDate): string {
-    return format(parseISO(toLocalDate(isoDate)), 'PP', { locale });
+    return format(parseISO(toLocalDate(isoDate)), 'PP', { locale }).replaceAll(' ', '\u00a0');
   }
 
   function formatRelativeDate(isoDate: Timestamp | LocalDate): string {
@@ -60,7 +62,7 @@ export function useDateFormat() {
   /** `dayIndex` 0 is Sunday. */
   function formatWeekday(dayIndex: number, width: keyof typeof WEEKDAY_PATTERNS): string {
     const name = format(setDay(new Date(), dayIndex), WEEKDAY_PATTERNS[width], { locale });
-    return name.charAt(0).toUpperCase() + name.slice(1);
+    return capitalizeText(name);
   }
 
   return { formatTime, formatDate, formatRelativeDate, formatWeekday };
