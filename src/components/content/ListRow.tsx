@@ -7,6 +7,7 @@ import { SPACING, TARGET_SIZES } from '@/lib/theme';
 import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Flex';
 import { Icon } from '../text/Icon';
+import { attachTrailingNumber } from '../text/line-breaks';
 import { Text } from '../text/Text';
 import type { ContentColor } from '../text/use-content-color';
 
@@ -40,7 +41,7 @@ export function ListRow({
       {leading}
       <Column flex={1}>
         <Text variant="titleSmall" color={titleColor}>
-          {title}
+          {attachTrailingNumber(title)}
         </Text>
         {subtitle ? (
           <Text variant="bodyMedium" color="muted">

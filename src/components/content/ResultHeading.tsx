@@ -5,6 +5,7 @@ import { SPACING, useIsWindowShort } from '@/lib/theme';
 import { SpotIllustration } from '../illustrations';
 import { Column } from '../layout/Flex';
 import { MAX_CHROME_FONT_SCALE } from '../text/font-scale';
+import { attachLastWord } from '../text/line-breaks';
 import { Text } from '../text/Text';
 import type { SpotHeadingProps } from './SpotHeading';
 
@@ -25,7 +26,7 @@ export function ResultHeading({ illustration, title, message }: SpotHeadingProps
           {title}
         </Text>
         <Text color="muted" align={align}>
-          {message}
+          {attachLastWord(message)}
         </Text>
       </Column>
     </Column>
@@ -34,5 +35,11 @@ export function ResultHeading({ illustration, title, message }: SpotHeadingProps
 
 const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row', gap: SPACING.md },
-  vertical: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingBottom: SPACING.sm },
+  vertical: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -8,6 +8,7 @@ import { SpotHeading, type SpotHeadingProps } from '../content/SpotHeading';
 import { Button, type ButtonAction } from '../controls/Button';
 import { SpotIllustration } from '../illustrations';
 import { Column } from '../layout/Flex';
+import { attachLastWord } from '../text/line-breaks';
 import { Text } from '../text/Text';
 
 interface EmptyStateProps extends SpotHeadingProps, PropsWithChildren {
@@ -39,7 +40,7 @@ export function EmptyState({ action, embedded = false, children, ...heading }: E
           {heading.title}
         </Text>
         <Text color="muted" align="center">
-          {heading.message}
+          {attachLastWord(heading.message)}
         </Text>
       </Column>
       <Column gap="sm">

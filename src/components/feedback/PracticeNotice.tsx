@@ -1,18 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../layout/Flex';
-import { Icon } from '../text/Icon';
-import { Text } from '../text/Text';
+import { Footnote } from '../text/Footnote';
 
 export function PracticeNotice() {
   const { t } = useTranslation();
-  return (
-    <Row gap="sm">
-      <Icon icon={Info} size={16} />
-      <Text variant="bodyMedium" color="muted">
-        {t('practiceOnly')}
-      </Text>
-    </Row>
-  );
+  return <Footnote icon={Info} text={t('practiceOnly')} />;
 }

@@ -10,6 +10,9 @@ import { SPACING, useAppTheme } from '@/lib/theme';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Flex';
 
+/** Without the top inset. A wrapped title makes the bar taller. */
+export const HEADER_BAR_HEIGHT = 60;
+
 export interface HeaderBarProps {
   /** Shows a back arrow. */
   onBack?: () => void;
@@ -40,6 +43,6 @@ export function HeaderBar({ onBack, onClose, children }: PropsWithChildren<Heade
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  content: { minHeight: 60, padding: SPACING.xs },
+  content: { minHeight: HEADER_BAR_HEIGHT, padding: SPACING.xs },
   withoutButton: { paddingLeft: SPACING.lg },
 });

@@ -20,7 +20,7 @@ export function ProgressHeader({ title, current, total, ...headerBarProps }: Pro
   const { t } = useTranslation();
   return (
     <HeaderBar {...headerBarProps}>
-      <Column flex={1} gap="xs">
+      <Column flex={1} gap="xs" style={styles.progress}>
         <Text
           role="heading"
           variant="titleSmall"
@@ -48,5 +48,6 @@ export function ProgressHeader({ title, current, total, ...headerBarProps }: Pro
 }
 
 const styles = StyleSheet.create({
+  progress: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   counter: { paddingHorizontal: SPACING.md, fontVariant: ['tabular-nums'] },
 });

@@ -46,6 +46,8 @@ function SheetPanel({ title, onDismiss, footer, children }: Omit<BottomSheetProp
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        // A sheet of plain text has no control through which a keyboard could scroll it.
+        tabIndex={0}
         contentContainerStyle={styles.section}
       >
         {children}
