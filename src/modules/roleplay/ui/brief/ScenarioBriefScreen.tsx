@@ -1,25 +1,23 @@
 import { shiftLevel } from '@caplamp/domain/common';
 import { countMainPathTurns } from '@caplamp/domain/roleplay';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Lock from 'lucide-react-native/icons/lock';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 import {
   Badge,
   Card,
   Column,
-  Icon,
-  IconButton,
+  Footnote,
+  HEADER_BAR_HEIGHT,
   IconDisc,
   ListGroup,
   ListRow,
   MissingItemScreen,
-  navigateBack,
   Notice,
   PracticeNotice,
   Row,
@@ -29,11 +27,12 @@ import {
 } from '@/components';
 import { SceneIllustration } from '@/components/illustrations';
 import { useTranslatedField } from '@/lib/i18n';
-import { SPACING, useAppTheme } from '@/lib/theme';
+import { SPACING } from '@/lib/theme';
 import { AudioButton } from '@/modules/voice';
 
 import { useRouteScenario } from '../../data/use-route-scenario';
 import { BriefActions } from './BriefActions';
+import { BriefHeader } from './BriefHeader';
 
 const BANNER_HEIGHT_RATIO = 0.22;
 
@@ -44,14 +43,14 @@ const SUMMARY_ROWS = [
 
 export function ScenarioBriefScreen() {
   const { t } = useTranslation(['roleplay', 'common']);
-  const { cardShadow } = useAppTheme();
   const translateField = useTranslatedField();
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const bannerHeight = useWindowDimensions().height * BANNER_HEIGHT_RATIO;
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const { scenario, isLocked } = useRouteScenario();
   if (!scenario) return <MissingItemScreen />;
 
   const { id, level, domain, setting, illustration, keyPhrases } = scenario;
+  const title = translateField(scenario, 'title');
   const footer = isLocked ? (
     <Notice
       tone="neutral"
@@ -63,28 +62,32 @@ export function ScenarioBriefScreen() {
     <BriefActions scenarioId={id} />
   );
 
+  function updateHeader({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
+    setIsHeaderOpaque(nativeEvent.contentOffset.y > bannerHeight - HEADER_BAR_HEIGHT);
+  }
+
   return (
     <>
-      <IconButton
-        variant="surface"
-        icon={ArrowLeft}
-        label={t('common:actions.back')}
-        onPress={navigateBack}
-        style={[styles.backButton, { boxShadow: cardShadow, top: insets.top + SPACING.md }]}
-      />
-      <Screen padded={false} footer={footer}>
-        <View style={{ height: height * BANNER_HEIGHT_RATIO }}>
+      <BriefHeader title={title} isOpaque={isHeaderOpaque} />
+      <Screen
+        padded={false}
+        footer={footer}
+        scrollViewProps={{ onScroll: updateHeader, scrollEventThrottle: 16 }}
+      >
+        <View style={{ height: bannerHeight }}>
           <SceneIllustration setting={setting} subject={illustration} seed={id} muted={isLocked} />
+          <View style={styles.turnCount}>
+            <Badge label={t('brief.turnCount', { count: countMainPathTurns(scenario) })} />
+          </View>
         </View>
         <Column gap="md" style={styles.content}>
           <Row wrap gap="sm">
             <Badge tone="info" label={level} />
             <Badge tone="success" label={t(`common:scenarioDomains.${domain}`)} />
             <Badge label={t(`common:workSettings.${setting}`)} />
-            <Badge label={t('brief.turnCount', { count: countMainPathTurns(scenario) })} />
           </Row>
           <Text role="heading" variant="headlineSmall">
-            {translateField(scenario, 'title')}
+            {title}
           </Text>
           <Card>
             {SUMMARY_ROWS.map(({ field, icon, tone }) => (
@@ -112,12 +115,7 @@ export function ScenarioBriefScreen() {
           </ListGroup>
           <Column gap="sm">
             <PracticeNotice />
-            <Row gap="sm">
-              <Icon icon={PhoneOff} size={16} />
-              <Text variant="bodyMedium" color="muted">
-                {t('brief.callsReachNobody')}
-              </Text>
-            </Row>
+            <Footnote icon={PhoneOff} text={t('brief.callsReachNobody')} />
           </Column>
         </Column>
       </Screen>
@@ -126,6 +124,6 @@ export function ScenarioBriefScreen() {
 }
 
 const styles = StyleSheet.create({
-  backButton: { position: 'absolute', left: SPACING.lg, zIndex: 1 },
+  turnCount: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
   content: { padding: SPACING.lg },
 });
