@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, CardTitle, Column, Row, Text } from '@/components';
 import type { Scorecard } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
-import { useTranslatedField } from '@/lib/i18n';
+import { capitalizeText, useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme, type Tone } from '@/lib/theme';
 
 function ReportCell({ heading, text, tone }: { heading: string; text: string; tone: Tone }) {
@@ -45,7 +45,7 @@ export function ReportComparison({ scorecard }: { scorecard: Scorecard }) {
             <Row gap="sm" align="stretch">
               <ReportCell
                 heading={t('learner')}
-                text={value ?? t('missing')}
+                text={value ? capitalizeText(value) : t('missing')}
                 tone={value ? 'info' : 'warning'}
               />
               <ReportCell heading={t('model')} text={modelValue} tone="success" />

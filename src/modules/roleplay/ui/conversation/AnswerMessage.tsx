@@ -77,7 +77,7 @@ export const AnswerMessage = memo(function AnswerMessage({
         <Row wrap justify="flex-end" style={styles.footer}>
           {status && <Badge {...STATUS_BADGES[status]} label={t(`answer.${status}`)} />}
           {completesTurn && (
-            <Column style={styles.action}>
+            <Column style={showsModelPhrase ? styles.activeAction : styles.action}>
               <PlaybackAction
                 icon={MessageSquareQuote}
                 label={t('modelPhrase')}
@@ -97,4 +97,6 @@ const styles = StyleSheet.create({
   footer: { columnGap: SPACING.xs, rowGap: SPACING.sm },
   // The margins cancel the action's padding, so that its touch target adds no space.
   action: { marginVertical: -SPACING.md, marginRight: -SPACING.sm },
+  // The pill of an active action is visible, so it stays inside the page margin.
+  activeAction: { marginVertical: -SPACING.sm },
 });

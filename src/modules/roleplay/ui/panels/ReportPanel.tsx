@@ -6,14 +6,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet, Column, Icon, Row, Text } from '@/components';
-import { SceneIllustration } from '@/components/illustrations';
-import { useTranslatedField } from '@/lib/i18n';
-import { RADII, SPACING } from '@/lib/theme';
+import { Column, Icon, Row, Text } from '@/components';
+import { capitalizeText, useTranslatedField } from '@/lib/i18n';
+import { SPACING } from '@/lib/theme';
 import { PlaybackAction } from '@/modules/voice';
 
 import type { ReportField, RolePlayDraft } from '../../logic/role-play-content';
 import { Panel } from './Panel';
+import { SceneSheet } from './SceneSheet';
 
 interface ReportPanelProps {
   draft: RolePlayDraft;
@@ -25,7 +25,6 @@ export function ReportPanel({ draft: { content, state }, fields, isCompact }: Re
   const { t } = useTranslation('roleplay');
   const translateField = useTranslatedField();
   const [showsScene, setShowsScene] = useState(false);
-  const { id, setting, illustration } = content.scenario;
   const filledCount = Object.keys(state.reportValues).length;
 
   return (
@@ -58,33 +57,19 @@ export function ReportPanel({ draft: { content, state }, fields, isCompact }: Re
                   variant={value ? 'labelMedium' : 'bodyMedium'}
                   color={value ? 'default' : 'muted'}
                 >
-                  {value ?? t('report.empty')}
+                  {value ? capitalizeText(value) : t('report.empty')}
                 </Text>
               </Column>
             </Row>
           );
         })}
       </Panel>
-      <BottomSheet
+      <SceneSheet
+        scenario={content.scenario}
+        fields={fields}
         visible={showsScene}
-        title={t('report.sceneTitle')}
         onDismiss={() => setShowsScene(false)}
-      >
-        <SceneIllustration
-          setting={setting}
-          subject={illustration}
-          seed={id}
-          style={styles.scene}
-        />
-        {fields.map((field) => (
-          <Column key={field.id} accessible>
-            <Text variant="labelMedium" color="muted">
-              {translateField(field, 'label')}
-            </Text>
-            <Text>{translateField(field, 'fact')}</Text>
-          </Column>
-        ))}
-      </BottomSheet>
+      />
     </>
   );
 }
@@ -92,5 +77,4 @@ export function ReportPanel({ draft: { content, state }, fields, isCompact }: Re
 const styles = StyleSheet.create({
   sceneAction: { marginLeft: -SPACING.md, marginRight: SPACING.sm },
   label: { width: '34%' },
-  scene: { height: 140, borderRadius: RADII.card },
 });
