@@ -61,3 +61,7 @@ export function listSafetyPhrases(records: SafetyRecords, catalogue: Catalogue):
     return { nodeId, scenario, mainRule, otherRules, status, drill };
   });
 }
+
+export function countMasteredPhrases(phrases: SafetyPhrase[]): number {
+  return phrases.filter(({ status }) => status === 'mastered').length;
+}

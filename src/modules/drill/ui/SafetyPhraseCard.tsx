@@ -49,11 +49,6 @@ export function SafetyPhraseCard({
         </Text>
       )}
       {status === 'scheduled' && drill && <DrillSchedule drill={drill} />}
-      {status === 'passed' && (
-        <Text variant="bodyMedium" color="muted">
-          {t('phrases.masteryHint')}
-        </Text>
-      )}
       {status !== 'mastered' && (
         <Button
           compact

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IconDisc, ListCard } from '@/components';
 
 import { useSafetyPhrases } from '../data/use-safety-phrases';
+import { countMasteredPhrases } from '../logic/safety-phrases';
 
 export function SafetyPhrasesLink() {
   const { t } = useTranslation('drill');
   const phrases = useSafetyPhrases();
-  const masteredCount = phrases.filter(({ status }) => status === 'mastered').length;
+  const masteredCount = countMasteredPhrases(phrases);
   return (
     <ListCard
       title={t('phrases.title')}

@@ -8,6 +8,7 @@ import { SPACING } from '@/lib/theme';
 
 import { useSafetyPhrases } from '../data/use-safety-phrases';
 import type { SafetyPhrase } from '../logic/safety-phrases';
+import { MasterySummary } from './MasterySummary';
 import { SafetyPhraseCard } from './SafetyPhraseCard';
 
 type ListItem = SafetyPhrase | { title: string; detail: string };
@@ -44,6 +45,8 @@ export function SafetyPhrasesScreen() {
         keyExtractor={(item) => ('nodeId' in item ? item.nodeId : item.title)}
         getItemType={(item) => ('nodeId' in item ? 'phrase' : 'header')}
         contentContainerStyle={styles.content}
+        ListHeaderComponent={<MasterySummary phrases={phrases} />}
+        ListHeaderComponentStyle={styles.item}
         renderItem={({ item }) => (
           <View style={styles.item}>
             {'nodeId' in item ? <SafetyPhraseCard {...item} /> : <SectionHeader {...item} />}

@@ -15,7 +15,7 @@ export const drill = {
   },
   empty: {
     title: 'No drill is due',
-    message: 'An answer that needs a retry in a role-play comes back here after 1, 3 and 7 days.',
+    message: 'A role-play answer that needs a retry comes back here after 1, 3 and 7 days.',
   },
   phrases: {
     title: 'Safety phrases',
@@ -23,7 +23,6 @@ export const drill = {
     scheduled: 'To practise',
     passed: 'Right first time',
     mastered: 'Mastered',
-    masteryHint: 'Pass it in three drills to master it.',
     otherRules: 'Also: {{practices}}',
     practise: 'Practise now',
     empty: {

@@ -27,7 +27,6 @@ export const drill: Translation<typeof english> = {
     scheduled: 'Por practicar',
     passed: 'Bien a la primera',
     mastered: 'Dominadas',
-    masteryHint: 'Dila bien en tres prácticas para dominarla.',
     otherRules: 'También: {{practices}}',
     practise: 'Practicar ahora',
     empty: {

@@ -27,7 +27,6 @@ export const drill: Translation<typeof english> = {
     scheduled: 'Para praticar',
     passed: 'Acertou de primeira',
     mastered: 'Dominadas',
-    masteryHint: 'Acerte em três treinos para dominá-la.',
     otherRules: 'Também: {{practices}}',
     practise: 'Praticar agora',
     empty: {
