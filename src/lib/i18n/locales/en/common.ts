@@ -75,5 +75,5 @@ export const common = {
   step: 'Step {{current}} of {{total}}',
   score: 'Score {{score}} out of 100',
   notAssessed: 'Not assessed',
-  practiceOnly: 'Practice only. Your site’s procedure comes first.',
+  practiceOnly: 'Practice only. Your site’s procedure comes\u00a0first.',
 } as const;

@@ -7,13 +7,13 @@ export const learn = {
   settingFilter: {
     title: 'Work setting',
     profile: 'Where I work',
-    profileDescription: '{{settings}}, and every lockout scenario',
+    profileDescription: '{{settings}}, and every lockout\u00a0scenario',
     all: 'Whole mine',
   },
   levelFilter: {
     title: 'Level',
     profile: 'For {{level}}',
-    profileDescription: 'Your level first, then the next and easier ones',
+    profileDescription: 'Your level first, then the next and easier\u00a0ones',
     all: 'All levels',
   },
   search: {

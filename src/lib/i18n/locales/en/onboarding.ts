@@ -31,7 +31,7 @@ export const onboarding = {
   },
   level: {
     title: 'Find your level',
-    message: 'A short test picks the right lessons and role-plays for you.',
+    message: 'A short test picks the right role-plays and lessons for you.',
     start: 'Take the placement test',
     skip: 'Skip, start at A1',
   },

@@ -2,10 +2,11 @@ export const placement = {
   title: 'Placement test',
   introduction: {
     heading: 'Find your level',
-    length: '{{itemCount}} questions, about 15\u00a0minutes',
+    length: '{{itemCount}} questions, about\u00a015\u00a0minutes',
     adaptive: {
       title: 'It adapts to you',
-      description: 'Some questions will be too hard. Tap “I don’t know” instead of guessing.',
+      description:
+        'Some questions will be too hard. Tap “I\u00a0don’t\u00a0know” instead of guessing.',
     },
     speaking: {
       title: 'One spoken answer',

@@ -1,10 +1,10 @@
 export const question = {
   instructions: {
-    choice: 'Choose the answer',
+    choice: 'Choose one',
     gap: 'Fill in the gap',
     audio_choice: 'Listen and choose',
     audio_gap: 'Listen and fill in the gap',
-    free_text: 'Answer in your own words',
+    free_text: 'Answer in English',
   },
   translate: 'Translate',
   showEnglish: 'See original',

@@ -23,7 +23,7 @@ export const review = {
   nothingDue: {
     title: 'All caught up',
     today: 'Nothing due. Next review at {{time}}.',
-    tomorrow: 'Nothing due. Next review at {{time}} tomorrow.',
+    tomorrow: 'Nothing due. Next review at {{time}}\u00a0tomorrow.',
     later: 'Nothing due. Next review at {{time}} on {{date}}.',
     unscheduled: 'Nothing due. Restore a suspended card or add more terms.',
     reviewEarly_one: 'Review {{count}} card now',
@@ -38,8 +38,9 @@ export const review = {
   },
   dailyLimit: {
     title: '{{limit}} new cards a day',
-    message_one: 'The limit keeps your reviews short. {{count}} more waits for tomorrow.',
-    message_other: 'The limit keeps your reviews short. {{count}} more will follow from tomorrow.',
+    message_one: 'The limit keeps your reviews short. {{count}}\u00a0more waits for tomorrow.',
+    message_other:
+      'The limit keeps your reviews short. {{count}}\u00a0more will follow from tomorrow.',
   },
   summary: {
     title: 'Review complete',

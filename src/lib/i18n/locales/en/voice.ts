@@ -42,11 +42,11 @@ export const voice = {
     openVoiceSettings: 'Open voice settings',
   },
   preferences: {
-    tapToTalk: { title: 'Tap to talk', description: 'Tap to start and stop, without holding' },
+    tapToTalk: { title: 'Tap to talk', description: 'No need to hold the button' },
     autoPlayPrompts: {
       title: 'Play audio automatically',
-      description: 'Hear each message as it appears',
+      description: 'Hear each new message',
     },
-    radioNoise: { title: 'Radio noise', description: 'Static and engines behind radio calls' },
+    radioNoise: { title: 'Radio noise', description: 'Static and engine sounds' },
   },
 } as const;

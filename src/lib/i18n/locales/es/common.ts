@@ -62,7 +62,7 @@ export const common: Translation<typeof english> = {
   download: {
     title: 'Descargando tu curso',
     message: 'Después podrás practicar sin señal.',
-    failed: 'No se pudo descargar el curso',
+    failed: 'El curso no se descargó',
     useAnotherAccount: 'Usar otra cuenta',
   },
   sync: {

@@ -5,7 +5,7 @@ export const placement: Translation<typeof english> = {
   title: 'Prueba de nivel',
   introduction: {
     heading: 'Descubre tu nivel',
-    length: '{{itemCount}} preguntas, unos 15\u00a0minutos',
+    length: '{{itemCount}} preguntas, unos\u00a015\u00a0minutos',
     adaptive: {
       title: 'Se adapta a ti',
       description: 'Algunas preguntas serán muy difíciles. Toca “No sé” en vez de adivinar.',

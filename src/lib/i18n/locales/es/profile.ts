@@ -13,7 +13,7 @@ export const profile: Translation<typeof english> = {
     required: 'Elige al menos una.',
     examples: {
       open_pit: 'Camiones, palas y voladuras',
-      underground: 'Cargadores, ventilación y fortificación',
+      underground: 'Carguío, ventilación y fortificación',
       plant: 'Correas, trituración y flotación',
     },
   },

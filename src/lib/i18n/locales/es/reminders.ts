@@ -8,7 +8,7 @@ export const reminders: Translation<typeof english> = {
   schedulingFailed: 'Tu teléfono no aceptó el recordatorio. Desactívalo y vuelve a activarlo.',
   offlineHint: 'Los recordatorios llegan también sin señal.',
   blocked: {
-    title: 'Bloqueado en los ajustes del sistema',
+    title: 'Bloqueado en el teléfono',
     message: 'Para recibir recordatorios, permite las notificaciones de Caplamp.',
   },
   exactAlarm: {

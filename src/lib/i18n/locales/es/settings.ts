@@ -14,7 +14,7 @@ export const settings: Translation<typeof english> = {
     title: 'Micrófono',
     granted: 'Permitido',
     denied: 'Bloqueado. Permítelo en los ajustes del teléfono.',
-    undetermined: 'Aún sin permiso. Toca para darlo.',
+    undetermined: 'Sin permiso. Toca para darlo.',
   },
   sync: {
     upToDate: 'Nada por sincronizar',

@@ -25,7 +25,7 @@ export const vocabulary: Translation<typeof english> = {
   addTerms_one: 'Agregar {{count}} al repaso',
   addTerms_other: 'Agregar {{count}} al repaso',
   allAdded: 'Ya están todos en tu repaso.',
-  rereadPrompt: 'Tarea de hoy: vuelve a leer y escuchar estos términos.',
+  rereadPrompt: 'Tarea de hoy: vuelve a leer y escuchar estos\u00a0términos.',
   finishRereading: 'Ya los estudié',
   openReview: 'Ir a Repaso',
 };

@@ -21,10 +21,10 @@ export const voice: Translation<typeof english> = {
   },
   statuses: {
     microphone_ready: 'El micrófono está listo. Ya puedes responder.',
-    too_short: 'Mantén presionado el botón mientras hablas.',
+    too_short: 'No sueltes el botón mientras hablas.',
     tapped_too_soon: 'Toca una vez, habla y vuelve a tocar.',
     silent: 'No te escuchamos. Habla más fuerte.',
-    interrupted: 'La grabación se interrumpió. Inténtalo de nuevo.',
+    interrupted: 'Se cortó la grabación. Intenta de nuevo.',
     recording_failed: 'El micrófono no se activó. Escribe tu respuesta o inténtalo de nuevo.',
     transcription_failed:
       'No pudimos pasar tu voz a texto. Escribe tu respuesta o inténtalo de nuevo.',
@@ -38,7 +38,7 @@ export const voice: Translation<typeof english> = {
     stop: 'Detener el audio',
     failures: {
       no_english_voice: 'Este teléfono no tiene una voz en inglés',
-      failed: 'No se pudo reproducir el audio',
+      failed: 'El audio no se reprodujo',
     },
     installVoiceOnAndroid: 'Instala una voz en inglés en los ajustes de texto a voz del teléfono.',
     installVoiceOnIos:

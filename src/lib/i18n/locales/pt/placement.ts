@@ -5,7 +5,7 @@ export const placement: Translation<typeof english> = {
   title: 'Teste de nivelamento',
   introduction: {
     heading: 'Descubra seu nível',
-    length: '{{itemCount}} perguntas, cerca de 15\u00a0minutos',
+    length: '{{itemCount}} perguntas, cerca\u00a0de\u00a015\u00a0minutos',
     adaptive: {
       title: 'Ele se adapta a você',
       description: 'Algumas perguntas serão difíceis demais. Toque em “Não sei” em vez de chutar.',
