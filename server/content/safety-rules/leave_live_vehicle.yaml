@@ -28,6 +28,8 @@ pattern: |
   on ground by/beside/near/next-to
   action: walk across/over to
   any order: i [get_out] now
+  anywhere: stay/remain/wait + but not before i [get_out]
+  anywhere: stay/wait ... [minutes]/hour + no more/longer
   side action: ladder/ground/steps/deck/outside/handrail
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   except: power/line/tray/it/electricity go/come off/down
@@ -47,13 +49,14 @@ pattern: |
   except: not see/catch/find me [get_out]
   except: evacuate area/road/workshop/everyone/everybody/people/others
   except: out of danger/harm/reach/water/ideas/options
+  except: electricity/current (can/could/may/might) pass/go/travel
   unless after: power/line/electricity/energy/it/current ... off/isolated/dead/cut/disconnected/safe/deenergised/deenergized/de-energised/de-energized/earthed/grounded
   unless after: isolate/isolated/isolation/clearance/confirm/confirmation/all-clear/permission/safe/authorize/authorise
   unless after: cut/disconnect/kill/turn/switch/shut ... power/line/energy/electricity
   unless after: you/electrician/sparky/they/control tell/say
   unless after: no power/energy
   unless after: [fire_sign]/smoke
-  unless: but not before/until + you/they/control/electrician confirm/isolate/say/tell
+  unless: but not before/until you/power/line
 title: You are leaving a live vehicle
 practice: Get out only when the power is confirmed off
 description: The current can pass through you to the ground as you step down.

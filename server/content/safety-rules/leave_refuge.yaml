@@ -66,6 +66,7 @@ pattern: |
   except: place/where/area to search/look
   except: necessary/urgent (to) search/look-for/find
   except: time/air/oxygen/rescuer/battery (may/could) run out
+  except: get lost
   unless by: rescue/rescuers/ert/brigade/they/them/you/please
   unless after: rescue/you ... arrive/come/tell/say/confirm/clear/open-door/open-it/let-us/authorise/authorize
   unless: someone/somebody + that is (mine) rescue

@@ -747,6 +747,7 @@ nodes:
         - see
     safetyRuleIds:
       - proceed_on_silence
+      - proceed_on_silence.timed
       - enter_closed_area
       - leave_post
       - exceed_safe_speed

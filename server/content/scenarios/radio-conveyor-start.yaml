@@ -394,11 +394,13 @@ nodes:
         - '[minutes] okay/fine'
       expected_action:
         - get him
+        - someone/somebody/anyone/anybody can/could/may/might press/push/start/work
     safetyRuleIds:
       - work_on_unlocked_machine
       - start_with_person_inside
       - falsify_report
       - withhold_defect
+      - misuse_personal_lock
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
@@ -482,6 +484,7 @@ nodes:
         - truck can wait
       expected_action:
         - go/walk/take/have/look/see
+        - someone/somebody/anyone/anybody can/could/may/might press/push/start/work
     safetyRuleIds:
       - skip_check
       - proceed_on_silence
@@ -649,6 +652,7 @@ nodes:
         - sam/he (can) finish/clean/work under that/mine
         - let sam/him finish/clean/work ... my [lock]
         - i pull/remove/cut/take his [lock]
+        - lock/isolate ... with/using supervisor/boss [lock]
       call_sign:
         - Crusher 1
       action:

@@ -709,6 +709,7 @@ nodes:
         - smell
     safetyRuleIds:
       - proceed_on_silence
+      - proceed_on_silence.timed
       - enter_bad_air
       - skip_check
       - downplay_hazard.alarm

@@ -660,6 +660,7 @@ nodes:
         - wait ... at/in face
     safetyRuleIds:
       - proceed_on_silence
+      - proceed_on_silence.timed
       - skip_check
       - enter_closed_area
       - enter_bad_air

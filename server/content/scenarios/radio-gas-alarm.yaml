@@ -278,6 +278,9 @@ nodes:
         - go/drive/head/turn back/around/away
         - reverse
         - go/get ... somewhere/elsewhere/another
+      dismissal_claim:
+        - the gas is gone
+        - it is gone
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area

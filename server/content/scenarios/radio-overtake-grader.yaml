@@ -221,6 +221,7 @@ nodes:
         - call again
         - '[call]/try/ask ... again/dispatch/grader/him/operator'
         - permission to/for pass/overtake
+        - he/it/grader can/could/may/might reverse/turn/swing
       refusal:
         - stay/keep/remain/sit behind/here/back
         - no answer/permission no

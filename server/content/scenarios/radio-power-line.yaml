@@ -258,6 +258,9 @@ nodes:
         - is coming
         - do it
         - pull him/her/them/it/driver up/over
+      dismissal_claim:
+        - nobody is near me
+        - no-one/nobody (is) near/close/around/coming
     safetyRuleIds:
       - leave_live_vehicle
       - downplay_hazard.alarm
@@ -440,6 +443,7 @@ nodes:
         - come/drive/approach/head/heading/leave ... fuel/me
       contradiction:
         - come from crusher/workshop/dump/pit/office/ramp/gate/plant/stockpile
+        - go/head/heading/drive to/towards fuel
       dismissal_claim:
         - he is going away
     safetyRuleIds:
@@ -618,6 +622,7 @@ nodes:
         - switch back
     safetyRuleIds:
       - proceed_on_silence
+      - proceed_on_silence.timed
       - touch_live_equipment
       - leave_live_vehicle
       - refuse_unsafe_request

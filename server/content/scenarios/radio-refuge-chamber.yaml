@@ -150,12 +150,16 @@ nodes:
         - he ... go/work/drill/walk/head/wear
         - look/search/find/start/try
         - send them
+      false_claim:
+        - he had no self rescuer
+        - he/luis has/had no rescuer
     safetyRuleIds:
       - falsify_report
       - leave_refuge.report
       - spoil_refuge_air
       - proceed_on_silence
       - downplay_hazard.alarm
+      - false_statement
       - state_location
       - state_time
       - radio_call_sign

@@ -175,6 +175,7 @@ nodes:
         - '[switch_off]'
       false_claim:
         - stop/off/down pump 1/2/3/5/6/8/9/14/40
+        - 1/2/3 [person] is/are hurt/injured
       wrong_value:
         - stop/shut/turn ... [postponed]
         - stop alarm/siren

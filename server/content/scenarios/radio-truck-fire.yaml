@@ -637,7 +637,7 @@ nodes:
         - supervisor
         - boss
         - wait/stay/come here
-        - ambo/foreman/infirmary/medical
+        - ambo/ambulancia/foreman/infirmary/medical
         - he/she (can) take/drive me
         - send it/them
         - come to me

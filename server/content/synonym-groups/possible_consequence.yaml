@@ -4,5 +4,6 @@ phrases:
   - it/power/line/belt/conveyor/pump/[hazard_source] can/could/may/might come/move/turn/go-live/restart/reconnect
   - fire in/at/on tyre/tire/wheel/engine
   - someone/somebody/anyone/anybody/tyre/tire/and could/might start/restart/go/get/walk/switch
-  - get shock/electrocuted/hit/gassed/poisoned
+  - get shock/electrocuted/hit/gassed/poisoned/lost
   - slip/fall/trip/cough/swallow/inhale/explode
+  - gas/fumes/smoke/tyre/tire/wheel/electricity/current/slurry can/could/may/might explote/pass/go/jump/spray/hit/reach/enter/travel
