@@ -9,6 +9,14 @@ import { findNewPasswordError, NewPasswordField, useSetPassword } from '@/module
 
 import { StepLayout, type StepProps } from './StepLayout';
 
+function KeyIllustration() {
+  return (
+    <Column flex={1} align="center" justify="center">
+      <SpotIllustration name="key" size={128} />
+    </Column>
+  );
+}
+
 export function PasswordStep({ header, onNext }: StepProps) {
   const { t } = useTranslation(['onboarding', 'auth', 'common']);
   const { account } = useLearner();
@@ -30,6 +38,7 @@ export function PasswordStep({ header, onNext }: StepProps) {
         footer={<Button label={t('common:actions.continue')} onPress={onNext} />}
       >
         <Notice tone="success" message={t('password.alreadySet')} />
+        <KeyIllustration />
       </StepLayout>
     );
   }
@@ -55,9 +64,7 @@ export function PasswordStep({ header, onNext }: StepProps) {
       ) : (
         <ErrorNotice error={error} />
       )}
-      <Column flex={1} align="center" justify="center">
-        {!error && <SpotIllustration name="key" size={128} />}
-      </Column>
+      {!error && <KeyIllustration />}
     </StepLayout>
   );
 }

@@ -86,7 +86,7 @@ export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBanner
           </Column>
         </Row>
         <Column gap="sm" style={styles.body}>
-          <Row justify="space-between">
+          <Row justify="space-between" style={styles.retryRow}>
             <RetryCounter retryNumber={retryNumber} />
             {!isRecorded && <AudioButton {...promptAudio} label={t('safety.replayPrompt')} />}
           </Row>
@@ -124,5 +124,6 @@ const styles = StyleSheet.create({
   // The reported layout includes this padding, which keeps the card off the viewport's edges.
   frame: { paddingVertical: SPACING.sm, marginVertical: -SPACING.sm },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  retryRow: { minHeight: 32 },
   body: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });
