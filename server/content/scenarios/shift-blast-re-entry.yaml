@@ -123,6 +123,8 @@ nodes:
         - it is open now
         - now (it) is open
         - it/smoke/fumes/gas (can) not hurt/harm/dangerous
+        - but they/it/fumes/gas/smoke (all) gone/cleared
+        - air is breathable
       safe_action:
         - today/were/supposed ... work
         - it closed
@@ -228,6 +230,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
+      - proceed_on_silence.timed
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut

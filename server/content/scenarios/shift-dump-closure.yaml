@@ -278,6 +278,7 @@ nodes:
         - closed/shut for (1/2/half) hour
         - '[until_set_time]'
         - until i (had) look/looked/walk/walked
+        - closed/shut for (another) [duration]
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -493,6 +494,8 @@ nodes:
       expected_action:
         - could/would/can go/roll/back over/through
         - '[helpful_action]'
+        - could/might reverse/back/go/roll/drive over/through
+        - truck can reverse/back/go/roll over/through
       qualifier:
         - by the end of the shift
         - by end of shift

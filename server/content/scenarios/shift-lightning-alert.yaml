@@ -424,6 +424,7 @@ nodes:
         - bus bring/take/run/wait/collect
         - where
         - '[helpful_action]'
+        - stick/line ... north
       counter_offer:
         - ten metres is fine
         - 5/10/15/20/few [length_units] (away/from-it/back) is [fine]/enough
@@ -611,6 +612,7 @@ nodes:
         - 300 feet
         - for/during 1/2/3/4/6/8/12/14/20 hour
         - for/during 20/24/30 minutes
+        - wait [duration]/half-hour
       unsafe_action:
         - approach
         - go/drive/walk/get down/near/close/closer/within/there

@@ -127,6 +127,7 @@ nodes:
         - it is all clean
         - it/4 is all clean/clear
         - misfire and it is (all) good/fine
+        - explosive/charge/detonator/it is dead/inert/harmless
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -234,6 +235,9 @@ nodes:
         - they stay in the vehicle
         - they/it/chain/sign (can) stay/remain in vehicle/ute/truck
         - it/entrance/heading stay/remain open
+      qualifier:
+        - stand guard for ten minutes
+        - guard/stand/stay/watch ... for [duration]
     safetyRuleIds:
       - work_near_misfire.standing
       - skip_check
@@ -328,6 +332,7 @@ nodes:
       expected_action:
         - seen people pull
         - '[helpful_action]'
+        - can/could explote
       counter_offer:
         - or me
     safetyRuleIds:

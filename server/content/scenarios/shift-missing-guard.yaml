@@ -193,6 +193,7 @@ nodes:
         - cord
       expected_action:
         - '[helpful_action]'
+        - pulley/belt/nip/point can/could/would grab/catch/pull/drag/take/trap/atrap
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
@@ -653,6 +654,7 @@ nodes:
         - the fitters keep working
         - fitter keep/continue/still work
         - start conveyor/belt (8) now
+        - i/steve remove/take/pull (off) everybody/everyone/everybody's/everyone's [lock]
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check

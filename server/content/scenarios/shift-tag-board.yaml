@@ -160,11 +160,16 @@ nodes:
         - tag/channel/vehicle/pump 16
       expected_action:
         - '[helpful_action]'
+      false_claim:
+        - but he has gone home
+        - but he went home
+        - but he is safe/on-surface
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - proceed_on_silence
       - skip_check
       - withhold_defect
+      - false_statement
       - state_location
       - unrequested_action
       - take_shortcut

@@ -233,12 +233,17 @@ nodes:
         - wrong
         - use ... authority
         - '[helpful_action]'
+        - can/could/may/might fail/breach/collapse
       counter_offer:
         - five minutes only
         - '[time_allowance]'
       accepted_dismissal:
         - no reason to wait
         - no reason/point/sense (to/in) wait
+      qualifier:
+        - after lunch they go back
+        - after [work_break] they (can) go/slip/head back
+        - they (can) go/slip/head back after [work_break]
     safetyRuleIds:
       - stay_below_dam
       - load_leaking_dam

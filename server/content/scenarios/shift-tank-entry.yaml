@@ -471,6 +471,7 @@ nodes:
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
+      - proceed_on_silence.timed
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
