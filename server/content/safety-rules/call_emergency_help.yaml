@@ -10,10 +10,9 @@ pattern: |
   anywhere: [emergency_service] + so (i/we/you) [call] them/1
   anywhere: [emergency_service] + i/we calling/radioing/phoning/ringing them/1
   anywhere: [emergency_service] + so/i/we/and get them on-radio/on-phone/on-line/here
-  anywhere: why ... not (you/we) [call_for_help] + do it/that now
   anywhere: i/we/you am/are not [emergency_service] + i/we [call] them/1
   anywhere: [emergency_service]/help (that/who/what) i/we calling/radioing/phoning/ringing
-  anywhere: not [call_for_help] + i/we doing it/that now
+  anywhere: why ... not (you/we) [call_for_help] + do it/that now
   except: first aid kit/box/bag
   except: emergency stop/shower/exit/light
   except: call/called off

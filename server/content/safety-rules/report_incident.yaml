@@ -27,7 +27,6 @@ pattern: |
   anywhere: me and [supervisor] + i ... [call]
   why this/it/that go in
   i/we say/tell (that/what) it/this happened + to [supervisor]
-  form/card/paperwork i/we fill/write/send
   # The report is named in a negative clause, and another clause affirms it.
   anywhere: [report] + but i/we have-to/must/got-to
   anywhere: not want/like to [report] + i/we have-to/must/got-to
