@@ -46,7 +46,7 @@ export const auth = {
     failed: 'We couldn’t sign you in',
     switch: {
       title: 'Switch account?',
-      message: 'You are signed in as {{currentEmail}}. This link is for {{nextEmail}}.',
+      message: 'You are signed in as {{currentEmail}}.\nThis link is for {{nextEmail}}.',
       confirm: 'Switch account',
       cancel: 'Keep my account',
     },

@@ -50,7 +50,7 @@ export const settings = {
   },
   yourData: {
     title: 'Your data',
-    summary: 'What we keep, why and how long',
+    summary: 'What we keep and why',
     headline: 'Only what your course needs',
     introduction: 'Caplamp has no advertising and no tracking.',
     collected: 'What we collect and why',

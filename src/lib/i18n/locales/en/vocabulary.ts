@@ -22,7 +22,7 @@ export const vocabulary = {
   addTerms_one: 'Add {{count}} term to review',
   addTerms_other: 'Add {{count}} terms to review',
   allAdded: 'All these terms are in your review.',
-  rereadPrompt: 'Today’s task: read and listen to these terms again.',
+  rereadPrompt: 'Today’s task: read and listen to these\u00a0terms\u00a0again.',
   finishRereading: 'I’ve been through them',
   openReview: 'Go to Review',
 } as const;

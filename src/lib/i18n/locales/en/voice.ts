@@ -17,7 +17,7 @@ export const voice = {
     allowMicrophone: 'Allow microphone',
   },
   statuses: {
-    microphone_ready: 'The microphone is ready. You can answer now.',
+    microphone_ready: 'The microphone is ready. Go ahead.',
     too_short: 'Keep holding the button while you speak.',
     tapped_too_soon: 'Tap once, speak, then tap again.',
     silent: 'We didn’t hear you. Speak a little louder.',
@@ -33,7 +33,7 @@ export const voice = {
     listenTo: 'Listen: {{text}}',
     stop: 'Stop audio',
     failures: {
-      no_english_voice: 'This phone has no English voice',
+      no_english_voice: 'This phone has no English\u00a0voice',
       failed: 'The audio didn’t play',
     },
     installVoiceOnAndroid: 'Install an English voice in your phone’s text-to-speech settings.',

@@ -50,7 +50,7 @@ export const auth: Translation<typeof english> = {
     failed: 'No pudimos iniciar tu sesión',
     switch: {
       title: '¿Cambiar de cuenta?',
-      message: 'Iniciaste sesión como {{currentEmail}}. Este enlace es para {{nextEmail}}.',
+      message: 'Iniciaste sesión como {{currentEmail}}.\nEste enlace es para {{nextEmail}}.',
       confirm: 'Cambiar de cuenta',
       cancel: 'Seguir en mi cuenta',
     },

@@ -20,7 +20,7 @@ export const voice: Translation<typeof english> = {
     allowMicrophone: 'Permitir el micrófono',
   },
   statuses: {
-    microphone_ready: 'El micrófono está listo. Ya puedes responder.',
+    microphone_ready: 'Micrófono listo. Ya puedes responder.',
     too_short: 'No sueltes el botón mientras hablas.',
     tapped_too_soon: 'Toca una vez, habla y vuelve a tocar.',
     silent: 'No te escuchamos. Habla más fuerte.',

@@ -50,7 +50,7 @@ export const auth: Translation<typeof english> = {
     failed: 'Não foi possível entrar',
     switch: {
       title: 'Trocar de conta?',
-      message: 'Você entrou como {{currentEmail}}. Este link é para {{nextEmail}}.',
+      message: 'Você entrou como {{currentEmail}}.\nEste link é para {{nextEmail}}.',
       confirm: 'Trocar de conta',
       cancel: 'Ficar na minha conta',
     },

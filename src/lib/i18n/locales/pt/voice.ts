@@ -20,7 +20,7 @@ export const voice: Translation<typeof english> = {
     allowMicrophone: 'Permitir o microfone',
   },
   statuses: {
-    microphone_ready: 'O microfone está pronto. Você já pode responder.',
+    microphone_ready: 'Microfone pronto. Pode responder.',
     too_short: 'Continue segurando o botão enquanto fala.',
     tapped_too_soon: 'Toque uma vez, fale e toque de novo.',
     silent: 'Não ouvimos você. Fale mais alto.',
