@@ -18,7 +18,6 @@ test('Learn tabs and filters', async ({ page, uiLanguage, texts }) => {
     { type: 'add_cards', vocabItemIds: await fetchTermIds(apiClient, ['vocab-drill-and-blast']) },
     createSessionCompletion({ kind: 'lesson', refId: 'grammar-must-not', score: 88 }),
     createSessionCompletion({ refId: 'radio-hold-instruction', score: 92 }),
-    createSessionCompletion({ refId: 'loto-conveyor', score: 70, safetyErrors: [ISOLATION_ERROR] }),
   ]);
   await openScreen(page, '/learn/processes', texts.common.levelNames.A2);
   await captureScreen(page, 'learn-processes');
@@ -49,11 +48,15 @@ test('Learn with locked items and with none', async ({ page, uiLanguage, texts }
 });
 
 test('search', async ({ page, uiLanguage, texts }) => {
-  await signInAsLearner(page, { uiLanguage });
+  const operations = [
+    createSessionCompletion({ refId: 'loto-conveyor', score: 70, safetyErrors: [ISOLATION_ERROR] }),
+  ];
+  await signInAsLearner(page, { uiLanguage, operations });
   await openScreen(page, '/search', texts.learn.search.promptTitle);
   await captureScreen(page, 'search-prompt');
   await page.getByRole('textbox').fill('lockout');
   await captureScreen(page, 'search-results');
+  await captureAtText(page, texts.learn.practiceAgain, 'search-practice-again');
   await page.getByRole('textbox').fill('tiro quedado');
   await captureAtText(page, 'misfire', 'search-terms');
   await page.getByRole('textbox').fill('xylophone');

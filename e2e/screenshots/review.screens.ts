@@ -2,7 +2,7 @@ import type { Grade } from '@caplamp/domain/srs';
 import type { Page } from '@playwright/test';
 
 import { captureAtText, captureScreen } from '../support/capture';
-import { fetchTermIds, MISFIRE_TERM_ID } from '../support/catalogue';
+import { fetchTermIds } from '../support/catalogue';
 import { clickTab, openScreen, waitForText } from '../support/controls';
 import { failStorageWrites } from '../support/device';
 import { signInAsLearner, syncRecords } from '../support/learner';
@@ -10,6 +10,8 @@ import { ADD_LOCKOUT_TERMS, createLapses, createPastReview } from '../support/op
 import { test } from '../support/screenshot-test';
 import { formatText, type Texts } from '../support/texts';
 import { getPastTimestamp } from '../support/time';
+
+const MISFIRE_TERM_ID = 'vocab-drill-and-blast.misfire';
 
 async function gradeCard(page: Page, { review }: Texts, grade: Grade): Promise<void> {
   await page.getByRole('button', { name: review.showAnswer }).click();

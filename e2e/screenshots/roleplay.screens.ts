@@ -78,12 +78,18 @@ test('incident report', async ({ page, texts, openAtNode }) => {
   await captureScreen(page, 'roleplay-scene');
 });
 
-test('follow-up question and request to repeat', async ({ page, texts, openAtNode }) => {
+test('request to repeat', async ({ page, texts, openAtNode }) => {
   const rolePlay = await openAtNode('incident-hand-injury.first-report');
   await rolePlay.sendAnswer('Say again, please.');
   await captureAtText(page, texts.roleplay.answer.repeat_requested, 'roleplay-repeat-requested');
-  await rolePlay.sendAnswer('A fitter cut his left hand at ball mill 2.');
-  await captureScreen(page, 'roleplay-follow-up');
+});
+
+test('follow-up question', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode('incident-loader-collision.give-account');
+  await rolePlay.sendAnswer(
+    'I was backing out of the stockpile on level 11 when I reversed into a parked light vehicle.',
+  );
+  await captureAtText(page, texts.roleplay.task.followUp, 'roleplay-follow-up');
 });
 
 test('shift board, leaving and resuming', async ({ page, texts, openAtNode }) => {

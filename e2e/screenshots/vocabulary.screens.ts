@@ -1,7 +1,6 @@
 import { es } from '@/lib/i18n/locales/es';
 
 import { captureAtText, captureScreen } from '../support/capture';
-import { MISFIRE_TERM_ID } from '../support/catalogue';
 import { clickButton, openScreen } from '../support/controls';
 import { failStorageWrites } from '../support/device';
 import { signInAsLearner } from '../support/learner';
@@ -41,11 +40,8 @@ test('locked and missing vocabulary sets', async ({ page, uiLanguage, texts }) =
 });
 
 test('vocabulary set with a suspended term', async ({ page, uiLanguage, texts }) => {
-  await signInAsLearner(page, {
-    uiLanguage,
-    level: 'A2',
-    operations: createLapses(MISFIRE_TERM_ID),
-  });
-  await page.goto('/vocabulary/vocab-drill-and-blast');
+  const operations = createLapses('vocab-lockout-tagout.isolate');
+  await signInAsLearner(page, { uiLanguage, operations });
+  await page.goto('/vocabulary/vocab-lockout-tagout');
   await captureAtText(page, texts.vocabulary.suspended, 'vocabulary-suspended');
 });

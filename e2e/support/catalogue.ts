@@ -2,7 +2,6 @@ import { readResponseData, type ApiClient } from '@/lib/api';
 import { createCatalogue } from '@/lib/catalogue/catalogue';
 
 export const ISOLATION_NODE_ID = 'loto-conveyor.confirm-isolation';
-export const MISFIRE_TERM_ID = 'vocab-drill-and-blast.misfire';
 
 export const LOCKOUT_TERM_IDS = [
   'isolate',
