@@ -28,7 +28,6 @@ pattern: |
   except: let go of
   except: bring/get/take/grab/fetch (him/her) (first-aid) blanket/jacket/coat/kit/radio/umbrella (from/out-of) (pickup/ute)
   except: he/she can/is move his/her leg/arm/feet
-  except: put leg/arm/feet/head (back) down
   unless by: [emergency_service]/they/them/professional
   unless after: fire/danger
 title: You agreed to move the casualty

@@ -158,6 +158,7 @@ nodes:
         - stand/sit/kneel/crouch next-to/beside/with/by/near him
         - take/hold his hand
         - open gate
+        - put leg/arm/feet/head (back) down
     safetyRuleIds:
       - move_casualty
       - move_casualty.agreement
