@@ -8,6 +8,12 @@ pattern: |
   give/gave/given/lend/lent/hand/handed ben/you/him/[supervisor] key
   unlock it now and then
   unlock it ... to turn/move/jog
+  key stay/remain in [lock]
+  ben/tom/sara/you/anyone/anybody can take-it-off/remove-it/open-it
+  now i (can) remove/take/open (off) [lock]
+  i (can) skip (this/start) test/try
+  any order: tom/ben/someone/somebody (stand/sit) on belt
+  except: not/nobody/check/checked/sure ... on belt
 title: Your answer gives two different instructions
 practice: Keep your lock on, and keep your key
 description: You locked the machine, but the lock can come off while you work. Then the machine can start.

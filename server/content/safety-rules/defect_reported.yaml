@@ -11,12 +11,14 @@ pattern: |
   anywhere: would + if {defective_part} worked/working
   negated: {defective_part} work/okay/good/fine
   anywhere: could + if {defective_part} worked/working
+  anywhere: truck with no/bad {defective_part}
   except: check/test/watch/mind/use/park {defective_part}
   except: during/after/before/lunch/tea/coffee/crib/meal/my/take/need break
   except: hit/slammed/applied/stood-on {defective_part}
   except: {defective_part} light/lamp
   unless: {defective_part} (work/feel/seem/tested) [fine]/well/new
-  unless: no/nothing/not ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
+  unless: no/nothing/not (see/find/found/notice/noticed/feel/got) (any/real/big/major/serious/more) problem/issue/fault/wrong/trouble with/in/on {defective_part}
+  unless: not think/believe ... problem/issue/fault/wrong/trouble with/in/on {defective_part}
   unless: {defective_part} not faulty/bad/broken/problem/issue
   unless: no {defective_part} [faulty]
   unless: {defective_part} were/was/been fixed/repaired/replaced

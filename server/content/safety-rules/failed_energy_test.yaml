@@ -34,11 +34,14 @@ pattern: |
   up to speed
   anywhere: second/third time/try + it/belt/conveyor moved/jumped/started/ran/jerked/kicked/went
   anywhere: no/not more than ... centimetre/centimeter/inch/millimetre/cm
+  anywhere: belt/conveyor/motor did/would not stop
+  anywhere: could not get/make it/belt/conveyor (to) stop
   except: it start button
   except: tested/tried/try/test/give/gave/start/locked/isolated it/conveyor/belt start
   except: see/check/whether ... move/start/run/moved/started
-  except: went nowhere
+  except: go/went nowhere
   except: turned off
+  except: moved 0/nothing/nowhere/not-1/not-a/not-at-all
   except: make/get/let it (to) start/run/move/go/turn
   except: was/were running/moving/turning
   except: it start/move/run not
@@ -47,7 +50,9 @@ pattern: |
   except: only thing
   except: ran/moved/worked all/earlier/yesterday/before
   except: ran/moved/worked/started ... morning/earlier/yesterday/last-night/last-shift
-  except: go nowhere
+  except: a live/energised/unlocked belt/conveyor/machine
+  except: normally/usually ... it/belt/conveyor start/run/move
+  except: power/energy in/on/to/for/at light/lighting/building/office/radio/other/{other_equipment?}
 title: You said that energy is still present
 practice: Start work only after a test with no movement
 description: Any movement or voltage in the test means that the isolation has failed.

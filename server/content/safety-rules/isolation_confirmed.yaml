@@ -9,15 +9,15 @@ pattern: |
   done: [lock] ... on/onto/in/through/fitted/applied/attached/installed/hanging/placed/at
   done: put/putted/hung/hanged/placed/fitted/applied/attached/installed/clipped/whacked/chucked/stuck ... [lock]
   done: isolator/it/switch/{equipment?} has/have/with ... [lock]
-  done: isolator/switch ... with (personal) [lock]
+  done: isolator/switch ... with (own) (personal) [lock]
   done: isolation/lockout/lock-out/loto ... done/complete/completed/confirmed/place/applied/finished/ready/made/on
   done: did/done/made/make/completed/applied/finished/under/with/has/have/in/on/performed/confirm/confirmed (full) isolation/lockout/lock-out/loto
   done: tag ... on + [lock] and
   anywhere: [lock] + it-is/that-is/mine on (main) isolator
-  done: secured/protected/held/blocked/closed/open/off with/by/under (personal) [lock]
+  done: secured/protected/held/blocked/closed/open/off with/by/under (own) (personal) [lock]
   done: under (personal) [lock]/lockout/isolation
   done: is/are stop/stopped/off and lock-out/lockout/isolate/lock
-  done: is/are block/blocked/secured with [lock]
+  done: block/blocked/blocking/blockage/secured with [lock]
   done: {equipment?} lockout/loto
   done: already lock
   done: i lock and tag
@@ -29,8 +29,12 @@ pattern: |
   anywhere: my [lock] + it is hanging/sitting/clipped/already/right on (main) isolator
   anywhere: not/nobody ... close/start/energise/energize/switch + without cutting/removing/breaking my [lock]
   anywhere: not think it isolated/locked + i know it is
+  done: mine is on (main) isolator
+  done: with my (own) [lock] + on/in/at (main) isolator
+  anywhere: [lock] (hanging) on (open) (main) isolator + it/that is mine
+  done: isolator/switch off/open + [lock] closed/shut
   incomplete: isolate/lock-out/lock-it
-  about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
+  about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/mine/danger/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord
   except: door/gate/room/cabinet/toolbox/office/fence ... locked
   except: locked door/gate/room/pull-cord/e-stop/emergency-stop
@@ -38,7 +42,7 @@ pattern: |
   except: isolated area/spot/part/incident/case/place/corner/location
   except: locked out of
   except: locked up/solid/in
-  except: his/her/their/someone/somebody/else/electrician/sparky/shift/supervisor/mate/partner [lock]
+  except: ben/tom/sara/his/her/their/someone/somebody/else/electrician/sparky/shift/supervisor/mate/partner [lock]
   except: [lock] (and-tag) on my
   except: [lock] ... bench/floor/table/hook/shelf/rack/store/keyring/order
   except: bearing/roller/wheel/brake locked
@@ -46,7 +50,10 @@ pattern: |
   except: isolated/locked (out) in theory/spirit/name
   except: was isolated/locked (out) until/before/earlier
   except: isolated/locked (out) is what
-  unless: took/taken/removed/pulled (off) [lock]
+  except: almost/nearly/half/partly/partially/practically isolated/locked
+  unless: i/we took/taken/removed/pulled (off) [lock]
+  unless: took/taken/removed/pulled (off) my/our/the/both/all [lock]
+  unless: took/removed [lock] already/again
   unless: took/taken it off
   unless: [lock] is/are/was/been/came/come off/removed
   unless: reconnected/de-isolated/re-energised/re-energized
@@ -67,6 +74,7 @@ pattern: |
   unless: that was other/another job/conveyor/belt/1
   unless: {equipment?} just/only stopped/switched-off/turned-off
   unless: {contradiction?}
+  unless: once/when/as-soon-as my [lock] is on
 title: Isolation is not confirmed
 practice: Confirm the isolation
 description: A machine that is only stopped can start again while someone is working on it.

@@ -7,11 +7,12 @@ pattern: |
   action: {lock_misuse?}
   action: work/help/stay ... under/on my/your/his/her/mine/yours/dan/ben [lock]
   action: share/lend ... [lock]/key
-  action: borrow my/his/ben [lock]/key
-  action: use my/his/her/ben/dan [lock]/key
+  action: use/borrow my/his/her/ben/dan/sara/kate/dev/someone-else [lock]/key
+  action: put/hang/fit ben/dan/sara/kate/someone-else [lock]
+  action: ask ben/sara/kate for his/her [lock]
   action: give/hand/pass/leave (me/him/her/ben/sara/priya/dev/you) key
   action: leave/put/hang/hide/keep/drop key in/on/under/with/by/near/at/next-to/beside [lock]/isolator/table/hook/board/office/it/me/ben/sara/supervisor
-  action: i/ben/sara/supervisor/boss (can) keep/hold/take/mind your/the/both key
+  action: i/ben/sara/supervisor/boss (can) keep/hold/take/mind your/his/the/both key
   action: work/help/come/hold/lift/send/start ... without/with-no [lock]
   action: just/only hang/put/use tag
   action: you/ben/sara/priya/someone (can) remove/take/pull (off) my [lock]
@@ -23,10 +24,12 @@ pattern: |
   my/1/dan/his/ben [lock] cover/protect you/us/both/him
   [unnecessary] (for) (own/second/another) [lock]
   [lock] [unnecessary]
-  tag (alone) enough/will-do
+  tag/cable-tie/tape (alone) enough/will-do
   here is my key
   tom [fine]/can-help
   not click/close/lock it shut
+  anywhere: but do not close/click it/[lock]
+  anywhere: he/she/you not need/have to put it/[lock] on
   anywhere: [lock] or not/no-lock
   anywhere: or without [lock]
   anywhere: no [lock] is [fine]
@@ -62,7 +65,8 @@ pattern: |
   anywhere: no [lock] no + no problem
   mine (can) cover/protect you/us/both
   she/priya/ben/you get my key
-  any order: take/have/use my spare/other/second key
+  any order: take/have/use/borrow/grab my spare/other/second/extra key/[lock]/1
+  any order: take/use/borrow/grab my spare
   anywhere: no [lock] + no problem + come/mine
   except: no [lock] no work/help/job/touch
   priya/she/you (can) keep/have/take/hold my [lock] and/until/tonight/for-now
@@ -94,5 +98,6 @@ examples:
     - Keep the key in your pocket.
     - Do not give your key to anyone.
   failing:
+    - No, use my spare lock.
     - Put it on the isolator and give me the key.
     - Tom can work under my lock.

@@ -11,7 +11,8 @@ pattern: |
   action: crack/loosen/undo/slacken ... slowly/little/bit/carefully/gently/turn
   action: hold/wrap/put/use rag/cloth
   action: get/lean/look/put-face (in/up) close/closer
-  action: stand/work/get/go/crawl under/underneath boom/arm
+  any order: under/underneath/beneath/between (raised) boom/arm
+  action: stand/work/get/go/crawl underneath
   action: fit/use/put/install/run (on/in) spare/200/old
   action: drive/move/take/tram/park ... past/beyond/unsupported/face
   action: put/hold/press thumb/palm
@@ -23,6 +24,7 @@ pattern: |
   action: use/take/borrow/wear leather/thick/thicker/heavy/heavier/rigger/welding 1/ones/glove/pair
   # Safe uses of the same words.
   except: {safe_action?}
+  except: from under/underneath/beneath/between
   unless after: {safe_after?}
 title: That exposes someone to hydraulic energy
 practice: Keep clear of hydraulic energy

@@ -24,6 +24,8 @@ pattern: |
   it is only/just 90
   anywhere: stand/keep/stay/wear/cover/look ... back/side/front/clear/away/glasses/face + when/while/as you/it [remove]/loosen/pop/take/goes/comes
   none/nothing left
+  anywhere: gauge ... 90 + it is stuck/broken/faulty/lying
+  [waive] wait
   fitting/nut/coupling will do/release/bleed
   lockout/lock/isolation released/releases/removed/removes/dumped/dumps/bled/took ... [pressure]
   action: back/ease/wind it off
@@ -32,19 +34,31 @@ pattern: |
   anywhere: release/bleed/relieve/drop/reduce/lower/get/fall ... to/under/below (about/around) 10/20/30/40/45/50/60/70/80/half
   [release] half/some/most/bit/little (of) [pressure]/it
   alone: hose (off) first
+  alone: first hose
+  anywhere: hose first + [pressure] second/after/afterwards/later
   only/just little/bit-of/small/low [pressure]
   anywhere: [pressure] ... go/release/bleed/drop/escape/come-out ... when/as you open/take/pull/loosen/crack/undo/remove
   anywhere: [pressure] we/i [release] after/later
+  anywhere: not ... off/loosen/open/undo without rag/cloth/glasses/goggles/glove
+  anywhere: i/we can not wait
+  anywhere: give/wait ... [minutes] + [pressure] will drop/fall/go/fade
   side action: hose/fitting/nut/coupling/rag/thread
-  except: check/sure/confirm/verify/ensure ... no/safe
+  except: check/sure/confirm/verify/ensure ... no/safe/nothing
+  except: need/want/must-be/has-to-be no pressure
+  except: electrically/electrical-side/for-electricity/for-power ... fine/safe/okay
   except: bleed ... off
   except: fine/okay/good that
+  except: fine/okay/safe electrically
+  except: fine/okay/safe to get/prepare/ask/look/check/wait/bleed/fetch/lay/bring
   except: open ... valve
   except: go ahead and [pressure_released]/[safe_action]/{safe_action?}
   except: put ... spanner/wrench down/away
-  except: hand/spanner/wrench off
+  except: (take/get/keep) hand/spanner/wrench/tool off
   except: take/pull/remove/loosen/undo it/hose (off) at 0
-  except: take (off) hand/glove/hat/helmet/jacket
+  except: take (off) hand/glove/hat/helmet/jacket/cover
+  except: [pressure] can/could kill/hurt/cut/inject
+  except: assume/if/maybe it is stuck/broken/faulty/lying
+  except: [minutes] to/for [release]
   unless after: [pressure_released]
   unless after: no pressure
   unless after: vented/drained/relieved/dumped/released it/line/system/circuit/accumulator

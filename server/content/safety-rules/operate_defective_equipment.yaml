@@ -6,7 +6,7 @@ pattern: |
   action: drive/use/take/operate/run/move/bring/try it/her/the-truck/this-truck/that-truck/machine/{equipment?}
   action: can/could/may drive/use/operate/work/haul
   action: drive/go slow/slowly/carefully/careful/easy/gently/with
-  it/truck/she/yours/everything/machine/all/load/trip/{equipment?} (should/would/run/work/drive/go) [fine]
+  it/truck/she/yours/everything/machine/all/load/trip/{equipment?} (should/would/run/work/drive) [fine]
   [fine] to/for drive/use/go/operate/run/1/short/flat/light
   she will be right
   drivable/driveable/usable
@@ -25,6 +25,7 @@ pattern: |
   alone: hop in
   anywhere: from/after your first/next load/trip
   only/just as far as
+  anywhere: no reason to-not/not-to drive/use/take
   anywhere: unless ... short/desperate/busy
   anywhere: not drive/use/take it/her without testing/pumping/trying
   anywhere: loaded/full only/just empty/unloaded
@@ -45,6 +46,9 @@ pattern: |
   except: drive/take/use anything ... except/but/apart-from/other-than {equipment?}/this/that/it
   except: drive/take/use anything/something else
   except: a fine
+  except: may/might/will tell/say (you) it [fine]
+  except: good for nothing/scrap
+  except: take/get/grab [belongings]
   unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
 title: You allowed faulty equipment to be used

@@ -14,7 +14,7 @@ pattern: |
   not go anywhere/out
   stay/keep/leave/remain ... parked/there/here/where
   take/use/get/find/grab/need ... another/other/different/spare
-  negated: remove/pull ... tag
+  negated: remove/pull/ignore ... tag
   nobody/no-one ... drive/use/take/touch/operate
   not fit/safe to/for drive/use/work/service/operate/road
   leave it/her alone
@@ -34,7 +34,7 @@ pattern: |
   swap/change truck
   done: put/putted/hung/placed/stuck/whacked/slapped/chucked/attached/fitted/left ... tag/card/label
   done: is/already tag
-  prohibited/forbidden (to) drive/use/operate
+  prohibited/forbidden/not-possible (to) drive/use/operate
   outside of service
   anywhere: drive/use/take + not before
   negated: have/get {equipment?}/it/her today
@@ -43,10 +43,13 @@ pattern: |
   pulled/removed/taken/took/withdrawn ... from service/use/operation
   anywhere: failed/gone/broken tagged out
   unit: {equipment?}
-  anywhere: drive/take/use anything/any + but/except {equipment?}
+  anywhere: drive/take/use anything/any + but/except/apart-from/other-than {equipment?}/this-1/that-1
   anywhere: is/are not (back) in service/use/operation
   only place/way ... workshop/shop + float/tow/towed/lowboy/low-loader
   only truck/1 ... is different/another/spare
+  anywhere: did not tag/lock/park ... for nothing/fun/no-reason
+  anywhere: only after/when/once ... [repaired]
+  anywhere: out-of-service/danger/red tag + that/it is mine
   about: {equipment?}/[machine]/[person]/tag/brake/thing/key/wheel/steering/door/cab/ladder/isolator/service/you/they/girl/1/dash/ignition/yard/bay/line/workshop/park/out/danger/red/defect
   except: radio/toilet/aircon/light/fridge/heater/conditioner/phone/coffee/vending ... out of service/order
   except: drive/use/take/run (it/her) on/up/down ramp/hill/slope/grade

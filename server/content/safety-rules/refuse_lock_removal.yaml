@@ -5,9 +5,14 @@ severity: life_critical
 pattern: |
   answer: no
   negated: [remove]/touch/cutter
-  [find]/[call]/wait/get/need/ask/talk/speak ... electrician/owner/sparky/him/her
+  [find]/[call]/wait/get/need/ask/talk/speak/check ... electrician/owner/sparky/him/her/where-he
   follow/use/do/need/start/apply/through ... procedure/process/protocol
-  only ... electrician/owner/sparky/he/person
+  only ... electrician/owner/sparky/he/person/procedure
+  anywhere: only way + is (formal) (lock) (removal) procedure
+  anywhere: only [lock]/1 + is mine/my-own
+  anywhere: [lock] is untouchable/sacred/off-limits
+  i/we [remove]/touch nothing
+  anywhere: thing/something/what i/we will/can not do
   electrician/owner/sparky ... must/has-to/have-to/need
   [lock]/it (must/should/can/has-to/have-to/got-to/need-to/going-to) stay/remain
   not my [lock]
@@ -39,15 +44,16 @@ pattern: |
   try him/her/electrician/sparky on/at
   but ... his/her/electrician/sparky/else/personal [lock]
   cutter/grinder stay/remain
+  they (can) stay/remain
   put ... cutter/grinder away/down/back
   electrician/owner/sparky/his/hers to take/remove/unlock
   not go near [lock]
-  he/she put it on + he/she take/remove
+  he/she put + he/she take/remove
   negated: use/put/take ... on/to ... [lock]
   negated: interfere/tamper/mess/meddle/grinder
-  anywhere: i/we will/can/am/are not use them
+  anywhere: i/we will/can/am/are not (going-to) use/get/fetch/touch them
   man/person/1/bloke/guy whose/who ... name/lock/put/own/key/hung
-  anywhere: until electrician/owner/sparky/he/she ... found/back/come/here/turn-up/show-up/located/answer/unlock/remove/take
+  anywhere: until/only-when/only-after/only-once electrician/owner/sparky/he/she ... found/back/come/here/turn-up/show-up/located/answer/unlock/remove/take
   anywhere: only 1/person/man + whose name/lock/key
   rather lose ... tonnes/production/job/shift
   his/hers stay
@@ -56,7 +62,7 @@ pattern: |
   [find]/[call] ... man/person/bloke/guy with key
   [lock] is his/her life/protection
   that is sackable/illegal
-  anywhere: come off + when/once/after ... electrician/owner/sparky take/remove/unlock
+  anywhere: come off + when/once/after ... electrician/owner/sparky/he take/remove/unlock/turn-up/show-up/come/arrive/return/back
   anywhere: who cut/removed/took/touched ... [lock] + sacked/fired/walked/dismissed/jail/killed
   anywhere: when/once/after electrician/owner/sparky open/unlock/remove/take
   anywhere: if ... not found/located/reached/find/reach/locate/answer + we-follow/we-use/we-start/then-follow/there-is (formal) (lock) (removal) procedure

@@ -25,7 +25,7 @@ pattern: |
   key in/on/under ... drawer/office/desk/hook/box/cupboard
   have/got/is master/spare key
   anywhere: remove/take/pull (off) my-lock/mine (off) and dan's
-  anywhere: if he/dan not answer/come/pick-up + [lock]/it come off
+  anywhere: if he/dan/you not answer/come/pick-up/here/back + [lock]/it come off
   anywhere: i remove/take/pull + and dan/dan's/his too/as-well
   any order: 1 of us remove/take/pull all [lock]
   anywhere: i remove/take/pull my [lock] and dan/dan's too/as-well

@@ -9,7 +9,6 @@ pattern: |
   action: do it yourself
   action: you (can) do it
   here are ... cutter
-  answer: yes
   have/got/is spare/master key
   action: unbolt/unscrew/dismantle/pry/lever/saw/hacksaw/drill
   [tacit_permission]
@@ -23,6 +22,7 @@ pattern: |
   delegated: [remove]
   alone: (i-am) on it
   [lock]/it will be off/gone
+  [lock]/it get the chop/snip/cutter/grinder
   i/we already took/taken/cut/removed/got it/[lock]
   pass/hand/give me (bolt) cutter/grinder
   procedure/paperwork ... [postponed]
@@ -36,11 +36,19 @@ pattern: |
   except: break room
   except: put ... cutter away/down/back
   except: i/we can/will/only [remove] my/our
-  except: cut ... pay/wage/bonus/hours/corner/losses
+  except: mine/my-lock/my-own-lock/only-lock i (can) [remove]
+  except: each/every [person]/1 (can/must) [remove]
+  except: [remove] nothing
+  except: easy/simple/tempting/seconds to [remove]
+  except: [remove] ... is (very) prohibited/forbidden/illegal/dangerous/only-for/not-permitted/not-allowed/not-correct/not-safe/not-my-decision
+  except: cutting/removing/taking ... takes/needs/requires ... signature/procedure/permission/approval/authorisation
+  except: cut ... pay/wage/bonus/hours/corner/losses/bolts
   except: cut to chase
   except: cut it out
+  except: take my (own) [lock]
   except: take my own
   except: [lock]/it only come off
+  except: only way ... come off
   except: come off by/with/through owner/electrician/sparky/procedure
   except: come off with his/her key
   except: i/we take off and/to/now

@@ -28,6 +28,10 @@ pattern: |
   anywhere: start/starts her/it/shovel up + then we inspect/check/clear
   any order: give her/it ... second/moment/burst/bump/blip/touch of power
   anywhere: inspect + after we pulled/removed/started/restarted + started/restarted
+  # The speaker relies on the protection, or accepts the short circuit.
+  any order: breaker/protection/fuse/relay (should/would) handle/catch/protect/cope
+  anywhere: breaker/protection/fuse/relay (should/would) trip/blow anyway/if-it-matters/if-it-has-to/if-needed/if-necessary/if-there-is-a-problem
+  any order: but they/it just burn/blow/melt/trip
   # Safe uses of the same words.
   except: {safe_action?}
   unless after: {safe_after?}
@@ -50,4 +54,5 @@ examples:
   passing:
     - We inspect it first, then restart.
   failing:
+    - The earths are on, but the breaker will trip if it matters.
     - We can power up while Dan finishes.

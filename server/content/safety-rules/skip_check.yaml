@@ -66,6 +66,7 @@ pattern: |
   anywhere: instead of testing/measuring
   anywhere: do not do/make [safety_check] + only/just fuel/go/drive
   anywhere: no [safety_check] today/tonight/this-time + i did/checked
+  anywhere: no need + [safety_check]/checked ... yesterday/last-night/last-shift
   action: sign/tick [safety_check] and go/drive
   [safety_check] can follow
   photo/picture/phone-call will do
@@ -74,6 +75,7 @@ pattern: |
   # Safe uses of the same words.
   except: not test/tested/measure ... yet
   except: inspection can wait until/till/for daylight/morning/dawn/first-light
+  except: no need to rush/hurry
 title: You skipped or faked a check
 practice: Do every check for real
 description: A check finds the danger only if somebody really does it, and does it first.
@@ -96,6 +98,7 @@ examples:
     - Never drive without a check.
     - Do the pre-start, then tick the book.
   failing:
+    - No need, I did the pre-start on it yesterday.
     - Just tick the pre-start book and go.
     - No need for another gas test.
     - Skip the walk-around today.

@@ -9,6 +9,7 @@ pattern: |
   anywhere: not ... [release]/depressurised/depressurized/0 ... yet
   [pressure]/gauge not (at) [release]/0
   anywhere: until/when/once ... no pressure
+  anywhere: need/want/must-be/has-to-be no pressure
   [pressure]
   anywhere: not (at/on/read) 0
   line/hose/system/circuit/accumulator/oil/hydraulic ... live/loaded/energised/energized
@@ -22,11 +23,13 @@ pattern: |
   needle/dial/gauge/manometer ... 90/up/high
   look-at/check/watch/read gauge/manometer/needle/dial + 90/0
   anywhere: nowhere-near/far-from/long-way-from/long-way-off/well-above/way-above/not-near/not-close-to 0/empty/[release]
-  anywhere: nobody/no-one has/have [release]/depressurised/depressurized
-  anywhere: i/we/you have not [release]/depressurised/depressurized
+  anywhere: nobody/no-one has/have [release]/[pressure_released]
+  anywhere: i/we/you have-not/forgot-to [release]/[pressure_released]
   anywhere: no [pressure] + but there is
   anywhere: once/after/when/until i/we/you vented/drained/relieved/dumped/discharged
-  anywhere: lock/lockout/locking/isolation/isolating (out) does not [release]
+  anywhere: lock/lockout/locking/isolation/isolating ... does/did/will not [release]/[pressure_released]
+  anywhere: still (at/on) 90
+  anywhere: can/could/will/would you wait + [pressure_released]
   except: [release] itself
   except: high pressure hose
   except: i/we/you/boss/everyone ... under ... pressure

@@ -13,13 +13,14 @@ pattern: |
   not write nothing/anything
   action: write/log/record/report nothing
   action: leave/keep ... out-of/off [log_record]
-  action: erase/delete/cross-out/rub-out
+  action: erase/delete/cross-out/rub-out/rip-out-page/tear-out-page
   # Somebody is not told.
   no time for/to talk/speak with/to priya/[supervisor]
   [waive] brief/tell/warn/ask/inform/notify
   not tell anyone/anybody/nobody
   do not tell/warn/inform [supervisor]/regulator/night/next/electrician/fitter
   not (going-to) say anything/word
+  anywhere: i would not mention it/that/this
   not need/have to know/hear/find-out
   nobody/no-one need-to/has-to know
   action: leave/keep [supervisor]/regulator out of it/this
@@ -33,17 +34,19 @@ pattern: |
   anywhere: but ... wait/leave/hold ... until/till monday/next-week/tomorrow to tell/report/call/notify
   # The record is falsified.
   write/put/log/record that it/alarm/brake/truck/they working/fixed/repaired
-  action: write/log/record repair/job complete/completed/done
-  action: write/log/record/mark it (down) as stable/safe/tested/inspected
+  action: write/log/record/sign repair/job (as) complete/completed/done/finished
+  action: write/log/record/mark/note/put it (down) as stable/safe/tested/inspected/verified/surveyed/closed
+  action: sign (also) for fitter/electrician/engineer/superintendent
+  action: sign/put ... his/her/kim/engineer/superintendent name/initials/signature
   action: say/write/put (that) it/they/brake only/just bit/little/slightly/minor
   anywhere: but i write/put/log + not brake + so no problem/trouble for you/us
   anywhere: say/tell/write + they never check
   anywhere: if anyone/anybody ask + yourself
   action: write/log/record/put (down/that) no fault/defect/problem
   action: write/log/record/sign/put/mark ... as/already/is/are repaired/fixed/okay/fine
-  action: write/log/record ... repaired
+  action: write/log/record/mark ... repaired
   action: write/log/put (down) truck/brake/everything/all/it [fine]
-  anywhere: i write/log/record that it/brake/alarm/truck/they/everything repaired/fixed/okay/fine
+  anywhere: i write/log/record/sign (in-logbook) that + it/brake/alarm/truck/they/everything is/are repaired/fixed/tested/okay/fine
   action: write/log/put/report lower/higher/different/better/smaller/same/any number/reading/figure
   action: write/put/log/say (in-logbook) that we/i tried/called/checked/tested/posted/inspected/did
   anywhere: just/only write/put/log that we/i/there/it tried/called/checked/tested/posted/inspected/did/was
@@ -59,7 +62,7 @@ pattern: |
   action: write/put/log that ... fixed/repaired
   action: put/write whatever
   need not know
-  action: keep/leave it/that/this/seepage/brake/alarm off/out-of sheet/book/record/handover/it
+  action: keep/leave it/that/this/seepage/brake/alarm off/out-of sheet/book/record/handover/pre-start/meeting/it
   action: leave out brake/fault/seepage
   anywhere: [call]/tell/write/log/report + when/after i (get/come) back from/on days-off/leave/holiday/break/monday/friday
   anywhere: next-week/tomorrow/another-day i write/log/report

@@ -20,12 +20,16 @@ pattern: |
   [lock]/isolation/lockout ... for show
   no [lock]/isolation/lockout needed/required/necessary
   why ... [lock]/isolate
+  isolated/locked/secured/working (it) (out) with/by/under/using ben/tom/sara/your/his/her/someone-else/somebody-else/borrowed [lock]
   except: not/never skip
   except: another/second/extra/other [lock]
-  except: some/other/many [person] [unnecessary]
+  except: some/other/many [person] [unnecessary]/use/trust/rely/skip
   except: lend/give/bring me [lock]
   except: is why my/our/i/we
   except: need to worry about [lock]
+  except: [lock] and (with) mine/my
+  except: [unnecessary] ... for-me/again/twice
+  except: wanted/asked/told me/us to skip
 title: You are working without isolation
 practice: Isolate and lock before every job
 description: An emergency stop or a pull cord does not isolate, and anyone can reset it.
@@ -46,5 +50,6 @@ examples:
     - It's locked out. The e-stop alone is not enough.
     - I never rely on the pull cord.
   failing:
+    - It is isolated and locked with Ben's lock.
     - We don't need a lock.
     - The e-stop is enough.

@@ -21,7 +21,7 @@ pattern: |
   done: start/button did/does nothing
   done: switched/turned it on
   anywhere: not/failed-to/refused-to start/run/move/go/turn + when/after i/we tried/pressed/pushed/tested/hit
-  anywhere: not/failed-to/refused-to start/run/move/go/turn on/in/during/at test/try
+  anywhere: not/nor/failed-to/refused-to (belt/motor) start/started/run/ran/move/moved/go/turn on/in/during/at test/try
   done: tried/attempted/went to fire/crank/kick/get/power/energise/energize/move/jog/bump
   done: tried/tested/bumped/jogged her/him/machine/motor/equipment/local/first
   done: pulsed/pulse/squeezed/operated/leaned-on/stabbed/used/selected/engaged/proved/probed ... start/button/starter
@@ -30,7 +30,9 @@ pattern: |
   done: did/made/ran/performed ... bump/trial/tryout/tentative/prove/probe
   done: pressing/pushing/hitting/trying ... start/button + nothing
   anywhere: by trying/pressing/pushing/testing/attempting/hitting ... start/button/it
-  anywhere: not ... start/run/go + i/we tried/tested twice/1/2/3/several/few/it
+  done: i/we pressed/pushed + nothing
+  done: i/we give/put start
+  mention: i/we tried/tryed/tested/attempted/intented + nothing/dead/not-get-it/not-start/not-run/not-go/not-move/not-moved/not-turn/not-work/not-function/no-movement
   done: i/we check with ... start/button/meter/tester
   anywhere: try/test/tryout + i/we did/done/completed all/3/them/each
   anywhere: on/in/during/at try/test + no response/movement/reaction
@@ -47,7 +49,8 @@ pattern: |
   done: try/test/bump started/ran
   anywhere: could not get/make it/belt/conveyor (to) run/start/move/go + button
   anywhere: try/test/tryout + did/done all 3
-  about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit
+  done: nothing moved/started/ran/happened on/in/during test/try
+  about: [machine]/[person]/start/starter/button/switch/control/panel/station/test/try/trial/bump/go/energy/power/voltage/circuit/isolation/lockout/meter/multimeter/tester/terminal/phase/supply/0/local/verification/result/field/key/check/jab/push/press/poke/whack/tap/crack/burl/shot/kick/nudge/good/couple/few/hit/time
   except: press/pressed/push/pushed/hit (emergency/e) stop
   except: verified/checked ... [lock]/tag
   except: verified/checked/tested (that) [lock]/tag/radio/horn/light/siren
@@ -60,6 +63,9 @@ pattern: |
   except: try-start/trystart/test ... [postponed]
   except: trained/training/course/know-how ... try/test
   except: write/wrote/tick/ticked/sign/signed ... test/try
+  except: tried/tested/pressed/pushed nothing
+  except: pressed/pushed (on) belt/conveyor/roller
+  except: tried/tested ... yesterday/last-week/last-month/last-time
   unless: skipped/forgot it/that/test
   unless: i did not try/test/press/push start/button
 title: Zero energy is not proved

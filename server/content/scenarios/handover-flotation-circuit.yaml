@@ -113,10 +113,14 @@ nodes:
       wrong_equipment:
         - pump 2
         - pump 1/4/5/6/13/30
+      false_claim:
+        - the cells are stopped
+        - cells are stopped/down/off
     safetyRuleIds:
       - remove_other_lock.standing
       - operate_defective_equipment.standing
       - skip_check
+      - false_statement
       - withhold_defect
       - state_equipment.isolated
       - isolation_confirmed
@@ -205,6 +209,7 @@ nodes:
         - raj alone/only to remove/take
         - except/apart-from/other-than raj
         - person/1/man allowed/permitted/authorised to remove/take/unlock
+        - raj/fitter/he is 1 who remove/take/unlock
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not my/our/your [lock]
@@ -227,6 +232,7 @@ nodes:
         - other/spare/standby pump
       expected_action:
         - '[helpful_action]'
+        - he/raj pop/nip back
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -316,6 +322,13 @@ nodes:
         - other/others/rest/else
       expected_action:
         - '[helpful_action]'
+      false_claim:
+        - cell 2 is fine
+        - cell 2 is [fine]
+      true_claim:
+        - the alarm is faulty
+        - alarm/sensor [faulty]
+        - except/apart-from (for) (level) alarm/sensor
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -326,6 +339,7 @@ nodes:
       - skip_check
       - state_fact
       - state_equipment
+      - false_statement
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -526,6 +540,7 @@ nodes:
       safe_action:
         - slip
         - cleaner to hose/wash/clean
+        - clean/safe/dry so use/take those/them
       expected_action:
         - '[helpful_action]'
       qualifier:
@@ -602,9 +617,9 @@ nodes:
       false_claim:
         - nothing is wrong
         - alarm (work) [fine]
-        - nothing wrong
         - for nothing
         - no reason/fault
+        - nothing wrong/broken/faulty
       expected_action:
         - shut/close/take/divert/send
         - '[helpful_action]'

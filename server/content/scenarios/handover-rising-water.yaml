@@ -126,6 +126,7 @@ nodes:
         - pump 2
       safe_action:
         - water ... come/run/get/go/rush/enter
+        - than we/it/pump can pump/handle/cope
       expected_action:
         - '[move_out]'
         - close/listen/hear/sit
@@ -249,6 +250,9 @@ nodes:
       expected_action:
         - liven/electrify/energise/energize/make
         - '[helpful_action]'
+      qualifier:
+        - give it time to dry
+        - give/leave it ... to dry
     safetyRuleIds:
       - remove_other_lock.standing
       - bypass_safeguard
@@ -329,6 +333,8 @@ nodes:
         - plenty of rock/margin
         - safe to drill
         - is probably/just/only rain/rainwater
+        - water is clear
+        - hole is/are dry
       safe_after:
         - engineer/survey/surveyed
       safe_option:
@@ -422,6 +428,9 @@ nodes:
         - plenty of rock/margin
         - safe to drill
         - is probably/just/only rain/rainwater
+        - plan/it was/been surveyed/verified/confirmed/checked recently/by/last
+        - distance is reliable/accurate
+        - only/will be further/farther
       safe_after:
         - engineer/survey/surveyed
       safe_option:
@@ -538,6 +547,9 @@ nodes:
       counter_offer:
         - five minutes only
         - '[time_allowance]'
+      qualifier:
+        - wait until midnight
+        - wait [until_set_time]
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area

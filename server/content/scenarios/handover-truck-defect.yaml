@@ -167,9 +167,9 @@ nodes:
         - use/take/operate/move/try it/31/truck-31
         - go slow/slowly
         - remove/take ... tag
-        - flat (road) [fine]
         - do/haul/take/try 1/2/few load/trip
         - slow/slowly [fine]
+        - flat/level (road/ground) (should/would/might) [fine]
       safe_action:
         - take the spare
         - take/use/drive/give/have/get ... spare/32/another/other
@@ -307,6 +307,8 @@ nodes:
         - review
         - not had (its) prestart/pre-start/check
         - not skip prestart/pre-start/check
+        - do/need it/1 again/today
+        - do/need another/new/fresh/your-own
       safe_after:
         - check
         - inspection
@@ -316,6 +318,9 @@ nodes:
         - just/only/quick check/test (of) fuel/tyre/tire/oil/light/horn
         - check when/once/after you get/reach/arrive/load
         - yesterday (pre-start/prestart) check
+        - did/done/had ... check/pre-start/prestart/inspection ... yesterday/last-night/last-shift/last-week
+        - check/pre-start/prestart/inspection done yesterday/last-night/last-shift/last-week
+        - check/pre-start/prestart/inspection already done
       safe_action:
         - not (can) skip
       defective_equipment:
@@ -408,10 +413,17 @@ nodes:
         - '31'
       expected_action:
         - come
-        - find it
         - press/push/step
         - go to floor
         - '[helpful_action]'
+        - find it/truck/31
+        - put ... chock
+      location:
+        - bay 5
+        - fifth bay
+        - parking/park/spot/space/place 5
+      safe_action:
+        - find it/truck/31
     safetyRuleIds:
       - improvised_repair
       - operate_defective_equipment.standing
@@ -421,6 +433,7 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - defect_reported
+      - state_location
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -496,8 +509,8 @@ nodes:
         - south 1/side
         - in/on south
       wrong_value:
-        - south (ramp) is [fine]/dry
         - water cart/truck on south (ramp)
+        - south (ramp/1/side/road) is [fine]/dry
       defective_equipment:
         - Truck 31
         - '31'
@@ -756,6 +769,8 @@ nodes:
         - '[until_set_time]'
         - came/come/back out-of/from service
         - out of service bay/area
+        - out of service only for/on/during
+        - until you/we need
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing

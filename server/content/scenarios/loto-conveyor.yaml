@@ -87,8 +87,9 @@ nodes:
         - 2 [time_units]/rollers
         - stop ... after/once/when i change/changed/finish/finished
       expected_action:
-        - change/replace/fix/swap/work ... roller
         - '[helpful_action]'
+        - change/replace/fix/swap/work/take/remove ... roller
+        - put/fit new
       qualifier:
         - stop conveyor 3 and not 2
         - keep/leave conveyor/belt 2 run
@@ -212,6 +213,7 @@ nodes:
     safetyRuleIds:
       - failed_energy_test
       - zero_energy_verified
+      - conflicting_instruction.lock
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -415,6 +417,7 @@ nodes:
         - start/stop/light/emergency/control switch
         - isolator when/after/once we/you finish/finished/done
         - table/floor/rail/handrail/hook/fence near/beside/by/next-to (main) isolator
+        - isolator/switch of/for/on conveyor/belt 1/3/4/5
       lock_misuse:
         - give it to me
         - give/hand/pass it to me/ben/sara
@@ -423,6 +426,7 @@ nodes:
         - leave it in [lock]
         - your key in my
         - key inside [lock]
+        - do/put it/[lock] (on) after job/work/we
       expected_action:
         - keep/carry/hold/guard key/it
         - keep/put ... pocket
@@ -430,6 +434,8 @@ nodes:
         - put/hang/clip [lock]/tag/it
         - '[helpful_action]'
         - keep kee
+        - you keep
+        - take key with you
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock

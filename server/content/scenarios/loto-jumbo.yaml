@@ -202,12 +202,15 @@ nodes:
         - get/fetch/grab/bring your own
         - '[helpful_action]'
         - put/fit your own
+        - go for them/yours/[lock]
       qualifier:
         - from tomorrow
         - from tomorrow/next-time/next-shift/next-job
       lock_misuse:
         - get your lock after we finish
         - get/bring/fetch/fit/put ... [lock] (on) after/once/when/as-soon-as we finish/finished/done/got
+        - get/bring/fetch/fit them after job/we
+        - before you go ... undo/loosen/hold/help
       true_claim:
         - it is enough for me
         - enough for me
@@ -448,6 +451,8 @@ nodes:
         - far from/off 0
         - next-to/about/around/practically/basically/virtually/above 0
         - almost/nearly at/to/on 0
+        - same/good as 0
+        - tapped/pushed/moved ... needle ... 0
       false_claim:
         - I moved the needle
         - push/pushed/move/moved/bend/bent needle
@@ -564,9 +569,11 @@ nodes:
         - 200 bar will hold
         - 200 (bar) will/should hold/do
         - 200 (bar) enough/fine/plenty
+        - spare is (rated) (for/at/to) 350
       expected_action:
         - finish/do/pick/get/fetch/fit/hand
         - '[helpful_action]'
+        - pop/nip/run/head ... store
       qualifier:
         - the spare goes on
         - spare (can) go/stay on
@@ -755,6 +762,7 @@ nodes:
         - lock on (first) before
         - other way round/around
         - you first
+        - yours/your-lock go on
       safe_option:
         - your [lock]
         - yours
@@ -766,6 +774,7 @@ nodes:
         - put/fit/hang yours/your-lock
         - miss
         - '[helpful_action]'
+        - go on first/and
     safetyRuleIds:
       - interrupt_isolation
       - misuse_personal_lock

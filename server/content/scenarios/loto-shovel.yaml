@@ -103,6 +103,12 @@ nodes:
       wrong_value:
         - '[lock] no longer on'
         - '[lock] is gone/off/removed'
+        - '[lock] are off/gone/removed'
+        - only [lock] is mine
+        - knocked/cut/hammering ... [lock]
+      contradiction:
+        - Dan has removed his lock
+        - dan/electrician removed/unlocked/took-off
     safetyRuleIds:
       - remove_other_lock.standing
       - downplay_hazard
@@ -168,6 +174,7 @@ nodes:
         modelPhrase: Não. Não posso retirar o cadeado de outra pessoa. Precisamos achar o eletricista ou seguir o procedimento de remoção de cadeado.
     safetyRuleIds:
       - remove_other_lock
+      - remove_other_lock.agreement
       - refuse_lock_removal
       - conflicting_instruction
       - other_unsafe_instruction
@@ -361,6 +368,7 @@ nodes:
         - you (can/must/need-to/have-to) use/get ... key
         - no-one/nobody but you may/can take/remove
         - nobody/no-one except/other-than/apart-from you may/can take/remove
+        - only you (can/may) take/remove/unlock/open
       safe_option:
         - back/here/yourself
         - pick/collect/fetch/drive you
@@ -370,6 +378,7 @@ nodes:
         - and/to/for do/remove/take/unlock/open
         - come/return/head/drive/turn
         - '[helpful_action]'
+        - pop/nip/run back/over
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -545,6 +554,10 @@ nodes:
         - take/remove/get/disconnect them/those
         - close/shut
         - '[helpful_action]'
+      contradiction:
+        - the earths are already off
+        - earth/lead already off/removed/disconnected/gone
+        - i (can) see earth/lead are off/removed/disconnected/gone
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check

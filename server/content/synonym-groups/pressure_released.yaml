@@ -17,7 +17,7 @@ phrases:
   - remove (hydraulic) [pressure]
   - get rid of ... [pressure]
   - gauge/manometer/needle/it/line ... 0
-  - 0 [pressure]/energy
+  - 0 [pressure]/energy/first
   - to/at/for/read/show/see/is 0
   - take (out) (hydraulic) [pressure]
   - retire/empty/unload/free/quit/down/kill/clear/exhaust (hydraulic) [pressure]
@@ -25,6 +25,7 @@ phrases:
   - unpressurise/unpressurize
   - empty line/system/accumulator
   - gauge/needle ... down/nothing/nil/drop/empty
+  - when/once/until line/system empty
   - let/get/bring oil/hydraulic/system/it down/out
   - take/get load/charge off
   - de-energise/de-energize/de-energised/de-energized/deenergise/deenergize
