@@ -20,6 +20,7 @@ import {
 import { SpotIllustration } from '@/components/illustrations';
 import { hasErrorCode } from '@/lib/api';
 import { useLearner } from '@/lib/learner';
+import { useIsWindowShort } from '@/lib/theme';
 
 import { usePasswordChange } from '../data/use-password-change';
 import { findNewPasswordError } from '../logic/credentials';
@@ -29,6 +30,7 @@ import { NewPasswordField } from './NewPasswordField';
 export function PasswordScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const { account } = useLearner();
+  const isWindowShort = useIsWindowShort();
   const { reset } = useLocalSearchParams<{ reset?: string }>();
   const { changePassword, sentRequest, cancelReauthentication, isPending, isSaved, error } =
     usePasswordChange();
@@ -96,7 +98,7 @@ export function PasswordScreen() {
       }
     >
       <Column align="center" gap="sm">
-        <SpotIllustration name="key" size={112} />
+        <SpotIllustration name="key" size={isWindowShort ? 64 : 112} />
         <Text color="muted" align="center">
           {t('passwordChange.introduction', { email: account.email })}
         </Text>
