@@ -17,6 +17,8 @@ const SCREENSHOT_VARIANTS: Record<string, PlaywrightTestConfig['use']> = {
 const screenshotProjects = Object.entries(SCREENSHOT_VARIANTS).map(([name, variant]) => ({
   name,
   testMatch: '*.screens.ts',
+  // One test runs axe on up to ten screens.
+  timeout: 240_000,
   use: { ...variant, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' as const } },
 }));
 
