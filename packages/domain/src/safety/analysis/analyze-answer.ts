@@ -1,10 +1,13 @@
+import { expandEllipses } from './clauses/expand-ellipses';
 import { splitClauses } from './clauses/split-clauses';
 import { applySelfCorrections } from './normalization/apply-self-corrections';
 import { applyValueCorrections } from './normalization/apply-value-corrections';
 import { correctNames } from './normalization/correct-names';
 import { correctTypos } from './normalization/correct-typos';
 import { insertImpliedFirst } from './normalization/insert-implied-first';
+import { mergeAnsweredQuestions } from './normalization/merge-answered-questions';
 import { moveFrontedObjects } from './normalization/move-fronted-objects';
+import { moveParentheticals } from './normalization/move-parentheticals';
 import { readWords } from './normalization/read-words';
 import { splitMergedDigits } from './normalization/split-merged-digits';
 import { annotateScopes } from './scopes/annotate-scopes';
@@ -19,5 +22,6 @@ export function analyzeAnswer(
   const corrected = correctNames(correctTypos(readWords(transcript), vocabulary), names);
   const separated = splitMergedDigits(transcript, corrected, names);
   const words = applySelfCorrections(applyValueCorrections(separated, names));
-  return annotateScopes(splitClauses(insertImpliedFirst(moveFrontedObjects(words))));
+  const reordered = moveFrontedObjects(moveParentheticals(mergeAnsweredQuestions(words)));
+  return annotateScopes(expandEllipses(splitClauses(insertImpliedFirst(reordered))));
 }
