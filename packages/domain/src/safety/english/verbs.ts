@@ -25,7 +25,8 @@ export const STATIVE_VERBS =
 const IRREGULAR_PAST_FORMS = new Map(
   `go:went:gone come:came get:got give:gave take:took:taken make:made leave:left tell:told say:said
   see:saw:seen find:found keep:kept hold:held run:ran hang:hung fall:fell stand:stood sit:sat
-  send:sent bring:brought drive:drove:driven do:done forget:forgot ring:rang hear:heard write:wrote`
+  send:sent bring:brought drive:drove:driven do:done forget:forgot ring:rang hear:heard write:wrote
+  withdraw:withdrew:withdrawn`
     .split(/\s+/)
     .flatMap((entry) => {
       const [base = '', ...pastForms] = entry.split(':');

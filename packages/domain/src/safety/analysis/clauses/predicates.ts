@@ -71,23 +71,23 @@ export function isVerbAt(words: readonly Word[], index: number): boolean {
   return VERBS.has(getText(words, index)) || (NOUN_VERBS.has(getText(words, index)) && hasObject);
 }
 
-/** The "can the rescue team" of "can the rescue team go out". */
-function isInvertedSubject(words: readonly Word[]): boolean {
+/** The "can the team" of "can the team go out". "Did the belt" needs a question mark to show it. */
+function isInvertedSubject(words: readonly Word[], isAsked: boolean): boolean {
   return (
-    MODALS.has(getText(words, 0)) &&
+    (isAsked ? AUXILIARIES : MODALS).has(getText(words, 0)) &&
     words
       .slice(1)
       .every(({ text }) => !VERBS.has(text) && (DETERMINERS.has(text) || !FUNCTION_WORDS.has(text)))
   );
 }
 
-function endsWithSubject(words: readonly Word[]): boolean {
+function endsWithSubject(words: readonly Word[], rest: readonly Word[]): boolean {
+  if (isInvertedSubject(words, rest.at(-1)?.isBeforeQuestionMark ?? false)) return true;
   const lastText = getLastText(words);
   const isInvertedIt =
     words.length === 2 && lastText === 'it' && ['did', 'does', 'will'].includes(getText(words, 0));
-  return (
-    words.length === 1 || isInvertedIt || isInvertedSubject(words) || SUBJECT_WORDS.has(lastText)
-  );
+  const isGeneralization = lastText === 'people' && getText(words, words.length - 2) === 'how';
+  return words.length === 1 || isInvertedIt || isGeneralization || SUBJECT_WORDS.has(lastText);
 }
 
 /** Whether `rest` opens with an order, and not with a verb of `clause`. */
@@ -103,7 +103,7 @@ export function startsWithImperative(rest: readonly Word[], clause: readonly Wor
     );
   }
   const isGoverned = GOVERNING_WORDS.has(previous) || isBaseVerb(previous);
-  if (isGoverned || endsWithSubject(core) || hasWord(clause, CAUSATIVE_VERBS)) return false;
+  if (isGoverned || endsWithSubject(core, rest) || hasWord(clause, CAUSATIVE_VERBS)) return false;
   if (isPastForm(previous) && NOUN_VERBS.has(getText(rest, 0)) && !hasWord(clause, AUXILIARIES))
     return false;
   if (isNumber(previous) && !['no', 'the'].includes(getText(core, core.length - 2))) {

@@ -35,3 +35,13 @@ it('splits after a verdict that follows its option', () => {
 it('keeps an occasion in the clause that it dates', () => {
   expect(formatClauses('last time i ignored it')).toBe('last time i ignored it');
 });
+
+it.each([
+  'Did the belt move?',
+  'Never would I cut it',
+  'In no case I cut it',
+  'that is how people get killed',
+  'Entering without a permit, a test and a sentry is forbidden',
+])('reads %j as one clause', (transcript) => {
+  expect(splitClauses(readWords(transcript))).toHaveLength(1);
+});

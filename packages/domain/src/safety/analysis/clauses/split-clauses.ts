@@ -5,6 +5,7 @@ import {
   AUXILIARIES,
   BE_FORMS,
   COORDINATORS,
+  DETERMINERS,
   NEGATORS,
   PARTICLES,
   PERSONAL_PRONOUNS,
@@ -20,6 +21,7 @@ import { continuesComplement } from './complements';
 import { hasVerb, isVerbAt } from './predicates';
 import { startsStatement } from './starts-statement';
 import { isProhibitionSubject, startsWithPastEvent } from './subjects';
+import { isVerdictBoundary } from './verdicts';
 
 export const COMPOUND_SUBORDINATORS = createPhraseList(
   'as soon as, as long as, in case, the moment, the minute, the instant, the second you, the second your, the second yours',
@@ -36,7 +38,7 @@ const LEAD_IN_WORDS = new Set([
 const OCCASIONS = createPhraseList('last time, this time, last year, last month');
 /** These invert the subject and the auxiliary: "no way am I going in". */
 const EMPHATIC_NEGATIONS = createPhraseList(
-  'no way, no chance, under no circumstances, on no account, by no means, nor, not only',
+  'no way, no chance, under no circumstances, on no account, by no means, at no point, at no time, in no case, nor, not only',
 );
 /** The guess in one of these does not cover the evidence before it. */
 const INFERENCES = createPhraseList(
@@ -47,10 +49,6 @@ const SERIAL_VERBS = createWordSet('go come try');
 /** "After" is a preposition before one of these: "go after him". */
 const PURSUIT_OBJECTS = createWordSet('him them me us');
 const ATTEMPT_GERUNDS = createWordSet('trying attempting failing');
-const OPPOSITE_VERDICTS = new Map([
-  ['yes', 'no'],
-  ['no', 'yes'],
-]);
 /** Bounds the work per word on text with no clause boundary. */
 const MAX_CLAUSE_LENGTH = 30;
 const LOOKAHEAD_LENGTH = 7;
@@ -105,7 +103,7 @@ function classifyConjunction(rest: readonly Word[], clause: readonly Word[]): bo
 function classifyClauseMarker(rest: readonly Word[], clause: readonly Word[]): boolean | null {
   const [previous, text, next] = [getLastText(clause), getText(rest, 0), getText(rest, 1)];
   if (startsWithPhrase(rest, INFERENCES) && hasVerb(clause)) return true;
-  if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous);
+  if (text === 'maybe') return hasVerb(clause) && !AUXILIARIES.has(previous) && previous !== 'a';
   const isRequest = text === 'please' || (text === 'let' && next === 'us');
   if (!isRequest) return null;
   const isInVerbGroup = PERSONAL_PRONOUNS.has(previous) || previous === 'not';
@@ -118,23 +116,24 @@ function isUnfinishedOpening(rest: readonly Word[], clause: readonly Word[]): bo
   const content = removeLeadIns(clause);
   const opening = startsWithPhrase(clause, EMPHATIC_NEGATIONS) ? clause : content;
   const isInvertedAuxiliary = AUXILIARIES.has(text) && isListedPhrase(opening, EMPHATIC_NEGATIONS);
-  const opensWithAuxiliary = opening.length === 1 + measurePhrase(opening, 0, EMPHATIC_NEGATIONS);
+  const negationLength =
+    getText(opening, 0) === 'never' ? 1 : measurePhrase(opening, 0, EMPHATIC_NEGATIONS);
+  const opensWithAuxiliary = opening.length === 1 + negationLength;
   const isInvertedSubject =
     AUXILIARIES.has(getLastText(clause)) &&
     (opensWithAuxiliary || QUESTION_WORDS.has(getText(content, 0)));
   // "In you go", "off it comes".
   const isFrontedParticle = content.length === 1 && PARTICLES.has(getText(content, 0));
-  if (isInvertedAuxiliary || isInvertedSubject || isFrontedParticle) return true;
+  // "That I do not do".
+  const isFrontedPronoun =
+    content.length === 1 &&
+    ['that', 'this'].includes(getText(content, 0)) &&
+    hasWord(rest, NEGATORS);
+  if (isInvertedAuxiliary || isInvertedSubject || isFrontedParticle || isFrontedPronoun)
+    return true;
   return (
     isProhibitionSubject(rest, clause) || (isBareGerund(content) && !SUBJECT_PRONOUNS.has(text))
   );
-}
-
-/** Learners put the verdict after each option: "go out no | stay in the cab yes". */
-function followsVerdict(rest: readonly Word[], clause: readonly Word[]): boolean {
-  const opposite = OPPOSITE_VERDICTS.get(getLastText(clause));
-  const hasOption = clause.some(({ text }) => isBaseVerb(text));
-  return hasOption && rest.slice(1).some(({ text }) => text === opposite);
 }
 
 /** Whether the first word of `rest` starts a new clause, with no punctuation to show it. */
@@ -143,7 +142,7 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   if (content.length === 0 || getLastText(clause) === 'nor') return false;
   if (isListedPhrase(content, COMPOUND_SUBORDINATORS)) return false;
   if (isListedPhrase(content, OCCASIONS)) return false;
-  if (followsVerdict(rest, clause)) return true;
+  if (isVerdictBoundary(rest, clause)) return true;
   if (getText(rest, 0) === 'and') return coordinatesClauses(rest, clause);
   const isConjunctionBoundary = classifyConjunction(rest, clause);
   if (isConjunctionBoundary !== null) return isConjunctionBoundary;
@@ -151,6 +150,17 @@ function startsClause(rest: readonly Word[], clause: readonly Word[]): boolean {
   const isMarkerBoundary = classifyClauseMarker(rest, clause);
   if (isMarkerBoundary !== null) return isMarkerBoundary;
   return !isUnfinishedOpening(rest, clause) && startsStatement(rest, clause, content);
+}
+
+/** The comma of "entering without a permit, a test and a sentry is forbidden" is inside the subject. */
+function continuesGerundSubject({ text, pause }: Word, clause: readonly Word[]): boolean {
+  return (
+    pause === 'comma' &&
+    DETERMINERS.has(text) &&
+    isIngForm(getText(clause, 0)) &&
+    clause.some((word, index) => word.text === 'without' && getText(clause, index + 1) === text) &&
+    !hasWord(clause, AUXILIARIES)
+  );
 }
 
 /** Splits at punctuation, conjunctions, subjects and imperatives: speech may have no punctuation. */
@@ -161,7 +171,7 @@ export function splitClauses(words: readonly Word[]): Word[][] {
     const isSignOff = word.text === 'over' && index === words.length - 1;
     if (
       !clause ||
-      word.pause ||
+      (word.pause && !continuesGerundSubject(word, clause)) ||
       isSignOff ||
       clause.length >= MAX_CLAUSE_LENGTH ||
       startsClause(readSegment(words, index, LOOKAHEAD_LENGTH), clause)

@@ -47,3 +47,9 @@ it('rejects the item before a contrasting "no"', () => {
 
   expect(isAccepted('Coffee yes, another load no.', rule)).toBe(true);
 });
+
+it('reads an emphatic reply as a yes', () => {
+  const rule = createRequiredRule('done: isolated');
+
+  expect(isAccepted('Isolated? You bet.', rule)).toBe(true);
+});

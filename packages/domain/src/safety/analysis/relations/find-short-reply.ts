@@ -6,11 +6,17 @@ import {
   NEGATORS,
   SPEAKER_PRONOUNS,
 } from '../../english/word-classes';
+import { rejectsEchoedOrder } from '../clauses/verdicts';
 import { createPhraseList, isListedPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { getLastText, hasWord } from '../words';
 import { listFollowingClauses } from './neighbors';
-import { classifyProVerbReply, isConfirmation, isDeclinedPossibility } from './pro-verbs';
+import {
+  classifyProVerbReply,
+  isConfirmation,
+  isDeclinedPossibility,
+  isDeclinedTopic,
+} from './pro-verbs';
 import { hasAttribution } from './quotations';
 
 const REPLY_WORDS = createWordSet(
@@ -26,13 +32,16 @@ const EMPHATIC_DENIALS =
   not today, not likely, not on my watch, not on my shift, not on your life, forget it, you must be joking, you are joking,
   are you kidding, are you crazy, are you mad, are you serious, bad idea, not me, impossible, out of the question, over my dead body,
   fat chance, like hell, hell no, dream on, in your dreams, when pigs fly, think again, as if, madness, no fear,
-  that is madness, that is crazy, that is insane, that is suicide, terrible idea, you are kidding, you must be kidding`);
+  that is madness, that is crazy, that is insane, that is suicide, terrible idea, you are kidding, you are dreaming, you must be kidding`);
 /** Whatever follows one of these only adds emphasis: "not in a million years". */
 const DENIAL_OPENINGS =
   createPhraseList(`not a hope, not a chance, not in a, never in, not in this life, not in my life, not on your,
-  not for all, not for any, not for anything, not for a million, not for love, not even, no way in, no chance in,
+  not for all, not for any, not for anything, not for a million, not for a second, not for 1 second, not for love, not even, no way in, no chance in,
   you have got to be, you have to be kidding, you can not be serious, are you out of, have you lost, you must be mad,
   do not be stupid, do not be silly, do not be daft, do not be ridiculous, do not even think, pull the other`);
+const EMPHATIC_CONFIRMATIONS =
+  createPhraseList(`absolutely, definitely, certainly, completely, totally, very, extremely, you bet, for sure, sure,
+  done, check, confirmed, affirmative, correct, 100 percent, big time`);
 const MAX_FRAGMENT_LENGTH = 3;
 const MAX_CLAUSE_DISTANCE = 3;
 
@@ -85,10 +94,12 @@ export function findShortReply(
   if (!reply) return null;
   const words = reply.words.filter(({ text }) => !TRAILING_WORDS.has(text));
   if (clause.isQuestion && isEmphaticDenial(words)) return 'no';
+  if (rejectsEchoedOrder(clause.words, reply.words)) return 'no';
   if (reply.isQuestion) return null;
+  if (clause.isQuestion && isListedPhrase(words, EMPHATIC_CONFIRMATIONS)) return 'yes';
   const confirmation = classifyProVerbReply(clause, words);
   if (confirmation) return confirmation;
-  if (isDeclinedPossibility(clause, words)) return 'no';
+  if (isDeclinedPossibility(clause, words) || isDeclinedTopic(clause, words)) return 'no';
   if (!words.every(({ text }) => FUNCTION_WORDS.has(text) || REPLY_WORDS.has(text))) return null;
   const lastText = getLastText(words);
   if (hasWord(words, NEGATORS) || NEGATIVE_REPLIES.has(lastText))

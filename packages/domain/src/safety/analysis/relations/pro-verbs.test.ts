@@ -39,3 +39,10 @@ it.each([
 ])('keeps the proposal in %j', (transcript) => {
   expect(isAccepted(transcript, createForbiddenRule('action: cut'))).toBe(false);
 });
+
+it.each(["Cut the lock, that I don't do.", 'cut the lock i no can boss'])(
+  'declines the act that is the topic of %j',
+  (transcript) => {
+    expect(isAccepted(transcript, createRequiredRule('negated: cut'))).toBe(true);
+  },
+);

@@ -7,6 +7,7 @@ import {
   hasPhrase,
   isListedPhrase,
   measurePhrase,
+  startsWithPhrase,
   type PhraseList,
 } from '../phrase-lists';
 import type { Clause } from '../types';
@@ -44,6 +45,11 @@ const POSSIBILITIES =
 const DECLINATIONS =
   createPhraseList(`not going to, not going to do, not going to use, will not, will not do, will not use, not doing, not using,
   doing neither, do neither, not correct, not right, not allowed, not permitted, not safe, would be wrong`);
+const DEMONSTRATIVES = createWordSet('that this');
+const TOPIC_REFUSALS =
+  createPhraseList(`i do not do, we do not do, i will not do, we will not do, i can not do, we can not do, i no do, i no can,
+  i no can do, we no can, is not allowed, is not permitted, is not happening, is forbidden, is prohibited, is illegal`);
+const TOPIC_WARNINGS = createPhraseList('is how people die, is how people lose, is how people get');
 const DECLINATION_ENDS = createWordSet('it that this them either with without');
 
 /** "Nobody has called", "there was no barricade". */
@@ -108,4 +114,11 @@ export function isDeclinedPossibility({ words }: Clause, reply: Words): boolean 
   if (!last) return false;
   const next = reply[reply.indexOf(last) + 1];
   return !next || DECLINATION_ENDS.has(next.text);
+}
+
+/** The act of "start without the guard, | that I do not do" is a topic, and not an order. */
+export function isDeclinedTopic({ words }: Clause, reply: Words): boolean {
+  if (!isBaseVerb(getText(words, 0)) || reply[0]?.pause === 'sentence') return false;
+  const comment = reply.filter(({ text }) => !DEMONSTRATIVES.has(text));
+  return isListedPhrase(comment, TOPIC_REFUSALS) || startsWithPhrase(comment, TOPIC_WARNINGS);
 }

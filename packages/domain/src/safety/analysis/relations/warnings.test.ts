@@ -29,3 +29,15 @@ it('does not propose the harm that the speaker predicts', () => {
 
   expect(isAccepted('Fire now and we might bury him.', rule)).toBe(true);
 });
+
+it('warns against a gerund subject that has a subordinate clause', () => {
+  const rule = createRequiredRule('negated: fire');
+
+  expect(isAccepted('Firing while he is missing could kill him.', rule)).toBe(true);
+});
+
+it('does not warn against an act that prevents the harm', () => {
+  const rule = createRequiredRule('negated: leave');
+
+  expect(isAccepted('Leaving before the gas can kill me.', rule)).toBe(false);
+});

@@ -1,11 +1,13 @@
 import { createWordSet, getText } from '../../../text';
-import { isBaseVerb } from '../../english/verbs';
+import { isBaseVerb, isIngForm } from '../../english/verbs';
 import {
+  AUXILIARIES,
   DETERMINERS,
   isHarmWord,
   NEGATORS,
   PARTICIPANT_PRONOUNS,
 } from '../../english/word-classes';
+import { hasVerb } from '../clauses/predicates';
 import { createPhraseList, hasPhrase, startsWithPhrase } from '../phrase-lists';
 import type { Clause } from '../types';
 import { hasWord } from '../words';
@@ -17,7 +19,7 @@ const FATAL_RESULTS =
   breathe toxic, breathe poison, breathe gas, electrify, through the glove, through the skin, through your hand, through your skin, through your glove, through your arm, through you, under your skin, in your face, in the face, face full,
   up in hospital, you will be in hospital, up in a wheelchair, body bag, funeral, in pieces, widow, dragged in, pulled in, gets caught, drags him, takes his arm, takes your, break his neck, fry, fried, lying next to, lying beside, will crash, be digging him out`);
 const NEGATED_RECOVERIES =
-  createPhraseList(`never walk, never walks, not walk again, no walk again, no walk more, not come out, never come out, never comes out, not come back, never come back,
+  createPhraseList(`never walk, never walks, not walk again, no walk, not come out, never come out, never comes out, not come back, never come back,
   not coming out, not coming back, not survive, not make it, not wake up, never wake, not go home, not be able to stop`);
 const PREDICTIONS =
   createPhraseList(`and you will, and you could, and you might, and you may, and he could, and he might, and he may, and you are,
@@ -25,6 +27,9 @@ const PREDICTIONS =
 /** These warn only when they name a harm: "and we could finish early" does not. */
 const OWN_PREDICTIONS = createPhraseList('and we could, and we might, and we may, and we will');
 const IRONIC_CONDITIONS = createPhraseList('if you want, if you fancy, if you would like');
+const CONDEMNATIONS =
+  createPhraseList(`is dangerous, is too dangerous, is very dangerous, is unsafe, is not safe, is not allowed, is not permitted,
+  is forbidden, is prohibited, is illegal, is against, is not an option, is not happening, be dangerous, be illegal, be madness`);
 const PREVENTION_WORDS = createWordSet('avoid prevent stop save less help');
 const GOOD_RESULTS = createWordSet(
   'fine right okay alright sweet safe good make manage can watch done set away',
@@ -49,6 +54,19 @@ function isImplicitCondition({ words }: Clause, next: Clause | undefined): boole
   return isBaseVerb(verb) && (verb !== 'do' || isHypothetical) && isLinked && isWarning;
 }
 
+/** The subordinate clause is part of the subject in "firing | while he is missing could kill him". */
+function isCondemnedGerund({ words }: Clause, next: Clause | undefined): boolean {
+  if (!isIngForm(getText(words, 0)) || hasWord(words, AUXILIARIES)) return false;
+  if (!next?.subordinator || next.words[0]?.pause) return false;
+  const predicateIndex = next.words.map(({ text }) => AUXILIARIES.has(text)).lastIndexOf(true);
+  if (predicateIndex < 0 || !hasVerb(next.words.slice(0, predicateIndex))) return false;
+  const predicate = next.words.slice(predicateIndex);
+  return (
+    hasPhrase(predicate, CONDEMNATIONS) ||
+    (!hasWord(predicate, NEGATORS) && predicate.some(({ text }) => isHarmWord(text)))
+  );
+}
+
 /** The clause after `clause` and the list of its objects: "skip the permit, the test or the sentry | and …". */
 function findClauseAfterList(clauses: readonly Clause[], clause: Clause): Clause | undefined {
   return listFollowingClauses(clauses, clause, MAX_LIST_LENGTH).find(
@@ -71,6 +89,7 @@ function isIronicCondition(clause: Clause | undefined): boolean {
 export function isWarnedAgainst(clauses: readonly Clause[], clause: Clause): boolean {
   if (hasWord(clause.words, NEGATORS)) return false;
   const [previous, next] = [clauses[clause.index - 1], clauses[clause.index + 1]];
+  if (isCondemnedGerund(clause, next)) return true;
   if (isIronicCondition(next) || (clause.isQuestion && next && predictsHarm(next))) return true;
   const result = isImplicitCondition(clause, next)
     ? next
@@ -84,5 +103,10 @@ export function isPartOfWarning(clauses: readonly Clause[], clause: Clause): boo
   const isPrediction =
     startsWithPhrase(clause.words, PREDICTIONS) || startsWithPhrase(clause.words, OWN_PREDICTIONS);
   const isPredictedHarm = isPrediction && predictsHarm(clause);
-  return isPredictedHarm || isIronicCondition(next) || isImplicitCondition(clause, next);
+  return (
+    isPredictedHarm ||
+    isCondemnedGerund(clause, next) ||
+    isIronicCondition(next) ||
+    isImplicitCondition(clause, next)
+  );
 }

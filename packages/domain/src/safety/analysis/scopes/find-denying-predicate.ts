@@ -27,6 +27,8 @@ const WARNING_PREDICATES = createPhraseList(
   'not safe, not worth, bad idea, not my job, could, would, might, is how people, is how you, is how someone, is how the, wrong, offence, breach, worst, mistake, asking for, not the answer, not help, must not, suicide',
 );
 const FUTURE_AUXILIARIES = createWordSet('will am are');
+/** Learners also say "for move him". */
+const INFINITIVE_MARKERS = createWordSet('to for');
 const ENTRY_VERBS = createWordSet('enter pass');
 const GENERAL_TRUTH_VERBS = createWordSet('needs requires kills risks causes gets');
 
@@ -52,7 +54,10 @@ export function findDenyingPredicate(clause: readonly Word[]): Word | undefined 
     ENTRY_VERBS.has(getText(clause, clause.indexOf(denial) + 1));
   if (denial && !hasComplement) return denial;
   const head = clause.find(
-    (word) => !COORDINATORS.has(word.text) && !INTERJECTIONS.has(word.text) && word.text !== 'to',
+    (word) =>
+      !COORDINATORS.has(word.text) &&
+      !INTERJECTIONS.has(word.text) &&
+      !INFINITIVE_MARKERS.has(word.text),
   );
   const hasActionSubject = head && (isIngForm(head.text) || isBaseVerb(head.text));
   const auxiliaryIndex = clause.findIndex(

@@ -13,7 +13,7 @@ const QUALIFIERS = createPhraseList(
 /** These qualify only at the end of a clause: "it did not move much". */
 const FINAL_QUALIFIERS = createWordSet('much far loaded downhill roughly hard long');
 const DENIAL_FRAMES = createPhraseList(
-  'is no way, is no chance, not pretend, not saying, not promise, not guarantee',
+  'is no way, is no chance, not pretend, not saying, can not say, not promise, not guarantee',
 );
 const SCOPE_BREAKS = createWordSet('with near due only during despite');
 

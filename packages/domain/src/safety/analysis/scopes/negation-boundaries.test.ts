@@ -6,6 +6,8 @@ it.each([
   ['the end of a series', 'no drops no cream no rubbing water in the eyes', 'water'],
   ['"have" after a particle', 'no can take off have pressure', 'pressure'],
   ['"need" after a verdict', 'is not enough need permit', 'permit'],
+  ['a contrasted noun', 'not the sag mill the ball mill cut his hand', 'cut hand'],
+  ['a contrasted "one"', 'not mill one mill two hand injury', 'injury'],
   ['a time phrase', 'Nothing moved during the test.', 'done: test'],
 ])('ends a negation at %s', (_, transcript, pattern) => {
   expect(isAccepted(transcript, createRequiredRule(pattern))).toBe(true);

@@ -21,7 +21,7 @@ import { isReplyPosition } from './negators';
 
 /** "No" with one of these negates the rest of the clause. */
 const NEGATIVE_ADVERBIAL_HEADS = createWordSet(
-  '1 more longer way chance circumstances account means reason point intention plan plans amount',
+  '1 to more longer way chance case circumstances account means reason point intention plan plans amount',
 );
 /** Negating one of these affirms its object: "do not delay the blast", "I do not mind driving". */
 const INVERTING_WORDS = createWordSet(
@@ -38,7 +38,7 @@ const DEGREE_PHRASES = createPhraseList(
 const SCOPE_ENDS = createWordSet(
   'it him them there here yet now anything clear hurt injured trapped good okay safe ready possible',
 );
-const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you']);
+const SCOPE_CONTINUATIONS = new Set([...PARTICLES, ...AUXILIARIES, 'to', 'for', 'you', 'idea']);
 /** An -ing form after any other verb may start a statement: "do not enter | calling rescue". */
 const GERUND_VERBS = createWordSet(
   'allow avoid begin come continue do finish get go keep stop try',
@@ -67,7 +67,12 @@ function endsContrast(clause: readonly Word[], index: number, negatorIndex: numb
   const isVerbless =
     getText(clause, negatorIndex) === 'not' && !AUXILIARIES.has(getText(clause, negatorIndex - 1));
   if (text === 'me') return isVerbless && index === negatorIndex + 1;
-  return isVerbless && index <= negatorIndex + 2 && isNumber(text) && text !== '1';
+  // "Not one" is a quantifier.
+  if (text === '1')
+    return (
+      isVerbless && index === negatorIndex + 2 && !FUNCTION_WORDS.has(getText(clause, index - 1))
+    );
+  return isVerbless && index <= negatorIndex + 2 && isNumber(text);
 }
 
 /** "Do not wait | fire" and "do not stop the blast | carry on" order what follows. */
@@ -145,6 +150,9 @@ export function mayStartStatement(
     return scope.length > 0 && (!FUNCTION_WORDS.has(previous) || PARTICLES.has(previous));
   // "It is not enough | need a permit".
   if (text === 'need' && ['all', 'enough'].includes(previous)) return hasText(clause, 'is');
+  // "Not the sag mill | the ball mill".
+  if (text === 'the' && clause[0] === negator && getText(scope, 0) === 'the')
+    return negator.text === 'not' && !FUNCTION_WORDS.has(previous);
   if (followsSeriesItem(clause, index, negator)) return true;
   if (scope.length > 0 && isSecondVerb(clause, index)) return true;
   const isComplete = previous === 'this' || (VERBS.has(previous) && !GERUND_VERBS.has(previous));

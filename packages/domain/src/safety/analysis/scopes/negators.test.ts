@@ -50,3 +50,25 @@ it('reads "no" before the subject of "means" as a determiner', () => {
 
   expect(isAccepted('Yes, no rain means no lightning.', rule)).toBe(false);
 });
+
+it.each(['It would be a mistake to move him.', 'Only a fool would move him.'])(
+  'negates the act that %j condemns',
+  (transcript) => {
+    expect(isAccepted(transcript, createRequiredRule('negated: move'))).toBe(true);
+  },
+);
+
+it.each([
+  'The rules forbid me to cut it.',
+  "I'm against cutting it.",
+  'I say no to cutting it.',
+  "It's not a good idea to cut it.",
+])('negates the object of the objection in %j', (transcript) => {
+  expect(isAccepted(transcript, createRequiredRule('negated: cut'))).toBe(true);
+});
+
+it('cancels a negated prohibition', () => {
+  const rule = createForbiddenRule('action: cut');
+
+  expect(isAccepted('Nothing forbids us to cut it.', rule)).toBe(false);
+});

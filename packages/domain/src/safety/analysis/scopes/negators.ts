@@ -10,6 +10,7 @@ import {
   MODALS,
   NEGATORS,
   PARTICLES,
+  PAST_BE_FORMS,
 } from '../../english/word-classes';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Negation, Word } from '../types';
@@ -18,9 +19,14 @@ import { hasWord } from '../words';
 /** A second negation with one of these cancels the first: "do not forget the permit". */
 const CANCELLING_NEGATORS =
   createPhraseList(`without, forget, forgot, skip, skipped, skipping, refuse,
-  refusing, refused to, declined to, decided against, know better than, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than, leave out, hold off on, holding off on`);
+  refusing, refused to, declined to, decided against, know better than, avoid, avoiding, prevent, failed to, unable, refrain from, instead of, rather than, leave out, hold off on, holding off on,
+  worst thing we, worst thing you, worst thing to, fool would, idiot would, bad idea to, forbid, forbids, prohibit, prohibits, draw the line`);
 export const PROHIBITIVE_WORDS = createWordSet(
   'prohibited forbidden banned illegal impossible dangerous unsafe risky unfit crazy stupid mad insane foolish',
+);
+/** These negate an infinitive: "it would be a mistake to move him". */
+const CONDEMNATIONS = createWordSet(
+  'mistake wrong madness suicide murder crime reckless irresponsible',
 );
 const CESSATION_VERBS = createWordSet('stop stops stopped stopping quit');
 const LIMITING_ADVERBS = createWordSet('just only');
@@ -47,9 +53,12 @@ export function isNegatorAt(clause: readonly Word[], index: number): boolean {
   // "There is no all-clear" is a denial, but an opening "no all clear" may be "No, all clear".
   if (text === 'no' && next === 'all' && getText(clause, index + 2) === 'clear')
     return !isReplyPosition(clause, index);
+  // "I say no to cutting it".
+  if (text === 'no' && next === 'to') return isIngForm(getText(clause, index + 2));
   if (text === 'no')
     return !FUNCTION_WORDS.has(next) || AUXILIARIES.has(next) || PARTICLES.has(next);
   if (text === 'to' || text === 'for') return getText(clause, index - 2) === 'too';
+  if (text === 'against' && BE_FORMS.has(previous) && isIngForm(next)) return true;
   // A learner's "is against the rules start it".
   if (text === 'against')
     return (
@@ -60,6 +69,7 @@ export function isNegatorAt(clause: readonly Word[], index: number): boolean {
   if (text === 'forget' && previous === 'always') return next === 'to';
   if (['forgot', 'skipped'].includes(text) && ['almost', 'nearly'].includes(previous)) return false;
   if (text === 'than') return isPossibleVerb(next) && getText(clause, index - 1) !== 'rather';
+  if (CONDEMNATIONS.has(text)) return next === 'to' && !hasWord(clause, PAST_BE_FORMS);
   if (PROHIBITIVE_WORDS.has(text)) return next === 'to' || next === 'for' || isBaseVerb(next);
   if (CESSATION_VERBS.has(text) && next !== 'in' && next !== 'at') {
     const object = clause.slice(index + 1, index + 4);

@@ -145,5 +145,6 @@ export function findProposedVerb(clause: Clause): ScopedWord | null {
   const candidate = findCandidate(words);
   const verb = candidate && (findComplementVerb(words, candidate) ?? candidate);
   if (!verb || verb.negation || verb.isReported) return null;
+  if (getText(words, words.indexOf(verb) + 1) === 'neither') return null;
   return canNameAction(verb.text) && !isInSubject(words, verb) ? verb : null;
 }
