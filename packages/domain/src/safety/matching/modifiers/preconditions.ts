@@ -1,6 +1,14 @@
 import { createWordSet, getText } from '../../../text';
-import { createPhraseList, hasPhrase, startsWithPhrase } from '../../analysis/phrase-lists';
-import { findAfterthought } from '../../analysis/relations/find-afterthought';
+import {
+  createPhraseList,
+  hasPhrase,
+  isListedPhrase,
+  startsWithPhrase,
+} from '../../analysis/phrase-lists';
+import {
+  findAfterthought,
+  isAsideOrPrepositionalPhrase,
+} from '../../analysis/relations/find-afterthought';
 import { findMainClause } from '../../analysis/relations/neighbors';
 import type { Answer, Clause, ScopedWord } from '../../analysis/types';
 import { hasText, hasWord } from '../../analysis/words';
@@ -22,6 +30,7 @@ const APPEARANCE_VERBS = createWordSet('looks looked seems seemed');
 /** A precondition before one of these is not met: "the procedure afterwards", "you say nothing". */
 const CANCELLING_WORDS = createWordSet('afterwards nothing');
 const NEXT_STEP_OPENINGS = createPhraseList('and after');
+const BARE_NEGATIONS = createPhraseList('but not, just not, only not, though not');
 const STEP_NUMBERS = createWordSet('2 3');
 const STRICT_CONDITION_MARKERS = createPhraseList('only, not before, no sooner');
 
@@ -50,9 +59,32 @@ function isStrictCondition({ index, words }: Clause, { clauses }: Answer): boole
   return hasPhrase([...words, ...(clauses[index + 1]?.words ?? [])], STRICT_CONDITION_MARKERS);
 }
 
+/** "But not | before the guard is on" means "only after". */
+function isEarliestTime({ index, subordinator }: Clause, { clauses }: Answer): boolean {
+  return (
+    (subordinator === 'before' || subordinator === 'until') &&
+    isListedPhrase(clauses[index - 1]?.words ?? [], BARE_NEGATIONS)
+  );
+}
+
+/** "We can start, but with the guard on", "I will start it, boss, in 30 minutes, with the guard on". */
+function isAttachedCircumstance(act: Clause, precondition: ScopedWord, answer: Answer): boolean {
+  const afterthought = findAfterthought(answer, act);
+  if (afterthought.at(-1) === precondition && getText(afterthought, 0) === 'on') return true;
+  const { index, sentenceIndex, words } = precondition.clause;
+  if (index <= act.index || sentenceIndex !== act.sentenceIndex) return false;
+  return (
+    words.at(-1) === precondition &&
+    hasText(words, 'with') &&
+    answer.clauses.slice(act.index + 1, index + 1).every(isAsideOrPrepositionalPhrase)
+  );
+}
+
 /** Whether `condition` says when `actClause` applies: "we start | once the guard is on". */
 function isEnablingCondition(condition: Clause, actClause: Clause, answer: Answer): boolean {
-  if (!ENABLING_SUBORDINATORS.has(condition.subordinator ?? '')) return false;
+  const isEnabling =
+    ENABLING_SUBORDINATORS.has(condition.subordinator ?? '') || isEarliestTime(condition, answer);
+  if (!isEnabling) return false;
   if (condition === actClause || findMainClause(answer.clauses, condition) === actClause)
     return true;
   if (condition.index < actClause.index || hasWord(actClause.words, OVERRIDING_WORDS)) return false;
@@ -105,9 +137,7 @@ export function followsPrecondition(
     return false;
   if (isEnablingCondition(clause, act.clause, answer)) return true;
   if (clause === act.clause && hasText(clause.words, 'only')) return true;
-  // "We can start, but with the guard on".
-  const afterthought = findAfterthought(answer, act.clause);
-  if (afterthought.at(-1) === precondition && ['with', 'on'].includes(getText(afterthought, 0)))
+  if (isAttachedCircumstance(act.clause, precondition, answer))
     return !hasWord(act.clause.words, OVERRIDING_WORDS);
   return isLaterStep(act, precondition, answer);
 }
