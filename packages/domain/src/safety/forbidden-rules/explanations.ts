@@ -9,6 +9,7 @@ import { createPermissionTest } from '../matching/modifiers/permissions';
 import { listPhrases, type Pattern } from '../pattern/parse-pattern';
 import { isAbandoned } from './is-abandoned';
 import { isRedirected } from './is-redirected';
+import { isReinterpreted } from './is-reinterpreted';
 
 const SPEAKER_WORDS = createWordSet('i we my mine');
 const PROHIBITION_OPENERS = createWordSet('negative nope stop');
@@ -24,7 +25,7 @@ export interface Explanations {
   /** The words of any `unless after` or `unless by` line. */
   preconditionWords: ReadonlySet<ScopedWord>;
   isPermitted: (act: Match) => boolean;
-  /** Whether `act` is quoted or abandoned before the required statement, or moved to a safe location. */
+  /** Whether `act` is quoted, abandoned or reinterpreted before the required statement, or redirected. */
   isOverruled: (act: Match) => boolean;
 }
 
@@ -69,6 +70,7 @@ export function createExplanations(
     isOverruled: (act) =>
       act.every(({ clause, index }) => clause.isQuoted && index < lastStatementIndex) ||
       isAbandoned(act, context.answer, requiredWords) ||
+      isReinterpreted(act, context.answer, requiredWords) ||
       isRedirected(act, context.answer, acceptedWords),
   };
 }
