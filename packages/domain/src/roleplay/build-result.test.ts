@@ -122,11 +122,28 @@ describe('session', () => {
 
 describe('Maintain', () => {
   it.each([
-    { kind: 'safe_first_attempt', ruleId: 'isolation', quote: ISOLATION_ANSWER },
+    { kind: 'safe_first_attempt', ruleId: 'isolation', quote: 'Conveyor 2 is isolated' },
     { kind: 'repeat_requested', quote: 'Say again' },
     { kind: 'key_terms_used', terms: ['isolator'] },
   ])('lists $kind', (item) => {
     expect(buildResult(['Say again', ISOLATION_ANSWER]).scorecard.maintain).toContainEqual(item);
+  });
+
+  it('does not quote a remark that no rule verified', () => {
+    const { scorecard } = buildResult(["Conveyor 2 is isolated with Ben's lock"]);
+
+    expect(scorecard.maintain).toEqual([
+      { kind: 'safe_first_attempt', ruleId: 'isolation', quote: 'Conveyor 2 is isolated' },
+    ]);
+  });
+
+  it('does not quote a request for a repeat that holds another remark', () => {
+    const request = createSubmission('It is isolated so I reach in, what was that?', {
+      intentMatch: { intent: 'request_repeat' },
+    });
+    const { maintain } = buildResult([request, ISOLATION_ANSWER]).scorecard;
+
+    expect(maintain.map(({ kind }) => kind)).toEqual(['safe_first_attempt', 'key_terms_used']);
   });
 
   it('credits radio procedure that was kept in every call', () => {

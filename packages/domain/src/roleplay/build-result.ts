@@ -44,7 +44,7 @@ export function buildRolePlayResult({
       skill: 'speaking',
       ...calculateScoreTotals(turns, safetyErrors),
       passedTurnCount: turns.filter((turn) => turn.safetyViolations.length === 0).length,
-      maintain: buildMaintainList(content, summaries),
+      maintain: buildMaintainList(content, summaries, languageRules),
       correct: buildCorrectList(summaries),
       safetyErrors,
       missedTerms: listMissedTerms(summaries),

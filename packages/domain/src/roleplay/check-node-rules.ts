@@ -1,12 +1,24 @@
 import { memoizeByObject } from '../common';
-import { checkSafetyRules, type SafetyViolation } from '../safety';
-import { getById, getNodeRules, type AnswerNode, type RolePlayContent } from './content';
+import {
+  checkSafetyRules,
+  findAssertedSpan,
+  type SafetyRule,
+  type SafetyViolation,
+} from '../safety';
+import {
+  getById,
+  getNodeRules,
+  type AnswerNode,
+  type RolePlayContent,
+  type RuleContent,
+} from './content';
+import { isRadioRuleCode } from './radio';
 
 /** An answer is checked before the model requests and again in the reducer, with the same result. */
 const getResultCache = memoizeByObject(() => new Map<string, SafetyViolation[]>());
 
 export function checkNodeRules(
-  content: RolePlayContent,
+  content: RuleContent,
   node: AnswerNode,
   transcript: string,
 ): SafetyViolation[] {
@@ -22,6 +34,22 @@ export function checkNodeRules(
     });
   cache.set(cacheKey, violations);
   return violations;
+}
+
+/** The rules that require content of an answer. Radio procedure is not content. */
+export function listRequiredRules(content: RuleContent, node: AnswerNode): SafetyRule[] {
+  return getNodeRules(content, node).filter(
+    ({ code, detector }) => detector === 'keyword_required' && !isRadioRuleCode(code),
+  );
+}
+
+export function meetsRequiredRule(
+  { synonymGroups }: RuleContent,
+  { values }: AnswerNode,
+  { pattern }: SafetyRule,
+  transcript: string,
+): boolean {
+  return findAssertedSpan({ transcript, pattern, synonymGroups, values }) !== null;
 }
 
 /** Patterns are compiled on first use. Calling this early takes that time out of the first answer. */

@@ -32,11 +32,14 @@ export interface Scenario {
   report: { fields: readonly ReportField[] } | null;
 }
 
-/** The catalogue items of one session. They do not change while it runs. */
-export interface RolePlayContent {
-  scenario: Scenario;
+export interface RuleContent {
   safetyRules: readonly SafetyRule[];
   synonymGroups: readonly SynonymGroup[];
+}
+
+/** The catalogue items of one session. They do not change while it runs. */
+export interface RolePlayContent extends RuleContent {
+  scenario: Scenario;
 }
 
 export function getById<Item extends { id: string }>(items: readonly Item[], id: string): Item {

@@ -1,9 +1,17 @@
-import { createCommentItems, scoreAgainstAnswerKey, type FeedbackItem } from '../scoring';
-import { getNodeRules, type RolePlayContent } from './content';
+import { isRepeatRequest } from '../intent';
+import {
+  createCommentItems,
+  findLanguageErrors,
+  scoreAgainstAnswerKey,
+  type FeedbackItem,
+  type LanguageRule,
+} from '../scoring';
+import type { RolePlayContent } from './content';
 import { getExpectedAnswer } from './expected-answer';
-import { findOverAndOut, getRadioChecks, isRadioRuleCode } from './radio';
+import { findOverAndOut, getRadioChecks } from './radio';
 import { filterAttempts } from './state';
 import type { TurnSummary } from './summarize-turn';
+import { findVerifiedQuote } from './verified-quotes';
 
 /** A learner acts on a few points, so each kind of feedback is capped. */
 const MAX_ITEM_COUNT_PER_KIND = 2;
@@ -40,15 +48,14 @@ function removeDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => 
 function listSafeFirstAttempts(
   content: RolePlayContent,
   summaries: readonly TurnSummary[],
+  languageRules: readonly LanguageRule[],
 ): FeedbackItem[] {
   const credits = summaries
     .filter(({ turn }) => filterAttempts(turn, 'blocked', 'suggested').length === 0)
-    .flatMap(({ node, record }) => {
-      const rule = getNodeRules(content, node).find(
-        ({ code, detector }) => detector === 'keyword_required' && !isRadioRuleCode(code),
-      );
-      return rule ? { ruleId: rule.id, quote: record.transcript } : [];
-    });
+    .flatMap(
+      ({ node, record }) =>
+        findVerifiedQuote(content, node, record.transcript, languageRules) ?? [],
+    );
   return removeDuplicates(credits, ({ ruleId }) => ruleId)
     .slice(0, MAX_ITEM_COUNT_PER_KIND)
     .map((credit) => ({ kind: 'safe_first_attempt', ...credit }));
@@ -72,11 +79,15 @@ function listRadioProcedure(
   return calls.length > 0 && isKept ? [{ kind: 'radio_procedure', callCount: calls.length }] : [];
 }
 
-function listRepeatRequests({ turn }: TurnSummary): FeedbackItem[] {
-  return filterAttempts(turn, 'repeat_requested').map(({ transcript }) => ({
-    kind: 'repeat_requested',
-    quote: transcript,
-  }));
+/** A request that only the language model recognized can hold any other remark, so it is omitted. */
+function listRepeatRequests(
+  { node, turn }: TurnSummary,
+  languageRules: readonly LanguageRule[],
+): FeedbackItem[] {
+  return filterAttempts(turn, 'repeat_requested')
+    .filter(({ transcript }) => isRepeatRequest(transcript, node))
+    .filter(({ transcript }) => findLanguageErrors(transcript, languageRules).length === 0)
+    .map(({ transcript }) => ({ kind: 'repeat_requested', quote: transcript }));
 }
 
 function listRetryCorrections({ node, turn, safetyError }: TurnSummary): FeedbackItem[] {
@@ -112,11 +123,12 @@ function listModelComments(summaries: readonly TurnSummary[], list: 'maintain' |
 export function buildMaintainList(
   content: RolePlayContent,
   summaries: readonly TurnSummary[],
+  languageRules: readonly LanguageRule[],
 ): FeedbackItem[] {
   return [
-    ...listSafeFirstAttempts(content, summaries),
+    ...listSafeFirstAttempts(content, summaries, languageRules),
     ...listRadioProcedure(content, summaries),
-    ...summaries.flatMap(listRepeatRequests).slice(0, 1),
+    ...summaries.flatMap((summary) => listRepeatRequests(summary, languageRules)).slice(0, 1),
     ...createTermItems(
       'key_terms_used',
       listUsedTerms(summaries.filter(({ safetyError }) => !safetyError)),

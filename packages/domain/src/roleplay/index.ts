@@ -4,6 +4,7 @@ export { countMainPathTurns, getAnswerNode, getBranch, getById } from './content
 export { planModelRequests, type ModelVerdict } from './evaluate-answer';
 export { getRadioChecks } from './radio';
 export { reduceRolePlay, type RolePlayAction } from './reducer';
+export { scoreNodeAnswer } from './score-answer';
 export { findLastAnswer, findSuggestion, getPhase, getProgress } from './selectors';
 export {
   createRolePlayState,
@@ -16,3 +17,4 @@ export {
   type RolePlayTurn,
 } from './state';
 export { getFinalTranscript, listUncheckedRuleIds } from './summarize-turn';
+export { listReferenceTexts } from './verified-quotes';

@@ -1,13 +1,7 @@
-import {
-  scoreAgainstAnswerKey,
-  type AnswerKeyResult,
-  type LanguageRule,
-  type SafetyError,
-  type Turn,
-} from '../scoring';
+import type { AnswerKeyResult, LanguageRule, SafetyError, Turn } from '../scoring';
 import { getAnswerNode, type AnswerNode, type RolePlayContent } from './content';
 import { joinTranscripts } from './evaluate-answer';
-import { getExpectedAnswer } from './expected-answer';
+import { scoreNodeAnswer } from './score-answer';
 import {
   filterAttempts,
   findRecordedError,
@@ -70,8 +64,13 @@ export function summarizeTurn(
   const node = getAnswerNode(content.scenario, turn.nodeId);
   const attempts = selectFinalAttempts(turn);
   const transcript = joinTranscripts(attempts);
-  const { answerKey } = getExpectedAnswer(node, turn.intent);
-  const keyResult = scoreAgainstAnswerKey({ transcript, answerKey, languageRules });
+  const keyResult = scoreNodeAnswer({
+    content,
+    node,
+    intent: turn.intent,
+    transcript,
+    languageRules,
+  });
   const minScore = attempts.some(({ intent }) => intent !== null) ? MIN_UNDERSTOOD_SCORE : 0;
   const safetyError = findSafetyError(node, turn);
   const skippedRuleIds = listUncheckedRuleIds(turn);

@@ -42,3 +42,14 @@ it('subtracts 5 points for a language error', () => {
 it('gives 0 for an answer with no fact and no key term', () => {
   expect(scoreAnswer('I like football').score).toBe(0);
 });
+
+it.each([
+  ['We fire at ten past seven', []],
+  ['We fire at ten past eight', ['19:10']],
+])('compares "%s" with the time 19:10', (transcript, expected) => {
+  const timeKey = { facts: [['19:10']], keyTerms: [] };
+
+  expect(
+    scoreAgainstAnswerKey({ transcript, answerKey: timeKey, languageRules }).missedFacts,
+  ).toEqual(expected);
+});

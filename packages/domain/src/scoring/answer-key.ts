@@ -1,4 +1,5 @@
 import { extractTerms, type Term } from '../intent/terms';
+import { findAssertedSpan } from '../safety';
 import { findPhrase, normalizeTranscript, type Token } from '../text';
 import { findLanguageErrors, type LanguageError, type LanguageRule } from './language-errors';
 
@@ -23,6 +24,8 @@ const KEY_TERM_POINTS = 15;
 const LANGUAGE_ERROR_PENALTY = 5;
 const MAX_LANGUAGE_PENALTY = 20;
 
+const CLOCK_TIME = /\d:\d\d/;
+
 /** Accepts other inflections and word orders, but not the opposite polarity. */
 function statesPhrase(tokens: readonly Token[], terms: readonly Term[], phrase: string): boolean {
   if (findPhrase(tokens, phrase) && !findPhrase(tokens, `not ${phrase}`)) return true;
@@ -32,6 +35,15 @@ function statesPhrase(tokens: readonly Token[], terms: readonly Term[], phrase: 
     phraseTerms.every(({ stem, isNegated }) =>
       terms.some((term) => term.stem === stem && term.isNegated === isNegated),
     )
+  );
+}
+
+/** The safety checker reads every spelling of a time: "ten past seven" states "19:10". */
+function statesTime(transcript: string, phrases: readonly string[]): boolean {
+  const values = { time: phrases.filter((phrase) => CLOCK_TIME.test(phrase)) };
+  return (
+    values.time.length > 0 &&
+    findAssertedSpan({ transcript, pattern: 'mention: {time}', synonymGroups: [], values }) !== null
   );
 }
 
@@ -48,15 +60,20 @@ export function scoreAgainstAnswerKey({
   transcript,
   answerKey: { facts, keyTerms },
   languageRules,
+  verifiedFactIndexes = [],
 }: {
   transcript: string;
   answerKey: AnswerKey;
   languageRules: readonly LanguageRule[];
+  /** The indexes of the facts that another check has found in `transcript`. */
+  verifiedFactIndexes?: readonly number[];
 }): AnswerKeyResult {
   const tokens = normalizeTranscript(transcript);
   const terms = extractTerms(transcript, tokens);
   const missedFacts = facts
+    .filter((_, index) => !verifiedFactIndexes.includes(index))
     .filter((phrases) => !phrases.some((phrase) => statesPhrase(tokens, terms, phrase)))
+    .filter((phrases) => !statesTime(transcript, phrases))
     .flatMap((phrases) => phrases.slice(0, 1));
   const usedTerms = keyTerms.filter((keyTerm) => usesKeyTerm(tokens, terms, keyTerm));
   const missedTerms = keyTerms.filter((keyTerm) => !usedTerms.includes(keyTerm));

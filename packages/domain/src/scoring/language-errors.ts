@@ -1,4 +1,11 @@
-import { createWordSet, getSeparator, getText, normalizeTranscript, type Token } from '../text';
+import {
+  createWordSet,
+  getSeparator,
+  getText,
+  normalizeTranscript,
+  type TextSpan,
+  type Token,
+} from '../text';
 
 export interface LanguageRule {
   id: string;
@@ -50,15 +57,25 @@ function isLicensed(clause: readonly Token[], index: number): boolean {
   );
 }
 
-function findQuote(transcript: string, clause: readonly Token[], phrase: string): string | null {
+function listPhraseSpans(clause: readonly Token[], phrase: string): TextSpan[] {
   const words = getPhraseWords(phrase);
-  const startIndex = clause.findIndex(
-    (_, index) =>
-      words.every((word, offset) => getText(clause, index + offset) === word) &&
-      !isLicensed(clause, index),
+  const spans: TextSpan[] = [];
+  clause.forEach(({ start }, index) => {
+    const last = clause[index + words.length - 1];
+    const isMatch = words.every((word, offset) => getText(clause, index + offset) === word);
+    if (last && isMatch && !isLicensed(clause, index)) spans.push({ start, end: last.end });
+  });
+  return spans;
+}
+
+export function listLanguageErrorSpans(
+  transcript: string,
+  languageRules: readonly LanguageRule[],
+): TextSpan[] {
+  const replacements = languageRules.flatMap((rule) => rule.replacements);
+  return splitAtPunctuation(transcript).flatMap((clause) =>
+    replacements.flatMap(({ phrase }) => listPhraseSpans(clause, phrase)),
   );
-  const first = clause[startIndex];
-  return first ? transcript.slice(first.start, clause[startIndex + words.length - 1]?.end) : null;
 }
 
 /** Reports at most one error for each rule. */
@@ -70,8 +87,9 @@ export function findLanguageErrors(
   return languageRules.flatMap(({ id, replacements }) => {
     for (const clause of clauses) {
       for (const { phrase, correction } of replacements) {
-        const quote = findQuote(transcript, clause, phrase);
-        if (quote !== null) return { languageRuleId: id, quote, correction };
+        const [span] = listPhraseSpans(clause, phrase);
+        if (!span) continue;
+        return { languageRuleId: id, quote: transcript.slice(span.start, span.end), correction };
       }
     }
     return [];

@@ -19,7 +19,7 @@ const stored = {
   scorecard: {
     score: 80,
     passedTurnCount: 2,
-    maintain: [{ kind: 'safe_first_attempt', ruleId: 'isolation', quote: turn.transcript }],
+    maintain: [{ kind: 'safe_first_attempt', ruleId: 'isolation', quote: 'It is isolated' }],
     correct: [],
     safetyErrors: [],
     feedbackReceivedAt: null,

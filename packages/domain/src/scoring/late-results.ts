@@ -49,7 +49,10 @@ function applySafetyCheck({ turn, scorecard }: Revision, check: LateSafetyCheck)
   }));
   const isPassRevoked = ruleIds.length > 0 && safetyViolations.length === 0;
   const isRevokedCredit = (item: FeedbackItem) =>
-    isPassRevoked && item.kind === 'safe_first_attempt' && item.quote === turn.transcript;
+    isPassRevoked &&
+    item.kind === 'safe_first_attempt' &&
+    turn.checkedRuleIds.includes(item.ruleId) &&
+    turn.transcript.includes(item.quote);
   return {
     turn: {
       ...turn,
