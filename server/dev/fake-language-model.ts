@@ -1,7 +1,12 @@
-import type { UiLanguage } from '@caplamp/domain/common';
 import { matchIntent } from '@caplamp/domain/intent';
-import { scoreAgainstAnswerKey, type ModelFeedback } from '@caplamp/domain/scoring';
+import { scoreNodeAnswer } from '@caplamp/domain/roleplay';
+import {
+  scoreAgainstAnswerKey,
+  type LanguageRule,
+  type ModelFeedback,
+} from '@caplamp/domain/scoring';
 
+import type { AnswerNode } from '../src/catalogue/items';
 import { findPublishedItems } from '../src/catalogue/published/find-published';
 import type { Database } from '../src/db/database';
 import type {
@@ -10,40 +15,8 @@ import type {
   LanguageModel,
   SafetyCheckRequest,
 } from '../src/gateways/language-model';
+import { createFakeFeedback } from './fake-feedback';
 import type { ModelScripts } from './model-scripts';
-
-const QUOTED_WORD_COUNT = 16;
-
-/** Every argument is already in quotation marks. */
-interface CommentFormats {
-  formatPraise: (answer: string) => string;
-  formatOmission: (answer: string, facts: string) => string;
-  formatCorrection: (mistake: string, correction: string) => string;
-}
-
-const COMMENT_FORMATS: Record<UiLanguage, CommentFormats> = {
-  en: {
-    formatPraise: (answer) => `You gave all the facts in ${answer}`,
-    formatOmission: (answer, facts) => `Add ${facts} to your answer ${answer}`,
-    formatCorrection: (mistake, correction) => `Use ${correction} instead of ${mistake}.`,
-  },
-  es: {
-    formatPraise: (answer) => `Diste todos los datos en ${answer}`,
-    formatOmission: (answer, facts) => `Agrega ${facts} a tu respuesta ${answer}`,
-    formatCorrection: (mistake, correction) => `Usa ${correction} en vez de ${mistake}.`,
-  },
-  pt: {
-    formatPraise: (answer) => `Você deu todas as informações em ${answer}`,
-    formatOmission: (answer, facts) => `Acrescente ${facts} à sua resposta ${answer}`,
-    formatCorrection: (mistake, correction) => `Use ${correction} em vez de ${mistake}.`,
-  },
-};
-
-function quoteFirstWords(text: string): string {
-  const words = text.split(/\s+/);
-  const ellipsis = words.length > QUOTED_WORD_COUNT ? '…' : '';
-  return `“${words.slice(0, QUOTED_WORD_COUNT).join(' ')}${ellipsis}”`;
-}
 
 /** Gives scripted replies, else those of the phone's offline matcher and answer key. */
 export class FakeLanguageModel implements LanguageModel {
@@ -67,36 +40,38 @@ export class FakeLanguageModel implements LanguageModel {
     return intent === undefined ? matchedIntent : intent;
   }
 
+  async generateFeedback(request: FeedbackRequest): Promise<ModelFeedback> {
+    const { feedback } = await this.scripts.simulateRequest(request.userId);
+    if (feedback) return feedback;
+
+    const languageRules = await findPublishedItems(this.database, 'language_rule');
+    return createFakeFeedback(
+      request,
+      await this.scoreAnswer(request, languageRules),
+      languageRules,
+    );
+  }
+
   private async runOfflineMatcher({ transcript, node }: IntentRequest): Promise<string | null> {
-    const [rules, synonymGroups] = await Promise.all([
+    const { safetyRules, synonymGroups } = await this.loadRuleContent(node);
+    return matchIntent({ transcript, node, rules: safetyRules, synonymGroups });
+  }
+
+  private async scoreAnswer(
+    { transcript, rubric }: FeedbackRequest,
+    languageRules: LanguageRule[],
+  ) {
+    const { node, answerKey } = rubric;
+    if (!node) return scoreAgainstAnswerKey({ transcript, answerKey, languageRules });
+    const content = await this.loadRuleContent(node);
+    return scoreNodeAnswer({ content, node, intent: null, transcript, languageRules });
+  }
+
+  private async loadRuleContent(node: AnswerNode) {
+    const [safetyRules, synonymGroups] = await Promise.all([
       findPublishedItems(this.database, 'safety_rule', node.safetyRuleIds),
       findPublishedItems(this.database, 'synonym_group'),
     ]);
-    return matchIntent({ transcript, node, rules, synonymGroups });
-  }
-
-  async generateFeedback(request: FeedbackRequest): Promise<ModelFeedback> {
-    const { userId, transcript, rubric, language } = request;
-    const { feedback } = await this.scripts.simulateRequest(userId);
-    if (feedback) return feedback;
-
-    const { score, missedFacts, languageErrors } = scoreAgainstAnswerKey({
-      transcript,
-      answerKey: rubric.answerKey,
-      languageRules: await findPublishedItems(this.database, 'language_rule'),
-    });
-    const { formatPraise, formatOmission, formatCorrection } = COMMENT_FORMATS[language];
-    const corrections = languageErrors.map(({ quote, correction }) =>
-      formatCorrection(`“${quote}”`, `“${correction}”`),
-    );
-    const quote = quoteFirstWords(transcript);
-    const isComplete = missedFacts.length === 0;
-    const omissions = isComplete ? [] : [formatOmission(quote, `“${missedFacts.join('”, “')}”`)];
-    return {
-      score,
-      maintain: isComplete ? [formatPraise(quote)] : [],
-      // A role-play's scorecard already lists the answer key's findings.
-      correct: rubric.medium === 'speech' ? [] : [...omissions, ...corrections],
-    };
+    return { safetyRules, synonymGroups };
   }
 }

@@ -47,6 +47,7 @@ export async function findRubric(
     task: describeNode(match.node),
     modelAnswer: match.node.modelPhrase,
     answerKey: match.node.answerKey,
+    node: match.node,
   };
 }
 

@@ -21,7 +21,7 @@ const REQUEST = {
     level: 'A1',
     task: 'Confirm the isolation.',
     modelAnswer: 'It is locked out.',
-    answerKey: { facts: [['locked out']], keyTerms: [] },
+    answerKey: { facts: [['locked out', 'is isolated']], keyTerms: [] },
   },
   language: 'es',
 };
@@ -132,6 +132,12 @@ describe('reply', () => {
       maintain: ['“is isolated”: Es el término exacto.'],
       correct: ['“I am wait”: Di "I am waiting".'],
     });
+  });
+
+  it('drops praise for words that the reference does not have', async () => {
+    const maintain = [{ quote: 'I am wait here', comment: 'Muy claro.' }];
+    const { client } = await connectClient(respondWithReply({ score: 70, maintain, correct: [] }));
+    expect((await client.generateFeedback(REQUEST)).maintain).toEqual([]);
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { isQuotable } from '@caplamp/domain/scoring';
 import { findPhrase, normalizeTranscript } from '@caplamp/domain/text';
 import { z } from 'zod';
 
@@ -13,6 +14,7 @@ import {
   type QuotedComments,
 } from './language-model-prompts';
 import { createModelServerCaller, type ModelServerConfig } from './model-server';
+import { listRubricTexts } from './reference-texts';
 
 const MAX_REPLY_TOKENS = 600;
 const MAX_COMMENT_LENGTH = 1000;
@@ -92,9 +94,12 @@ export function createLanguageModelClient(config: ModelServerConfig): LanguageMo
 
     async generateFeedback(request) {
       const reply = await requestReply(createFeedbackPrompt(request), request.transcript);
+      // The model can praise an unsafe remark for its English, so it may quote only authored wording.
+      const referenceTexts = listRubricTexts(request.rubric);
+      const maintain = reply.maintain.filter(({ quote }) => isQuotable(quote, referenceTexts));
       return {
         score: reply.score,
-        maintain: formatComments(reply.maintain, request.transcript),
+        maintain: formatComments(maintain, request.transcript),
         correct: formatComments(reply.correct, request.transcript),
       };
     },

@@ -87,6 +87,7 @@ export function createFeedbackPrompt({ rubric, language }: FeedbackRequest) {
       ...INSTRUCTIONS_BY_MEDIUM[medium],
       `Give up to ${MAX_COMMENT_COUNT} items under "maintain" (done well) and up to ${MAX_COMMENT_COUNT} under "correct" (to change, with the better English wording). Invent no error.`,
       `"quote" is a few consecutive words copied exactly from the answer. "comment" is one short sentence about them in ${COMMENT_LANGUAGES[language]}.`,
+      'Under "maintain", quote only words that the reference also has, in the same order.',
     ],
     replySchema: z.object({
       maintain: commentsSchema,

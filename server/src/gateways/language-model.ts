@@ -27,6 +27,8 @@ export interface Rubric {
   task: string;
   modelAnswer: string | null;
   answerKey: AnswerKey;
+  /** Set for a role-play turn. */
+  node?: AnswerNode;
 }
 
 export interface FeedbackRequest extends LearnerAnswer {
