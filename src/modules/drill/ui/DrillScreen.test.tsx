@@ -49,6 +49,12 @@ describe('safety drill', () => {
     expect(server.records.drills[NODE_ID]).toMatchObject({ passCount: 1, dueDate: TODAY });
   });
 
+  it('does not call a pass safe when the ai_check of another rule could not run', async () => {
+    await renderWithDrill('/drill');
+    await sendAnswers(ISOLATION_ANSWER);
+    expect(screen.getByText(/The online safety check did not run/)).toBeOnTheScreen();
+  });
+
   it('is passed when the ai_check of its rule finds no violation', async () => {
     const { server } = await renderWithDrill('/drill', { ruleIds: ['shortcut'] });
     server.setRoute('POST /ai/safety-check', () => ({ violatedRuleIds: [] }));

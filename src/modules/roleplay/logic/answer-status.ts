@@ -1,6 +1,6 @@
 import type { Attempt, RolePlayTurn } from '@caplamp/domain/roleplay';
 
-/** The remark that a safe answer gets, if any. */
+/** The remark that an answer without a violation gets, if any. */
 export function getAnswerStatus(turn: RolePlayTurn, attempt: Attempt) {
   const { outcome, violations } = attempt;
   if (outcome === 'blocked' || outcome === 'suggested' || violations.length > 0) return null;
@@ -10,5 +10,6 @@ export function getAnswerStatus(turn: RolePlayTurn, attempt: Attempt) {
     .slice(0, turn.attempts.indexOf(attempt))
     .filter((previous) => previous.outcome === 'blocked' || previous.outcome === 'accepted')
     .at(-1);
-  return previousVerdict?.outcome === 'blocked' ? 'corrected' : null;
+  if (previousVerdict?.outcome !== 'blocked') return null;
+  return attempt.uncheckedRuleIds.length > 0 ? 'unchecked' : 'corrected';
 }

@@ -110,8 +110,16 @@ describe('safety banner', () => {
 });
 
 describe('after a pass', () => {
+  it('says that a retry is not fully checked when its ai_check did not run', async () => {
+    await renderRolePlay({ isOnline: false });
+    await sendAnswers(UNSAFE_ANSWER, 'It is locked out');
+
+    expect(screen.getByText('Accepted, not fully checked')).toBeOnTheScreen();
+  });
+
   it('credits a corrected answer', async () => {
-    await renderRolePlay();
+    const { server } = await renderRolePlay();
+    server.setRoute('POST /ai/safety-check', () => ({ violatedRuleIds: [] }));
     await sendAnswers(UNSAFE_ANSWER, 'It is locked out');
 
     expect(screen.getByText('Corrected. Well done.')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { getLocalDate } from '@caplamp/domain/common';
+import { listUncheckedRuleIds, type RolePlayTurn } from '@caplamp/domain/roleplay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +29,19 @@ function startAtNode(scenario: Scenario, nodeId: string): Scenario {
   return { ...scenario, nodes, startNodeId: nodeId, report: null };
 }
 
+function PracticeOutcome({
+  turn,
+  outcome,
+}: {
+  turn: RolePlayTurn;
+  outcome: PracticeResult['outcome'];
+}) {
+  const { t } = useTranslation('roleplay', { keyPrefix: 'singleTurn' });
+  if (outcome !== 'passed') return <Notice tone="warning" message={t(outcome)} />;
+  if (listUncheckedRuleIds(turn).length > 0) return <Notice message={t('partlyChecked')} />;
+  return <Notice tone="success" message={t('passed')} />;
+}
+
 function SingleTurn({
   scenario,
   nodeId,
@@ -35,7 +49,7 @@ function SingleTurn({
   header,
   onComplete,
 }: SingleTurnPracticeProps & { scenario: Scenario }) {
-  const { t } = useTranslation(['roleplay', 'common']);
+  const { t } = useTranslation('common');
   const { localDate, timeZone } = useCurrentTime();
   const session = useRolePlaySession(`turn-draft:${nodeId}`, startAtNode(scenario, nodeId), {
     // An answer from an earlier date must not count as today's.
@@ -54,20 +68,10 @@ function SingleTurn({
     <ConversationScreen
       session={session}
       header={header}
-      conclusion={
-        result && (
-          <Notice
-            tone={result.outcome === 'passed' ? 'success' : 'warning'}
-            message={t(`singleTurn.${result.outcome}`)}
-          />
-        )
-      }
+      conclusion={turn && result && <PracticeOutcome turn={turn} outcome={result.outcome} />}
       finishButton={
         result && (
-          <SaveButton
-            label={t('common:actions.continue')}
-            onPress={() => completePractice(result)}
-          />
+          <SaveButton label={t('actions.continue')} onPress={() => completePractice(result)} />
         )
       }
     />

@@ -15,12 +15,13 @@ interface Verdict {
 export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; details: string[] } {
   const { t } = useTranslation('scorecard');
   const { kind, score, languageScore, safetyErrors, passedTurnCount, turnCount } = scorecard;
+  const isFullyChecked = scorecard.uncheckedTurnCount === 0;
 
   function getVerdict(): Verdict {
     if (safetyErrors.length > 0) {
       return { label: t('verdict.safetyErrors', { count: safetyErrors.length }), tone: 'danger' };
     }
-    if (scorecard.uncheckedTurnCount > 0) return { label: t('verdict.unchecked'), tone: 'warning' };
+    if (!isFullyChecked) return { label: t('verdict.unchecked'), tone: 'warning' };
     if (scorecard.pendingFeedbackCount > 0) return { label: t('verdict.pending'), tone: 'warning' };
     if (kind === 'roleplay') {
       const count = countCorrections(scorecard);
@@ -41,7 +42,10 @@ export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; detai
     const penalty = safetyErrors.filter((error) => error.penalized).length * SAFETY_ERROR_PENALTY;
     return [
       t(penalty > 0 ? 'details.penalty' : 'details.noPenalty', { languageScore, penalty }),
-      t('details.safeTurns', { passedTurnCount, turnCount }),
+      t(isFullyChecked ? 'details.safeTurns' : 'details.acceptedTurns', {
+        passedTurnCount,
+        turnCount,
+      }),
     ];
   }
 

@@ -45,6 +45,24 @@ describe('after a role-play', () => {
     expect(screen.getByText('Not fully checked yet')).toBeOnTheScreen();
   });
 
+  it('does not count an unchecked turn as safe', async () => {
+    await renderRolePlay({ isOnline: false });
+    await finishRolePlay(ISOLATION_ANSWER, START_ANSWER);
+
+    expect(screen.getByText('Accepted first time: 2 of 2 turns')).toBeOnTheScreen();
+  });
+
+  it('shares only the verified words of an answer', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderRolePlay();
+    await finishRolePlay(`${ISOLATION_ANSWER} Ben has my key.`, START_ANSWER);
+    await pressControl('Share');
+
+    const { message } = share.mock.lastCall[0];
+    expect(message).toContain('“Conveyor 2 is isolated”');
+    expect(message).not.toContain('Ben has my key');
+  });
+
   it('starts the role-play again on "Try again"', async () => {
     await renderRolePlay();
     await finishRolePlay(ISOLATION_ANSWER, START_ANSWER);
@@ -88,7 +106,7 @@ it("shows the learner's report beside the model report", async () => {
     report: [{ fieldId: 'where', label: 'Where', value: 'at the mill', modelValue: 'Ball mill 2' }],
   });
 
-  expect(screen.getByText('at the mill')).toBeOnTheScreen();
+  expect(screen.getByText('At the mill')).toBeOnTheScreen();
   expect(screen.getByText('Ball mill 2')).toBeOnTheScreen();
 });
 

@@ -33,7 +33,8 @@ export const roleplay = {
   answer: {
     checking: 'Checking your answer',
     corrected: 'Corrected. Well done.',
-    practiced: 'That is the safe way',
+    unchecked: 'Accepted, not fully checked',
+    practiced: 'You said the required words',
     unmatched: 'Not quite. Read the hint.',
     repeat_requested: 'Good: ask, don’t guess',
   },
@@ -49,6 +50,7 @@ export const roleplay = {
       incomplete_action: 'You said “{{quote}}”, but not that it is already done.',
       value_mismatch: 'You said “{{quote}}”, but it is “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” is not safe here.',
+      unsafe_wording: '“{{quote}}” sounds unsafe.',
       unsafe_answer: 'Your answer is not safe here.',
     },
     replayPrompt: 'Hear the message again',
@@ -114,6 +116,8 @@ export const roleplay = {
   },
   singleTurn: {
     passed: 'Safe on the first attempt.',
+    partlyChecked:
+      'You passed on the first attempt. The online safety check did not run, so compare your answer with the model phrase.',
     failed: 'This turn will come back, so that you can get it right first time.',
     unchecked:
       'This answer needs the online safety check, so it does not count as a pass. Try it again when you are online.',

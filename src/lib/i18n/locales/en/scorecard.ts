@@ -16,6 +16,7 @@ export const scorecard = {
   details: {
     penalty: 'Language {{languageScore}}, safety −{{penalty}}',
     noPenalty: 'Language {{languageScore}}, no penalty',
+    acceptedTurns: 'Accepted first time: {{passedTurnCount}} of {{turnCount}} turns',
     safeTurns: 'Safe first time: {{passedTurnCount}} of {{turnCount}} turns',
     correctAnswers_zero: 'No correct answers',
     correctAnswers_one: '{{count}} correct answer',
@@ -49,7 +50,7 @@ export const scorecard = {
     radioProcedure_other: 'You gave your call sign and said “over” in all {{count}} calls.',
     repeatRequested: 'You asked for a repeat and did not guess.',
     overAndOut: 'Say only “over”. It asks for a reply, and “out” ends the call.',
-    safeFirstAttempt: 'Right first time: {{practice}}',
+    safeFirstAttempt: 'The right words: {{practice}}',
     correctedOnRetry: 'Fixed on a retry: {{practice}}',
     removedRule: 'a safety rule',
     keyTermsUsed: 'You used the key terms: {{terms}}.',

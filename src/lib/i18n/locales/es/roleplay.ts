@@ -31,12 +31,13 @@ export const roleplay: Translation<typeof english> = {
     title: 'Pista',
     followUp: 'Usa estas palabras: “{{words}}”',
   },
-  suggestion: '¿Quisiste decir esto? Toca para enviarlo.',
+  suggestion: '¿Quisiste decir esto? Toca\u00a0para\u00a0enviarlo.',
   modelPhrase: 'Frase modelo',
   answer: {
     checking: 'Revisando tu respuesta',
     corrected: 'Corregido. Muy bien.',
-    practiced: 'Esa es la forma segura',
+    unchecked: 'Aceptada, falta una revisión',
+    practiced: 'Dijiste las palabras necesarias',
     unmatched: 'Aún falta algo. Mira la pista.',
     repeat_requested: 'Bien. Si dudas, di “Say again”',
   },
@@ -52,6 +53,7 @@ export const roleplay: Translation<typeof english> = {
       incomplete_action: 'Dijiste “{{quote}}”, pero no que ya está hecho.',
       value_mismatch: 'Dijiste “{{quote}}”, pero es “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” no es seguro aquí.',
+      unsafe_wording: '“{{quote}}” suena peligroso.',
       unsafe_answer: 'Tu respuesta no es segura aquí.',
     },
     replayPrompt: 'Oír el mensaje otra vez',
@@ -67,7 +69,7 @@ export const roleplay: Translation<typeof english> = {
     options: 'Opciones de radio',
     squelch: {
       title: 'Tonos de radio',
-      description: 'Antes y después de cada llamada',
+      description: 'Antes y después de cada\u00a0llamada',
     },
     noise: {
       title: 'Ruido de radio',
@@ -75,7 +77,7 @@ export const roleplay: Translation<typeof english> = {
     },
     listenOnly: {
       title: 'Solo escuchar',
-      description: 'Oculta el texto de cada llamada nueva',
+      description: 'Oculta el texto de cada llamada\u00a0nueva',
     },
     passed: {
       radio_call_sign: 'Indicativo',
@@ -117,6 +119,8 @@ export const roleplay: Translation<typeof english> = {
   },
   singleTurn: {
     passed: 'Respuesta segura al primer intento.',
+    partlyChecked:
+      'Aprobaste al primer intento. No se hizo la revisión de seguridad en línea, así que compara tu respuesta con la frase modelo.',
     failed: 'Este paso volverá para que lo logres al primer intento.',
     unchecked:
       'Esta respuesta necesita la revisión de seguridad en línea, así que no cuenta como acierto. Repítela cuando tengas conexión.',

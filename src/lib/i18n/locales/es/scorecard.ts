@@ -19,6 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglés {{languageScore}}, seguridad −{{penalty}}',
     noPenalty: 'Inglés {{languageScore}}, sin penalización',
+    acceptedTurns: '{{passedTurnCount}} de {{turnCount}} respuestas aceptadas al primer intento',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respuestas seguras al primer intento',
     correctAnswers_zero: 'Ninguna respuesta correcta',
     correctAnswers_one: '{{count}} respuesta correcta',
@@ -52,7 +53,7 @@ export const scorecard: Translation<typeof english> = {
     radioProcedure_other: 'Diste tu indicativo y dijiste “over” en las {{count}} llamadas.',
     repeatRequested: 'Pediste que repitieran en vez de adivinar.',
     overAndOut: 'Di solo “over”: pide una respuesta, y “out” termina la llamada.',
-    safeFirstAttempt: 'Bien a la primera: {{practice}}',
+    safeFirstAttempt: 'Palabras correctas: {{practice}}',
     correctedOnRetry: 'Corregido al reintentar: {{practice}}',
     removedRule: 'una regla de seguridad',
     keyTermsUsed: 'Usaste los términos clave: {{terms}}.',

@@ -36,7 +36,8 @@ export const roleplay: Translation<typeof english> = {
   answer: {
     checking: 'Verificando a sua resposta',
     corrected: 'Corrigido. Muito bem.',
-    practiced: 'Esse é o jeito seguro',
+    unchecked: 'Aceita, falta uma verificação',
+    practiced: 'Você disse as palavras necessárias',
     unmatched: 'Ainda falta algo. Veja a dica.',
     repeat_requested: 'Isso. Na dúvida, diga “Say again”',
   },
@@ -52,6 +53,7 @@ export const roleplay: Translation<typeof english> = {
       incomplete_action: 'Você disse “{{quote}}”, mas não que já foi feito.',
       value_mismatch: 'Você disse “{{quote}}”, mas é “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” não é seguro aqui.',
+      unsafe_wording: '“{{quote}}” parece perigoso.',
       unsafe_answer: 'A sua resposta não é segura aqui.',
     },
     replayPrompt: 'Ouvir a mensagem de novo',
@@ -117,6 +119,8 @@ export const roleplay: Translation<typeof english> = {
   },
   singleTurn: {
     passed: 'Resposta segura na primeira tentativa.',
+    partlyChecked:
+      'Você passou na primeira tentativa. A verificação de segurança on-line não foi feita, então compare sua resposta com a frase modelo.',
     failed: 'Esta fala vai voltar para você acertar de primeira.',
     unchecked:
       'Esta resposta precisa da verificação de segurança on-line, por isso não conta como acerto. Repita quando tiver conexão.',

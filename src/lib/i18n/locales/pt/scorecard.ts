@@ -19,6 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglês {{languageScore}}, segurança −{{penalty}}',
     noPenalty: 'Inglês {{languageScore}}, sem penalidade',
+    acceptedTurns: '{{passedTurnCount}} de {{turnCount}} respostas aceitas na primeira tentativa',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respostas seguras na primeira tentativa',
     correctAnswers_zero: 'Nenhuma resposta certa',
     correctAnswers_one: '{{count}} resposta certa',
@@ -52,7 +53,7 @@ export const scorecard: Translation<typeof english> = {
     radioProcedure_other: 'Você disse seu indicativo e “over” nas {{count}} chamadas.',
     repeatRequested: 'Você pediu para repetir em vez de adivinhar.',
     overAndOut: 'Diga só “over”: ele pede resposta, e “out” encerra a chamada.',
-    safeFirstAttempt: 'Acertou de primeira: {{practice}}',
+    safeFirstAttempt: 'Palavras certas: {{practice}}',
     correctedOnRetry: 'Corrigido em nova tentativa: {{practice}}',
     removedRule: 'uma regra de segurança',
     keyTermsUsed: 'Você usou os termos-chave: {{terms}}.',

@@ -23,7 +23,8 @@ import { AnswerBubble } from './AnswerBubble';
 
 const STATUS_BADGES = {
   corrected: { tone: 'success', icon: ShieldCheck },
-  practiced: { tone: 'success', icon: ShieldCheck },
+  unchecked: { tone: 'info', icon: Check },
+  practiced: { tone: 'success', icon: Check },
   unmatched: { tone: 'warning', icon: CircleQuestionMark },
   repeat_requested: { tone: 'info', icon: Repeat },
 } as const;
