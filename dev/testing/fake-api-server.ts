@@ -10,6 +10,9 @@ import type {
   SyncRequest,
   SyncResponse,
 } from '@/lib/api';
+import type { Clock } from '@/services';
+
+import { FakeClock } from '../services/fake-clock';
 
 /** Returns a `Response`, a JSON body, or nothing for status 204. */
 type RouteHandler = (request: Request) => unknown;
@@ -48,6 +51,7 @@ export class FakeApiServer {
   constructor(
     private readonly catalogueItems: CatalogueItem[] = [],
     public records: LearnerRecords = createEmptyRecords(),
+    public clock: Clock = new FakeClock(),
   ) {}
 
   setRoute(route: string, handler: RouteHandler): void {
@@ -75,6 +79,7 @@ export class FakeApiServer {
       cursor: this.appliedOperations.length,
       acknowledgedIds: operations.map(({ id }) => id),
       rejected: [],
+      serverTime: this.clock.getNow().toISOString(),
       changes: {
         ...records,
         cards: Object.values(records.cards),

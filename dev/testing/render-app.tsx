@@ -67,11 +67,15 @@ async function launchApp(services: Services, initialUrl: string) {
 /** Renders the whole app, with fake timers and services, by default for a signed-in A1 learner. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { url = '/', isSignedIn = true, isOnline = true, clock = new FakeClock() } = options;
-  const server = new FakeApiServer(options.catalogueItems, {
-    ...createEmptyRecords(),
-    profile: { ...TEST_PROFILE, timezone: clock.timeZone, ...options.profile },
-    ...options.records,
-  });
+  const server = new FakeApiServer(
+    options.catalogueItems,
+    {
+      ...createEmptyRecords(),
+      profile: { ...TEST_PROFILE, timezone: clock.timeZone, ...options.profile },
+      ...options.records,
+    },
+    clock,
+  );
   server.isReachable = isOnline;
   options.configureServer?.(server);
   const networkMonitor = new FakeNetworkMonitor(isOnline);

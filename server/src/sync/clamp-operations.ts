@@ -1,12 +1,10 @@
-import type { LocalDate, Timestamp } from '@caplamp/domain/common';
+import { getMaxLocalDate, type LocalDate, type Timestamp } from '@caplamp/domain/common';
 import type { Session } from '@caplamp/domain/scoring';
 
-import { getTimestamp, HOUR_MS } from '../clock';
+import { getTimestamp } from '../clock';
 import type { Queryable } from '../db/database';
 import type { SyncOperation } from '../routes/sync/schemas/operations';
 import { loadCurrentLocalDate } from './local-date';
-
-const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 function clampTimes(original: SyncOperation, arrivedAt: Timestamp): SyncOperation {
   const clampTime = (time: Timestamp) => (time > arrivedAt ? arrivedAt : time);
@@ -46,7 +44,7 @@ export async function clampOperations(
   const arrivedAt = getTimestamp();
   const operations = originals.map((operation) => clampTimes(operation, arrivedAt));
 
-  const maxDate = getTimestamp(MAX_UTC_OFFSET_MS).slice(0, 10);
+  const maxDate = getMaxLocalDate(arrivedAt);
   const hasFutureDate = (operation: SyncOperation) =>
     operation.localDate > maxDate || (operation.type === 'save_plan' && operation.date > maxDate);
   if (!operations.some(hasFutureDate)) return operations;

@@ -21,6 +21,8 @@ interface SyncSnapshot {
   settledIds: string[];
   rejectedCount: number;
   syncedAt: string | null;
+  /** Absent from a snapshot that an earlier version of the app stored. */
+  serverTime?: string;
 }
 
 interface OutboxEntry {
@@ -37,6 +39,8 @@ export interface UserState {
   rejectedCount: number;
   /** Null until the first sync on this phone. */
   syncedAt: string | null;
+  /** The server's clock at `syncedAt`, which is read from the phone's. */
+  serverTime: string | null;
 }
 
 interface UserStorageOptions {
@@ -73,9 +77,16 @@ export class UserStorage {
   }
 
   getState(): UserState {
-    const { cursor, rejectedCount, syncedAt } = this.snapshot;
+    const { cursor, rejectedCount, syncedAt, serverTime = null } = this.snapshot;
     const pendingOperations = this.outbox.map(({ value }) => value);
-    return { records: this.records, pendingOperations, cursor, rejectedCount, syncedAt };
+    return {
+      records: this.records,
+      pendingOperations,
+      cursor,
+      rejectedCount,
+      syncedAt,
+      serverTime,
+    };
   }
 
   getLocalValues(): Record<string, unknown> {
@@ -102,6 +113,7 @@ export class UserStorage {
         settledIds: [...response.acknowledgedIds, ...rejectedIds],
         rejectedCount: this.snapshot.rejectedCount + rejectedIds.length,
         syncedAt: this.options.clock.getNow().toISOString(),
+        serverTime: response.serverTime,
       });
     });
   }

@@ -5,6 +5,7 @@ export type LocalDate = string;
 export type Timestamp = string;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 
 export function addDaysToTimestamp(timestamp: Timestamp, dayCount: number): Timestamp {
   return new Date(Date.parse(timestamp) + dayCount * MILLISECONDS_PER_DAY).toISOString();
@@ -12,6 +13,11 @@ export function addDaysToTimestamp(timestamp: Timestamp, dayCount: number): Time
 
 export function addDaysToLocalDate(localDate: LocalDate, dayCount: number): LocalDate {
   return addDaysToTimestamp(`${localDate}T00:00:00.000Z`, dayCount).slice(0, 10);
+}
+
+/** The latest date that any time zone has reached at `timestamp`. */
+export function getMaxLocalDate(timestamp: Timestamp): LocalDate {
+  return new Date(Date.parse(timestamp) + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
 /** Constructing a formatter costs far more than using one, most of all in Hermes. */

@@ -25,6 +25,10 @@ const syncActiveDates = (...dates) =>
   learner.syncOperations(dates.map((date) => createTaskCompletion(`${date}T12:00:00.000Z`)));
 const createPlan = (date, tasks = []) => createOperation({ type: 'save_plan', date, tasks });
 
+it("returns the server's time", async () => {
+  expect((await learner.syncOperations([])).serverTime).toBe(ARRIVAL_TIME);
+});
+
 describe('streak', () => {
   it('keeps lastActiveDate when the learner travels west into the previous date', async () => {
     await syncActiveDates('2027-01-09', '2027-01-10', '2027-01-11');

@@ -1,3 +1,4 @@
+import { getTimestamp } from '../../clock';
 import type { AppDependencies } from '../../dependencies';
 import { formatValidationError } from '../../http/errors';
 import { createRouter } from '../../http/openapi';
@@ -26,7 +27,10 @@ export function createSyncRouter({ database }: AppDependencies) {
     const { operations, rejected } = parseOperations(body.operations);
     const { cursor, changes } = await syncRecords(database, userId, body.cursor, operations);
     const acknowledgedIds = operations.map(({ id }) => id);
-    return context.json({ cursor, acknowledgedIds, rejected, changes }, 200);
+    return context.json(
+      { cursor, acknowledgedIds, rejected, changes, serverTime: getTimestamp() },
+      200,
+    );
   });
 
   return router;

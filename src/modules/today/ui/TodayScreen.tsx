@@ -5,6 +5,7 @@ import { useLearnerRecords } from '@/lib/learner';
 import { useDueCards } from '@/modules/review';
 
 import { useDailyPlan } from '../data/use-daily-plan';
+import { FutureDateNotice } from './FutureDateNotice';
 import { LateFeedbackCard } from './LateFeedbackCard';
 import { NoLevelState } from './NoLevelState';
 import { PlacementInvitation } from './PlacementInvitation';
@@ -34,6 +35,7 @@ export function TodayScreen() {
   return (
     <Screen>
       <StreakHero />
+      <FutureDateNotice />
       <ResumeCards tasks={tasks} />
       <LateFeedbackCard />
       <PlanSection tasks={tasks} dueCardCount={dueCardCount} />

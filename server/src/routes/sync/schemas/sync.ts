@@ -1,6 +1,7 @@
 import { MAX_SYNC_BATCH_SIZE } from '@caplamp/domain/common';
 import { z } from '@hono/zod-openapi';
 
+import { timestampSchema } from './common';
 import { operationSchema } from './operations';
 import { recordChangesSchema } from './records';
 
@@ -25,5 +26,7 @@ export const syncResponseSchema = z
     /** Invalid operations, by their index in the request. A resend would fail again. */
     rejected: z.array(z.object({ index: z.int(), message: z.string() })),
     changes: recordChangesSchema,
+    /** Lets a phone detect that its date is in the future. */
+    serverTime: timestampSchema,
   })
   .openapi('SyncResponse');

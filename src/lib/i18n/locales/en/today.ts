@@ -31,6 +31,11 @@ export const today = {
   },
   cardsTitle: 'Your cards',
   resume: 'Continue: {{title}}',
+  futureDate: {
+    title: 'Check your phone’s date',
+    message:
+      'Your phone’s date is in the future, so finished tasks and your streak may not show here. Your work is saved under the real date. Turn on automatic date and time in your phone’s settings.',
+  },
   feedbackArrived: 'Your feedback has arrived',
   finished: {
     title: 'Shift complete, {{displayName}}!',

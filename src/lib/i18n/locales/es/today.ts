@@ -34,6 +34,11 @@ export const today: Translation<typeof english> = {
   },
   cardsTitle: 'Tus tarjetas',
   resume: 'Continuar: {{title}}',
+  futureDate: {
+    title: 'Revisa la fecha de tu teléfono',
+    message:
+      'La fecha de tu teléfono está adelantada, así que puede que no veas aquí tus tareas terminadas ni tu racha. Tu trabajo se guarda con la fecha real. Activa la fecha y hora automáticas en los ajustes del teléfono.',
+  },
   feedbackArrived: 'Llegaron tus comentarios',
   finished: {
     title: '¡Turno completo, {{displayName}}!',

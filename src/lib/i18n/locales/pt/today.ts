@@ -34,6 +34,11 @@ export const today: Translation<typeof english> = {
   },
   cardsTitle: 'Seus cartões',
   resume: 'Continuar: {{title}}',
+  futureDate: {
+    title: 'Confira a data do seu celular',
+    message:
+      'A data do seu celular está adiantada, então as tarefas concluídas e sua sequência podem não aparecer aqui. Seu trabalho fica salvo com a data real. Ative a data e hora automáticas nas configurações do celular.',
+  },
   feedbackArrived: 'Seu feedback chegou',
   finished: {
     title: 'Turno concluído, {{displayName}}!',
