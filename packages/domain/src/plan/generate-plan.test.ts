@@ -21,14 +21,21 @@ const CATALOGUE = {
       settings: ['open_pit'],
     })),
   ),
-  vocabSets: [{ id: 'haul-road', level: 'A2', settings: ['open_pit'], items: [{ id: 'berm' }] }],
+  vocabSets: [
+    { id: 'haul-road', level: 'A2', settings: ['open_pit'], items: [{ id: 'berm', term: 'berm' }] },
+  ],
 };
 const DUE_CARDS = { berm: { ...createCard('berm', NOW), state: 'review' } };
 const PLACEMENT_SCORES = { vocabulary: 10, grammar: 80, listening: 40, speaking: null };
 
-function generatePlan({ placementScores = null, ...overrides } = {}) {
+function generatePlan({
+  placementScores = null,
+  settings = ['open_pit'],
+  catalogue = CATALOGUE,
+  ...overrides
+} = {}) {
   const emptyRecords = createEmptyRecords();
-  const profile = { ...emptyRecords.profile, settings: ['open_pit'], placementScores };
+  const profile = { ...emptyRecords.profile, settings, placementScores };
   const records = { ...emptyRecords, profile, ...overrides };
   return generateDailyPlan({
     userId: 'user-1',
@@ -36,7 +43,7 @@ function generatePlan({ placementScores = null, ...overrides } = {}) {
     date: '2027-03-10',
     now: NOW,
     records,
-    catalogue: CATALOGUE,
+    catalogue,
   });
 }
 
@@ -50,6 +57,10 @@ function getTaskTypes(plan) {
 
 function createPreviousPlans(type, ...refIds) {
   return { '2027-03-09': { date: '2027-03-09', tasks: refIds.map((refId) => ({ type, refId })) } };
+}
+
+function createResult(bestScore, date = '2027-03-02') {
+  return { bestScore, lastSafetyErrorCount: 0, lastCompletedAt: `${date}T10:00:00.000Z` };
 }
 
 describe('tasks', () => {
@@ -88,10 +99,36 @@ describe('role-play', () => {
     expect(getRefId(generatePlan(), 'roleplay')).toBe('pit-a2');
   });
 
-  it("differs from yesterday's", () => {
-    expect(
-      getRefId(generatePlan({ plans: createPreviousPlans('roleplay', 'pit-a2') }), 'roleplay'),
-    ).toBe('pit-b1');
+  it('differs from the one completed yesterday', () => {
+    const plans = createPreviousPlans('roleplay', 'pit-a2');
+    const itemResults = { 'pit-a2': createResult(80, '2027-03-09') };
+    expect(getRefId(generatePlan({ plans, itemResults }), 'roleplay')).toBe('pit-b1');
+  });
+
+  it("stays at the learner's level while yesterday's is unseen", () => {
+    const plans = createPreviousPlans('roleplay', 'pit-a2');
+    expect(getRefId(generatePlan({ plans }), 'roleplay')).toBe('pit-a2');
+  });
+
+  it("is an unseen one in another of the learner's settings before a repeat", () => {
+    const plan = generatePlan({
+      settings: ['open_pit', 'plant'],
+      itemResults: { 'pit-a2': createResult(50) },
+    });
+    expect(getRefId(plan, 'roleplay')).toBe('plant-a2');
+  });
+
+  it.each([
+    [89, 'pit-a2'],
+    [90, 'plant-a2'],
+  ])('with an oldest score of %i and a weaker, newer one is %s', (bestScore, expected) => {
+    const itemResults = {
+      'pit-a2': createResult(bestScore, '2027-03-01'),
+      'plant-a2': createResult(75, '2027-03-02'),
+      'pit-b1': createResult(75, '2027-03-03'),
+    };
+    const plan = generatePlan({ settings: ['open_pit', 'plant'], itemResults });
+    expect(getRefId(plan, 'roleplay')).toBe(expected);
   });
 
   it('is never locked, even when every other scenario is recent', () => {
@@ -131,10 +168,52 @@ describe('lesson', () => {
     ).toBe('grammar-A2');
   });
 
+  it("is an unseen one before the weakest skill's is repeated", () => {
+    const plan = generatePlan({
+      placementScores: PLACEMENT_SCORES,
+      itemResults: { 'listening-A2': createResult(60) },
+    });
+    expect(getRefId(plan, 'lesson')).toBe('reading-A2');
+  });
+
   it('rotates to an unmeasured skill after the weakest', () => {
     const plans = createPreviousPlans('lesson', 'listening-A2');
     expect(getRefId(generatePlan({ placementScores: PLACEMENT_SCORES, plans }), 'lesson')).toBe(
       'reading-A2',
     );
+  });
+});
+
+describe('vocabulary set', () => {
+  const vocabSets = [
+    ['berm', 'A2'],
+    ['haul truck', 'A2'],
+    ['misfire', 'B1'],
+  ].map(([term, level]) => ({
+    id: term,
+    level,
+    settings: ['open_pit'],
+    items: [{ id: term, term }],
+  }));
+
+  function selectSetId(modelPhrase) {
+    const scenarios = [
+      { ...CATALOGUE.scenarios[0], nodes: [{ promptText: 'Report.', modelPhrase }] },
+    ];
+    return getRefId(
+      generatePlan({ catalogue: { ...CATALOGUE, scenarios, vocabSets } }),
+      'vocabulary',
+    );
+  }
+
+  it.each([
+    ['The berm is low.', 'berm'],
+    ['Two haul trucks are waiting.', 'haul truck'],
+  ])('shares a term with the role-play phrase "%s"', (modelPhrase, expected) => {
+    expect(selectSetId(modelPhrase)).toBe(expected);
+  });
+
+  it('does not move up a level for a shared term', () => {
+    expect(selectSetId('We have a misfire.')).not.toBe('misfire');
   });
 });

@@ -12,6 +12,7 @@ import {
 import { isDrillDue } from '../drill';
 import type { LearnerRecords } from '../learner/records';
 import { selectDueCards } from '../srs';
+import { createSharedTermCounter, type ScenarioTexts } from './shared-terms';
 import { sortSkillsByPriority } from './skill-priority';
 import type { DailyPlan, Task } from './tasks';
 
@@ -19,6 +20,7 @@ const MIN_TASK_COUNT = 3;
 /** An item planned or completed within this many days is chosen last. */
 const RECENT_DAY_COUNT = 3;
 const MIN_PASSING_SCORE = 70;
+const MIN_MASTERED_SCORE = 90;
 
 interface PlanItem {
   id: string;
@@ -26,9 +28,12 @@ interface PlanItem {
 }
 
 interface PlanCatalogue {
-  scenarios: readonly (PlanItem & { setting: WorkSetting })[];
+  scenarios: readonly (PlanItem & ScenarioTexts & { setting: WorkSetting })[];
   lessons: readonly (PlanItem & { skill: LessonSkill; settings: WorkSetting[] })[];
-  vocabSets: readonly (PlanItem & { settings: WorkSetting[]; items: { id: string }[] })[];
+  vocabSets: readonly (PlanItem & {
+    settings: WorkSetting[];
+    items: { id: string; term: string }[];
+  })[];
 }
 
 interface PlanInput {
@@ -59,26 +64,53 @@ function rankRecentItems({ records, date }: PlanInput): Map<string | null, numbe
   return ranksByRefId;
 }
 
-/** Orders by recent use, `getPriority`, oldest completion, nearest level, then user and date. */
+function getLevelDistance(item: PlanItem, { level }: PlanInput): number {
+  return Math.abs(getLevelDifference(item.level, level));
+}
+
+function isMastered(item: PlanItem, input: PlanInput): boolean {
+  const bestScore = input.records.itemResults[item.id]?.bestScore ?? 0;
+  return bestScore >= MIN_MASTERED_SCORE && !isFailed(item, input);
+}
+
+interface SelectionOptions<Item> {
+  isSeen?: (item: Item) => boolean;
+  getPriority?: (item: Item) => SortKey;
+}
+
+/**
+ * An unseen item at the learner's level is first. A mastered item is last while its level or the
+ * learner's has one that is not. Then: recent use, `getPriority`, oldest completion, nearest level,
+ * and a hash of user and date.
+ */
 function selectItem<Item extends PlanItem>(
   items: readonly Item[],
   input: PlanInput,
-  getPriority: (item: Item) => number = () => 0,
+  {
+    isSeen = (item) => item.id in input.records.itemResults,
+    getPriority = () => [],
+  }: SelectionOptions<Item> = {},
 ): Item | undefined {
   const recencyRanks = rankRecentItems(input);
-  const candidates = items
-    .filter((item) => !isLevelLocked(item.level, input.level))
-    .map((item) => {
-      const lastCompletedAt = input.records.itemResults[item.id]?.lastCompletedAt;
-      const sortKey = [
-        recencyRanks.get(item.id) ?? 0,
-        getPriority(item),
-        lastCompletedAt ? Date.parse(lastCompletedAt) : 0,
-        Math.abs(getLevelDifference(item.level, input.level)),
-        hashText(`${input.userId}:${input.date}:${item.id}`),
-      ];
-      return { item, sortKey };
-    });
+  const unlockedItems = items.filter((item) => !isLevelLocked(item.level, input.level));
+  const unmasteredLevels = new Set(
+    unlockedItems.filter((item) => !isMastered(item, input)).map(({ level }) => level),
+  );
+  const candidates = unlockedItems.map((item) => {
+    const lastCompletedAt = input.records.itemResults[item.id]?.lastCompletedAt;
+    const hasWeakerAlternative =
+      unmasteredLevels.has(item.level) || unmasteredLevels.has(input.level);
+    const sortKey = [
+      item.level === input.level && !isSeen(item) ? 0 : 1,
+      isMastered(item, input) && hasWeakerAlternative ? 1 : 0,
+      recencyRanks.get(item.id) ?? 0,
+      ...getPriority(item),
+      lastCompletedAt ? Date.parse(lastCompletedAt) : 0,
+      getLevelDistance(item, input),
+      hashText(`${input.userId}:${input.date}:${item.id}`),
+    ];
+    return { item, sortKey };
+  });
   return candidates.sort((first, second) => compareSortKeys(first.sortKey, second.sortKey))[0]
     ?.item;
 }
@@ -104,7 +136,9 @@ function selectScenario(input: PlanInput) {
   );
   if (!scenariosUpToLevel.some((scenario) => isFailed(scenario, input)))
     return selectItem(scenarios, input);
-  return selectItem(scenariosUpToLevel, input, (scenario) => (isFailed(scenario, input) ? 0 : 1));
+  return selectItem(scenariosUpToLevel, input, {
+    getPriority: (scenario) => [isFailed(scenario, input) ? 0 : 1],
+  });
 }
 
 function selectLesson(input: PlanInput) {
@@ -113,14 +147,22 @@ function selectLesson(input: PlanInput) {
   const lessons = input.catalogue.lessons.filter(
     (lesson) => lesson.level === input.level && matchesWorkSettings(lesson.settings, input),
   );
-  return selectItem(lessons, input, (lesson) => skills.indexOf(lesson.skill));
+  return selectItem(lessons, input, { getPriority: (lesson) => [skills.indexOf(lesson.skill)] });
 }
 
-function selectVocabSet(input: PlanInput) {
+function selectVocabSet(input: PlanInput, scenario: ScenarioTexts | undefined) {
   const vocabSets = input.catalogue.vocabSets.filter((vocabSet) =>
     matchesWorkSettings(vocabSet.settings, input),
   );
-  return selectItem(vocabSets, input, (vocabSet) => Number(isSetInReview(vocabSet, input)));
+  const countSharedTerms = createSharedTermCounter(scenario?.nodes ?? []);
+  return selectItem(vocabSets, input, {
+    isSeen: (vocabSet) => isSetInReview(vocabSet, input),
+    getPriority: (vocabSet) => [
+      Number(isSetInReview(vocabSet, input)),
+      getLevelDistance(vocabSet, input),
+      -countSharedTerms(vocabSet.items),
+    ],
+  });
 }
 
 function isSetInReview(vocabSet: { items: { id: string }[] }, { records }: PlanInput): boolean {
@@ -133,7 +175,7 @@ export function generateDailyPlan(input: PlanInput): DailyPlan {
   const cards = Object.values(records.cards);
   const scenario = selectScenario(input);
   const lesson = selectLesson(input);
-  const vocabSet = selectVocabSet(input);
+  const vocabSet = selectVocabSet(input, scenario);
   const tasks: Task[] = [];
 
   if (scenario) tasks.push({ type: 'roleplay', refId: scenario.id });
