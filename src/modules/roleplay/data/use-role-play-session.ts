@@ -18,6 +18,7 @@ import { useServices } from '@/services';
 
 import { selectRolePlayContent, type RolePlayDraft } from '../logic/role-play-content';
 import { requestFeedback, requestModelVerdict } from './model-requests';
+import { useUnsentAnswer } from './use-unsent-answer';
 
 /** Lets a new prompt render and scroll into view first. */
 const RULE_COMPILATION_DELAY_MS = 600;
@@ -55,6 +56,7 @@ export function useRolePlaySession(
       }),
     };
   });
+  const unsentAnswer = useUnsentAnswer(draftName, draft.state);
   const [pendingTranscript, setPendingTranscript] = useState<string | null>(null);
   const [feedbackRequestCount, setFeedbackRequestCount] = useState(0);
   const latestState = useRef(draft.state);
@@ -128,5 +130,13 @@ export function useRolePlaySession(
   }
 
   const isFeedbackPending = feedbackRequestCount > 0;
-  return { draft, pendingTranscript, isFeedbackPending, dispatch, submitAnswer, deleteDraft };
+  return {
+    draft,
+    unsentAnswer,
+    pendingTranscript,
+    isFeedbackPending,
+    dispatch,
+    submitAnswer,
+    deleteDraft,
+  };
 }

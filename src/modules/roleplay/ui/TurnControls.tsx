@@ -40,6 +40,8 @@ export function TurnControls({ session, assistance, onAssistanceChange }: TurnCo
       {/* The composer stays mounted, because it holds the choice of voice or keyboard. */}
       <View style={{ display: offersPractice ? 'none' : 'flex' }}>
         <AnswerComposer
+          initialText={session.unsentAnswer.text}
+          onTextChange={session.unsentAnswer.saveText}
           isRetry={phase === 'blocked'}
           onHint={isPracticing ? undefined : () => onAssistanceChange(assistance ? null : 'hint')}
           onSubmit={session.submitAnswer}

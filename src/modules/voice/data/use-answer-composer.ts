@@ -6,7 +6,7 @@ import { triggerHaptic } from '@/services';
 
 import {
   composeAnswer,
-  INITIAL_COMPOSER_STATE,
+  createComposerState,
   reduceComposer,
   type ComposedAnswer,
 } from '../logic/composer-state';
@@ -16,8 +16,11 @@ import { useVoiceCapture } from './use-voice-capture';
 /** Why the microphone cannot be offered. */
 export type VoiceBlocker = 'microphone_denied' | 'offline';
 
-export function useAnswerComposer(onSubmit: (answer: ComposedAnswer) => Promise<void>) {
-  const [state, dispatch] = useReducer(reduceComposer, INITIAL_COMPOSER_STATE);
+export function useAnswerComposer(
+  onSubmit: (answer: ComposedAnswer) => Promise<void>,
+  initialText: string,
+) {
+  const [state, dispatch] = useReducer(reduceComposer, initialText, createComposerState);
   const permission = useMicrophonePermission();
   const isOnline = useIsOnline();
   // A second tap can arrive before the render that disables Send.

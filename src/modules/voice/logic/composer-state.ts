@@ -27,7 +27,7 @@ export type ComposerEvent =
   | { type: 'text_changed'; text: string }
   | { type: 'submit_failed'; error: SubmitError };
 
-export const INITIAL_COMPOSER_STATE: ComposerState = {
+const INITIAL_COMPOSER_STATE: ComposerState = {
   view: 'microphone',
   text: '',
   spokenAnswer: null,
@@ -35,6 +35,10 @@ export const INITIAL_COMPOSER_STATE: ComposerState = {
   error: null,
   isSubmitting: false,
 };
+
+export function createComposerState(text: string): ComposerState {
+  return text === '' ? INITIAL_COMPOSER_STATE : { ...INITIAL_COMPOSER_STATE, view: 'text', text };
+}
 
 function applyCaptureOutcome(state: ComposerState, outcome: CaptureOutcome): ComposerState {
   switch (outcome.kind) {

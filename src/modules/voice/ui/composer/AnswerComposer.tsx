@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+
 import { useAnswerComposer } from '../../data/use-answer-composer';
 import type { ComposedAnswer } from '../../logic/composer-state';
 import { MicrophonePanel } from './MicrophonePanel';
@@ -10,15 +12,29 @@ interface AnswerComposerProps {
   onHint?: () => void;
   /** The learner is repeating a turn. */
   isRetry?: boolean;
+  initialText?: string;
+  /** Receives the unsent text, typed or transcribed. */
+  onTextChange?: (text: string) => void;
 }
 
 /** Takes an answer by voice or keyboard. It belongs in the footer of a `Screen`. */
-export function AnswerComposer({ onSubmit, onHint, isRetry = false }: AnswerComposerProps) {
-  const composer = useAnswerComposer(onSubmit);
+export function AnswerComposer({
+  onSubmit,
+  onHint,
+  isRetry = false,
+  initialText = '',
+  onTextChange,
+}: AnswerComposerProps) {
+  const composer = useAnswerComposer(onSubmit, initialText);
   const { state, capture, voiceBlocker } = composer;
   const panelProps = { composer, onHint, isBusy: state.isSubmitting };
   // A lost connection must not remove the button from under a finger that is holding it.
   const isVoiceBlocked = voiceBlocker !== null && capture.phase === 'idle';
+
+  const reportText = useEffectEvent((text: string) => onTextChange?.(text));
+  useEffect(() => {
+    reportText(state.text);
+  }, [state.text]);
 
   if (state.view === 'transcript') return <TranscriptPanel {...panelProps} />;
   if (state.view === 'text' || isVoiceBlocked) return <TextPanel {...panelProps} />;
