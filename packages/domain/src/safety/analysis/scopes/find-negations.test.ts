@@ -62,3 +62,7 @@ it.each([
 it('reads "no" after a broken-off order as a reply', () => {
   expect(isAccepted('okay fire no stop', createRequiredRule('stop'))).toBe(true);
 });
+
+it('cancels a prohibition that is itself negated', () => {
+  expect(isAccepted("It's not impossible to enter.", rule)).toBe(false);
+});

@@ -25,7 +25,9 @@ function isSecondNegation(clause: readonly Word[], index: number): boolean {
 /** Whether the negator at `index` cancels an earlier one. A learner's "not see nothing" does not. */
 function cancelsNegation(clause: readonly Word[], index: number): boolean {
   const text = getText(clause, index);
-  if (PROHIBITIVE_WORDS.has(text)) return false;
+  // "It is not impossible to drive" permits the act. A learner's "no is dangerous drive" may not.
+  if (PROHIBITIVE_WORDS.has(text))
+    return getText(clause, index - 2) === 'is' && getText(clause, index - 1) === 'not';
   if (text === 'not' && isSecondNegation(clause, index)) return true;
   return !FUNCTION_WORDS.has(text) || text === 'without' || getText(clause, index - 1) === 'mean';
 }
