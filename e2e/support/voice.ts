@@ -1,1 +1,0 @@
-export { setModelScript } from './model-script';
