@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 
 import { readChangesSince } from '../../catalogue/published/read-revisions';
 import type { Database } from '../../db/database';
@@ -7,13 +7,10 @@ import type { Database } from '../../db/database';
 /** In order of preference. */
 export const SNAPSHOT_ENCODINGS = ['br', 'gzip'] as const;
 
-/** The first phone after each edit waits for this. Quality 11 takes three times as long for 2% less. */
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
-
 async function compressSnapshot(database: Database, cursor: string) {
   const json = JSON.stringify({ ...(await readChangesSince(database, null)), cursor });
   const [brotliBody, gzipBody] = await Promise.all([
-    promisify(brotliCompress)(json, BROTLI_OPTIONS),
+    promisify(brotliCompress)(json),
     promisify(gzip)(json),
   ]);
   return { br: brotliBody, gzip: gzipBody };
