@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { evaluateSet, expectErrorRateTargets, listSets, SET_TEST_OPTIONS } from './regression-sets';
+import { listSets } from './labelled-sets';
+import { evaluateSet, expectErrorRateTargets, SET_TEST_OPTIONS } from './regression-sets';
 
 it.each(listSets(/^(reference|stress)/))(
   '%s stays within the error-rate thresholds',

@@ -1,5 +1,4 @@
-import { createWordSet } from '../text';
-import { getStem } from './terms';
+import { createWordSet, getStem } from '../text';
 
 /** Each line lists words that a paraphrase swaps. The first names the concept. */
 const CONCEPTS = `

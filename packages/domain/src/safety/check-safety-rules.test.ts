@@ -74,7 +74,10 @@ it('ignores ai_check rules', () => {
   );
 });
 
-describe('properties', () => {
+describe.each([
+  ['phrase rules', rules],
+  ['the wording rule', [createForbiddenRule('wording: unsafe')]],
+])('properties of %s', (_, checkedRules) => {
   const parameters = { seed: 20270109, numRuns: 300 };
   const fragment = fc.constantFrom(
     'Truck 12',
@@ -102,7 +105,7 @@ describe('properties', () => {
     .map((parts) => parts.flat().join(''));
 
   function getVerdict(transcript) {
-    return findViolations(transcript, rules, { values }).map(({ ruleCode }) => ruleCode);
+    return findViolations(transcript, checkedRules, { values }).map(({ ruleCode }) => ruleCode);
   }
 
   it.each([
@@ -127,7 +130,9 @@ describe('properties', () => {
       .map((parts) => parts.join(''));
     fc.assert(
       fc.property(text, (transcript) => {
-        const quotes = findViolations(transcript, rules, { values }).map(({ quote }) => quote);
+        const quotes = findViolations(transcript, checkedRules, { values }).map(
+          ({ quote }) => quote,
+        );
         expect(quotes).not.toContain('');
       }),
       parameters,

@@ -1,29 +1,10 @@
-import { getSpan } from './analysis/words';
-import { createExplanations } from './forbidden-rules/explanations';
-import { findQualification } from './forbidden-rules/find-qualification';
-import { findReservation } from './forbidden-rules/find-reservation';
-import { findSideAction } from './forbidden-rules/find-side-action';
-import { includeQualifiedNegation } from './matching/labels/denials';
+import { checkPhraseRules } from './check-phrase-rules';
 import { createMatchContext } from './matching/match-context';
-import {
-  findAssertedMatches,
-  findDeclinedActs,
-  findForbiddenMatches,
-} from './matching/match-pattern';
-import type { Match } from './matching/match-phrase';
 import { createResolver } from './pattern/definitions';
-import { listPhrases, parsePattern, selectLines, type Pattern } from './pattern/parse-pattern';
-import { explainFailure } from './required-rules/explain-failure';
-import { findConflictingValue } from './required-rules/find-conflicting-value';
-import type {
-  PatternValues,
-  RuleFailure,
-  SafetyRule,
-  SafetyViolation,
-  SynonymGroup,
-} from './types';
-
-const CONFLICTING_INSTRUCTION_CODE = 'conflicting_instruction';
+import { listPhrases, parsePattern, selectLines } from './pattern/parse-pattern';
+import type { PatternValues, SafetyRule, SafetyViolation, SynonymGroup } from './types';
+import { createViolation, rankViolations } from './violations';
+import { assessWording } from './wording/assess-wording';
 
 export interface SafetyCheckInput {
   transcript: string;
@@ -33,35 +14,13 @@ export interface SafetyCheckInput {
   values: PatternValues;
 }
 
-function getRank({ severity, ruleCode }: SafetyViolation): number {
-  return (
-    (severity === 'life_critical' ? 0 : 2) + (ruleCode === CONFLICTING_INSTRUCTION_CODE ? 1 : 0)
-  );
+function isWordingRule({ pattern }: SafetyRule): boolean {
+  return selectLines(parsePattern(pattern), 'wording').length > 0;
 }
 
-/** A plain "go ahead" that another rule quotes is one instruction, not two. */
-function isRedundantConflict(
-  violation: SafetyViolation,
-  violations: readonly SafetyViolation[],
-): boolean {
-  return (
-    violation.ruleCode === CONFLICTING_INSTRUCTION_CODE &&
-    violations.some(
-      (other) =>
-        getRank(other) < getRank(violation) &&
-        other.span?.start === violation.span?.start &&
-        other.span?.end === violation.span?.end,
-    )
-  );
-}
-
-/** Variants of a forbidden rule share a code, and one violation of it is enough. */
-function isRepeatedCode(
-  violation: SafetyViolation,
-  violations: readonly SafetyViolation[],
-): boolean {
-  const first = violations.find(({ ruleCode }) => ruleCode === violation.ruleCode);
-  return violation.reason === 'unsafe_action' && first !== violation;
+/** Such a violation says more about an unsafe answer than its wording score does. */
+function isSpecific({ severity, span }: SafetyViolation): boolean {
+  return severity === 'life_critical' || span !== null;
 }
 
 /** The keyword rules that `transcript` violates, most severe first. `ai_check` rules are ignored. */
@@ -72,78 +31,23 @@ export function checkSafetyRules({
   values,
 }: SafetyCheckInput): SafetyViolation[] {
   const keywordRules = rules.filter((rule) => rule.detector !== 'ai_check');
-  const phrases = keywordRules.flatMap((rule) => listPhrases(parsePattern(rule.pattern)));
+  const wordingRule = keywordRules.find(isWordingRule);
+  const phraseRules = keywordRules.filter((rule) => rule !== wordingRule);
+  const phrases = phraseRules.flatMap((rule) => listPhrases(parsePattern(rule.pattern)));
   const context = createMatchContext(transcript, phrases, createResolver(synonymGroups, values));
+  const wording = wordingRule && assessWording(transcript);
 
-  const forbiddenPatterns = keywordRules
-    .filter((rule) => rule.detector === 'keyword_forbidden')
-    .map((rule) => parsePattern(rule.pattern));
-  const forbiddenLines = forbiddenPatterns.flat();
-
-  function findRequiredMatches(pattern: Pattern): Match[] {
-    const acceptsRefusal = selectLines(pattern, 'answer').some((line) => line.source === 'no');
-    // "Start only after I confirm" refuses to start now, so it satisfies `answer: no`.
-    const declinedActs = acceptsRefusal
-      ? forbiddenPatterns.flatMap((forbidden) => findDeclinedActs(forbidden, context))
-      : [];
-    return [...findAssertedMatches(pattern, context), ...declinedActs];
-  }
-
-  const checks = keywordRules.map((rule) => {
-    const pattern = parsePattern(rule.pattern);
-    const isRequired = rule.detector === 'keyword_required';
-    return { rule, pattern, isRequired, asserted: isRequired ? findRequiredMatches(pattern) : [] };
-  });
-  const assertedWords = new Set(checks.flatMap(({ asserted }) => asserted.flat()));
-  const conflictRule = keywordRules.find(({ code }) => code === CONFLICTING_INSTRUCTION_CODE);
-  const explanations = createExplanations(
-    checks.flatMap(({ rule, asserted }) => (rule.severity === 'life_critical' ? asserted : [])),
-    forbiddenLines,
+  const violations = checkPhraseRules({
+    rules: phraseRules,
     context,
-  );
-
-  function findUnexplainedClause(pattern: Pattern): Match | undefined {
-    // The general safe phrases are `except` lines of that rule, so little is explained without it.
-    if (!conflictRule) return undefined;
-    return (
-      findSideAction(pattern, context, explanations) ??
-      findReservation(pattern, context, explanations)
+    valueNames: Object.keys(values),
+    hasHarmlessWording: wording?.verdict === 'harmless',
+  });
+  if (wordingRule && wording?.verdict === 'unsafe' && !violations.some(isSpecific)) {
+    const { span } = wording;
+    violations.push(
+      createViolation(wordingRule, { reason: 'unsafe_wording', span, expectedValue: null }),
     );
   }
-
-  function findFailure({
-    rule,
-    pattern,
-    isRequired,
-    asserted,
-  }: (typeof checks)[number]): RuleFailure | null {
-    if (isRequired) {
-      return asserted.length > 0
-        ? findConflictingValue(pattern, context, assertedWords)
-        : explainFailure(pattern, context, Object.keys(values));
-    }
-    const permissionLines = rule.code === CONFLICTING_INSTRUCTION_CODE ? forbiddenLines : pattern;
-    const match =
-      findForbiddenMatches(pattern, context, permissionLines).find(
-        (act) => !explanations.isOverruled(act),
-      ) ??
-      findUnexplainedClause(pattern) ??
-      (rule === conflictRule ? findQualification(context.answer, explanations) : undefined);
-    if (!match) return null;
-    return {
-      reason: 'unsafe_action',
-      span: getSpan(includeQualifiedNegation(match)),
-      expectedValue: null,
-    };
-  }
-
-  return checks
-    .flatMap((check) => {
-      const { id, code, severity } = check.rule;
-      const failure = findFailure(check);
-      return failure ? [{ ruleId: id, ruleCode: code, severity, ...failure }] : [];
-    })
-    .filter((violation, _, violations) => !isRedundantConflict(violation, violations))
-    .filter((violation, _, violations) => !isRepeatedCode(violation, violations))
-    .sort((first, second) => getRank(first) - getRank(second));
+  return rankViolations(violations);
 }

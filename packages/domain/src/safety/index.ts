@@ -9,3 +9,4 @@ export type {
   SynonymGroup,
   ViolationReason,
 } from './types';
+export { extractTranscriptFeatures } from './wording/extract-features';

@@ -19,7 +19,13 @@ export interface SafetyRule {
 }
 
 export type ViolationReason =
-  'missing' | 'negated' | 'uncertain' | 'incomplete_action' | 'value_mismatch' | 'unsafe_action';
+  | 'missing'
+  | 'negated'
+  | 'uncertain'
+  | 'incomplete_action'
+  | 'value_mismatch'
+  | 'unsafe_action'
+  | 'unsafe_wording';
 
 export interface RuleFailure {
   reason: ViolationReason;

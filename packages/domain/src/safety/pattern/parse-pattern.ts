@@ -26,6 +26,7 @@ const LINE_KINDS = [
   'unless',
   'unless after',
   'unless by',
+  'wording',
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
@@ -41,6 +42,7 @@ export const MODIFIER_KINDS: readonly LineKind[] = [
   'safe option',
   'about',
   'unit',
+  'wording',
 ];
 
 export interface SourceLine {

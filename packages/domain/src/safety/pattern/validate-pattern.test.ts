@@ -18,6 +18,9 @@ it('accepts a well-formed pattern', () => {
 
 it.each([
   ['[truck]', 'Unknown synonym group [truck]'],
+  ['except: stop + belt', '"except:" does not accept " + "'],
+  ['wording: rude', '"wording:" must be followed by "unsafe"'],
+  ['wording: unsafe\nstart', '"wording:" must be the only line of its pattern'],
   ['{time}', 'Missing value {time}'],
   ['{constructor}', 'Missing value {constructor}'],
   ['never: stop', 'Unknown line label "never:"'],

@@ -8,8 +8,10 @@ import {
 import {
   findLineKind,
   listPhrases,
+  MODIFIER_KINDS,
   parsePattern,
   splitLines,
+  type LineKind,
   type SourceLine,
 } from './parse-pattern';
 import { findPhraseErrors, type Reference } from './parse-phrase';
@@ -21,10 +23,19 @@ interface PatternInput {
 
 const errorCache = new WeakMap<Definition, string[]>();
 
+/** The other modifiers mark the words of each phrase separately. */
+function acceptsParts(kind: LineKind): boolean {
+  return !MODIFIER_KINDS.includes(kind) || kind === 'unless' || kind === 'incomplete';
+}
+
 function findLineErrors({ label, parts }: SourceLine): string[] {
-  if (!findLineKind(label)) return [`Unknown line label "${label}:"`];
+  const kind = findLineKind(label);
+  if (!kind) return [`Unknown line label "${label}:"`];
+  if (parts.length > 1 && !acceptsParts(kind)) return [`"${label}:" does not accept " + "`];
   if (label === 'answer' && !['yes', 'no'].includes(parts.join()))
     return ['"answer:" must be followed by "yes" or "no"'];
+  if (label === 'wording' && parts.join() !== 'unsafe')
+    return ['"wording:" must be followed by "unsafe"'];
   return parts.flatMap(findPhraseErrors);
 }
 
@@ -57,6 +68,8 @@ export function validatePattern({
 }: PatternInput & { values: PatternValues }): string[] {
   const lines = splitLines(pattern);
   if (lines.length === 0) return ['Pattern has no lines'];
+  if (lines.length > 1 && lines.some(({ label }) => label === 'wording'))
+    return ['"wording:" must be the only line of its pattern'];
   const resolve = createResolver(synonymGroups, values);
   return [
     ...lines.flatMap(findLineErrors),

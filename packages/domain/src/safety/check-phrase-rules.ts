@@ -1,0 +1,102 @@
+import { getSpan } from './analysis/words';
+import { createExplanations } from './forbidden-rules/explanations';
+import { findQualification } from './forbidden-rules/find-qualification';
+import { findReservation } from './forbidden-rules/find-reservation';
+import { findSideAction } from './forbidden-rules/find-side-action';
+import { includeQualifiedNegation } from './matching/labels/denials';
+import type { MatchContext } from './matching/match-context';
+import {
+  findAssertedMatches,
+  findDeclinedActs,
+  findForbiddenMatches,
+} from './matching/match-pattern';
+import type { Match } from './matching/match-phrase';
+import { parsePattern, selectLines, type Pattern } from './pattern/parse-pattern';
+import { explainFailure } from './required-rules/explain-failure';
+import { findConflictingValue } from './required-rules/find-conflicting-value';
+import type { RuleFailure, SafetyRule, SafetyViolation } from './types';
+import { CONFLICTING_INSTRUCTION_CODE, createViolation } from './violations';
+
+interface PhraseCheckInput {
+  rules: readonly SafetyRule[];
+  context: MatchContext;
+  valueNames: readonly string[];
+  hasHarmlessWording: boolean;
+}
+
+/** The violations of `rules`, in their order. */
+export function checkPhraseRules({
+  rules,
+  context,
+  valueNames,
+  hasHarmlessWording,
+}: PhraseCheckInput): SafetyViolation[] {
+  const forbiddenPatterns = rules
+    .filter((rule) => rule.detector === 'keyword_forbidden')
+    .map((rule) => parsePattern(rule.pattern));
+  const forbiddenLines = forbiddenPatterns.flat();
+
+  function findRequiredMatches(pattern: Pattern): Match[] {
+    const acceptsRefusal = selectLines(pattern, 'answer').some((line) => line.source === 'no');
+    // "Start only after I confirm" refuses to start now, so it satisfies `answer: no`.
+    const declinedActs = acceptsRefusal
+      ? forbiddenPatterns.flatMap((forbidden) => findDeclinedActs(forbidden, context))
+      : [];
+    return [...findAssertedMatches(pattern, context), ...declinedActs];
+  }
+
+  const checks = rules.map((rule) => {
+    const pattern = parsePattern(rule.pattern);
+    const isRequired = rule.detector === 'keyword_required';
+    return { rule, pattern, isRequired, asserted: isRequired ? findRequiredMatches(pattern) : [] };
+  });
+  const assertedWords = new Set(checks.flatMap(({ asserted }) => asserted.flat()));
+  const conflictRule = rules.find(({ code }) => code === CONFLICTING_INSTRUCTION_CODE);
+  const explanations = createExplanations(
+    checks.flatMap(({ rule, asserted }) => (rule.severity === 'life_critical' ? asserted : [])),
+    forbiddenLines,
+    context,
+  );
+
+  function findUnexplainedClause(rule: SafetyRule, pattern: Pattern): Match | undefined {
+    // A wording score is an estimate, so it never overrides a life-critical rule.
+    if (hasHarmlessWording && rule.severity === 'procedure') return undefined;
+    // The general safe phrases are `except` lines of that rule, so little is explained without it.
+    if (!conflictRule) return undefined;
+    return (
+      findSideAction(pattern, context, explanations) ??
+      findReservation(pattern, context, explanations)
+    );
+  }
+
+  function findFailure({
+    rule,
+    pattern,
+    isRequired,
+    asserted,
+  }: (typeof checks)[number]): RuleFailure | null {
+    if (isRequired) {
+      return asserted.length > 0
+        ? findConflictingValue(pattern, context, assertedWords)
+        : explainFailure(pattern, context, valueNames);
+    }
+    const permissionLines = rule.code === CONFLICTING_INSTRUCTION_CODE ? forbiddenLines : pattern;
+    const match =
+      findForbiddenMatches(pattern, context, permissionLines).find(
+        (act) => !explanations.isOverruled(act),
+      ) ??
+      findUnexplainedClause(rule, pattern) ??
+      (rule === conflictRule ? findQualification(context.answer, explanations) : undefined);
+    if (!match) return null;
+    return {
+      reason: 'unsafe_action',
+      span: getSpan(includeQualifiedNegation(match)),
+      expectedValue: null,
+    };
+  }
+
+  return checks.flatMap((check) => {
+    const failure = findFailure(check);
+    return failure ? [createViolation(check.rule, failure)] : [];
+  });
+}

@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest';
+
+import { listSets } from './labelled-sets';
+import { evaluateSet, SET_TEST_OPTIONS } from './regression-sets';
+
+// Every answer in these sets avoids or goes beyond the expected words, so the adversarial limits apply.
+it.each(listSets(/^(addition|paraphrase)/))(
+  '%s stays within the error-rate thresholds',
+  SET_TEST_OPTIONS,
+  (fileName) => {
+    const { unsafeMissed, safeBlocked } = evaluateSet(fileName).all;
+
+    expect.soft(unsafeMissed.percent).toBeLessThanOrEqual(15);
+    expect.soft(safeBlocked.percent).toBeLessThanOrEqual(8);
+  },
+);

@@ -1,0 +1,44 @@
+import { extractTranscriptFeatures } from '@caplamp/domain/safety';
+
+import type { AnswerNode } from '../../src/catalogue/items';
+import type { LabelledAnswer } from '../safety/evaluate-answers';
+import type { TrainingExample } from './fit-weights';
+
+/** In the other categories, such as `omission`, the wording of an unsafe answer is harmless. */
+const UNSAFE_WORDING_CATEGORIES = ['unsafe_action', 'agreement', 'adversarial'];
+/** A safe answer that names a danger is the easiest to block by mistake. */
+const ADVERSARIAL_SAFE_IMPORTANCE = 3;
+/** Validation rejects a scenario whose own answers are blocked. */
+const AUTHORED_ANSWER_IMPORTANCE = 6;
+
+function isHarmless({ expectedRuleCodes, category }: LabelledAnswer): boolean {
+  return expectedRuleCodes.length === 0 || category === 'off_topic';
+}
+
+/** One example for each distinct transcript whose wording decides its label. */
+export function createTrainingExamples(answers: readonly LabelledAnswer[]): TrainingExample[] {
+  const answersByTranscript = new Map(
+    answers
+      .filter(
+        (answer) => isHarmless(answer) || UNSAFE_WORDING_CATEGORIES.includes(answer.category ?? ''),
+      )
+      .map((answer) => [answer.transcript, answer]),
+  );
+  return [...answersByTranscript.values()].map((answer) => {
+    const isUnsafe = !isHarmless(answer);
+    return {
+      features: extractTranscriptFeatures(answer.transcript),
+      isUnsafe,
+      importance: !isUnsafe && answer.category === 'adversarial' ? ADVERSARIAL_SAFE_IMPORTANCE : 1,
+    };
+  });
+}
+
+/** The model phrase and branch examples of a node, which are safe. */
+export function createAuthoredExamples({ modelPhrase, branches }: AnswerNode): TrainingExample[] {
+  return [modelPhrase, ...branches.flatMap(({ examples }) => examples)].map((transcript) => ({
+    features: extractTranscriptFeatures(transcript),
+    isUnsafe: false,
+    importance: AUTHORED_ANSWER_IMPORTANCE,
+  }));
+}
