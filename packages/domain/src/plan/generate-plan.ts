@@ -147,7 +147,11 @@ function selectLesson(input: PlanInput) {
   const lessons = input.catalogue.lessons.filter(
     (lesson) => lesson.level === input.level && matchesWorkSettings(lesson.settings, input),
   );
-  return selectItem(lessons, input, { getPriority: (lesson) => [skills.indexOf(lesson.skill)] });
+  return selectItem(lessons, input, {
+    // The weakest skill outranks a new lesson in another skill until its own lessons are mastered.
+    isSeen: (lesson) => isMastered(lesson, input),
+    getPriority: (lesson) => [skills.indexOf(lesson.skill)],
+  });
 }
 
 function selectVocabSet(input: PlanInput, scenario: ScenarioTexts | undefined) {
