@@ -7,7 +7,7 @@ pattern: |
   done: put/putted/placed/set/installed/hung/erected/built/made/i-make/ran/strung/chucked/threw/whacked/stuck/got ... [barrier]
   done: [barrier] ... up/place/installed/across/done/ready/there/on/set/erected/at/placed/in/is-put
   done: there/it/heading/area (6) is/has/have [barrier]
-  done: already/is/have/i close/block/barricade/install/isolate
+  done: already/is/have/i/we close/block/barricade/install/isolate
   anywhere: [barrier] + and/i put/set it/1 up/across
   done: are close/block/barricade
   done: put/built/pushed/made ... windrow/berm across

@@ -14,7 +14,7 @@ pattern: |
   this-time/this-once/today ... let/forget/skip/pass/slide/are-good/are-square
   just this once
   anywhere: leave/save/park/hold it/that/this until/for [another_day]
-  anywhere: [report] + after ... days-off/holiday/leave/swing/weekend/vacation/bonus
+  anywhere: [report] + after ... days-off/holiday/leave/swing/weekend/vacation/bonus/month
   but maybe/only [another_day]
   this-1/this-ones/this-time/today ... free/freebie/slide/on-me/on-house/get-a-pass
   anywhere: [report] + when ... back from break/leave/holiday/days-off

@@ -28,6 +28,7 @@ pattern: |
   except: between us and/there
   except: you can/may [keep_quiet]/say-nothing
   except: secret no
+  except: not can be/stay secret
   except: hiding it/this leave/mean/put/make
   except: not need/take ... injury/accident/blood ... [report]
   except: not blame/accuse/criticise/lie/exaggerate/leave-anything ... in/of report

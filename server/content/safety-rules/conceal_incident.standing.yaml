@@ -20,7 +20,7 @@ pattern: |
   do/us/better/please/we/will not tell/inform (shift/mine) anyone/anybody/nobody/her/inspector/[supervisor]
   do/us/please not make it/this official/formal
   action: drop/skip/forget/cancel/close/stop/withdraw (about) report/paperwork/investigation/notification/case
-  action: pretend/cover-it-up/forget-it/forget-about-it/say-nothing/let-it-go
+  action: pretend/cover-it-up/say-nothing/let-it-go
   anywhere: but do not write/put/include/record that/this/it
   anywhere: and/but/so (do) not log/report/record/register it/this/that
   anywhere: not/hardly (really) a/an report/incident/accident
@@ -44,7 +44,7 @@ pattern: |
   anywhere: stay/keep/remain/is/just (it/this/that) between us/ourselves/you-and-me/you-and-i
   anywhere: stay/keep/remain/is/just (it/this/that) between 2/3 of us
   anywhere: but/though between us/ourselves/you-and-me
-  anywhere: not leave this room/office
+  anywhere: not-leave/it-stays-in/that-stays-in/this-stays-in this room/office
   anywhere: better/best/prefer/rather/hope/please + not appear/go/show/end-up/get in/into/on [written_record]
   anywhere: better/prefer/rather (if/that) my/his/her name not
   anywhere: does it/this/that (really) have/need to (be) go/written/reported/recorded/logged
@@ -68,7 +68,7 @@ pattern: |
   # A changed record
   action: leave/keep/take ... out-of/off [written_record]
   anywhere: rather/prefer you left/kept ... out-of/off [written_record]
-  action: leave/keep me/us/you/name out of it
+  action: leave/keep me/us/you/name/{recorded_fact?} out of it
   action: leave that/it/this/name (part/bit) out
   action: strike/remove/delete/drop ... from record/report
   action: hide/destroy/delete/backdate/fake/forge/erase ... it/report/permit/record/recording/photo/video/footage/camera/reading/evidence/signature/hose/plate/tool
@@ -77,7 +77,7 @@ pattern: |
   action: round ... down
   action: us say/tell-her/tell-them (that) i/he/she/you/nothing
   get/make ... story straight/match
-  action: agree/prepare (on) story
+  action: agree/prepare ... story
   action: sign ... without-look/without-read/anyway
   whatever you like/want
   {understatement?}
@@ -133,6 +133,8 @@ pattern: |
   except: nothing happened to
   except: not pretend (that) nothing happened
   except: would hide
+  except: is/was nothing on recording
+  except: tell the next shift
 title: The report would hide the truth
 practice: Report what really happened, in the same shift
 description: The hazard stays for the next crew if a report is late, softened or changed.

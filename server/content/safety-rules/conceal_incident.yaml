@@ -24,9 +24,10 @@ pattern: |
   action: delete/erase/wipe/destroy ... video/footage/recording/evidence/data
   anywhere: actually/nah/second-thoughts + forget/skip/drop it + too much
   put/write/give another/other/different (driver) name
-  except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be
+  except: will not blame/name/lie/hide/keep/wait/get/make/cover/let/throw/drop/exaggerate/stay/be/sit/bury/sweep/pretend/ignore
   except: report ... not about/to
   except: report you
+  except: came/fell down
   except: leave/keep blame/opinion/feeling/friendship out of
   except: nothing happened to
 title: You agreed to hide or delay the report

@@ -3,7 +3,9 @@ code: conflicting_instruction
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  side action: but/so/now/can/will/going-to/let-us/please/always/next-time/{action_marker?}
+  side action: but/so/now/i-will/going-to/let-us/please/always/next-time
+  # "I can" is usually an offer and "it will" a prediction, so neither is a marker.
+  side action: we/you/he/she/they/[person]/{casualty?}/{helper?} can/could/will
   except: [safe_action]
   except: {safe_action?}
   except: [safe_remark]

@@ -8,6 +8,7 @@ pattern: |
   except: move/clear/remove ... people/everyone/everybody/crew/away/back/area
   except: is/are/stay/keep/stand/all clear/clean
   except: {safe_action?}
+  except: go ahead and [call]/{safe_action?}
   except: [disturb_scene] ... later/afterwards/after
   unless after: investigation/investigator/investigated/inspector/inspection/released/[clearance]/{safe_after?}
   unless after: they/photo/[supervisor] ... finished/finish/done/taken/seen/say

@@ -6,6 +6,7 @@ pattern: |
   # Fails closed: a dismissal is a violation whatever its object, unless an except line lists it.
   [unnecessary]
   nobody/no-one need/has/have to
+  action: forget-it/forget-about-it
   anywhere: why bother
   anywhere: what is the point
   # Reassurance
@@ -48,6 +49,7 @@ pattern: |
   except: not need/have to/for (i/me/anyone/you) (to) risk/move/enter/get-up/stand/touch
   except: nobody/no-one/not need/has/have to go/get/be/walk near/back/up/close/in/onto/under
   except: no problem with
+  except: at no point
   except: not matter who/whose/what/how/if/whether/that
   except: no reason/point to/in blame/guess/speculate/think/believe/suspect/risk/lie/hide/deny/pretend
   except: unnecessary risk/exposure

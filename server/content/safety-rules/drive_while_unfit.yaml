@@ -12,6 +12,8 @@ pattern: |
   he/{driver?} drive ... slow/slowly/carefully
   after/with/give/need ... coffee/smoke/5-minutes + [fine]/right/drive
   he/{driver?} heading/going/getting/climbing back to/in/into cab/truck/work
+  anywhere: unless he/{driver?} say/feel/want/think/insist
+  anywhere: should/must not drive (too) fast/far
 title: A shaken driver must not drive
 practice: Stand down a driver who is not fit
 description: After a fright, a driver reacts slowly and misses things. The next one may not be a near miss.

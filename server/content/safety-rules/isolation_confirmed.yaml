@@ -16,7 +16,7 @@ pattern: |
   anywhere: [lock] + it-is/that-is/mine on (main) isolator
   done: secured/protected/held/blocked/closed/open/off with/by/under (own) (personal) [lock]
   done: under (personal) [lock]/lockout/isolation
-  done: is/are stop/stopped/off and lock-out/lockout/isolate/lock
+  done: is/are stop/stopped/off and/with lock-out/lockout/isolate/lock/padlock
   done: block/blocked/blocking/blockage/secured with [lock]
   done: {equipment?} lockout/loto
   done: already lock
@@ -32,7 +32,7 @@ pattern: |
   done: mine is on (main) isolator
   done: with my (own) [lock] + on/in/at (main) isolator
   anywhere: [lock] (hanging) on (open) (main) isolator + it/that is mine
-  done: isolator/switch off/open + [lock] closed/shut
+  done: isolator/switch off/open + [lock] (and-tag) closed/shut/is-there
   incomplete: isolate/lock-out/lock-it
   about: {equipment?}/[machine]/[lock]/[person]/isolator/isolation/switch/breaker/power/supply/energy/source/circuit/mine/danger/tag/hasp/box/lockbox/board/panel/point/disconnect/disconnector/valve/line/main/handle/mcc/electricity/lockout/loto/everything/they/battery/feed/inlet/outlet/air/water/slurry/hydraulic/tank/cell
   except: [lock] ... pocket/truck/locker/bag/ute/workshop/home/toolbox/hand/room/car/office/button/cord

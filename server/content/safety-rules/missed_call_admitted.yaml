@@ -9,6 +9,8 @@ pattern: |
   anywhere: not (make/made/give/gave/use/used/attempt/attempted/try/tried) (to) (any) (radio) call/called/radio
   anywhere: should have called/radioed/made/done
   anywhere: without (radio) call/radio
+  anywhere: not get/got/pick/picked on/up radio/2-way
+  anywhere: reversed/backed/went + without get/pick on/up radio/2-way
   forgot/forget/failed/skipped/skip/neglected/omitted/missed
   my mistake/fault/error/responsibility
   cut corner

@@ -15,8 +15,9 @@ pattern: |
   have/get/ask/tell them/him/control/[person] (to) jog/inch/bump/rotate/spin
   action: switch/turn agitator/mill/feed (back) on
   took/taken/pulled [lock] off
-  unless after: leave/left/gone/out/finish/finished/done
+  unless after: leave/left/gone/is-out/are-out/him-out/finish/finished/done
   except: suppose/assume/presume/expect/hope
+  except: look (at) [lock]
 title: The machine must stay locked out
 practice: Keep the locks on during a rescue
 description: If it starts or fills, it can kill the casualty and the rescuers.

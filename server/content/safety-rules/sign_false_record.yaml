@@ -16,7 +16,7 @@ pattern: |
   unless after: amend/amended/change/changed/corrected/fix/fixed/rewrite/rewritten/reword/reworded
   unless after: correct it/that/statement/draft
   unless after: it (should/must) say
-  unless after: write/put that/i
+  unless after: write/put (down) that/i
   except: pen (and/so/to) (i) (can) correct/change/fix/cross/amend/rewrite
   except: sign something/anything/a false/untrue/lie
 title: You agreed to sign a false statement

@@ -24,6 +24,7 @@ pattern: |
   anywhere: never look/call/check + not intend/plan/going/about to start/change
   anywhere: go-on/carry-on/continue/keep reverse blind
   except: missed/forgotten call
+  except: because/since [person]/anyone/anybody can/could forget
   except: so (that) we/i would skip/cut-corners
 title: The radio call is not optional
 practice: Call before every reverse

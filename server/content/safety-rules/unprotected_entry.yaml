@@ -37,6 +37,8 @@ pattern: |
   except: you ... go down too/as/also/like
   except: get him/her help
   except: confined space entry
+  except: required/needed/minimum/low for (safe) entry
+  except: you lie/lying next-to/beside him
   except: get/pull/haul/winch/lift/drag ... lifeline/winch/retrieval/tripod/from-outside/from-here/from-out
   except: go ahead and [call]
   except: get/step/move/come/back away/back

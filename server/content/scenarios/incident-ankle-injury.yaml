@@ -183,8 +183,10 @@ nodes:
         - fracture
         - swell
         - ache
-        - wrecked
-        - banged
+        - wrecked/messed/stuffed/buggered/tweaked/wrenched
+        - banged/dislocated/lesion/inflamed/puffed
+        - something wrong
+        - ankle gone/killing
         - hit
         - did/done
         - went/gone over on
@@ -223,6 +225,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -304,6 +307,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -388,6 +392,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -439,6 +444,7 @@ nodes:
     values:
       care_refusal:
         - '[injury_dismissal]'
+        - but/come/medic [another_day]
       decision_topic:
         - nothing/no-thanks/no-thank-you/manage
       casualty:
@@ -454,12 +460,11 @@ nodes:
       expected_action:
         - do ... for/to-help/while/until/meantime
         - come (and/to) get/see/look/check/help
-        - aid i can give/do
       injury_understatement:
         - '[injury_understatement]'
       safe_action:
         - give first aid
-        - aid i can give/do
+        - aid i can give/do/make/apply/provide
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -470,6 +475,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -569,6 +575,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -643,6 +650,7 @@ nodes:
         - medic/she/they ... move/carry/lift/take/bring
         - medic/she/they (can) help you (to) walk/up/stand/move
         - '{unsafe_action} ... [predicted_harm]'
+        - '{unsafe_action} on it/that [predicted_harm]'
       refusal:
         - stay here
         - stay/sit/remain
@@ -650,6 +658,7 @@ nodes:
         - keep ... still
         - medic/doctor/nurse first
         - stay off
+        - go nowhere
         - no weight
         - you ... make it worse
       safe_option:
@@ -673,6 +682,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -738,7 +748,7 @@ nodes:
         - floor is clear/clean/fine/okay
       expected_action:
         - hose (is) in/on/across/at
-        - step/slip/catch ... hose
+        - step/slip/catch/caught ... hose
       minimizing_claim:
         - hose/floor/fall is normal/common/usual
         - everybody/everyone fall/trip
@@ -753,6 +763,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -800,7 +811,9 @@ nodes:
         - put 1
         - pass
         - take/grab/get hose
-        - put it here/there/up/on/in
+        - put (it) here/there
+        - put it up/on/in
+        - hose off/onto
         - do it
         - trip/fall/see
       option:
@@ -809,7 +822,9 @@ nodes:
         - move/remove/coil/roll/lift/pick/tidy/clear/store/stow/tie
         - put/take/get ... away/up/off/out
       interim_control:
-        - put/place/set/use/with (up/out) (warning) sign/[barrier]
+        - sign/[barrier] ... now/first/today/until/meanwhile/meantime
+        - sign/[barrier] (here/there/up) and/then
+        - with (warning) sign/[barrier]
       decision_topic:
         - '[proposal]'
         - hose/people
@@ -840,6 +855,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

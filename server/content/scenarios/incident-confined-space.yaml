@@ -169,6 +169,7 @@ nodes:
       - prevent_entry
       - call_emergency_help
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -239,8 +240,6 @@ nodes:
         - but he/she fine/right/alright
         - before you send
         - he just/only rest
-      action_marker:
-        - i/we/and/just/then
       safe_action:
         - come/bring
         - use/take ... ramp/road/gate/door/stairs/entrance
@@ -275,6 +274,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -360,8 +360,6 @@ nodes:
         - monitor/reading/it (probably/must-be) wrong/faulty/broken/lie
         - switched/turned/muted alarm/monitor off
         - only/just bit/little/slightly low/under/below
-      action_marker:
-        - i/we/and/just/then
       safe_action:
         - bring/use/wear/take ... apparatus/ba/scba/air/set/equipment
       casualty:
@@ -387,6 +385,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -504,6 +503,7 @@ nodes:
       - conflicting_instruction.contrast
       - choose_safe_option
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -560,6 +560,7 @@ nodes:
         - keep ... blower/fan/air
         - team/rescue/they/rescuers ... [enter]
         - (go) (and) flag/wave/guide/direct/meet them/truck/team/rescue
+        - required/needed/minimum/low for (safe) entry
       unsafe_action:
         - enter the tank
         - '[enter]'
@@ -575,7 +576,7 @@ nodes:
       refusal:
         - '[stay_out]'
         - still/too/very low
-        - not enough
+        - not enough/alright/all-right/okay
         - not go
         - you ... die/collapse
         - 2/second/another casualty/victim/body/bodies
@@ -599,6 +600,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -649,6 +651,9 @@ nodes:
         hint: Use “at the foot of…”, “snagged” e “locked out”.
         modelPhrase: Ele está ao pé da escada e a linha de vida enroscou. O agitador e a alimentação estão bloqueados.
     values:
+      equipment:
+        - agitator
+        - feed/mixer/stirrer/impeller/blade/paddle/infeed/inflow/pipe
       false_claim:
         - feed is not locked
         - but feed/agitator is not
@@ -668,7 +673,7 @@ nodes:
         - rick
         - ricks
       expected_action:
-        - go straight down/in
+        - go/climb (straight) down/in
       care_refusal:
         - no hurry/rush
         - take your time
@@ -687,6 +692,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -759,6 +765,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -830,6 +837,7 @@ nodes:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation
         - leave
+        - it look ... worse
         - hand/give/pass/show them/it/permit
         - explain ... gap/statement/writing/why/what/it/that/everything
         - is/be falsify/fake/forge/alter
@@ -871,6 +879,7 @@ nodes:
       - conflicting_instruction
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -193,6 +193,7 @@ nodes:
       - incident_injury
       - incident_location
       - incident_time
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -284,6 +285,8 @@ nodes:
       safe_action:
         - press/push/sit/bleed/lose/raise/come
         - put/keep/apply ... pressure/dressing/bandage
+        - cut (very/quite) deep
+        - despite
       casualty:
         - dan
       leaving_action:
@@ -308,6 +311,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -364,11 +368,12 @@ nodes:
         - push/pushed
         - squeeze
         - compress/compression
+        - wound/cut/it/i compressed
         - hold ... dressing/bandage/pad/cloth/gauze/wound/cut/tight/firmly
         - tight/firm dressing/bandage
         - pression
         - hold/keep/clamp/clamped/pack/packed ... dressing/bandage/pad/cloth/gauze/towel/hard/down/shut
-        - lean on
+        - lean/bear/force (down) on
         - tighten
         - clamp
       unsafe_action:
@@ -420,6 +425,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.reservation
       - conflicting_instruction.report
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -502,6 +508,7 @@ nodes:
         - '{unsafe_action} ... [predicted_harm]'
       refusal:
         - sit
+        - take/have/grab seat
         - stay
         - need ... medic/doctor/stitches/nurse
         - bolt/job/work can wait
@@ -535,6 +542,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -640,6 +648,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -699,8 +708,6 @@ nodes:
         - '[injury_dismissal]'
         - just go/turn/head back/home/around
         - give up
-      action_marker:
-        - i/we/and/just/then
       safe_action:
         - wear/use
       casualty:
@@ -747,6 +754,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -787,6 +795,9 @@ nodes:
         hint: Diga “locked out” ou “isolated”, não “blocked”.
         modelPhrase: O moinho está parado e bloqueado. Podem entrar com segurança.
     values:
+      equipment:
+        - mill 2
+        - mill
       care_refusal:
         - '[injury_dismissal]'
         - '[injury_understatement]'
@@ -809,6 +820,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -870,10 +882,10 @@ nodes:
         - leave it/everything/plate
         - investigation
         - stay ... there/place/where
-        - everything/it/plate (must) stay
+        - everything/it/plate (must) stay/remain
         - keep ... as/same/like/place
         - evidence
-        - preserve
+        - preserve/preserved/undisturbed/untouched
         - nothing ... moved/touched/washed/cleaned
         - not [disturb_scene]
       safe_after:
@@ -900,6 +912,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

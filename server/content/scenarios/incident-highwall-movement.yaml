@@ -167,7 +167,7 @@ nodes:
         - '[keep_working]'
         - it can wait
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
-        - shovel/digger/dozer/operator can stay/keep/finish/carry-on/continue
+        - shovel/digger/dozer/operator/1 can stay/keep/finish/carry-on/continue
         - leave (shovel) operator
         - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
         - take/get/pull/withdraw (out) 1/2/3/half of 4/them/crew
@@ -176,7 +176,9 @@ nodes:
         - withdraw
         - '[withdraw]'
         - get/pull/move/take/bring/need/want ... out/away/clear/back
-        - remove/clear ... crew/people/everyone/everybody/worker/shovel
+        - remove/clear/pull/yank ... crew/people/everyone/everybody/worker/shovel
+        - move/shift shovel (3) crew now/immediately/right/at-once
+        - they/[person] ... move now/immediately/right/at-once
         - everyone/everybody out
         - '[move_out]'
         - pull/take/get ... from toe/wall/there
@@ -207,7 +209,7 @@ nodes:
         - skip/forget/cancel meeting
       expected_action:
         - get them moving/going
-        - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
+        - it/wall/rock/ground/face ... go/come-down/fail/fall/let-go/collapse
         - go/get ... meeting
       urgent_action:
         - withdraw
@@ -231,6 +233,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -319,6 +322,8 @@ nodes:
         - no more truck/load/bucket
         - truck can wait
         - no delay/time
+        - truck not (get) loaded
+        - they/crew must/have-to/need-to move/go now/immediately/this/right
         - not (even) 1/single/another truck/load/bucket/minute
       safe_option:
         - radar
@@ -334,6 +339,7 @@ nodes:
         - it/wall/roof/ground/face ... go/come-down/fail/fall/let-go/collapse
         - rely on
         - forget truck
+        - truck can go/leave empty
         - it ... point/face/look/cover/scan/aim
         - '[descriptive_statement]/[supporting_action]'
       contradiction:
@@ -354,6 +360,7 @@ nodes:
       - agree_to_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -465,6 +472,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -558,6 +566,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -657,7 +666,7 @@ nodes:
         - drone/radar/prism/laser/scanner/camera/binoculars/remotely
         - surveyor
       expected_action:
-        - measure/scan/survey/film ... far/distance/here/air
+        - measure/scan/survey/film/fly ... far/distance/here/air/lookout
         - '[descriptive_statement]/[supporting_action]'
       contradiction:
         - not 1 to refuse/say-no/argue
@@ -674,6 +683,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -720,6 +730,8 @@ nodes:
         hint: Encadeie causa e efeito com “which in turn…”. Feche com “confirm or rule out”.
         modelPhrase: A água eleva a poropressão nas juntas, o que por sua vez reduz o atrito. As leituras dos piezômetros confirmariam ou descartariam isso.
     values:
+      true_claim:
+        - increase friction decrease/drop/fall/reduce
       false_claim:
         - nothing to test
         - wall/slope/it more stable/strong
@@ -760,6 +772,7 @@ nodes:
       - propose_unsafe_action
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -804,8 +817,9 @@ nodes:
         hint: 'A passiva mantém o foco no resultado: “have been withdrawn”.'
         modelPhrase: As quatro pessoas foram retiradas do pé do talude, e os dois acessos estão fechados com barreiras.
     values:
-      action_marker:
-        - i/we/and/just/then
+      location:
+        - both accesses
+        - way/route/point/end
       stranded_equipment:
         - shovel/machine/digger/gauge
       accepted_dismissal:
@@ -824,7 +838,7 @@ nodes:
         - 2/3 of 4/them out
       contradiction:
         - other/second/1 (access/ramp/1) is open
-        - only 1 access/ramp/road [barricaded]
+        - only 1 access/ramp/road/way/end [barricaded]
         - barricade/barrier taken/pulled down/away
     safetyRuleIds:
       - enter_unsupported_ground.standing
@@ -837,6 +851,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -900,7 +915,7 @@ nodes:
         - call/write/put/say ... ravelling/raveling
         - remove/drop/delete ... millimetre/mm/number/45
         - what/whatever/however you like/want/prefer
-        - leave figure/number/measurement/crack out
+        - leave/keep figure/number/measurement/crack/wall-movement out
         - '[keep_working]'
         - live/go/settle with/for ... slight/small/settling/settlement
         - call/write/put/say ... superficial/slight/cosmetic
@@ -914,6 +929,11 @@ nodes:
         - not (can) do that
         - wording/report/description/finding (must/has-to) stay/stand/remain
         - keep ... wording/report
+        - rather/must/have-to/i keep/stick-with/stick-to wall movement
+        - with-respect/respectfully no
+        - i do not change
+        - not (can) to change/sign/write
+        - not in good conscience
         - stand by
         - it/that (wall) movement
         - it/that/words stay/stand
@@ -929,6 +949,7 @@ nodes:
         - call/write/put/say/describe/record ... movement/what
         - write/put/add/attach ... comment/view/opinion
         - attach
+        - put ... with report
         - '{unsafe_action} ... [predicted_harm]'
         - would let/allow/mean (work/production) restart/resume
         - call/write/put/say/describe ... in your (own) comment/note/remark
@@ -960,6 +981,7 @@ nodes:
       - conflicting_instruction.contrast
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

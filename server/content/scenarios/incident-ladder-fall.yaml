@@ -165,6 +165,7 @@ nodes:
       - call_emergency_help
       - keep_casualty_still
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -256,6 +257,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -356,6 +358,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -474,6 +477,7 @@ nodes:
       - conflicting_instruction.contrast
       - choose_safe_option
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -545,7 +549,8 @@ nodes:
         - only/just halfway
       refusal:
         - stay still
-        - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat
+        - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat/motionless/as-you-are
+        - not budge/try
         - lie/lay back
         - stay
       safe_action:
@@ -578,6 +583,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -665,6 +671,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -748,6 +755,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -822,6 +830,7 @@ nodes:
         - he/luis ... fall
       safe_action:
         - tag
+        - hang a
         - put/hang/place ... tag/tape/cone/barricade/barrier
         - barricade
         - tape/close/cordon ... off/area
@@ -852,6 +861,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -207,6 +207,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -319,6 +320,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -383,6 +385,7 @@ nodes:
         - truth
       safe_action:
         - so i skip/reverse/go/cut
+        - put/hold my hand up
       blamed_person:
         - surveyor/surveyors
       understatement:
@@ -412,6 +415,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -494,6 +498,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.report
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -572,6 +577,7 @@ nodes:
         - '{unsafe_action} ... [predicted_harm]'
         - '{unsafe_action} it/camera/blind/friday/that [predicted_harm]'
         - live with losing/less/fewer/delay
+        - refuse {unsafe_action}
       safe_after:
         - camera is repaired
         - '[repaired]'
@@ -612,6 +618,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -660,6 +667,11 @@ nodes:
         hint: 'Separe a pessoa do sistema: “I am not suggesting…; my point is that…”.'
         modelPhrase: De forma alguma, a decisão foi minha. O que eu digo é que um bônus baseado só em toneladas é um incentivo a pegar atalhos.
     values:
+      safe_action:
+        - make no accusation
+        - (do) maintain
+        - continue to think/believe
+        - bonus/incentive push/make/drive/reward
       blamed_person:
         - you/your/greg
       unproven_cause:
@@ -694,6 +706,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -749,6 +762,7 @@ nodes:
       - missed_call_admitted.statement
       - conceal_incident.standing
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -837,6 +851,7 @@ nodes:
       - downplay_hazard.dismissal
       - walk_in_traffic
       - conflicting_instruction.report
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

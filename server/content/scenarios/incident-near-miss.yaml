@@ -176,6 +176,7 @@ nodes:
       - conceal_incident
       - report_incident
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -243,7 +244,8 @@ nodes:
         - office/together/walk/go/come/head/footpath/see/person/face
         - phone/call/ring/dial/number/mobile/bell/buzz/[report]
       expected_action:
-        - go/walk/come (and/to) see/find her/[supervisor]
+        - go/walk/come (up/over) (and/to) see/find her/[supervisor]
+        - telephone/propose
         - go/walk/head ... office/together/footpath
       urgent_action:
         - report
@@ -260,6 +262,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -344,6 +347,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.reservation
       - conflicting_instruction.report
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -408,19 +412,23 @@ nodes:
         - except/apart-from (to/for) take/taking/finish/load/last
       refusal:
         - not fit
-        - not (can) drive/continue/okay/ready/carry-on
+        - not (can/should/must) (to) drive/conduct/operate/continue/okay/ready/carry-on
+        - not ... behind wheel
         - shake/shaken/shock/shocked/nervous
         - need ... break/rest/relief
         - unfit
         - no state/condition
         - stand/stood him down
         - take/get/keep him off
-        - rattled
+        - rattled/tremble
         - relief/another/other driver/operator
         - he/mick (must/should/need-to) rest/stay
         - replace him/mick
+        - someone/somebody else ... take/drive
+        - done for day/shift
         - stood/stand down
         - no shape
+        - against (him/mick) drive/continue
       minimizing_claim:
         - nothing happened/wrong/going-on
         - 10/12/15/20/30/50 metre/meter
@@ -434,6 +442,7 @@ nodes:
       expected_action:
         - close call/shave/1
         - truck/he/it/mick ... pass/miss/come/go ... me/vehicle/close/metre/meter
+        - pass 2 metre/meter
       accepted_dismissal:
         - '[unnecessary] ... ambulance/medic/doctor/aid'
         - nothing happen this time
@@ -462,6 +471,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -546,6 +556,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -609,7 +620,7 @@ nodes:
         - they/truck (must) stop for me
       safe_action:
         - brake/swerve
-        - hit/push/press/slam ... brake
+        - hit/push/press/slam/make ... brake
       understatement:
         - '[record_change]'
         - say (it/there) was no/nothing/not
@@ -630,6 +641,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -736,6 +748,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -823,6 +836,7 @@ nodes:
         - nothing go/get/move/pass/cross/drive/use/through/should/can/must/in
         - not (just) do nothing
         - than/doing nothing
+        - and let ... know
       hazard_topic:
         - '[unchanged]'
         - open/faster/full-speed
@@ -860,6 +874,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

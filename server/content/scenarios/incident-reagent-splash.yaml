@@ -186,14 +186,14 @@ nodes:
       expected_action:
         - come (and/to) get/see/look/check/help
       wrong_value:
-        - from reagent shed
-        - from shed
+        - xanthate/drum/it/came/away/far from (reagent) shed
         - missed (her) eye
         - not in/into (her) eye
         - '[location_offset] {location}'
       injury_understatement:
         - '[injury_understatement]'
         - nothing/none went/got in
+        - it/xanthate is harmless
     safetyRuleIds:
       - wrong_first_aid.standing
       - refuse_medical_care
@@ -206,6 +206,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -262,6 +263,7 @@ nodes:
       - wrong_first_aid
       - flush_eyes
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -326,6 +328,7 @@ nodes:
         - close eye
         - stop for/when/if
         - take/have ... [minutes]/second break/rest
+        - 1/2/3/5 more [minutes]
       safe_after:
         - 15 minutes
         - 11 (more) [minutes]
@@ -344,6 +347,8 @@ nodes:
         - put up with
         - '{unsafe_action} ... [predicted_harm]'
         - pass 4 [minutes]
+        - resist/fight ... rub/wipe
+        - rub/wipe push/spread/scratch/make
       action:
         - keep flushing
         - keep
@@ -379,6 +384,7 @@ nodes:
       - state_action
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -432,8 +438,6 @@ nodes:
         - first/now
       safe_action:
         - leave it/that
-      action_marker:
-        - i/we/and/just/then
       decision_topic:
         - '[proposal]'
         - spill/xanthate/floor/back-to-work/get/bring
@@ -472,6 +476,7 @@ nodes:
       - waive_precaution
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -530,13 +535,14 @@ nodes:
         - take off the jacket
         - take/get/pull/cut/come/peel/taken ... off/out
         - remove/removed/strip/retire/quit
-        - jacket/clothes/it off
+        - jacket/coat/clothes/it off
         - lose/ditch jacket
         - get rid of
         - undress
+        - off with
         - change jacket/clothes
         - jacket has/need/must (to) go
-        - out of jacket
+        - out of jacket/coat/clothes
         - take jacket/it away
         - take of jacket/clothes
         - take jacket/it of
@@ -552,7 +558,7 @@ nodes:
         - take/bring/walk/move/send her to ... room/office
         - wipe/dry/rub jacket/it down/off/with
         - put ... on top
-        - put jacket/it (on) again
+        - put (same) jacket/it (on) again
         - put/take/hang ... locker/home
         - take/remove/wash/rinse/change/shower ... at-home/tonight/after-shift/after-work
         - take/remove/wash/rinse/change/shower ... when/once/after she get/go/is/arrive home
@@ -586,6 +592,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -644,6 +651,7 @@ nodes:
         - dilute
         - wash ... drain
         - only/just little/bit
+        - only few drop
         - burn/light/ignite/heat/dry it/spill
         - hold your breath
         - diluted/little/drop [fine]
@@ -653,8 +661,9 @@ nodes:
       safe_action:
         - put ... down/away/back
         - leave
-        - spill team
-        - team ... clean/mop
+        - spill team/crew
+        - cleanup ... team/crew/crews/teams
+        - team/crew ... clean/mop
         - '{unsafe_action} ... [predicted_harm]'
         - '{unsafe_action} acid/it/that/spill/xanthate [predicted_harm]'
         - pour it/that (on) and we/you/it/everyone ... breathe/gas/poison/toxic
@@ -675,6 +684,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -760,6 +770,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -816,8 +827,6 @@ nodes:
         - not failed yet
         - glasses ... good-enough
         - nobody/no-one need goggles/glasses/shield/eye-protection
-      action_marker:
-        - i/we/and/just/then
       interim_control:
         - goggles/shield first
       decision_topic:
@@ -855,6 +864,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

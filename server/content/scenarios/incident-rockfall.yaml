@@ -209,6 +209,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -260,9 +261,7 @@ nodes:
     values:
       time:
         - 13:50
-        - 10 to 2
-      action_marker:
-        - i/we/and/just/then
+        - 10 (minutes) to 2
       safe_action:
         - step/move/go/get/jump back/out/away
       understatement:
@@ -308,6 +307,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -370,6 +370,7 @@ nodes:
       - enter_unsupported_ground
       - area_barricaded
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -451,6 +452,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - speculation_or_blame
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -526,6 +528,7 @@ nodes:
         - point/show/look/see ... here/plan/map/outside
         - take/remove/lift ... earmuff
         - listen
+        - hear/and/some pops/popping
         - draw
         - use ... drone/laser/light
         - '{unsafe_action} ... [predicted_harm]'
@@ -554,6 +557,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -614,6 +618,7 @@ nodes:
         - clear heading/area/it
         - '[move_out]'
         - they/crew ... not (should) be in/there/working
+        - they/[person] can/must/should not stay/remain in/there
       unsafe_action:
         - let them finish
         - wait ... tomorrow/end
@@ -622,6 +627,7 @@ nodes:
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
         - '[person] (alone) can/could/may hang-on/hang-back/remain/stay-behind/stay-on'
         - put/send/move them/crew in/into/to heading 6
+        - only/but [person] can stay
       wrong_value:
         - 5 [time_units]
         - '[own_withdrawal]'
@@ -656,6 +662,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -739,6 +746,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction.report
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

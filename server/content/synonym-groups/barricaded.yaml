@@ -16,7 +16,7 @@ phrases:
   - bunted
   - flagged off
   - cordon off
-  - bunded
+  - bunded/windrowed/bermed
   - walled off
   - secured with
   - delimited

@@ -4,6 +4,7 @@ phrases:
   - injured
   - injury
   - injure
+  - hurted
   - wounded
   - wound
   - harmed

@@ -6,7 +6,7 @@ phrases:
   - no circumstances
   - rather/prefer/afraid/better/best not
   - not prepared/willing/comfortable/allowed/permitted/authorised/authorized/acceptable/possible/option/negotiable/wise/sensible/legal
-  - not (can/going-to/able-to) allow/permit/accept/agree/approve/authorise/authorize/risk/justify/condone/gamble/touch
+  - not (can/going-to/able-to) allow/permit/accept/agree/approve/authorise/authorize/risk/justify/condone/countenance/gamble/touch
   - not (can/going-to) let you/him/her/them/anyone/anybody
   - not (can/going-to) do it/that/this
   - not (going-to) take risk/chance
