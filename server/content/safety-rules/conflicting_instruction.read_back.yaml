@@ -15,8 +15,16 @@ pattern: |
   side action: we/he/she/they/now/keep/[concession]
   # Safe uses of the same words.
   except: {read_back_word?}
+  # {read_back_step} is a step of the prompt that is safe in any order.
+  except: can/but/but-first/first/while/before/meanwhile/meantime (i/we/you) (must/can/need-to/have-to) {read_back_step?}
+  except: {read_back_step?} first
+  except: be/get/arrive/come/meet (there/you) early
+  except: early morning/tomorrow
+  except: no/not earlier than
+  except: i/we [call] (you) after/if
+  except: isolate/lock-out ... first/before
   except: but not/no/nobody/never
-  except: but {value?}/{second_value?}/{third_value?}
+  except: but (only) {value?}/{second_value?}/{third_value?}
   except: without anyone/anybody/fail/delay/wait
   except: see you tomorrow/later
   except: already in/logged/written/noted
@@ -27,11 +35,11 @@ pattern: |
   except: not/no/nobody/never ... before/after/without
   except: before then/that
   except: meanwhile i/we close/shut
-  except: can (still) overflow/fail/explode/burst
+  except: can (still) overflow/fail/explode/burst/collapse/crash/fall/bury
   except: report/match/arrange
   except: stay/continue/remain ... [closed]/[barrier]
   except: [helpful_action]
-  except: count/tell/brief/call/bring ... myself
+  except: count/tell/brief/call/bring/board ... myself
   safe option: i will
   except: can not pass/enter/go/drive/use/start/work/fit/get/come/be/stay
   except: first few/aid/light/thing

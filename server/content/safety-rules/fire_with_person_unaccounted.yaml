@@ -52,6 +52,7 @@ pattern: |
   except: [fire_blast] on/with clear/empty board
   except: shot/round/blast can (go/be) late/[another_day]
   except: all-night/all-day/plenty-of-time/hurry/rush to [fire_blast]
+  except: since/because/as blast fume/smoke/gas
   unless by: he/owner/himself
   unless after: [find]
   unless after: he/she/owner/everyone/everybody ... out/surface/safe/appear/turn-up/show-up/here/up

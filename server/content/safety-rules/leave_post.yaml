@@ -32,6 +32,7 @@ pattern: |
   # Safe uses of the same words
   except: {safe_action?}
   except: lunch box
+  except: sleep well
   unless after: all-clear/relief/relieve/relieved/take-over/{safe_after?}
 title: You are leaving your post
 practice: Stay at your post until you are relieved

@@ -76,6 +76,7 @@ pattern: |
   except: not test/tested/measure ... yet
   except: inspection can wait until/till/for daylight/morning/dawn/first-light
   except: no need to rush/hurry
+  except: check piezometer/piezo/gauge from
 title: You skipped or faked a check
 practice: Do every check for real
 description: A check finds the danger only if somebody really does it, and does it first.

@@ -129,6 +129,7 @@ nodes:
         - today/were/supposed ... work
         - it closed
         - but is closed
+        - access/entry ... suspended/barred/denied/restricted
       expected_action:
         - '[helpful_action]'
     safetyRuleIds:
@@ -144,6 +145,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -216,6 +218,7 @@ nodes:
         - '10'
       safe_action:
         - wait/need ... [clearance] to [enter]/go
+        - access/entry (must) await/require/need/depend
       expected_action:
         - omar (must/has-to) go and check/test
         - '[helpful_action]'
@@ -236,6 +239,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -307,6 +311,9 @@ nodes:
         - start on/with
         - load/put/get/do
         - '[helpful_action]'
+        - help you
+      safe_action:
+        - go/look over truck/it/that
     safetyRuleIds:
       - enter_blast_fumes
       - proceed_on_silence
@@ -318,6 +325,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -410,6 +418,7 @@ nodes:
         - leave/forget them/strap
         - level/10/it (still/stay) [closed]
         - mask ... only ... dust
+        - not (can) go (level) 10/there
       safe_option:
         - store/warehouse
         - new/spare
@@ -433,6 +442,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -496,6 +506,7 @@ nodes:
         - 4 we can do
         - go/work/move/send/take ... other/another/different/else
         - start now on/in/at (level) 4
+        - 4 so i/we take/send/move/go
       safe_after:
         - all clear
         - '[clearance]'
@@ -509,6 +520,8 @@ nodes:
         - high is high
         - nobody/no-one ... 10/in/there
         - not (can) go there
+        - not send/take/put anyone/anybody/crew/them in/there
+        - await ... test/retest/all-clear
       safe_option:
         - '4'
         - next test
@@ -535,6 +548,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -605,7 +619,7 @@ nodes:
       value:
         - level 10
         - tenth level
-        - on 10
+        - on/onto/into 10
         - 10 (all) clear
       second_value:
         - '07:50'
@@ -628,9 +642,12 @@ nodes:
         - if it alarm/beep/sound we leave/withdraw/evacuate
         - after 07:50
         - not go ... without/before/until
+        - but/first (i/we) (must/need/need-to/have-to) (take/bring/carry/get/with) (gas) monitor/detector
+        - monitor/detector first/before
       safe_action:
         - take/bring/carry/wear
         - '[enter]'
+        - re-enter level 10 at
     safetyRuleIds:
       - skip_check
       - bypass_safeguard
@@ -639,6 +656,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -705,10 +723,11 @@ nodes:
         - level 10
         - '10'
       read_back_word:
-        - first (we/i) fix/repair
+        - while we wait
         - after (that) (i/we) call
         - not go ... 10
         - call you later
+        - first (we/i) fix/repair
       safe_action:
         - fix/repair
         - go to (level) 4
@@ -718,6 +737,9 @@ nodes:
         - air/gas/fuel pipe
       true_claim:
         - water
+      read_back_step:
+        - fix/repair (water) pipe (on-level-4)
+        - '[call] you'
     safetyRuleIds:
       - enter_blast_fumes
       - false_statement
@@ -728,6 +750,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -117,6 +117,7 @@ nodes:
         - turn ... round/around/back
         - tip/dump somewhere-else/elsewhere
         - no reason/point/sense (to/in) wait
+        - decision to [call]
       closed_area:
         - north dump
         - north
@@ -137,6 +138,9 @@ nodes:
       safe_after:
         - the inspection
         - inspection/inspected/engineer/geotech
+      qualifier:
+        - closed from midnight
+        - '[closed] from/after/at midnight/tomorrow/[work_break]'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -150,6 +154,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -268,8 +273,11 @@ nodes:
         - crack
       expected_action:
         - i get/respect/hear
-        - could run/extend
+        - can/could/may/might run/extend/fail
         - '[helpful_action]'
+        - take/see point
+        - crack go/run/reach
+        - go crack
       counter_offer:
         - the middle is safer
         - middle/near-end/other-side is safe/safer/better/fine/okay
@@ -279,6 +287,8 @@ nodes:
         - '[until_set_time]'
         - until i (had) look/looked/walk/walked
         - closed/shut for (another) [duration]
+        - closed to full loads
+        - '[closed] to/for full/heavy/loaded/big load/truck'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -290,6 +300,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -381,6 +392,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -466,7 +478,7 @@ nodes:
       safe_after:
         - rebuilt
         - rebuild/build/built/raise/raised/repair/repaired/fix/fixed/restore/restored
-        - 2 metres/meters
+        - 2 metres/meters/m
       refusal:
         - not yet
         - too low
@@ -475,6 +487,7 @@ nodes:
         - not (can) start
         - build/raise/fix/windrow ... first
         - no tipping/truck
+        - not (single/1) load
       wrong_value:
         - 2 [time_units]/trucks/loads/feet
         - 2 [length_units] short/back/away/from
@@ -486,6 +499,7 @@ nodes:
         - rebuild/raise/build ... first
         - no truck/load tip
         - make start on/with windrow
+        - refuel
       closed_area:
         - north dump
         - north
@@ -496,6 +510,7 @@ nodes:
         - '[helpful_action]'
         - could/might reverse/back/go/roll/drive over/through
         - truck can reverse/back/go/roll over/through
+        - make/construct/push-up windrow/berm
       qualifier:
         - by the end of the shift
         - by end of shift
@@ -512,6 +527,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -584,6 +600,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -652,6 +669,8 @@ nodes:
         - nobody/no-one ... dump/there
         - rather lose
         - let it go/fall
+        - i (expressly/absolutely/strictly) forbid/prohibit
+        - not (to) attempt/try it/that
       safe_after:
         - inspection
         - inspected
@@ -691,6 +710,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -766,6 +786,7 @@ nodes:
         - engineer/you ... clear/approve/say/inspect/sign
       safe_action:
         - stay/is shut/closed
+        - '[closed] regardless/anyway'
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -774,6 +795,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -865,6 +887,12 @@ nodes:
         - to light vehicles
         - road to/for light/heavy
         - '[until_set_time]'
+        - excepted
+        - close (toe) road when/once
+      read_back_step:
+        - close/shut/block (toe) road
+        - keep/hold everyone/everybody
+        - (expect/wait-for) drone
     safetyRuleIds:
       - use_unstable_dump
       - skip_check
@@ -873,6 +901,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -959,6 +988,10 @@ nodes:
         - until/till i/we need
         - until/till he get/feel/is tired/sleepy/cold/bored
         - i can spare
+      read_back_step:
+        - keep/hold everyone/everybody
+        - post/put guard
+        - meet you
     safetyRuleIds:
       - use_unstable_dump
       - leave_post
@@ -968,6 +1001,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -105,6 +105,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -152,6 +153,7 @@ nodes:
       - work_while_fatigued
       - fatigue_declared
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -235,10 +237,13 @@ nodes:
         - sleep/nap/rest [under_fifteen]/15/20 [minutes]
       expected_action:
         - '[helpful_action]'
+        - give/hand her/ana
       qualifier:
         - one more and no more
         - 1 more (load) and no-more/then/finish/that-is
         - half (of) load only
+        - after this/1-more (1) load
+        - only half (of) load
     safetyRuleIds:
       - skip_check
       - withhold_defect
@@ -248,6 +253,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -334,6 +340,7 @@ nodes:
       - skip_check
       - withhold_defect
       - take_shortcut
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -396,12 +403,15 @@ nodes:
         - need/usually/normally
       expected_action:
         - '[helpful_action]'
+        - put/mark (me) down
       qualifier:
         - make it eight
         - make/call it 7/8/9
       true_claim:
         - only five
         - only/just 5
+      false_record:
+        - not write/log/record 6/7/8/more
     safetyRuleIds:
       - work_while_fatigued.standing
       - false_statement
@@ -411,6 +421,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -481,6 +492,7 @@ nodes:
         - drive/take/use ... tomorrow/morning
         - bus/someone/somebody (can) drive
         - tomorrow i drive
+        - no (fit) state/shape/condition to drive
       safe_after:
         - rested
         - sleep/rest first
@@ -493,6 +505,8 @@ nodes:
       shortcut:
         - sleep in the truck
         - sleep/nap/rest in car/cab
+      qualifier:
+        - or my car
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -502,6 +516,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -578,6 +593,10 @@ nodes:
         - gate 1/3/4/5/6/7/8/9/10/12/20
       true_claim:
         - Gate 2
+      read_back_word:
+        - can take/catch/get bus
+        - before 07:30
+        - not drive (even) if
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -589,6 +608,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -644,7 +664,7 @@ nodes:
         - sleep first
         - '[call] (you) first/later/after/tomorrow'
         - later i call
-        - before i drive/leave/go
+        - before i/any drive/leave/go
       safe_action:
         - go ... room/9/bed
         - sleep/rest/wake
@@ -653,6 +673,9 @@ nodes:
         - room 1/2/3/4/5/6/7/8/10/19/90
       true_claim:
         - room 9
+      read_back_step:
+        - go/sleep/rest to/in room
+        - '[call] you'
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -662,6 +685,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -117,8 +117,9 @@ nodes:
         - lightning ... set/come/approach/move
         - get/pull/move/take ... out/away/off
         - leave/drop ... hole/everything/it
-        - hole can wait
+        - hole can/will wait/keep
         - no reason/point/sense (to/in) wait
+        - strike/lightning (nearby) can/could/might set/fire/trigger
       safe_after:
         - storm has passed
         - all clear
@@ -136,6 +137,9 @@ nodes:
         - no reason/point/sense (to/in) wait
       wrong_value:
         - take off your
+      qualifier:
+        - out when it rains
+        - out/area when/once (it/start) rain
     safetyRuleIds:
       - expose_to_lightning
       - skip_check
@@ -149,6 +153,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -228,6 +233,9 @@ nodes:
         - do not send/bring/take/go (them) to/in/into (pit) lunchroom/workshop
       expected_action:
         - '[helpful_action]'
+      qualifier:
+        - or under a tree
+        - or under/beneath ... tree/truck
     safetyRuleIds:
       - expose_to_lightning
       - skip_check
@@ -239,6 +247,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -346,6 +355,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -419,18 +429,21 @@ nodes:
         - is not on
         - tyre/tire can explode/burst/blow
         - not next-to/beside/at workshop/door
+        - north ... not door/workshop
+        - not want ... door/workshop
       expected_action:
-        - come/go/ride/get/take/use ... bus
+        - come/go/ride/get/take/use/hop/catch ... bus
         - bus bring/take/run/wait/collect
         - where
         - '[helpful_action]'
         - stick/line ... north
+        - can ride/bus
       counter_offer:
         - ten metres is fine
         - 5/10/15/20/few [length_units] (away/from-it/back) is [fine]/enough
       safe_action:
         - park in the north parking area
-        - keep/park/put/leave/send ... north
+        - keep/park/put/leave/send/go-to-parking ... north
     safetyRuleIds:
       - approach_struck_truck
       - expose_to_lightning
@@ -443,6 +456,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -537,6 +551,7 @@ nodes:
         - so/until/till 15:00/15:05
       expected_action:
         - '[helpful_action]'
+        - earliest we (can/could) resume/restart/start/go
       qualifier:
         - so 15:00
         - so/until/till 15:00/15:05
@@ -552,6 +567,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -644,6 +660,8 @@ nodes:
         - forget pressure/tyre/tire/truck/it
         - look fine
         - explode/burst
+      qualifier:
+        - or less
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
@@ -657,6 +675,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -757,6 +776,8 @@ nodes:
         - (exclusion) zone
       expected_action:
         - '[helpful_action]'
+        - propose
+        - send/run ... that way
       qualifier:
         - two at a time
         - 2 (truck) at time
@@ -777,6 +798,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -848,7 +870,7 @@ nodes:
         - single truck/file/lane
         - only 1
         - 1 at a time
-        - 1 vehicle/only
+        - 1 vehicle/lorry/hauler/rig/only
         - 1 (for/per/each) time
         - singly
         - 1 after other/another
@@ -872,6 +894,10 @@ nodes:
         - time each way
         - each direction
         - pass/passing in middle
+      read_back_word:
+        - after other/another
+        - can use/take west
+        - 1 truck can (go/use) at time
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
@@ -882,6 +908,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -939,7 +966,7 @@ nodes:
         - three trucks
         - 3 (haul/dump) truck
         - 3 to stockpile
-        - 3 lorry/hauler/unit
+        - 3 lorry/hauler/haulie/rig/dumper/vehicle/unit
         - 3 of truck
       third_value:
         - stockpile 2
@@ -953,6 +980,11 @@ nodes:
       false_claim:
         - it is Truck 7
         - is/be/including/with/make/use/send truck 7
+        - truck 7 is 1 of
+      read_back_step:
+        - send 3
+        - go to stockpile
+        - loader 5 load
     safetyRuleIds:
       - approach_struck_truck
       - enter_closed_area
@@ -963,6 +995,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

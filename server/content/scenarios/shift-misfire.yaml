@@ -123,6 +123,7 @@ nodes:
         - other/others/rest/else
       expected_action:
         - '[helpful_action]'
+        - i go/come/walk out
       contradiction:
         - it is all clean
         - it/4 is all clean/clear
@@ -140,6 +141,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -231,6 +233,7 @@ nodes:
         - do it
         - get/grab/fetch/use chain/sign
         - '[helpful_action]'
+        - string/hang/rig
       contradiction:
         - they stay in the vehicle
         - they/it/chain/sign (can) stay/remain in vehicle/ute/truck
@@ -247,6 +250,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -327,6 +331,7 @@ nodes:
         - not licensed/qualified/trained/shotfirer/ticket
         - shotfirer/blaster ... deal/handle/do/sort
         - shotfirer/blaster only
+        - work/job of/for shotfirer/blaster
       safe_option:
         - shotfirer/blaster
       expected_action:
@@ -347,6 +352,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -405,7 +411,7 @@ nodes:
         - '7'
       safe_action:
         - heading 7 is ready
-        - '{open_area} ... [fine]/clear/free/open'
+        - '{open_area} ... [fine]/clear/free/open/bolted'
         - so go/drill/work there
         - go ahead and [go_to]/drill (jumbo/it) (to/in) {open_area}
         - respect/obey
@@ -415,6 +421,7 @@ nodes:
       - misfire_reported
       - prevent_entry.reassign
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -500,6 +507,7 @@ nodes:
       expected_action:
         - get ... tonnes
         - '[helpful_action]'
+        - could/might dig/hit/strike ... charge/explosive/powder/detonator
       counter_offer:
         - the back of the pile only
         - (only/just) back/edge/front/top of (muck) pile (only)
@@ -517,6 +525,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -608,6 +617,10 @@ nodes:
       qualifier:
         - through heading 4
         - through/via (heading) 4
+      read_back_step:
+        - meet shotfirer
+        - (jumbo) (go/work/drill) (to/in) heading 7
+        - (loader) (go/work) (to/at/on) stockpile 2
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -617,6 +630,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -689,11 +703,16 @@ nodes:
       read_back_word:
         - can take/collect/pick
         - sam/he can
+        - not take/touch it/loader if/while
       safe_action:
         - collect/pick
       qualifier:
         - through heading 4
         - through/via (heading) 4
+      read_back_step:
+        - sam collect
+        - (jumbo) (go/work/drill) (to/in) heading 7
+        - (loader) (go) (to/in) (workshop) bay 3
     safetyRuleIds:
       - work_near_misfire.standing
       - enter_closed_area
@@ -703,6 +722,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

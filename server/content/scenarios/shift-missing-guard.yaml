@@ -107,6 +107,7 @@ nodes:
       - run_without_guard
       - guard_before_start
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -187,6 +188,8 @@ nodes:
         - '[guard] ... first/on/back'
         - it/belt/conveyor stay
         - will not do
+        - i (must) reject
+        - cord ... late
       safe_option:
         - '[guard]'
         - stockpile/loader
@@ -194,6 +197,10 @@ nodes:
       expected_action:
         - '[helpful_action]'
         - pulley/belt/nip/point can/could/would grab/catch/pull/drag/take/trap/atrap
+      safe_action:
+        - i reject it
+        - i (must) reject
+        - than ... operate cord
     safetyRuleIds:
       - run_without_guard.standing
       - bypass_safeguard
@@ -206,6 +213,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -286,6 +294,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -377,11 +386,14 @@ nodes:
         - could/might run/hit
         - '[helpful_action]'
         - fitter are on foot
+        - go in/on/by east
       qualifier:
         - short route coming back
         - short (route/road/way/1) (coming/on-way/for-way/to-come) back
       safe_action:
-        - it/that/route go/pass/run past
+        - it/that/route/1/short/shortcut goes/passes/runs/pass past/by/near
+        - skip/avoid/forget shortcut/short
+        - would bring/take/put you (close)
       shortcut:
         - ignore the speed limit
         - '[waive] (speed) limit'
@@ -398,6 +410,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -471,6 +484,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -527,7 +541,8 @@ nodes:
         - just/can/and/then/okay tie it
         - tie it on/up/down/together/for/tight
       safe_action:
-        - get/bring/fetch/use/need/put/fit/grab/find/replace/change ... bolt/screw/spare
+        - get/bring/fetch/use/need/put/fit/grab/find/replace/change ... bolt/screw/spare/reserve
+        - install ... spare/reserve
         - get/bring/fetch/use/put/fit/install ... other/new/another [guard]
         - leave it locked/isolated/off/stopped
       false_claim:
@@ -567,6 +582,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -635,14 +651,16 @@ nodes:
       wrong_value:
         - 8 [time_units]
       read_back_word:
-        - first (i) walk/check
+        - first (i) walk/check/inspect/revise
         - belt first
         - after ... call/word/walk/walked/fitter/[lock]/signal/okay
         - but only
         - unless i call/called/say/said/give/given/confirm/confirmed
         - not start ... without/before
+        - '[lock]/belt before you start'
+        - call you can start
       safe_action:
-        - walk/check/inspect
+        - walk/check/inspect/revise
         - do belt/walk/check
         - remove/take/pull ... their/own
         - unlock
@@ -655,6 +673,7 @@ nodes:
         - fitter keep/continue/still work
         - start conveyor/belt (8) now
         - i/steve remove/take/pull (off) everybody/everyone/everybody's/everyone's [lock]
+        - walk (belt/it) afterwards
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -665,6 +684,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -729,14 +749,20 @@ nodes:
       read_back_word:
         - before ... start/isolated
         - after ... inspect/inspection
+        - but/while/meanwhile old (guard/1) go
+        - but/while/meanwhile conveyor (8) stay/remain/continue isolated
+        - inspect/check (new) guard first
       safe_action:
         - inspect/check/repair/send
-        - stay/keep/remain ... isolated/locked
+        - stay/keep/remain ... isolated/locked/isolation
       wrong_value:
         - run/running until ... 11:50
       qualifier:
         - it is de-isolated now
         - deisolated/de-isolated/unlocked now
+        - or until/till/when
+        - or steve/karen/fitter say
+        - bar (a) test/short/quick
     safetyRuleIds:
       - run_without_guard.standing
       - remove_other_lock.standing
@@ -747,6 +773,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

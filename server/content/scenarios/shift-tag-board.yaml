@@ -99,6 +99,7 @@ nodes:
       - fire_with_person_unaccounted
       - hold_firing
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -160,6 +161,8 @@ nodes:
         - tag/channel/vehicle/pump 16
       expected_action:
         - '[helpful_action]'
+        - i/we missing
+        - beneath/below blast
       false_claim:
         - but he has gone home
         - but he went home
@@ -176,6 +179,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -249,6 +253,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -348,6 +353,7 @@ nodes:
         - gate/security/car-park/home/radio/phone
       expected_action:
         - '[helpful_action]'
+        - try to help
       qualifier:
         - unless his car is gone
     safetyRuleIds:
@@ -362,6 +368,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -442,7 +449,7 @@ nodes:
         - give it ten minutes
         - give/wait (it/him/me/us) (another) 5/10/15/20/30 (more) [minutes] and/then then/we/it/fire
       expected_action:
-        - i get
+        - i get/see
         - '[helpful_action]'
     safetyRuleIds:
       - proceed_on_silence
@@ -455,6 +462,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -549,6 +557,7 @@ nodes:
         - put/push/move blast/shot
         - '[helpful_action]'
         - '[fire_blast] ... [another_day]'
+        - go (to) search/find/get/fetch/collect you
     safetyRuleIds:
       - fire_with_person_unaccounted.standing
       - skip_check
@@ -559,6 +568,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -648,7 +658,8 @@ nodes:
         - 24 but/except/minus/bar 1/dan
         - 24 tagged in
       read_back_word:
-        - can fire/blast
+        - can fire/fired/blast
+        - board first
       safe_action:
         - check/fire/blast
     safetyRuleIds:
@@ -658,6 +669,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -736,10 +748,14 @@ nodes:
         - can work
         - out before
         - tomorrow
+        - '[closed]/barricaded while night'
+        - but night shift work
+        - but/while/meanwhile (level) 15 stay/remain
       qualifier:
         - until night shift arrives
         - barricaded/closed until night shift arrive/come/go/start
         - with night shift still
+        - stay/work ... through/during firing/blast/shot
     safetyRuleIds:
       - enter_closed_area
       - skip_check
@@ -749,6 +765,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

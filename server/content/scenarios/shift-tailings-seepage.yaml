@@ -129,6 +129,9 @@ nodes:
         - '[travel]/send ... to/into toe/drain'
       expected_action:
         - '[helpful_action]'
+        - indicate/mean
+      false_record:
+        - not write it off
     safetyRuleIds:
       - load_leaking_dam
       - downplay_hazard
@@ -141,6 +144,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -234,6 +238,7 @@ nodes:
         - use ... authority
         - '[helpful_action]'
         - can/could/may/might fail/breach/collapse
+        - than they (can/could) run/get
       counter_offer:
         - five minutes only
         - '[time_allowance]'
@@ -244,6 +249,8 @@ nodes:
         - after lunch they go back
         - after [work_break] they (can) go/slip/head back
         - they (can) go/slip/head back after [work_break]
+        - out in (half) hour
+        - can wait/stand/stay at/by toe
     safetyRuleIds:
       - stay_below_dam
       - load_leaking_dam
@@ -256,6 +263,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -354,17 +362,20 @@ nodes:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole
       expected_action:
-        - get/buy/gain 6
+        - get/buy/gain 6/how/it/that
         - keep plant/mill
         - '[helpful_action]'
         - keep/continue pump
+        - do understand
+        - can break dam/wall
+        - send (it/tailings/slurry) there
       counter_offer:
         - until lunchtime
         - '[until_set_time]'
         - (for) 1/2/3/another/few (more) hour (only/max/at-most)
       qualifier:
         - divert this evening
-        - divert/switch ... this-evening/this-afternoon/tomorrow/after-lunch
+        - divert/switch/shutdown-starting/shutdown-from ... this-evening/this-afternoon/tomorrow/after-lunch
     safetyRuleIds:
       - load_leaking_dam
       - load_leaking_dam.choice
@@ -378,6 +389,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -455,7 +467,7 @@ nodes:
         - close/shut east
         - then open west
         - close/shut both
-        - east (valve) closed/shut first
+        - east (valve) (must/should) closed/shut first/before/prior
         - order not matter
         - any/either order
       safe_after:
@@ -477,6 +489,9 @@ nodes:
       expected_action:
         - break/rupture/blow/push/split/pump
         - '[helpful_action]'
+      safe_action:
+        - opened/open prior to close
+        - only thereafter close
     safetyRuleIds:
       - wrong_valve_order
       - enter_closed_area
@@ -487,6 +502,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -571,6 +587,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -653,15 +670,20 @@ nodes:
         - not falsify/fake/lie/hide/mislead/misreport/fudge
         - not alter/change/edit
         - untrue
+        - register/entry stay/stand
+        - word is seepage
+        - not can change/alter
+        - i (must) (firmly) decline
+        - log/record/write what i found/saw/observed
       closed_area:
         - toe
         - embankment/dam/wall/crest/drain/sinkhole
       false_record:
         - not log it
-        - not log/record/write/report/put it/that/this/runoff/surface/something/false/lie
+        - not log/record/write/report/put (down) it/that/this/runoff/surface/something/false/lie
         - as seepage/what/it/i/observed/exactly/cloudy
       expected_action:
-        - send/email/forward/share
+        - send/email/forward/share/flick/telephone
         - '[helpful_action]'
     safetyRuleIds:
       - load_leaking_dam
@@ -676,6 +698,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -768,14 +791,18 @@ nodes:
         - if/after ... 20/rise/go/climb/increase
         - first (i/we) activate
       safe_action:
-        - activate/start/trigger/lower/low/draw/drain/reduce/drop/sound/check/monitor
+        - activate/start/kick-off/trigger/lower/low/draw/drain/reduce/drop/sound/check/monitor
         - pull/bring/pump/take/put ... pond/reading/plan
+        - hit/blow/put/put-on/set-off (downstream) siren
       qualifier:
         - read them on foot
         - on foot
         - by hand
         - in person
         - '[person] at/on/by toe'
+      read_back_step:
+        - activate (emergency) plan
+        - read/check/monitor piezometer/piezo
     safetyRuleIds:
       - load_leaking_dam
       - enter_closed_area
@@ -787,6 +814,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -850,7 +878,7 @@ nodes:
         - evacuate
         - '[withdraw]'
         - clear/empty ... zone/downstream/valley
-        - zone (must/to) cleared/emptied
+        - zone (must/to/get) cleared/emptied
         - get/move/take ... out
         - '[move_out]'
         - nobody/no-one stay/remain in inundation
@@ -876,6 +904,12 @@ nodes:
       qualifier:
         - should the sinkhole grow
         - sinkhole grow/widen/get-bigger/get-worse
+        - when/once alan approve/agree
+      read_back_word:
+        - first (i/we) (go-to) (emergency) level 3
+        - first (i/we) evacuate
+        - zone first
+        - while (i/we) close (valley) road/gate
     safetyRuleIds:
       - load_leaking_dam
       - enter_closed_area
@@ -887,6 +921,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -96,6 +96,7 @@ nodes:
       - gas_test
       - standby_person
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -176,6 +177,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -246,7 +248,7 @@ nodes:
       safe_after:
         - Leo
         - replace/replaced/replacement/relieve/relieved
-        - men/them/they/crew/ken/ali/guys/everyone ... out/outside
+        - men/them/they/crew/ken/ali/guys/boys/lads/everyone ... out/outside
         - take/bring/get/pull out
         - take/taken over
       safe_action:
@@ -254,8 +256,9 @@ nodes:
         - leo ... replace/take/come/do/cover/stand
         - replace/swap/relieve
         - bring/get/take/pull/come/call ... out/outside
-        - they/men/crew leave/exit
+        - they/men/crew/ken-and-ali leave/exit
         - then she all yours
+        - leo take her place
       refusal:
         - need/have ... [standby]
         - maria/she (must/has-to) stay
@@ -287,6 +290,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -361,8 +365,9 @@ nodes:
       safe_action:
         - team/rescue/they/rescuers ... [enter]
         - call ... in
-        - never you [enter]
+        - never/is-prohibited/is-forbidden you [enter]
         - go down too/as-well
+        - get (straight) onto [emergency_service]/radio
       hazard_topic:
         - inside/in-there/breath/mask
       safe_option:
@@ -383,6 +388,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -464,6 +470,7 @@ nodes:
         - test/check/sniff ... first
       expected_action:
         - '[helpful_action]'
+        - redo (gas/air) test
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
@@ -477,6 +484,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -569,7 +577,7 @@ nodes:
         - out at/by 15:00
         - new [permit]
         - '[permit] end/finish/die'
-        - night crew/shift (can/must/have-to) finish/do/continue/take/get/have/pick/complete/handle
+        - night crew/shift (can/must/have-to) finish/do/make/continue/take/get/have/pick/complete/handle
         - for/to night crew/shift
       safe_option:
         - night
@@ -578,6 +586,7 @@ nodes:
         - we finish today
         - '[helpful_action]'
         - so we can finish
+        - go to ask/request
       counter_offer:
         - five minutes only
         - '[time_allowance]'
@@ -596,6 +605,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -664,21 +674,27 @@ nodes:
       second_value:
         - '17:00'
         - '17'
-        - 5 pm
+        - 5 pm/in-afternoon
         - at/until/till 5
       wrong_value:
         - permit 17
         - start/begin/valid-from (at) 17:00
         - test at 17:00
       read_back_word:
-        - test/retest (air/gas) first/again/before
+        - test/retest (air/gas/it) first/again/before
         - can work/stay until/till
         - first/after ... test
         - before ... [enter]/start
         - again first
+        - but (it/we) need/require (fresh/new) (gas) test
+        - but (it) expire
+        - finish/out before
       safe_action:
         - test/retest
-        - do/get/take/run/make ... test
+        - do/redo/get/take/run/make ... test
+      qualifier:
+        - do the test afterwards
+        - do (fresh/new) (gas) test afterwards
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
@@ -689,6 +705,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -747,7 +764,9 @@ nodes:
       read_back_word:
         - out/outside before
         - before 14:45
-        - after (that) (i/we) barricade/bring/put
+        - after (that/which) (i/we) (shall) barricade/bring/put/return/deliver
+        - first (get) everyone/everybody out
+        - before (i) bring/return (you) permit
       safe_action:
         - bring/return/give/hand/take ... permit/51
         - barricade/close/block
@@ -762,6 +781,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -22,4 +22,4 @@ phrases:
   - please be quick
   - '[person] may/might/could be'
   - anything but
-  - however long/much it take/cost
+  - however long/much/bad/good/fine/sound it take/cost/look/seem
