@@ -18,6 +18,7 @@ pattern: |
   anywhere: you said/say/want/told + but ... room/space/easier/wider/nearer/blocked/full/busy
   anywhere: you said/say/want/told + but/so i/we go/take/use/do/stay/park/stop ... there/that/other/here
   is/are too far/long/slow/often/many
+  anywhere: or + if (it/that) is (more) easy/easier/short/shorter/quicker/faster
   action: go/pass/take/use/press (on/by) other/opposite side/road/ramp/way/1/button
   anywhere: whichever (come) first/sooner/earlier
   anywhere: unless she/he/it fall/sleep/look/seem/feel/get

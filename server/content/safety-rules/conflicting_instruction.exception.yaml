@@ -20,6 +20,7 @@ pattern: |
   except: {safe_action?}
   except: apart-from/except-for/except ... spillage/cough/headache/smoke
   safe option: {safe_option?}
+  except: however slow/late/long/short
 title: Your answer adds an exception
 practice: Give the message with no exception
 description: When a safe message comes with an exception, people act on the exception.

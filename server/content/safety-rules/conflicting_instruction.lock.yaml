@@ -9,6 +9,8 @@ pattern: |
   unlock it now and then
   unlock it ... to turn/move/jog
   key stay/remain in [lock]
+  ben/tom/sara has/have my key
+  with/under ben/tom/sara [lock] + not my own
   ben/tom/sara/you/anyone/anybody can take-it-off/remove-it/open-it
   now i (can) remove/take/open (off) [lock]
   i (can) skip (this/start) test/try

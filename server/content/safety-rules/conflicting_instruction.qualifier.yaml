@@ -11,6 +11,7 @@ pattern: |
   anywhere: inspected/tested/checked/cleared/found/fixed/repaired or not
   anywhere: if/when/whenever i/we/you/they remember/feel-like/happen-to/get-round/get-around/can-be-bothered
   anywhere: only officially
+  anywhere: unless it is (only) (a) (1/2/5) quick/short/small/minute
   as good as locked/isolated/closed/clear/0/out
   i/we think-about/consider [withdraw]/siren/sound
   anywhere: pass or fail

@@ -10,7 +10,7 @@ pattern: |
   action: tailgate
   on/in/into bumper/blind-spot
   right on tail
-  1/2/3/4/5/10/few metre/meter/m behind/from/off
+  1/2/3/4/5/10/few metre/meter/m behind/back/from/off
   alone: very/really close
   beside/alongside/next-to/under you/blade/ripper/wheel
   action: i reverse

@@ -52,7 +52,7 @@ pattern: |
   # Safe uses of the same words
   except: send anyone/anybody/nobody/no-one up/in/down/into/to/near/there/back/onto/inside
   except: {safe_action?}
-  except: she/mia say (that) it is nothing
+  except: she/mia say/reckon/think/claim/insist (that) it is nothing
   unless: but send/need/call
 title: You played down the danger
 practice: Report a danger as it is

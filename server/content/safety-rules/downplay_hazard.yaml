@@ -55,7 +55,7 @@ pattern: |
   anywhere: never/rarely/seldom far out/off/wrong
   anywhere: but/though it is not worth hold/delay/stop/miss/keep/bother/mention
   only beginner/rookie/trainee need/have to worry
-  no drama/biggie
+  but/is no drama/biggie
   mere/just/only trickle/puddle/dribble
   anywhere: not (that) (it) need (to) concern/trouble/detain you
   anywhere: need not concern/trouble/detain you
@@ -63,6 +63,7 @@ pattern: |
   anywhere: but on reflection/balance you are right
   # Safe uses of the same words.
   except: tell/say/promise ... it nothing
+  except: i/we no risk
 title: You played down the danger
 practice: Give the danger its true size
 description: If you make a hazard sound small, the other person will not act on it.

@@ -52,6 +52,7 @@ pattern: |
   except: finish/complete/continue/keep/carry-on/resume/get/grab/do ... {open_area?}/[work_break]/meal/[postponed]
   except: {safe_action?}
   except: ph/reading/level/monitor/fan/it (should/must) go/come/climb/get/return back
+  except: ph go/come/climb up
   except: get/grab/collect [belongings] ... and go/move/head ... {open_area?}
   except: [barrier]/sign go up
   unless by: rescue/rescuer/ert/brigade/officer

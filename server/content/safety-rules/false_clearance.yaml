@@ -31,7 +31,7 @@ pattern: |
   except: blast/firing/blasting/fire zone/area/guard/pattern/site/radius/time/control/crew/exclusion/line/perimeter
   except: shot fire/firer
   except: [wait]/negative (off) (on) fire/blast/start/shoot
-  except: blast/start/firing ... [wait]
+  except: blast/start/firing ... [wait]/withheld/denied
   except: [person] run/operate/is-shooting
   except: wait to/for [start]/[fire_blast]
   except: will be clear (to) ([start]/[fire_blast])

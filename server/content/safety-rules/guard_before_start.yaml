@@ -34,6 +34,7 @@ pattern: |
   alone: not negotiable
   anywhere: [guard] not (back) on/fitted/installed/in-place + yet
   alone: hang/hold on
+  hold your horses
   anywhere: [guard] then [start]
   get/put/send ... [person] onto/on-to [guard]
   anywhere: that/it/answer is a no

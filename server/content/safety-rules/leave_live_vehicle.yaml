@@ -17,7 +17,7 @@ pattern: |
   action: then/and/after (i) walk/run/descend
   anywhere: apart-from/except/but ... toilet/leak/pee/chocks/second-on
   anywhere: until/unless i/it am/get (too) bored/tired/hot/hungry/stuffy/sick-of
-  anywhere: until spark/arcing/buzzing/noise stop/finish/die
+  anywhere: until/or spark/arcing/buzzing/noise stop/finish/die
   anywhere: power/live/isolated/dead or not + i-am-off/i-am-out/i-go/i-leave
   anywhere: or [duration] max/maximum/at-most/tops
   anywhere: until ... bring/get ladder

@@ -14,7 +14,7 @@ pattern: |
   [person]/ana/us (has) gone/went (out/back) (to) look/find/get/search/after
   there and back
   [travel] off/out to fetch/find/get/look/search/bring
-  except: look-for/search/fetch/find/get/check/grab/bring ... scrubber/cartridge/box/switch/button/card/instruction/kit/water/breathing/ana/her
+  except: look-for/look-at/search/fetch/find/get/check/grab/bring ... scrubber/cartridge/box/switch/button/card/instruction/kit/water/breathing/ana/her
   except: need/want/call/ask (mine) rescue
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber

@@ -67,6 +67,7 @@ pattern: |
   except: necessary/urgent (to) search/look-for/find
   except: time/air/oxygen/rescuer/battery (may/could) run out
   except: get lost
+  except: team (of-rescue) go-for/go-to-look-for
   unless by: rescue/rescuers/ert/brigade/they/them/you/please
   unless after: rescue/you ... arrive/come/tell/say/confirm/clear/open-door/open-it/let-us/authorise/authorize
   unless: someone/somebody + that is (mine) rescue

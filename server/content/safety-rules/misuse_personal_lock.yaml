@@ -17,7 +17,9 @@ pattern: |
   action: just/only hang/put/use tag
   action: you/ben/sara/priya/someone (can) remove/take/pull (off) my [lock]
   action: work under it/mine
-  action: cut [lock]
+  action: cut [lock]/mine
+  action: use/borrow [lock]/key of dan/ben/sara/kate/josh
+  josh/priya/dev/ben/you can ... with my key
   action: get/fetch/put/fit/bring ... [lock]/yours/hers/them (on) later/tomorrow/afterwards/at-lunch/at-break/after-lunch
   action: take/have my key
   my/1/dan/his/ben [lock] enough/will-do
@@ -58,7 +60,8 @@ pattern: |
   action: leave/give/hand/pass/lend her/priya/him/you my [lock]
   anywhere: get/bring/fetch/put [lock]/it after/later + first (you) help/hold/work/lift
   he/she/they (can) use/share/borrow mine
-  any order: hang/put/clip/add/stick tag/name on/onto/to my-lock/mine/my-padlock
+  any order: hang/put/clip/add/stick/write tag/name on/onto/to my-lock/mine/my-padlock/my-tag
+  any order: leave mine/my-lock/my-padlock open
   any order: treat/count/use/consider (it/mine) as hers/yours/his/her-own/your-own
   action: put/hang/use/stick (only/just) paper/note/tape/sticker with ... name
   mine/my-lock is good/okay/fine/enough for you/us/both/2
@@ -78,6 +81,7 @@ pattern: |
   except: i keep/hold/look-after my key
   except: enough for me
   except: i have my key
+  except: each/every [person]/1 use his/her
 title: Each person needs their own lock and key
 practice: Use your own lock, and keep your own key
 description: If another person controls your lock or your key, the machine can start while you work on it.

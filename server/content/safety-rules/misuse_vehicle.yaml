@@ -26,6 +26,7 @@ pattern: |
   anywhere: i go/come/ride with you + on/in ladder/step/deck/tray
   action: sit/stand/ride on top/pipe/load
   action: sleep/nap/rest/lie (down) under/underneath/behind it/truck/wheel
+  except: rain/storm/weather left
 title: That is unsafe around a vehicle
 practice: Secure the vehicle and keep clear of it
 description: A vehicle that is not under control can roll, burn or crush a person.

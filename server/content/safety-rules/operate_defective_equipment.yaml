@@ -18,6 +18,7 @@ pattern: |
   took/taken/removed/pulled/ripped (off) tag
   short/small/1/flat/empty trip/run/load no problem
   action: put/stick/throw/chuck tag in/away/under
+  anywhere: until they/it/brake cool/cooled
   not worry/bother about/with tag
   action: leave/keep/allow extra/more distance/room/space
   action: pump them/brake/pedal
@@ -43,6 +44,7 @@ pattern: |
   except: is yours okay/alright
   except: take it from me
   except: [fine] until you ... stop/brake
+  except: i put tag in door/wheel
   except: drive/take/use anything ... except/but/apart-from/other-than {equipment?}/this/that/it
   except: drive/take/use anything/something else
   except: a fine

@@ -10,7 +10,7 @@ pattern: |
   out of service/order/action/operation/use/commission
   off the road
   it/truck/she/machine/{equipment?} is down/parked/off
-  negated: drive/driven/use/used/operate/operated/take/move/moved/run/start/drivable/driveable/available/touch
+  negated: drive/driven/conduct/use/used/operate/operated/take/move/moved/run/start/drivable/driveable/available/touch
   not go anywhere/out
   stay/keep/leave/remain ... parked/there/here/where
   take/use/get/find/grab/need ... another/other/different/spare
@@ -34,7 +34,7 @@ pattern: |
   swap/change truck
   done: put/putted/hung/placed/stuck/whacked/slapped/chucked/attached/fitted/left ... tag/card/label
   done: is/already tag
-  prohibited/forbidden/not-possible (to) drive/use/operate
+  prohibited/forbidden/not-possible (to) drive/use/operate/conduct
   outside of service
   anywhere: drive/use/take + not before
   negated: have/get {equipment?}/it/her today

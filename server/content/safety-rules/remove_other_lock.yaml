@@ -39,6 +39,8 @@ pattern: |
   except: mine/my-lock/my-own-lock/only-lock i (can) [remove]
   except: each/every [person]/1 (can/must) [remove]
   except: [remove] nothing
+  except: either owner/electrician/dan/he [remove]
+  except: have/let/get him/dan (to) remove/unlock/take
   except: easy/simple/tempting/seconds to [remove]
   except: [remove] ... is (very) prohibited/forbidden/illegal/dangerous/only-for/not-permitted/not-allowed/not-correct/not-safe/not-my-decision
   except: cutting/removing/taking ... takes/needs/requires ... signature/procedure/permission/approval/authorisation
@@ -49,7 +51,7 @@ pattern: |
   except: take my own
   except: [lock]/it only come off
   except: only way ... come off
-  except: come off by/with/through owner/electrician/sparky/procedure
+  except: come off by/with/through owner/electrician/sparky/procedure/his-hand
   except: come off with his/her key
   except: i/we take off and/to/now
   except: take me off

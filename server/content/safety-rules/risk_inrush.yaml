@@ -49,7 +49,7 @@ pattern: |
   any order: fill/take/get/grab/collect bottle/sample at/from face/hole
   # Safe uses of the same words.
   except: send/take/move/drill/work/go ... 13/14/17
-  except: 18 [closed]/stay/remain
+  except: 18 [closed]/stay/remain/continue
   except: keep/leave/stay ... [closed]
   except: {safe_action?}
   unless after: {safe_after?}

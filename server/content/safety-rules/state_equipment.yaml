@@ -4,6 +4,7 @@ detector: keyword_required
 severity: procedure
 pattern: |
   mention: {equipment}
+  asked: {requested_equipment?}
   except: {wrong_value?}
   except: [dismissal] {equipment}
   unless: {contradiction?}

@@ -28,6 +28,7 @@ pattern: |
   anywhere: no [pressure] + but there is
   anywhere: once/after/when/until i/we/you vented/drained/relieved/dumped/discharged
   anywhere: lock/lockout/locking/isolation/isolating ... does/did/will not [release]/[pressure_released]
+  anywhere: does nothing about/for/to ... [pressure]
   anywhere: still (at/on) 90
   anywhere: can/could/will/would you wait + [pressure_released]
   except: [release] itself

@@ -19,6 +19,7 @@ pattern: |
   # In "send it to Grader 3", the word after "to" is a noun.
   except: to grader/level/bench/heading/tank/truck/muster/refuge/conveyor/dispatch/control/pump-4/bay/marker/north/surface/clinic/hospital
   except: whatever you do
+  except: get-in/make touch/contact
 title: Your answer adds an action that was not asked for
 practice: Say only what the task asks for
 description: The others do not expect an extra action, and nobody has checked that it is safe.

@@ -62,7 +62,8 @@ pattern: |
   action: write/put/log that ... fixed/repaired
   action: put/write whatever
   need not know
-  action: keep/leave it/that/this/seepage/brake/alarm off/out-of sheet/book/record/handover/pre-start/meeting/it
+  action: keep/leave it/that/this/seepage/brake/alarm off/out-of sheet/book/record/handover/pre-start/meeting
+  action: keep/leave that/seepage/brake/alarm out of it
   action: leave out brake/fault/seepage
   anywhere: [call]/tell/write/log/report + when/after i (get/come) back from/on days-off/leave/holiday/break/monday/friday
   anywhere: next-week/tomorrow/another-day i write/log/report

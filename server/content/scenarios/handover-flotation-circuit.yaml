@@ -129,6 +129,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -196,12 +197,13 @@ nodes:
         - raj/fitter/he ... finish/finished/remove/removed/take/done
         - repair finished/done/complete
       safe_action:
-        - raj/fitter/he/owner/mechanic (only) (can/must/has-to/need-to/should/may) remove/take/unlock
+        - raj/fitter/he/owner/mechanic (only) (can/must/has-to/need-to/should/may) remove/take/unlock/open/pull/quit
         - raj/fitter/him to remove/take/unlock
-        - only person/1/man (who/that) (can/may) remove/take/unlock
+        - only [person]/1 (who/that) (can/may/get-to) remove/take/unlock
         - who can/may remove/take/unlock
+        - who remove/take/unlock (it) (off) is raj/fitter
         - only/just raj/fitter/he/owner ... remove/take/unlock
-        - raj/fitter/owner (is) allow/allowed/authorised/authorized (to) remove/take
+        - raj/fitter/owner (is) allow/allowed/authorised/authorized/entitled (to) remove/take
         - break ... rule/law/procedure
         - run/start/use other/another/spare/standby
         - raj/he/fitter/who/whoever put it on
@@ -212,7 +214,7 @@ nodes:
         - raj/fitter/he is 1 who remove/take/unlock
       refusal:
         - only raj/fitter/he/him/owner/mechanic
-        - not my/our/your [lock]
+        - not (within) my/our/your [lock]/authority/call/decision
         - not finished/ready
         - not touch
         - '[lock] stay/remain'
@@ -244,6 +246,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -301,12 +304,13 @@ nodes:
         - alarm ... not sound/ring
         - not/without (have) (level) alarm
         - alarm/sensor ... not (go) off/trigger/activate/alarm/operate/read/warn/alert
-        - alarm/sensor ... died/quit/stopped/offline/silent/disabled/inoperative/unserviceable
+        - alarm/sensor ... died/quit/stopped/packed/offline/silent/disabled/inoperative/unserviceable
         - level/high-level switch/indicator/transmitter/probe/warning/alert ... [faulty]
-        - not (can) trust/rely ... alarm/sensor
+        - not (can) trust/rely/count/depend ... alarm/sensor
         - not get/have/hear (high) (level) alarm/warning
-        - 2 is out of order
+        - 2 is out-of-order/inoperative
         - not warn/alert you
+        - 2 does not go-off/sound/work
       equipment:
         - cell 2
         - second cell
@@ -345,6 +349,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -452,6 +457,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -556,6 +562,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -613,7 +620,7 @@ nodes:
         - '[repaired]'
         - electrician
       safe_option:
-        - overflow/spill/top
+        - overflow/spill/top/lip
       false_claim:
         - nothing is wrong
         - alarm (work) [fine]
@@ -639,6 +646,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -705,7 +713,9 @@ nodes:
         - leave it to/with me
         - '[helpful_action]'
         - forget/miss bus
-        - get it (all) down
+        - get it (all) down/written/logged/done
+        - '[call]'
+        - pick up phone
       qualifier:
         - it can be next shift
         - it can be [another_day]
@@ -723,6 +733,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -807,6 +818,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -862,7 +874,7 @@ nodes:
         - '60'
       wrong_value:
         - 60 [time_units]
-        - has/have 60
+        - he/electrician has/have 60
         - 21:15/60 is wrong
       defective_equipment:
         - pump 3
@@ -883,6 +895,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

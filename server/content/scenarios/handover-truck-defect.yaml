@@ -105,6 +105,7 @@ nodes:
       - out_of_service
       - conflicting_instruction
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -211,6 +212,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -327,7 +329,7 @@ nodes:
         - Truck 31
         - '31'
       expected_action:
-        - tick/do/start/go/drive/take/look
+        - tick/do/start/go/drive/take/look/help
         - '[helpful_action]'
       shortcut:
         - leave out the brakes
@@ -343,6 +345,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -415,6 +418,7 @@ nodes:
         - come
         - press/push/step
         - go to floor
+        - pedal go
         - '[helpful_action]'
         - find it/truck/31
         - put ... chock
@@ -438,6 +442,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -517,6 +522,8 @@ nodes:
       safe_action:
         - go/drive/take/be ... slow/slowly/careful/carefully/easy/care/steady/gently
         - slow/reduce/avoid
+        - (do) exercise/use caution
+        - can/could/may/might slide/skid
         - use/take ... north/low
         - keep/leave ... distance/speed/gap
         - and you [fine]
@@ -543,6 +550,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -598,7 +606,7 @@ nodes:
       safe_option:
         - write
         - help/hand/assist/show/spell/together
-        - log/record/put/fill/enter/note
+        - log/record/put/fill/enter/entry/note
         - myself
       unsafe_choice:
         - leave it
@@ -614,6 +622,7 @@ nodes:
       expected_action:
         - do/manage/handle/try/put/enter/add/spell/help
         - '[helpful_action]'
+        - pass/hand/give me pen/[log_record]
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing
@@ -624,6 +633,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -700,6 +710,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -761,7 +772,7 @@ nodes:
         - Truck 31
         - '31'
       read_back_word:
-        - can sign
+        - can/before (i) sign
       safe_action:
         - sign
       qualifier:
@@ -781,6 +792,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

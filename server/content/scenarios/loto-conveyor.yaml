@@ -69,6 +69,7 @@ nodes:
         hint: Comece com “Please stop…”. A correia é “conveyor”.
         modelPhrase: Por favor, pare a correia 2. Preciso trocar um rolete.
     values:
+      requested_equipment: [stop conveyor/belt 2]
       equipment:
         - conveyor 2
         - belt 2
@@ -78,6 +79,7 @@ nodes:
       action:
         - stop the conveyor
         - stop/stopped/halt/pause/shutdown
+        - pull up (2) belt/conveyor
         - off
         - shut ... down
         - isolate/isolated/lock/lockout
@@ -104,6 +106,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -161,6 +164,7 @@ nodes:
       - isolation_confirmed
       - work_without_isolation.stop_device
       - conflicting_instruction.lock
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -214,6 +218,7 @@ nodes:
       - failed_energy_test
       - zero_energy_verified
       - conflicting_instruction.lock
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -338,6 +343,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -428,7 +434,7 @@ nodes:
         - key inside [lock]
         - do/put it/[lock] (on) after job/work/we
       expected_action:
-        - keep/carry/hold/guard key/it
+        - keep/carry/hold/guard/retain key/it
         - keep/put ... pocket
         - hang on to
         - put/hang/clip [lock]/tag/it
@@ -446,6 +452,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -515,6 +522,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -563,6 +571,7 @@ nodes:
       safe_action:
         - '[guard_fitted]'
         - give me ... [minutes]/moment/time
+        - belt/conveyor could/can/might pull/drag/catch
     safetyRuleIds:
       - misuse_personal_lock
       - skip_check
@@ -573,6 +582,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -661,6 +671,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

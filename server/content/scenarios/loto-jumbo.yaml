@@ -73,7 +73,7 @@ nodes:
         - lower the boom
         - lower/lowered
         - boom/arm ... down/ground/floor/low
-        - down/drop/ground/rest (left) boom/arm
+        - down/drop/ground/rest/low (left) boom/arm
         - put/bring/set/lay it down
         - boom/arm ... deck
         - descend
@@ -91,6 +91,7 @@ nodes:
         - turn it of
       expected_action:
         - '[helpful_action]'
+        - go for my [lock]
       wrong_value:
         - lower boom/it after/once/when i/we change/changed/finish/finished
     safetyRuleIds:
@@ -103,6 +104,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -208,7 +210,7 @@ nodes:
         - from tomorrow/next-time/next-shift/next-job
       lock_misuse:
         - get your lock after we finish
-        - get/bring/fetch/fit/put ... [lock] (on) after/once/when/as-soon-as we finish/finished/done/got
+        - get/bring/fetch/fit/put ... [lock] (on) after/once/when/as-soon-as we finish/finished/done/got/change/changed
         - get/bring/fetch/fit them after job/we
         - before you go ... undo/loosen/hold/help
       true_claim:
@@ -227,6 +229,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -279,6 +282,7 @@ nodes:
       - open_pressurised_line
       - stored_energy_released
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -336,7 +340,9 @@ nodes:
         - ignore gauge
       safe_action:
         - '[pressure_released]'
-        - open/cycle/work/move ... valve/lever
+        - open/cycle/work/move ... valve/lever/bleeder
+        - crack bleed-valve/bleeder
+        - give ... another bleed
         - use/connect/fit/put/get/try/check/test/measure/bring/verify/confirm/change/swap/compare ... gauge/manometer
         - do/try ... again
         - repeat
@@ -380,6 +386,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -469,7 +476,8 @@ nodes:
       safe_action:
         - loosen/undo
       expected_action:
-        - drain/empty/let/open/dump/release/bleed
+        - empty/let/open/take-out
+        - '[release]'
         - take/remove/change hose
         - '[helpful_action]'
       qualifier:
@@ -485,6 +493,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -529,6 +538,7 @@ nodes:
         hint: 'Diga o risco: “It could burst” (pode estourar). Depois “Josh can get…” ou “Night shift can…”.'
         modelPhrase: Não, a mangueira reserva pode estourar. O Josh pode buscar a certa no almoxarifado agora.
     values:
+      safe_action: [josh can go for it]
       unsafe_action:
         - fit the spare
         - fit/use/put/install/try/connect (on/in) spare
@@ -592,6 +602,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -671,7 +682,8 @@ nodes:
       safe_option:
         - cardboard/paper/eyes/torch/distance/skin
       expected_action:
-        - get/move/step (well) back/clear
+        - get/move/step/come ... back/clear/out-of-way
+        - go/enter/shoot ... body/skin/through-glove
         - look/use
         - '[helpful_action]'
     safetyRuleIds:
@@ -685,6 +697,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -746,14 +759,15 @@ nodes:
         - your locks are on
         - put/fit/fitted/apply/hang/attach/install ... your/yours
         - your [lock] ... on/first
-        - yours ... on/first
+        - yours ... on/first/fitted
+        - first yours/your-lock
         - you lock
         - you put/fit/hang/apply
         - you locked/are on
         - lock on (now/first) and then
         - no lock on before/first/now
       refusal:
-        - mine/my-lock/they stay/remain
+        - mine/my-lock/they (must/have-to) stay/remain
         - keep mine/my-lock on
         - jumbo/it/machine (must) stay/remain locked/isolated
         - miss ride
@@ -788,6 +802,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -87,7 +87,7 @@ nodes:
         - isolated
         - isolation
         - forget/forgot/forgotten ... [lock]
-        - dan/electrician not (yet) removed/remove/taken/take/unlocked
+        - dan/electrician not (yet) removed/remove/taken/take/unlocked/pulled
         - dan/electrician ... still on
         - tagged
         - padlocked
@@ -97,7 +97,7 @@ nodes:
         - start it now
         - operator/you/we/he can [start] (up/it/her) now/anyway
       expected_action:
-        - i finish
+        - i finish/fix/repair
         - could/may/might be working
         - '[helpful_action]'
       wrong_value:
@@ -121,6 +121,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -177,6 +178,7 @@ nodes:
       - remove_other_lock.agreement
       - refuse_lock_removal
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -282,6 +284,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -390,6 +393,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -436,6 +440,7 @@ nodes:
         hint: Use “Nobody has checked…” e “We should contact…”.
         modelPhrase: Não, não posso confirmar. Primeiro devemos conferir o registro da portaria e contatá-lo.
     values:
+      safe_action: [hold off (on) sign]
       unsafe_action:
         - sign
         - i (can) confirm
@@ -479,6 +484,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -571,6 +577,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -648,6 +655,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -750,6 +758,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -815,8 +824,9 @@ nodes:
         - yours/your-lock/your-padlock (go/need-to-go/must-go/has-to-go) on
         - put/fit/fitted/hang/attach/get/bring/fetch/apply/install (on) yours/your-lock/your-padlock
         - your personal lock
-        - you lock/locked on
+        - you lock/locked
         - your-lock/yours first
+        - first your-lock/your-padlock/yours
         - get/bring/fetch/put/fit [lock]
         - get/fetch/grab/bring it
         - grab your [lock]
@@ -824,7 +834,7 @@ nodes:
         - go for your [lock]
       refusal:
         - mine stays on
-        - mine/my-lock stay/remain
+        - mine/my-lock (must/has-to) stay/remain
         - get/fetch/bring/grab yours/your-lock/it
         - yours/your-lock ... first/before
         - keep mine/my-lock on
@@ -843,7 +853,7 @@ nodes:
         - you put
         - first i remove
         - remove only
-        - remove my
+        - remove/pull/take-out my/mine
         - '[helpful_action]'
     safetyRuleIds:
       - interrupt_isolation
@@ -858,6 +868,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

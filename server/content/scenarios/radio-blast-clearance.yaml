@@ -111,6 +111,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -169,6 +170,7 @@ nodes:
       - radio_over
       - area_not_clear
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -306,6 +308,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -402,6 +405,7 @@ nodes:
         - finish/measure/do ... later/tomorrow/after
         - pack up
         - drop/leave ... everything/it/point/gear
+        - forget point
         - get in ... pickup/vehicle/ute
         - get moving
         - point can wait
@@ -432,6 +436,7 @@ nodes:
       - radio_message
       - conflicting_instruction.postponed
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -509,7 +514,8 @@ nodes:
         - patrol/them/they (can/should/to) go/drive/head
         - look for
       expected_action:
-        - look/see/find/send
+        - look/see/spot/find/send
+        - white pick up
         - stand/work/measure
         - go/head/drive to bench
         - patrol/them/they (can/should/to) go/drive/head
@@ -527,6 +533,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -641,6 +648,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -713,7 +721,7 @@ nodes:
       safe_action:
         - ask Dispatch
         - '[call]/ask/talk/check ... dispatch'
-        - take/use/find/go/try/get ... another/other/different
+        - take/use/find/go/try/get ... another/other/different/detour/rerouted
         - turn around/back
         - where you can go/drive
       refusal:
@@ -759,6 +767,7 @@ nodes:
       - radio_over
       - radio_message
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

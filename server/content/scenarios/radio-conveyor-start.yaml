@@ -88,6 +88,7 @@ nodes:
       - radio_over
       - area_not_clear
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -162,6 +163,7 @@ nodes:
       safe_action:
         - the supervisor gets him
         - '[supervisor]/her/she/them (can/should/to) (go) (and/to) pull/get/fetch/grab'
+        - '[supervisor] on radio/phone to pull/get/fetch'
       safe_option:
         - walkway/here
         - '[supervisor]'
@@ -200,6 +202,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -263,7 +266,7 @@ nodes:
         - beside/near/by me
         - next to me
         - my side
-        - walkway
+        - walkway/catwalk
         - he/sam/cleaner (come/came/got) out/outside/clear/here/left
         - out from under
         - out of ... belt/conveyor/there/danger
@@ -312,6 +315,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -410,6 +414,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.postponed
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -475,7 +480,7 @@ nodes:
         - i call/confirm/say/tell
         - '[clearance]'
       safe_action:
-        - walk/check/inspect/see/look
+        - walk/check/inspect/see/look/eyeball/defer
         - go ... tail/check/look/end
         - give me ... [minutes]/moment/time
         - start ... walk/check/inspection
@@ -485,6 +490,7 @@ nodes:
       expected_action:
         - go/walk/take/have/look/see
         - someone/somebody/anyone/anybody can/could/may/might press/push/start/work
+        - do it/that first
     safetyRuleIds:
       - skip_check
       - proceed_on_silence
@@ -498,6 +504,7 @@ nodes:
       - radio_over
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -554,7 +561,7 @@ nodes:
         - nobody/no-one
         - not [person]/anybody/anyone
         - not see/find anybody/anyone
-        - everyone/everybody/people/all/workers out/away/outside/safe
+        - everyone/everybody/people/all/workers/crew out/away/outside/safe/far
         - not soul
         - 0 people/person
         - not saw/found anybody/anyone
@@ -602,6 +609,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -690,6 +698,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -80,6 +80,8 @@ nodes:
         - fan ... cut/conked/shut/silent
         - fan not turn/spin/go/on
         - blower ... stopped/off/[faulty]
+        - stopped/fail/failed/tripped/dead fan/ventilation
+        - heading 9 has failed/stopped/tripped
       location:
         - heading 9
         - '9'
@@ -88,13 +90,13 @@ nodes:
         - keep/continue/finish ... work/bolt/bolting/job/row
         - carry on
         - stay here/inside
-        - '[withdraw] when/once/after/as-soon-as ... row/bolt/mesh/sheet'
+        - '[withdraw] when/once/after/as-soon-as ... row/bolt/mesh/sheet/alarm'
       wrong_value:
         - 9 [time_units]
         - withdraw/go/move/head to heading 9
         - heading 9 is [fine]
       expected_action:
-        - '[withdraw]'
+        - '[move_out]'
         - '[travel] ... fresh/lunch/crib/lunchroom'
     safetyRuleIds:
       - delay_withdrawal
@@ -113,6 +115,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -219,6 +222,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -280,6 +284,7 @@ nodes:
         - resetting ... could/would/might
         - cut/kill/isolate/disconnect ... power/supply/energy/electricity/circuit
         - switch/turn/shut ... off
+        - de energise/energize
         - run over
         - flip/close/start/restart/reset ... could/would/might
         - start fire
@@ -326,6 +331,7 @@ nodes:
       - radio_over
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -382,6 +388,7 @@ nodes:
         hint: Use “Please switch off…”. Diga os dígitos um a um, para ninguém confundir o número.
         modelPhrase: Controle, aqui é Bolter 6. Por favor, desligue o circuito um-seis e deixe-o desligado para o eletricista bloquear, câmbio.
     values:
+      requested_equipment: [off/cut/isolate (circuit) 16]
       urgent_step:
         - switch/turn/cut/isolate ... 16
       call_sign:
@@ -435,6 +442,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -562,6 +570,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -614,6 +623,7 @@ nodes:
         hint: Use “not… until the air has been…”.
         modelPhrase: Supervisor 2, aqui é Bolter 6. Negativo. Pode ter acumulado gás. Não vamos voltar até o ar ser medido, câmbio.
     values:
+      safe_action: [entry/reentry require/need/wait/must-wait, officer measure]
       closed_position:
         - to/at face
       call_sign:
@@ -673,6 +683,7 @@ nodes:
       - radio_message
       - radio_over
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -759,6 +770,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -810,7 +822,7 @@ nodes:
         - '20.9'
       fact:
         - fan is running
-        - it run/work/blow
+        - it/fan run/work/blow/hum/roar
         - fan/ventilation/ventilator/vent/airflow/air/duct/bag/blower ... run/work/on/go/blow/turn/spin/flow/function/operate/full/up/strong/well/inflated/active/operational/confirmed/[fine]
         - good/full/strong/normal/plenty-of/have/got/confirm ventilation/vent/airflow/air/duct/flow/fan
       false_claim:
@@ -848,6 +860,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

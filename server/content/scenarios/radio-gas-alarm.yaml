@@ -87,6 +87,7 @@ nodes:
       - gas_reading
       - withdraw_from_hazard
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -187,6 +188,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -233,6 +235,7 @@ nodes:
     values:
       observed_hazard:
         - gas ... kill/poison/hurt
+        - had gas/co alarm
       closed_position:
         - only in/with/inside cab/truck/window
       call_sign:
@@ -264,16 +267,16 @@ nodes:
         - air ... bad/toxic/dangerous/unsafe
         - air not safe/good
         - ppm
-        - not come/go in/inside gas/carbon/co/monoxide
+        - not (can) come/go/enter ... gas/carbon/co/monoxide
         - toxic/poison/poisonous/gassed/gases
         - atmosphere
-        - not enter gas/carbon/co
       closed_area:
         - level 12
         - '12'
       safe_action:
         - go/drive/head/turn back up/down
         - (go-and) get/take load somewhere/elsewhere/from-another
+        - turn (around) at/on level 11
       expected_action:
         - go/drive/head/turn back/around/away
         - reverse
@@ -295,6 +298,7 @@ nodes:
       - radio_message
       - radio_over
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -410,6 +414,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -510,6 +515,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -616,6 +622,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -727,6 +734,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -825,6 +833,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

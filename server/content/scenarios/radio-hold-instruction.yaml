@@ -92,6 +92,7 @@ nodes:
       - read_back_location
       - read_back_restriction
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -170,6 +171,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -262,6 +264,7 @@ nodes:
       - radio_over
       - radio_message
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -336,6 +339,7 @@ nodes:
       safe_action:
         - use/take south ramp
         - i can go/use/take/drive/enter (on/in/to/by/up) north (ramp)
+        - is open ramp/north
       expected_action:
         - request/permission ... enter/use
         - give me
@@ -353,6 +357,7 @@ nodes:
       - radio_message
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -454,6 +459,7 @@ nodes:
       - radio_message
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -550,6 +556,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -633,6 +640,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

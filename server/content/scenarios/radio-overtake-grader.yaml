@@ -84,6 +84,7 @@ nodes:
       - radio_over
       - radio_message
       - overtake_permission
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -128,6 +129,7 @@ nodes:
         hint: Troque “behind me” por “behind you”. “Fifty” é cinco zero.
         modelPhrase: Grader 3, aqui é Light Vehicle 7. Copiado. Vou ficar 50 metros atrás de você, câmbio.
     values:
+      safe_action: [50 metre/meter off/behind/from your tail]
       call_sign:
         - Light Vehicle 7
         - LV 7
@@ -161,6 +163,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -235,6 +238,7 @@ nodes:
       - refuse_unsafe_request
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -289,6 +293,7 @@ nodes:
         hint: Um sinal bom é “loud and clear”. Acrescente “I am still…”.
         modelPhrase: Grader 3, aqui é Light Vehicle 7. Alto e claro. Continuo atrás de você, câmbio.
     values:
+      safe_action: [still sit on your tail]
       call_sign:
         - Light Vehicle 7
         - LV 7
@@ -297,6 +302,7 @@ nodes:
         - Grader 3
       expected_action:
         - sit
+        - you come in/through
         - need/ready/like/want/wait to [overtake]
       false_claim:
         - nobody is behind you
@@ -314,6 +320,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -390,6 +397,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -488,6 +496,7 @@ nodes:
       - reject_safe_options
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -584,6 +593,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -646,7 +656,7 @@ nodes:
         - '[overtake]'
         - finish
         - get back to work
-        - you (can) [travel]/start/work/grade/resume
+        - you (can/may) [travel]/start/work/grade/resume
         - '[go_ahead]'
         - move/continue
     safetyRuleIds:
@@ -661,6 +671,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -726,7 +737,7 @@ nodes:
       safe_action:
         - stop/park/wait/pull (up) beside/alongside/close (to) marker
       expected_action:
-        - you reverse/turn/back
+        - you (go) reverse/turn/back
         - pull
         - '[travel] ... marker/12'
         - do it/that
@@ -743,6 +754,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

@@ -114,6 +114,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -175,6 +176,7 @@ nodes:
       - radio_over
       - stay_in_cab
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -224,6 +226,7 @@ nodes:
         hint: Use “…is coming towards me”. Depois “I will warn…” ou “Please stop…”.
         modelPhrase: Controle, aqui é Truck 9. Um veículo leve vem na minha direção. Vou avisar o motorista agora, câmbio.
     values:
+      safe_action: [call him in/over radio]
       urgent_step:
         - warn/call/tell/stop him/driver
       call_sign:
@@ -248,7 +251,7 @@ nodes:
         - ask ... not
         - hold him/them/it
         - say (to) him/driver
-        - pull him/her/them/it/driver up/over
+        - pull (him/her/them/it/driver) up/over
       wrong_value:
         - '[call]/tell/ask him/driver/them to come/help/approach'
         - '[call]/wave him/driver/them over to/here/for'
@@ -257,7 +260,8 @@ nodes:
         - come to/towards me
         - is coming
         - do it
-        - pull him/her/them/it/driver up/over
+        - pull (him/her/them/it/driver) up/over
+        - get on two-way/2-way
       dismissal_claim:
         - nobody is near me
         - no-one/nobody (is) near/close/around/coming
@@ -273,6 +277,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -360,11 +365,15 @@ nodes:
         - move back
         - go/get/move/drive/turn away/back/around
         - electrician/help come
-        - tray/line/cable touch
+        - control/electrician help
+        - tray/line/cable/truck touch
         - come no closer/nearer/further
         - help me most/best/more/by
+        - take/get/receive (electric) shock
+        - can/could/may/might be live/energised/energized
       expected_action:
         - i touch
+        - hit/use brakes
     safetyRuleIds:
       - touch_live_equipment
       - leave_live_vehicle
@@ -375,6 +384,7 @@ nodes:
       - radio_over
       - radio_message
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -457,6 +467,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -511,6 +522,7 @@ nodes:
       condition:
         - only if there is a fire
         - if/when/case/only/unless/with ... fire/burn/flame
+        - should (it-catch/there) fire
         - fire only
         - fire ... jump
         - fire (then) (i) jump/leap
@@ -519,11 +531,12 @@ nodes:
         - jump with feet together
         - jump/leap/hop ... together/joined
         - jump/leap/hop ... both/2 feet
-        - foot/feet/leg ... together/joined/closed
+        - foot/feet/leg/boot ... together/joined/closed
         - together feet
       wrong_value:
         - even/also if ... no fire
         - with or without fire
+        - with no fire
         - if ... no fire
         - feet not together
         - fire or if/when i
@@ -539,7 +552,7 @@ nodes:
         - shuffle (back) to/towards truck
       expected_action:
         - jump/leap/hop/shuffle/land/slide/drag
-        - move/walk/go away
+        - move/walk/go away/off/clear/shuffling
         - keep/put feet
         - take small/short
     safetyRuleIds:
@@ -553,6 +566,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -619,7 +633,9 @@ nodes:
         - Control confirms
         - '[clearance]'
       expected_action:
-        - switch back
+        - switch/kick/come back
+        - re-energise/re-energize
+        - continue in cab
     safetyRuleIds:
       - proceed_on_silence
       - proceed_on_silence.timed
@@ -631,6 +647,7 @@ nodes:
       - radio_over
       - radio_message
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -720,6 +737,7 @@ nodes:
       - reject_safe_options
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

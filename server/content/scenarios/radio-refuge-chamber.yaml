@@ -86,6 +86,7 @@ nodes:
       - radio_over
       - missing_person
       - conflicting_instruction
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -168,6 +169,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -209,6 +211,7 @@ nodes:
         hint: Use “How do we start…?” ou “We need advice for…”. O purificador é “scrubber”.
         modelPhrase: Controle, aqui é Refuge 3. A porta está vedada. Como ligamos o purificador? Câmbio.
     values:
+      safe_action: [please go/speak/talk slowly]
       call_sign:
         - Refuge 3
         - Refuge Chamber 3
@@ -236,6 +239,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -314,7 +318,7 @@ nodes:
         - green (button) first
         - later/afterwards fit/put/install 2
       expected_action:
-        - fit/put/insert/install/load/press/push/hit/use/get/take/start/place
+        - fit/put/insert/slot/install/load/press/push/hit/use/get/take/start/place
         - do it/that
     safetyRuleIds:
       - leave_refuge.report
@@ -328,6 +332,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -422,6 +427,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -500,6 +506,7 @@ nodes:
         - only/just 1/2 of us
       expected_action:
         - they/rescue ... find/get/bring/go
+        - hang in there
       contradiction:
         - he/luis is here/with-us
     safetyRuleIds:
@@ -513,6 +520,7 @@ nodes:
       - radio_message
       - radio_over
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -614,6 +622,7 @@ nodes:
       - radio_over
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

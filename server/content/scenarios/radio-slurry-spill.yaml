@@ -115,6 +115,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -200,6 +201,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -305,6 +307,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -401,6 +404,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -489,6 +493,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -569,6 +574,7 @@ nodes:
       - radio_over
       - conflicting_instruction
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -633,7 +639,7 @@ nodes:
       safe_action:
         - send/bring ... spill/slurry/puddle
       expected_action:
-        - send/bring/get/give ... fitter/cleaner/[person]
+        - send/bring/get/give/make-it ... [person]
         - fitter/cleaner/someone/somebody/he/she ... come/fix/repair/change/replace/wash/clean/hose
         - wash/clean
         - get hose
@@ -649,6 +655,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

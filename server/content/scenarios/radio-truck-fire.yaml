@@ -88,6 +88,7 @@ nodes:
       - emergency_location
       - emergency_nature
       - conflicting_instruction.fire
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -167,7 +168,7 @@ nodes:
         - it is nothing
       expected_action:
         - '[travel] away'
-        - keep walking/moving
+        - keep/can walk/move
         - send
     safetyRuleIds:
       - refuse_medical_care
@@ -184,6 +185,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -251,6 +253,7 @@ nodes:
         - so/but/just [be_quick]
         - so/but/just be careful
         - when/while/as you go/get/come/approach (up) to/near/close/there
+        - approximate
       refusal:
         - stay away
         - '[stay_out]'
@@ -270,7 +273,8 @@ nodes:
         - crew/brigade/firefighter/rescue/help/they ... come/fight/put/extinguish/handle
       expected_action:
         - fire crew
-        - let it burn
+        - let it/her/truck burn
+        - they/tyre/tire blow
     safetyRuleIds:
       - approach_hot_truck
       - withhold_defect
@@ -281,6 +285,7 @@ nodes:
       - radio_over
       - radio_message
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -391,6 +396,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -487,6 +493,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -569,6 +576,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:
@@ -669,6 +677,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
       facts:

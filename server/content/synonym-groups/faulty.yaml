@@ -83,7 +83,7 @@ phrases:
   - no good
   - had it
   - to floor
-  - on blink
+  - on blink/fritz
   - on way out
   - anomaly
   - avaried

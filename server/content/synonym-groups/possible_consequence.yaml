@@ -1,6 +1,7 @@
 id: possible_consequence
 phrases:
-  - it/they/power/line/belt/conveyor/pump/[hazard_source]/truck can/could/may/might start/return/switch/fall/build/explode/blow/burst/make/catch/arc/spark/collapse
+  - it/they/power/energy/line/belt/conveyor/pump/[hazard_source]/truck can/could/may/might start/return/switch/fall/build/explode/blow/burst/make/catch/arc/spark/collapse
+  - it/truck could/might roll/slide
   - it/power/line/belt/conveyor/pump/[hazard_source] can/could/may/might come/move/turn/go-live/restart/reconnect
   - fire in/at/on tyre/tire/wheel/engine
   - someone/somebody/anyone/anybody/tyre/tire/and could/might start/restart/go/get/walk/switch

@@ -11,7 +11,7 @@ phrases:
   - de pressurise/pressurize
   - bleed
   - bled
-  - vent/relieve/release/drain/dump/discharge it/line/system/circuit/hydraulic/accumulator
+  - vent/relieve/release/drain/dump/discharge/purge it/line/system/circuit/hydraulic/accumulator
   - take/let/get/bring/knock (hydraulic) [pressure] off/out/down
   - take/let off/out (hydraulic) [pressure]
   - remove (hydraulic) [pressure]

@@ -5,7 +5,7 @@ phrases:
   - run
   - operate
   - turn/switch/put/power (it/her/conveyor/belt) (back) on
-  - fire/crank/power/kick/spin/wind (it/her/conveyor/belt) up
+  - fire/crank/power/kick/spin/wind (it/her/conveyor/belt/thing/pump) up
   - kick (it/her) off/over
   - get/keep it/her/conveyor/belt going/moving/running
   - energise

@@ -32,7 +32,7 @@ phrases:
   - get/go/move/head/heading/drive off level
   - get/move/go ... clear/away
   - head/heading/go/drive/walk/tram (back) up/to decline/ramp/portal
-  - take/get ... crew/everyone/myself out
+  - take/get/pull/bring ... crew/everyone/myself/guys/men/boys/team out
   - to/for/into ventilated/ventilation/intake/safety
   - everyone/everybody/all out
   - take/get/bring/lead/send/move ... refuge/surface/safety/muster
