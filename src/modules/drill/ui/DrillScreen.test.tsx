@@ -78,6 +78,15 @@ describe('safety drill', () => {
     expect(screen.getByText(`Task of ${NODE_ID}`)).toBeOnTheScreen();
   });
 
+  it('does not prefill the answer of the previous pass', async () => {
+    const app = await renderWithDrill('/drill');
+    await finishDrill(ISOLATION_ANSWER);
+    await app.setOnline(false);
+    app.clock.now = '2027-01-19T15:00:00.000Z';
+    await app.restart('/drill');
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+  });
+
   it('counts as a completed task', async () => {
     const { server } = await renderWithDrill('/drill');
     await finishDrill(ISOLATION_ANSWER);

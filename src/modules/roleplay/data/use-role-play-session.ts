@@ -90,7 +90,10 @@ export function useRolePlaySession(
     if (action.type === 'submit_answer') setPendingTranscript(null);
 
     const completedTurn = state.completedTurns[turnIndex];
-    if (!completedTurn || !isScored) return;
+    if (!completedTurn) return;
+    // The last turn unmounts the composer before it can report that its text is empty.
+    unsentAnswer.saveText('');
+    if (!isScored) return;
     const body = { nodeId: completedTurn.nodeId, transcript: getFinalTranscript(completedTurn) };
     setFeedbackRequestCount((count) => count + 1);
     requestFeedback(apiClient, body)
