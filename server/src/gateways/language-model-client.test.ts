@@ -140,6 +140,13 @@ describe('reply', () => {
     expect((await client.generateFeedback(REQUEST)).maintain).toEqual([]);
   });
 
+  it('drops praise for words that the learner negated', async () => {
+    const maintain = [{ quote: 'locked out', comment: 'Es el término exacto.' }];
+    const { client } = await connectClient(respondWithReply({ score: 30, maintain, correct: [] }));
+    const request = { ...REQUEST, transcript: 'It is not locked out' };
+    expect((await client.generateFeedback(request)).maintain).toEqual([]);
+  });
+
   it.each([
     ['quotes words that were not said', { quote: 'I go now', comment: 'Di "I am going".' }],
     ['has no quote', { quote: '', comment: 'Muy bien.' }],

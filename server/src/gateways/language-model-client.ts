@@ -3,7 +3,7 @@ import { findPhrase, normalizeTranscript } from '@caplamp/domain/text';
 import { z } from 'zod';
 
 import { containsUnstorableText } from '../db/storable-text';
-import type { LanguageModel } from './language-model';
+import type { FeedbackRequest, LanguageModel } from './language-model';
 import {
   createFeedbackPrompt,
   createIntentPrompt,
@@ -47,6 +47,20 @@ function formatComments(comments: QuotedComments, transcript: string): string[] 
     .map(({ quote, comment }) => `“${quote.trim()}”: ${comment.trim()}`)
     .filter((text) => text.length <= MAX_COMMENT_LENGTH && !containsUnstorableText(text))
     .slice(0, MAX_COMMENT_COUNT);
+}
+
+/**
+ * The model can praise an unsafe remark for its English, so it may quote only authored wording
+ * that the learner did not negate.
+ */
+function filterPraise(
+  comments: QuotedComments,
+  { transcript, rubric }: FeedbackRequest,
+): QuotedComments {
+  const referenceTexts = listRubricTexts(rubric);
+  return comments.filter(
+    ({ quote }) => isQuotable(quote, referenceTexts) && isQuotable(quote, [transcript]),
+  );
 }
 
 /** A client of the OpenAI-compatible chat API of a self-hosted server. */
@@ -94,12 +108,9 @@ export function createLanguageModelClient(config: ModelServerConfig): LanguageMo
 
     async generateFeedback(request) {
       const reply = await requestReply(createFeedbackPrompt(request), request.transcript);
-      // The model can praise an unsafe remark for its English, so it may quote only authored wording.
-      const referenceTexts = listRubricTexts(request.rubric);
-      const maintain = reply.maintain.filter(({ quote }) => isQuotable(quote, referenceTexts));
       return {
         score: reply.score,
-        maintain: formatComments(maintain, request.transcript),
+        maintain: formatComments(filterPraise(reply.maintain, request), request.transcript),
         correct: formatComments(reply.correct, request.transcript),
       };
     },

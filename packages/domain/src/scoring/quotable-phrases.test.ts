@@ -21,6 +21,10 @@ it('omits an act that the reference negates', () => {
   expect(listPhrases('No, start the conveyor')).toEqual(['No']);
 });
 
+it('omits negated words whose negator the reference lacks', () => {
+  expect(listPhrases('Never start the conveyor')).toEqual([]);
+});
+
 it('ends a phrase with its sentence', () => {
   expect(listPhrases('No. Do not start')).toEqual(['Do not start', 'No']);
 });

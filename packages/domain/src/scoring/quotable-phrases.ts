@@ -11,8 +11,7 @@ const OPEN_ENDED_WORDS = createWordSet(`a an the my your his our their i we he s
   because then`);
 
 interface Word extends Token {
-  /** The text and its polarity: "start" differs from the "start" of "do not start". */
-  key: string;
+  isNegated: boolean;
   startsSentence: boolean;
 }
 
@@ -23,13 +22,13 @@ function listWords(text: string): Word[] {
     const separator = getSeparator(text, tokens, index);
     isNegated =
       !PUNCTUATION.test(separator) && (isNegated || NEGATORS.has(getText(tokens, index - 1)));
-    const key = isNegated ? `!${token.text}` : token.text;
-    return { ...token, key, startsSentence: SENTENCE_END.test(separator) };
+    return { ...token, isNegated, startsSentence: SENTENCE_END.test(separator) };
   });
 }
 
+/** A key holds the text and its polarity: "start" differs from the "start" of "do not start". */
 function joinKeys(words: readonly Word[]): string {
-  return ` ${words.map(({ key }) => key).join(' ')} `;
+  return ` ${words.map(({ text, isNegated }) => (isNegated ? `!${text}` : text)).join(' ')} `;
 }
 
 /** Returns a test of whether one of `referenceTexts` has the given words in a row. */
@@ -39,7 +38,8 @@ function createReferenceTest(referenceTexts: readonly string[]) {
 }
 
 function trimRun(run: readonly Word[]): readonly Word[] {
-  if (CONJUNCTIONS.has(run[0]?.text ?? '')) return trimRun(run.slice(1));
+  // Without its negator, the "is hurt" of "nobody is hurt" says the opposite.
+  if (run[0]?.isNegated || CONJUNCTIONS.has(getText(run, 0))) return trimRun(run.slice(1));
   return OPEN_ENDED_WORDS.has(run.at(-1)?.text ?? '') ? trimRun(run.slice(0, -1)) : run;
 }
 
