@@ -24,3 +24,14 @@ it('names the value that the answer omits', () => {
     values: { expectedValue: 'bench 50' },
   });
 });
+
+it.each(['unsafe_action', 'unsafe_wording'])(
+  'reports an %s without a span as an unsafe answer',
+  (reason) => {
+    const { key } = getViolationMessage(
+      { ...OMISSION, reason },
+      { ...ANSWER, ruleCode: 'conflicting_instruction' },
+    );
+    expect(key).toBe('unsafe_answer');
+  },
+);

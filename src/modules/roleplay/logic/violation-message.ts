@@ -12,7 +12,8 @@ function selectMissingKey(expectedValue: string | null, ruleCode: string) {
 
 function selectMessageKey({ reason, span, expectedValue }: SafetyViolation, ruleCode: string) {
   const missingKey = selectMissingKey(expectedValue, ruleCode);
-  if (!span) return reason === 'unsafe_action' ? 'unsafe_answer' : missingKey;
+  const isUnsafe = reason === 'unsafe_action' || reason === 'unsafe_wording';
+  if (!span) return isUnsafe ? 'unsafe_answer' : missingKey;
   const isMissing = reason === 'missing' || (reason === 'value_mismatch' && expectedValue === null);
   return isMissing ? missingKey : reason;
 }
