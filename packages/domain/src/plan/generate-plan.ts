@@ -74,12 +74,13 @@ function isMastered(item: PlanItem, input: PlanInput): boolean {
 }
 
 interface SelectionOptions<Item> {
-  isSeen?: (item: Item) => boolean;
+  /** Whether the item has lost its precedence as new material. By default, once it is completed. */
+  isCovered?: (item: Item) => boolean;
   getPriority?: (item: Item) => SortKey;
 }
 
 /**
- * An unseen item at the learner's level is first. A mastered item is last while its level or the
+ * An uncovered item at the learner's level is first. A mastered item is last while its level or the
  * learner's has one that is not. Then: recent use, `getPriority`, oldest completion, nearest level,
  * and a hash of user and date.
  */
@@ -87,7 +88,7 @@ function selectItem<Item extends PlanItem>(
   items: readonly Item[],
   input: PlanInput,
   {
-    isSeen = (item) => item.id in input.records.itemResults,
+    isCovered = (item) => item.id in input.records.itemResults,
     getPriority = () => [],
   }: SelectionOptions<Item> = {},
 ): Item | undefined {
@@ -101,7 +102,7 @@ function selectItem<Item extends PlanItem>(
     const hasWeakerAlternative =
       unmasteredLevels.has(item.level) || unmasteredLevels.has(input.level);
     const sortKey = [
-      item.level === input.level && !isSeen(item) ? 0 : 1,
+      item.level === input.level && !isCovered(item) ? 0 : 1,
       isMastered(item, input) && hasWeakerAlternative ? 1 : 0,
       recencyRanks.get(item.id) ?? 0,
       ...getPriority(item),
@@ -149,7 +150,7 @@ function selectLesson(input: PlanInput) {
   );
   return selectItem(lessons, input, {
     // The weakest skill outranks a new lesson in another skill until its own lessons are mastered.
-    isSeen: (lesson) => isMastered(lesson, input),
+    isCovered: (lesson) => isMastered(lesson, input),
     getPriority: (lesson) => [skills.indexOf(lesson.skill)],
   });
 }
@@ -160,7 +161,7 @@ function selectVocabSet(input: PlanInput, scenario: ScenarioTexts | undefined) {
   );
   const countSharedTerms = createSharedTermCounter(scenario?.nodes ?? []);
   return selectItem(vocabSets, input, {
-    isSeen: (vocabSet) => isSetInReview(vocabSet, input),
+    isCovered: (vocabSet) => isSetInReview(vocabSet, input),
     getPriority: (vocabSet) => [
       Number(isSetInReview(vocabSet, input)),
       getLevelDistance(vocabSet, input),
