@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-export const NETWORK_FAULTS = [
+const NETWORK_FAULTS = [
   'none',
   'drop_request',
   'drop_response',

@@ -61,13 +61,13 @@ function reportsOmission({ words }: Clause): boolean {
 }
 
 /** "So I will", "so do that instead of climbing in". */
-function isProVerbReply(words: Clause['words'], replies: PhraseList): boolean {
+function isProVerbReply(words: Words, replies: PhraseList): boolean {
   const length = measurePhrase(words, 0, replies);
   return length > 0 && (length === words.length || REMEDY_ADVERBS.has(getText(words, length)));
 }
 
 /** "You do not have to report it, | I already have". */
-function isTakenOver({ words }: Clause, reply: Clause['words']): boolean {
+function isTakenOver({ words }: Clause, reply: Words): boolean {
   const core = reply.filter(({ text }) => !['because', 'but', 'already'].includes(text));
   return hasPhrase(words, EXCUSALS) && isProVerbReply(core, TAKEOVERS);
 }
