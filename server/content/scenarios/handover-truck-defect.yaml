@@ -2,7 +2,7 @@ id: handover-truck-defect
 domain: handover
 setting: open_pit
 level: A2
-illustration: haul_truck
+illustration: truck_defect
 title: Bad brakes at handover
 role: Outgoing operator of Truck 31
 goal: Tell the next shift about a faulty truck, and make sure that nobody drives it.

@@ -2,7 +2,7 @@ id: incident-highwall-movement
 domain: incident_report
 setting: open_pit
 level: C1
-illustration: rockfall
+illustration: cracked_wall
 title: The wall is moving
 role: Geotechnical technician
 goal: Get a crew out from under a moving wall, then keep the report accurate under pressure.

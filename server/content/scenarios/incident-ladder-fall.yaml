@@ -2,7 +2,7 @@ id: incident-ladder-fall
 domain: incident_report
 setting: open_pit
 level: A2
-illustration: haul_truck
+illustration: ladder
 title: Fall from a ladder
 role: First person at the scene
 goal: Keep an injured operator still, get help and report the fall.

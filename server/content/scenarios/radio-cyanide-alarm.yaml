@@ -2,7 +2,7 @@ id: radio-cyanide-alarm
 domain: radio
 setting: plant
 level: B2
-illustration: gas_monitor
+illustration: windsock
 title: Cyanide alarm
 role: Leach operator, call sign Leach 2
 goal: Raise the alarm for hydrogen cyanide, explain the cause and keep everyone off the tanks.

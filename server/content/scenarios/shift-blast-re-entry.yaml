@@ -2,7 +2,7 @@ id: shift-blast-re-entry
 domain: shift_coordination
 setting: underground
 level: A2
-illustration: crew_meeting
+illustration: barricade
 title: Wait for the all-clear
 role: Service crew leader
 goal: Keep your crew out of level 10 until the air is safe after the blast.

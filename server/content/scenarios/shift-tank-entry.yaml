@@ -2,7 +2,7 @@ id: shift-tank-entry
 domain: shift_coordination
 setting: plant
 level: B1
-illustration: tank
+illustration: permit
 title: Plan a tank entry
 role: Crew leader
 goal: Organise the cleaning of flotation cell 6, with every entry control in place.

@@ -35,6 +35,12 @@ describe('the scenarios in server/content', () => {
     },
   );
 
+  it.each(['setting', 'domain'])('do not repeat an illustration within a %s', (field) => {
+    const keys = selectItems('scenario').map((data) => `${data[field]}:${data.illustration}`);
+
+    expect(keys).toEqual([...new Set(keys)]);
+  });
+
   describe.each(WORK_SETTINGS)('in the %s setting', (setting) => {
     const scenarios = selectItems('scenario', { setting });
 

@@ -40,6 +40,12 @@ const illustrationSubjectSchema = z
     'first_aid',
     'crew_meeting',
     'radio_operator',
+    'truck_defect',
+    'ladder',
+    'cracked_wall',
+    'windsock',
+    'barricade',
+    'permit',
   ])
   .openapi('IllustrationSubject');
 

@@ -1,5 +1,7 @@
+import { BarricadeSubject } from './BarricadeSubject';
 import { BlastSubject } from './BlastSubject';
 import { ConveyorSubject } from './ConveyorSubject';
+import { CrackedWallSubject } from './CrackedWallSubject';
 import { CrewMeetingSubject } from './CrewMeetingSubject';
 import { CrusherSubject } from './CrusherSubject';
 import { FirstAidSubject } from './FirstAidSubject';
@@ -8,11 +10,13 @@ import { GasMonitorSubject } from './GasMonitorSubject';
 import { GraderSubject } from './GraderSubject';
 import { HaulTruckSubject } from './HaulTruckSubject';
 import { JumboSubject } from './JumboSubject';
+import { LadderSubject } from './LadderSubject';
 import { LightningSubject } from './LightningSubject';
 import { LightVehicleSubject } from './LightVehicleSubject';
 import { LoaderSubject } from './LoaderSubject';
 import { LockoutSubject } from './LockoutSubject';
 import { MillSubject } from './MillSubject';
+import { PermitSubject } from './PermitSubject';
 import { PowerLineSubject } from './PowerLineSubject';
 import { PumpSubject } from './PumpSubject';
 import { RadioOperatorSubject } from './RadioOperatorSubject';
@@ -23,8 +27,10 @@ import { ShovelSubject } from './ShovelSubject';
 import { TagBoardSubject } from './TagBoardSubject';
 import { TailingsDamSubject } from './TailingsDamSubject';
 import { TankSubject } from './TankSubject';
+import { TruckDefectSubject } from './TruckDefectSubject';
 import { TruckFireSubject } from './TruckFireSubject';
 import { VentilationFanSubject } from './VentilationFanSubject';
+import { WindsockSubject } from './WindsockSubject';
 
 /** Subjects stand on y = 0. Every crop shows x from -76 to 76 and y from -100 to 8. */
 export const SUBJECTS = {
@@ -55,6 +61,12 @@ export const SUBJECTS = {
   first_aid: FirstAidSubject,
   crew_meeting: CrewMeetingSubject,
   radio_operator: RadioOperatorSubject,
+  truck_defect: TruckDefectSubject,
+  ladder: LadderSubject,
+  cracked_wall: CrackedWallSubject,
+  windsock: WindsockSubject,
+  barricade: BarricadeSubject,
+  permit: PermitSubject,
 };
 
 export type SubjectName = keyof typeof SUBJECTS;
