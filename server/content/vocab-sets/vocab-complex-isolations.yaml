@@ -1,5 +1,5 @@
 id: vocab-complex-isolations
-process: lockout_tagout
+process: complex_isolation
 settings:
   - open_pit
   - underground

@@ -1,5 +1,5 @@
 id: vocab-fatigue-and-driving
-process: load_and_haul
+process: fatigue_management
 settings:
   - open_pit
 level: B1

@@ -1,5 +1,5 @@
 id: vocab-going-underground
-process: site_basics
+process: underground_access
 settings:
   - underground
 level: A2

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Bed from 'lucide-react-native/icons/bed';
 import BookA from 'lucide-react-native/icons/book-a';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
@@ -11,8 +12,10 @@ import Cylinder from 'lucide-react-native/icons/cylinder';
 import Dam from 'lucide-react-native/icons/dam';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Drill from 'lucide-react-native/icons/drill';
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Microscope from 'lucide-react-native/icons/microscope';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -34,12 +37,14 @@ interface ProcessAppearance {
 const DEFAULT_APPEARANCE: ProcessAppearance = { icon: BookA, tone: 'accent' };
 
 const PROCESS_APPEARANCES: Record<string, ProcessAppearance> = {
+  complex_isolation: { icon: KeyRound, tone: 'danger' },
   confined_spaces: { icon: Cylinder, tone: 'danger' },
   conveyors: { icon: ChevronsRight, tone: 'info' },
   core_logging: { icon: Microscope, tone: 'warning' },
   crushing_and_grinding: { icon: Cog, tone: 'accent' },
   drill_and_blast: { icon: Drill, tone: 'accent' },
   emergencies: { icon: Siren, tone: 'danger' },
+  fatigue_management: { icon: Bed, tone: 'warning' },
   first_aid: { icon: BriefcaseMedical, tone: 'success' },
   flotation: { icon: Bubbles, tone: 'info' },
   ground_support: { icon: BrickWall, tone: 'success' },
@@ -57,6 +62,7 @@ const PROCESS_APPEARANCES: Record<string, ProcessAppearance> = {
   site_basics: { icon: MapPin, tone: 'success' },
   slope_stability: { icon: Mountain, tone: 'warning' },
   tailings: { icon: Dam, tone: 'info' },
+  underground_access: { icon: Flashlight, tone: 'success' },
   ventilation: { icon: Wind, tone: 'info' },
 };
 
