@@ -3,13 +3,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, IconDisc, ListCard, SKILL_ICONS, SKILL_TONES } from '@/components';
+import { Icon, IconDisc, ListCard, SKILL_TONES } from '@/components';
 import type { Lesson } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 
 import { useLockMessage } from '../data/use-lock-message';
 import { LevelBadge, ResultBadge } from './ItemBadges';
+import { getLessonIcon } from './lesson-icon';
 
 export function LessonCard({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation(['learn', 'common']);
@@ -27,7 +28,7 @@ export function LessonCard({ lesson }: { lesson: Lesson }) {
       subtitle={lockMessage ?? `${t(`common:skills.${skill}`)} · ${exerciseCountText}`}
       leading={
         <IconDisc
-          icon={SKILL_ICONS[skill]}
+          icon={getLessonIcon(lesson)}
           tone={isLocked ? 'neutral' : SKILL_TONES[skill]}
           solid={!isLocked && !result}
         />
