@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Column, Strong, Text } from '@/components';
 import { useAppTheme, type Tone } from '@/lib/theme';
 
+import { translateGapHint } from '../logic/translate-gap-hint';
+
 /** No-break spaces, because ordinary ones collapse at the end of a line. */
 const EMPTY_GAP = '\u00A0'.repeat(14);
 
@@ -30,7 +32,7 @@ export function GapSentence({ prompt, answer, tone, variant }: GapSentenceProps)
         </Strong>
         {suffix}
       </Text>
-      {hint ? <Text color="muted">({hint})</Text> : null}
+      {hint ? <Text color="muted">({translateGapHint(hint, t)})</Text> : null}
     </Column>
   );
 }
