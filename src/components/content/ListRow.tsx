@@ -7,7 +7,6 @@ import { SPACING, TARGET_SIZES } from '@/lib/theme';
 import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Flex';
 import { Icon } from '../text/Icon';
-import { attachTrailingNumber } from '../text/line-breaks';
 import { Text } from '../text/Text';
 import type { ContentColor } from '../text/use-content-color';
 
@@ -41,7 +40,7 @@ export function ListRow({
       {leading}
       <Column flex={1}>
         <Text variant="titleSmall" color={titleColor}>
-          {attachTrailingNumber(title)}
+          {title}
         </Text>
         {subtitle ? (
           <Text variant="bodyMedium" color="muted">

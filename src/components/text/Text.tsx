@@ -4,6 +4,7 @@ import { Text as PaperText, type MD3TypescaleKey } from 'react-native-paper';
 import { FONT_FAMILIES } from '@/lib/theme';
 
 import { MAX_FONT_SCALE } from './font-scale';
+import { attachTrailingNumber } from './line-breaks';
 import { useContentColor, type ContentColor } from './use-content-color';
 
 interface TextProps extends NativeTextProps {
@@ -28,7 +29,7 @@ export function Text({
       style={[styles.text, { color: textColor, textAlign: align }, style]}
       {...textProps}
     >
-      {children}
+      {typeof children === 'string' ? attachTrailingNumber(children) : children}
     </PaperText>
   );
 }

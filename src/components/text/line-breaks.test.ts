@@ -11,3 +11,7 @@ it('leaves two long last words free to wrap', () => {
 it('joins only a trailing number to the word before it', () => {
   expect(attachTrailingNumber('Truck 14 at pump 4')).toBe('Truck 14 at pump\u00a04');
 });
+
+it('joins a number that ends the last sentence', () => {
+  expect(attachTrailingNumber('Stop conveyor 2.')).toBe('Stop conveyor\u00a02.');
+});

@@ -10,7 +10,7 @@ export function attachLastWord(text: string): string {
   );
 }
 
-/** Keeps the number of "pump 4" from wrapping onto a line of its own. */
+/** Keeps the number of a final "pump 4" or "pump 4." from wrapping onto a line of its own. */
 export function attachTrailingNumber(text: string): string {
-  return text.replace(/ (\d+)$/, `${NO_BREAK_SPACE}$1`);
+  return text.replace(/ (\d+[.?!]?”?)$/, `${NO_BREAK_SPACE}$1`);
 }
