@@ -17,7 +17,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
-  const { tones } = useAppTheme();
+  const { colors, tones } = useAppTheme();
   return (
     <Row style={styles.row}>
       {/* Extends the touch target to the whole row. Screen readers operate the switch itself. */}
@@ -32,7 +32,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       </Pressable>
       <Switch
         aria-label={rowProps.title}
-        color={tones.success.graphic}
+        color={colors.onSolid}
+        trackColor={{ false: colors.outline, true: tones.success.graphic }}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
