@@ -4,7 +4,7 @@ import { FakeClock } from '@dev/services/fake-clock';
 import { TEST_ACCOUNT } from '@dev/testing/fake-api-server';
 import { renderApp } from '@dev/testing/render-app';
 
-const TITLE = 'Check your phone’s date';
+const TITLE = 'Your phone’s date is ahead';
 const SERVER_TIME = '2027-01-12T15:00:00.000Z';
 const FUTURE_TIME = '2027-01-14T15:00:00.000Z';
 

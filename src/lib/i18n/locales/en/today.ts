@@ -32,9 +32,9 @@ export const today = {
   cardsTitle: 'Your cards',
   resume: 'Continue: {{title}}',
   futureDate: {
-    title: 'Check your phone’s date',
+    title: 'Your phone’s date is ahead',
     message:
-      'Your phone’s date is in the future, so finished tasks and your streak may not show here. Your work is saved under the real date. Turn on automatic date and time in your phone’s settings.',
+      'Turn on automatic date and time. Your work is saved, but may not show here until then.',
   },
   feedbackArrived: 'Your feedback has arrived',
   finished: {

@@ -35,9 +35,9 @@ export const today: Translation<typeof english> = {
   cardsTitle: 'Tus tarjetas',
   resume: 'Continuar: {{title}}',
   futureDate: {
-    title: 'Revisa la fecha de tu teléfono',
+    title: 'La fecha está adelantada',
     message:
-      'La fecha de tu teléfono está adelantada, así que puede que no veas aquí tus tareas terminadas ni tu racha. Tu trabajo se guarda con la fecha real. Activa la fecha y hora automáticas en los ajustes del teléfono.',
+      'Activa la fecha automática del teléfono. Tu trabajo se guarda, pero quizá aún no se vea aquí.',
   },
   feedbackArrived: 'Llegaron tus comentarios',
   finished: {

@@ -35,9 +35,9 @@ export const today: Translation<typeof english> = {
   cardsTitle: 'Seus cartões',
   resume: 'Continuar: {{title}}',
   futureDate: {
-    title: 'Confira a data do seu celular',
+    title: 'A data está adiantada',
     message:
-      'A data do seu celular está adiantada, então as tarefas concluídas e sua sequência podem não aparecer aqui. Seu trabalho fica salvo com a data real. Ative a data e hora automáticas nas configurações do celular.',
+      'Ative a data automática do celular. Seu trabalho fica salvo, mas talvez ainda não apareça aqui.',
   },
   feedbackArrived: 'Seu feedback chegou',
   finished: {
