@@ -19,6 +19,8 @@ const SECONDS_PER_CARD = 15;
 interface TaskDetails {
   title: string;
   subtitle: string;
+  /** Set when `subtitle` omits the duration. */
+  duration?: string;
   icon: LucideIcon;
   tone: Tone;
   href: Href;
@@ -30,9 +32,12 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
   const itemResults = useLearnerRecords((records) => records.itemResults);
   const laterCardCount = useCardsDueLaterToday().length;
 
+  function formatDuration(durationSeconds: number): string {
+    return t('common:minutes', { count: Math.ceil(durationSeconds / 60) });
+  }
+
   function formatSubtitle(label: string, durationSeconds: number, score?: number | null): string {
-    if (!task.done)
-      return `${label} · ${t('common:minutes', { count: Math.ceil(durationSeconds / 60) })}`;
+    if (!task.done) return `${label} · ${formatDuration(durationSeconds)}`;
     return `${label} · ${typeof score === 'number' ? t('tasks.bestScore', { score }) : t('tasks.done')}`;
   }
 
@@ -40,13 +45,13 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
     case 'roleplay': {
       const { id, domain } = task.scenario;
       const durationSeconds = countMainPathTurns(task.scenario) * SECONDS_PER_TURN;
+      const label = t(`common:scenarioDomains.${domain}`);
       return {
         title: translateField(task.scenario, 'title'),
-        subtitle: formatSubtitle(
-          t(`common:scenarioDomains.${domain}`),
-          durationSeconds,
-          itemResults[id]?.bestScore,
-        ),
+        subtitle: task.done
+          ? formatSubtitle(label, durationSeconds, itemResults[id]?.bestScore)
+          : label,
+        duration: task.done ? undefined : formatDuration(durationSeconds),
         icon: SCENARIO_DOMAIN_ICONS[domain],
         tone: SKILL_TONES.speaking,
         href: `/scenario/${id}`,
@@ -82,9 +87,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
       const nothingDueSubtitle =
         laterCardCount > 0 ? t('tasks.dueLater', { count: laterCardCount }) : t('tasks.nothingDue');
       const idleSubtitle = task.done ? t('tasks.done') : nothingDueSubtitle;
-      const minutes = t('common:minutes', {
-        count: Math.ceil((dueCardCount * SECONDS_PER_CARD) / 60),
-      });
+      const minutes = formatDuration(dueCardCount * SECONDS_PER_CARD);
       return {
         title: hasDueCards ? t('tasks.reviewCards', { count: dueCardCount }) : t('tasks.review'),
         subtitle: hasDueCards ? `${t('tasks.dueNow')} · ${minutes}` : idleSubtitle,

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Icon, IconDisc, ListCard, ListRow } from '@/components';
+import { Badge, Button, Card, Icon, IconDisc, ListCard, ListRow } from '@/components';
+import { SPACING } from '@/lib/theme';
 import { SceneIllustration } from '@/components/illustrations';
 
 import { useTaskDetails } from '../data/use-task-details';
@@ -12,7 +14,7 @@ import { isOpenTaskFor, type ResolvedTask } from '../logic/resolve-task';
 
 export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCount: number }) {
   const { t } = useTranslation(['today', 'common']);
-  const { title, icon, tone, ...details } = useTaskDetails(task, dueCardCount);
+  const { title, icon, tone, duration, ...details } = useTaskDetails(task, dueCardCount);
   const session = useUnfinishedSessions().find(({ refId }) => isOpenTaskFor(task, refId));
   const subtitle = session ? t('common:step', session.progress) : details.subtitle;
   const openTask = () => router.navigate(session?.href ?? details.href);
@@ -34,12 +36,14 @@ export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCo
     const { id, setting, illustration } = task.scenario;
     return (
       <Card padded={false}>
-        <SceneIllustration
-          setting={setting}
-          subject={illustration}
-          seed={id}
-          style={styles.scene}
-        />
+        <View style={styles.scene}>
+          <SceneIllustration setting={setting} subject={illustration} seed={id} />
+          {duration ? (
+            <View style={styles.duration}>
+              <Badge icon={Clock} label={duration} />
+            </View>
+          ) : null}
+        </View>
         <ListRow
           title={title}
           subtitle={subtitle}
@@ -67,4 +71,5 @@ export function TaskCard({ task, dueCardCount }: { task: ResolvedTask; dueCardCo
 
 const styles = StyleSheet.create({
   scene: { height: 104 },
+  duration: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
 });
