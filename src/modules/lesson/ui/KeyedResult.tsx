@@ -38,7 +38,7 @@ export function KeyedResult({ exercise, answer }: { exercise: Exercise; answer: 
         <Text>{explanation}</Text>
         {alternatives.length > 0 && (
           <Text variant="bodyMedium" color="muted">
-            {t('alternatives', { answers: alternatives.join(', ') })}
+            {t('alternatives', { answers: alternatives.map((text) => `“${text}”`).join(', ') })}
           </Text>
         )}
       </Card>

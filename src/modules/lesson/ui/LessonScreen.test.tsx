@@ -79,7 +79,7 @@ describe('keyed exercises', () => {
   it('lists the other accepted answers of a gap', async () => {
     await startLesson([GAP_QUESTION]);
     await submitText('locked out');
-    expect(screen.getByText('Also accepted: isolated')).toBeOnTheScreen();
+    expect(screen.getByText('Also accepted: “isolated”')).toBeOnTheScreen();
   });
 
   it.each([
