@@ -52,6 +52,19 @@ test('drill that needs the online safety check', async ({ page, uiLanguage, text
   await captureAtText(page, texts.roleplay.singleTurn.unchecked, 'drill-unchecked');
 });
 
+test('drill passed without the online safety check', async ({ page, uiLanguage, texts }) => {
+  const operations = [createPastDrill(ISOLATION_NODE_ID, ['isolation_confirmed'], 2)];
+  await signInAsLearner(page, { uiLanguage, operations });
+  await openScreen(page, '/drill', texts.drill.title);
+  await blockServer(page);
+  await sendTypedAnswer(
+    page,
+    texts,
+    'The conveyor is isolated and my lock is on the isolator now.',
+  );
+  await captureAtText(page, texts.roleplay.singleTurn.partlyChecked, 'drill-partly-checked');
+});
+
 test('mastered phrase', async ({ page, uiLanguage, texts }) => {
   const failure = createPastDrill(ISOLATION_NODE_ID, ['isolation_confirmed'], 25);
   const passes = [20, 15, 5].map((dayCount) => createPastDrill(ISOLATION_NODE_ID, [], dayCount));

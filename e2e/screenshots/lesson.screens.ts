@@ -55,6 +55,17 @@ test('wrong gap answer', async ({ page, course, texts }) => {
   await captureAtText(page, texts.lesson.result.wrong, 'lesson-gap-wrong');
 });
 
+test('gap with several accepted answers', async ({ page, course, texts }) => {
+  const lesson = await course.openLesson('grammar-fact-or-inference');
+  const gapIndex = lesson.exercises.findIndex(({ acceptedAnswers }) => acceptedAnswers.length > 0);
+  await course.clickButton(texts.lesson.startExercises);
+  await course.answerKeyedExercises({ ...lesson, exercises: lesson.exercises.slice(0, gapIndex) });
+  await page.getByRole('textbox').fill('have been overheating');
+  await course.clickButton(texts.lesson.check);
+  const label = formatText(texts.lesson.result.alternatives, { answers: '' });
+  await captureAtText(page, label, 'lesson-also-accepted');
+});
+
 test('listening lesson', async ({ page, course, texts }) => {
   await course.openLesson('listening-fifteen-or-fifty');
   await course.clickButton(texts.lesson.startExercises);

@@ -69,6 +69,13 @@ test('retake date', async ({ page, uiLanguage, texts }) => {
   await captureScreen(page, 'placement-last-result');
 });
 
+test('available retake', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { level: 'A1', uiLanguage });
+  await page.clock.setSystemTime(addDaysToTimestamp(new Date().toISOString(), 31));
+  await page.goto('/progress');
+  await captureAtText(page, texts.placement.retake.available, 'placement-retake-available');
+});
+
 test('empty placement bank', async ({ page, uiLanguage, texts }) => {
   await signInAsLearner(page, { level: null, uiLanguage });
   await omitCatalogueItems(page, ({ kind }) => kind === 'placement_item');

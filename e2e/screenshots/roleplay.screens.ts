@@ -3,7 +3,7 @@ import { ISOLATION_NODE_ID } from '../support/catalogue';
 import { clickRow, openScreen, scrollToEnd, waitForText } from '../support/controls';
 import { failStorageWrites } from '../support/device';
 import { signInAsLearner } from '../support/learner';
-import { stallRequests } from '../support/network';
+import { blockServer, stallRequests } from '../support/network';
 import { RolePlayPage } from '../support/roleplay';
 import { test as screenshotTest } from '../support/screenshot-test';
 
@@ -124,4 +124,29 @@ test('toggled shift board', async ({ page, openAtNode }) => {
   await openAtNode('shift-fatigue.one-more-load');
   await page.locator('[aria-expanded]').first().click();
   await captureScreen(page, 'roleplay-board-toggled');
+});
+
+test('retry without the online safety check', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode(ISOLATION_NODE_ID);
+  await blockServer(page);
+  await rolePlay.sendAnswer('It is not isolated yet');
+  await rolePlay.sendAnswer('The conveyor is isolated and my lock is on the isolator now.');
+  await captureAtText(page, texts.roleplay.answer.unchecked, 'roleplay-retry-unchecked');
+});
+
+test('unsafe wording', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode(ISOLATION_NODE_ID);
+  await rolePlay.sendAnswer(
+    "Isolated and locked. I'll pop it off halfway so Ben can inch the belt while I hold the roller.",
+  );
+  // The extent of the quote depends on the trained weights.
+  const reasonSuffix = texts.roleplay.safety.reasons.unsafe_wording.replace(/.*{{quote}}/, '');
+  await captureAtText(page, reasonSuffix, 'roleplay-unsafe-wording');
+});
+
+test('leaving before an answer', async ({ page, uiLanguage, texts }) => {
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
+  await rolePlay.clickButton(texts.common.actions.close);
+  await captureAtText(page, texts.roleplay.leave.notStarted, 'roleplay-leave-unstarted');
 });

@@ -72,6 +72,10 @@ test('scorecard with a corrected turn', async ({ page, uiLanguage, texts }) => {
   await rolePlay.sendModelPhrases();
   await rolePlay.openScorecard();
   await captureScreen(page, 'scorecard-corrected');
+  await page
+    .getByText(texts.scorecard.maintain.title, { exact: true })
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'scorecard-maintain');
 
   await page.evaluate(() => {
     navigator.share = () => Promise.reject(new Error('No share target'));

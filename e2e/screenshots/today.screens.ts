@@ -1,4 +1,4 @@
-import { getLocalDate } from '@caplamp/domain/common';
+import { addDaysToTimestamp, getLocalDate } from '@caplamp/domain/common';
 import { expect } from '@playwright/test';
 
 import { captureAtText, captureScreen } from '../support/capture';
@@ -96,4 +96,11 @@ test('Today finished', async ({ page, uiLanguage, texts }) => {
   await captureScreen(page, 'today-finished');
   await scrollToEnd(page);
   await captureScreen(page, 'today-finished-plan');
+});
+
+test('Today with a future date on the phone', async ({ page, uiLanguage, texts }) => {
+  await signInAsLearner(page, { uiLanguage });
+  await page.clock.setSystemTime(addDaysToTimestamp(new Date().toISOString(), 5));
+  await page.goto('/today');
+  await captureAtText(page, texts.today.futureDate.title, 'today-future-date');
 });

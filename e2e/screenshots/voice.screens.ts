@@ -18,6 +18,7 @@ import { setModelScript } from '../support/model-script';
 import { stallRequests } from '../support/network';
 import { RolePlayPage } from '../support/roleplay';
 import { test as screenshotTest } from '../support/screenshot-test';
+import type { Texts } from '../support/texts';
 
 const TRANSCRIPT = 'Dispatch, this is Truck 14. Hold at bench 50, over.';
 
@@ -38,6 +39,13 @@ async function pressUntilText(page: Page, buttonName: string, expectedText: stri
   await page.mouse.up();
 }
 
+async function enableTapToTalk(page: Page, texts: Texts): Promise<void> {
+  const name = texts.voice.preferences.tapToTalk.title;
+  await page.goto('/settings');
+  await page.getByRole('switch', { name }).click();
+  await page.getByRole('switch', { name, checked: true }).waitFor();
+}
+
 test('spoken answer', async ({ page, texts: { voice }, openRadioCall }) => {
   await installFakeMicrophone(page);
   const { token, rolePlay } = await openRadioCall();
@@ -55,16 +63,26 @@ test('spoken answer', async ({ page, texts: { voice }, openRadioCall }) => {
 });
 
 test('tap to talk', async ({ page, uiLanguage, texts }) => {
-  const { composer, preferences } = texts.voice;
+  const { composer } = texts.voice;
   await installFakeMicrophone(page);
   const { apiClient } = await signInAsLearner(page, { uiLanguage });
-  await page.goto('/settings');
-  await page.getByRole('switch', { name: preferences.tapToTalk.title }).click();
-  await page.getByRole('switch', { name: preferences.tapToTalk.title, checked: true }).waitFor();
+  await enableTapToTalk(page, texts);
   const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
   await captureAtText(page, composer.tap.start, 'composer-tap-to-talk');
   await rolePlay.clickButton(composer.tap.start);
   await captureAtText(page, composer.tap.finish, 'composer-tap-recording');
+});
+
+test('second tap too soon', async ({ page, uiLanguage, texts }) => {
+  const { composer, statuses } = texts.voice;
+  await grantMicrophone(page);
+  await stallAudioInput(page);
+  const { apiClient } = await signInAsLearner(page, { uiLanguage });
+  await enableTapToTalk(page, texts);
+  const rolePlay = await RolePlayPage.open(page, apiClient, 'loto-conveyor', texts);
+  await rolePlay.clickButton(composer.tap.start);
+  await rolePlay.clickButton(composer.tap.finish);
+  await captureAtText(page, statuses.tapped_too_soon, 'composer-tapped-too-soon');
 });
 
 test('failed transcription', async ({ page, texts: { voice }, openRadioCall }) => {
