@@ -49,7 +49,7 @@ describe('after a role-play', () => {
     await renderRolePlay({ isOnline: false });
     await finishRolePlay(ISOLATION_ANSWER, START_ANSWER);
 
-    expect(screen.getByText('Accepted first time: 2 of 2 turns')).toBeOnTheScreen();
+    expect(screen.getByText('Accepted first time: 2 of 2')).toBeOnTheScreen();
   });
 
   it('shares only the verified words of an answer', async () => {

@@ -5,7 +5,7 @@ export const scorecard = {
   verdict: {
     safetyErrors_one: '{{count}} safety error to fix',
     safetyErrors_other: '{{count}} safety errors to fix',
-    unchecked: 'Not fully checked yet',
+    unchecked: 'Not fully checked\u00a0yet',
     pending: 'Feedback pending',
     safe: 'Finished safely',
     corrected_one: 'Safe after {{count}}\u00a0correction',
@@ -16,7 +16,7 @@ export const scorecard = {
   details: {
     penalty: 'Language {{languageScore}}, safety −{{penalty}}',
     noPenalty: 'Language {{languageScore}}, no penalty',
-    acceptedTurns: 'Accepted first time: {{passedTurnCount}} of {{turnCount}} turns',
+    acceptedTurns: 'Accepted first time: {{passedTurnCount}} of {{turnCount}}',
     safeTurns: 'Safe first time: {{passedTurnCount}} of {{turnCount}} turns',
     correctAnswers_zero: 'No correct answers',
     correctAnswers_one: '{{count}} correct answer',

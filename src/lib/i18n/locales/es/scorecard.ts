@@ -19,7 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglés {{languageScore}}, seguridad −{{penalty}}',
     noPenalty: 'Inglés {{languageScore}}, sin penalización',
-    acceptedTurns: '{{passedTurnCount}} de {{turnCount}} respuestas aceptadas al primer intento',
+    acceptedTurns: '{{passedTurnCount}} de {{turnCount}} aceptadas al primer intento',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respuestas seguras al primer intento',
     correctAnswers_zero: 'Ninguna respuesta correcta',
     correctAnswers_one: '{{count}} respuesta correcta',

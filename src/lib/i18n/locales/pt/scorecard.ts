@@ -19,7 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglês {{languageScore}}, segurança −{{penalty}}',
     noPenalty: 'Inglês {{languageScore}}, sem penalidade',
-    acceptedTurns: '{{passedTurnCount}} de {{turnCount}} respostas aceitas na primeira tentativa',
+    acceptedTurns: '{{passedTurnCount}} de {{turnCount}} aceitas na primeira tentativa',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respostas seguras na primeira tentativa',
     correctAnswers_zero: 'Nenhuma resposta certa',
     correctAnswers_one: '{{count}} resposta certa',
