@@ -50,8 +50,11 @@ export function getItemKey({ kind, data }: AuthoredItem): string {
   return getReferenceKey({ kind, id: data.id });
 }
 
+/** Drops what only authors read: a safety rule's examples and the comment lines of its pattern. */
 export function toCatalogueItem(item: AuthoredItem): CatalogueItem {
-  return item.kind === 'safety_rule' ? { ...item, data: safetyRuleSchema.parse(item.data) } : item;
+  if (item.kind !== 'safety_rule') return item;
+  const rule = safetyRuleSchema.parse(item.data);
+  return { ...item, data: { ...rule, pattern: rule.pattern.replace(/^#.*\n/gm, '') } };
 }
 
 export function getAnswerNodes(scenario: Scenario): AnswerNode[] {
