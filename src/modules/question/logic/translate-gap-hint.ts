@@ -25,7 +25,7 @@ const HINT_PATTERNS = [
 function translateClause(clause: string, t: TFunction<'question'>): string {
   for (const [key, pattern] of HINT_PATTERNS) {
     const match = pattern.exec(clause);
-    if (match) return t(`hints.${key}`, { text: match[1], otherText: match[2] });
+    if (match) return t(`hints.${key}`, { text: match[1] ?? '', otherText: match[2] ?? '' });
   }
   return clause;
 }
