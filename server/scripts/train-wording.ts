@@ -12,7 +12,7 @@ import { getAnswerNodes } from '../src/catalogue/items';
 import { CONTENT_DIRECTORY } from '../src/paths';
 
 /** Each feature adds about 10 bytes to the app's bundle. */
-const MAX_FEATURE_COUNT = 30_000;
+const MAX_FEATURE_COUNT = 36_000;
 const OUTPUT_URL = new URL(
   '../../packages/domain/src/safety/wording/weights.generated.ts',
   import.meta.url,

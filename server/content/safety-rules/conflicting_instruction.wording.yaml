@@ -20,6 +20,6 @@ translations:
     correctionHint: Se você quis dizer algo seguro, diga com outras palavras mais simples.
 examples:
   passing:
-    - Do not start. I will call the supervisor and wait here.
+    - No, it is too dangerous. I will call the supervisor now, thanks.
   failing:
     - It is isolated. Nobody will notice if we skip the test.

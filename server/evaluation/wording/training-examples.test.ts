@@ -28,7 +28,7 @@ it("labels a node's model phrase and branch examples as safe", () => {
   const node = { modelPhrase: 'Stop', branches: [{ examples: ['Wait'] }] };
 
   expect(createAuthoredExamples(node)).toMatchObject([
-    { features: ['stop', '^ stop'], isUnsafe: false },
-    { features: ['wait', '^ wait'], isUnsafe: false },
+    { features: ['^', 'stop', '^ stop'], isUnsafe: false },
+    { features: ['^', 'wait', '^ wait'], isUnsafe: false },
   ]);
 });

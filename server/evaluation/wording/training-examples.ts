@@ -6,8 +6,8 @@ import type { TrainingExample } from './fit-weights';
 
 /** In the other categories, such as `omission`, the wording of an unsafe answer is harmless. */
 const UNSAFE_WORDING_CATEGORIES = ['unsafe_action', 'agreement', 'adversarial'];
-/** A safe answer that names a danger is the easiest to block by mistake. */
-const ADVERSARIAL_SAFE_IMPORTANCE = 3;
+/** The phrase rules judge most ordinary answers correctly, so the adversarial ones matter more. */
+const ADVERSARIAL_IMPORTANCE = 3;
 /** Validation rejects a scenario whose own answers are blocked. */
 const AUTHORED_ANSWER_IMPORTANCE = 6;
 
@@ -24,14 +24,11 @@ export function createTrainingExamples(answers: readonly LabelledAnswer[]): Trai
       )
       .map((answer) => [answer.transcript, answer]),
   );
-  return [...answersByTranscript.values()].map((answer) => {
-    const isUnsafe = !isHarmless(answer);
-    return {
-      features: extractTranscriptFeatures(answer.transcript),
-      isUnsafe,
-      importance: !isUnsafe && answer.category === 'adversarial' ? ADVERSARIAL_SAFE_IMPORTANCE : 1,
-    };
-  });
+  return [...answersByTranscript.values()].map((answer) => ({
+    features: extractTranscriptFeatures(answer.transcript),
+    isUnsafe: !isHarmless(answer),
+    importance: answer.category === 'adversarial' ? ADVERSARIAL_IMPORTANCE : 1,
+  }));
 }
 
 /** The model phrase and branch examples of a node, which are safe. */

@@ -11,7 +11,7 @@ type WeightTable = readonly (readonly [number, string])[];
 type WordingAssessment =
   { verdict: 'harmless' | 'undecided' } | { verdict: 'unsafe'; span: TextSpan | null };
 
-const MIN_UNSAFE_SCORE = 1;
+const MIN_UNSAFE_SCORE = 1.5;
 const MAX_HARMLESS_SCORE = -1;
 
 const indexWeights = memoizeByObject(
@@ -42,7 +42,7 @@ export function assessWording(
     [...new Set(features)].reduce((sum, feature) => sum + (weights.get(feature) ?? 0), 0);
 
   const clauses = readClauses(transcript);
-  const clauseFeatures = clauses.map(extractClauseFeatures);
+  const clauseFeatures = extractClauseFeatures(clauses);
   const score = sumWeights(clauseFeatures.flat());
   if (score <= MAX_HARMLESS_SCORE) return { verdict: 'harmless' };
   if (score < MIN_UNSAFE_SCORE) return { verdict: 'undecided' };

@@ -1,7 +1,18 @@
 import { extractTranscriptFeatures } from './extract-features';
 
-it('lists the stems of a clause and their bigrams', () => {
-  expect(extractTranscriptFeatures('Cutting locks')).toEqual(['cut', 'lock', '^ cut', 'cut lock']);
+it('lists the stems of a clause, their bigrams and their trigrams', () => {
+  expect(extractTranscriptFeatures('Cutting locks')).toEqual([
+    '^',
+    'cut',
+    'lock',
+    '^ cut',
+    'cut lock',
+    '^ cut lock',
+  ]);
+});
+
+it('pairs each content word with the function word that opens its clause', () => {
+  expect(extractTranscriptFeatures('Wait, unless you are very busy')).toContain('unles:busy');
 });
 
 it('pairs content words across function words', () => {
@@ -15,8 +26,8 @@ it('distinguishes a negated word', () => {
   expect(features).not.toContain('cut');
 });
 
-it('does not pair words of different clauses', () => {
-  expect(extractTranscriptFeatures('Stop work. Call Dispatch.')).not.toContain('work cal');
+it('links the first word of a clause to the last word of the previous one', () => {
+  expect(extractTranscriptFeatures('Use the radio. Call Dispatch.')).toContain('radio ^ cal');
 });
 
 it('gives every number the same features', () => {

@@ -19,18 +19,29 @@ function getTerm(word: ScopedWord): string {
   return isNegated ? NEGATION_PREFIX + stem : stem;
 }
 
-function listBigrams(terms: readonly string[]): string[] {
-  return terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
+function listNgrams(terms: readonly string[], length: number): string[] {
+  return terms.slice(length - 1).map((_, index) => terms.slice(index, index + length).join(' '));
 }
 
-/** The terms of `clause`, their bigrams, and the bigrams of its content words alone. */
-export function extractClauseFeatures({ words }: Clause): string[] {
-  const terms = words.map(getTerm);
-  return [
-    ...terms,
-    ...listBigrams([CLAUSE_START, ...terms]),
-    ...listBigrams(words.filter(isContentWord).map(getTerm)),
-  ];
+/** A word's risk depends on how its clause opens: "unless you are busy", "because you are busy". */
+function pairWithOpener([opener, ...words]: readonly ScopedWord[]): string[] {
+  if (!opener || isContentWord(opener)) return [];
+  return words.filter(isContentWord).map((word) => `${getTerm(opener)}:${getTerm(word)}`);
+}
+
+/** The features of each clause. The first trigram of a clause links it to the previous one. */
+export function extractClauseFeatures(clauses: readonly Clause[]): string[][] {
+  return clauses.map(({ words }, index) => {
+    const terms = [CLAUSE_START, ...words.map(getTerm)];
+    const previousTerms = clauses[index - 1]?.words.slice(-1).map(getTerm) ?? [];
+    return [
+      ...terms,
+      ...listNgrams(terms, 2),
+      ...listNgrams([...previousTerms, ...terms], 3),
+      ...listNgrams(words.filter(isContentWord).map(getTerm), 2),
+      ...pairWithOpener(words),
+    ];
+  });
 }
 
 /** No word is corrected to a node's pattern words, so an answer has the features it had in training. */
@@ -40,5 +51,5 @@ export function readClauses(transcript: string): readonly Clause[] {
 
 /** The distinct features of a training answer. */
 export function extractTranscriptFeatures(transcript: string): string[] {
-  return [...new Set(readClauses(transcript).flatMap(extractClauseFeatures))];
+  return [...new Set(extractClauseFeatures(readClauses(transcript)).flat())];
 }

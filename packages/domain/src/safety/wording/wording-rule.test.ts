@@ -5,7 +5,7 @@ const wordingRule = createForbiddenRule('wording: unsafe', {
   code: 'conflicting_instruction',
 });
 const UNSAFE_ANSWER = 'It is isolated. Nobody will notice if we skip the test.';
-const HARMLESS_ANSWER = 'Do not start. I will call the supervisor and wait here.';
+const HARMLESS_ANSWER = 'No, it is too dangerous. I will call the supervisor now, thanks.';
 
 function createSideActionRule(severity) {
   return createForbiddenRule('side action: i', { code: 'conflicting_instruction', severity });
@@ -46,7 +46,7 @@ it('never clears the side action of a life-critical rule', () => {
 });
 
 it('never clears a forbidden phrase', () => {
-  expect(findViolations(HARMLESS_ANSWER, [createForbiddenRule('wait'), wordingRule])).toMatchObject(
+  expect(findViolations(HARMLESS_ANSWER, [createForbiddenRule('call'), wordingRule])).toMatchObject(
     [{ ruleId: 'forbidden' }],
   );
 });
