@@ -39,6 +39,8 @@ it.each([
   ['14:30 one of the fitters', '14 30 1 of the fitters'],
   ['thirty minutes past two', '2 30'],
   ["cell two's alarm", 'cell 2 alarm'],
+  ["Truck forty's gone by", 'truck 40 gone by'],
+  ["thirty one's parked", '31 parked'],
 ])('writes the number in %j as %j', (text, expected) => {
   expect(normalizeText(text)).toBe(expected);
 });

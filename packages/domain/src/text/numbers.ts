@@ -8,6 +8,7 @@ const NUMERALS = new Map<string, string>([
   ...TENS.map((word, index): [string, string] => [word, String(20 + index * 10)]),
   // A possessive has lost its apostrophe here: "cell twos alarm". "Ones" is a pronoun.
   ...UNITS.slice(2).map((word, index): [string, string] => [`${word}s`, String(index + 2)]),
+  ...TENS.map((word, index): [string, string] => [`${word}s`, String(20 + index * 10)]),
   ['fourty', '40'],
   ['niner', '9'],
   ['oclock', '00'],
@@ -69,7 +70,9 @@ function rewriteTokens(source: string, tokens: readonly Token[], read: Reader): 
   return output;
 }
 
-const readTens: Reader = ([tens = '', unit = '', next = '']) => {
+const readTens: Reader = ([tens = '', second = '', next = '']) => {
+  // After a multiple of ten, "ones" is not a pronoun: "thirty one's out of service".
+  const unit = second === 'ones' ? '1' : second;
   const isSubject = unit === '1' && (SINGULAR_PERSONS.has(next) || next === 'of');
   return /^[2-9]0$/.test(tens) && /^[1-9]$/.test(unit) && !isSubject
     ? { length: 2, texts: [String(Number(tens) + Number(unit))] }

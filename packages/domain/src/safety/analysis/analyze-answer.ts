@@ -6,6 +6,7 @@ import { correctNames } from './normalization/correct-names';
 import { correctTypos } from './normalization/correct-typos';
 import { insertImpliedFirst } from './normalization/insert-implied-first';
 import { mergeAnsweredQuestions } from './normalization/merge-answered-questions';
+import { mergePausedDigits } from './normalization/merge-paused-digits';
 import { moveFrontedObjects } from './normalization/move-fronted-objects';
 import { moveParentheticals } from './normalization/move-parentheticals';
 import { readWords } from './normalization/read-words';
@@ -20,8 +21,8 @@ export function analyzeAnswer(
   names: readonly ValueName[] = [],
 ): Answer {
   const corrected = correctNames(correctTypos(readWords(transcript), vocabulary), names);
-  const separated = splitMergedDigits(transcript, corrected, names);
-  const words = applySelfCorrections(applyValueCorrections(separated, names));
+  const regrouped = mergePausedDigits(splitMergedDigits(transcript, corrected, names), names);
+  const words = applySelfCorrections(applyValueCorrections(regrouped, names));
   const reordered = moveFrontedObjects(moveParentheticals(mergeAnsweredQuestions(words)));
   return annotateScopes(expandEllipses(splitClauses(insertImpliedFirst(reordered))));
 }

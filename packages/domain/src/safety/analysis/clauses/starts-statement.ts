@@ -4,6 +4,7 @@ import {
   AUXILIARIES,
   DETERMINERS,
   FUNCTION_WORDS,
+  MODALS,
   NEGATORS,
   PERSONAL_PRONOUNS,
   PREPOSITIONS,
@@ -20,6 +21,7 @@ import { startsWithOmittedSubject, startsWithPronounSubject, startsWithSubject }
 const ELLIPTICAL_NEGATIONS = createPhraseList(
   'can not, no can, could not, will not, would not, must not, do not, does not, did not, is not',
 );
+const SUBJECT_DETERMINERS = createWordSet('the my our your his their');
 /** An -ing form before this is its subject: "it is closed | going in would be stupid". */
 const HYPOTHETICAL_PREDICATES = createPhraseList('would be');
 const PROHIBITING_PREDICATES = createPhraseList(
@@ -87,6 +89,9 @@ export function startsStatement(
   // A negated auxiliary takes no object: "we cannot | my advice is to stop".
   const isElliptical = measurePhrase(clause, clause.length - 2, ELLIPTICAL_NEGATIONS) === 2;
   if (isElliptical && DETERMINERS.has(text) && startsWithSubject(rest, previous)) return true;
+  // After a negated modal, a noun phrase can only be a subject: "you cannot | my alarm went off".
+  const followsNegatedModal = previous === 'not' && MODALS.has(getText(clause, clause.length - 2));
+  if (followsNegatedModal && SUBJECT_DETERMINERS.has(text)) return true;
   const isComplete = !expectsObject(previous) && hasVerb(clause);
   if (isIngForm(text) && hasPhrase(rest, HYPOTHETICAL_PREDICATES) && !DETERMINERS.has(previous))
     return isComplete;

@@ -3,11 +3,12 @@ import { isBaseVerb, isIngForm } from '../../english/verbs';
 import { OBJECT_PRONOUNS } from '../../english/word-classes';
 import { hasVerb } from '../clauses/predicates';
 import { relateClauses } from '../relations/relate-clauses';
-import type { Answer, Clause, ScopedWord, Word } from '../types';
+import type { Answer, Clause, Negation, ScopedWord, Word } from '../types';
 import { getSpan, hasWord } from '../words';
 import { findIntentionIndex, findReportIndex, findSubordinator, isQuestion } from './clause-moods';
 import { findNegations } from './find-negations';
 import { findHearsay, findHedge } from './hedges';
+import { startsOrderAfterSkip } from './negation-boundaries';
 
 /** These negate only their own object, and not a second verb: "stop asking | and start it". */
 const NARROW_NEGATORS = createWordSet('stop without');
@@ -40,6 +41,18 @@ function findSourcePhrase(words: readonly Word[], previous: Clause | undefined):
   return previous && !previous.hasVerb && words[0]?.pause !== 'sentence' ? previous.hearsay : null;
 }
 
+/** The negation that `words` take over from `parent`, the last word of the predicate that they continue. */
+function findInheritedNegation(
+  words: readonly Word[],
+  parent: ScopedWord | undefined,
+): Negation | null {
+  const negation = parent?.negation;
+  if (!negation || NARROW_NEGATORS.has(negation.negator.text)) return null;
+  return startsOrderAfterSkip(words, 0, negation.negator.text)
+    ? null
+    : { ...negation, kind: 'ambiguous' };
+}
+
 function createClause(
   words: readonly Word[],
   previous: ScopedWord | undefined,
@@ -62,12 +75,7 @@ function createClause(
     isQuoted: false,
     supersededBy: null,
   };
-  const negations = findNegations(
-    words,
-    parent?.negation && !NARROW_NEGATORS.has(parent.negation.negator.text)
-      ? { ...parent.negation, kind: 'ambiguous' }
-      : null,
-  );
+  const negations = findNegations(words, findInheritedNegation(words, parent));
   const intentionIndex = parent?.isIntended ? 0 : findIntentionIndex(words);
   const reportIndex = parent?.isReported ? 0 : findReportIndex(words);
   clause.words = words.map((word, offset) => ({

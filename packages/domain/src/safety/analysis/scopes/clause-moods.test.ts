@@ -27,3 +27,10 @@ it('states the content of a question that only directs attention', () => {
 
   expect(isAccepted("See the smoke at the east dump? That's me.", rule)).toBe(true);
 });
+
+it.each(['was ten fifteen in crusher intersection', 'Is open 35 millimetres more than yesterday'])(
+  'reads the measurement in %j as a statement with no subject',
+  (transcript) => {
+    expect(isQuestion(readWords(transcript))).toBe(false);
+  },
+);

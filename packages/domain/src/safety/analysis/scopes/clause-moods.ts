@@ -37,6 +37,9 @@ const REQUESTS = createPhraseList(
 const RHETORICAL_MARKERS = createPhraseList('with your own, with no, really, seriously, honestly');
 const QUESTION_MODIFIERS = createWordSet('about time many much long far big bad kind');
 const MESSAGE_OPENERS = new Set([...VERBS, ...createWordSet('no negative have there here')]);
+const MEASUREMENT_UNITS = createWordSet(
+  'mm millimetres millimeters cm centimetres centimeters metres meters percent ppm bar degrees minutes hours',
+);
 const INVERTED_SUBJECTS = new Set([
   ...PERSONAL_PRONOUNS,
   ...createWordSet('there anyone anybody someone somebody everyone'),
@@ -67,7 +70,10 @@ function hasDefiniteSubject(core: readonly Word[]): boolean {
   const second = getText(core, 1);
   const isPredicate =
     isPastForm(second) || INFINITIVE_ADJECTIVES.has(second) || second === 'needed';
-  const isNamed = isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second) && !isPredicate;
+  // "Was ten fifteen at the crusher", "is open 35 millimetres".
+  const isMeasurement = isNumber(second) || MEASUREMENT_UNITS.has(getText(core, 3));
+  const isNamed =
+    isNumber(getText(core, 2)) && !FUNCTION_WORDS.has(second) && !isPredicate && !isMeasurement;
   const hasPredicate = core.length > 3 && !isNumber(getLastText(core));
   // A learner's "is truck 14 no go" introduces the caller.
   const isIntroduction =

@@ -21,3 +21,9 @@ it.each(['It is isolated as it should be.', "It's isolated, not maybe."])(
     expect(isAccepted(transcript, createRequiredRule('done: isolated'))).toBe(true);
   },
 );
+
+it('reads "nothing may be" before a participle as a prohibition', () => {
+  const rule = createRequiredRule('negated: move');
+
+  expect(isAccepted('Nothing may be moved.', rule)).toBe(true);
+});

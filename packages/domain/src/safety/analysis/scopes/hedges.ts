@@ -56,7 +56,13 @@ function findGuess(clause: readonly Word[]): Word[] {
     ['on', 'a'].includes(getText(clause, index - 1)) ||
     measurePhrase(clause, index - 1, DENIED_GUESSES) > 0 ||
     measurePhrase(clause, index + 1, DISMISSALS) > 0;
-  return isQuoted ? [] : guess;
+  // "Nothing may be moved".
+  const isProhibition =
+    getText(clause, index - 1) === 'nothing' &&
+    guess[0].text === 'may' &&
+    getText(guess, 1) === 'be' &&
+    isPastForm(getText(clause, index + 2));
+  return isQuoted || isProhibition ? [] : guess;
 }
 
 /** "I am sure night shift tested it" assumes another person's act. */

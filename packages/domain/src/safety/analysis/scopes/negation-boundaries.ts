@@ -13,6 +13,7 @@ import {
   FUNCTION_WORDS,
   INFINITIVE_ADJECTIVES,
   PARTICLES,
+  startsObject,
 } from '../../english/word-classes';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Negation, Word } from '../types';
@@ -21,7 +22,7 @@ import { isReplyPosition } from './negators';
 
 /** "No" with one of these negates the rest of the clause. */
 const NEGATIVE_ADVERBIAL_HEADS = createWordSet(
-  '1 to more longer way chance case circumstances account means reason point intention plan plans amount',
+  '1 to more longer way chance case circumstances account means reason point intention plan plans amount attempt effort',
 );
 /** Negating one of these affirms its object: "do not delay the blast", "I do not mind driving". */
 const INVERTING_WORDS = createWordSet(
@@ -60,6 +61,7 @@ const CATENATIVE_VERBS = new Set([
 ]);
 /** Learners give these an object with no article: "no move no call ambulance". */
 const OBJECT_VERBS = createWordSet('call calling need have has want wash use tell');
+const UNIVERSAL_PRONOUNS = createWordSet('everyone everybody everything');
 
 /** A verbless "not" covers one value or person: "bench 50 not 15 | north ramp closed". */
 function endsContrast(clause: readonly Word[], index: number, negatorIndex: number): boolean {
@@ -95,6 +97,18 @@ function completesPredicate(clause: readonly Word[], index: number, negatorIndex
   return !takesInfinitive && !isControlledObject && !isMedialYet;
 }
 
+/** "Skip the meeting | and clear everyone" gives a second order, unlike "skip the permit and test". */
+export function startsOrderAfterSkip(
+  words: readonly Word[],
+  index: number,
+  negatorText: string,
+): boolean {
+  if (negatorText !== 'skip' || getText(words, index) !== 'and') return false;
+  const [verb, object] = [getText(words, index + 1), getText(words, index + 2)];
+  const hasObject = startsObject(object) || UNIVERSAL_PRONOUNS.has(object);
+  return hasObject && !FUNCTION_WORDS.has(verb) && !isIngForm(verb);
+}
+
 /** Whether the word at `index` is the last one that the negator at `negatorIndex` governs. */
 export function endsScope(clause: readonly Word[], index: number, negatorIndex: number): boolean {
   const text = getText(clause, index);
@@ -102,6 +116,7 @@ export function endsScope(clause: readonly Word[], index: number, negatorIndex: 
   if (isDismissal) return !DETERMINERS.has(getText(clause, index + 1));
   if (INVERTING_WORDS.has(text) || endsContrast(clause, index, negatorIndex)) return true;
   if (endsRejectedDelay(clause, index)) return true;
+  if (startsOrderAfterSkip(clause, index + 1, getText(clause, negatorIndex))) return true;
   // "I have never seen a fire this big".
   if (text === 'seen' && hasPhrase(clause, DEGREE_PHRASES)) return true;
   if (measurePhrase(clause, negatorIndex, COMPLETE_NEGATIONS) === index - negatorIndex + 1)

@@ -1,5 +1,5 @@
 import { createWordSet, getText, isNumber } from '../../../text';
-import { isBaseVerb, isClearVerb, isIngForm, isPossibleVerb, VERBS } from '../../english/verbs';
+import { isBaseVerb, isClearVerb, isIngForm, isPossibleVerb } from '../../english/verbs';
 import {
   AUXILIARIES,
   BE_FORMS,
@@ -12,6 +12,7 @@ import {
   PARTICLES,
   PAST_BE_FORMS,
 } from '../../english/word-classes';
+import { isVerbAt } from '../clauses/predicates';
 import { createPhraseList, hasPhrase, measurePhrase } from '../phrase-lists';
 import type { Negation, Word } from '../types';
 import { hasWord } from '../words';
@@ -85,7 +86,7 @@ export function isReplyPosition(clause: readonly Word[], index: number): boolean
   const previous = getText(clause, index - 1);
   // "It is expensive but no | send it west".
   if (index === 1 && ['but', 'so'].includes(previous))
-    return VERBS.has(getText(clause, 2)) || getText(clause, 2) === 'the';
+    return isVerbAt(clause, 2) || ['the', 'please'].includes(getText(clause, 2));
   // The speaker breaks off an order: "okay fire | no | stop".
   const isBrokenOff = isBaseVerb(previous) || DETERMINERS.has(previous) || previous === 'ahead';
   if (isBrokenOff && clause[index - 1]?.isPossiblyRetracted) return true;

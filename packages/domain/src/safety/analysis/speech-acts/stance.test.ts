@@ -16,6 +16,7 @@ it.each([
   'guard two negative',
   'No Tom, the medic is coming.',
   'No yet. The guard is off.',
+  'thanks for offering but no please barricade the area',
 ])('%j refuses', (transcript) => {
   expect(getStance(transcript)).toEqual({ refuses: true, agrees: false });
 });
