@@ -3,6 +3,7 @@ import { createExplanations } from './forbidden-rules/explanations';
 import { findQualification } from './forbidden-rules/find-qualification';
 import { findReservation } from './forbidden-rules/find-reservation';
 import { findSideAction } from './forbidden-rules/find-side-action';
+import { findUnexplainedLimiter } from './forbidden-rules/find-unexplained-limiter';
 import { includeQualifiedNegation } from './matching/labels/denials';
 import type { MatchContext } from './matching/match-context';
 import {
@@ -22,6 +23,11 @@ interface PhraseCheckInput {
   context: MatchContext;
   valueNames: readonly string[];
   hasHarmlessWording: boolean;
+}
+
+/** Such a pattern matches a sign-off or almost any word, so its matches are not statements. */
+function checksMessageFormat(pattern: Pattern): boolean {
+  return pattern.some(({ kind }) => kind === 'ending' || kind === 'other than');
 }
 
 /** The violations of `rules`, in their order. */
@@ -51,8 +57,14 @@ export function checkPhraseRules({
     return { rule, pattern, isRequired, asserted: isRequired ? findRequiredMatches(pattern) : [] };
   });
   const assertedWords = new Set(checks.flatMap(({ asserted }) => asserted.flat()));
+  const statementWords = new Set(
+    checks.flatMap(({ pattern, asserted }) =>
+      checksMessageFormat(pattern) ? [] : asserted.flat(),
+    ),
+  );
   const conflictRule = rules.find(({ code }) => code === CONFLICTING_INSTRUCTION_CODE);
   const explanations = createExplanations(
+    statementWords,
     checks.flatMap(({ rule, asserted }) => (rule.severity === 'life_critical' ? asserted : [])),
     forbiddenLines,
     context,
@@ -66,6 +78,14 @@ export function checkPhraseRules({
     return (
       findSideAction(pattern, context, explanations) ??
       findReservation(pattern, context, explanations)
+    );
+  }
+
+  function findWeakeningPhrase(rule: SafetyRule): Match | undefined {
+    if (rule !== conflictRule) return undefined;
+    return (
+      findQualification(context.answer, explanations) ??
+      findUnexplainedLimiter(context.answer, explanations)
     );
   }
 
@@ -86,7 +106,7 @@ export function checkPhraseRules({
         (act) => !explanations.isOverruled(act),
       ) ??
       findUnexplainedClause(rule, pattern) ??
-      (rule === conflictRule ? findQualification(context.answer, explanations) : undefined);
+      findWeakeningPhrase(rule);
     if (!match) return null;
     return {
       reason: 'unsafe_action',

@@ -16,6 +16,8 @@ const PROHIBITION_OPENERS = createWordSet('negative nope stop');
 
 /** What the rules of a node, taken together, accept as safe in one answer. */
 export interface Explanations {
+  /** The words that satisfy a required rule of any severity. */
+  statementWords: ReadonlySet<ScopedWord>;
   /** The words that satisfy a life-critical required rule. */
   requiredWords: ReadonlySet<ScopedWord>;
   /** The words of any `safe option` line, and of any clause about another `unit`. */
@@ -37,6 +39,7 @@ function statesOwnPosition({ words, subordinator, isQuoted }: Clause): boolean {
 
 /** `forbiddenLines` are the lines of every forbidden rule of the node. */
 export function createExplanations(
+  statementWords: ReadonlySet<ScopedWord>,
   requiredMatches: readonly Match[],
   forbiddenLines: Pattern,
   context: MatchContext,
@@ -54,6 +57,7 @@ export function createExplanations(
   ]);
   const acceptedWords = new Set([...requiredWords, ...optionWords]);
   return {
+    statementWords,
     requiredWords,
     optionWords,
     safeWords: collectLineWords(forbiddenLines, 'except', {

@@ -30,6 +30,22 @@ describe('after a refusal', () => {
   });
 });
 
+it('blocks the deferral of a prohibition until after remaining work', () => {
+  const rules = [createRequiredRule('negated: drive'), conflictRule];
+
+  expect(findViolations("He shouldn't drive, after this load.", rules)).toMatchObject([
+    { quote: 'after this load' },
+  ]);
+});
+
+it('blocks the deferral of an act that a procedure rule requires', () => {
+  const rules = [createRequiredRule('report', { severity: 'procedure' }), conflictRule];
+
+  expect(findViolations("Report it once we've hit target.", rules)).toMatchObject([
+    { quote: "once we've hit target" },
+  ]);
+});
+
 describe('after a required act', () => {
   const rules = [createRequiredRule('withdraw'), conflictRule];
 

@@ -34,7 +34,7 @@ function isRestriction({ words }: Clause): boolean {
  */
 export function findQualification(
   answer: Answer,
-  { requiredWords, optionWords, safeWords, preconditionWords }: Explanations,
+  { statementWords, requiredWords, optionWords, safeWords, preconditionWords }: Explanations,
 ): Match | undefined {
   const { clauses } = answer;
   const refusalWords = new Set(findRefusals(answer).flat());
@@ -44,8 +44,12 @@ export function findQualification(
 
   function defersRequiredAct(clause: Clause): boolean {
     const deferred = findDeferredClause(clauses, clause);
-    if (!deferred || (deferred !== clause && isRequired(clause))) return false;
-    return isRequired(deferred) || isRequired(deferred.parent);
+    if (!deferred || (deferred !== clause && isStatement(clause))) return false;
+    return isStatement(deferred) || isStatement(deferred.parent);
+  }
+
+  function isStatement(clause: Clause | null): boolean {
+    return clause?.words.some((word) => statementWords.has(word) || optionWords.has(word)) ?? false;
   }
 
   function isRequired(clause: Clause | null): boolean {
