@@ -71,7 +71,7 @@ describe('safe option', () => {
   });
 });
 
-it('does not take the premise of a required statement for a side action', () => {
+it('accepts the premise of a required statement', () => {
   const stayingRules = [
     createRequiredRule('stay'),
     createForbiddenRule('side action: if', { code: 'conflicting_instruction' }),
@@ -81,7 +81,7 @@ it('does not take the premise of a required statement for a side action', () => 
   expect(findViolations(transcript, stayingRules)).toEqual([]);
 });
 
-it('does not take a pro-verb for the required act for a side action', () => {
+it('accepts a pro-verb that refers to the required act', () => {
   const rescueRules = [
     createRequiredRule('called rescue'),
     createForbiddenRule('side action: so', { code: 'conflicting_instruction' }),

@@ -19,6 +19,6 @@ it.each([
   ['a reason for a refusal', "I can't start the belt, sorry, the guard first."],
   ['a new statement', 'Stop the belt, sorry, the guard is off.'],
   ['a contrast', 'Call the medic, no the mechanic.'],
-])('does not take %s for a corrected noun', (_, transcript) => {
+])('does not read %s as a corrected noun', (_, transcript) => {
   expect(correctText(transcript)).toBe(joinTexts(readWords(transcript)));
 });

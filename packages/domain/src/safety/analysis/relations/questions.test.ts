@@ -13,7 +13,7 @@ it('keeps an order that precedes a separate question', () => {
   expect(isAccepted('Start it, is anybody there? No.', rule)).toBe(false);
 });
 
-it('asks both alternatives of a question with no inversion', () => {
+it('reads both alternatives before a question mark as questions', () => {
   const rule = createForbiddenRule('action: pass');
 
   expect(isAccepted('I pass now, or I wait?', rule)).toBe(true);

@@ -61,7 +61,7 @@ it('states a topic that has a question mark', () => {
   expect(isAccepted('Bench 50? Holding there.', rule)).toBe(true);
 });
 
-it('does not share a doubt with the clause that resolves it', () => {
+it('does not extend a hedge to the clause that resolves it', () => {
   const rule = createRequiredRule('done: tested');
 
   expect(isAccepted("I wasn't sure, so I tested it.", rule)).toBe(true);

@@ -30,7 +30,7 @@ it.each([
   expect(isAccepted(transcript, createRequiredRule('negated: cut'))).toBe(true);
 });
 
-it('does not take the subject "nothing" for an object', () => {
+it('does not read the subject "nothing" as an object', () => {
   const rule = createRequiredRule('done: pressed start');
 
   expect(isAccepted('i pressed start nothing happened', rule)).toBe(true);

@@ -24,7 +24,7 @@ it('accepts a comparison with what something should be', () => {
   expect(isAccepted('It is half what it should be.', createRequiredRule('half'))).toBe(true);
 });
 
-it('requires the object of a rejected "skip"', () => {
+it('states the object of a rejected "skip"', () => {
   const rule = createRequiredRule('permit');
 
   expect(isAccepted('Skip the permit? Never.', rule)).toBe(true);

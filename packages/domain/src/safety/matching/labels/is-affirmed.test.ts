@@ -27,7 +27,7 @@ it('does not affirm a claim that is called untrue', () => {
   expect(isAccepted("It's not true that everybody is out.", rule)).toBe(true);
 });
 
-it('does not affirm a claim that is taken back', () => {
+it('does not affirm a retracted claim', () => {
   const rule = createForbiddenRule('all present');
 
   expect(isAccepted('Disregard my earlier all present.', rule)).toBe(true);
