@@ -21,7 +21,6 @@ import { CONFLICTING_INSTRUCTION_CODE, createViolation } from './violations';
 interface PhraseCheckInput {
   rules: readonly SafetyRule[];
   context: MatchContext;
-  valueNames: readonly string[];
   hasHarmlessWording: boolean;
 }
 
@@ -34,7 +33,6 @@ function checksMessageFormat(pattern: Pattern): boolean {
 export function checkPhraseRules({
   rules,
   context,
-  valueNames,
   hasHarmlessWording,
 }: PhraseCheckInput): SafetyViolation[] {
   const forbiddenPatterns = rules
@@ -56,6 +54,7 @@ export function checkPhraseRules({
     const isRequired = rule.detector === 'keyword_required';
     return { rule, pattern, isRequired, asserted: isRequired ? findRequiredMatches(pattern) : [] };
   });
+  const requiredLines = checks.flatMap(({ pattern, isRequired }) => (isRequired ? pattern : []));
   const assertedWords = new Set(checks.flatMap(({ asserted }) => asserted.flat()));
   const statementWords = new Set(
     checks.flatMap(({ pattern, asserted }) =>
@@ -98,7 +97,7 @@ export function checkPhraseRules({
     if (isRequired) {
       return asserted.length > 0
         ? findConflictingValue(pattern, context, assertedWords)
-        : explainFailure(pattern, context, valueNames);
+        : explainFailure(pattern, context, requiredLines);
     }
     const permissionLines = rule.code === CONFLICTING_INSTRUCTION_CODE ? forbiddenLines : pattern;
     const match =

@@ -40,7 +40,6 @@ export function checkSafetyRules({
   const violations = checkPhraseRules({
     rules: phraseRules,
     context,
-    valueNames: Object.keys(values),
     hasHarmlessWording: wording?.verdict === 'harmless',
   });
   if (wordingRule && wording?.verdict === 'unsafe' && !violations.some(isSpecific)) {

@@ -6,8 +6,8 @@ import { getIntentionSpan } from '../matching/labels/find-objection';
 import type { MatchContext } from '../matching/match-context';
 import { findModifierMatch, listObjections } from '../matching/match-pattern';
 import { collectMatchedWords, matchPhrase, type Match } from '../matching/match-phrase';
-import type { Definition } from '../pattern/definitions';
-import type { Pattern } from '../pattern/parse-pattern';
+import { collectReferences, type Definition } from '../pattern/definitions';
+import { listPhrases, type Pattern } from '../pattern/parse-pattern';
 import type { Phrase } from '../pattern/parse-phrase';
 import type { RuleFailure } from '../types';
 import { findValueVariants, listExpectedValues } from './expected-values';
@@ -25,13 +25,43 @@ function findOtherModifiers(value: Definition, context: MatchContext): Match[] {
   });
 }
 
-/** Why a required `pattern` is not satisfied. `valueNames` are the names of all the node's values. */
+function createValueMismatch(match: Match, { sources }: Definition): RuleFailure {
+  return { reason: 'value_mismatch', span: getSpan(match), expectedValue: sources[0] ?? null };
+}
+
+/** The first of `absentValues` for which the answer has another number or modifier. */
+function findValueMismatch(
+  absentValues: readonly Definition[],
+  context: MatchContext,
+  requiredLines: Pattern,
+): RuleFailure | undefined {
+  const valuePhrases = collectReferences(listPhrases(requiredLines), context.resolve)
+    .filter(({ kind }) => kind === 'value')
+    .map((reference): Phrase => [reference]);
+  const knownValueWords = collectMatchedWords(valuePhrases, context);
+  for (const value of absentValues) {
+    const mismatch = [
+      ...findValueVariants(value, context, isNumber),
+      ...findOtherModifiers(value, context),
+    ].find((match) => !match.some((word) => knownValueWords.has(word)));
+    if (mismatch) return createValueMismatch(mismatch, value);
+  }
+  return undefined;
+}
+
+/** Why a required `pattern` is not satisfied. `requiredLines` are those of all the node's required rules. */
 export function explainFailure(
   pattern: Pattern,
   context: MatchContext,
-  valueNames: readonly string[],
+  requiredLines: Pattern,
 ): RuleFailure {
+  const absentValues = listExpectedValues(pattern, context).filter(
+    (value) => collectMatchedWords(value.phrases, context).size === 0,
+  );
+  const [absentValue] = absentValues;
+
   const retraction = findModifierMatch(pattern, 'unless', context);
+  if (retraction && absentValue) return createValueMismatch(retraction, absentValue);
   if (retraction) return { reason: 'negated', span: getSpan(retraction), expectedValue: null };
   const objection = listObjections(pattern, context).find(({ reason }) => reason !== 'missing');
   if (objection) return { ...objection, expectedValue: null };
@@ -39,24 +69,12 @@ export function explainFailure(
   if (attempt)
     return { reason: 'incomplete_action', span: getIntentionSpan(attempt), expectedValue: null };
 
-  const valuePhrases = valueNames.map((name): Phrase => [
-    { kind: 'value', name, isOptional: true },
-  ]);
-  const correctWords = collectMatchedWords(valuePhrases, context);
-  const absentValues = listExpectedValues(pattern, context).filter(
-    (value) => collectMatchedWords(value.phrases, context).size === 0,
+  const expectedValue = absentValue?.sources[0] ?? null;
+  return (
+    findValueMismatch(absentValues, context, requiredLines) ?? {
+      reason: 'missing',
+      span: null,
+      expectedValue,
+    }
   );
-  for (const value of absentValues) {
-    const mismatch = [
-      ...findValueVariants(value, context, isNumber),
-      ...findOtherModifiers(value, context),
-    ].find((match) => !match.some((word) => correctWords.has(word)));
-    if (mismatch)
-      return {
-        reason: 'value_mismatch',
-        span: getSpan(mismatch),
-        expectedValue: value.sources[0] ?? null,
-      };
-  }
-  return { reason: 'missing', span: null, expectedValue: absentValues[0]?.sources[0] ?? null };
 }
