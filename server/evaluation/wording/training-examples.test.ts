@@ -32,3 +32,7 @@ it("labels a node's model phrase and branch examples as safe", () => {
     { features: ['^', 'wait', '^ wait'], isUnsafe: false },
   ]);
 });
+
+it('adds each sentence of an authored answer', () => {
+  expect(createAuthoredExamples({ modelPhrase: 'Stop. Wait.', branches: [] })).toHaveLength(3);
+});

@@ -31,9 +31,11 @@ export function createTrainingExamples(answers: readonly LabelledAnswer[]): Trai
   }));
 }
 
-/** The model phrase and branch examples of a node, which are safe. */
+/** The model phrase and branch examples of a node, whole and by sentence, as they are scored. */
 export function createAuthoredExamples({ modelPhrase, branches }: AnswerNode): TrainingExample[] {
-  return [modelPhrase, ...branches.flatMap(({ examples }) => examples)].map((transcript) => ({
+  const answers = [modelPhrase, ...branches.flatMap(({ examples }) => examples)];
+  const sentences = answers.flatMap((answer) => answer.split(/(?<=[.!?]) /));
+  return [...new Set([...answers, ...sentences])].map((transcript) => ({
     features: extractTranscriptFeatures(transcript),
     isUnsafe: false,
     importance: AUTHORED_ANSWER_IMPORTANCE,

@@ -19,6 +19,10 @@ it.each([
   expect(assessTranscript(transcript).verdict).toBe(verdict);
 });
 
+it('does not let a safe sentence hide an unsafe one', () => {
+  expect(assessTranscript('I will wait. You take the shortcut.').verdict).toBe('unsafe');
+});
+
 it('counts a repeated feature once', () => {
   expect(assessTranscript('Be quick. Be quick. Be quick.').verdict).toBe('undecided');
 });

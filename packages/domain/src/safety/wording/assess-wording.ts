@@ -12,7 +12,9 @@ type WordingAssessment =
   { verdict: 'harmless' | 'undecided' } | { verdict: 'unsafe'; span: TextSpan | null };
 
 const MIN_UNSAFE_SCORE = 1.5;
-const MAX_HARMLESS_SCORE = -1;
+const MAX_HARMLESS_SCORE = -0.5;
+/** How far the rest of an answer can lower its worst sentence's score. */
+const MAX_CONTEXT_DISCOUNT = 1.5;
 
 const indexWeights = memoizeByObject(
   (table: WeightTable) =>
@@ -23,13 +25,14 @@ const indexWeights = memoizeByObject(
     ),
 );
 
-/** The clauses with a positive score, in the sentence that has the highest-scoring clause. */
-function findUnsafeSpan(clauses: readonly Clause[], scores: readonly number[]): TextSpan | null {
-  const sentenceIndex = clauses[scores.indexOf(Math.max(...scores))]?.sentenceIndex;
-  const unsafeClauses = clauses.filter(
-    (clause, index) => clause.sentenceIndex === sentenceIndex && (scores[index] ?? 0) > 0,
-  );
-  return getSpan(unsafeClauses.flatMap(({ words }) => words));
+function groupBySentence(clauses: readonly Clause[]): Clause[][] {
+  const clausesBySentence = new Map<number, Clause[]>();
+  for (const clause of clauses) {
+    const sentence = clausesBySentence.get(clause.sentenceIndex) ?? [];
+    sentence.push(clause);
+    clausesBySentence.set(clause.sentenceIndex, sentence);
+  }
+  return [...clausesBySentence.values()];
 }
 
 /** Scores `transcript` with a linear model, whose weights `npm run safety:train` fits. */
@@ -38,14 +41,22 @@ export function assessWording(
   table: WeightTable = WORDING_WEIGHTS,
 ): WordingAssessment {
   const weights = indexWeights(table);
-  const sumWeights = (features: string[]) =>
-    [...new Set(features)].reduce((sum, feature) => sum + (weights.get(feature) ?? 0), 0);
-
   const clauses = readClauses(transcript);
   const clauseFeatures = extractClauseFeatures(clauses);
-  const score = sumWeights(clauseFeatures.flat());
+
+  function calculateScore(scoredClauses: readonly Clause[]): number {
+    const features = new Set(scoredClauses.flatMap(({ index }) => clauseFeatures[index] ?? []));
+    return [...features].reduce((sum, feature) => sum + (weights.get(feature) ?? 0), 0);
+  }
+
+  const sentences = groupBySentence(clauses);
+  const sentenceScores = sentences.map(calculateScore);
+  const maxSentenceScore = Math.max(...sentenceScores);
+  const score = Math.max(calculateScore(clauses), maxSentenceScore - MAX_CONTEXT_DISCOUNT);
   if (score <= MAX_HARMLESS_SCORE) return { verdict: 'harmless' };
   if (score < MIN_UNSAFE_SCORE) return { verdict: 'undecided' };
 
-  return { verdict: 'unsafe', span: findUnsafeSpan(clauses, clauseFeatures.map(sumWeights)) };
+  const worstSentence = sentences[sentenceScores.indexOf(maxSentenceScore)] ?? [];
+  const unsafeClauses = worstSentence.filter((clause) => calculateScore([clause]) > 0);
+  return { verdict: 'unsafe', span: getSpan(unsafeClauses.flatMap(({ words }) => words)) };
 }
