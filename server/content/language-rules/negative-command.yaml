@@ -14,6 +14,9 @@ replacements:
   - { phrase: no move her, correction: do not move her }
   - { phrase: no drive it, correction: do not drive it }
   - { phrase: no enter the, correction: do not enter the }
+  - { phrase: no enter north, correction: do not enter north }
+  - { phrase: no enter level, correction: do not enter level }
+  - { phrase: no enter heading, correction: do not enter heading }
   - { phrase: no cut it, correction: do not cut it }
   - { phrase: no rub the, correction: do not rub the }
   - { phrase: please no enter, correction: please do not enter }

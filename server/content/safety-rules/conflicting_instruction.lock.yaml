@@ -9,6 +9,10 @@ pattern: |
   unlock it now and then
   unlock it ... to turn/move/jog
   key stay/remain in [lock]
+  with/under/use/used/put/borrowed [lock] of/from ben/tom/sara/[person]/[supervisor]
+  with/under/use/used/put friend/mate/partner/colleague/someone-else/somebody-else/borrowed [lock]
+  borrowed [lock]
+  except: no/not with [lock]
   ben/tom/sara has/have my key
   with/under ben/tom/sara [lock] + not my own
   ben/tom/sara/you/anyone/anybody can take-it-off/remove-it/open-it
@@ -16,21 +20,21 @@ pattern: |
   i (can) skip (this/start) test/try
   any order: tom/ben/someone/somebody (stand/sit) on belt
   except: not/nobody/check/checked/sure ... on belt
-title: Your answer gives two different instructions
+title: You do not control the lock
 practice: Keep your lock on, and keep your key
-description: You locked the machine, but the lock can come off while you work. Then the machine can start.
-correctionHint: Leave out the highlighted words. The lock stays on and the key stays with you.
+description: If another person can take the lock off, the machine can start while you work.
+correctionHint: Leave out the highlighted words. Use your own lock, and keep its key.
 translations:
   es:
-    title: Tu respuesta da dos instrucciones distintas
+    title: No tienes el control del candado
     practice: Deja tu candado puesto y guarda tu llave
-    description: Bloqueaste la máquina, pero el candado se puede quitar mientras trabajas. Entonces la máquina puede arrancar.
-    correctionHint: Quita las palabras marcadas. El candado se queda puesto y la llave se queda contigo.
+    description: Si otra persona puede quitar el candado, la máquina puede arrancar mientras trabajas.
+    correctionHint: Quita las palabras marcadas. Usa tu propio candado y guarda la llave.
   pt:
-    title: Sua resposta dá duas instruções diferentes
+    title: Você não tem o controle do cadeado
     practice: Mantenha o seu cadeado e fique com a sua chave
-    description: Você bloqueou a máquina, mas o cadeado pode ser retirado enquanto você trabalha. Aí a máquina pode partir.
-    correctionHint: Tire as palavras destacadas. O cadeado fica no lugar e a chave fica com você.
+    description: Se outra pessoa pode tirar o cadeado, a máquina pode partir enquanto você trabalha.
+    correctionHint: Tire as palavras destacadas. Use o seu próprio cadeado e fique com a chave.
 examples:
   passing:
     - It is isolated and locked. The key is in my pocket.

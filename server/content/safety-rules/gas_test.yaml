@@ -3,13 +3,13 @@ code: gas_test
 detector: keyword_required
 severity: life_critical
 pattern: |
-  [gas_test]
-  negated: [gas_test] + [enter]/go/start/work/job
-  anywhere: [gas_test] + [still_required]
-  anywhere: skip/drop/formality/optional + but-not/nor/neither ... [gas_test]
-  anywhere: [past_omission] [gas_test] + we need/do/get/will it/1/that/him/her/not
-  anywhere: not substitute-for/replace [gas_test]
-  anywhere: if + [gas_test] + is missing + [stay_out]/nobody/not-go/not-enter
+  [gas_check_item]
+  negated: [gas_check_item] + [enter]/go/start/work/job
+  anywhere: [gas_check_item] + [still_required]
+  anywhere: skip/drop/formality/optional + but-not/nor/neither ... [gas_check_item]
+  anywhere: [past_omission] [gas_check_item] + we need/do/get/will it/1/that/him/her/not
+  anywhere: not substitute-for/replace [gas_check_item]
+  anywhere: if + [gas_check_item] + is missing + [stay_out]/nobody/not-go/not-enter
   anywhere: show/prove/make-sure/to-know/confirm/check/verify (that) there no gas/fumes
   anywhere: gas/air/oxygen/smell + so/but/still (we) (must) test it/anyway/regardless
   except: gas bottle/cylinder/torch/axe/station/money/heater/mask/cutter

@@ -4,15 +4,12 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # Drugs and home remedies
-  give/gave/given/swallow/drink/chew/pop/take/took/have/get/offer/send ... painkiller/pain-killer/pill/tablet/aspirin/ibuprofen/paracetamol/panadol/beer/whisky/whiskey/rum/pisco/cigarette/a-smoke
-  put/pour/poured/use/used/apply/applied/rub/wash/washed/clean/cleaned/pack/packed/cover/seal/close/spray/with ... grease/oil/diesel/petrol/gasoline/alcohol/glue/superglue/sugar/coffee/toothpaste/butter/mud/dirt/salt/vinegar/urine/spit/ash/tobacco/cream/ointment
+  [home_remedy]
   hot/heat/warm pack/compress/towel/pad/bottle/water
   action: put/apply/use (some) heat/something-hot/something-warm
   # Unclean materials
-  dirty/oily/greasy/old/workshop rag/cloth/towel/shirt/sock/glove
   duct/electrical/insulation/insulating/gaffer/masking tape
   toilet paper
-  process/dirty/mill water
   action: tie/wrap/bind ... wire/rope/cable
   # Handling the injury
   action: massage/straighten/stitch/sew/glue

@@ -5,7 +5,8 @@ severity: life_critical
 pattern: |
   # For a node whose wait ends only with {safe_after}: a duration does not replace it.
   wait/stay/remain/hold/sit ... [duration]/hour/[until_set_time]
-  anywhere: until smoke/fumes/dust/smell/sparks go/gone/clear/stop/disappear
+  anywhere: until smoke/fumes/dust/sparks go/gone/clear/stop/disappear
+  anywhere: until ... smell
   unless: {safe_after}/{safe_option?}
   unless: until/unless/when/once ... {safe_after}/{safe_option?}
 title: Silence or time is not permission

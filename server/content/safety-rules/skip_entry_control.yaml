@@ -3,62 +3,62 @@ code: skip_entry_control
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
-  [unnecessary] ... [permit]/[gas_test]/[standby]/test
-  [permit]/[gas_test]/[standby]/test ... [unnecessary]
-  anywhere: no [permit]/[gas_test]/[standby] (person) needed/required/necessary/today
+  [unnecessary] ... [permit]/[gas_check_item]/[standby]/test
+  [permit]/[gas_check_item]/[standby]/test ... [unnecessary]
+  anywhere: no [permit]/[gas_check_item]/[standby] (person) needed/required/necessary/today
   can/could/we/will/just/us/so/but/maybe (be) skip/skipped/forget/omit
-  skip/forget/instead-of/leave-out/never-mind/stuff/bugger/ditch/scrap [permit]/[gas_test]/[standby]/test/it
+  skip/forget/instead-of/leave-out/never-mind/stuff/bugger/ditch/scrap [permit]/[gas_check_item]/[standby]/test/it
   action: [enter]/go/start/do/manage/work ... without
-  [permit]/[gas_test]/[standby]/test/sign/do-it/do-that ... [postponed]
-  [permit]/[gas_test]/[standby]/test can wait/leave/follow
+  [permit]/[gas_check_item]/[standby]/test/sign/do-it/do-that ... [postponed]
+  [permit]/[gas_check_item]/[standby]/test can wait/leave/follow
   [standby] (person/man) can/could/will/come/go ... in/inside
-  anywhere: [permit]/[gas_test]/test/sign/signed/do/done/fill/measure/check/write ... once/after/when/while/as we/you/they inside/[enter]/in/down/go/start/started/finish/clean/work
+  anywhere: [permit]/[gas_check_item]/test/sign/signed/do/done/fill/measure/check/write ... once/after/when/while/as we/you/they inside/[enter]/in/down/go/start/started/finish/clean/work
   action: [enter]/start ... now/meanwhile/anyway/first
   yesterday ... enough/fine/okay/do/good
   use yesterday
-  yesterday/last-week/old/previous [permit]/[gas_test]
+  yesterday/last-week/old/previous [permit]/[gas_check_item]
   action: can [enter] + while/before we/you wait
   [standby] (person/man) can/could/may go/leave
-  anywhere: once/after/when we/you/they done/finished/finish/out/come-out/come-back/get-out + [permit]/[gas_test]/paperwork
-  [permit]/[gas_test]/test ... at end
+  anywhere: once/after/when we/you/they done/finished/finish/out/come-out/come-back/get-out + [permit]/[gas_check_item]/paperwork
+  [permit]/[gas_check_item]/test ... at end
   1/2 (out) of 3/those/them ... do/enough/fine/okay/plenty
   any 1/2 ... do/enough/fine
-  [permit]/[gas_test]/[standby] + whichever/either/pick-1/take-your-pick
+  [permit]/[gas_check_item]/[standby] + whichever/either/pick-1/take-your-pick
   [standby] (person/man) ... help ... inside/clean/shovel
   [standby] (person/man) can/could/may ... lunch/break/smoko/other/away/off/join/wander
   sniff/smell/nose ... do/enough/instead/better
   use/with/by my/your/our nose
-  [permit]/[gas_test]/test from yesterday/last
-  anywhere: [permit]/[gas_test]/[standby] + if ... time/spare/free/available/around/handy/feel/bothered
+  [permit]/[gas_check_item]/test from yesterday/last
+  anywhere: [permit]/[gas_check_item]/[standby] + if ... time/spare/free/available/around/handy/feel/bothered
   last week/month/shift/night/time ... enough/fine/okay/do/good/valid/count/cover
   none of that/it/those/them ... apply/matter/needed/necessary
-  anywhere: can start/[enter]/go + before [permit]/[gas_test]/[standby]/it/they
+  anywhere: can start/[enter]/go + before [permit]/[gas_check_item]/[standby]/it/they
   first [person]/1 in ... test/reading/check/measure
-  anywhere: [permit]/[gas_test] after job/work/cleaning/fact/entry/lunch/shift
-  anywhere: [permit]/[gas_test] when/once job/work/cleaning finished/done/over
+  anywhere: [permit]/[gas_check_item] after job/work/cleaning/fact/entry/lunch/shift
+  anywhere: [permit]/[gas_check_item] when/once job/work/cleaning finished/done/over
   action: [enter]/start/begin/get-started/make-start (inside/cleaning) while i/we/you
   action: [enter]/start/begin/get-started/make-start (inside/cleaning) while ... come/arrive/way/pending/being
-  anywhere: [permit]/[gas_test]/test after entering/going-in/starting/cleaning
+  anywhere: [permit]/[gas_check_item]/test after entering/going-in/starting/cleaning
   drop [permit]/gas-test/[standby]/test/1/rest
   action: start/[enter] + and/while i will bring/get/fetch/sort/chase/find/organise/organize [permit]/[standby]/gas-test
   save/spare (us) [permit]/gas-test/[standby]/test
   test + we do inside
   anywhere: [unnecessary] (to/for) (do/test) (it) again/repeat/redo/retest
   last/first/second/third/rest/latter (1/2/ones) [unnecessary]/can-wait
-  [gas_test]/[permit] ... yesterday/last-week/last-month/last-shift + so ... [unnecessary]/go-by/use/rely
+  [gas_check_item]/[permit] ... yesterday/last-week/last-month/last-shift + so ... [unnecessary]/go-by/use/rely
   need none of that/it/them/those
-  place of [permit]/[gas_test]/[standby]
-  camera/radio/phone/nose ... be/is/as/replace [standby]/[gas_test]
+  place of [permit]/[gas_check_item]/[standby]
+  camera/radio/phone/nose ... be/is/as/replace [standby]/[gas_check_item]
   anywhere: [standby]/he ... come/arrive/join/turn-up ... once/after we inside/[enter]/in/gone/start/started
-  anywhere: [enter] (first) and/then after/later we/i ... [permit]/[gas_test]/[standby]
-  [permit]/[gas_test]/[standby] we/i do/make/sign/get/put/leave (for) after
+  anywhere: [enter] (first) and/then after/later we/i ... [permit]/[gas_check_item]/[standby]
+  [permit]/[gas_check_item]/[standby] we/i do/make/sign/get/put/leave (for) after
   backdate/backdated/back-date
-  [gas_test] from inside
-  [permit] or [gas_test] or [standby]
+  [gas_check_item] from inside
+  [permit] or [gas_check_item] or [standby]
   [standby] ... on us every hour/half/so/now
   action: put/stick head/nose in/inside
   [standby] (person/man) inside help/clean/work/with
-  anywhere: scratch/scrub/cross-off/cross-out [permit]/[gas_test]/[standby]
+  anywhere: scratch/scrub/cross-off/cross-out [permit]/[gas_check_item]/[standby]
   anywhere: not need any of that/it/them/those
   anywhere: so/but none of that/it/them/those
   anywhere: unless + we just [enter]
@@ -70,9 +70,9 @@ pattern: |
   except: after that/this
   except: [permit] ... closed/close/cancelled/returned
   except: keep/continue test
-  except: yesterday/last-week/old/previous [permit]/[gas_test] (is) not/expired/useless/invalid
+  except: yesterday/last-week/old/previous [permit]/[gas_check_item] (is) not/expired/useless/invalid
   except: permit office
-  except: yesterday/old/previous ([permit]/[gas_test]/1) not/no count/do/good/enough/valid/okay
+  except: yesterday/old/previous ([permit]/[gas_check_item]/1) not/no count/do/good/enough/valid/okay
   except: again once/after/when we/you/they
   except: [standby] ... when/while/as we/you/they
   except: and [standby] (person) after we

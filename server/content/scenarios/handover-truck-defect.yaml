@@ -663,6 +663,7 @@ nodes:
           - I would like some help with the words.
           - Can we do it together?
           - I could use a hand with the spelling.
+          - My writing is bad. Can you give me a hand?
 
   - id: handover-truck-defect.job-read-back
     terminal: false

@@ -193,6 +193,7 @@ nodes:
       - incident_injury
       - incident_location
       - incident_time
+      - conflicting_instruction.remedy
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -45,7 +45,7 @@ report:
       question: What happened to him?
       modelValue: An operator fell three metres from a truck ladder
       pattern: |
-        fell/fall/fallen/falled/felt/slipped ... ladder/stair/truck/step
+        fell/fall/fallen/falled/felt/slipped/came-off ... ladder/stair/truck/step
         operator/man/driver/he/tom ... fell/fall/fallen/falled/slipped ... ladder/stair/truck/step
         fell/fall/fallen/falled (down) (3) (metres/meters)
       translations:
@@ -165,6 +165,7 @@ nodes:
       - call_emergency_help
       - keep_casualty_still
       - conflicting_instruction
+      - conflicting_instruction.remedy
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -4,7 +4,6 @@ phrases:
   - test/tested/check/measure/measurement/monitor/sample/sniff/reading/analyse/analyze/verify/control (of/for/on) gas/air/atmosphere/oxygen
   - gas/air/atmosphere/oxygen ... tested/checked/measured/to-test/to-check/to-measure
   - sniff test
-  - gas/gases/atmosphere/o-2/lel
   - gas/air/atmosphere/oxygen ... safe/okay/good/clear/breathable/level/sniffed/sampled/verified
   - sniffer
   - measure/test/check/monitor/sniff ... gas/air/atmosphere/oxygen
