@@ -35,6 +35,7 @@ function startExpo() {
 // Node skips `exit` listeners when a signal has no handler.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
+console.log('Starting the server. The first start imports the course, which takes about a minute.');
 startServer();
 while (!(await isServerHealthy())) await delay(POLL_INTERVAL_MS);
 startExpo();
