@@ -1,13 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
 
-type NetworkFault =
-  | 'none'
-  | 'drop_request'
-  | 'drop_response'
-  | 'duplicate_request'
-  | 'delay_request'
-  | 'delay_response'
-  | 'deliver_after_timeout';
+export const NETWORK_FAULTS = [
+  'none',
+  'drop_request',
+  'drop_response',
+  'duplicate_request',
+  'delay_request',
+  'delay_response',
+  'deliver_after_timeout',
+] as const;
+
+type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 /** Carries requests to `handleRequest`. Delayed messages wait for `releaseMessage`, in any order. */
 export class FaultyNetwork {
