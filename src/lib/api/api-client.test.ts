@@ -25,6 +25,14 @@ it("reports a proxy's HTML error page as service_unavailable", async () => {
   await expect(client.GET('/me')).rejects.toMatchObject({ code: 'service_unavailable' });
 });
 
+it.each(['{"account":{"id"', ''])(
+  'reports the truncated body %j as network_unreachable',
+  async (body) => {
+    const client = createClient(() => new Response(body));
+    await expect(client.GET('/me')).rejects.toMatchObject({ code: 'network_unreachable' });
+  },
+);
+
 it('aborts a request after 15 seconds', async () => {
   jest.useFakeTimers();
   const onError = jest.fn();

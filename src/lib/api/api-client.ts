@@ -17,6 +17,14 @@ interface ApiClientOptions {
   onError?: (error: ApiError) => void;
 }
 
+/** On Android, Expo's `text()` resolves with the bytes received so far when the connection fails. */
+async function readCompleteBody(response: Response): Promise<string> {
+  const body = await response.text();
+  // Every body with status 200 is JSON, so a truncated one throws.
+  if (response.status === 200) JSON.parse(body);
+  return body;
+}
+
 async function fetchWithTimeout(fetch: ApiClientOptions['fetch'], request: Request) {
   const controller = new AbortController();
   let timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -26,7 +34,7 @@ async function fetchWithTimeout(fetch: ApiClientOptions['fetch'], request: Reque
       clearTimeout(timer);
       timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
     }
-    return { status: response.status, body: await response.text() };
+    return { status: response.status, body: await readCompleteBody(response) };
   } catch (error) {
     const reason = controller.signal.aborted ? 'timed out' : `failed: ${String(error)}`;
     throw new ApiError('network_unreachable', `${request.method} ${request.url} ${reason}`);
