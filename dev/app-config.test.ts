@@ -6,14 +6,29 @@ function introspectConfig(variables) {
     encoding: 'utf8',
     stdio: 'pipe',
   });
-  return JSON.parse(output)._internal.modResults;
+  return JSON.parse(output);
 }
+
+describe('a release', () => {
+  it.each(['', 'http://api.caplamp.test'])('fails when API_BASE_URL is %j', (apiBaseUrl) => {
+    expect(() => introspectConfig({ NODE_ENV: 'production', API_BASE_URL: apiBaseUrl })).toThrow(
+      'API_BASE_URL must be an https:// URL',
+    );
+  });
+
+  it('records API_BASE_URL for expo-constants', () => {
+    const apiBaseUrl = 'https://api.caplamp.test';
+    const config = introspectConfig({ NODE_ENV: 'production', API_BASE_URL: apiBaseUrl });
+    expect(config.extra.apiBaseUrl).toBe(apiBaseUrl);
+  });
+});
 
 describe('native projects', () => {
   let nativeConfig;
 
   beforeAll(() => {
-    nativeConfig = introspectConfig({ API_BASE_URL: 'https://api.caplamp.test' });
+    nativeConfig = introspectConfig({ API_BASE_URL: 'https://api.caplamp.test' })._internal
+      .modResults;
   });
 
   it('keeps the Android activity through a font size change', () => {
