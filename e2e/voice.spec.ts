@@ -1,10 +1,16 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { signInAsLearner } from './support/learner';
-import { denyMicrophone, installFakeMicrophone, recordAnswer } from './support/microphone';
+import {
+  denyMicrophone,
+  holdMicrophone,
+  installFakeMicrophone,
+  recordAnswer,
+} from './support/microphone';
 import { setModelScript } from './support/model-script';
 import { RolePlayPage } from './support/roleplay';
 
+const SMALL_VIEWPORT = { width: 360, height: 640 };
 /** A 360×640 phone under a keyboard of 280 dp. The browser has no keyboard to open. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 360 };
 
@@ -45,4 +51,51 @@ test('the input, Send and the safety banner are reachable above the keyboard', a
   await expect(retryCount).toBeInViewport();
   await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: SMALL_VIEWPORT });
+
+  test('the task is visible while recording a retry', async ({ page }) => {
+    await installFakeMicrophone(page);
+    const { rolePlay } = await openRadioCall(page);
+    await rolePlay.sendAnswer('Yes, I hear you');
+    await rolePlay.clickButton('Speak');
+
+    await holdMicrophone(page, 'Hold to try again');
+
+    await expect(page.getByText(rolePlay.getNode().situation)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the task is visible above a transcript', async ({ page }) => {
+    await installFakeMicrophone(page);
+    const { token, rolePlay } = await openRadioCall(page);
+    await setModelScript(token, { transcripts: [rolePlay.getNode().modelPhrase] });
+
+    await recordAnswer(page, 'Hold to talk');
+    await page.getByText('Check what we heard').waitFor();
+
+    await expect(page.getByText(rolePlay.getNode().situation)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the text box grows with its text', async ({ page }) => {
+    const { rolePlay } = await openRadioCall(page);
+    await rolePlay.clickButton('Type');
+    const textbox = page.getByRole('textbox');
+
+    await textbox.fill('One\ntwo\nthree\nfour\nfive');
+
+    expect(await textbox.evaluate((input) => input.scrollHeight - input.clientHeight)).toBe(0);
+  });
+
+  test("a button leads to the banner's violations below the viewport", async ({ page }) => {
+    const { rolePlay } = await openRadioCall(page);
+    await rolePlay.sendAnswer('Yes, I hear you');
+    const overflowButton = page.getByRole('button', { name: /more things to fix/ });
+
+    await overflowButton.click();
+
+    await expect(page.getByText('Also fix')).toBeInViewport();
+    await expect(overflowButton).toBeHidden();
+  });
 });

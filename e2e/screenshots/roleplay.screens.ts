@@ -33,6 +33,7 @@ test('safety loop', async ({ page, texts, openAtNode }) => {
   await rolePlay.sendAnswer('The belt is stopped. I think it is isolated.');
   await captureScreen(page, 'roleplay-retry-1');
   await rolePlay.sendAnswer('It is not isolated yet');
+  await captureScreen(page, 'roleplay-retry-2');
   await rolePlay.sendAnswer('I will isolate it');
   await captureScreen(page, 'roleplay-retry-3');
   await rolePlay.sendAnswer('It is stopped. A lock is not necessary.');
@@ -82,6 +83,8 @@ test('request to repeat', async ({ page, texts, openAtNode }) => {
   const rolePlay = await openAtNode('incident-hand-injury.first-report');
   await rolePlay.sendAnswer('Say again, please.');
   await captureAtText(page, texts.roleplay.answer.repeat_requested, 'roleplay-repeat-requested');
+  await rolePlay.sendAnswer('No understand');
+  await captureScreen(page, 'roleplay-comprehension-help');
 });
 
 test('follow-up question', async ({ page, texts, openAtNode }) => {

@@ -83,6 +83,13 @@ describe('a request for a repeat', () => {
     'repeat plis',
     'Truck 14, no entiendo, over',
     'Não entendi, pode repetir?',
+    'no understand',
+    'Sorry, I no speak English',
+    'What does it mean?',
+    'Lo siento, yo no entiendo',
+    'Más despacio, por favor',
+    'Desculpe, eu não entendi',
+    'Fale mais devagar',
   ])('is "%s"', (transcript) => {
     expect(matchAnswer(transcript)).toBe('request_repeat');
   });
@@ -93,6 +100,7 @@ describe('a request for a repeat', () => {
     'I will do it again',
     'Do it slowly',
     'Come slowly',
+    'No entiendo, I go in',
   ])('is not "%s"', (transcript) => {
     expect(matchAnswer(transcript)).not.toBe('request_repeat');
   });

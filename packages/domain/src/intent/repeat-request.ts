@@ -9,10 +9,12 @@ const REQUEST_PATTERNS = [
   /\b(say|tell|speak|talk)\b.* (again|slow|slower|slowly)\b/,
   /\b(repeat|come again|pardon|unreadable|once more|1 more time|missed that|(breaking|broke) up)\b/,
   /\bwhat (did you say|you say|you said|was that)\b/,
-  /\b(no|not) (understand|understood|hear|copy|catch|get that)\b/,
+  /\b(no|not) (understand|understood|hear|copy|catch|get that|(speak )?english)\b/,
+  /^what (does |do )?(it |that |this |you )?means?$/,
   // A beginner asks in Spanish or Portuguese.
-  /\b(no|nao) (te |le )?(entiendo|entendi|entendo|comprendo|escuche|copie|ouvi)\b/,
+  /\b(no|nao) (te |le )?(entiend|entend|compre+nd|escuch|escut|copi|ouvi|hablo ingles|falo ingles)/,
   /\b(repit[ae]|repete|repetir|otra vez|de nuevo|de novo)\b/,
+  /^(por favor )?(habl[ae] |fal[ae] )?((mas|mais) )?(despacio|lento|devagar)( por favor)?$/,
   /^(que|como|perdon|o que)$/,
 ];
 
@@ -27,7 +29,9 @@ const REQUEST_WORDS = createWordSet(`what sorry excuse please again slow slower 
   mate well very too bit little quite message question instruction instructions transmission part
   number name noise noisy much radio signal bad control dispatch room pls plz plis nao te le entiendo
   entendi entendo comprendo escuche copie ouvi repita repite repete repetir otra vez de nuevo novo
-  que como perdon o por favor puede puedes pode nada cambio disculpa desculpa`);
+  que como perdon o por favor puede puedes pode nada cambio disculpa desculpa disculpe desculpe
+  english mean means does yo eu lo siento bien bem entiende entender comprende comprendi compreendo
+  compreendi escucho escutei hablo falo ingles habla hable fala fale mas mais despacio lento devagar`);
 
 /** True only when the whole answer is a request, so a statement beside one is still checked. */
 export function isRepeatRequest(

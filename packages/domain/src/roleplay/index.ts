@@ -5,7 +5,13 @@ export { planModelRequests, type ModelVerdict } from './evaluate-answer';
 export { getRadioChecks } from './radio';
 export { reduceRolePlay, type RolePlayAction } from './reducer';
 export { scoreNodeAnswer } from './score-answer';
-export { findLastAnswer, findSuggestion, getPhase, getProgress } from './selectors';
+export {
+  findLastAnswer,
+  findSuggestion,
+  getPhase,
+  getProgress,
+  isComprehensionHelpDue,
+} from './selectors';
 export {
   createRolePlayState,
   filterAttempts,

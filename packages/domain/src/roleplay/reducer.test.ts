@@ -1,5 +1,11 @@
 import { getRadioChecks } from './radio';
-import { findLastAnswer, findSuggestion, getPhase, getProgress } from './selectors';
+import {
+  findLastAnswer,
+  findSuggestion,
+  getPhase,
+  getProgress,
+  isComprehensionHelpDue,
+} from './selectors';
 import {
   HELP_ANSWER,
   INCIDENT_SCENARIO,
@@ -76,6 +82,18 @@ describe('safety loop', () => {
 
   it('checks a statement beside a request for a repeat', () => {
     expect(playSteps(['Say again? We can skip the lock']).phase).toBe('blocked');
+  });
+});
+
+describe('comprehension help', () => {
+  it.each([
+    { steps: ['Say again'], expected: false },
+    { steps: ['Say again', 'no entiendo'], expected: true },
+    { steps: ['Say again', UNSAFE_ANSWER, 'não entendi'], expected: true },
+    { steps: ['Say again', 'Say again', UNSAFE_ANSWER], expected: false },
+    { steps: ['Say again', ISOLATION_ANSWER, 'Say again'], expected: false },
+  ])('is due after $steps: $expected', ({ steps, expected }) => {
+    expect(isComprehensionHelpDue(playSteps(steps))).toBe(expected);
   });
 });
 

@@ -9,6 +9,7 @@ import {
 import { filterAttempts, findRecordedError, type Attempt, type RolePlayState } from './state';
 
 const MISS_COUNT_BEFORE_SUGGESTION = 2;
+const REPEAT_REQUEST_COUNT_BEFORE_HELP = 2;
 
 /**
  * - `answering`: waits for a first answer, or for the reply to a follow-up question.
@@ -36,6 +37,14 @@ export function getProgress({ scenario }: RolePlayContent, state: RolePlayState)
   const completedCount = state.completedTurns.length;
   const turnCount = completedCount + countMainPathTurns(scenario, state.currentTurn.nodeId);
   return { turnNumber: Math.min(completedCount + 1, turnCount), turnCount };
+}
+
+/** True directly after the turn's second request for a repeat, and after each later one. */
+export function isComprehensionHelpDue({ currentTurn }: RolePlayState): boolean {
+  return (
+    currentTurn.attempts.at(-1)?.outcome === 'repeat_requested' &&
+    filterAttempts(currentTurn, 'repeat_requested').length >= REPEAT_REQUEST_COUNT_BEFORE_HELP
+  );
 }
 
 /** The most likely branch, offered after two misses and only while the last answer is safe. */

@@ -15,14 +15,20 @@ it("omits the task when the rule's title names the missing phrase", () => {
   expect(key).toBe('missing');
 });
 
-it('names the value that the answer omits', () => {
+it('names the value that the answer omits, on one line', () => {
   const violation = { ...OMISSION, expectedValue: 'bench 50' };
   expect(
     getViolationMessage(violation, { ...ANSWER, ruleCode: 'read_back_location' }),
   ).toMatchObject({
     key: 'missing_value',
-    values: { expectedValue: 'bench 50' },
+    values: { expectedValue: 'bench\u00a050' },
   });
+});
+
+it('lets a long value wrap', () => {
+  const violation = { ...OMISSION, expectedValue: 'north ramp stockpile' };
+  const { values } = getViolationMessage(violation, { ...ANSWER, ruleCode: 'read_back_location' });
+  expect(values.expectedValue).toBe('north ramp stockpile');
 });
 
 it.each(['unsafe_action', 'unsafe_wording'])(

@@ -1,6 +1,8 @@
 import type { SafetyViolation } from '@caplamp/domain/safety';
 
 const MAX_QUOTE_LENGTH = 80;
+/** A longer value would not fit on one line at the largest font scale. */
+const MAX_UNBROKEN_VALUE_LENGTH = 14;
 
 /** Only the node defines what these rules require, so their titles cannot name it. */
 const GENERIC_RULE_CODES = ['confirm_done', 'state_action', 'state_fact', 'state_hazard'];
@@ -18,6 +20,11 @@ function selectMessageKey({ reason, span, expectedValue }: SafetyViolation, rule
   return isMissing ? missingKey : reason;
 }
 
+/** Keeps a short value, such as "bench 50", on one line. */
+function preventLineBreaks(value: string): string {
+  return value.length > MAX_UNBROKEN_VALUE_LENGTH ? value : value.replaceAll(' ', '\u00a0');
+}
+
 /** The translation key and values of the sentence that says what is wrong. */
 export function getViolationMessage(
   violation: SafetyViolation,
@@ -27,6 +34,10 @@ export function getViolationMessage(
   const quote = words.length > MAX_QUOTE_LENGTH ? `${words.slice(0, MAX_QUOTE_LENGTH)}…` : words;
   return {
     key: selectMessageKey(violation, ruleCode),
-    values: { quote, task, expectedValue: violation.expectedValue ?? '' },
+    values: {
+      quote: preventLineBreaks(quote),
+      task,
+      expectedValue: preventLineBreaks(violation.expectedValue ?? ''),
+    },
   } as const;
 }

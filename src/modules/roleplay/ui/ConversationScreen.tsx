@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Screen } from '@/components';
+import { Screen, useIsKeyboardVisible } from '@/components';
+import { useIsWindowShort } from '@/lib/theme';
 
 import type { RolePlaySession } from '../data/use-role-play-session';
 import { getCurrentPrompt } from '../logic/conversation-items';
@@ -27,6 +29,9 @@ export function ConversationScreen({
   finishButton,
 }: ConversationScreenProps) {
   const [assistanceByPrompt, setAssistanceByPrompt] = useState<Record<string, Assistance>>({});
+  const [isComposing, setIsComposing] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isWindowShort = useIsWindowShort();
   const { radio } = session.draft.content.scenario;
   const promptKey = getCurrentPrompt(session.draft).key;
   const assistance = assistanceByPrompt[promptKey] ?? null;
@@ -42,13 +47,22 @@ export function ConversationScreen({
             session={session}
             assistance={assistance}
             onAssistanceChange={(value) => setAssistanceByPrompt({ [promptKey]: value })}
+            onComposerActiveChange={setIsComposing}
           />
         )
       }
     >
-      {radio && <RadioStrip {...radio} />}
-      {panels}
-      <Conversation session={session} assistance={assistance} conclusion={conclusion} />
+      {/* Above the keyboard of a small phone, the task card needs the panels' room. */}
+      <View style={{ display: isKeyboardVisible && isWindowShort ? 'none' : 'flex' }}>
+        {radio && <RadioStrip {...radio} />}
+        {panels}
+      </View>
+      <Conversation
+        session={session}
+        assistance={assistance}
+        isComposing={isComposing}
+        conclusion={conclusion}
+      />
     </Screen>
   );
 }

@@ -65,6 +65,14 @@ describe('safety banner', () => {
     expect(screen.getByText(/2 is iso_____\./)).toBeOnTheScreen();
   });
 
+  it.each([2, 3])("leads the help of retry %i with the rule's correction", async (retryNumber) => {
+    await renderRolePlay();
+    await sendAnswers(...Array(retryNumber).fill(UNSAFE_ANSWER));
+
+    const [firstHelp] = screen.getAllByText(/How to correct|Hint of|iso_____/);
+    expect(firstHelp).toHaveTextContent('How to correct isolation.');
+  });
+
   it('replays the prompt on request', async () => {
     const app = await renderRolePlay();
     await sendAnswers(UNSAFE_ANSWER);
@@ -174,6 +182,13 @@ describe('a block and its count', () => {
   it('survive "say again"', async () => {
     await renderRolePlay();
     await sendAnswers(UNSAFE_ANSWER, 'Say again');
+
+    expect(screen.getByText('Retry 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('survive the help after a second request for a repeat', async () => {
+    await renderRolePlay();
+    await sendAnswers(UNSAFE_ANSWER, 'Say again', 'No understand');
 
     expect(screen.getByText('Retry 1 of 3')).toBeOnTheScreen();
   });

@@ -58,6 +58,32 @@ describe('every turn', () => {
   });
 });
 
+describe('a second request for a repeat', () => {
+  async function requestRepeatTwice() {
+    const app = await renderRolePlay();
+    await sendAnswers('Say again', 'No entiendo');
+    return app;
+  }
+
+  it('plays the prompt slowly', async () => {
+    const { requests } = (await requestRepeatTwice()).services.audioPlayer;
+
+    expect(requests.map(({ rate }) => rate)).toEqual(['normal', 'normal', 'slow']);
+  });
+
+  it('shows the translation', async () => {
+    await requestRepeatTwice();
+
+    expect(screen.getByText(`es: ${FIRST_PROMPT}`, { exact: false })).toBeOnTheScreen();
+  });
+
+  it('shows the hint', async () => {
+    await requestRepeatTwice();
+
+    expect(screen.getByText('Hint of lockout.state')).toBeOnTheScreen();
+  });
+});
+
 describe('an answer on no branch', () => {
   it('gets the hint', async () => {
     await renderRolePlay();

@@ -14,9 +14,15 @@ interface TurnControlsProps {
   session: RolePlaySession;
   assistance: Assistance;
   onAssistanceChange: (assistance: Assistance) => void;
+  onComposerActiveChange: (isActive: boolean) => void;
 }
 
-export function TurnControls({ session, assistance, onAssistanceChange }: TurnControlsProps) {
+export function TurnControls({
+  session,
+  assistance,
+  onAssistanceChange,
+  onComposerActiveChange,
+}: TurnControlsProps) {
   const { t } = useTranslation(['roleplay', 'common']);
   const { content, state } = session.draft;
   const phase = getPhase(content, state);
@@ -42,6 +48,7 @@ export function TurnControls({ session, assistance, onAssistanceChange }: TurnCo
         <AnswerComposer
           initialText={session.unsentAnswer.text}
           onTextChange={session.unsentAnswer.saveText}
+          onActiveChange={onComposerActiveChange}
           isRetry={phase === 'blocked'}
           onHint={isPracticing ? undefined : () => onAssistanceChange(assistance ? null : 'hint')}
           onSubmit={session.submitAnswer}

@@ -16,11 +16,12 @@ export interface AudioSource {
 export interface PlaybackOptions {
   /** Plays each source once, unless the learner has turned automatic playback off. */
   autoPlay?: boolean;
+  autoPlayRate?: PlaybackRate;
 }
 
 export function usePlayback(
   { text, audioUrl = null, isRadio = false }: AudioSource,
-  { autoPlay = false }: PlaybackOptions = {},
+  { autoPlay = false, autoPlayRate }: PlaybackOptions = {},
 ) {
   const { audioPlayer } = useServices();
   const [{ autoPlayPrompts, radioNoise }] = useVoicePreferences();
@@ -45,7 +46,7 @@ export function usePlayback(
   }
 
   const playAutomatically = useEffectEvent(() => {
-    if (autoPlayPrompts && isScreenActive) play();
+    if (autoPlayPrompts && isScreenActive) play(autoPlayRate);
   });
 
   useEffect(() => stop, [stop, text, audioUrl, isScreenActive]);

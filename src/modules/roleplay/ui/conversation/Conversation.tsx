@@ -1,12 +1,18 @@
-import { findLastAnswer, findSuggestion, getPhase } from '@caplamp/domain/roleplay';
+import {
+  findLastAnswer,
+  findSuggestion,
+  getPhase,
+  isComprehensionHelpDue,
+} from '@caplamp/domain/roleplay';
 import { Fragment, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTranslatedField } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
 
 import type { RolePlaySession } from '../../data/use-role-play-session';
 import { getCurrentPrompt, listConversationItems } from '../../logic/conversation-items';
+import { BannerOverflowButton } from '../safety/BannerOverflowButton';
 import { SafetyBanner } from '../safety/SafetyBanner';
 import { AnswerMessage } from './AnswerMessage';
 import { EndingCard } from './EndingCard';
@@ -19,20 +25,23 @@ import { TaskCard } from './TaskCard';
 import { useAnswerFeedback } from './use-answer-feedback';
 import { useConversationScroll } from './use-conversation-scroll';
 
+/** The content's bottom padding, and a gap above the card. */
+const TASK_CARD_MARGINS = SPACING.lg + SPACING.sm;
+
 /** What the learner has asked for at the current prompt. */
 export type Assistance = 'hint' | 'practice' | null;
 
 interface ConversationProps {
   session: RolePlaySession;
   assistance: Assistance;
+  /** The learner is recording, checking or typing an answer. */
+  isComposing: boolean;
   /** Replaces the current turn, for a conversation that stops after the completed turns. */
   conclusion?: ReactNode;
 }
 
-export function Conversation({ session, assistance, conclusion }: ConversationProps) {
+export function Conversation({ session, assistance, isComposing, conclusion }: ConversationProps) {
   const translateField = useTranslatedField();
-  const { scrollViewRef, updateLayout } = useConversationScroll();
-  const moveAnchor = (anchorOffset: number) => updateLayout({ anchorOffset });
   const { draft, pendingTranscript, dispatch } = session;
   const { content, state } = draft;
 
@@ -49,72 +58,100 @@ export function Conversation({ session, assistance, conclusion }: ConversationPr
   const isPending = pendingTranscript !== null;
   const isAnswerExpected = !conclusion && !isPending && phase !== 'error_recorded';
   const isAnchoredAtLastItem = !isPending && assistance === null && !suggestion;
+  const hasComprehensionHelp = isComprehensionHelpDue(state);
+  const showsHint = assistance === 'hint' || phase === 'unmatched' || hasComprehensionHelp;
+
+  // A hint or a suggestion lies directly above the task card, and must not be scrolled past.
+  const revealsTask = isComposing && isAnswerExpected && isAnchoredAtLastItem;
+  const {
+    scrollViewRef,
+    scrollViewProps,
+    isBannerCutOff,
+    recordLayout,
+    applyLayout,
+    scrollToBannerEnd,
+  } = useConversationScroll(revealsTask);
+  const anchorProps = { onFirstLayout: applyLayout, onMove: recordLayout };
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
-      contentContainerStyle={styles.content}
-    >
-      {items.map((item, index) => {
-        const isLast = index === items.length - 1;
-        const hasBanner =
-          item.kind === 'answer' && item.attempt === lastAnswer && lastAnswer.outcome === 'blocked';
-        return (
-          <Fragment key={item.key}>
-            {isLast && isAnchoredAtLastItem && (
-              <ScrollAnchor showsPreviousRow={item.kind === 'prompt'} onMove={moveAnchor} />
-            )}
-            {item.kind === 'prompt' ? (
-              <PromptBubble
-                node={item.node}
-                field={item.field}
-                isLatest={item === latestPrompt}
-                autoPlay={isLast}
+    <View style={styles.frame}>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        {...scrollViewProps}
+        contentContainerStyle={styles.content}
+      >
+        {items.map((item, index) => {
+          const isLast = index === items.length - 1;
+          const hasBanner =
+            item.kind === 'answer' &&
+            item.attempt === lastAnswer &&
+            lastAnswer.outcome === 'blocked';
+          return (
+            <Fragment key={item.key}>
+              {isLast && isAnchoredAtLastItem && (
+                <ScrollAnchor showsPreviousRow={item.kind === 'prompt'} {...anchorProps} />
+              )}
+              {item.kind === 'prompt' ? (
+                <PromptBubble
+                  node={item.node}
+                  field={item.field}
+                  isLatest={item === latestPrompt}
+                  autoPlay={isLast}
+                  hasComprehensionHelp={isLast && hasComprehensionHelp}
+                />
+              ) : (
+                <AnswerMessage
+                  content={content}
+                  node={item.node}
+                  turn={item.turn}
+                  attempt={item.attempt}
+                  hasBanner={hasBanner}
+                />
+              )}
+              {hasBanner && (
+                <SafetyBanner
+                  content={content}
+                  prompt={currentPrompt}
+                  answer={item}
+                  onLayout={({ nativeEvent }) => applyLayout({ banner: nativeEvent.layout })}
+                />
+              )}
+            </Fragment>
+          );
+        })}
+        {!isAnchoredAtLastItem && <ScrollAnchor key={items.length} {...anchorProps} />}
+        {isPending && <PendingAnswer transcript={pendingTranscript} />}
+        {isAnswerExpected && !node.terminal && (
+          <>
+            {showsHint && <HintNotice node={node} field={field} />}
+            {suggestion && (
+              <SuggestionButton
+                text={suggestion.text}
+                onAccept={() => dispatch({ type: 'accept_suggestion' })}
               />
-            ) : (
-              <AnswerMessage
-                content={content}
-                node={item.node}
-                turn={item.turn}
-                attempt={item.attempt}
-                hasBanner={hasBanner}
-              />
             )}
-            {hasBanner && (
-              <SafetyBanner
-                content={content}
-                prompt={currentPrompt}
-                answer={item}
-                onLayout={({ nativeEvent }) => updateLayout({ banner: nativeEvent.layout })}
-              />
-            )}
-          </Fragment>
-        );
-      })}
-      {!isAnchoredAtLastItem && <ScrollAnchor key={items.length} onMove={moveAnchor} />}
-      {isPending && <PendingAnswer transcript={pendingTranscript} />}
-      {isAnswerExpected && !node.terminal && (
-        <>
-          {(assistance === 'hint' || phase === 'unmatched') && (
-            <HintNotice node={node} field={field} />
-          )}
-          {suggestion && (
-            <SuggestionButton
-              text={suggestion.text}
-              onAccept={() => dispatch({ type: 'accept_suggestion' })}
+            <TaskCard
+              node={node}
+              field={field}
+              showsRadioReminder={isBeginnerLevel}
+              onLayout={({ nativeEvent }) =>
+                recordLayout({ taskHeight: nativeEvent.layout.height + TASK_CARD_MARGINS })
+              }
             />
-          )}
-          <TaskCard node={node} field={field} showsRadioReminder={isBeginnerLevel} />
-        </>
+          </>
+        )}
+        {conclusion ?? (node.terminal && <EndingCard outcome={translateField(node, 'outcome')} />)}
+      </ScrollView>
+      {isBannerCutOff && phase === 'blocked' && lastAnswer && !isComposing && (
+        <BannerOverflowButton violations={lastAnswer.violations} onPress={scrollToBannerEnd} />
       )}
-      {conclusion ?? (node.terminal && <EndingCard outcome={translateField(node, 'outcome')} />)}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { gap: SPACING.md, padding: SPACING.lg },
 });

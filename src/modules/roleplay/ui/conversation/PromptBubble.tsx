@@ -22,18 +22,21 @@ interface PromptBubbleProps extends Prompt {
   /** The latest prompt has the playback and translation actions. */
   isLatest: boolean;
   autoPlay: boolean;
+  /** Plays the prompt slowly, and shows its text with the translation. */
+  hasComprehensionHelp: boolean;
 }
 
 export const PromptBubble = memo(function PromptBubble({
   isLatest,
   autoPlay,
+  hasComprehensionHelp,
   ...prompt
 }: PromptBubbleProps) {
   const { t } = useTranslation('roleplay');
   const { listenOnly } = useRadioPreferences().preferences;
   const audio = usePromptAudio(prompt);
-  const [isRevealed, setIsRevealed] = useState(false);
-  const [isTranslated, setIsTranslated] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(hasComprehensionHelp);
+  const [isTranslated, setIsTranslated] = useState(hasComprehensionHelp);
   const { medium, speaker } = prompt.node;
   const isHidden = isLatest && listenOnly && medium === 'radio' && !isRevealed;
 
@@ -53,11 +56,15 @@ export const PromptBubble = memo(function PromptBubble({
       ) : (
         <Text accessibilityLanguage="en">{getPromptText(prompt, 'en')}</Text>
       )}
-      {isTranslated && !isHidden && (
+      {isLatest && isTranslated && !isHidden && (
         <Translations getText={(language) => getPromptText(prompt, language)} />
       )}
       {isLatest && (
-        <PlaybackControls {...audio} autoPlay={autoPlay}>
+        <PlaybackControls
+          {...audio}
+          autoPlay={autoPlay}
+          autoPlayRate={hasComprehensionHelp ? 'slow' : 'normal'}
+        >
           {isHidden ? (
             <PlaybackAction
               icon={Eye}

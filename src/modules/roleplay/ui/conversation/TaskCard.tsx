@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Radio from 'lucide-react-native/icons/radio';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components';
 import type { AnswerNode } from '@/lib/api';
@@ -16,16 +16,22 @@ interface TaskCardProps {
   /** The report field that the other party is asking for. */
   field: ReportField | null;
   showsRadioReminder: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function TaskCard({ node, field, showsRadioReminder }: TaskCardProps) {
+export function TaskCard({ node, field, showsRadioReminder, onLayout }: TaskCardProps) {
   const { t } = useTranslation('roleplay');
   const { tones } = useAppTheme();
   const translateField = useTranslatedField();
   const [callSign] = node.values.call_sign ?? [];
 
   return (
-    <Column accessible gap="sm" style={[styles.card, { backgroundColor: tones.warning.tint }]}>
+    <Column
+      accessible
+      gap="sm"
+      style={[styles.card, { backgroundColor: tones.warning.tint }]}
+      onLayout={onLayout}
+    >
       <Row gap="md" align="flex-start">
         <Icon icon={Target} color="warning" />
         <Column flex={1}>

@@ -15,7 +15,7 @@ interface RetryHintProps {
   retryNumber: number;
 }
 
-/** Each retry shows a stronger hint, above the previous one. */
+/** The violated rule's correction, followed by more of the answer on each later retry. */
 export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
   const { t } = useTranslation('roleplay');
   const { colors } = useAppTheme();
@@ -25,6 +25,15 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
     <Row gap="md" align="flex-start" style={[styles.hint, { backgroundColor: colors.surface }]}>
       <Icon icon={Lightbulb} color="warning" size={22} />
       <Column flex={1} gap="sm">
+        <Text>{translateField(rule, 'correctionHint')}</Text>
+        {retryNumber === 2 && (
+          <Column>
+            <Text variant="labelMedium" color="warning">
+              {t('safety.wholeAnswer')}
+            </Text>
+            <Text>{translateField(node, 'hint')}</Text>
+          </Column>
+        )}
         {retryNumber >= 3 && (
           <Column>
             <Text variant="labelMedium" color="warning">
@@ -35,8 +44,6 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
             </Text>
           </Column>
         )}
-        {retryNumber >= 2 && <Text>{translateField(node, 'hint')}</Text>}
-        {retryNumber <= 2 && <Text>{translateField(rule, 'correctionHint')}</Text>}
       </Column>
     </Row>
   );

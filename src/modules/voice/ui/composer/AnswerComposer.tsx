@@ -15,6 +15,8 @@ interface AnswerComposerProps {
   initialText?: string;
   /** Receives the unsent text, typed or transcribed. */
   onTextChange?: (text: string) => void;
+  /** The composer is active during a recording, and while it holds text, a notice or an error. */
+  onActiveChange?: (isActive: boolean) => void;
 }
 
 /** Takes an answer by voice or keyboard. It belongs in the footer of a `Screen`. */
@@ -24,6 +26,7 @@ export function AnswerComposer({
   isRetry = false,
   initialText = '',
   onTextChange,
+  onActiveChange,
 }: AnswerComposerProps) {
   const composer = useAnswerComposer(onSubmit, initialText);
   const { state, capture, voiceBlocker } = composer;
@@ -35,6 +38,11 @@ export function AnswerComposer({
   useEffect(() => {
     reportText(state.text);
   }, [state.text]);
+
+  const isActive = capture.phase !== 'idle' || Boolean(state.text || state.notice || state.error);
+  useEffect(() => {
+    onActiveChange?.(isActive);
+  }, [isActive, onActiveChange]);
 
   if (state.view === 'transcript') return <TranscriptPanel {...panelProps} />;
   if (state.view === 'text' || isVoiceBlocked) return <TextPanel {...panelProps} />;

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, MAX_CHROME_FONT_SCALE, Row, Text } from '@/components';
-import { SPACING } from '@/lib/theme';
+import { SPACING, useIsWindowShort } from '@/lib/theme';
 
 import { useVoicePreferences } from '../../data/use-voice-preferences';
 import { normalizeLevel } from '../../logic/capture';
@@ -29,6 +29,7 @@ export function MicrophonePanel({
 }: PanelProps & { isRetry: boolean }) {
   const { t } = useTranslation(['voice', 'common']);
   const [{ tapToTalk }] = useVoicePreferences();
+  const isWindowShort = useIsWindowShort();
   const [isScreenReaderUsed, setIsScreenReaderUsed] = useState(false);
   const { state, capture, dispatch, startRecording } = composer;
   const { phase, progress, finishRecording, cancelAttempt } = capture;
@@ -64,7 +65,7 @@ export function MicrophonePanel({
   return (
     <Column gap="sm">
       {status && <StatusLine status={status} />}
-      {isRecording && <RecordingMeter {...progress} />}
+      {isRecording && !isWindowShort && <RecordingMeter {...progress} />}
       <Row align="flex-start" style={styles.controls}>
         <Column style={styles.side}>
           {phase === 'idle' && onHint && (
@@ -101,6 +102,7 @@ export function MicrophonePanel({
           </Text>
         </Column>
         <Column style={styles.side}>
+          {isRecording && isWindowShort && <RecordingMeter isCompact {...progress} />}
           {phase === 'idle' && (
             <SideAction
               icon={Keyboard}

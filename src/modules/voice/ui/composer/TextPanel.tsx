@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Column, IconButton, TextField, useIsKeyboardVisible } from '@/components';
-import { RADII, SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
+import { RADII, SPACING, TARGET_SIZES, useAppTheme, useIsWindowShort } from '@/lib/theme';
 
 import type { PanelProps } from './panel-props';
 import { StatusLine } from './StatusLine';
@@ -12,6 +12,12 @@ import { TextPanelActions } from './TextPanelActions';
 import { useSubmitErrorMessage } from './use-submit-error-message';
 
 const MIN_LENGTH_WITH_COUNTER = 0.9 * MAX_FREE_TEXT_LENGTH;
+const LINE_HEIGHT = 22;
+const INPUT_PADDING = SPACING.lg;
+/** The input grows with its text up to this many lines, and then scrolls. */
+const MAX_LINE_COUNT = 5;
+/** Above the keyboard of a small phone. */
+const COMPACT_MAX_LINE_COUNT = 3;
 
 function SendButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
   const { t } = useTranslation('voice');
@@ -39,6 +45,8 @@ export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
   const { state, voiceBlocker, dispatch, submitAnswer } = composer;
   const errorMessage = useSubmitErrorMessage(state.error);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsWindowShort() && isKeyboardVisible;
+  const maxLineCount = isCompact ? COMPACT_MAX_LINE_COUNT : MAX_LINE_COUNT;
   const status = voiceBlocker ?? state.notice;
 
   return (
@@ -66,15 +74,23 @@ export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
           state.text.length >= MIN_LENGTH_WITH_COUNTER ? MAX_FREE_TEXT_LENGTH : undefined
         }
         onChangeText={(text) => dispatch({ type: 'text_changed', text })}
-        style={styles.input}
+        style={[styles.input, { maxHeight: maxLineCount * LINE_HEIGHT + 2 * INPUT_PADDING }]}
         sideAction={<SendButton isBusy={isBusy} onPress={submitAnswer} />}
       />
     </Column>
   );
 }
 
+/** A native multiline input always has the height of its text. A `textarea` needs this style. */
+const CONTENT_SIZING = { fieldSizing: 'content' };
+
 const styles = StyleSheet.create({
   status: { paddingBottom: SPACING.sm },
-  input: { minHeight: TARGET_SIZES.primary - 2, maxHeight: 96, paddingTop: SPACING.lg },
+  input: {
+    minHeight: TARGET_SIZES.primary - 2,
+    paddingVertical: INPUT_PADDING,
+    lineHeight: LINE_HEIGHT,
+    ...CONTENT_SIZING,
+  },
   spinner: { width: TARGET_SIZES.primary, height: TARGET_SIZES.primary, borderRadius: RADII.full },
 });

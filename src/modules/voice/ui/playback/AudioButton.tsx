@@ -10,7 +10,7 @@ import type { TARGET_SIZES } from '@/lib/theme';
 import { usePlayback, type AudioSource, type PlaybackOptions } from '../../data/use-playback';
 import { PlaybackFailureDialog } from './PlaybackFailureDialog';
 
-interface AudioButtonProps extends AudioSource, PlaybackOptions {
+interface AudioButtonProps extends AudioSource, Pick<PlaybackOptions, 'autoPlay'> {
   size?: keyof typeof TARGET_SIZES;
   /** Read by screen readers. The default quotes `text`. */
   label?: string;

@@ -11,10 +11,11 @@ import { RateAction } from './RateAction';
 /** Replay and Slow, followed by any `PlaybackAction` children. */
 export function PlaybackControls({
   autoPlay,
+  autoPlayRate,
   children,
   ...source
 }: PropsWithChildren<AudioSource & PlaybackOptions>) {
-  const playback = usePlayback(source, { autoPlay });
+  const playback = usePlayback(source, { autoPlay, autoPlayRate });
   return (
     <Column>
       <Row wrap style={styles.actions}>
