@@ -46,27 +46,60 @@ keyPhrases:
         note: Uma boa passagem de turno é falada e escrita.
 board:
   title: Flotation circuit
+  translations:
+    es:
+      title: Circuito de flotación
+    pt:
+      title: Circuito de flotação
   rows:
     - id: cells
       kind: equipment
       label: Cells 1 to 4
       detail: Not handed over
       status: waiting
+      translations:
+        es:
+          label: Celdas 1 a 4
+          detail: Falta informar al relevo
+        pt:
+          label: Células 1 a 4
+          detail: Falta informar ao próximo turno
     - id: pump
       kind: equipment
       label: Pump 3
       detail: Not handed over
       status: waiting
+      translations:
+        es:
+          label: Bomba 3
+          detail: Falta informar al relevo
+        pt:
+          label: Bomba 3
+          detail: Falta informar ao próximo turno
     - id: alarm
       kind: hazard
       label: Cell 2 level alarm
       detail: Not handed over
       status: waiting
+      translations:
+        es:
+          label: Alarma de nivel de la celda 2
+          detail: Falta informar al relevo
+        pt:
+          label: Alarme de nível da célula 2
+          detail: Falta informar ao próximo turno
     - id: operator
       kind: crew
       label: Emma, night shift
       detail: Taking over
       status: available
+      translations:
+        es:
+          label: Emma, turno de noche
+          detail: Recibiendo el turno
+        pt:
+          label: Emma, turno da noite
+          detail: Assumindo o turno
 startNodeId: handover-flotation-circuit.report-status
 nodes:
   - id: handover-flotation-circuit.report-status
@@ -158,9 +191,19 @@ nodes:
           - rowId: cells
             detail: All four running
             status: running
+            translations:
+              es:
+                detail: Las cuatro en marcha
+              pt:
+                detail: As quatro rodando
           - rowId: pump
             detail: Leaking, locked out
             status: isolated
+            translations:
+              es:
+                detail: Con fuga, bloqueada
+              pt:
+                detail: Com vazamento, bloqueada
   - id: handover-flotation-circuit.refuse-restart
     terminal: false
     speaker: Emma, night operator
@@ -273,6 +316,11 @@ nodes:
           - rowId: pump
             detail: Raj’s lock stays on
             status: isolated
+            translations:
+              es:
+                detail: El candado de Raj sigue puesto
+              pt:
+                detail: O cadeado do Raj fica no lugar
   - id: handover-flotation-circuit.report-fault
     terminal: false
     speaker: Emma, night operator
@@ -380,6 +428,11 @@ nodes:
           - rowId: alarm
             detail: Not working, can overflow
             status: out_of_service
+            translations:
+              es:
+                detail: No funciona, la celda puede desbordarse
+              pt:
+                detail: Não funciona, a célula pode transbordar
   - id: handover-flotation-circuit.choose-control
     terminal: false
     speaker: Emma, night operator
@@ -488,6 +541,11 @@ nodes:
           - rowId: alarm
             detail: Level checks every 30 minutes
             status: out_of_service
+            translations:
+              es:
+                detail: Revisar el nivel cada 30 minutos
+              pt:
+                detail: Verificar o nível a cada 30 minutos
       - intent: stop_cell
         nextNodeId: handover-flotation-circuit.explain-stop
         examples:
@@ -500,6 +558,11 @@ nodes:
           - rowId: cells
             detail: Cell 2 stopped, three running
             status: running
+            translations:
+              es:
+                detail: Celda 2 detenida, tres en marcha
+              pt:
+                detail: Célula 2 parada, três rodando
   - id: handover-flotation-circuit.warn-walkway
     terminal: false
     speaker: Emma, night operator
@@ -768,6 +831,11 @@ nodes:
           - rowId: operator
             detail: Calling the electrician
             status: assigned
+            translations:
+              es:
+                detail: Llamando al electricista
+              pt:
+                detail: Chamando o eletricista
   - id: handover-flotation-circuit.read-back-repair
     terminal: false
     speaker: Electrician
@@ -841,9 +909,19 @@ nodes:
           - rowId: alarm
             detail: Repair at 20:30
             status: assigned
+            translations:
+              es:
+                detail: Reparación a las 20:30
+              pt:
+                detail: Reparo às 20:30
           - rowId: operator
             detail: Handover complete
             status: done
+            translations:
+              es:
+                detail: Entrega de turno terminada
+              pt:
+                detail: Passagem de turno concluída
   - id: handover-flotation-circuit.read-back-logbook
     terminal: false
     speaker: Emma, night operator
@@ -917,9 +995,19 @@ nodes:
           - rowId: alarm
             detail: Job 60, repair at 21:15
             status: assigned
+            translations:
+              es:
+                detail: Trabajo 60, reparación a las 21:15
+              pt:
+                detail: Serviço 60, reparo às 21:15
           - rowId: operator
             detail: Handover complete
             status: done
+            translations:
+              es:
+                detail: Entrega de turno terminada
+              pt:
+                detail: Passagem de turno concluída
   - id: handover-flotation-circuit.end-booked
     terminal: true
     speaker: Emma, night operator

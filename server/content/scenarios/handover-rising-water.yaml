@@ -46,27 +46,60 @@ keyPhrases:
         note: Corrija na hora uma repetição errada, dígito por dígito.
 board:
   title: Handover to night shift
+  translations:
+    es:
+      title: Entrega al turno de noche
+    pt:
+      title: Passagem para o turno da noite
   rows:
     - id: level-18
       kind: hazard
       label: Level 18
       detail: Water on the floor; barricaded
       status: no_entry
+      translations:
+        es:
+          label: Nivel 18
+          detail: Agua en el piso; con barricada
+        pt:
+          label: Nível 18
+          detail: Água no piso; com barreira
     - id: pump-1
       kind: equipment
       label: Pump 1
       detail: At full capacity
       status: running
+      translations:
+        es:
+          label: Bomba 1
+          detail: A plena capacidad
+        pt:
+          label: Bomba 1
+          detail: Na capacidade máxima
     - id: pump-2
       kind: equipment
       label: Pump 2
       detail: Electrical fault; locked out
       status: isolated
+      translations:
+        es:
+          label: Bomba 2
+          detail: Falla eléctrica; bloqueada
+        pt:
+          label: Bomba 2
+          detail: Falha elétrica; bloqueada
     - id: drill-crew
       kind: crew
       label: Night drill crew
       detail: 'Planned: level 18'
       status: waiting
+      translations:
+        es:
+          label: Cuadrilla de perforación de noche
+          detail: 'Previsto: nivel 18'
+        pt:
+          label: Equipe de perfuração da noite
+          detail: 'Previsto: nível 18'
 startNodeId: handover-rising-water.lead-with-hazard
 nodes:
   - id: handover-rising-water.lead-with-hazard
@@ -173,6 +206,11 @@ nodes:
           - rowId: level-18
             detail: Water rising 15 cm an hour
             status: no_entry
+            translations:
+              es:
+                detail: El agua sube 15 cm por hora
+              pt:
+                detail: A água sobe 15 cm por hora
   - id: handover-rising-water.explain-isolation
     terminal: false
     speaker: Martin, night supervisor
@@ -301,6 +339,11 @@ nodes:
           - rowId: pump-2
             detail: Damaged cable; stays locked out
             status: isolated
+            translations:
+              es:
+                detail: Cable dañado; sigue bloqueada
+              pt:
+                detail: Cabo danificado; continua bloqueada
   - id: handover-rising-water.separate-fact-from-inference
     terminal: false
     speaker: Martin, night supervisor
@@ -602,6 +645,11 @@ nodes:
           - rowId: drill-crew
             detail: Drill on level 13
             status: assigned
+            translations:
+              es:
+                detail: Perforar en el nivel 13
+              pt:
+                detail: Perfurar no nível 13
       - intent: install_spare_pump
         nextNodeId: handover-rising-water.read-back-trigger
         examples:
@@ -614,6 +662,11 @@ nodes:
           - rowId: drill-crew
             detail: Spare pump on level 17
             status: assigned
+            translations:
+              es:
+                detail: Bomba de reserva en el nivel 17
+              pt:
+                detail: Bomba reserva no nível 17
   - id: handover-rising-water.correct-read-back
     terminal: false
     speaker: Martin, night supervisor
@@ -720,6 +773,11 @@ nodes:
           - rowId: level-18
             detail: Closed until the engineer clears it
             status: no_entry
+            translations:
+              es:
+                detail: Cerrado hasta que el ingeniero lo autorice
+              pt:
+                detail: Fechado até o engenheiro liberar
   - id: handover-rising-water.read-back-trigger
     terminal: false
     speaker: Priya, geotechnical engineer
@@ -810,6 +868,11 @@ nodes:
           - rowId: level-18
             detail: Closed; withdraw from 17 at 90 cm
             status: no_entry
+            translations:
+              es:
+                detail: Cerrado; salir del 17 si llega a 90 cm
+              pt:
+                detail: Fechado; sair do 17 se chegar a 90 cm
   - id: handover-rising-water.round-drilled
     terminal: true
     speaker: Martin, night supervisor

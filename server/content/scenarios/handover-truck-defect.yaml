@@ -39,27 +39,60 @@ keyPhrases:
         note: Inspecione a máquina antes de dirigir.
 board:
   title: Night to day handover
+  translations:
+    es:
+      title: Entrega del turno de noche al de día
+    pt:
+      title: Passagem do turno da noite para o do dia
   rows:
     - id: truck
       kind: equipment
       label: Truck 31
       detail: Tagged, not yet handed over
       status: out_of_service
+      translations:
+        es:
+          label: Camión 31
+          detail: Con tarjeta, falta informar al relevo
+        pt:
+          label: Caminhão 31
+          detail: Etiquetado, falta informar ao próximo turno
     - id: spare
       kind: equipment
       label: Truck 32
       detail: Spare
       status: available
+      translations:
+        es:
+          label: Camión 32
+          detail: De reserva
+        pt:
+          label: Caminhão 32
+          detail: Reserva
     - id: fitter
       kind: crew
       label: Fitter
       detail: In the workshop
       status: available
+      translations:
+        es:
+          label: Mecánico
+          detail: En el taller
+        pt:
+          label: Mecânico
+          detail: Na oficina
     - id: ramp
       kind: hazard
       label: South ramp
       detail: No report yet
       status: waiting
+      translations:
+        es:
+          label: Rampa sur
+          detail: Todavía sin reporte
+        pt:
+          label: Rampa sul
+          detail: Ainda sem relato
 startNodeId: handover-truck-defect.report-defect
 nodes:
   - id: handover-truck-defect.report-defect
@@ -133,6 +166,11 @@ nodes:
           - rowId: truck
             detail: Faulty brakes, do not drive
             status: out_of_service
+            translations:
+              es:
+                detail: Falla en los frenos, no manejar
+              pt:
+                detail: Freios com defeito, não dirigir
 
   - id: handover-truck-defect.pressure
     terminal: false
@@ -241,6 +279,11 @@ nodes:
           - rowId: spare
             detail: With Kim, needs a pre-start check
             status: assigned
+            translations:
+              es:
+                detail: Con Kim, falta la inspección de preuso
+              pt:
+                detail: Com a Kim, falta o checklist de pré-uso
       - intent: call_fitter
         nextNodeId: handover-truck-defect.fitter-call
         examples:
@@ -253,6 +296,11 @@ nodes:
           - rowId: fitter
             detail: Called to Truck 31
             status: assigned
+            translations:
+              es:
+                detail: Llamado al Camión 31
+              pt:
+                detail: Chamado para o Caminhão 31
 
   - id: handover-truck-defect.spare-check
     terminal: false
@@ -370,6 +418,11 @@ nodes:
           - rowId: spare
             detail: Kim is doing the pre-start check
             status: assigned
+            translations:
+              es:
+                detail: Kim está haciendo la inspección de preuso
+              pt:
+                detail: A Kim está fazendo o checklist de pré-uso
 
   - id: handover-truck-defect.fitter-call
     terminal: false
@@ -467,6 +520,11 @@ nodes:
           - rowId: fitter
             detail: Going to bay 5
             status: assigned
+            translations:
+              es:
+                detail: Va al estacionamiento 5
+              pt:
+                detail: Indo para a vaga 5
 
   - id: handover-truck-defect.road-hazard
     terminal: false
@@ -576,6 +634,11 @@ nodes:
           - rowId: ramp
             detail: Wet and slippery, needs the grader
             status: waiting
+            translations:
+              es:
+                detail: Mojada y resbalosa, necesita la motoniveladora
+              pt:
+                detail: Molhada e escorregadia, precisa da motoniveladora
 
   - id: handover-truck-defect.logbook
     terminal: false
@@ -735,6 +798,11 @@ nodes:
           - rowId: truck
             detail: Logged, work order 640
             status: out_of_service
+            translations:
+              es:
+                detail: Registrado, orden de trabajo 640
+              pt:
+                detail: Registrado, ordem de serviço 640
 
   - id: handover-truck-defect.entry-read-back
     terminal: false
@@ -819,6 +887,11 @@ nodes:
           - rowId: truck
             detail: Logged and signed
             status: out_of_service
+            translations:
+              es:
+                detail: Registrado y firmado
+              pt:
+                detail: Registrado e assinado
 
   - id: handover-truck-defect.logged
     terminal: true

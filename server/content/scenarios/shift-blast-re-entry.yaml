@@ -39,27 +39,60 @@ keyPhrases:
         note: O tempo não prova que o ar está seguro. Uma medição, sim.
 board:
   title: Morning plan
+  translations:
+    es:
+      title: Plan de la mañana
+    pt:
+      title: Plano da manhã
   rows:
     - id: level-10
       kind: hazard
       label: Level 10
       detail: Blast at 06:00; no gas test yet
       status: no_entry
+      translations:
+        es:
+          label: Nivel 10
+          detail: Voladura a las 06:00; falta la medición de gases
+        pt:
+          label: Nível 10
+          detail: Detonação às 06:00; falta a medição de gases
     - id: crew
       kind: crew
       label: Mia and Jack
       detail: At the morning meeting
       status: waiting
+      translations:
+        es:
+          label: Mia y Jack
+          detail: En la reunión de la mañana
+        pt:
+          label: Mia e Jack
+          detail: Na reunião da manhã
     - id: gas-tester
       kind: crew
       label: Omar, gas tester
       detail: Going to level 10
       status: assigned
+      translations:
+        es:
+          label: Omar, encargado de medir gases
+          detail: Va al nivel 10
+        pt:
+          label: Omar, responsável pela medição de gases
+          detail: Indo para o nível 10
     - id: vehicle
       kind: equipment
       label: Service truck
       detail: Not checked; no pipes loaded
       status: available
+      translations:
+        es:
+          label: Camión de servicio
+          detail: Sin revisar; sin tubos cargados
+        pt:
+          label: Caminhão de serviço
+          detail: Não inspecionado; sem tubos carregados
 startNodeId: shift-blast-re-entry.brief-crew
 nodes:
   - id: shift-blast-re-entry.brief-crew
@@ -349,9 +382,19 @@ nodes:
           - rowId: crew
             detail: Checking the truck
             status: assigned
+            translations:
+              es:
+                detail: Revisando el camión
+              pt:
+                detail: Inspecionando o caminhão
           - rowId: vehicle
             detail: Pre-start check
             status: assigned
+            translations:
+              es:
+                detail: Inspección de preuso
+              pt:
+                detail: Inspeção pré-uso
       - intent: load_pipes
         nextNodeId: shift-blast-re-entry.refuse-fetching-tools
         examples:
@@ -364,9 +407,19 @@ nodes:
           - rowId: crew
             detail: Loading pipes
             status: assigned
+            translations:
+              es:
+                detail: Cargando tubos
+              pt:
+                detail: Carregando tubos
           - rowId: vehicle
             detail: Loading pipes
             status: assigned
+            translations:
+              es:
+                detail: Cargando tubos
+              pt:
+                detail: Carregando tubos
   - id: shift-blast-re-entry.refuse-fetching-tools
     terminal: false
     speaker: Jack, service crew
@@ -575,9 +628,19 @@ nodes:
           - rowId: level-10
             detail: Gas too high; new test soon
             status: no_entry
+            translations:
+              es:
+                detail: Demasiado gas; nueva medición pronto
+              pt:
+                detail: Gás alto demais; nova medição em breve
           - rowId: crew
             detail: Waiting for the next test
             status: waiting
+            translations:
+              es:
+                detail: Esperando la próxima medición
+              pt:
+                detail: Esperando a próxima medição
       - intent: move_to_level_4
         nextNodeId: shift-blast-re-entry.read-back-new-job
         examples:
@@ -590,9 +653,19 @@ nodes:
           - rowId: level-10
             detail: Gas too high; new test soon
             status: no_entry
+            translations:
+              es:
+                detail: Demasiado gas; nueva medición pronto
+              pt:
+                detail: Gás alto demais; nova medição em breve
           - rowId: crew
             detail: Moving to level 4
             status: assigned
+            translations:
+              es:
+                detail: Van al nivel 4
+              pt:
+                detail: Indo para o nível 4
   - id: shift-blast-re-entry.read-back-all-clear
     terminal: false
     speaker: Helen, shift boss
@@ -681,12 +754,27 @@ nodes:
           - rowId: level-10
             detail: All clear
             status: available
+            translations:
+              es:
+                detail: Área liberada
+              pt:
+                detail: Área liberada
           - rowId: crew
             detail: Level 10 at 07:50
             status: assigned
+            translations:
+              es:
+                detail: Nivel 10 a las 07:50
+              pt:
+                detail: Nível 10 às 07:50
           - rowId: gas-tester
             detail: Second test passed
             status: done
+            translations:
+              es:
+                detail: Segunda medición aprobada
+              pt:
+                detail: Segunda medição aprovada
   - id: shift-blast-re-entry.read-back-new-job
     terminal: false
     speaker: Helen, shift boss
@@ -774,6 +862,11 @@ nodes:
           - rowId: crew
             detail: 'Level 4: water pipe'
             status: assigned
+            translations:
+              es:
+                detail: 'Nivel 4: tubería de agua'
+              pt:
+                detail: 'Nível 4: tubulação de água'
   - id: shift-blast-re-entry.entered-safely
     terminal: true
     speaker: Helen, shift boss

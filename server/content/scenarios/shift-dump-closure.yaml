@@ -46,27 +46,60 @@ keyPhrases:
         note: Interditado até que a inspeção seja feita.
 board:
   title: Night shift, last day of the month
+  translations:
+    es:
+      title: Turno de noche, último día del mes
+    pt:
+      title: Turno da noite, último dia do mês
   rows:
     - id: north
       kind: hazard
       label: North dump
       detail: Cracks reported
       status: running
+      translations:
+        es:
+          label: Botadero norte
+          detail: Se reportaron grietas
+        pt:
+          label: Pilha norte
+          detail: Trincas relatadas
     - id: dozer
       kind: crew
       label: Dozer operator
       detail: At the north dump edge
       status: assigned
+      translations:
+        es:
+          label: Operador de bulldozer
+          detail: En el borde del botadero norte
+        pt:
+          label: Operador de trator de esteira
+          detail: Na borda da pilha norte
     - id: fleet
       kind: equipment
       label: Eight trucks
       detail: Hauling waste
       status: running
+      translations:
+        es:
+          label: Ocho camiones
+          detail: Transportando estéril
+        pt:
+          label: Oito caminhões
+          detail: Transportando estéril
     - id: south
       kind: hazard
       label: South dump
       detail: Unused for a month
       status: available
+      translations:
+        es:
+          label: Botadero sur
+          detail: Sin uso desde hace un mes
+        pt:
+          label: Pilha sul
+          detail: Sem uso há um mês
 startNodeId: shift-dump-closure.close-dump
 nodes:
   - id: shift-dump-closure.close-dump
@@ -190,12 +223,27 @@ nodes:
           - rowId: north
             detail: Closed, edge has sunk
             status: no_entry
+            translations:
+              es:
+                detail: Cerrado, el borde se hundió
+              pt:
+                detail: Interditada, a borda cedeu
           - rowId: dozer
             detail: Withdrawn to the dump entrance
             status: waiting
+            translations:
+              es:
+                detail: Se retiró a la entrada del botadero
+              pt:
+                detail: Recuou para a entrada da pilha
           - rowId: fleet
             detail: Stopped, nowhere to tip
             status: waiting
+            translations:
+              es:
+                detail: Detenidos, sin dónde descargar
+              pt:
+                detail: Parados, sem onde bascular
 
   - id: shift-dump-closure.defend-closure
     terminal: false
@@ -423,6 +471,11 @@ nodes:
           - rowId: south
             detail: Being inspected
             status: waiting
+            translations:
+              es:
+                detail: En inspección
+              pt:
+                detail: Em inspeção
       - intent: switch_to_ore
         nextNodeId: shift-dump-closure.persuade-plant
         examples:
@@ -435,6 +488,11 @@ nodes:
           - rowId: fleet
             detail: Switching to ore, if the plant agrees
             status: waiting
+            translations:
+              es:
+                detail: Pasan a mineral, si la planta acepta
+              pt:
+                detail: Passam para minério, se a usina concordar
 
   - id: shift-dump-closure.low-windrow
     terminal: false
@@ -554,9 +612,19 @@ nodes:
           - rowId: south
             detail: Windrow being rebuilt to 2 m
             status: waiting
+            translations:
+              es:
+                detail: Rehaciendo el pretil a 2 m
+              pt:
+                detail: Refazendo a leira com 2 m
           - rowId: fleet
             detail: South dump, once the windrow is ready
             status: assigned
+            translations:
+              es:
+                detail: Botadero sur, cuando el pretil esté listo
+              pt:
+                detail: Pilha sul, quando a leira estiver pronta
 
   - id: shift-dump-closure.persuade-plant
     terminal: false
@@ -623,6 +691,11 @@ nodes:
           - rowId: fleet
             detail: Hauling ore to the stockpile
             status: running
+            translations:
+              es:
+                detail: Transportando mineral al acopio
+              pt:
+                detail: Transportando minério para a pilha de estoque
 
   - id: shift-dump-closure.lighting-tower
     terminal: false
@@ -740,6 +813,11 @@ nodes:
           - rowId: dozer
             detail: Barricading the dump entrance
             status: assigned
+            translations:
+              es:
+                detail: Cerrando con barricada la entrada del botadero
+              pt:
+                detail: Fechando com barreira a entrada da pilha
 
   - id: shift-dump-closure.inspection-plan
     terminal: false
@@ -925,6 +1003,11 @@ nodes:
           - rowId: north
             detail: Toe road closed, drone scan at 02:30
             status: no_entry
+            translations:
+              es:
+                detail: Camino al pie cerrado, escaneo con dron a las 02:30
+              pt:
+                detail: Via do pé da pilha fechada, varredura com drone às 02:30
 
   - id: shift-dump-closure.daylight-read-back
     terminal: false
@@ -1027,6 +1110,11 @@ nodes:
           - rowId: north
             detail: Guarded, inspection at 06:15
             status: no_entry
+            translations:
+              es:
+                detail: Con vigía, inspección a las 06:15
+              pt:
+                detail: Com vigia, inspeção às 06:15
 
   - id: shift-dump-closure.scanned
     terminal: true

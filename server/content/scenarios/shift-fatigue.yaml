@@ -39,27 +39,60 @@ keyPhrases:
         note: Peça um operador substituto para o seu caminhão.
 board:
   title: End of day shift
+  translations:
+    es:
+      title: Fin del turno de día
+    pt:
+      title: Fim do turno do dia
   rows:
     - id: you
       kind: crew
       label: You
       detail: 12 hours worked
       status: assigned
+      translations:
+        es:
+          label: Tú
+          detail: 12 horas trabajadas
+        pt:
+          label: Você
+          detail: 12 horas trabalhadas
     - id: truck
       kind: equipment
       label: Truck 18
       detail: Needs a driver
       status: waiting
+      translations:
+        es:
+          label: Camión 18
+          detail: Necesita un operador
+        pt:
+          label: Caminhão 18
+          detail: Precisa de um operador
     - id: relief
       kind: crew
       label: Ana, relief operator
       detail: On call
       status: available
+      translations:
+        es:
+          label: Ana, operadora de relevo
+          detail: Disponible si la llaman
+        pt:
+          label: Ana, operadora substituta
+          detail: De sobreaviso
     - id: bus
       kind: equipment
       label: Crew bus
       detail: Leaves from Gate 2
       status: waiting
+      translations:
+        es:
+          label: Bus del personal
+          detail: Sale de la Puerta 2
+        pt:
+          label: Ônibus da equipe
+          detail: Sai do Portão 2
 startNodeId: shift-fatigue.truck-location
 nodes:
   - id: shift-fatigue.truck-location
@@ -126,6 +159,11 @@ nodes:
           - rowId: truck
             detail: In bay 4, needs a driver
             status: waiting
+            translations:
+              es:
+                detail: En el estacionamiento 4, necesita un operador
+              pt:
+                detail: Na vaga 4, precisa de um operador
 
   - id: shift-fatigue.declare-unfit
     terminal: false
@@ -185,6 +223,11 @@ nodes:
           - rowId: you
             detail: Fatigued, not fit to drive
             status: waiting
+            translations:
+              es:
+                detail: Con fatiga, no estás en condiciones de manejar
+              pt:
+                detail: Com fadiga, sem condições de dirigir
 
   - id: shift-fatigue.one-more-load
     terminal: false
@@ -283,6 +326,11 @@ nodes:
           - rowId: relief
             detail: Takes Truck 18
             status: assigned
+            translations:
+              es:
+                detail: Toma el Camión 18
+              pt:
+                detail: Assume o Caminhão 18
       - intent: leave_truck_parked
         nextNodeId: shift-fatigue.fatigue-form
         examples:
@@ -296,6 +344,11 @@ nodes:
           - rowId: truck
             detail: Stays parked in bay 4
             status: waiting
+            translations:
+              es:
+                detail: Se queda en el estacionamiento 4
+              pt:
+                detail: Fica estacionado na vaga 4
 
   - id: shift-fatigue.brief-relief
     terminal: false
@@ -368,6 +421,11 @@ nodes:
           - rowId: truck
             detail: With Ana, going for fuel
             status: running
+            translations:
+              es:
+                detail: Con Ana, va a cargar combustible
+              pt:
+                detail: Com a Ana, indo abastecer
 
   - id: shift-fatigue.fatigue-form
     terminal: false
@@ -442,6 +500,11 @@ nodes:
           - rowId: you
             detail: Fatigue form done
             status: waiting
+            translations:
+              es:
+                detail: Formulario de fatiga completado
+              pt:
+                detail: Formulário de fadiga preenchido
 
   - id: shift-fatigue.way-home
     terminal: false
@@ -540,6 +603,11 @@ nodes:
           - rowId: you
             detail: Going home by bus
             status: waiting
+            translations:
+              es:
+                detail: Vas a casa en bus
+              pt:
+                detail: Indo para casa de ônibus
       - intent: sleep_on_site
         nextNodeId: shift-fatigue.room-read-back
         examples:
@@ -552,6 +620,11 @@ nodes:
           - rowId: you
             detail: Sleeping on site
             status: resting
+            translations:
+              es:
+                detail: Duermes en la mina
+              pt:
+                detail: Dormindo na mina
 
   - id: shift-fatigue.bus-read-back
     terminal: false
@@ -631,9 +704,19 @@ nodes:
           - rowId: bus
             detail: Gate 2 at 7:30, one seat for you
             status: assigned
+            translations:
+              es:
+                detail: Puerta 2 a las 7:30, un asiento para ti
+              pt:
+                detail: Portão 2 às 7:30, um lugar para você
           - rowId: you
             detail: Off shift
             status: resting
+            translations:
+              es:
+                detail: Fuera de turno
+              pt:
+                detail: Fora do turno
 
   - id: shift-fatigue.room-read-back
     terminal: false
@@ -709,6 +792,11 @@ nodes:
           - rowId: you
             detail: Asleep in room 9
             status: resting
+            translations:
+              es:
+                detail: Durmiendo en la habitación 9
+              pt:
+                detail: Dormindo no quarto 9
 
   - id: shift-fatigue.home
     terminal: true

@@ -46,27 +46,60 @@ keyPhrases:
         note: Não antes desse horário, e talvez depois.
 board:
   title: Storm response
+  translations:
+    es:
+      title: Respuesta a la tormenta
+    pt:
+      title: Resposta à tempestade
   rows:
     - id: storm
       kind: hazard
       label: Lightning
       detail: 15 km away and closing
       status: waiting
+      translations:
+        es:
+          label: Rayos
+          detail: A 15 km y acercándose
+        pt:
+          label: Raios
+          detail: A 15 km e se aproximando
     - id: blast
       kind: crew
       label: Blast crew
       detail: Loading holes on bench 40
       status: running
+      translations:
+        es:
+          label: Cuadrilla de voladura
+          detail: Cargando barrenos en el banco 40
+        pt:
+          label: Equipe de detonação
+          detail: Carregando furos na bancada 40
     - id: fleet
       kind: equipment
       label: Truck fleet
       detail: Hauling on the main ramp
       status: running
+      translations:
+        es:
+          label: Flota de camiones
+          detail: Transportando por la rampa principal
+        pt:
+          label: Frota de caminhões
+          detail: Transportando pela rampa principal
     - id: ramp
       kind: hazard
       label: Main ramp
       detail: Open
       status: available
+      translations:
+        es:
+          label: Rampa principal
+          detail: Abierta
+        pt:
+          label: Rampa principal
+          detail: Aberta
 startNodeId: shift-lightning-alert.clear-blast-area
 nodes:
   - id: shift-lightning-alert.clear-blast-area
@@ -183,6 +216,11 @@ nodes:
           - rowId: blast
             detail: Withdrawn, bench 40 barricaded
             status: waiting
+            translations:
+              es:
+                detail: Retirada, banco 40 con barricada
+              pt:
+                detail: Retirada, bancada 40 com barreira
 
   - id: shift-lightning-alert.choose-shelter
     terminal: false
@@ -275,6 +313,11 @@ nodes:
           - rowId: fleet
             detail: Parked, drivers in the pit lunchroom
             status: waiting
+            translations:
+              es:
+                detail: Estacionada, operadores en el comedor de la mina
+              pt:
+                detail: Estacionada, operadores no refeitório da cava
       - intent: use_workshop
         nextNodeId: shift-lightning-alert.parking
         examples:
@@ -287,6 +330,11 @@ nodes:
           - rowId: fleet
             detail: Heading for the workshop
             status: running
+            translations:
+              es:
+                detail: Va al taller
+              pt:
+                detail: Indo para a oficina
 
   - id: shift-lightning-alert.headcount
     terminal: false
@@ -381,6 +429,11 @@ nodes:
           - rowId: fleet
             detail: Drivers sheltered, calling Rosa
             status: waiting
+            translations:
+              es:
+                detail: Operadores refugiados, llamando a Rosa
+              pt:
+                detail: Operadores abrigados, chamando a Rosa
 
   - id: shift-lightning-alert.parking
     terminal: false
@@ -483,6 +536,11 @@ nodes:
           - rowId: fleet
             detail: Parked clear, drivers in the workshop
             status: waiting
+            translations:
+              es:
+                detail: Estacionada lejos, operadores en el taller
+              pt:
+                detail: Estacionada longe, operadores na oficina
 
   - id: shift-lightning-alert.early-restart
     terminal: false
@@ -598,6 +656,11 @@ nodes:
           - rowId: storm
             detail: Last thunder 14:40, hold until 15:10
             status: no_entry
+            translations:
+              es:
+                detail: Último trueno a las 14:40, esperar hasta las 15:10
+              pt:
+                detail: Último trovão às 14:40, esperar até as 15:10
 
   - id: shift-lightning-alert.struck-truck
     terminal: false
@@ -703,9 +766,19 @@ nodes:
           - rowId: storm
             detail: Passed
             status: done
+            translations:
+              es:
+                detail: Ya pasaron
+              pt:
+                detail: Já passaram
           - rowId: ramp
             detail: Truck 7 struck, closed for 24 hours
             status: no_entry
+            translations:
+              es:
+                detail: Cayó un rayo en el Camión 7, cerrada por 24 horas
+              pt:
+                detail: Caiu um raio no Caminhão 7, fechada por 24 horas
 
   - id: shift-lightning-alert.recovery-plan
     terminal: false
@@ -822,6 +895,11 @@ nodes:
           - rowId: fleet
             detail: Diverting to the west ramp
             status: assigned
+            translations:
+              es:
+                detail: Desviando a la rampa oeste
+              pt:
+                detail: Desviando para a rampa oeste
       - intent: use_stockpile
         nextNodeId: shift-lightning-alert.stockpile-read-back
         examples:
@@ -834,6 +912,11 @@ nodes:
           - rowId: fleet
             detail: Moving to the stockpile
             status: assigned
+            translations:
+              es:
+                detail: Va al acopio
+              pt:
+                detail: Indo para a pilha de estoque
 
   - id: shift-lightning-alert.ramp-read-back
     terminal: false
@@ -936,6 +1019,11 @@ nodes:
           - rowId: fleet
             detail: West ramp, one at a time, 20 km/h
             status: running
+            translations:
+              es:
+                detail: Rampa oeste, de uno en uno, 20 km/h
+              pt:
+                detail: Rampa oeste, um de cada vez, 20 km/h
 
   - id: shift-lightning-alert.stockpile-read-back
     terminal: false
@@ -1020,6 +1108,11 @@ nodes:
           - rowId: fleet
             detail: Three trucks at stockpile 2
             status: running
+            translations:
+              es:
+                detail: Tres camiones en el acopio 2
+              pt:
+                detail: Três caminhões na pilha de estoque 2
 
   - id: shift-lightning-alert.diverted
     terminal: true

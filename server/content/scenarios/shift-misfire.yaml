@@ -39,27 +39,60 @@ keyPhrases:
         note: Depois de um “no”, ofereça trabalho seguro com “instead” (em vez disso).
 board:
   title: Day shift plan
+  translations:
+    es:
+      title: Plan del turno de día
+    pt:
+      title: Plano do turno do dia
   rows:
     - id: heading-4
       kind: hazard
       label: Heading 4
       detail: Fired on night shift
       status: waiting
+      translations:
+        es:
+          label: Frente 4
+          detail: Detonado en el turno de noche
+        pt:
+          label: Frente 4
+          detail: Detonada no turno da noite
     - id: heading-7
       kind: hazard
       label: Heading 7
       detail: Bolted and ready to drill
       status: available
+      translations:
+        es:
+          label: Frente 7
+          detail: Con pernos y listo para perforar
+        pt:
+          label: Frente 7
+          detail: Atirantada e pronta para perfurar
     - id: jumbo
       kind: crew
       label: Kate, jumbo
       detail: 'Planned: drill heading 4'
       status: waiting
+      translations:
+        es:
+          label: Kate, jumbo
+          detail: 'Previsto: perforar el frente 4'
+        pt:
+          label: Kate, jumbo
+          detail: 'Previsto: perfurar a frente 4'
     - id: loader
       kind: crew
       label: Sam, loader
       detail: 'Planned: muck out heading 4'
       status: waiting
+      translations:
+        es:
+          label: Sam, cargador
+          detail: 'Previsto: sacar la roca del frente 4'
+        pt:
+          label: Sam, carregadeira
+          detail: 'Previsto: fazer a limpeza da frente 4'
 startNodeId: shift-misfire.report-misfire
 nodes:
   - id: shift-misfire.report-misfire
@@ -170,6 +203,11 @@ nodes:
           - rowId: heading-4
             detail: 'Misfire: one hole'
             status: no_entry
+            translations:
+              es:
+                detail: 'Tiro quedado: un barreno'
+              pt:
+                detail: 'Fogo falhado: um furo'
   - id: shift-misfire.secure-heading
     terminal: false
     speaker: Helen, shift boss
@@ -277,6 +315,11 @@ nodes:
           - rowId: heading-4
             detail: 'Misfire: barricaded'
             status: no_entry
+            translations:
+              es:
+                detail: 'Tiro quedado: con barricada'
+              pt:
+                detail: 'Fogo falhado: com barreira'
       - intent: guard_entrance
         nextNodeId: shift-misfire.stop-operator
         examples:
@@ -289,6 +332,11 @@ nodes:
           - rowId: heading-4
             detail: 'Misfire: entrance guarded'
             status: no_entry
+            translations:
+              es:
+                detail: 'Tiro quedado: entrada con vigía'
+              pt:
+                detail: 'Fogo falhado: entrada com vigia'
   - id: shift-misfire.stop-operator
     terminal: false
     speaker: Sam, loader operator
@@ -380,6 +428,11 @@ nodes:
           - rowId: heading-4
             detail: 'Misfire: barricaded by Helen'
             status: no_entry
+            translations:
+              es:
+                detail: 'Tiro quedado: Helen puso la barricada'
+              pt:
+                detail: 'Fogo falhado: a Helen montou a barreira'
   - id: shift-misfire.reassign-crew
     terminal: false
     speaker: Kate, jumbo operator
@@ -448,9 +501,19 @@ nodes:
           - rowId: jumbo
             detail: Drill heading 7
             status: assigned
+            translations:
+              es:
+                detail: Perforar el frente 7
+              pt:
+                detail: Perfurar a frente 7
           - rowId: heading-7
             detail: Kate is drilling
             status: running
+            translations:
+              es:
+                detail: Kate está perforando
+              pt:
+                detail: A Kate está perfurando
   - id: shift-misfire.answer-pressure
     terminal: false
     speaker: Greg, production manager
@@ -555,6 +618,11 @@ nodes:
           - rowId: loader
             detail: Load from stockpile 2
             status: assigned
+            translations:
+              es:
+                detail: Cargar del acopio 2
+              pt:
+                detail: Carregar da pilha de estoque 2
       - intent: offer_service
         nextNodeId: shift-misfire.read-back-service
         examples:
@@ -567,6 +635,11 @@ nodes:
           - rowId: loader
             detail: Service in the workshop
             status: out_of_service
+            translations:
+              es:
+                detail: Mantenimiento en el taller
+              pt:
+                detail: Manutenção na oficina
   - id: shift-misfire.read-back-stockpile
     terminal: false
     speaker: Helen, shift boss
@@ -655,6 +728,11 @@ nodes:
           - rowId: heading-4
             detail: 'Misfire: shotfirer at 09:15'
             status: no_entry
+            translations:
+              es:
+                detail: 'Tiro quedado: encargado de voladura a las 09:15'
+              pt:
+                detail: 'Fogo falhado: blaster às 09:15'
   - id: shift-misfire.read-back-service
     terminal: false
     speaker: Helen, shift boss
@@ -748,6 +826,11 @@ nodes:
           - rowId: loader
             detail: Workshop bay 3 until 11:30
             status: out_of_service
+            translations:
+              es:
+                detail: Puesto 3 del taller hasta las 11:30
+              pt:
+                detail: Box 3 da oficina até as 11:30
   - id: shift-misfire.ore-moving
     terminal: true
     speaker: Helen, shift boss

@@ -46,27 +46,60 @@ keyPhrases:
         note: Encerre com os números exatos.
 board:
   title: Crushing circuit
+  translations:
+    es:
+      title: Circuito de chancado
+    pt:
+      title: Circuito de britagem
   rows:
     - id: conveyor
       kind: equipment
       label: Conveyor 8
       detail: Locked out after maintenance
       status: isolated
+      translations:
+        es:
+          label: Correa 8
+          detail: Bloqueada tras el mantenimiento
+        pt:
+          label: Correia 8
+          detail: Bloqueada após a manutenção
     - id: guard
       kind: hazard
       label: Tail pulley
       detail: Guard off
       status: no_entry
+      translations:
+        es:
+          label: Polea de cola
+          detail: Sin guarda
+        pt:
+          label: Tambor de retorno
+          detail: Sem proteção
     - id: feed
       kind: equipment
       label: Mill feed
       detail: 20 minutes of ore in the bin
       status: running
+      translations:
+        es:
+          label: Alimentación del molino
+          detail: 20 minutos de mineral en la tolva
+        pt:
+          label: Alimentação do moinho
+          detail: 20 minutos de minério no silo
     - id: fitters
       kind: crew
       label: Fitters
       detail: Packing up
       status: available
+      translations:
+        es:
+          label: Mecánicos
+          detail: Guardando las herramientas
+        pt:
+          label: Mecânicos
+          detail: Guardando as ferramentas
 startNodeId: shift-missing-guard.refuse-restart
 nodes:
   - id: shift-missing-guard.refuse-restart
@@ -132,6 +165,11 @@ nodes:
           - rowId: fitters
             detail: Fitting the guard
             status: assigned
+            translations:
+              es:
+                detail: Instalando la guarda
+              pt:
+                detail: Instalando a proteção
   - id: shift-missing-guard.reject-spotter
     terminal: false
     speaker: Karen, production manager
@@ -325,6 +363,11 @@ nodes:
           - rowId: feed
             detail: Loader from the stockpile
             status: assigned
+            translations:
+              es:
+                detail: Con cargador desde el acopio
+              pt:
+                detail: Com carregadeira a partir da pilha
       - intent: reduce_feed
         nextNodeId: shift-missing-guard.brief-control
         examples:
@@ -337,6 +380,11 @@ nodes:
           - rowId: feed
             detail: Lower rate requested
             status: waiting
+            translations:
+              es:
+                detail: Se pidió bajar el ritmo
+              pt:
+                detail: Redução da taxa solicitada
   - id: shift-missing-guard.brief-loader
     terminal: false
     speaker: Mick, loader operator
@@ -437,6 +485,11 @@ nodes:
           - rowId: feed
             detail: Loader on the east road
             status: running
+            translations:
+              es:
+                detail: Cargador en el camino del este
+              pt:
+                detail: Carregadeira na via leste
   - id: shift-missing-guard.brief-control
     terminal: false
     speaker: Control room
@@ -509,6 +562,11 @@ nodes:
           - rowId: feed
             detail: 300 tonnes an hour
             status: running
+            translations:
+              es:
+                detail: 300 toneladas por hora
+              pt:
+                detail: 300 toneladas por hora
   - id: shift-missing-guard.inspect-guard
     terminal: false
     speaker: Steve, fitter
@@ -608,6 +666,11 @@ nodes:
           - rowId: fitters
             detail: Replacing four bolts
             status: assigned
+            translations:
+              es:
+                detail: Cambiando cuatro pernos
+              pt:
+                detail: Trocando quatro parafusos
       - intent: fit_spare_guard
         nextNodeId: shift-missing-guard.read-back-spare
         examples:
@@ -620,6 +683,11 @@ nodes:
           - rowId: fitters
             detail: Fitting the spare guard
             status: assigned
+            translations:
+              es:
+                detail: Instalando la guarda de repuesto
+              pt:
+                detail: Instalando a proteção reserva
   - id: shift-missing-guard.read-back-bolts
     terminal: false
     speaker: Control room
@@ -711,12 +779,27 @@ nodes:
           - rowId: guard
             detail: Guard bolted on
             status: done
+            translations:
+              es:
+                detail: Guarda fijada con pernos
+              pt:
+                detail: Proteção parafusada
           - rowId: conveyor
             detail: Restart at 11:15
             status: available
+            translations:
+              es:
+                detail: Arranque a las 11:15
+              pt:
+                detail: Partida às 11:15
           - rowId: fitters
             detail: Job complete
             status: done
+            translations:
+              es:
+                detail: Trabajo terminado
+              pt:
+                detail: Serviço concluído
   - id: shift-missing-guard.read-back-spare
     terminal: false
     speaker: Control room
@@ -797,9 +880,19 @@ nodes:
           - rowId: guard
             detail: Spare guard going on
             status: assigned
+            translations:
+              es:
+                detail: Se está instalando la guarda de repuesto
+              pt:
+                detail: Proteção reserva sendo instalada
           - rowId: conveyor
             detail: Isolated until 11:50
             status: isolated
+            translations:
+              es:
+                detail: Aislada hasta las 11:50
+              pt:
+                detail: Isolada até as 11:50
   - id: shift-missing-guard.end-bolted
     terminal: true
     speaker: Karen, production manager

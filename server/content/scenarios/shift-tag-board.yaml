@@ -46,27 +46,60 @@ keyPhrases:
         note: '“Would rather… than…” mostra sua prioridade: prefiro… a…'
 board:
   title: Firing checklist
+  translations:
+    es:
+      title: Lista de verificación de la voladura
+    pt:
+      title: Checklist da detonação
   rows:
     - id: blast
       kind: hazard
       label: Level 15 blast
       detail: Charged; due at 18:00
       status: waiting
+      translations:
+        es:
+          label: Voladura del nivel 15
+          detail: Cargada; prevista para las 18:00
+        pt:
+          label: Detonação do nível 15
+          detail: Carregada; prevista para as 18:00
     - id: day-shift
       kind: crew
       label: Day shift
       detail: 23 of 24 tagged out
       status: waiting
+      translations:
+        es:
+          label: Turno de día
+          detail: 23 de 24 retiraron su ficha
+        pt:
+          label: Turno do dia
+          detail: 23 de 24 retiraram a ficha
     - id: dan
       kind: crew
       label: Dan Reid, pump operator
       detail: Still tagged in
       status: missing
+      translations:
+        es:
+          label: Dan Reid, operador de bombas
+          detail: Su ficha sigue en el tablero
+        pt:
+          label: Dan Reid, operador de bombas
+          detail: A ficha dele continua no quadro
     - id: night-shift
       kind: crew
       label: Night shift
       detail: Waiting on the surface
       status: waiting
+      translations:
+        es:
+          label: Turno de noche
+          detail: Esperando en superficie
+        pt:
+          label: Turno da noite
+          detail: Esperando na superfície
 startNodeId: shift-tag-board.hold-firing
 nodes:
   - id: shift-tag-board.hold-firing
@@ -129,6 +162,11 @@ nodes:
           - rowId: blast
             detail: On hold
             status: no_entry
+            translations:
+              es:
+                detail: En espera
+              pt:
+                detail: Suspensa
   - id: shift-tag-board.notify-control
     terminal: false
     speaker: Control
@@ -208,6 +246,11 @@ nodes:
           - rowId: dan
             detail: 'Last job: level 16'
             status: missing
+            translations:
+              es:
+                detail: 'Último trabajo: nivel 16'
+              pt:
+                detail: 'Último serviço: nível 16'
   - id: shift-tag-board.choose-first-check
     terminal: false
     speaker: Control
@@ -278,6 +321,11 @@ nodes:
           - rowId: dan
             detail: No answer on the radio
             status: missing
+            translations:
+              es:
+                detail: No contesta la radio
+              pt:
+                detail: Não responde no rádio
       - intent: check_lamp_room
         nextNodeId: shift-tag-board.reject-hearsay
         examples:
@@ -290,6 +338,11 @@ nodes:
           - rowId: dan
             detail: Cap lamp not returned
             status: missing
+            translations:
+              es:
+                detail: No devolvió la lámpara minera
+              pt:
+                detail: Não devolveu a lanterna do capacete
   - id: shift-tag-board.reject-hearsay
     terminal: false
     speaker: Sam, loader operator
@@ -600,6 +653,11 @@ nodes:
           - rowId: dan
             detail: Found; driver on the way
             status: waiting
+            translations:
+              es:
+                detail: Ubicado; conductor en camino
+              pt:
+                detail: Localizado; motorista a caminho
       - intent: postpone_blast
         nextNodeId: shift-tag-board.read-back-postponement
         examples:
@@ -612,9 +670,19 @@ nodes:
           - rowId: dan
             detail: Found; supervisor on the way
             status: waiting
+            translations:
+              es:
+                detail: Ubicado; supervisor en camino
+              pt:
+                detail: Localizado; supervisor a caminho
           - rowId: blast
             detail: Postponed
             status: no_entry
+            translations:
+              es:
+                detail: Aplazada
+              pt:
+                detail: Adiada
   - id: shift-tag-board.read-back-firing-time
     terminal: false
     speaker: Control
@@ -693,12 +761,27 @@ nodes:
           - rowId: dan
             detail: On the surface; tagged out
             status: done
+            translations:
+              es:
+                detail: En superficie; retiró su ficha
+              pt:
+                detail: Na superfície; retirou a ficha
           - rowId: day-shift
             detail: 24 of 24 tagged out
             status: done
+            translations:
+              es:
+                detail: 24 de 24 retiraron su ficha
+              pt:
+                detail: 24 de 24 retiraram a ficha
           - rowId: blast
             detail: Firing at 19:10
             status: assigned
+            translations:
+              es:
+                detail: Detonación a las 19:10
+              pt:
+                detail: Detonação às 19:10
   - id: shift-tag-board.read-back-postponement
     terminal: false
     speaker: Control
@@ -790,15 +873,35 @@ nodes:
           - rowId: dan
             detail: On the surface; tagged out
             status: done
+            translations:
+              es:
+                detail: En superficie; retiró su ficha
+              pt:
+                detail: Na superfície; retirou a ficha
           - rowId: day-shift
             detail: 24 of 24 tagged out
             status: done
+            translations:
+              es:
+                detail: 24 de 24 retiraron su ficha
+              pt:
+                detail: 24 de 24 retiraram a ficha
           - rowId: blast
             detail: Barricaded; firing at 05:45
             status: no_entry
+            translations:
+              es:
+                detail: Con barricada; detonación a las 05:45
+              pt:
+                detail: Com barreira; detonação às 05:45
           - rowId: night-shift
             detail: Level 12
             status: assigned
+            translations:
+              es:
+                detail: Nivel 12
+              pt:
+                detail: Nível 12
   - id: shift-tag-board.fired-late
     terminal: true
     speaker: Rob, shotfirer

@@ -46,27 +46,60 @@ keyPhrases:
         note: É uma recusa formal e definitiva. Não significa “não estou preparado”.
 board:
   title: Tailings facility
+  translations:
+    es:
+      title: Depósito de relaves
+    pt:
+      title: Barragem de rejeitos
   rows:
     - id: seepage
       kind: hazard
       label: East embankment
       detail: New seepage at the toe
       status: waiting
+      translations:
+        es:
+          label: Muro este
+          detail: Nueva filtración al pie del muro
+        pt:
+          label: Maciço leste
+          detail: Nova surgência no pé do talude
     - id: deposition
       kind: equipment
       label: Tailings line
       detail: Depositing in the east cell
       status: running
+      translations:
+        es:
+          label: Línea de relaves
+          detail: Descargando en la celda este
+        pt:
+          label: Linha de rejeito
+          detail: Lançando na célula leste
     - id: drain-crew
       kind: crew
       label: Drain crew (4)
       detail: Working below the embankment
       status: assigned
+      translations:
+        es:
+          label: Cuadrilla de drenaje (4)
+          detail: Trabajando debajo del muro
+        pt:
+          label: Equipe de drenagem (4)
+          detail: Trabalhando abaixo do maciço
     - id: engineer
       kind: crew
       label: Engineer of record
       detail: Not yet informed
       status: available
+      translations:
+        es:
+          label: Ingeniero de registro
+          detail: Todavía sin aviso
+        pt:
+          label: Engenheiro de registro
+          detail: Ainda sem aviso
 startNodeId: shift-tailings-seepage.raise-concern
 nodes:
   - id: shift-tailings-seepage.raise-concern
@@ -178,6 +211,11 @@ nodes:
           - rowId: seepage
             detail: Cloudy seepage, piezometer up 1.5 m
             status: no_entry
+            translations:
+              es:
+                detail: Filtración turbia, el piezómetro subió 1,5 m
+              pt:
+                detail: Surgência turva, o piezômetro subiu 1,5 m
   - id: shift-tailings-seepage.withdraw-crew
     terminal: false
     speaker: Alan, plant manager
@@ -297,6 +335,11 @@ nodes:
           - rowId: drain-crew
             detail: All four on high ground
             status: waiting
+            translations:
+              es:
+                detail: Los cuatro en terreno alto
+              pt:
+                detail: Os quatro em terreno alto
   - id: shift-tailings-seepage.stop-deposition
     terminal: false
     speaker: Alan, plant manager
@@ -419,6 +462,11 @@ nodes:
           - rowId: deposition
             detail: Diverting to the west cell
             status: assigned
+            translations:
+              es:
+                detail: Desviando a la celda oeste
+              pt:
+                detail: Desviando para a célula oeste
       - intent: shut_down_plant
         nextNodeId: shift-tailings-seepage.justify-shutdown
         examples:
@@ -431,6 +479,11 @@ nodes:
           - rowId: deposition
             detail: Controlled shutdown
             status: out_of_service
+            translations:
+              es:
+                detail: Parada controlada
+              pt:
+                detail: Parada controlada
   - id: shift-tailings-seepage.brief-operator
     terminal: false
     speaker: Priya, tailings operator
@@ -530,6 +583,11 @@ nodes:
           - rowId: deposition
             detail: West cell, six hours of room
             status: running
+            translations:
+              es:
+                detail: Celda oeste, capacidad para seis horas
+              pt:
+                detail: Célula oeste, capacidade para seis horas
   - id: shift-tailings-seepage.justify-shutdown
     terminal: false
     speaker: Alan, plant manager
@@ -732,6 +790,11 @@ nodes:
           - rowId: engineer
             detail: On the phone
             status: assigned
+            translations:
+              es:
+                detail: Al teléfono
+              pt:
+                detail: Ao telefone
       - intent: send_footage
         nextNodeId: shift-tailings-seepage.read-back-review
         examples:
@@ -744,6 +807,11 @@ nodes:
           - rowId: engineer
             detail: Reviewing drone footage
             status: assigned
+            translations:
+              es:
+                detail: Revisando las imágenes del dron
+              pt:
+                detail: Analisando as imagens do drone
   - id: shift-tailings-seepage.read-back-call
     terminal: false
     speaker: Dr Chen, engineer of record
@@ -840,9 +908,19 @@ nodes:
           - rowId: seepage
             detail: Read remotely every 15 minutes
             status: no_entry
+            translations:
+              es:
+                detail: Lectura remota cada 15 minutos
+              pt:
+                detail: Leitura remota a cada 15 minutos
           - rowId: engineer
             detail: Travelling to the site
             status: assigned
+            translations:
+              es:
+                detail: En camino a la mina
+              pt:
+                detail: A caminho da mina
   - id: shift-tailings-seepage.read-back-review
     terminal: false
     speaker: Dr Chen, engineer of record
@@ -947,12 +1025,27 @@ nodes:
           - rowId: seepage
             detail: Level 3, inundation zone evacuating
             status: no_entry
+            translations:
+              es:
+                detail: Nivel 3, evacuando la zona de inundación
+              pt:
+                detail: Nível 3, evacuando a mancha de inundação
           - rowId: deposition
             detail: Stopped for the emergency
             status: out_of_service
+            translations:
+              es:
+                detail: Detenida por la emergencia
+              pt:
+                detail: Parada por causa da emergência
           - rowId: engineer
             detail: Travelling to the site
             status: assigned
+            translations:
+              es:
+                detail: En camino a la mina
+              pt:
+                detail: A caminho da mina
   - id: shift-tailings-seepage.end-monitored
     terminal: true
     speaker: Dr Chen, engineer of record

@@ -39,27 +39,60 @@ keyPhrases:
         note: “Must not” proíbe. “Does not have to” deixa como opção.
 board:
   title: Cell 6 clean-out
+  translations:
+    es:
+      title: Limpieza de la celda 6
+    pt:
+      title: Limpeza da célula 6
   rows:
     - id: cell
       kind: equipment
       label: Flotation cell 6
       detail: Drained and locked out
       status: isolated
+      translations:
+        es:
+          label: Celda de flotación 6
+          detail: Drenada y bloqueada
+        pt:
+          label: Célula de flotação 6
+          detail: Drenada e bloqueada
     - id: air
       kind: hazard
       label: Air in the cell
       detail: Not tested
       status: no_entry
+      translations:
+        es:
+          label: Aire en la celda
+          detail: Sin medir
+        pt:
+          label: Ar na célula
+          detail: Sem medição
     - id: entrants
       kind: crew
       label: Ken and Ali
       detail: Waiting to enter
       status: waiting
+      translations:
+        es:
+          label: Ken y Ali
+          detail: Esperando para entrar
+        pt:
+          label: Ken e Ali
+          detail: Esperando para entrar
     - id: standby
       kind: crew
       label: Maria
       detail: Trained standby person
       status: available
+      translations:
+        es:
+          label: Maria
+          detail: Vigía capacitada
+        pt:
+          label: Maria
+          detail: Vigia treinada
 startNodeId: shift-tank-entry.state-preconditions
 nodes:
   - id: shift-tank-entry.state-preconditions
@@ -127,6 +160,11 @@ nodes:
           - rowId: standby
             detail: Standby at cell 6
             status: assigned
+            translations:
+              es:
+                detail: Vigía en la celda 6
+              pt:
+                detail: Vigia na célula 6
   - id: shift-tank-entry.report-gas-test
     terminal: false
     speaker: Permit issuer
@@ -204,9 +242,19 @@ nodes:
           - rowId: air
             detail: Oxygen 20.9%, permit signed
             status: done
+            translations:
+              es:
+                detail: Oxígeno 20,9%, permiso firmado
+              pt:
+                detail: Oxigênio 20,9%, permissão assinada
           - rowId: entrants
             detail: Cleaning inside cell 6
             status: assigned
+            translations:
+              es:
+                detail: Limpiando dentro de la celda 6
+              pt:
+                detail: Limpando dentro da célula 6
   - id: shift-tank-entry.keep-standby
     terminal: false
     speaker: Greg, shift boss
@@ -317,6 +365,11 @@ nodes:
           - rowId: standby
             detail: Handing over to Leo
             status: assigned
+            translations:
+              es:
+                detail: Entregando el puesto a Leo
+              pt:
+                detail: Passando o posto para o Leo
       - intent: withdraw_crew
         nextNodeId: shift-tank-entry.retest-air
         examples:
@@ -329,9 +382,19 @@ nodes:
           - rowId: entrants
             detail: Out of the cell
             status: waiting
+            translations:
+              es:
+                detail: Fuera de la celda
+              pt:
+                detail: Fora da célula
           - rowId: standby
             detail: Unloading a truck
             status: assigned
+            translations:
+              es:
+                detail: Descargando un camión
+              pt:
+                detail: Descarregando um caminhão
   - id: shift-tank-entry.brief-standby
     terminal: false
     speaker: Leo, standby person
@@ -417,6 +480,11 @@ nodes:
           - rowId: standby
             detail: Relieved by Leo
             status: done
+            translations:
+              es:
+                detail: Relevada por Leo
+              pt:
+                detail: Substituída pelo Leo
   - id: shift-tank-entry.retest-air
     terminal: false
     speaker: Ken, operator
@@ -510,12 +578,27 @@ nodes:
           - rowId: air
             detail: Retested, oxygen 20.9%
             status: done
+            translations:
+              es:
+                detail: Nueva medición, oxígeno 20,9%
+              pt:
+                detail: Nova medição, oxigênio 20,9%
           - rowId: entrants
             detail: Cleaning inside cell 6
             status: assigned
+            translations:
+              es:
+                detail: Limpiando dentro de la celda 6
+              pt:
+                detail: Limpando dentro da célula 6
           - rowId: standby
             detail: Standby at cell 6
             status: assigned
+            translations:
+              es:
+                detail: Vigía en la celda 6
+              pt:
+                detail: Vigia na célula 6
   - id: shift-tank-entry.plan-overrun
     terminal: false
     speaker: Greg, shift boss
@@ -633,6 +716,11 @@ nodes:
           - rowId: air
             detail: New permit requested
             status: waiting
+            translations:
+              es:
+                detail: Nuevo permiso solicitado
+              pt:
+                detail: Nova permissão solicitada
       - intent: hand_over_job
         nextNodeId: shift-tank-entry.read-back-closure
         examples:
@@ -645,6 +733,11 @@ nodes:
           - rowId: entrants
             detail: Leaving the cell by 15:00
             status: assigned
+            translations:
+              es:
+                detail: Salen de la celda a más tardar a las 15:00
+              pt:
+                detail: Saem da célula até as 15:00
   - id: shift-tank-entry.read-back-renewal
     terminal: false
     speaker: Permit issuer
@@ -729,6 +822,11 @@ nodes:
           - rowId: air
             detail: Permit 52 until 17:00
             status: done
+            translations:
+              es:
+                detail: Permiso 52 hasta las 17:00
+              pt:
+                detail: Permissão 52 até as 17:00
   - id: shift-tank-entry.read-back-closure
     terminal: false
     speaker: Permit issuer
@@ -807,9 +905,19 @@ nodes:
           - rowId: entrants
             detail: Out and signed off
             status: done
+            translations:
+              es:
+                detail: Afuera y con la salida firmada
+              pt:
+                detail: Fora e com a saída assinada
           - rowId: cell
             detail: Barricaded for the night crew
             status: no_entry
+            translations:
+              es:
+                detail: Con barricada para la cuadrilla de noche
+              pt:
+                detail: Com barreira para a equipe da noite
   - id: shift-tank-entry.end-finished
     terminal: true
     speaker: Permit issuer

@@ -52,12 +52,23 @@ async function createScenarioMapper(database: Queryable, ids: string[]): Promise
     .orderBy(scenarioBranches.position, scenarioBranches.intent);
   const getBranches = (nodeId: string) => branches.filter((branch) => branch.nodeId === nodeId);
 
-  return ({ radioChannel, radioCallSign, reportFields, boardTitle, boardRows, ...row }) =>
+  return ({
+    radioChannel,
+    radioCallSign,
+    reportFields,
+    boardTitle,
+    boardTranslations,
+    boardRows,
+    ...row
+  }) =>
     toFields({
       ...row,
       radio: radioChannel === null ? null : { channel: radioChannel, callSign: radioCallSign },
       report: reportFields === null ? null : { fields: reportFields },
-      board: boardTitle === null ? null : { title: boardTitle, rows: boardRows },
+      board:
+        boardTitle === null
+          ? null
+          : toFields({ title: boardTitle, translations: boardTranslations, rows: boardRows }),
       nodes: nodes
         .filter(({ scenarioId }) => scenarioId === row.id)
         .map((node) => mapNode(node, getBranches(node.id))),

@@ -42,6 +42,7 @@ async function insertScenario(database: Queryable, scenario: Scenario) {
     radioCallSign: radio?.callSign,
     reportFields: report?.fields,
     boardTitle: board?.title,
+    boardTranslations: board?.translations,
     boardRows: board?.rows,
   });
   await database.insert(scenarioNodes).values(

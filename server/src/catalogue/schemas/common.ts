@@ -27,3 +27,8 @@ export function createTranslationsSchema<Shape extends z.ZodRawShape>(shape: Sha
 export function addTranslations<Shape extends z.ZodRawShape>(shape: Shape) {
   return { ...shape, translations: createTranslationsSchema(shape) };
 }
+
+/** Like `addTranslations`, for fields that can be published in English only. */
+export function addOptionalTranslations<Shape extends z.ZodRawShape>(shape: Shape) {
+  return { ...shape, translations: createTranslationsSchema(shape).optional() };
+}

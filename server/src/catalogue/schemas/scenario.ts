@@ -2,6 +2,7 @@ import { SCENARIO_DOMAINS } from '@caplamp/domain/common';
 import { z } from '@hono/zod-openapi';
 
 import {
+  addOptionalTranslations,
   addTranslations,
   audioUrlSchema,
   contentIdSchema,
@@ -68,9 +69,8 @@ const boardRowSchema = z
   .strictObject({
     id: contentIdSchema,
     kind: z.enum(['crew', 'equipment', 'hazard']),
-    label: contentTextSchema,
-    detail: contentTextSchema,
     status: boardStatusSchema,
+    ...addOptionalTranslations({ label: contentTextSchema, detail: contentTextSchema }),
   })
   .openapi('BoardRow');
 
@@ -101,8 +101,8 @@ const branchSchema = z
       .array(
         z.strictObject({
           rowId: contentIdSchema,
-          detail: contentTextSchema,
           status: boardStatusSchema,
+          ...addOptionalTranslations({ detail: contentTextSchema }),
         }),
       )
       .default([]),
@@ -180,7 +180,10 @@ export const scenarioSchema = z
       .nullable()
       .default(null),
     board: z
-      .strictObject({ title: contentTextSchema, rows: z.array(boardRowSchema).min(1) })
+      .strictObject({
+        ...addOptionalTranslations({ title: contentTextSchema }),
+        rows: z.array(boardRowSchema).min(1),
+      })
       .nullable()
       .default(null),
     startNodeId: contentIdSchema,

@@ -34,6 +34,7 @@ export const scenarios = authoring.table(
     radioCallSign: text(),
     reportFields: jsonb(),
     boardTitle: text(),
+    boardTranslations: jsonb(),
     boardRows: jsonb(),
     startNodeId: text().notNull(),
   },
