@@ -1,8 +1,12 @@
+import type { Exercise, Lesson } from '@/lib/api';
+
 export const EXPLANATION = 'This is the site rule.';
 
-const addTranslations = (fields) => ({ ...fields, translations: { es: fields, pt: fields } });
+function addTranslations<Fields extends object>(fields: Fields) {
+  return { ...fields, translations: { es: fields, pt: fields } };
+}
 
-function createExercise({ translations, ...question }) {
+function createExercise({ translations, ...question }: Partial<Exercise>) {
   return {
     ...question,
     explanation: EXPLANATION,
@@ -13,7 +17,7 @@ function createExercise({ translations, ...question }) {
   };
 }
 
-export function createLessonItem(questions, overrides) {
+export function createLessonItem(questions: Partial<Exercise>[], overrides: Partial<Lesson> = {}) {
   const data = {
     id: 'hazards',
     skill: 'writing',

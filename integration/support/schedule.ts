@@ -8,7 +8,11 @@ import { LEARNER_ACTIONS } from './learner-actions';
 /** Few ids, so that the two phones often change the same record. */
 const contentIdArbitrary = fc.constantFrom('berm', 'ramp', 'stope');
 
-function defineStep(type, weight, fields = {}) {
+function defineStep(
+  type: string,
+  weight: number,
+  fields: Record<string, fc.Arbitrary<unknown>> = {},
+) {
   const arbitrary = fc.record(
     { type: fc.constant(type), phoneIndex: fc.nat(1), ...fields },
     { noNullPrototype: true },
@@ -16,7 +20,7 @@ function defineStep(type, weight, fields = {}) {
   return { arbitrary, weight };
 }
 
-function defineActionStep(weight, actionNames) {
+function defineActionStep(weight: number, actionNames: string[]) {
   return defineStep('record', weight, {
     action: fc.constantFrom(...actionNames),
     id: contentIdArbitrary,

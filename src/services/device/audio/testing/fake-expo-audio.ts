@@ -1,8 +1,14 @@
 // The part of expo-audio that the audio adapters use, after its iOS and Android sources.
+import type { AudioMode, AudioSource, AudioStatus } from 'expo-audio';
+
 import { bytesByUri } from './fake-expo-file-system';
 
 export const RECORDED_BYTES = Uint8Array.of(7, 8, 9);
-export const audioState = { mode: {}, players: [], recorders: [] };
+export const audioState: {
+  mode: Partial<AudioMode>;
+  players: FakePlayer[];
+  recorders: FakeRecorder[];
+} = { mode: {}, players: [], recorders: [] };
 
 export const RecordingPresets = {
   HIGH_QUALITY: {
@@ -13,34 +19,58 @@ export const RecordingPresets = {
 };
 
 /** Replaces the mode, as the native modules do. */
-export async function setAudioModeAsync(mode) {
+export async function setAudioModeAsync(mode: Partial<AudioMode>) {
   audioState.mode = mode;
 }
 
-export function createAudioPlayer(source) {
-  const player = {
-    source,
-    isPlaying: false,
-    isReleased: false,
-    addListener: (_eventName, listener) => (player.emitStatus = listener),
-    setPlaybackRate: (rate) => (player.rate = rate),
-    play: () => (player.isPlaying = true),
-    pause: () => (player.isPlaying = false),
-    remove: () => {},
-    release: () => (player.isReleased = true),
-  };
+type StatusListener = (status: Partial<AudioStatus>) => void;
+
+class FakePlayer {
+  isPlaying = false;
+  isReleased = false;
+  rate = 1;
+  emitStatus: StatusListener = () => {};
+
+  constructor(readonly source: AudioSource) {}
+
+  addListener(_eventName: string, listener: StatusListener) {
+    this.emitStatus = listener;
+  }
+
+  setPlaybackRate(rate: number) {
+    this.rate = rate;
+  }
+
+  play() {
+    this.isPlaying = true;
+  }
+
+  pause() {
+    this.isPlaying = false;
+  }
+
+  remove() {}
+
+  release() {
+    this.isReleased = true;
+  }
+}
+
+export function createAudioPlayer(source: AudioSource): FakePlayer {
+  const player = new FakePlayer(source);
   audioState.players.push(player);
   return player;
 }
 
 export const PREPARE_DURATION_MS = 200;
 
-class AudioRecorder {
+class FakeRecorder {
   uri = '';
   isRecording = false;
   isReleased = false;
+  private startTime = 0;
 
-  constructor({ outputFormat }) {
+  constructor({ outputFormat }: { outputFormat?: string }) {
     if (!outputFormat) throw new Error("options lacks the platform's outputFormat");
     if (audioState.recorders.some(({ isReleased }) => !isReleased)) {
       throw new Error('Another recorder holds the microphone');
@@ -79,4 +109,4 @@ class AudioRecorder {
   }
 }
 
-export const AudioModule = { AudioRecorder };
+export const AudioModule = { AudioRecorder: FakeRecorder };

@@ -1,15 +1,19 @@
 // The part of expo-file-system that the audio adapters use, in memory.
 import { posix } from 'node:path';
 
-export const bytesByUri = new Map();
+export const bytesByUri = new Map<string, Uint8Array>();
 export const Paths = { cache: '/cache' };
 
-const listUrisUnder = (uri) =>
+const listUrisUnder = (uri: string) =>
   [...bytesByUri.keys()].filter((key) => `${key}/`.startsWith(`${uri}/`));
 
 class Entry {
-  constructor(...segments) {
-    this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+  readonly uri: string;
+
+  constructor(...segments: (string | Entry)[]) {
+    this.uri = segments
+      .map((segment) => (segment instanceof Entry ? segment.uri : segment))
+      .join('/');
   }
 
   get name() {
@@ -33,17 +37,17 @@ export class Directory extends Entry {
     return listUrisUnder(this.uri).map((uri) => new File(uri));
   }
 
-  rename(name) {
+  rename(name: string) {
     const destinationUri = posix.join(this.uri, '..', name);
     for (const file of this.list()) {
-      bytesByUri.set(`${destinationUri}/${file.name}`, bytesByUri.get(file.uri));
+      bytesByUri.set(`${destinationUri}/${file.name}`, file.bytesSync());
       file.delete();
     }
   }
 }
 
 export class File extends Entry {
-  static async downloadFileAsync(url, directory) {
+  static async downloadFileAsync(url: string, directory: Directory) {
     const file = new File(directory, posix.basename(url));
     bytesByUri.set(file.uri, Uint8Array.of(1));
     return file;
@@ -57,7 +61,13 @@ export class File extends Entry {
     return new Directory(posix.dirname(this.uri));
   }
 
+  bytesSync() {
+    const bytes = bytesByUri.get(this.uri);
+    if (!bytes) throw new Error(`${this.uri} does not exist`);
+    return bytes;
+  }
+
   async bytes() {
-    return bytesByUri.get(this.uri);
+    return this.bytesSync();
   }
 }

@@ -2,12 +2,24 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_SYNC_BATCH_SIZE } from '@caplamp/domain/common';
 import { RECENT_SCORECARD_COUNT } from '@caplamp/domain/learner';
+import type { Grade } from '@caplamp/domain/srs';
 
 import { createPlacementCompletion, createSessionCompletion } from '../../server/test/operations';
+import type { SimulatedPhone } from './simulated-phone';
 
-const createList = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
+interface ActionStep {
+  id: string;
+  grade: Grade;
+  score: number;
+}
 
-function createNextReview(phone, vocabItemId, grade) {
+type LearnerAction = (phone: SimulatedPhone, step: ActionStep) => object[];
+
+function createList<Item>(length: number, createItem: (index: number) => Item): Item[] {
+  return Array.from({ length }, (_, index) => createItem(index));
+}
+
+function createNextReview(phone: SimulatedPhone, vocabItemId: string, grade: Grade) {
   const previousEventId = phone.getState().records.cards[vocabItemId]?.lastEventId ?? null;
   return { type: 'review_card', vocabItemId, grade, previousEventId };
 }
@@ -17,7 +29,7 @@ function createTaskCompletion() {
   return { type: 'complete_task', task: { type: 'lesson', refId: `task-${randomUUID()}` } };
 }
 
-function createScoredSession(phone, { id, score }) {
+function createScoredSession(phone: SimulatedPhone, { id, score }: ActionStep) {
   return createSessionCompletion(
     { refId: id, score, createdAt: phone.getTimestamp() },
     { nodeId: id, safetyViolations: score < 50 ? ['confirm-isolation'] : [] },
@@ -48,4 +60,4 @@ export const LEARNER_ACTIONS = {
     createList(MAX_SYNC_BATCH_SIZE + 1, (index) => createNextReview(phone, `term-${index}`, grade)),
   exceedScorecardCount: (phone, step) =>
     createList(RECENT_SCORECARD_COUNT + 1, () => createScoredSession(phone, step)),
-};
+} satisfies Record<string, LearnerAction>;
