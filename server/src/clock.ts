@@ -1,7 +1,7 @@
 import type { Timestamp } from '@caplamp/domain/common';
 
 export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** The current time plus `offsetMs`. */
