@@ -1,4 +1,4 @@
-// Follows "Deployment" in docs/configuration.md, in a directory that has none of the source.
+// Follows "Server" in docs/release.md, in a directory that has none of the source.
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
