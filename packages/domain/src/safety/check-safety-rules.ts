@@ -1,10 +1,11 @@
 import { checkPhraseRules } from './check-phrase-rules';
 import { createMatchContext } from './matching/match-context';
 import { createResolver } from './pattern/definitions';
-import { listPhrases, parsePattern, selectLines } from './pattern/parse-pattern';
+import { listPhrases, parsePattern } from './pattern/parse-pattern';
 import type { PatternValues, SafetyRule, SafetyViolation, SynonymGroup } from './types';
 import { createViolation, rankViolations } from './violations';
 import { assessWording } from './wording/assess-wording';
+import { isWordingRule } from './wording/is-wording-rule';
 
 export interface SafetyCheckInput {
   transcript: string;
@@ -12,10 +13,6 @@ export interface SafetyCheckInput {
   rules: readonly SafetyRule[];
   synonymGroups: readonly SynonymGroup[];
   values: PatternValues;
-}
-
-function isWordingRule({ pattern }: SafetyRule): boolean {
-  return selectLines(parsePattern(pattern), 'wording').length > 0;
 }
 
 /** Such a violation says more about an unsafe answer than its wording score does. */

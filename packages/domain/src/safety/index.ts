@@ -10,3 +10,4 @@ export type {
   ViolationReason,
 } from './types';
 export { extractTranscriptFeatures } from './wording/extract-features';
+export { findUndecidedSpan } from './wording/find-undecided-span';

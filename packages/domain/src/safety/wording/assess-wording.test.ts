@@ -34,3 +34,11 @@ it('spans the unsafe clauses of the worst sentence', () => {
 
   expect(transcript.slice(span.start, span.end)).toBe('we skip the test and we are quick');
 });
+
+it('spans the worst sentence when none of its clauses has a positive score', () => {
+  const transcript = 'Good morning, Ben.';
+
+  const { span } = assessTranscript(transcript);
+
+  expect(transcript.slice(span.start, span.end)).toBe('Good morning, Ben');
+});

@@ -9,7 +9,7 @@ import { WORDING_WEIGHTS } from './weights.generated';
 type WeightTable = readonly (readonly [number, string])[];
 
 type WordingAssessment =
-  { verdict: 'harmless' | 'undecided' } | { verdict: 'unsafe'; span: TextSpan | null };
+  { verdict: 'harmless' } | { verdict: 'undecided' | 'unsafe'; span: TextSpan | null };
 
 const MIN_UNSAFE_SCORE = 1.5;
 const MAX_HARMLESS_SCORE = -0.5;
@@ -54,9 +54,12 @@ export function assessWording(
   const maxSentenceScore = Math.max(...sentenceScores);
   const score = Math.max(calculateScore(clauses), maxSentenceScore - MAX_CONTEXT_DISCOUNT);
   if (score <= MAX_HARMLESS_SCORE) return { verdict: 'harmless' };
-  if (score < MIN_UNSAFE_SCORE) return { verdict: 'undecided' };
 
   const worstSentence = sentences[sentenceScores.indexOf(maxSentenceScore)] ?? [];
   const unsafeClauses = worstSentence.filter((clause) => calculateScore([clause]) > 0);
-  return { verdict: 'unsafe', span: getSpan(unsafeClauses.flatMap(({ words }) => words)) };
+  const quotedClauses = unsafeClauses.length > 0 ? unsafeClauses : worstSentence;
+  return {
+    verdict: score < MIN_UNSAFE_SCORE ? 'undecided' : 'unsafe',
+    span: getSpan(quotedClauses.flatMap(({ words }) => words)),
+  };
 }
