@@ -5,14 +5,14 @@ settings:
   - open_pit
   - underground
   - plant
-title: Must not or don't have to?
+title: "Must not or don't\u00a0have\u00a0to?"
 introduction: These two forms look similar, but one forbids an action and the other gives you a choice. A mistake here can hurt someone.
 translations:
   es:
-    title: ¿Must not o don't have to?
+    title: "¿Must not o don't\u00a0have\u00a0to?"
     introduction: Estas formas se parecen, pero una prohíbe y la otra te deja elegir. Un error aquí puede lastimar a alguien.
   pt:
-    title: Must not ou don't have to?
+    title: "Must not ou don't\u00a0have\u00a0to?"
     introduction: Essas formas se parecem, mas uma proíbe e a outra deixa você escolher. Um erro aqui pode ferir alguém.
 teachingPoints:
   - example: You must use your own lock.

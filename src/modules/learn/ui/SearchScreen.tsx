@@ -111,6 +111,6 @@ export function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingVertical: SPACING.xs, paddingRight: SPACING.md },
+  field: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, paddingRight: SPACING.md },
   noResults: { flexGrow: 1, padding: SPACING.lg },
 });

@@ -7,7 +7,7 @@ export const question: Translation<typeof english> = {
     gap: 'Completa el espacio',
     audio_choice: 'Escucha y elige',
     audio_gap: 'Escucha y completa',
-    free_text: 'Responde en inglés',
+    free_text: 'Responde en\u00a0inglés',
   },
   hints: {
     oneWord: 'una palabra',

@@ -7,7 +7,7 @@ export const question: Translation<typeof english> = {
     gap: 'Complete a lacuna',
     audio_choice: 'Ouça e escolha',
     audio_gap: 'Ouça e complete',
-    free_text: 'Responda em inglês',
+    free_text: 'Responda em\u00a0inglês',
   },
   hints: {
     oneWord: 'uma palavra',
