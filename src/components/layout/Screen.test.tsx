@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, Keyboard, ScrollView, TextInput, View } from 'react-native';
 
 import { renderWithProviders } from '@dev/testing/render-with-providers';
 
@@ -56,4 +56,30 @@ it('does not scroll when the focused input is above the keyboard', async () => {
   await showKeyboard();
 
   expect(scrollTo).not.toHaveBeenCalled();
+});
+
+describe('above a footer', () => {
+  function renderWithContentHeight(contentHeight) {
+    renderWithProviders(<Screen footer={<View />} scrollViewProps={{ testID: 'scroll-view' }} />);
+    resizeViewport(400);
+    fireEvent(screen.getByTestId('scroll-view'), 'contentSizeChange', 360, contentHeight);
+  }
+
+  it('indicates content below the viewport', () => {
+    renderWithContentHeight(600);
+    expect(screen.getByTestId('overflow-indicator')).toBeOnTheScreen();
+  });
+
+  it('shows no indicator when the content fits', () => {
+    renderWithContentHeight(400);
+    expect(screen.queryByTestId('overflow-indicator')).not.toBeOnTheScreen();
+  });
+
+  it('removes the indicator at the end of the content', () => {
+    renderWithContentHeight(600);
+    fireEvent.scroll(screen.getByTestId('scroll-view'), {
+      nativeEvent: { contentOffset: { y: 200 } },
+    });
+    expect(screen.queryByTestId('overflow-indicator')).not.toBeOnTheScreen();
+  });
 });

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use, useRef, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import {
@@ -13,7 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useAppTheme } from '@/lib/theme';
 
+import { OverflowIndicator } from './OverflowIndicator';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 interface ScreenProps extends PropsWithChildren {
   /** Covers the top inset itself, as `ScreenHeader` and `ProgressHeader` do. */
@@ -45,6 +48,10 @@ export function Screen({
   const defaultScrollViewRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollViewProps?.ref ?? defaultScrollViewRef;
   const inputScrollProps = useFocusedInputScroll(scrollViewRef);
+  const mergedScrollProps = { ...inputScrollProps, ...scrollViewProps };
+  const { hasContentBelow, listeners } = useScrollOverflow(mergedScrollProps);
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasPinnedBar = Boolean(footer) || hasTabBar;
 
   const paddingTop = header ? 0 : insets.top;
   const paddingBottom = (padded ? SPACING.lg : 0) + (footer ? 0 : insets.bottom);
@@ -70,14 +77,15 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, bodyStyle]}
           ref={scrollViewRef}
-          {...inputScrollProps}
-          {...scrollViewProps}
+          {...mergedScrollProps}
+          {...listeners}
         >
           {children}
         </ScrollView>
       ) : (
         <View style={[styles.fill, bodyStyle]}>{children}</View>
       )}
+      {scrollable && hasPinnedBar && hasContentBelow && <OverflowIndicator />}
       {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
