@@ -1,13 +1,24 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, Path, Rect } from 'react-native-svg';
 
 import { palette } from './palette';
 import { HaulTruck } from './parts/HaulTruck';
 import { Stroke } from './parts/Stroke';
 
-export function WelcomeLandscape({ height }: { height: number }) {
+const MAX_HEIGHT = 168;
+/** In a lower scene, the top edge would crop the truck. */
+const MIN_TRUCK_SCENE_HEIGHT = 104;
+
+/** Draws at the bottom of its parent, in the height that the parent has. */
+export function WelcomeLandscape() {
+  const [height, setHeight] = useState(0);
   return (
-    <View aria-hidden>
+    <View
+      aria-hidden
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setHeight(Math.min(nativeEvent.layout.height, MAX_HEIGHT))}
+    >
       <Svg
         width="100%"
         height={height}
@@ -39,10 +50,18 @@ export function WelcomeLandscape({ height }: { height: number }) {
           opacity={0.2}
           width={2}
         />
-        <Path d="M64-38L240-20V4H150z" fill={palette.yellowPale} opacity={0.12} />
-        <Ellipse rx={72} ry={4} fill={palette.black} opacity={0.25} />
-        <HaulTruck />
+        {height >= MIN_TRUCK_SCENE_HEIGHT && (
+          <>
+            <Path d="M64-38L240-20V4H150z" fill={palette.yellowPale} opacity={0.12} />
+            <Ellipse rx={72} ry={4} fill={palette.black} opacity={0.25} />
+            <HaulTruck />
+          </>
+        )}
       </Svg>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+});

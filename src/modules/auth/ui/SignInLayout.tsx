@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   Card,
@@ -25,6 +26,7 @@ interface SignInLayoutProps extends PropsWithChildren {
 export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
   const { t } = useTranslation(['auth', 'common']);
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   const isWindowShort = useIsWindowShort();
 
   return (
@@ -42,7 +44,11 @@ export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
         )}
         {action}
       </Row>
-      <Column align="center" style={styles.brand}>
+      <Column
+        align="center"
+        justify="flex-end"
+        style={[styles.brand, !isWindowShort && styles.growing]}
+      >
         <BrandMark size={onBack || isWindowShort ? 56 : 88} />
         {!onBack && (
           <>
@@ -56,8 +62,8 @@ export function SignInLayout({ action, onBack, children }: SignInLayoutProps) {
         )}
       </Column>
       <Card style={styles.card}>{children}</Card>
-      <Column style={styles.landscape}>
-        <WelcomeLandscape height={isWindowShort ? 130 : 168} />
+      <Column style={[styles.landscape, { minHeight: SPACING.xl + insets.bottom }]}>
+        <WelcomeLandscape />
       </Column>
     </Screen>
   );
@@ -67,7 +73,9 @@ const styles = StyleSheet.create({
   // The landscape extends under the home bar.
   content: { paddingBottom: 0 },
   toolbar: { minHeight: TARGET_SIZES.minimum, marginHorizontal: SPACING.xl, marginTop: SPACING.md },
-  brand: { marginTop: 'auto', paddingHorizontal: SPACING.xl },
+  brand: { paddingHorizontal: SPACING.xl },
+  growing: { flexGrow: 1 },
   card: { margin: SPACING.xl, marginBottom: 0, padding: SPACING.xl, borderRadius: RADII.sheet },
-  landscape: { marginTop: 'auto' },
+  // The landscape takes most of the free height, and gives it up to a form that grows.
+  landscape: { flexGrow: 4 },
 });
