@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useLearner, useLearnerRecords } from '@/lib/learner';
-import { queryKeys } from '@/lib/query';
+import { queryKeys, useIsAppActive, useIsOnline } from '@/lib/query';
 
 import { useSyncOutbox } from './use-sync-outbox';
 
@@ -12,6 +12,8 @@ const MAX_INTERVAL_MS = 300_000;
 export function useFeedbackPolling(): void {
   const { account } = useLearner();
   const runSync = useSyncOutbox();
+  const isOnline = useIsOnline();
+  const isAppActive = useIsAppActive();
   const waitingIds = useLearnerRecords((records) =>
     Object.values(records.scorecards)
       .filter((scorecard) => scorecard.pendingFeedbackCount + scorecard.uncheckedTurnCount > 0)
@@ -19,10 +21,11 @@ export function useFeedbackPolling(): void {
   );
 
   useQuery({
-    queryKey: [...queryKeys.user(account.id), 'feedback-poll', waitingIds],
+    // A new key restarts the intervals, after a reconnection and a return to the foreground.
+    queryKey: [...queryKeys.user(account.id), 'feedback-poll', waitingIds, isOnline, isAppActive],
     queryFn: () => runSync().then(() => null),
     initialData: null,
-    enabled: waitingIds.length > 0,
+    enabled: isOnline && waitingIds.length > 0,
     networkMode: 'online',
     gcTime: 0,
     refetchInterval: ({ state }) =>
