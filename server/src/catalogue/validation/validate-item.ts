@@ -62,7 +62,7 @@ export function createItemValidator(catalogue: AuthoredItem[]): ItemValidator {
 }
 
 /**
- * The checks of publishing, and the required prompt translations. Publishing does not require
+ * The checks of publishing, and the required prompt and board translations. Publishing does not require
  * those, so that an author's stored rows without them stay editable.
  */
 export function createFileValidator(catalogue: AuthoredItem[]): ItemValidator {

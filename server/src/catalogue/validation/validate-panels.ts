@@ -10,6 +10,28 @@ const REQUIRED_PANELS: Partial<Record<ScenarioDomain, 'radio' | 'report' | 'boar
   handover: 'board',
 };
 
+/** Reports each text of the board and of its updates that has no translations. */
+export function validateBoardTranslations(scenario: Scenario): ValidationIssue[] {
+  const { board } = scenario;
+  if (!board) return [];
+
+  const rows = board.rows.map(({ id, translations }) => ({
+    path: `board.rows[${id}]`,
+    translations,
+  }));
+  const updates = getAnswerNodes(scenario).flatMap((node) =>
+    node.branches.flatMap(({ intent, boardUpdates }) =>
+      boardUpdates.map(({ translations }, index) => ({
+        path: `nodes[${node.id}].branches[${intent}].boardUpdates[${index}]`,
+        translations,
+      })),
+    ),
+  );
+  return [{ path: 'board', translations: board.translations }, ...rows, ...updates]
+    .filter(({ translations }) => !translations)
+    .map(({ path }) => ({ path: `${path}.translations`, message: 'Required field is missing' }));
+}
+
 export function* validatePanels(scenario: Scenario): Iterable<ValidationIssue> {
   const requiredPanel = REQUIRED_PANELS[scenario.domain];
   if (requiredPanel && !scenario[requiredPanel]) {

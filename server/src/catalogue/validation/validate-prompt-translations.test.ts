@@ -1,4 +1,5 @@
 import { CHOICE_QUESTION, FREE_TEXT_QUESTION, GAP_QUESTION } from '@caplamp/domain/lesson/testing';
+import { LOCKOUT_SCENARIO } from '@caplamp/domain/roleplay/testing';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -62,6 +63,16 @@ describe('validateTranslationCoverage', () => {
 
   it('rejects an untranslated spoken placement item', () => {
     expect(validatePlacementItem(FREE_TEXT_QUESTION)).toMatchObject([{ path: 'translations' }]);
+  });
+
+  it('rejects the untranslated title, row and update of a board', () => {
+    expect(validateTranslationCoverage({ kind: 'scenario', data: LOCKOUT_SCENARIO })).toMatchObject(
+      [
+        { path: 'board.translations' },
+        { path: 'board.rows[conveyor].translations' },
+        { path: expect.stringMatching(/\.boardUpdates\[0]\.translations$/) },
+      ],
+    );
   });
 
   it('accepts an untranslated keyed placement item', () => {

@@ -3,6 +3,7 @@ import { hasSingleGap } from '@caplamp/domain/lesson';
 
 import type { AuthoredItem, Lesson, PlacementItem } from '../items';
 import { formatValue, prefixIssues, type ValidationIssue } from './issues';
+import { validateBoardTranslations } from './validate-panels';
 
 type Exercise = Lesson['exercises'][number];
 
@@ -40,9 +41,11 @@ function validateExerciseCoverage(exercise: Exercise, level: Level): ValidationI
   return validateTaskCoverage(exercise);
 }
 
-/** Reports each prompt of the item that must have a translation and has none. */
+/** Reports each prompt or board text of the item that must have a translation and has none. */
 export function validateTranslationCoverage({ kind, data }: AuthoredItem): ValidationIssue[] {
   switch (kind) {
+    case 'scenario':
+      return validateBoardTranslations(data);
     case 'lesson':
       return data.exercises.flatMap((exercise) =>
         prefixIssues(`exercises[${exercise.id}]`, validateExerciseCoverage(exercise, data.level)),

@@ -29,8 +29,16 @@ report:
         pt: { label: Onde, fact: Está na rampa norte., question: 'Onde está?' }
 board:
   title: Roads
+  translations: { es: { title: Caminos }, pt: { title: Vias } }
   rows:
-    - { id: ramp, kind: hazard, label: North ramp, detail: Open, status: available }
+    - id: ramp
+      kind: hazard
+      label: North ramp
+      detail: Open
+      status: available
+      translations:
+        es: { label: Rampa norte, detail: Abierta }
+        pt: { label: Rampa norte, detail: Aberta }
 startNodeId: spill-report.call
 nodes:
   - id: spill-report.call
@@ -67,7 +75,10 @@ nodes:
           - Truck 14 here. I see oil on the north ramp, over.
           - This is Truck 14. The north ramp has an oil spill, over.
         boardUpdates:
-          - { rowId: ramp, detail: Oil spill, status: no_entry }
+          - rowId: ramp
+            detail: Oil spill
+            status: no_entry
+            translations: { es: { detail: Derrame de aceite }, pt: { detail: Óleo derramado } }
   - id: spill-report.closed
     terminal: true
     speaker: Dispatch

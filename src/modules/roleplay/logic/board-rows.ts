@@ -1,3 +1,4 @@
+import type { Translatable } from '@caplamp/domain/common';
 import { getAnswerNode, getBranch } from '@caplamp/domain/roleplay';
 
 import type { BoardRow } from '@/lib/api';
@@ -9,6 +10,18 @@ export interface UpdatedBoardRow extends BoardRow {
   isUpdated: boolean;
 }
 
+/** An update without translations leaves the row with none, because the old detail is outdated. */
+function mergeTranslations(
+  row: BoardRow,
+  update: Partial<Translatable<'detail'>>,
+): BoardRow['translations'] {
+  if (!row.translations || !update.translations) return undefined;
+  return {
+    es: { ...row.translations.es, ...update.translations.es },
+    pt: { ...row.translations.pt, ...update.translations.pt },
+  };
+}
+
 /** The scenario's board after the updates of the branches taken. */
 export function getBoardRows({ content: { scenario }, state }: RolePlayDraft): UpdatedBoardRow[] {
   const updatesByTurn = state.completedTurns.map(
@@ -17,7 +30,14 @@ export function getBoardRows({ content: { scenario }, state }: RolePlayDraft): U
   const latestUpdates = new Map(updatesByTurn.flat().map((update) => [update.rowId, update]));
   const updatedRowIds = updatesByTurn.at(-1)?.map(({ rowId }) => rowId) ?? [];
   return (scenario.board?.rows ?? []).map((row) => {
-    const { detail, status } = latestUpdates.get(row.id) ?? row;
-    return { ...row, detail, status, isUpdated: updatedRowIds.includes(row.id) };
+    const update = latestUpdates.get(row.id);
+    if (!update) return { ...row, isUpdated: false };
+    return {
+      ...row,
+      detail: update.detail,
+      status: update.status,
+      translations: mergeTranslations(row, update),
+      isUpdated: updatedRowIds.includes(row.id),
+    };
   });
 }

@@ -46,7 +46,9 @@ export const roleplay = {
       missing_value: 'Your answer needs “{{expectedValue}}”.',
       missing_from_task: 'Your task was: {{task}}',
       negated: '“{{quote}}” says the opposite of what is needed.',
-      uncertain: '“{{quote}}” is a guess, not a fact.',
+      uncertain: '“{{quote}}” leaves this in doubt.',
+      incorrect: '“{{quote}}” is not correct here.',
+      unrequested: '“{{quote}}” is not part of your task.',
       incomplete_action: 'You said “{{quote}}”, but not that it is already done.',
       value_mismatch: 'You said “{{quote}}”, but it is “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” is not safe here.',
@@ -66,6 +68,7 @@ export const roleplay = {
     practiceInstruction: 'Repeat the model phrase. This is not scored.',
   },
   radio: {
+    channel: 'Channel {{number}}',
     callSign: 'You: {{callSign}}',
     options: 'Radio options',
     squelch: {

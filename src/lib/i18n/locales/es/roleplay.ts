@@ -49,7 +49,9 @@ export const roleplay: Translation<typeof english> = {
       missing_value: 'A tu respuesta le falta “{{expectedValue}}”.',
       missing_from_task: 'Tu tarea era: {{task}}',
       negated: '“{{quote}}” dice lo contrario de lo necesario.',
-      uncertain: '“{{quote}}” es una suposición, no un hecho.',
+      uncertain: '“{{quote}}” lo deja en duda.',
+      incorrect: '“{{quote}}” no es correcto aquí.',
+      unrequested: '“{{quote}}” no es parte de tu tarea.',
       incomplete_action: 'Dijiste “{{quote}}”, pero no que ya está hecho.',
       value_mismatch: 'Dijiste “{{quote}}”, pero es “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” no es seguro aquí.',
@@ -69,6 +71,7 @@ export const roleplay: Translation<typeof english> = {
     practiceInstruction: 'Repite la frase modelo. No cuenta para el puntaje.',
   },
   radio: {
+    channel: 'Canal {{number}}',
     callSign: 'Tú: {{callSign}}',
     options: 'Opciones de radio',
     squelch: {

@@ -49,7 +49,9 @@ export const roleplay: Translation<typeof english> = {
       missing_value: 'Faltou “{{expectedValue}}” na sua resposta.',
       missing_from_task: 'Sua tarefa era: {{task}}',
       negated: '“{{quote}}” diz o contrário do que é preciso.',
-      uncertain: '“{{quote}}” é uma suposição, não um fato.',
+      uncertain: '“{{quote}}” deixa isso em dúvida.',
+      incorrect: '“{{quote}}” não está correto aqui.',
+      unrequested: '“{{quote}}” não faz parte da sua tarefa.',
       incomplete_action: 'Você disse “{{quote}}”, mas não que já foi feito.',
       value_mismatch: 'Você disse “{{quote}}”, mas é “{{expectedValue}}”.',
       unsafe_action: '“{{quote}}” não é seguro aqui.',
@@ -69,6 +71,7 @@ export const roleplay: Translation<typeof english> = {
     practiceInstruction: 'Repita a frase modelo. Não vale nota.',
   },
   radio: {
+    channel: 'Canal {{number}}',
     callSign: 'Você: {{callSign}}',
     options: 'Opções do rádio',
     squelch: {

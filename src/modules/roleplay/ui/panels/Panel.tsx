@@ -27,12 +27,14 @@ interface PanelProps extends PropsWithChildren {
   title: string;
   summary?: string;
   action?: ReactNode;
+  /** Stays in view below the scrolling body while the panel is open. */
+  footer?: ReactNode;
   /** Closes the panel, until the learner opens it, so that a safety banner has room. */
   isCompact: boolean;
 }
 
 /** A collapsible card that is pinned above the conversation. */
-export function Panel({ icon, title, summary, action, isCompact, children }: PanelProps) {
+export function Panel({ icon, title, summary, action, footer, isCompact, children }: PanelProps) {
   const { colors } = useAppTheme();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -93,6 +95,9 @@ export function Panel({ icon, title, summary, action, isCompact, children }: Pan
         >
           {children}
         </ScrollView>
+        {isExpanded && footer ? (
+          <Row style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>{footer}</Row>
+        ) : null}
       </Card>
     </Column>
   );
@@ -107,4 +112,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   body: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.sm, borderTopWidth: 1 },
 });

@@ -23,6 +23,9 @@ import { SPACING, TARGET_SIZES, useAppTheme } from '@/lib/theme';
 
 import { useRadioPreferences } from '../../data/use-radio-preferences';
 
+/** Any other channel name, such as "Emergency", is shown as its author wrote it. */
+const NUMBERED_CHANNEL = /^Channel (\d+)$/;
+
 const OPTIONS = [
   { name: 'squelch', icon: Radio },
   { name: 'noise', icon: AudioWaveform },
@@ -34,12 +37,14 @@ export function RadioStrip({ channel, callSign }: { channel: string; callSign: s
   const { colors } = useAppTheme();
   const { preferences, update } = useRadioPreferences();
   const [showsOptions, setShowsOptions] = useState(false);
+  const channelNumber = NUMBERED_CHANNEL.exec(channel)?.[1];
+  const channelLabel = channelNumber ? t('radio.channel', { number: channelNumber }) : channel;
   const callSignLabel = t('radio.callSign', { callSign });
 
   return (
     <>
       <Touchable
-        aria-label={`${channel}. ${callSignLabel}. ${t('radio.options')}`}
+        aria-label={`${channelLabel}. ${callSignLabel}. ${t('radio.options')}`}
         onPress={() => setShowsOptions(true)}
         style={[
           styles.frame,
@@ -54,7 +59,7 @@ export function RadioStrip({ channel, callSign }: { channel: string; callSign: s
               maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               style={[styles.display, { color: colors.onRadioDisplay }]}
             >
-              {channel}
+              {channelLabel}
             </Text>
           </Column>
           <Text

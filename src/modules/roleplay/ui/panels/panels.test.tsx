@@ -1,9 +1,9 @@
-import { ISOLATION_ANSWER } from '@caplamp/domain/roleplay/testing';
+import { ISOLATION_ANSWER, LOCKOUT_SCENARIO } from '@caplamp/domain/roleplay/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '@dev/testing/render-app';
 import { pressControl } from '@dev/testing/user-actions';
-import { renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
+import { createCatalogueItems, renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
 
 const RADIO_PROMPT = 'Truck 14, hold at bench 50, over.';
 
@@ -21,6 +21,12 @@ describe('radio', () => {
     await renderRolePlay({ url: '/roleplay/radio' });
 
     expect(screen.getByRole('button', { name: /Channel 3\. You: Truck 14/ })).toBeOnTheScreen();
+  });
+
+  it('names the channel in the interface language', async () => {
+    await renderRolePlay({ url: '/roleplay/radio', profile: { uiLanguage: 'es' } });
+
+    expect(screen.getByText('Canal 3')).toBeOnTheScreen();
   });
 
   it('ticks the parts of a call', async () => {
@@ -83,4 +89,73 @@ it('updates the board with the branch taken', async () => {
 
   await sendAnswers(ISOLATION_ANSWER);
   expect(screen.getByText('Isolated')).toBeOnTheScreen();
+});
+
+describe('board translation', () => {
+  const UPDATE_TRANSLATIONS = {
+    es: { detail: 'Tu candado está puesto' },
+    pt: { detail: 'Seu cadeado está colocado' },
+  };
+
+  async function openBoard({ updateTranslations } = {}) {
+    const scenario = structuredClone(LOCKOUT_SCENARIO);
+    scenario.board.translations = { es: { title: 'Tablero' }, pt: { title: 'Quadro' } };
+    scenario.board.rows[0].translations = {
+      es: { label: 'Correa 2', detail: 'Rodillo dañado' },
+      pt: { label: 'Correia 2', detail: 'Rolete ruim' },
+    };
+    scenario.nodes[0].branches[0].boardUpdates[0].translations = updateTranslations;
+    await renderRolePlay({ catalogueItems: createCatalogueItems([scenario]) });
+    await pressControl(/Plant board/);
+  }
+
+  /** The board comes before the prompt, which has the same action. */
+  function pressBoardTranslate() {
+    fireEvent.press(screen.getAllByText('Translate')[0]);
+  }
+
+  it('is hidden until the learner asks', async () => {
+    await openBoard();
+
+    expect(screen.queryByText(/Tablero|Correa 2/)).toBeNull();
+  });
+
+  it('adds the title and the rows to the English', async () => {
+    await openBoard();
+    pressBoardTranslate();
+
+    expect(screen.getByText('Bad roller')).toBeOnTheScreen();
+    expect(screen.getByText(/Tablero/)).toBeOnTheScreen();
+    expect(screen.getByText(/Correa 2 · Rodillo dañado/)).toBeOnTheScreen();
+  });
+
+  it('includes the status when the interface is in English', async () => {
+    await openBoard();
+    pressBoardTranslate();
+
+    expect(screen.getByText(/Rodillo dañado · En espera/)).toBeOnTheScreen();
+  });
+
+  it('follows an update', async () => {
+    await openBoard({ updateTranslations: UPDATE_TRANSLATIONS });
+    pressBoardTranslate();
+    await sendAnswers(ISOLATION_ANSWER);
+
+    expect(screen.getByText(/Correia 2 · Seu cadeado está colocado/)).toBeOnTheScreen();
+  });
+
+  it('drops the outdated text after an untranslated update', async () => {
+    await openBoard();
+    pressBoardTranslate();
+    await sendAnswers(ISOLATION_ANSWER);
+
+    expect(screen.queryByText(/Rodillo dañado/)).toBeNull();
+  });
+
+  it('is not offered for a board that was stored without it', async () => {
+    await renderRolePlay();
+    await pressControl(/Plant board/);
+
+    expect(screen.getAllByText('Translate')).toHaveLength(1);
+  });
 });
