@@ -1,5 +1,6 @@
 export { useMissedTerms } from './data/use-missed-terms';
 export { countAddedTerms } from './logic/count-added-terms';
+export { findVocabItem } from './logic/resolve-terms';
 export { getProcessAppearance } from './ui/process-appearance';
 export { TermCard } from './ui/TermCard';
 export * from './ui/TermParts';

@@ -1,24 +1,49 @@
+import { getTranslatedPrompt } from '@caplamp/domain/lesson';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
 import { Card, CardTitle, Column, Text } from '@/components';
 import type { Scorecard } from '@/lib/api';
+import { useCatalogue } from '@/lib/catalogue';
+import { useTranslatedField, useUiLanguage } from '@/lib/i18n';
+import { RADII, SPACING, useAppTheme, type Tone } from '@/lib/theme';
 
-/** Each free-text answer of a lesson's scorecard, with its model answer. */
+function AnswerBox({ label, text, tone }: { label: string; text: string | null; tone: Tone }) {
+  const { tones } = useAppTheme();
+  return (
+    <Column gap="xs" style={[styles.box, { backgroundColor: tones[tone].surface }]}>
+      <Text variant="labelMedium" color={tone}>
+        {label}
+      </Text>
+      <Text accessibilityLanguage="en">{text}</Text>
+    </Column>
+  );
+}
+
+/** Each free-text answer of a lesson's scorecard, with its task, model answer and explanation. */
 export function WrittenAnswers({ scorecard }: { scorecard: Scorecard }) {
   const { t } = useTranslation(['lesson', 'question']);
-  return scorecard.report.map(({ fieldId, value, modelValue }) => (
-    <Card key={fieldId}>
-      <CardTitle icon={PenLine} tone="info" title={t('question:answerLabel')} />
-      <Text accessibilityLanguage="en">{value}</Text>
-      <Divider />
-      <Column gap="xs">
-        <Text variant="labelMedium" color="success">
-          {t('writing.modelAnswer')}
+  const translateField = useTranslatedField();
+  const uiLanguage = useUiLanguage();
+  const lesson = useCatalogue().lessonsById.get(scorecard.refId);
+
+  return scorecard.report.map(({ fieldId, label, value, modelValue }) => {
+    const exercise = lesson?.exercises.find(({ id }) => id === fieldId);
+    return (
+      <Card key={fieldId}>
+        <CardTitle icon={PenLine} tone="info" title={t('writing.title')} />
+        <Text variant="bodyMedium" color="muted">
+          {exercise ? getTranslatedPrompt(exercise, uiLanguage) : label}
         </Text>
-        <Text accessibilityLanguage="en">{modelValue}</Text>
-      </Column>
-    </Card>
-  ));
+        <AnswerBox label={t('question:answerLabel')} text={value} tone="info" />
+        <AnswerBox label={t('writing.modelAnswer')} text={modelValue} tone="success" />
+        {exercise && <Text variant="bodyMedium">{translateField(exercise, 'explanation')}</Text>}
+      </Card>
+    );
+  });
 }
+
+const styles = StyleSheet.create({
+  box: { padding: SPACING.md, borderRadius: RADII.control },
+});

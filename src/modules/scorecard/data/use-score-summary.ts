@@ -34,14 +34,21 @@ export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; detai
       : { label: t('verdict.lowScore'), tone: 'warning' };
   }
 
+  function getCalculation(): string {
+    const penalty = safetyErrors.filter((error) => error.penalized).length * SAFETY_ERROR_PENALTY;
+    if (penalty > 0) return t('details.penalty', { languageScore, penalty });
+    // Beside an error that the server found later, "no penalty" would read as a pass.
+    if (safetyErrors.length > 0) return t('details.languageOnly');
+    return t('details.noPenalty', { languageScore });
+  }
+
   function getDetails(): string[] {
     if (kind === 'lesson') {
       const answers = t('details.correctAnswers', { count: passedTurnCount });
       return scorecard.pendingFeedbackCount > 0 ? [t('details.provisional'), answers] : [answers];
     }
-    const penalty = safetyErrors.filter((error) => error.penalized).length * SAFETY_ERROR_PENALTY;
     return [
-      t(penalty > 0 ? 'details.penalty' : 'details.noPenalty', { languageScore, penalty }),
+      getCalculation(),
       t(isFullyChecked ? 'details.safeTurns' : 'details.acceptedTurns', {
         passedTurnCount,
         turnCount,

@@ -16,6 +16,7 @@ export function useScorecard(id: string) {
     queryFn: () =>
       readResponseData(apiClient.GET('/scorecards/{id}', { params: { path: { id } } })),
     enabled: storedScorecard === null,
+    refetchOnReconnect: 'always',
   });
 
   return { scorecard: storedScorecard ?? data, error, retry: () => void refetch() };

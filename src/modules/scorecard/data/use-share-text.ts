@@ -7,12 +7,23 @@ import { useFeedbackLine, type FeedbackLine } from './use-feedback-line';
 import { useSafetyErrorTitle } from './use-safety-error-title';
 import { useScoreSummary } from './use-score-summary';
 
+function formatBullet(line: FeedbackLine): string {
+  const { question, comment, quote, correction, modelPhrase, missedTerms } = line;
+  return [
+    '•',
+    question,
+    comment,
+    quote && `“${quote}”`,
+    correction && `→ ${correction}`,
+    modelPhrase && `→ ${modelPhrase.text}`,
+    missedTerms?.map(({ term }) => term).join(', '),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 function formatSection(heading: string, lines: FeedbackLine[]): string[] {
-  const bullets = lines.map(({ comment, quote, correction }) =>
-    ['•', comment, quote && `“${quote}”`, correction && `→ ${correction}`]
-      .filter(Boolean)
-      .join(' '),
-  );
+  const bullets = lines.map(formatBullet);
   return bullets.length > 0 ? ['', heading, ...bullets] : [];
 }
 

@@ -2,6 +2,7 @@ import { ISOLATION_ANSWER, START_ANSWER } from '@caplamp/domain/roleplay/testing
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { createLessonItem } from '@dev/testing/lesson-fixtures';
 import { advanceTimers, renderApp } from '@dev/testing/render-app';
 import { renderRolePlay, sendAnswers } from '@dev/testing/render-role-play';
 import { createScorecard } from '@dev/testing/scorecard-fixtures';
@@ -72,7 +73,7 @@ describe('after a role-play', () => {
   });
 });
 
-it('shows no penalty for a safety error that the server found later', async () => {
+it('says that the score omits a safety error that the server found later', async () => {
   const safetyError = {
     ruleId: 'removed',
     nodeId: 'node',
@@ -84,7 +85,7 @@ it('shows no penalty for a safety error that the server found later', async () =
   await renderScorecard({ safetyErrors: [safetyError] });
 
   expect(screen.getByText('1 safety error to fix')).toBeOnTheScreen();
-  expect(screen.getByText('Language 88, no penalty')).toBeOnTheScreen();
+  expect(screen.getByText('The score rates only your English')).toBeOnTheScreen();
 });
 
 it('replaces a provisional score when the feedback arrives', async () => {
@@ -94,6 +95,49 @@ it('replaces a provisional score when the feedback arrives', async () => {
   server.records.scorecards.first = createScorecard({ id: 'first', kind: 'lesson', score: 91 });
   await advanceTimers(5000);
   expect(screen.getByLabelText('Score 91 out of 100')).toBeOnTheScreen();
+});
+
+it('shows feedback that arrives just after a reconnection, however long the wait was', async () => {
+  const { server, setOnline } = await renderScorecard({ kind: 'lesson', pendingFeedbackCount: 1 });
+  await advanceTimers(600_000);
+  await setOnline(false);
+  await setOnline(true);
+
+  server.records.scorecards.first = createScorecard({ id: 'first', kind: 'lesson', score: 91 });
+  await advanceTimers(10_000);
+  expect(screen.getByLabelText('Score 91 out of 100')).toBeOnTheScreen();
+});
+
+it('says that pending feedback waits for a connection when offline', async () => {
+  await renderScorecard({ kind: 'lesson', pendingFeedbackCount: 1 }, { isOnline: false });
+  expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
+});
+
+it('shows the example sentence of a missed term', async () => {
+  const catalogueItems = [createVocabSet([createVocabItem('isolator')])];
+  const correct = [{ kind: 'key_terms_missed', terms: ['isolator'] }];
+  await renderScorecard({ correct }, { catalogueItems });
+
+  expect(screen.getByText('“Check the isolator first.”')).toBeOnTheScreen();
+});
+
+it('names the term of the example beside a missed regional variant', async () => {
+  const berm = createVocabItem('berm', { regionalVariants: [{ region: 'AU', term: 'windrow' }] });
+  const correct = [{ kind: 'key_terms_missed', terms: ['windrow'] }];
+  await renderScorecard({ correct }, { catalogueItems: [createVocabSet([berm])] });
+
+  expect(screen.getByText('windrow / berm')).toBeOnTheScreen();
+});
+
+it('shows the question of a quoted choice', async () => {
+  const exercise = { id: 'count', type: 'choice', prompt: 'How many people are missing?' };
+  const maintain = [{ kind: 'correct_answer', exerciseId: 'count', quote: '0' }];
+  await renderScorecard(
+    { kind: 'lesson', refId: 'hazards', maintain },
+    { catalogueItems: [createLessonItem([exercise])] },
+  );
+
+  expect(screen.getByText('How many people are missing?')).toBeOnTheScreen();
 });
 
 it('does not claim that there are no corrections while feedback is pending', async () => {
@@ -140,6 +184,14 @@ describe('an older scorecard', () => {
       url: '/scorecard/old',
       configureServer: (server) => server.setRoute('GET /scorecards/old', () => createScorecard()),
     });
+    expect(screen.getByText('Lock out the pump')).toBeOnTheScreen();
+  });
+
+  it('loads after a reconnection', async () => {
+    const { server, setOnline } = await renderApp({ url: '/scorecard/old', isOnline: false });
+    server.setRoute('GET /scorecards/old', () => createScorecard());
+    await setOnline(true);
+
     expect(screen.getByText('Lock out the pump')).toBeOnTheScreen();
   });
 

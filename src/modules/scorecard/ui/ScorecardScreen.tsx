@@ -24,6 +24,7 @@ import { WrittenAnswers } from '@/modules/lesson';
 import { useScorecard } from '../data/use-scorecard';
 import { useShareText } from '../data/use-share-text';
 import { FeedbackCard } from './FeedbackCard';
+import { PendingFeedbackCard } from './PendingFeedbackCard';
 import { ReportComparison } from './ReportComparison';
 import { SafetyErrorCard } from './SafetyErrorCard';
 import { ScorecardActions } from './ScorecardActions';
@@ -34,6 +35,8 @@ function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
   const message = useShareText(scorecard);
   const sharing = useMutation({ mutationFn: () => Share.share({ message }) });
   const shareButton = <IconButton icon={Share2} label={t('share')} onPress={sharing.mutate} />;
+  const isFeedbackPending = scorecard.pendingFeedbackCount > 0;
+  const writtenAnswers = scorecard.kind === 'lesson' && <WrittenAnswers scorecard={scorecard} />;
 
   return (
     <Screen
@@ -53,15 +56,14 @@ function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
           message={t('uncheckedNotice', { count: scorecard.uncheckedTurnCount })}
         />
       )}
-      {scorecard.pendingFeedbackCount > 0 && (
-        <Notice tone="warning" icon={Clock} message={t('pendingNotice')} />
-      )}
+      {isFeedbackPending && <PendingFeedbackCard />}
+      {isFeedbackPending && writtenAnswers}
       {scorecard.kind === 'roleplay' && scorecard.report.length > 0 && (
         <ReportComparison scorecard={scorecard} />
       )}
       <FeedbackCard scorecard={scorecard} listName="maintain" />
       <FeedbackCard scorecard={scorecard} listName="correct" />
-      {scorecard.kind === 'lesson' && <WrittenAnswers scorecard={scorecard} />}
+      {!isFeedbackPending && writtenAnswers}
     </Screen>
   );
 }

@@ -8,7 +8,10 @@ function getTermStem(term: string): string {
     .replaceAll(' ', '');
 }
 
-function findVocabItem(term: string, vocabItems: readonly VocabItem[]): VocabItem | undefined {
+export function findVocabItem(
+  term: string,
+  vocabItems: readonly VocabItem[],
+): VocabItem | undefined {
   const stem = getTermStem(term);
   const hasStem = (entry: { term: string }) => getTermStem(entry.term) === stem;
   return (

@@ -29,6 +29,7 @@ export const lesson = {
     transcript: 'What you heard',
   },
   writing: {
+    title: 'Your writing',
     copiedPrompt: 'This only repeats the task. Use your own sentences.',
     checking: 'Reading your answer…',
     feedback: 'Feedback',

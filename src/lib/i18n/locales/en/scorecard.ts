@@ -16,6 +16,7 @@ export const scorecard = {
   details: {
     penalty: 'Language {{languageScore}}, safety −{{penalty}}',
     noPenalty: 'Language {{languageScore}}, no penalty',
+    languageOnly: 'The score rates only your English',
     acceptedTurns: 'Accepted first time: {{passedTurnCount}} of {{turnCount}}',
     safeTurns: 'Safe first time: {{passedTurnCount}} of {{turnCount}} turns',
     correctAnswers_zero: 'No correct answers',
@@ -27,8 +28,12 @@ export const scorecard = {
     '{{count}} answer still needs the online safety check. This scorecard updates after the next sync.',
   uncheckedNotice_other:
     '{{count}} answers still need the online safety check. This scorecard updates after the next sync.',
-  pendingNotice:
-    'Your writing is saved and the task counts. Today will tell you when the feedback arrives.',
+  pending: {
+    saved: { title: 'Your writing is saved', message: 'The task counts for today.' },
+    checking: { title: 'Your feedback is on its way', message: 'You do not need to wait here.' },
+    offline: { title: 'Waiting for a connection', message: 'It is sent when you are back online.' },
+    result: { title: 'Final score', message: 'It appears here, and Today tells you.' },
+  },
   safetyError: {
     title: 'Safety error',
     youSaid: 'You said:',
@@ -50,8 +55,9 @@ export const scorecard = {
     radioProcedure_other: 'You gave your call sign and said “over” in all {{count}} calls.',
     repeatRequested: 'You asked for a repeat and did not guess.',
     overAndOut: 'Say only “over”. It asks for a reply, and “out” ends the call.',
-    safeFirstAttempt: 'The right words: {{practice}}',
+    safeFirstAttempt: 'Right first time: {{practice}}',
     correctedOnRetry: 'Fixed on a retry: {{practice}}',
+    modelPhrase: 'Model phrase',
     removedRule: 'a safety rule',
     keyTermsUsed: 'You used the key terms: {{terms}}.',
     keyTermsMissed: 'Use the words that the crew expects:',

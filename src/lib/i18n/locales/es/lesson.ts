@@ -32,6 +32,7 @@ export const lesson: Translation<typeof english> = {
     transcript: 'Lo que escuchaste',
   },
   writing: {
+    title: 'Tu texto',
     copiedPrompt: 'Esto solo repite la instrucción. Usa tus propias oraciones.',
     checking: 'Leyendo tu respuesta…',
     feedback: 'Comentarios',

@@ -19,6 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglés {{languageScore}}, seguridad −{{penalty}}',
     noPenalty: 'Inglés {{languageScore}}, sin penalización',
+    languageOnly: 'El puntaje solo mide tu inglés',
     acceptedTurns: '{{passedTurnCount}} de {{turnCount}} aceptadas al primer intento',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respuestas seguras al primer intento',
     correctAnswers_zero: 'Ninguna respuesta correcta',
@@ -30,8 +31,12 @@ export const scorecard: Translation<typeof english> = {
     'A {{count}} respuesta le falta la revisión de seguridad en línea. Este resultado se actualizará al sincronizar.',
   uncheckedNotice_other:
     'A {{count}} respuestas les falta la revisión de seguridad en línea. Este resultado se actualizará al sincronizar.',
-  pendingNotice:
-    'Tu texto está guardado y la tarea cuenta. En Hoy te avisaremos cuando lleguen los comentarios.',
+  pending: {
+    saved: { title: 'Tu texto está guardado', message: 'La tarea ya cuenta.' },
+    checking: { title: 'Lo estamos revisando', message: 'No hace falta que esperes aquí.' },
+    offline: { title: 'Esperando conexión', message: 'Se enviará cuando tengas señal.' },
+    result: { title: 'Puntaje final', message: 'Lo verás aquí, con un aviso en Hoy.' },
+  },
   safetyError: {
     title: 'Error de seguridad',
     youSaid: 'Dijiste:',
@@ -53,8 +58,9 @@ export const scorecard: Translation<typeof english> = {
     radioProcedure_other: 'Diste tu indicativo y dijiste “over” en las {{count}} llamadas.',
     repeatRequested: 'Pediste que repitieran en vez de adivinar.',
     overAndOut: 'Di solo “over”: pide una respuesta, y “out” termina la llamada.',
-    safeFirstAttempt: 'Palabras correctas: {{practice}}',
+    safeFirstAttempt: 'Bien al primer intento: {{practice}}',
     correctedOnRetry: 'Corregido al reintentar: {{practice}}',
+    modelPhrase: 'Frase modelo',
     removedRule: 'una regla de seguridad',
     keyTermsUsed: 'Usaste los términos clave: {{terms}}.',
     keyTermsMissed: 'Usa las palabras que espera la cuadrilla:',

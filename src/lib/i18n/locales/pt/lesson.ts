@@ -32,6 +32,7 @@ export const lesson: Translation<typeof english> = {
     transcript: 'O que você ouviu',
   },
   writing: {
+    title: 'Seu texto',
     copiedPrompt: 'Isso só repete o enunciado. Use suas próprias frases.',
     checking: 'Lendo sua resposta…',
     feedback: 'Feedback',

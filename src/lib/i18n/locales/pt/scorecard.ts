@@ -19,6 +19,7 @@ export const scorecard: Translation<typeof english> = {
   details: {
     penalty: 'Inglês {{languageScore}}, segurança −{{penalty}}',
     noPenalty: 'Inglês {{languageScore}}, sem penalidade',
+    languageOnly: 'A nota mede só o seu inglês',
     acceptedTurns: '{{passedTurnCount}} de {{turnCount}} aceitas na primeira tentativa',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respostas seguras na primeira tentativa',
     correctAnswers_zero: 'Nenhuma resposta certa',
@@ -30,8 +31,12 @@ export const scorecard: Translation<typeof english> = {
     '{{count}} resposta ainda precisa da verificação de segurança on-line. Este resultado será atualizado ao sincronizar.',
   uncheckedNotice_other:
     '{{count}} respostas ainda precisam da verificação de segurança on-line. Este resultado será atualizado ao sincronizar.',
-  pendingNotice:
-    'Seu texto está salvo e a tarefa conta. Avisaremos em Hoje quando o feedback chegar.',
+  pending: {
+    saved: { title: 'Seu texto está salvo', message: 'A tarefa já conta.' },
+    checking: { title: 'Estamos revisando', message: 'Não precisa esperar aqui.' },
+    offline: { title: 'Aguardando conexão', message: 'Será enviado quando houver sinal.' },
+    result: { title: 'Nota final', message: 'Aparece aqui, com um aviso em Hoje.' },
+  },
   safetyError: {
     title: 'Erro de segurança',
     youSaid: 'Você disse:',
@@ -53,8 +58,9 @@ export const scorecard: Translation<typeof english> = {
     radioProcedure_other: 'Você disse seu indicativo e “over” nas {{count}} chamadas.',
     repeatRequested: 'Você pediu para repetir em vez de adivinhar.',
     overAndOut: 'Diga só “over”: ele pede resposta, e “out” encerra a chamada.',
-    safeFirstAttempt: 'Palavras certas: {{practice}}',
+    safeFirstAttempt: 'Certo de primeira: {{practice}}',
     correctedOnRetry: 'Corrigido em nova tentativa: {{practice}}',
+    modelPhrase: 'Frase modelo',
     removedRule: 'uma regra de segurança',
     keyTermsUsed: 'Você usou os termos-chave: {{terms}}.',
     keyTermsMissed: 'Use as palavras que a equipe espera:',
