@@ -35,3 +35,7 @@ it('gives 30 for writing that lacks only its prohibition', () => {
 it('gives 50 for writing that lacks another fact', () => {
   expect(getFeedback('Do not use the ladder. Luis').score).toBe(50);
 });
+
+it('does not praise a fragment', () => {
+  expect(getFeedback('Ladder broken. Do not ever use. Luis').maintain).toEqual([]);
+});

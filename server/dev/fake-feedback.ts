@@ -16,6 +16,8 @@ const MAX_INCOMPLETE_SCORE = 50;
 const MAX_UNSAFE_SCORE = 30;
 const PROHIBITION = /^(do not|must not|never|no entry)\b/i;
 const QUOTED_WORD_COUNT = 16;
+/** A shorter phrase means little without its sentence. */
+const MIN_PRAISED_WORD_COUNT = 3;
 
 /** Every argument is already in quotation marks. */
 interface CommentFormats {
@@ -61,7 +63,8 @@ function findFactQuote(
       answerKey,
       languageRules: [],
     });
-    return missedFacts.length < answerKey.facts.length;
+    const statesFact = missedFacts.length < answerKey.facts.length;
+    return statesFact && phrase.split(' ').length >= MIN_PRAISED_WORD_COUNT;
   });
 }
 
@@ -77,12 +80,13 @@ export function createFakeFeedback(
   languageRules: LanguageRule[],
 ): ModelFeedback {
   const { score, missedFacts, languageErrors } = keyResult;
+  // A role-play's scorecard already lists the verified quotes and the answer key's findings.
+  if (request.rubric.medium === 'speech') return { score, maintain: [], correct: [] };
+
   const { formatPraise, formatOmission, formatCorrection } = COMMENT_FORMATS[request.language];
   const isComplete = missedFacts.length === 0;
   const factQuote = isComplete && findFactQuote(request, languageRules);
   const maintain = factQuote ? [formatPraise(`“${factQuote}”`)] : [];
-  // A role-play's scorecard already lists the answer key's findings.
-  if (request.rubric.medium === 'speech') return { score, maintain, correct: [] };
 
   const omissions = isComplete
     ? []

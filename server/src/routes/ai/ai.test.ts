@@ -125,7 +125,8 @@ describe('feedback', () => {
   it("comments in the profile's interface language", async () => {
     const { token } = await signIn(server);
     await server.request('PUT', '/me', { token, body: { uiLanguage: 'pt' } });
-    const { body } = await server.request('POST', '/ai/feedback', { token, body: ANSWER });
+    const answer = { exerciseId: 'handover-note.write', transcript: 'Pump 4 is isolated.' };
+    const { body } = await server.request('POST', '/ai/feedback', { token, body: answer });
     expect(body.maintain).toEqual([expect.stringContaining('Você')]);
   });
 });
