@@ -41,3 +41,12 @@ it.each(['unsafe_action', 'unsafe_wording'])(
     expect(key).toBe('unsafe_answer');
   },
 );
+
+it.each([
+  { ruleCode: 'false_statement', expectedKey: 'incorrect' },
+  { ruleCode: 'unrequested_action', expectedKey: 'unrequested' },
+  { ruleCode: 'conflicting_instruction', expectedKey: 'unsafe_action' },
+])('reports words that $ruleCode forbids as $expectedKey', ({ ruleCode, expectedKey }) => {
+  const violation = { ...OMISSION, reason: 'unsafe_action', span: { start: 6, end: 10 } };
+  expect(getViolationMessage(violation, { ...ANSWER, ruleCode }).key).toBe(expectedKey);
+});

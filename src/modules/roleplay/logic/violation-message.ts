@@ -7,6 +7,14 @@ const MAX_UNBROKEN_VALUE_LENGTH = 14;
 /** Only the node defines what these rules require, so their titles cannot name it. */
 const GENERIC_RULE_CODES = ['confirm_done', 'state_action', 'state_fact', 'state_hazard'];
 
+/** These rules forbid a wrong statement, not an act. */
+const FACT_RULE_CODES = ['false_headcount', 'false_statement', 'state_equipment'];
+
+function selectForbiddenKey(ruleCode: string) {
+  if (FACT_RULE_CODES.includes(ruleCode)) return 'incorrect';
+  return ruleCode === 'unrequested_action' ? 'unrequested' : 'unsafe_action';
+}
+
 function selectMissingKey(expectedValue: string | null, ruleCode: string) {
   if (GENERIC_RULE_CODES.includes(ruleCode)) return 'missing_from_task';
   return expectedValue === null ? 'missing' : 'missing_value';
@@ -16,6 +24,7 @@ function selectMessageKey({ reason, span, expectedValue }: SafetyViolation, rule
   const missingKey = selectMissingKey(expectedValue, ruleCode);
   const isUnsafe = reason === 'unsafe_action' || reason === 'unsafe_wording';
   if (!span) return isUnsafe ? 'unsafe_answer' : missingKey;
+  if (reason === 'unsafe_action') return selectForbiddenKey(ruleCode);
   const isMissing = reason === 'missing' || (reason === 'value_mismatch' && expectedValue === null);
   return isMissing ? missingKey : reason;
 }

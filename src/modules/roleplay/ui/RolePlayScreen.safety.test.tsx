@@ -33,7 +33,9 @@ describe('safety banner', () => {
     await sendAnswers('I think it is isolated');
 
     expect(screen.getByText('I think')).toHaveStyle({ textDecorationLine: 'underline' });
-    expect(screen.getByText(/“I think” is a guess.* Why isolation matters/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/“I think” leaves this in doubt.* Why isolation matters/),
+    ).toBeOnTheScreen();
   });
 
   it('names the wrong value and the expected one', async () => {
