@@ -18,6 +18,7 @@ it.each([
   ['road closed, 200, no, 20 metres', 'road closed 20 metres'],
   ['we are wiping, sorry, washing them', 'we are washing them'],
   ['go to four no to seven today', 'go to 7 today'],
+  ['This is Plant 7. No one. Stop it', 'this is plant 7 no 1 stop it'],
   ['okay go no wait stay out', 'stay out'],
   ['Yes, go, no, wait. No firing', 'no firing'],
   ['guard two area is clear correction not clear', 'guard 2 area not clear'],

@@ -125,9 +125,16 @@ function findReplacedNoun(
   return candidates.find((words) => words.length > 0) ?? [];
 }
 
+/** "Plant 7. No one" has the pronoun, and does not correct 7 to 1. */
+function isNegativePronoun([no, ...rest]: readonly Word[], [one]: readonly Word[]): boolean {
+  return (
+    no?.text === 'no' && rest.length === 0 && one?.text === '1' && !one.pause && no.pause !== null
+  );
+}
+
 /** The suffix of `said` that `marker` and the `restated` words withdraw. */
 function findRetracted(said: Word[], marker: readonly Word[], restated: readonly Word[]): Word[] {
-  if (marker.length === 0) return [];
+  if (marker.length === 0 || isNegativePronoun(marker, restated)) return [];
   const noun = findReplacedNoun(said, marker, restated);
   if (noun.length > 0) return noun;
   const canRestart = permitsRestart(marker);
