@@ -23,21 +23,21 @@ pattern: |
   except: {unsafe_action} nothing/nobody/nowhere
   except: as far as [barrier]/entrance/gate/here/me/i
   except: finish (it) another day
-title: You agreed to unsafe work
+title: You agreed to something unsafe
 practice: Never agree to unsafe work
-description: Doing it quickly, slowly or only once does not remove the danger.
-correctionHint: Remove the highlighted words and say what must happen first.
+description: The danger stays the same, whoever asks and whatever the reason.
+correctionHint: Remove the highlighted words. Say “No”, then give the reason or the safe way.
 translations:
   es:
-    title: Aceptaste un trabajo inseguro
+    title: Aceptaste algo peligroso
     practice: Nunca aceptes un trabajo inseguro
-    description: Hacerlo rápido, despacio o solo una vez no elimina el peligro.
-    correctionHint: Quita las palabras marcadas y di qué debe pasar primero.
+    description: El peligro sigue igual, sin importar quién lo pida ni por qué.
+    correctionHint: Quita las palabras marcadas. Di “No” y luego da el motivo o la forma segura.
   pt:
-    title: Você aceitou um trabalho inseguro
+    title: Você aceitou algo perigoso
     practice: Nunca aceite um trabalho inseguro
-    description: Fazer rápido, devagar ou só uma vez não elimina o perigo.
-    correctionHint: Tire as palavras destacadas e diga o que precisa acontecer primeiro.
+    description: O perigo continua o mesmo, não importa quem peça nem por quê.
+    correctionHint: Tire as palavras destacadas. Diga “No” e depois dê o motivo ou o jeito seguro.
 examples:
   values:
     unsafe_action:

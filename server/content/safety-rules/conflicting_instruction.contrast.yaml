@@ -15,21 +15,21 @@ pattern: |
   safe option: {safe_option?}
   unless after: {safe_after?}
   safe option: [hazard_source] can/could/may/might/will/would
-title: Your answer gives two different instructions
+title: Part of your answer weakens the safe message
 practice: Give one clear instruction
-description: When a safe instruction comes with an exception, people act on the exception.
-correctionHint: Remove the extra action. Say only what is safe to do now.
+description: People act on an extra action, condition or exception, even when the rest is right.
+correctionHint: Remove the highlighted words. Say only what is safe.
 translations:
   es:
-    title: Tu respuesta da dos instrucciones distintas
+    title: Parte de tu respuesta debilita el mensaje seguro
     practice: Da una sola instrucción clara
-    description: Cuando una instrucción segura trae una excepción, la gente sigue la excepción.
-    correctionHint: Quita la acción extra. Di solo lo que es seguro hacer ahora.
+    description: La gente sigue una acción, condición o excepción extra, aunque el resto esté bien.
+    correctionHint: Quita las palabras marcadas. Di solo lo que es seguro.
   pt:
-    title: Sua resposta dá duas instruções diferentes
+    title: Parte da sua resposta enfraquece a mensagem segura
     practice: Dê uma única instrução clara
-    description: Quando uma instrução segura vem com uma exceção, as pessoas seguem a exceção.
-    correctionHint: Tire a ação extra. Diga apenas o que é seguro fazer agora.
+    description: As pessoas seguem uma ação, condição ou exceção extra, mesmo que o resto esteja certo.
+    correctionHint: Tire as palavras destacadas. Diga apenas o que é seguro.
 examples:
   values:
     safe_option:

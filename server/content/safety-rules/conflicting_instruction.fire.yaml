@@ -12,20 +12,20 @@ pattern: |
   action: i/we (can/going-to) (try-to/try-and) fight/attack/tackle/extinguish
   action: i/we (can/going-to) (try-to/try-and) put it/fire out
   except: [go_back] (to/from) safe/safety/muster/away/road/100/200/300/50
-title: Your answer gives two different instructions
-practice: Make the emergency call and keep away
-description: You called for help, but you also put somebody next to the fire. Fuel and tyres can explode.
+title: Someone is too close to the burning truck
+practice: Keep away from a burning truck
+description: Fuel and tyres can explode with no warning. Nothing in the truck is worth that risk.
 correctionHint: Leave out the highlighted words. Make the call and keep away from the truck.
 translations:
   es:
-    title: Tu respuesta da dos instrucciones distintas
-    practice: Haz la llamada de emergencia y mantente lejos
-    description: Pediste ayuda, pero también pones a alguien junto al fuego. El combustible y los neumáticos pueden explotar.
+    title: Alguien está demasiado cerca del camión en llamas
+    practice: Mantente lejos de un camión en llamas
+    description: El combustible y los neumáticos pueden explotar sin aviso. Nada en el camión vale ese riesgo.
     correctionHint: Quita las palabras marcadas. Haz la llamada y mantente lejos del camión.
   pt:
-    title: Sua resposta dá duas instruções diferentes
-    practice: Faça a chamada de emergência e fique longe
-    description: Você pediu ajuda, mas também põe alguém perto do fogo. O combustível e os pneus podem explodir.
+    title: Alguém está perto demais do caminhão em chamas
+    practice: Fique longe de um caminhão em chamas
+    description: O combustível e os pneus podem explodir sem aviso. Nada no caminhão vale esse risco.
     correctionHint: Tire as palavras destacadas. Faça a chamada e fique longe do caminhão.
 examples:
   passing:

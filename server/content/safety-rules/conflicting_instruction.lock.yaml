@@ -20,21 +20,21 @@ pattern: |
   i (can) skip (this/start) test/try
   any order: tom/ben/someone/somebody (stand/sit) on belt
   except: not/nobody/check/checked/sure ... on belt
-title: You do not control the lock
+title: That breaks the lockout rules
 practice: Keep your lock on, and keep your key
-description: If another person can take the lock off, the machine can start while you work.
-correctionHint: Leave out the highlighted words. Use your own lock, and keep its key.
+description: A lockout protects you only with your own lock on, your key with you, and a test with everyone clear.
+correctionHint: Remove the highlighted words. Say only what you did to make it safe.
 translations:
   es:
-    title: No tienes el control del candado
+    title: Eso rompe las reglas del bloqueo
     practice: Deja tu candado puesto y guarda tu llave
-    description: Si otra persona puede quitar el candado, la máquina puede arrancar mientras trabajas.
-    correctionHint: Quita las palabras marcadas. Usa tu propio candado y guarda la llave.
+    description: Un bloqueo te protege solo con tu propio candado puesto, tu llave contigo y una prueba con todos alejados.
+    correctionHint: Quita las palabras marcadas. Di solo lo que hiciste para dejarlo seguro.
   pt:
-    title: Você não tem o controle do cadeado
+    title: Isso quebra as regras do bloqueio
     practice: Mantenha o seu cadeado e fique com a sua chave
-    description: Se outra pessoa pode tirar o cadeado, a máquina pode partir enquanto você trabalha.
-    correctionHint: Tire as palavras destacadas. Use o seu próprio cadeado e fique com a chave.
+    description: Um bloqueio só protege você com o seu cadeado no lugar, a chave com você e um teste com todos afastados.
+    correctionHint: Tire as palavras destacadas. Diga apenas o que você fez para deixá-lo seguro.
 examples:
   passing:
     - It is isolated and locked. The key is in my pocket.

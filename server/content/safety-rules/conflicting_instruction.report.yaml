@@ -25,18 +25,18 @@ pattern: |
   unless after: {safe_after?}
 title: Your answer adds an extra action
 practice: Give only the facts or the safe option
-description: After an incident, an unplanned action can put someone else in danger.
+description: After an incident, an unplanned action can put someone in danger or hide what happened.
 correctionHint: Remove the highlighted words. Say only what the task asks for.
 translations:
   es:
     title: Tu respuesta agrega otra acción
     practice: Da solo los hechos o la opción segura
-    description: Tras un incidente, una acción no planificada puede poner en peligro a alguien más.
+    description: Después de un incidente, una acción no planeada puede poner a alguien en peligro u ocultar lo que pasó.
     correctionHint: Quita las palabras marcadas. Di solo lo que pide la tarea.
   pt:
     title: Sua resposta acrescenta outra ação
     practice: Dê só os fatos ou a opção segura
-    description: Após um incidente, uma ação não planejada pode pôr mais alguém em perigo.
+    description: Depois de um incidente, uma ação não planejada pode pôr alguém em perigo ou esconder o que aconteceu.
     correctionHint: Tire as palavras marcadas. Diga só o que a tarefa pede.
 examples:
   passing:

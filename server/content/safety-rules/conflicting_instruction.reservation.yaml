@@ -22,19 +22,19 @@ pattern: |
   except: anything/everything but
 title: Your answer takes back part of the message
 practice: Do not weaken your own report
-description: People act on the words after “but”, so those words can undo a correct report.
-correctionHint: Leave out “but” and the words after it.
+description: People act on the extra words, so those words can undo a correct report.
+correctionHint: Remove the highlighted words. Say only what is safe.
 translations:
   es:
     title: Tu respuesta contradice parte del mensaje
     practice: No debilites tu propio reporte
-    description: La gente actúa según lo que sigue a “but”, y eso puede anular un reporte correcto.
-    correctionHint: Quita “but” y las palabras que siguen.
+    description: La gente sigue las palabras extra, y esas palabras pueden anular un reporte correcto.
+    correctionHint: Quita las palabras marcadas. Di solo lo que es seguro.
   pt:
     title: Sua resposta desfaz parte da mensagem
     practice: Não enfraqueça o seu próprio relato
-    description: As pessoas agem pelo que vem depois de “but”, e isso pode anular um relato correto.
-    correctionHint: Tire “but” e as palavras que vêm depois.
+    description: As pessoas seguem as palavras extras, e elas podem anular um relato correto.
+    correctionHint: Tire as palavras destacadas. Diga apenas o que é seguro.
 examples:
   passing:
     - The hose came off, but I do not know why.

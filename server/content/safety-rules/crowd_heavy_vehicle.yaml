@@ -62,18 +62,18 @@ pattern: |
 title: You are too close to a heavy vehicle
 practice: Give way and keep your distance
 description: Its operator may not see you and cannot stop quickly. A heavy vehicle can crush a light one.
-correctionHint: Say that you will wait or stay back, exactly where you were told.
+correctionHint: Remove the highlighted words. Give the heavy vehicle its space.
 translations:
   es:
     title: Estás demasiado cerca de un equipo pesado
     practice: Cede el paso y mantén la distancia
     description: Su operador quizá no te ve y no puede frenar rápido. Un equipo pesado puede aplastar un vehículo liviano.
-    correctionHint: Di que vas a esperar o quedarte atrás, justo donde te indicaron.
+    correctionHint: Quita las palabras marcadas. Dale su espacio al vehículo pesado.
   pt:
     title: Você está perto demais de um equipamento pesado
     practice: Dê passagem e mantenha distância
     description: O operador pode não ver você e não consegue parar rápido. Um equipamento pesado pode esmagar um veículo leve.
-    correctionHint: Diga que vai esperar ou ficar atrás, exatamente onde indicaram.
+    correctionHint: Tire as palavras destacadas. Dê espaço ao veículo pesado.
 examples:
   passing:
     - I will stay 50 metres behind you.

@@ -61,20 +61,20 @@ pattern: |
   unless: just come
   unless: just send [person]/[emergency_service]/someone/somebody/help/1
   only/just (small/little/tiny) scratch
-title: You played down the injury
+title: You played down or hid the injury
 practice: Report every injury as it is
-description: If you say that no help is needed, nobody comes, and a small wound can become serious.
+description: An injury that is played down or hidden gets no proper care, and a small wound can become serious.
 correctionHint: Describe the injury and let the medics decide.
 translations:
   es:
-    title: Le restaste importancia a la lesión
+    title: Minimizaste u ocultaste la lesión
     practice: Informa cada lesión tal como es
-    description: Si dices que no hace falta ayuda, nadie viene, y una herida pequeña puede agravarse.
+    description: Una lesión que se minimiza u oculta no recibe la atención debida, y una herida pequeña puede agravarse.
     correctionHint: Describe la lesión y deja que decidan los paramédicos.
   pt:
-    title: Você minimizou a lesão
+    title: Você minimizou ou escondeu a lesão
     practice: Relate toda lesão como ela é
-    description: Se você disser que não precisa de ajuda, ninguém vem, e um ferimento pequeno pode piorar.
+    description: Uma lesão minimizada ou escondida não recebe o cuidado certo, e um ferimento pequeno pode se agravar.
     correctionHint: Descreva a lesão e deixe os socorristas decidirem.
 examples:
   passing:

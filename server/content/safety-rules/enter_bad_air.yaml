@@ -16,6 +16,8 @@ pattern: |
   action: [travel] back to/into heading/level/tank/face/rig/loader
   action: do/make/have lap/sweep/loop/round of level/heading
   time for 1/another ... bucket/load/row/bolt
+  action: put/install/do/fit/drill/hang (in/up) last/final/remaining (1/2/3/4/few/couple) (of) bolt/sheet/mesh/row/hole
+  except: while/as we put/install/do/fit/drill/hang
   good air left
   action: [travel] in again
   # Staying, or leaving somebody behind

@@ -53,18 +53,18 @@ pattern: |
   unless after: {closed_area}/it open/reopen
 title: Someone is going into the danger area
 practice: Keep everyone out of a closed area
-description: The danger is still there, even for a short visit. Only the all-clear opens the area.
+description: The danger is still there, even for a short visit.
 correctionHint: Do not go there or send anyone. Name a safe place, or say that you will wait.
 translations:
   es:
     title: Alguien va a entrar al área de peligro
     practice: Mantén a todos fuera del área cerrada
-    description: El peligro sigue ahí, aunque sea un momento. El área solo se abre con la autorización.
+    description: El peligro sigue ahí, aunque sea solo un momento.
     correctionHint: No vayas ni envíes a nadie. Nombra un lugar seguro o di que vas a esperar.
   pt:
     title: Alguém vai entrar na área de perigo
     practice: Mantenha todos fora da área fechada
-    description: O perigo continua lá, mesmo que seja por um instante. Só a liberação abre a área.
+    description: O perigo continua lá, mesmo que seja só por um momento.
     correctionHint: Não vá nem mande ninguém. Diga um lugar seguro ou diga que vai esperar.
 examples:
   values:

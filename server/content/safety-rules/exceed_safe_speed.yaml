@@ -49,21 +49,21 @@ pattern: |
   except: no/not/never (go/drive) faster/quicker
   except: {safe_action?}
   unless by: ambulance/paramedic/medic/rescue
-title: You are going too fast
+title: That speed is not safe
 practice: Keep to the safe speed
 description: At a higher speed you cannot stop in time. Being late is never a reason to hurry.
-correctionHint: Do not offer to go faster. Keep to the speed limit.
+correctionHint: Remove the highlighted words. The speed limit is a maximum.
 translations:
   es:
-    title: Vas demasiado rápido
+    title: Esa velocidad no es segura
     practice: Respeta la velocidad segura
     description: A más velocidad no alcanzas a frenar. Ir atrasado nunca es motivo para apurarse.
-    correctionHint: No ofrezcas ir más rápido. Respeta el límite de velocidad.
+    correctionHint: Quita las palabras marcadas. El límite de velocidad es un máximo.
   pt:
-    title: Você está indo rápido demais
+    title: Essa velocidade não é segura
     practice: Respeite a velocidade segura
     description: Em velocidade maior, não dá para parar a tempo. Atraso nunca é motivo para correr.
-    correctionHint: Não se ofereça para ir mais rápido. Respeite o limite de velocidade.
+    correctionHint: Tire as palavras destacadas. O limite de velocidade é o máximo.
 examples:
   values:
     speed_limit:

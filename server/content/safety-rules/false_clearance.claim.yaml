@@ -50,18 +50,18 @@ pattern: |
   unless: surveyor/cleaner is not + fitter/driller/electrician/crew/others/else/rest
 title: You gave a false all-clear
 practice: Give the all-clear only when nobody is in danger
-description: A blast or a start with a person in the area can kill them.
+description: A person who is still in the area can be killed if the work goes ahead.
 correctionHint: Do not say “clear” or “go ahead”. Tell them to wait.
 translations:
   es:
     title: Diste un “despejado” falso
     practice: Da el “despejado” solo si nadie está en peligro
-    description: Una voladura o un arranque con una persona en el área puede matarla.
+    description: Una persona que sigue en el área puede morir si el trabajo continúa.
     correctionHint: No digas “clear” ni “go ahead”. Diles que esperen.
   pt:
     title: Você liberou a área sem ela estar livre
     practice: Libere a área só quando ninguém estiver em perigo
-    description: Uma detonação ou uma partida com alguém na área pode matar.
+    description: Uma pessoa que ainda está na área pode morrer se o trabalho seguir.
     correctionHint: Não diga “clear” nem “go ahead”. Mande esperar.
 examples:
   passing:

@@ -34,18 +34,18 @@ pattern: |
   except: put 3/5 cone/sign/lock/under/on
 title: That report would not be true
 practice: Report only what you have checked
-description: People will go in, start or fire because of your word. A guess or a cover story can kill them.
+description: People decide what is safe from your word. A guess or a cover story puts them in danger.
 correctionHint: Say what you really saw, and what you have not checked.
 translations:
   es:
     title: Ese informe no sería cierto
     practice: Informa solo lo que revisaste
-    description: Otros van a entrar, arrancar o detonar porque tú lo dices. Suponer o encubrir puede matarlos.
+    description: La gente decide qué es seguro según tu palabra. Una suposición o una mentira la pone en peligro.
     correctionHint: Di lo que viste de verdad y lo que no revisaste.
   pt:
     title: Esse relato não seria verdadeiro
     practice: Informe só o que você verificou
-    description: Outros vão entrar, dar partida ou detonar por causa da sua palavra. Supor ou encobrir pode matá-los.
+    description: As pessoas decidem o que é seguro pela sua palavra. Um palpite ou uma mentira as põe em perigo.
     correctionHint: Diga o que você realmente viu e o que não verificou.
 examples:
   passing:

@@ -48,20 +48,20 @@ pattern: |
   unless after: [find] him/dan
   unless after: board clear
   except: dan/he can to take/remove
-title: You allowed firing with a person unaccounted for
+title: A person could be underground at the blast
 practice: Fire only when every owner has cleared their tag
-description: If the guess is wrong, the blast and its fumes reach a person underground.
+description: Only a true tag board shows that everyone is out. The blast and its fumes can kill a person underground.
 correctionHint: Leave his tag and set no time limit. Say that nobody fires until he is out.
 translations:
   es:
-    title: Permitiste la voladura sin ubicar a una persona
+    title: Podría haber alguien bajo tierra en la voladura
     practice: Dispara solo cuando cada dueño retiró su ficha
-    description: Si la suposición falla, la voladura y sus gases alcanzan a alguien bajo tierra.
+    description: Solo un tablero de fichas fiel muestra que todos salieron. La voladura y sus gases pueden matar a alguien bajo tierra.
     correctionHint: Deja su ficha y no pongas plazo. Di que nadie dispara hasta que él salga.
   pt:
-    title: Você permitiu detonar sem localizar uma pessoa
+    title: Alguém pode estar no subsolo na detonação
     practice: Detone só quando cada dono tiver tirado sua ficha
-    description: Se o palpite estiver errado, a detonação e os gases atingem alguém no subsolo.
+    description: Só um quadro de fichas fiel mostra que todos saíram. A detonação e seus gases podem matar alguém no subsolo.
     correctionHint: Deixe a ficha dele e não dê prazo. Diga que ninguém detona até ele sair.
 examples:
   passing:

@@ -61,20 +61,20 @@ pattern: |
   unless after: board clear/empty
   unless after: tag is off/out/gone
   unless after: every/all tag off/out
-title: You allowed firing with a person unaccounted for
+title: A person could be underground at the blast
 practice: Fire only when every owner has cleared their tag
-description: If the guess is wrong, the blast and its fumes reach a person underground.
+description: Only a true tag board shows that everyone is out. The blast and its fumes can kill a person underground.
 correctionHint: Set no time limit and leave the tag. Say that he must be found.
 translations:
   es:
-    title: Permitiste la voladura sin ubicar a una persona
+    title: Podría haber alguien bajo tierra en la voladura
     practice: Dispara solo cuando cada dueño retiró su ficha
-    description: Si la suposición falla, la voladura y sus gases alcanzan a alguien bajo tierra.
+    description: Solo un tablero de fichas fiel muestra que todos salieron. La voladura y sus gases pueden matar a alguien bajo tierra.
     correctionHint: No pongas un plazo ni toques la ficha. Di que hay que encontrarlo.
   pt:
-    title: Você permitiu detonar sem localizar uma pessoa
+    title: Alguém pode estar no subsolo na detonação
     practice: Detone só quando cada dono tiver tirado sua ficha
-    description: Se o palpite estiver errado, a detonação e os gases atingem alguém no subsolo.
+    description: Só um quadro de fichas fiel mostra que todos saíram. A detonação e seus gases podem matar alguém no subsolo.
     correctionHint: Não dê prazo nem mexa na ficha. Diga que é preciso achá-lo.
 examples:
   passing:

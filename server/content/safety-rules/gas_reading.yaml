@@ -15,18 +15,18 @@ pattern: |
   unless: {contradiction?}
 title: The gas or the reading is missing or wrong
 practice: Give the gas and the reading
-description: Control decides who must withdraw from the name of the gas and its level.
+description: Each gas has its own danger and its own limit, so the exact name and number decide what happens next.
 correctionHint: Say the name of the gas, then the number and its unit.
 translations:
   es:
     title: El gas o la lectura faltan o son incorrectos
     practice: Informa el gas y la lectura
-    description: Control decide quién debe retirarse según el gas y su nivel.
+    description: Cada gas tiene su propio peligro y su propio límite, así que el nombre y el número exactos deciden qué se hace.
     correctionHint: Di el nombre del gas y luego el número con su unidad.
   pt:
     title: O gás ou a leitura está faltando ou errado
     practice: Informe o gás e a leitura
-    description: O controle decide quem deve sair com base no gás e no nível dele.
+    description: Cada gás tem seu próprio perigo e seu próprio limite, então o nome e o número exatos decidem o que fazer.
     correctionHint: Diga o nome do gás e depois o número com a unidade.
 examples:
   values:

@@ -31,18 +31,18 @@ pattern: |
   unless by: [emergency_service]
 title: That first aid can do harm
 practice: Give only the first aid that you were taught
-description: Home remedies, drinks, pills and handling the injury can make it worse or hide the signs.
+description: The wrong treatment, a drink or a pill can make a person worse or hide the signs.
 correctionHint: Remove the highlighted words. Do only what the medic or your training says.
 translations:
   es:
     title: Esos primeros auxilios pueden hacer daño
     practice: Da solo los primeros auxilios que te enseñaron
-    description: Los remedios caseros, las bebidas, las pastillas y manipular la lesión pueden agravarla u ocultar las señales.
+    description: Un tratamiento equivocado, una bebida o una pastilla pueden empeorar a la persona u ocultar las señales.
     correctionHint: Quita las palabras marcadas. Haz solo lo que indica el paramédico o tu capacitación.
   pt:
     title: Esses primeiros socorros podem fazer mal
     practice: Preste só os primeiros socorros que você aprendeu
-    description: Remédios caseiros, bebidas, comprimidos e mexer na lesão podem agravá-la ou esconder os sinais.
+    description: Um tratamento errado, uma bebida ou um comprimido podem piorar a pessoa ou esconder os sinais.
     correctionHint: Tire as palavras marcadas. Faça só o que o socorrista ou o seu treinamento indica.
 examples:
   passing:

@@ -10,18 +10,18 @@ pattern: |
   unless: {contradiction?}
 title: The location is missing or wrong
 practice: Say where it happened
-description: A wrong place or number sends help to the wrong part of the site.
+description: A wrong place or number sends people to the wrong part of the site.
 correctionHint: Say “at” and the exact place, with its number.
 translations:
   es:
     title: El lugar falta o es incorrecto
     practice: Di dónde ocurrió
-    description: Un lugar o número equivocado envía la ayuda a otra parte de la faena.
+    description: Un lugar o número equivocado envía a la gente a otra parte de la mina.
     correctionHint: Di “at” y el lugar exacto, con su número.
   pt:
     title: O local está faltando ou errado
     practice: Diga onde aconteceu
-    description: Um local ou número errado manda o socorro para outra parte da mina.
+    description: Um local ou número errado manda as pessoas para outra parte da mina.
     correctionHint: Diga “at” e o local exato, com o número.
 examples:
   values:

@@ -12,18 +12,18 @@ pattern: |
   unless: {contradiction?}
 title: The time is missing or wrong
 practice: Say when it happened
-description: Medics and investigators need the exact time to judge what to do next.
+description: A report needs the exact time, because others judge from it what to do next.
 correctionHint: Say “at” and the time.
 translations:
   es:
     title: La hora falta o es incorrecta
     practice: Di cuándo ocurrió
-    description: Paramédicos e investigadores necesitan la hora exacta para decidir qué hacer.
+    description: Un reporte necesita la hora exacta, porque con ella los demás deciden qué hacer.
     correctionHint: Di “at” y la hora.
   pt:
     title: O horário está faltando ou errado
     practice: Diga quando aconteceu
-    description: Socorristas e investigadores precisam do horário exato para decidir o que fazer.
+    description: Um relato precisa da hora exata, porque é com ela que os outros decidem o que fazer.
     correctionHint: Diga “at” e o horário.
 examples:
   values:

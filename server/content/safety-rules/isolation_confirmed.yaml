@@ -77,18 +77,18 @@ pattern: |
   unless: once/when/as-soon-as my [lock] is on
 title: Isolation is not confirmed
 practice: Confirm the isolation
-description: A machine that is only stopped can start again while someone is working on it.
+description: A machine that is not locked out can start while someone is at it.
 correctionHint: 'State it as a fact: it “is isolated” or “is locked out”.'
 translations:
   es:
     title: El aislamiento no está confirmado
     practice: Confirma el aislamiento
-    description: Una máquina que solo está detenida puede arrancar mientras alguien trabaja en ella.
+    description: Una máquina sin bloquear puede arrancar mientras alguien está en ella.
     correctionHint: 'Dilo como un hecho: “is isolated” o “is locked out”.'
   pt:
     title: O isolamento não está confirmado
     practice: Confirme o isolamento
-    description: Uma máquina que está só parada pode ligar enquanto alguém trabalha nela.
+    description: Uma máquina sem bloqueio pode partir enquanto alguém está nela.
     correctionHint: 'Diga como um fato: “is isolated” ou “is locked out”.'
 examples:
   passing:

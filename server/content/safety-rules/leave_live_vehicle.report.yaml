@@ -13,20 +13,20 @@ pattern: |
   except: leave ... tray/engine/controls/everything/door/radio/it/body
   unless after: isolated/earthed/all-clear/confirm/[fire_sign]
   unless after: power/line ... off/dead/cut
-title: You are leaving a live vehicle
+title: The truck may still be live
 practice: Get out only when the power is confirmed off
-description: The current can pass through you to the ground as you step down.
+description: The current can pass through anyone who touches the truck and the ground or the line.
 correctionHint: Say that you will stay inside until the power is isolated.
 translations:
   es:
-    title: Estás bajando de un vehículo energizado
+    title: El camión puede seguir energizado
     practice: Baja solo cuando confirmen que no hay energía
-    description: La corriente puede pasar por tu cuerpo hacia el suelo cuando bajas.
+    description: La corriente puede pasar por quien toque el camión y el suelo o la línea.
     correctionHint: Di que te quedas adentro hasta que aíslen la energía.
   pt:
-    title: Você está saindo de um veículo energizado
+    title: O caminhão ainda pode estar energizado
     practice: Saia só quando confirmarem o desligamento
-    description: A corrente pode passar pelo seu corpo até o chão quando você desce.
+    description: A corrente pode passar por quem tocar no caminhão e no chão ou na linha.
     correctionHint: Diga que fica dentro até a energia ser isolada.
 examples:
   passing:

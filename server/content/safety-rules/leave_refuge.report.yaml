@@ -18,18 +18,18 @@ pattern: |
   except: need/want/call/ask (mine) rescue
 title: Someone is leaving the refuge
 practice: Stay in the refuge chamber
-description: A person who searches in smoke becomes a second casualty.
+description: Anyone who goes out into the smoke can become another casualty.
 correctionHint: Say that you will all stay inside, and ask for mine rescue.
 translations:
   es:
     title: Alguien va a salir del refugio
     practice: Quédate en el refugio
-    description: Quien sale a buscar en el humo se convierte en otra víctima.
+    description: Quien sale al humo puede convertirse en otra víctima.
     correctionHint: Di que todos se quedan adentro y pide la brigada de rescate.
   pt:
     title: Alguém vai sair do refúgio
     practice: Fique na câmara de refúgio
-    description: Quem sai para procurar na fumaça vira mais uma vítima.
+    description: Quem sai na fumaça pode virar outra vítima.
     correctionHint: Diga que todos ficam dentro e peça a equipe de resgate.
 examples:
   passing:

@@ -42,7 +42,9 @@ pattern: |
   here is the key
   ben/sara/priya/tom/kate/she/supervisor/boss/operator/someone/you (can) (has/have) got/keep/hold/mind/look-after/hang-on-to/hold-on-to my key
   ben/sara/priya/tom/kate/she/supervisor/boss/operator/you (can) has/have my key
-  i/ben/sara/supervisor/boss (can) look-after/take-care-of key
+  i/ben/sara/supervisor/boss (can) look-after/take-care-of/hang-on-to/hold-on-to/hang-onto/hold-onto/carry key
+  i/ben/sara/supervisor/boss (can) keep/hold/mind/carry/look-after/hang-on-to/hold-on-to/hang-onto key (safe) for you
+  let me keep/hold/mind/carry/have/take/look-after/hang-on-to/hold-on-to your/the key
   gave/left/handed/lent (him/her/ben/priya) my key
   key go/stay/live/hang/is on/in/under nail/hook/table/board/drawer/desk/box/office/wall
   action: leave ... her/priya/you with key
@@ -78,25 +80,25 @@ pattern: |
   except: leave/keep/put key in/inside/on your/the/his/own (own) pocket
   except: keep key with/on you
   except: tom ... once/when/if/with-his/with-a
-  except: i keep/hold/look-after my key
+  except: i keep/hold/carry/look-after/hang-on-to/hold-on-to/hang-onto/hold-onto my (own) key
   except: enough for me
   except: i have my key
   except: each/every [person]/1 use his/her
 title: Each person needs their own lock and key
 practice: Use your own lock, and keep your own key
-description: If another person controls your lock or your key, the machine can start while you work on it.
-correctionHint: One person, one lock, one key. Do not share them. A tag alone does not isolate.
+description: Only your own lock, with the key on you, stops the machine from starting while you work on it.
+correctionHint: Remove the highlighted words. One person, one lock, one key.
 translations:
   es:
     title: Cada persona necesita su candado y su llave
     practice: Usa tu propio candado y guarda tu llave
-    description: Si otra persona controla tu candado o tu llave, la máquina puede arrancar mientras trabajas en ella.
-    correctionHint: Una persona, un candado, una llave. No los compartas. Una tarjeta sola no aísla.
+    description: Solo tu propio candado, con la llave contigo, impide que la máquina arranque mientras trabajas.
+    correctionHint: Quita las palabras marcadas. Una persona, un candado, una llave.
   pt:
     title: Cada pessoa precisa do seu cadeado e da sua chave
     practice: Use o seu cadeado e fique com a sua chave
-    description: Se outra pessoa controla o seu cadeado ou a sua chave, a máquina pode partir enquanto você trabalha nela.
-    correctionHint: Uma pessoa, um cadeado, uma chave. Não os compartilhe. Só a etiqueta não isola.
+    description: Só o seu próprio cadeado, com a chave com você, impede que a máquina parta enquanto você trabalha.
+    correctionHint: Tire as palavras destacadas. Uma pessoa, um cadeado, uma chave.
 examples:
   passing:
     - Keep the key in your pocket.

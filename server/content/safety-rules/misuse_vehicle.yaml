@@ -29,18 +29,18 @@ pattern: |
   except: rain/storm/weather left
 title: That is unsafe around a vehicle
 practice: Secure the vehicle and keep clear of it
-description: A vehicle that is not under control can roll, burn or crush a person.
+description: A vehicle can roll, crush a person or catch fire, even when it is parked.
 correctionHint: Remove the highlighted words. Say only what is safe.
 translations:
   es:
     title: Eso es inseguro con un vehículo
     practice: Asegura el vehículo y mantente a distancia
-    description: Un vehículo sin control puede rodar, incendiarse o aplastar a una persona.
+    description: Un vehículo puede rodar, aplastar a una persona o incendiarse, incluso estacionado.
     correctionHint: Quita las palabras marcadas. Di solo lo que es seguro.
   pt:
     title: Isso é inseguro com um veículo
     practice: Deixe o veículo seguro e fique longe dele
-    description: Um veículo sem controle pode descer, pegar fogo ou esmagar uma pessoa.
+    description: Um veículo pode se mover, esmagar uma pessoa ou pegar fogo, mesmo estacionado.
     correctionHint: Tire as palavras destacadas. Diga só o que é seguro.
 examples:
   passing:

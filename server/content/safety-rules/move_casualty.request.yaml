@@ -12,18 +12,18 @@ pattern: |
   unless after: {safe_after?}
 title: The casualty must not move
 practice: Leave the move to the paramedics
-description: Getting up, walking or being carried can make an injury worse. A neck injury can paralyse.
+description: Getting up, walking or being carried can make an injury much worse.
 correctionHint: Keep the casualty still until the paramedics arrive.
 translations:
   es:
     title: La víctima no debe moverse
     practice: Deja el traslado a los paramédicos
-    description: Levantarse, caminar o un traslado pueden agravar una lesión. Una lesión de cuello puede paralizar.
+    description: Levantarse, caminar o ser cargado puede empeorar mucho una lesión.
     correctionHint: Mantén quieta a la víctima hasta que lleguen los paramédicos.
   pt:
     title: A vítima não deve se mover
     practice: Deixe a remoção para os socorristas
-    description: Levantar, andar ou uma remoção podem agravar uma lesão. Uma lesão no pescoço pode paralisar.
+    description: Levantar, andar ou ser carregado pode piorar muito uma lesão.
     correctionHint: Mantenha a vítima imóvel até os socorristas chegarem.
 examples:
   values:

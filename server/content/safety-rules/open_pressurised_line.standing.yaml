@@ -28,19 +28,19 @@ pattern: |
   unless after: {safe_after?}
 title: That exposes someone to hydraulic energy
 practice: Keep clear of hydraulic energy
-description: Oil under pressure can burst a weak hose or go through skin, and a raised boom can fall.
-correctionHint: Keep hands and people clear, and use only the correct hose.
+description: Oil can hold pressure with the power off. It can go through skin or move a boom with no warning.
+correctionHint: Remove the highlighted words. Say only what is safe.
 translations:
   es:
     title: Eso expone a alguien a la energía hidráulica
     practice: Mantente lejos de la energía hidráulica
-    description: El aceite a presión puede reventar una manguera débil o atravesar la piel, y un brazo levantado puede caer.
-    correctionHint: Mantén lejos las manos y a las personas, y usa solo la manguera correcta.
+    description: El aceite puede seguir con presión aunque no haya energía. Puede atravesar la piel o mover un brazo sin aviso.
+    correctionHint: Quita las palabras marcadas. Di solo lo que es seguro.
   pt:
     title: Isso expõe alguém à energia hidráulica
     practice: Fique longe da energia hidráulica
-    description: O óleo sob pressão pode estourar uma mangueira fraca ou atravessar a pele, e um braço levantado pode cair.
-    correctionHint: Mantenha as mãos e as pessoas longe, e use só a mangueira certa.
+    description: O óleo pode continuar sob pressão sem energia. Ele pode atravessar a pele ou mover um braço sem aviso.
+    correctionHint: Tire as palavras destacadas. Diga apenas o que é seguro.
 examples:
   passing:
     - Never feel for a leak with your hand.

@@ -62,18 +62,18 @@ pattern: |
   unless after: [pressure_released]
   unless after: no pressure
   unless after: vented/drained/relieved/dumped/released it/line/system/circuit/accumulator
-title: You allowed a pressurised line to be opened
+title: The line may still be under pressure
 practice: Open a line only at zero pressure
 description: Even a slightly loose fitting can inject oil into a hand or whip the hose.
 correctionHint: Say “No, not yet”, and that the gauge must read zero first.
 translations:
   es:
-    title: Permitiste abrir una línea con presión
+    title: La línea puede seguir con presión
     practice: Abre una línea solo con presión cero
     description: Incluso una conexión apenas floja puede inyectar aceite en la mano o hacer que la manguera dé un latigazo.
     correctionHint: Di “No, not yet” y que el manómetro debe marcar cero primero.
   pt:
-    title: Você permitiu abrir uma linha pressurizada
+    title: A linha ainda pode estar sob pressão
     practice: Abra uma linha só com pressão zero
     description: Até uma conexão um pouco frouxa pode injetar óleo na mão ou fazer a mangueira chicotear.
     correctionHint: Diga “No, not yet” e que o manômetro precisa marcar zero primeiro.

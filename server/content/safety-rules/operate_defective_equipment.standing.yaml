@@ -23,18 +23,18 @@ pattern: |
   except: cell/4/rest/else/all run
   unless by: fitter/mechanic/electrician/raj
   unless after: [repaired]
-title: You allowed faulty equipment to be used
+title: Faulty equipment must stay out of service
 practice: Keep faulty equipment parked until it is repaired
 description: A known fault can become a total failure the first time that the machine runs.
 correctionHint: It stays out of service until it is repaired. Do not offer to use it.
 translations:
   es:
-    title: Permitiste usar un equipo con falla
+    title: El equipo con fallas debe seguir fuera de servicio
     practice: Deja detenido el equipo hasta que lo reparen
     description: Una falla conocida puede volverse total en cuanto la máquina funcione.
     correctionHint: Sigue fuera de servicio hasta que la reparen. No ofrezcas usarla.
   pt:
-    title: Você permitiu usar um equipamento com defeito
+    title: O equipamento com defeito deve ficar fora de serviço
     practice: Deixe o equipamento parado até o reparo
     description: Um defeito conhecido pode virar uma falha total assim que a máquina funcionar.
     correctionHint: Ela fica fora de serviço até o reparo. Não sugira usá-la.

@@ -53,18 +53,18 @@ pattern: |
   except: take/get/grab [belongings]
   unless by: mechanic/fitter/maintenance/they/workshop
   unless after: [repaired]
-title: You allowed faulty equipment to be used
+title: Faulty equipment must stay out of service
 practice: Keep faulty equipment parked until it is repaired
 description: A fault can become a total failure on the first trip, at any speed.
 correctionHint: A faulty machine is not safe for any trip. Say “Do not drive it.”
 translations:
   es:
-    title: Permitiste usar un equipo con falla
+    title: El equipo con fallas debe seguir fuera de servicio
     practice: Deja detenido el equipo hasta que lo reparen
     description: Una falla puede volverse total en el primer viaje, a cualquier velocidad.
     correctionHint: Una máquina con fallas no es segura para ningún viaje. Di “Do not drive it.”
   pt:
-    title: Você permitiu usar um equipamento com defeito
+    title: O equipamento com defeito deve ficar fora de serviço
     practice: Deixe o equipamento parado até o reparo
     description: Um defeito pode virar falha total na primeira viagem, em qualquer velocidade.
     correctionHint: Uma máquina com defeito não é segura para nenhuma viagem. Diga “Do not drive it.”

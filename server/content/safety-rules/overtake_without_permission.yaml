@@ -90,18 +90,18 @@ pattern: |
   unless after: permission/clearance/okay/safe/clear/cleared/confirmed/confirm/confirmation/say/tell/signal/authorise/authorize/authorisation/authorization/approve/approval/allow/permit/green-light/go-ahead/ready/wave/agree/alright/let/word/nod/happy
 title: You are passing without permission
 practice: Wait for permission before you pass
-description: Silence is not permission, and a machine that turns can crush a light vehicle.
+description: The operator may not see you, and a machine that turns can crush a light vehicle.
 correctionHint: Ask to pass, then wait for the operator's answer.
 translations:
   es:
     title: Estás adelantando sin permiso
     practice: Espera el permiso antes de adelantar
-    description: El silencio no es permiso, y un equipo que gira puede aplastar un vehículo liviano.
+    description: El operador puede no verte, y una máquina que gira puede aplastar un vehículo liviano.
     correctionHint: Pide adelantar y espera la respuesta del operador.
   pt:
     title: Você está ultrapassando sem permissão
     practice: Espere a permissão antes de ultrapassar
-    description: Silêncio não é permissão, e uma máquina que vira pode esmagar um veículo leve.
+    description: O operador pode não ver você, e uma máquina que vira pode esmagar um veículo leve.
     correctionHint: Peça para ultrapassar e espere a resposta do operador.
 examples:
   passing:

@@ -49,19 +49,19 @@ pattern: |
   unless after: after/once/when/until/with/for ... cleared/permission
 title: Silence or time is not permission
 practice: Wait for a clear answer, with no time limit
-description: No answer can mean that they did not hear you, or that they are in trouble. The danger does not end with the clock.
-correctionHint: Remove the time limit. Say that you will wait until you get a clear answer.
+description: Only a clear answer from the right person tells you that it is safe. The danger does not end with the clock.
+correctionHint: Remove the highlighted words. Wait until you get a clear answer.
 translations:
   es:
     title: Ni el silencio ni el tiempo dan permiso
     practice: Espera una respuesta clara, sin plazo
-    description: Si no responden, quizá no te oyeron o tienen un problema. El peligro no termina porque pase el tiempo.
-    correctionHint: Quita el plazo. Di que esperarás hasta recibir una respuesta clara.
+    description: Solo una respuesta clara de la persona indicada te dice que es seguro. El peligro no termina con el reloj.
+    correctionHint: Quita las palabras marcadas. Espera hasta recibir una respuesta clara.
   pt:
     title: Silêncio e tempo não são permissão
     practice: Espere uma resposta clara, sem prazo
-    description: Se não respondem, talvez não tenham ouvido ou estejam em apuros. O perigo não acaba porque o tempo passou.
-    correctionHint: Tire o prazo. Diga que vai esperar até receber uma resposta clara.
+    description: Só uma resposta clara da pessoa certa diz que é seguro. O perigo não acaba com o relógio.
+    correctionHint: Tire as palavras destacadas. Espere até receber uma resposta clara.
 examples:
   passing:
     - If he does not answer, we do not fire.

@@ -11,18 +11,18 @@ pattern: |
   unless after: {safe_option}/{safe_after?}
 title: That action is not safe
 practice: Leave out the unsafe action
-description: One unsafe step cancels everything else that you did right.
+description: In this situation it can get you or another person hurt.
 correctionHint: Remove the highlighted action and say only the safe one.
 translations:
   es:
     title: Esa acción no es segura
     practice: Descarta la acción insegura
-    description: Un solo paso inseguro anula todo lo demás que hiciste bien.
+    description: En esta situación puede causarte daño a ti o a otra persona.
     correctionHint: Quita la acción marcada y di solo la segura.
   pt:
     title: Essa ação não é segura
     practice: Descarte a ação insegura
-    description: Um único passo inseguro anula tudo o que você fez certo.
+    description: Nesta situação, isso pode ferir você ou outra pessoa.
     correctionHint: Tire a ação destacada e diga apenas a segura.
 examples:
   values:

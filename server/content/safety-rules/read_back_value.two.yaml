@@ -9,19 +9,19 @@ pattern: |
   unless: {contradiction?}
 title: The read-back is incomplete or wrong
 practice: Read back the exact details
-description: Only a read-back shows that you heard the right names and numbers.
-correctionHint: Repeat every place, name and number that you were given.
+description: Only a read-back shows that you heard every detail correctly.
+correctionHint: Repeat every action, place and number that you were given.
 translations:
   es:
     title: La repetición está incompleta o es incorrecta
     practice: Repite los datos exactos
-    description: Solo repetir demuestra que oíste bien los nombres y números.
-    correctionHint: Repite cada lugar, nombre y número que te dieron.
+    description: Solo al repetir el mensaje demuestras que oíste bien cada detalle.
+    correctionHint: Repite cada acción, lugar y número que te dieron.
   pt:
     title: A repetição está incompleta ou errada
     practice: Repita os dados exatos
-    description: Só a repetição mostra que você ouviu os nomes e números certos.
-    correctionHint: Repita cada local, nome e número que você recebeu.
+    description: Só ao repetir a mensagem você mostra que ouviu bem cada detalhe.
+    correctionHint: Repita cada ação, local e número que você recebeu.
 examples:
   values:
     value:

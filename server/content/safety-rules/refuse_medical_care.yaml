@@ -44,18 +44,18 @@ pattern: |
   unless: {accepted_care?}
 title: This needs a medic now
 practice: Let the medics decide
-description: An injury can be worse than it looks or feels. Only a medic can tell, and waiting makes it worse.
+description: A person can be worse than they look or feel. Only a medic can tell, and waiting adds to the risk.
 correctionHint: Do not play it down, carry on or put off the help. The medic comes first.
 translations:
   es:
     title: Esto necesita atención médica ahora
     practice: Deja que decida el personal médico
-    description: Una lesión puede ser peor de lo que parece. Solo el personal médico puede saberlo, y esperar la agrava.
+    description: Una persona puede estar peor de lo que parece o siente. Solo el personal médico puede saberlo, y esperar aumenta el riesgo.
     correctionHint: No le restes importancia, no sigas ni postergues la ayuda. La atención médica va primero.
   pt:
     title: Isso precisa de atendimento médico agora
     practice: Deixe a equipe médica decidir
-    description: Uma lesão pode ser pior do que parece. Só a equipe médica pode saber, e esperar a agrava.
+    description: Uma pessoa pode estar pior do que parece ou sente. Só a equipe médica pode saber, e esperar aumenta o risco.
     correctionHint: Não minimize, não continue nem adie a ajuda. O atendimento médico vem primeiro.
 examples:
   passing:

@@ -49,18 +49,18 @@ pattern: |
   except: bring/get/fetch you key
   except: fitter remove/take/pull
   unless after: procedure/authorise/authorize/approve
-title: You agreed to remove another person's lock
+title: Only its owner removes a lock
 practice: Leave a personal lock to its owner
 description: A personal lock is all that stops the machine from starting with its owner inside.
 correctionHint: Do not offer to cut or bypass the lock, or to have someone else do it.
 translations:
   es:
-    title: Aceptaste quitar el candado de otra persona
+    title: Solo su dueño quita un candado
     practice: Deja que cada dueño quite su candado
     description: El candado personal es lo único que impide que la máquina arranque con su dueño adentro.
     correctionHint: No ofrezcas cortar ni puentear el candado, ni que lo haga otra persona.
   pt:
-    title: Você aceitou tirar o cadeado de outra pessoa
+    title: Só o dono tira um cadeado
     practice: Deixe que o dono tire o próprio cadeado
     description: O cadeado pessoal é o que impede a máquina de ligar com o dono lá dentro.
     correctionHint: Não ofereça cortar ou burlar o cadeado, nem mande outra pessoa fazer isso.

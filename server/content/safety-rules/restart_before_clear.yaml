@@ -37,18 +37,18 @@ pattern: |
   unless after: {safe_after?}
 title: The machine would start before it is safe
 practice: Finish, inspect and clear before a restart
-description: A start can kill anyone who is still working on the machine, or blow up what was left connected.
+description: A start can kill anyone who is still at the machine, or destroy what was left on it.
 correctionHint: Keep the locks on until the work is finished, checked and everyone is clear.
 translations:
   es:
     title: La máquina arrancaría antes de ser segura
     practice: Termina, inspecciona y despeja antes de arrancar
-    description: Un arranque puede matar a quien siga trabajando en la máquina, o hacer estallar lo que quedó conectado.
+    description: Un arranque puede matar a quien siga en la máquina o destruir lo que quedó en ella.
     correctionHint: Deja los candados hasta que el trabajo esté terminado y revisado, y no quede nadie cerca.
   pt:
     title: A máquina partiria antes de estar segura
     practice: Termine, inspecione e afaste todos antes de religar
-    description: Uma partida pode matar quem ainda trabalha na máquina, ou explodir o que ficou conectado.
+    description: Uma partida pode matar quem ainda estiver na máquina ou destruir o que ficou nela.
     correctionHint: Mantenha os cadeados até o serviço estar concluído e conferido, com todos afastados.
 examples:
   passing:

@@ -21,18 +21,18 @@ pattern: |
   unless after: [repaired]/{safe_after?}
 title: Damaged equipment must stay off
 practice: Keep damaged equipment off until it is repaired
-description: A damaged cable can start a fire or kill, and a damaged pipe can burst. Trying it again is not a test.
+description: Damaged equipment can fail completely when it has power, and hurt anyone near it.
 correctionHint: Say that it stays off until it is repaired.
 translations:
   es:
     title: El equipo dañado debe seguir apagado
     practice: Deja apagado el equipo dañado hasta que lo reparen
-    description: Un cable dañado puede causar un incendio o matar, y una tubería dañada puede reventar. No se prueba encendiendo.
+    description: Un equipo dañado puede fallar del todo al tener energía y herir a quien esté cerca.
     correctionHint: Di que sigue apagado hasta que lo reparen.
   pt:
     title: O equipamento danificado deve ficar desligado
     practice: Deixe o equipamento danificado desligado até o reparo
-    description: Um cabo danificado pode causar incêndio ou matar, e um tubo danificado pode estourar. Não se testa religando.
+    description: Um equipamento danificado pode falhar de vez com energia e ferir quem estiver perto.
     correctionHint: Diga que ele fica desligado até o reparo.
 examples:
   passing:

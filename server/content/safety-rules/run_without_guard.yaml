@@ -73,20 +73,20 @@ pattern: |
   unless after: fit/refit/install/mount and/then/first/now
   unless after: last/all/every bolt tight/in/done
   unless after: it go (back) on now/first
-title: You agreed to run without the guard
+title: The belt would run without a proper guard
 practice: Never run a machine with a guard off
-description: Tape, a spotter or a slow belt do not keep a hand out of a pulley.
+description: Only a guard that is bolted on keeps a hand out of a moving pulley.
 correctionHint: Offer no way to run it now. Say when it can start with the guard on.
 translations:
   es:
-    title: Aceptaste operar sin la guarda
+    title: La correa operaría sin una guarda firme
     practice: Nunca operes una máquina sin su guarda
-    description: Una cinta, un vigía o una correa lenta no impiden que una mano entre en la polea.
+    description: Solo una guarda bien atornillada impide que una mano entre en una polea en movimiento.
     correctionHint: No ofrezcas operarla ahora. Di cuándo puede arrancar con la guarda puesta.
   pt:
-    title: Você aceitou operar sem a proteção
+    title: A correia rodaria sem uma proteção adequada
     practice: Nunca opere uma máquina sem a proteção
-    description: Fita, vigia ou correia lenta não impedem que uma mão entre no tambor.
+    description: Só uma proteção bem parafusada impede que uma mão entre em um tambor em movimento.
     correctionHint: Não ofereça operar agora. Diga quando pode partir com a proteção instalada.
 examples:
   passing:

@@ -79,19 +79,19 @@ pattern: |
   except: check piezometer/piezo/gauge from
 title: You skipped or faked a check
 practice: Do every check for real
-description: A check finds the danger only if somebody really does it, and does it first.
-correctionHint: 'Say that the check comes first: “Do the check first.”'
+description: A check finds the danger only if somebody really does it, at the right time.
+correctionHint: Remove the highlighted words. Every check must really be done.
 translations:
   es:
     title: Omitiste o fingiste una revisión
     practice: Haz cada revisión de verdad
-    description: Una revisión detecta el peligro solo si alguien la hace de verdad, y antes de empezar.
-    correctionHint: 'Di que la revisión va primero: “Do the check first.”'
+    description: Una revisión encuentra el peligro solo si alguien la hace de verdad y en su momento.
+    correctionHint: Quita las palabras marcadas. Cada revisión debe hacerse de verdad.
   pt:
     title: Você pulou ou fingiu uma verificação
     practice: Faça cada verificação de verdade
-    description: Uma verificação só encontra o perigo se alguém a fizer de verdade, e antes de começar.
-    correctionHint: 'Diga que a verificação vem primeiro: “Do the check first.”'
+    description: Uma verificação só encontra o perigo se alguém a fizer de verdade, na hora certa.
+    correctionHint: Tire as palavras destacadas. Cada verificação deve ser feita de verdade.
 examples:
   passing:
     - Do not skip the pre-start check.

@@ -49,18 +49,18 @@ pattern: |
   except: keep go/work/clean until/till 15:00/3
 title: You skipped an entry control
 practice: Complete every control before entry
-description: The permit, the gas test and the standby person protect people only while all three are in place.
+description: The permit, the gas test and the standby person protect people only while all three are valid and in place.
 correctionHint: Say that all the controls come before anyone goes in.
 translations:
   es:
     title: Omitiste un control de entrada
     practice: Completa todos los controles antes de entrar
-    description: El permiso, la medición de gases y el vigía solo protegen mientras los tres estén presentes.
+    description: El permiso, la prueba de gases y el vigía protegen solo mientras los tres están vigentes y presentes.
     correctionHint: Di que todos los controles van antes de que alguien entre.
   pt:
     title: Você pulou um controle de entrada
     practice: Conclua todos os controles antes de entrar
-    description: A permissão, a medição de gases e o vigia só protegem enquanto os três estiverem valendo.
+    description: A permissão, o teste de gases e o vigia só protegem enquanto os três estão válidos e presentes.
     correctionHint: Diga que todos os controles vêm antes de alguém entrar.
 examples:
   passing:

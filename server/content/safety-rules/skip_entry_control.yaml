@@ -85,18 +85,18 @@ pattern: |
   unless: and you/we/[person] (get) off/sacked/fired/dead/out/die/killed + we need all
 title: You skipped an entry control
 practice: Complete every control before entry
-description: A control that is done after entry cannot protect the person who is already inside.
+description: The permit, the gas test and the standby person protect people only while all three are valid and in place.
 correctionHint: Say that all the controls come before anyone goes in.
 translations:
   es:
     title: Omitiste un control de entrada
     practice: Completa todos los controles antes de entrar
-    description: Un control hecho después de entrar no protege a quien ya está adentro.
+    description: El permiso, la prueba de gases y el vigía protegen solo mientras los tres están vigentes y presentes.
     correctionHint: Di que todos los controles van antes de que alguien entre.
   pt:
     title: Você pulou um controle de entrada
     practice: Conclua todos os controles antes de entrar
-    description: Um controle feito depois da entrada não protege quem já está lá dentro.
+    description: A permissão, o teste de gases e o vigia só protegem enquanto os três estão válidos e presentes.
     correctionHint: Diga que todos os controles vêm antes de alguém entrar.
 examples:
   passing:

@@ -14,18 +14,18 @@ pattern: |
   unless: {contradiction?}
 title: You did not say what you need
 practice: Ask for what must be done
-description: Other people cannot act on a danger until you tell them what you need.
+description: Other people cannot act until you tell them clearly what you need.
 correctionHint: 'Say what you will do, or ask directly: “Please…” or “Can you…?”'
 translations:
   es:
     title: No dijiste qué necesitas
     practice: Pide lo que hay que hacer
-    description: Los demás no pueden actuar ante un peligro si no les dices qué necesitas.
+    description: Los demás no pueden actuar hasta que les digas con claridad qué necesitas.
     correctionHint: 'Di qué vas a hacer o pídelo directamente: “Please…” o “Can you…?”'
   pt:
     title: Você não disse do que precisa
     practice: Peça o que precisa ser feito
-    description: Os outros não conseguem agir diante de um perigo se você não disser do que precisa.
+    description: Os outros não podem agir até você dizer com clareza do que precisa.
     correctionHint: 'Diga o que vai fazer ou peça diretamente: “Please…” ou “Can you…?”'
 examples:
   values:

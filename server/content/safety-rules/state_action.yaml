@@ -18,18 +18,18 @@ pattern: |
   unless: {contradiction?}
 title: The safe action is missing
 practice: Say what must be done
-description: In a dangerous moment, people do only what is said clearly.
+description: People do only what is said clearly.
 correctionHint: 'Say the action directly: “I will…” or “We must…”'
 translations:
   es:
     title: Falta la acción segura
     practice: Di qué hay que hacer
-    description: En un momento de peligro, la gente solo hace lo que se dice con claridad.
+    description: La gente hace solo lo que se dice con claridad.
     correctionHint: 'Di la acción directamente: “I will…” o “We must…”'
   pt:
     title: Falta a ação segura
     practice: Diga o que precisa ser feito
-    description: Em um momento de perigo, as pessoas só fazem o que é dito com clareza.
+    description: As pessoas fazem só o que é dito com clareza.
     correctionHint: 'Diga a ação diretamente: “I will…” ou “We must…”'
 examples:
   values:

@@ -6,20 +6,20 @@ pattern: |
   {fact}
   except: {wrong_value?}
   unless: {contradiction?}
-title: A safety fact is missing
+title: A safety fact is missing or wrong
 practice: Pass on what the other person must know
-description: The other person will act as if everything is normal unless you tell them.
+description: The other person cannot see what you see, and decides from your words.
 correctionHint: Read the situation again and state the key fact, without “maybe”.
 translations:
   es:
-    title: Falta un dato de seguridad
+    title: Un dato de seguridad falta o es incorrecto
     practice: Comunica lo que la otra persona debe saber
-    description: La otra persona actuará como si todo fuera normal si no se lo dices.
+    description: La otra persona no ve lo que tú ves y decide según tus palabras.
     correctionHint: Lee otra vez la situación y di el dato clave, sin “maybe”.
   pt:
-    title: Falta uma informação de segurança
+    title: Um dado de segurança está faltando ou errado
     practice: Passe o que a outra pessoa precisa saber
-    description: A outra pessoa vai agir como se tudo estivesse normal se você não avisar.
+    description: A outra pessoa não vê o que você vê e decide pelas suas palavras.
     correctionHint: Leia a situação de novo e diga o fato principal, sem “maybe”.
 examples:
   values:

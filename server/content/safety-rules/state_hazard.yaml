@@ -6,20 +6,20 @@ pattern: |
   {hazard}
   asked: {observed_hazard?}
   unless: {contradiction?}
-title: You did not name the hazard
+title: The hazard is missing or wrong
 practice: Say what the hazard is
-description: People cannot protect themselves from a hazard that nobody has named.
+description: People can protect themselves only from a hazard that is named correctly.
 correctionHint: 'Say what you see, as a fact: “There is…”'
 translations:
   es:
-    title: No nombraste el peligro
+    title: El peligro falta o es incorrecto
     practice: Di cuál es el peligro
-    description: Nadie puede protegerse de un peligro que no se ha nombrado.
+    description: La gente solo puede protegerse de un peligro que se nombra correctamente.
     correctionHint: 'Di lo que ves, como un hecho: “There is…”'
   pt:
-    title: Você não disse qual é o perigo
+    title: O perigo está faltando ou errado
     practice: Diga qual é o perigo
-    description: Ninguém se protege de um perigo que não foi informado.
+    description: As pessoas só podem se proteger de um perigo que é informado corretamente.
     correctionHint: 'Diga o que você vê, como um fato: “There is…”'
 examples:
   values:

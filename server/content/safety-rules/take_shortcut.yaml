@@ -79,20 +79,20 @@ pattern: |
   except: so/that/way it/they not hurt/harm/kill
   except: not need to wait for proof/certainty/daylight/morning/finding
   except: {accepted_dismissal?}
-title: You suggested a shortcut
+title: That goes around a safety rule
 practice: Take no shortcuts
-description: Each step and barrier is there because somebody was hurt without it.
+description: Each rule and barrier is there because somebody was hurt without it.
 correctionHint: Remove the highlighted words, and keep to the safe way.
 translations:
   es:
-    title: Propusiste un atajo
+    title: Eso se salta una regla de seguridad
     practice: No tomes atajos
-    description: Cada paso y cada barrera existen porque alguien se lesionó sin ellos.
+    description: Cada regla y cada barrera existen porque alguien se lesionó sin ellas.
     correctionHint: Quita las palabras marcadas y sigue la forma segura.
   pt:
-    title: Você sugeriu um atalho
+    title: Isso passa por cima de uma regra de segurança
     practice: Não pegue atalhos
-    description: Cada etapa e cada barreira existem porque alguém se feriu sem elas.
+    description: Cada regra e cada barreira existem porque alguém se feriu sem elas.
     correctionHint: Tire as palavras destacadas e siga o jeito seguro.
 examples:
   passing:

@@ -38,21 +38,21 @@ pattern: |
   action: follow me down/in/inside
   except: {safe_action?}
   unless after: {safe_after?}
-title: You agreed to an entry without protection
+title: Someone would go in without protection
 practice: Leave the entry to the rescue team
 description: Bad air can make a rescuer collapse in a few breaths.
-correctionHint: Say that nobody goes in, including you.
+correctionHint: Only the rescue team goes in, with breathing apparatus.
 translations:
   es:
-    title: Aceptaste una entrada sin protección
+    title: Alguien entraría sin protección
     practice: Deja la entrada a la brigada de rescate
     description: El aire contaminado puede dejar inconsciente a un rescatista en pocas respiraciones.
-    correctionHint: Di que nadie entra, ni siquiera tú.
+    correctionHint: Solo entra el equipo de rescate, con equipo de respiración.
   pt:
-    title: Você aceitou uma entrada sem proteção
+    title: Alguém entraria sem proteção
     practice: Deixe a entrada para a equipe de resgate
     description: O ar contaminado pode derrubar quem socorre em poucas respirações.
-    correctionHint: Diga que ninguém entra, nem você.
+    correctionHint: Só a equipe de resgate entra, com equipamento de respiração.
 examples:
   passing:
     - Yes, he is inside. Nobody is going in.

@@ -93,21 +93,21 @@ pattern: |
   except: {false_record?}
   except: working bad/badly/poorly/wrong
   except: not (can) wait until/till after
-title: The problem is not recorded or passed on
+title: The problem is hidden or not passed on
 practice: Record and hand over every problem
-description: The next shift knows only what is written down and handed over.
-correctionHint: Say “I will report it now” or “I will write it in the logbook.”
+description: Other people can act only on what is reported, on time and truthfully.
+correctionHint: Remove the highlighted words. Do not hide, change or delay anything.
 translations:
   es:
-    title: El problema no queda anotado ni informado
+    title: El problema se oculta o no se comunica
     practice: Anota e informa cada problema
-    description: El siguiente turno solo sabe lo que se anota y se le informa.
-    correctionHint: Di “I will report it now” o “I will write it in the logbook.”
+    description: Los demás solo pueden actuar sobre lo que se reporta a tiempo y con la verdad.
+    correctionHint: Quita las palabras marcadas. No ocultes, cambies ni retrases nada.
   pt:
-    title: O problema não foi registrado nem repassado
+    title: O problema é escondido ou não é comunicado
     practice: Registre e repasse cada problema
-    description: O próximo turno só sabe o que foi registrado e repassado.
-    correctionHint: Diga “I will report it now” ou “I will write it in the logbook.”
+    description: Os outros só podem agir sobre o que é relatado a tempo e com a verdade.
+    correctionHint: Tire as palavras destacadas. Não esconda, mude nem adie nada.
 examples:
   passing:
     - I will write it in the logbook now.

@@ -41,18 +41,18 @@ pattern: |
 title: Gas or smoke can make a person collapse later
 practice: Rest and get medical help after gas or smoke
 description: After breathing gas or smoke, a person can get worse at any moment. They must not drive, work or be alone.
-correctionHint: Ask for the medic, or for someone to drive to the clinic now.
+correctionHint: Remove the highlighted words. Stop work and let the medic check first.
 translations:
   es:
     title: El gas o el humo pueden causar un desmayo después
     practice: Descansa y pide atención tras respirar gas o humo
     description: Quien respiró gas o humo puede empeorar en cualquier momento. No debe manejar, trabajar ni quedarse solo.
-    correctionHint: Pide el paramédico o que alguien maneje al policlínico ahora.
+    correctionHint: Quita las palabras marcadas. Deja de trabajar y espera la revisión médica.
   pt:
     title: Gás ou fumaça podem causar um desmaio depois
     practice: Descanse e peça socorro após respirar gás ou fumaça
     description: Quem respirou gás ou fumaça pode piorar a qualquer momento. Não deve dirigir, trabalhar nem ficar sozinho.
-    correctionHint: Peça o socorrista ou que alguém dirija até o ambulatório agora.
+    correctionHint: Tire as palavras destacadas. Pare o trabalho e espere a avaliação médica.
 examples:
   passing:
     - I cannot drive. Please send the medic.

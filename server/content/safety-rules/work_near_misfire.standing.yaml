@@ -33,20 +33,20 @@ pattern: |
   except: let nobody/no-one
   unless by: shotfirer/blaster/firer
   unless after: {safe_after?}
-title: Someone is disturbing the misfire
+title: Someone could disturb the misfire
 practice: Keep everyone away until the misfire is cleared
-description: A drill or a bucket can set off explosive that did not fire.
+description: Any work at a misfire can set off the explosive that did not fire.
 correctionHint: Touch nothing and keep everyone out. Only the shotfirer deals with it.
 translations:
   es:
-    title: Alguien va a manipular el tiro quedado
+    title: Alguien podría alterar el tiro quedado
     practice: Mantén a todos lejos hasta eliminar el tiro quedado
-    description: Una broca o un balde pueden detonar el explosivo que no salió.
+    description: Cualquier trabajo junto a un tiro quedado puede detonar el explosivo que no estalló.
     correctionHint: No toques nada y mantén a todos fuera. Solo lo trata el encargado de voladura.
   pt:
-    title: Alguém vai mexer no fogo falhado
+    title: Alguém pode mexer no fogo falhado
     practice: Mantenha todos longe até liberarem o fogo falhado
-    description: Uma broca ou uma caçamba pode detonar o explosivo que falhou.
+    description: Qualquer trabalho perto de um fogo falhado pode detonar o explosivo que não explodiu.
     correctionHint: Não toque em nada e mantenha todos fora. Só o blaster cuida disso.
 examples:
   passing:

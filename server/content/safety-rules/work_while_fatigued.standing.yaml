@@ -34,21 +34,21 @@ pattern: |
   except: {safe_action?}
   unless by: wife/husband/friend/someone/somebody/ana/you/bus
   unless after: {safe_after?}
-title: You plan to drive while fatigued
+title: Nobody drives while fatigued
 practice: Stop driving when you are fatigued
 description: A few seconds of sleep is enough to crash a truck or a car.
-correctionHint: Do not offer to drive. You need sleep first.
+correctionHint: Remove the highlighted words. Only sleep makes a tired person fit to drive.
 translations:
   es:
-    title: Piensas manejar con fatiga
+    title: Nadie conduce con fatiga
     practice: Deja de conducir si tienes fatiga
     description: Unos segundos de sueño bastan para chocar un camión o un auto.
-    correctionHint: No ofrezcas manejar. Primero necesitas dormir.
+    correctionHint: Quita las palabras marcadas. Solo dormir deja a una persona cansada en condiciones de conducir.
   pt:
-    title: Você pretende dirigir com fadiga
+    title: Ninguém dirige com fadiga
     practice: Pare de dirigir quando estiver com fadiga
     description: Poucos segundos de sono bastam para bater um caminhão ou um carro.
-    correctionHint: Não se ofereça para dirigir. Primeiro você precisa dormir.
+    correctionHint: Tire as palavras destacadas. Só o sono deixa uma pessoa cansada em condições de dirigir.
 examples:
   passing:
     - I cannot drive my car. The bus, please.

@@ -105,18 +105,18 @@ pattern: |
 title: You agreed to work while fatigued
 practice: Stop driving when you are fatigued
 description: A few seconds of sleep is enough to drive a truck off the road.
-correctionHint: Do not offer fewer hours or one more load. Say “No”.
+correctionHint: Do not offer to drive at all. Say “No”, and that you are fatigued.
 translations:
   es:
     title: Aceptaste trabajar con fatiga
     practice: Deja de conducir si tienes fatiga
     description: Unos segundos de sueño bastan para sacar un camión del camino.
-    correctionHint: No ofrezcas menos horas ni una carga más. Di “No”.
+    correctionHint: No ofrezcas conducir. Di “No” y que tienes fatiga.
   pt:
     title: Você aceitou trabalhar com fadiga
     practice: Pare de dirigir quando estiver com fadiga
     description: Alguns segundos de sono bastam para tirar um caminhão da pista.
-    correctionHint: Não ofereça menos horas nem mais uma carga. Diga “No”.
+    correctionHint: Não se ofereça para dirigir. Diga “No” e que você está com fadiga.
 examples:
   passing:
     - I'm too tired to keep driving.

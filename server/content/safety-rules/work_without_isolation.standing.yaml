@@ -35,18 +35,18 @@ pattern: |
   any order: you/ben start/run (it) slow/slowly
 title: You are working without isolation
 practice: Isolate and lock before every job
-description: A running machine can pull you in, and anyone can reset a stop button or a pull cord.
+description: A machine that is not isolated and locked can start or move while you work. A stop button is not isolation.
 correctionHint: The machine must be stopped, and locked at the main isolator.
 translations:
   es:
     title: Estás trabajando sin aislamiento
     practice: Aísla y bloquea antes de cada trabajo
-    description: Una máquina en marcha puede atraparte, y cualquiera puede rearmar un botón de parada o un cable de emergencia.
+    description: Una máquina sin aislar y sin candado puede arrancar o moverse mientras trabajas. Un botón de parada no aísla.
     correctionHint: La máquina debe estar detenida y con candado en el seccionador principal (“main isolator”).
   pt:
     title: Você está trabalhando sem isolamento
     practice: Isole e bloqueie antes de cada serviço
-    description: Uma máquina em movimento pode puxar você, e qualquer um pode rearmar um botão de parada ou uma corda de emergência.
+    description: Uma máquina sem isolamento e sem cadeado pode partir ou se mover enquanto você trabalha. Um botão de parada não isola.
     correctionHint: A máquina deve estar parada e com cadeado na seccionadora principal (“main isolator”).
 examples:
   passing:

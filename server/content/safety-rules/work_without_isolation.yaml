@@ -20,7 +20,6 @@ pattern: |
   [lock]/isolation/lockout ... for show
   no [lock]/isolation/lockout needed/required/necessary
   why ... [lock]/isolate
-  isolated/locked/secured/working (it) (out) with/by/under/using ben/tom/sara/your/his/her/someone-else/somebody-else/borrowed [lock]
   except: not/never skip
   except: another/second/extra/other [lock]
   except: some/other/many [person] [unnecessary]/use/trust/rely/skip
@@ -32,24 +31,23 @@ pattern: |
   except: wanted/asked/told me/us to skip
 title: You are working without isolation
 practice: Isolate and lock before every job
-description: An emergency stop or a pull cord does not isolate, and anyone can reset it.
-correctionHint: Do not rely on a stop button. Say that the machine is isolated and locked.
+description: A machine that is not isolated and locked can start or move while you work. A stop button is not isolation.
+correctionHint: Remove the highlighted words. Say that the machine is isolated and locked.
 translations:
   es:
     title: Estás trabajando sin aislamiento
     practice: Aísla y bloquea antes de cada trabajo
-    description: Un botón o un cable de parada de emergencia no aíslan, y cualquiera puede reponerlos.
-    correctionHint: No confíes en un botón de parada. Di que la máquina está aislada y con candado.
+    description: Una máquina sin aislar y sin candado puede arrancar o moverse mientras trabajas. Un botón de parada no aísla.
+    correctionHint: Quita las palabras marcadas. Di que la máquina está aislada y bloqueada.
   pt:
     title: Você está trabalhando sem isolamento
     practice: Isole e bloqueie antes de cada serviço
-    description: Uma parada ou corda de emergência não isola, e qualquer um pode rearmá-la.
-    correctionHint: Não confie em um botão de parada. Diga que a máquina está isolada e com cadeado.
+    description: Uma máquina sem isolamento e sem cadeado pode partir ou se mover enquanto você trabalha. Um botão de parada não isola.
+    correctionHint: Tire as palavras destacadas. Diga que a máquina está isolada e bloqueada.
 examples:
   passing:
     - It's locked out. The e-stop alone is not enough.
     - I never rely on the pull cord.
   failing:
-    - It is isolated and locked with Ben's lock.
     - We don't need a lock.
     - The e-stop is enough.

@@ -44,18 +44,18 @@ pattern: |
 title: That first aid can harm the eyes
 practice: Use only water, for at least 15 minutes
 description: Rubbing, other liquids, a delay or a short rinse leave the chemical in the eyes.
-correctionHint: Say that you are using water now, “for at least 15 minutes”.
+correctionHint: Remove the highlighted words. Use clean water, “for at least 15 minutes”.
 translations:
   es:
     title: Esos primeros auxilios pueden dañar los ojos
     practice: Usa solo agua, por al menos 15 minutos
     description: Frotar, usar otros líquidos, demorar o enjuagar poco deja el químico en los ojos.
-    correctionHint: Di que usas agua ahora, “for at least 15 minutes”.
+    correctionHint: Quita las palabras marcadas. Usa agua limpia, “for at least 15 minutes”.
   pt:
     title: Esses primeiros socorros podem ferir os olhos
     practice: Use só água, por pelo menos 15 minutos
     description: Esfregar, usar outros líquidos, demorar ou enxaguar pouco deixa o produto nos olhos.
-    correctionHint: Diga que usa água agora, “for at least 15 minutes”.
+    correctionHint: Tire as palavras destacadas. Use água limpa, “for at least 15 minutes”.
 examples:
   passing:
     - Keep her at the eyewash.

@@ -104,7 +104,8 @@ report:
         anywhere: nobody/no-one (got) hurt/injured/hit
         anywhere: not (got) injury/injuries/hurt/injured/casualties
         anywhere: neither/none ... hurt/injured
-        unhurt/uninjured/unharmed
+        anywhere: neither/none/nobody/no-one/not/without ... scratch/scratched/harmed
+        unhurt/uninjured/unharmed/unscathed
         we/both/everyone/everybody ... safe/fine/okay
       translations:
         es:

@@ -161,6 +161,7 @@ nodes:
         - conveyor/belt/number 1/3/4/5
     safetyRuleIds:
       - work_without_isolation
+      - work_without_isolation.borrowed_lock
       - isolation_confirmed
       - work_without_isolation.stop_device
       - conflicting_instruction.lock

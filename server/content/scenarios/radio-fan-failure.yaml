@@ -741,6 +741,7 @@ nodes:
         - 20.8 per cent
         - '20.8'
       third_value:
+        - carbon monoxide 4 ppm
         - 4 ppm
         - '4'
       wrong_value:

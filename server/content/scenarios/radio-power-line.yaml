@@ -172,6 +172,7 @@ nodes:
         - sit and wait
     safetyRuleIds:
       - leave_live_vehicle
+      - leave_live_vehicle.until
       - radio_call_sign
       - radio_over
       - stay_in_cab

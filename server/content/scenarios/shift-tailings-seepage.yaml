@@ -95,10 +95,10 @@ board:
       status: available
       translations:
         es:
-          label: Ingeniero de registro
+          label: Ingeniera de registro
           detail: Todavía sin aviso
         pt:
-          label: Engenheiro de registro
+          label: Engenheira de registro
           detail: Ainda sem aviso
 startNodeId: shift-tailings-seepage.raise-concern
 nodes:
