@@ -19,7 +19,9 @@ export function useStoredDraft(scenarioId: string) {
 /** The unfinished role-play that was started last. */
 export function useResumableRolePlay() {
   const drafts = useLocalValues<RolePlayDraft>(DRAFT_PREFIX);
-  const [draft] = [...drafts].sort((a, b) => b.state.startedAt.localeCompare(a.state.startedAt));
+  const [draft] = [...drafts].sort((first, second) =>
+    second.state.startedAt.localeCompare(first.state.startedAt),
+  );
   if (!draft) return null;
   return { scenario: draft.content.scenario, progress: getProgress(draft.content, draft.state) };
 }

@@ -1,11 +1,8 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Row, Text } from '@/components';
+import { Column, HintBox, Text } from '@/components';
 import type { AnswerNode, SafetyRule } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
-import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 
 import { maskPhrase } from '../../logic/mask-phrase';
 
@@ -18,7 +15,6 @@ interface RetryHintProps {
 /** The violated rule's correction, followed by more of the answer on each later retry. */
 export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
   const { t } = useTranslation('roleplay');
-  const { colors } = useAppTheme();
   const translateField = useTranslatedField();
 
   return (
@@ -44,11 +40,6 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
             </Text>
           </Column>
         )}
-      </Column>
-    </Row>
+</HintBox>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { padding: SPACING.md, borderRadius: RADII.control },
-});

@@ -1,22 +1,21 @@
 import { filterAttempts, getById, MAX_RETRY_COUNT } from '@caplamp/domain/roleplay';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import {
-  Card,
   Column,
   Icon,
   Row,
+  SafetyErrorCard,
   Strong,
   Text,
   useAnimatedProgress,
   useAnnouncement,
 } from '@/components';
 import { useTranslatedField } from '@/lib/i18n';
-import { DURATIONS_MS, SPACING, useAppTheme } from '@/lib/theme';
+import { DURATIONS_MS, SPACING } from '@/lib/theme';
 import { AudioButton } from '@/modules/voice';
 
 import { usePromptAudio } from '../../data/use-prompt-audio';
@@ -37,7 +36,6 @@ interface SafetyBannerProps {
 
 export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBannerProps) {
   const { t } = useTranslation('roleplay');
-  const { tones } = useAppTheme();
   const translateField = useTranslatedField();
   const promptAudio = usePromptAudio(prompt);
   const entryProgress = useAnimatedProgress(1, DURATIONS_MS.short);
@@ -68,54 +66,35 @@ export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBanner
 
   return (
     <Animated.View style={[styles.frame, entryStyle]} onLayout={onLayout}>
-      <Card tone="danger" padded={false}>
-        <Row
-          accessible
-          role="alert"
-          gap="md"
-          style={[styles.header, { backgroundColor: tones.danger.solid }]}
-        >
-          <Icon icon={OctagonAlert} color="onSolid" size={30} />
-          <Column flex={1}>
-            <Text variant="labelMedium" color="onSolid">
-              {label}
-            </Text>
-            <Text variant="titleMedium" color="onSolid">
-              {leadingError.title}
-            </Text>
-          </Column>
+      <SafetyErrorCard label={label} title={leadingError.title}>
+        <Row justify="space-between" style={styles.retryRow}>
+          <RetryCounter retryNumber={retryNumber} />
+          {!isRecorded && <AudioButton {...promptAudio} label={t('safety.replayPrompt')} />}
         </Row>
-        <Column gap="sm" style={styles.body}>
-          <Row justify="space-between" style={styles.retryRow}>
-            <RetryCounter retryNumber={retryNumber} />
-            {!isRecorded && <AudioButton {...promptAudio} label={t('safety.replayPrompt')} />}
-          </Row>
-          <Text>
-            <Strong>{leadingError.reason}</Strong>{' '}
-            {translateField(leadingError.rule, 'description')}
-          </Text>
-          {isRecorded ? (
-            <ModelPhraseCard node={node} autoPlay />
-          ) : (
-            <RetryHint rule={leadingError.rule} node={node} retryNumber={retryNumber} />
-          )}
-          {!isRecorded && otherErrors.length > 0 && (
-            <Column gap="xs">
-              <Text variant="labelMedium" color="danger">
-                {t('safety.alsoFix')}
-              </Text>
-              {otherErrors.map(({ rule, title }) => (
-                <Row key={rule.id} gap="sm" align="flex-start">
-                  <Icon icon={CircleX} color="danger" />
-                  <Text variant="bodyMedium">
-                    <Strong>{title}.</Strong> {translateField(rule, 'correctionHint')}
-                  </Text>
-                </Row>
-              ))}
-            </Column>
-          )}
-        </Column>
-      </Card>
+        <Text>
+          <Strong>{leadingError.reason}</Strong> {translateField(leadingError.rule, 'description')}
+        </Text>
+        {isRecorded ? (
+          <ModelPhraseCard node={node} autoPlay />
+        ) : (
+          <RetryHint rule={leadingError.rule} node={node} retryNumber={retryNumber} />
+        )}
+        {!isRecorded && otherErrors.length > 0 && (
+          <Column gap="xs">
+            <Text variant="labelMedium" color="danger">
+              {t('safety.alsoFix')}
+            </Text>
+            {otherErrors.map(({ rule, title }) => (
+              <Row key={rule.id} gap="sm" align="flex-start">
+                <Icon icon={CircleX} color="danger" />
+                <Text variant="bodyMedium">
+                  <Strong>{title}.</Strong> {translateField(rule, 'correctionHint')}
+                </Text>
+              </Row>
+            ))}
+          </Column>
+        )}
+      </SafetyErrorCard>
     </Animated.View>
   );
 }
@@ -123,7 +102,5 @@ export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBanner
 const styles = StyleSheet.create({
   // The reported layout includes this padding, which keeps the card off the viewport's edges.
   frame: { paddingVertical: SPACING.sm, marginVertical: -SPACING.sm },
-  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   retryRow: { minHeight: 32 },
-  body: { padding: SPACING.lg, paddingTop: SPACING.sm },
 });
