@@ -18,28 +18,26 @@ export function RetryHint({ rule, node, retryNumber }: RetryHintProps) {
   const translateField = useTranslatedField();
 
   return (
-    <Row gap="md" align="flex-start" style={[styles.hint, { backgroundColor: colors.surface }]}>
-      <Icon icon={Lightbulb} color="warning" size={22} />
-      <Column flex={1} gap="sm">
-        <Text>{translateField(rule, 'correctionHint')}</Text>
-        {retryNumber === 2 && (
-          <Column>
-            <Text variant="labelMedium" color="warning">
-              {t('safety.wholeAnswer')}
-            </Text>
-            <Text>{translateField(node, 'hint')}</Text>
-          </Column>
-        )}
-        {retryNumber >= 3 && (
-          <Column>
-            <Text variant="labelMedium" color="warning">
-              {t('safety.completePhrase')}
-            </Text>
-            <Text variant="titleSmall" accessibilityLanguage="en">
-              {maskPhrase(node.modelPhrase)}
-            </Text>
-          </Column>
-        )}
-</HintBox>
+    <HintBox>
+      <Text>{translateField(rule, 'correctionHint')}</Text>
+      {retryNumber === 2 && (
+        <Column>
+          <Text variant="labelMedium" color="warning">
+            {t('safety.wholeAnswer')}
+          </Text>
+          <Text>{translateField(node, 'hint')}</Text>
+        </Column>
+      )}
+      {retryNumber >= 3 && (
+        <Column>
+          <Text variant="labelMedium" color="warning">
+            {t('safety.completePhrase')}
+          </Text>
+          <Text variant="titleSmall" accessibilityLanguage="en">
+            {maskPhrase(node.modelPhrase)}
+          </Text>
+        </Column>
+      )}
+    </HintBox>
   );
 }
