@@ -15,3 +15,7 @@ it('joins only a trailing number to the word before it', () => {
 it('joins a number that ends the last sentence', () => {
   expect(attachTrailingNumber('Stop conveyor 2.')).toBe('Stop conveyor\u00a02.');
 });
+
+it('joins a number that ends an earlier sentence', () => {
+  expect(attachTrailingNumber('Near tank 4. Not safe.')).toBe('Near tank\u00a04. Not safe.');
+});

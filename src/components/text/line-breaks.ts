@@ -10,7 +10,7 @@ export function attachLastWord(text: string): string {
   );
 }
 
-/** Keeps the number of a final "pump 4" or "pump 4." from wrapping onto a line of its own. */
+/** Keeps the number of a "pump 4" that ends the text or a sentence from starting a line. */
 export function attachTrailingNumber(text: string): string {
-  return text.replace(/ (\d+[.?!]?”?)$/, `${NO_BREAK_SPACE}$1`);
+  return text.replace(/ (\d+[.?!]?”?$|\d+[.?!] )/g, `${NO_BREAK_SPACE}$1`);
 }
