@@ -3,21 +3,17 @@ import type { z } from '@hono/zod-openapi';
 import {
   type authoredItemSchema,
   CATALOGUE_ITEM_KINDS,
-  type catalogueItemSchema,
+  catalogueItemSchema,
 } from './schemas/catalogue-changes';
 import type { lessonSchema } from './schemas/lesson';
 import type { placementItemSchema } from './schemas/placement-item';
-import {
-  type authoredSafetyRuleSchema,
-  safetyRuleSchema,
-  type synonymGroupSchema,
-} from './schemas/safety-rule';
-import type { scenarioSchema } from './schemas/scenario';
+import type { authoredSafetyRuleSchema, synonymGroupSchema } from './schemas/safety-rule';
+import type { authoredScenarioSchema } from './schemas/scenario';
 import type { vocabSetSchema } from './schemas/vocabulary';
 
 export type SynonymGroup = z.infer<typeof synonymGroupSchema>;
 export type AuthoredSafetyRule = z.infer<typeof authoredSafetyRuleSchema>;
-export type Scenario = z.infer<typeof scenarioSchema>;
+export type Scenario = z.infer<typeof authoredScenarioSchema>;
 export type ScenarioNode = Scenario['nodes'][number];
 export type AnswerNode = Extract<ScenarioNode, { terminal: false }>;
 export type VocabSet = z.infer<typeof vocabSetSchema>;
@@ -29,7 +25,7 @@ export type ItemKind = (typeof CATALOGUE_ITEM_KINDS)[number];
 /** An item as phones receive it. */
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
 
-/** An item that matches its schema. A safety rule still has its examples. */
+/** An item that matches its schema. It still has the fields that phones do not receive. */
 export type AuthoredItem = z.infer<typeof authoredItemSchema>;
 
 export interface ItemReference {
@@ -50,15 +46,22 @@ export function getItemKey({ kind, data }: AuthoredItem): string {
   return getReferenceKey({ kind, id: data.id });
 }
 
-/** Drops what only authors read: a safety rule's examples and the comment lines of its pattern. */
+/**
+ * Drops what no phone reads: a safety rule's examples, the comment lines of its pattern and a
+ * node's `expectedIntents`. Parsing also restores the schema's key order, which compresses better
+ * than the order of a `jsonb` column.
+ */
 export function toCatalogueItem(item: AuthoredItem): CatalogueItem {
-  if (item.kind !== 'safety_rule') return item;
-  const rule = safetyRuleSchema.parse(item.data);
-  return { ...item, data: { ...rule, pattern: rule.pattern.replace(/^#.*\n/gm, '') } };
+  const catalogueItem = catalogueItemSchema.parse(item);
+  if (catalogueItem.kind !== 'safety_rule') return catalogueItem;
+  const { kind, data: rule } = catalogueItem;
+  return { kind, data: { ...rule, pattern: rule.pattern.replace(/^#.*\n/gm, '') } };
 }
 
-export function getAnswerNodes(scenario: Scenario): AnswerNode[] {
-  return scenario.nodes.filter((node) => !node.terminal);
+export function getAnswerNodes<Node extends { terminal: boolean }>(scenario: { nodes: Node[] }) {
+  return scenario.nodes.filter(
+    (node): node is Extract<Node, { terminal: false }> => !node.terminal,
+  );
 }
 
 /** The distinct ids of each kind in `references`, in the order of `CATALOGUE_ITEM_KINDS`. */
