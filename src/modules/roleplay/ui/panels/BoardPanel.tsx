@@ -1,3 +1,4 @@
+import { getTranslatedField } from '@caplamp/domain/common';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,11 @@ export function BoardPanel({ draft, title, isCompact }: BoardPanelProps) {
       }
     >
       {isTranslated && titleTranslations && (
-        <Translations getText={(language) => titleTranslations[language].title} />
+        <Translations
+          getText={(language) =>
+            getTranslatedField({ title, translations: titleTranslations }, 'title', language)
+          }
+        />
       )}
       {rows.map((row) => (
         <BoardRowView key={row.id} {...row} isTranslated={isTranslated} />

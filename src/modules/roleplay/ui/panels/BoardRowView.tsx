@@ -1,4 +1,4 @@
-import type { UiLanguage } from '@caplamp/domain/common';
+import { getTranslatedField, type Translatable, type UiLanguage } from '@caplamp/domain/common';
 import Cog from 'lucide-react-native/icons/cog';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
@@ -45,8 +45,11 @@ export const BoardRowView = memo(function BoardRowView({
   const { t } = useTranslation('roleplay');
   const uiLanguage = useUiLanguage();
 
-  function formatTranslation(text: Pick<BoardRow, 'label' | 'detail'>, language: UiLanguage) {
-    const parts = [text.label, text.detail];
+  function formatTranslation(row: Translatable<'label' | 'detail'>, language: UiLanguage) {
+    const parts = [
+      getTranslatedField(row, 'label', language),
+      getTranslatedField(row, 'detail', language),
+    ];
     // The badge already gives the status in the interface language.
     if (language !== uiLanguage) parts.push(t(`board.statuses.${status}`, { lng: language }));
     return parts.join(' · ');
@@ -74,7 +77,7 @@ export const BoardRowView = memo(function BoardRowView({
       {isTranslated && translations && (
         <Column style={styles.translations}>
           <Translations
-            getText={(language) => formatTranslation(translations[language], language)}
+            getText={(language) => formatTranslation({ label, detail, translations }, language)}
           />
         </Column>
       )}
