@@ -8,16 +8,18 @@ import {
 import type { lessonSchema } from './schemas/lesson';
 import type { placementItemSchema } from './schemas/placement-item';
 import type { authoredSafetyRuleSchema, synonymGroupSchema } from './schemas/safety-rule';
-import type { authoredScenarioSchema } from './schemas/scenario';
+import type { authoredScenarioSchema, scenarioSchema } from './schemas/scenario';
 import type { vocabSetSchema } from './schemas/vocabulary';
 
 export type SynonymGroup = z.infer<typeof synonymGroupSchema>;
 export type AuthoredSafetyRule = z.infer<typeof authoredSafetyRuleSchema>;
-export type Scenario = z.infer<typeof authoredScenarioSchema>;
-export type ScenarioNode = Scenario['nodes'][number];
+export type Scenario = z.infer<typeof scenarioSchema>;
+export type AuthoredScenario = z.infer<typeof authoredScenarioSchema>;
+export type ScenarioNode = AuthoredScenario['nodes'][number];
 export type AnswerNode = Extract<ScenarioNode, { terminal: false }>;
 export type VocabSet = z.infer<typeof vocabSetSchema>;
 export type Lesson = z.infer<typeof lessonSchema>;
+export type Exercise = Lesson['exercises'][number];
 export type PlacementItem = z.infer<typeof placementItemSchema>;
 
 export type ItemKind = (typeof CATALOGUE_ITEM_KINDS)[number];

@@ -12,7 +12,7 @@ import {
   groupIdsByKind,
   type ItemReference,
   type Lesson,
-  type Scenario,
+  type AuthoredScenario,
   type VocabSet,
 } from '../items';
 import { ITEM_TABLES } from './item-tables';
@@ -33,7 +33,7 @@ async function insertSafetyRule(database: Queryable, { examples, ...rule }: Auth
   });
 }
 
-async function insertScenario(database: Queryable, scenario: Scenario) {
+async function insertScenario(database: Queryable, scenario: AuthoredScenario) {
   const { radio, report, board, nodes, ...fields } = scenario;
   await database.insert(scenarios).values({
     ...fields,
@@ -84,7 +84,11 @@ async function insertLesson(database: Queryable, lesson: Lesson) {
   await database
     .insert(exercises)
     .values(
-      addPositions(lesson.exercises).map((exercise) => ({ ...exercise, lessonId: lesson.id })),
+      addPositions(lesson.exercises).map((exercise) => ({
+        ...exercise,
+        lessonId: lesson.id,
+        patternValues: exercise.values,
+      })),
     );
 }
 
