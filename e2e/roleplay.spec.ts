@@ -43,7 +43,7 @@ test('acceptance check 6: the scorecard lists a recorded error and subtracts 15'
   const expectedScore = Number(scorecard?.languageScore) - 15;
   await expect(page.getByLabel(`Score ${expectedScore} out of 100`)).toBeVisible();
   await expect(page.getByText('Isolation is not confirmed')).toBeVisible();
-  await expect(page.getByText(modelPhrase)).toBeVisible();
+  await expect(page.getByText(modelPhrase, { exact: true })).toBeVisible();
 });
 
 test('a reload keeps the block and its retry count', async ({ page }) => {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { captureAtText, captureScreen } from '../support/capture';
 import { ISOLATION_NODE_ID } from '../support/catalogue';
 import { clickRow, openScreen, scrollToEnd, waitForText } from '../support/controls';
@@ -145,6 +147,14 @@ test('unsafe wording', async ({ page, texts, openAtNode }) => {
   // The extent of the quote depends on the trained weights.
   const reasonSuffix = texts.roleplay.safety.reasons.unsafe_wording.replace(/.*{{quote}}/, '');
   await captureAtText(page, reasonSuffix, 'roleplay-unsafe-wording');
+});
+
+test('undecided wording', async ({ page, texts, openAtNode }) => {
+  const rolePlay = await openAtNode(ISOLATION_NODE_ID);
+  // The trained weights must leave this remark undecided. After retraining, it may need replacing.
+  await rolePlay.sendAnswer('It is isolated and my lock is on. Ben can sort out the rest.');
+  await expect(page.getByText(texts.roleplay.caution.title)).toBeInViewport();
+  await captureScreen(page, 'roleplay-undecided-wording');
 });
 
 test('leaving before an answer', async ({ page, uiLanguage, texts }) => {

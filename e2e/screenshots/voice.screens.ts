@@ -129,6 +129,9 @@ test('empty answer, then a retry by voice', async ({
   await rolePlay.sendAnswer('Yes, I hear you');
   await rolePlay.clickButton(voice.composer.speak);
   await captureAtText(page, voice.composer.hold.retry, 'composer-retry');
+  await rolePlay.clickButton(voice.composer.type);
+  await page.getByRole('textbox').fill(TRANSCRIPT);
+  await captureScreen(page, 'composer-retry-typed');
 });
 
 test('interrupted recording', async ({ page, texts: { voice }, openRadioCall }) => {

@@ -23,4 +23,5 @@ export {
   type RolePlayTurn,
 } from './state';
 export { getFinalTranscript, listUncheckedRuleIds } from './summarize-turn';
+export { findUndecidedWording } from './undecided-wording';
 export { listReferenceTexts } from './verified-quotes';

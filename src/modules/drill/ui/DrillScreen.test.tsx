@@ -124,6 +124,11 @@ describe('safety phrases', () => {
     ]);
   });
 
+  it('breaks down the phrases that are not mastered', async () => {
+    await renderWithDrill('/safety-phrases');
+    expect(screen.getByText('To practise: 1 · Right first time: 1')).toBeOnTheScreen();
+  });
+
   it('lists only the rule of a finished drill as mastered', async () => {
     await renderWithDrill('/safety-phrases', { passCount: 3, dueDate: null });
     expect(listHeadings()).toEqual([

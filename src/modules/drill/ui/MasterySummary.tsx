@@ -5,10 +5,17 @@ import { SpotIllustration } from '@/components/illustrations';
 
 import { countMasteredPhrases, type SafetyPhrase } from '../logic/safety-phrases';
 
+const UNMASTERED_STATUSES = ['scheduled', 'passed'] as const;
+
 export function MasterySummary({ phrases }: { phrases: SafetyPhrase[] }) {
   const { t } = useTranslation('drill');
   const masteredCount = countMasteredPhrases(phrases);
   const label = t('phrases.counts', { masteredCount, phraseCount: phrases.length });
+  // The label's total includes these phrases, whose sections can be far down the list.
+  const breakdown = UNMASTERED_STATUSES.map((status) => {
+    const count = phrases.filter((phrase) => phrase.status === status).length;
+    return `${t(`phrases.${status}`)}: ${count}`;
+  }).join(' · ');
 
   return (
     <Card tone="success">
@@ -22,6 +29,9 @@ export function MasterySummary({ phrases }: { phrases: SafetyPhrase[] }) {
         </Column>
       </Row>
       <ProgressBar progress={masteredCount / phrases.length} label={label} />
+      <Text variant="bodyMedium" color="muted">
+        {breakdown}
+      </Text>
     </Card>
   );
 }

@@ -1,7 +1,8 @@
-import type { Attempt, RolePlayTurn } from '@caplamp/domain/roleplay';
+import type { Answer } from './conversation-items';
 
-/** The remark that an answer without a violation gets, if any. */
-export function getAnswerStatus(turn: RolePlayTurn, attempt: Attempt) {
+/** The remark that an answer without a violation or undecided words gets, if any. */
+export function getAnswerStatus({ turn, attempt, undecidedSpan }: Answer) {
+  if (undecidedSpan) return null;
   const { outcome, violations } = attempt;
   if (outcome === 'blocked' || outcome === 'suggested' || violations.length > 0) return null;
   if (outcome !== 'accepted') return outcome;

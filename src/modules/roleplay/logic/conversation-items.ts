@@ -1,9 +1,21 @@
 import { getTranslatedField, type UiLanguage } from '@caplamp/domain/common';
-import { getAnswerNode, getById, type Attempt, type RolePlayTurn } from '@caplamp/domain/roleplay';
+import {
+  findUndecidedWording,
+  getAnswerNode,
+  getById,
+  type Attempt,
+  type RolePlayTurn,
+} from '@caplamp/domain/roleplay';
+import type { TextSpan } from '@caplamp/domain/text';
 
 import type { AnswerNode, Scenario } from '@/lib/api';
 
-import type { ReportField, RolePlayDraft, ScenarioNode } from './role-play-content';
+import type {
+  ReportField,
+  RolePlayContent,
+  RolePlayDraft,
+  ScenarioNode,
+} from './role-play-content';
 
 export interface Prompt {
   node: ScenarioNode;
@@ -15,6 +27,8 @@ export interface Answer {
   node: AnswerNode;
   turn: RolePlayTurn;
   attempt: Attempt;
+  /** The words of an accepted answer that could not be confirmed as safe. */
+  undecidedSpan: TextSpan | null;
 }
 
 type PromptItem = Prompt & { kind: 'prompt'; key: string };
@@ -40,7 +54,8 @@ function createPromptItem(
   };
 }
 
-function listTurnItems(scenario: Scenario, turn: RolePlayTurn): ConversationItem[] {
+function listTurnItems(content: RolePlayContent, turn: RolePlayTurn): ConversationItem[] {
+  const { scenario } = content;
   return turn.attempts.flatMap((attempt, index) => {
     const node = getAnswerNode(scenario, turn.nodeId);
     const answer: AnswerItem = {
@@ -49,6 +64,7 @@ function listTurnItems(scenario: Scenario, turn: RolePlayTurn): ConversationItem
       node,
       turn,
       attempt,
+      undecidedSpan: findUndecidedWording(content, node, attempt),
     };
     return isPromptedAfter(turn.attempts[index - 1])
       ? [createPromptItem(scenario, turn, index, attempt.followUpFieldId), answer]
@@ -73,10 +89,16 @@ export function listConversationItems(
 ): ConversationItem[] {
   const { completedTurns, currentTurn } = draft.state;
   const turns = includesCurrentTurn ? [...completedTurns, currentTurn] : completedTurns;
-  const items = turns.flatMap((turn) => listTurnItems(draft.content.scenario, turn));
+  const items = turns.flatMap((turn) => listTurnItems(draft.content, turn));
   return includesCurrentTurn && isPromptedAfter(currentTurn.attempts.at(-1))
     ? [...items, getCurrentPrompt(draft)]
     : items;
+}
+
+/** The latest answer, if it has undecided words. */
+export function findLatestUndecidedAnswer(items: ConversationItem[]): AnswerItem | null {
+  const answer = items.filter((item) => item.kind === 'answer').at(-1);
+  return answer?.undecidedSpan ? answer : null;
 }
 
 export function getPromptText({ node, field }: Prompt, language: UiLanguage): string {

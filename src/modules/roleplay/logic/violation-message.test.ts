@@ -1,4 +1,4 @@
-import { getViolationMessage } from './violation-message';
+import { getPartialQuote, getViolationMessage } from './violation-message';
 
 const OMISSION = { reason: 'missing', span: null, expectedValue: null };
 const ANSWER = { transcript: 'He is fine', task: 'Say that he is awake.' };
@@ -49,4 +49,8 @@ it.each([
 ])('reports words that $ruleCode forbids as $expectedKey', ({ ruleCode, expectedKey }) => {
   const violation = { ...OMISSION, reason: 'unsafe_action', span: { start: 6, end: 10 } };
   expect(getViolationMessage(violation, { ...ANSWER, ruleCode }).key).toBe(expectedKey);
+});
+
+it('gives no partial quote for a span that leaves only punctuation', () => {
+  expect(getPartialQuote('We are quick.', { start: 0, end: 12 })).toBeNull();
 });

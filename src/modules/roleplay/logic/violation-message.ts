@@ -1,4 +1,5 @@
 import type { SafetyViolation } from '@caplamp/domain/safety';
+import type { TextSpan } from '@caplamp/domain/text';
 
 const MAX_QUOTE_LENGTH = 80;
 /** A longer value would not fit on one line at the largest font scale. */
@@ -34,17 +35,27 @@ function preventLineBreaks(value: string): string {
   return value.length > MAX_UNBROKEN_VALUE_LENGTH ? value : value.replaceAll(' ', '\u00a0');
 }
 
+function formatQuote(words: string): string {
+  if (words.length > MAX_QUOTE_LENGTH) return `${words.slice(0, MAX_QUOTE_LENGTH)}…`;
+  return preventLineBreaks(words);
+}
+
+/** The words of `span`, or null when they are the whole of `transcript`. */
+export function getPartialQuote(transcript: string, { start, end }: TextSpan): string | null {
+  const remainder = transcript.slice(0, start) + transcript.slice(end);
+  return /\w/.test(remainder) ? formatQuote(transcript.slice(start, end)) : null;
+}
+
 /** The translation key and values of the sentence that says what is wrong. */
 export function getViolationMessage(
   violation: SafetyViolation,
   { transcript, ruleCode, task }: { transcript: string; ruleCode: string; task: string },
 ) {
   const words = transcript.slice(violation.span?.start, violation.span?.end);
-  const quote = words.length > MAX_QUOTE_LENGTH ? `${words.slice(0, MAX_QUOTE_LENGTH)}…` : words;
   return {
     key: selectMessageKey(violation, ruleCode),
     values: {
-      quote: preventLineBreaks(quote),
+      quote: formatQuote(words),
       task,
       expectedValue: preventLineBreaks(violation.expectedValue ?? ''),
     },

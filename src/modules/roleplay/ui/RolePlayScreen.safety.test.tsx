@@ -1,4 +1,4 @@
-import { ISOLATION_ANSWER } from '@caplamp/domain/roleplay/testing';
+import { ISOLATION_ANSWER, RADIO_SCENARIO } from '@caplamp/domain/roleplay/testing';
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
@@ -51,6 +51,13 @@ describe('safety banner', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Wrong read-back/);
     expect(screen.getByText(/How to correct radio_call_sign/)).toBeOnTheScreen();
+  });
+
+  it('repeats a radio call in the task card', async () => {
+    await renderRolePlay({ url: '/roleplay/radio' });
+    await sendAnswers('Truck 14, holding at bench 15, over');
+
+    expect(screen.getByText(`“${RADIO_SCENARIO.nodes[0].promptText}”`)).toBeOnTheScreen();
   });
 
   it('gives more help with each retry', async () => {
@@ -120,11 +127,11 @@ describe('safety banner', () => {
 });
 
 describe('after a pass', () => {
-  it('says that a retry is not fully checked when its ai_check did not run', async () => {
+  it('says that the online check follows when the ai_check of a retry did not run', async () => {
     await renderRolePlay({ isOnline: false });
     await sendAnswers(UNSAFE_ANSWER, 'It is locked out');
 
-    expect(screen.getByText('Accepted, not fully checked')).toBeOnTheScreen();
+    expect(screen.getByText('Accepted. Online check to follow')).toBeOnTheScreen();
   });
 
   it('credits a corrected answer', async () => {

@@ -1,5 +1,10 @@
 import { getLocalDate } from '@caplamp/domain/common';
-import { listUncheckedRuleIds, type RolePlayTurn } from '@caplamp/domain/roleplay';
+import {
+  findUndecidedWording,
+  getAnswerNode,
+  listUncheckedRuleIds,
+  type RolePlayTurn,
+} from '@caplamp/domain/roleplay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +15,7 @@ import { useCurrentTime } from '@/lib/time';
 
 import { useRolePlaySession } from '../data/use-role-play-session';
 import { getPracticeResult, type PracticeResult } from '../logic/practice-result';
+import type { RolePlayContent } from '../logic/role-play-content';
 import { ConversationScreen } from './ConversationScreen';
 import { SaveButton } from './SaveButton';
 
@@ -30,14 +36,19 @@ function startAtNode(scenario: Scenario, nodeId: string): Scenario {
 }
 
 function PracticeOutcome({
+  content,
   turn,
   outcome,
 }: {
+  content: RolePlayContent;
   turn: RolePlayTurn;
   outcome: PracticeResult['outcome'];
 }) {
   const { t } = useTranslation('roleplay', { keyPrefix: 'singleTurn' });
   if (outcome !== 'passed') return <Notice tone="warning" message={t(outcome)} />;
+  const node = getAnswerNode(content.scenario, turn.nodeId);
+  // The conversation shows a caution for these words.
+  if (turn.attempts.some((attempt) => findUndecidedWording(content, node, attempt))) return null;
   if (listUncheckedRuleIds(turn).length > 0) return <Notice message={t('partlyChecked')} />;
   return <Notice tone="success" message={t('passed')} />;
 }
@@ -68,7 +79,12 @@ function SingleTurn({
     <ConversationScreen
       session={session}
       header={header}
-      conclusion={turn && result && <PracticeOutcome turn={turn} outcome={result.outcome} />}
+      conclusion={
+        turn &&
+        result && (
+          <PracticeOutcome content={session.draft.content} turn={turn} outcome={result.outcome} />
+        )
+      }
       finishButton={
         result && (
           <SaveButton label={t('actions.continue')} onPress={() => completePractice(result)} />

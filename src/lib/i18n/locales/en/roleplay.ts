@@ -4,7 +4,7 @@ export const roleplay = {
     goal: 'Your goal',
     keyPhrases: 'Key phrases',
     turnCount_one: '{{count}} turn',
-    turnCount_other: '{{count}} turns',
+    turnCount_other: 'About {{count}} turns',
     callsReachNobody: 'A practice emergency call reaches nobody.',
     locked: 'Practise at your level, then take the placement test again.',
     start: 'Start role-play',
@@ -33,10 +33,15 @@ export const roleplay = {
   answer: {
     checking: 'Checking your answer',
     corrected: 'Corrected. Well done.',
-    unchecked: 'Accepted, not fully checked',
+    unchecked: 'Accepted. Online check to follow',
     practiced: 'You said the required words',
     unmatched: 'Not quite. Read the hint.',
     repeat_requested: 'Good: ask, don’t guess',
+  },
+  caution: {
+    title: 'Check your words',
+    quote: 'We could not confirm that “{{quote}}” is safe. Compare it with the model phrase.',
+    wholeAnswer: 'We could not confirm that your answer is safe. Compare it with the model phrase.',
   },
   safety: {
     error: 'Safety error',

@@ -24,6 +24,7 @@ export const voice = {
     interrupted: 'The recording was interrupted. Try again.',
     recording_failed: 'The microphone didn’t start. Type your answer or try again.',
     transcription_failed: 'We couldn’t turn your voice into text. Type your answer or try again.',
+    connection_lost: 'The signal dropped, so your recording was not sent. Type your answer.',
     microphone_denied: 'Microphone access is off.',
     offline: 'Voice needs a connection.',
   },

@@ -7,7 +7,7 @@ export const roleplay: Translation<typeof english> = {
     goal: 'Tu objetivo',
     keyPhrases: 'Frases clave',
     turnCount_one: '{{count}} paso',
-    turnCount_other: '{{count}} pasos',
+    turnCount_other: 'Unos {{count}} pasos',
     callsReachNobody: 'Una llamada de emergencia de práctica no le llega a nadie.',
     locked: 'Practica en tu nivel y luego repite la prueba de nivel.',
     start: 'Empezar la simulación',
@@ -36,10 +36,15 @@ export const roleplay: Translation<typeof english> = {
   answer: {
     checking: 'Revisando tu respuesta',
     corrected: 'Corregido. Muy bien.',
-    unchecked: 'Aceptada, falta una revisión',
+    unchecked: 'Aceptada. Se revisará con conexión',
     practiced: 'Dijiste las palabras necesarias',
     unmatched: 'Aún falta algo. Mira la pista.',
     repeat_requested: 'Bien. Si dudas, di “Say again”',
+  },
+  caution: {
+    title: 'Revisa tus palabras',
+    quote: 'No pudimos confirmar que “{{quote}}” sea seguro. Compáralo con la frase modelo.',
+    wholeAnswer: 'No pudimos confirmar que tu respuesta sea segura. Compárala con la frase modelo.',
   },
   safety: {
     error: 'Error de seguridad',

@@ -28,6 +28,7 @@ export const voice: Translation<typeof english> = {
     recording_failed: 'El micrófono no se activó. Escribe tu respuesta o inténtalo de nuevo.',
     transcription_failed:
       'No pudimos pasar tu voz a texto. Escribe tu respuesta o inténtalo de nuevo.',
+    connection_lost: 'Se perdió la señal y tu grabación no se envió. Escribe tu respuesta.',
     microphone_denied: 'El micrófono no tiene permiso.',
     offline: 'La voz necesita conexión.',
   },

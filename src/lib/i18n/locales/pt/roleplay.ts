@@ -7,7 +7,7 @@ export const roleplay: Translation<typeof english> = {
     goal: 'Seu objetivo',
     keyPhrases: 'Frases-chave',
     turnCount_one: '{{count}} fala',
-    turnCount_other: '{{count}} falas',
+    turnCount_other: 'Cerca de {{count}} falas',
     callsReachNobody: 'Uma chamada de emergência de treino não chega a ninguém.',
     locked: 'Pratique no seu nível e depois refaça o teste de nivelamento.',
     start: 'Começar a simulação',
@@ -36,10 +36,15 @@ export const roleplay: Translation<typeof english> = {
   answer: {
     checking: 'Verificando a sua resposta',
     corrected: 'Corrigido. Muito bem.',
-    unchecked: 'Aceita, falta uma verificação',
+    unchecked: 'Aceita. Será verificada com conexão',
     practiced: 'Você disse as palavras necessárias',
     unmatched: 'Ainda falta algo. Veja a dica.',
     repeat_requested: 'Isso. Na dúvida, diga “Say again”',
+  },
+  caution: {
+    title: 'Confira suas palavras',
+    quote: 'Não conseguimos confirmar que “{{quote}}” é seguro. Compare com a frase modelo.',
+    wholeAnswer: 'Não conseguimos confirmar que sua resposta é segura. Compare com a frase modelo.',
   },
   safety: {
     error: 'Erro de segurança',

@@ -28,6 +28,7 @@ export const voice: Translation<typeof english> = {
     recording_failed: 'O microfone não ligou. Digite sua resposta ou tente de novo.',
     transcription_failed:
       'Não conseguimos transcrever sua voz. Digite sua resposta ou tente de novo.',
+    connection_lost: 'O sinal caiu e sua gravação não foi enviada. Digite sua resposta.',
     microphone_denied: 'O microfone está sem permissão.',
     offline: 'A voz precisa de conexão.',
   },

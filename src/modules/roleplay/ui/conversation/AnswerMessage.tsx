@@ -40,15 +40,18 @@ export const AnswerMessage = memo(function AnswerMessage({
   node,
   turn,
   attempt,
+  undecidedSpan,
   hasBanner,
 }: AnswerMessageProps) {
   const { t } = useTranslation('roleplay');
   const translateField = useTranslatedField();
   const [showsModelPhrase, setShowsModelPhrase] = useState(false);
   const [violation] = attempt.violations;
-  const status = getAnswerStatus(turn, attempt);
+  const status = getAnswerStatus({ node, turn, attempt, undecidedSpan });
   const radioChecks = getRadioChecks(content, node, attempt);
   const completesTurn = turn.intent !== null && attempt === turn.attempts.at(-1);
+  // The caution under undecided words already shows the model phrase.
+  const offersModelPhrase = completesTurn && !undecidedSpan;
 
   return (
     <Column gap="sm">
@@ -74,10 +77,10 @@ export const AnswerMessage = memo(function AnswerMessage({
           />
         </Row>
       )}
-      {(status || completesTurn) && (
+      {(status || offersModelPhrase) && (
         <Row wrap justify="flex-end" style={styles.footer}>
           {status && <Badge {...STATUS_BADGES[status]} label={t(`answer.${status}`)} />}
-          {completesTurn && (
+          {offersModelPhrase && (
             <Column style={showsModelPhrase ? styles.activeAction : styles.action}>
               <PlaybackAction
                 icon={MessageSquareQuote}

@@ -11,9 +11,14 @@ import { useTranslatedField } from '@/lib/i18n';
 import { SPACING } from '@/lib/theme';
 
 import type { RolePlaySession } from '../../data/use-role-play-session';
-import { getCurrentPrompt, listConversationItems } from '../../logic/conversation-items';
+import {
+  findLatestUndecidedAnswer,
+  getCurrentPrompt,
+  listConversationItems,
+} from '../../logic/conversation-items';
 import { BannerOverflowButton } from '../safety/BannerOverflowButton';
 import { SafetyBanner } from '../safety/SafetyBanner';
+import { WordingCaution } from '../safety/WordingCaution';
 import { AnswerMessage } from './AnswerMessage';
 import { EndingCard } from './EndingCard';
 import { HintNotice } from './HintNotice';
@@ -48,6 +53,8 @@ export function Conversation({ session, assistance, isComposing, conclusion }: C
   const items = listConversationItems(draft, !conclusion);
   const latestPrompt = items.filter((item) => item.kind === 'prompt').at(-1);
   useAnswerFeedback(items.filter((item) => item.kind === 'answer').at(-1));
+
+  const undecidedAnswer = findLatestUndecidedAnswer(items);
 
   const currentPrompt = getCurrentPrompt(draft);
   const { node, field } = currentPrompt;
@@ -90,7 +97,7 @@ export function Conversation({ session, assistance, isComposing, conclusion }: C
             lastAnswer.outcome === 'blocked';
           return (
             <Fragment key={item.key}>
-              {isLast && isAnchoredAtLastItem && (
+              {isLast && isAnchoredAtLastItem && !undecidedAnswer && (
                 <ScrollAnchor showsPreviousRow={item.kind === 'prompt'} {...anchorProps} />
               )}
               {item.kind === 'prompt' ? (
@@ -107,7 +114,19 @@ export function Conversation({ session, assistance, isComposing, conclusion }: C
                   node={item.node}
                   turn={item.turn}
                   attempt={item.attempt}
+                  undecidedSpan={item.undecidedSpan}
                   hasBanner={hasBanner}
+                />
+              )}
+              {item === undecidedAnswer && isAnchoredAtLastItem && (
+                <ScrollAnchor {...anchorProps} />
+              )}
+              {item.kind === 'answer' && item.undecidedSpan && (
+                <WordingCaution
+                  node={item.node}
+                  transcript={item.attempt.transcript}
+                  span={item.undecidedSpan}
+                  isAnnounced={item === undecidedAnswer}
                 />
               )}
               {hasBanner && (
@@ -136,6 +155,7 @@ export function Conversation({ session, assistance, isComposing, conclusion }: C
               node={node}
               field={field}
               showsRadioReminder={isBeginnerLevel}
+              showsRadioCall={phase === 'blocked'}
               onLayout={({ nativeEvent }) =>
                 recordLayout({ taskHeight: nativeEvent.layout.height + TASK_CARD_MARGINS })
               }

@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Radio from 'lucide-react-native/icons/radio';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,8 @@ import type { AnswerNode } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 
+import { useRadioPreferences } from '../../data/use-radio-preferences';
+import { getPromptText } from '../../logic/conversation-items';
 import type { ReportField } from '../../logic/role-play-content';
 
 interface TaskCardProps {
@@ -16,13 +19,22 @@ interface TaskCardProps {
   /** The report field that the other party is asking for. */
   field: ReportField | null;
   showsRadioReminder: boolean;
+  /** Repeats a radio prompt, for a read-back after the safety banner has pushed it out of view. */
+  showsRadioCall: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function TaskCard({ node, field, showsRadioReminder, onLayout }: TaskCardProps) {
+export function TaskCard({
+  node,
+  field,
+  showsRadioReminder,
+  showsRadioCall,
+  onLayout,
+}: TaskCardProps) {
   const { t } = useTranslation('roleplay');
   const { tones } = useAppTheme();
   const translateField = useTranslatedField();
+  const { listenOnly } = useRadioPreferences().preferences;
   const [callSign] = node.values.call_sign ?? [];
 
   return (
@@ -43,6 +55,14 @@ export function TaskCard({ node, field, showsRadioReminder, onLayout }: TaskCard
           </Text>
         </Column>
       </Row>
+      {showsRadioCall && node.medium === 'radio' && !listenOnly && (
+        <Row gap="md" align="flex-start">
+          <Icon icon={MessageSquareText} color="warning" />
+          <Text variant="bodyMedium" accessibilityLanguage="en">
+            “{getPromptText({ node, field }, 'en')}”
+          </Text>
+        </Row>
+      )}
       {showsRadioReminder && callSign !== undefined && (
         <Row gap="md" align="flex-start">
           <Icon icon={Radio} color="warning" />

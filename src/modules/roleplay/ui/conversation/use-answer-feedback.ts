@@ -18,9 +18,9 @@ export function useAnswerFeedback(answer: AnswerItem | undefined): void {
     // The banner or the next prompt needs the space that the keyboard takes.
     Keyboard.dismiss();
 
-    const status = getAnswerStatus(answer.turn, answer.attempt);
+    const status = getAnswerStatus(answer);
     if (status) AccessibilityInfo.announceForAccessibility(t(`answer.${status}`));
     if (answer.attempt.violations.length > 0) triggerHaptic('error');
-    else triggerHaptic(status === 'unmatched' ? 'warning' : 'success');
+    else triggerHaptic(status === 'unmatched' || answer.undecidedSpan ? 'warning' : 'success');
   }, [answer, t]);
 }

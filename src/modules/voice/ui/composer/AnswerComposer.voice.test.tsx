@@ -218,6 +218,15 @@ describe('fallback to text', () => {
     expect(screen.getByLabelText('Your answer')).toBeOnTheScreen();
   });
 
+  it('says that a recording was lost with the connection', async () => {
+    const { server } = await renderComposer();
+    server.setRoute('POST /transcribe', () => Promise.reject(new TypeError('Network failure')));
+    const releaseMicrophone = await holdMicrophone(3000);
+    await applyChange(() => onlineManager.setOnline(false));
+    await releaseMicrophone();
+    expect(screen.getByText(/your recording was not sent/)).toBeOnTheScreen();
+  });
+
   it('follows a transcription that takes over 15 s', async () => {
     const { server } = await renderComposer();
     server.setRoute('POST /transcribe', () => new Promise(() => {}));

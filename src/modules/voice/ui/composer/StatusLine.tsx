@@ -14,7 +14,7 @@ import { RADII, SPACING, useAppTheme, type Tone } from '@/lib/theme';
 import type { VoiceBlocker } from '../../data/use-answer-composer';
 import type { ComposerNotice } from '../../logic/composer-state';
 
-type Status = ComposerNotice | VoiceBlocker | 'tapped_too_soon';
+type Status = ComposerNotice | VoiceBlocker | 'tapped_too_soon' | 'connection_lost';
 
 const STATUS_APPEARANCES: Record<Status, { icon: LucideIcon; tone: Tone }> = {
   microphone_ready: { icon: CircleCheck, tone: 'success' },
@@ -24,6 +24,7 @@ const STATUS_APPEARANCES: Record<Status, { icon: LucideIcon; tone: Tone }> = {
   interrupted: { icon: CircleAlert, tone: 'warning' },
   recording_failed: { icon: MicOff, tone: 'warning' },
   transcription_failed: { icon: CircleAlert, tone: 'warning' },
+  connection_lost: { icon: WifiOff, tone: 'warning' },
   microphone_denied: { icon: MicOff, tone: 'neutral' },
   offline: { icon: WifiOff, tone: 'neutral' },
 };

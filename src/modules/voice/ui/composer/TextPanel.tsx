@@ -47,7 +47,8 @@ export function TextPanel({ composer, isBusy, onHint }: PanelProps) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useIsWindowShort() && isKeyboardVisible;
   const maxLineCount = isCompact ? COMPACT_MAX_LINE_COUNT : MAX_LINE_COUNT;
-  const status = voiceBlocker ?? state.notice;
+  const isRecordingLost = voiceBlocker === 'offline' && state.notice === 'transcription_failed';
+  const status = isRecordingLost ? 'connection_lost' : (voiceBlocker ?? state.notice);
 
   return (
     <Column>
