@@ -52,13 +52,22 @@ function createIndexes({ vocabSets, scenarios, lessons }: Catalogue) {
 
 const getIndexes = memoizeByObject(createIndexes);
 
+/** This index is large, so only a query without other results builds it. */
+const getModelPhraseIndex = memoizeByObject(({ scenarios }: Catalogue) =>
+  createPrefixIndex(scenarios, ({ nodes }) =>
+    nodes.flatMap((node) => (node.terminal ? [] : node.modelPhrase)),
+  ),
+);
+
 /** Searches in every language. The first search of a `catalogue` builds its indexes. */
 export function searchCatalogue(catalogue: Catalogue, query: string) {
   const indexes = getIndexes(catalogue);
-  return {
+  const results = {
     terms: searchPrefixIndex(indexes.terms, query),
     vocabSets: searchPrefixIndex(indexes.vocabSets, query),
     scenarios: searchPrefixIndex(indexes.scenarios, query),
     lessons: searchPrefixIndex(indexes.lessons, query),
   };
+  if (Object.values(results).some((values) => values.length > 0)) return results;
+  return { ...results, scenarios: searchPrefixIndex(getModelPhraseIndex(catalogue), query) };
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers, renderApp } from '@dev/testing/render-app';
+import { createScorecard, indexScorecards } from '@dev/testing/scorecard-fixtures';
 import { pressButton, pressControl } from '@dev/testing/user-actions';
 import { createCards, createVocabItem, createVocabSet } from '@dev/testing/vocabulary-fixtures';
 
@@ -116,6 +117,16 @@ describe('items', () => {
     expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
   });
 
+  it('show the corrections of the last run in place of the best score', async () => {
+    const correct = [{ kind: 'corrected_on_retry' }];
+    const scorecards = indexScorecards([createScorecard({ refId: 'Truck fire', correct })]);
+    await renderLearn('/learn/scenarios', {
+      records: { ...createResultRecords('Truck fire'), scorecards },
+    });
+
+    expect(screen.getByText('1 correction')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Best 92', '/learn/scenarios', 'Truck fire', {}],
     ['Practise again', '/learn/scenarios', 'Truck fire', { lastSafetyErrorCount: 1 }],
@@ -142,6 +153,17 @@ describe('search', () => {
   it('finds a scenario by the Spanish name of its kind', async () => {
     await searchCourse('bloqueo');
     expect(screen.getByText('Isolate the pump')).toBeOnTheScreen();
+  });
+
+  it('finds a scenario by a word of its model phrases', async () => {
+    const nodes = [
+      { id: 'ask', modelPhrase: 'Release the hydraulic pressure.', branches: [] },
+      { id: 'end', terminal: true },
+    ];
+    const scenario = createItem('scenario', 'Jumbo', { domain: 'loto', setting: 'plant', nodes });
+    await searchCourse('hydraulic', { catalogueItems: [scenario] });
+
+    expect(screen.getByText('Jumbo')).toBeOnTheScreen();
   });
 
   it('ignores the filters', async () => {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, IconDisc, ListCard, SKILL_TONES } from '@/components';
@@ -36,7 +35,7 @@ export function LessonCard({ lesson }: { lesson: Lesson }) {
       badges={
         <>
           <LevelBadge level={level} isLocked={isLocked} />
-          {result && <ResultBadge result={result} scoreIcon={Trophy} />}
+          {result && <ResultBadge result={result} />}
         </>
       }
       trailing={result ? <Icon icon={CircleCheck} color="success" size={24} /> : undefined}

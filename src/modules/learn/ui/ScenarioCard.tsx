@@ -1,6 +1,5 @@
 import { countMainPathTurns } from '@caplamp/domain/roleplay';
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, Thumbnail } from '@/components';
@@ -8,6 +7,7 @@ import { SceneIllustration } from '@/components/illustrations';
 import type { Scenario } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
+import { useLastSafetyResult } from '@/modules/scorecard';
 
 import { useLockMessage } from '../data/use-lock-message';
 import { LevelBadge, ResultBadge } from './ItemBadges';
@@ -17,6 +17,7 @@ export function ScenarioCard({ scenario }: { scenario: Scenario }) {
   const translateField = useTranslatedField();
   const { id, level, setting, illustration } = scenario;
   const result = useLearnerRecords((records) => records.itemResults[id] ?? null);
+  const safetyResult = useLastSafetyResult(id);
   const lockMessage = useLockMessage(level);
   const isLocked = lockMessage !== null;
   const turnCountText = t('turnCount', { count: countMainPathTurns(scenario) });
@@ -34,7 +35,7 @@ export function ScenarioCard({ scenario }: { scenario: Scenario }) {
       badges={
         <>
           <LevelBadge level={level} isLocked={isLocked} />
-          {result && <ResultBadge result={result} scoreIcon={ShieldCheck} />}
+          {result && <ResultBadge result={result} safetyResult={safetyResult} />}
         </>
       }
       onPress={() => router.navigate(`/scenario/${id}`)}

@@ -36,6 +36,19 @@ it('shows a lapsed streak as 0 beside the best streak', async () => {
   expect(screen.getByText('11')).toBeOnTheScreen();
 });
 
+it('marks a scorecard that still needs a safety check', async () => {
+  await renderProgress({
+    scorecards: indexScorecards([createScorecard({ uncheckedTurnCount: 2 })]),
+  });
+  expect(screen.getByText('Not fully checked')).toBeOnTheScreen();
+});
+
+it('marks a scorecard that the server updated', async () => {
+  const scorecard = createScorecard({ feedbackReceivedAt: '2027-01-06T15:00:00.000Z' });
+  await renderProgress({ scorecards: indexScorecards([scorecard]) });
+  expect(screen.getByText(/· Updated$/)).toBeOnTheScreen();
+});
+
 it('counts the tasks of the last 30 days only', async () => {
   await renderProgress();
   expect(screen.getByText('5 tasks')).toBeOnTheScreen();

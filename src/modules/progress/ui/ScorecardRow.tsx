@@ -26,6 +26,7 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
   const scenario = useCatalogue().scenariosById.get(scorecard.refId);
   const { id, skill, score, safetyErrors, pendingFeedbackCount, createdAt } = scorecard;
   const icon = scenario ? SCENARIO_DOMAIN_ICONS[scenario.domain] : SKILL_ICONS[skill];
+  const date = formatRelativeDate(createdAt);
   const correctionCount = countCorrections(scorecard);
   const scoreTone = safetyErrors.length + correctionCount > 0 ? 'warning' : getScoreTone(score);
 
@@ -39,13 +40,15 @@ export function ScorecardRow({ scorecard }: { scorecard: Scorecard }) {
       return <Badge tone="warning" icon={RotateCcw} label={label} />;
     }
     if (pendingFeedbackCount > 0) return <Badge icon={Clock} label={t('scorecards.pending')} />;
+    if (scorecard.uncheckedTurnCount > 0)
+      return <Badge icon={Clock} label={t('scorecards.unchecked')} />;
     return undefined;
   }
 
   return (
     <ListCard
       title={getScorecardTitle(scorecard)}
-      subtitle={formatRelativeDate(createdAt)}
+      subtitle={scorecard.feedbackReceivedAt ? `${date} · ${t('scorecards.revised')}` : date}
       leading={<IconDisc icon={icon} tone={SKILL_TONES[skill]} />}
       badges={renderStatusBadge()}
       trailing={

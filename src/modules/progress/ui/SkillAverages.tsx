@@ -1,7 +1,7 @@
 import { SKILLS } from '@caplamp/domain/common';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardTitle, ScoreBar } from '@/components';
+import { Card, CardTitle, ScoreBar, Text } from '@/components';
 import { useLearnerRecords } from '@/lib/learner';
 
 export function SkillAverages() {
@@ -22,6 +22,11 @@ export function SkillAverages() {
           />
         );
       })}
+      {skillResults.speaking && (
+        <Text variant="bodySmall" color="muted">
+          {t('averages.speakingNote')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -36,10 +36,10 @@ export function useScoreSummary(scorecard: Scorecard): { verdict: Verdict; detai
 
   function getCalculation(): string {
     const penalty = safetyErrors.filter((error) => error.penalized).length * SAFETY_ERROR_PENALTY;
-    if (penalty > 0) return t('details.penalty', { languageScore, penalty });
-    // Beside an error that the server found later, "no penalty" would read as a pass.
-    if (safetyErrors.length > 0) return t('details.languageOnly');
-    return t('details.noPenalty', { languageScore });
+    // Beside a corrected turn or a late error, "no penalty" would read as a clean run.
+    return penalty > 0
+      ? t('details.penalty', { languageScore, penalty })
+      : t('details.languageOnly');
   }
 
   function getDetails(): string[] {

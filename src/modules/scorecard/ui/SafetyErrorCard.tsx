@@ -8,11 +8,12 @@ import { PhraseRow } from '@/modules/voice';
 
 import { useSafetyErrorTitle } from '../data/use-safety-error-title';
 
-export function SafetyErrorCard({
-  safetyError,
-}: {
+interface SafetyErrorCardProps {
   safetyError: Scorecard['safetyErrors'][number];
-}) {
+  sessionKind: Scorecard['kind'];
+}
+
+export function SafetyErrorCard({ safetyError, sessionKind }: SafetyErrorCardProps) {
   const { t } = useTranslation('scorecard');
   const getSafetyErrorTitle = useSafetyErrorTitle();
   const { ruleId, said, span, corrected, penalized } = safetyError;
@@ -24,7 +25,7 @@ export function SafetyErrorCard({
         {t('safetyError.youSaid')} “<HighlightedText text={said} span={span} />”
       </Text>
       <PhraseRow phrase={corrected} />
-      {!penalized && (
+      {sessionKind === 'roleplay' && !penalized && (
         <Text variant="bodyMedium" color="muted">
           {t('safetyError.foundLater')}
         </Text>

@@ -47,7 +47,7 @@ function ScorecardDetails({ scorecard }: { scorecard: Scorecard }) {
       <ErrorNotice error={sharing.error} />
       <SummaryCard scorecard={scorecard} />
       {scorecard.safetyErrors.map((safetyError, index) => (
-        <SafetyErrorCard key={index} safetyError={safetyError} />
+        <SafetyErrorCard key={index} safetyError={safetyError} sessionKind={scorecard.kind} />
       ))}
       {scorecard.uncheckedTurnCount > 0 && (
         <Notice

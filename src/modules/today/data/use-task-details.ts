@@ -10,6 +10,7 @@ import { useTranslatedField } from '@/lib/i18n';
 import { useLearnerRecords } from '@/lib/learner';
 import type { Tone } from '@/lib/theme';
 import { useCardsDueLaterToday } from '@/modules/review';
+import { useLastSafetyResult } from '@/modules/scorecard';
 
 import type { ResolvedTask } from '../logic/resolve-task';
 
@@ -31,6 +32,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
   const translateField = useTranslatedField();
   const itemResults = useLearnerRecords((records) => records.itemResults);
   const laterCardCount = useCardsDueLaterToday().length;
+  const safetyResult = useLastSafetyResult(task.type === 'roleplay' ? task.scenario.id : null);
 
   function formatDuration(durationSeconds: number): string {
     return t('common:minutes', { count: Math.ceil(durationSeconds / 60) });
@@ -38,6 +40,7 @@ export function useTaskDetails(task: ResolvedTask, dueCardCount: number): TaskDe
 
   function formatSubtitle(label: string, durationSeconds: number, score?: number | null): string {
     if (!task.done) return `${label} · ${formatDuration(durationSeconds)}`;
+    if (safetyResult) return `${label} · ${safetyResult}`;
     return `${label} · ${typeof score === 'number' ? t('tasks.bestScore', { score }) : t('tasks.done')}`;
   }
 

@@ -14,6 +14,7 @@ export const progress = {
   },
   averages: {
     title: 'Average scores',
+    speakingNote: 'Speaking rates your English in role-plays, spoken or typed.',
     noScore: 'No score yet',
   },
   scorecards: {
@@ -23,6 +24,8 @@ export const progress = {
     safetyErrors_other: '{{count}} safety errors',
     corrections_one: '{{count}} correction',
     corrections_other: '{{count}} corrections',
+    unchecked: 'Not fully checked',
+    revised: 'Updated',
     updated_one: '{{count}} scorecard updated',
     updated_other: '{{count}} scorecards updated',
     all: 'All scorecards',

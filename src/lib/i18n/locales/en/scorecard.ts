@@ -15,7 +15,6 @@ export const scorecard = {
   },
   details: {
     penalty: 'Language {{languageScore}}, safety −{{penalty}}',
-    noPenalty: 'Language {{languageScore}}, no penalty',
     languageOnly: 'The score rates only your English',
     acceptedTurns: 'Accepted first time: {{passedTurnCount}} of {{turnCount}}',
     safeTurns: 'Safe first time: {{passedTurnCount}} of {{turnCount}} turns',

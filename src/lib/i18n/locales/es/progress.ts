@@ -17,6 +17,7 @@ export const progress: Translation<typeof english> = {
   },
   averages: {
     title: 'Puntajes promedio',
+    speakingNote: '“Oral” mide tu inglés en las simulaciones, hablado o escrito.',
     noScore: 'Aún sin puntaje',
   },
   scorecards: {
@@ -26,6 +27,8 @@ export const progress: Translation<typeof english> = {
     safetyErrors_other: '{{count}} errores de seguridad',
     corrections_one: '{{count}} corrección',
     corrections_other: '{{count}} correcciones',
+    unchecked: 'Falta una revisión',
+    revised: 'Actualizado',
     updated_one: '{{count}} resultado actualizado',
     updated_other: '{{count}} resultados actualizados',
     all: 'Todos los resultados',

@@ -18,7 +18,6 @@ export const scorecard: Translation<typeof english> = {
   },
   details: {
     penalty: 'Inglés {{languageScore}}, seguridad −{{penalty}}',
-    noPenalty: 'Inglés {{languageScore}}, sin penalización',
     languageOnly: 'El puntaje solo mide tu inglés',
     acceptedTurns: '{{passedTurnCount}} de {{turnCount}} aceptadas al primer intento',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respuestas seguras al primer intento',

@@ -17,6 +17,7 @@ export const progress: Translation<typeof english> = {
   },
   averages: {
     title: 'Notas médias',
+    speakingNote: '“Fala” mede seu inglês nas simulações, falado ou digitado.',
     noScore: 'Ainda sem nota',
   },
   scorecards: {
@@ -26,6 +27,8 @@ export const progress: Translation<typeof english> = {
     safetyErrors_other: '{{count}} erros de segurança',
     corrections_one: '{{count}} correção',
     corrections_other: '{{count}} correções',
+    unchecked: 'Falta uma verificação',
+    revised: 'Atualizado',
     updated_one: '{{count}} resultado atualizado',
     updated_other: '{{count}} resultados atualizados',
     all: 'Todos os resultados',

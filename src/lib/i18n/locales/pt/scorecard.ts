@@ -18,7 +18,6 @@ export const scorecard: Translation<typeof english> = {
   },
   details: {
     penalty: 'Inglês {{languageScore}}, segurança −{{penalty}}',
-    noPenalty: 'Inglês {{languageScore}}, sem penalidade',
     languageOnly: 'A nota mede só o seu inglês',
     acceptedTurns: '{{passedTurnCount}} de {{turnCount}} aceitas na primeira tentativa',
     safeTurns: '{{passedTurnCount}} de {{turnCount}} respostas seguras na primeira tentativa',
