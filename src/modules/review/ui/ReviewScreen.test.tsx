@@ -208,7 +208,7 @@ describe('with nothing due', () => {
   it('reviews a card that is due later today on request', async () => {
     const dueAt = '2027-01-12T21:00:00.000Z';
     await renderReview(createCards(['misfire'], { ...MATURE_CARD, dueAt }));
-    await pressButton('Review 1 card now');
+    await pressButton('Review 1 card early');
     await gradeCards('Good');
     expect(screen.getByText('You remembered 1 of 1 card.')).toBeOnTheScreen();
   });
