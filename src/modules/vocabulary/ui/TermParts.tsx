@@ -76,13 +76,22 @@ export function TermEquivalents({ vocabItem, align }: TermPartProps) {
 
 export function TermVariants({ vocabItem, align }: TermPartProps) {
   const { t } = useTranslation('vocabulary');
-  if (vocabItem.regionalVariants.length === 0) return null;
+  const variants = vocabItem.regionalVariants;
+  if (variants.length === 0) return null;
+
+  const terms = [...new Set(variants.map(({ term }) => term))];
+  const formatRegions = (term: string) =>
+    variants
+      .filter((variant) => variant.term === term)
+      .map(({ region }) => t(`regions.${region}`))
+      .join(', ');
+
   return (
     <Text variant="bodyMedium" color="muted" align={align}>
       {t('alsoCalled')}
-      {vocabItem.regionalVariants.map(({ region, term }, index) => (
-        <Fragment key={`${region}:${term}`}>
-          {index > 0 && ','} <Strong>{term}</Strong>&nbsp;({t(`regions.${region}`)})
+      {terms.map((term, index) => (
+        <Fragment key={term}>
+          {index > 0 && ','} <Strong>{term}</Strong>&nbsp;({formatRegions(term)})
         </Fragment>
       ))}
     </Text>

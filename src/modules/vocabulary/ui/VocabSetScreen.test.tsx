@@ -36,6 +36,14 @@ it.each([
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+it('names a variant of two regions once', async () => {
+  const regionalVariants = ['AU', 'CA'].map((region) => ({ region, term: 'windrow' }));
+  const berm = createVocabItem('berm', { regionalVariants });
+  await renderVocabSet({ catalogueItems: [createVocabSet([berm])] });
+
+  expect(screen.getByText('Also called windrow (Australia, Canada)')).toBeOnTheScreen();
+});
+
 it('plays a term', async () => {
   const { services } = await renderVocabSet();
   await pressButton('Listen: misfire');
