@@ -53,3 +53,13 @@ it.each([
     scoreAgainstAnswerKey({ transcript, answerKey: timeKey, languageRules }).missedFacts,
   ).toEqual(expected);
 });
+
+it('finds the fact "okay" in "ok"', () => {
+  const { missedFacts } = scoreAgainstAnswerKey({
+    transcript: 'The truck is ok',
+    answerKey: { facts: [['okay']], keyTerms: [] },
+    languageRules: [],
+  });
+
+  expect(missedFacts).toEqual([]);
+});

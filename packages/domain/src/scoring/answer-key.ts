@@ -26,6 +26,11 @@ const MAX_LANGUAGE_PENALTY = 20;
 
 const CLOCK_TIME = /\d:\d\d/;
 
+function listSpellings(phrase: string): string[] {
+  const spellings = ['ok', 'okay'].map((spelling) => phrase.replace(/\bok(ay)?\b/gi, spelling));
+  return [...new Set(spellings)];
+}
+
 /** Accepts other inflections and word orders, but not the opposite polarity. */
 function statesPhrase(tokens: readonly Token[], terms: readonly Term[], phrase: string): boolean {
   if (findPhrase(tokens, phrase) && !findPhrase(tokens, `not ${phrase}`)) return true;
@@ -72,7 +77,10 @@ export function scoreAgainstAnswerKey({
   const terms = extractTerms(transcript, tokens);
   const missedFacts = facts
     .filter((_, index) => !verifiedFactIndexes.includes(index))
-    .filter((phrases) => !phrases.some((phrase) => statesPhrase(tokens, terms, phrase)))
+    .filter(
+      (phrases) =>
+        !phrases.flatMap(listSpellings).some((phrase) => statesPhrase(tokens, terms, phrase)),
+    )
     .filter((phrases) => !statesTime(transcript, phrases))
     .flatMap((phrases) => phrases.slice(0, 1));
   const usedTerms = keyTerms.filter((keyTerm) => usesKeyTerm(tokens, terms, keyTerm));
