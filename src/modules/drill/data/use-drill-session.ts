@@ -1,4 +1,4 @@
-import { createVoluntaryDrill, isDrillDue, type SafetyDrill } from '@caplamp/domain/drill';
+import { createVoluntaryDrill, type SafetyDrill } from '@caplamp/domain/drill';
 import { useState } from 'react';
 
 import { useCatalogue } from '@/lib/catalogue';
@@ -6,7 +6,7 @@ import { useLearnerRecords, useRecordOperations, type OperationInput } from '@/l
 import { useCurrentTime } from '@/lib/time';
 import type { PracticeResult } from '@/modules/roleplay';
 
-const MAX_TURNS_PER_DRILL = 5;
+import { selectDueDrills } from '../logic/select-due-drills';
 
 function compareByDueDate(first: SafetyDrill, second: SafetyDrill): number {
   return Date.parse(first.dueDate ?? '') - Date.parse(second.dueDate ?? '');
@@ -23,18 +23,18 @@ export function useScheduledDrills(): SafetyDrill[] {
 /** Steps through the drills that are due on mount, or only `requestedNodeId` when it is given. */
 export function useDrillSession(requestedNodeId: string | undefined) {
   const scheduledDrills = useScheduledDrills();
-  const records = useLearnerRecords(({ drills, passedRules }) => ({ drills, passedRules }));
+  const records = useLearnerRecords(({ drills, passedRules, scorecards }) => ({
+    drills,
+    passedRules,
+    scorecards,
+  }));
   const { localDate } = useCurrentTime();
   const { mutateAsync: recordOperations } = useRecordOperations();
   const [turnIndex, setTurnIndex] = useState(0);
   const [drills] = useState(selectDrills);
 
   function selectDrills(): SafetyDrill[] {
-    if (!requestedNodeId) {
-      return scheduledDrills
-        .filter((drill) => isDrillDue(drill, localDate))
-        .slice(0, MAX_TURNS_PER_DRILL);
-    }
+    if (!requestedNodeId) return selectDueDrills(scheduledDrills, records.scorecards, localDate);
     const isPassed = Object.values(records.passedRules).some(
       ({ nodeId }) => nodeId === requestedNodeId,
     );

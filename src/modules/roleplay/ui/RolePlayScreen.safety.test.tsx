@@ -127,11 +127,11 @@ describe('safety banner', () => {
 });
 
 describe('after a pass', () => {
-  it('says that the online check follows when the ai_check of a retry did not run', async () => {
+  it('names the missing online check when the ai_check of a retry did not run', async () => {
     await renderRolePlay({ isOnline: false });
     await sendAnswers(UNSAFE_ANSWER, 'It is locked out');
 
-    expect(screen.getByText('Accepted. Online check to follow')).toBeOnTheScreen();
+    expect(screen.getByText('Accepted without the online check')).toBeOnTheScreen();
   });
 
   it('credits a corrected answer', async () => {

@@ -3,6 +3,7 @@ export const roleplay = {
     role: 'Your role',
     goal: 'Your goal',
     keyPhrases: 'Key phrases',
+    keyPhraseNotes: 'Each phrase has a note on its use, not a translation.',
     turnCount_one: '{{count}} turn',
     turnCount_other: 'About {{count}} turns',
     callsReachNobody: 'A practice emergency call reaches nobody.',
@@ -33,7 +34,7 @@ export const roleplay = {
   answer: {
     checking: 'Checking your answer',
     corrected: 'Corrected. Well done.',
-    unchecked: 'Accepted. Online check to follow',
+    unchecked: 'Accepted without the online check',
     practiced: 'You said the required words',
     unmatched: 'Not quite. Read the hint.',
     repeat_requested: 'Good: ask, don’t guess',

@@ -6,6 +6,7 @@ export const roleplay: Translation<typeof english> = {
     role: 'Tu papel',
     goal: 'Tu objetivo',
     keyPhrases: 'Frases clave',
+    keyPhraseNotes: 'Cada frase lleva una nota de uso, no una traducción.',
     turnCount_one: '{{count}} paso',
     turnCount_other: 'Unos {{count}} pasos',
     callsReachNobody: 'Una llamada de emergencia de práctica no le llega a nadie.',
@@ -36,7 +37,7 @@ export const roleplay: Translation<typeof english> = {
   answer: {
     checking: 'Revisando tu respuesta',
     corrected: 'Corregido. Muy bien.',
-    unchecked: 'Aceptada. Se revisará con conexión',
+    unchecked: 'Aceptada sin la revisión en línea',
     practiced: 'Dijiste las palabras necesarias',
     unmatched: 'Aún falta algo. Mira la pista.',
     repeat_requested: 'Bien. Si dudas, di “Say again”',

@@ -6,6 +6,7 @@ export const roleplay: Translation<typeof english> = {
     role: 'Seu papel',
     goal: 'Seu objetivo',
     keyPhrases: 'Frases-chave',
+    keyPhraseNotes: 'Cada frase traz uma nota de uso, não uma tradução.',
     turnCount_one: '{{count}} fala',
     turnCount_other: 'Cerca de {{count}} falas',
     callsReachNobody: 'Uma chamada de emergência de treino não chega a ninguém.',
@@ -36,7 +37,7 @@ export const roleplay: Translation<typeof english> = {
   answer: {
     checking: 'Verificando a sua resposta',
     corrected: 'Corrigido. Muito bem.',
-    unchecked: 'Aceita. Será verificada com conexão',
+    unchecked: 'Aceita sem a verificação online',
     practiced: 'Você disse as palavras necessárias',
     unmatched: 'Ainda falta algo. Veja a dica.',
     repeat_requested: 'Isso. Na dúvida, diga “Say again”',

@@ -103,6 +103,9 @@ export function ScenarioBriefScreen() {
             ))}
           </Card>
           <SectionHeader title={t('brief.keyPhrases')} />
+          <Text variant="bodyMedium" color="muted">
+            {t('brief.keyPhraseNotes')}
+          </Text>
           <ListGroup>
             {keyPhrases.map((keyPhrase) => (
               <ListRow

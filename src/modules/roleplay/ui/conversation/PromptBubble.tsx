@@ -13,6 +13,7 @@ import { PlaybackAction, PlaybackControls } from '@/modules/voice';
 
 import { usePromptAudio } from '../../data/use-prompt-audio';
 import { useRadioPreferences } from '../../data/use-radio-preferences';
+import { attachNumbers } from '../../logic/attach-numbers';
 import { getPromptText, type Prompt } from '../../logic/conversation-items';
 import { TranslationToggle } from './TranslationToggle';
 
@@ -54,7 +55,7 @@ export const PromptBubble = memo(function PromptBubble({
           <Text color="muted">{t('prompt.hidden')}</Text>
         </Row>
       ) : (
-        <Text accessibilityLanguage="en">{getPromptText(prompt, 'en')}</Text>
+        <Text accessibilityLanguage="en">{attachNumbers(getPromptText(prompt, 'en'))}</Text>
       )}
       {isLatest && isTranslated && !isHidden && (
         <Translations getText={(language) => getPromptText(prompt, language)} />

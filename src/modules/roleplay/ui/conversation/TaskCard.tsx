@@ -11,6 +11,7 @@ import { useTranslatedField } from '@/lib/i18n';
 import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 
 import { useRadioPreferences } from '../../data/use-radio-preferences';
+import { attachNumbers } from '../../logic/attach-numbers';
 import { getPromptText } from '../../logic/conversation-items';
 import type { ReportField } from '../../logic/role-play-content';
 
@@ -59,7 +60,7 @@ export function TaskCard({
         <Row gap="md" align="flex-start">
           <Icon icon={MessageSquareText} color="warning" />
           <Text variant="bodyMedium" accessibilityLanguage="en">
-            “{getPromptText({ node, field }, 'en')}”
+            “{attachNumbers(getPromptText({ node, field }, 'en'))}”
           </Text>
         </Row>
       )}
