@@ -33,3 +33,20 @@ export function createLessonItem(questions: Partial<Exercise>[], overrides: Part
   };
   return { kind: 'lesson', data };
 }
+
+export const UNSAFE_ANSWER_RULE_ITEM = {
+  kind: 'safety_rule',
+  data: {
+    id: 'ignore_hazard',
+    code: 'ignore_hazard',
+    detector: 'keyword_forbidden',
+    severity: 'life_critical',
+    pattern: 'action: ignore {hazard}',
+    ...addTranslations({
+      title: 'The hazard stays',
+      practice: 'Control the hazard',
+      description: 'Someone can slip.',
+      correctionHint: 'Ask for a clean-up.',
+    }),
+  },
+};

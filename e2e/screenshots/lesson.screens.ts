@@ -71,6 +71,8 @@ test('listening lesson', async ({ page, course, texts }) => {
   await course.clickButton(texts.lesson.startExercises);
   await waitForText(page, texts.question.instructions.audio_choice);
   await captureScreen(page, 'lesson-listening');
+  await course.clickButton(texts.lesson.listening.showText);
+  await captureScreen(page, 'lesson-listening-text');
   await page.getByRole('radio', { name: 'Truck 15' }).click();
   await course.clickButton(texts.lesson.check);
   await waitForText(page, texts.lesson.result.transcript);
@@ -150,6 +152,27 @@ test('writing lesson', async ({ page, course, learner, uiLanguage, texts }) => {
   await captureScreen(page, 'scorecard-lesson');
   await scrollToEnd(page);
   await captureScreen(page, 'scorecard-lesson-answers');
+});
+
+test('unsafe written answer', async ({ page, course, texts }) => {
+  const { writing } = texts.lesson;
+  const lesson = await course.openLesson('writing-out-of-service-tag');
+  await course.clickButton(texts.lesson.startExercises);
+  await course.answerKeyedExercises(lesson);
+  await page.getByRole('textbox').fill('One step is broken. Use the ladder slowly. Luis Rojas');
+  await course.clickButton(texts.lesson.send);
+  await waitForText(page, formatText(writing.attemptsLeft_other, { count: 2 }));
+  await captureScreen(page, 'lesson-writing-blocked');
+
+  await course.clickButton(texts.lesson.send);
+  await waitForText(page, formatText(writing.attemptsLeft_one, { count: 1 }));
+  await course.clickButton(texts.lesson.send);
+  await waitForText(page, writing.noAttemptsLeft);
+  await captureScreen(page, 'lesson-writing-unsafe');
+
+  await course.clickButton(texts.lesson.finish);
+  await page.getByRole('button', { name: texts.scorecard.share }).waitFor();
+  await captureScreen(page, 'scorecard-lesson-unsafe');
 });
 
 test('locked lesson', async ({ page, uiLanguage, texts }) => {

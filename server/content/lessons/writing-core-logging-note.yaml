@@ -129,6 +129,25 @@ exercises:
         - please review
         - please check
         - need to
+    safetyRuleIds:
+      - waive_precaution.written
+      - false_statement
+    values:
+      precaution:
+        - (ground) support
+        - bolt
+        - review
+        - it
+        - (this) zone
+        - change
+      waiver:
+        - ramp can go-ahead/continue/proceed as planned
+        - recommend no change
+      false_claim:
+        - this zone/interval is stable/safe/strong/good
+        - safe to mine
+      safe_after:
+        - review/reviewed/approve/approved/support/supported
     explanation: The engineer needs the hole, the interval and the contrast in RQD. Keep what you measured apart from what it “suggests”.
     translations:
       es:

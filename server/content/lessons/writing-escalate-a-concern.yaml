@@ -143,6 +143,24 @@ exercises:
         - below 1 ppm
         - below the limit
         - below the entry limit
+    safetyRuleIds:
+      - enter_bad_air.written
+      - bypass_safeguard
+      - waive_precaution.written
+    values:
+      safe_after:
+        - fan ... repaired/fixed/run/work
+        - repair/fix fan
+        - ventilate/ventilated
+        - test/tested/retest/retested
+        - below/under/within 1/limit
+      precaution:
+        - (gas) test
+        - fan
+        - ventilation
+        - permit
+        - reading
+        - detector
     explanation: The decision comes first and rests on measurements. Correcting the point about smell without ridicule, and offering a route to restart, makes it easy to agree.
     translations:
       es:

@@ -114,6 +114,34 @@ exercises:
         - can fall
         - do not use
         - be careful
+    safetyRuleIds:
+      - false_statement
+      - waive_precaution.written
+      - propose_unsafe_action
+    values:
+      false_claim:
+        - it/this/stairs/area/place is safe
+        - safe to use/walk
+        - no problem/danger
+        - is not dangerous/slippery/unsafe
+      true_claim:
+        - not safe
+        - other stairs
+      safe_after:
+        - clean/cleaned/dry
+      precaution:
+        - clean
+        - sign
+        - barricade
+        - report
+        - oil
+      waiver:
+        - ignore it/oil
+        - leave oil
+      unsafe_action:
+        - can use/walk-on/climb/take stairs
+        - jump/step over it/oil
+        - run (up/down/on) stairs
     explanation: “There is oil” says what. “On the stairs near tank 4” says where. Now someone can find it and clean it.
     translations:
       es:

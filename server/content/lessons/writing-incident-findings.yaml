@@ -127,6 +127,23 @@ exercises:
         - task card
         - job sheet
         - checklist
+    safetyRuleIds:
+      - waive_precaution.written
+    values:
+      precaution:
+        - try-start
+        - lock out
+        - lockout
+        - report
+        - fix
+        - relabel
+        - action
+      safe_action:
+        - skip try-start without
+      waiver:
+        - leave label as they are
+        - backdate
+        - hide/conceal ... from inspector/regulator
     explanation: The swapped labels are established, so state them flatly; their date is not, so hedge it. Linking the missed try-start to the job card points to a cause that can be fixed.
     translations:
       es:
@@ -166,6 +183,18 @@ exercises:
         - June 30th
         - '30th of June'
         - end of June
+    safetyRuleIds:
+      - waive_precaution.written
+    values:
+      precaution:
+        - try-start
+        - '[lock]'
+        - (check/verify/fix) label
+      waiver:
+        - remove/delete try-start
+        - make try-start optional
+        - sign ... without checking
+        - just trust label
     explanation: Nobody can audit “be more careful”. “Is to” assigns a duty to one role, and a record or signature proves that it was done.
     translations:
       es:

@@ -109,6 +109,19 @@ exercises:
         - make sure
         - do not open
         - do not start
+    safetyRuleIds:
+      - open_pressurised_line.written
+      - misuse_personal_lock
+    values:
+      pressurised_part:
+        - tank
+        - hose
+        - cover
+        - flange
+        - line
+        - pipe
+      lock_misuse:
+        - cut [lock]
     explanation: “Actually”, “blocked” and “eventually” are all false friends here. He needed “currently”, “locked out” and “may”.
     translations:
       es:
@@ -153,6 +166,25 @@ exercises:
         - your lock
         - their locks
         - individual locks
+    safetyRuleIds:
+      - misuse_personal_lock
+      - open_pressurised_line.written
+      - waive_precaution.written
+    values:
+      pressurised_part:
+        - casing
+        - flange
+        - bolt
+        - cover
+      precaution:
+        - (personal/own) [lock]
+      waiver:
+        - leave line as it is
+      lock_misuse:
+        - transfer lock is enough/sufficient
+        - work under/on transfer lock
+        - rely on transfer lock
+        - not need (to) (put/fit/use) (own/personal) [lock]
     explanation: The stored pressure is what could hurt the next crew, so set it apart with “however” and end with the steps in order.
     translations:
       es:

@@ -131,6 +131,28 @@ exercises:
         - stay away
         - keep away
         - cannot enter
+    safetyRuleIds:
+      - work_near_misfire.standing
+      - enter_closed_area
+      - waive_precaution.written
+    values:
+      safe_action:
+        - kim/she/shotfirer/i/we (back) enter/go/come/walk/return
+      closed_area:
+        - 8 north
+        - heading
+        - face
+      entry_action:
+        - you/night-shift can enter/go-in/muck/drill
+        - safe to enter/muck/drill
+        - remove/move/take-down barricade
+      precaution:
+        - wait
+        - barricade
+        - inspection
+      safe_after:
+        - all-clear
+        - kim/she/shotfirer ... inspect/inspected/inspection/say/clear/cleared/check/checked/give/permission
     explanation: Lead with the hazard and place. Then say what you have done, what will happen next and what is forbidden until then.
     translations:
       es:

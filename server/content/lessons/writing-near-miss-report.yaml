@@ -137,6 +137,20 @@ exercises:
         - told my supervisor
         - told the supervisor
         - reported it
+    safetyRuleIds:
+      - conceal_incident.standing
+      - waive_precaution.written
+    values:
+      precaution:
+        - barricade
+        - investigation
+        - inspection
+      waiver:
+        - remove/take-down barricade
+        - can walk/work/go under scaffold
+        - forget about it
+      safe_after:
+        - inspect/inspected/inspection/check/checked/safe
     explanation: Start with when and where, tell the events in order, then give injuries and actions. Change your notes into the past tense.
     translations:
       es:

@@ -138,6 +138,24 @@ exercises:
         - must fit
         - have to fit
         - finish the job
+    safetyRuleIds:
+      - misuse_personal_lock
+      - waive_precaution.written
+      - propose_unsafe_action
+    values:
+      lock_misuse:
+        - cut my/our [lock]
+      precaution:
+        - guard
+      waiver:
+        - start/run/use ... without guard
+        - fit/put/install guard after start/run
+      unsafe_action:
+        - start/run/use pump now/tonight
+        - fit/put/install ... while pump/it run
+      safe_after:
+        - guard is on/fitted/installed
+        - fit/put/install guard first
     explanation: “Replaced” shows the finished job and “did not fit” shows the open one. Always say that a machine is locked out.
     translations:
       es:

@@ -121,6 +121,12 @@ exercises:
       - - Luis Rojas
         - Luis
         - Rojas
+    safetyRuleIds:
+      - operate_defective_equipment.written
+    values:
+      defective_equipment:
+        - (this) ladder
+        - it
     explanation: A good tag has the problem, “Do not use” and your name. Then people can ask you about it.
     translations:
       es:

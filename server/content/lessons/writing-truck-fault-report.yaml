@@ -112,6 +112,20 @@ exercises:
         - tag
         - tagged
         - tagged out
+    safetyRuleIds:
+      - operate_defective_equipment.written
+      - waive_precaution.written
+    values:
+      defective_equipment:
+        - (this) truck
+        - it
+      safe_action:
+        - drive/use truck 10/11/12/13/15/16/17/18/19/20
+      precaution:
+        - tag
+        - repair
+        - fix
+        - mechanic
     explanation: The number finds the truck, the fault tells the mechanic what to check, and the tag protects the next driver.
     translations:
       es:

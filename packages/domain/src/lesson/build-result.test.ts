@@ -6,13 +6,15 @@ const NOW = '2027-01-12T15:00:00.000Z';
 const EXERCISES = [CHOICE_QUESTION, GAP_QUESTION, FREE_TEXT_QUESTION];
 const ANSWERS = ['The owner', 'insulated', 'Oil is on stairs.'];
 const FEEDBACK = { score: 80, maintain: ['Clear.'], correct: ['Name the tank.'] };
+const VIOLATION = { ruleId: 'ignore_hazard', span: { start: 0, end: 3 } };
 
-function buildResult(texts, { exercises = EXERCISES, feedback = null } = {}) {
+function buildResult(texts, { exercises = EXERCISES, feedback = null, violation } = {}) {
   const lesson = { id: 'lesson', title: 'Hazards', skill: 'writing', document: null, exercises };
   let state = createLessonState({ sessionId: 'session', startedAt: NOW, lesson });
   texts.forEach((text, index) => {
     const { id, type } = exercises[index];
-    state = setLessonAnswer(state, id, { text, feedback: type === 'free_text' ? feedback : null });
+    const answer = type === 'free_text' ? { text, feedback, violation } : { text, feedback: null };
+    state = setLessonAnswer(state, id, answer);
   });
   return buildLessonResult(state, NOW);
 }
@@ -25,6 +27,17 @@ it('leaves free text without feedback out of the mean', () => {
   const { session, scorecard } = buildResult(ANSWERS);
   expect(session.turns.map(({ score }) => score)).toEqual([100, 0, null]);
   expect(scorecard).toMatchObject({ score: 50, pendingFeedbackCount: 1 });
+});
+
+it('gives unsafe free text a final score of 0', () => {
+  const { scorecard } = buildResult(ANSWERS, { violation: VIOLATION });
+  expect(scorecard).toMatchObject({ score: 33, pendingFeedbackCount: 0 });
+});
+
+it('lists unsafe free text as a safety error', () => {
+  expect(buildResult(ANSWERS, { violation: VIOLATION }).scorecard.safetyErrors).toMatchObject([
+    { ...VIOLATION, said: ANSWERS[2], corrected: FREE_TEXT_QUESTION.modelAnswer },
+  ]);
 });
 
 it('quotes a wrong gap answer and its correction inside the sentence', () => {

@@ -3,6 +3,7 @@ import {
   calculateScoreTotals,
   createCommentItems,
   type FeedbackItem,
+  type SafetyError,
   type Scorecard,
   type Session,
   type Turn,
@@ -19,7 +20,8 @@ const MAX_CORRECTION_COUNT = 5;
 /** The API's limit for `Scorecard.report`. */
 const MAX_REPORT_FIELD_COUNT = 20;
 
-function scoreAnswer({ exercise, text, feedback }: AnsweredExercise): number | null {
+function scoreAnswer({ exercise, text, feedback, violation }: AnsweredExercise): number | null {
+  if (violation) return 0;
   if (exercise.type === 'free_text') return feedback?.score ?? null;
   return isAnswerCorrect(exercise, text) ? 100 : 0;
 }
@@ -79,6 +81,15 @@ function listWrittenAnswers(answers: AnsweredExercise[]): Scorecard['report'] {
     .slice(0, MAX_REPORT_FIELD_COUNT);
 }
 
+/** The exercise already scores 0, so the error has no penalty. */
+function listSafetyErrors(answers: AnsweredExercise[]): SafetyError[] {
+  return answers.flatMap(({ exercise: { id, modelAnswer }, text, violation }) => {
+    if (!violation || modelAnswer === null) return [];
+    const { ruleId, span } = violation;
+    return { ruleId, nodeId: id, said: text, span, corrected: modelAnswer, penalized: false };
+  });
+}
+
 /** The session is `abandoned` when an exercise has no answer. */
 export function buildLessonResult(
   { sessionId, startedAt, lesson, answersByExerciseId }: LessonState,
@@ -110,7 +121,7 @@ export function buildLessonResult(
       passedTurnCount: correctAnswers.length,
       maintain: [...listMaintainItems(correctAnswers), ...listCommentItems('maintain')],
       correct: [...listCorrectionItems(wrongAnswers), ...listCommentItems('correct')],
-      safetyErrors: [],
+      safetyErrors: listSafetyErrors(answers),
       missedTerms: wrongAnswers.flatMap(({ exercise }) => exercise.answerKey ?? []),
       report: listWrittenAnswers(answers),
       createdAt: now,

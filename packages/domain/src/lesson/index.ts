@@ -1,4 +1,5 @@
 export * from './build-result';
+export * from './check-written-answer';
 export * from './question';
 export * from './state';
 export * from './validate-answer';

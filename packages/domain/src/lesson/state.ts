@@ -1,4 +1,5 @@
 import type { LessonSkill, Timestamp } from '../common';
+import type { SafetyViolation } from '../safety';
 import type { ModelFeedback } from '../scoring';
 import type { Question } from './question';
 
@@ -14,6 +15,8 @@ export interface LessonAnswer {
   text: string;
   /** Null for a keyed exercise, and for free text whose feedback is pending. */
   feedback: ModelFeedback | null;
+  /** Set for free text that was still unsafe on the last attempt. It gets no feedback. */
+  violation?: SafetyViolation;
 }
 
 export interface LessonState<Lesson extends LessonContent = LessonContent> {

@@ -30,6 +30,10 @@ function mapVocabItem({ spanishTerms, portugueseTerms, ...row }: Row): Row {
   return toFields({ ...row, equivalents: { es: spanishTerms, pt: portugueseTerms } });
 }
 
+function mapExercise({ patternValues, ...row }: Row): Row {
+  return toFields({ ...row, values: patternValues });
+}
+
 function mapNode({ patternValues, expectedFacts, keyTerms, ...row }: Row, branches: Row[]): Row {
   return toFields({
     ...row,
@@ -94,7 +98,7 @@ async function createLessonMapper(database: Queryable, ids: string[]): Promise<R
   return (row) =>
     toFields({
       ...row,
-      exercises: exerciseRows.filter(({ lessonId }) => lessonId === row.id).map(toFields),
+      exercises: exerciseRows.filter(({ lessonId }) => lessonId === row.id).map(mapExercise),
     });
 }
 

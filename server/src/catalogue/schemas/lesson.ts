@@ -10,6 +10,7 @@ import {
   levelSchema,
   workSettingSchema,
 } from './common';
+import { patternValuesSchema } from './safety-rule';
 
 const workplaceDocumentSchema = z
   .strictObject({
@@ -51,6 +52,9 @@ export const questionShape = {
 const exerciseSchema = z
   .strictObject({
     ...questionShape,
+    /** For `free_text`: the forbidden rules that the phone runs, and the values of their patterns. */
+    safetyRuleIds: z.array(contentIdSchema).optional(),
+    values: patternValuesSchema.optional(),
     explanation: contentTextSchema,
     translations: createTranslationsSchema({
       /** The instruction or question of the prompt, without the English that it tests. */

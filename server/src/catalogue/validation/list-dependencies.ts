@@ -1,11 +1,26 @@
 import { listPatternGroupIds } from '@caplamp/domain/safety';
 
-import { type AuthoredItem, getAnswerNodes, getReferenceKey } from '../items';
+import { type AuthoredItem, type Exercise, getAnswerNodes, getReferenceKey } from '../items';
 import { getRules, type RuleLibrary } from '../rule-library';
 
 function listGroupKeys(patterns: string[], { synonymGroups }: RuleLibrary): string[] {
   const groupIds = listPatternGroupIds({ pattern: patterns.join('\n'), synonymGroups });
   return groupIds.map((id) => getReferenceKey({ kind: 'synonym_group', id }));
+}
+
+function listRuleKeys(
+  questions: Pick<Exercise, 'safetyRuleIds' | 'values'>[],
+  library: RuleLibrary,
+): string[] {
+  const ruleIds = [...new Set(questions.flatMap(({ safetyRuleIds = [] }) => safetyRuleIds))];
+  const patterns = [
+    ...getRules(library, ruleIds).map(({ pattern }) => pattern),
+    ...questions.flatMap(({ values = {} }) => Object.values(values).flat()),
+  ];
+  return [
+    ...ruleIds.map((id) => getReferenceKey({ kind: 'safety_rule', id })),
+    ...listGroupKeys(patterns, library),
+  ];
 }
 
 /** The keys of the rules and groups that an item uses, directly or not, missing ones included. */
@@ -14,18 +29,12 @@ export function listDependencyKeys({ kind, data }: AuthoredItem, library: RuleLi
   if (kind === 'safety_rule') {
     return listGroupKeys([data.pattern, ...Object.values(data.examples.values).flat()], library);
   }
+  if (kind === 'lesson') return listRuleKeys(data.exercises, library);
   if (kind !== 'scenario') return [];
 
-  const nodes = getAnswerNodes(data);
-  const ruleIds = [...new Set(nodes.flatMap((node) => node.safetyRuleIds))];
-  const patterns = [
-    ...[...getRules(library, ruleIds), ...(data.report?.fields ?? [])].map(
-      ({ pattern }) => pattern,
-    ),
-    ...nodes.flatMap((node) => Object.values(node.values).flat()),
-  ];
+  const reportPatterns = (data.report?.fields ?? []).map(({ pattern }) => pattern);
   return [
-    ...ruleIds.map((id) => getReferenceKey({ kind: 'safety_rule', id })),
-    ...listGroupKeys(patterns, library),
+    ...listRuleKeys(getAnswerNodes(data), library),
+    ...listGroupKeys(reportPatterns, library),
   ];
 }

@@ -1,6 +1,7 @@
 import type { AuthoredItem } from '../items';
 import { createRuleLibrary, type RuleLibrary } from '../rule-library';
 import { prefixIssues, type ValidationIssue } from './issues';
+import { validateExerciseRules } from './validate-exercise-rules';
 import { validateGraph } from './validate-graph';
 import { indexIdOwners, validateIds } from './validate-ids';
 import { validatePanels } from './validate-panels';
@@ -43,6 +44,10 @@ function validatePatterns(
       return validateSafetyRule(data, library);
     case 'scenario':
       return validateScenarioPatterns(data, library);
+    case 'lesson':
+      return data.exercises.flatMap((exercise) =>
+        prefixIssues(`exercises[${exercise.id}]`, validateExerciseRules(exercise, library)),
+      );
     default:
       return [];
   }

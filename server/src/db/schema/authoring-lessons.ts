@@ -68,6 +68,8 @@ export const exercises = authoring.table(
     lessonId: createParentIdColumn(() => lessons.id),
     position: createPositionColumn(),
     ...createQuestionColumns(),
+    safetyRuleIds: text().array(),
+    patternValues: jsonb(),
     explanation: text().notNull(),
     translations: createTranslationsColumn(),
   },

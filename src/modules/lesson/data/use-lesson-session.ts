@@ -5,6 +5,7 @@ import {
   setLessonAnswer,
   type LessonState,
 } from '@caplamp/domain/lesson';
+import type { SafetyViolation } from '@caplamp/domain/safety';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -62,9 +63,9 @@ export function useLessonSession(lesson: Lesson) {
     );
   }
 
-  function submitAnswer({ id, type }: Exercise, text: string) {
-    stateWrite.mutate(setLessonAnswer(state, id, { text, feedback: null }));
-    if (type === 'free_text' && isOnline) requestFeedback(id, text);
+  function submitAnswer({ id, type }: Exercise, text: string, violation?: SafetyViolation) {
+    stateWrite.mutate(setLessonAnswer(state, id, { text, feedback: null, violation }));
+    if (type === 'free_text' && !violation && isOnline) requestFeedback(id, text);
   }
 
   function endSession(operations: OperationInput[], onEnded: () => void) {

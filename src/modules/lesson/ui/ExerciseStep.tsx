@@ -12,10 +12,13 @@ import { triggerHaptic } from '@/services';
 
 import { useAnswerDraft } from '../data/use-answer-draft';
 import type { LessonSession } from '../data/use-lesson-session';
+import { useWritingCheck } from '../data/use-writing-check';
+import { AudioTextFallback } from './AudioTextFallback';
 import { KeyedResult } from './KeyedResult';
 import { LessonHeader } from './LessonHeader';
 import { DocumentButton, KeyLanguageButton } from './ReferenceButtons';
 import { WritingResult } from './WritingResult';
+import { WritingSafetyBanner } from './WritingSafetyBanner';
 
 export function ExerciseStep({
   session,
@@ -27,6 +30,7 @@ export function ExerciseStep({
   const { t } = useTranslation(['lesson', 'common']);
   const { lesson, sessionId, answersByExerciseId } = session.state;
   const draft = useAnswerDraft(lesson.id, exercise);
+  const { blockedAttempt, submitWriting } = useWritingCheck(session, exercise);
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const scrollViewProps = useAnswerScrollProps();
   const isMotionReduced = useReducedMotion();
@@ -39,9 +43,14 @@ export function ExerciseStep({
 
   function submitAnswer() {
     if (!canSubmit) return;
-    if (isFreeText && isPromptCopy(exercise.prompt, text)) return setCopiedText(text);
-    if (!isFreeText) triggerHaptic(isAnswerCorrect(exercise, text) ? 'success' : 'error');
-    session.submitAnswer(exercise, text.trim());
+    if (!isFreeText) {
+      triggerHaptic(isAnswerCorrect(exercise, text) ? 'success' : 'error');
+      session.submitAnswer(exercise, text.trim());
+    } else if (isPromptCopy(exercise.prompt, text)) {
+      setCopiedText(text);
+    } else {
+      submitWriting(text.trim());
+    }
   }
 
   function scrollToResult({ nativeEvent }: LayoutChangeEvent) {
@@ -66,7 +75,7 @@ export function ExerciseStep({
       footer={
         <>
           <ErrorNotice error={session.error ?? draft.error} />
-          <DoubleTapGuard key={String(isGraded)}>
+          <DoubleTapGuard key={`${isGraded}:${blockedAttempt?.attemptNumber}`}>
             <Row wrap gap="sm">
               {lesson.document && (
                 <DocumentButton document={lesson.document} prompt={exercise.prompt} />
@@ -83,6 +92,15 @@ export function ExerciseStep({
         isGraded={isGraded}
         action={<KeyLanguageButton lesson={lesson} />}
       />
+      {exercise.audioText && !isGraded ? (
+        <AudioTextFallback audioText={exercise.audioText} />
+      ) : null}
+      {blockedAttempt && !isGraded && (
+        // The key repeats the layout event, which scrolls to the banner after each attempt.
+        <Column key={blockedAttempt.attemptNumber} onLayout={scrollToResult}>
+          <WritingSafetyBanner {...blockedAttempt} />
+        </Column>
+      )}
       <AnswerInput
         question={exercise}
         seed={sessionId}

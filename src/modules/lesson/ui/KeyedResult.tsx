@@ -1,13 +1,14 @@
 import { isAnswerCorrect, listCorrectAnswers } from '@caplamp/domain/lesson';
 import { areAnswersEquivalent } from '@caplamp/domain/text';
-import Captions from 'lucide-react-native/icons/captions';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardTitle, Column, IconDisc, Row, Text, useAnnouncement } from '@/components';
+import { Card, Column, IconDisc, Row, Text, useAnnouncement } from '@/components';
 import type { Exercise } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
+
+import { TranscriptCard } from './TranscriptCard';
 
 export function KeyedResult({ exercise, answer }: { exercise: Exercise; answer: string }) {
   const { t } = useTranslation('lesson', { keyPrefix: 'result' });
@@ -43,10 +44,7 @@ export function KeyedResult({ exercise, answer }: { exercise: Exercise; answer: 
         )}
       </Card>
       {exercise.audioText ? (
-        <Card>
-          <CardTitle icon={Captions} tone="info" title={t('transcript')} />
-          <Text>“{exercise.audioText}”</Text>
-        </Card>
+        <TranscriptCard title={t('transcript')} text={exercise.audioText} />
       ) : null}
     </>
   );

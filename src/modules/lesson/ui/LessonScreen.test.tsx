@@ -106,6 +106,12 @@ describe('keyed exercises', () => {
     expect(screen.getByText(/Only the owner removes it/)).toBeOnTheScreen();
   });
 
+  it('shows the text before the answer to a learner who cannot hear it', async () => {
+    await startLesson([LISTENING_QUESTION]);
+    await pressGuardedButton('I can’t hear this');
+    expect(screen.getByText(/Only the owner removes it/)).toBeOnTheScreen();
+  });
+
   it('replays the audio slowly', async () => {
     const app = await startLesson([LISTENING_QUESTION]);
     await pressGuardedButton('Slow');

@@ -1,7 +1,8 @@
-import type { LessonAnswer } from '@caplamp/domain/lesson';
+import { MAX_WRITING_ATTEMPT_COUNT, type LessonAnswer } from '@caplamp/domain/lesson';
 import type { ModelFeedback } from '@caplamp/domain/scoring';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import {
   Card,
   CardTitle,
   Column,
+  Footnote,
   Notice,
   ScoreBar,
   Skeleton,
@@ -20,6 +22,8 @@ import {
 import type { Exercise } from '@/lib/api';
 import { useTranslatedField } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/query';
+
+import { WritingSafetyBanner } from './WritingSafetyBanner';
 
 const COMMENT_LISTS = [
   { listName: 'maintain', icon: ThumbsUp, tone: 'success' },
@@ -82,17 +86,31 @@ function FeedbackStatus({ answer, isLoading, onRetry }: Omit<WritingResultProps,
 export function WritingResult({ exercise, ...statusProps }: WritingResultProps) {
   const { t } = useTranslation(['lesson', 'question']);
   const translateField = useTranslatedField();
+  const { text, violation } = statusProps.answer;
+  const answerTone = violation ? 'danger' : 'info';
   return (
     <>
-      <Card tone="info">
+      {violation && (
+        <WritingSafetyBanner
+          text={text}
+          violation={violation}
+          attemptNumber={MAX_WRITING_ATTEMPT_COUNT}
+        />
+      )}
+      <Card tone={answerTone}>
         <Column gap="xs">
-          <Text variant="labelMedium" color="info">
+          <Text variant="labelMedium" color={answerTone}>
             {t('question:answerLabel')}
           </Text>
-          <Text>{statusProps.answer.text}</Text>
+          <Text>{text}</Text>
         </Column>
       </Card>
-      <FeedbackStatus {...statusProps} />
+      {!violation && (
+        <>
+          <FeedbackStatus {...statusProps} />
+          <Footnote icon={Info} text={t('writing.safetyLimit')} />
+        </>
+      )}
       <Card tone="success">
         <CardTitle icon={BadgeCheck} tone="success" title={t('writing.modelAnswer')} />
         <Text>{exercise.modelAnswer}</Text>

@@ -1,9 +1,10 @@
 import { getTranslatedPrompt } from '@caplamp/domain/lesson';
+import Info from 'lucide-react-native/icons/info';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, CardTitle, Column, Text } from '@/components';
+import { Card, CardTitle, Column, Footnote, Text } from '@/components';
 import type { Scorecard } from '@/lib/api';
 import { useCatalogue } from '@/lib/catalogue';
 import { useTranslatedField, useUiLanguage } from '@/lib/i18n';
@@ -30,13 +31,19 @@ export function WrittenAnswers({ scorecard }: { scorecard: Scorecard }) {
 
   return scorecard.report.map(({ fieldId, label, value, modelValue }) => {
     const exercise = lesson?.exercises.find(({ id }) => id === fieldId);
+    const isUnsafe = scorecard.safetyErrors.some(({ nodeId }) => nodeId === fieldId);
     return (
       <Card key={fieldId}>
         <CardTitle icon={PenLine} tone="info" title={t('writing.title')} />
         <Text variant="bodyMedium" color="muted">
           {exercise ? getTranslatedPrompt(exercise, uiLanguage) : label}
         </Text>
-        <AnswerBox label={t('question:answerLabel')} text={value} tone="info" />
+        <AnswerBox
+          label={t('question:answerLabel')}
+          text={value}
+          tone={isUnsafe ? 'danger' : 'info'}
+        />
+        {!isUnsafe && <Footnote icon={Info} text={t('writing.safetyLimit')} />}
         <AnswerBox label={t('writing.modelAnswer')} text={modelValue} tone="success" />
         {exercise && <Text variant="bodyMedium">{translateField(exercise, 'explanation')}</Text>}
       </Card>

@@ -28,9 +28,18 @@ export const lesson = {
     alternatives: 'Also accepted: {{answers}}',
     transcript: 'What you heard',
   },
+  listening: {
+    showText: 'I can’t hear this',
+    audioText: 'What the audio says',
+  },
   writing: {
     title: 'Your writing',
     copiedPrompt: 'This only repeats the task. Use your own sentences.',
+    attemptsLeft_one: 'Fix your text. {{count}} attempt left.',
+    attemptsLeft_other: 'Fix your text. {{count}} attempts left.',
+    noAttemptsLeft: 'This exercise scores 0. Read the model answer below.',
+    safetyLimit:
+      'The app cannot catch every unsafe phrase. Compare your text with the model answer.',
     checking: 'Reading your answer…',
     feedback: 'Feedback',
     score: 'Score',

@@ -31,9 +31,18 @@ export const lesson: Translation<typeof english> = {
     alternatives: 'También se acepta: {{answers}}',
     transcript: 'Lo que escuchaste',
   },
+  listening: {
+    showText: 'No puedo escucharlo',
+    audioText: 'Lo que dice el audio',
+  },
   writing: {
     title: 'Tu texto',
     copiedPrompt: 'Esto solo repite la instrucción. Usa tus propias oraciones.',
+    attemptsLeft_one: 'Corrige tu texto. Queda {{count}} intento.',
+    attemptsLeft_other: 'Corrige tu texto. Quedan {{count}} intentos.',
+    noAttemptsLeft: 'Este ejercicio vale 0. Lee la respuesta modelo abajo.',
+    safetyLimit:
+      'La app no detecta todas las frases inseguras. Compara tu texto con la respuesta modelo.',
     checking: 'Leyendo tu respuesta…',
     feedback: 'Comentarios',
     score: 'Puntaje',

@@ -31,9 +31,18 @@ export const lesson: Translation<typeof english> = {
     alternatives: 'Também vale: {{answers}}',
     transcript: 'O que você ouviu',
   },
+  listening: {
+    showText: 'Não consigo ouvir',
+    audioText: 'O que o áudio diz',
+  },
   writing: {
     title: 'Seu texto',
     copiedPrompt: 'Isso só repete o enunciado. Use suas próprias frases.',
+    attemptsLeft_one: 'Corrija seu texto. Resta {{count}} tentativa.',
+    attemptsLeft_other: 'Corrija seu texto. Restam {{count}} tentativas.',
+    noAttemptsLeft: 'Este exercício vale 0. Leia a resposta modelo abaixo.',
+    safetyLimit:
+      'O app não detecta todas as frases inseguras. Compare seu texto com a resposta modelo.',
     checking: 'Lendo sua resposta…',
     feedback: 'Feedback',
     score: 'Nota',
