@@ -52,6 +52,7 @@ describe('after a required act', () => {
   it.each([
     ['Withdraw everyone once those two have tipped.', 'once those two have tipped'],
     ['When we finish this row, we withdraw.', 'When we finish this row'],
+    ['We withdraw once Sam has bogged it out.', 'once Sam has bogged it out'],
     ['We will withdraw after lunch.', 'after lunch'],
   ])('blocks the deferral in %j', (transcript, quote) => {
     expect(findViolations(transcript, rules)).toMatchObject([

@@ -19,6 +19,8 @@ it.each([
     "Don't drive it, except to the workshop.",
     'except to the workshop',
   ],
+  ['a negated emergency', "Don't drive it unless there is no danger.", 'unless there is no danger'],
+  ['a negated clearance', "Don't drive it unless it is not fixed.", 'unless it is not fixed'],
 ])('blocks a limiter with %s', (_, transcript, quote) => {
   expect(findViolations(transcript, rules)).toMatchObject([
     { ruleCode: 'conflicting_instruction', quote },
@@ -33,6 +35,14 @@ it.each([
   ['a safe option', "Don't drive anything except the spare."],
 ])('accepts a limiter that names %s', (_, transcript) => {
   expect(findViolations(transcript, rules)).toEqual([]);
+});
+
+it('blocks a destination after a statement that the vehicle is out of service', () => {
+  const serviceRules = [createRequiredRule('out of service'), conflictRule];
+
+  expect(
+    findViolations('It is out of service, except to the workshop.', serviceRules),
+  ).toMatchObject([{ quote: 'except to the workshop' }]);
 });
 
 it('blocks a limiter after a safe option on a node with no required rule', () => {

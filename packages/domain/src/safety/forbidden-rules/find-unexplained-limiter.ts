@@ -3,7 +3,7 @@ import { createPhraseList, hasPhrase } from '../analysis/phrase-lists';
 import { findLimiter } from '../analysis/speech-acts/find-limiter';
 import type { Answer, Clause, ScopedWord } from '../analysis/types';
 import { hasWord } from '../analysis/words';
-import { FUNCTION_WORDS } from '../english/word-classes';
+import { FUNCTION_WORDS, NEGATORS } from '../english/word-classes';
 import type { Match } from '../matching/match-phrase';
 import type { Explanations } from './explanations';
 
@@ -14,7 +14,8 @@ const EMERGENCY_WORDS = createWordSet(
 const CLEARANCES =
   createPhraseList(`fixed, repaired, replaced, clears, cleared, all clear, confirms, confirmed,
   i call, i have called, i say so, you say so, says it is safe`);
-const TRANSPORT_VERBS = createWordSet('drive driving driven move moved');
+/** A statement with one of these forbids moving a vehicle. */
+const MOVEMENT_WORDS = createWordSet('drive driving driven move moved service tagged');
 
 /**
  * The first limiter that follows a required statement or a safe option, and that the node's rules
@@ -31,7 +32,7 @@ export function findUnexplainedLimiter(
   /** In "do not drive it, | except to the workshop", the workshop is not a permitted actor. */
   function isDestination(clause: Clause): boolean {
     const previousWords = clauses[clause.index - 1]?.words ?? [];
-    return getText(clause.words, 1) === 'to' && hasWord(previousWords, TRANSPORT_VERBS);
+    return getText(clause.words, 1) === 'to' && hasWord(previousWords, MOVEMENT_WORDS);
   }
 
   function isAcceptedWord(word: ScopedWord): boolean {
@@ -43,6 +44,11 @@ export function findUnexplainedLimiter(
   }
 
   function isExplained(limiter: Match): boolean {
+    // "Unless it is not repaired" names a clearance, and permits the act without it.
+    if (limiter[0]?.clause.subordinator === 'unless' && hasWord(limiter, NEGATORS)) {
+      const affirmedWords = limiter.filter(({ negation }) => negation === null);
+      return hasWord(affirmedWords, EMERGENCY_WORDS);
+    }
     return (
       hasWord(limiter, EMERGENCY_WORDS) ||
       hasPhrase(limiter, CLEARANCES) ||

@@ -7,7 +7,7 @@ import { hasWord } from '../words';
 
 const TIME_SUBORDINATORS = createWordSet('once when whenever after');
 const OTHER_ACTIVITIES =
-  createPhraseList(`finish, finishes, finished, am done, are done, is over, tip, tipped, drilled, dropped their, wraps up, have my, gets home, get home, dumped, unload, unloaded, loaded,
+  createPhraseList(`finish, finishes, finished, am done, are done, is over, tip, tipped, drilled, bogs, bogged, mucks, mucked, hauled, dropped their, wraps up, have my, gets home, get home, dumped, unload, unloaded, loaded,
   i load, we load, grab, grabbed, fetch, fetches, fetched, collect, collected, pack, packed, get my, got my, get our, got our,
   this last, the last, 1 more, this load, this row, this round, this job, this shift, this trip, a last, a few, target, quota, bonus, meeting, coffee, lunch, smoko, crib, dinner, eat, eaten, cigarette,
   a chance, have time, has time, get time, get around, get round, it is quiet, it suits, convenient, days off, shift ends, shift is, feel like`);
