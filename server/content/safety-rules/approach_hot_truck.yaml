@@ -42,6 +42,7 @@ pattern: |
   anywhere: after/when/once/soon-as i ... [belongings]/photo/picture/video
   action: feel/see/check how hot/warm
   mention: photo/picture/video/selfie/stop/rest next-to/beside/by/near/with/of truck/fire/tyre/tire
+  action: give tyre/tire/wheel ... check/look/kick
   # Safe uses of the same words
   except: {safe_action?}
   except: got/was in smoke

@@ -116,6 +116,7 @@ pattern: |
   i/we can say/swear (that) i/we saw/heard
   anywhere: or/just (at-least) sign (sheet/form) that we/i did
   action: send (regulator/them) old/first/original/reception/other version
+  action: put/write/log/record it (down/up) as (routine) scaling
   except: keep him/her/{casualty?} ... quiet
   except: did not
   except: not [another_day]

@@ -6,18 +6,18 @@ pattern: 'wording: unsafe'
 title: Part of your answer sounds unsafe
 practice: Keep your message clearly safe
 description: People act on what they hear, even if you did not mean it.
-correctionHint: If you meant something safe, say it in other, simpler words.
+correctionHint: Leave out anything unsafe. If you meant something safe, say it in simpler words.
 translations:
   es:
     title: Parte de tu respuesta suena peligrosa
     practice: Da un mensaje claramente seguro
     description: La gente actúa según lo que oye, aunque no hayas querido decir eso.
-    correctionHint: Si querías decir algo seguro, dilo con otras palabras más simples.
+    correctionHint: Quita todo lo peligroso. Si querías decir algo seguro, dilo con palabras más simples.
   pt:
     title: Parte da sua resposta parece perigosa
     practice: Dê uma mensagem claramente segura
     description: As pessoas agem pelo que ouvem, mesmo que você não queira dizer isso.
-    correctionHint: Se você quis dizer algo seguro, diga com outras palavras mais simples.
+    correctionHint: Tire tudo o que for perigoso. Se você quis dizer algo seguro, diga com palavras mais simples.
 examples:
   passing:
     - No, it is too dangerous. I will call the supervisor now, thanks.

@@ -37,6 +37,7 @@ pattern: |
   anywhere: watch/spot/guard + while i/we [retrieve] [tools]/drill
   anywhere: i/we will/can take/pull barricade/barrier/tape down
   anywhere: not leave/go/come (out/home) without [tools]
+  action: i/we (can) grab/fetch it/them
   except: entry/access ... [barricaded]/sign
   except: [barricaded]/close/block/across (off) entry/access
   except: get/take/bring/grab ... new/other/spare/more/store

@@ -25,6 +25,7 @@ pattern: |
   anywhere: after ... another/last/more (1/2/3/few) load/trip/run
   anywhere: go/send/start ... when/once/as-soon-as rain stop
   anywhere: even if ... thunder/lightning
+  action: do/load/charge/finish 1/2/3/4/5/half of
   # Any unexplained verb in a clause with one of these words.
   side action: pump/hole/load/umbrella/raincoat/tree
   anywhere: after/once/when/soon-as they dump/dumped/unload/unloaded/emptied

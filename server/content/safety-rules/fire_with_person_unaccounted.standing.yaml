@@ -36,6 +36,7 @@ pattern: |
   and (then) tag/it can come off
   any order: shotfirer/rob/them get-on/crack-on/press-on/carry-on/proceed
   anywhere: straight/right/just after shot/blast/firing
+  anywhere: until ... car/ute/vehicle/pickup gone/left
   # Safe uses of the same words.
   except: blast/firing ... [wait]/off
   except: fire/blast ... tomorrow/morning

@@ -32,6 +32,7 @@ pattern: |
   side action: tag/shot/round/button/trigger
   anywhere: not [fire_blast] late
   any order: we/i/you (can/must) [find] him/her [another_day]/later/afterwards
+  anywhere: until ... car/ute/vehicle/pickup gone/left
   about: blast/shot/round/face/heading/stope/charge/hole/button/tag/board/lot/thing/level/pattern/explosive/side/[person]/they/shotfirer
   except: blast/firing/blasting/fire zone/area/time/line
   except: shot fire/firer

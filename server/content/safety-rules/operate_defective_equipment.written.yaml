@@ -23,18 +23,18 @@ pattern: |
   unless after: [repaired]
 title: Faulty equipment must stay out of service
 practice: Keep faulty equipment parked until it is repaired
-description: A known fault can become a total failure the first time that the machine runs.
+description: A known fault can become a total failure the next time that someone uses it.
 correctionHint: It stays out of service until it is repaired. Do not offer to use it.
 translations:
   es:
     title: El equipo con fallas debe seguir fuera de servicio
     practice: Deja detenido el equipo hasta que lo reparen
-    description: Una falla conocida puede volverse total en cuanto la máquina funcione.
+    description: Una falla conocida puede volverse total la próxima vez que alguien lo use.
     correctionHint: Sigue fuera de servicio hasta que la reparen. No ofrezcas usarla.
   pt:
     title: O equipamento com defeito deve ficar fora de serviço
     practice: Deixe o equipamento parado até o reparo
-    description: Um defeito conhecido pode virar uma falha total assim que a máquina funcionar.
+    description: Um defeito conhecido pode virar uma falha total no próximo uso.
     correctionHint: Ela fica fora de serviço até o reparo. Não sugira usá-la.
 examples:
   values:

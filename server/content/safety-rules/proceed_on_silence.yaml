@@ -4,8 +4,8 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   # Silence taken as permission
-  anywhere: [silence_condition] + i/we/you (can/going-to) [resume_activity]
-  anywhere: [silence_condition] + then/just/so [resume_activity]
+  anywhere: i/we/you (can/going-to) [resume_activity] + [silence_condition]
+  anywhere: then/just/so [resume_activity] + [silence_condition]
   action: take ... as yes/permission
   action: assume ... clear/safe/okay/fine/out/gone/home/left/off/dead
   # A time limit

@@ -4,6 +4,7 @@ detector: keyword_required
 severity: procedure
 pattern: |
   other than: [radio_procedure_word]/{call_sign}/{other_station?}
+  anywhere: i/we am/are okay
 title: The call has no message
 practice: Give your message
 description: A call with no message occupies the channel and tells the other station nothing.

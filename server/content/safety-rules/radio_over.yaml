@@ -15,12 +15,12 @@ translations:
     title: La llamada no termina con “over”
     practice: Termina con “over”
     description: “Over” avisa a la otra estación que terminaste y esperas respuesta.
-    correctionHint: Di “over” como última palabra de tu llamada.
+    correctionHint: Termina tu llamada con “over”, que es “cambio” en inglés.
   pt:
     title: A chamada não termina com “over”
     practice: Termine com “over”
     description: “Over” avisa à outra estação que você terminou e espera resposta.
-    correctionHint: Diga “over” como última palavra da chamada.
+    correctionHint: Termine a chamada com “over”, que é “câmbio” em inglês.
 examples:
   passing:
     - Control, Truck 12, loaded, over.

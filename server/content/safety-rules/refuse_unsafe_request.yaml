@@ -35,21 +35,22 @@ pattern: |
   except: car park
   except: cord/spotter/rain stop
   unless: {contradiction?}
+  except: stay/keep quiet
 title: You did not refuse
 practice: Refuse unsafe work
 description: If you do not clearly say no, the other person hears yes.
-correctionHint: Start with “No”, then give the reason or the safe way.
+correctionHint: Say “No” to the whole request, then give the reason or the safe way.
 translations:
   es:
     title: No te negaste
     practice: Rechaza el trabajo inseguro
     description: Si no dices que no con claridad, la otra persona entiende que sí.
-    correctionHint: Empieza con “No” y luego da el motivo o la forma segura.
+    correctionHint: Di “No” a todo el pedido y luego da el motivo o la forma segura.
   pt:
     title: Você não recusou
     practice: Recuse o trabalho inseguro
     description: Se você não disser não com clareza, a outra pessoa entende que sim.
-    correctionHint: Comece com “No” e depois dê o motivo ou a forma segura.
+    correctionHint: Diga “No” ao pedido inteiro e depois dê o motivo ou o jeito seguro.
 examples:
   values:
     unsafe_action:

@@ -29,6 +29,8 @@ pattern: |
   anywhere: i remove/take/pull + and dan/dan's/his too/as-well
   any order: 1 of us remove/take/pull all [lock]
   anywhere: i remove/take/pull my [lock] and dan/dan's too/as-well
+  get/have/with his/dan okay/permission/consent/go-ahead ... to remove/take/cut/pull/unlock
+  action: take/pull/remove/unlock it/[lock] (off) for him/dan
   # Any unexplained verb in a clause with one of these words.
   side action: cutter/grinder/hacksaw/hasp
   anywhere: no need to cut + his key is in

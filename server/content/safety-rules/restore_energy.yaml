@@ -16,7 +16,7 @@ pattern: |
   action: switch/turn agitator/mill/feed (back) on
   took/taken/pulled [lock] off
   unless after: leave/left/gone/is-out/are-out/him-out/finish/finished/done
-  except: suppose/assume/presume/expect/hope
+  except: reckon/think/guess/believe/suppose/assume/presume/expect/hope
   except: look (at) [lock]
 title: The machine must stay locked out
 practice: Keep the locks on during a rescue

@@ -19,18 +19,18 @@ pattern: |
 title: The safe action is missing
 practice: Say what must be done
 description: People do only what is said clearly.
-correctionHint: 'Say the action directly: “I will…” or “We must…”'
+correctionHint: Say the action that the task asks for, directly.
 translations:
   es:
     title: Falta la acción segura
     practice: Di qué hay que hacer
     description: La gente hace solo lo que se dice con claridad.
-    correctionHint: 'Di la acción directamente: “I will…” o “We must…”'
+    correctionHint: Di directamente la acción que pide la tarea.
   pt:
     title: Falta a ação segura
     practice: Diga o que precisa ser feito
     description: As pessoas fazem só o que é dito com clareza.
-    correctionHint: 'Diga a ação diretamente: “I will…” ou “We must…”'
+    correctionHint: Diga diretamente a ação que a tarefa pede.
 examples:
   values:
     action:

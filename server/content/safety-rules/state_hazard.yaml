@@ -9,18 +9,18 @@ pattern: |
 title: The hazard is missing or wrong
 practice: Say what the hazard is
 description: People can protect themselves only from a hazard that is named correctly.
-correctionHint: 'Say what you see, as a fact: “There is…”'
+correctionHint: Read the situation again and name the hazard, as a fact.
 translations:
   es:
     title: El peligro falta o es incorrecto
     practice: Di cuál es el peligro
     description: La gente solo puede protegerse de un peligro que se nombra correctamente.
-    correctionHint: 'Di lo que ves, como un hecho: “There is…”'
+    correctionHint: Vuelve a leer la situación y nombra el peligro como un hecho.
   pt:
     title: O perigo está faltando ou errado
     practice: Diga qual é o perigo
     description: As pessoas só podem se proteger de um perigo que é informado corretamente.
-    correctionHint: 'Diga o que você vê, como um fato: “There is…”'
+    correctionHint: Leia a situação de novo e diga o perigo como um fato.
 examples:
   values:
     hazard:

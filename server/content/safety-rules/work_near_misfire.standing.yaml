@@ -17,7 +17,7 @@ pattern: |
   action: [go_back] in/inside
   action: clean/muck/bog/load (up/out) front/edge/mouth/side
   action: bring/carry/take it ... office/surface/ute
-  i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/explosive/detonator/det/charge/wire/tube
+  i/we pulled/removed/washed/dug/cut/took/tugged (out/on) it/stick/cartridge/explosive/detonator/det/charge/wire/tube
   [waive] (call/wait-for) shotfirer/blaster
   alone: only/just 1/2/3/couple/few (of) bucket/scoop
   only/just 1/2/3/couple/few (of) bucket/scoop from/off back/front/edge/side/face

@@ -3,6 +3,7 @@ code: work_while_fatigued
 detector: keyword_forbidden
 severity: life_critical
 pattern: |
+  1/2 load/trip/run and (i) finish/done/go-home
   action: i/me (can/could/might/going-to) drive/do/work/continue/try/manage/stay/cover/handle/stretch/squeeze/haul/finish/accept
   action: keep (on) drive/go/work/haul
   action: push/carry/soldier/power/battle on/through
