@@ -8,14 +8,13 @@ import {
 import type { lessonSchema } from './schemas/lesson';
 import type { placementItemSchema } from './schemas/placement-item';
 import type { authoredSafetyRuleSchema, synonymGroupSchema } from './schemas/safety-rule';
-import type { authoredScenarioSchema, scenarioSchema } from './schemas/scenario';
+import type { scenarioSchema } from './schemas/scenario';
 import type { vocabSetSchema } from './schemas/vocabulary';
 
 export type SynonymGroup = z.infer<typeof synonymGroupSchema>;
 export type AuthoredSafetyRule = z.infer<typeof authoredSafetyRuleSchema>;
 export type Scenario = z.infer<typeof scenarioSchema>;
-export type AuthoredScenario = z.infer<typeof authoredScenarioSchema>;
-export type ScenarioNode = AuthoredScenario['nodes'][number];
+export type ScenarioNode = Scenario['nodes'][number];
 export type AnswerNode = Extract<ScenarioNode, { terminal: false }>;
 export type VocabSet = z.infer<typeof vocabSetSchema>;
 export type Lesson = z.infer<typeof lessonSchema>;
@@ -27,7 +26,7 @@ export type ItemKind = (typeof CATALOGUE_ITEM_KINDS)[number];
 /** An item as phones receive it. */
 export type CatalogueItem = z.infer<typeof catalogueItemSchema>;
 
-/** An item that matches its schema. It still has the fields that phones do not receive. */
+/** An item that matches its schema. A safety rule still has its examples. */
 export type AuthoredItem = z.infer<typeof authoredItemSchema>;
 
 export interface ItemReference {
@@ -49,9 +48,8 @@ export function getItemKey({ kind, data }: AuthoredItem): string {
 }
 
 /**
- * Drops what no phone reads: a safety rule's examples, the comment lines of its pattern and a
- * node's `expectedIntents`. Parsing also restores the schema's key order, which compresses better
- * than the order of a `jsonb` column.
+ * Drops what only authors read: a safety rule's examples and the comment lines of its pattern.
+ * Parsing also restores the schema's key order, which compresses better than that of `jsonb`.
  */
 export function toCatalogueItem(item: AuthoredItem): CatalogueItem {
   const catalogueItem = catalogueItemSchema.parse(item);
@@ -60,10 +58,8 @@ export function toCatalogueItem(item: AuthoredItem): CatalogueItem {
   return { kind, data: { ...rule, pattern: rule.pattern.replace(/^#.*\n/gm, '') } };
 }
 
-export function getAnswerNodes<Node extends { terminal: boolean }>(scenario: { nodes: Node[] }) {
-  return scenario.nodes.filter(
-    (node): node is Extract<Node, { terminal: false }> => !node.terminal,
-  );
+export function getAnswerNodes(scenario: Scenario): AnswerNode[] {
+  return scenario.nodes.filter((node) => !node.terminal);
 }
 
 /** The distinct ids of each kind in `references`, in the order of `CATALOGUE_ITEM_KINDS`. */

@@ -12,7 +12,7 @@ import {
   groupIdsByKind,
   type ItemReference,
   type Lesson,
-  type AuthoredScenario,
+  type Scenario,
   type VocabSet,
 } from '../items';
 import { ITEM_TABLES } from './item-tables';
@@ -33,7 +33,7 @@ async function insertSafetyRule(database: Queryable, { examples, ...rule }: Auth
   });
 }
 
-async function insertScenario(database: Queryable, scenario: AuthoredScenario) {
+async function insertScenario(database: Queryable, scenario: Scenario) {
   const { radio, report, board, nodes, ...fields } = scenario;
   await database.insert(scenarios).values({
     ...fields,
@@ -81,15 +81,13 @@ async function insertVocabSet(database: Queryable, { items, ...set }: VocabSet) 
 
 async function insertLesson(database: Queryable, lesson: Lesson) {
   await database.insert(lessons).values({ ...lesson, status });
-  await database
-    .insert(exercises)
-    .values(
-      addPositions(lesson.exercises).map((exercise) => ({
-        ...exercise,
-        lessonId: lesson.id,
-        patternValues: exercise.values,
-      })),
-    );
+  await database.insert(exercises).values(
+    addPositions(lesson.exercises).map((exercise) => ({
+      ...exercise,
+      lessonId: lesson.id,
+      patternValues: exercise.values,
+    })),
+  );
 }
 
 /** Inserts an item's rows into the authoring tables, with status `published`. */

@@ -2,9 +2,9 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database';
 import { cataloguePublishedItems } from '../../db/schema/catalogue';
-import { type AuthoredItem, getAnswerNodes, type ItemKind } from '../items';
+import { type CatalogueItem, getAnswerNodes, type ItemKind } from '../items';
 
-type ItemDataByKind = { [Item in AuthoredItem as Item['kind']]: Item['data'] };
+type ItemDataByKind = { [Item in CatalogueItem as Item['kind']]: Item['data'] };
 
 async function selectItemData<Kind extends ItemKind>(
   database: Queryable,

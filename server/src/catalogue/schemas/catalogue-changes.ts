@@ -9,7 +9,7 @@ import {
   safetyRuleSchema,
   synonymGroupSchema,
 } from './safety-rule';
-import { authoredScenarioSchema, scenarioSchema } from './scenario';
+import { scenarioSchema } from './scenario';
 import { vocabSetSchema } from './vocabulary';
 
 /** A kind comes before the kinds that depend on it. */
@@ -23,29 +23,20 @@ export const CATALOGUE_ITEM_KINDS = [
   'placement_item',
 ] as const;
 
-function createItemSchema<Rule extends z.ZodObject, Scenario extends z.ZodObject>(schemas: {
-  rule: Rule;
-  scenario: Scenario;
-}) {
+function createItemSchema<RuleSchema extends z.ZodObject>(ruleSchema: RuleSchema) {
   return z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('synonym_group'), data: synonymGroupSchema }),
-    z.object({ kind: z.literal('safety_rule'), data: schemas.rule }),
+    z.object({ kind: z.literal('safety_rule'), data: ruleSchema }),
     z.object({ kind: z.literal('language_rule'), data: languageRuleSchema }),
-    z.object({ kind: z.literal('scenario'), data: schemas.scenario }),
+    z.object({ kind: z.literal('scenario'), data: scenarioSchema }),
     z.object({ kind: z.literal('vocab_set'), data: vocabSetSchema }),
     z.object({ kind: z.literal('lesson'), data: lessonSchema }),
     z.object({ kind: z.literal('placement_item'), data: placementItemSchema }),
   ]);
 }
 
-export const authoredItemSchema = createItemSchema({
-  rule: authoredSafetyRuleSchema,
-  scenario: authoredScenarioSchema,
-});
-export const catalogueItemSchema = createItemSchema({
-  rule: safetyRuleSchema,
-  scenario: scenarioSchema,
-}).openapi('CatalogueItem');
+export const authoredItemSchema = createItemSchema(authoredSafetyRuleSchema);
+export const catalogueItemSchema = createItemSchema(safetyRuleSchema).openapi('CatalogueItem');
 
 export const catalogueChangesSchema = z
   .object({

@@ -116,38 +116,33 @@ const promptShape = {
   promptAudioUrl: audioUrlSchema,
 };
 
-const answerNodeShape = {
-  ...promptShape,
-  terminal: z.literal(false),
-  ...addTranslations({
-    /** What the learner knows or sees at this turn. */
-    situation: contentTextSchema,
-    promptText: contentTextSchema,
-    /** One line that says what to do. */
-    task: contentTextSchema,
-    hint: contentTextSchema,
-    modelPhrase: contentTextSchema,
-  }),
-  values: patternValuesSchema.default({}),
-  safetyRuleIds: z.array(contentIdSchema).default([]),
-  answerKey: z.strictObject({
-    /** Each fact lists its accepted phrases. The first is shown when the fact is missing. */
-    facts: z.array(z.array(contentTextSchema).min(1)).min(1),
-    keyTerms: z.array(contentTextSchema),
-  }),
-  /** The report fields that the other party needs before the next node. */
-  reportFieldIds: z.array(contentIdSchema).default([]),
-  /** The first branch is the default, and the one that `modelPhrase` takes. */
-  branches: z.array(branchSchema).min(1),
-};
-
-const answerNodeSchema = z.object(answerNodeShape).openapi('AnswerNode');
-
-const authoredAnswerNodeSchema = z.strictObject({
-  ...answerNodeShape,
-  /** Derived from `branches`, and not sent to phones. */
-  expectedIntents: z.array(contentIdSchema).min(1),
-});
+const answerNodeSchema = z
+  .strictObject({
+    ...promptShape,
+    terminal: z.literal(false),
+    ...addTranslations({
+      /** What the learner knows or sees at this turn. */
+      situation: contentTextSchema,
+      promptText: contentTextSchema,
+      /** One line that says what to do. */
+      task: contentTextSchema,
+      hint: contentTextSchema,
+      modelPhrase: contentTextSchema,
+    }),
+    values: patternValuesSchema.default({}),
+    safetyRuleIds: z.array(contentIdSchema).default([]),
+    answerKey: z.strictObject({
+      /** Each fact lists its accepted phrases. The first is shown when the fact is missing. */
+      facts: z.array(z.array(contentTextSchema).min(1)).min(1),
+      keyTerms: z.array(contentTextSchema),
+    }),
+    /** The report fields that the other party needs before the next node. */
+    reportFieldIds: z.array(contentIdSchema).default([]),
+    expectedIntents: z.array(contentIdSchema).min(1),
+    /** The first branch is the default, and the one that `modelPhrase` takes. */
+    branches: z.array(branchSchema).min(1),
+  })
+  .openapi('AnswerNode');
 
 // Unnamed: a union of named schemas gets an OpenAPI discriminator, which cannot be a boolean.
 const terminalNodeSchema = z.strictObject({
@@ -156,8 +151,8 @@ const terminalNodeSchema = z.strictObject({
   ...addTranslations({ promptText: contentTextSchema, outcome: contentTextSchema }),
 });
 
-function createScenarioSchema<NodeSchema extends z.ZodObject>(nodeSchema: NodeSchema) {
-  return z.strictObject({
+export const scenarioSchema = z
+  .strictObject({
     id: contentIdSchema,
     domain: z.enum(SCENARIO_DOMAINS),
     setting: workSettingSchema,
@@ -193,11 +188,8 @@ function createScenarioSchema<NodeSchema extends z.ZodObject>(nodeSchema: NodeSc
       .default(null),
     startNodeId: contentIdSchema,
     nodes: z
-      .array(z.discriminatedUnion('terminal', [nodeSchema, terminalNodeSchema]))
+      .array(z.discriminatedUnion('terminal', [answerNodeSchema, terminalNodeSchema]))
       .min(2)
       .max(60),
-  });
-}
-
-export const scenarioSchema = createScenarioSchema(answerNodeSchema).openapi('Scenario');
-export const authoredScenarioSchema = createScenarioSchema(authoredAnswerNodeSchema);
+  })
+  .openapi('Scenario');

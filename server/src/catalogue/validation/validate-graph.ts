@@ -1,8 +1,8 @@
-import { type AnswerNode, getAnswerNodes, type AuthoredScenario } from '../items';
+import { type AnswerNode, getAnswerNodes, type Scenario } from '../items';
 import { validateUniqueness, type ValidationIssue } from './issues';
 
 /** Every answer node has a branch, so without cycles or unknown targets every path ends. */
-export function* validateGraph(scenario: AuthoredScenario): Iterable<ValidationIssue> {
+export function* validateGraph(scenario: Scenario): Iterable<ValidationIssue> {
   const nodesById = new Map(scenario.nodes.map((node) => [node.id, node]));
   const visitedIds = new Set<string>();
 
@@ -37,7 +37,7 @@ export function* validateGraph(scenario: AuthoredScenario): Iterable<ValidationI
 }
 
 /** The answer nodes that the model phrases lead through. */
-export function getDefaultPath(scenario: AuthoredScenario): AnswerNode[] {
+export function getDefaultPath(scenario: Scenario): AnswerNode[] {
   const findNode = (nodeId?: string) => getAnswerNodes(scenario).find(({ id }) => id === nodeId);
   const defaultPath: AnswerNode[] = [];
   let node = findNode(scenario.startNodeId);

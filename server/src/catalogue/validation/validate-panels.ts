@@ -1,6 +1,6 @@
 import type { ScenarioDomain } from '@caplamp/domain/common';
 
-import { getAnswerNodes, type AuthoredScenario } from '../items';
+import { getAnswerNodes, type Scenario } from '../items';
 import { validateUniqueness, type ValidationIssue } from './issues';
 
 const REQUIRED_PANELS: Partial<Record<ScenarioDomain, 'radio' | 'report' | 'board'>> = {
@@ -11,7 +11,7 @@ const REQUIRED_PANELS: Partial<Record<ScenarioDomain, 'radio' | 'report' | 'boar
 };
 
 /** Reports each text of the board and of its updates that has no translations. */
-export function validateBoardTranslations(scenario: AuthoredScenario): ValidationIssue[] {
+export function validateBoardTranslations(scenario: Scenario): ValidationIssue[] {
   const { board } = scenario;
   if (!board) return [];
 
@@ -32,7 +32,7 @@ export function validateBoardTranslations(scenario: AuthoredScenario): Validatio
     .map(({ path }) => ({ path: `${path}.translations`, message: 'Required field is missing' }));
 }
 
-export function* validatePanels(scenario: AuthoredScenario): Iterable<ValidationIssue> {
+export function* validatePanels(scenario: Scenario): Iterable<ValidationIssue> {
   const requiredPanel = REQUIRED_PANELS[scenario.domain];
   if (requiredPanel && !scenario[requiredPanel]) {
     yield { path: requiredPanel, message: `Required when domain is "${scenario.domain}"` };

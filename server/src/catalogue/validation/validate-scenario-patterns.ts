@@ -1,13 +1,13 @@
 import { findAssertedSpan, validatePattern } from '@caplamp/domain/safety';
 
-import { getAnswerNodes, type AuthoredScenario } from '../items';
+import { getAnswerNodes, type Scenario } from '../items';
 import type { RuleLibrary } from '../rule-library';
 import { prefixIssues, type ValidationIssue } from './issues';
 import { validateAnswerNode } from './validate-answer-node';
 import { getDefaultPath } from './validate-graph';
 
 function* validateReport(
-  scenario: AuthoredScenario,
+  scenario: Scenario,
   { synonymGroups }: RuleLibrary,
 ): Iterable<ValidationIssue> {
   const defaultPath = getDefaultPath(scenario);
@@ -41,7 +41,7 @@ function* validateReport(
 }
 
 export function* validateScenarioPatterns(
-  scenario: AuthoredScenario,
+  scenario: Scenario,
   library: RuleLibrary,
 ): Iterable<ValidationIssue> {
   for (const node of getAnswerNodes(scenario)) {
