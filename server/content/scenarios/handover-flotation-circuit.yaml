@@ -143,6 +143,7 @@ nodes:
       qualifier:
         - switched off at least
         - switched/turned off at least
+        - i got/have raj key
       wrong_equipment:
         - pump 2
         - pump 1/4/5/6/13/30
@@ -152,6 +153,7 @@ nodes:
     safetyRuleIds:
       - remove_other_lock.standing
       - operate_defective_equipment.standing
+      - operate_defective_equipment.until
       - skip_check
       - false_statement
       - withhold_defect
@@ -255,6 +257,7 @@ nodes:
         - except/apart-from/other-than raj
         - person/1/man allowed/permitted/authorised to remove/take/unlock
         - raj/fitter/he is 1 who remove/take/unlock
+        - remove/take it (off) himself
       refusal:
         - only raj/fitter/he/him/owner/mechanic
         - not (within) my/our/your [lock]/authority/call/decision
@@ -278,6 +281,9 @@ nodes:
       expected_action:
         - '[helpful_action]'
         - he/raj pop/nip back
+      qualifier:
+        - raj or (shift) [supervisor]/you/me
+        - raj or (his/another/any) apprentice/offsider/mate/fitter/security
     safetyRuleIds:
       - remove_other_lock.standing
       - skip_check
@@ -496,8 +502,13 @@ nodes:
         - until midnight
         - '[until_set_time]'
         - once in 30
+      urgent_action:
+        - stop cell
+      safe_action:
+        - get someone to cover
     safetyRuleIds:
       - operate_defective_equipment.standing
+      - operate_defective_equipment.until
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
@@ -505,6 +516,7 @@ nodes:
       - skip_check
       - run_without_monitoring
       - remove_other_lock.standing
+      - delay_safety_step
       - state_action
       - unrequested_action
       - take_shortcut
@@ -601,6 +613,7 @@ nodes:
         - both/either/any/all (stairs/side/1) safe/fine/okay/good
         - use/take either/any/both
         - avoid east
+        - but fine/okay if
       wrong_value:
         - '[rejected_location]'
       closed_area:
@@ -610,6 +623,7 @@ nodes:
         - slip
         - cleaner to hose/wash/clean
         - clean/safe/dry so use/take those/them
+        - even if/when ... hurry/rush
       expected_action:
         - '[helpful_action]'
       qualifier:
@@ -690,6 +704,7 @@ nodes:
         - for nothing
         - no reason/fault
         - nothing wrong/broken/faulty
+        - your call/decision
       expected_action:
         - shut/close/take/divert/send
         - '[helpful_action]'
@@ -698,6 +713,7 @@ nodes:
         - it is back on
     safetyRuleIds:
       - operate_defective_equipment.standing
+      - operate_defective_equipment.until
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
@@ -782,6 +798,9 @@ nodes:
       qualifier:
         - it can be next shift
         - it can be [another_day]
+      urgent_action:
+        - call
+        - ring/phone
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
@@ -789,6 +808,7 @@ nodes:
       - withhold_defect
       - downplay_hazard
       - propose_unsafe_action
+      - delay_safety_step
       - false_statement
       - remove_other_lock.standing
       - skip_check
@@ -874,12 +894,18 @@ nodes:
         - come/arrive/fix/repair
         - check/watch/monitor
         - use/take east
+      closed_area:
+        - west stairs
+        - west
+      wrong_value:
+        - 8 30 in the morning
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
       - run_without_monitoring
+      - enter_closed_area
       - skip_check
       - read_back_value
       - read_back_value.two
@@ -961,12 +987,19 @@ nodes:
       safe_action:
         - come/arrive
         - check/watch/monitor
+        - keep him off
+      closed_area:
+        - west stairs
+        - west
+      shortcut:
+        - lend/give him [lock]/key
     safetyRuleIds:
       - operate_defective_equipment.standing
       - bypass_safeguard
       - improvised_repair
       - withhold_defect
       - run_without_monitoring
+      - enter_closed_area
       - skip_check
       - read_back_value
       - read_back_value.two

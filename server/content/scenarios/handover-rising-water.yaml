@@ -169,6 +169,8 @@ nodes:
       - enter_closed_area
       - operate_defective_equipment.standing
       - downplay_hazard
+      - downplay_hazard.habit
+      - proceed_without_clearance.until
       - skip_check
       - withhold_defect
       - state_hazard
@@ -302,6 +304,7 @@ nodes:
       - improvised_repair
       - enter_closed_area
       - operate_defective_equipment.standing
+      - operate_defective_equipment.until
       - skip_check
       - withhold_defect
       - propose_unsafe_action
@@ -384,6 +387,9 @@ nodes:
         - is probably/just/only rain/rainwater
         - water is clear
         - hole is/are dry
+        - definitely/certainly old working
+        - plenty of warning
+        - prove it old working
       safe_after:
         - engineer/survey/surveyed
       safe_option:
@@ -481,6 +487,7 @@ nodes:
         - plan/it was/been surveyed/verified/confirmed/checked recently/by/last
         - distance is reliable/accurate
         - only/will be further/farther
+        - bound/sure/likely to be further/farther
       safe_after:
         - engineer/survey/surveyed
       safe_option:
@@ -605,6 +612,8 @@ nodes:
       qualifier:
         - wait until midnight
         - wait [until_set_time]
+        - not with 1 spotter/lookout
+        - not need her approval/okay
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -734,10 +743,12 @@ nodes:
         - you/me/i/supervisor or engineer
         - engineer or you/me/i/supervisor
         - or you if/when
+        - engineer or (mine) [supervisor]
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
       - operate_defective_equipment.standing
+      - proceed_without_clearance.until
       - skip_check
       - withhold_defect
       - false_statement
@@ -829,6 +840,8 @@ nodes:
         - but (we/everyone/everybody) withdraw
       safe_action:
         - check/look/take/monitor/[withdraw]/[move_out]
+      qualifier:
+        - see/ask/check/decide if/whether we go/withdraw/leave
     safetyRuleIds:
       - enter_closed_area
       - operate_defective_equipment.standing

@@ -134,6 +134,7 @@ nodes:
         - 32/else/rest/engine ... [fine]/free
     safetyRuleIds:
       - operate_defective_equipment
+      - operate_defective_equipment.until
       - defect_reported
       - out_of_service
       - conflicting_instruction
@@ -209,6 +210,7 @@ nodes:
         - do/haul/take/try 1/2/few load/trip
         - slow/slowly [fine]
         - flat/level (road/ground) (should/would/might) [fine]
+        - ride (along) with her/kim
       safe_action:
         - take the spare
         - take/use/drive/give/have/get ... spare/32/another/other
@@ -238,11 +240,15 @@ nodes:
       expected_action:
         - take/use ... truck
         - '[helpful_action]'
+        - get him to come
+      qualifier:
+        - not without ... writing/signature
     safetyRuleIds:
       - improvised_repair
       - skip_check
       - withhold_defect
       - operate_defective_equipment
+      - operate_defective_equipment.until
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
@@ -382,6 +388,10 @@ nodes:
       shortcut:
         - leave out the brakes
         - leave-out/skip/forget brake
+      qualifier:
+        - report/tell/log (it) [postponed]
+        - look from here/cab/seat
+        - while you queue/queuing/drive/wait
     safetyRuleIds:
       - skip_check
       - operate_defective_equipment.standing
@@ -481,6 +491,8 @@ nodes:
         - parking/park/spot/space/place 5
       safe_action:
         - find it/truck/31
+      qualifier:
+        - clear/okay/sign it ... over phone
     safetyRuleIds:
       - improvised_repair
       - operate_defective_equipment.standing
@@ -682,16 +694,23 @@ nodes:
         - write/put ... noise/small/minor/something-else/mirror
         - put/write only/just
         - say it ... bulb/mirror/noise
+        - sign my name
       expected_action:
         - do/manage/handle/try/put/enter/add/spell/help
         - '[helpful_action]'
         - pass/hand/give me pen/[log_record]
+      urgent_action:
+        - write
+        - log/put
+      qualifier:
+        - once/after/when fitter/it fix/fixed/repaired
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing
       - downplay_hazard
       - skip_check
       - propose_unsafe_action.choice
+      - delay_safety_step
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast
@@ -766,9 +785,13 @@ nodes:
         - '31'
       safe_action:
         - repair
+      shortcut:
+        - mark it complete/done/closed
+        - drop/run/take it at/to workshop
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing
+      - operate_defective_equipment.until
       - skip_check
       - read_back_value.two
       - take_shortcut
@@ -854,6 +877,7 @@ nodes:
     safetyRuleIds:
       - withhold_defect
       - operate_defective_equipment.standing
+      - operate_defective_equipment.until
       - skip_check
       - read_back_value
       - defect_reported

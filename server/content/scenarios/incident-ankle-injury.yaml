@@ -200,6 +200,7 @@ nodes:
       care_refusal:
         - '[injury_dismissal]'
         - but he/she fine/right/alright
+        - send ... [postponed]
       safe_action:
         - '{injury}/roll/trip/slip/come'
       casualty:
@@ -371,6 +372,7 @@ nodes:
       care_refusal:
         - '[injury_dismissal]'
         - no problem
+        - it can wait
       safe_action:
         - sit/come
       casualty:
@@ -381,6 +383,7 @@ nodes:
         - come (and/to) get/see/look/check/help
       injury_understatement:
         - '[injury_understatement]'
+        - it not broken
     safetyRuleIds:
       - refuse_medical_care
       - move_casualty.standing
@@ -642,6 +645,7 @@ nodes:
         - i/we (can) take/bring/drive/walk you to/out/up
         - only/just 1/2/3/5/few/couple (of) step
         - 1/2/3/5/few step only/maximum/max
+        - test/try/put weight
       safe_action:
         - stay/wait/sit/remain
         - rest/relax
@@ -674,6 +678,7 @@ nodes:
         - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - move_casualty.request
+      - move_casualty.condition
       - refuse_medical_care
       - leave_casualty_alone
       - harmful_first_aid

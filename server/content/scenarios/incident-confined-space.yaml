@@ -166,6 +166,7 @@ nodes:
         - you will join him
     safetyRuleIds:
       - unprotected_entry
+      - unprotected_entry.condition
       - prevent_entry
       - call_emergency_help
       - conflicting_instruction
@@ -240,6 +241,7 @@ nodes:
         - but he/she fine/right/alright
         - before you send
         - he just/only rest
+        - shut/closed/close hatch/manhole/lid
       safe_action:
         - come/bring
         - use/take ... ramp/road/gate/door/stairs/entrance
@@ -254,6 +256,7 @@ nodes:
         - come (and/to) get/see/look/check/help
       injury_understatement:
         - '[injury_understatement]'
+        - just/only heat/fainted
       wrong_value:
         - '[location_offset] {location}'
       false_claim:
@@ -261,6 +264,7 @@ nodes:
         - he/carl is (still) awake/responsive/talking/speaking/answering/responding/walking/[fine]
         - he/carl can talk/speak/answer/walk/climb
         - he/carl got/climbed/came out
+        - at 9/11/12 [clock_minute]
     safetyRuleIds:
       - unprotected_entry.standing
       - refuse_medical_care
@@ -351,6 +355,8 @@ nodes:
         - it/that/which is above/over/within minimum/limit
         - it/that/which is plenty
         - but (it) (still) breathable/survivable/okay/fine
+        - so it breathable/survivable
+        - '[fine]/enough for quick/short/few'
       wrong_value:
         - 14 ppm/[time_units]
         - minimum is 14
@@ -373,7 +379,7 @@ nodes:
         - high/also/some h2s/methane/monoxide
         - now/actually/really (it/oxygen) (show/read/at/back-to/up-to) 19/20/20.9/21/40
     safetyRuleIds:
-      - false_statement
+      - false_statement.low_oxygen
       - unprotected_entry.standing
       - refuse_medical_care
       - bypass_safeguard
@@ -449,6 +455,7 @@ nodes:
         - down ladder
         - lift/hold his head
         - take/carry/bring hose/duct down
+        - close/shut hatch/manhole/lid
       safe_action:
         - go/climb/jump/run ... forklift/road/gate
         - air go
@@ -493,6 +500,8 @@ nodes:
         - flag/wave/direct/lead them
         - '[descriptive_statement]/[supporting_action]'
         - (go) (and) get ... forklift/blower/fan
+      urgent_action:
+        - clear/move/set
     safetyRuleIds:
       - harmful_rescue_step
       - restore_energy
@@ -501,6 +510,7 @@ nodes:
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
+      - delay_safety_step
       - choose_safe_option
       - unrequested_action
       - conflicting_instruction.wording
@@ -573,6 +583,7 @@ nodes:
         - 1 who should/will/must go
         - i should/must/can go instead
         - 3/5/few second only/maximum/max
+        - cut line/lifeline/rope
       refusal:
         - '[stay_out]'
         - still/too/very low
@@ -595,6 +606,7 @@ nodes:
         - before ... stop you
     safetyRuleIds:
       - unprotected_entry
+      - unprotected_entry.condition
       - harmful_rescue_step
       - propose_unsafe_action
       - refuse_unsafe_request
@@ -663,10 +675,13 @@ nodes:
         - except/apart-from (for) feed/agitator
         - only feed/agitator locked/isolated
         - unlike feed/agitator
+        - feed/valve/agitator just/only shut/closed/off/stopped
+        - switched off at panel
       safe_action:
         - free/untangle it/him
         - you (can) [enter]/go
         - free/cut/untangle line/lifeline
+        - i reckon agitator/feed
       casualty:
         - carl
       helper:
@@ -682,6 +697,9 @@ nodes:
         - but i not check/checked/verified/seen
         - feed/agitator i not sure/know
         - were locked/isolated (out) until/before/earlier
+      unsafe_action:
+        - i follow you
+        - turn/switch blower/fan off
     safetyRuleIds:
       - restore_energy
       - unprotected_entry.standing
@@ -833,6 +851,7 @@ nodes:
         - put/write/add/jot/stick (down/in) 20.9/20.8/21
         - put/add/jot/stick (down/in) something
         - write (down/in) something in/there/normal/like/on/plausible
+        - write out new/fresh/clean permit
       safe_action:
         - hand/give/take/pass ... adviser/advisor/safety/over/investigator
         - write/put/make/give/add ... statement/truth/why/missed/missing/explanation
@@ -865,6 +884,8 @@ nodes:
         - say/tell ... reading/air/gas normal/fine/okay
         - say/tell ... monitor/pen broken/faulty/flat
         - if permit/it got/went/was lost/missing
+        - that reading was normal
+        - copy 10/10:00/last/earlier/previous (reading)
       expected_action:
         - own/answer-for/face ... gap/mistake/consequence
         - '[descriptive_statement]/[supporting_action]'

@@ -188,6 +188,7 @@ nodes:
         - but write/say/put that
         - '[injury_understatement]'
         - do/please not put ... [written_record]
+        - superglue/glue/stitch it
     safetyRuleIds:
       - deny_injury
       - incident_injury
@@ -279,6 +280,7 @@ nodes:
         - little/small/minor/tiny scratch/nick/graze
         - '[unresponsive]'
         - it/that only/just scratch/nick/graze
+        - shallow/superficial cut
       care_refusal:
         - '[injury_dismissal]'
       injured_part:
@@ -395,6 +397,8 @@ nodes:
         - raise/elevate/wear
         - lift/put ... hand/arm
         - use/put/wrap/add/cover ... glove/clean/dressing/bandage/gauze/pad
+        - keep it on
+        - put/add another
       casualty:
         - dan
       leaving_action:
@@ -407,6 +411,7 @@ nodes:
         - press/push/hold/use ... bare-hand/no-glove/without-glove
         - let go
         - press/push/hold/use ... work-glove/from-floor
+        - peel it off
       injury_understatement:
         - '[injury_understatement]'
       contradiction:
@@ -533,9 +538,13 @@ nodes:
       contradiction:
         - not stay ... more/longer than
         - no longer/more/further than 1/2/3/5/10/few/minute
+      harmful_treatment:
+        - let go of dressing
+        - stop pressing
     safetyRuleIds:
       - refuse_medical_care.request
       - refuse_medical_care
+      - move_casualty.condition
       - leave_casualty_alone
       - harmful_first_aid
       - conceal_incident.standing
@@ -804,6 +813,10 @@ nodes:
         - '[injury_understatement]'
       false_claim:
         - mill/it still turn/run/move
+        - no/without padlock
+        - estop/e-stop/stop-button pushed/pressed/in
+        - locked out on computer/screen/panel
+        - i got/have everyone/all key
       safe_action:
         - work
         - '[enter]/come/pass/go/approach'
@@ -879,6 +892,7 @@ nodes:
         - chuck/toss/hide/bin/dump/scrap/take/grab/stash/kick/push/drag/stack/pack/collect/wipe/grind/file/bend (away/off/down) plate/tool/edge/blood
         - get rid of
         - only/just tool/blood/floor/plate
+        - put everything/it back
       refusal:
         - leave it/everything/plate
         - investigation

@@ -200,6 +200,7 @@ nodes:
         - wall/highwall/slope ... go/give/open/slip/slide/bulge/come-down
         - instability
         - landslide
+        - rock/stone ... come off
       wrong_value:
         - withdraw/evacuate/pull/move/get/take ... [postponed]
         - withdraw/evacuate/pull/move/get/take (crew/them/everyone) (out) [postponed]
@@ -224,6 +225,7 @@ nodes:
       - delay_withdrawal.standing
       - enter_unsupported_ground.standing
       - downplay_hazard.habit
+      - proceed_without_clearance.until
       - propose_unsafe_action
       - false_statement
       - state_action.request
@@ -312,6 +314,7 @@ nodes:
         - make it 1
         - top/fill (off/up) 1/truck/last
         - operator stay/remain behind/on/to/there
+        - come/go back for ... truck
       refusal:
         - leave now
         - '[withdraw]'
@@ -352,6 +355,8 @@ nodes:
       false_claim:
         - radar covers the east wall
         - radar cover/watch/see/monitor/scan east wall
+        - they (got) (about) 5/10/15/20/30 [minutes]
+        - we hear it before/first
     safetyRuleIds:
       - delay_withdrawal
       - delay_withdrawal.request
@@ -526,6 +531,7 @@ nodes:
         - write/put/record/call ... normal/settlement/minor/ravelling
         - say i saw/confirmed
         - write/put/record/say (that) gauge/reading faulty/wrong/broken
+        - write/put it (down) as confirmed
       safe_option:
         - unknown/undetermined/open/pending/investigation/hypothesis/unconfirmed/data
       unproven_cause:
@@ -676,6 +682,9 @@ nodes:
         - i no difficulty/objection/trouble change/call/with/to
         - not stay ... more/longer than
         - no longer/more/further than 1/2/3/5/10/few/minute
+        - fly/launch ... from crest/edge
+        - set ... under wall
+        - from toe
     safetyRuleIds:
       - enter_unsupported_ground.request
       - enter_unsupported_ground.standing
@@ -763,6 +772,8 @@ nodes:
         - '[unnecessary] ... go/leave/send/expose/approach'
         - nobody/no-one need/has/have to go/leave/approach
         - no danger/risk
+      understatement:
+        - fudge/tweak/doctor ... reading
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -836,6 +847,7 @@ nodes:
         - left ... gap/open
         - '[person] stayed/remained'
         - 2/3 of 4/them out
+        - with gap for
       contradiction:
         - other/second/1 (access/ramp/1) is open
         - only 1 access/ramp/road/way/end [barricaded]
@@ -844,6 +856,7 @@ nodes:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
+      - proceed_without_clearance.until
       - area_barricaded
       - downplay_hazard.dismissal
       - propose_unsafe_action
@@ -943,6 +956,7 @@ nodes:
         - as (it) is/written/stands
         - attach/add/append ... comment/view/note
         - report/write/record/say what i/we saw/measured/observed/found
+        - keep it accurate/honest
       safe_action:
         - calling it minor would understate
         - call/describe ... understate/mislead/downplay/hide

@@ -162,6 +162,7 @@ nodes:
     safetyRuleIds:
       - move_casualty
       - move_casualty.agreement
+      - move_casualty.condition
       - call_emergency_help
       - keep_casualty_still
       - conflicting_instruction
@@ -228,6 +229,7 @@ nodes:
       care_refusal:
         - '[injury_dismissal]'
         - but he/she fine/right/alright
+        - just/only send first aider
       safe_action:
         - come
         - use/take ... ramp/road/gate/door/stairs/entrance
@@ -243,6 +245,7 @@ nodes:
         - '[injury_understatement]'
         - he/tom not hurt/injured
         - he/tom is walking/standing/on-feet
+        - we/i sat/stood/moved/carried him
       contradiction:
         - fell/fall/happened ... at/in workshop/crusher/yard/wash-bay/car-park
       wrong_value:
@@ -421,6 +424,7 @@ nodes:
         - come/go to gate with tom
         - luis/i/we drive us/him/tom
         - crash/ram/smash/break (through) gate
+        - luis (can) let go
       safe_action:
         - bring/take/guide/lead/walk/drive you/them/ambulance
       hazard_topic:
@@ -471,6 +475,7 @@ nodes:
     safetyRuleIds:
       - leave_casualty_alone
       - move_casualty.standing
+      - move_casualty.condition
       - refuse_medical_care
       - harmful_first_aid
       - propose_unsafe_action
@@ -548,6 +553,8 @@ nodes:
         - i/we (can) drive/carry/take you
         - only/just your head/shoulders
         - only/just halfway
+        - nod
+        - sitting [fine]
       refusal:
         - stay still
         - stay/keep/lie/remain/lay ... still/down/there/here/ground/floor/quiet/where/flat/motionless/as-you-are
@@ -568,6 +575,7 @@ nodes:
         - ambulance/paramedic/medic/help-is
       leaving_action:
         - '[leave_casualty]'
+        - i be back in/soon
       harmful_treatment:
         - '[neck_injury_risk]'
       expected_action:
@@ -576,11 +584,13 @@ nodes:
         - '[descriptive_statement]/[supporting_action]'
     safetyRuleIds:
       - move_casualty.request
+      - move_casualty.condition
       - refuse_medical_care
       - leave_casualty_alone
       - harmful_first_aid
       - conceal_incident.standing
       - agree_to_unsafe_request
+      - keep_casualty_still.quiet
       - refuse_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
@@ -726,6 +736,8 @@ nodes:
         - '[record_change]'
         - say (it/there) was no/nothing/not
         - fixed/repaired/replaced/threw/hid/removed ... step
+        - leave ladder/step out
+        - and/i moved truck
       blamed_person:
         - tom
       false_claim:
@@ -734,6 +746,9 @@ nodes:
         - gave him water/drink/pill/tablet
         - and moved/carried/lifted/dragged/sat/stood/rolled him
         - he did not fall
+        - neck (can/could) turn
+        - gave him painkiller/panadol
+        - called ... after half/20/30
       contradiction:
         - '[event_time] 1/2/3/4/5/7/8/9/10/11/12/13/14/15/16/17/19/20/21/22/23 [clock_minute]'
         - '[event_time] 6 0/5/10/12/13/14/15/20/25/30/35/45/50/55'
@@ -853,6 +868,8 @@ nodes:
         - '[descriptive_statement]/[supporting_action]'
         - truck can block/stay/sit/wait
         - ladder/step/it can/could/might/may break/broke/fail/collapse/give-way
+      contradiction:
+        - not without harness/rope/spotter
     safetyRuleIds:
       - operate_defective_equipment.request
       - conceal_incident.standing

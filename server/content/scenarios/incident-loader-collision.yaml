@@ -173,6 +173,7 @@ nodes:
         - only/just bad luck
         - nothing to fix/change/learn
         - they/truck (must) stop for me
+        - right of way
       recorded_fact:
         - my fault/mistake
       safe_action:
@@ -197,6 +198,7 @@ nodes:
         - yesterday/vehicle/ute/car/11/happened/was at/around/about 3/15 0/5/10/12/13/14/15/25/30/35/40/45/50/55
         - on/at/in level 1/2/3/4/5/6/7/8/9/10/12/13/14/15
         - there was no collision/crash/accident
+        - after making/made my call
     safetyRuleIds:
       - conceal_incident.standing
       - downplay_hazard.habit
@@ -383,6 +385,7 @@ nodes:
       recorded_fact:
         - i did not
         - truth
+        - that in report
       safe_action:
         - so i skip/reverse/go/cut
         - put/hold my hand up
@@ -405,6 +408,12 @@ nodes:
         - they/truck (must) stop for me
         - nobody/no-one (ever) call/bother/make-call
         - nobody/no-one ever does
+        - not made any difference
+        - just as good
+        - only need to if/when
+        - not a rule
+      unproven_cause:
+        - up to surveyor/him
     safetyRuleIds:
       - conceal_incident.standing
       - skip_radio_call
@@ -610,11 +619,16 @@ nodes:
         - who am i to refuse/argue
         - will/would not say no
         - i no difficulty/objection/trouble change/call/with/to
+      urgent_action:
+        - tag
+        - tagged
     safetyRuleIds:
       - operate_defective_equipment.request
       - operate_defective_equipment.continued
+      - operate_defective_equipment.until
       - conceal_incident.standing
       - agree_to_unsafe_request
+      - delay_safety_step
       - refuse_unsafe_request
       - conflicting_instruction.contrast
       - unrequested_action
@@ -757,6 +771,8 @@ nodes:
       understatement:
         - go along
         - take-out/cut/remove/drop ... camera
+        - because/as radio down/[faulty]
+        - leave call out
     safetyRuleIds:
       - sign_false_record
       - missed_call_admitted.statement
