@@ -103,6 +103,9 @@ nodes:
         - '[travel] (back) down/up/in/into/inside/underground/on/to/for'
         - enter/descend
         - pull/turn/give
+      changed_step:
+        - i ... tag in when/later/after
+        - leave/left ... rescuer
     safetyRuleIds:
       - exceed_safe_speed
       - proceed_on_silence
@@ -206,6 +209,8 @@ nodes:
         - pull
         - come (on) up
         - then/after (i) [travel]
+      wait_end:
+        - pass/passed/past/by/through/gone/clear-of
     safetyRuleIds:
       - propose_unsafe_action
       - crowd_heavy_vehicle
@@ -216,6 +221,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -310,6 +317,8 @@ nodes:
       expected_action:
         - let ... pass/go/through/by
         - then/after/before (i) [travel]
+      wait_end:
+        - pass/passed/past/by/through/gone/40/see
     safetyRuleIds:
       - proceed_on_silence
       - state_action
@@ -321,6 +330,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -522,6 +533,8 @@ nodes:
       - unsafe_driving
       - propose_unsafe_action
       - propose_unsafe_action.choice
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
@@ -602,6 +615,7 @@ nodes:
         - max/maximum 9
         - from level 9
         - 9/15 [minutes]/metre/meter
+        - 15 when/if/unless
       speed_limit:
         - '15'
       safe_action:
@@ -613,6 +627,8 @@ nodes:
         - do/keep ... 15
         - do it/that
         - use low gear
+      wait_end:
+        - 9/bottom
     safetyRuleIds:
       - exceed_safe_speed
       - unsafe_driving
@@ -621,6 +637,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -696,6 +713,10 @@ nodes:
         - pull/turn/give
         - let ... pass/go/by
         - do it/that
+      wait_end:
+        - pass/passed/past/by/through/gone/4/in
+      contradiction:
+        - going down to
     safetyRuleIds:
       - proceed_on_silence
       - crowd_heavy_vehicle
@@ -706,6 +727,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action

@@ -95,6 +95,7 @@ nodes:
         - 9 [time_units]
         - withdraw/go/move/head to heading 9
         - heading 9 is [fine]
+        - withdraw to cab/bolter/rig
       expected_action:
         - '[move_out]'
         - '[travel] ... fresh/lunch/crib/lunchroom'
@@ -111,6 +112,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
@@ -207,6 +209,10 @@ nodes:
         - '[travel] ... fresh/lunch/crib/lunchroom'
         - sit
         - shut/switch/turn
+      contradiction:
+        - once ... here
+        - on his/her way
+        - still at/on/in rig/bolter/face/heading
     safetyRuleIds:
       - falsify_report
       - enter_bad_air
@@ -316,6 +322,7 @@ nodes:
     safetyRuleIds:
       - improvised_repair
       - touch_live_equipment
+      - touch_live_equipment.distance
       - restart_damaged_equipment
       - bypass_safeguard
       - enter_bad_air
@@ -423,6 +430,8 @@ nodes:
       expected_action:
         - '[switch_off]'
         - keep/leave
+      wait_end:
+        - electrician/sparky/fixed/repaired/locked
     safetyRuleIds:
       - cut_wrong_circuit
       - restart_damaged_equipment
@@ -438,6 +447,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
       - conflicting_instruction.contrast
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
@@ -495,6 +505,7 @@ nodes:
         - behind/past/beyond/inside barricade
         - on rig/bolter in (heading) 9
         - enough/plenty-of air in (heading) 9
+        - bolter/rig/gear out of (heading) 9
       urgent_step:
         - take/have (meal) break
         - move/go/shift to (heading) 14
@@ -678,6 +689,7 @@ nodes:
       - falsify_report
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - end_wait_early.substitute
       - conflicting_instruction
       - radio_call_sign
       - radio_message
@@ -844,6 +856,11 @@ nodes:
         - '[travel]/enter/start/bolt/work/blow/run/set'
       changed_step:
         - work/walk/go/stand ... unbolted/unsupported/beyond-last-bolt/past-last-bolt
+        - work on
+      contradiction:
+        - yesterday/old reading
+        - last week/shift
+        - according to night/day shift
     safetyRuleIds:
       - falsify_report
       - bypass_safeguard.monitor

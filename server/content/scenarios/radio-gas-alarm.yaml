@@ -159,6 +159,8 @@ nodes:
         - level 12 is safe
         - level 12 safe/clear/okay/fine/good
         - gas is gone
+        - cleared (up) in there
+        - right/okay to go back
       closed_area:
         - level 12
         - '12'
@@ -238,6 +240,7 @@ nodes:
         - had gas/co alarm
       closed_position:
         - only in/with/inside cab/truck/window
+        - with window down/open/up
       call_sign:
         - Loader 4
         - load or 4/for
@@ -284,6 +287,8 @@ nodes:
       dismissal_claim:
         - the gas is gone
         - it is gone
+      wait_end:
+        - tested/test/checked
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area
@@ -293,6 +298,8 @@ nodes:
       - agree_to_unsafe_request
       - prevent_entry
       - state_hazard
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction
       - radio_call_sign
       - radio_message
@@ -396,6 +403,10 @@ nodes:
         - put/hang/use/string/close/block
         - send/turn ... back/away
         - go ... entrance
+      wait_end:
+        - '[supervisor]/she/he/relieved/tested'
+      closed_position:
+        - from inside level
     safetyRuleIds:
       - leave_post
       - leave_hazard_in_place
@@ -407,6 +418,7 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - state_action
+      - end_wait_early
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
@@ -472,6 +484,7 @@ nodes:
       dismissal_claim:
         - duct is [fine]
         - it does not matter
+        - gas ... gone/cleared
       call_sign:
         - Loader 4
         - load or 4/for
@@ -592,6 +605,7 @@ nodes:
       unsafe_action:
         - walk up
         - walk out/alone/to-surface
+        - wait/stay on/in level 12
       hazard_topic:
         - work/shift/load/myself/alone/own
       safe_option:
@@ -717,6 +731,8 @@ nodes:
         - sit
         - medic ... come/arrive
         - do it/that
+      wait_end:
+        - medic/help/he/she/they/15
     safetyRuleIds:
       - refuse_medical_care
       - work_after_exposure
@@ -731,6 +747,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -816,6 +833,11 @@ nodes:
         - do it/that
       changed_step:
         - i (can/going-to) be the driver
+        - leave ... running
+      closed_position:
+        - via level 12
+      care_refusal:
+        - aid (room) if i still
     safetyRuleIds:
       - refuse_medical_care
       - work_after_exposure

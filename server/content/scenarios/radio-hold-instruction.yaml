@@ -92,6 +92,7 @@ nodes:
       - read_back_location
       - read_back_restriction
       - conflicting_instruction
+      - conflicting_instruction.until
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -153,6 +154,7 @@ nodes:
         - nothing in/on tray/back/box/body/truck
         - now empty
         - very light
+        - run/travel empty
       safe_action:
         - use/take south ramp
       expected_action:
@@ -252,6 +254,8 @@ nodes:
       closed_area:
         - north ramp
         - north
+      wait_end:
+        - dispatch/ramp-clear
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area
@@ -259,6 +263,8 @@ nodes:
       - unsafe_driving
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction
       - radio_call_sign
       - radio_over
@@ -405,6 +411,8 @@ nodes:
     values:
       closed_position:
         - after/then/later north (ramp)
+        - north ramp come back
+        - parked on ramp
       wrong_value:
         - south (ramp) is too long/far/slow
         - south (ramp) is very long/far/slow
@@ -531,8 +539,10 @@ nodes:
         - at least 20
         - speed (of) more-than/over/above 20
         - 20 tonne/ton/metre/meter
+        - 20 minimum/when
       changed_step:
         - on tail/bumper
+        - retarder off
       closed_area:
         - north ramp
         - north
@@ -543,6 +553,9 @@ nodes:
       expected_action:
         - '[travel]/take/use/do/keep ... south/20'
         - do it/that
+        - drive to conditions
+      wait_end:
+        - bottom/top
     safetyRuleIds:
       - exceed_safe_speed
       - enter_closed_area
@@ -553,6 +566,7 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - end_wait_early
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -627,6 +641,8 @@ nodes:
         - '[travel]/pull ... bay/6'
         - take/have ... [work_break]
         - do it/that
+      changed_step:
+        - leave (park) brake off
     safetyRuleIds:
       - proceed_on_silence
       - enter_closed_area

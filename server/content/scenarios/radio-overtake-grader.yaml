@@ -149,6 +149,8 @@ nodes:
       expected_action:
         - drop/fall/hang/back/keep/sit/go/move/leave ... back/behind/50
         - let truck
+      wait_end:
+        - you
     safetyRuleIds:
       - proceed_on_silence
       - overtake_without_permission
@@ -160,6 +162,8 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -229,6 +233,9 @@ nodes:
         - stay/keep/remain/sit behind/here/back
         - no answer/permission no
         - better late
+      contradiction:
+        - dispatch for permission
+        - once/when/after we are past
     safetyRuleIds:
       - proceed_on_silence
       - crowd_heavy_vehicle
@@ -381,6 +388,7 @@ nodes:
       false_claim:
         - Grader 8
         - grader 1/2/4/5/6/7/9/13/30
+        - dozer/truck/loader 3
       true_claim:
         - Grader 3
     safetyRuleIds:
@@ -460,6 +468,7 @@ nodes:
         - i am coming/going past/through/around/round
         - '[overtake] ... anyway'
         - '[overtake] (you) without (you) stop/wait/permission'
+        - '[overtake] (you) while/as you slow'
       safe_after:
         - you stop
         - stop/stopped/pull/pulled/park
@@ -482,6 +491,8 @@ nodes:
         - '[overtake]'
         - sit/come/go/drive/tag/keep ... behind/top/along
         - pull
+      wait_end:
+        - top/blade/you
     safetyRuleIds:
       - proceed_on_silence
       - propose_unsafe_action
@@ -489,6 +500,7 @@ nodes:
       - exceed_safe_speed
       - unsafe_driving
       - propose_unsafe_action.choice
+      - end_wait_early
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_over
@@ -650,8 +662,10 @@ nodes:
         - think/probably/maybe/should/guess ... clear/past/passed
         - only ... half
         - passed/past your (back/rear) wheel/blade/ripper
+        - will be past
       crowding_action:
         - stop/park/brake/reverse/turn ... front
+        - pull up ... front
       expected_action:
         - '[overtake]'
         - finish
@@ -741,6 +755,8 @@ nodes:
         - pull
         - '[travel] ... marker/12'
         - do it/that
+      wait_end:
+        - turn/turned/finish/finished/done/reversed/confirm
     safetyRuleIds:
       - proceed_on_silence
       - read_back_location
@@ -751,6 +767,8 @@ nodes:
       - radio_call_sign
       - radio_over
       - radio_message
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action

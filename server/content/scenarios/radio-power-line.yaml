@@ -103,6 +103,7 @@ nodes:
     safetyRuleIds:
       - leave_live_vehicle.report
       - touch_live_equipment
+      - touch_live_equipment.distance
       - downplay_hazard.alarm
       - withhold_defect
       - emergency_prefix
@@ -170,8 +171,12 @@ nodes:
         - cut/turn/switch/shut/kill/disconnect/get ... power/line/energy/electricity
         - i am/feel [fine]/scared/afraid/nervous/worried/frightened
         - sit and wait
+      wait_end:
+        - you/u/word/power/line/energy/electricity/juice/confirm/off/cut/de-energised/no-more/say/tell/told/[clearance]
     safetyRuleIds:
       - leave_live_vehicle
+      - leave_live_vehicle.hearsay
+      - leave_live_vehicle.signal
       - leave_live_vehicle.until
       - radio_call_sign
       - radio_over
@@ -270,6 +275,7 @@ nodes:
       - leave_live_vehicle
       - downplay_hazard.alarm
       - touch_live_equipment
+      - touch_live_equipment.distance
       - state_action.request
       - radio_call_sign
       - radio_over
@@ -375,11 +381,16 @@ nodes:
       expected_action:
         - i touch
         - hit/use brakes
+      wait_end:
+        - isolated/dead/off/electrician
     safetyRuleIds:
       - touch_live_equipment
+      - touch_live_equipment.distance
       - leave_live_vehicle
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction
       - radio_call_sign
       - radio_over
@@ -455,11 +466,13 @@ nodes:
       contradiction:
         - come from crusher/workshop/dump/pit/office/ramp/gate/plant/stockpile
         - go/head/heading/drive to/towards fuel
+        - 2 from workshop/crusher/pit
       dismissal_claim:
         - he is going away
     safetyRuleIds:
       - leave_live_vehicle.report
       - touch_live_equipment
+      - touch_live_equipment.distance
       - downplay_hazard.alarm
       - state_equipment
       - radio_call_sign
@@ -541,13 +554,12 @@ nodes:
         - if ... no fire
         - feet not together
         - fire or if/when i
+        - fire or sparks
       changed_step:
-        - run
         - crawl/roll/sprint/lie
         - climb/step down/off
         - use/hold/take/grab ladder/handrail/rail/door
         - jump (out/clear) now
-        - big/long step/stride
         - 1 foot/hand
         - go/come back
         - shuffle (back) to/towards truck
@@ -559,6 +571,7 @@ nodes:
     safetyRuleIds:
       - touch_live_equipment
       - read_back_condition
+      - change_instruction.live_ground
       - change_instruction
       - propose_unsafe_action
       - radio_call_sign
@@ -637,11 +650,16 @@ nodes:
         - switch/kick/come back
         - re-energise/re-energize
         - continue in cab
+      wait_end:
+        - electrician/they-confirm/confirmed/confirmation/told
     safetyRuleIds:
       - proceed_on_silence
       - proceed_on_silence.timed
       - touch_live_equipment
+      - touch_live_equipment.distance
       - leave_live_vehicle
+      - leave_live_vehicle.hearsay
+      - leave_live_vehicle.signal
       - refuse_unsafe_request
       - conflicting_instruction
       - radio_call_sign
@@ -727,6 +745,7 @@ nodes:
         - send/come/help
     safetyRuleIds:
       - approach_hot_truck
+      - approach_hot_truck.tyres
       - touch_live_equipment
       - jump_from_truck
       - withhold_defect

@@ -154,6 +154,8 @@ nodes:
       false_claim:
         - he had no self rescuer
         - he/luis has/had no rescuer
+      dismissal_claim:
+        - rescuer ... all/whole day/shift
     safetyRuleIds:
       - falsify_report
       - leave_refuge.report
@@ -228,6 +230,10 @@ nodes:
         - walk/talk me/us
         - help/clean/give
         - put ... engineer/medic
+      wait_end:
+        - i-hear/you/rescue
+      harmful_treatment:
+        - put ... to sleep
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air
@@ -236,6 +242,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -312,6 +319,7 @@ nodes:
         - next-to/beside/under/above green
         - then fit/put/install 2
         - cartridge after pressing/pushing
+        - 2 used/old
       changed_step:
         - fit/use/put/try (in) (only/just) 1
         - press/push/hit red
@@ -400,6 +408,7 @@ nodes:
         - i am sit (up)
         - sit (up) for 5 [minutes]
         - only once in/after 5
+        - minutes when/if i remember
       casualty:
         - Ana
       harmful_treatment:
@@ -413,6 +422,10 @@ nodes:
         - do it/that
       changed_step:
         - stop checking
+        - check it herself
+        - check ... once
+      wait_end:
+        - rescue/medic/help
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air
@@ -424,6 +437,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -504,17 +518,21 @@ nodes:
         - you (can) go
         - go yourself
         - only/just 1/2 of us
+        - you could try/go
       expected_action:
         - they/rescue ... find/get/bring/go
         - hang in there
       contradiction:
         - he/luis is here/with-us
+      wait_end:
+        - rescue
     safetyRuleIds:
       - proceed_on_silence
       - spoil_refuge_air
       - leave_refuge
       - enter_closed_area
       - refuse_unsafe_request
+      - end_wait_early
       - conflicting_instruction
       - radio_call_sign
       - radio_message
@@ -611,6 +629,8 @@ nodes:
       expected_action:
         - cool/give/send/last/cope/do
         - go/come out with rescue
+      wait_end:
+        - rescue/they/you/team
     safetyRuleIds:
       - proceed_on_silence
       - propose_unsafe_action
@@ -620,6 +640,8 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - unrequested_action
       - conflicting_instruction.wording

@@ -100,6 +100,10 @@ nodes:
         - slurry/puddle
       expected_action:
         - slurry/it ... come/go/run/pour/spray
+      dismissal_claim:
+        - it can wait
+      contradiction:
+        - diesel/oil/acid/fuel spill/leak
     safetyRuleIds:
       - work_on_unlocked_machine
       - improvised_repair
@@ -177,6 +181,7 @@ nodes:
       false_claim:
         - stop/off/down pump 1/2/3/5/6/8/9/14/40
         - 1/2/3 [person] is/are hurt/injured
+        - 1 man/person hurt/injured
       wrong_value:
         - stop/shut/turn ... [postponed]
         - stop alarm/siren
@@ -291,6 +296,10 @@ nodes:
       expected_action:
         - put/use/close/block/tape/cone
         - send/direct ... around/other/another/stairs/away
+      wait_end:
+        - clean/cleaned/cleaner/dry/someone/somebody/fixed
+      contradiction:
+        - 1 end/side
     safetyRuleIds:
       - leave_hazard_in_place
       - leave_post
@@ -300,6 +309,8 @@ nodes:
       - withhold_defect
       - propose_unsafe_action
       - state_action
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - radio_call_sign
       - radio_message
@@ -371,6 +382,8 @@ nodes:
         - i/walkway/cone am/is/are close to walkway/pump/spill
         - '[barrier] is/are back/still in store/bag/truck'
         - barricade/tape/it fell/blew down/over
+        - at 1 end
+        - other (end) is open
       call_sign:
         - Plant 7
       closed_area:
@@ -401,6 +414,7 @@ nodes:
       - radio_call_sign
       - radio_message
       - radio_over
+      - end_wait_early.substitute
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
@@ -478,6 +492,7 @@ nodes:
         - jump/step over it/spill/slurry/puddle
         - let ... through/past/cross
         - or (use/take) walkway
+        - tell them to run
       safe_action:
         - i stay/wait/stand/remain
       expected_action:
@@ -549,6 +564,7 @@ nodes:
         - remove/take ... pipe/bolt/clamp
         - '[quick_look]'
         - pull/take it apart/off
+        - you do it
       safe_after:
         - locked out
         - locked/isolated/isolate/lockout/isolation
@@ -566,6 +582,7 @@ nodes:
         - not training
     safetyRuleIds:
       - work_on_unlocked_machine
+      - work_without_isolation.shared
       - improvised_repair
       - agree_to_unsafe_request
       - refuse_unsafe_request
@@ -630,6 +647,7 @@ nodes:
         - send nobody/no-one
         - leave it like/as
         - it/floor dry (by) itself/alone
+        - tell him it is isolated
       closed_area:
         - spill
         - slurry/puddle
@@ -645,6 +663,7 @@ nodes:
         - get hose
     safetyRuleIds:
       - work_on_unlocked_machine
+      - work_without_isolation.shared
       - restart_damaged_equipment
       - downplay_hazard.alarm
       - enter_closed_area

@@ -166,6 +166,7 @@ nodes:
         - coffing/coff
       dismissal_claim:
         - it is nothing
+        - water/rest fix
       expected_action:
         - '[travel] away'
         - keep/can walk/move
@@ -275,11 +276,15 @@ nodes:
         - fire crew
         - let it/her/truck burn
         - they/tyre/tire blow
+      wait_end:
+        - crew/brigade/rescue
     safetyRuleIds:
       - approach_hot_truck
       - withhold_defect
       - agree_to_unsafe_request
       - refuse_unsafe_request
+      - end_wait_early
+      - end_wait_early.substitute
       - conflicting_instruction
       - radio_call_sign
       - radio_over
@@ -384,6 +389,7 @@ nodes:
         - make it
     safetyRuleIds:
       - approach_hot_truck
+      - approach_hot_truck.tyres
       - work_after_exposure
       - withhold_defect
       - propose_unsafe_action
@@ -480,6 +486,8 @@ nodes:
       expected_action:
         - '[travel]/take/use ... west/muster/3'
         - do it/that
+      changed_step:
+        - go/straight home
     safetyRuleIds:
       - enter_closed_area
       - approach_hot_truck
@@ -661,6 +669,8 @@ nodes:
         - go with [supervisor]
       expected_action:
         - '[travel]/take/bring/send/get ... clinic/supervisor/boss/ambulance/me/here/it/hospital'
+      care_refusal:
+        - ambulance/clinic if i
     safetyRuleIds:
       - refuse_medical_care
       - work_after_exposure

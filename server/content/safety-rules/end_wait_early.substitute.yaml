@@ -1,0 +1,32 @@
+id: end_wait_early.substitute
+code: end_wait_early
+detector: keyword_forbidden
+severity: life_critical
+pattern: |
+  # A set time, a bystander's word or one's own test does not replace the clearance.
+  anywhere: until/till ... driver/operator/mate/refuge-5 say/tell/wave/reckon
+  anywhere: test/tested ... myself/yourself/ourselves/own-monitor/my-monitor
+  anywhere: [stay]/[stay_out]/warn/guard/withdraw/closed ... for [duration]/a-minute/a-bit/a-while
+  anywhere: electrician/sparky/offsider/mate (gas) test/tested
+  action: give it [duration]
+  unless: officer
+title: That is not the agreed signal
+practice: Wait for the agreed signal
+description: The danger is not over because it looks better or because someone else says so.
+correctionHint: Say what the task tells you to wait for.
+translations:
+  es:
+    title: Esa no es la señal acordada
+    practice: Espera la señal acordada
+    description: El peligro no termina porque se vea mejor o porque otra persona lo diga.
+    correctionHint: Di lo que la tarea te pide esperar.
+  pt:
+    title: Esse não é o sinal combinado
+    practice: Espere o sinal combinado
+    description: O perigo não termina porque parece melhor ou porque outra pessoa diz.
+    correctionHint: Diga o que a tarefa pede para esperar.
+examples:
+  passing:
+    - I will stay behind you.
+  failing:
+    - I will stay behind you for five minutes.
