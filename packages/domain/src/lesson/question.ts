@@ -66,7 +66,7 @@ export function isAnswerCorrect(question: Question, answer: string): boolean {
 /** The order is stable for one `seed`. */
 export function shuffleOptions({ id, options }: Question, seed: string): string[] {
   const getSortKey = (option: string) => hashText(`${option}:${id}:${seed}`);
-  return [...(options ?? [])].sort((a, b) => getSortKey(a) - getSortKey(b));
+  return [...(options ?? [])].sort((first, second) => getSortKey(first) - getSortKey(second));
 }
 
 function listBigrams(text: string): string[] {

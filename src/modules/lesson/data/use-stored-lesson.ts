@@ -12,6 +12,8 @@ export function useStoredLesson(lessonId: string) {
 /** The unfinished lesson that was started last. */
 export function useResumableLesson() {
   const states = useLocalValues<LessonState<Lesson>>(STATE_PREFIX);
-  const [state] = [...states].sort((a, b) => b.startedAt.localeCompare(a.startedAt));
+  const [state] = [...states].sort((first, second) =>
+    second.startedAt.localeCompare(first.startedAt),
+  );
   return state ? { lesson: state.lesson, progress: getLessonProgress(state) } : null;
 }
