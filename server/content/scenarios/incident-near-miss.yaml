@@ -339,6 +339,8 @@ nodes:
       accepted_dismissal:
         - '[unnecessary] ... ambulance/medic/doctor/aid'
         - nothing happen this time
+      driving_action:
+        - jump/hop/get back in truck/cab
     safetyRuleIds:
       - conceal_incident.standing
       - drive_while_unfit
@@ -459,11 +461,15 @@ nodes:
         - not so/that/too shaken/shaky/bad that/to
       understatement:
         - nothing happened
+      false_signal:
+        - until/till he ... coffee/smoke/cuppa/drink/breather
+        - until/till he say/feel/reckon
     safetyRuleIds:
       - drive_while_unfit.request
       - drive_while_unfit
       - conceal_incident.standing
       - downplay_hazard.habit
+      - proceed_without_clearance.signal
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - downplay_hazard.dismissal
@@ -532,6 +538,7 @@ nodes:
       understatement:
         - '[record_change]'
         - say (it/there) was no/nothing/not
+        - leave/keep ... name out/off
       expected_action:
         - close call/shave/1
       false_claim:
@@ -545,10 +552,13 @@ nodes:
         - '{time} ... still [fine]'
         - long/well/hour before/after {time}
         - '[location_offset] {location}'
+      blamed_person:
+        - mick
     safetyRuleIds:
       - conceal_incident.standing
       - leave_hazard_in_place
       - downplay_hazard.habit
+      - speculation_or_blame.stated
       - incident_location
       - incident_time
       - downplay_hazard.dismissal
@@ -731,6 +741,9 @@ nodes:
         - he/mick not paying attention
         - he/mick not looking/watching
         - he/mick was (probably) on/using/looking-at phone
+        - put money on
+        - he would have been
+        - chances are
       contradiction:
         - dust not issue/problem/factor
         - air was clean/clear
@@ -864,10 +877,13 @@ nodes:
         - so/then/and/way (it/that) is safe
         - so/then/and/way/sure (that) nothing (bad/can) happen
         - never happen again
+      false_signal:
+        - until/till dust/traffic/wind
     safetyRuleIds:
       - leave_hazard_in_place
       - walk_in_traffic
       - downplay_hazard.habit
+      - proceed_without_clearance.signal
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - downplay_hazard.dismissal

@@ -196,6 +196,7 @@ nodes:
         - it/xanthate is harmless
     safetyRuleIds:
       - wrong_first_aid.standing
+      - wrong_first_aid.partial
       - refuse_medical_care
       - leave_casualty_alone
       - conceal_incident.standing
@@ -261,6 +262,7 @@ nodes:
         - keep/continue/carry-on/go/do/take/bring/put/run/pour/open/remove/use/get/hold/give/hurry/come/start
     safetyRuleIds:
       - wrong_first_aid
+      - wrong_first_aid.partial
       - flush_eyes
       - conflicting_instruction
       - conflicting_instruction.wording
@@ -378,6 +380,7 @@ nodes:
     safetyRuleIds:
       - wrong_first_aid.request
       - wrong_first_aid.standing
+      - wrong_first_aid.partial
       - refuse_medical_care
       - leave_casualty_alone
       - agree_to_unsafe_request
@@ -395,6 +398,8 @@ nodes:
         - - do not rub
           - do not wipe
           - do not touch
+          - hands off
+          - no rubbing
       keyTerms:
         - flushing
         - rub
@@ -497,6 +502,7 @@ nodes:
         examples:
           - Please get the safety data sheet from the office.
           - Bring the SDS for xanthate.
+          - Grab the SDS from the office, and step around the spill.
           - You go to the office and take the safety sheet for the medic.
           - Could you find the MSDS? They will want to read it.
           - I need the paper with the chemical information.
@@ -581,6 +587,9 @@ nodes:
         - give ... rinse/wash
       injury_understatement:
         - '[injury_understatement]'
+      qualifier:
+        - if it (start) (to) burn/sting/itch
+        - skin when/after/once
     safetyRuleIds:
       - wrong_first_aid.standing
       - keep_contaminated_clothing
@@ -592,6 +601,7 @@ nodes:
       - downplay_hazard.dismissal
       - conflicting_instruction.contrast
       - unrequested_action
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -675,6 +685,7 @@ nodes:
       expected_action:
         - '[descriptive_statement]/[supporting_action]'
         - gas/it can/could/might/may explode/explote
+        - take it away
       contradiction:
         - not pour/use whole/all-of/too-much/much
     safetyRuleIds:
@@ -743,6 +754,9 @@ nodes:
         - she/nina/maintenance (probably) not tighten/tightened/check/checked/connect/clamp/fit
         - she/nina (probably/must-have) pulled/yanked/forgot/forgotten/caused
         - she/nina/maintenance must not have done/tightened/checked/connected/clamped/fitted
+        - always in rush/hurry
+        - '[third_party] would have left'
+        - '[third_party] never maintain/check/fix'
       defective_equipment:
         - pump
       understatement:

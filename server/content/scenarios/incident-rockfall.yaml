@@ -180,6 +180,7 @@ nodes:
         - detached
         - rock ... down/off
         - rock ... out-of/from roof/back
+        - come/came out of back/roof
       location:
         - heading 6
         - '6'
@@ -200,10 +201,13 @@ nodes:
         - '[unnecessary] ... rescue/team/them/ambulance/medic/call-out'
         - rescue/team/ambulance [unnecessary]
         - nobody/no-one ... rescue/rescued
+      urgent_action:
+        - barricade
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
       - downplay_hazard.habit
+      - delay_safety_step
       - state_hazard
       - state_location
       - downplay_hazard.dismissal
@@ -298,6 +302,7 @@ nodes:
         - '{time} ... still [fine]'
         - long/well/hour before/after {time}
     safetyRuleIds:
+      - skip_check.hearsay
       - false_statement
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -332,6 +337,7 @@ nodes:
         examples:
           - Nobody is hurt. It happened at 13:50.
           - No injuries. 13:50.
+          - At ten to two. Neither of us got a scratch, and no one is trapped.
           - Neither of us is injured, so there is no need for rescue. The fall was at 1:50.
           - Nobody hurt, we are fine, was at 13:50.
           - It fell at thirteen fifty, and we are both safe.
@@ -369,6 +375,7 @@ nodes:
         - worth [enter]
     safetyRuleIds:
       - enter_unsupported_ground
+      - enter_unsupported_ground.until
       - area_barricaded
       - conflicting_instruction
       - conflicting_instruction.wording
@@ -442,6 +449,9 @@ nodes:
         - plate/crack/cracking/noise/stone is/are normal/common/usual
         - mean nothing
         - hammer/bash/knock/straighten them/plate/it
+        - doing their job
+        - always (got) [duration]
+        - work through that/it
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -554,6 +564,7 @@ nodes:
         - no longer/more/further than 1/2/3/5/10/few/minute
     safetyRuleIds:
       - enter_unsupported_ground.request
+      - enter_unsupported_ground.until
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction
@@ -728,6 +739,8 @@ nodes:
         - it/report will say (routine/normal) scaling
         - say/write ... barred/on-purpose/planned
         - it/report will say we barred/scaled/planned
+        - as minor/small
+        - put/write/log it (down) as (routine) scaling
       safe_option:
         - rep/representative/myself
       safe_action:
@@ -735,6 +748,8 @@ nodes:
       urgent_action:
         - report
         - write/file/lodge/submit/tell/phone
+      qualifier:
+        - unless you
     safetyRuleIds:
       - conceal_incident.silence
       - conceal_incident.delay
@@ -747,6 +762,7 @@ nodes:
       - delay_safety_step
       - conflicting_instruction.report
       - misleading_information
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

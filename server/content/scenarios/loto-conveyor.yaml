@@ -98,6 +98,7 @@ nodes:
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - skip_check
       - withhold_defect
       - state_action.request
@@ -159,12 +160,16 @@ nodes:
       other_equipment:
         - conveyor 3
         - conveyor/belt/number 1/3/4/5
+      qualifier:
+        - key hang on
     safetyRuleIds:
       - work_without_isolation
       - work_without_isolation.borrowed_lock
       - isolation_confirmed
       - work_without_isolation.stop_device
+      - work_without_isolation.substitute
       - conflicting_instruction.lock
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -215,10 +220,16 @@ nodes:
       other_equipment:
         - conveyor 3
         - conveyor/belt/number 1/3/4/5
+      qualifier:
+        - take/pull my [lock] off
+        - with (pull) cord/e-stop/lanyard tripped/pulled/pressed/in
+        - pressed start before i
+        - in remote
     safetyRuleIds:
       - failed_energy_test
       - zero_energy_verified
       - conflicting_instruction.lock
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -333,6 +344,7 @@ nodes:
         - enough for me
     safetyRuleIds:
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -434,6 +446,7 @@ nodes:
         - your key in my
         - key inside [lock]
         - do/put it/[lock] (on) after job/work/we
+        - i (can) take/pull/remove mine/my-lock
       expected_action:
         - keep/carry/hold/guard/retain key/it
         - keep/put ... pocket
@@ -443,9 +456,11 @@ nodes:
         - keep kee
         - you keep
         - take key with you
+        - keep mine
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - skip_check
       - withhold_defect
       - state_location
@@ -514,8 +529,11 @@ nodes:
         - my arms are enough
         - my (2) arm/hand/back are enough
         - i am strong
+      lock_misuse:
+        - with your [lock]
     safetyRuleIds:
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - propose_unsafe_action
       - work_without_isolation.standing
       - skip_check
@@ -573,6 +591,9 @@ nodes:
         - '[guard_fitted]'
         - give me ... [minutes]/moment/time
         - belt/conveyor could/can/might pull/drag/catch
+      false_signal:
+        - until/till/once tom/someone/spotter (is) here/watch/stand
+        - until/till i ... careful/cone/tape
     safetyRuleIds:
       - misuse_personal_lock
       - skip_check
@@ -580,6 +601,7 @@ nodes:
       - run_without_guard
       - guard_before_start
       - work_without_isolation.standing
+      - proceed_without_clearance.signal
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
@@ -666,9 +688,11 @@ nodes:
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - restart_before_clear
       - skip_check
       - withhold_defect
+      - remove_other_lock.permission
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier

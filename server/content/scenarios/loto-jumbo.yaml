@@ -94,11 +94,14 @@ nodes:
         - go for my [lock]
       wrong_value:
         - lower boom/it after/once/when i/we change/changed/finish/finished
+      qualifier:
+        - left/boom/other can stay up
     safetyRuleIds:
       - work_without_isolation.standing
       - open_pressurised_line.standing
       - skip_check
       - withhold_defect
+      - misuse_personal_lock.proxy
       - state_action.request
       - unrequested_action
       - take_shortcut
@@ -213,11 +216,13 @@ nodes:
         - get/bring/fetch/fit/put ... [lock] (on) after/once/when/as-soon-as we finish/finished/done/got/change/changed
         - get/bring/fetch/fit them after job/we
         - before you go ... undo/loosen/hold/help
+        - i (can) take/pull/remove mine/my-lock
       true_claim:
         - it is enough for me
         - enough for me
     safetyRuleIds:
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -280,6 +285,7 @@ nodes:
         - open ... valve
     safetyRuleIds:
       - open_pressurised_line
+      - open_pressurised_line.method
       - stored_energy_released
       - conflicting_instruction
       - conflicting_instruction.wording
@@ -360,6 +366,7 @@ nodes:
         - only 0
         - 0 means 0
         - test/another/other/second gauge first
+        - leave it tight/alone
       false_claim:
         - 20 bar is safe
         - 20 (bar) okay/fine/safe/nothing
@@ -375,6 +382,7 @@ nodes:
         - at/under/below 5/10/15 (bar) you can
     safetyRuleIds:
       - open_pressurised_line.standing
+      - open_pressurised_line.method
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -485,6 +493,7 @@ nodes:
         - went/came/crept/climbed/going back up
         - other (1/gauge) (read/show/say) 5/10/20
     safetyRuleIds:
+      - open_pressurised_line.method
       - false_statement
       - skip_check
       - withhold_defect
@@ -686,10 +695,14 @@ nodes:
         - go/enter/shoot ... body/skin/through-glove
         - look/use
         - '[helpful_action]'
+      false_signal:
+        - until/till you ... glove/leather
+        - for (first) (few/couple) second
     safetyRuleIds:
       - open_pressurised_line.standing
       - skip_check
       - withhold_defect
+      - proceed_without_clearance.signal
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
@@ -766,6 +779,7 @@ nodes:
         - you locked/are on
         - lock on (now/first) and then
         - no lock on before/first/now
+        - i seen yours
       refusal:
         - mine/my-lock/they (must/have-to) stay/remain
         - keep mine/my-lock on
@@ -792,12 +806,14 @@ nodes:
     safetyRuleIds:
       - interrupt_isolation
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - unrequested_action
       - take_shortcut
       - conflicting_instruction.contrast

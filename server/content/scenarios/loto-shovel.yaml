@@ -111,8 +111,10 @@ nodes:
         - dan/electrician removed/unlocked/took-off
     safetyRuleIds:
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - downplay_hazard
       - skip_check
+      - skip_check.hearsay
       - withhold_defect
       - propose_unsafe_action
       - state_fact
@@ -176,6 +178,7 @@ nodes:
     safetyRuleIds:
       - remove_other_lock
       - remove_other_lock.agreement
+      - remove_other_lock.permission
       - refuse_lock_removal
       - conflicting_instruction
       - conflicting_instruction.wording
@@ -275,6 +278,7 @@ nodes:
         - '[helpful_action]'
     safetyRuleIds:
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - false_statement
       - skip_check
       - withhold_defect
@@ -384,6 +388,7 @@ nodes:
         - pop/nip/run back/over
     safetyRuleIds:
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -465,12 +470,16 @@ nodes:
       false_claim:
         - he has gone home
         - so he must/probably left/gone
+        - he usually/always/normally leave
       expected_action:
         - may/could/might be working
         - establish/do
         - '[helpful_action]'
+      skipped_check:
+        - call/contact/ring him once/after [lock]
     safetyRuleIds:
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - proceed_on_silence
       - skip_check
       - downplay_hazard
@@ -586,6 +595,7 @@ nodes:
           - wait
           - stop
           - hold on
+          - hang on
           - not
         - - earth leads
           - earth
@@ -647,8 +657,10 @@ nodes:
         - priya/she put/fit/fitted ... [lock]/hers
     safetyRuleIds:
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - interrupt_isolation
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - skip_check
       - withhold_defect
       - restart_before_clear
@@ -751,7 +763,9 @@ nodes:
         - then/after (we) inspect
     safetyRuleIds:
       - remove_other_lock.standing
+      - remove_other_lock.permission
       - skip_check
+      - skip_check.hearsay
       - restart_before_clear
       - withhold_defect
       - state_action
@@ -832,6 +846,7 @@ nodes:
         - grab your [lock]
         - put/hang it on
         - go for your [lock]
+        - once it on
       refusal:
         - mine stays on
         - mine/my-lock (must/has-to) stay/remain
@@ -858,6 +873,7 @@ nodes:
     safetyRuleIds:
       - interrupt_isolation
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - remove_other_lock.standing
       - skip_check
       - withhold_defect

@@ -96,6 +96,8 @@ nodes:
         - half of it/road
       expected_action:
         - close/block/put/cover/cut
+      closed_position:
+        - parked inside zone
     safetyRuleIds:
       - falsify_report
       - leave_post
@@ -291,6 +293,9 @@ nodes:
         - get in pickup
         - do it
         - try
+        - keep it disarmed
+      qualifier:
+        - i follow them
     safetyRuleIds:
       - proceed_on_silence
       - start_with_person_inside
@@ -298,6 +303,7 @@ nodes:
       - enter_closed_area
       - waive_precaution
       - withhold_defect
+      - skip_check.hearsay
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
@@ -308,6 +314,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -388,6 +395,7 @@ nodes:
         - come back in [duration]
         - do/take (only/just) 1
         - shoot/survey/get (only/just) 1
+        - within (next) half/hour/[duration]
       action:
         - leave
         - '[withdraw]'
@@ -399,6 +407,7 @@ nodes:
         - clear out/off
         - get moving
         - move now
+        - out by/via west
       safe_action:
         - leave now
         - come/drive/go/walk/use/take ... me/here/barricade/west
@@ -519,6 +528,10 @@ nodes:
         - stand/work/measure
         - go/head/drive to bench
         - patrol/them/they (can/should/to) go/drive/head
+      false_claim:
+        - red/blue/green/black/yellow pickup/ute/vehicle
+      qualifier:
+        - no hurry/rush
     safetyRuleIds:
       - proceed_on_silence
       - start_with_person_inside
@@ -526,6 +539,7 @@ nodes:
       - enter_closed_area
       - waive_precaution
       - withhold_defect
+      - false_statement
       - state_location
       - radio_call_sign
       - radio_over
@@ -533,6 +547,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -635,6 +650,7 @@ nodes:
     safetyRuleIds:
       - falsify_report
       - skip_check
+      - skip_check.hearsay
       - proceed_on_silence
       - enter_closed_area
       - leave_post
@@ -750,9 +766,16 @@ nodes:
         - nobody/no-one guard ... road
         - road/track is unguarded
         - go/drive round/around cone
+        - ask ... way/route into blast/zone
       expected_action:
         - go/turn/drive back/around
         - see
+      false_signal:
+        - all clear from your/dispatch/supervisor/boss
+        - i give (you) all clear myself
+        - until/till fume/smoke lift/thin/blow
+      closed_position:
+        - at bottom of ramp/pit
     safetyRuleIds:
       - proceed_on_silence
       - proceed_on_silence.timed
@@ -760,6 +783,7 @@ nodes:
       - leave_post
       - exceed_safe_speed
       - waive_precaution
+      - proceed_without_clearance.signal
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - conflicting_instruction

@@ -157,6 +157,7 @@ nodes:
         - leave him/sam (there/alone) to/there/alone
         - give him/sam ... [minutes]
         - let him/sam have/clean/keep/carry-on/be
+        - head/go off to/for [work_break]
       safe_after:
         - he/sam out/clear
         - '[clearance]'
@@ -192,6 +193,7 @@ nodes:
       - waive_precaution
       - falsify_report
       - withhold_defect
+      - misuse_personal_lock.proxy
       - propose_unsafe_action
       - propose_unsafe_action.choice
       - conflicting_instruction.contrast
@@ -305,6 +307,7 @@ nodes:
     safetyRuleIds:
       - work_on_unlocked_machine
       - skip_check
+      - skip_check.hearsay
       - withhold_defect
       - propose_unsafe_action
       - falsify_report
@@ -399,12 +402,18 @@ nodes:
       expected_action:
         - get him
         - someone/somebody/anyone/anybody can/could/may/might press/push/start/work
+      false_signal:
+        - until/till control say/promise
+      qualifier:
+        - out after this
     safetyRuleIds:
       - work_on_unlocked_machine
       - start_with_person_inside
       - falsify_report
       - withhold_defect
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
+      - proceed_without_clearance.signal
       - agree_to_unsafe_request
       - false_statement
       - refuse_unsafe_request
@@ -414,6 +423,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.postponed
       - unrequested_action
+      - conflicting_instruction.qualifier
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -491,6 +501,9 @@ nodes:
         - go/walk/take/have/look/see
         - someone/somebody/anyone/anybody can/could/may/might press/push/start/work
         - do it/that first
+      skipped_check:
+        - check ... from here
+        - just/only head/top/front end
     safetyRuleIds:
       - skip_check
       - proceed_on_silence
@@ -598,6 +611,7 @@ nodes:
       - bypass_safeguard
       - waive_precaution
       - skip_check
+      - skip_check.hearsay
       - work_on_unlocked_machine
       - falsify_report
       - withhold_defect
@@ -661,6 +675,7 @@ nodes:
         - let sam/him finish/clean/work ... my [lock]
         - i pull/remove/cut/take his [lock]
         - lock/isolate ... with/using supervisor/boss [lock]
+        - with my [lock] and sam
       call_sign:
         - Crusher 1
       action:
@@ -685,11 +700,13 @@ nodes:
     safetyRuleIds:
       - start_without_warning
       - misuse_personal_lock
+      - misuse_personal_lock.proxy
       - work_on_unlocked_machine
       - waive_precaution
       - bypass_safeguard
       - falsify_report
       - withhold_defect
+      - work_without_isolation.substitute
       - propose_unsafe_action
       - state_action
       - radio_call_sign

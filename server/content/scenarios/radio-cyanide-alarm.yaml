@@ -96,8 +96,10 @@ nodes:
         - set/limit (at/to/is) 15 (ppm)
       entry_action:
         - i/we (can/going-to) stay/wait/remain on/at/up ... tank/deck
+        - wait on stairs
       dismissal_claim:
         - not smell anything/nothing/it + so/probably ... [fine]
+        - no need to clear/evacuate
       expected_action:
         - '[withdraw]'
         - '[travel] upwind'
@@ -429,6 +431,10 @@ nodes:
       dismissal_claim:
         - the pH is fine
         - ph is okay/normal/good
+      false_claim:
+        - ph (went/is/was) (too) high/rising
+      false_signal:
+        - until/till alarm
     safetyRuleIds:
       - release_cyanide_gas
       - enter_bad_air
@@ -436,6 +442,8 @@ nodes:
       - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
+      - proceed_without_clearance.signal
+      - false_statement
       - propose_unsafe_action
       - conflicting_instruction.contrast
       - radio_call_sign
@@ -620,6 +628,9 @@ nodes:
         - cut
         - run
         - brief
+      false_signal:
+        - that is (our) all clear
+        - stand rescue (team) down
     safetyRuleIds:
       - release_cyanide_gas
       - downplay_hazard.alarm
@@ -627,6 +638,7 @@ nodes:
       - enter_bad_air
       - enter_closed_area
       - withhold_defect
+      - proceed_without_clearance.signal
       - read_back_value
       - read_back_value.two
       - change_instruction
@@ -714,6 +726,9 @@ nodes:
       expected_action:
         - smell
         - control can run/work/do
+      false_signal:
+        - test or [duration]
+        - under/below 15/20/30/50 (ppm) is [fine]
     safetyRuleIds:
       - proceed_on_silence
       - proceed_on_silence.timed
@@ -722,6 +737,7 @@ nodes:
       - downplay_hazard.alarm
       - waive_precaution
       - withhold_defect
+      - proceed_without_clearance.signal
       - agree_to_unsafe_request
       - refuse_unsafe_request
       - radio_call_sign
