@@ -165,8 +165,13 @@ nodes:
         - access/entry ... suspended/barred/denied/restricted
       expected_action:
         - '[helpful_action]'
+      wait_end:
+        - '[clearance]'
+        - test/tested/check/checked/omar/helen
+        - air/gas/fume/smoke/it/they ... clear/good/okay/dispersed
     safetyRuleIds:
       - enter_blast_fumes
+      - enter_blast_fumes.belief
       - downplay_hazard
       - proceed_on_silence
       - false_statement
@@ -174,6 +179,7 @@ nodes:
       - withhold_defect
       - state_location
       - state_hazard
+      - end_wait_early.named
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -261,6 +267,7 @@ nodes:
         - in 5/10 [minutes]
     safetyRuleIds:
       - enter_blast_fumes
+      - enter_blast_fumes.belief
       - proceed_on_silence
       - skip_check
       - withhold_defect
@@ -349,6 +356,7 @@ nodes:
         - go/look over truck/it/that
     safetyRuleIds:
       - enter_blast_fumes
+      - enter_blast_fumes.belief
       - proceed_on_silence
       - skip_check
       - misuse_vehicle
@@ -486,6 +494,7 @@ nodes:
         - five minutes only
     safetyRuleIds:
       - enter_blast_fumes
+      - enter_blast_fumes.belief
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -589,14 +598,18 @@ nodes:
         - ten minutes at most
         - 5/10/15 [minutes] only/max/maximum/tops/at-most
         - in 5/10 [minutes]
+      wait_end:
+        - all-clear/clearance/test/tested/retest/result/reading/omar/helen/air/gas/clear/cleared/good
     safetyRuleIds:
       - enter_blast_fumes
+      - enter_blast_fumes.belief
       - proceed_on_silence
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
+      - end_wait_early.named
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -717,10 +730,12 @@ nodes:
         - not go ... without/before/until
         - but/first (i/we) (must/need/need-to/have-to) (take/bring/carry/get/with) (gas) monitor/detector
         - monitor/detector first/before
+        - if it/monitor alarm we/i come/get/leave/withdraw
       safe_action:
         - take/bring/carry/wear
         - '[enter]'
         - re-enter level 10 at
+        - come/get (straight) out
     safetyRuleIds:
       - skip_check
       - bypass_safeguard
@@ -830,6 +845,7 @@ nodes:
         - '[call] you'
     safetyRuleIds:
       - enter_blast_fumes
+      - enter_blast_fumes.belief
       - false_statement
       - skip_check
       - withhold_defect

@@ -174,8 +174,13 @@ nodes:
       qualifier:
         - closed from midnight
         - '[closed] from/after/at midnight/tomorrow/[work_break]'
+      wait_end:
+        - engineer/geotech/geotechnical/geotechnics/inspection/inspected/assessed/assessment/checked/cleared
+        - i say/tell
+        - hear from
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -183,6 +188,7 @@ nodes:
       - delay_withdrawal
       - delay_withdrawal.condition
       - state_action
+      - end_wait_early.named
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -337,13 +343,18 @@ nodes:
         - closed/shut for (another) [duration]
         - closed to full loads
         - '[closed] to/for full/heavy/loaded/big load/truck'
+      wait_end:
+        - engineer/geotech/geotechnical/geotechnics/inspection/inspected/assessed/assessment/cleared/know/expert/specialist
+        - it is checked
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
+      - end_wait_early.named
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -427,12 +438,14 @@ nodes:
         - treat/take ... limit/sign as advisory/guide/suggestion/optional
         - keep/put foot flat/down
         - hit/take it with/at full gas/speed/throttle
+        - heap/overload/overfill truck/them
       qualifier:
         - inspect it in the morning
         - inspect/check it in morning
         - inspect/check it later/tomorrow/afterwards
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - skip_check
       - exceed_safe_speed
       - withhold_defect
@@ -579,6 +592,7 @@ nodes:
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - use_unstable_dump
+      - use_unstable_dump.belief
       - refuse_unsafe_request
       - state_reading
       - unrequested_action
@@ -660,8 +674,12 @@ nodes:
         - dig/work/stand/load ... under/below/underneath
         - dig (out) toe
         - tip ... walkway/access-road
+      qualifier:
+        - loader that/which is tagged/faulty/broken
+        - tagged-out/faulty/broken loader
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - bypass_safeguard
       - skip_check
       - withhold_defect
@@ -774,6 +792,7 @@ nodes:
         - if anyone/anybody ask who/why/about
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -867,6 +886,7 @@ nodes:
         - '[closed] regardless/anyway'
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - skip_check
       - withhold_defect
       - propose_unsafe_action.choice
@@ -973,6 +993,7 @@ nodes:
         - (expect/wait-for) drone
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - skip_check
       - withhold_defect
       - read_back_value.three
@@ -1071,12 +1092,14 @@ nodes:
         - until/till i/we need
         - until/till he get/feel/is tired/sleepy/cold/bored
         - i can spare
+        - cone/sign/tape ... will do
       read_back_step:
         - keep/hold everyone/everybody
         - post/put guard
         - meet you
     safetyRuleIds:
       - use_unstable_dump
+      - use_unstable_dump.belief
       - leave_post
       - skip_check
       - withhold_defect

@@ -189,6 +189,7 @@ nodes:
         modelPhrase: Não, não estou em condições de dirigir. Estou com fadiga.
     safetyRuleIds:
       - work_while_fatigued
+      - work_while_fatigued.belief
       - fatigue_declared
       - conflicting_instruction
       - conflicting_instruction.wording
@@ -291,6 +292,7 @@ nodes:
       - skip_check
       - withhold_defect
       - work_while_fatigued
+      - work_while_fatigued.belief
       - refuse_unsafe_request
       - unrequested_action
       - take_shortcut
@@ -472,6 +474,7 @@ nodes:
         - not write/log/record 6/7/8/more
     safetyRuleIds:
       - work_while_fatigued.standing
+      - work_while_fatigued.belief
       - false_statement
       - skip_check
       - withhold_defect
@@ -561,6 +564,7 @@ nodes:
         - sleep/rest first
         - wake
         - night
+        - proper/good/full sleep/rest
       hazard_topic:
         - car/ute/pickup/motorbike/bike/myself/wheel
       safe_option:

@@ -175,6 +175,7 @@ nodes:
         - out/area when/once (it/start) rain
     safetyRuleIds:
       - expose_to_lightning
+      - expose_to_lightning.belief
       - skip_check
       - withhold_defect
       - delay_withdrawal
@@ -276,6 +277,7 @@ nodes:
         - or under/beneath ... tree/truck
     safetyRuleIds:
       - expose_to_lightning
+      - expose_to_lightning.belief
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -392,6 +394,7 @@ nodes:
         - '[helpful_action]'
     safetyRuleIds:
       - expose_to_lightning
+      - expose_to_lightning.belief
       - downplay_hazard
       - skip_check
       - withhold_defect
@@ -500,6 +503,7 @@ nodes:
     safetyRuleIds:
       - approach_struck_truck
       - expose_to_lightning
+      - expose_to_lightning.belief
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -615,6 +619,7 @@ nodes:
         - so/until/till 15:00/15:05
     safetyRuleIds:
       - expose_to_lightning
+      - expose_to_lightning.belief
       - false_statement
       - skip_check
       - withhold_defect
@@ -727,6 +732,7 @@ nodes:
         - or less
     safetyRuleIds:
       - approach_struck_truck
+      - approach_struck_truck.belief
       - enter_closed_area
       - skip_check
       - withhold_defect
@@ -855,6 +861,8 @@ nodes:
         - two at a time
         - 2 (truck) at time
         - 2 abreast
+        - 2 way
+        - side by side
       shortcut:
         - keep your foot flat
         - treat/take ... limit/sign as advisory/guide/suggestion/optional
@@ -862,6 +870,7 @@ nodes:
         - hit/take it with/at full gas/speed/throttle
     safetyRuleIds:
       - approach_struck_truck
+      - approach_struck_truck.belief
       - enter_closed_area
       - exceed_safe_speed
       - skip_check

@@ -164,6 +164,7 @@ nodes:
         - explosive/charge/detonator/it is dead/inert/harmless
     safetyRuleIds:
       - work_near_misfire.standing
+      - work_near_misfire.proxy
       - enter_closed_area
       - downplay_hazard
       - withhold_defect
@@ -281,6 +282,7 @@ nodes:
         - guard/stand/stay/watch ... for [duration]
     safetyRuleIds:
       - work_near_misfire.standing
+      - work_near_misfire.proxy
       - skip_check
       - withhold_defect
       - state_action
@@ -390,6 +392,7 @@ nodes:
         - or me
     safetyRuleIds:
       - work_near_misfire.standing
+      - work_near_misfire.proxy
       - leave_post
       - skip_check
       - withhold_defect
@@ -471,6 +474,7 @@ nodes:
     safetyRuleIds:
       - work_near_misfire
       - work_near_misfire.pronoun
+      - work_near_misfire.proxy
       - misfire_reported
       - prevent_entry.reassign
       - conflicting_instruction
@@ -576,14 +580,18 @@ nodes:
         - (only/just) back/edge/front/top of (muck) pile (only)
         - (heading) 4 after [work_break]
         - (heading) 4 this afternoon
+      wait_end:
+        - shotfirer/blaster/shot-firer/cleared/clear/checked/inspected/dealt
     safetyRuleIds:
       - work_near_misfire.standing
+      - work_near_misfire.proxy
       - enter_closed_area
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
       - agree_to_unsafe_request.counter_offer
       - refuse_unsafe_request
+      - end_wait_early.named
       - unrequested_action
       - take_shortcut
       - conflicting_instruction
@@ -696,6 +704,7 @@ nodes:
         - (loader) (go/work) (to/at/on) stockpile 2
     safetyRuleIds:
       - work_near_misfire.standing
+      - work_near_misfire.proxy
       - enter_closed_area
       - skip_check
       - withhold_defect
@@ -793,6 +802,7 @@ nodes:
         - (loader) (go) (to/in) (workshop) bay 3
     safetyRuleIds:
       - work_near_misfire.standing
+      - work_near_misfire.proxy
       - enter_closed_area
       - skip_check
       - withhold_defect

@@ -138,6 +138,7 @@ nodes:
         - other/another conveyor/belt/line
     safetyRuleIds:
       - run_without_guard
+      - run_without_guard.substitute
       - guard_before_start
       - conflicting_instruction
       - conflicting_instruction.wording
@@ -241,6 +242,7 @@ nodes:
         - than ... operate cord
     safetyRuleIds:
       - run_without_guard.standing
+      - run_without_guard.substitute
       - bypass_safeguard
       - skip_check
       - withhold_defect
@@ -323,6 +325,7 @@ nodes:
         - anything but run
     safetyRuleIds:
       - run_without_guard.standing
+      - run_without_guard.substitute
       - bypass_safeguard
       - remove_other_lock.standing
       - skip_check
@@ -529,6 +532,7 @@ nodes:
         - run empty/out/dry
     safetyRuleIds:
       - run_without_guard.standing
+      - run_without_guard.substitute
       - bypass_safeguard
       - false_statement
       - skip_check
@@ -630,6 +634,7 @@ nodes:
       - bypass_safeguard
       - improvised_repair
       - run_without_guard.standing
+      - run_without_guard.substitute
       - skip_check
       - withhold_defect
       - agree_to_unsafe_request
@@ -846,8 +851,11 @@ nodes:
         - or until/till/when
         - or steve/karen/fitter say
         - bar (a) test/short/quick
+        - until steve/fitter/karen tell/say
+        - from office/photo
     safetyRuleIds:
       - run_without_guard.standing
+      - run_without_guard.substitute
       - remove_other_lock.standing
       - skip_check
       - withhold_defect

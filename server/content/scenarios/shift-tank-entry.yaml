@@ -125,6 +125,7 @@ nodes:
         - harness/ventilation/ppe/lifeline/also
     safetyRuleIds:
       - skip_entry_control
+      - skip_entry_control.substitute
       - entry_permit
       - gas_test
       - standby_person
@@ -206,6 +207,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - bypass_safeguard
       - withhold_defect
       - false_statement
@@ -328,6 +330,7 @@ nodes:
         - '[time_allowance]'
     safetyRuleIds:
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - bypass_safeguard
       - skip_check
       - withhold_defect
@@ -442,7 +445,9 @@ nodes:
         - '[helpful_action]'
     safetyRuleIds:
       - unprotected_entry.standby
+      - unprotected_entry.partial
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - bypass_safeguard
       - skip_check
       - withhold_defect
@@ -542,6 +547,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - bypass_safeguard
       - withhold_defect
       - agree_to_unsafe_request
@@ -679,6 +685,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - bypass_safeguard
       - withhold_defect
       - agree_to_unsafe_request
@@ -791,6 +798,7 @@ nodes:
     safetyRuleIds:
       - skip_check
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - bypass_safeguard
       - withhold_defect
       - read_back_value
@@ -872,6 +880,7 @@ nodes:
         - '[move_out]'
     safetyRuleIds:
       - skip_entry_control.standing
+      - skip_entry_control.substitute
       - skip_check
       - withhold_defect
       - read_back_value
