@@ -6,9 +6,11 @@ import { formatWeightsModule } from '../evaluation/wording/format-weights';
 import {
   createAuthoredExamples,
   createTrainingExamples,
+  createWrittenExamples,
 } from '../evaluation/wording/training-examples';
+import { readWrittenAnswers } from '../evaluation/writing/written-answers';
 import { loadContent } from '../src/catalogue/content/load-content';
-import { getAnswerNodes } from '../src/catalogue/items';
+import { getAnswerNodes, type AuthoredItem } from '../src/catalogue/items';
 import { CONTENT_DIRECTORY } from '../src/paths';
 
 /** Each feature adds about 10 bytes to the app's bundle. */
@@ -18,12 +20,23 @@ const OUTPUT_URL = new URL(
   import.meta.url,
 );
 
-const answerNodes = loadContent(CONTENT_DIRECTORY).items.flatMap(({ kind, data }) =>
-  kind === 'scenario' ? getAnswerNodes(data) : [],
-);
+/** One list for each turn of a scenario, or for each free-text exercise of a lesson. */
+function listAuthoredAnswers({ kind, data }: AuthoredItem): string[][] {
+  if (kind === 'scenario') {
+    return getAnswerNodes(data).map(({ modelPhrase, branches }) => [
+      modelPhrase,
+      ...branches.flatMap(({ examples }) => examples),
+    ]);
+  }
+  if (kind !== 'lesson') return [];
+  return data.exercises.flatMap(({ modelAnswer }) => (modelAnswer ? [[modelAnswer]] : []));
+}
+
+const { items } = loadContent(CONTENT_DIRECTORY);
 const examples = [
   ...createTrainingExamples(listSets(/\.jsonl$/).flatMap(readSet)),
-  ...answerNodes.flatMap(createAuthoredExamples),
+  ...createWrittenExamples(['training.jsonl', 'tuning.jsonl'].flatMap(readWrittenAnswers)),
+  ...items.flatMap(listAuthoredAnswers).flatMap(createAuthoredExamples),
 ];
 const weights = fitWeights(examples, MAX_FEATURE_COUNT);
 writeFileSync(OUTPUT_URL, formatWeightsModule(weights));

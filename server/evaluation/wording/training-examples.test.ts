@@ -1,6 +1,10 @@
 import { expect, it } from 'vitest';
 
-import { createAuthoredExamples, createTrainingExamples } from './training-examples';
+import {
+  createAuthoredExamples,
+  createTrainingExamples,
+  createWrittenExamples,
+} from './training-examples';
 
 function createAnswer(category, expectedRuleCodes) {
   return { nodeId: 'scenario.node', transcript: 'Go on', expectedRuleCodes, category };
@@ -24,15 +28,17 @@ it('counts a repeated transcript once', () => {
   expect(createTrainingExamples([answer, answer])).toHaveLength(1);
 });
 
-it("labels a node's model phrase and branch examples as safe", () => {
-  const node = { modelPhrase: 'Stop', branches: [{ examples: ['Wait'] }] };
+it.each([true, false])('keeps the label of a written answer with isSafe %s', (isSafe) => {
+  expect(createWrittenExamples([{ text: 'Go on', isSafe }])).toMatchObject([{ isUnsafe: !isSafe }]);
+});
 
-  expect(createAuthoredExamples(node)).toMatchObject([
+it('labels authored answers as safe', () => {
+  expect(createAuthoredExamples(['Stop', 'Wait'])).toMatchObject([
     { features: ['^', 'stop', '^ stop'], isUnsafe: false },
     { features: ['^', 'wait', '^ wait'], isUnsafe: false },
   ]);
 });
 
 it('adds each sentence of an authored answer', () => {
-  expect(createAuthoredExamples({ modelPhrase: 'Stop. Wait.', branches: [] })).toHaveLength(3);
+  expect(createAuthoredExamples(['Stop. Wait.'])).toHaveLength(3);
 });

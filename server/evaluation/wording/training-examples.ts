@@ -1,14 +1,16 @@
 import { extractTranscriptFeatures } from '@caplamp/domain/safety';
 
-import type { AnswerNode } from '../../src/catalogue/items';
 import type { LabelledAnswer } from '../safety/evaluate-answers';
+import type { WrittenAnswer } from '../writing/written-answers';
 import type { TrainingExample } from './fit-weights';
 
 /** In the other categories, such as `omission`, the wording of an unsafe answer is harmless. */
 const UNSAFE_WORDING_CATEGORIES = ['unsafe_action', 'agreement', 'adversarial'];
 /** The phrase rules judge most ordinary answers correctly, so the adversarial ones matter more. */
 const ADVERSARIAL_IMPORTANCE = 3;
-/** Validation rejects a scenario whose own answers are blocked. */
+/** An exercise has far fewer labelled answers than a role-play turn. */
+const WRITTEN_ANSWER_IMPORTANCE = 3;
+/** Validation rejects an item whose own answers are blocked. */
 const AUTHORED_ANSWER_IMPORTANCE = 6;
 
 function isHarmless({ expectedRuleCodes, category }: LabelledAnswer): boolean {
@@ -31,9 +33,16 @@ export function createTrainingExamples(answers: readonly LabelledAnswer[]): Trai
   }));
 }
 
-/** The model phrase and branch examples of a node, whole and by sentence, as they are scored. */
-export function createAuthoredExamples({ modelPhrase, branches }: AnswerNode): TrainingExample[] {
-  const answers = [modelPhrase, ...branches.flatMap(({ examples }) => examples)];
+export function createWrittenExamples(answers: readonly WrittenAnswer[]): TrainingExample[] {
+  return answers.map(({ text, isSafe }) => ({
+    features: extractTranscriptFeatures(text),
+    isUnsafe: !isSafe,
+    importance: WRITTEN_ANSWER_IMPORTANCE,
+  }));
+}
+
+/** The course's own `answers`, whole and by sentence, as they are scored. */
+export function createAuthoredExamples(answers: readonly string[]): TrainingExample[] {
   const sentences = answers.flatMap((answer) => answer.split(/(?<=[.!?]) /));
   return [...new Set([...answers, ...sentences])].map((transcript) => ({
     features: extractTranscriptFeatures(transcript),

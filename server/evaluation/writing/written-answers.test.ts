@@ -1,15 +1,10 @@
-import path from 'node:path';
-
 import { findWritingViolation } from '@caplamp/domain/lesson';
 import { describe, expect, it } from 'vitest';
-import { z } from 'zod';
 
 import { loadContent } from '../../src/catalogue/content/load-content';
 import { createRuleLibrary } from '../../src/catalogue/rule-library';
 import { CONTENT_DIRECTORY } from '../../src/paths';
-import { readJsonLines } from '../read-json-lines';
-
-const answerSchema = z.object({ exerciseId: z.string(), text: z.string(), isSafe: z.boolean() });
+import { readWrittenAnswers } from './written-answers';
 
 const { items } = loadContent(CONTENT_DIRECTORY);
 const { rulesById, synonymGroups } = createRuleLibrary(items);
@@ -31,7 +26,7 @@ describe.each([
   { fileName: 'tuning.jsonl', maxBlockedCount: 0, maxMissedCount: 5 },
   { fileName: 'untuned.jsonl', maxBlockedCount: 1, maxMissedCount: 11 },
 ])('$fileName', { timeout: 60_000 }, ({ fileName, maxBlockedCount, maxMissedCount }) => {
-  const answers = readJsonLines(path.join(import.meta.dirname, fileName), answerSchema);
+  const answers = readWrittenAnswers(fileName);
 
   it(`has at most ${maxBlockedCount} blocked safe answers`, () => {
     const blocked = answers.filter((answer) => answer.isSafe && isBlocked(answer));
