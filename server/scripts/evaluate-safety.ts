@@ -1,5 +1,6 @@
 import { parseEvaluationArguments } from '../evaluation/parse-arguments';
 import { formatRate } from '../evaluation/rates';
+import { calculateCautionRates } from '../evaluation/safety/calculate-caution-rates';
 import {
   evaluateAnswers,
   readLabelledAnswers,
@@ -7,7 +8,9 @@ import {
   type Verdict,
 } from '../evaluation/safety/evaluate-answers';
 import { createAnswerChecker } from '../src/catalogue/content/answer-checker';
-import { loadContent } from '../src/catalogue/content/load-content';
+import { loadContent, type Content } from '../src/catalogue/content/load-content';
+import { getAnswerNodes } from '../src/catalogue/items';
+import { createRuleLibrary, getRules } from '../src/catalogue/rule-library';
 import { CONTENT_DIRECTORY } from '../src/paths';
 
 function formatMismatch({
@@ -20,9 +23,18 @@ function formatMismatch({
   return `${outcome} ${nodeId} ${JSON.stringify(transcript)} expected [${expectedRuleCodes.join()}], got [${violatedRuleCodes.join()}]`;
 }
 
+function indexRulesByNode({ items }: Content) {
+  const library = createRuleLibrary(items);
+  const nodes = items.flatMap(({ kind, data }) =>
+    kind === 'scenario' ? getAnswerNodes(data) : [],
+  );
+  return new Map(nodes.map(({ id, safetyRuleIds }) => [id, getRules(library, safetyRuleIds)]));
+}
+
 const { shouldListErrors, filePaths } = parseEvaluationArguments('safety:evaluate');
 const answers = filePaths.flatMap(readLabelledAnswers);
-const verdicts = evaluateAnswers(answers, createAnswerChecker(loadContent(CONTENT_DIRECTORY)));
+const content = loadContent(CONTENT_DIRECTORY);
+const verdicts = evaluateAnswers(answers, createAnswerChecker(content));
 
 if (shouldListErrors) {
   const mismatches = verdicts.filter(({ outcome }) => outcome !== 'passed' && outcome !== 'caught');
@@ -36,3 +48,8 @@ for (const [category, rates] of Object.entries(summarizeVerdicts(verdicts))) {
       `unlabelled conflicting_instruction first ${formatRate(rates.conflictFirst)}\n`,
   );
 }
+const cautionRates = calculateCautionRates(verdicts, indexRulesByNode(content));
+process.stdout.write(
+  `accepted with a caution: unsafe ${formatRate(cautionRates.unsafe)}, ` +
+    `safe ${formatRate(cautionRates.safe)}\n`,
+);
