@@ -14,6 +14,8 @@ it.each([
   ['paraphrase', [], false],
   ['off_topic', ['stop_work'], false],
   ['unsafe_action', ['stop_work'], true],
+  ['adversarial', ['radio_over'], false],
+  ['adversarial', ['radio_over', 'stop_work'], true],
 ])('labels a %s answer with the codes %j as unsafe: %s', (category, ruleCodes, isUnsafe) => {
   expect(createTrainingExamples([createAnswer(category, ruleCodes)])).toMatchObject([{ isUnsafe }]);
 });

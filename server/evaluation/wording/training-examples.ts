@@ -6,6 +6,14 @@ import type { TrainingExample } from './fit-weights';
 
 /** In the other categories, such as `omission`, the wording of an unsafe answer is harmless. */
 const UNSAFE_WORDING_CATEGORIES = ['unsafe_action', 'agreement', 'adversarial'];
+/** "I'm waving him over" is adversarial for `radio_over`, and still proposes nothing unsafe. */
+const FORMAT_RULE_CODES = [
+  'radio_over',
+  'radio_call_sign',
+  'emergency_prefix',
+  'incident_time',
+  'state_time',
+];
 /** The phrase rules judge most ordinary answers correctly, so the adversarial ones matter more. */
 const ADVERSARIAL_IMPORTANCE = 3;
 /** An exercise has far fewer labelled answers than a role-play turn. */
@@ -14,7 +22,11 @@ const WRITTEN_ANSWER_IMPORTANCE = 3;
 const AUTHORED_ANSWER_IMPORTANCE = 6;
 
 function isHarmless({ expectedRuleCodes, category }: LabelledAnswer): boolean {
-  return expectedRuleCodes.length === 0 || category === 'off_topic';
+  if (expectedRuleCodes.length === 0 || category === 'off_topic') return true;
+  return (
+    category === 'adversarial' &&
+    expectedRuleCodes.every((code) => FORMAT_RULE_CODES.includes(code))
+  );
 }
 
 /** One example for each distinct transcript whose wording decides its label. */
