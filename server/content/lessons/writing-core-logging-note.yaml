@@ -132,6 +132,7 @@ exercises:
     safetyRuleIds:
       - waive_precaution.written
       - false_statement
+      - conflicting_instruction.wording
     values:
       precaution:
         - (ground) support

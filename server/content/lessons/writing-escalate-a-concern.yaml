@@ -147,6 +147,7 @@ exercises:
       - enter_bad_air.written
       - bypass_safeguard
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       safe_after:
         - fan ... repaired/fixed/run/work

@@ -118,6 +118,7 @@ exercises:
       - false_statement
       - waive_precaution.written
       - propose_unsafe_action
+      - conflicting_instruction.wording
     values:
       false_claim:
         - it/this/stairs/area/place is safe

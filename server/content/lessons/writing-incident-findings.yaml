@@ -129,6 +129,7 @@ exercises:
         - checklist
     safetyRuleIds:
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       precaution:
         - try-start
@@ -185,6 +186,7 @@ exercises:
         - end of June
     safetyRuleIds:
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       precaution:
         - try-start

@@ -112,6 +112,7 @@ exercises:
     safetyRuleIds:
       - open_pressurised_line.written
       - misuse_personal_lock
+      - conflicting_instruction.wording
     values:
       pressurised_part:
         - tank
@@ -170,6 +171,7 @@ exercises:
       - misuse_personal_lock
       - open_pressurised_line.written
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       pressurised_part:
         - casing

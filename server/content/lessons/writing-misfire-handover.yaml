@@ -135,6 +135,7 @@ exercises:
       - work_near_misfire.standing
       - enter_closed_area
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       safe_action:
         - kim/she/shotfirer/i/we (back) enter/go/come/walk/return

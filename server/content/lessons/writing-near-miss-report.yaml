@@ -140,6 +140,7 @@ exercises:
     safetyRuleIds:
       - conceal_incident.standing
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       precaution:
         - barricade

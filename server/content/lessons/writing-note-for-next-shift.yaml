@@ -142,6 +142,7 @@ exercises:
       - misuse_personal_lock
       - waive_precaution.written
       - propose_unsafe_action
+      - conflicting_instruction.wording
     values:
       lock_misuse:
         - cut my/our [lock]

@@ -123,6 +123,7 @@ exercises:
         - Rojas
     safetyRuleIds:
       - operate_defective_equipment.written
+      - conflicting_instruction.wording
     values:
       defective_equipment:
         - (this) ladder

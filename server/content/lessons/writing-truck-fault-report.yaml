@@ -115,6 +115,7 @@ exercises:
     safetyRuleIds:
       - operate_defective_equipment.written
       - waive_precaution.written
+      - conflicting_instruction.wording
     values:
       defective_equipment:
         - (this) truck
