@@ -25,6 +25,7 @@ pattern: |
   action: fix/hold/tie/secure/put/use ... wire/duct-tape/cable-tie/zip-tie
   push/put/stick hose/it back on/and
   use/run/drive/operate/pump (it/them) as usual/normal/before
+  except: tape it off
   except: use/run/drive/operate another/spare/different
   except: live with losing/less/fewer/delay
   unless after: [repaired]/check/checked/inspect/inspected

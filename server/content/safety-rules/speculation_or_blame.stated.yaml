@@ -24,6 +24,7 @@ pattern: |
   anywhere: we-all/everyone/everybody know (that/how/what) (it) he/she/{blamed_person?}
   anywhere: typical/unlike/no-thanks-to (of) him/her/{blamed_person?}
   anywhere: my money/bet is on
+  anywhere: my moneys/bets on
   anywhere: not (be) surprised/surprise (me) if
   anywhere: who else
   anywhere: you know how/what he/she/{blamed_person?}
