@@ -9,7 +9,6 @@ export const lesson = {
   document: {
     read: 'Read the document',
     open: 'Document',
-    readMore: 'Keep reading',
     instruction: 'You can open it again at every question.',
     kinds: {
       tag: 'Danger tag',

@@ -12,7 +12,6 @@ export const lesson: Translation<typeof english> = {
   document: {
     read: 'Leer el documento',
     open: 'Documento',
-    readMore: 'Seguir leyendo',
     instruction: 'Podrás abrirlo de nuevo en cada pregunta.',
     kinds: {
       tag: 'Tarjeta de peligro',

@@ -12,7 +12,6 @@ export const lesson: Translation<typeof english> = {
   document: {
     read: 'Ler o documento',
     open: 'Documento',
-    readMore: 'Continuar lendo',
     instruction: 'Você pode abrir de novo a cada pergunta.',
     kinds: {
       tag: 'Etiqueta de perigo',
