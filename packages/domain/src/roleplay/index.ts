@@ -2,6 +2,7 @@ export { buildRolePlayResult } from './build-result';
 export { compileNodeRules } from './check-node-rules';
 export { countMainPathTurns, getAnswerNode, getBranch, getById } from './content';
 export { planModelRequests, type ModelVerdict } from './evaluate-answer';
+export { getExpectedAnswer } from './expected-answer';
 export { getRadioChecks } from './radio';
 export { reduceRolePlay, type RolePlayAction } from './reducer';
 export { scoreNodeAnswer } from './score-answer';

@@ -92,7 +92,7 @@ export const AnswerMessage = memo(function AnswerMessage({
           )}
         </Row>
       )}
-      {showsModelPhrase && <ModelPhraseCard node={node} />}
+      {showsModelPhrase && <ModelPhraseCard node={node} intent={turn.intent} />}
     </Column>
   );
 });

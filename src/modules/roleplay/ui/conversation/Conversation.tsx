@@ -123,6 +123,7 @@ export function Conversation({ session, assistance, isComposing, conclusion }: C
               )}
               {item.kind === 'answer' && item.undecidedSpan && (
                 <WordingCaution
+                  intent={item.turn.intent}
                   node={item.node}
                   transcript={item.attempt.transcript}
                   span={item.undecidedSpan}

@@ -1,4 +1,5 @@
 import { getTranslatedField } from '@caplamp/domain/common';
+import { getExpectedAnswer } from '@caplamp/domain/roleplay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,11 +11,20 @@ import { PlaybackControls } from '@/modules/voice';
 
 import { TranslationToggle } from '../conversation/TranslationToggle';
 
-export function ModelPhraseCard({ node, autoPlay }: { node: AnswerNode; autoPlay?: boolean }) {
+interface ModelPhraseCardProps {
+  node: AnswerNode;
+  /** The branch that the learner chose. Null gives the default branch's phrase. */
+  intent?: string | null;
+  autoPlay?: boolean;
+}
+
+export function ModelPhraseCard({ node, intent = null, autoPlay }: ModelPhraseCardProps) {
   const { t } = useTranslation('roleplay');
   const { colors, tones } = useAppTheme();
   const [isTranslated, setIsTranslated] = useState(false);
   const colorStyle = { backgroundColor: colors.surface, borderColor: tones.success.graphic };
+  const { modelPhrase } = getExpectedAnswer(node, intent);
+  const hasTranslation = modelPhrase === node.modelPhrase;
 
   return (
     <Column style={[styles.card, colorStyle]}>
@@ -22,13 +32,13 @@ export function ModelPhraseCard({ node, autoPlay }: { node: AnswerNode; autoPlay
         {t('modelPhrase')}
       </Text>
       <Text variant="titleSmall" accessibilityLanguage="en">
-        {node.modelPhrase}
+        {modelPhrase}
       </Text>
       {isTranslated && (
         <Translations getText={(language) => getTranslatedField(node, 'modelPhrase', language)} />
       )}
-      <PlaybackControls text={node.modelPhrase} autoPlay={autoPlay}>
-        <TranslationToggle value={isTranslated} onChange={setIsTranslated} />
+      <PlaybackControls text={modelPhrase} autoPlay={autoPlay}>
+        {hasTranslation && <TranslationToggle value={isTranslated} onChange={setIsTranslated} />}
       </PlaybackControls>
     </Column>
   );

@@ -12,13 +12,20 @@ import { ModelPhraseCard } from './ModelPhraseCard';
 
 interface WordingCautionProps {
   node: AnswerNode;
+  intent: string | null;
   transcript: string;
   span: TextSpan;
   isAnnounced: boolean;
 }
 
 /** Follows an accepted answer whose words in `span` could not be confirmed as safe. */
-export function WordingCaution({ node, transcript, span, isAnnounced }: WordingCautionProps) {
+export function WordingCaution({
+  node,
+  intent,
+  transcript,
+  span,
+  isAnnounced,
+}: WordingCautionProps) {
   const { t } = useTranslation('roleplay', { keyPrefix: 'caution' });
   const quote = getPartialQuote(transcript, span);
   const message = quote ? t('quote', { quote }) : t('wholeAnswer');
@@ -29,7 +36,7 @@ export function WordingCaution({ node, transcript, span, isAnnounced }: WordingC
       <Column gap="sm" style={styles.body}>
         <CardTitle icon={TriangleAlert} tone="warning" title={t('title')} />
         <Text variant="bodyMedium">{message}</Text>
-        <ModelPhraseCard node={node} />
+        <ModelPhraseCard node={node} intent={intent} />
       </Column>
     </Card>
   );
