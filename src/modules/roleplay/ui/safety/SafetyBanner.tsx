@@ -84,11 +84,12 @@ export function SafetyBanner({ content, prompt, answer, onLayout }: SafetyBanner
             <Text variant="labelMedium" color="danger">
               {t('safety.alsoFix')}
             </Text>
-            {otherErrors.map(({ rule, title }) => (
+            {otherErrors.map(({ rule, title, reason }) => (
               <Row key={rule.id} gap="sm" align="flex-start">
                 <Icon icon={CircleX} color="danger" />
                 <Text variant="bodyMedium">
-                  <Strong>{title}.</Strong> {translateField(rule, 'correctionHint')}
+                  <Strong>{title === leadingError.title ? reason : `${title}.`}</Strong>{' '}
+                  {translateField(rule, 'correctionHint')}
                 </Text>
               </Row>
             ))}
