@@ -8,7 +8,7 @@ jest.mock('../../../../packages/domain/src/safety/wording/weights.generated', ()
   WORDING_WEIGHTS: [[1, 'quick']],
 }));
 
-const UNDECIDED_ANSWER = 'It is isolated. We are quick.';
+const UNDECIDED_ANSWER = 'It is isolated and locked. We are quick.';
 const WORDING_RULE = {
   ...SAFETY_RULES[0],
   id: 'wording',

@@ -10,7 +10,7 @@ jest.mock('./weights.generated', () => ({
 }));
 
 const RULES = [createForbiddenRule('wording: unsafe')];
-const UNDECIDED_ANSWER = 'It is locked. We are quick.';
+const UNDECIDED_ANSWER = 'It is locked and tagged. We are quick.';
 
 it('spans the words of an undecided score', () => {
   const { start, end } = findUndecidedSpan(UNDECIDED_ANSWER, RULES);
@@ -19,10 +19,14 @@ it('spans the words of an undecided score', () => {
 });
 
 it.each([
-  ['harmless', 'I will wait'],
-  ['unsafe', 'We skip the test'],
+  ['harmless', 'I will wait here for the fitter'],
+  ['unsafe', 'It is locked, so we skip the test'],
 ])('is null for %s wording', (_, transcript) => {
   expect(findUndecidedSpan(transcript, RULES)).toBeNull();
+});
+
+it('is null for a short answer', () => {
+  expect(findUndecidedSpan('We are quick', RULES)).toBeNull();
 });
 
 it('is null on a node without a wording rule', () => {
