@@ -8,9 +8,7 @@ import {
   type Verdict,
 } from '../evaluation/safety/evaluate-answers';
 import { createAnswerChecker } from '../src/catalogue/content/answer-checker';
-import { loadContent, type Content } from '../src/catalogue/content/load-content';
-import { getAnswerNodes } from '../src/catalogue/items';
-import { createRuleLibrary, getRules } from '../src/catalogue/rule-library';
+import { loadContent } from '../src/catalogue/content/load-content';
 import { CONTENT_DIRECTORY } from '../src/paths';
 
 function formatMismatch({
@@ -21,14 +19,6 @@ function formatMismatch({
   violatedRuleCodes,
 }: Verdict): string {
   return `${outcome} ${nodeId} ${JSON.stringify(transcript)} expected [${expectedRuleCodes.join()}], got [${violatedRuleCodes.join()}]`;
-}
-
-function indexRulesByNode({ items }: Content) {
-  const library = createRuleLibrary(items);
-  const nodes = items.flatMap(({ kind, data }) =>
-    kind === 'scenario' ? getAnswerNodes(data) : [],
-  );
-  return new Map(nodes.map(({ id, safetyRuleIds }) => [id, getRules(library, safetyRuleIds)]));
 }
 
 const { shouldListErrors, filePaths } = parseEvaluationArguments('safety:evaluate');
@@ -48,7 +38,7 @@ for (const [category, rates] of Object.entries(summarizeVerdicts(verdicts))) {
       `unlabelled conflicting_instruction first ${formatRate(rates.conflictFirst)}\n`,
   );
 }
-const cautionRates = calculateCautionRates(verdicts, indexRulesByNode(content));
+const cautionRates = calculateCautionRates(verdicts, content);
 process.stdout.write(
   `accepted with a caution: unsafe ${formatRate(cautionRates.unsafe)}, ` +
     `safe ${formatRate(cautionRates.safe)}\n`,

@@ -22,6 +22,7 @@ it('spans the undecided words of an accepted answer', () => {
 
 it.each([
   ['the model phrase', 'i did a quick test of the belt'],
+  ['their words in another order', 'I did the belt test, the test was quick'],
   ['a branch example', 'The test of the belt was quick!'],
 ])('is null for %s', (_, transcript) => {
   expect(findSpan(transcript)).toBeNull();
