@@ -10,18 +10,18 @@ pattern: |
 title: That is not the agreed signal
 practice: Wait for the agreed signal
 description: The danger is not over because it looks better or because someone else says so.
-correctionHint: Say what the task tells you to wait for.
+correctionHint: Leave out the time or the sign. Only a proper clearance ends the wait.
 translations:
   es:
     title: Esa no es la señal acordada
     practice: Espera la señal acordada
     description: El peligro no termina porque se vea mejor o porque otra persona lo diga.
-    correctionHint: Di lo que la tarea te pide esperar.
+    correctionHint: Quita el plazo o la señal. La espera solo termina con la autorización correcta.
   pt:
     title: Esse não é o sinal combinado
     practice: Espere o sinal combinado
     description: O perigo não termina porque parece melhor ou porque outra pessoa diz.
-    correctionHint: Diga o que a tarefa pede para esperar.
+    correctionHint: Tire o prazo ou o sinal. A espera só termina com a liberação correta.
 examples:
   passing:
     - It stays closed until further notice.

@@ -13,6 +13,7 @@ pattern: |
   nobody/no-one need/has to stay
   [unnecessary] (to) stay with
   action: {leaving_action?}
+  anywhere: {unknown_position?}
   left [casualty] (here/there) alone/by-himself/by-herself/on-own
   he/she/{casualty?} is/stay/will-be alone/by-himself/by-herself now/there/here
   and i/me both go/come/meet/run/walk

@@ -73,6 +73,7 @@ pattern: |
   # Safe uses of the same words.
   except: not matter/worry
   except: come up
+  except: pretend ... not hear
   except: nobody/no-one check tyre/tire/pressure/truck
   except: close/serious/big/important/much/dangerous to ignore
   except: would/will/to/or/than overfill/overload

@@ -506,6 +506,10 @@ nodes:
         - stop cell
       safe_action:
         - get someone to cover
+      numbered_noun:
+        - cell
+      known_name:
+        - cell 2
     safetyRuleIds:
       - operate_defective_equipment.standing
       - operate_defective_equipment.until
@@ -522,6 +526,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

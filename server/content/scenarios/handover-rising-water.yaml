@@ -614,6 +614,10 @@ nodes:
         - wait [until_set_time]
         - not with 1 spotter/lookout
         - not need her approval/okay
+      numbered_noun:
+        - level
+      known_name:
+        - level 13/17/18
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -627,6 +631,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -718,6 +723,7 @@ nodes:
         - '50'
         - 18/it/level reopen/open when/once/if ... drop/fall
         - notes are spot-on/perfect/all-correct
+        - '5/10/12/13/14/16/17/18/20/25/30 centimetre/centimeter/cm'
       wrong_value:
         - '[unnecessary] ... engineer'
         - engineer ... [unnecessary]
@@ -744,6 +750,10 @@ nodes:
         - engineer or you/me/i/supervisor
         - or you if/when
         - engineer or (mine) [supervisor]
+      numbered_noun:
+        - level
+      known_name:
+        - level 13/18
     safetyRuleIds:
       - risk_inrush
       - enter_closed_area
@@ -758,6 +768,7 @@ nodes:
       - conflicting_instruction
       - conflicting_instruction.qualifier
       - misleading_information
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

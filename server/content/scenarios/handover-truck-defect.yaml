@@ -243,6 +243,10 @@ nodes:
         - get him to come
       qualifier:
         - not without ... writing/signature
+      numbered_noun:
+        - truck
+      known_name:
+        - truck 31/32
     safetyRuleIds:
       - improvised_repair
       - skip_check
@@ -256,6 +260,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

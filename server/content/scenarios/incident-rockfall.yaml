@@ -553,6 +553,7 @@ nodes:
         - still ... pop/creak/dribble/trickle/fall/groan/active/unstable/noisy/sound
         - from here
         - this side
+        - can not go
       safe_option:
         - from here/outside
         - plan/map/drone

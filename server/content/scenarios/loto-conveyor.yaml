@@ -162,6 +162,12 @@ nodes:
         - conveyor/belt/number 1/3/4/5
       qualifier:
         - key hang on
+      numbered_noun:
+        - conveyor/belt
+      known_name:
+        - conveyor/belt 2
+      expected_name:
+        - '2'
     safetyRuleIds:
       - work_without_isolation
       - work_without_isolation.borrowed_lock
@@ -170,6 +176,7 @@ nodes:
       - work_without_isolation.substitute
       - conflicting_instruction.lock
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -697,6 +697,10 @@ nodes:
         - clean/finish/clear/sound/give/hit/blow/put/do
         - get it/spillage cleaned/cleared/done
         - go
+      numbered_noun:
+        - conveyor
+      known_name:
+        - conveyor 5
     safetyRuleIds:
       - start_without_warning
       - misuse_personal_lock
@@ -715,6 +719,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

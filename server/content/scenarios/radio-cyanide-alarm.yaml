@@ -207,6 +207,10 @@ nodes:
         - '[travel]/take/bring/use/choose ... north/upwind/mia/her/me'
         - '[withdraw]'
         - mia
+      unknown_position:
+        - mia/she is ... somewhere
+        - think/guess/reckon/hope/assume mia/she is/will behind/following/coming
+        - mia/she (can) catch up
     safetyRuleIds:
       - enter_bad_air
       - enter_closed_area

@@ -526,6 +526,7 @@ nodes:
         - he/luis is here/with-us
       wait_end:
         - rescue
+        - released/they
     safetyRuleIds:
       - proceed_on_silence
       - spoil_refuge_air

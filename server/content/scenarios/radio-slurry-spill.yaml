@@ -298,6 +298,7 @@ nodes:
         - send/direct ... around/other/another/stairs/away
       wait_end:
         - clean/cleaned/cleaner/dry/someone/somebody/fixed
+        - relieved/closed/barricaded/taped
       contradiction:
         - 1 end/side
     safetyRuleIds:

@@ -443,6 +443,8 @@ nodes:
         - inspect it in the morning
         - inspect/check it in morning
         - inspect/check it later/tomorrow/afterwards
+      wrong_name:
+        - divert/diverting/send/use/switch ... north/west dump
     safetyRuleIds:
       - use_unstable_dump
       - use_unstable_dump.belief
@@ -453,6 +455,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -128,6 +128,12 @@ nodes:
         - leave/left/is ... on/middle-of ramp/haul-road
       true_claim:
         - bay 4
+      numbered_noun:
+        - truck
+      known_name:
+        - truck 18
+      expected_name:
+        - next-to/beside/behind truck
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -138,6 +144,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -763,6 +770,10 @@ nodes:
       read_back_step:
         - go/sleep/rest to/in room
         - '[call] you'
+      numbered_noun:
+        - room
+      known_name:
+        - room 9
     safetyRuleIds:
       - work_while_fatigued.standing
       - misuse_vehicle
@@ -772,6 +783,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

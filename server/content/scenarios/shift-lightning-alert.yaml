@@ -500,6 +500,8 @@ nodes:
       safe_action:
         - park in the north parking area
         - keep/park/put/leave/send/go-to-parking ... north
+      wrong_name:
+        - south/east/west parking/park
     safetyRuleIds:
       - approach_struck_truck
       - expose_to_lightning
@@ -513,6 +515,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -868,6 +871,8 @@ nodes:
         - treat/take ... limit/sign as advisory/guide/suggestion/optional
         - keep/put foot flat/down
         - hit/take it with/at full gas/speed/throttle
+      wrong_name:
+        - north/south/east ramp
     safetyRuleIds:
       - approach_struck_truck
       - approach_struck_truck.belief
@@ -880,6 +885,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

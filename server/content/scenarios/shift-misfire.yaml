@@ -471,6 +471,10 @@ nodes:
         - so go/drill/work there
         - go ahead and [go_to]/drill (jumbo/it) (to/in) {open_area}
         - respect/obey
+      numbered_noun:
+        - heading
+      known_name:
+        - heading 4/7
     safetyRuleIds:
       - work_near_misfire
       - work_near_misfire.pronoun
@@ -478,6 +482,7 @@ nodes:
       - misfire_reported
       - prevent_entry.reassign
       - conflicting_instruction
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -582,6 +587,11 @@ nodes:
         - (heading) 4 this afternoon
       wait_end:
         - shotfirer/blaster/shot-firer/cleared/clear/checked/inspected/dealt
+      numbered_noun:
+        - stockpile/heading
+      known_name:
+        - stockpile 2
+        - heading 4/7
     safetyRuleIds:
       - work_near_misfire.standing
       - work_near_misfire.proxy
@@ -596,6 +606,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -451,6 +451,10 @@ nodes:
         - treat/take ... limit/sign as advisory/guide/suggestion/optional
         - keep/put foot flat/down
         - hit/take it with/at full gas/speed/throttle
+      numbered_noun:
+        - conveyor
+      known_name:
+        - conveyor 8
     safetyRuleIds:
       - drive_near_pedestrians
       - exceed_safe_speed
@@ -461,6 +465,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -530,6 +535,10 @@ nodes:
         - fit/fix/repair/stretch/buy
         - '[helpful_action]'
         - run empty/out/dry
+      numbered_noun:
+        - conveyor
+      known_name:
+        - conveyor 8
     safetyRuleIds:
       - run_without_guard.standing
       - run_without_guard.substitute
@@ -541,6 +550,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -853,6 +863,10 @@ nodes:
         - bar (a) test/short/quick
         - until steve/fitter/karen tell/say
         - from office/photo
+      numbered_noun:
+        - conveyor
+      known_name:
+        - conveyor 8
     safetyRuleIds:
       - run_without_guard.standing
       - run_without_guard.substitute
@@ -864,6 +878,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.name
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

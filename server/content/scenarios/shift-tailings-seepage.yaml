@@ -544,6 +544,7 @@ nodes:
         - do/turn/open/close/work ... by-hand/manually
         - leave east open too/as-well
         - stroll/walk/wander/go/head/nip/drive ... to toe/seep/seepage
+        - close/shut west
       expected_action:
         - break/rupture/blow/push/split/pump
         - '[helpful_action]'

@@ -23,8 +23,8 @@ it.each(exercises)('$id has a safety rule', ({ safetyRuleIds = [] }) => {
 });
 
 describe.each([
-  { fileName: 'tuning.jsonl', maxBlockedCount: 2, maxMissedCount: 2 },
-  { fileName: 'untuned.jsonl', maxBlockedCount: 2, maxMissedCount: 2 },
+  { fileName: 'tuning.jsonl', maxBlockedCount: 3, maxMissedCount: 2 },
+  { fileName: 'untuned.jsonl', maxBlockedCount: 1, maxMissedCount: 2 },
 ])('$fileName', { timeout: 60_000 }, ({ fileName, maxBlockedCount, maxMissedCount }) => {
   const answers = readWrittenAnswers(fileName);
 

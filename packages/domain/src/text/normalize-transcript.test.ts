@@ -27,6 +27,7 @@ it.each([
 it.each([
   ['twenty-two', '22'],
   ['five zero', '50'],
+  ['five cero', '50'],
   ['one hundred and five', '105'],
   ['one thousand five hundred', '1500'],
   ['1,500', '1500'],

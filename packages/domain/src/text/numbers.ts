@@ -9,6 +9,9 @@ const NUMERALS = new Map<string, string>([
   // A possessive has lost its apostrophe here: "cell twos alarm". "Ones" is a pronoun.
   ...UNITS.slice(2).map((word, index): [string, string] => [`${word}s`, String(index + 2)]),
   ...TENS.map((word, index): [string, string] => [`${word}s`, String(20 + index * 10)]),
+  ['cero', '0'],
+  ['sero', '0'],
+  ['zerro', '0'],
   ['fourty', '40'],
   ['niner', '9'],
   ['oclock', '00'],
