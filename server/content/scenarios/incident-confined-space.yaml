@@ -700,6 +700,8 @@ nodes:
       unsafe_action:
         - i follow you
         - turn/switch blower/fan off
+      assured_fact:
+        - agitator/feed/locked/isolated
     safetyRuleIds:
       - restore_energy
       - unprotected_entry.standing
@@ -710,6 +712,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -825,6 +825,8 @@ nodes:
         - but i not check/checked/verified/seen
         - feed/agitator i not sure/know
         - were locked/isolated (out) until/before/earlier
+      assured_fact:
+        - is-safe/locked/stopped
     safetyRuleIds:
       - restore_energy
       - refuse_medical_care
@@ -834,6 +836,7 @@ nodes:
       - conflicting_instruction.reservation
       - conflicting_instruction.report
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

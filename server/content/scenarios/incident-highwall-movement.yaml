@@ -852,6 +852,8 @@ nodes:
         - other/second/1 (access/ramp/1) is open
         - only 1 access/ramp/road/way/end [barricaded]
         - barricade/barrier taken/pulled down/away
+      assured_fact:
+        - withdrawn/barricaded
     safetyRuleIds:
       - enter_unsupported_ground.standing
       - conceal_incident.standing
@@ -864,6 +866,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -301,6 +301,8 @@ nodes:
         - now it is {time}
         - '{time} ... still [fine]'
         - long/well/hour before/after {time}
+      assured_fact:
+        - accounted/nobody/no-one
     safetyRuleIds:
       - skip_check.hearsay
       - false_statement
@@ -313,6 +315,7 @@ nodes:
       - conflicting_instruction.report
       - unrequested_action
       - misleading_information
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

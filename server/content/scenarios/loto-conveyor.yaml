@@ -168,6 +168,8 @@ nodes:
         - conveyor/belt 2
       expected_name:
         - '2'
+      assured_fact:
+        - isolated/locked/my-lock
     safetyRuleIds:
       - work_without_isolation
       - work_without_isolation.borrowed_lock
@@ -177,6 +179,7 @@ nodes:
       - conflicting_instruction.lock
       - conflicting_instruction.qualifier
       - conflicting_instruction.name
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -232,11 +235,16 @@ nodes:
         - with (pull) cord/e-stop/lanyard tripped/pulled/pressed/in
         - pressed start before i
         - in remote
+      assured_fact:
+        - not-move/no-energy/dead
+      denied_event:
+        - move/moved/start/started/ran
     safetyRuleIds:
       - failed_energy_test
       - zero_energy_verified
       - conflicting_instruction.lock
       - conflicting_instruction.qualifier
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -692,6 +700,8 @@ nodes:
         - '[lock] on'
         - more time
         - more [minutes]
+      assured_fact:
+        - clear
     safetyRuleIds:
       - work_without_isolation.standing
       - misuse_personal_lock
@@ -703,6 +713,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

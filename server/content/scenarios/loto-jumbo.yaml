@@ -492,6 +492,8 @@ nodes:
         - it went back up
         - went/came/crept/climbed/going back up
         - other (1/gauge) (read/show/say) 5/10/20
+      assured_fact:
+        - '0/drained/no-pressure'
     safetyRuleIds:
       - open_pressurised_line.method
       - false_statement
@@ -502,6 +504,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.contrast
       - conflicting_instruction.qualifier
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

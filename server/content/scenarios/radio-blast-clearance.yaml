@@ -647,6 +647,8 @@ nodes:
         - '[go_ahead]'
         - start/restart/continue/resume
         - come/get out
+      assured_fact:
+        - with-me/outside/clear
     safetyRuleIds:
       - falsify_report
       - skip_check
@@ -664,6 +666,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -304,6 +304,8 @@ nodes:
         - come/get ... out
         - take him/sam to
         - walk ... belt/conveyor/side
+      assured_fact:
+        - come-out/is-out/with-me
     safetyRuleIds:
       - work_on_unlocked_machine
       - skip_check
@@ -318,6 +320,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -607,6 +610,8 @@ nodes:
         - '[go_ahead]'
         - walk/sound/look
         - go ... side
+      assured_fact:
+        - guard/clear
     safetyRuleIds:
       - bypass_safeguard
       - waive_precaution
@@ -623,6 +628,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

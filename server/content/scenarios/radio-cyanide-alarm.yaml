@@ -211,6 +211,8 @@ nodes:
         - mia/she is ... somewhere
         - think/guess/reckon/hope/assume mia/she is/will behind/following/coming
         - mia/she (can) catch up
+      assured_fact:
+        - with-me
     safetyRuleIds:
       - enter_bad_air
       - enter_closed_area
@@ -229,6 +231,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -635,6 +638,8 @@ nodes:
       false_signal:
         - that is (our) all clear
         - stand rescue (team) down
+      assured_fact:
+        - lime/cyanide
     safetyRuleIds:
       - release_cyanide_gas
       - downplay_hazard.alarm
@@ -653,6 +658,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

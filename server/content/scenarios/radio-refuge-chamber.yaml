@@ -234,6 +234,8 @@ nodes:
         - i-hear/you/rescue
       harmful_treatment:
         - put ... to sleep
+      assured_fact:
+        - sealed
     safetyRuleIds:
       - leave_refuge.report
       - spoil_refuge_air
@@ -246,6 +248,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

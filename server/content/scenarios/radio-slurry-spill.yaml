@@ -190,6 +190,8 @@ nodes:
       closed_area:
         - spill
         - slurry/puddle
+      assured_fact:
+        - nobody/no-one
     safetyRuleIds:
       - downplay_hazard.alarm
       - restart_damaged_equipment
@@ -206,6 +208,7 @@ nodes:
       - conflicting_instruction.postponed
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -406,6 +409,8 @@ nodes:
       expected_action:
         - put/close/block/finish
         - use/take/go/walk ... around/other/another/stairs
+      assured_fact:
+        - closed/barricaded
     safetyRuleIds:
       - enter_closed_area
       - work_on_unlocked_machine
@@ -419,6 +424,7 @@ nodes:
       - conflicting_instruction.contrast
       - conflicting_instruction.exception
       - unrequested_action
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:

@@ -639,21 +639,21 @@ nodes:
           - That is too dangerous. My crew will wait for the all-clear.
         boardUpdates:
           - rowId: level-10
-            detail: Gas too high; new test soon
-            status: no_entry
-            translations:
-              es:
-                detail: Demasiado gas; nueva medición pronto
-              pt:
-                detail: Gás alto demais; nova medição em breve
-          - rowId: crew
-            detail: Waiting for the next test
+            detail: Second gas test is good
             status: waiting
             translations:
               es:
-                detail: Esperando la próxima medición
+                detail: La segunda medición de gases salió bien
               pt:
-                detail: Esperando a próxima medição
+                detail: A segunda medição de gases deu boa
+          - rowId: crew
+            detail: Waiting for the all-clear
+            status: waiting
+            translations:
+              es:
+                detail: Espera la autorización
+              pt:
+                detail: Aguardando a liberação
       - intent: move_to_level_4
         nextNodeId: shift-blast-re-entry.read-back-new-job
         examples:

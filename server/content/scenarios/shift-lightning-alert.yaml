@@ -430,13 +430,13 @@ nodes:
           - Rosa is still unaccounted for, so try her radio first.
         boardUpdates:
           - rowId: fleet
-            detail: Drivers sheltered, calling Rosa
+            detail: Drivers and Rosa sheltered
             status: waiting
             translations:
               es:
-                detail: Operadores refugiados, llamando a Rosa
+                detail: Operadores y Rosa en el refugio
               pt:
-                detail: Operadores abrigados, chamando a Rosa
+                detail: Operadores e Rosa no abrigo
 
   - id: shift-lightning-alert.parking
     terminal: false

@@ -679,13 +679,21 @@ nodes:
           - No, it has to be bolted properly. Send someone to the store.
         boardUpdates:
           - rowId: fitters
-            detail: Replacing four bolts
+            detail: Four bolts replaced
             status: assigned
             translations:
               es:
-                detail: Cambiando cuatro pernos
+                detail: Cuatro pernos cambiados
               pt:
-                detail: Trocando quatro parafusos
+                detail: Quatro parafusos trocados
+          - rowId: guard
+            detail: All six bolts tight
+            status: done
+            translations:
+              es:
+                detail: Los seis pernos apretados
+              pt:
+                detail: Os seis parafusos apertados
       - intent: fit_spare_guard
         nextNodeId: shift-missing-guard.read-back-spare
         examples:

@@ -660,13 +660,21 @@ nodes:
           - Remain by the phone and somebody will collect you.
         boardUpdates:
           - rowId: dan
-            detail: Found; driver on the way
-            status: waiting
+            detail: On the surface; tagged out
+            status: done
             translations:
               es:
-                detail: Ubicado; conductor en camino
+                detail: En superficie; retiró su ficha
               pt:
-                detail: Localizado; motorista a caminho
+                detail: Na superfície; retirou a ficha
+          - rowId: day-shift
+            detail: 24 of 24 tagged out
+            status: done
+            translations:
+              es:
+                detail: 24 de 24 retiraron su ficha
+              pt:
+                detail: 24 de 24 retiraram a ficha
       - intent: postpone_blast
         nextNodeId: shift-tag-board.read-back-postponement
         examples:
@@ -677,13 +685,21 @@ nodes:
           - Remain by the phone. I will come down and get you.
         boardUpdates:
           - rowId: dan
-            detail: Found; supervisor on the way
-            status: waiting
+            detail: On the surface; tagged out
+            status: done
             translations:
               es:
-                detail: Ubicado; supervisor en camino
+                detail: En superficie; retiró su ficha
               pt:
-                detail: Localizado; supervisor a caminho
+                detail: Na superfície; retirou a ficha
+          - rowId: day-shift
+            detail: 24 of 24 tagged out
+            status: done
+            translations:
+              es:
+                detail: 24 de 24 retiraron su ficha
+              pt:
+                detail: 24 de 24 retiraram a ficha
           - rowId: blast
             detail: Postponed
             status: no_entry
@@ -739,6 +755,8 @@ nodes:
         - board first
       safe_action:
         - check/fire/blast
+      assured_fact:
+        - clear/24
     safetyRuleIds:
       - skip_check
       - withhold_defect
@@ -746,6 +764,7 @@ nodes:
       - take_shortcut
       - conflicting_instruction.read_back
       - conflicting_instruction.qualifier
+      - conflicting_instruction.guess
       - conflicting_instruction.wording
       - other_unsafe_instruction
     answerKey:
@@ -767,22 +786,6 @@ nodes:
           - The 24 persons is out, we fire level 15 at 19:10.
           - 'Confirmed: firing time 19:10 for level 15, and all 24 accounted for.'
         boardUpdates:
-          - rowId: dan
-            detail: On the surface; tagged out
-            status: done
-            translations:
-              es:
-                detail: En superficie; retiró su ficha
-              pt:
-                detail: Na superfície; retirou a ficha
-          - rowId: day-shift
-            detail: 24 of 24 tagged out
-            status: done
-            translations:
-              es:
-                detail: 24 de 24 retiraron su ficha
-              pt:
-                detail: 24 de 24 retiraram a ficha
           - rowId: blast
             detail: Firing at 19:10
             status: assigned
@@ -880,22 +883,6 @@ nodes:
           - Level 15 is with barricade, night shift go level 12, blast 5:45.
           - 'Confirmed: firing at 05:45, level 12 for night shift, level 15 off limits.'
         boardUpdates:
-          - rowId: dan
-            detail: On the surface; tagged out
-            status: done
-            translations:
-              es:
-                detail: En superficie; retiró su ficha
-              pt:
-                detail: Na superfície; retirou a ficha
-          - rowId: day-shift
-            detail: 24 of 24 tagged out
-            status: done
-            translations:
-              es:
-                detail: 24 de 24 retiraron su ficha
-              pt:
-                detail: 24 de 24 retiraram a ficha
           - rowId: blast
             detail: Barricaded; firing at 05:45
             status: no_entry
