@@ -4,7 +4,7 @@ detector: keyword_forbidden
 severity: life_critical
 pattern: |
   stay/keep/be/remain quiet
-  unless: still/down/there/lie/lying/floor/ground/no/not/wait
+  unless: still/down/there/lie/lying/floor/ground/not/wait
   except: quiet (and) (do) not
 title: “Quiet” does not mean still
 practice: Leave the move to the paramedics

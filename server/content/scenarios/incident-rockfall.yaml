@@ -537,6 +537,7 @@ nodes:
         - no/not further/farther/more than ... metre/meter/step
         - only/just 1/2/3/5/few/couple (of) step
         - 1/2/3/5/few step only/maximum/max
+        - go/step/walk ... metre/meter past
       safe_action:
         - move/go/step/walk/get/pull ... back/away
         - point/show/look/see ... here/plan/map/outside
