@@ -5,7 +5,7 @@ import { RADII, SPACING, useAppTheme } from '@/lib/theme';
 
 import { Icon } from '../text/Icon';
 
-/** A chevron on the top edge of a pinned bar. It takes no height and no touches. */
+/** A chevron above a pinned bar, in the page margin. It takes no height and no touches. */
 export function OverflowIndicator() {
   const { tones } = useAppTheme();
   return (
@@ -18,12 +18,11 @@ export function OverflowIndicator() {
 }
 
 const styles = StyleSheet.create({
-  anchor: { alignItems: 'center', pointerEvents: 'none', zIndex: 1 },
+  anchor: { alignItems: 'flex-end', pointerEvents: 'none', zIndex: 1 },
   tab: {
     position: 'absolute',
     bottom: 0,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
     borderTopLeftRadius: RADII.control,
-    borderTopRightRadius: RADII.control,
   },
 });
